@@ -1,0 +1,50 @@
+export interface LocalFile {
+  uri: string;
+  /** The name that the user knows the file by. */
+  name: string;
+  /** The declared media type, or `application/octet-stream` when none is known. */
+  mimeType: string;
+}
+
+/** A value for `FormData.append`: a file reference in React Native, a `Blob` elsewhere. */
+export type UploadPart = { uri: string; name: string; type: string } | Blob;
+
+export interface DownloadRequest {
+  userId: string;
+  url: string;
+  /** Sent as the bearer token. */
+  token: string;
+  /** File name in the user's cache, such as `<documentId>.pdf`: letters, digits, `.`, `_` and `-`. */
+  cacheFileName: string;
+  /** Downloads again even if the file is cached, for content that changes. */
+  bypassCache?: boolean;
+  signal?: AbortSignal;
+}
+
+export type DownloadResult =
+  | { status: 'downloaded'; uri: string }
+  | { status: 'httpError'; httpStatus: number }
+  | { status: 'networkError' }
+  /** No bytes arrived for 20 seconds. */
+  | { status: 'timeout' }
+  | { status: 'cancelled' };
+
+/**
+ * A user's private files. Persist `relativePath`, never a URI: the app's
+ * directory moves when iOS updates the app.
+ */
+export interface FileService {
+  /** Moves a picked file into the user's draft directory and returns its `relativePath`. */
+  moveToDraft(userId: string, file: LocalFile): Promise<string>;
+  getFileUri(relativePath: string): string;
+  hasFile(relativePath: string): Promise<boolean>;
+  /** Succeeds if the file is already absent. */
+  removeFile(relativePath: string): Promise<void>;
+  /** Removes the temporary copy of a picked file that will not be moved into a draft. */
+  discardPickedFile(file: LocalFile): Promise<void>;
+  /** Cancels the user's downloads, and removes their draft files and cache. */
+  removeUserFiles(userId: string): Promise<void>;
+  createUploadPart(file: LocalFile): Promise<UploadPart>;
+  /** Returns the cached file or downloads it. Only a complete 200 response is cached. */
+  downloadFile(request: DownloadRequest): Promise<DownloadResult>;
+}

@@ -1,0 +1,10 @@
+export interface DeviceLocale {
+  /** ISO 639 code of the preferred language, such as `es`. */
+  languageCode: string;
+  /** ISO 3166-1 alpha-2 code of the device's region, such as `MX`. */
+  regionCode: string;
+}
+
+export interface LocaleService {
+  getDeviceLocale(): DeviceLocale;
+}

@@ -1,0 +1,13 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+/** A scrollable, zoomable PDF. */
+export interface PdfViewProps {
+  /** URI of a local file, from `FileService`. */
+  uri: string;
+  accessibilityLabel: string;
+  style?: StyleProp<ViewStyle>;
+  onLoad?: (pageCount: number) => void;
+  /** `pageNumber` starts at 1. */
+  onPageChange?: (pageNumber: number, pageCount: number) => void;
+  onError: () => void;
+}

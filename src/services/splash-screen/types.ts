@@ -1,0 +1,4 @@
+export interface SplashScreenService {
+  /** Call once the first screen is ready. Later calls do nothing. */
+  hideSplashScreen(): Promise<void>;
+}

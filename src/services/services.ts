@@ -4,7 +4,7 @@ import type { DatePickerProps } from './date-picker/types';
 import type { FileService } from './files/types';
 import type { HapticService } from './haptics/types';
 import type { LocaleService } from './locale/types';
-import type { NetworkService } from './network/types';
+import type { NetworkMonitor } from './network/types';
 import type { LocalNotificationService } from './notifications/types';
 import type { PdfViewProps } from './pdf/types';
 import type { PermissionService } from './permissions/types';
@@ -25,7 +25,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   pickers: PickerService;
   files: FileService;
-  network: NetworkService;
+  network: NetworkMonitor;
   permissions: PermissionService;
   notifications: LocalNotificationService;
   locale: LocaleService;

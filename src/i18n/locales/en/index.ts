@@ -1,0 +1,21 @@
+import admin from './admin.json';
+import auth from './auth.json';
+import common from './common.json';
+import errors from './errors.json';
+import home from './home.json';
+import newRequest from './newRequest.json';
+import profile from './profile.json';
+import request from './request.json';
+import viewer from './viewer.json';
+
+export const en = {
+  admin,
+  auth,
+  common,
+  errors,
+  home,
+  newRequest,
+  profile,
+  request,
+  viewer,
+};

@@ -1,0 +1,3 @@
+export * from './palettes';
+export * from './ThemeProvider';
+export * from './tokens';

@@ -1,0 +1,72 @@
+export type ColorScheme = 'light' | 'dark';
+export type ThemePreference = ColorScheme | 'system';
+export type Tone = 'success' | 'warning' | 'info' | 'danger' | 'neutral';
+
+const accent = '#62C268';
+
+/** Colours that are identical in both schemes. */
+const fixedColors = {
+  accent,
+  onAccent: '#06210B',
+  destructive: '#BE2222',
+  onDestructive: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.62)',
+  onScrim: '#FFFFFF',
+  paper: '#FFFFFF',
+  illustrationOutline: '#17592A',
+  illustrationWindow: '#FFF2D6',
+};
+
+const lightColors = {
+  ...fixedColors,
+  background: '#FFFFFF',
+  surface: '#F5F6F5',
+  /** Background of dialogs and sheets. */
+  elevated: '#FFFFFF',
+  input: '#F1F1F1',
+  border: '#E0E0E0',
+  text: '#101410',
+  secondaryText: '#5E655F',
+  link: '#1B7230',
+};
+
+export interface Theme {
+  scheme: ColorScheme;
+  colors: typeof lightColors;
+  tones: Record<Tone, { text: string; fill: string; stripe: string }>;
+}
+
+export const themes: Record<ColorScheme, Theme> = {
+  light: {
+    scheme: 'light',
+    colors: lightColors,
+    tones: {
+      success: { text: '#1B7230', fill: '#E4F5E6', stripe: accent },
+      warning: { text: '#8A5A00', fill: '#FFF2D6', stripe: '#8A5A00' },
+      info: { text: '#1D5FC2', fill: '#E3EEFF', stripe: '#1D5FC2' },
+      danger: { text: '#BE2222', fill: '#FDE8E8', stripe: '#BE2222' },
+      neutral: { text: '#5E655F', fill: '#E9EAE9', stripe: '#5E655F' },
+    },
+  },
+  dark: {
+    scheme: 'dark',
+    colors: {
+      ...fixedColors,
+      background: '#000000',
+      surface: '#1C1C1C',
+      elevated: '#121212',
+      input: '#222222',
+      border: '#363636',
+      text: '#FFFFFF',
+      secondaryText: '#A9AFA9',
+      link: '#7BD681',
+    },
+    tones: {
+      success: { text: '#7BD681', fill: '#15301A', stripe: accent },
+      warning: { text: '#F5C15A', fill: '#382B0E', stripe: '#F5C15A' },
+      info: { text: '#8AB8FF', fill: '#14284A', stripe: '#8AB8FF' },
+      danger: { text: '#FF8F8F', fill: '#401717', stripe: '#FF8F8F' },
+      neutral: { text: '#B5BAB5', fill: '#2E2E2E', stripe: '#B5BAB5' },
+    },
+  },
+};

@@ -1,3 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
 };

@@ -1,0 +1,1086 @@
+openapi: 3.0.3
+info:
+  title: Readdress
+  version: 1.0.0
+  description: >-
+    The API of the Readdress app. Every operation states its access rule in `x-access`: `public`; `user`, any
+    signed-in user; `owner`, the owner of the request or document, which admins may also read once it is
+    submitted; or `admin`.
+security:
+  - sessionToken: []
+paths:
+  /sessions:
+    post:
+      operationId: createSession
+      tags: [account]
+      x-access: public
+      summary: Exchange an authorization code for a session token
+      description: >-
+        The code comes from the hosted page `GET /sign-in?mode=&state=&code_challenge=&locale=&theme=`, which
+        redirects to `/sign-in/complete?code=&state=`. It is single-use, lasts 60 s and is bound to the PKCE
+        S256 challenge.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SessionExchange' }
+      responses:
+        '201':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /sessions/current:
+    delete:
+      operationId: deleteSession
+      tags: [account]
+      x-access: user
+      summary: Sign out
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /me:
+    get:
+      operationId: getUser
+      tags: [account]
+      x-access: user
+      summary: Read the caller
+      responses:
+        '200': { $ref: '#/components/responses/UserBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+    patch:
+      operationId: updateUser
+      tags: [account]
+      x-access: user
+      summary: Change the caller's profile
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/UserBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+    delete:
+      operationId: deleteUser
+      tags: [account]
+      x-access: user
+      summary: Delete the caller's account
+      description: >-
+        Refused with 409 `deletion_blocked_pending`, `deletion_blocked_in_review`,
+        `deletion_blocked_emails_queued` or `last_admin`.
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /me/export:
+    get:
+      operationId: exportUserData
+      tags: [account]
+      x-access: user
+      summary: Download a ZIP of the caller's profile, requests and documents
+      responses:
+        '200':
+          description: Success.
+          content:
+            'application/zip':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /me/last-approved-request:
+    get:
+      operationId: getLastApprovedRequest
+      tags: [requests]
+      x-access: user
+      summary: Read the caller's most recently approved request
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LastApprovedRequest' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /me/push-token:
+    put:
+      operationId: setPushToken
+      tags: [events]
+      x-access: user
+      summary: Register the push token of the caller's session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PushRegistration' }
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /events:
+    get:
+      operationId: streamEvents
+      tags: [events]
+      x-access: public
+      summary: Open the WebSocket for pushes and live updates
+      description: >-
+        The client's first frame is an `EventAuthentication`, within 5 s. Every server frame is an `Event`,
+        starting with `ready`. The socket closes with status 4401 when the token is refused or the session ends.
+      security: []
+      responses:
+        '101':
+          description: The connection is upgraded.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /address-formats:
+    get:
+      operationId: listAddressFormats
+      tags: [addresses]
+      x-access: user
+      summary: List the address format of every country
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AddressFormatList' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /institutions:
+    get:
+      operationId: listInstitutions
+      tags: [institutions]
+      x-access: user
+      summary: List active institutions by name
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/InstitutionLimit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InstitutionPage' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /requests:
+    get:
+      operationId: listRequests
+      tags: [requests]
+      x-access: user
+      summary: List the caller's requests, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestPage' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+    post:
+      operationId: submitRequest
+      tags: [requests]
+      x-access: owner
+      summary: Submit a request
+      description: >-
+        The client generates `id` and uploads the documents to it first. An identical replay succeeds and
+        changes nothing. Refused with 409 `open_request_exists`, `already_submitted` or `profile_incomplete`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Submission' }
+      responses:
+        '201': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /requests/{id}:
+    get:
+      operationId: getRequest
+      tags: [requests]
+      x-access: owner
+      summary: Read a request as its requester sees it
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /requests/{id}/withdraw:
+    post:
+      operationId: withdrawRequest
+      tags: [requests]
+      x-access: owner
+      summary: Withdraw a pending request
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /requests/{id}/resubmit:
+    post:
+      operationId: resubmitRequest
+      tags: [requests]
+      x-access: owner
+      summary: Submit the next version of a rejected request
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Resubmission' }
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /requests/{id}/copy:
+    post:
+      operationId: copyRequestDocuments
+      tags: [documents]
+      x-access: owner
+      summary: Copy an approved request's documents into a new draft
+      description: >-
+        A replay returns the same copies.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DraftTarget' }
+      responses:
+        '201':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DocumentList' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /requests/{id}/documents:
+    post:
+      operationId: uploadDocument
+      tags: [documents]
+      x-access: owner
+      summary: Upload a document to a draft or a rejected request
+      description: >-
+        The first upload to an unused `id` creates the draft. The same bytes return the existing document.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/FileUpload' }
+      responses:
+        '201':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /requests/{id}/documents/{documentId}:
+    delete:
+      operationId: deleteDocument
+      tags: [documents]
+      x-access: owner
+      summary: Delete a document that is not submitted
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: documentId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /documents/{id}/content:
+    get:
+      operationId: getDocumentContent
+      tags: [documents]
+      x-access: owner
+      summary: Download the original file
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            '*/*':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /documents/{id}/preview:
+    get:
+      operationId: getDocumentPreview
+      tags: [documents]
+      x-access: owner
+      summary: Download an upright JPEG without metadata
+      description: >-
+        404 until `previewStatus` is `ready`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            'image/jpeg':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests:
+    get:
+      operationId: listQueue
+      tags: [review]
+      x-access: admin
+      summary: List or search submitted requests
+      description: >-
+        With `status` alone, pending and in-review requests are listed oldest first, and the others by latest
+        decision. `query` matches the name, email or reference code, in every status unless `status` is given,
+        newest first.
+      parameters:
+        - name: status
+          in: query
+          schema: { $ref: '#/components/schemas/RequestStatus' }
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueuePage' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/counts:
+    get:
+      operationId: getQueueCounts
+      tags: [review]
+      x-access: admin
+      summary: Count the requests in each queue tab
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueueCounts' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/claim-next:
+    post:
+      operationId: claimNextRequest
+      tags: [review]
+      x-access: admin
+      summary: Open the oldest pending request that is not the caller's own
+      description: >-
+        404 `queue_empty` when there is none.
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/{id}:
+    get:
+      operationId: getRequestForReview
+      tags: [review]
+      x-access: admin
+      summary: Read a request with its review data
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/{id}/open:
+    post:
+      operationId: openRequest
+      tags: [review]
+      x-access: admin
+      summary: Assign a pending request to the caller
+      description: >-
+        A request that is already in review is returned unchanged, with its assignee. Refused with 403
+        `own_request`, or 409 `invalid_status` when it is decided or withdrawn.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/{id}/release:
+    post:
+      operationId: releaseRequest
+      tags: [review]
+      x-access: admin
+      summary: Return the caller's review to the pending queue
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/{id}/approve:
+    post:
+      operationId: approveRequest
+      tags: [review]
+      x-access: admin
+      summary: Approve a request and queue its emails
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Approval' }
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/{id}/reject:
+    post:
+      operationId: rejectRequest
+      tags: [review]
+      x-access: admin
+      summary: Reject a request with a note
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Rejection' }
+      responses:
+        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/notifications/failed:
+    get:
+      operationId: listFailedNotifications
+      tags: [notifications]
+      x-access: admin
+      summary: List failed institution emails that can be resent, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FailedNotificationPage' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/notifications/{id}/resend:
+    post:
+      operationId: resendNotification
+      tags: [notifications]
+      x-access: admin
+      summary: Send a failed email again, to the institution's current address
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Resend' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Notification' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/institutions:
+    get:
+      operationId: listAdminInstitutions
+      tags: [institutions]
+      x-access: admin
+      summary: List or search all institutions by name
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/InstitutionLimit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminInstitutionPage' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+    post:
+      operationId: createInstitution
+      tags: [institutions]
+      x-access: admin
+      summary: Add an institution
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InstitutionCreation' }
+      responses:
+        '201': { $ref: '#/components/responses/AdminInstitutionBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/institutions/import:
+    post:
+      operationId: importInstitutions
+      tags: [institutions]
+      x-access: admin
+      summary: Add or update institutions from a CSV file, all rows or none
+      parameters:
+        - { name: dryRun, in: query, schema: { type: boolean } }
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/FileUpload' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportResult' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/institutions/{id}:
+    get:
+      operationId: getInstitution
+      tags: [institutions]
+      x-access: admin
+      summary: Read an institution
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/AdminInstitutionBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+    patch:
+      operationId: updateInstitution
+      tags: [institutions]
+      x-access: admin
+      summary: Change, deactivate or reactivate an institution
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InstitutionUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/AdminInstitutionBody' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/institutions/{id}/misdirected-notices:
+    get:
+      operationId: countMisdirectedNotices
+      tags: [notifications]
+      x-access: admin
+      summary: Count live notice links that went to an earlier email address
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NoticeCount' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/institutions/{id}/misdirected-notices/revoke:
+    post:
+      operationId: revokeMisdirectedNotices
+      tags: [notifications]
+      x-access: admin
+      summary: Revoke those links, and optionally resend the notices
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NoticeRevocation' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NoticeCount' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /healthz:
+    get:
+      operationId: checkLiveness
+      tags: [operations]
+      x-access: public
+      summary: Report that the process is running
+      security: []
+      responses:
+        '200':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /readyz:
+    get:
+      operationId: checkReadiness
+      tags: [operations]
+      x-access: public
+      summary: Report that the database and the storage directory are usable
+      security: []
+      responses:
+        '200':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    Cursor: { name: cursor, in: query, schema: { type: string } }
+    Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
+    InstitutionLimit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 5000, default: 100 } }
+    Query: { name: query, in: query, schema: { type: string, maxLength: 254 } }
+  responses:
+    ErrorBody:
+      description: A refusal or a server error.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    UserBody:
+      description: The user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/User' }
+    RequestDetailBody:
+      description: The request.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/RequestDetail' }
+    AdminInstitutionBody:
+      description: The institution.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/AdminInstitution' }
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string }
+        fieldErrors: { type: object, additionalProperties: { $ref: '#/components/schemas/FieldErrorCode' }, description: "Keyed by path, such as newAddress.line1, institutionIds.<id> or documentIds.<id>." }
+        rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused rows of an import." }
+    ErrorCode:
+      type: string
+      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
+    FieldErrorCode:
+      type: string
+      enum: [required, too_short, too_long, invalid_characters, invalid, same_address, too_early, too_late, too_many, duplicate, inactive, missing]
+    RowError:
+      type: object
+      required: [row, column, code, value]
+      properties:
+        row: { type: integer, description: "The row number that a spreadsheet shows." }
+        column: { type: string }
+        code: { $ref: '#/components/schemas/FieldErrorCode' }
+        value: { type: string }
+    Role:
+      type: string
+      enum: [user, admin]
+    Locale:
+      type: string
+      enum: [en, es]
+    User:
+      type: object
+      required: [id, email, fullName, phone, locale, role, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        fullName: { type: string, description: "Empty until the profile is complete." }
+        phone: { type: string }
+        locale: { $ref: '#/components/schemas/Locale' }
+        role: { $ref: '#/components/schemas/Role' }
+        createdAt: { type: string, format: date-time }
+    UserUpdate:
+      type: object
+      properties:
+        fullName: { type: string }
+        phone: { type: string }
+        locale: { $ref: '#/components/schemas/Locale' }
+    SessionExchange:
+      type: object
+      required: [authorizationCode, codeVerifier]
+      properties:
+        authorizationCode: { type: string }
+        codeVerifier: { type: string }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    PushRegistration:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+    EventAuthentication:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string, description: "The session token." }
+    EventType:
+      description: "Admins get request_changed for every request, and requesters for their own."
+      type: string
+      enum: [ready, push, request_changed, institutions_changed, user_changed]
+    PushKind:
+      type: string
+      enum: [submitted, resubmitted, approved, rejected, institution_responded]
+    Event:
+      type: object
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/EventType' }
+        requestId: { type: string, format: uuid }
+        kind: { allOf: [{ $ref: '#/components/schemas/PushKind' }], description: "Set when type is push." }
+    Address:
+      x-go-type: address.Address
+      x-go-type-import: { path: readdress.app/server/internal/address }
+      type: object
+      required: [line1, city, region, postalCode, country]
+      properties:
+        line1: { type: string }
+        line2: { type: string, nullable: true }
+        city: { type: string }
+        region: { type: string }
+        postalCode: { type: string, description: "N/A in a country without postal codes." }
+        country: { type: string, description: "ISO 3166-1 alpha-2, or XK." }
+    AddressRegion:
+      type: object
+      required: [code, name]
+      properties:
+        code: { type: string }
+        name: { type: string }
+        latinName: { type: string }
+    AddressFormat:
+      type: object
+      required: [country, names, layout, cityLabel, regionLabel, postalCodeLabel, hasPostalCode, regions]
+      properties:
+        country: { type: string }
+        names: { type: object, additionalProperties: { type: string }, description: "The country's name by Locale." }
+        layout: { type: string, description: "Postal order: %A street lines, %C city, %S region, %Z postal code, %n line break." }
+        latinLayout: { type: string, description: "The order for an address written in Latin script, where it differs." }
+        cityLabel: { type: string }
+        regionLabel: { type: string }
+        postalCodeLabel: { type: string }
+        hasPostalCode: { type: boolean }
+        postalCodePattern: { type: string }
+        postalCodeExample: { type: string }
+        regions: { type: array, items: { $ref: '#/components/schemas/AddressRegion' } }
+    AddressFormatList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AddressFormat' } }
+        nextCursor: { type: string, nullable: true }
+    InstitutionCategory:
+      type: string
+      enum: [bank, insurer, employer, government, utility, school, other]
+    Institution:
+      type: object
+      required: [id, name, category, active, referenceLabel]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        category: { $ref: '#/components/schemas/InstitutionCategory' }
+        active: { type: boolean }
+        referenceLabel: { type: string, nullable: true, description: "The institution's name for its customer reference." }
+    AdminInstitution:
+      allOf:
+        - { $ref: '#/components/schemas/Institution' }
+        - type: object
+          required: [email, createdBy, updatedAt]
+          properties:
+            email: { type: string }
+            createdBy: { type: string, format: uuid }
+            updatedAt: { type: string, format: date-time }
+    InstitutionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Institution' } }
+        nextCursor: { type: string, nullable: true }
+    AdminInstitutionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AdminInstitution' } }
+        nextCursor: { type: string, nullable: true }
+    InstitutionCreation:
+      type: object
+      required: [name, category, email]
+      properties:
+        name: { type: string }
+        category: { $ref: '#/components/schemas/InstitutionCategory' }
+        email: { type: string }
+        active: { type: boolean }
+        referenceLabel: { type: string, description: "At most 40 code points." }
+    InstitutionUpdate:
+      type: object
+      properties:
+        name: { type: string }
+        category: { $ref: '#/components/schemas/InstitutionCategory' }
+        email: { type: string }
+        active: { type: boolean }
+        referenceLabel: { type: string, description: "An empty label removes it." }
+    ImportAction:
+      type: string
+      enum: [create, update]
+    ImportChange:
+      type: object
+      required: [row, action, name, category, email]
+      properties:
+        row: { type: integer }
+        action: { $ref: '#/components/schemas/ImportAction' }
+        name: { type: string }
+        category: { $ref: '#/components/schemas/InstitutionCategory' }
+        email: { type: string }
+        previousEmail: { type: string, description: "Set when the email address changes." }
+        institutionId: { type: string, format: uuid, description: "Set for an update." }
+    ImportResult:
+      type: object
+      required: [createdCount, updatedCount, unchangedCount, changes]
+      properties:
+        createdCount: { type: integer }
+        updatedCount: { type: integer }
+        unchangedCount: { type: integer }
+        changes: { type: array, items: { $ref: '#/components/schemas/ImportChange' } }
+    NoticeCount:
+      type: object
+      required: [noticeCount]
+      properties:
+        noticeCount: { type: integer }
+    NoticeRevocation:
+      type: object
+      required: [resend]
+      properties:
+        resend: { type: boolean }
+    FileUpload:
+      type: object
+      required: [file]
+      properties:
+        fileName: { type: string, description: "Precedes the file part and replaces its name." }
+        file: { type: string, format: binary }
+    PreviewStatus:
+      type: string
+      enum: [pending, ready, failed]
+    Document:
+      type: object
+      required: [id, requestId, userId, fileName, mimeType, sizeBytes, pageCount, previewStatus, uploadedAt]
+      properties:
+        id: { type: string, format: uuid }
+        requestId: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        fileName: { type: string }
+        mimeType: { type: string }
+        sizeBytes: { type: integer }
+        pageCount: { type: integer }
+        previewStatus: { $ref: '#/components/schemas/PreviewStatus' }
+        uploadedAt: { type: string, format: date-time }
+    DocumentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Document' } }
+        nextCursor: { type: string, nullable: true }
+    DraftTarget:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid, description: "The new draft's id, generated by the client." }
+    RequestStatus:
+      type: string
+      enum: [draft, pending, in_review, approved, rejected, withdrawn]
+    RejectReason:
+      type: string
+      enum: [invalid_document, address_mismatch, needs_more_info, other]
+    RequestContent:
+      type: object
+      required: [currentAddress, newAddress, effectiveDate, institutionIds, documentIds]
+      properties:
+        currentAddress: { $ref: '#/components/schemas/Address' }
+        newAddress: { $ref: '#/components/schemas/Address' }
+        effectiveDate: { type: string, description: "A calendar date, YYYY-MM-DD." }
+        institutionIds: { type: array, items: { type: string, format: uuid } }
+        documentIds: { type: array, items: { type: string, format: uuid } }
+        customerReferences: { type: object, additionalProperties: { type: string }, description: "Keyed by institution id, at most 64 code points each." }
+        userMessage: { type: string, nullable: true }
+    Submission:
+      allOf:
+        - { $ref: '#/components/schemas/RequestContent' }
+        - type: object
+          required: [id]
+          properties:
+            id: { type: string, format: uuid }
+    Resubmission:
+      allOf:
+        - { $ref: '#/components/schemas/RequestContent' }
+        - type: object
+          required: [expectedVersion]
+          properties:
+            expectedVersion: { type: integer }
+    RequestVersion:
+      allOf:
+        - { $ref: '#/components/schemas/RequestContent' }
+        - type: object
+          required: [version, requesterName, adminNote, rejectReason, submittedAt, decidedAt]
+          properties:
+            version: { type: integer }
+            requesterName: { type: string, description: "The name at submission." }
+            adminNote: { type: string, nullable: true }
+            rejectReason: { allOf: [{ $ref: '#/components/schemas/RejectReason' }], nullable: true }
+            submittedAt: { type: string, format: date-time }
+            decidedAt: { type: string, format: date-time, nullable: true }
+    Request:
+      allOf:
+        - { $ref: '#/components/schemas/RequestVersion' }
+        - type: object
+          required: [id, userId, referenceCode, status, assignedAdminId, updatedAt]
+          properties:
+            id: { type: string, format: uuid }
+            userId: { type: string, format: uuid }
+            referenceCode: { type: string }
+            status: { $ref: '#/components/schemas/RequestStatus' }
+            assignedAdminId: { type: string, format: uuid, nullable: true, description: "Null outside the admin routes." }
+            updatedAt: { type: string, format: date-time }
+    RequestPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Request' } }
+        nextCursor: { type: string, nullable: true }
+    LastApprovedRequest:
+      type: object
+      properties:
+        request: { $ref: '#/components/schemas/Request' }
+    RequestDetail:
+      allOf:
+        - { $ref: '#/components/schemas/Request' }
+        - type: object
+          required: [institutions, documents, notifications, auditEvents, earlierVersions]
+          properties:
+            institutions: { type: array, items: { $ref: '#/components/schemas/Institution' }, description: "Those of every version, by name." }
+            documents: { type: array, items: { $ref: '#/components/schemas/Document' }, description: "The current version's, in the order of documentIds." }
+            notifications: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+            auditEvents: { type: array, items: { $ref: '#/components/schemas/AuditEvent' }, description: "Oldest first." }
+            earlierVersions: { type: array, items: { $ref: '#/components/schemas/RequestVersion' }, description: "Oldest first." }
+            review: { allOf: [{ $ref: '#/components/schemas/Review' }], description: "Only on the admin routes." }
+    AttachmentState:
+      type: string
+      enum: [available, too_large, not_ready, failed]
+    ReviewWarningCode:
+      type: string
+      enum: [document_reused, name_changed]
+    ReviewWarning:
+      type: object
+      required: [code]
+      properties:
+        code: { $ref: '#/components/schemas/ReviewWarningCode' }
+        documentId: { type: string, format: uuid, description: "The file that another account also submitted." }
+        previousName: { type: string, description: "The name on the last approved request." }
+    Review:
+      type: object
+      required: [requesterEmail, requesterPhone, requesterDeleted, assignedAdminName, expiresAt, attachmentState, warnings]
+      properties:
+        requesterEmail: { type: string }
+        requesterPhone: { type: string }
+        requesterDeleted: { type: boolean }
+        assignedAdminName: { type: string, nullable: true }
+        expiresAt: { type: string, format: date-time, nullable: true, description: "When a request in review is released automatically." }
+        attachmentState: { $ref: '#/components/schemas/AttachmentState' }
+        warnings: { type: array, items: { $ref: '#/components/schemas/ReviewWarning' } }
+    Approval:
+      type: object
+      required: [expectedVersion]
+      properties:
+        expectedVersion: { type: integer }
+        attachDocuments: { type: boolean }
+    Rejection:
+      type: object
+      required: [expectedVersion, note]
+      properties:
+        expectedVersion: { type: integer }
+        note: { type: string, description: "10 to 1000 code points." }
+        rejectReason: { allOf: [{ $ref: '#/components/schemas/RejectReason' }], description: "Defaults to other." }
+    QueueItem:
+      type: object
+      required: [id, userId, referenceCode, requesterName, status, version, institutionCount, assignedAdminId, assignedAdminName, submittedAt, decidedAt]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        referenceCode: { type: string }
+        requesterName: { type: string }
+        status: { $ref: '#/components/schemas/RequestStatus' }
+        version: { type: integer }
+        institutionCount: { type: integer }
+        assignedAdminId: { type: string, format: uuid, nullable: true }
+        assignedAdminName: { type: string, nullable: true }
+        submittedAt: { type: string, format: date-time }
+        decidedAt: { type: string, format: date-time, nullable: true }
+    QueuePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/QueueItem' } }
+        nextCursor: { type: string, nullable: true }
+    QueueCounts:
+      type: object
+      required: [pending, inReview, approved, rejected, failedEmails, oldestPendingAt]
+      properties:
+        pending: { type: integer }
+        inReview: { type: integer }
+        approved: { type: integer }
+        rejected: { type: integer }
+        failedEmails: { type: integer }
+        oldestPendingAt: { type: string, format: date-time, nullable: true }
+    NotificationChannel:
+      type: string
+      enum: [email]
+    NotificationStatus:
+      type: string
+      enum: [queued, sent, failed]
+    InstitutionResponse:
+      type: string
+      enum: [updated, customer_not_found, contact_required]
+    FailureCause:
+      type: string
+      enum: [recipient_rejected, message_too_large, message_rejected, relay_unreachable, relay_login_failed, interrupted, link_revoked, unknown]
+    Notification:
+      type: object
+      required: [id, requestId, institutionId, channel, status, attempts, attachDocuments, nextAttemptAt, sentAt, institutionResponse, institutionNote, respondedAt, updatedAt]
+      properties:
+        id: { type: string, format: uuid }
+        requestId: { type: string, format: uuid }
+        institutionId: { type: string, format: uuid }
+        channel: { $ref: '#/components/schemas/NotificationChannel' }
+        status: { $ref: '#/components/schemas/NotificationStatus' }
+        attempts: { type: integer }
+        attachDocuments: { type: boolean }
+        nextAttemptAt: { type: string, format: date-time, nullable: true }
+        sentAt: { type: string, format: date-time, nullable: true }
+        institutionResponse: { allOf: [{ $ref: '#/components/schemas/InstitutionResponse' }], nullable: true }
+        institutionNote: { type: string, nullable: true }
+        respondedAt: { type: string, format: date-time, nullable: true }
+        updatedAt: { type: string, format: date-time }
+        recipientEmail: { type: string, description: "Only on the admin routes." }
+        providerMessageId: { type: string, description: "Only on the admin routes." }
+        lastError: { type: string, description: "Only on the admin routes." }
+        failureCause: { allOf: [{ $ref: '#/components/schemas/FailureCause' }], description: "Only on the admin routes." }
+    FailedNotification:
+      allOf:
+        - { $ref: '#/components/schemas/Notification' }
+        - type: object
+          required: [referenceCode, requesterName, institutionName, institutionEmail]
+          properties:
+            referenceCode: { type: string }
+            requesterName: { type: string }
+            institutionName: { type: string }
+            institutionEmail: { type: string, description: "The current address, which Resend uses." }
+    FailedNotificationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/FailedNotification' } }
+        nextCursor: { type: string, nullable: true }
+    Resend:
+      type: object
+      properties:
+        dropAttachments: { type: boolean }
+    AuditAction:
+      type: string
+      enum: [submitted, opened, approved, rejected, resubmitted, withdrawn, released, email_sent, email_failed, email_resent, institution_responded, notice_revoked]
+    AuditEvent:
+      type: object
+      required: [id, requestId, actorId, action, version, institutionId, note, at]
+      properties:
+        id: { type: string, format: uuid }
+        requestId: { type: string, format: uuid }
+        actorId: { type: string, format: uuid, nullable: true, description: "Null for the server and institutions, and for an admin outside the admin routes." }
+        action: { $ref: '#/components/schemas/AuditAction' }
+        version: { type: integer }
+        institutionId: { type: string, format: uuid, nullable: true }
+        note: { type: string, nullable: true, description: "The admin's note for rejected, and the InstitutionResponse for institution_responded." }
+        at: { type: string, format: date-time }

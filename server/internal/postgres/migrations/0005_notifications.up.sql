@@ -1,0 +1,24 @@
+CREATE TYPE notification_status AS ENUM ('queued', 'sent', 'failed');
+CREATE TYPE institution_response AS ENUM ('updated', 'customer_not_found', 'contact_required');
+
+CREATE TABLE notifications (
+    id                   uuid PRIMARY KEY,
+    request_id           uuid NOT NULL REFERENCES requests,
+    institution_id       uuid NOT NULL REFERENCES institutions,
+    status               notification_status NOT NULL DEFAULT 'queued',
+    attempts             integer NOT NULL DEFAULT 0,
+    attach_documents     boolean NOT NULL,
+    recipient_email      text,
+    provider_message_id  text,
+    last_error           text,
+    failure_cause        text,
+    next_attempt_at      timestamptz,
+    sent_at              timestamptz,
+    institution_response institution_response,
+    institution_note     text,
+    responded_at         timestamptz,
+    updated_at           timestamptz NOT NULL,
+    UNIQUE (request_id, institution_id)
+);
+
+CREATE INDEX notifications_unsent ON notifications (status, updated_at, id) WHERE status <> 'sent';

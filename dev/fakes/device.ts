@@ -1,0 +1,85 @@
+import type { HapticFeedback } from '../../src/services/haptics/types';
+import type { DeviceLocale } from '../../src/services/locale/types';
+import type { LocalNotification } from '../../src/services/notifications/types';
+import type { PermissionStatus } from '../../src/services/permissions/types';
+
+export type SharedContent =
+  { subject: string; text: string } | { name: string; uri: string };
+
+/** The switches that the fakes obey, and the calls that they record. Serializable as JSON. */
+export interface DeviceState {
+  isOnline: boolean;
+  locale: DeviceLocale;
+  /** A `requestable` permission becomes `promptResult` when the app requests it. */
+  cameraPermission: PermissionStatus;
+  photosPermission: 'granted' | 'denied';
+  notificationsPermission: PermissionStatus;
+  promptResult: 'granted' | 'denied';
+  failNotifications: boolean;
+  failPickers: boolean;
+  failSharing: boolean;
+
+  notifications: LocalNotification[];
+  /** A tap that no listener has received yet. */
+  tappedRequestId: string | null;
+  sharedContents: SharedContent[];
+  lastHapticFeedback: HapticFeedback | null;
+  settingsOpenCount: number;
+  isSplashScreenVisible: boolean;
+}
+
+export const defaultDeviceState: DeviceState = {
+  isOnline: true,
+  locale: { languageCode: 'en', regionCode: 'GB' },
+  cameraPermission: 'requestable',
+  photosPermission: 'granted',
+  notificationsPermission: 'granted',
+  promptResult: 'granted',
+  failNotifications: false,
+  failPickers: false,
+  failSharing: false,
+  notifications: [],
+  tappedRequestId: null,
+  sharedContents: [],
+  lastHapticFeedback: null,
+  settingsOpenCount: 0,
+  isSplashScreenVisible: true,
+};
+
+export interface FakeDevice {
+  getState(): DeviceState;
+  setState(changes: Partial<DeviceState>): void;
+  subscribe(listener: () => void): () => void;
+  tapNotification(requestId: string): void;
+}
+
+export function createFakeDevice(
+  initialState: Partial<DeviceState> = {},
+): FakeDevice {
+  let state = { ...defaultDeviceState, ...initialState };
+  const listeners = new Set<() => void>();
+
+  function setState(changes: Partial<DeviceState>) {
+    state = { ...state, ...changes };
+    listeners.forEach(listener => listener());
+  }
+
+  return {
+    getState: () => state,
+    setState,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    tapNotification(requestId) {
+      setState({
+        tappedRequestId: requestId,
+        notifications: state.notifications.filter(
+          notification => notification.requestId !== requestId,
+        ),
+      });
+    },
+  };
+}

@@ -1,0 +1,16 @@
+package: oapi
+output: internal/httpapi/oapi/oapi.gen.go
+generate:
+  models: true
+  chi-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+  # Turns allOf into struct embedding, so that the shared fields are mapped once.
+  schema-merging-behavior: v1
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [IDs]
+  skip-prune: true
+  # The WebSocket needs the raw connection, so the router mounts it directly.
+  exclude-operation-ids: [streamEvents]

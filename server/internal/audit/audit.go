@@ -1,0 +1,33 @@
+// Package audit records what happened to a request.
+package audit
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+// Event is one entry of a request's timeline.
+type Event struct {
+	RequestID uuid.UUID
+	Action    db.AuditAction
+	// ActorID is nil for the server's own actions and for an institution's.
+	ActorID       *uuid.UUID
+	InstitutionID *uuid.UUID
+	// Note is shown to the requester.
+	Note *string
+	At   time.Time
+}
+
+// RecordEvent appends event to the timeline of the request's current version.
+func RecordEvent(ctx context.Context, tx *postgres.Tx, event Event) error {
+	if err := tx.InsertAuditEvent(ctx, db.InsertAuditEventParams(event)); err != nil {
+		return fmt.Errorf("record %s event: %w", event.Action, err)
+	}
+	return nil
+}

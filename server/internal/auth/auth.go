@@ -1,0 +1,34 @@
+// Package auth describes the authenticated caller that every use case receives.
+package auth
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+)
+
+// Principal is the caller, as read from the database for the current call.
+type Principal struct {
+	UserID           uuid.UUID
+	SessionID        uuid.UUID
+	SessionExpiresAt time.Time
+	IsAdmin          bool
+}
+
+// RequireAdmin returns a Forbidden refusal unless the caller is an admin.
+func (p Principal) RequireAdmin() error {
+	if !p.IsAdmin {
+		return apperror.New(apperror.Forbidden, "the operation requires the admin role")
+	}
+	return nil
+}
+
+// RequireOwner returns a Forbidden refusal unless the caller is the user ownerID.
+func (p Principal) RequireOwner(ownerID uuid.UUID) error {
+	if p.UserID != ownerID {
+		return apperror.New(apperror.Forbidden, "the resource belongs to another user")
+	}
+	return nil
+}

@@ -1,0 +1,64 @@
+// Package postgres provides the connection pool, transactions and migrations.
+// The SQL is in queries/, and sqlc generates package db from it.
+package postgres
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"readdress.app/server/internal/postgres/db"
+)
+
+// Database runs queries on a connection pool.
+type Database struct {
+	*db.Queries
+	Pool        *pgxpool.Pool
+	jobInserter *river.Client[pgx.Tx]
+}
+
+// Open connects to databaseURL and checks that the server answers.
+func Open(ctx context.Context, databaseURL string) (*Database, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	poolConfig.AfterConnect = registerTypes
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	jobInserter, err := river.NewClient(riverpgxv5.New(pool), &river.Config{})
+	if err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("create job client: %w", err)
+	}
+	return &Database{Queries: db.New(pool), Pool: pool, jobInserter: jobInserter}, nil
+}
+
+// registerTypes makes timestamps independent of the process's time zone.
+func registerTypes(_ context.Context, conn *pgx.Conn) error {
+	conn.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// Close waits for the connections in use, and closes the pool.
+func (d *Database) Close() { d.Pool.Close() }
+
+// IsNotFound reports whether err comes from a single-row query that matched no row.
+func IsNotFound(err error) bool { return errors.Is(err, pgx.ErrNoRows) }

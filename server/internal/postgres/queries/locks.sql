@@ -1,0 +1,9 @@
+-- Rows are locked in the order user, request, then documents and notifications. A check that depends on a
+-- lock belongs in a later statement: at READ COMMITTED, a waiting statement keeps its old snapshot.
+-- NO KEY UPDATE lets other transactions insert rows that reference the locked one.
+
+-- name: LockUser :one
+SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE;
+
+-- name: LockRequest :one
+SELECT * FROM requests WHERE id = $1 FOR NO KEY UPDATE;

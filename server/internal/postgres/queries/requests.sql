@@ -1,0 +1,2 @@
+-- name: GetRequest :one
+SELECT * FROM requests WHERE id = $1;

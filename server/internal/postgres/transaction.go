@@ -1,0 +1,81 @@
+package postgres
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/riverqueue/river"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/postgres/db"
+)
+
+const uniqueViolationCode = "23505"
+
+// Tx runs queries and inserts jobs in one transaction.
+type Tx struct {
+	*db.Queries
+	tx              pgx.Tx
+	jobInserter     *river.Client[pgx.Tx]
+	commitCallbacks []func()
+}
+
+// Transact commits if run returns nil, and rolls back otherwise.
+// run must query only through its Tx: taking a second connection can exhaust the pool.
+func (d *Database) Transact(ctx context.Context, run func(tx *Tx) error) error {
+	tx := &Tx{jobInserter: d.jobInserter}
+	err := pgx.BeginFunc(ctx, d.Pool, func(pgxTx pgx.Tx) error {
+		tx.tx, tx.Queries = pgxTx, db.New(pgxTx)
+		return run(tx)
+	})
+	if err != nil {
+		return err
+	}
+	for _, callback := range tx.commitCallbacks {
+		callback()
+	}
+	return nil
+}
+
+// AfterCommit runs callback once the transaction has committed, and never after a rollback.
+func (t *Tx) AfterCommit(callback func()) {
+	t.commitCallbacks = append(t.commitCallbacks, callback)
+}
+
+// InsertJobs queues jobs that exist only if the transaction commits. Their options come from InsertOpts.
+// Arguments are stored in plain text, so they hold identifiers only.
+func (t *Tx) InsertJobs(ctx context.Context, jobs ...river.JobArgs) error {
+	if len(jobs) == 0 {
+		return nil
+	}
+	params := make([]river.InsertManyParams, len(jobs))
+	for index, job := range jobs {
+		params[index].Args = job
+	}
+	if _, err := t.jobInserter.InsertManyTx(ctx, t.tx, params); err != nil {
+		return fmt.Errorf("insert %s job: %w", jobs[0].Kind(), err)
+	}
+	return nil
+}
+
+// LockActiveUser locks the caller's row, and refuses an account that was deleted since it authenticated.
+func (t *Tx) LockActiveUser(ctx context.Context, userID uuid.UUID) (db.User, error) {
+	user, err := t.LockUser(ctx, userID)
+	if err != nil {
+		return db.User{}, fmt.Errorf("lock user: %w", err)
+	}
+	if user.DeletedAt != nil {
+		return db.User{}, apperror.New(apperror.Unauthenticated, "the account is deleted")
+	}
+	return user, nil
+}
+
+// ViolatesUniqueIndex reports whether err is a violation of the named unique index or constraint.
+func ViolatesUniqueIndex(err error, indexName string) bool {
+	pgError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgError.Code == uniqueViolationCode && pgError.ConstraintName == indexName
+}

@@ -1,0 +1,35 @@
+version: '2'
+sql:
+  - engine: postgresql
+    schema: internal/postgres/migrations
+    queries: internal/postgres/queries
+    gen:
+      go:
+        package: db
+        out: internal/postgres/db
+        sql_package: pgx/v5
+        emit_empty_slices: true
+        emit_pointers_for_null_types: true
+        rename: { institution_ids: InstitutionIDs, document_ids: DocumentIDs, ids: IDs, sha256: SHA256 }
+        overrides:
+          - db_type: uuid
+            go_type: github.com/google/uuid.UUID
+          - db_type: uuid
+            nullable: true
+            go_type: { import: github.com/google/uuid, type: UUID, pointer: true }
+          - db_type: timestamptz
+            go_type: time.Time
+          - db_type: timestamptz
+            nullable: true
+            go_type: { import: time, type: Time, pointer: true }
+          - db_type: date
+            go_type: time.Time
+          - db_type: date
+            nullable: true
+            go_type: { import: time, type: Time, pointer: true }
+          - column: '*.current_address'
+            go_type: readdress.app/server/internal/address.Address
+          - column: '*.new_address'
+            go_type: readdress.app/server/internal/address.Address
+          - column: '*.customer_references'
+            go_type: { type: 'map[string]string' }

@@ -730,12 +730,23 @@ components:
         country: { type: string, description: "ISO 3166-1 alpha-2, or XK." }
     AddressRegion:
       type: object
-      required: [code, name]
+      required: [name]
       properties:
-        code: { type: string }
+        code: { type: string, description: "The postal abbreviation, only in countries whose mail uses one." }
         name: { type: string }
-        latinName: { type: string }
+        latinName: { type: string, description: "Only where name is in another script." }
+    CityLabel:
+      type: string
+      enum: [city, district, post_town, suburb]
+    RegionLabel:
+      type: string
+      enum: [area, county, department, district, do_si, emirate, island, oblast, parish, prefecture, province, region, state]
+    PostalCodeLabel:
+      type: string
+      enum: [eircode, pin, postal, postcode, zip]
     AddressFormat:
+      x-go-type: address.Format
+      x-go-type-import: { path: readdress.app/server/internal/address }
       type: object
       required: [country, names, layout, cityLabel, regionLabel, postalCodeLabel, hasPostalCode, regions]
       properties:
@@ -743,11 +754,11 @@ components:
         names: { type: object, additionalProperties: { type: string }, description: "The country's name by Locale." }
         layout: { type: string, description: "Postal order: %A street lines, %C city, %S region, %Z postal code, %n line break." }
         latinLayout: { type: string, description: "The order for an address written in Latin script, where it differs." }
-        cityLabel: { type: string }
-        regionLabel: { type: string }
-        postalCodeLabel: { type: string }
+        cityLabel: { $ref: '#/components/schemas/CityLabel' }
+        regionLabel: { $ref: '#/components/schemas/RegionLabel' }
+        postalCodeLabel: { $ref: '#/components/schemas/PostalCodeLabel' }
         hasPostalCode: { type: boolean }
-        postalCodePattern: { type: string }
+        postalCodePattern: { type: string, description: "An anchored regular expression for an upper-case ASCII postal code." }
         postalCodeExample: { type: string }
         regions: { type: array, items: { $ref: '#/components/schemas/AddressRegion' } }
     AddressFormatList:

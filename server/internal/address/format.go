@@ -1,0 +1,75 @@
+package address
+
+import (
+	"cmp"
+	"regexp"
+	"strings"
+	"unicode"
+)
+
+// noPostalCode is the postal code of an address in a country that has none.
+const noPostalCode = "N/A"
+
+var (
+	// layoutFieldPattern captures a field of a layout line and the literal text before it.
+	layoutFieldPattern = regexp.MustCompile(`([^%]*)(%[ACSZ])`)
+	cityLinePattern    = regexp.MustCompile(`%C[^\n]*`)
+)
+
+// FormatLines returns a validated address in its country's postal order, followed by the country's name in locale
+// ("en" or "es"). Every field that is not empty appears, except the postal code "N/A".
+func FormatLines(address Address, locale string) []string {
+	format, _ := findFormat(address.Country)
+	values := map[string]string{
+		"%A": strings.TrimSpace(address.Line1 + "\n" + address.getLine2()),
+		"%C": address.City,
+		"%S": address.Region,
+	}
+	if !strings.EqualFold(address.PostalCode, noPostalCode) {
+		values["%Z"] = address.PostalCode
+	}
+
+	var lines []string
+	for layoutLine := range strings.SplitSeq(selectLayout(format, address), "\n") {
+		if filled := fillLayoutLine(layoutLine, values); filled != "" {
+			lines = append(lines, strings.Split(filled, "\n")...)
+		}
+	}
+	return append(lines, cmp.Or(format.Names[locale], format.Names["en"], address.Country))
+}
+
+// selectLayout returns a layout with line feeds that has every field, also those that the country does not use.
+func selectLayout(format Format, address Address) string {
+	layout := cmp.Or(format.Layout, "%A%n%C")
+	if !strings.ContainsFunc(address.Line1+address.City, isNonLatinLetter) {
+		layout = cmp.Or(format.LatinLayout, layout)
+	}
+	layout = strings.ReplaceAll(layout, "%n", "\n")
+	if !strings.Contains(layout, "%S") {
+		layout = cityLinePattern.ReplaceAllString(layout, "$0\n%S")
+	}
+	if !strings.Contains(layout, "%Z") {
+		layout += "\n%Z"
+	}
+	return layout
+}
+
+// fillLayoutLine omits an empty field together with its separator, and never starts a line with a separator.
+func fillLayoutLine(layoutLine string, values map[string]string) string {
+	var line strings.Builder
+	for index, match := range layoutFieldPattern.FindAllStringSubmatch(layoutLine, -1) {
+		literal, value := match[1], values[match[2]]
+		if value == "" {
+			continue
+		}
+		if index == 0 || line.Len() > 0 {
+			line.WriteString(literal)
+		}
+		line.WriteString(value)
+	}
+	return line.String()
+}
+
+func isNonLatinLetter(r rune) bool {
+	return unicode.IsLetter(r) && !unicode.In(r, unicode.Latin, unicode.Common)
+}

@@ -70,3 +70,14 @@ export const themes: Record<ColorScheme, Theme> = {
     },
   },
 };
+
+export type TextColor = 'primary' | 'secondary' | Tone;
+
+export function getTextColor(theme: Theme, color: TextColor): string {
+  if (color === 'primary') {
+    return theme.colors.text;
+  }
+  return color === 'secondary'
+    ? theme.colors.secondaryText
+    : theme.tones[color].text;
+}

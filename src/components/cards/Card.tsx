@@ -1,0 +1,70 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing, useTheme, type Tone } from '../../themes';
+import { Touchable } from '../buttons/Touchable';
+
+const STRIPE_WIDTH = 5;
+
+type CardProps = PropsWithChildren<{
+  stripe?: Tone;
+  /** Tints the whole card. */
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+}> &
+  (
+    | { onPress: () => void; label: string }
+    | { onPress?: undefined; label?: undefined }
+  );
+
+export function Card({
+  stripe,
+  tone,
+  style,
+  onPress,
+  label,
+  children,
+}: CardProps) {
+  const { colors, tones } = useTheme();
+  const cardStyle = [
+    styles.card,
+    stripe && styles.withStripe,
+    { backgroundColor: tone ? tones[tone].fill : colors.surface },
+    style,
+  ];
+  const content = (
+    <>
+      {stripe && (
+        <View
+          style={[styles.stripe, { backgroundColor: tones[stripe].stripe }]}
+        />
+      )}
+      {children}
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Touchable
+        role="button"
+        aria-label={label}
+        onPress={onPress}
+        style={cardStyle}
+      >
+        {content}
+      </Touchable>
+    );
+  }
+  return <View style={cardStyle}>{content}</View>;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
+  withStripe: { paddingLeft: spacing.xl },
+  stripe: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: STRIPE_WIDTH,
+  },
+});

@@ -1,0 +1,125 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import {
+  fonts,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type Tone,
+} from '../../themes';
+import type { ButtonAction } from '../buttons/Button';
+import { IconButton } from '../buttons/IconButton';
+import { LinkButton } from '../buttons/LinkButton';
+import { Touchable } from '../buttons/Touchable';
+import { Typography } from '../typography/Typography';
+
+interface BannerProps {
+  message: string;
+  icon: LucideIcon;
+  tone: Tone;
+  title?: string;
+  /** Spans the screen without rounded corners, for a state such as offline. */
+  fullWidth?: boolean;
+  /** Makes the whole banner a button. Do not combine it with `action` or `onDismiss`. */
+  onPress?: () => void;
+  action?: ButtonAction;
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A warning or danger banner is announced when it appears, unless it is a button. */
+export function Banner({
+  message,
+  icon: Icon,
+  tone,
+  title,
+  fullWidth = false,
+  onPress,
+  action,
+  onDismiss,
+  style,
+}: BannerProps) {
+  const { t } = useTranslation();
+  const { text, fill } = useTheme().tones[tone];
+  const spokenText = title ? `${title}. ${message}` : message;
+  const isAlert = (tone === 'danger' || tone === 'warning') && !onPress;
+  useAnnouncement(isAlert ? spokenText : undefined);
+
+  const bannerStyle = [
+    styles.banner,
+    fullWidth ? styles.fullWidth : styles.inset,
+    Boolean(title || action) && styles.topAligned,
+    { backgroundColor: fill },
+    style,
+  ];
+  const content = (
+    <>
+      <Icon size={18} color={text} />
+      <View style={styles.text}>
+        {title ? (
+          <Typography variant="label" color={tone} style={styles.title}>
+            {title}
+          </Typography>
+        ) : null}
+        <Typography
+          role={isAlert ? 'alert' : undefined}
+          variant={title ? 'caption' : 'captionMedium'}
+          color={tone}
+        >
+          {message}
+        </Typography>
+        {action && <LinkButton {...action} tone={tone} style={styles.action} />}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          size={18}
+          color={text}
+          label={t('actions.dismiss')}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Touchable
+        role="button"
+        aria-label={spokenText}
+        onPress={onPress}
+        style={bannerStyle}
+      >
+        {content}
+        <ChevronRight size={18} color={text} />
+      </Touchable>
+    );
+  }
+  return <View style={bannerStyle}>{content}</View>;
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  inset: {
+    minHeight: sizes.touchTarget,
+    padding: spacing.md,
+    borderRadius: radii.input,
+  },
+  fullWidth: { paddingVertical: 10, paddingHorizontal: spacing.gutter },
+  topAligned: { alignItems: 'flex-start' },
+  text: { flex: 1 },
+  title: { fontFamily: fonts.bold },
+  // Negative margins keep a 44-point target without enlarging the banner.
+  action: {
+    alignSelf: 'flex-start',
+    marginTop: -spacing.xs,
+    marginBottom: -10,
+  },
+  dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },
+});

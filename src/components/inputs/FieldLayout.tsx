@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../../themes';
+import { Typography } from '../typography/Typography';
+import { FieldMessage } from './FieldMessage';
+
+export interface FieldProps {
+  label: string;
+  optional?: boolean;
+  /** Replaces `hint`, and is announced. */
+  error?: string;
+  hint?: string;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+interface FieldLayoutProps extends FieldProps, PropsWithChildren {
+  counter?: ReactNode;
+  ref?: Ref<View>;
+}
+
+/** The label above a control, and the error or hint below it. */
+export function FieldLayout({
+  label,
+  optional,
+  error,
+  hint,
+  containerStyle,
+  counter,
+  ref,
+  children,
+}: FieldLayoutProps) {
+  const { t } = useTranslation();
+  const message = error ?? hint;
+
+  return (
+    <View ref={ref} collapsable={false} style={[styles.field, containerStyle]}>
+      <Typography variant="label" style={styles.label}>
+        {label}
+        {optional && (
+          <Typography variant="label" color="secondary">
+            {` ${t('field.optional')}`}
+          </Typography>
+        )}
+      </Typography>
+      {children}
+      {Boolean(message || counter) && (
+        <View style={styles.footer}>
+          <View style={styles.message}>
+            {message ? (
+              <FieldMessage
+                message={message}
+                tone={error ? 'danger' : 'neutral'}
+              />
+            ) : null}
+          </View>
+          {counter}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  label: { paddingHorizontal: 2 },
+  footer: { flexDirection: 'row', gap: spacing.md },
+  message: { flex: 1 },
+});

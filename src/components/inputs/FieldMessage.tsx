@@ -1,0 +1,41 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTheme, type Tone } from '../../themes';
+import { Typography } from '../typography/Typography';
+
+interface FieldMessageProps {
+  message: string;
+  /** `danger` is an error, which is announced; `neutral` is a hint. */
+  tone?: Tone;
+}
+
+export function FieldMessage({ message, tone = 'danger' }: FieldMessageProps) {
+  const { tones } = useTheme();
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
+
+  return (
+    <View style={styles.row}>
+      {tone !== 'neutral' && (
+        <View style={styles.icon}>
+          <CircleAlert size={15} color={tones[tone].text} />
+        </View>
+      )}
+      <Typography
+        role={isError ? 'alert' : undefined}
+        variant="caption"
+        color={tone}
+        style={styles.message}
+      >
+        {message}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: 2 },
+  icon: { paddingTop: 2 },
+  message: { flexShrink: 1 },
+});

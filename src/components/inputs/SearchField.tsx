@@ -1,0 +1,84 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { sizes, useTheme } from '../../themes';
+import { IconButton } from '../buttons/IconButton';
+import { getBoxColors, getThemedInputProps, inputStyles } from './input-styles';
+
+interface SearchFieldProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  maxLength?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  maxLength,
+  style,
+}: SearchFieldProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View
+      style={[
+        inputStyles.box,
+        inputStyles.row,
+        styles.box,
+        getBoxColors(theme, { isFocused }),
+        style,
+      ]}
+    >
+      <Search size={20} color={theme.colors.secondaryText} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        maxLength={maxLength}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        {...getThemedInputProps(theme)}
+        style={[inputStyles.text, styles.input, { color: theme.colors.text }]}
+      />
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          size={18}
+          label={t('actions.clearSearch')}
+          color={theme.colors.secondaryText}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingRight: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 2,
+  },
+});

@@ -1,0 +1,93 @@
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import {
+  StyleSheet,
+  View,
+  type ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useTheme } from '../../themes';
+import { FormScrollView } from './FormScrollView';
+import { KeyboardSafeView } from './KeyboardSafeView';
+
+interface ScreenProps extends PropsWithChildren {
+  /** Fixed above the content: the header, then any full-width banner. */
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false for content that scrolls by itself; it then gets no padding. */
+  scrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  scrollRef?: Ref<ScrollView | null>;
+}
+
+export function Screen({
+  header,
+  footer,
+  scrollable = true,
+  contentStyle,
+  refreshControl,
+  scrollRef,
+  children,
+}: ScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const contentInset = footer ? 0 : insets.bottom;
+
+  return (
+    <KeyboardSafeView
+      hasBottomInset={Boolean(footer)}
+      style={{ backgroundColor: colors.background }}
+    >
+      {header}
+      {scrollable ? (
+        <FormScrollView
+          scrollRef={scrollRef}
+          refreshControl={refreshControl}
+          style={styles.fill}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: contentInset + spacing.xl },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </FormScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            {
+              borderTopColor: colors.border,
+              paddingBottom: insets.bottom + spacing.sm,
+            },
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardSafeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+  },
+});

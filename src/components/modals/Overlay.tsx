@@ -1,0 +1,69 @@
+import type { PropsWithChildren } from 'react';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useEntranceProgress } from '../../hooks/useEntranceProgress';
+import { useTheme } from '../../themes';
+import { KeyboardSafeView } from '../layout/KeyboardSafeView';
+
+interface OverlayProps extends PropsWithChildren {
+  label: string;
+  position: 'center' | 'bottom';
+  /** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+}
+
+/**
+ * The modal layer under a dialog or a sheet. It animates in by itself and
+ * leaves at once, because iOS drops a modal, picker or share sheet that is
+ * presented while another one is still animating out.
+ */
+export function Overlay({ label, position, onClose, children }: OverlayProps) {
+  const { colors } = useTheme();
+  const progress = useEntranceProgress();
+  const entranceOffset = position === 'bottom' ? 240 : 16;
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, progress.get() * 2),
+    transform: [{ translateY: (1 - progress.get()) * entranceOffset }],
+  }));
+
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={onClose}
+    >
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.scrim },
+          backdropStyle,
+        ]}
+      />
+      <KeyboardSafeView hasBottomInset style={styles[position]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, panelStyle]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardSafeView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+  panel: { flexShrink: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,41 @@
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  getTextColor,
+  typography,
+  useTheme,
+  type TextColor,
+  type TypographyVariant,
+} from '../../themes';
+
+const HEADING_VARIANTS: TypographyVariant[] = ['display', 'title', 'heading'];
+
+interface TypographyProps extends TextProps {
+  variant?: TypographyVariant;
+  color?: TextColor;
+  align?: TextStyle['textAlign'];
+}
+
+export function Typography({
+  variant = 'body',
+  color = 'primary',
+  align,
+  style,
+  ...textProps
+}: TypographyProps) {
+  const theme = useTheme();
+  const isHeading = HEADING_VARIANTS.includes(variant);
+
+  return (
+    <Text
+      role={isHeading ? 'heading' : undefined}
+      // Large type scales less, so that one long word still fits a narrow phone.
+      maxFontSizeMultiplier={isHeading ? 1.5 : undefined}
+      style={[
+        typography[variant],
+        { color: getTextColor(theme, color), textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

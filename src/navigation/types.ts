@@ -1,0 +1,46 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignInMode = 'sign-in' | 'create-account';
+
+export type TabParamList = {
+  Queue: undefined;
+  Institutions: undefined;
+  Requests: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignIn: { mode: SignInMode };
+  CompleteProfile: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  NewRequest: undefined;
+  RequestDetail: { requestId: string };
+  DocumentViewer: { documentId: string };
+  EditProfile: undefined;
+  DataUse: undefined;
+  ReviewRequest: { requestId: string };
+  FailedEmails: undefined;
+  InstitutionForm: { institutionId?: string } | undefined;
+  ImportInstitutions: undefined;
+};
+
+export type RootScreenProps<Route extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Route>;
+
+export type TabScreenProps<Route extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Route>,
+    NativeStackScreenProps<RootStackParamList>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -32,13 +32,13 @@ export class ErrorBoundary extends Component<
   PropsWithChildren,
   { hasError: boolean }
 > {
-  state = { hasError: false };
+  override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
   }
 
-  render() {
+  override render() {
     if (this.state.hasError) {
       return <CrashScreen onReset={() => this.setState({ hasError: false })} />;
     }

@@ -1,0 +1,91 @@
+import type { Address, AddressFormat } from '../types/api';
+import { NO_POSTAL_CODE } from './address';
+
+type LayoutValues = Partial<Record<string, string>>;
+
+/** Used until the formats are loaded. */
+const DEFAULT_LAYOUT = '%A%n%C %S %Z';
+
+const LAYOUT_FIELD = /([^%]*)(%[ACSZ])/g;
+const NON_LATIN_LETTER = /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
+
+export function hasNonLatinLetter(text: string): boolean {
+  return NON_LATIN_LETTER.test(text);
+}
+
+/** Returns a layout with line feeds that has every field, also those that the country does not use. */
+export function completeLayout(countryLayout: string): string {
+  let layout = countryLayout.replaceAll('%n', '\n');
+  if (!layout.includes('%S')) {
+    layout = layout.replace(/%C.*/, '$&\n%S');
+  }
+  return layout.includes('%Z') ? layout : `${layout}\n%Z`;
+}
+
+/** Omits an empty field together with its separator, and never starts a line with a separator. */
+function fillLayoutLine(layoutLine: string, values: LayoutValues): string {
+  let line = '';
+  for (const match of layoutLine.matchAll(LAYOUT_FIELD)) {
+    const [, literal = '', field = ''] = match;
+    const value = values[field];
+    if (value) {
+      line += match.index === 0 || line !== '' ? literal + value : value;
+    }
+  }
+  return line;
+}
+
+function fillLayout(
+  address: Address,
+  format: AddressFormat | undefined,
+  streetLines: string[],
+): string[] {
+  const latinLayout = hasNonLatinLetter(address.line1 + address.city)
+    ? undefined
+    : format?.latinLayout;
+  const hasPostalCode = address.postalCode.toUpperCase() !== NO_POSTAL_CODE;
+  const values = {
+    '%A': streetLines.join('\n'),
+    '%C': address.city,
+    '%S': address.region,
+    '%Z': hasPostalCode ? address.postalCode : '',
+  };
+  return completeLayout(latinLayout ?? format?.layout ?? DEFAULT_LAYOUT)
+    .split('\n')
+    .flatMap(layoutLine => fillLayoutLine(layoutLine, values).split('\n'))
+    .filter(line => line !== '');
+}
+
+function listStreetLines({ line1, line2 }: Address): string[] {
+  return line2 ? [line1, line2] : [line1];
+}
+
+/** Returns the lines of `address` in its country's postal order, without the country's name. */
+export function formatAddressLines(
+  address: Address,
+  format: AddressFormat | undefined,
+): string[] {
+  return fillLayout(address, format, listStreetLines(address));
+}
+
+/** Returns both street lines as one: "48 Alder Grove, Flat 2". */
+export function formatStreet(address: Address): string {
+  return listStreetLines(address).join(', ');
+}
+
+/** Returns the city, region and postal code as one line in postal order: "Bristol BS6 5QT". */
+export function formatLocality(
+  address: Address,
+  format: AddressFormat | undefined,
+): string {
+  return fillLayout(address, format, []).join(' ');
+}
+
+/** Falls back to `country`, the ISO code, until the formats are loaded. */
+export function getCountryName(
+  country: string,
+  format: AddressFormat | undefined,
+  language: string,
+): string {
+  return format?.names[language] ?? country;
+}

@@ -1,0 +1,30 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { setHours } from 'date-fns/setHours';
+
+/** A day in the form `YYYY-MM-DD`. It has no time zone, and its text order is its time order. */
+export type CalendarDate = string;
+
+export interface CalendarDateRange {
+  earliest: CalendarDate;
+  latest: CalendarDate;
+}
+
+export const MAX_DAYS_IN_PAST = 90;
+export const MAX_DAYS_AHEAD = 180;
+const NOON = 12;
+
+/** Returns the day on which `instant` falls in the phone's time zone. */
+export function toCalendarDate(instant: Date): CalendarDate {
+  return format(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the inclusive bounds of an effective date that is chosen at `now`. */
+export function getEffectiveDateRange(now: Date): CalendarDateRange {
+  // Noon exists on every day, whereas a daylight-saving change can skip the hours around midnight.
+  const today = setHours(now, NOON);
+  return {
+    earliest: toCalendarDate(addDays(today, -MAX_DAYS_IN_PAST)),
+    latest: toCalendarDate(addDays(today, MAX_DAYS_AHEAD)),
+  };
+}

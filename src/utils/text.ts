@@ -1,0 +1,76 @@
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+const WHITE_SPACE = /\p{White_Space}/u;
+const INVISIBLE_CHARACTER = /[\p{White_Space}\p{Cf}]/u;
+const CONTROL_CHARACTER = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
+const DECIMAL_DIGIT = /\p{Nd}/u;
+const DOTLESS_I = '\u0131';
+
+function trimMatching(text: string, character: RegExp): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && character.test(text.charAt(start))) {
+    start += 1;
+  }
+  while (end > start && character.test(text.charAt(end - 1))) {
+    end -= 1;
+  }
+  return text.slice(start, end);
+}
+
+/** Trims white space and format characters, such as the direction marks around pasted text. */
+export function trimInvisible(text: string): string {
+  return trimMatching(text, INVISIBLE_CHARACTER);
+}
+
+/**
+ * Returns `text` in NFC, trimmed of Unicode white space, with a line feed for each line break.
+ * Text without a visible character becomes empty.
+ */
+export function normalizeParagraphs(text: string): string {
+  if (trimInvisible(text) === '') {
+    return '';
+  }
+  const withLineFeeds = text.replace(LINE_BREAK, '\n');
+  return trimMatching(withLineFeeds, WHITE_SPACE).normalize('NFC');
+}
+
+/** Returns `text` in NFC, trimmed, with each run of line breaks and tabs replaced by one space. */
+export function normalizeLine(text: string): string {
+  return normalizeParagraphs(text).replace(/[\n\t]+/g, ' ');
+}
+
+/** Reports a control character other than line feed and tab, or an unpaired surrogate. */
+export function hasControlCharacter(normalizedText: string): boolean {
+  return CONTROL_CHARACTER.test(normalizedText);
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/**
+ * Returns a key that is equal for two strings exactly when their full Unicode case foldings are.
+ * The round trip through upper case expands ß and ligatures; only dotless i must be kept out of it.
+ */
+export function foldCase(text: string): string {
+  return text
+    .normalize('NFD')
+    .split(DOTLESS_I)
+    .map(part => part.toLowerCase().toUpperCase().toLowerCase())
+    .join(DOTLESS_I)
+    .replace(/ς/g, 'σ')
+    .normalize('NFC');
+}
+
+/** Replaces the decimal digits of every script with ASCII digits. */
+export function convertDigitsToAscii(text: string): string {
+  return text.replace(/\p{Nd}/gu, digit => {
+    // Unicode encodes each script's digits as ten consecutive code points that start at zero.
+    const codePoint = digit.codePointAt(0) ?? 0;
+    let offset = 0;
+    while (DECIMAL_DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) {
+      offset += 1;
+    }
+    return String(offset % 10);
+  });
+}

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 
 /** A day in the form `YYYY-MM-DD`. It has no time zone, and its text order is its time order. */
@@ -19,10 +20,14 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return format(instant, 'yyyy-MM-dd');
 }
 
+/** Returns local noon of `date`, since a daylight-saving change can skip the hours around midnight. */
+export function toLocalNoon(date: CalendarDate): Date {
+  return setHours(parseISO(date), NOON);
+}
+
 /** Returns the inclusive bounds of an effective date that is chosen at `now`. */
 export function getEffectiveDateRange(now: Date): CalendarDateRange {
-  // Noon exists on every day, whereas a daylight-saving change can skip the hours around midnight.
-  const today = setHours(now, NOON);
+  const today = toLocalNoon(toCalendarDate(now));
   return {
     earliest: toCalendarDate(addDays(today, -MAX_DAYS_IN_PAST)),
     latest: toCalendarDate(addDays(today, MAX_DAYS_AHEAD)),

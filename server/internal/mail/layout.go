@@ -1,0 +1,68 @@
+package mail
+
+import (
+	"embed"
+	"fmt"
+	htmltemplate "html/template"
+	"strings"
+	texttemplate "text/template"
+
+	"readdress.app/server/internal/locale"
+)
+
+// Content is what an email says. Every string is plain text: Compose escapes it for HTML.
+type Content struct {
+	Locale  locale.Locale
+	Subject string
+	Heading string
+	Blocks  []Block
+	// Footer says why the recipient got the email.
+	Footer string
+}
+
+// Block is one element of the body. Exactly one field is set.
+type Block struct {
+	Paragraph  string
+	Subheading string
+	// Code is a value to type or read aloud, set large.
+	Code string
+	// Note is set apart from the body, with its line breaks kept.
+	Note   string
+	Facts  []Fact
+	Button *Button
+}
+
+// Fact is a labelled value of one or more lines.
+type Fact struct {
+	Label      string
+	Lines      []string
+	Emphasized bool
+}
+
+// Button is the email's link. Its URL is also printed, so that the recipient can check the host.
+type Button struct {
+	Label string
+	URL   string
+}
+
+//go:embed templates
+var templateFiles embed.FS
+
+var (
+	htmlLayout = htmltemplate.Must(htmltemplate.New("layout.html.tmpl").
+			Funcs(htmltemplate.FuncMap{"split": strings.Split}).
+			ParseFS(templateFiles, "templates/layout.html.tmpl"))
+	textLayout = texttemplate.Must(texttemplate.ParseFS(templateFiles, "templates/layout.txt.tmpl"))
+)
+
+// Compose renders content as HTML and as plain text. The HTML loads no remote resource.
+func Compose(recipient string, content Content) (Message, error) {
+	var htmlBody, textBody strings.Builder
+	if err := htmlLayout.Execute(&htmlBody, content); err != nil {
+		return Message{}, fmt.Errorf("render HTML email: %w", err)
+	}
+	if err := textLayout.Execute(&textBody, content); err != nil {
+		return Message{}, fmt.Errorf("render plain-text email: %w", err)
+	}
+	return Message{To: recipient, Subject: content.Subject, Text: textBody.String(), HTML: htmlBody.String()}, nil
+}

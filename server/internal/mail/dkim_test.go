@@ -31,7 +31,7 @@ func generateDKIMKeys(t *testing.T) map[string]crypto.Signer {
 	}
 	return map[string]crypto.Signer{
 		"v=DKIM1; k=rsa; p=" + base64.StdEncoding.EncodeToString(x509.MarshalPKCS1PublicKey(&rsaKey.PublicKey)): rsaKey,
-		"v=DKIM1; k=ed25519; p=" + base64.StdEncoding.EncodeToString(ed25519PublicKey): ed25519Key,
+		"v=DKIM1; k=ed25519; p=" + base64.StdEncoding.EncodeToString(ed25519PublicKey):                          ed25519Key,
 	}
 }
 

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toApiError } from '../services/api/api-error';
+import type { FieldErrorCode } from '../types/api';
+
+/** The app's own text for each error code. A code from a newer server gets the generic text. */
+export function useErrorText() {
+  const { t } = useTranslation('errors');
+  return useMemo(
+    () => ({
+      /** `error` is an `ApiError` or any caught value. */
+      getErrorText: (error: unknown): string =>
+        t([`codes.${toApiError(error).code}`, 'codes.internal']),
+      getFieldErrorText: (code: FieldErrorCode): string =>
+        t([`fields.${code}`, 'fields.invalid']),
+    }),
+    [t],
+  );
+}

@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import {
+  useGetLastApprovedRequestQuery,
+  useGetRequestQuery,
+  useListRequestsInfiniteQuery,
+} from '../redux/api';
+import { useAppSelector } from '../redux/hooks';
+import { isAccessError } from '../services/api/api-error';
+
+// Each hook returns the persisted copy until the server has answered.
+
+export function useRequestList() {
+  const {
+    data,
+    error,
+    hasNextPage,
+    isFetching,
+    isFetchingNextPage,
+    fetchNextPage,
+    refetch,
+  } = useListRequestsInfiniteQuery();
+  const cached = useAppSelector(state => state.requestCache.list);
+  const requests = useMemo(
+    () => data?.pages.flatMap(page => page.items) ?? cached,
+    [data, cached],
+  );
+
+  return {
+    requests,
+    openRequest: requests?.find(
+      ({ status }) => status === 'pending' || status === 'in_review',
+    ),
+    error,
+    isFetchingNextPage,
+    refetch,
+    loadNextPage() {
+      if (hasNextPage && !isFetching) {
+        fetchNextPage();
+      }
+    },
+  };
+}
+
+export function useRequestDetail(requestId: string) {
+  const { currentData, error, refetch } = useGetRequestQuery(requestId, {
+    refetchOnMountOrArgChange: true,
+  });
+  const cached = useAppSelector(state =>
+    state.requestCache.details.find(({ id }) => id === requestId),
+  );
+  const request = isAccessError(error) ? undefined : (currentData ?? cached);
+  return { request, error, refetch };
+}
+
+export function useLastApprovedRequest() {
+  const { data, isLoading } = useGetLastApprovedRequestQuery();
+  const cached = useAppSelector(state => state.requestCache.lastApproved);
+  return {
+    request: (data ?? cached)?.request,
+    isLoading: isLoading && cached === undefined,
+  };
+}

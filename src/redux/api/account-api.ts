@@ -1,0 +1,35 @@
+import type { PushRegistration, User, UserUpdate } from '../../types/api';
+import type { ThunkExtra } from '../thunk-extra';
+import { baseApi } from './base-api';
+
+export const accountApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getUser: build.query<User, void>({
+      query: () => ({ url: '/me' }),
+      providesTags: ['User'],
+    }),
+    updateUser: build.mutation<User, UserUpdate>({
+      query: data => ({ method: 'PATCH', url: '/me', data }),
+    }),
+    setPushToken: build.mutation<void, PushRegistration>({
+      query: data => ({ method: 'PUT', url: '/me/push-token', data }),
+    }),
+    /** Resolves to the URI of the downloaded ZIP file. */
+    exportUserData: build.mutation<string, void>({
+      queryFn: (_argument, { extra, signal }) =>
+        (extra as ThunkExtra).client.downloadFile({
+          url: '/me/export',
+          cacheFileName: 'readdress-data.zip',
+          bypassCache: true,
+          signal,
+        }),
+    }),
+  }),
+});
+
+export const {
+  useGetUserQuery,
+  useUpdateUserMutation,
+  useSetPushTokenMutation,
+  useExportUserDataMutation,
+} = accountApi;

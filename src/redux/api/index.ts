@@ -1,0 +1,6 @@
+export * from './account-api';
+export * from './base-api';
+export * from './institution-api';
+export * from './reference-api';
+export * from './request-api';
+export * from './review-api';

@@ -1,0 +1,94 @@
+import type { LocalFile } from '../../services/files/types';
+import type {
+  AdminInstitution,
+  AdminInstitutionPage,
+  ImportResult,
+  InstitutionCreation,
+  InstitutionUpdate,
+  NoticeCount,
+  NoticeRevocation,
+} from '../../types/api';
+import type { ThunkExtra } from '../thunk-extra';
+import { baseApi, cursorPaging, type PageCursor } from './base-api';
+
+/** The queries that show an institution's name, state or email address. */
+export const institutionTags = [
+  'Institutions',
+  'FailedNotifications',
+  'Request',
+] as const;
+
+export const institutionApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listAdminInstitutions: build.infiniteQuery<
+      AdminInstitutionPage,
+      { query?: string },
+      PageCursor
+    >({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: '/admin/institutions',
+        params: { ...queryArg, cursor },
+      }),
+      providesTags: ['Institutions'],
+    }),
+    getInstitution: build.query<AdminInstitution, string>({
+      query: id => ({ url: `/admin/institutions/${id}` }),
+      providesTags: ['Institutions'],
+    }),
+    createInstitution: build.mutation<AdminInstitution, InstitutionCreation>({
+      query: data => ({ method: 'POST', url: '/admin/institutions', data }),
+      invalidatesTags: ['Institutions'],
+    }),
+    updateInstitution: build.mutation<
+      AdminInstitution,
+      InstitutionUpdate & { id: string }
+    >({
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/admin/institutions/${id}`,
+        data,
+      }),
+      invalidatesTags: institutionTags,
+    }),
+    importInstitutions: build.mutation<
+      ImportResult,
+      { file: LocalFile; dryRun: boolean }
+    >({
+      queryFn: ({ file, dryRun }, { extra, signal }) =>
+        (extra as ThunkExtra).client.uploadFile<ImportResult>({
+          url: '/admin/institutions/import',
+          params: { dryRun },
+          file,
+          signal,
+        }),
+      invalidatesTags: (_result, _error, { dryRun }) =>
+        dryRun ? [] : institutionTags,
+    }),
+    countMisdirectedNotices: build.query<NoticeCount, string>({
+      query: id => ({ url: `/admin/institutions/${id}/misdirected-notices` }),
+      providesTags: ['Institutions'],
+    }),
+    revokeMisdirectedNotices: build.mutation<
+      NoticeCount,
+      NoticeRevocation & { id: string }
+    >({
+      query: ({ id, ...data }) => ({
+        method: 'POST',
+        url: `/admin/institutions/${id}/misdirected-notices/revoke`,
+        data,
+      }),
+      invalidatesTags: [...institutionTags, 'Queue'],
+    }),
+  }),
+});
+
+export const {
+  useListAdminInstitutionsInfiniteQuery,
+  useGetInstitutionQuery,
+  useCreateInstitutionMutation,
+  useUpdateInstitutionMutation,
+  useImportInstitutionsMutation,
+  useCountMisdirectedNoticesQuery,
+  useRevokeMisdirectedNoticesMutation,
+} = institutionApi;

@@ -1,0 +1,45 @@
+import type {
+  AddressFormat,
+  AddressFormatList,
+  Institution,
+  InstitutionPage,
+} from '../../types/api';
+import { baseApi, type PageCursor } from './base-api';
+
+const institutionPageSize = 5000;
+
+export const referenceApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    /** Reads every page, so that the form can search offline. */
+    listInstitutions: build.query<Institution[], void>({
+      async queryFn(_argument, _api, _options, baseQuery) {
+        let institutions: Institution[] = [];
+        let cursor: PageCursor = null;
+        do {
+          const { data, error } = await baseQuery({
+            url: '/institutions',
+            params: { cursor, limit: institutionPageSize },
+          });
+          if (error) {
+            return { error };
+          }
+          const page = data as InstitutionPage;
+          institutions = institutions.concat(page.items);
+          cursor = page.nextCursor;
+        } while (cursor !== null);
+        return { data: institutions };
+      },
+      providesTags: ['Institutions'],
+    }),
+    listAddressFormats: build.query<AddressFormat[], void>({
+      query: () => ({ url: '/address-formats' }),
+      transformResponse: (list: AddressFormatList) => list.items,
+      // The formats change only with a server release, so only a failed load is repeated.
+      providesTags: (_formats, error) => (error ? ['AddressFormats'] : []),
+      keepUnusedDataFor: Infinity,
+    }),
+  }),
+});
+
+export const { useListInstitutionsQuery, useListAddressFormatsQuery } =
+  referenceApi;

@@ -1,0 +1,29 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { baseApi } from './api';
+import { networkSlice } from './network-slice';
+import { persistSlice, type Storages } from './persistence';
+import { referenceCacheSlice } from './reference-cache-slice';
+import { requestCacheSlice } from './request-cache-slice';
+import { sessionSlice } from './session-slice';
+import { settingsSlice } from './settings-slice';
+
+export function createRootReducer(storages: Storages) {
+  return combineReducers({
+    [baseApi.reducerPath]: baseApi.reducer,
+    network: networkSlice.reducer,
+    settings: persistSlice('settings', storages.device, settingsSlice.reducer),
+    session: persistSlice('session', storages.user, sessionSlice.reducer, {
+      whitelist: ['user'],
+    }),
+    requestCache: persistSlice(
+      'requestCache',
+      storages.user,
+      requestCacheSlice.reducer,
+    ),
+    referenceCache: persistSlice(
+      'referenceCache',
+      storages.user,
+      referenceCacheSlice.reducer,
+    ),
+  });
+}

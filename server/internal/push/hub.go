@@ -1,0 +1,128 @@
+package push
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"sync"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgxlisten"
+
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+const reconnectDelay = time.Second
+
+// Hub listens for the events of every replica, and passes them to this replica's subscriptions.
+type Hub struct {
+	dependencies Dependencies
+	registry     *registry
+	// started is closed once the first LISTEN is in effect, and stopped once Run has finished listening.
+	started   chan struct{}
+	startOnce sync.Once
+	stopped   chan struct{}
+}
+
+// NewHub returns a Hub that accepts subscriptions while Run is running.
+func NewHub(dependencies Dependencies) *Hub {
+	return &Hub{
+		dependencies: dependencies,
+		registry:     newRegistry(),
+		started:      make(chan struct{}),
+		stopped:      make(chan struct{}),
+	}
+}
+
+// Run listens on its own database connection until ctx ends, and then ends every subscription.
+func (h *Hub) Run(ctx context.Context) {
+	listener := &pgxlisten.Listener{
+		Connect: func(ctx context.Context) (*pgx.Conn, error) {
+			return pgx.ConnectConfig(ctx, h.dependencies.Database.Pool.Config().ConnConfig)
+		},
+		LogError:       h.logListenerError,
+		ReconnectDelay: reconnectDelay,
+	}
+	listener.Handle(channelName, channelHandler{h})
+	h.logListenerError(ctx, listener.Listen(ctx))
+	close(h.stopped)
+	h.registry.endAllSubscriptions(ErrEventsMissed)
+}
+
+// Subscribe returns a subscription to principal's events. The caller must pass it to Unsubscribe.
+func (h *Hub) Subscribe(ctx context.Context, principal auth.Principal) (*Subscription, error) {
+	select {
+	case <-h.started:
+	case <-ctx.Done():
+		return nil, fmt.Errorf("wait for the listener: %w", ctx.Err())
+	}
+	subscription := h.registry.addSubscription(principal)
+	if err := h.checkSubscriber(ctx, principal); err != nil {
+		h.Unsubscribe(subscription)
+		return nil, err
+	}
+	return subscription, nil
+}
+
+// Unsubscribe releases subscription.
+func (h *Hub) Unsubscribe(subscription *Subscription) {
+	h.registry.endSubscription(subscription, ErrEventsMissed)
+}
+
+// CheckExpiry returns ErrSessionEnded once the subscription's session has expired, which no trigger announces.
+func (h *Hub) CheckExpiry(subscription *Subscription) error {
+	if !h.dependencies.Now().Before(subscription.principal.SessionExpiresAt) {
+		return ErrSessionEnded
+	}
+	return nil
+}
+
+// checkSubscriber detects what changed between principal's authentication and its registration.
+func (h *Hub) checkSubscriber(ctx context.Context, principal auth.Principal) error {
+	select {
+	case <-h.stopped:
+		return ErrEventsMissed
+	default:
+	}
+	role, err := h.dependencies.Database.GetSubscriberRole(ctx, principal.SessionID)
+	switch {
+	case postgres.IsNotFound(err):
+		return ErrSessionEnded
+	case err != nil:
+		return fmt.Errorf("read the subscriber's session: %w", err)
+	case (role == db.UserRoleAdmin) != principal.IsAdmin:
+		return ErrEventsMissed
+	default:
+		return nil
+	}
+}
+
+func (h *Hub) logListenerError(ctx context.Context, err error) {
+	if ctx.Err() == nil {
+		h.dependencies.Logger.WarnContext(ctx, "live event listener failed", "error", err)
+	}
+}
+
+// channelHandler keeps pgxlisten's callbacks out of Hub's exported methods.
+type channelHandler struct{ hub *Hub }
+
+// HandleBacklog runs after each LISTEN. Events published while the connection was down are lost, so existing
+// clients are made to reconnect and refetch.
+func (c channelHandler) HandleBacklog(context.Context, string, *pgx.Conn) error {
+	c.hub.registry.endAllSubscriptions(ErrEventsMissed)
+	c.hub.startOnce.Do(func() { close(c.hub.started) })
+	return nil
+}
+
+func (c channelHandler) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
+	var received envelope
+	if err := json.Unmarshal([]byte(notification.Payload), &received); err != nil {
+		return fmt.Errorf("decode live event: %w", err)
+	}
+	c.hub.registry.dispatchEnvelope(received)
+	return nil
+}

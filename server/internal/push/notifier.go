@@ -1,0 +1,154 @@
+package push
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+const (
+	queueCapacity   = 4096
+	deliveryTimeout = 5 * time.Second
+)
+
+// Dependencies are what a Notifier and a Hub need. A Hub does not use Sender.
+type Dependencies struct {
+	Database *postgres.Database
+	Sender   Sender
+	Now      func() time.Time
+	Logger   *slog.Logger
+}
+
+// Notifier announces committed changes. Its Publish and Push methods only queue, so they never block or fail:
+// an announcement that cannot be delivered is logged and dropped.
+type Notifier struct {
+	dependencies Dependencies
+	// Pushes have their own queue, so that a slow Sender does not delay live updates.
+	envelopes chan envelope
+	pushes    chan queuedPush
+}
+
+type queuedPush struct {
+	payload    Payload
+	listTokens func(ctx context.Context) ([]string, error)
+}
+
+// NewNotifier returns a Notifier that delivers while Run is running.
+func NewNotifier(dependencies Dependencies) *Notifier {
+	return &Notifier{
+		dependencies: dependencies,
+		envelopes:    make(chan envelope, queueCapacity),
+		pushes:       make(chan queuedPush, queueCapacity),
+	}
+}
+
+// PublishRequestChange tells the request's owner and every admin to refetch it.
+func (n *Notifier) PublishRequestChange(ctx context.Context, requestID, ownerID uuid.UUID) {
+	event := Event{Type: EventRequestChanged, RequestID: requestID}
+	enqueue(ctx, n.dependencies.Logger, n.envelopes, envelope{Event: event, UserID: ownerID, ToAdmins: true})
+}
+
+// PublishInstitutionsChange tells every client to refetch the institutions.
+func (n *Notifier) PublishInstitutionsChange(ctx context.Context) {
+	event := Event{Type: EventInstitutionsChanged}
+	enqueue(ctx, n.dependencies.Logger, n.envelopes, envelope{Event: event, ToEveryone: true})
+}
+
+// PushToAdmins sends a push to every device of every admin.
+func (n *Notifier) PushToAdmins(ctx context.Context, kind Kind, requestID uuid.UUID) {
+	enqueue(ctx, n.dependencies.Logger, n.pushes, queuedPush{
+		payload: Payload{Kind: kind, RequestID: requestID},
+		listTokens: func(ctx context.Context) ([]string, error) {
+			return n.dependencies.Database.ListAdminPushTokens(ctx, n.dependencies.Now())
+		},
+	})
+}
+
+// PushToUser sends a push to every device of one user.
+func (n *Notifier) PushToUser(ctx context.Context, userID uuid.UUID, kind Kind, requestID uuid.UUID) {
+	enqueue(ctx, n.dependencies.Logger, n.pushes, queuedPush{
+		payload: Payload{Kind: kind, RequestID: requestID},
+		listTokens: func(ctx context.Context) ([]string, error) {
+			params := db.ListUserPushTokensParams{UserID: userID, Now: n.dependencies.Now()}
+			return n.dependencies.Database.ListUserPushTokens(ctx, params)
+		},
+	})
+}
+
+// Run delivers each queue in order. Once ctx ends, it delivers the remainder for at most deliveryTimeout.
+func (n *Notifier) Run(ctx context.Context) {
+	deliveryCtx, cancelDelivery := context.WithCancel(context.WithoutCancel(ctx))
+	defer cancelDelivery()
+	context.AfterFunc(ctx, func() { time.AfterFunc(deliveryTimeout, cancelDelivery) })
+
+	var consumers sync.WaitGroup
+	consumers.Go(func() {
+		consumeBatches(ctx, n.envelopes, func(batch []envelope) { n.publishBatch(deliveryCtx, batch) })
+	})
+	consumers.Go(func() {
+		consumeBatches(ctx, n.pushes, func(batch []queuedPush) { n.sendBatch(deliveryCtx, batch) })
+	})
+	consumers.Wait()
+}
+
+func (n *Notifier) publishBatch(ctx context.Context, batch []envelope) {
+	ctx, cancel := context.WithTimeout(ctx, deliveryTimeout)
+	defer cancel()
+	if err := publishEnvelopes(ctx, n.dependencies.Database, batch); err != nil {
+		n.dependencies.Logger.WarnContext(ctx, "live events dropped", "count", len(batch), "error", err)
+	}
+}
+
+func (n *Notifier) sendBatch(ctx context.Context, batch []queuedPush) {
+	for _, item := range batch {
+		if err := n.sendPush(ctx, item); err != nil {
+			n.dependencies.Logger.WarnContext(ctx, "push dropped", "kind", item.payload.Kind, "error", err)
+		}
+	}
+}
+
+func (n *Notifier) sendPush(ctx context.Context, item queuedPush) error {
+	ctx, cancel := context.WithTimeout(ctx, deliveryTimeout)
+	defer cancel()
+	tokens, err := item.listTokens(ctx)
+	if err != nil {
+		return fmt.Errorf("list push tokens: %w", err)
+	}
+	if len(tokens) == 0 {
+		return nil
+	}
+	return n.dependencies.Sender.Send(ctx, tokens, item.payload)
+}
+
+func enqueue[Item any](ctx context.Context, logger *slog.Logger, queue chan<- Item, item Item) {
+	select {
+	case queue <- item:
+	default:
+		logger.WarnContext(ctx, "announcement dropped: the queue is full")
+	}
+}
+
+// consumeBatches passes everything that is waiting in queue to deliver, until ctx has ended and queue is empty.
+func consumeBatches[Item any](ctx context.Context, queue <-chan Item, deliver func([]Item)) {
+	for ctx.Err() == nil || len(queue) > 0 {
+		var batch []Item
+		select {
+		case item := <-queue:
+			batch = append(batch, item)
+		case <-ctx.Done():
+		}
+		for range len(queue) {
+			batch = append(batch, <-queue)
+		}
+		if len(batch) > 0 {
+			deliver(batch)
+		}
+	}
+}

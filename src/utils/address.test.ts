@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { addressFormats, getAddressFormat } from '../../test/address-formats';
+import { arbitraryText, assertProperty } from '../../test/properties';
+import addressPairs from '../../testdata/address-pairs.json';
+import { ADDRESS_FIELDS, isSameAddress, isUnusualPostalCode } from './address';
+
+const arbitraryAddress = fc.record({
+  line1: arbitraryText,
+  line2: arbitraryText,
+  city: arbitraryText,
+  region: arbitraryText,
+  postalCode: arbitraryText,
+  country: fc.constantFrom('GB', 'JP'),
+});
+const arbitraryField = fc.constantFrom(...ADDRESS_FIELDS);
+
+describe('isSameAddress', () => {
+  it.each(addressPairs)('agrees with the server: $note', pair => {
+    expect(isSameAddress(pair.current, pair.new)).toBe(
+      pair.expected === 'same',
+    );
+  });
+
+  it('ignores case, composition and surrounding white space in any field', () => {
+    assertProperty(
+      fc.property(arbitraryAddress, arbitraryField, (address, field) => {
+        const variant = ` ${address[field].toLowerCase().normalize('NFD')}\n`;
+        expect(isSameAddress(address, { ...address, [field]: variant })).toBe(
+          true,
+        );
+      }),
+    );
+  });
+
+  it('detects an added character in any field', () => {
+    assertProperty(
+      fc.property(arbitraryAddress, arbitraryField, (address, field) => {
+        const variant = `${address[field]}7`;
+        expect(isSameAddress(address, { ...address, [field]: variant })).toBe(
+          false,
+        );
+      }),
+    );
+  });
+});
+
+describe('isUnusualPostalCode', () => {
+  it.each([
+    ['GB', 'ec1y8sy'],
+    ['IN', '110 001'],
+    ['JP', '１５４－００２３'],
+    ['SA', '١١٥٦٤'],
+    ['SE', '114\u00a055'],
+    ['US', '22162\u20131010'],
+    ['US', ''],
+    ['QA', 'N/A'],
+  ])('gives no hint in %s for "%s"', (country, postalCode) => {
+    expect(isUnusualPostalCode(postalCode, getAddressFormat(country))).toBe(
+      false,
+    );
+  });
+
+  it('gives a hint for a code that does not fit the country', () => {
+    expect(isUnusualPostalCode('9501', getAddressFormat('US'))).toBe(true);
+  });
+
+  it('gives no hint for the example that the hint shows', () => {
+    const formatsWithUnusualExample = addressFormats.filter(format =>
+      isUnusualPostalCode(format.postalCodeExample ?? '', format),
+    );
+    expect(formatsWithUnusualExample).toEqual([]);
+  });
+});

@@ -1,0 +1,89 @@
+import { addressFormats } from '../../test/address-formats';
+import addressCases from '../../testdata/addresses.json';
+import emailCases from '../../testdata/emails.json';
+import phoneCases from '../../testdata/phones.json';
+import {
+  createAddressSchema,
+  createEffectiveDateSchema,
+  emailSchema,
+  findFieldError,
+  phoneSchema,
+  profileSchema,
+  rejectNoteSchema,
+} from './schemas';
+
+describe('createAddressSchema', () => {
+  const schema = createAddressSchema(
+    addressFormats.map(format => format.country),
+  );
+
+  it.each(addressCases)('agrees with the server: $note', testCase => {
+    const { address, field } = testCase;
+    const result = schema.safeParse({ ...address, line2: address.line2 ?? '' });
+    expect(result.error?.issues.map(issue => issue.path.join())).toEqual(
+      field && [field],
+    );
+  });
+});
+
+describe('phoneSchema', () => {
+  it.each(phoneCases)('agrees with the server: $note', testCase => {
+    expect(phoneSchema.safeParse(testCase.input).data ?? null).toBe(
+      testCase.expected,
+    );
+  });
+});
+
+describe('emailSchema', () => {
+  it.each(emailCases)('agrees with the server: $note', testCase => {
+    expect(emailSchema.safeParse(testCase.input).data ?? null).toBe(
+      testCase.expected,
+    );
+  });
+});
+
+describe('profileSchema', () => {
+  it('outputs normalized values', () => {
+    expect(
+      profileSchema.parse({ fullName: ' Ana\nRuiz ', phone: '555 01 99' }),
+    ).toEqual({ fullName: 'Ana Ruiz', phone: '5550199' });
+  });
+
+  it('reports each refused field', () => {
+    const result = profileSchema.safeParse({ fullName: '', phone: '12' });
+    expect(result.error?.issues).toMatchObject([
+      { path: ['fullName'], message: 'required' },
+      { path: ['phone'], message: 'invalid' },
+    ]);
+  });
+});
+
+describe('rejectNoteSchema', () => {
+  it.each([
+    ['white space', ' \n ', 'required'],
+    ['9 characters and padding', ' 123456789 ', 'too_short'],
+    ['10 characters', '1234567890', undefined],
+    ['1000 code points', '🏠'.repeat(1000), undefined],
+    ['1001 characters', 'a'.repeat(1001), 'too_long'],
+    ['a control character', 'Page cut\u0000off', 'invalid_characters'],
+  ])('checks a note of %s', (_description, note, expected) => {
+    expect(findFieldError(rejectNoteSchema, note)).toBe(expected);
+  });
+});
+
+describe('createEffectiveDateSchema', () => {
+  const schema = createEffectiveDateSchema({
+    earliest: '2026-10-12',
+    latest: '2027-07-09',
+  });
+
+  it.each([
+    ['', 'required'],
+    ['2026-10-11', 'too_early'],
+    ['2026-10-12', undefined],
+    ['2027-07-09', undefined],
+    ['2027-07-10', 'too_late'],
+  ])('gives "%s" the error %s', (date, expected) => {
+    expect(findFieldError(schema, date)).toBe(expected);
+  });
+});

@@ -5,7 +5,7 @@ export interface SignInWebViewProps {
   url: string;
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
-  /** Receives each same-origin URL that the view navigates to, once per change of URL. */
+  /** Receives each same-origin URL that the view navigates to, once. */
   onNavigate: (url: string) => void;
   /** Called when a page has loaded. */
   onLoad: () => void;

@@ -1,0 +1,95 @@
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import { downloadToCache } from './native-download';
+import {
+  createUniqueFileName,
+  ensureDirectory,
+  getPickedDirectory,
+  joinPath,
+  removePath,
+  toFilePath,
+  toFileUri,
+} from './native-file-system';
+import type { DownloadResult, FileService } from './types';
+
+const { fs } = ReactNativeBlobUtil;
+
+interface ActiveDownload {
+  userId: string;
+  controller: AbortController;
+  result: Promise<DownloadResult>;
+}
+
+/** Drafts are kept out of the cache directory, which the system may empty. */
+function getDraftPath(relativePath: string): string {
+  return joinPath(fs.dirs.DocumentDir, 'drafts', ...relativePath.split('/'));
+}
+
+function getDownloadDirectory(userId: string): string {
+  return joinPath(fs.dirs.CacheDir, 'downloads', userId);
+}
+
+export function createNativeFiles(): FileService {
+  const activeDownloads = new Set<ActiveDownload>();
+
+  async function cancelDownloads(userId: string): Promise<void> {
+    const downloads = [...activeDownloads].filter(
+      download => download.userId === userId,
+    );
+    downloads.forEach(download => download.controller.abort());
+    await Promise.allSettled(downloads.map(download => download.result));
+  }
+
+  return {
+    async moveToDraft(userId, file) {
+      const relativePath = `${userId}/${createUniqueFileName(file.name)}`;
+      await ensureDirectory(getDraftPath(userId));
+      await fs.mv(toFilePath(file.uri), getDraftPath(relativePath));
+      return relativePath;
+    },
+
+    getFileUri: relativePath => toFileUri(getDraftPath(relativePath)),
+    hasFile: async relativePath => fs.exists(getDraftPath(relativePath)),
+    removeFile: async relativePath => removePath(getDraftPath(relativePath)),
+    discardPickedFile: async file => removePath(toFilePath(file.uri)),
+
+    async removeUserFiles(userId) {
+      await cancelDownloads(userId);
+      await Promise.all(
+        [
+          getDraftPath(userId),
+          getDownloadDirectory(userId),
+          getPickedDirectory(),
+        ].map(removePath),
+      );
+    },
+
+    createUploadPart: async ({ uri, name, mimeType }) => ({
+      uri,
+      name,
+      type: mimeType,
+    }),
+
+    async downloadFile(request) {
+      const { userId, signal } = request;
+      if (signal?.aborted) {
+        return { status: 'cancelled' };
+      }
+      const controller = new AbortController();
+      const abortDownload = () => controller.abort();
+      const result = downloadToCache(
+        request,
+        getDownloadDirectory(userId),
+        controller.signal,
+      );
+      const download = { userId, controller, result };
+      activeDownloads.add(download);
+      signal?.addEventListener('abort', abortDownload);
+      try {
+        return await result;
+      } finally {
+        activeDownloads.delete(download);
+        signal?.removeEventListener('abort', abortDownload);
+      }
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { readNativeConfig } from './config/native-config';
+import { NativeDatePicker } from './date-picker/NativeDatePicker';
+import { createNativeFiles } from './files/native-files';
+import { nativeHaptics } from './haptics/native-haptics';
+import { nativeLocale } from './locale/native-locale';
+import { createNativeNetworkMonitor } from './network/native-network';
+import { createNativeNotifications } from './notifications/native-notifications';
+import { NativePdfView } from './pdf/NativePdfView';
+import { nativePermissions } from './permissions/native-permissions';
+import { pickCsvFile, pickDocument } from './pickers/native-document-picker';
+import { capturePhoto, pickPhoto } from './pickers/native-photo-picker';
+import { nativeRandom } from './random/native-random';
+import type { Services } from './services';
+import { nativeShare } from './share/native-share';
+import { NativeSignInWebView } from './sign-in/NativeSignInWebView';
+import { nativeSplashScreen } from './splash-screen/native-splash-screen';
+import { createNativeKeyValueStorage } from './storage/native-key-value-storage';
+import { createNativeSecureStorage } from './storage/native-secure-storage';
+
+export function createNativeServices(): Services {
+  const config = readNativeConfig(__DEV__);
+  const secureStorage = createNativeSecureStorage();
+
+  return {
+    config,
+    secureStorage,
+    keyValueStorage: createNativeKeyValueStorage(secureStorage),
+    pickers: { pickDocument, pickPhoto, capturePhoto, pickCsvFile },
+    files: createNativeFiles(),
+    network: createNativeNetworkMonitor(config.apiUrl),
+    permissions: nativePermissions,
+    notifications: createNativeNotifications(),
+    locale: nativeLocale,
+    share: nativeShare,
+    haptics: nativeHaptics,
+    random: nativeRandom,
+    splashScreen: nativeSplashScreen,
+    PdfView: NativePdfView,
+    SignInWebView: NativeSignInWebView,
+    DatePicker: NativeDatePicker,
+  };
+}

@@ -1,0 +1,80 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import ImagePicker, { type Image } from 'react-native-image-crop-picker';
+import { joinPath, removePath } from '../files/native-file-system';
+import { createPickedFile, toPickResult } from './native-picked-file';
+import type { PickResult } from './types';
+
+const { fs } = ReactNativeBlobUtil;
+
+/** Keeps small print on an A4 page legible, at well under the 10 MB limit. */
+const CAPTURE_MAX_EDGE_PIXELS = 3200;
+const CAPTURE_JPEG_QUALITY = 0.85;
+
+const STATUS_BY_ERROR_CODE = {
+  E_PICKER_CANCELLED: 'cancelled',
+  E_NO_CAMERA_PERMISSION: 'denied',
+  E_NO_LIBRARY_PERMISSION: 'denied',
+} as const;
+
+/** On Android the library also leaves images in the app's external storage, which `clean` skips. */
+async function removeTemporaryImages(): Promise<void> {
+  const externalDirectories =
+    Platform.OS === 'android'
+      ? ['files', 'cache'].map(name =>
+          joinPath(fs.dirs.SDCardApplicationDir, name),
+        )
+      : [];
+  // A leftover temporary file must not fail the selection.
+  await Promise.allSettled([
+    ImagePicker.clean(),
+    ...externalDirectories.map(removePath),
+  ]);
+}
+
+async function importImage(image: Image, name: string): Promise<PickResult> {
+  try {
+    // Copied, never moved: up to Android 9, `image.path` is the user's own photo.
+    return await createPickedFile({ name, mimeType: image.mime }, path =>
+      fs.cp(image.path, path),
+    );
+  } finally {
+    await removeTemporaryImages();
+  }
+}
+
+function createPhotoName(): string {
+  return `IMG_${lightFormat(new Date(), 'yyyyMMdd_HHmmss')}.jpg`;
+}
+
+export async function pickPhoto(): Promise<PickResult> {
+  try {
+    // With `multiple: false`, iOS re-encodes the photo, which would hide its real size.
+    const [image] = await ImagePicker.openPicker({
+      mediaType: 'photo',
+      multiple: true,
+      maxFiles: 1,
+    });
+    if (image === undefined) {
+      return { status: 'cancelled' };
+    }
+    return await importImage(image, image.filename ?? createPhotoName());
+  } catch (error) {
+    return toPickResult(error, STATUS_BY_ERROR_CODE);
+  }
+}
+
+export async function capturePhoto(): Promise<PickResult> {
+  try {
+    const image = await ImagePicker.openCamera({
+      mediaType: 'photo',
+      compressImageMaxWidth: CAPTURE_MAX_EDGE_PIXELS,
+      compressImageMaxHeight: CAPTURE_MAX_EDGE_PIXELS,
+      compressImageQuality: CAPTURE_JPEG_QUALITY,
+    });
+    return await importImage(image, createPhotoName());
+  } catch (error) {
+    return toPickResult(error, STATUS_BY_ERROR_CODE);
+  }
+}

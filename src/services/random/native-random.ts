@@ -1,0 +1,16 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import 'react-native-get-random-values';
+import type { RandomService } from './types';
+
+/** Installed by react-native-get-random-values; Hermes has no Web Crypto API. */
+declare const crypto: { getRandomValues(array: Uint8Array): Uint8Array };
+
+export const nativeRandom: RandomService = {
+  getRandomBytes: byteCount =>
+    crypto.getRandomValues(new Uint8Array(byteCount)),
+};
+
+/** Returns 128 random bits as 32 hexadecimal digits. */
+export function createRandomHex(): string {
+  return bytesToHex(nativeRandom.getRandomBytes(16));
+}

@@ -19,18 +19,12 @@ const STATUS_BY_ERROR_CODE = {
 } as const;
 
 /** On Android the library also leaves images in the app's external storage, which `clean` skips. */
-async function removeTemporaryImages(): Promise<void> {
-  const externalDirectories =
-    Platform.OS === 'android'
-      ? ['files', 'cache'].map(name =>
-          joinPath(fs.dirs.SDCardApplicationDir, name),
-        )
-      : [];
-  // A leftover temporary file must not fail the selection.
-  await Promise.allSettled([
-    ImagePicker.clean(),
-    ...externalDirectories.map(removePath),
-  ]);
+async function clearExternalStorage(): Promise<void> {
+  if (Platform.OS === 'android') {
+    const directory = await fs.getSDCardApplicationDir();
+    await removePath(joinPath(directory, 'files'));
+    await removePath(joinPath(directory, 'cache'));
+  }
 }
 
 async function importImage(image: Image, name: string): Promise<PickResult> {
@@ -40,7 +34,8 @@ async function importImage(image: Image, name: string): Promise<PickResult> {
       fs.cp(image.path, path),
     );
   } finally {
-    await removeTemporaryImages();
+    // A leftover temporary file must not fail the selection.
+    await Promise.allSettled([ImagePicker.clean(), clearExternalStorage()]);
   }
 }
 

@@ -21,7 +21,8 @@ const STATUS_BY_ERROR_CODE = {
 /** On Android the library also leaves images in the app's external storage, which `clean` skips. */
 async function clearExternalStorage(): Promise<void> {
   if (Platform.OS === 'android') {
-    const directory = await fs.getSDCardApplicationDir();
+    const directory =
+      await ReactNativeBlobUtil.android.getSDCardApplicationDir();
     await removePath(joinPath(directory, 'files'));
     await removePath(joinPath(directory, 'cache'));
   }

@@ -1,0 +1,41 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const projectDirectory = path.resolve(__dirname, '..');
+
+function readProjectFile(relativePath: string): string {
+  return readFileSync(path.join(projectDirectory, relativePath), 'utf8');
+}
+
+function findUsageDescriptionKeys(relativePath: string): string[] {
+  return [
+    ...(readProjectFile(relativePath).match(/NS\w+UsageDescription/g) ?? []),
+  ].sort();
+}
+
+const fontFileNames = readdirSync(
+  path.join(projectDirectory, 'assets/fonts'),
+).filter(name => name.endsWith('.ttf'));
+
+test.each(fontFileNames)(
+  'the iOS project bundles and registers %s',
+  fileName => {
+    expect(
+      readProjectFile('ios/Readdress.xcodeproj/project.pbxproj'),
+    ).toContain(`${fileName} in Resources`);
+    expect(readProjectFile('ios/Readdress/Info.plist')).toContain(
+      `<string>${fileName}</string>`,
+    );
+  },
+);
+
+test.each(['en', 'es'])(
+  'every iOS usage description has a text in %s',
+  language => {
+    expect(
+      findUsageDescriptionKeys(
+        `ios/Readdress/${language}.lproj/InfoPlist.strings`,
+      ),
+    ).toEqual(findUsageDescriptionKeys('ios/Readdress/Info.plist'));
+  },
+);

@@ -1,0 +1,49 @@
+import {
+  check,
+  checkNotifications,
+  request,
+  requestNotifications,
+} from 'react-native-permissions';
+import { setPlatform } from '../../../test/native/platform';
+import { nativePermissions } from './native-permissions';
+
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('react-native-permissions/mock'),
+);
+
+afterEach(() => jest.restoreAllMocks());
+
+describe.each(['camera', 'notifications'] as const)('%s', name => {
+  test.each([
+    ['granted', 'granted'],
+    ['limited', 'granted'],
+    ['denied', 'requestable'],
+    ['blocked', 'denied'],
+    ['unavailable', 'unavailable'],
+  ] as const)('a check that returns %s is %s', async (status, expected) => {
+    jest.mocked(check).mockResolvedValue(status);
+    jest.mocked(checkNotifications).mockResolvedValue({ status, settings: {} });
+    expect(await nativePermissions.checkPermission(name)).toBe(expected);
+  });
+
+  test.each([
+    ['granted', 'granted'],
+    ['denied', 'denied'],
+    ['blocked', 'denied'],
+  ] as const)('a request that returns %s is %s', async (status, expected) => {
+    jest.mocked(request).mockResolvedValue(status);
+    jest
+      .mocked(requestNotifications)
+      .mockResolvedValue({ status, settings: {} });
+    expect(await nativePermissions.requestPermission(name)).toBe(expected);
+  });
+});
+
+test.each(['ios', 'android'] as const)(
+  'requests the camera permission of %s',
+  async platform => {
+    setPlatform(platform);
+    await nativePermissions.requestPermission('camera');
+    expect(request).toHaveBeenLastCalledWith(`${platform}.permission.CAMERA`);
+  },
+);

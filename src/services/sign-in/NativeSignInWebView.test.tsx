@@ -1,0 +1,72 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { NativeSignInWebView } from './NativeSignInWebView';
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+const COMPLETE_URL = 'https://api.example.com/sign-in/complete?code=1&state=2';
+
+function renderWebView() {
+  const handlers = {
+    onNavigate: jest.fn(),
+    onLoad: jest.fn(),
+    onError: jest.fn(),
+  };
+  const reload = jest.fn();
+  render(
+    <NativeSignInWebView
+      url="https://api.example.com/sign-in?state=2"
+      accessibilityLabel="Sign in"
+      {...handlers}
+    />,
+    {
+      createNodeMock: () => ({ reload }),
+    },
+  );
+  return { ...handlers, reload, webView: screen.getByLabelText('Sign in') };
+}
+
+test('loads a same-origin URL', () => {
+  const { webView } = renderWebView();
+  expect(
+    webView.props.onShouldStartLoadWithRequest({ url: COMPLETE_URL }),
+  ).toBe(true);
+});
+
+test.each([
+  'https://api.example.com.example.org/sign-in/complete',
+  'https://api.example.com@example.org/sign-in/complete',
+  'https://api.example.com:8443/sign-in/complete',
+  'http://api.example.com/sign-in/complete',
+  'tel:123',
+])('neither loads nor reports %s', url => {
+  const { webView, onNavigate } = renderWebView();
+  expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(false);
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test('reports a navigation that the platform did not ask about', () => {
+  const { webView, onNavigate } = renderWebView();
+  fireEvent(webView, 'navigationStateChange', { url: COMPLETE_URL });
+  expect(onNavigate).toHaveBeenCalledWith(COMPLETE_URL);
+});
+
+test('reports a URL once, although several events carry it', () => {
+  const { webView, onNavigate } = renderWebView();
+  fireEvent(webView, 'shouldStartLoadWithRequest', { url: COMPLETE_URL });
+  fireEvent(webView, 'navigationStateChange', { url: COMPLETE_URL });
+  expect(onNavigate).toHaveBeenCalledTimes(1);
+});
+
+test("reports a load error and suppresses the library's error view", () => {
+  const { webView, onError } = renderWebView();
+  const preventDefault = jest.fn();
+  fireEvent(webView, 'error', { preventDefault });
+  expect(onError).toHaveBeenCalledWith();
+  expect(preventDefault).toHaveBeenCalled();
+});
+
+test("reloads when iOS ends the page's process", () => {
+  const { webView, reload } = renderWebView();
+  fireEvent(webView, 'contentProcessDidTerminate');
+  expect(reload).toHaveBeenCalled();
+});

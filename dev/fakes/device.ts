@@ -26,6 +26,7 @@ export interface DeviceState {
   lastHapticFeedback: HapticFeedback | null;
   settingsOpenCount: number;
   isSplashScreenVisible: boolean;
+  colorScheme: 'light' | 'dark' | 'system';
 }
 
 export const defaultDeviceState: DeviceState = {
@@ -44,6 +45,7 @@ export const defaultDeviceState: DeviceState = {
   lastHapticFeedback: null,
   settingsOpenCount: 0,
   isSplashScreenVisible: true,
+  colorScheme: 'system',
 };
 
 export interface FakeDevice {

@@ -43,6 +43,9 @@ export function composeFakeServices(platform: FakePlatform): Services {
       getRandomBytes: byteCount =>
         crypto.getRandomValues(new Uint8Array(byteCount)),
     },
+    appearance: {
+      setColorScheme: colorScheme => device.setState({ colorScheme }),
+    },
     splashScreen: {
       hideSplashScreen: async () =>
         device.setState({ isSplashScreenVisible: false }),

@@ -1,3 +1,4 @@
+import { nativeAppearance } from './appearance/native-appearance';
 import { readNativeConfig } from './config/native-config';
 import { NativeDatePicker } from './date-picker/NativeDatePicker';
 import { createNativeFiles } from './files/native-files';
@@ -31,6 +32,7 @@ export function createNativeServices(): Services {
     permissions: nativePermissions,
     notifications: createNativeNotifications(),
     locale: nativeLocale,
+    appearance: nativeAppearance,
     share: nativeShare,
     haptics: nativeHaptics,
     random: nativeRandom,

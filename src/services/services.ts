@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { AppearanceService } from './appearance/types';
 import type { AppConfig } from './config/types';
 import type { DatePickerProps } from './date-picker/types';
 import type { FileService } from './files/types';
@@ -29,6 +30,7 @@ export interface Services {
   permissions: PermissionService;
   notifications: LocalNotificationService;
   locale: LocaleService;
+  appearance: AppearanceService;
   share: ShareService;
   haptics: HapticService;
   random: RandomService;

@@ -1,0 +1,122 @@
+package decode
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"fmt"
+	"image"
+	"image/draw"
+	"image/jpeg"
+	"image/png"
+	"io"
+	"math"
+
+	"github.com/gen2brain/h265/heic"
+	"github.com/kovidgoyal/imaging"
+
+	"readdress.app/server/internal/apperror"
+)
+
+const (
+	// maxImagePixels admits the photos of a 64 MP camera.
+	maxImagePixels = 65_000_000
+	maxImageSide   = 30_000
+	// maxPreviewPixels is an A4 page at 200 dpi. It bounds the area, so that a long screenshot stays legible.
+	maxPreviewPixels = 4_000_000
+	previewQuality   = 85
+)
+
+type imageCodec struct {
+	decodeConfig func(io.Reader) (image.Config, error)
+	decode       func(io.Reader) (image.Image, error)
+}
+
+var imageCodecs = map[string]imageCodec{
+	MimeTypeJPEG: {jpeg.DecodeConfig, jpeg.Decode},
+	MimeTypePNG:  {png.DecodeConfig, png.Decode},
+	MimeTypeHEIC: {heic.DecodeConfig, decodeHEIC},
+}
+
+func decodeHEIC(reader io.Reader) (image.Image, error) {
+	return heic.Decode(reader, heic.Options{AutoRotate: true, FrameSizeLimit: maxImagePixels, Threads: 2})
+}
+
+// withImage decodes content and calls use while it holds the pool's slots. It checks the declared dimensions
+// before any pixel is allocated.
+func (d *Decoder) withImage(
+	ctx context.Context, content *io.SectionReader, mimeType string, use func(image.Image) error,
+) error {
+	codec := imageCodecs[mimeType]
+	var config image.Config
+	err := d.runInPool(ctx, 1, func(context.Context) (err error) {
+		config, err = codec.decodeConfig(rewind(content))
+		return classifyImageError(err)
+	})
+	if err != nil {
+		return err
+	}
+	pixelCount := int64(config.Width) * int64(config.Height)
+	if max(config.Width, config.Height) > maxImageSide || pixelCount > maxImagePixels {
+		return apperror.New(apperror.ImageTooLarge, "the image is %dx%d pixels; the limits are %d a side and %d in all",
+			config.Width, config.Height, maxImageSide, maxImagePixels)
+	}
+	if pixelCount == 0 {
+		return newDamagedError(errors.New("the image has no pixels"))
+	}
+
+	slots := (pixelCount*slotCount + maxImagePixels - 1) / maxImagePixels
+	return d.runInPool(ctx, slots, func(ctx context.Context) error {
+		decoded, err := codec.decode(contextReader{ctx, rewind(content)})
+		if err != nil {
+			return classifyImageError(err)
+		}
+		return use(decoded)
+	})
+}
+
+func classifyImageError(err error) error {
+	switch {
+	case err == nil:
+		return nil
+	case errors.Is(err, heic.ErrUnsupported):
+		return apperror.Wrap(err, apperror.FileTypeUnsupported, "the HEIF file uses an unsupported coding")
+	default:
+		return newDamagedError(err)
+	}
+}
+
+// contextReader stops a streaming decoder when its context ends.
+type contextReader struct {
+	ctx    context.Context
+	reader io.Reader
+}
+
+func (r contextReader) Read(buffer []byte) (int, error) {
+	if err := r.ctx.Err(); err != nil {
+		return 0, err
+	}
+	return r.reader.Read(buffer)
+}
+
+func shrinkImage(source image.Image) image.Image {
+	width, height := float64(source.Bounds().Dx()), float64(source.Bounds().Dy())
+	scale := math.Sqrt(maxPreviewPixels / (width * height))
+	if scale >= 1 {
+		return source
+	}
+	return imaging.Resize(source, int(width*scale), int(height*scale), imaging.CatmullRom)
+}
+
+// encodePreview writes only pixels, so no metadata of the original survives.
+func encodePreview(source image.Image) ([]byte, error) {
+	canvas := image.NewRGBA(source.Bounds())
+	draw.Draw(canvas, canvas.Bounds(), image.White, image.Point{}, draw.Src)
+	draw.Draw(canvas, canvas.Bounds(), source, source.Bounds().Min, draw.Over)
+
+	var encoded bytes.Buffer
+	if err := jpeg.Encode(&encoded, canvas, &jpeg.Options{Quality: previewQuality}); err != nil {
+		return nil, fmt.Errorf("encode preview: %w", err)
+	}
+	return encoded.Bytes(), nil
+}

@@ -1,0 +1,76 @@
+package document
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/postgres"
+)
+
+// Delete removes one of the caller's documents that no submitted version includes.
+func (s *Service) Delete(ctx context.Context, principal auth.Principal, requestID, documentID uuid.UUID) error {
+	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
+		if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {
+			return err
+		}
+		document, err := getDocument(ctx, tx.Queries, documentID)
+		if err != nil {
+			return err
+		}
+		if err := principal.RequireOwner(document.UserID); err != nil {
+			return err
+		}
+		if document.RequestID != requestID {
+			return apperror.New(apperror.NotFound, "request %s has no document %s", requestID, documentID)
+		}
+		if document.Submitted {
+			return apperror.New(apperror.DocumentSubmitted, "document %s is part of a submitted version", documentID)
+		}
+		if err := tx.DeleteDocument(ctx, documentID); err != nil {
+			return fmt.Errorf("delete document: %w", err)
+		}
+		return queueFileRemoval(ctx, tx, document.StoragePath)
+	})
+}
+
+// EraseUserDocuments deletes all documents and drafts of userID, whose row tx must have locked. The files are
+// removed by a job, so a rollback keeps them and a crash cannot.
+func (s *Service) EraseUserDocuments(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	storagePaths, err := tx.DeleteDocumentsOfUser(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("delete documents: %w", err)
+	}
+	if err := tx.DeleteDraftsOfUser(ctx, userID); err != nil {
+		return fmt.Errorf("delete drafts: %w", err)
+	}
+	return queueFileRemoval(ctx, tx, storagePaths...)
+}
+
+type removeFilesArgs struct {
+	StoragePaths []string `json:"storagePaths"`
+}
+
+func (removeFilesArgs) Kind() string { return "remove_document_files" }
+
+func (removeFilesArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: Queue} }
+
+func queueFileRemoval(ctx context.Context, tx *postgres.Tx, storagePaths ...string) error {
+	if len(storagePaths) == 0 {
+		return nil
+	}
+	return tx.InsertJobs(ctx, removeFilesArgs{StoragePaths: storagePaths})
+}
+
+func (s *Service) removeFiles(_ context.Context, job *river.Job[removeFilesArgs]) error {
+	for _, storagePath := range job.Args.StoragePaths {
+		if err := s.storage.removeDocumentFiles(storagePath); err != nil {
+			return fmt.Errorf("remove document files: %w", err)
+		}
+	}
+	return nil
+}

@@ -1,0 +1,49 @@
+// Package document stores the proof that requesters upload, with its previews, and removes what is not submitted.
+//
+// Every change to a user's set of documents holds that user's row lock, as do submission and account deletion.
+package document
+
+import (
+	"time"
+
+	"github.com/riverqueue/river"
+
+	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/push"
+)
+
+// Dependencies are the collaborators of a Service.
+type Dependencies struct {
+	Database         *postgres.Database
+	Decoder          *decode.Decoder
+	Notifier         *push.Notifier
+	StorageDirectory string
+	Now              func() time.Time
+}
+
+// Service implements the document use cases.
+type Service struct {
+	database *postgres.Database
+	decoder  *decode.Decoder
+	notifier *push.Notifier
+	storage  storage
+	now      func() time.Time
+}
+
+// NewService returns a Service that keeps its files under dependencies.StorageDirectory.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{
+		database: dependencies.Database,
+		decoder:  dependencies.Decoder,
+		notifier: dependencies.Notifier,
+		storage:  storage{directory: dependencies.StorageDirectory},
+		now:      dependencies.Now,
+	}
+}
+
+// RegisterWorkers adds the workers that render previews and remove files. Both run on Queue.
+func (s *Service) RegisterWorkers(workers *river.Workers) {
+	river.AddWorker(workers, &previewWorker{service: s})
+	river.AddWorker(workers, river.WorkFunc(s.removeFiles))
+}

@@ -1,0 +1,112 @@
+package samplefile
+
+import (
+	"bytes"
+	"encoding/binary"
+	"hash/crc32"
+	"image"
+	"image/color"
+	"image/draw"
+	"image/jpeg"
+	"image/png"
+	"slices"
+
+	"github.com/gen2brain/h265/heic"
+)
+
+// Every sample photo is stored at this size: white, with a black top-left quarter.
+const (
+	PhotoWidth  = 96
+	PhotoHeight = 64
+)
+
+// GPSMarker is a string in the GPS directory of every sample that has EXIF data.
+const GPSMarker = "WGS-84"
+
+// pngHeaderEnd is the offset after the signature and the IHDR chunk.
+const pngHeaderEnd = 33
+
+// JPEG returns a photo without metadata.
+func JPEG() []byte {
+	var output bytes.Buffer
+	panicOnError(jpeg.Encode(&output, drawPhoto(color.White), nil))
+	return output.Bytes()
+}
+
+// JPEGWithExif returns a photo with a GPS directory and an EXIF orientation from 1 to 8.
+func JPEGWithExif(orientation uint16) []byte {
+	payload := append([]byte("Exif\x00\x00"), buildExif(orientation)...)
+	header := binary.BigEndian.AppendUint16([]byte{0xFF, 0xE1}, uint16(len(payload)+2))
+	return slices.Insert(JPEG(), 2, append(header, payload...)...)
+}
+
+// TransparentPNG returns a photo whose background is transparent black instead of white.
+func TransparentPNG() []byte { return EncodePNG(drawPhoto(color.Transparent)) }
+
+// PNGWithExif is JPEGWithExif for PNG.
+func PNGWithExif(orientation uint16) []byte {
+	return slices.Insert(TransparentPNG(), pngHeaderEnd, buildPNGChunk("eXIf", buildExif(orientation))...)
+}
+
+// PNGDeclaringSize returns a small PNG whose header declares width by height pixels.
+func PNGDeclaringSize(width, height uint32) []byte {
+	original := TransparentPNG()
+	header := binary.BigEndian.AppendUint32(binary.BigEndian.AppendUint32(nil, width), height)
+	return slices.Concat(original[:8], buildPNGChunk("IHDR", append(header, original[24:29]...)), original[pngHeaderEnd:])
+}
+
+// EncodePNG returns source as a PNG.
+func EncodePNG(source image.Image) []byte {
+	var output bytes.Buffer
+	panicOnError(png.Encode(&output, source))
+	return output.Bytes()
+}
+
+// HEIC returns a photo with a GPS directory. Its EXIF orientation is 6, which HEIF readers must ignore.
+func HEIC() []byte {
+	var output bytes.Buffer
+	panicOnError(heic.Encode(&output, drawPhoto(color.White), heic.EncodeOptions{Exif: buildExif(6)}))
+	return output.Bytes()
+}
+
+// HEIFWithBrand returns HEIC with another major brand, such as "mif1" or "avif".
+func HEIFWithBrand(brand string) []byte { return slices.Replace(HEIC(), 8, 12, []byte(brand)...) }
+
+// Truncate returns the first half of content, as an interrupted download leaves it.
+func Truncate(content []byte) []byte { return content[:len(content)/2] }
+
+func drawPhoto(background color.Color) image.Image {
+	photo := image.NewNRGBA(image.Rect(0, 0, PhotoWidth, PhotoHeight))
+	draw.Draw(photo, photo.Bounds(), image.NewUniform(background), image.Point{}, draw.Src)
+	draw.Draw(photo, image.Rect(0, 0, PhotoWidth/2, PhotoHeight/2), image.Black, image.Point{}, draw.Src)
+	return photo
+}
+
+func buildPNGChunk(chunkType string, data []byte) []byte {
+	body := append([]byte(chunkType), data...)
+	chunk := append(binary.BigEndian.AppendUint32(nil, uint32(len(data))), body...)
+	return binary.BigEndian.AppendUint32(chunk, crc32.ChecksumIEEE(body))
+}
+
+// buildExif returns a little-endian TIFF structure with an orientation and a GPS directory.
+func buildExif(orientation uint16) []byte {
+	type entry struct {
+		Tag, Type    uint16
+		Count, Value uint32
+	}
+	const (
+		typeASCII, typeShort, typeLong         = 2, 3, 4
+		tagOrientation, tagGPS, tagGPSMapDatum = 0x0112, 0x8825, 0x0012
+		mainOffset, gpsOffset, markerOffset    = 8, 38, 56
+	)
+	output := bytes.NewBufferString("II*\x00")
+	for _, part := range []any{
+		uint32(mainOffset),
+		uint16(2), entry{tagOrientation, typeShort, 1, uint32(orientation)}, entry{tagGPS, typeLong, 1, gpsOffset}, uint32(0),
+		uint16(1), entry{tagGPSMapDatum, typeASCII, uint32(len(GPSMarker) + 1), markerOffset}, uint32(0),
+		[]byte(GPSMarker + "\x00"),
+	} {
+		panicOnError(binary.Write(output, binary.LittleEndian, part))
+	}
+	return output.Bytes()
+}

@@ -8,6 +8,7 @@ const accent = '#62C268';
 const fixedColors = {
   accent,
   onAccent: '#06210B',
+  accentShadow: 'rgba(98, 194, 104, 0.3)',
   destructive: '#BE2222',
   onDestructive: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.62)',

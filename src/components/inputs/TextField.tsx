@@ -7,6 +7,7 @@ import {
   type View,
 } from 'react-native';
 import { spacing, typography, useTheme } from '../../themes';
+import { countCodePoints, normalizeParagraphs } from '../../utils/text';
 import { useFocusedFieldReporter } from '../layout/FormScrollView';
 import { Typography } from '../typography/Typography';
 import { FieldLayout, type FieldProps } from './FieldLayout';
@@ -21,7 +22,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 function CharacterCounter({ text, limit }: { text: string; limit: number }) {
   const { t } = useTranslation();
-  const length = Array.from(text.trim()).length;
+  const length = countCodePoints(normalizeParagraphs(text));
 
   return (
     <Typography

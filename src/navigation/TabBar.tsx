@@ -1,0 +1,93 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../components';
+import { radii, spacing, useTheme } from '../themes';
+import { TabBarBackground } from './TabBarBackground';
+import { TabButton } from './TabButton';
+import type { TabParamList } from './types';
+import { TAB_BAR_HEIGHT, TAB_BUTTON_OVERHANG } from './useTabBarInset';
+
+const BUTTON_SIZE = 60;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const height = TAB_BAR_HEIGHT + insets.bottom;
+  const middleIndex = state.routes.length / 2;
+
+  const tabs = state.routes.map((route, index) => (
+    <TabButton
+      key={route.key}
+      name={route.name as keyof TabParamList}
+      isSelected={index === state.index}
+      onPress={() => {
+        const event = navigation.emit({
+          type: 'tabPress',
+          target: route.key,
+          canPreventDefault: true,
+        });
+        if (index !== state.index && !event.defaultPrevented) {
+          navigation.navigate(route.name, route.params);
+        }
+      }}
+    />
+  ));
+
+  // The container includes the button's overhang, so that the whole button receives touches.
+  return (
+    <View style={styles.container}>
+      <TabBarBackground height={height} />
+      <View
+        role="tablist"
+        style={[styles.tabs, { height, paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>
+        <View style={styles.half}>{tabs.slice(middleIndex)}</View>
+      </View>
+      <Touchable
+        role="button"
+        aria-label={t('tabs.newRequest')}
+        haptic
+        onPress={() => navigation.navigate('NewRequest')}
+        style={[
+          styles.button,
+          {
+            backgroundColor: colors.accent,
+            boxShadow: `0 4px 14px ${colors.accentShadow}`,
+          },
+        ]}
+      >
+        <Plus size={28} strokeWidth={2.4} color={colors.onAccent} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingTop: TAB_BUTTON_OVERHANG,
+    pointerEvents: 'box-none',
+  },
+  tabs: {
+    flexDirection: 'row',
+    gap: BUTTON_SIZE + spacing.lg,
+    paddingHorizontal: spacing.xs,
+  },
+  half: { flex: 1, flexDirection: 'row' },
+  button: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+});

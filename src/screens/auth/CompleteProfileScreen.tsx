@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, LinkButton, Logo, Screen, Typography } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { spacing } from '../../themes';
+import { ProfileFields } from '../profile/ProfileFields';
+import { useProfileForm } from '../profile/useProfileForm';
+
+/** Saving updates the session's user, and the navigator then replaces this route. */
+export function CompleteProfileScreen() {
+  const { t } = useTranslation('auth');
+  const { signOut } = useSession();
+  const profileForm = useProfileForm();
+
+  return (
+    <Screen
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label={t('completeProfile.submit')}
+          loading={profileForm.isSaving}
+          onPress={profileForm.saveProfile}
+        />
+      }
+    >
+      <Logo />
+      <Typography variant="title" style={styles.title}>
+        {t('completeProfile.title')}
+      </Typography>
+      <Typography color="secondary">{t('completeProfile.message')}</Typography>
+      <ProfileFields {...profileForm} />
+      <LinkButton
+        label={t('completeProfile.switchAccount')}
+        onPress={signOut}
+        style={styles.link}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg },
+  title: { paddingTop: spacing.md },
+  link: { alignSelf: 'center' },
+});

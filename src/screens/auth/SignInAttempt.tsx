@@ -1,0 +1,136 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ErrorState,
+  Skeleton,
+  SkeletonGroup,
+  Typography,
+} from '../../components';
+import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { useLanguage } from '../../i18n';
+import type { SignInMode } from '../../navigation/types';
+import { radii, sizes, spacing, useTheme } from '../../themes';
+import { createAuthorizationAttempt, parseRedirect } from './authorization';
+
+type AttemptStatus =
+  'loading' | 'loaded' | 'loadFailed' | 'exchanging' | 'exchangeFailed';
+
+interface SignInAttemptProps {
+  mode: SignInMode;
+  onRetry: () => void;
+}
+
+function PageSkeleton() {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+    >
+      <SkeletonGroup style={styles.skeleton}>
+        <Skeleton width={150} height={34} />
+        <Skeleton width="70%" height={30} style={styles.skeletonTitle} />
+        <Skeleton height={18} />
+        <Skeleton
+          height={sizes.input}
+          radius={radii.input}
+          style={styles.skeletonTitle}
+        />
+        <Skeleton height={sizes.button} radius={radii.full} />
+      </SkeletonGroup>
+    </View>
+  );
+}
+
+/**
+ * One pass through the hosted page. Its URL is fixed on mount, so the page does
+ * not reload while the user is away reading the emailed code.
+ */
+export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
+  const { t } = useTranslation('auth');
+  const { config, random, SignInWebView } = useServices();
+  const { completeSignIn } = useSession();
+  const { scheme, colors } = useTheme();
+  const locale = useLanguage();
+  const [status, setStatus] = useState<AttemptStatus>('loading');
+  const [attempt] = useState(() =>
+    createAuthorizationAttempt(random, {
+      apiUrl: config.apiUrl,
+      mode,
+      locale,
+      theme: scheme,
+    }),
+  );
+
+  /** A page event that arrives after the redirect or a failure changes nothing. */
+  function setPageStatus(pageStatus: AttemptStatus) {
+    setStatus(current =>
+      current === 'loading' || current === 'loaded' ? pageStatus : current,
+    );
+  }
+
+  function handleNavigate(url: string) {
+    const redirect = parseRedirect(url, attempt);
+    if (redirect.status === 'invalid') {
+      setStatus('exchangeFailed');
+    } else if (redirect.status === 'authorized') {
+      setStatus('exchanging');
+      completeSignIn({
+        authorizationCode: redirect.authorizationCode,
+        codeVerifier: attempt.codeVerifier,
+      }).catch(() => setStatus('exchangeFailed'));
+    }
+  }
+
+  if (status === 'loadFailed' || status === 'exchangeFailed') {
+    return (
+      <ScrollView contentContainerStyle={styles.error}>
+        <ErrorState
+          icon={status === 'loadFailed' ? WifiOff : undefined}
+          title={t(`signIn.${status}.title`)}
+          message={t(`signIn.${status}.message`)}
+          onRetry={onRetry}
+        />
+      </ScrollView>
+    );
+  }
+  if (status === 'exchanging') {
+    return (
+      <View style={styles.progress}>
+        <ActivityIndicator aria-hidden size="large" color={colors.link} />
+        <Typography role="status" color="secondary">
+          {t('signIn.signingIn')}
+        </Typography>
+      </View>
+    );
+  }
+  return (
+    <>
+      <SignInWebView
+        url={attempt.url}
+        accessibilityLabel={t('signIn.pageLabel')}
+        onNavigate={handleNavigate}
+        onLoad={() => setPageStatus('loaded')}
+        onError={() => setPageStatus('loadFailed')}
+        style={[styles.page, { backgroundColor: colors.background }]}
+      />
+      {status === 'loading' && <PageSkeleton />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  error: { flexGrow: 1 },
+  progress: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  skeleton: { gap: spacing.md, padding: spacing.gutter },
+  skeletonTitle: { marginTop: spacing.lg },
+});

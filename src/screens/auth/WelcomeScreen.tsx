@@ -1,0 +1,87 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Banner,
+  Button,
+  ILLUSTRATION_ASPECT_RATIO,
+  Logo,
+  MovingIllustration,
+  Screen,
+  Typography,
+} from '../../components';
+import { useSession } from '../../hooks/useSession';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../themes';
+
+/** The height that the logo, the text and the buttons need. The illustration gets the rest. */
+const RESERVED_HEIGHT = 450;
+const MIN_ILLUSTRATION_HEIGHT = 80;
+const NARROW_WINDOW_WIDTH = 360;
+
+export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
+  const { t } = useTranslation(['auth', 'profile']);
+  const { endReason } = useSession();
+  const { width, height } = useWindowDimensions();
+  const illustrationWidth = Math.min(
+    width - 2 * spacing.gutter,
+    Math.max(height - RESERVED_HEIGHT, MIN_ILLUSTRATION_HEIGHT) *
+      ILLUSTRATION_ASPECT_RATIO,
+  );
+  // A returning user's main action is to sign in.
+  const modes =
+    endReason === 'expired'
+      ? (['sign-in', 'create-account'] as const)
+      : (['create-account', 'sign-in'] as const);
+
+  return (
+    <Screen contentStyle={styles.content}>
+      <Logo />
+      {endReason === 'expired' && (
+        <Banner
+          tone="warning"
+          icon={Clock}
+          message={t('welcome.sessionExpired')}
+        />
+      )}
+      {endReason === 'deleted' && (
+        <Banner
+          tone="success"
+          icon={CircleCheck}
+          message={t('profile:deletion.done')}
+        />
+      )}
+      <View style={styles.introduction}>
+        <View style={styles.illustration}>
+          <MovingIllustration width={illustrationWidth} />
+        </View>
+        <Typography variant={width < NARROW_WINDOW_WIDTH ? 'title' : 'display'}>
+          {t('welcome.title')}
+        </Typography>
+        <Typography variant="regular" color="secondary">
+          {t('welcome.message')}
+        </Typography>
+      </View>
+      {modes.map((mode, index) => (
+        <Button
+          key={mode}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          label={t(`modes.${mode}`)}
+          onPress={() => navigation.navigate('SignIn', { mode })}
+        />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg },
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  illustration: { alignItems: 'center', paddingBottom: '5%' },
+});

@@ -1,0 +1,62 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
+import Landmark from 'lucide-react-native/icons/landmark';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  IconDisc,
+  Screen,
+  StackHeader,
+  Typography,
+} from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../themes';
+
+const sections = [
+  { key: 'collected', icon: FileText },
+  { key: 'reviewers', icon: Eye },
+  { key: 'institutions', icon: Landmark },
+  { key: 'phone', icon: Smartphone },
+  { key: 'retention', icon: Clock },
+  { key: 'choices', icon: ShieldCheck },
+] as const;
+
+export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
+  const { t } = useTranslation('profile');
+
+  return (
+    <Screen
+      contentStyle={styles.content}
+      header={
+        <StackHeader title={t('dataUse.title')} onBack={navigation.goBack} />
+      }
+    >
+      <Card tone="success">
+        <Typography variant="medium">{t('dataUse.introduction')}</Typography>
+      </Card>
+      {sections.map(({ key, icon }) => (
+        <View key={key} style={styles.section}>
+          <IconDisc icon={icon} />
+          <View style={styles.text}>
+            <Typography variant="strong" role="heading">
+              {t(`dataUse.${key}.title`)}
+            </Typography>
+            <Typography color="secondary">
+              {t(`dataUse.${key}.text`)}
+            </Typography>
+          </View>
+        </View>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+  section: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  Card,
+  FormTextField,
+  IconDisc,
+  Typography,
+} from '../../components';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useSignedInUser } from '../../hooks/useSession';
+import { spacing } from '../../themes';
+import type { FieldErrorCode } from '../../types/api';
+import type { useProfileForm } from './useProfileForm';
+
+export function ProfileFields({
+  form,
+  saveProfile,
+  saveError,
+}: ReturnType<typeof useProfileForm>) {
+  const { t } = useTranslation('profile');
+  const { email } = useSignedInUser();
+  const { getErrorText, getFieldErrorText } = useErrorText();
+
+  return (
+    <View style={styles.fields}>
+      {saveError && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          message={getErrorText(saveError)}
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="fullName"
+        label={t('details.fullName')}
+        hint={t('details.fullNameHint')}
+        translateError={code =>
+          code === 'required'
+            ? t('details.nameRequired')
+            : getFieldErrorText(code as FieldErrorCode)
+        }
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t('details.phone')}
+        hint={t('details.phoneHint')}
+        translateError={code =>
+          t(
+            code === 'required'
+              ? 'details.phoneRequired'
+              : 'details.phoneInvalid',
+          )
+        }
+        autoComplete="tel"
+        inputMode="tel"
+        returnKeyType="done"
+        onSubmitEditing={saveProfile}
+      />
+      <Card style={styles.account}>
+        <IconDisc icon={Mail} />
+        <View style={styles.email}>
+          <Typography variant="caption" color="secondary">
+            {t('details.email')}
+          </Typography>
+          <Typography>{email}</Typography>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, paddingTop: spacing.xs },
+  account: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  email: { flex: 1 },
+});

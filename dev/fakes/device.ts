@@ -2,6 +2,7 @@ import type { HapticFeedback } from '../../src/services/haptics/types';
 import type { DeviceLocale } from '../../src/services/locale/types';
 import type { LocalNotification } from '../../src/services/notifications/types';
 import type { PermissionStatus } from '../../src/services/permissions/types';
+import type { PushMessage } from '../../src/services/push/types';
 
 export type SharedContent =
   { subject: string; text: string } | { name: string; uri: string };
@@ -16,9 +17,12 @@ export interface DeviceState {
   notificationsPermission: PermissionStatus;
   promptResult: 'granted' | 'denied';
   failNotifications: boolean;
+  failPushRegistration: boolean;
   failPickers: boolean;
   failSharing: boolean;
 
+  pushToken: string | null;
+  pushMessages: PushMessage[];
   notifications: LocalNotification[];
   /** A tap that no listener has received yet. */
   tappedRequestId: string | null;
@@ -37,8 +41,11 @@ export const defaultDeviceState: DeviceState = {
   notificationsPermission: 'granted',
   promptResult: 'granted',
   failNotifications: false,
+  failPushRegistration: false,
   failPickers: false,
   failSharing: false,
+  pushToken: null,
+  pushMessages: [],
   notifications: [],
   tappedRequestId: null,
   sharedContents: [],

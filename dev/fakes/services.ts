@@ -1,3 +1,5 @@
+import { createWebSocketEventStream } from '../../src/services/push/websocket-event-stream';
+import { createWebSocketPushService } from '../../src/services/push/websocket-push-service';
 import type { Services } from '../../src/services/services';
 import type { KeyValueStore } from '../../src/services/storage/types';
 import type { FakeDevice } from './device';
@@ -9,6 +11,7 @@ import {
 } from './device-services';
 import { createFakeFiles, type FetchFile, type FileStore } from './files';
 import { createFakePickers, type ChooseFile } from './pickers';
+import { createFakePushService } from './push';
 import { createFakeKeyValueStorage, createFakeSecureStorage } from './storage';
 
 /** The parts that differ between the browser and Jest. */
@@ -19,19 +22,34 @@ interface FakePlatform {
   fileStore: FileStore;
   fetchFile: FetchFile;
   chooseFile: ChooseFile;
+  /** Defaults to the real WebSocket client. */
+  eventStream?: Services['eventStream'];
   views: Pick<Services, 'PdfView' | 'SignInWebView' | 'DatePicker'>;
 }
 
 export function composeFakeServices(platform: FakePlatform): Services {
   const { device, storageBackend, fileStore } = platform;
+  const config = { apiUrl: platform.apiUrl };
+  const eventStream =
+    platform.eventStream ?? createWebSocketEventStream(config);
+  const permissions = createFakePermissions(device);
+  const random = {
+    getRandomBytes: (byteCount: number) =>
+      crypto.getRandomValues(new Uint8Array(byteCount)),
+  };
   return {
-    config: { apiUrl: platform.apiUrl },
+    config,
     secureStorage: createFakeSecureStorage(storageBackend),
     keyValueStorage: createFakeKeyValueStorage(storageBackend),
     pickers: createFakePickers(device, fileStore, platform.chooseFile),
     files: createFakeFiles(device, fileStore, platform.fetchFile),
     network: createFakeNetwork(device),
-    permissions: createFakePermissions(device),
+    permissions,
+    eventStream,
+    push: createFakePushService(
+      device,
+      createWebSocketPushService({ eventStream, permissions, random }),
+    ),
     notifications: createFakeNotifications(device),
     locale: { getDeviceLocale: () => device.getState().locale },
     share: createFakeShare(device),
@@ -39,10 +57,7 @@ export function composeFakeServices(platform: FakePlatform): Services {
       triggerFeedback: lastHapticFeedback =>
         device.setState({ lastHapticFeedback }),
     },
-    random: {
-      getRandomBytes: byteCount =>
-        crypto.getRandomValues(new Uint8Array(byteCount)),
-    },
+    random,
     appearance: {
       setColorScheme: colorScheme => device.setState({ colorScheme }),
     },

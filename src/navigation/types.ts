@@ -4,6 +4,8 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LocalFile } from '../services/files/types';
+import type { Address, Document } from '../types/api';
 
 export type SignInMode = 'sign-in' | 'create-account';
 
@@ -21,7 +23,12 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NewRequest: undefined;
   RequestDetail: { requestId: string };
-  DocumentViewer: { documentId: string };
+  DocumentViewer: {
+    /** An uploaded document, or a draft's file on this device. */
+    source: Document | LocalFile;
+    /** Stays visible above the document, for comparison with it. */
+    pinned?: { name: string; address: Address };
+  };
   EditProfile: undefined;
   DataUse: undefined;
   ReviewRequest: { requestId: string };

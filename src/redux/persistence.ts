@@ -13,7 +13,7 @@ type PersistedKey =
   'settings' | 'session' | 'requestCache' | 'referenceCache' | 'draft';
 
 /** When a persisted shape changes, increment this and add that version to the slice's migrations. */
-const persistenceVersion = 1;
+const PERSISTENCE_VERSION = 1;
 const migrationsByKey: Partial<Record<PersistedKey, MigrationManifest>> = {};
 
 const cacheKeys: PersistedKey[] = ['session', 'requestCache', 'referenceCache'];
@@ -59,7 +59,7 @@ export function persistSlice<State>(
       ...options,
       key,
       storage,
-      version: persistenceVersion,
+      version: PERSISTENCE_VERSION,
       migrate: createMigrate(migrationsByKey[key] ?? {}),
       // After a rehydration timeout, the initial state would overwrite the stored one.
       timeout: 0,

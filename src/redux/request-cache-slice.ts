@@ -3,7 +3,7 @@ import { isAccessError } from '../services/api/api-error';
 import type { LastApprovedRequest, Request, RequestDetail } from '../types/api';
 import { requestApi } from './api';
 
-export const maxCachedDetailCount = 30;
+export const MAX_CACHED_DETAIL_COUNT = 30;
 
 interface RequestCacheState {
   list?: Request[];
@@ -43,7 +43,7 @@ export const requestCacheSlice = createSlice({
       )
       .addMatcher(isDetailReceived, (state, { payload: detail }) => {
         const others = state.details.filter(({ id }) => id !== detail.id);
-        state.details = [detail, ...others].slice(0, maxCachedDetailCount);
+        state.details = [detail, ...others].slice(0, MAX_CACHED_DETAIL_COUNT);
       })
       .addMatcher(endpoints.getRequest.matchRejected, (state, action) => {
         if (isAccessError(action.payload)) {

@@ -7,15 +7,15 @@ export type LanguagePreference = Language | 'system';
 interface SettingsState {
   themePreference: ThemePreference;
   languagePreference: LanguagePreference;
-  /** The outcome of the system prompt. Android does not report a refusal afterwards. */
-  isPushDenied: boolean;
+  /** Persisted, since Android reports a refusal only as the result of the prompt. */
+  pushPermission: 'undecided' | 'granted' | 'denied';
   isPushTipDismissed: boolean;
 }
 
 const initialState: SettingsState = {
   themePreference: 'system',
   languagePreference: 'system',
-  isPushDenied: false,
+  pushPermission: 'undecided',
   isPushTipDismissed: false,
 };
 

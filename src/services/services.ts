@@ -10,6 +10,7 @@ import type { LocalNotificationService } from './notifications/types';
 import type { PdfViewProps } from './pdf/types';
 import type { PermissionService } from './permissions/types';
 import type { PickerService } from './pickers/types';
+import type { EventStream, PushService } from './push/types';
 import type { RandomService } from './random/types';
 import type { ShareService } from './share/types';
 import type { SignInWebViewProps } from './sign-in/types';
@@ -29,6 +30,8 @@ export interface Services {
   network: NetworkMonitor;
   permissions: PermissionService;
   notifications: LocalNotificationService;
+  eventStream: EventStream;
+  push: PushService;
   locale: LocaleService;
   appearance: AppearanceService;
   share: ShareService;

@@ -6,6 +6,7 @@ import {
 import type { FetchFile, FileStore } from '../../dev/fakes/files';
 import { composeFakeServices } from '../../dev/fakes/services';
 import type { Services } from '../../src/services/services';
+import { createFakeEventStream, type FakeEventStream } from './event-stream';
 import {
   createMemoryFileStore,
   createMemoryKeyValueStore,
@@ -14,6 +15,7 @@ import { fakeViews } from './views';
 
 export interface FakeServices extends Services {
   device: FakeDevice;
+  eventStream: FakeEventStream;
   fileStore: FileStore;
   /** Queues the result of one picker call. With an empty queue, a picker is cancelled. */
   queuePickedFile(file?: FileOptions): void;
@@ -38,6 +40,7 @@ export function createFakeServices({
 }: FakeServicesOptions = {}): FakeServices {
   const device = createFakeDevice(deviceState);
   const fileStore = createMemoryFileStore();
+  const eventStream = createFakeEventStream();
   const pickerQueue: File[] = [];
 
   return {
@@ -48,9 +51,11 @@ export function createFakeServices({
       fileStore,
       fetchFile,
       chooseFile: async () => pickerQueue.shift() ?? null,
+      eventStream,
       views: fakeViews,
     }),
     device,
+    eventStream,
     fileStore,
     queuePickedFile({
       name = 'water-bill.pdf',

@@ -30,6 +30,5 @@ export const accountApi = baseApi.injectEndpoints({
 export const {
   useGetUserQuery,
   useUpdateUserMutation,
-  useSetPushTokenMutation,
   useExportUserDataMutation,
 } = accountApi;

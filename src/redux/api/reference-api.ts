@@ -6,7 +6,7 @@ import type {
 } from '../../types/api';
 import { baseApi, type PageCursor } from './base-api';
 
-const institutionPageSize = 5000;
+const INSTITUTION_PAGE_SIZE = 5000;
 
 export const referenceApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -18,7 +18,7 @@ export const referenceApi = baseApi.injectEndpoints({
         do {
           const { data, error } = await baseQuery({
             url: '/institutions',
-            params: { cursor, limit: institutionPageSize },
+            params: { cursor, limit: INSTITUTION_PAGE_SIZE },
           });
           if (error) {
             return { error };

@@ -8,7 +8,7 @@ import {
   type ApiResult,
 } from './api-error';
 
-export const requestTimeoutMs = 20_000;
+export const REQUEST_TIMEOUT_MS = 20_000;
 
 export type ApiRequest = Pick<
   AxiosRequestConfig,
@@ -32,7 +32,7 @@ export type ApiDownload = Omit<DownloadRequest, 'userId' | 'token'>;
 /** Every `url` is a path on the server. No method rejects: a failure is the result's `error`. */
 export interface ApiClient {
   sendRequest<Data>(request: ApiRequest): Promise<ApiResult<Data>>;
-  /** Times out after `requestTimeoutMs` without progress. */
+  /** Times out after `REQUEST_TIMEOUT_MS` without progress. */
   uploadFile<Data>(upload: ApiUpload): Promise<ApiResult<Data>>;
   /** Resolves to the URI of the file in the user's private cache. */
   downloadFile(download: ApiDownload): Promise<ApiResult<string>>;
@@ -71,7 +71,7 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   const http = axios.create({
     baseURL: config.apiUrl,
-    timeout: requestTimeoutMs,
+    timeout: REQUEST_TIMEOUT_MS,
     headers: session ? { Authorization: `Bearer ${session.token}` } : {},
   });
   let isClosed = false;
@@ -106,7 +106,7 @@ export function createApiClient({
 
     const controller = new AbortController();
     const abortUpload = () => controller.abort();
-    let stallTimer = setTimeout(abortUpload, requestTimeoutMs);
+    let stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
     signal?.addEventListener('abort', abortUpload);
     if (signal?.aborted) {
       abortUpload();
@@ -119,7 +119,7 @@ export function createApiClient({
         headers: { 'Content-Type': 'multipart/form-data' },
         onUploadProgress({ progress = 0 }) {
           clearTimeout(stallTimer);
-          stallTimer = setTimeout(abortUpload, requestTimeoutMs);
+          stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
           onProgress?.(progress);
         },
       });

@@ -1,0 +1,97 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { useAddressText } from '../../hooks/useAddressText';
+import { useFormatters } from '../../i18n';
+import { spacing, useTheme } from '../../themes';
+import type { Address } from '../../types/api';
+import { Typography } from '../typography/Typography';
+
+const RAIL_WIDTH = 18;
+
+interface AddressRouteProps {
+  currentAddress: Address;
+  newAddress: Address;
+  effectiveDate?: string;
+}
+
+/** Names the countries only for a move between two. */
+export function AddressRoute({
+  currentAddress,
+  newAddress,
+  effectiveDate,
+}: AddressRouteProps) {
+  const { t } = useTranslation('request');
+  const { colors } = useTheme();
+  const { formatDate } = useFormatters();
+  const { summarizeAddress } = useAddressText();
+  const includeCountry = currentAddress.country !== newAddress.country;
+  const origin = summarizeAddress(currentAddress, { includeCountry });
+  const destination = summarizeAddress(newAddress, { includeCountry });
+
+  return (
+    <View>
+      <View accessible style={styles.row}>
+        <View style={styles.rail}>
+          <View
+            style={[styles.origin, { borderColor: colors.secondaryText }]}
+          />
+          <View style={styles.connector}>
+            <Svg
+              width={RAIL_WIDTH}
+              height="100%"
+              style={StyleSheet.absoluteFill}
+            >
+              <Line
+                x1="50%"
+                x2="50%"
+                y1={2}
+                y2="100%"
+                stroke={colors.secondaryText}
+                strokeWidth={2}
+                strokeLinecap="round"
+                strokeDasharray="0.1 5"
+              />
+            </Svg>
+          </View>
+        </View>
+        <View style={[styles.text, styles.originText]}>
+          <Typography variant="caption" color="secondary">
+            {t('route.from')}
+          </Typography>
+          <Typography>{`${origin.street}, ${origin.locality}`}</Typography>
+        </View>
+      </View>
+      <View accessible style={styles.row}>
+        <MapPin size={RAIL_WIDTH} color={colors.link} />
+        <View style={styles.text}>
+          <Typography variant="caption" color="secondary">
+            {t('route.to')}
+          </Typography>
+          <Typography variant="strong">{destination.street}</Typography>
+          <Typography>
+            {destination.locality}
+            {effectiveDate &&
+              ` · ${t('route.effectiveDate', { date: formatDate(effectiveDate) })}`}
+          </Typography>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  rail: { width: RAIL_WIDTH, alignItems: 'center' },
+  origin: {
+    width: 10,
+    height: 10,
+    marginTop: spacing.xs,
+    borderRadius: 5,
+    borderWidth: 2,
+  },
+  connector: { flex: 1, alignSelf: 'stretch', marginVertical: 3 },
+  text: { flex: 1 },
+  originText: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,48 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import Phone from 'lucide-react-native/icons/phone';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n';
+import type { Institution, Notification } from '../../types/api';
+import { Badge } from '../badges/Badge';
+import { getDelivery, type DeliveryState } from './delivery-state';
+import { InstitutionRow } from './InstitutionRow';
+import type { Appearance } from './status-appearance';
+
+const deliveryAppearances: Record<DeliveryState, Appearance> = {
+  sending: { icon: Clock, tone: 'warning' },
+  retrying: { icon: Clock, tone: 'warning' },
+  sent: { icon: Send, tone: 'info' },
+  failed: { icon: CircleAlert, tone: 'danger' },
+  updated: { icon: CheckCheck, tone: 'success' },
+  customer_not_found: { icon: SearchX, tone: 'warning' },
+  contact_required: { icon: Phone, tone: 'warning' },
+};
+
+interface DeliveryRowProps {
+  institution: Institution;
+  notification: Notification;
+}
+
+export function DeliveryRow({ institution, notification }: DeliveryRowProps) {
+  const { t } = useTranslation('request');
+  const { formatInlineDateTime } = useFormatters();
+  const { state, at } = getDelivery(notification);
+  const time = at ? formatInlineDateTime(at) : '';
+
+  return (
+    <InstitutionRow
+      institution={institution}
+      detail={t(`delivery.${state}.detail`, { time })}
+      badge={
+        <Badge
+          label={t(`delivery.${state}.label`)}
+          {...deliveryAppearances[state]}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../themes';
+import type { Institution } from '../../types/api';
+import { IconDisc } from '../badges/IconDisc';
+import { Typography } from '../typography/Typography';
+import { categoryIcons } from './category-icons';
+
+interface InstitutionRowProps {
+  institution: Pick<Institution, 'name' | 'category'>;
+  /** Defaults to the category's name. */
+  detail?: string;
+  /** Moves below the text when both do not fit on one line. */
+  badge?: ReactNode;
+  /** Stays at the end of the row. */
+  right?: ReactNode;
+}
+
+export function InstitutionRow({
+  institution: { name, category },
+  detail,
+  badge,
+  right,
+}: InstitutionRowProps) {
+  const { t } = useTranslation('request');
+  return (
+    <View style={styles.row}>
+      <IconDisc icon={categoryIcons[category]} />
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Typography variant="medium">{name}</Typography>
+          <Typography variant="caption" color="secondary">
+            {detail ?? t(`category.${category}`)}
+          </Typography>
+        </View>
+        {badge}
+      </View>
+      {right}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n';
+import { spacing, useTheme, type Tone } from '../../themes';
+import type { AuditAction, RequestDetail } from '../../types/api';
+import { IconDisc } from '../badges/IconDisc';
+import { Typography } from '../typography/Typography';
+import { listTimelineEntries, type TimelineEntry } from './timeline-entries';
+
+const MARKER_SIZE = 22;
+
+type Marker = { icon: LucideIcon; tone: Tone | 'accent' };
+
+const defaultMarker: Marker = { icon: Check, tone: 'accent' };
+const markersByAction: Partial<Record<AuditAction, Marker>> = {
+  rejected: { icon: X, tone: 'danger' },
+  email_failed: { icon: X, tone: 'danger' },
+  withdrawn: { icon: Undo2, tone: 'neutral' },
+  released: { icon: Undo2, tone: 'neutral' },
+  notice_revoked: { icon: Undo2, tone: 'neutral' },
+};
+
+interface TimelineProps {
+  request: Pick<RequestDetail, 'auditEvents' | 'institutions'>;
+}
+
+export function Timeline({
+  request: { auditEvents, institutions },
+}: TimelineProps) {
+  const { t } = useTranslation('request');
+  const { colors } = useTheme();
+  const { formatDateTime } = useFormatters();
+  const entries = listTimelineEntries(auditEvents);
+
+  function getLabel({ event, eventCount }: TimelineEntry): string {
+    if (eventCount > 1) {
+      return t('timeline.emailsSent', { count: eventCount });
+    }
+    const institution = institutions.find(
+      ({ id }) => id === event.institutionId,
+    );
+    return t(`timeline.${event.action}`, {
+      institution: institution?.name,
+      version: event.version,
+    });
+  }
+
+  return (
+    <View>
+      {entries.map((entry, index) => {
+        const isLast = index === entries.length - 1;
+        return (
+          <View key={entry.event.id} accessible style={styles.row}>
+            <View style={styles.rail}>
+              <IconDisc
+                size={MARKER_SIZE}
+                {...(markersByAction[entry.event.action] ?? defaultMarker)}
+              />
+              {!isLast && (
+                <View
+                  style={[styles.connector, { backgroundColor: colors.accent }]}
+                />
+              )}
+            </View>
+            <View style={[styles.text, !isLast && styles.spaced]}>
+              <Typography style={styles.label}>{getLabel(entry)}</Typography>
+              <Typography variant="caption" color="secondary">
+                {formatDateTime(entry.event.at)}
+              </Typography>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  rail: { alignItems: 'center' },
+  connector: { flex: 1, width: 2 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
+  spaced: { paddingBottom: 14 },
+  label: { flexGrow: 1, flexBasis: 130 },
+});

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { Tone } from '../../themes';
+import type { RequestStatus } from '../../types/api';
+
+export interface Appearance {
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+export const statusAppearances: Record<RequestStatus, Appearance> = {
+  draft: { icon: Pencil, tone: 'neutral' },
+  pending: { icon: Clock, tone: 'warning' },
+  in_review: { icon: Eye, tone: 'info' },
+  approved: { icon: CircleCheck, tone: 'success' },
+  rejected: { icon: CircleAlert, tone: 'danger' },
+  withdrawn: { icon: Undo2, tone: 'neutral' },
+};

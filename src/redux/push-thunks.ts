@@ -1,0 +1,39 @@
+import { accountApi } from './api';
+import { settingsChanged } from './settings-slice';
+import type { AppThunk } from './store';
+
+/** Reads the system's setting, which the user can change while the app is in the background. */
+export const refreshPushPermission =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { services }) => {
+    const status = await services.permissions.checkPermission('notifications');
+    if (status === 'granted' || status === 'denied') {
+      dispatch(settingsChanged({ pushPermission: status }));
+    } else if (getState().settings.pushPermission === 'granted') {
+      dispatch(settingsChanged({ pushPermission: 'denied' }));
+    }
+  };
+
+export const requestPushPermission =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { services }) => {
+    const status =
+      await services.permissions.requestPermission('notifications');
+    dispatch(
+      settingsChanged({
+        pushPermission: status === 'granted' ? 'granted' : 'denied',
+      }),
+    );
+  };
+
+/** A failure leaves the user with in-app status only, until the next registration. */
+export const registerPushToken =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { services }) => {
+    const token = await services.push.register().catch(() => null);
+    if (token !== null) {
+      await dispatch(
+        accountApi.endpoints.setPushToken.initiate({ token }, { track: false }),
+      );
+    }
+  };

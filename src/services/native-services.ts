@@ -10,6 +10,8 @@ import { NativePdfView } from './pdf/NativePdfView';
 import { nativePermissions } from './permissions/native-permissions';
 import { pickCsvFile, pickDocument } from './pickers/native-document-picker';
 import { capturePhoto, pickPhoto } from './pickers/native-photo-picker';
+import { createWebSocketEventStream } from './push/websocket-event-stream';
+import { createWebSocketPushService } from './push/websocket-push-service';
 import { nativeRandom } from './random/native-random';
 import type { Services } from './services';
 import { nativeShare } from './share/native-share';
@@ -21,6 +23,7 @@ import { createNativeSecureStorage } from './storage/native-secure-storage';
 export function createNativeServices(): Services {
   const config = readNativeConfig(__DEV__);
   const secureStorage = createNativeSecureStorage();
+  const eventStream = createWebSocketEventStream(config);
 
   return {
     config,
@@ -31,6 +34,12 @@ export function createNativeServices(): Services {
     network: createNativeNetworkMonitor(config.apiUrl),
     permissions: nativePermissions,
     notifications: createNativeNotifications(),
+    eventStream,
+    push: createWebSocketPushService({
+      eventStream,
+      permissions: nativePermissions,
+      random: nativeRandom,
+    }),
     locale: nativeLocale,
     appearance: nativeAppearance,
     share: nativeShare,

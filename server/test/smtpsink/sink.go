@@ -123,6 +123,22 @@ func (s *Sink) SetRecipientMode(recipient string, mode Mode) {
 	s.update(func() { s.recipientModes[strings.ToLower(recipient)] = mode })
 }
 
+// ResetModes returns the sink to Accept for every recipient.
+func (s *Sink) ResetModes() {
+	s.update(func() {
+		s.mode = Accept
+		clear(s.recipientModes)
+	})
+}
+
+// DeleteMessages forgets the messages and the attempts so far.
+func (s *Sink) DeleteMessages() {
+	s.update(func() {
+		s.messages = nil
+		clear(s.attemptCounts)
+	})
+}
+
 // ListMessages returns every message received, oldest first.
 func (s *Sink) ListMessages() []Message {
 	s.mutex.Lock()

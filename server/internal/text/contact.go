@@ -20,11 +20,16 @@ var (
 		`^[\w!#$%&'*+/=?^\x60{|}~-]+(\.[\w!#$%&'*+/=?^\x60{|}~-]+)*@([a-z0-9]([a-z0-9-]*[a-z0-9])?\.)+[a-z][a-z0-9-]*[a-z0-9]$`)
 )
 
-// NormalizePhone removes separators and bidirectional marks from value and converts its digits to ASCII. The
-// second result reports whether that leaves 7 to 15 digits with an optional leading plus sign.
+// NormalizePhone returns value after NormalizeDigits. The second result reports whether that leaves 7 to 15 digits
+// with an optional leading plus sign.
 func NormalizePhone(value string) (string, bool) {
-	normalized := strings.Map(mapPhoneRune, norm.NFKC.String(value))
+	normalized := NormalizeDigits(value)
 	return normalized, phonePattern.MatchString(normalized)
+}
+
+// NormalizeDigits removes separators and bidirectional marks from value and converts its digits to ASCII.
+func NormalizeDigits(value string) string {
+	return strings.Map(mapPhoneRune, norm.NFKC.String(value))
 }
 
 // NormalizeEmail returns value trimmed and in lower case. The second result reports whether it is one bare ASCII

@@ -1,0 +1,62 @@
+package account
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+// GrantAdmin gives email the admin role, and creates the user if the address has never signed in.
+func (s *Service) GrantAdmin(ctx context.Context, email string) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		user, err := s.lockOrCreateUser(ctx, tx, email, locale.English)
+		if err != nil {
+			return err
+		}
+		return tx.SetUserRole(ctx, db.SetUserRoleParams{ID: user.ID, Role: db.UserRoleAdmin})
+	})
+}
+
+// RevokeAdmin takes the admin role from rawEmail and releases their reviews. It refuses the last admin, and an
+// address that is not an admin's, so that a typing error is not reported as a success.
+func (s *Service) RevokeAdmin(ctx context.Context, rawEmail string) error {
+	email, err := parseEmail(rawEmail)
+	if err != nil {
+		return err
+	}
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		user, err := tx.LockUserByEmail(ctx, email)
+		if err != nil && !postgres.IsNotFound(err) {
+			return fmt.Errorf("lock user: %w", err)
+		}
+		if user.Role != db.UserRoleAdmin {
+			return apperror.New(apperror.NotFound, "no admin has the email address %s", email)
+		}
+		return s.removeAdmin(ctx, tx, user.ID)
+	})
+}
+
+// removeAdmin requires the lock on adminID's row.
+func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID) error {
+	// Without this lock, the last two admins could each see the other and both be removed.
+	if err := tx.LockAdminRemoval(ctx); err != nil {
+		return fmt.Errorf("lock admin removal: %w", err)
+	}
+	hasOtherAdmin, err := tx.HasOtherAdmin(ctx, adminID)
+	if err != nil {
+		return fmt.Errorf("look for another admin: %w", err)
+	}
+	if !hasOtherAdmin {
+		return apperror.New(apperror.LastAdmin, "the last admin cannot be removed: grant the role to another user first")
+	}
+	if err := tx.SetUserRole(ctx, db.SetUserRoleParams{ID: adminID, Role: db.UserRoleUser}); err != nil {
+		return fmt.Errorf("set role: %w", err)
+	}
+	return s.dependencies.ReleaseReviews(ctx, tx, adminID)
+}

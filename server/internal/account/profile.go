@@ -1,0 +1,84 @@
+package account
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
+)
+
+const maxFullNameLength = 120
+
+// ProfileUpdate holds the fields to change. A nil field keeps its value.
+type ProfileUpdate struct {
+	FullName *string
+	Phone    *string
+	Locale   *string
+}
+
+// GetUser returns the caller.
+func (s *Service) GetUser(ctx context.Context, principal auth.Principal) (db.User, error) {
+	user, err := s.dependencies.Database.GetActiveUser(ctx, principal.UserID)
+	return user, describeUserError(err)
+}
+
+// UpdateProfile changes all of the given fields, or none if any is invalid.
+func (s *Service) UpdateProfile(ctx context.Context, principal auth.Principal, update ProfileUpdate) (db.User, error) {
+	params := db.UpdateUserProfileParams{ID: principal.UserID, Locale: update.Locale}
+	fieldErrors := apperror.FieldErrors{}
+	if update.FullName != nil {
+		params.FullName = new(text.ValidateLine(fieldErrors, "fullName", *update.FullName, 1, maxFullNameLength))
+	}
+	if update.Phone != nil {
+		params.Phone = new(validatePhone(fieldErrors, *update.Phone))
+	}
+	if update.Locale != nil && string(locale.Parse(*update.Locale)) != *update.Locale {
+		fieldErrors.Add("locale", apperror.FieldInvalid)
+	}
+	if err := fieldErrors.Err(); err != nil {
+		return db.User{}, err
+	}
+	user, err := s.dependencies.Database.UpdateUserProfile(ctx, params)
+	return user, describeUserError(err)
+}
+
+func validatePhone(fieldErrors apperror.FieldErrors, value string) string {
+	phone, isValid := text.NormalizePhone(value)
+	if phone == "" {
+		fieldErrors.Add("phone", apperror.FieldRequired)
+	} else if !isValid {
+		fieldErrors.Add("phone", apperror.FieldInvalid)
+	}
+	return phone
+}
+
+// describeUserError refuses a caller whose account was deleted after the call authenticated.
+func describeUserError(err error) error {
+	if postgres.IsNotFound(err) {
+		return apperror.New(apperror.Unauthenticated, "the account is deleted")
+	}
+	return err
+}
+
+func (s *Service) lockOrCreateUser(
+	ctx context.Context, tx *postgres.Tx, rawEmail string, language locale.Locale,
+) (db.User, error) {
+	email, err := parseEmail(rawEmail)
+	if err != nil {
+		return db.User{}, err
+	}
+	user, err := tx.LockOrCreateUser(ctx, db.LockOrCreateUserParams{
+		ID: uuid.New(), Email: email, Locale: string(locale.Parse(string(language))), CreatedAt: s.dependencies.Now(),
+	})
+	if err != nil {
+		return db.User{}, fmt.Errorf("lock or create user: %w", err)
+	}
+	return user, nil
+}

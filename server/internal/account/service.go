@@ -1,0 +1,75 @@
+// Package account implements sign-in by emailed code, sessions, the profile, the admin role and account deletion.
+package account
+
+import (
+	"context"
+	"crypto/hmac"
+	"crypto/sha256"
+	"errors"
+	"log/slog"
+	"strings"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/ratelimit"
+	"readdress.app/server/internal/text"
+)
+
+// Dependencies holds what a Service uses.
+type Dependencies struct {
+	Database      *postgres.Database
+	Now           func() time.Time
+	Logger        *slog.Logger
+	SessionSecret string
+	MailSender    mail.Sender
+	Limiter       *ratelimit.Limiter
+	// ReleaseReviews returns the requests that adminID is reviewing to the queue.
+	ReleaseReviews func(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID) error
+	// EraseDocuments deletes userID's documents, and their files once tx commits.
+	EraseDocuments func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
+}
+
+// Service implements the account use cases.
+type Service struct {
+	dependencies Dependencies
+	tokenKey     []byte
+	tokenParser  *jwt.Parser
+}
+
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	service := &Service{dependencies: dependencies, tokenParser: createTokenParser(dependencies.Now)}
+	service.tokenKey = service.computeHMAC("session token key")
+	return service
+}
+
+// PruneExpiredRecords deletes expired sessions, sign-in attempts with their codes, and rate limit events.
+func (s *Service) PruneExpiredRecords(ctx context.Context) error {
+	database, now := s.dependencies.Database, s.dependencies.Now()
+	return errors.Join(
+		database.DeleteExpiredSessions(ctx, now),
+		database.DeleteExpiredSignInAttempts(ctx, now),
+		database.DeleteExpiredAuthorizationCodes(ctx, now),
+		database.DeleteExpiredRateLimitEvents(ctx, now),
+	)
+}
+
+// computeHMAC includes purpose, so that a value computed for one use is never valid for another.
+func (s *Service) computeHMAC(purpose string, values ...string) []byte {
+	mac := hmac.New(sha256.New, []byte(s.dependencies.SessionSecret))
+	mac.Write([]byte(purpose + "\x00" + strings.Join(values, "\x00")))
+	return mac.Sum(nil)
+}
+
+func parseEmail(value string) (string, error) {
+	email, isValid := text.NormalizeEmail(value)
+	if !isValid {
+		return "", apperror.FieldErrors{"email": apperror.FieldInvalid}.Err()
+	}
+	return email, nil
+}

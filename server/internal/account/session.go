@@ -1,0 +1,125 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+const (
+	sessionLifetime = 30 * 24 * time.Hour
+	tokenAudience   = "readdress-api"
+)
+
+// Session is a signed-in user and their bearer token.
+type Session struct {
+	Token string
+	User  db.User
+}
+
+// SessionParams describes a session. Its token depends only on ID, ExpiresAt and the session secret.
+type SessionParams struct {
+	ID        uuid.UUID
+	ExpiresAt time.Time
+	Email     string
+	// Locale is the language of a new user. An existing user keeps theirs.
+	Locale locale.Locale
+}
+
+// IssueSession starts a 30-day session for email, and creates the user if the address is new.
+// The caller has established that the session's holder controls the address.
+func (s *Service) IssueSession(ctx context.Context, email string) (Session, error) {
+	return s.startSession(ctx, email, locale.English)
+}
+
+func (s *Service) startSession(ctx context.Context, email string, language locale.Locale) (Session, error) {
+	return s.SaveSession(ctx, SessionParams{
+		ID: uuid.New(), ExpiresAt: s.dependencies.Now().Add(sessionLifetime), Email: email, Locale: language,
+	})
+}
+
+// SaveSession is IssueSession for a session that the caller describes. It is idempotent.
+func (s *Service) SaveSession(ctx context.Context, params SessionParams) (Session, error) {
+	expiry := jwt.NewNumericDate(params.ExpiresAt)
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
+		ID: params.ID.String(), Audience: jwt.ClaimStrings{tokenAudience}, ExpiresAt: expiry,
+	}).SignedString(s.tokenKey)
+	if err != nil {
+		return Session{}, fmt.Errorf("sign session token: %w", err)
+	}
+
+	var user db.User
+	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		// The lock keeps a concurrent deletion from missing the new session.
+		if user, err = s.lockOrCreateUser(ctx, tx, params.Email, params.Locale); err != nil {
+			return err
+		}
+		return tx.UpsertSession(ctx, db.UpsertSessionParams{
+			ID: params.ID, UserID: user.ID, CreatedAt: s.dependencies.Now(), ExpiresAt: expiry.Time,
+		})
+	})
+	if err != nil {
+		return Session{}, fmt.Errorf("save session: %w", err)
+	}
+	return Session{Token: token, User: user}, nil
+}
+
+// Authenticate verifies token and reads its session and the user's role, in one query.
+// So a sign-out, a deletion or a role change applies to the next call.
+func (s *Service) Authenticate(ctx context.Context, token string) (auth.Principal, error) {
+	sessionID, err := s.parseSessionID(token)
+	if err != nil {
+		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the session token is invalid or expired")
+	}
+	caller, err := s.dependencies.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{
+		ID: sessionID, Now: s.dependencies.Now(),
+	})
+	if postgres.IsNotFound(err) {
+		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the session has ended")
+	}
+	if err != nil {
+		return auth.Principal{}, fmt.Errorf("read session: %w", err)
+	}
+	return auth.Principal{
+		UserID:           caller.UserID,
+		SessionID:        sessionID,
+		SessionExpiresAt: caller.ExpiresAt,
+		IsAdmin:          caller.Role == db.UserRoleAdmin,
+	}, nil
+}
+
+// SignOut ends the caller's session, with its push token. The user's other sessions continue.
+func (s *Service) SignOut(ctx context.Context, principal auth.Principal) error {
+	if err := s.dependencies.Database.DeleteSession(ctx, principal.SessionID); err != nil {
+		return fmt.Errorf("delete session: %w", err)
+	}
+	return nil
+}
+
+func (s *Service) parseSessionID(token string) (uuid.UUID, error) {
+	var claims jwt.RegisteredClaims
+	getKey := func(*jwt.Token) (any, error) { return s.tokenKey, nil }
+	if _, err := s.tokenParser.ParseWithClaims(token, &claims, getKey); err != nil {
+		return uuid.Nil, err
+	}
+	return uuid.Parse(claims.ID)
+}
+
+func createTokenParser(now func() time.Time) *jwt.Parser {
+	return jwt.NewParser(
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
+		jwt.WithExpirationRequired(),
+		jwt.WithAudience(tokenAudience),
+		jwt.WithStrictDecoding(),
+		jwt.WithTimeFunc(now),
+	)
+}

@@ -1,0 +1,59 @@
+// Package hosted renders the pages that the server hosts, in the app's look, and serves their assets.
+package hosted
+
+import (
+	"bytes"
+	"embed"
+	"html/template"
+	"io/fs"
+	"log/slog"
+	"net/http"
+
+	"readdress.app/server/internal/locale"
+)
+
+// contentSecurityPolicy allows only the server's own assets, and framing only by its own origin.
+const contentSecurityPolicy = "default-src 'none'; style-src 'self'; script-src 'self'; font-src 'self'; " +
+	"img-src 'self'; form-action 'self'; frame-ancestors 'self'; base-uri 'none'"
+
+//go:embed layout.html.tmpl
+var layoutFiles embed.FS
+
+// Page is the value of a template's dot.
+type Page struct {
+	Locale locale.Locale
+	// Theme is "light" or "dark". With any other value the page follows the system.
+	Theme string
+	Title string
+	// Stylesheet names a file in assets/ that the page loads after the shared stylesheet.
+	Stylesheet string
+	Data       any
+}
+
+// ParseTemplate returns the shared layout around the template "content", which the named files define.
+// A template can call {{icon "name"}} for a symbol of assets/icons.svg. ParseTemplate panics on an error.
+func ParseTemplate(files fs.FS, patterns ...string) *template.Template {
+	layout := template.New("layout.html.tmpl").Funcs(template.FuncMap{"asset": buildAssetPath, "icon": renderIcon})
+	return template.Must(template.Must(layout.ParseFS(layoutFiles, "layout.html.tmpl")).ParseFS(files, patterns...))
+}
+
+// Render writes the whole page, or a plain 500 if the template fails.
+func Render(w http.ResponseWriter, status int, pageTemplate *template.Template, page Page) {
+	var body bytes.Buffer
+	if err := pageTemplate.Execute(&body, page); err != nil {
+		slog.Error("render hosted page", "error", err)
+		http.Error(w, "internal server error", http.StatusInternalServerError)
+		return
+	}
+	header := w.Header()
+	header.Set("Content-Type", "text/html; charset=utf-8")
+	header.Set("Content-Language", string(page.Locale))
+	header.Set("Content-Security-Policy", contentSecurityPolicy)
+	w.WriteHeader(status)
+	_, _ = body.WriteTo(w) // A write error means that the client is gone.
+}
+
+func renderIcon(name string) template.HTML {
+	href := template.HTMLEscapeString(buildAssetPath("icons.svg") + "#" + name)
+	return template.HTML(`<svg class="icon" aria-hidden="true"><use href="` + href + `"/></svg>`) //nolint:gosec // href is escaped.
+}

@@ -1,0 +1,47 @@
+-- name: LockUserRequests :many
+SELECT status FROM requests WHERE user_id = $1 ORDER BY id FOR NO KEY UPDATE;
+
+-- name: HasQueuedNotifications :one
+SELECT EXISTS (
+    SELECT FROM notifications JOIN requests ON requests.id = notifications.request_id
+    WHERE requests.user_id = $1 AND notifications.status = 'queued'
+);
+
+-- name: DeleteUserDrafts :exec
+DELETE FROM requests WHERE user_id = $1 AND status = 'draft';
+
+-- name: ListUserReferenceCodes :many
+SELECT id, reference_code FROM requests WHERE user_id = $1;
+
+-- name: AnonymizeRequest :exec
+UPDATE requests
+SET requester_name = $2, search_text = $3, user_message = NULL, admin_note = NULL,
+    customer_references = '{}', document_ids = '{}'
+WHERE id = $1;
+
+-- name: AnonymizeEarlierVersions :exec
+UPDATE earlier_versions
+SET requester_name = @requester_name, user_message = NULL, admin_note = NULL,
+    customer_references = '{}', document_ids = '{}'
+WHERE request_id IN (SELECT id FROM requests WHERE user_id = @user_id);
+
+-- name: EraseAuditNotes :exec
+UPDATE audit_events SET note = NULL WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
+
+-- name: EraseNotificationNotes :exec
+UPDATE notifications SET institution_note = NULL, last_error = NULL
+WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
+
+-- name: DeleteUserSessions :exec
+DELETE FROM sessions WHERE user_id = $1;
+
+-- name: DeleteSignInAttemptsByEmail :exec
+DELETE FROM sign_in_attempts WHERE email = $1;
+
+-- name: DeleteAuthorizationCodesByEmail :exec
+DELETE FROM authorization_codes WHERE email = $1;
+
+-- name: AnonymizeUser :exec
+UPDATE users
+SET email = NULL, full_name = $2, phone = '', locale = DEFAULT, role = DEFAULT, deleted_at = $3
+WHERE id = $1;

@@ -1,0 +1,112 @@
+package decode_test
+
+import (
+	"bytes"
+	"fmt"
+	"image"
+	"image/color"
+	"image/jpeg"
+	"slices"
+	"testing"
+
+	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/test/samplefile"
+)
+
+var (
+	landscapeSize = image.Pt(samplefile.PhotoWidth, samplefile.PhotoHeight)
+	portraitSize  = image.Pt(samplefile.PhotoHeight, samplefile.PhotoWidth)
+)
+
+func renderPreview(t *testing.T, content []byte, mimeType string) image.Image {
+	t.Helper()
+	encoded, err := decoder.RenderPreview(t.Context(), newReader(content), mimeType)
+	if err != nil {
+		t.Fatal(err)
+	}
+	preview, err := jpeg.Decode(bytes.NewReader(encoded))
+	if err != nil {
+		t.Fatal(err)
+	}
+	return preview
+}
+
+func isDark(pixel color.Color) bool {
+	red, _, _, _ := pixel.RGBA()
+	return red < 0x8000
+}
+
+// assertPhoto checks the size of a sample photo's preview, and that only darkQuarter is dark.
+func assertPhoto(t *testing.T, preview image.Image, size image.Point, darkQuarter string) {
+	t.Helper()
+	if preview.Bounds().Size() != size {
+		t.Fatalf("the size is %v, expected %v", preview.Bounds().Size(), size)
+	}
+	for quarter, position := range map[string]image.Point{
+		"top left": {1, 1}, "top right": {3, 1}, "bottom left": {1, 3}, "bottom right": {3, 3},
+	} {
+		if actual := isDark(preview.At(size.X*position.X/4, size.Y*position.Y/4)); actual != (quarter == darkQuarter) {
+			t.Errorf("%s: isDark = %t, expected only %s to be dark", quarter, actual, darkQuarter)
+		}
+	}
+}
+
+func TestPreviewAppliesEveryJPEGOrientation(t *testing.T) {
+	for orientation, expected := range map[uint16]struct {
+		size        image.Point
+		darkQuarter string
+	}{
+		1: {landscapeSize, "top left"}, 2: {landscapeSize, "top right"},
+		3: {landscapeSize, "bottom right"}, 4: {landscapeSize, "bottom left"},
+		5: {portraitSize, "top left"}, 6: {portraitSize, "top right"},
+		7: {portraitSize, "bottom right"}, 8: {portraitSize, "bottom left"},
+	} {
+		t.Run(fmt.Sprint(orientation), func(t *testing.T) {
+			preview := renderPreview(t, samplefile.JPEGWithExif(orientation), decode.MimeTypeJPEG)
+			assertPhoto(t, preview, expected.size, expected.darkQuarter)
+		})
+	}
+}
+
+func TestPreviewAppliesPNGOrientation(t *testing.T) {
+	assertPhoto(t, renderPreview(t, samplefile.PNGWithExif(6), decode.MimeTypePNG), portraitSize, "top right")
+}
+
+func TestPreviewIgnoresExifOrientationOfHEIC(t *testing.T) {
+	assertPhoto(t, renderPreview(t, samplefile.HEIC(), decode.MimeTypeHEIC), landscapeSize, "top left")
+}
+
+func TestPreviewIgnoresMalformedExif(t *testing.T) {
+	content := samplefile.JPEGWithExif(6)
+	directoryOffsetIndex := bytes.Index(content, []byte("II*\x00")) + 4
+	content = slices.Replace(content, directoryOffsetIndex, directoryOffsetIndex+4, 0xFF, 0xFF, 0xFF, 0xFF)
+
+	assertPhoto(t, renderPreview(t, content, decode.MimeTypeJPEG), landscapeSize, "top left")
+}
+
+func TestPreviewPutsTransparencyOnWhite(t *testing.T) {
+	assertPhoto(t, renderPreview(t, samplefile.TransparentPNG(), decode.MimeTypePNG), landscapeSize, "top left")
+}
+
+func TestPreviewOfALargeImageKeepsItsShapeWithin4Megapixels(t *testing.T) {
+	content := samplefile.EncodePNG(image.NewGray(image.Rect(0, 0, 1100, 4400)))
+
+	if size := renderPreview(t, content, decode.MimeTypePNG).Bounds().Size(); size != image.Pt(1000, 4000) {
+		t.Errorf("the size is %v, expected 1000x4000", size)
+	}
+}
+
+func TestPreviewOfAPDFShowsItsTextOnWhite(t *testing.T) {
+	preview := renderPreview(t, samplefile.PDF("Electricity bill"), decode.MimeTypePDF)
+
+	const textRow = 210
+	darkPixelCount := 0
+	for x := range preview.Bounds().Dx() {
+		if isDark(preview.At(x, textRow)) {
+			darkPixelCount++
+		}
+	}
+	if darkPixelCount == 0 || darkPixelCount > preview.Bounds().Dx()/4 {
+		t.Errorf("row %d has %d dark pixels, expected one line of text", textRow, darkPixelCount)
+	}
+}

@@ -1,0 +1,77 @@
+import { createRoot } from 'react-dom/client';
+import type { ChooseFile, PickerSource } from '../fakes/pickers';
+
+const pickers: Record<
+  PickerSource,
+  { title: string; accept: string; sampleName: string }
+> = {
+  document: {
+    title: 'Files',
+    accept: '.pdf,.jpg,.jpeg,.png,.heic',
+    sampleName: 'water-bill.pdf',
+  },
+  photo: {
+    title: 'Photo library',
+    accept: 'image/*,.heic',
+    sampleName: 'energy-bill.png',
+  },
+  camera: { title: 'Camera', accept: 'image/*', sampleName: 'photo.jpg' },
+  csv: { title: 'Files', accept: '.csv', sampleName: 'institutions.csv' },
+};
+
+interface PickerDialogProps {
+  source: PickerSource;
+  onResult: (file: Promise<File> | File | null) => void;
+}
+
+async function fetchSample(name: string): Promise<File> {
+  const response = await fetch(`/dev/samples/${name}`);
+  if (!response.ok) {
+    throw new Error(`GET /dev/samples/${name} returned ${response.status}`);
+  }
+  const content = await response.blob();
+  return new File([content], name, { type: content.type });
+}
+
+function PickerDialog({ source, onResult }: PickerDialogProps) {
+  const { title, accept, sampleName } = pickers[source];
+  return (
+    <dialog
+      className="picker"
+      aria-label={title}
+      ref={dialog => dialog?.showModal()}
+      onClose={() => onResult(null)}
+    >
+      <h2>{title}</h2>
+      <button onClick={() => onResult(fetchSample(sampleName))}>
+        Use the sample, {sampleName}
+      </button>
+      <label>
+        Choose a file from disk
+        <input
+          type="file"
+          accept={accept}
+          onChange={event => onResult(event.target.files?.[0] ?? null)}
+        />
+      </label>
+      <button onClick={() => onResult(null)}>Cancel</button>
+    </dialog>
+  );
+}
+
+/** Renders in its own React root, as a system picker is drawn outside the app. */
+export const chooseFileInDialog: ChooseFile = source =>
+  new Promise(resolve => {
+    const container = document.body.appendChild(document.createElement('div'));
+    const root = createRoot(container);
+    root.render(
+      <PickerDialog
+        source={source}
+        onResult={file => {
+          root.unmount();
+          container.remove();
+          resolve(file);
+        }}
+      />,
+    );
+  });

@@ -1,0 +1,55 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
+import { projectDirectory } from '../../dev/server-process';
+
+const outputDirectory = path.join(projectDirectory, 'build/screenshots');
+
+/**
+ * Saves the page as `<name>-light.png` and `<name>-dark.png`, and fails the test
+ * on a serious or critical axe-core finding in either. Wait for the content first.
+ */
+export async function captureScene(
+  page: Page,
+  name: string,
+  { fullPage = false } = {},
+) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitForPaint(page);
+    await page.screenshot({
+      path: path.join(outputDirectory, `${name}-${colorScheme}.png`),
+      animations: 'disabled',
+      fullPage,
+    });
+    expect
+      .soft(
+        await listAccessibilityFindings(page),
+        `axe-core findings in ${name}-${colorScheme}`,
+      )
+      .toEqual([]);
+  }
+}
+
+function waitForPaint(page: Page) {
+  return page.evaluate(async () => {
+    const waitForFrame = () => new Promise(requestAnimationFrame);
+    await waitForFrame();
+    await document.fonts.ready;
+    await Promise.allSettled([...document.images].map(image => image.decode()));
+    await waitForFrame();
+  });
+}
+
+async function listAccessibilityFindings(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ failureSummary, html }) => `${id}: ${failureSummary}\n${html}`,
+      ),
+    );
+}

@@ -1,0 +1,71 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Page,
+} from '@playwright/test';
+import type { Session } from '../../src/types/api';
+import { ApiDriver } from './api-driver';
+import { AppDriver, type LaunchOptions } from './app-driver';
+import { collectConsoleErrors } from './console-errors';
+import { ServerDriver } from './server-driver';
+import { startStack, type Stack } from './stack';
+
+interface TestFixtures {
+  /** Reset before each test, so a test starts with no user and no institution. */
+  server: ServerDriver;
+  api: ApiDriver;
+  /** Opens a page with its own storage. A console error or warning in it fails the test. */
+  openPage: () => Promise<Page>;
+  /** Starts the app on a new phone, signed in as `session` or signed out. */
+  openApp: (
+    session: Session | null,
+    options?: LaunchOptions,
+  ) => Promise<AppDriver>;
+}
+
+export const test = base.extend<TestFixtures, { stack: Stack }>({
+  stack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+    async ({}, provide) => {
+      const stack = await startStack();
+      await provide(stack);
+      await stack.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ stack }, provide) {
+    const server = new ServerDriver(stack.serverUrl);
+    await server.reset();
+    await provide(server);
+  },
+
+  api: ({ server }, provide) => provide(new ApiDriver(server)),
+
+  // Depends on `server` so that the reset precedes any page.
+  async openPage({ browser, stack, server: _server }, provide) {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+    await provide(async () => {
+      const context = await browser.newContext({ baseURL: stack.previewUrl });
+      contexts.push(context);
+      collectConsoleErrors(context, errors);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(errors, 'console errors and warnings').toEqual([]);
+  },
+
+  openApp: ({ openPage }, provide) =>
+    provide(async (session, options = {}) => {
+      const app = new AppDriver(await openPage());
+      await app.launch(session, options);
+      return app;
+    }),
+});
+
+export { expect };
+export type { ApiDriver, AppDriver, LaunchOptions, ServerDriver };
+export { captureScene } from './capture-scene';
+export type { TestFile } from './server-driver';

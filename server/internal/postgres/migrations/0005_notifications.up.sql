@@ -18,7 +18,20 @@ CREATE TABLE notifications (
     institution_note     text,
     responded_at         timestamptz,
     updated_at           timestamptz NOT NULL,
+    -- Each resend starts a cycle, with its own job, Message-ID and notice token.
+    cycle                integer NOT NULL DEFAULT 1,
+    -- The SHA-256 of the notice token. Null before the first attempt and after revocation.
+    token_hash           bytea UNIQUE,
+    token_expires_at     timestamptz,
     UNIQUE (request_id, institution_id)
 );
 
 CREATE INDEX notifications_unsent ON notifications (status, updated_at, id) WHERE status <> 'sent';
+CREATE INDEX notifications_by_token_expiry ON notifications (institution_id, token_expires_at)
+    WHERE token_hash IS NOT NULL;
+
+-- The time of each admin's latest digest email.
+CREATE TABLE admin_digests (
+    admin_id  uuid PRIMARY KEY REFERENCES users,
+    queued_at timestamptz NOT NULL
+);

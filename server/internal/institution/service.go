@@ -1,0 +1,117 @@
+// Package institution maintains the institutions that requesters can choose.
+package institution
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
+)
+
+const nameKeyConstraint = "institutions_name_key_key"
+
+// Dependencies holds what a Service needs.
+type Dependencies struct {
+	Database *postgres.Database
+	Notifier *push.Notifier
+	Now      func() time.Time
+}
+
+// Service implements the package's use cases.
+type Service struct {
+	dependencies Dependencies
+}
+
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{dependencies: dependencies}
+}
+
+// ReadInstitution returns the institution, or a NotFound refusal. It does not check the caller's role.
+func ReadInstitution(ctx context.Context, queries *db.Queries, id uuid.UUID) (db.Institution, error) {
+	institution, err := queries.GetInstitution(ctx, id)
+	if postgres.IsNotFound(err) {
+		return db.Institution{}, apperror.New(apperror.NotFound, "no institution has the id %s", id)
+	}
+	if err != nil {
+		return db.Institution{}, fmt.Errorf("read institution: %w", err)
+	}
+	return institution, nil
+}
+
+// GetInstitution returns an institution to an admin.
+func (s *Service) GetInstitution(ctx context.Context, principal auth.Principal, id uuid.UUID) (db.Institution, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return db.Institution{}, err
+	}
+	return ReadInstitution(ctx, s.dependencies.Database.Queries, id)
+}
+
+// CreateInstitution adds an institution, which is active unless changes says otherwise.
+func (s *Service) CreateInstitution(ctx context.Context, principal auth.Principal, changes Changes) (db.Institution, error) {
+	var created db.Institution
+	err := s.writeInstitutions(ctx, principal, func(tx *postgres.Tx) error {
+		valid, err := applyChanges(db.Institution{Active: true}, changes)
+		if err != nil {
+			return err
+		}
+		created, err = tx.InsertInstitution(ctx, db.InsertInstitutionParams{
+			Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
+			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active,
+			CreatedBy: principal.UserID, UpdatedAt: s.dependencies.Now(),
+		})
+		return err
+	})
+	return created, err
+}
+
+// UpdateInstitution changes the fields that changes sets.
+func (s *Service) UpdateInstitution(
+	ctx context.Context, principal auth.Principal, id uuid.UUID, changes Changes,
+) (db.Institution, error) {
+	var updated db.Institution
+	err := s.writeInstitutions(ctx, principal, func(tx *postgres.Tx) error {
+		current, err := ReadInstitution(ctx, tx.Queries, id)
+		if err != nil {
+			return err
+		}
+		valid, err := applyChanges(current, changes)
+		if err != nil {
+			return err
+		}
+		updated, err = tx.UpdateInstitution(ctx, db.UpdateInstitutionParams{
+			ID: id, Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
+			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active, UpdatedAt: s.dependencies.Now(),
+		})
+		return err
+	})
+	return updated, err
+}
+
+// writeInstitutions runs one admin's write at a time, so what write reads stays true until it commits.
+func (s *Service) writeInstitutions(ctx context.Context, principal auth.Principal, write func(*postgres.Tx) error) error {
+	if err := principal.RequireAdmin(); err != nil {
+		return err
+	}
+	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		if err := tx.LockInstitutionsForWrite(ctx); err != nil {
+			return err
+		}
+		tx.AfterCommit(func() { s.dependencies.Notifier.PublishInstitutionsChange(ctx) })
+		return write(tx)
+	})
+	if postgres.ViolatesUniqueIndex(err, nameKeyConstraint) {
+		return apperror.FieldErrors{"name": apperror.FieldDuplicate}.Err()
+	}
+	if err != nil {
+		return fmt.Errorf("write institutions: %w", err)
+	}
+	return nil
+}

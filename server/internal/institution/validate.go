@@ -1,0 +1,84 @@
+package institution
+
+import (
+	"slices"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
+)
+
+const (
+	maxNameLength           = 120
+	maxReferenceLabelLength = 40
+	// maxNameKeyBytes is below the size limit of a B-tree entry. Folding can expand a code point to 18.
+	maxNameKeyBytes = 2000
+)
+
+var categories = []db.InstitutionCategory{
+	db.InstitutionCategoryBank, db.InstitutionCategoryInsurer, db.InstitutionCategoryEmployer,
+	db.InstitutionCategoryGovernment, db.InstitutionCategoryUtility, db.InstitutionCategorySchool,
+	db.InstitutionCategoryOther,
+}
+
+// Changes holds the fields to set. A nil field keeps its value, and an empty ReferenceLabel removes the label.
+type Changes struct {
+	Name           *string
+	Category       *string
+	Email          *string
+	ReferenceLabel *string
+	Active         *bool
+}
+
+func applyChanges(institution db.Institution, changes Changes) (db.Institution, error) {
+	if changes.Name != nil {
+		institution.Name = *changes.Name
+	}
+	if changes.Category != nil {
+		institution.Category = db.InstitutionCategory(*changes.Category)
+	}
+	if changes.Email != nil {
+		institution.Email = *changes.Email
+	}
+	if changes.ReferenceLabel != nil {
+		institution.ReferenceLabel = changes.ReferenceLabel
+	}
+	if changes.Active != nil {
+		institution.Active = *changes.Active
+	}
+	fieldErrors := apperror.FieldErrors{}
+	institution = validateInstitution(fieldErrors, institution)
+	return institution, fieldErrors.Err()
+}
+
+// validateInstitution returns institution with normalized fields and its NameKey.
+func validateInstitution(fieldErrors apperror.FieldErrors, institution db.Institution) db.Institution {
+	institution.Name = text.ValidateLine(fieldErrors, "name", institution.Name, 1, maxNameLength)
+	institution.NameKey = text.FoldForSearch(institution.Name)
+	if institution.NameKey == "" || len(institution.NameKey) > maxNameKeyBytes {
+		fieldErrors.Add("name", apperror.FieldInvalid)
+	}
+
+	if institution.Category == "" {
+		fieldErrors.Add("category", apperror.FieldRequired)
+	} else if !slices.Contains(categories, institution.Category) {
+		fieldErrors.Add("category", apperror.FieldInvalid)
+	}
+
+	email, isValid := text.NormalizeEmail(institution.Email)
+	if email == "" {
+		fieldErrors.Add("email", apperror.FieldRequired)
+	} else if !isValid {
+		fieldErrors.Add("email", apperror.FieldInvalid)
+	}
+	institution.Email = email
+
+	if institution.ReferenceLabel != nil {
+		label := text.ValidateLine(fieldErrors, "referenceLabel", *institution.ReferenceLabel, 0, maxReferenceLabelLength)
+		institution.ReferenceLabel = &label
+		if label == "" {
+			institution.ReferenceLabel = nil
+		}
+	}
+	return institution
+}

@@ -7,6 +7,7 @@ import { InstitutionsScreen } from '../screens/admin/InstitutionsScreen';
 import { QueueScreen } from '../screens/admin/QueueScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { SessionEffects } from './SessionEffects';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -20,15 +21,21 @@ export function TabNavigator() {
   const isAdmin = useSignedInUser().role === 'admin';
 
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {isAdmin && (
-        <>
-          <Tab.Screen name="Queue" component={QueueScreen} />
-          <Tab.Screen name="Institutions" component={InstitutionsScreen} />
-        </>
-      )}
-      <Tab.Screen name="Requests" component={HomeScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
-    </Tab.Navigator>
+    <>
+      <SessionEffects />
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
+        {isAdmin && (
+          <>
+            <Tab.Screen name="Queue" component={QueueScreen} />
+            <Tab.Screen name="Institutions" component={InstitutionsScreen} />
+          </>
+        )}
+        <Tab.Screen name="Requests" component={HomeScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

@@ -20,6 +20,7 @@ import { AppearanceRow } from './AppearanceRow';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { ExportRow } from './ExportRow';
 import { LanguageRow } from './LanguageRow';
+import { NotificationsRow } from './NotificationsRow';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
@@ -57,6 +58,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
           label={t('details.title')}
           onPress={() => navigation.navigate('EditProfile')}
         />
+        <NotificationsRow />
         <AppearanceRow />
         <LanguageRow />
       </RowGroup>

@@ -1,0 +1,107 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
+)
+
+const deletedUserName = "Deleted user"
+
+// DeleteAccount erases the caller's personal data in one transaction. Their submitted requests stay as the
+// audit record, with their addresses, statuses and times.
+func (s *Service) DeleteAccount(ctx context.Context, principal auth.Principal) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		// A submission takes this lock too, so none can commit between the check and the erasure.
+		user, err := tx.LockActiveUser(ctx, principal.UserID)
+		if err != nil {
+			return err
+		}
+		if err := checkRequestsAreSettled(ctx, tx, user.ID); err != nil {
+			return err
+		}
+		if user.Role == db.UserRoleAdmin {
+			if err := s.removeAdmin(ctx, tx, user.ID); err != nil {
+				return err
+			}
+		}
+		if err := s.dependencies.EraseDocuments(ctx, tx, user.ID); err != nil {
+			return err
+		}
+		if err := anonymizeRequests(ctx, tx, user.ID); err != nil {
+			return fmt.Errorf("anonymize requests: %w", err)
+		}
+		if err := deleteCredentials(ctx, tx, user); err != nil {
+			return fmt.Errorf("delete sessions and codes: %w", err)
+		}
+		return tx.AnonymizeUser(ctx, db.AnonymizeUserParams{
+			ID: user.ID, FullName: deletedUserName, DeletedAt: new(s.dependencies.Now()),
+		})
+	})
+}
+
+func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	statuses, err := tx.LockUserRequests(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("lock requests: %w", err)
+	}
+	hasQueuedEmails, err := tx.HasQueuedNotifications(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("look for queued emails: %w", err)
+	}
+	switch {
+	case slices.Contains(statuses, db.RequestStatusPending):
+		return apperror.New(apperror.DeletionBlockedPending, "a request is pending: withdraw it first")
+	case slices.Contains(statuses, db.RequestStatusInReview):
+		return apperror.New(apperror.DeletionBlockedInReview, "a request is in review")
+	case hasQueuedEmails:
+		return apperror.New(apperror.DeletionBlockedEmailsQueued, "emails to institutions are still queued")
+	default:
+		return nil
+	}
+}
+
+func anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	if err := tx.DeleteUserDrafts(ctx, userID); err != nil {
+		return err
+	}
+	requests, err := tx.ListUserReferenceCodes(ctx, userID)
+	if err != nil {
+		return err
+	}
+	for _, request := range requests {
+		// Admins can still find the record by its reference code.
+		err := tx.AnonymizeRequest(ctx, db.AnonymizeRequestParams{
+			ID: request.ID, RequesterName: deletedUserName, SearchText: text.FoldForSearch(request.ReferenceCode),
+		})
+		if err != nil {
+			return err
+		}
+	}
+	err = tx.AnonymizeEarlierVersions(ctx, db.AnonymizeEarlierVersionsParams{UserID: userID, RequesterName: deletedUserName})
+	if err != nil {
+		return err
+	}
+	if err := tx.EraseNotificationNotes(ctx, userID); err != nil {
+		return err
+	}
+	return tx.EraseAuditNotes(ctx, userID)
+}
+
+func deleteCredentials(ctx context.Context, tx *postgres.Tx, user db.User) error {
+	if err := tx.DeleteSignInAttemptsByEmail(ctx, *user.Email); err != nil {
+		return err
+	}
+	if err := tx.DeleteAuthorizationCodesByEmail(ctx, *user.Email); err != nil {
+		return err
+	}
+	return tx.DeleteUserSessions(ctx, user.ID)
+}

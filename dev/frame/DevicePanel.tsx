@@ -10,6 +10,7 @@ const permissionSwitches = [
 
 const failureSwitches = [
   ['failNotifications', 'Fail local notifications'],
+  ['failPushRegistration', 'Fail push registration'],
   ['failPickers', 'Fail pickers'],
   ['failSharing', 'Fail sharing'],
 ] as const;

@@ -26,7 +26,6 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, { stack: Stack }>({
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
       const stack = await startStack();
       await provide(stack);

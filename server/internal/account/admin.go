@@ -58,5 +58,5 @@ func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid
 	if err := tx.SetUserRole(ctx, db.SetUserRoleParams{ID: adminID, Role: db.UserRoleUser}); err != nil {
 		return fmt.Errorf("set role: %w", err)
 	}
-	return s.dependencies.ReleaseReviews(ctx, tx, adminID)
+	return s.dependencies.ReleaseReviews(ctx, tx, adminID, s.dependencies.Now())
 }

@@ -11,7 +11,6 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
-	"readdress.app/server/internal/text"
 )
 
 const deletedUserName = "Deleted user"
@@ -70,21 +69,9 @@ func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.U
 }
 
 func anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
-	if err := tx.DeleteUserDrafts(ctx, userID); err != nil {
-		return err
-	}
-	requests, err := tx.ListUserReferenceCodes(ctx, userID)
+	err := tx.AnonymizeRequests(ctx, db.AnonymizeRequestsParams{UserID: userID, RequesterName: deletedUserName})
 	if err != nil {
 		return err
-	}
-	for _, request := range requests {
-		// Admins can still find the record by its reference code.
-		err := tx.AnonymizeRequest(ctx, db.AnonymizeRequestParams{
-			ID: request.ID, RequesterName: deletedUserName, SearchText: text.FoldForSearch(request.ReferenceCode),
-		})
-		if err != nil {
-			return err
-		}
 	}
 	err = tx.AnonymizeEarlierVersions(ctx, db.AnonymizeEarlierVersionsParams{UserID: userID, RequesterName: deletedUserName})
 	if err != nil {

@@ -29,8 +29,8 @@ type Dependencies struct {
 	MailSender    mail.Sender
 	Limiter       *ratelimit.Limiter
 	// ReleaseReviews returns the requests that adminID is reviewing to the queue.
-	ReleaseReviews func(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID) error
-	// EraseDocuments deletes userID's documents, and their files once tx commits.
+	ReleaseReviews func(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, now time.Time) error
+	// EraseDocuments deletes userID's documents and drafts, and the files once tx commits.
 	EraseDocuments func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
 }
 

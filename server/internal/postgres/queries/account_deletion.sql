@@ -7,17 +7,13 @@ SELECT EXISTS (
     WHERE requests.user_id = $1 AND notifications.status = 'queued'
 );
 
--- name: DeleteUserDrafts :exec
-DELETE FROM requests WHERE user_id = $1 AND status = 'draft';
-
--- name: ListUserReferenceCodes :many
-SELECT id, reference_code FROM requests WHERE user_id = $1;
-
--- name: AnonymizeRequest :exec
+-- Admins can still find the record by its reference code, with or without hyphens.
+-- name: AnonymizeRequests :exec
 UPDATE requests
-SET requester_name = $2, search_text = $3, user_message = NULL, admin_note = NULL,
-    customer_references = '{}', document_ids = '{}'
-WHERE id = $1;
+SET requester_name = @requester_name, user_message = NULL, admin_note = NULL,
+    customer_references = '{}', document_ids = '{}',
+    search_text = lower(reference_code || ' ' || replace(reference_code, '-', ''))
+WHERE user_id = @user_id;
 
 -- name: AnonymizeEarlierVersions :exec
 UPDATE earlier_versions

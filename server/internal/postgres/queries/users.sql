@@ -27,3 +27,9 @@ SELECT pg_advisory_xact_lock(hashtext('admin removal'), 0);
 
 -- name: HasOtherAdmin :one
 SELECT EXISTS (SELECT FROM users WHERE role = 'admin' AND id <> $1);
+
+-- name: ListUserDocuments :many
+SELECT * FROM documents WHERE user_id = $1 ORDER BY uploaded_at, id;
+
+-- name: ListUserRequestIDs :many
+SELECT id FROM requests WHERE user_id = $1 AND status <> 'draft' ORDER BY submitted_at DESC, id DESC;

@@ -1,0 +1,69 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"path"
+	"strings"
+	"time"
+	"unicode"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/postgres/db"
+)
+
+// maxExportStemLength keeps a name within the 255 bytes that file systems allow, in any script.
+const maxExportStemLength = 50
+
+// Export lists what a download of the caller's data contains.
+type Export struct {
+	CreatedAt time.Time
+	User      db.User
+	// RequestIDs are the submitted requests, newest first.
+	RequestIDs []uuid.UUID
+	// Files are all of the user's documents, submitted or not, oldest first.
+	Files []ExportFile
+}
+
+// ExportFile is a document and its path in the archive.
+type ExportFile struct {
+	Document db.Document
+	Path     string
+}
+
+// PrepareExport returns the contents of the caller's export.
+func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (Export, error) {
+	user, err := s.GetUser(ctx, principal)
+	if err != nil {
+		return Export{}, err
+	}
+	requestIDs, err := s.dependencies.Database.ListUserRequestIDs(ctx, user.ID)
+	if err != nil {
+		return Export{}, fmt.Errorf("list requests: %w", err)
+	}
+	documents, err := s.dependencies.Database.ListUserDocuments(ctx, user.ID)
+	if err != nil {
+		return Export{}, fmt.Errorf("list documents: %w", err)
+	}
+	files := make([]ExportFile, len(documents))
+	for index, stored := range documents {
+		files[index] = ExportFile{Document: stored, Path: buildExportPath(index+1, stored)}
+	}
+	return Export{CreatedAt: s.dependencies.Now(), User: user, RequestIDs: requestIDs, Files: files}, nil
+}
+
+// buildExportPath returns a path that any system can extract. fileNumber makes it unique and never a reserved
+// name such as CON, and the extension comes from the detected type.
+func buildExportPath(fileNumber int, stored db.Document) string {
+	stem := []rune(strings.Map(func(r rune) rune {
+		if unicode.In(r, unicode.Letter, unicode.Mark, unicode.Digit) || r == ' ' || r == '-' {
+			return r
+		}
+		return '_'
+	}, strings.TrimSuffix(stored.FileName, path.Ext(stored.FileName))))
+	stem = stem[:min(len(stem), maxExportStemLength)]
+	return fmt.Sprintf("documents/%03d-%s%s", fileNumber, string(stem), document.GetFileExtension(stored.MimeType))
+}

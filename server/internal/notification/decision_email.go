@@ -51,7 +51,7 @@ func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs)
 	if err != nil {
 		return fmt.Errorf("read request: %w", err)
 	}
-	requester, err := database.GetEmailRecipient(ctx, request.UserID)
+	requester, err := database.GetActiveUser(ctx, request.UserID)
 	if postgres.IsNotFound(err) || request.Version != args.Version {
 		return nil
 	}
@@ -63,7 +63,7 @@ func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs)
 		return fmt.Errorf("list institution names: %w", err)
 	}
 	content := buildDecisionEmail(locale.Parse(requester.Locale), request, institutionNames)
-	return s.sendUserEmail(ctx, requester.Email, content, s.formatMessageID("decision", request.ID, request.Version))
+	return s.sendUserEmail(ctx, *requester.Email, content, s.formatMessageID("decision", request.ID, request.Version))
 }
 
 func buildDecisionEmail(language locale.Locale, request db.Request, institutionNames []string) mail.Content {

@@ -60,7 +60,9 @@ type institutionEmailWorker struct {
 	service *Service
 }
 
-func (*institutionEmailWorker) Timeout(*river.Job[institutionEmailArgs]) time.Duration { return JobTimeout }
+func (*institutionEmailWorker) Timeout(*river.Job[institutionEmailArgs]) time.Duration {
+	return JobTimeout
+}
 
 func (w *institutionEmailWorker) Work(ctx context.Context, job *river.Job[institutionEmailArgs]) error {
 	return w.service.attemptDelivery(ctx, job.Args)

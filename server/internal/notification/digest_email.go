@@ -64,7 +64,7 @@ func (w *digestEmailWorker) Work(ctx context.Context, job *river.Job[digestEmail
 
 // sendDigestEmail sends nothing if the admin has since lost the role, or the queue has emptied.
 func (s *Service) sendDigestEmail(ctx context.Context, adminID uuid.UUID) error {
-	admin, err := s.dependencies.Database.GetEmailRecipient(ctx, adminID)
+	admin, err := s.dependencies.Database.GetActiveUser(ctx, adminID)
 	if err != nil && !postgres.IsNotFound(err) {
 		return fmt.Errorf("read admin: %w", err)
 	}
@@ -80,7 +80,7 @@ func (s *Service) sendDigestEmail(ctx context.Context, adminID uuid.UUID) error 
 	}
 	longestWait := s.dependencies.Now().Sub(pending.OldestSubmittedAt)
 	content := buildDigestEmail(locale.Parse(admin.Locale), int(pending.RequestCount), longestWait)
-	return s.sendUserEmail(ctx, admin.Email, content, "")
+	return s.sendUserEmail(ctx, *admin.Email, content, "")
 }
 
 // buildDigestEmail includes nothing about any requester.

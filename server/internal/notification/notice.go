@@ -3,6 +3,8 @@ package notification
 import (
 	"time"
 
+	"github.com/google/uuid"
+
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
@@ -23,7 +25,8 @@ type Notice struct {
 	// Answer is nil until the institution has answered.
 	Answer *Answer
 
-	requestID         string
+	notificationID    uuid.UUID
+	requestID         uuid.UUID
 	referenceLabel    *string
 	customerReference string
 	currentAddress    address.Address
@@ -47,7 +50,8 @@ func buildNotice(source db.GetNoticeSourceRow, token string, expiresAt time.Time
 		RequesterName:     request.RequesterName,
 		ReferenceCode:     request.ReferenceCode,
 		Answer:            getAnswer(source.Notification),
-		requestID:         request.ID.String(),
+		requestID:         request.ID,
+		notificationID:    source.Notification.ID,
 		referenceLabel:    institution.ReferenceLabel,
 		customerReference: request.CustomerReferences[institution.ID.String()],
 		currentAddress:    request.CurrentAddress,
@@ -101,7 +105,7 @@ func (n Notice) ListCheckFacts(language locale.Locale) []mail.Fact {
 func (n Notice) ListReferenceFacts(language locale.Locale) []mail.Fact {
 	return []mail.Fact{
 		createFact(language, "referenceCode", n.ReferenceCode),
-		createFact(language, "requestId", n.requestID),
+		createFact(language, "requestId", n.requestID.String()),
 	}
 }
 

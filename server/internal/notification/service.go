@@ -17,6 +17,7 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/ratelimit"
 )
 
 // The job queues. Each has its own workers, so that a backlog of institution emails delays no other job.
@@ -35,6 +36,7 @@ type Dependencies struct {
 	Documents *document.Service
 	Mail      mail.Sender
 	Notifier  *push.Notifier
+	Limiter   *ratelimit.Limiter
 	Now       func() time.Time
 	Logger    *slog.Logger
 	// PublicURL is the origin of notice links.

@@ -1,6 +1,3 @@
--- name: GetEmailRecipient :one
-SELECT email::text, locale, role FROM users WHERE id = $1 AND deleted_at IS NULL;
-
 -- name: ListInstitutionNames :many
 SELECT name FROM institutions WHERE id = ANY(@ids::uuid[]) ORDER BY name_key;
 

@@ -9,7 +9,7 @@ import (
 	"github.com/go-pdf/fpdf"
 )
 
-// PDF returns a one-page A4 PDF that shows label. Equal labels give equal bytes.
+// PDF returns a PDF that shows label on one small page, which is quick to render. Equal labels give equal bytes.
 func PDF(label string) []byte { return buildPDF(label, 0) }
 
 // PDFOfSize returns PDF(label), padded with an unreferenced stream to exactly sizeBytes.
@@ -17,14 +17,14 @@ func PDFOfSize(label string, sizeBytes int) []byte {
 	return buildPDF(label, sizeBytes-len(PDF(label)))
 }
 
-// PDFWithPages returns a PDF with pageCount landscape A4 pages.
+// PDFWithPages returns a PDF with pageCount blank pages.
 func PDFWithPages(pageCount int) []byte {
-	return renderPDF(fpdf.New("landscape", "pt", "A4", ""), pageCount)
+	return renderPDF(fpdf.New("landscape", "pt", "A5", ""), pageCount)
 }
 
 // EncryptedPDF returns a PDF with an owner password. It opens without a password only if userPassword is empty.
 func EncryptedPDF(userPassword string) []byte {
-	document := fpdf.New("portrait", "pt", "A4", "")
+	document := fpdf.New("portrait", "pt", "A5", "")
 	document.SetProtection(fpdf.CnProtectPrint, userPassword, "owner password")
 	return renderPDF(document, 1)
 }
@@ -46,8 +46,8 @@ func buildPDF(label string, paddingBytes int) []byte {
 	objects := []string{
 		"<< /Type /Catalog /Pages 2 0 R >>",
 		"<< /Type /Pages /Kids [3 0 R] /Count 1 >>",
-		"<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>",
-		formatStream(fmt.Sprintf("BT /F1 24 Tf 72 740 Td <%x> Tj ET", label)),
+		"<< /Type /Page /Parent 2 0 R /MediaBox [0 0 160 40] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>",
+		formatStream(fmt.Sprintf("BT /F1 12 Tf 10 16 Td <%x> Tj ET", label)),
 		"<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>",
 		formatStream(strings.Repeat("0", paddingBytes)),
 	}

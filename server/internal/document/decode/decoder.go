@@ -56,8 +56,14 @@ type Properties struct {
 // NewDecoder returns at once, and compiles the PDF engine in the background. A process needs only one Decoder.
 func NewDecoder() *Decoder {
 	decoder := &Decoder{slots: semaphore.NewWeighted(slotCount), getPDFPool: sync.OnceValues(startPDFPool)}
-	go func() { _, _ = decoder.getPDFPool() }() // The first PDF reports a failure.
+	go func() { _ = decoder.WaitUntilReady() }() // The first PDF reports a failure.
 	return decoder
+}
+
+// WaitUntilReady blocks until the PDF engine is compiled, as the first call with a PDF does.
+func (d *Decoder) WaitUntilReady() error {
+	_, err := d.getPDFPool()
+	return err
 }
 
 // Inspect detects the type of content and checks that it opens. An unacceptable file gets a refusal with the code

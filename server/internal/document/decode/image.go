@@ -100,12 +100,17 @@ func (r contextReader) Read(buffer []byte) (int, error) {
 }
 
 func shrinkImage(source image.Image) image.Image {
-	width, height := float64(source.Bounds().Dx()), float64(source.Bounds().Dy())
-	scale := math.Sqrt(maxPreviewPixels / (width * height))
-	if scale >= 1 {
+	size := getPreviewSize(source.Bounds().Size())
+	if size == source.Bounds().Size() {
 		return source
 	}
-	return imaging.Resize(source, int(width*scale), int(height*scale), imaging.CatmullRom)
+	return imaging.Resize(source, size.X, size.Y, imaging.CatmullRom)
+}
+
+func getPreviewSize(original image.Point) image.Point {
+	width, height := float64(original.X), float64(original.Y)
+	scale := min(1, math.Sqrt(maxPreviewPixels/(width*height)))
+	return image.Pt(int(math.Round(width*scale)), int(math.Round(height*scale)))
 }
 
 // encodePreview writes only pixels, so no metadata of the original survives.

@@ -25,6 +25,7 @@ import (
 const (
 	// pdfMemoryLimitPages is 256 MiB, in WebAssembly pages of 64 KiB.
 	pdfMemoryLimitPages = 4096
+	pdfPixelsPerPoint   = 2
 	maxPDFPreviewSide   = 1800
 )
 
@@ -77,10 +78,15 @@ func (d *Decoder) countPDFPages(ctx context.Context, content *io.SectionReader) 
 func (d *Decoder) renderFirstPDFPage(ctx context.Context, content *io.SectionReader) ([]byte, error) {
 	var preview []byte
 	err := d.withPDF(ctx, content, func(engine pdfium.Pdfium, pdf references.FPDF_DOCUMENT) error {
+		size, err := engine.FPDF_GetPageSizeByIndex(&requests.FPDF_GetPageSizeByIndex{Document: pdf})
+		if err != nil {
+			return newDamagedError(err)
+		}
+		side := int(min(max(size.Width, size.Height)*pdfPixelsPerPoint, maxPDFPreviewSide))
 		response, err := engine.RenderPageInPixels(&requests.RenderPageInPixels{
 			Page:        requests.Page{ByIndex: &requests.PageByIndex{Document: pdf}},
-			Width:       maxPDFPreviewSide,
-			Height:      maxPDFPreviewSide,
+			Width:       side,
+			Height:      side,
 			RenderFlags: enums.FPDF_RENDER_FLAG_ANNOT,
 			RenderForm:  true,
 		})

@@ -49,7 +49,11 @@ paths:
       x-access: user
       summary: Read the caller
       responses:
-        '200': { $ref: '#/components/responses/UserBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/ErrorBody' }
     patch:
       operationId: updateUser
@@ -62,7 +66,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/UserUpdate' }
       responses:
-        '200': { $ref: '#/components/responses/UserBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/ErrorBody' }
     delete:
       operationId: deleteUser
@@ -190,7 +198,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/Submission' }
       responses:
-        '201': { $ref: '#/components/responses/RequestDetailBody' }
+        '201':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /requests/{id}:
     get:
@@ -201,7 +213,11 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /requests/{id}/withdraw:
     post:
@@ -212,7 +228,11 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /requests/{id}/resubmit:
     post:
@@ -228,7 +248,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/Resubmission' }
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /requests/{id}/copy:
     post:
@@ -365,7 +389,11 @@ paths:
       description: >-
         404 `queue_empty` when there is none.
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/requests/{id}:
     get:
@@ -376,7 +404,11 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/requests/{id}/open:
     post:
@@ -390,7 +422,11 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/requests/{id}/release:
     post:
@@ -401,7 +437,11 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/requests/{id}/approve:
     post:
@@ -417,7 +457,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/Approval' }
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/requests/{id}/reject:
     post:
@@ -433,7 +477,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/Rejection' }
       responses:
-        '200': { $ref: '#/components/responses/RequestDetailBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/notifications/failed:
     get:
@@ -499,7 +547,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/InstitutionCreation' }
       responses:
-        '201': { $ref: '#/components/responses/AdminInstitutionBody' }
+        '201':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminInstitution' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/institutions/import:
     post:
@@ -530,7 +582,11 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
-        '200': { $ref: '#/components/responses/AdminInstitutionBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminInstitution' }
         default: { $ref: '#/components/responses/ErrorBody' }
     patch:
       operationId: updateInstitution
@@ -545,7 +601,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/InstitutionUpdate' }
       responses:
-        '200': { $ref: '#/components/responses/AdminInstitutionBody' }
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminInstitution' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/institutions/{id}/misdirected-notices:
     get:
@@ -619,21 +679,6 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
-    UserBody:
-      description: The user.
-      content:
-        application/json:
-          schema: { $ref: '#/components/schemas/User' }
-    RequestDetailBody:
-      description: The request.
-      content:
-        application/json:
-          schema: { $ref: '#/components/schemas/RequestDetail' }
-    AdminInstitutionBody:
-      description: The institution.
-      content:
-        application/json:
-          schema: { $ref: '#/components/schemas/AdminInstitution' }
   schemas:
     Error:
       type: object
@@ -958,7 +1003,7 @@ components:
             notifications: { type: array, items: { $ref: '#/components/schemas/Notification' } }
             auditEvents: { type: array, items: { $ref: '#/components/schemas/AuditEvent' }, description: "Oldest first." }
             earlierVersions: { type: array, items: { $ref: '#/components/schemas/RequestVersion' }, description: "Oldest first." }
-            review: { allOf: [{ $ref: '#/components/schemas/Review' }], description: "Only on the admin routes." }
+            review: { $ref: '#/components/schemas/Review' }
     AttachmentState:
       type: string
       enum: [available, too_large, not_ready, failed]
@@ -973,6 +1018,7 @@ components:
         documentId: { type: string, format: uuid, description: "The file that another account also submitted." }
         previousName: { type: string, description: "The name on the last approved request." }
     Review:
+      description: 'Present only on the admin routes.'
       type: object
       required: [requesterEmail, requesterPhone, requesterDeleted, assignedAdminName, expiresAt, attachmentState, warnings]
       properties:

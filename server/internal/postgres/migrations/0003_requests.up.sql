@@ -110,3 +110,22 @@ CREATE CONSTRAINT TRIGGER requests_update_counts
     AFTER INSERT OR UPDATE OF status OR DELETE ON requests
     DEFERRABLE INITIALLY DEFERRED
     FOR EACH ROW EXECUTE FUNCTION update_request_counts();
+
+-- What a row of the review queue shows. queued_at is the order of requests_by_queue_order.
+CREATE VIEW queue_items AS
+SELECT
+    requests.id,
+    requests.user_id,
+    requests.reference_code,
+    requests.requester_name,
+    requests.status,
+    requests.version,
+    cardinality(requests.institution_ids)::integer AS institution_count,
+    requests.assigned_admin_id,
+    assignee.full_name AS assignee_name,
+    requests.submitted_at,
+    requests.decided_at,
+    coalesce(requests.decided_at, requests.submitted_at)::timestamptz AS queued_at
+FROM requests
+LEFT JOIN users assignee ON assignee.id = requests.assigned_admin_id
+WHERE requests.status <> 'draft';

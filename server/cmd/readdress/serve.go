@@ -1,0 +1,40 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+
+	"readdress.app/server/internal/app"
+	"readdress.app/server/internal/config"
+)
+
+func serveAPI(ctx context.Context) error {
+	cfg, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	dependencies, err := app.OpenDependencies(ctx, cfg, logger)
+	if err != nil {
+		return err
+	}
+	defer dependencies.Close()
+	if err := dependencies.Database.CheckSchema(ctx); err != nil {
+		return err
+	}
+	application := app.New(cfg, dependencies)
+	if err := application.Documents.CheckStorage(); err != nil {
+		return fmt.Errorf("STORAGE_DIRECTORY is not writable: %w", err)
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", cfg.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return application.Serve(ctx, listener)
+}

@@ -1,0 +1,161 @@
+package addresschange
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/audit"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+const (
+	// reviewTimeout is how long an admin keeps a request without deciding it.
+	reviewTimeout    = 24 * time.Hour
+	releaseBatchSize = 100
+)
+
+// OpenRequest assigns a pending request to the caller. A request that is already in review is left as it is.
+func (s *Service) OpenRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID) error {
+	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
+		if err := lockAdmin(ctx, tx, caller); err != nil {
+			return err
+		}
+		request, err := lockRequestForReview(ctx, tx, caller, requestID)
+		if err != nil || request.Status == db.RequestStatusInReview {
+			return err
+		}
+		if err := checkTransition(request, db.AuditActionOpened); err != nil {
+			return err
+		}
+		return s.assignRequest(ctx, tx, caller, request)
+	})
+}
+
+// ClaimNextRequest opens the oldest pending request of another user. Concurrent callers get different ones.
+func (s *Service) ClaimNextRequest(ctx context.Context, caller auth.Principal) (uuid.UUID, error) {
+	var request db.Request
+	err := s.database.Transact(ctx, func(tx *postgres.Tx) (err error) {
+		if err := lockAdmin(ctx, tx, caller); err != nil {
+			return err
+		}
+		request, err = tx.LockOldestPendingRequest(ctx, caller.UserID)
+		if postgres.IsNotFound(err) {
+			return apperror.New(apperror.QueueEmpty, "no request of another user is pending")
+		}
+		if err != nil {
+			return fmt.Errorf("lock the oldest pending request: %w", err)
+		}
+		return s.assignRequest(ctx, tx, caller, request)
+	})
+	return request.ID, err
+}
+
+// ReleaseRequest returns the caller's review to the pending queue, at its original position.
+func (s *Service) ReleaseRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID) error {
+	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
+		request, err := lockRequestForReview(ctx, tx, caller, requestID)
+		if err != nil {
+			return err
+		}
+		if err := checkAssignee(request, caller, db.AuditActionReleased); err != nil {
+			return err
+		}
+		return s.releaseRequests(ctx, tx, []db.Request{request}, &caller.UserID, s.now())
+	})
+}
+
+// ReleaseReviews releases every review of an admin who loses the role. tx must hold the lock on that user.
+func (s *Service) ReleaseReviews(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, now time.Time) error {
+	requests, err := tx.LockAdminReviews(ctx, adminID)
+	if err != nil {
+		return fmt.Errorf("lock the admin's reviews: %w", err)
+	}
+	return s.releaseRequests(ctx, tx, requests, nil, now)
+}
+
+// ReleaseExpiredReviews releases the requests that have been in review for reviewTimeout.
+func (s *Service) ReleaseExpiredReviews(ctx context.Context) error {
+	for hasMore := true; hasMore; {
+		err := s.database.Transact(ctx, func(tx *postgres.Tx) error {
+			now := s.now()
+			requests, err := tx.LockExpiredReviews(ctx, db.LockExpiredReviewsParams{
+				OpenedBy: now.Add(-reviewTimeout),
+				RowLimit: releaseBatchSize,
+			})
+			if err != nil {
+				return fmt.Errorf("lock expired reviews: %w", err)
+			}
+			hasMore = len(requests) == releaseBatchSize
+			return s.releaseRequests(ctx, tx, requests, nil, now)
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// lockAdmin rechecks the role under the user's lock, so that no review is assigned to a revoked admin.
+func lockAdmin(ctx context.Context, tx *postgres.Tx, caller auth.Principal) error {
+	user, err := tx.LockActiveUser(ctx, caller.UserID)
+	if err != nil {
+		return err
+	}
+	caller.IsAdmin = user.Role == db.UserRoleAdmin
+	return caller.RequireAdmin()
+}
+
+func lockRequestForReview(ctx context.Context, tx *postgres.Tx, caller auth.Principal, requestID uuid.UUID) (db.Request, error) {
+	if err := caller.RequireAdmin(); err != nil {
+		return db.Request{}, err
+	}
+	request, err := lockRequest(ctx, tx, requestID)
+	if err != nil {
+		return db.Request{}, err
+	}
+	if request.UserID == caller.UserID {
+		return db.Request{}, apperror.New(apperror.OwnRequest, "an admin cannot review their own request")
+	}
+	return request, checkReadAccess(request, caller)
+}
+
+func isAssignedTo(request db.Request, caller auth.Principal) bool {
+	return request.AssignedAdminID != nil && *request.AssignedAdminID == caller.UserID
+}
+
+func checkAssignee(request db.Request, caller auth.Principal, action db.AuditAction) error {
+	if err := checkTransition(request, action); err != nil {
+		return err
+	}
+	if !isAssignedTo(request, caller) {
+		return apperror.New(apperror.NotAssignee, "the request is assigned to another admin")
+	}
+	return nil
+}
+
+func (s *Service) assignRequest(ctx context.Context, tx *postgres.Tx, caller auth.Principal, request db.Request) error {
+	now := s.now()
+	if err := tx.AssignRequest(ctx, db.AssignRequestParams{ID: request.ID, AdminID: caller.UserID, Now: now}); err != nil {
+		return fmt.Errorf("assign request: %w", err)
+	}
+	return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionOpened, ActorID: &caller.UserID, At: now})
+}
+
+func (s *Service) releaseRequests(ctx context.Context, tx *postgres.Tx, requests []db.Request, actorID *uuid.UUID, now time.Time) error {
+	for _, request := range requests {
+		if err := tx.ReleaseRequest(ctx, db.ReleaseRequestParams{ID: request.ID, Now: now}); err != nil {
+			return fmt.Errorf("release request: %w", err)
+		}
+		event := audit.Event{Action: db.AuditActionReleased, ActorID: actorID, At: now}
+		if err := s.recordTransition(ctx, tx, request, event); err != nil {
+			return err
+		}
+	}
+	return nil
+}

@@ -1,0 +1,103 @@
+package addresschange
+
+import (
+	"maps"
+	"reflect"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/text"
+)
+
+const (
+	maxInstitutionCount        = 20
+	maxDocumentCount           = 3
+	maxUserMessageLength       = 1000
+	maxCustomerReferenceLength = 64
+)
+
+// Content is what a requester submits in one version of a request.
+type Content struct {
+	CurrentAddress address.Address
+	NewAddress     address.Address
+	// EffectiveDate is a calendar date, YYYY-MM-DD.
+	EffectiveDate  string
+	InstitutionIDs []uuid.UUID
+	DocumentIDs    []uuid.UUID
+	// CustomerReferences is keyed by institution id.
+	CustomerReferences map[string]string
+	UserMessage        *string
+}
+
+// normalizeContent returns content as it is stored, and records the errors that need no database.
+func normalizeContent(fieldErrors apperror.FieldErrors, content Content, now time.Time) Content {
+	content.CurrentAddress = address.Validate(fieldErrors, "currentAddress", content.CurrentAddress)
+	content.NewAddress = address.Validate(fieldErrors, "newAddress", content.NewAddress)
+	if len(fieldErrors) == 0 && address.Equal(content.CurrentAddress, content.NewAddress) {
+		fieldErrors.Add("newAddress", apperror.FieldSameAddress)
+	}
+	validateEffectiveDate(fieldErrors, content.EffectiveDate, now)
+	validateIDs(fieldErrors, "institutionIds", content.InstitutionIDs, maxInstitutionCount)
+	validateIDs(fieldErrors, "documentIds", content.DocumentIDs, maxDocumentCount)
+	content.CustomerReferences = normalizeCustomerReferences(fieldErrors, content)
+	content.UserMessage = normalizeUserMessage(fieldErrors, content.UserMessage)
+	return content
+}
+
+func validateIDs(fieldErrors apperror.FieldErrors, path string, ids []uuid.UUID, maxCount int) {
+	switch {
+	case len(ids) == 0:
+		fieldErrors.Add(path, apperror.FieldRequired)
+	case len(ids) > maxCount:
+		fieldErrors.Add(path, apperror.FieldTooMany)
+	case len(toIDSet(ids)) < len(ids):
+		fieldErrors.Add(path, apperror.FieldDuplicate)
+	}
+}
+
+func toIDSet(ids []uuid.UUID) map[uuid.UUID]bool {
+	set := make(map[uuid.UUID]bool, len(ids))
+	for _, id := range ids {
+		set[id] = true
+	}
+	return set
+}
+
+// normalizeCustomerReferences drops blank references, and refuses one for an institution that is not selected.
+func normalizeCustomerReferences(fieldErrors apperror.FieldErrors, content Content) map[string]string {
+	references := map[string]string{}
+	for key, value := range content.CustomerReferences {
+		institutionID, err := uuid.Parse(key)
+		if err != nil || !slices.Contains(content.InstitutionIDs, institutionID) {
+			fieldErrors.Add("customerReferences", apperror.FieldInvalid)
+			continue
+		}
+		path := "customerReferences." + institutionID.String()
+		if reference := text.ValidateLine(fieldErrors, path, value, 0, maxCustomerReferenceLength); reference != "" {
+			references[institutionID.String()] = reference
+		}
+	}
+	return references
+}
+
+func normalizeUserMessage(fieldErrors apperror.FieldErrors, message *string) *string {
+	if message == nil {
+		return nil
+	}
+	normalized := text.ValidateParagraphs(fieldErrors, "userMessage", *message, 0, maxUserMessageLength)
+	if normalized == "" {
+		return nil
+	}
+	return &normalized
+}
+
+// isSameContent compares normalized contents. The order of the institutions carries no meaning.
+func isSameContent(a, b Content) bool {
+	hasSameInstitutions := maps.Equal(toIDSet(a.InstitutionIDs), toIDSet(b.InstitutionIDs))
+	a.InstitutionIDs, b.InstitutionIDs = nil, nil
+	return hasSameInstitutions && reflect.DeepEqual(a, b)
+}

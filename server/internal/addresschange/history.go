@@ -1,0 +1,65 @@
+package addresschange
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/paging"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+// ListRequests returns a page of the caller's submitted requests, newest first.
+func (s *Service) ListRequests(ctx context.Context, caller auth.Principal, params paging.Params) (paging.Page[db.Request], error) {
+	return paging.FetchPage(params, paging.List[db.Request, paging.TimeKey]{
+		Limits:   paging.StandardLimits,
+		StartKey: paging.MaximumTimeKey,
+		GetKey: func(request db.Request) paging.TimeKey {
+			return paging.TimeKey{At: *request.SubmittedAt, ID: request.ID}
+		},
+		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.Request, error) {
+			return s.database.ListUserRequests(ctx, db.ListUserRequestsParams{
+				UserID: caller.UserID, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+			})
+		},
+	})
+}
+
+// FindLastApprovedRequest returns the caller's newest approved request, and whether there is one.
+func (s *Service) FindLastApprovedRequest(ctx context.Context, caller auth.Principal) (db.Request, bool, error) {
+	request, err := s.database.GetLastApprovedRequest(ctx, caller.UserID)
+	if postgres.IsNotFound(err) {
+		return db.Request{}, false, nil
+	}
+	if err != nil {
+		return db.Request{}, false, fmt.Errorf("read the last approved request: %w", err)
+	}
+	return request, true, nil
+}
+
+// GetRequestDetail returns a submitted request to its owner or to an admin.
+func (s *Service) GetRequestDetail(ctx context.Context, caller auth.Principal, requestID uuid.UUID) (postgres.RequestDetail, error) {
+	detail, err := s.database.GetRequestDetail(ctx, requestID)
+	if err != nil {
+		return postgres.RequestDetail{}, describeLookupError(err, requestID)
+	}
+	if err := checkReadAccess(detail.Request, caller); err != nil {
+		return postgres.RequestDetail{}, err
+	}
+	if detail.Request.Status == db.RequestStatusDraft {
+		return postgres.RequestDetail{}, apperror.New(apperror.NotFound, "request %s is not submitted", requestID)
+	}
+	return detail, nil
+}
+
+// checkReadAccess admits the owner, and any admin once the request is submitted.
+func checkReadAccess(request db.Request, caller auth.Principal) error {
+	if caller.IsAdmin && request.Status != db.RequestStatusDraft {
+		return nil
+	}
+	return caller.RequireOwner(request.UserID)
+}

@@ -1,0 +1,98 @@
+package addresschange
+
+import (
+	"context"
+	"fmt"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/paging"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
+)
+
+const maxQueryLength = 254
+
+// QueueFilter selects requests. Without a Status or a Query it selects every submitted request.
+type QueueFilter struct {
+	Status *db.RequestStatus
+	Query  string
+}
+
+// QueueCounts holds the size of each queue tab and of the failed-email list.
+type QueueCounts struct {
+	db.GetQueueCountsRow
+	FailedEmails int64
+}
+
+type queueList = paging.List[db.QueueItem, paging.TimeKey]
+
+// ListQueue returns a page of a queue tab, or of a search.
+func (s *Service) ListQueue(ctx context.Context, caller auth.Principal, filter QueueFilter, params paging.Params) (paging.Page[db.QueueItem], error) {
+	if err := caller.RequireAdmin(); err != nil {
+		return paging.Page[db.QueueItem]{}, err
+	}
+	fieldErrors := apperror.FieldErrors{}
+	filter.Query = text.ValidateLine(fieldErrors, "query", filter.Query, 0, maxQueryLength)
+	if filter.Status != nil && (!filter.Status.Valid() || *filter.Status == db.RequestStatusDraft) {
+		fieldErrors.Add("status", apperror.FieldInvalid)
+	}
+	if err := fieldErrors.Err(); err != nil {
+		return paging.Page[db.QueueItem]{}, err
+	}
+
+	switch {
+	case filter.Status == nil || filter.Query != "":
+		return paging.FetchPage(params, s.buildSearchList(ctx, filter))
+	case *filter.Status == db.RequestStatusPending || *filter.Status == db.RequestStatusInReview:
+		return paging.FetchPage(params, s.buildOldestFirstList(ctx, *filter.Status))
+	default:
+		return paging.FetchPage(params, s.buildNewestFirstList(ctx, *filter.Status))
+	}
+}
+
+func (s *Service) buildOldestFirstList(ctx context.Context, status db.RequestStatus) queueList {
+	return queueList{
+		Limits:   paging.StandardLimits,
+		StartKey: paging.MinimumTimeKey,
+		GetKey:   getQueueKey,
+		FetchItems: func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
+			return s.database.ListQueueOldestFirst(ctx, db.ListQueueOldestFirstParams{
+				Status: status, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
+			})
+		},
+	}
+}
+
+func (s *Service) buildNewestFirstList(ctx context.Context, status db.RequestStatus) queueList {
+	return queueList{
+		Limits:   paging.StandardLimits,
+		StartKey: paging.MaximumTimeKey,
+		GetKey:   getQueueKey,
+		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
+			return s.database.ListQueueNewestFirst(ctx, db.ListQueueNewestFirstParams{
+				Status: status, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+			})
+		},
+	}
+}
+
+func getQueueKey(item db.QueueItem) paging.TimeKey {
+	return paging.TimeKey{At: item.QueuedAt, ID: item.ID}
+}
+
+// GetQueueCounts returns the counts. Its cost does not depend on the number of requests.
+func (s *Service) GetQueueCounts(ctx context.Context, caller auth.Principal) (QueueCounts, error) {
+	if err := caller.RequireAdmin(); err != nil {
+		return QueueCounts{}, err
+	}
+	requestCounts, err := s.database.GetQueueCounts(ctx)
+	if err != nil {
+		return QueueCounts{}, fmt.Errorf("count requests: %w", err)
+	}
+	failedEmailCount, err := s.database.CountFailedNotifications(ctx)
+	if err != nil {
+		return QueueCounts{}, fmt.Errorf("count failed emails: %w", err)
+	}
+	return QueueCounts{GetQueueCountsRow: requestCounts, FailedEmails: failedEmailCount}, nil
+}

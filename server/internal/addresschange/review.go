@@ -1,0 +1,64 @@
+package addresschange
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
+)
+
+// Review is a request with what only an admin may know about it.
+type Review struct {
+	postgres.RequestDetail
+	RequesterEmail   string
+	RequesterPhone   string
+	RequesterDeleted bool
+	AssigneeName     *string
+	// ExpiresAt is when a request in review is released automatically.
+	ExpiresAt       *time.Time
+	AttachmentState notification.AttachmentState
+	// ReusedDocumentIDs lists the documents whose bytes another account also submitted.
+	ReusedDocumentIDs []uuid.UUID
+	// PreviousName is set when the requester's last approved request has another name.
+	PreviousName *string
+}
+
+// GetReview returns a submitted request for an admin. It does not open the request.
+func (s *Service) GetReview(ctx context.Context, caller auth.Principal, requestID uuid.UUID) (Review, error) {
+	if err := caller.RequireAdmin(); err != nil {
+		return Review{}, err
+	}
+	detail, err := s.GetRequestDetail(ctx, caller, requestID)
+	if err != nil {
+		return Review{}, err
+	}
+	reviewContext, err := s.database.GetReviewContext(ctx, requestID)
+	if err != nil {
+		return Review{}, fmt.Errorf("read review context: %w", err)
+	}
+
+	review := Review{
+		RequestDetail:     detail,
+		RequesterEmail:    reviewContext.RequesterEmail,
+		RequesterPhone:    reviewContext.RequesterPhone,
+		RequesterDeleted:  reviewContext.RequesterDeleted,
+		AssigneeName:      reviewContext.AssigneeName,
+		AttachmentState:   s.notifications.GetAttachmentState(detail.Documents),
+		ReusedDocumentIDs: reviewContext.ReusedDocumentIDs,
+	}
+	if detail.Request.Status == db.RequestStatusInReview {
+		review.ExpiresAt = new(detail.Request.OpenedAt.Add(reviewTimeout))
+	}
+	previousName := reviewContext.LastApprovedName
+	if previousName != "" && text.FoldForSearch(previousName) != text.FoldForSearch(detail.Request.RequesterName) {
+		review.PreviousName = &previousName
+	}
+	return review, nil
+}

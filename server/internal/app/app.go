@@ -1,0 +1,112 @@
+// Package app wires the services together, and runs them until shutdown.
+package app
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"time"
+
+	"readdress.app/server/internal/account"
+	"readdress.app/server/internal/addresschange"
+	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/httpapi"
+	"readdress.app/server/internal/institution"
+	"readdress.app/server/internal/metrics"
+	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/ratelimit"
+)
+
+// App is one replica of the server.
+type App struct {
+	Dependencies
+	httpapi.Services
+	Config config.Config
+	// Handler serves the API and the hosted pages.
+	Handler http.Handler
+	// Sweeps run periodically while Serve runs.
+	Sweeps []Sweep
+
+	metrics *metrics.Metrics
+}
+
+// New wires the services. It starts nothing.
+func New(cfg config.Config, dependencies Dependencies) *App {
+	a := &App{Dependencies: dependencies, Services: createServices(cfg, dependencies), Config: cfg}
+	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now))
+	a.Handler = httpapi.NewRouter(httpapi.Dependencies{
+		Services:          a.Services,
+		Logger:            a.Logger,
+		Metrics:           a.metrics,
+		PublicURL:         cfg.PublicURL,
+		TrustedProxies:    cfg.TrustedProxies,
+		CheckDependencies: a.checkDependencies,
+	})
+	a.Sweeps = []Sweep{
+		{"release_expired_reviews", time.Minute, a.Requests.ReleaseExpiredReviews},
+		{"fail_abandoned_notifications", time.Minute, a.Notifications.FailAbandonedNotifications},
+		{"queue_admin_digests", time.Minute, a.Notifications.QueueAdminDigests},
+		{"delete_orphan_documents", time.Hour, a.Documents.DeleteOrphans},
+		{"prune_expired_records", time.Hour, a.Accounts.PruneExpiredRecords},
+	}
+	return a
+}
+
+func createServices(cfg config.Config, d Dependencies) httpapi.Services {
+	pushDependencies := push.Dependencies{Database: d.Database, Sender: d.PushSender, Now: d.Now, Logger: d.Logger}
+	s := httpapi.Services{
+		Hub:      push.NewHub(pushDependencies),
+		Notifier: push.NewNotifier(pushDependencies),
+		Limiter:  ratelimit.NewLimiter(d.Database, cfg.SessionSecret, d.Now),
+	}
+	s.Institutions = institution.NewService(institution.Dependencies{
+		Database: d.Database,
+		Notifier: s.Notifier,
+		Now:      d.Now,
+	})
+	s.Documents = document.NewService(document.Dependencies{
+		Database:         d.Database,
+		Decoder:          d.Decoder,
+		Notifier:         s.Notifier,
+		StorageDirectory: cfg.StorageDirectory,
+		Now:              d.Now,
+	})
+	s.Notifications = notification.NewService(notification.Dependencies{
+		Database:        d.Database,
+		Documents:       s.Documents,
+		Mail:            d.MailSender,
+		Notifier:        s.Notifier,
+		Now:             d.Now,
+		Logger:          d.Logger,
+		PublicURL:       cfg.PublicURL,
+		Secret:          cfg.SessionSecret,
+		RetryDelays:     cfg.MailRetryDelays,
+		MaxMessageBytes: cfg.MailMaxBytes,
+	})
+	s.Requests = addresschange.NewService(addresschange.Dependencies{
+		Database:      d.Database,
+		Notifications: s.Notifications,
+		Notifier:      s.Notifier,
+		Now:           d.Now,
+	})
+	s.Accounts = account.NewService(account.Dependencies{
+		Database:       d.Database,
+		Now:            d.Now,
+		Logger:         d.Logger,
+		SessionSecret:  cfg.SessionSecret,
+		MailSender:     d.MailSender,
+		Limiter:        s.Limiter,
+		ReleaseReviews: s.Requests.ReleaseReviews,
+		EraseDocuments: s.Documents.EraseUserDocuments,
+	})
+	return s
+}
+
+func (a *App) checkDependencies(ctx context.Context) error {
+	if err := a.Database.Pool.Ping(ctx); err != nil {
+		return fmt.Errorf("ping database: %w", err)
+	}
+	return a.Documents.CheckStorage()
+}

@@ -1,0 +1,52 @@
+package app
+
+import (
+	"context"
+	"log/slog"
+	"sync"
+	"time"
+
+	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/push"
+)
+
+// Dependencies holds what a caller may replace before New: the clock, the senders and the shared resources.
+type Dependencies struct {
+	Database   *postgres.Database
+	Logger     *slog.Logger
+	Now        func() time.Time
+	MailSender mail.Sender
+	PushSender push.Sender
+	Decoder    *decode.Decoder
+}
+
+// getDecoder returns the process's one decoder, whose pool bounds the memory that documents can take.
+var getDecoder = sync.OnceValue(decode.NewDecoder)
+
+// OpenDependencies returns the production dependencies. The caller closes them after Serve returns.
+func OpenDependencies(ctx context.Context, cfg config.Config, logger *slog.Logger) (Dependencies, error) {
+	mailSender, err := mail.NewSMTPSender(cfg.SMTP)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	database, err := postgres.Open(ctx, cfg.DatabaseURL)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	return Dependencies{
+		Database:   database,
+		Logger:     logger,
+		Now:        time.Now,
+		MailSender: mailSender,
+		PushSender: push.NewSocketSender(database),
+		Decoder:    getDecoder(),
+	}, nil
+}
+
+// Close releases what OpenDependencies opened.
+func (d Dependencies) Close() {
+	d.Database.Close()
+}

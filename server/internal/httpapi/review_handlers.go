@@ -1,0 +1,102 @@
+package httpapi
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/addresschange"
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/paging"
+	"readdress.app/server/internal/postgres/db"
+)
+
+func (h *handlers) ListQueue(ctx context.Context, request oapi.ListQueueRequestObject) (oapi.ListQueueResponseObject, error) {
+	params := request.Params
+	filter := addresschange.QueueFilter{Status: (*db.RequestStatus)(params.Status), Query: getValueOrZero(params.Query)}
+	page, err := h.Requests.ListQueue(ctx, getPrincipal(ctx), filter, paging.Params{Cursor: params.Cursor, Limit: params.Limit})
+	if err != nil {
+		return nil, err
+	}
+	return oapi.ListQueue200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, nil
+}
+
+func (h *handlers) GetQueueCounts(ctx context.Context, _ oapi.GetQueueCountsRequestObject) (oapi.GetQueueCountsResponseObject, error) {
+	counts, err := h.Requests.GetQueueCounts(ctx, getPrincipal(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return oapi.GetQueueCounts200JSONResponse{
+		Pending:         int(counts.Pending),
+		InReview:        int(counts.InReview),
+		Approved:        int(counts.Approved),
+		Rejected:        int(counts.Rejected),
+		FailedEmails:    int(counts.FailedEmails),
+		OldestPendingAt: counts.OldestPendingAt,
+	}, nil
+}
+
+func (h *handlers) GetRequestForReview(ctx context.Context, request oapi.GetRequestForReviewRequestObject) (oapi.GetRequestForReviewResponseObject, error) {
+	detail, err := h.loadAdminView(ctx, request.ID)
+	return oapi.GetRequestForReview200JSONResponse(detail), err
+}
+
+func (h *handlers) OpenRequest(ctx context.Context, request oapi.OpenRequestRequestObject) (oapi.OpenRequestResponseObject, error) {
+	if err := h.Requests.OpenRequest(ctx, getPrincipal(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	detail, err := h.loadAdminView(ctx, request.ID)
+	return oapi.OpenRequest200JSONResponse(detail), err
+}
+
+func (h *handlers) ClaimNextRequest(ctx context.Context, _ oapi.ClaimNextRequestRequestObject) (oapi.ClaimNextRequestResponseObject, error) {
+	requestID, err := h.Requests.ClaimNextRequest(ctx, getPrincipal(ctx))
+	if err != nil {
+		return nil, err
+	}
+	detail, err := h.loadAdminView(ctx, requestID)
+	return oapi.ClaimNextRequest200JSONResponse(detail), err
+}
+
+func (h *handlers) ReleaseRequest(ctx context.Context, request oapi.ReleaseRequestRequestObject) (oapi.ReleaseRequestResponseObject, error) {
+	if err := h.Requests.ReleaseRequest(ctx, getPrincipal(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	detail, err := h.loadAdminView(ctx, request.ID)
+	return oapi.ReleaseRequest200JSONResponse(detail), err
+}
+
+func (h *handlers) ApproveRequest(ctx context.Context, request oapi.ApproveRequestRequestObject) (oapi.ApproveRequestResponseObject, error) {
+	approval := addresschange.Approval{
+		ExpectedVersion: request.Body.ExpectedVersion,
+		AttachDocuments: getValueOrZero(request.Body.AttachDocuments),
+	}
+	if err := h.Requests.ApproveRequest(ctx, getPrincipal(ctx), request.ID, approval); err != nil {
+		return nil, err
+	}
+	detail, err := h.loadAdminView(ctx, request.ID)
+	return oapi.ApproveRequest200JSONResponse(detail), err
+}
+
+func (h *handlers) RejectRequest(ctx context.Context, request oapi.RejectRequestRequestObject) (oapi.RejectRequestResponseObject, error) {
+	rejection := addresschange.Rejection{
+		ExpectedVersion: request.Body.ExpectedVersion,
+		Note:            request.Body.Note,
+		Reason:          db.RejectReason(getValueOrZero(request.Body.RejectReason)),
+	}
+	if err := h.Requests.RejectRequest(ctx, getPrincipal(ctx), request.ID, rejection); err != nil {
+		return nil, err
+	}
+	detail, err := h.loadAdminView(ctx, request.ID)
+	return oapi.RejectRequest200JSONResponse(detail), err
+}
+
+func (h *handlers) loadAdminView(ctx context.Context, requestID uuid.UUID) (oapi.RequestDetail, error) {
+	review, err := h.Requests.GetReview(ctx, getPrincipal(ctx), requestID)
+	if err != nil {
+		return oapi.RequestDetail{}, err
+	}
+	detail := toRequestDetail(review.RequestDetail, true)
+	detail.Review = new(toReview(review))
+	return detail, nil
+}

@@ -1,0 +1,83 @@
+// Package httpapi serves the JSON API, the WebSocket and the hosted pages.
+package httpapi
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"github.com/go-chi/chi/v5"
+
+	"readdress.app/server/internal/account"
+	"readdress.app/server/internal/addresschange"
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/institution"
+	"readdress.app/server/internal/metrics"
+	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/ratelimit"
+)
+
+// Services holds the use cases that the routes expose.
+type Services struct {
+	Accounts      *account.Service
+	Documents     *document.Service
+	Hub           *push.Hub
+	Institutions  *institution.Service
+	Limiter       *ratelimit.Limiter
+	Notifications *notification.Service
+	Notifier      *push.Notifier
+	Requests      *addresschange.Service
+}
+
+// Dependencies holds what the handlers and the middleware use.
+type Dependencies struct {
+	Services
+	Logger         *slog.Logger
+	Metrics        *metrics.Metrics
+	PublicURL      string
+	TrustedProxies config.ProxyRanges
+	// CheckDependencies returns an error while the server cannot serve requests.
+	CheckDependencies func(context.Context) error
+}
+
+// handlers implements oapi.StrictServerInterface, with one file per area.
+type handlers struct {
+	Dependencies
+	oapi.StrictServerInterface
+}
+
+// NewRouter returns the handler for every route.
+func NewRouter(dependencies Dependencies) http.Handler {
+	h := &handlers{Dependencies: dependencies}
+
+	router := chi.NewRouter()
+	router.Use(h.observeRequest, h.recoverPanic, h.setSecurityHeaders, h.resolveClientIP)
+	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
+		h.writeError(w, r, apperror.New(apperror.NotFound, "no route matches the path"))
+	})
+	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) {
+		h.writeError(w, r, apperror.New(apperror.MethodNotAllowed, "the route does not accept this method"))
+	})
+
+	// A group's middleware runs after routing, so it can read the route pattern.
+	router.Group(func(api chi.Router) {
+		api.Use(limitRequest, h.authenticate)
+		strictHandler := oapi.NewStrictHandlerWithOptions(h, nil, oapi.StrictHTTPServerOptions{
+			RequestErrorHandlerFunc:  h.writeDecodingError,
+			ResponseErrorHandlerFunc: h.writeError,
+		})
+		oapi.HandlerWithOptions(strictHandler, oapi.ChiServerOptions{
+			BaseRouter:       api,
+			ErrorHandlerFunc: h.writeDecodingError,
+		})
+	})
+	return router
+}
+
+func getRoutePattern(r *http.Request) string {
+	return chi.RouteContext(r.Context()).RoutePattern()
+}

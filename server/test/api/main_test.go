@@ -1,0 +1,42 @@
+// Package api_test tests the server as its clients see it: through HTTP, on real PostgreSQL and SMTP.
+package api_test
+
+import (
+	"testing"
+
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/test/testdatabase"
+	"readdress.app/server/test/testserver"
+)
+
+func TestMain(m *testing.M) { testdatabase.RunTests(m) }
+
+// fixture is a running server with one requester, one admin and two institutions.
+type fixture struct {
+	*testserver.Server
+	requester *testserver.Client
+	admin     *testserver.Client
+	bank      oapi.AdminInstitution
+	utility   oapi.AdminInstitution
+}
+
+// startFixture also marks the test as parallel.
+func startFixture(t *testing.T, options ...testserver.Option) fixture {
+	t.Helper()
+	t.Parallel()
+	server := testserver.Start(t, options...)
+	admin := server.CreateAdmin("Jordan Lee")
+	return fixture{
+		Server:    server,
+		requester: server.CreateUser("Maya Okafor"),
+		admin:     admin,
+		bank:      admin.CreateInstitution("Harbour Bank"),
+		utility:   admin.CreateInstitution("City Water"),
+	}
+}
+
+// submitRequest submits the requester's request to both institutions.
+func (f fixture) submitRequest() oapi.RequestDetail {
+	f.T.Helper()
+	return f.requester.SubmitRequest(f.bank.ID, f.utility.ID)
+}

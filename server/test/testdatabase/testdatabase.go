@@ -1,0 +1,100 @@
+// Package testdatabase gives each test its own migrated PostgreSQL database.
+package testdatabase
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"fmt"
+	"net/url"
+	"os"
+	"strings"
+	"sync"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+
+	"readdress.app/server/internal/postgres"
+)
+
+const defaultServerURL = "postgres://localhost:5432/readdress_dev"
+
+var (
+	templateName = generateName()
+	// createTemplate migrates once per process. Copying the result is much faster than migrating again.
+	createTemplate = sync.OnceValue(func() error {
+		ctx := context.Background()
+		if err := execute(ctx, "CREATE DATABASE "+templateName); err != nil {
+			return err
+		}
+		database, err := postgres.Open(ctx, getURL(templateName))
+		if err != nil {
+			return err
+		}
+		defer database.Close()
+		return database.Migrate(ctx)
+	})
+)
+
+// RunTests is the TestMain of a package that calls Create. It drops the template afterwards.
+func RunTests(m *testing.M) {
+	m.Run()
+	if err := drop(templateName); err != nil {
+		fmt.Fprintln(os.Stderr, "drop template database:", err)
+	}
+}
+
+// Create returns the URL of a migrated database that is dropped when the test ends.
+func Create(t testing.TB) string {
+	t.Helper()
+	if err := createTemplate(); err != nil {
+		t.Fatalf("create template database: %v", err)
+	}
+	return createFromTemplate(t, templateName)
+}
+
+// CreateEmpty is Create without the migrations.
+func CreateEmpty(t testing.TB) string {
+	t.Helper()
+	return createFromTemplate(t, "template1")
+}
+
+func createFromTemplate(t testing.TB, template string) string {
+	t.Helper()
+	name := generateName()
+	if err := execute(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+template); err != nil {
+		t.Fatalf("create test database: %v", err)
+	}
+	t.Cleanup(func() {
+		if err := drop(name); err != nil {
+			t.Errorf("drop test database: %v", err)
+		}
+	})
+	return getURL(name)
+}
+
+func drop(name string) error {
+	return execute(context.Background(), "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
+}
+
+func generateName() string { return "readdress_test_" + strings.ToLower(rand.Text()) }
+
+// getURL returns DATABASE_URL with another database name.
+func getURL(name string) string {
+	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL))
+	if err != nil {
+		panic("DATABASE_URL is not a URL")
+	}
+	serverURL.Path = name
+	return serverURL.String()
+}
+
+func execute(ctx context.Context, statement string) error {
+	connection, err := pgx.Connect(ctx, getURL("postgres"))
+	if err != nil {
+		return fmt.Errorf("PostgreSQL is unreachable; set DATABASE_URL: %w", err)
+	}
+	defer connection.Close(ctx)
+	_, err = connection.Exec(ctx, statement)
+	return err
+}

@@ -1,0 +1,47 @@
+package testserver
+
+import (
+	"context"
+	"sync"
+	"testing"
+	"time"
+)
+
+const (
+	waitTimeout  = 60 * time.Second
+	pollInterval = 20 * time.Millisecond
+)
+
+// CreateWaitContext returns a context that bounds a wait for background work.
+func CreateWaitContext(t testing.TB) context.Context {
+	ctx, cancel := context.WithTimeout(t.Context(), waitTimeout)
+	t.Cleanup(cancel)
+	return ctx
+}
+
+// WaitUntil polls condition, and fails the test if it does not become true.
+func WaitUntil(t testing.TB, description string, condition func() bool) {
+	t.Helper()
+	ctx := CreateWaitContext(t)
+	for !condition() {
+		select {
+		case <-ctx.Done():
+			t.Fatalf("timed out waiting until %s", description)
+		case <-time.After(pollInterval):
+		}
+	}
+}
+
+// RunConcurrently starts the functions together and waits for all of them.
+func RunConcurrently(functions ...func()) {
+	start := make(chan struct{})
+	var group sync.WaitGroup
+	for _, function := range functions {
+		group.Go(func() {
+			<-start
+			function()
+		})
+	}
+	close(start)
+	group.Wait()
+}

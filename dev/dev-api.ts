@@ -56,7 +56,7 @@ export async function requestJson<Result>(
   return JSON.parse(text || 'null');
 }
 
-/** Creates or updates `account`, and returns its fixed session. */
+/** Creates `account` if needed, and returns its fixed session. */
 export async function createTestSession(
   serverUrl: string,
   account: TestAccount,

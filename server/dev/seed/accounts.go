@@ -1,0 +1,48 @@
+package seed
+
+import "strings"
+
+// Account is a user that the development server can sign in without a code.
+type Account struct {
+	Email    string `json:"email"`
+	FullName string `json:"fullName"`
+	Phone    string `json:"phone"`
+	IsAdmin  bool   `json:"isAdmin"`
+}
+
+// Login is an account that the preview offers.
+type Login struct {
+	Account     Account `json:"account"`
+	Description string  `json:"description"`
+}
+
+// The phone numbers are in a range that is reserved for fiction.
+var (
+	jordan = Account{"jordan.lee@example.com", "Jordan Lee", "+447700900101", true}
+	amara  = Account{"amara.diallo@example.com", "Amara Diallo", "+447700900102", true}
+	maya   = newRequester("Maya Okafor", "+447700900123")
+	sam    = newRequester("Sam Rivera", "+447700900145")
+	tomas  = Account{"tomas.bianchi@example.com", "Tomás Bianchi", "+447700900167", false}
+	priya  = newRequester("Priya Nair", "+447700900189")
+	hana   = newRequester("Hana Sato", "+447700900212")
+	dan    = newRequester("Dan Whitlock", "+447700900234")
+	elena  = newRequester("Elena Petrova", "+447700900256")
+	owen   = newRequester("Owen Pryce", "+447700900278")
+	leila  = newRequester("Leila Haddad", "+447700900301")
+	marcus = newRequester("Marcus Webb", "+447700900323")
+)
+
+// Logins lists the test logins.
+var Logins = []Login{
+	{sam, "No requests yet"},
+	{maya, "A request in review, and history"},
+	{elena, "Approved, with institutions’ answers"},
+	{owen, "Rejected, ready to resubmit"},
+	{jordan, "Admin"},
+	{amara, "Second admin"},
+}
+
+func newRequester(fullName, phone string) Account {
+	email := strings.ToLower(strings.ReplaceAll(fullName, " ", ".")) + "@example.com"
+	return Account{Email: email, FullName: fullName, Phone: phone}
+}

@@ -1,0 +1,122 @@
+package seed
+
+import (
+	"fmt"
+	"net/http"
+	"net/url"
+	"regexp"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/httpapi/oapi"
+)
+
+const (
+	deliveryTimeout      = 2 * time.Minute
+	deliveryPollInterval = 50 * time.Millisecond
+)
+
+var noticePathPattern = regexp.MustCompile(`/notices/\S+`)
+
+// move is the content of a request. Institutions are given by name.
+type move struct {
+	requester    Account
+	from, to     address.Address
+	institutions []string
+	references   map[string]string
+	fileNames    []string
+	// proofAge makes the bills older than usual.
+	proofAge time.Duration
+	message  string
+}
+
+func (s *seeder) submit(content move) (request oapi.RequestDetail) {
+	token, id := s.signIn(content.requester), uuid.New()
+	s.postJSON(token, "/requests", oapi.Submission{RequestContent: s.uploadContent(token, id, content), ID: id}, &request)
+	return request
+}
+
+func (s *seeder) resubmit(request oapi.RequestDetail, content move) {
+	token := s.signIn(content.requester)
+	s.postJSON(token, fmt.Sprintf("/requests/%s/resubmit", request.ID), oapi.Resubmission{
+		RequestContent:  s.uploadContent(token, request.ID, content),
+		ExpectedVersion: request.Version,
+	}, nil)
+}
+
+// uploadContent uploads the bills of content, and returns the body that submits it.
+func (s *seeder) uploadContent(token string, requestID uuid.UUID, content move) oapi.RequestContent {
+	references := map[string]string{}
+	for name, reference := range content.references {
+		references[s.institutionIDs[name].String()] = reference
+	}
+	body := oapi.RequestContent{
+		CurrentAddress:     content.from,
+		NewAddress:         content.to,
+		EffectiveDate:      s.Now().Add(21 * day).Format(time.DateOnly),
+		CustomerReferences: &references,
+		UserMessage:        &content.message,
+	}
+	for _, name := range content.institutions {
+		body.InstitutionIDs = append(body.InstitutionIDs, s.institutionIDs[name])
+	}
+	for _, fileName := range content.fileNames {
+		issuedAt := s.Now().Add(-6*day - content.proofAge)
+		file, err := newBill(fileName, content.requester, content.to, issuedAt).Render(fileName)
+		s.recordError(err)
+		var document oapi.Document
+		s.postFile(token, fmt.Sprintf("/requests/%s/documents", requestID), fileName, file, &document)
+		body.DocumentIDs = append(body.DocumentIDs, document.ID)
+	}
+	return body
+}
+
+func (s *seeder) withdraw(requester Account, request oapi.RequestDetail) {
+	s.sendRequest(http.MethodPost, s.signIn(requester), fmt.Sprintf("/requests/%s/withdraw", request.ID), "", nil, nil)
+}
+
+func (s *seeder) open(admin Account, request oapi.RequestDetail) {
+	s.sendRequest(http.MethodPost, s.signIn(admin), getReviewPath(request)+"/open", "", nil, nil)
+}
+
+func (s *seeder) reject(admin Account, request oapi.RequestDetail, reason oapi.RejectReason, note string) {
+	s.open(admin, request)
+	s.postJSON(s.signIn(admin), getReviewPath(request)+"/reject",
+		oapi.Rejection{ExpectedVersion: request.Version, RejectReason: &reason, Note: note}, nil)
+}
+
+// approve returns once each of the request's emails is sent or has failed.
+func (s *seeder) approve(admin Account, request oapi.RequestDetail) {
+	s.open(admin, request)
+	token, path := s.signIn(admin), getReviewPath(request)
+	s.postJSON(token, path+"/approve", oapi.Approval{ExpectedVersion: request.Version}, &request)
+
+	isQueued := func(notification oapi.Notification) bool { return notification.Status == "queued" }
+	deadline := time.Now().Add(deliveryTimeout)
+	for s.err == nil && slices.ContainsFunc(request.Notifications, isQueued) {
+		if time.Now().After(deadline) {
+			s.err = fmt.Errorf("request %s has queued emails after %s", request.ID, deliveryTimeout)
+		}
+		time.Sleep(deliveryPollInterval)
+		s.sendRequest(http.MethodGet, token, path, "", nil, &request)
+	}
+}
+
+// answerNotice follows the link in the institution's latest email, as its clerk would.
+func (s *seeder) answerNotice(institutionName, response, note string) {
+	messages := s.Sink.ListMessagesTo(getInstitutionEmail(institutionName))
+	if len(messages) == 0 {
+		s.recordError(fmt.Errorf("institution %q has received no email", institutionName))
+		return
+	}
+	path := noticePathPattern.FindString(messages[len(messages)-1].Text)
+	form := url.Values{"institutionResponse": {response}, "institutionNote": {note}}
+	s.sendRequest(http.MethodPost, "", path, "application/x-www-form-urlencoded", []byte(form.Encode()), nil)
+}
+
+func getReviewPath(request oapi.RequestDetail) string {
+	return "/admin/requests/" + request.ID.String()
+}

@@ -28,9 +28,6 @@ SET status = @status, attempts = @attempts, provider_message_id = @provider_mess
     failure_cause = @failure_cause, next_attempt_at = @next_attempt_at, sent_at = @sent_at, updated_at = @now
 WHERE id = @id;
 
--- name: ListQueuedNotifications :many
-SELECT id, cycle FROM notifications WHERE status = 'queued' AND id > @after_id ORDER BY id LIMIT @row_limit;
-
 -- name: RequeueNotifications :many
 UPDATE notifications
 SET status = 'queued', cycle = cycle + 1, attempts = 0,

@@ -77,6 +77,7 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Database:        d.Database,
 		Documents:       s.Documents,
 		Mail:            d.MailSender,
+		Limiter:         s.Limiter,
 		Notifier:        s.Notifier,
 		Now:             d.Now,
 		Logger:          d.Logger,

@@ -63,6 +63,8 @@ func NewRouter(dependencies Dependencies) http.Handler {
 		h.writeError(w, r, apperror.New(apperror.MethodNotAllowed, "the route does not accept this method"))
 	})
 
+	router.Get("/events", h.streamEvents)
+
 	// A group's middleware runs after routing, so it can read the route pattern.
 	router.Group(func(api chi.Router) {
 		api.Use(limitRequest, h.authenticate)

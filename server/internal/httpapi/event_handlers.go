@@ -1,0 +1,108 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"time"
+
+	"github.com/coder/websocket"
+	"github.com/coder/websocket/wsjson"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/push"
+)
+
+const (
+	statusSessionEnded    websocket.StatusCode = 4401
+	maxClientFrameBytes                        = 4 << 10
+	authenticationTimeout                      = 5 * time.Second
+	frameTimeout                               = 10 * time.Second
+	// pingInterval is below the idle timeout of common proxies, 60 s.
+	pingInterval = 25 * time.Second
+)
+
+func (h *handlers) SetPushToken(ctx context.Context, request oapi.SetPushTokenRequestObject) (oapi.SetPushTokenResponseObject, error) {
+	if err := h.Notifier.RegisterToken(ctx, getPrincipal(ctx), request.Body.Token); err != nil {
+		return nil, err
+	}
+	return oapi.SetPushToken204Response{}, nil
+}
+
+// streamEvents serves GET /events.
+func (h *handlers) streamEvents(w http.ResponseWriter, r *http.Request) {
+	// The origin check protects cookies. This socket is authenticated by its first frame, which no other origin knows.
+	socket, err := websocket.Accept(w, r, &websocket.AcceptOptions{InsecureSkipVerify: true})
+	if err != nil {
+		return // Accept has written the response.
+	}
+	socket.SetReadLimit(maxClientFrameBytes)
+
+	err = h.serveSocket(r, socket)
+	status, reason := websocket.StatusServiceRestart, "reconnect and refetch"
+	if errors.Is(err, push.ErrSessionEnded) || apperror.HasCode(err, apperror.Unauthenticated) {
+		status, reason = statusSessionEnded, "the session is not valid"
+	}
+	_ = socket.Close(status, reason) // An error means that the client is gone.
+}
+
+// serveSocket returns the reason for closing the socket.
+func (h *handlers) serveSocket(r *http.Request, socket *websocket.Conn) error {
+	subscription, err := h.subscribeSocket(r, socket)
+	if err != nil {
+		return err
+	}
+	defer h.Hub.Unsubscribe(subscription)
+
+	ctx := socket.CloseRead(r.Context())
+	pings := time.NewTicker(pingInterval)
+	defer pings.Stop()
+	for err = writeEvent(ctx, socket, push.Event{Type: push.EventReady}); err == nil; {
+		select {
+		case event, isOpen := <-subscription.Events():
+			if !isOpen {
+				return subscription.Err()
+			}
+			if err = h.Hub.CheckExpiry(subscription); err == nil {
+				err = writeEvent(ctx, socket, event)
+			}
+		case <-pings.C:
+			if err = h.Hub.CheckExpiry(subscription); err == nil {
+				err = pingSocket(ctx, socket)
+			}
+		case <-ctx.Done():
+			err = ctx.Err()
+		}
+	}
+	return err
+}
+
+func (h *handlers) subscribeSocket(r *http.Request, socket *websocket.Conn) (*push.Subscription, error) {
+	readCtx, cancelRead := context.WithTimeout(r.Context(), authenticationTimeout)
+	defer cancelRead()
+	var authentication oapi.EventAuthentication
+	if err := wsjson.Read(readCtx, socket, &authentication); err != nil {
+		return nil, err
+	}
+
+	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
+	defer cancel()
+	principal, err := h.Accounts.Authenticate(ctx, authentication.Token)
+	if err != nil {
+		return nil, err
+	}
+	return h.Hub.Subscribe(ctx, principal)
+}
+
+func writeEvent(ctx context.Context, socket *websocket.Conn, event push.Event) error {
+	ctx, cancel := context.WithTimeout(ctx, frameTimeout)
+	defer cancel()
+	return wsjson.Write(ctx, socket, event)
+}
+
+func pingSocket(ctx context.Context, socket *websocket.Conn) error {
+	ctx, cancel := context.WithTimeout(ctx, frameTimeout)
+	defer cancel()
+	return socket.Ping(ctx)
+}

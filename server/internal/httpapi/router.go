@@ -13,6 +13,7 @@ import (
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/httpapi/hosted"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/institution"
 	"readdress.app/server/internal/metrics"
@@ -64,6 +65,12 @@ func NewRouter(dependencies Dependencies) http.Handler {
 	})
 
 	router.Get("/events", h.streamEvents)
+
+	router.Group(func(pages chi.Router) {
+		pages.Use(limitRequest)
+		pages.Get(hosted.AssetRoute, hosted.ServeAsset)
+		h.mountSignInPages(pages)
+	})
 
 	// A group's middleware runs after routing, so it can read the route pattern.
 	router.Group(func(api chi.Router) {

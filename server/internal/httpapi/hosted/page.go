@@ -30,6 +30,14 @@ type Page struct {
 	Data       any
 }
 
+// Banner is the data of the layout's template "banner": a message about a whole form.
+type Banner struct {
+	// Tone is "success", "warning" or "danger".
+	Tone string
+	Icon string
+	Text string
+}
+
 // ParseTemplate returns the shared layout around the template "content", which the named files define.
 // A template can call {{icon "name"}} for a symbol of assets/icons.svg. ParseTemplate panics on an error.
 func ParseTemplate(files fs.FS, patterns ...string) *template.Template {

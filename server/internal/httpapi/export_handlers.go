@@ -1,0 +1,99 @@
+package httpapi
+
+import (
+	"archive/zip"
+	"context"
+	"encoding/json"
+	"fmt"
+	"io"
+	"net/http"
+	"time"
+
+	"readdress.app/server/internal/account"
+	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/httpapi/oapi"
+)
+
+// exportResponse streams the archive, one document at a time.
+type exportResponse struct {
+	export    account.Export
+	requests  []oapi.RequestDetail
+	documents *document.Service
+}
+
+// exportedDocument is an entry of documents.json, which maps each document to its file.
+type exportedDocument struct {
+	Document oapi.Document `json:"document"`
+	Path     string        `json:"path"`
+}
+
+// ExportUserData reads the database before the response begins, so a slow download holds no connection.
+func (h *handlers) ExportUserData(ctx context.Context, _ oapi.ExportUserDataRequestObject) (oapi.ExportUserDataResponseObject, error) {
+	export, err := h.Accounts.PrepareExport(ctx, getPrincipal(ctx))
+	if err != nil {
+		return nil, err
+	}
+	requests := make([]oapi.RequestDetail, len(export.RequestIDs))
+	for index, requestID := range export.RequestIDs {
+		if requests[index], err = h.loadRequesterView(ctx, requestID); err != nil {
+			return nil, err
+		}
+	}
+	return exportResponse{export: export, requests: requests, documents: h.Documents}, nil
+}
+
+// VisitExportUserDataResponse leaves the archive unfinished after an error, so that it cannot pass as complete.
+func (e exportResponse) VisitExportUserDataResponse(w http.ResponseWriter) error {
+	w.Header().Set("Content-Type", "application/zip")
+	w.Header().Set("Content-Disposition", `attachment; filename="readdress-data.zip"`)
+	archive := zip.NewWriter(w)
+
+	documentIndex := mapItems(e.export.Files, func(file account.ExportFile) exportedDocument {
+		return exportedDocument{Document: toDocument(file.Document), Path: file.Path}
+	})
+	if err := e.addJSON(archive, "profile.json", toUser(e.export.User)); err != nil {
+		return err
+	}
+	if err := e.addJSON(archive, "requests.json", e.requests); err != nil {
+		return err
+	}
+	if err := e.addJSON(archive, "documents.json", documentIndex); err != nil {
+		return err
+	}
+	for _, file := range e.export.Files {
+		if err := e.addDocument(archive, file); err != nil {
+			return fmt.Errorf("export document %s: %w", file.Document.ID, err)
+		}
+	}
+	return archive.Close()
+}
+
+func (e exportResponse) addJSON(archive *zip.Writer, name string, value any) error {
+	entry, err := createArchiveEntry(archive, name, e.export.CreatedAt)
+	if err != nil {
+		return err
+	}
+	encoder := json.NewEncoder(entry)
+	encoder.SetIndent("", "  ")
+	encoder.SetEscapeHTML(false)
+	return encoder.Encode(value)
+}
+
+func (e exportResponse) addDocument(archive *zip.Writer, file account.ExportFile) error {
+	content, err := e.documents.OpenContent(file.Document)
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+	entry, err := createArchiveEntry(archive, file.Path, file.Document.UploadedAt)
+	if err != nil {
+		return err
+	}
+	_, err = io.Copy(entry, content)
+	return err
+}
+
+// createArchiveEntry always deflates: streaming readers, such as Android's, refuse a stored entry of unknown size.
+func createArchiveEntry(archive *zip.Writer, name string, modifiedAt time.Time) (io.Writer, error) {
+	return archive.CreateHeader(&zip.FileHeader{Name: name, Method: zip.Deflate, Modified: modifiedAt})
+}

@@ -75,6 +75,9 @@ func (s *Service) publishAndRecord(
 func (s *Service) lockEditableRequest(
 	ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID,
 ) (db.Request, error) {
+	if requestID == uuid.Nil {
+		return db.Request{}, apperror.FieldErrors{"id": apperror.FieldRequired}.Err()
+	}
 	if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {
 		return db.Request{}, err
 	}

@@ -1,0 +1,98 @@
+package api_test
+
+import (
+	"net/http"
+	"slices"
+	"testing"
+
+	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/test/sharedcases"
+	"readdress.app/server/test/testserver"
+)
+
+// submitAddresses submits a move as a new user, whose failures are reported to the subtest t.
+func (f fixture) submitAddresses(t *testing.T, currentAddress, newAddress address.Address) testserver.Response {
+	t.Helper()
+	requester := f.CreateUser("Maya Okafor")
+	requester.T = t
+	submission := requester.PrepareSubmission(f.bank.ID)
+	submission.CurrentAddress, submission.NewAddress = currentAddress, newAddress
+	return requester.Post("/requests", submission)
+}
+
+func TestSubmitAppliesSharedAddressCases(t *testing.T) {
+	f := startFixture(t)
+	sharedcases.Run(t, "addresses.json", func(t *testing.T, testCase sharedcases.AddressCase) {
+		response := f.submitAddresses(t, testserver.CurrentAddress, testCase.Address)
+
+		expectedErrors := apperror.FieldErrors{}
+		normalized := address.Validate(expectedErrors, "newAddress", testCase.Address)
+		if testCase.Field != "" {
+			path := "newAddress." + testCase.Field
+			response.ExpectFieldError(path, expectedErrors[path])
+			return
+		}
+		testserver.ExpectEqual(t, "newAddress", testserver.Decode[oapi.RequestDetail](response).NewAddress, normalized)
+	})
+}
+
+func TestSubmitAppliesSharedAddressPairCases(t *testing.T) {
+	f := startFixture(t)
+	sharedcases.Run(t, "address-pairs.json", func(t *testing.T, testCase sharedcases.AddressPairCase) {
+		response := f.submitAddresses(t, testCase.Current, testCase.New)
+
+		if testCase.Expected == "same" {
+			response.ExpectFieldError("newAddress", apperror.FieldSameAddress)
+		} else {
+			response.ExpectSuccess()
+		}
+	})
+}
+
+func TestProfileAppliesSharedPhoneCases(t *testing.T) {
+	f := startFixture(t)
+	sharedcases.Run(t, "phones.json", func(t *testing.T, testCase sharedcases.NormalizationCase) {
+		requester := *f.requester
+		requester.T = t
+
+		response := requester.Send(http.MethodPatch, "/me", oapi.UserUpdate{Phone: &testCase.Input})
+
+		if testCase.Expected == nil {
+			response.ExpectError(http.StatusUnprocessableEntity, apperror.ValidationFailed)
+			return
+		}
+		testserver.ExpectEqual(t, "phone", testserver.Decode[oapi.User](response).Phone, *testCase.Expected)
+	})
+}
+
+func TestAddressFormatsFollowTheCountry(t *testing.T) {
+	f := startFixture(t)
+
+	formats := testserver.Decode[oapi.AddressFormatList](f.requester.Get("/address-formats")).Items
+
+	findFormat := func(country string) address.Format {
+		return formats[slices.IndexFunc(formats, func(format address.Format) bool { return format.Country == country })]
+	}
+	testserver.ExpectEqual(t, "US postalCodeLabel", findFormat("US").PostalCodeLabel, "zip")
+	testserver.ExpectEqual(t, "GB postalCodeLabel", findFormat("GB").PostalCodeLabel, "postcode")
+	testserver.ExpectEqual(t, "JP regionLabel", findFormat("JP").RegionLabel, "prefecture")
+	testserver.ExpectEqual(t, "JP region", findFormat("JP").Regions[0], address.Region{Name: "北海道", LatinName: "Hokkaido"})
+	testserver.ExpectEqual(t, "QA hasPostalCode", findFormat("QA").HasPostalCode, false)
+	testserver.ExpectEqual(t, "DE names", findFormat("DE").Names, map[string]string{"en": "Germany", "es": "Alemania"})
+}
+
+func TestAddressFormatsAreCompressed(t *testing.T) {
+	f := startFixture(t)
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, f.URL+"/address-formats", nil)
+	testserver.RequireNoError(t, err)
+	request.Header.Set("Authorization", "Bearer "+f.requester.Token)
+	request.Header.Set("Accept-Encoding", "gzip")
+
+	response, err := f.requester.HTTP.Do(request)
+
+	testserver.RequireNoError(t, err)
+	defer response.Body.Close()
+	testserver.ExpectEqual(t, "Content-Encoding", response.Header.Get("Content-Encoding"), "gzip")
+}

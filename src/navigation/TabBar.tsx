@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../components';
+import { useOpenDraft } from '../hooks/useOpenDraft';
 import { radii, spacing, useTheme } from '../themes';
 import { TabBarBackground } from './TabBarBackground';
 import { TabButton } from './TabButton';
@@ -14,6 +15,7 @@ const BUTTON_SIZE = 60;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { openDraft } = useOpenDraft();
   const height = TAB_BAR_HEIGHT + insets.bottom;
   const middleIndex = state.routes.length / 2;
 
@@ -50,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         role="button"
         aria-label={t('tabs.newRequest')}
         haptic
-        onPress={() => navigation.navigate('NewRequest')}
+        onPress={openDraft}
         style={[
           styles.button,
           {

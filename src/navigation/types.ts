@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DraftStep } from '../redux/draft/draft';
 import type { LocalFile } from '../services/files/types';
 import type { Address, Document } from '../types/api';
 
@@ -16,12 +17,19 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+/** `returnsToReview` is set for a step that a Change link opened above the Review step. */
+export type NewRequestParamList = Record<
+  DraftStep,
+  { returnsToReview: true } | undefined
+> & { PhotoCheck: { documentKey: string } };
+
 export type RootStackParamList = {
   Welcome: undefined;
   SignIn: { mode: SignInMode };
   CompleteProfile: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  NewRequest: undefined;
+  /** Open it with `useOpenDraft`, which prepares the draft. */
+  NewRequest: NavigatorScreenParams<NewRequestParamList>;
   RequestDetail: { requestId: string };
   DocumentViewer: {
     /** An uploaded document, or a draft's file on this device. */
@@ -39,6 +47,12 @@ export type RootStackParamList = {
 
 export type RootScreenProps<Route extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Route>;
+
+export type NewRequestScreenProps<Route extends keyof NewRequestParamList> =
+  CompositeScreenProps<
+    NativeStackScreenProps<NewRequestParamList, Route>,
+    NativeStackScreenProps<RootStackParamList>
+  >;
 
 export type TabScreenProps<Route extends keyof TabParamList> =
   CompositeScreenProps<

@@ -1,5 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { baseApi } from './api';
+import { draftSlice } from './draft/draft-slice';
+import { transferSlice } from './draft/transfer-slice';
 import { networkSlice } from './network-slice';
 import { persistSlice, type Storages } from './persistence';
 import { referenceCacheSlice } from './reference-cache-slice';
@@ -15,6 +17,8 @@ export function createRootReducer(storages: Storages) {
     session: persistSlice('session', storages.user, sessionSlice.reducer, {
       whitelist: ['user'],
     }),
+    draft: persistSlice('draft', storages.user, draftSlice.reducer),
+    draftTransfer: transferSlice.reducer,
     requestCache: persistSlice(
       'requestCache',
       storages.user,

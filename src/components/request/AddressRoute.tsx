@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -14,6 +15,8 @@ interface AddressRouteProps {
   currentAddress: Address;
   newAddress: Address;
   effectiveDate?: string;
+  /** Controls at the end of the "From" and "To" captions. */
+  actions?: { currentAddress: ReactNode; newAddress: ReactNode };
 }
 
 /** Names the countries only for a move between two. */
@@ -21,6 +24,7 @@ export function AddressRoute({
   currentAddress,
   newAddress,
   effectiveDate,
+  actions,
 }: AddressRouteProps) {
   const { t } = useTranslation('request');
   const { colors } = useTheme();
@@ -32,7 +36,7 @@ export function AddressRoute({
 
   return (
     <View>
-      <View accessible style={styles.row}>
+      <View style={styles.row}>
         <View style={styles.rail}>
           <View
             style={[styles.origin, { borderColor: colors.secondaryText }]}
@@ -56,16 +60,17 @@ export function AddressRoute({
             </Svg>
           </View>
         </View>
-        <View style={[styles.text, styles.originText]}>
+        <View accessible style={[styles.text, styles.originText]}>
           <Typography variant="caption" color="secondary">
             {t('route.from')}
           </Typography>
           <Typography>{`${origin.street}, ${origin.locality}`}</Typography>
         </View>
+        <View style={styles.action}>{actions?.currentAddress}</View>
       </View>
-      <View accessible style={styles.row}>
+      <View style={styles.row}>
         <MapPin size={RAIL_WIDTH} color={colors.link} />
-        <View style={styles.text}>
+        <View accessible style={styles.text}>
           <Typography variant="caption" color="secondary">
             {t('route.to')}
           </Typography>
@@ -76,6 +81,7 @@ export function AddressRoute({
               ` · ${t('route.effectiveDate', { date: formatDate(effectiveDate) })}`}
           </Typography>
         </View>
+        <View style={styles.action}>{actions?.newAddress}</View>
       </View>
     </View>
   );
@@ -93,5 +99,6 @@ const styles = StyleSheet.create({
   },
   connector: { flex: 1, alignSelf: 'stretch', marginVertical: 3 },
   text: { flex: 1 },
+  action: { position: 'absolute', top: -14, right: 0 },
   originText: { paddingBottom: spacing.md },
 });

@@ -1,68 +1,20 @@
-import FileImage from 'lucide-react-native/icons/file-image';
-import FileText from 'lucide-react-native/icons/file-text';
-import { useTranslation } from 'react-i18next';
-import {
-  Image,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useDocumentFile } from '../../hooks/useDocumentFile';
-import { useTheme } from '../../themes';
 import type { Document } from '../../types/api';
-import { Touchable } from '../buttons/Touchable';
+import { FileThumbnail } from './FileThumbnail';
 
 interface DocumentThumbnailProps {
   document: Document;
   onPress: () => void;
-  /** Overrides the default size of 76 by 96. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shows the file type's icon until the preview is ready, or if there is none. */
+/** Shows the server's preview of `document`, once it is ready. */
 export function DocumentThumbnail({
   document,
-  onPress,
-  style,
+  ...thumbnailProps
 }: DocumentThumbnailProps) {
-  const { t } = useTranslation('request');
-  const { colors } = useTheme();
   const { uri } = useDocumentFile(document, 'preview');
-  const Icon = document.mimeType === 'application/pdf' ? FileText : FileImage;
 
-  return (
-    <Touchable
-      role="button"
-      aria-label={t('viewDocument', { name: document.fileName })}
-      onPress={onPress}
-      style={[
-        styles.thumbnail,
-        { backgroundColor: colors.surface, borderColor: colors.border },
-        style,
-      ]}
-    >
-      {uri ? (
-        <Image
-          testID="document-preview"
-          source={{ uri }}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Icon size={26} color={colors.secondaryText} />
-      )}
-    </Touchable>
-  );
+  return <FileThumbnail {...thumbnailProps} file={document} uri={uri} />;
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    width: 76,
-    height: 96,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
-});

@@ -3,6 +3,7 @@ export * from './category-icons';
 export * from './delivery-state';
 export * from './DeliveryRow';
 export * from './DocumentThumbnail';
+export * from './FileThumbnail';
 export * from './InstitutionRow';
 export * from './StaleDataBanner';
 export * from './status-appearance';

@@ -1,0 +1,105 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog, useToast } from '../components';
+import { replaceDraft } from '../redux/draft/cleanup-thunks';
+import { blankDraft, createResubmissionDraft } from '../redux/draft/draft';
+import { selectDraft } from '../redux/draft/draft-slice';
+import { startCopyDraft } from '../redux/draft/start-thunks';
+import { useAppStore } from '../redux/hooks';
+import type { RequestDetail } from '../types/api';
+import { useErrorText } from './useErrorText';
+import { useOpenDraft } from './useOpenDraft';
+
+interface Confirmation {
+  kind: 'discard' | 'replace';
+  onConfirm: () => void;
+}
+
+/** The ways into the form. Render `dialog`: no action loses a draft without asking in it. */
+export function useDraftActions() {
+  const { t } = useTranslation('newRequest');
+  const store = useAppStore();
+  const showToast = useToast();
+  const { getErrorText } = useErrorText();
+  const { openDraft, showForm } = useOpenDraft();
+  const [confirmation, setConfirmation] = useState<Confirmation>();
+  const [isCopying, setIsCopying] = useState(false);
+
+  function confirmReplacement(onConfirm: () => void) {
+    if (selectDraft(store.getState()) === null) {
+      onConfirm();
+    } else {
+      setConfirmation({ kind: 'replace', onConfirm });
+    }
+  }
+
+  function discardDraft() {
+    setConfirmation({
+      kind: 'discard',
+      onConfirm: () => store.dispatch(replaceDraft(blankDraft)),
+    });
+  }
+
+  function startResubmission(request: RequestDetail) {
+    const draft = selectDraft(store.getState());
+    if (
+      draft?.id === request.id &&
+      draft.origin.kind === 'resubmission' &&
+      draft.origin.expectedVersion === request.version
+    ) {
+      showForm();
+      return;
+    }
+    confirmReplacement(() => {
+      store.dispatch(replaceDraft(createResubmissionDraft(request)));
+      showForm();
+    });
+  }
+
+  function tellMoreInstitutions(request: RequestDetail) {
+    confirmReplacement(() => {
+      setIsCopying(true);
+      store
+        .dispatch(startCopyDraft(request))
+        .then(showForm, error => showToast(getErrorText(error), 'danger'))
+        .finally(() => setIsCopying(false));
+    });
+  }
+
+  const closeDialog = () => setConfirmation(undefined);
+  const dialog = confirmation && (
+    <Dialog
+      visible
+      onClose={closeDialog}
+      icon={confirmation.kind === 'discard' ? Trash : FilePen}
+      tone={confirmation.kind === 'discard' ? 'danger' : 'warning'}
+      title={t(`draft.${confirmation.kind}.title`)}
+      message={t(`draft.${confirmation.kind}.message`)}
+    >
+      <Button
+        variant="danger"
+        label={t(`draft.${confirmation.kind}.confirm`)}
+        onPress={() => {
+          closeDialog();
+          confirmation.onConfirm();
+        }}
+      />
+      <Button
+        variant="secondary"
+        label={t('draft.keep')}
+        onPress={closeDialog}
+      />
+    </Dialog>
+  );
+
+  return {
+    openDraft,
+    discardDraft,
+    startResubmission,
+    tellMoreInstitutions,
+    isCopying,
+    dialog,
+  };
+}

@@ -1,0 +1,168 @@
+import type {
+  Address,
+  Document,
+  Institution,
+  RejectReason,
+  RequestContent,
+  RequestDetail,
+} from '../../types/api';
+import type { AddressField } from '../../utils/address';
+
+export const MAX_INSTITUTION_COUNT = 20;
+export const MAX_DOCUMENT_COUNT = 3;
+export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
+
+export const DRAFT_STEPS = [
+  'CurrentAddress',
+  'NewAddress',
+  'ChooseInstitutions',
+  'Documents',
+  'Review',
+] as const;
+
+export type DraftStep = (typeof DRAFT_STEPS)[number];
+export type AddressName = 'currentAddress' | 'newAddress';
+export type AddressValues = Record<AddressField, string>;
+
+export interface DraftDocument {
+  /** Identifies the entry on this device, before and after the server assigns an id. */
+  key: string;
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+  /** The draft's own copy. Null for a document that came from an earlier request. */
+  relativePath: string | null;
+  /** Null until the server has the file. */
+  uploaded: Document | null;
+}
+
+export type DraftOrigin =
+  | { kind: 'new' }
+  | { kind: 'resubmission'; expectedVersion: number; adminNote: string | null }
+  | { kind: 'copy'; sourceRequestId: string };
+
+/** Persisted: a change to this shape needs a migration in persistence.ts. */
+export interface Draft {
+  /** The id of the request that the draft becomes. */
+  id: string;
+  origin: DraftOrigin;
+  /** False while the draft holds nothing that the user entered, so replacing it loses nothing. */
+  isEdited: boolean;
+  /** The step at which the form reopens. */
+  step: DraftStep;
+  currentAddress: AddressValues;
+  newAddress: AddressValues;
+  effectiveDate: string;
+  /** Whole records, so that one that is deactivated meanwhile can still be named. */
+  institutions: Institution[];
+  customerReferences: Record<string, string>;
+  documents: DraftDocument[];
+  userMessage: string;
+}
+
+export const blankAddress: AddressValues = {
+  country: '',
+  line1: '',
+  line2: '',
+  city: '',
+  region: '',
+  postalCode: '',
+};
+
+export const blankDraft: Draft = {
+  id: '',
+  origin: { kind: 'new' },
+  isEdited: false,
+  step: 'CurrentAddress',
+  currentAddress: blankAddress,
+  newAddress: blankAddress,
+  effectiveDate: '',
+  institutions: [],
+  customerReferences: {},
+  documents: [],
+  userMessage: '',
+};
+
+const stepsByRejectReason: Record<RejectReason, DraftStep> = {
+  address_mismatch: 'NewAddress',
+  invalid_document: 'Documents',
+  needs_more_info: 'Documents',
+  other: 'Review',
+};
+
+export function toAddressValues(address: Address): AddressValues {
+  return { ...address, line2: address.line2 ?? '' };
+}
+
+function toDraftDocument(document: Document): DraftDocument {
+  return {
+    key: document.id,
+    fileName: document.fileName,
+    mimeType: document.mimeType,
+    sizeBytes: document.sizeBytes,
+    relativePath: null,
+    uploaded: document,
+  };
+}
+
+function createDraftOfSameMove(request: RequestDetail): Draft {
+  return {
+    ...blankDraft,
+    currentAddress: toAddressValues(request.currentAddress),
+    newAddress: toAddressValues(request.newAddress),
+    effectiveDate: request.effectiveDate,
+  };
+}
+
+/** Opens at the step that the reason for the rejection concerns. */
+export function createResubmissionDraft(request: RequestDetail): Draft {
+  return {
+    ...createDraftOfSameMove(request),
+    id: request.id,
+    origin: {
+      kind: 'resubmission',
+      expectedVersion: request.version,
+      adminNote: request.adminNote,
+    },
+    step: stepsByRejectReason[request.rejectReason ?? 'other'],
+    institutions: request.institutions.filter(({ id }) =>
+      request.institutionIds.includes(id),
+    ),
+    customerReferences: request.customerReferences ?? {},
+    documents: request.documents.map(toDraftDocument),
+    userMessage: request.userMessage ?? '',
+  };
+}
+
+/** Opens at the step with the effective date, which must be confirmed. */
+export function createCopyDraft(
+  id: string,
+  source: RequestDetail,
+  copiedDocuments: Document[],
+): Draft {
+  return {
+    ...createDraftOfSameMove(source),
+    id,
+    origin: { kind: 'copy', sourceRequestId: source.id },
+    step: 'NewAddress',
+    documents: copiedDocuments.map(toDraftDocument),
+  };
+}
+
+/** Omits the customer reference of an institution that is no longer selected. */
+export function toRequestContent(draft: Draft): RequestContent {
+  const institutionIds = draft.institutions.map(({ id }) => id);
+  return {
+    currentAddress: draft.currentAddress,
+    newAddress: draft.newAddress,
+    effectiveDate: draft.effectiveDate,
+    institutionIds,
+    customerReferences: Object.fromEntries(
+      Object.entries(draft.customerReferences).filter(([id]) =>
+        institutionIds.includes(id),
+      ),
+    ),
+    documentIds: draft.documents.flatMap(({ uploaded }) => uploaded?.id ?? []),
+    userMessage: draft.userMessage,
+  };
+}

@@ -259,7 +259,7 @@ export class ApiDriver {
     return {
       currentAddress,
       newAddress,
-      effectiveDate: toCalendarDate(addDays(new Date(), 22)),
+      effectiveDate: toCalendarDate(addDays(this.server.getTime(), 22)),
       institutionIds: institutions.map(({ id }) => id),
       documentIds,
       ...overrides,

@@ -23,7 +23,13 @@ interface BillOptions {
 
 /** Controls the development server: its inbox, failures, clock and sample files. */
 export class ServerDriver {
+  private clockOffsetSeconds = 0;
+
   constructor(readonly url: string) {}
+
+  getTime() {
+    return new Date(Date.now() + this.clockOffsetSeconds * 1000);
+  }
 
   /** Deletes all data and mail, and restores the failures and the clock. */
   async reset() {
@@ -42,13 +48,11 @@ export class ServerDriver {
 
   /** Runs `action` with the server's clock set back by `ageHours`. */
   async runInPast<Result>(ageHours: number, action: () => Promise<Result>) {
-    const setOffset = (offsetSeconds: number) =>
-      requestJson('PUT', `${this.url}/dev/clock`, { offsetSeconds });
-    await setOffset(-Math.round(ageHours * 3600));
+    await this.setClockOffset(-Math.round(ageHours * 3600));
     try {
       return await action();
     } finally {
-      await setOffset(0);
+      await this.setClockOffset(0);
     }
   }
 
@@ -95,6 +99,11 @@ export class ServerDriver {
       mimeType: response.headers.get('Content-Type')!,
       buffer: Buffer.from(await response.arrayBuffer()),
     };
+  }
+
+  private async setClockOffset(offsetSeconds: number) {
+    await requestJson('PUT', `${this.url}/dev/clock`, { offsetSeconds });
+    this.clockOffsetSeconds = offsetSeconds;
   }
 }
 

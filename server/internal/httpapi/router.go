@@ -70,6 +70,7 @@ func NewRouter(dependencies Dependencies) http.Handler {
 		pages.Use(limitRequest)
 		pages.Get(hosted.AssetRoute, hosted.ServeAsset)
 		h.mountSignInPages(pages)
+		h.mountNoticePages(pages)
 	})
 
 	// A group's middleware runs after routing, so it can read the route pattern.

@@ -3,6 +3,7 @@ package institution
 import (
 	"encoding/csv"
 	"errors"
+	"fmt"
 	"io"
 	"strings"
 	"unicode"
@@ -29,7 +30,7 @@ var (
 func decodeFile(file io.Reader) (string, error) {
 	content, err := io.ReadAll(io.LimitReader(file, maxImportBytes+1))
 	if err != nil {
-		return "", apperror.Wrap(err, apperror.MalformedRequest, "the upload ended before the file did")
+		return "", fmt.Errorf("read file: %w", err)
 	}
 	if len(content) > maxImportBytes {
 		return "", apperror.New(apperror.ImportTooLarge, "the file exceeds %d bytes: split it", maxImportBytes)

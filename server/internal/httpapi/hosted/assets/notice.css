@@ -1,0 +1,99 @@
+.badge {
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  margin-bottom: 12px;
+  padding: 5px 12px;
+  border-radius: 16px;
+  background: var(--tone-fill);
+  color: var(--tone);
+  font-size: 0.8125rem;
+  font-weight: 700;
+}
+
+.facts {
+  padding-block: 4px;
+}
+
+.facts > div {
+  padding: 12px 0;
+}
+
+.facts > div + div {
+  border-top: 1px solid var(--border);
+}
+
+.facts dt {
+  color: var(--secondary);
+  font-size: 0.8125rem;
+}
+
+.facts .emphasized dd {
+  font-weight: 700;
+}
+
+.choice {
+  display: flex;
+  align-items: center;
+  gap: 14px;
+  margin-bottom: 8px;
+  padding: 12px 14px;
+  border: 2px solid transparent;
+  border-radius: 12px;
+  background: var(--surface);
+  font-weight: 500;
+  cursor: pointer;
+}
+
+.choice:active,
+.choice:has(:checked) {
+  background: var(--success-fill);
+}
+
+.choice:has(:checked) {
+  border-color: var(--success);
+}
+
+.choice input {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  accent-color: var(--success);
+}
+
+.choice .hint {
+  display: block;
+  font-weight: 400;
+}
+
+.notice .label {
+  margin-top: 16px;
+}
+
+.notice textarea {
+  margin-bottom: 6px;
+  resize: vertical;
+}
+
+.token {
+  font-weight: 500;
+}
+
+@media (min-width: 56rem) {
+  .page:has(.notice) {
+    max-width: 60rem;
+    padding-top: 40px;
+  }
+
+  .notice {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 40px;
+  }
+}
+
+@media print {
+  .notice form {
+    display: none;
+  }
+}

@@ -1,0 +1,130 @@
+package httpapi
+
+import (
+	"embed"
+	"errors"
+	"math"
+	"net/http"
+	"strconv"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/httpapi/hosted"
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
+)
+
+//go:embed templates/notice*.html.tmpl
+var noticeTemplateFiles embed.FS
+
+var (
+	noticeTemplate       = hosted.ParseTemplate(noticeTemplateFiles, "templates/notice.html.tmpl")
+	noticeLookupTemplate = hosted.ParseTemplate(noticeTemplateFiles, "templates/notice_lookup.html.tmpl")
+)
+
+// noticePage renders the pages for institutions, in the browser's language.
+type noticePage struct {
+	writer   http.ResponseWriter
+	language locale.Locale
+	logError func(error)
+}
+
+// noticeView is the data of both templates.
+type noticeView struct {
+	Banner *hosted.Banner
+
+	// Refusal names the catalogue entry that explains why a link opens no notice.
+	Refusal    string
+	TypedToken string
+	TokenError string
+
+	Notice        notification.Notice
+	Values        locale.Values
+	Responses     []db.InstitutionResponse
+	Form          notification.Answer
+	ResponseError string
+	NoteError     string
+}
+
+func (h *handlers) createNoticePage(w http.ResponseWriter, r *http.Request) noticePage {
+	return noticePage{
+		writer:   w,
+		language: locale.Negotiate(r.Header.Get("Accept-Language")),
+		logError: func(err error) { h.logError(r, err) },
+	}
+}
+
+func (p noticePage) renderNotice(status int, notice notification.Notice, view noticeView) {
+	view.Notice, view.Responses = notice, notification.Responses
+	view.Values = locale.Values{
+		"Name":          notice.RequesterName,
+		"Institution":   notice.InstitutionName,
+		"ExpiryDate":    p.language.FormatDate(notice.ExpiresAt),
+		"MaxNoteLength": notification.MaxNoteLength,
+	}
+	hosted.Render(p.writer, status, noticeTemplate, p.buildPage("notice.heading", view))
+}
+
+// renderAnswerError keeps what the clerk typed.
+func (p noticePage) renderAnswerError(notice notification.Notice, answer notification.Answer, err error) {
+	status, view := http.StatusUnprocessableEntity, noticeView{Form: answer}
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.FieldErrors != nil {
+		view.Banner = &hosted.Banner{Tone: "danger", Icon: "circle-alert", Text: p.language.Translate("noticePage.error.notSent")}
+		if _, found := refusal.FieldErrors[notification.ResponseField]; found {
+			view.ResponseError = p.language.Translate("noticePage.error.responseRequired")
+		}
+		if code, found := refusal.FieldErrors[notification.NoteField]; found {
+			view.NoteError = p.language.Translate("noticePage.error.note."+string(code),
+				locale.Values{"MaxNoteLength": notification.MaxNoteLength})
+		}
+	} else {
+		status, view.Banner = p.describeFailure(err)
+	}
+	p.renderNotice(status, notice, view)
+}
+
+func (p noticePage) renderLookupForm(status int, view noticeView) {
+	titleID := "noticePage.lookup.title"
+	if view.Refusal != "" {
+		titleID = "noticePage." + view.Refusal + ".title"
+	}
+	hosted.Render(p.writer, status, noticeLookupTemplate, p.buildPage(titleID, view))
+}
+
+func (p noticePage) renderLookupError(typedToken string, err error) {
+	status, view := http.StatusNotFound, noticeView{TypedToken: typedToken}
+	switch {
+	case errors.Is(err, notification.ErrNoticeNotFound):
+		view.TokenError = p.language.Translate("noticePage.error.unknownToken")
+	case errors.Is(err, notification.ErrNoticeExpired):
+		status, view = http.StatusGone, noticeView{Refusal: "expired"}
+	default:
+		status, view.Banner = p.describeFailure(err)
+	}
+	p.renderLookupForm(status, view)
+}
+
+func (p noticePage) renderLinkError(err error) {
+	if errors.Is(err, notification.ErrNoticeNotFound) {
+		p.renderLookupForm(http.StatusNotFound, noticeView{Refusal: "notFound"})
+		return
+	}
+	p.renderLookupError("", err)
+}
+
+// describeFailure describes an exceeded limit, or logs any other error and describes it generically.
+func (p noticePage) describeFailure(err error) (int, *hosted.Banner) {
+	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
+		p.writer.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(exceeded.RetryAfter.Seconds()))))
+		text := p.language.Translate("noticePage.error.throttled", locale.Values{"Delay": p.language.FormatDuration(exceeded.RetryAfter)})
+		return http.StatusTooManyRequests, &hosted.Banner{Tone: "warning", Icon: "clock", Text: text}
+	}
+	p.logError(err)
+	return http.StatusInternalServerError,
+		&hosted.Banner{Tone: "danger", Icon: "circle-alert", Text: p.language.Translate("noticePage.error.server")}
+}
+
+func (p noticePage) buildPage(titleID string, view noticeView) hosted.Page {
+	return hosted.Page{Locale: p.language, Title: p.language.Translate(titleID), Stylesheet: "notice.css", Data: view}
+}

@@ -1,0 +1,182 @@
+package api_test
+
+import (
+	"net/http"
+	"net/url"
+	"strings"
+	"testing"
+	"time"
+
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/test/testserver"
+)
+
+const (
+	noticeLifetime     = 90 * 24 * time.Hour
+	unknownNoticeToken = "AAAA-AAAA-AAAA-AAAA-AAAA-AAAA-AAAA"
+)
+
+func (f fixture) typeNoticeToken(token string) testserver.Response {
+	f.T.Helper()
+	return f.postNoticeForm("/notices", url.Values{"token": {token}})
+}
+
+func (f fixture) exhaustNoticeLookups() {
+	f.T.Helper()
+	for range 10 {
+		expectNoticePage(f.T, f.typeNoticeToken(unknownNoticeToken), http.StatusNotFound, "No notice has this code", unknownNoticeToken)
+	}
+}
+
+func TestNoticePageShowsTheFactsAndNoDocument(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	page := f.getNoticePage(notice.path)
+
+	expectNoticePage(t, page, http.StatusOK, "Maya Okafor", "Harbour Bank", "12 Mill Lane", "48 Alder Grove",
+		notice.request.ReferenceCode, notice.request.ID.String(), "compared the proof of address", "Not checked")
+	expectNoSubstrings(t, string(page.Body), "water-bill", notice.request.DocumentIDs[0].String(), "noticePage.")
+}
+
+func TestNoticePageIsNotCachedAndSendsNoReferrer(t *testing.T) {
+	f := startFixture(t)
+	header := f.getNoticePage(f.sendNotice().path).Header
+	testserver.ExpectEqual(t, "Cache-Control", header.Get("Cache-Control"), "no-store")
+	testserver.ExpectEqual(t, "Referrer-Policy", header.Get("Referrer-Policy"), "no-referrer")
+}
+
+func TestFollowingANoticeLinkChangesNothing(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	before := f.admin.GetReview(notice.request.ID)
+	f.Clock.Advance(time.Minute)
+
+	f.getNoticePage(notice.path + "?institutionResponse=updated").ExpectSuccess()
+	f.CreateAnonymousClient().Send(http.MethodHead, notice.path, nil).ExpectSuccess()
+	after := f.admin.GetReview(notice.request.ID)
+	testserver.ExpectEqual(t, "notifications", after.Notifications, before.Notifications)
+	testserver.ExpectEqual(t, "auditEvents", after.AuditEvents, before.AuditEvents)
+}
+
+func TestANoticeTokenIsNeitherStoredNorLogged(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	f.answerNotice(notice.path, "updated", "").ExpectSuccess()
+
+	var stored string
+	const query = "SELECT concat(json_agg(n), (SELECT json_agg(j) FROM river_job j)) FROM notifications n"
+	testserver.RequireNoError(t, f.Database.Pool.QueryRow(t.Context(), query).Scan(&stored))
+	expectSubstrings(t, f.ReadLog(), "POST /notices/{token}")
+	expectNoSubstrings(t, stored+f.ReadLog(), notice.getToken(), strings.ReplaceAll(notice.getToken(), "-", ""))
+}
+
+func TestANoticeExpiresAfterNinetyDays(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	f.Clock.Advance(noticeLifetime - time.Second)
+	f.getNoticePage(notice.path).ExpectSuccess()
+
+	f.Clock.Advance(time.Second)
+	for _, page := range []testserver.Response{
+		f.getNoticePage(notice.path), f.typeNoticeToken(notice.getToken()), f.answerNotice(notice.path, "updated", ""),
+	} {
+		expectNoticePage(t, page, http.StatusGone, "This notice has expired")
+		expectNoSubstrings(t, string(page.Body), "Maya Okafor", "Alder Grove")
+	}
+}
+
+func TestANoticeExpiresWhenTheAccountIsDeleted(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	f.requester.Send(http.MethodDelete, "/me", nil).ExpectSuccess()
+	expectNoticePage(t, f.getNoticePage(notice.path), http.StatusGone, "This notice has expired")
+}
+
+func TestATypedTokenOpensTheNotice(t *testing.T) {
+	f := startFixture(t)
+	typedToken := strings.ToLower(strings.ReplaceAll(f.sendNotice().getToken(), "-", " "))
+	expectNoticePage(t, f.getNoticePage("/notices"), http.StatusOK, `name="token"`)
+	expectNoticePage(t, f.typeNoticeToken(typedToken), http.StatusOK, "Maya Okafor")
+}
+
+func TestTypedTokensAreRefusedForTenMinutesAfterTenMisses(t *testing.T) {
+	f := startFixture(t)
+	token := f.sendNotice().getToken()
+	f.exhaustNoticeLookups()
+	expectNoticePage(t, f.typeNoticeToken(token), http.StatusTooManyRequests, "Try again in 10 minutes")
+
+	f.Clock.Advance(10 * time.Minute)
+	f.typeNoticeToken(token).ExpectSuccess()
+}
+
+func TestTheLookupLimitStopsUnknownLinksButNotValidOnes(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	f.exhaustNoticeLookups()
+	testserver.ExpectEqual(t, "status", f.getNoticePage("/notices/"+unknownNoticeToken).StatusCode, http.StatusTooManyRequests)
+	f.getNoticePage(notice.path).ExpectSuccess()
+}
+
+func TestAnAnswerIsStoredApartFromTheDeliveryStatus(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	page := f.answerNotice(notice.path, "contact_required", " Please call <us>\r\non Monday ")
+	expectNoticePage(t, page, http.StatusOK, "can see this answer", "Please call &lt;us&gt;")
+
+	notification := f.requester.GetRequest(notice.request.ID).Notifications[0]
+	testserver.ExpectEqual(t, "institutionResponse", *notification.InstitutionResponse, oapi.InstitutionResponseContactRequired)
+	testserver.ExpectEqual(t, "institutionNote", *notification.InstitutionNote, "Please call <us>\non Monday")
+	testserver.ExpectEqual(t, "status", notification.Status, oapi.NotificationStatusSent)
+}
+
+func TestACorrectionReplacesTheAnswerAndBothAreAudited(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	f.answerNotice(notice.path, "customer_not_found", "No match").ExpectSuccess()
+	f.answerNotice(notice.path, "updated", "").ExpectSuccess()
+
+	request := f.requester.GetRequest(notice.request.ID)
+	testserver.ExpectEqual(t, "institutionResponse", *request.Notifications[0].InstitutionResponse, oapi.InstitutionResponseUpdated)
+	testserver.ExpectEqual(t, "institutionNote", request.Notifications[0].InstitutionNote, nil)
+	events := selectAuditEvents(request, oapi.AuditActionInstitutionResponded)
+	testserver.ExpectEqual(t, "audited answers", []string{*events[0].Note, *events[1].Note}, []string{"customer_not_found", "updated"})
+}
+
+func TestARepeatedAnswerIsAuditedOnce(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	answer := func() { f.answerNotice(notice.path, "updated", "Done") }
+	testserver.RunConcurrently(answer, answer)
+
+	events := selectAuditEvents(f.requester.GetRequest(notice.request.ID), oapi.AuditActionInstitutionResponded)
+	testserver.ExpectEqual(t, "event count", len(events), 1)
+}
+
+func TestARefusedAnswerKeepsTheNoteAndStoresNothing(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	longNote := strings.Repeat("é", 301)
+
+	expectNoticePage(t, f.answerNotice(notice.path, "maybe", "My note"), http.StatusUnprocessableEntity, "Choose one", "My note")
+	expectNoticePage(t, f.answerNotice(notice.path, "updated", longNote), http.StatusUnprocessableEntity, "300 characters or fewer", longNote)
+	testserver.ExpectEqual(t, "respondedAt", f.requester.GetRequest(notice.request.ID).Notifications[0].RespondedAt, nil)
+}
+
+func TestANoticeTakesTenAnswersADay(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	for index := range 10 {
+		f.answerNotice(notice.path, "updated", strings.Repeat("x", index)).ExpectSuccess()
+	}
+	expectNoticePage(t, f.answerNotice(notice.path, "updated", "One more"), http.StatusTooManyRequests, "One more")
+}
+
+func TestAnAnswerThatRacesAccountDeletionLeavesNoNote(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	testserver.RunConcurrently(
+		func() { f.answerNotice(notice.path, "updated", "A personal detail") },
+		func() { f.requester.Send(http.MethodDelete, "/me", nil).ExpectSuccess() },
+	)
+	testserver.ExpectEqual(t, "institutionNote", f.admin.GetReview(notice.request.ID).Notifications[0].InstitutionNote, nil)
+}

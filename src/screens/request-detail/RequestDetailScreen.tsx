@@ -1,5 +1,86 @@
-import { Screen } from '../../components';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import {
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Screen,
+  StackHeader,
+} from '../../components';
+import { StaleDataBanner } from '../../components/request';
+import { useErrorText } from '../../hooks/useErrorText';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRequestDetail } from '../../hooks/useRequests';
+import type { RootScreenProps } from '../../navigation/types';
+import { isAccessError } from '../../services/api/api-error';
+import { DetailSkeleton } from './DetailSkeleton';
+import { RequestSections } from './RequestSections';
+import { ResubmitButton } from './ResubmitButton';
+import { useShareNotice } from './useShareNotice';
 
-export function RequestDetailScreen() {
-  return <Screen />;
+export function RequestDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'RequestDetail'>) {
+  const { t } = useTranslation('request');
+  const { getErrorText } = useErrorText();
+  const { request, error, refetch } = useRequestDetail(route.params.requestId);
+  const refreshControlProps = usePullToRefresh(refetch);
+  const shareNotice = useShareNotice();
+
+  function renderContent() {
+    if (request) {
+      return <RequestSections key={request.id} request={request} />;
+    }
+    if (isAccessError(error)) {
+      return (
+        <EmptyState
+          icon={Lock}
+          tone="neutral"
+          title={t('detail.accessDenied.title')}
+          message={t('detail.accessDenied.message')}
+          action={{
+            label: t('detail.accessDenied.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Requests' }),
+          }}
+        />
+      );
+    }
+    return error ? (
+      <ErrorState message={getErrorText(error)} onRetry={refetch} />
+    ) : (
+      <DetailSkeleton />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <StackHeader
+            title={request?.referenceCode ?? t('detail.title')}
+            onBack={navigation.goBack}
+            right={
+              request?.status === 'approved' && (
+                <IconButton
+                  icon={Share}
+                  label={t('share.action')}
+                  onPress={() => shareNotice(request)}
+                />
+              )
+            }
+          />
+          {request && <StaleDataBanner error={error} onRetry={refetch} />}
+        </>
+      }
+      footer={
+        request?.status === 'rejected' && <ResubmitButton request={request} />
+      }
+      refreshControl={<RefreshControl {...refreshControlProps} />}
+    >
+      {renderContent()}
+    </Screen>
+  );
 }

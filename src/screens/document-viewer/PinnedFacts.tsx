@@ -1,0 +1,45 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { StyleSheet, View } from 'react-native';
+import { Typography } from '../../components';
+import { useAddressText } from '../../hooks/useAddressText';
+import { spacing, useTheme } from '../../themes';
+import type { Address } from '../../types/api';
+
+interface PinnedFactsProps {
+  name: string;
+  address: Address;
+}
+
+export function PinnedFacts({ name, address }: PinnedFactsProps) {
+  const { success } = useTheme().tones;
+  const { street, locality } = useAddressText().summarizeAddress(address, {
+    includeCountry: true,
+  });
+
+  // The font scale is capped, so that the document keeps most of the screen.
+  return (
+    <View accessible style={[styles.bar, { backgroundColor: success.fill }]}>
+      <MapPin size={20} color={success.text} />
+      <View style={styles.text}>
+        <Typography variant="strong" maxFontSizeMultiplier={1.4}>
+          {name}
+        </Typography>
+        <Typography
+          variant="label"
+          maxFontSizeMultiplier={1.4}
+        >{`${street}, ${locality}`}</Typography>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+    paddingHorizontal: spacing.gutter,
+  },
+  text: { flex: 1 },
+});

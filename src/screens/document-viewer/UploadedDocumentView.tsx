@@ -1,0 +1,64 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  EmptyState,
+  ErrorState,
+  Skeleton,
+  SkeletonGroup,
+} from '../../components';
+import { useDocumentFile } from '../../hooks/useDocumentFile';
+import { useErrorText } from '../../hooks/useErrorText';
+import { spacing } from '../../themes';
+import type { Document } from '../../types/api';
+import { FileView } from './FileView';
+
+export function UploadedDocumentView({ document }: { document: Document }) {
+  const { t } = useTranslation('viewer');
+  const { getErrorText } = useErrorText();
+  const { fileName: name, mimeType, previewStatus } = document;
+  // An image's preview is upright and in a format that every phone decodes.
+  const shouldShowPreview =
+    mimeType.startsWith('image/') && previewStatus === 'ready';
+  const { uri, error, retry } = useDocumentFile(
+    document,
+    shouldShowPreview ? 'preview' : 'content',
+  );
+
+  if (uri) {
+    return <FileView file={{ uri, name, mimeType }} />;
+  }
+  if (error?.code === 'not_found') {
+    return (
+      <EmptyState
+        icon={FileX}
+        tone="neutral"
+        title={t('deletedTitle')}
+        message={t('deletedMessage')}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <ErrorState
+        title={t('failedTitle')}
+        message={getErrorText(error)}
+        onRetry={retry}
+      />
+    );
+  }
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton height={420} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.gutter,
+    overflow: 'hidden',
+  },
+});

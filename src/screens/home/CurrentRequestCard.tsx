@@ -1,0 +1,108 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider, Typography } from '../../components';
+import {
+  AddressRoute,
+  statusAppearances,
+  StatusBadge,
+} from '../../components/request';
+import { useRequestDetail } from '../../hooks/useRequests';
+import { useFormatters } from '../../i18n';
+import { spacing, useTheme } from '../../themes';
+import type { Request } from '../../types/api';
+import { RequestProgress } from './RequestProgress';
+import { useRequestLabel } from './useRequestLabel';
+
+interface CurrentRequestCardProps {
+  request: Request;
+  onPress: () => void;
+}
+
+export function CurrentRequestCard({
+  request,
+  onPress,
+}: CurrentRequestCardProps) {
+  const { t } = useTranslation(['home', 'request']);
+  const { colors } = useTheme();
+  const { formatDate, formatInlineDateTime } = useFormatters();
+  const label = useRequestLabel(request);
+  // Also caches the detail, so that this card opens offline.
+  const { request: detail } = useRequestDetail(request.id);
+  const { status } = request;
+  const facts = [
+    {
+      Icon: Calendar,
+      text: t('card.effectiveDate', {
+        date: formatDate(request.effectiveDate),
+      }),
+    },
+    {
+      Icon: Landmark,
+      text: t('request:institutionCount', {
+        count: request.institutionIds.length,
+      }),
+    },
+  ];
+
+  return (
+    <Card
+      stripe={statusAppearances[status].tone}
+      label={label}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <StatusBadge status={status} />
+        <Typography variant="caption" color="secondary">
+          {t('card.submitted', {
+            time: formatInlineDateTime(request.submittedAt),
+          })}
+        </Typography>
+      </View>
+      <AddressRoute
+        currentAddress={request.currentAddress}
+        newAddress={request.newAddress}
+      />
+      {status === 'rejected' ? (
+        <Typography variant="label" color="danger">
+          {t('card.rejected')}
+        </Typography>
+      ) : (
+        <RequestProgress
+          status={status}
+          notifications={detail?.notifications ?? []}
+        />
+      )}
+      <Divider />
+      <View style={styles.row}>
+        {facts.map(({ Icon, text }) => (
+          <View key={text} style={styles.fact}>
+            <Icon size={16} color={colors.secondaryText} />
+            <Typography
+              variant="caption"
+              color="secondary"
+              style={styles.factText}
+            >
+              {text}
+            </Typography>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  factText: { flexShrink: 1 },
+});

@@ -1,0 +1,79 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Typography } from '../../components';
+import { statusAppearances, StatusBadge } from '../../components/request';
+import { useFormatters } from '../../i18n';
+import { spacing, useTheme } from '../../themes';
+import type { Request } from '../../types/api';
+import { formatStreet } from '../../utils/address-format';
+import { useRequestLabel } from './useRequestLabel';
+
+interface HistoryRowProps {
+  request: Request;
+  onPress: () => void;
+}
+
+export function HistoryRow({ request, onPress }: HistoryRowProps) {
+  const { t } = useTranslation('request');
+  const { colors } = useTheme();
+  const { day, month, year } = useFormatters().formatDateParts(
+    request.submittedAt,
+  );
+  const label = useRequestLabel(request);
+  const { status, newAddress, institutionIds } = request;
+  const facts = [
+    newAddress.city,
+    t('institutionCount', { count: institutionIds.length }),
+    year,
+  ];
+
+  return (
+    <Card
+      stripe={statusAppearances[status].tone}
+      label={label}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={[styles.date, { borderColor: colors.border }]}>
+        <Typography variant="heading" role="none">
+          {day}
+        </Typography>
+        <Typography
+          variant="caption"
+          color="secondary"
+          maxFontSizeMultiplier={1.5}
+        >
+          {month}
+        </Typography>
+      </View>
+      <View style={styles.text}>
+        <Typography variant="strong" numberOfLines={2}>
+          {formatStreet(newAddress)}
+        </Typography>
+        <Typography variant="caption" color="secondary" style={styles.facts}>
+          {facts.join(' · ')}
+        </Typography>
+        <StatusBadge status={status} />
+      </View>
+      <ChevronRight size={18} color={colors.secondaryText} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.md,
+  },
+  date: {
+    minWidth: 52,
+    alignItems: 'center',
+    paddingRight: spacing.md,
+    borderRightWidth: 1,
+  },
+  text: { flex: 1 },
+  facts: { marginBottom: 6 },
+});

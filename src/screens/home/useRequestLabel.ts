@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n';
+import type { Request } from '../../types/api';
+import { formatStreet } from '../../utils/address-format';
+
+/** The accessibility label of a request's card. */
+export function useRequestLabel({
+  status,
+  newAddress,
+  submittedAt,
+}: Request): string {
+  const { t } = useTranslation(['home', 'request']);
+  const { formatDate } = useFormatters();
+  return t('card.label', {
+    status: t(`request:status.${status}`),
+    address: `${formatStreet(newAddress)}, ${newAddress.city}`,
+    date: formatDate(submittedAt),
+  });
+}

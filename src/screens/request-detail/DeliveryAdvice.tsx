@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Typography } from '../../components';
+import { getDelivery } from '../../components/request';
+import { spacing } from '../../themes';
+import type { Notification } from '../../types/api';
+
+/** What the requester should do next, and the institution's note. Renders nothing without either. */
+export function DeliveryAdvice({
+  notification,
+}: {
+  notification: Notification;
+}) {
+  const { t } = useTranslation('request');
+  const { state } = getDelivery(notification);
+  const note = notification.institutionNote;
+  const needsAction =
+    state === 'failed' ||
+    state === 'customer_not_found' ||
+    state === 'contact_required';
+
+  if (!needsAction && !note) {
+    return null;
+  }
+  return (
+    <Card style={styles.advice}>
+      {needsAction && (
+        <Typography variant="captionMedium">{t(`advice.${state}`)}</Typography>
+      )}
+      {note ? (
+        <Typography variant="caption" color="secondary" selectable>
+          {t('advice.note', { note })}
+        </Typography>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin aligns the card with the institution's name.
+  advice: {
+    gap: spacing.xs,
+    marginLeft: 52,
+    marginBottom: spacing.xs,
+    padding: spacing.md,
+  },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider, Typography } from '../../components';
+import { AddressRoute } from '../../components/request';
+import { useFormatters } from '../../i18n';
+import { spacing } from '../../themes';
+import type { RequestVersion } from '../../types/api';
+
+/** Only a rejected version has a successor, so each earlier version has a reason and a note. */
+export function EarlierVersionCard({ version }: { version: RequestVersion }) {
+  const { t } = useTranslation('request');
+  const { formatDate } = useFormatters();
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Typography variant="strong">
+          {t('detail.version', {
+            version: version.version,
+            date: formatDate(version.submittedAt),
+          })}
+        </Typography>
+        <Typography variant="caption" color="secondary">
+          {t('summary.rejected.message', {
+            reason: t(`rejectReason.${version.rejectReason ?? 'other'}`),
+          })}
+        </Typography>
+      </View>
+      <Typography selectable>{version.adminNote}</Typography>
+      <Divider />
+      <AddressRoute
+        currentAddress={version.currentAddress}
+        newAddress={version.newAddress}
+        effectiveDate={version.effectiveDate}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DeliveryRow, InstitutionRow } from '../../components/request';
+import { spacing } from '../../themes';
+import type { Institution, RequestDetail } from '../../types/api';
+import { DeliveryAdvice } from './DeliveryAdvice';
+
+export function InstitutionList({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('request');
+  // `request.institutions` also holds those of earlier versions.
+  const institutions = request.institutions.filter(({ id }) =>
+    request.institutionIds.includes(id),
+  );
+
+  function renderInstitution(institution: Institution) {
+    const notification = request.notifications.find(
+      ({ institutionId }) => institutionId === institution.id,
+    );
+    if (notification) {
+      return (
+        <View key={institution.id} style={styles.list}>
+          <DeliveryRow institution={institution} notification={notification} />
+          <DeliveryAdvice notification={notification} />
+        </View>
+      );
+    }
+    const reference = request.customerReferences?.[institution.id];
+    const referenceLabel = institution.referenceLabel ?? t('customerReference');
+    return (
+      <InstitutionRow
+        key={institution.id}
+        institution={institution}
+        detail={reference ? `${referenceLabel}: ${reference}` : undefined}
+      />
+    );
+  }
+
+  return <View style={styles.list}>{institutions.map(renderInstitution)}</View>;
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+});

@@ -1,0 +1,27 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components';
+import { useDraftActions } from '../../hooks/useDraftActions';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { RequestDetail } from '../../types/api';
+
+export function TellMoreButton({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('request');
+  const isOnline = useIsOnline();
+  const { tellMoreInstitutions, isCopying, dialog } = useDraftActions();
+
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        icon={Plus}
+        label={t('detail.tellMore')}
+        loading={isCopying}
+        disabled={!isOnline}
+        onPress={() => tellMoreInstitutions(request)}
+      />
+      {dialog}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { TFunction } from 'i18next';
+import type { Notification, RequestDetail } from '../../types/api';
+
+type Translate = TFunction<'request'>;
+
+function describeDelivery(notifications: Notification[], t: Translate): string {
+  const total = notifications.length;
+  const confirmedCount = notifications.filter(
+    ({ institutionResponse }) => institutionResponse === 'updated',
+  ).length;
+  const failedCount = notifications.filter(
+    ({ status }) => status === 'failed',
+  ).length;
+
+  if (confirmedCount > 0) {
+    return confirmedCount === total
+      ? t('summary.approved.allConfirmed', { count: total })
+      : t('summary.approved.confirmed', { count: confirmedCount, total });
+  }
+  if (failedCount > 0) {
+    return t('summary.approved.failed', { count: failedCount });
+  }
+  return notifications.some(({ status }) => status === 'queued')
+    ? t('summary.approved.sending')
+    : t('summary.approved.allSent', { count: total });
+}
+
+export function summarizeStatus(
+  { status, rejectReason, notifications }: RequestDetail,
+  t: Translate,
+): { title: string; message: string } {
+  switch (status) {
+    case 'approved':
+      return {
+        title: t('status.approved'),
+        message: describeDelivery(notifications, t),
+      };
+    case 'rejected':
+      return {
+        title: t(
+          rejectReason === 'needs_more_info'
+            ? 'summary.rejected.needsMoreTitle'
+            : 'summary.rejected.title',
+        ),
+        message: t('summary.rejected.message', {
+          reason: t(`rejectReason.${rejectReason ?? 'other'}`),
+        }),
+      };
+    case 'withdrawn':
+      return { title: t('status.withdrawn'), message: t('summary.withdrawn') };
+    case 'in_review':
+      return { title: t('status.in_review'), message: t('summary.inReview') };
+    default:
+      return { title: t('status.pending'), message: t('summary.pending') };
+  }
+}

@@ -64,9 +64,8 @@ export function ZoomableImage({ uri, label, onError }: FileContentProps) {
               accessibilityLabel={label}
               source={{ uri }}
               resizeMode="contain"
-              // Android decodes a local file at the view's size, which blurs text under zoom.
-              resizeMethod="resize"
-              resizeMultiplier={2}
+              // By default Android decodes a local file at the view's size, which blurs text under zoom.
+              resizeMethod="scale"
               onError={onError}
               style={[
                 imageSize,

@@ -1,0 +1,188 @@
+import { waitFor } from '@testing-library/react-native';
+import { setUpApiStub } from '../../test/api-stub';
+import {
+  buildAdmin,
+  buildPage,
+  buildRequest,
+  buildUser,
+} from '../../test/factories';
+import { createFakeServices, type FakeServices } from '../../test/fakes';
+import { loadSession } from '../services/session/session-storage';
+import type { User } from '../types/api';
+import { accountApi, requestApi } from './api';
+import { userMessageChanged } from './draft/draft-slice';
+import {
+  createSessionController,
+  type SessionController,
+} from './session-controller';
+import { settingsChanged } from './settings-slice';
+
+const api = setUpApiStub();
+const user = buildUser();
+const request = buildRequest();
+const draftFilePath = `${user.id}/draft/bill.pdf`;
+
+let services: FakeServices;
+let controller: SessionController;
+
+const getStore = () => controller.getScope()!.store;
+const getState = () => getStore().getState();
+
+async function signIn(account: User) {
+  api.setResponse('POST /sessions', {
+    body: { token: 'secret-token', user: account },
+  });
+  await controller.completeSignIn({
+    authorizationCode: 'code',
+    codeVerifier: 'verifier',
+  });
+}
+
+async function startApp() {
+  controller = createSessionController(services);
+  await controller.restoreSession();
+}
+
+async function restartApp() {
+  await controller.getScope()!.close();
+  await startApp();
+}
+
+async function receiveUnauthorized() {
+  api.setResponse('GET /me', { status: 401 });
+  await controller.getScope()!.client.sendRequest({ url: '/me' });
+  await waitFor(() => expect(getState().session.user).toBeNull());
+}
+
+async function loadRequestList() {
+  api.setResponse('GET /requests', { body: buildPage([request]) });
+  await getStore().dispatch(requestApi.endpoints.listRequests.initiate());
+}
+
+beforeEach(async () => {
+  services = createFakeServices({ apiUrl: api.url });
+  await startApp();
+  await signIn(user);
+  await loadRequestList();
+  getStore().dispatch(userMessageChanged('Moving in February'));
+  await services.fileStore.writeFile(draftFilePath, new Blob(['%PDF']));
+});
+
+describe('a restart', () => {
+  it('restores the request list and the draft without a network call', async () => {
+    await restartApp();
+    expect(getState().requestCache.list).toEqual([request]);
+    expect(getState().draft.userMessage).toBe('Moving in February');
+    expect(api.listCalls('GET /requests')).toHaveLength(1);
+  });
+
+  it('restores the latest profile', async () => {
+    api.setResponse('GET /me', { body: { ...user, fullName: 'Maya Lee' } });
+    await getStore().dispatch(accountApi.endpoints.getUser.initiate());
+    await restartApp();
+    expect(getState().session.user?.fullName).toBe('Maya Lee');
+  });
+
+  it('starts signed out when the keychain is unreadable', async () => {
+    jest
+      .spyOn(services.secureStorage, 'getItem')
+      .mockRejectedValue(new Error('keychain is locked'));
+    await restartApp();
+    expect(getState().session.user).toBeNull();
+  });
+});
+
+describe('persistence', () => {
+  async function recordUserStoreWrites() {
+    await controller.getScope()!.close();
+    const userStore = await services.keyValueStorage.openUserStore(user.id);
+    jest
+      .spyOn(services.keyValueStorage, 'openUserStore')
+      .mockResolvedValue(userStore);
+    const setItem = jest.spyOn(userStore, 'setItem');
+    await startApp();
+    // Each of the four user slices is written once after rehydration.
+    await waitFor(() => expect(setItem).toHaveBeenCalledTimes(4));
+    return setItem;
+  }
+
+  it('writes only the draft after a keystroke', async () => {
+    const setItem = (await recordUserStoreWrites()).mockClear();
+    getStore().dispatch(userMessageChanged('Moving in March'));
+    await controller.getScope()!.close();
+    expect(setItem.mock.calls.map(([key]) => key)).toEqual(['persist:draft']);
+  });
+
+  it('keeps the token out of the key-value store', async () => {
+    const setItem = await recordUserStoreWrites();
+    expect(JSON.stringify(setItem.mock.calls)).not.toContain('secret-token');
+  });
+});
+
+describe('a 401', () => {
+  beforeEach(receiveUnauthorized);
+
+  it('ends the session as expired and erases the token', async () => {
+    expect(getState().session.endReason).toBe('expired');
+    expect(await loadSession(services.secureStorage)).toBeNull();
+  });
+
+  it('keeps the draft and its files for the same user', async () => {
+    await signIn(user);
+    expect(getState().draft.userMessage).toBe('Moving in February');
+    expect(await services.files.hasFile(draftFilePath)).toBe(true);
+  });
+
+  it('shows another user neither the draft nor the requests', async () => {
+    await signIn(buildAdmin());
+    expect(getState().draft.userMessage).toBe('');
+    expect(getState().requestCache.list).toBeUndefined();
+  });
+});
+
+describe.each(['signOut', 'deleteAccount'] as const)('%s', action => {
+  beforeEach(() => api.setResponse('DELETE /me', { status: 204 }));
+
+  it('removes the draft, the cache and the files', async () => {
+    await controller[action]();
+    await signIn(user);
+    expect(getState().draft.userMessage).toBe('');
+    expect(getState().requestCache.list).toBeUndefined();
+    expect(services.fileStore.listPaths()).toEqual([]);
+  });
+
+  it('keeps the settings', async () => {
+    getStore().dispatch(settingsChanged({ themePreference: 'dark' }));
+    await controller[action]();
+    expect(getState().settings.themePreference).toBe('dark');
+  });
+});
+
+it('revokes the session on sign-out without waiting for the server', async () => {
+  api.setResponse('DELETE /sessions/current', () => new Promise(() => {}));
+  await controller.signOut();
+  expect(await loadSession(services.secureStorage)).toBeNull();
+  await waitFor(() =>
+    expect(api.listCalls('DELETE /sessions/current')).toHaveLength(1),
+  );
+});
+
+it('keeps the session when deletion is refused', async () => {
+  api.setResponse('DELETE /me', { status: 409, body: { code: 'last_admin' } });
+  await expect(controller.deleteAccount()).rejects.toMatchObject({
+    code: 'last_admin',
+  });
+  expect(getState().session.user).toEqual(user);
+});
+
+it('completes a deletion whose socket closes before the response', async () => {
+  let expiry: Promise<void> | undefined;
+  api.setResponse('DELETE /me', () => {
+    expiry = controller.expireSession();
+    return { status: 204 };
+  });
+  await controller.deleteAccount();
+  await expiry;
+  expect(getState().session.endReason).toBe('deleted');
+  expect(services.fileStore.listPaths()).toEqual([]);
+});

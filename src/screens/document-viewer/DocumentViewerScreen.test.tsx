@@ -1,0 +1,126 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import { setUpApiStub } from '../../../test/api-stub';
+import { buildDocument, newAddress } from '../../../test/factories';
+import { createFakeServices } from '../../../test/fakes';
+import { renderWithProviders } from '../../../test/render';
+import type { RootStackParamList } from '../../navigation/types';
+import { DocumentViewerScreen } from './DocumentViewerScreen';
+
+const api = setUpApiStub();
+const Stack = createNativeStackNavigator<RootStackParamList>();
+const photo = {
+  uri: 'file:///photo.jpg',
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+};
+
+/** Downloads are answered with `statuses` in order, and then with 200. */
+async function renderViewer(
+  params: RootStackParamList['DocumentViewer'],
+  statuses: number[] = [],
+) {
+  const fetchFile = jest.fn(
+    async () => new Response('content', { status: statuses.shift() ?? 200 }),
+  );
+  await renderWithProviders(
+    <GestureHandlerRootView>
+      <Stack.Navigator>
+        <Stack.Screen
+          name="DocumentViewer"
+          component={DocumentViewerScreen}
+          initialParams={params}
+        />
+      </Stack.Navigator>
+    </GestureHandlerRootView>,
+    { services: createFakeServices({ apiUrl: api.url, fetchFile }) },
+  );
+  return { fetchFile };
+}
+
+it('shows the page number and page count of a PDF', async () => {
+  await renderViewer({ source: buildDocument() });
+  const pdf = await screen.findByLabelText('water-bill.pdf');
+  fireEvent(pdf, 'load', 3);
+  fireEvent(pdf, 'pageChange', 2, 3);
+  expect(screen.getByText('Page 2 of 3')).toBeVisible();
+});
+
+it('shows the JPEG preview of a HEIC image', async () => {
+  await renderViewer({
+    source: buildDocument({ fileName: 'bill.heic', mimeType: 'image/heic' }),
+  });
+  const image = await screen.findByLabelText('bill.heic');
+  expect(image.props.source.uri).toMatch(/preview\.jpg$/);
+});
+
+it('shows a local file without a download', async () => {
+  const { fetchFile } = await renderViewer({ source: photo });
+  expect(screen.getByLabelText('photo.jpg')).toHaveProp('source', {
+    uri: photo.uri,
+  });
+  expect(fetchFile).not.toHaveBeenCalled();
+});
+
+it('rotates an image by a quarter turn', async () => {
+  await renderViewer({ source: photo });
+  await userEvent.press(screen.getByRole('button', { name: 'Rotate' }));
+  expect(screen.getByLabelText('photo.jpg')).toHaveStyle({
+    transform: [{ rotate: '90deg' }],
+  });
+});
+
+it('enlarges an image on a pinch', async () => {
+  await renderViewer({ source: photo });
+  fireGestureHandler(getByGestureTestId('pinch'), [
+    { scale: 1 },
+    { scale: 1 },
+    { scale: 2 },
+    { scale: 2 },
+  ]);
+  await waitFor(() =>
+    expect(screen.getByTestId('zoom-layer')).toHaveAnimatedStyle({
+      transform: [{ translateX: 0 }, { translateY: 0 }, { scale: 2 }],
+    }),
+  );
+});
+
+it('says that a missing document was deleted', async () => {
+  await renderViewer({ source: buildDocument() }, [404]);
+  expect(await screen.findByText('This document was deleted')).toBeVisible();
+});
+
+it('retries a failed download', async () => {
+  await renderViewer({ source: buildDocument() }, [500]);
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Try again' }),
+  );
+  expect(await screen.findByLabelText('water-bill.pdf')).toBeVisible();
+});
+
+it('reports a file that the phone cannot decode', async () => {
+  await renderViewer({ source: photo });
+  fireEvent(screen.getByLabelText('photo.jpg'), 'error');
+  expect(screen.getByText('This phone couldn’t show the file.')).toBeVisible();
+});
+
+it('pins the name and the new address', async () => {
+  await renderViewer({
+    source: photo,
+    pinned: { name: 'Maya Okafor', address: newAddress },
+  });
+  expect(screen.getByText('Maya Okafor')).toBeVisible();
+  expect(
+    await screen.findByText(/^48 Alder Grove, Flat 2, Bristol/),
+  ).toBeVisible();
+});

@@ -1,0 +1,153 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  act,
+  fireEvent,
+  renderAsync,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { RefreshControl } from 'react-native';
+import { setUpApiStub } from '../../../test/api-stub';
+import {
+  buildNotification,
+  buildPage,
+  buildRequest,
+  newAddress,
+} from '../../../test/factories';
+import { createFakeServices } from '../../../test/fakes';
+import { createProviders, renderWithProviders } from '../../../test/render';
+import type { TabParamList } from '../../navigation/types';
+import { requestApi } from '../../redux/api';
+import { userMessageChanged } from '../../redux/draft/draft-slice';
+import type { RequestDetail } from '../../types/api';
+import { HomeScreen } from './HomeScreen';
+
+const api = setUpApiStub();
+const Tab = createBottomTabNavigator<TabParamList>();
+const home = (
+  <Tab.Navigator>
+    <Tab.Screen name="Requests" component={HomeScreen} />
+  </Tab.Navigator>
+);
+
+const renderHome = () =>
+  renderWithProviders(home, {
+    services: createFakeServices({ apiUrl: api.url }),
+  });
+
+function serveRequests(requests: RequestDetail[]) {
+  api.setResponse('GET /requests', { body: buildPage(requests) });
+  requests.forEach(request =>
+    api.setResponse(`GET /requests/${request.id}`, { body: request }),
+  );
+}
+
+const buildWithdrawnRequest = (line1: string) =>
+  buildRequest({
+    status: 'withdrawn',
+    newAddress: { ...newAddress, line1, line2: null },
+  });
+
+it('draws the cached list before any network reply', async () => {
+  const services = createFakeServices({ apiUrl: api.url });
+  const earlierLaunch = await createProviders({ services });
+  serveRequests([buildWithdrawnRequest('1 Cached Road')]);
+  await earlierLaunch.store.dispatch(
+    requestApi.endpoints.listRequests.initiate(),
+  );
+  await earlierLaunch.controller.getScope()!.close();
+
+  api.setResponse('GET /requests', () => new Promise(() => {}));
+  await renderWithProviders(home, { services });
+  expect(await screen.findByText('1 Cached Road')).toBeVisible();
+});
+
+it('retries after a failed first load', async () => {
+  api.setResponse('GET /requests', { status: 500 });
+  await renderHome();
+  await screen.findByText('Something went wrong, try again');
+  serveRequests([]);
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(await screen.findByText('No requests yet')).toBeVisible();
+});
+
+describe('a pull to refresh', () => {
+  const pullToRefresh = () =>
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  beforeEach(async () => {
+    serveRequests([buildWithdrawnRequest('1 Old Road')]);
+    await renderHome();
+    await screen.findByText('1 Old Road');
+  });
+
+  it('shows the latest list', async () => {
+    serveRequests([buildWithdrawnRequest('2 New Road')]);
+    pullToRefresh();
+    expect(await screen.findByText('2 New Road')).toBeVisible();
+  });
+
+  it('keeps the list and reports a failure', async () => {
+    api.setResponse('GET /requests', { status: 500 });
+    pullToRefresh();
+    expect(await screen.findByText(/Couldn’t refresh/)).toBeVisible();
+    expect(screen.getByText('1 Old Road')).toBeVisible();
+  });
+});
+
+it.each([
+  ['queued', 'Progress: Approved'],
+  ['sent', 'Progress: Notified'],
+] as const)('labels an approval with a %s email "%s"', async (status, name) => {
+  const request = buildRequest({
+    status: 'approved',
+    notifications: [buildNotification(), buildNotification({ status })],
+  });
+  serveRequests([request]);
+  const { store } = await renderHome();
+  await waitFor(() =>
+    expect(store.getState().requestCache.details).toHaveLength(1),
+  );
+  expect(await screen.findByLabelText(name)).toBeVisible();
+});
+
+describe('with a draft', () => {
+  const onRender = jest.fn();
+
+  async function renderHomeWithDraft() {
+    serveRequests([]);
+    const { wrapper, store } = await createProviders({
+      services: createFakeServices({ apiUrl: api.url }),
+    });
+    store.dispatch(userMessageChanged('M'));
+    await renderAsync(
+      <Profiler id="home" onRender={onRender}>
+        {home}
+      </Profiler>,
+      { wrapper },
+    );
+    await screen.findByText('No requests yet');
+    return store;
+  }
+
+  it('does not re-render on a keystroke in the form', async () => {
+    const store = await renderHomeWithDraft();
+    onRender.mockClear();
+    act(() => {
+      store.dispatch(userMessageChanged('Mo'));
+    });
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('keeps the draft until the user confirms discarding it', async () => {
+    const store = await renderHomeWithDraft();
+    await userEvent.press(
+      screen.getByRole('button', { name: 'Discard draft' }),
+    );
+    expect(store.getState().draft.userMessage).toBe('M');
+    await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
+    expect(screen.queryByText('Finish your request')).toBeNull();
+  });
+});

@@ -1,0 +1,180 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { setUpApiStub } from '../../../test/api-stub';
+import {
+  buildAuditEvent,
+  buildDocument,
+  buildInstitution,
+  buildNotification,
+  buildRequest,
+} from '../../../test/factories';
+import {
+  createFakeServices,
+  type FakeServicesOptions,
+} from '../../../test/fakes';
+import { renderWithProviders } from '../../../test/render';
+import type { RootStackParamList } from '../../navigation/types';
+import { baseApi } from '../../redux/api';
+import type { Notification, RequestDetail } from '../../types/api';
+import { RequestDetailScreen } from './RequestDetailScreen';
+
+const api = setUpApiStub();
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const serveRequest = (overrides: Partial<RequestDetail>) =>
+  api.setResponse('GET /requests/1', {
+    body: buildRequest({ id: '1', ...overrides }),
+  });
+
+async function renderDetail(
+  overrides: Partial<RequestDetail> = {},
+  options: FakeServicesOptions = {},
+) {
+  serveRequest(overrides);
+  const providers = await renderWithProviders(
+    <Stack.Navigator>
+      <Stack.Screen
+        name="RequestDetail"
+        component={RequestDetailScreen}
+        initialParams={{ requestId: '1' }}
+      />
+    </Stack.Navigator>,
+    { services: createFakeServices({ apiUrl: api.url, ...options }) },
+  );
+  await screen.findByText('RA-7K2M-9QXD');
+  return providers;
+}
+
+function renderApproved(deliveries: Partial<Notification>[]) {
+  const institutions = deliveries.map(() => buildInstitution());
+  const notifications = deliveries.map((delivery, index) =>
+    buildNotification({ ...delivery, institutionId: institutions[index].id }),
+  );
+  return renderDetail({ status: 'approved', institutions, notifications });
+}
+
+const pressButton = (name: string) =>
+  userEvent.press(screen.getByRole('button', { name }));
+const confirmed = { institutionResponse: 'updated' } as const;
+
+it.each<[string, Partial<Notification>[]]>([
+  ['We’re emailing your institutions', [{}, { status: 'queued' }]],
+  ['Sent to 2 institutions', [{}, {}]],
+  ['1 email couldn’t be sent', [{}, { status: 'failed' }]],
+  [
+    '2 of 4 institutions have confirmed',
+    [confirmed, confirmed, {}, { institutionResponse: 'customer_not_found' }],
+  ],
+  ['All 2 institutions have confirmed', [confirmed, confirmed]],
+])('summarizes an approval as "%s"', async (expectedText, deliveries) => {
+  await renderApproved(deliveries);
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it.each<[Partial<Notification>, RegExp]>([
+  [
+    { institutionResponse: 'customer_not_found' },
+    /with your account or policy/,
+  ],
+  [{ institutionResponse: 'contact_required' }, /need to hear from you/],
+  [{ ...confirmed, institutionNote: 'New card sent' }, /New card sent/],
+  [{ status: 'failed' }, /tell them yourself/],
+  [
+    { status: 'queued', nextAttemptAt: '2020-03-04T12:00:00Z' },
+    /Trying again 4 Mar/,
+  ],
+])('explains the delivery %j', async (delivery, expectedText) => {
+  await renderApproved([delivery]);
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it.each([
+  ['pending', ['Withdraw request']],
+  ['in_review', []],
+  ['approved', ['Tell more institutions']],
+  ['rejected', ['Edit and resubmit']],
+  ['withdrawn', []],
+] as const)('offers a %s request the actions %j', async (status, expected) => {
+  await renderDetail({ status });
+  const actions = [
+    'Withdraw request',
+    'Tell more institutions',
+    'Edit and resubmit',
+  ];
+  expect(
+    actions.filter(name => screen.queryByRole('button', { name })),
+  ).toEqual(expected);
+});
+
+it('omits an institution that only an earlier version selected', async () => {
+  const institutions = [
+    buildInstitution(),
+    buildInstitution({ name: 'Old Bank' }),
+  ];
+  await renderDetail({ institutions, institutionIds: [institutions[0].id] });
+  expect(screen.queryByText('Old Bank')).toBeNull();
+});
+
+it('merges consecutive sent emails in the timeline', async () => {
+  const actions = ['approved', 'email_sent', 'email_sent'] as const;
+  await renderDetail({
+    auditEvents: actions.map(action => buildAuditEvent({ action })),
+  });
+  expect(screen.getByText('Emailed 2 institutions')).toBeVisible();
+});
+
+it('downloads a thumbnail once its preview is ready', async () => {
+  const fetchFile = jest.fn(async () => new Response('jpeg'));
+  const document = buildDocument();
+  const { store } = await renderDetail(
+    { documents: [{ ...document, previewStatus: 'pending' }] },
+    { fetchFile },
+  );
+  serveRequest({ documents: [document] });
+  await act(async () =>
+    store.dispatch(baseApi.util.invalidateTags(['Request'])),
+  );
+  expect(await screen.findByTestId('document-preview')).toBeVisible();
+  expect(fetchFile).toHaveBeenCalledTimes(1);
+});
+
+it('reports a share sheet that fails to open', async () => {
+  await renderDetail({ status: 'approved' }, { failSharing: true });
+  await pressButton('Share a notice');
+  expect(
+    await screen.findByText('Something went wrong, try again'),
+  ).toBeOnTheScreen();
+});
+
+describe('withdrawing', () => {
+  async function withdrawRequest() {
+    await renderDetail();
+    await pressButton('Withdraw request');
+    await pressButton('Withdraw');
+  }
+
+  it('keeps the dialog open after a server error', async () => {
+    api.setResponse('POST /requests/1/withdraw', { status: 500 });
+    await withdrawRequest();
+    expect(
+      await screen.findByText('Something went wrong, try again'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Withdraw' })).toBeEnabled();
+  });
+
+  it('explains a refusal because the review has started', async () => {
+    api.setResponse('POST /requests/1/withdraw', {
+      status: 409,
+      body: { code: 'invalid_status' },
+    });
+    await withdrawRequest();
+    expect(await screen.findByText('The review has started')).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    await renderDetail({}, { isOnline: false });
+    expect(
+      screen.getByRole('button', { name: 'Withdraw request' }),
+    ).toBeDisabled();
+  });
+});

@@ -21,7 +21,20 @@ export interface LaunchOptions {
 
 /** One phone that runs the app. Drive its screens through `page`. */
 export class AppDriver {
-  constructor(readonly page: Page) {}
+  private isPushTokenRegistered = false;
+  private isEventStreamReady = false;
+
+  constructor(readonly page: Page) {
+    page.on('response', response => {
+      this.isPushTokenRegistered ||=
+        response.ok() && response.url().endsWith('/me/push-token');
+    });
+    page.on('websocket', socket =>
+      socket.on('framereceived', ({ payload }) => {
+        this.isEventStreamReady ||= payload.includes('"ready"');
+      }),
+    );
+  }
 
   async launch(
     session: Session | null,
@@ -70,6 +83,13 @@ export class AppDriver {
 
   getDeviceState(): Promise<DeviceState> {
     return this.page.evaluate(() => window.fakeDevice.getState());
+  }
+
+  /** Call it before causing a push: one that is sent earlier is not delivered. */
+  async waitForPushRegistration() {
+    await expect
+      .poll(() => this.isPushTokenRegistered && this.isEventStreamReady)
+      .toBe(true);
   }
 
   /** Waits until the notification centre has an entry for `requestId`, and returns it. */

@@ -1,60 +1,80 @@
+import { useRef, useState } from 'react';
+import { Animated } from 'react-native';
 import {
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { durations } from '../../themes';
 import { initialZoom, panZoom, scaleZoom, type Size, type Zoom } from './zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
+const ZOOM_PROPERTIES = ['scale', 'x', 'y'] as const;
 
 export function useZoomGesture(viewport: Size) {
-  const zoom = useSharedValue(initialZoom);
+  const isMotionReduced = useReducedMotion();
+  const zoom = useRef(initialZoom);
+  const [values] = useState(() => ({
+    scale: new Animated.Value(initialZoom.scale),
+    x: new Animated.Value(initialZoom.x),
+    y: new Animated.Value(initialZoom.y),
+  }));
 
-  function animateZoom({ scale, x, y }: Zoom) {
-    'worklet';
-    zoom.set(withTiming({ scale, x, y }, { duration: durations.short }));
+  function setZoom(target: Zoom) {
+    zoom.current = target;
+    ZOOM_PROPERTIES.forEach(name => values[name].setValue(target[name]));
+  }
+
+  function animateZoom(target: Zoom) {
+    zoom.current = target;
+    const duration = isMotionReduced ? 0 : durations.short;
+    ZOOM_PROPERTIES.forEach(name =>
+      Animated.timing(values[name], {
+        toValue: target[name],
+        duration,
+        useNativeDriver: false,
+      }).start(),
+    );
   }
 
   const pinch = usePinchGesture({
     testID: 'pinch',
-    onUpdate: ({ scaleChange, focalX: x, focalY: y }) => {
-      zoom.set(scaleZoom(zoom.get(), scaleChange, { x, y }, viewport));
-    },
+    disableReanimated: true,
+    onUpdate: ({ scaleChange, focalX: x, focalY: y }) =>
+      setZoom(scaleZoom(zoom.current, scaleChange, { x, y }, viewport)),
   });
   const pan = usePanGesture({
     averageTouches: true,
-    onUpdate: ({ changeX: x, changeY: y }) => {
-      zoom.set(panZoom(zoom.get(), { x, y }, viewport));
-    },
+    disableReanimated: true,
+    onUpdate: ({ changeX: x, changeY: y }) =>
+      setZoom(panZoom(zoom.current, { x, y }, viewport)),
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
-    onActivate: ({ x, y }) => {
+    disableReanimated: true,
+    onActivate: ({ x, y }) =>
       animateZoom(
-        zoom.get().scale > 1
+        zoom.current.scale > 1
           ? initialZoom
           : scaleZoom(initialZoom, DOUBLE_TAP_SCALE, { x, y }, viewport),
-      );
-    },
+      ),
   });
 
   return {
     gesture: useSimultaneousGestures(pinch, pan, doubleTap),
-    zoomStyle: useAnimatedStyle(() => {
-      const { scale, x, y } = zoom.get();
-      return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-    }),
+    zoomStyle: {
+      transform: [
+        { translateX: values.x },
+        { translateY: values.y },
+        { scale: values.scale },
+      ],
+    },
     zoomBy(factor: number) {
       const center = { x: viewport.width / 2, y: viewport.height / 2 };
-      animateZoom(scaleZoom(zoom.get(), factor, center, viewport));
+      animateZoom(scaleZoom(zoom.current, factor, center, viewport));
     },
-    resetZoom: () => zoom.set(initialZoom),
+    resetZoom: () => setZoom(initialZoom),
   };
 }

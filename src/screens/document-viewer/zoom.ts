@@ -18,7 +18,6 @@ export interface Zoom extends Point {
 export const initialZoom: Zoom = { scale: 1, x: 0, y: 0 };
 
 function clampValue(value: number, minimum: number, maximum: number): number {
-  'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -28,7 +27,6 @@ export function panZoom(
   change: Point,
   viewport: Size,
 ): Zoom {
-  'worklet';
   const limitX = (viewport.width * (scale - 1)) / 2;
   const limitY = (viewport.height * (scale - 1)) / 2;
   return {
@@ -45,7 +43,6 @@ export function scaleZoom(
   focus: Point,
   viewport: Size,
 ): Zoom {
-  'worklet';
   const scale = clampValue(zoom.scale * factor, 1, MAX_SCALE);
   const growth = scale / zoom.scale - 1;
   const change = {

@@ -48,7 +48,6 @@ type Dependencies struct {
 // handlers implements oapi.StrictServerInterface, with one file per area.
 type handlers struct {
 	Dependencies
-	oapi.StrictServerInterface
 }
 
 // NewRouter returns the handler for every route.

@@ -1,6 +1,7 @@
 import { useLanguage } from '../i18n';
 import type { Address } from '../types/api';
 import {
+  findAddressFormat,
   formatAddressLines,
   formatLocality,
   formatStreet,
@@ -14,9 +15,7 @@ export function useAddressText() {
   const language = useLanguage();
 
   function getCountry({ country }: Address) {
-    const format = addressFormats?.find(
-      candidate => candidate.country === country,
-    );
+    const format = findAddressFormat(addressFormats, country);
     return { format, countryName: getCountryName(country, format, language) };
   }
 

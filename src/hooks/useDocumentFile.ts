@@ -1,29 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useSessionController } from '../redux/StoreProvider';
-import type { ApiDownload } from '../services/api/api-client';
 import type { ApiResult } from '../services/api/api-error';
+import {
+  describeDownload,
+  type DocumentVariant,
+} from '../services/api/document-download';
 import type { Document } from '../types/api';
 import { useIsOnline } from './useIsOnline';
-
-export type DocumentVariant = 'preview' | 'content';
-
-const extensionsByMimeType: Partial<Record<string, string>> = {
-  'application/pdf': 'pdf',
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-};
-
-function describeDownload(
-  { id, mimeType }: Document,
-  variant: DocumentVariant,
-): ApiDownload {
-  const extension =
-    variant === 'preview' ? 'jpg' : (extensionsByMimeType[mimeType] ?? 'heic');
-  return {
-    url: `/documents/${id}/${variant}`,
-    cacheFileName: `${id}-${variant}.${extension}`,
-  };
-}
 
 /**
  * Downloads a file into the private cache, and again on reconnection if that

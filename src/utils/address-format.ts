@@ -89,3 +89,10 @@ export function getCountryName(
 ): string {
   return format?.names[language] ?? country;
 }
+
+export function findAddressFormat(
+  formats: AddressFormat[] | undefined,
+  country: string,
+): AddressFormat | undefined {
+  return formats?.find(format => format.country === country);
+}

@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+// Metro does not tree-shake, and this entry point adds a fraction of the bytecode of zod's others.
+import { z } from 'zod/v3';
 import type { FieldErrorCode } from '../types/api';
 import type { CalendarDateRange } from './calendar-date';
 import { isValidEmail, normalizeEmail } from './email';
@@ -10,31 +11,42 @@ import {
   normalizeParagraphs,
 } from './text';
 
-// Each schema outputs normalized text, and the message of each issue is a FieldErrorCode.
-
 export const MAX_LINE_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MIN_REJECT_NOTE_LENGTH = 10;
 export const MAX_CUSTOMER_REFERENCE_LENGTH = 64;
 
-function createCheck(code: FieldErrorCode, isValid: (text: string) => boolean) {
-  return z.refine<string>(isValid, { error: code, abort: true });
-}
+type FieldSchema = z.ZodType<string, z.ZodTypeDef, string>;
+type Rule = [code: FieldErrorCode, isValid: (text: string) => boolean];
 
-const requiredCheck = createCheck('required', text => text !== '');
+const requiredRule: Rule = ['required', text => text !== ''];
+
+/** The schema outputs normalized text. Its one issue has the code of the first failed rule as its message. */
+function createFieldSchema(
+  normalize: (text: string) => string,
+  rules: Rule[],
+): FieldSchema {
+  return z.string().transform((input, context) => {
+    const text = normalize(input);
+    const [code] = rules.find(([, isValid]) => !isValid(text)) ?? [];
+    if (code) {
+      context.addIssue({ code: 'custom', message: code });
+    }
+    return text;
+  });
+}
 
 function createTextSchema(
   normalize: (text: string) => string,
   minLength: number,
   maxLength: number,
 ) {
-  return z.string().check(
-    z.overwrite(normalize),
-    createCheck('invalid_characters', text => !hasControlCharacter(text)),
-    createCheck('required', text => minLength === 0 || text !== ''),
-    createCheck('too_short', text => countCodePoints(text) >= minLength),
-    createCheck('too_long', text => countCodePoints(text) <= maxLength),
-  );
+  return createFieldSchema(normalize, [
+    ['invalid_characters', text => !hasControlCharacter(text)],
+    ['required', text => minLength === 0 || text !== ''],
+    ['too_short', text => countCodePoints(text) >= minLength],
+    ['too_long', text => countCodePoints(text) <= maxLength],
+  ]);
 }
 
 /** The lengths are inclusive counts of code points. A `minLength` of 0 makes the text optional. */
@@ -45,21 +57,15 @@ export function createLineSchema(minLength: number, maxLength: number) {
 const requiredLineSchema = createLineSchema(1, MAX_LINE_LENGTH);
 const optionalLineSchema = createLineSchema(0, MAX_LINE_LENGTH);
 
-export const emailSchema = z
-  .string()
-  .check(
-    z.overwrite(normalizeEmail),
-    requiredCheck,
-    createCheck('invalid', isValidEmail),
-  );
+export const emailSchema = createFieldSchema(normalizeEmail, [
+  requiredRule,
+  ['invalid', isValidEmail],
+]);
 
-export const phoneSchema = z
-  .string()
-  .check(
-    z.overwrite(normalizePhone),
-    requiredCheck,
-    createCheck('invalid', isValidPhone),
-  );
+export const phoneSchema = createFieldSchema(normalizePhone, [
+  requiredRule,
+  ['invalid', isValidPhone],
+]);
 
 export const profileSchema = z.object({
   fullName: requiredLineSchema,
@@ -86,10 +92,9 @@ export const rejectNoteSchema = createTextSchema(
 /** `countries` holds the codes of the server's address formats. */
 export function createAddressSchema(countries: readonly string[]) {
   return z.object({
-    country: z.string().check(
-      z.overwrite(country => country.trim().toUpperCase()),
-      requiredCheck,
-      createCheck('invalid', country => countries.includes(country)),
+    country: createFieldSchema(
+      country => country.trim().toUpperCase(),
+      [requiredRule, ['invalid', country => countries.includes(country)]],
     ),
     line1: requiredLineSchema,
     line2: optionalLineSchema,
@@ -100,16 +105,19 @@ export function createAddressSchema(countries: readonly string[]) {
 }
 
 export function createEffectiveDateSchema(range: CalendarDateRange) {
-  return z.string().check(
-    requiredCheck,
-    createCheck('too_early', date => date >= range.earliest),
-    createCheck('too_late', date => date <= range.latest),
+  return createFieldSchema(
+    date => date,
+    [
+      requiredRule,
+      ['too_early', date => date >= range.earliest],
+      ['too_late', date => date <= range.latest],
+    ],
   );
 }
 
 /** Returns the code with which `schema` refuses `text`, or undefined if it accepts it. */
 export function findFieldError(
-  schema: z.ZodMiniString<string>,
+  schema: FieldSchema,
   text: string,
 ): FieldErrorCode | undefined {
   const message = schema.safeParse(text).error?.issues[0]?.message;

@@ -81,6 +81,13 @@ export const draftSlice = createSlice({
         document.uploaded = payload.uploaded;
       }
     },
+    previewDetected(draft, action: PayloadAction<string>) {
+      for (const { uploaded } of draft.documents) {
+        if (uploaded?.id === action.payload) {
+          uploaded.previewStatus = 'ready';
+        }
+      }
+    },
     userMessageChanged(draft, action: PayloadAction<string>) {
       draft.userMessage = action.payload;
     },
@@ -108,6 +115,7 @@ export const {
   documentAdded,
   documentRemoved,
   serverDocumentChanged,
+  previewDetected,
   userMessageChanged,
 } = draftSlice.actions;
 

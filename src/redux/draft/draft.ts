@@ -1,3 +1,4 @@
+import type { FileService, LocalFile } from '../../services/files/types';
 import type {
   Address,
   Document,
@@ -92,6 +93,20 @@ const stepsByRejectReason: Record<RejectReason, DraftStep> = {
 
 export function toAddressValues(address: Address): AddressValues {
   return { ...address, line2: address.line2 ?? '' };
+}
+
+/** Returns the draft's own copy of `document`, with the type that the server detected if it has. */
+export function getLocalFile(
+  { relativePath, fileName, mimeType, uploaded }: DraftDocument,
+  files: FileService,
+): LocalFile | null {
+  return relativePath === null
+    ? null
+    : {
+        uri: files.getFileUri(relativePath),
+        name: fileName,
+        mimeType: uploaded?.mimeType ?? mimeType,
+      };
 }
 
 function toDraftDocument(document: Document): DraftDocument {

@@ -1,11 +1,21 @@
 import type { ApiError } from '../../services/api/api-error';
+import { describeDownload } from '../../services/api/document-download';
 import type { PickedFile } from '../../services/pickers/types';
 import type { Document } from '../../types/api';
 import { createUuid } from '../../utils/uuid';
 import type { AppThunk } from '../store';
-import { finishDraft, refuseDocument, runningUploads } from './cleanup-thunks';
-import { MAX_DOCUMENT_BYTES, type DraftDocument } from './draft';
-import { documentAdded, serverDocumentChanged } from './draft-slice';
+import {
+  finishDraft,
+  refuseDocument,
+  removeDocument,
+  runningUploads,
+} from './cleanup-thunks';
+import { getLocalFile, MAX_DOCUMENT_BYTES, type DraftDocument } from './draft';
+import {
+  documentAdded,
+  previewDetected,
+  serverDocumentChanged,
+} from './draft-slice';
 import {
   refusalChanged,
   SERVER_REFUSAL_CODES,
@@ -43,7 +53,8 @@ const recordUploadFailure =
 const sendDocument =
   (document: DraftDocument, signal: AbortSignal): AppThunk<Promise<void>> =>
   async (dispatch, getState, { client, services: { files } }) => {
-    const { key, relativePath, fileName, mimeType } = document;
+    const { key, relativePath } = document;
+    const file = getLocalFile(document, files);
     const url = `/requests/${getState().draft.id}/documents`;
     const reportProgress = (progress: number) =>
       dispatch(
@@ -51,7 +62,7 @@ const sendDocument =
       );
 
     reportProgress(0);
-    if (relativePath === null || !(await files.hasFile(relativePath))) {
+    if (!file || !relativePath || !(await files.hasFile(relativePath))) {
       if (!signal.aborted) {
         dispatch(refuseDocument(document, 'unreadable'));
       }
@@ -59,7 +70,7 @@ const sendDocument =
     }
     const { data, error } = await client.uploadFile<Document>({
       url,
-      file: { uri: files.getFileUri(relativePath), name: fileName, mimeType },
+      file,
       signal,
       onProgress: reportProgress,
     });
@@ -102,12 +113,28 @@ export const uploadDraftDocuments =
     );
   };
 
+/** Marks the preview of `uploaded` as ready if the server can send it. */
+export const detectPreview =
+  (uploaded: Document): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { client }) => {
+    const { error } = await client.downloadFile(
+      describeDownload(uploaded, 'preview'),
+    );
+    if (!error) {
+      dispatch(previewDetected(uploaded.id));
+    }
+  };
+
 /**
- * Moves `file` into the draft and starts its upload. Resolves to the document's key, or to null
- * if its size is refused. Only the server checks the type, because only the bytes show it.
+ * Moves `file` into the draft, in place of `replaced` if given, and starts its upload. Resolves to
+ * the document's key, or to null if its size is refused. The server checks the type, by the bytes.
  */
 export const addDocument =
-  (userId: string, file: PickedFile): AppThunk<Promise<string | null>> =>
+  (
+    userId: string,
+    file: PickedFile,
+    replaced?: DraftDocument,
+  ): AppThunk<Promise<string | null>> =>
   async (dispatch, _getState, { services: { files, random } }) => {
     const { name: fileName, mimeType, sizeBytes } = file;
     if (sizeBytes === 0 || sizeBytes > MAX_DOCUMENT_BYTES) {
@@ -124,6 +151,9 @@ export const addDocument =
       relativePath: await files.moveToDraft(userId, file),
       uploaded: null,
     };
+    if (replaced) {
+      dispatch(removeDocument(replaced));
+    }
     dispatch(documentAdded(document));
     dispatch(uploadDocument(document));
     return document.key;

@@ -1,5 +1,52 @@
-import { Screen } from '../../components';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { NewRequestParamList } from '../../navigation/types';
+import { useListInstitutionsQuery } from '../../redux/api';
+import { uploadDraftDocuments } from '../../redux/draft/upload-thunks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { CurrentAddressStep } from './address/CurrentAddressStep';
+import { NewAddressStep } from './address/NewAddressStep';
+import { DocumentsStep } from './documents/DocumentsStep';
+import { PhotoCheckScreen } from './documents/PhotoCheckScreen';
+import { InstitutionsStep } from './institutions/InstitutionsStep';
+import { OutcomeScreen } from './OutcomeScreen';
+import { ReviewStep } from './review/ReviewStep';
+
+const Stack = createNativeStackNavigator<NewRequestParamList>();
 
 export function NewRequestNavigator() {
-  return <Screen />;
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const isMotionReduced = useReducedMotion();
+  const outcome = useAppSelector(state => state.draftTransfer.outcome);
+
+  // Loaded with the first step, so that the later ones work if the connection drops.
+  useListInstitutionsQuery();
+
+  useEffect(() => {
+    if (isOnline) {
+      dispatch(uploadDraftDocuments());
+    }
+  }, [dispatch, isOnline]);
+
+  if (outcome) {
+    return <OutcomeScreen outcome={outcome} />;
+  }
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'ios_from_right',
+      }}
+    >
+      <Stack.Screen name="CurrentAddress" component={CurrentAddressStep} />
+      <Stack.Screen name="NewAddress" component={NewAddressStep} />
+      <Stack.Screen name="ChooseInstitutions" component={InstitutionsStep} />
+      <Stack.Screen name="Documents" component={DocumentsStep} />
+      <Stack.Screen name="Review" component={ReviewStep} />
+      <Stack.Screen name="PhotoCheck" component={PhotoCheckScreen} />
+    </Stack.Navigator>
+  );
 }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useUpdateUserMutation } from '../../redux/api';
@@ -11,7 +11,7 @@ export function useProfileForm() {
   const { fullName, phone } = useSignedInUser();
   const [updateUser, { isLoading, isSuccess, error }] = useUpdateUserMutation();
   const form = useForm({
-    resolver: zodResolver(profileSchema),
+    resolver: standardSchemaResolver(profileSchema),
     defaultValues: { fullName, phone },
   });
 

@@ -1,0 +1,26 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
+import { Banner, Typography } from '../../components';
+import { useAppSelector } from '../../redux/hooks';
+import { useStepNavigation } from './useStepNavigation';
+
+/** The step's question and, in a resubmission, the note that it answers. */
+export function StepHeading() {
+  const { t } = useTranslation(['newRequest', 'request']);
+  const { step } = useStepNavigation();
+  const origin = useAppSelector(state => state.draft.origin);
+
+  return (
+    <>
+      <Typography variant="title">{t(`titles.${step}`)}</Typography>
+      {origin.kind === 'resubmission' && origin.adminNote !== null && (
+        <Banner
+          icon={MessageSquareText}
+          tone="info"
+          title={t('request:detail.note')}
+          message={origin.adminNote}
+        />
+      )}
+    </>
+  );
+}

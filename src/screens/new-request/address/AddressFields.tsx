@@ -1,0 +1,49 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../../themes';
+import type { AddressFormat } from '../../../types/api';
+import { listFieldsInOrder, type LayoutField } from './address-values';
+import { AddressLayoutField } from './AddressLayoutField';
+import type { AddressForm } from './useAddressForm';
+
+/** The window width, at a font scale of 1, from which the city and the postal code share a row. */
+const TWO_COLUMN_MIN_WIDTH = 350;
+
+interface AddressFieldsProps {
+  form: AddressForm;
+  format: AddressFormat | undefined;
+}
+
+export function AddressFields({ form, format }: AddressFieldsProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const names = listFieldsInOrder(format);
+  const textFieldNames = names.filter(
+    name => name !== 'region' || !format?.regions.length,
+  );
+  const hasSharedRow =
+    width / fontScale >= TWO_COLUMN_MIN_WIDTH &&
+    format?.hasPostalCode !== false &&
+    Math.abs(names.indexOf('city') - names.indexOf('postalCode')) === 1;
+  const isHalfWidth = (name: LayoutField) =>
+    hasSharedRow && (name === 'city' || name === 'postalCode');
+
+  return (
+    <View style={styles.fields}>
+      {names.map(name => (
+        <View key={name} style={isHalfWidth(name) ? styles.half : styles.full}>
+          <AddressLayoutField
+            form={form}
+            name={name}
+            nextName={textFieldNames[textFieldNames.indexOf(name) + 1]}
+            format={format}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  full: { width: '100%' },
+  half: { flexGrow: 1, width: '45%' },
+});

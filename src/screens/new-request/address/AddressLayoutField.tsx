@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components';
+import type { AddressFormat } from '../../../types/api';
+import { MAX_LINE_LENGTH } from '../../../utils/schemas';
+import { useTextErrorTranslator } from '../useTextErrorTranslator';
+import type { LayoutField } from './address-values';
+import { PostalCodeField } from './PostalCodeField';
+import { RegionSelectField } from './RegionSelectField';
+import type { AddressForm } from './useAddressForm';
+
+interface AddressLayoutFieldProps {
+  form: AddressForm;
+  name: LayoutField;
+  /** The text field that Return moves to. */
+  nextName: LayoutField | undefined;
+  format: AddressFormat | undefined;
+}
+
+/** One field of an address, with the label and the control that its country calls for. */
+export function AddressLayoutField({
+  form: { control, setFocus },
+  name,
+  nextName,
+  format,
+}: AddressLayoutFieldProps) {
+  const { t } = useTranslation('newRequest');
+  const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
+  const textProps = {
+    control,
+    name,
+    translateError,
+    autoCapitalize: 'words',
+    autoCorrect: false,
+    returnKeyType: nextName ? 'next' : 'done',
+    onSubmitEditing: () => nextName && setFocus(nextName),
+  } as const;
+
+  switch (name) {
+    case 'line1':
+    case 'line2':
+      return (
+        <FormTextField
+          {...textProps}
+          label={t(`address.${name}`)}
+          optional={name === 'line2'}
+          autoComplete={`address-${name}`}
+        />
+      );
+    case 'city':
+      return (
+        <FormTextField
+          {...textProps}
+          label={t(`address.city.${format?.cityLabel ?? 'city'}`)}
+          autoComplete="postal-address-locality"
+          textContentType="addressCity"
+        />
+      );
+    case 'postalCode':
+      return <PostalCodeField {...textProps} format={format} />;
+    case 'region': {
+      const regionProps = {
+        label: t(`address.region.${format?.regionLabel ?? 'region'}`),
+        optional: !format?.layout.includes('%S'),
+      };
+      return format?.regions.length ? (
+        <RegionSelectField
+          {...regionProps}
+          control={control}
+          format={format}
+          translateError={translateError}
+        />
+      ) : (
+        <FormTextField
+          {...textProps}
+          {...regionProps}
+          autoComplete="postal-address-region"
+          textContentType="addressState"
+        />
+      );
+    }
+  }
+}

@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  BottomSheet,
+  EmptyState,
+  RadioRow,
+  SearchField,
+} from '../../../components';
+import { spacing } from '../../../themes';
+import { MAX_LINE_LENGTH } from '../../../utils/schemas';
+import { createSearchIndex, searchIndex } from '../../../utils/search';
+
+export interface Option {
+  value: string;
+  label: string;
+  description?: string;
+  /** Further words by which a search finds the option. */
+  keywords?: string;
+}
+
+interface OptionSheetProps {
+  title: string;
+  searchLabel: string;
+  options: Option[];
+  selectedValue: string;
+  /** Offers the search text itself as the last option. */
+  createTypedOption?: (text: string) => Option;
+  onSelect: (value: string) => void;
+  onClose: () => void;
+}
+
+/** A searchable list of exclusive options, open while it is mounted. */
+export function OptionSheet({
+  title,
+  searchLabel,
+  options,
+  selectedValue,
+  createTypedOption,
+  onSelect,
+  onClose,
+}: OptionSheetProps) {
+  const { t } = useTranslation('newRequest');
+  const [query, setQuery] = useState('');
+  const index = useMemo(
+    () =>
+      createSearchIndex(options, ({ label, description, keywords }) =>
+        [label, description, keywords].join(' '),
+      ),
+    [options],
+  );
+  const matches = searchIndex(index, query);
+  const typedText = query.trim();
+  const canUseTypedText =
+    typedText !== '' && !matches.some(({ value }) => value === typedText);
+  if (createTypedOption && canUseTypedText) {
+    matches.push(createTypedOption(typedText));
+  }
+
+  return (
+    <BottomSheet visible title={title} scrollable={false} onClose={onClose}>
+      <SearchField
+        label={searchLabel}
+        value={query}
+        maxLength={MAX_LINE_LENGTH}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      <FlashList
+        data={matches}
+        keyExtractor={option => option.value}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <RadioRow
+            label={item.label}
+            description={item.description}
+            selected={item.value === selectedValue}
+            onPress={() => {
+              onSelect(item.value);
+              onClose();
+            }}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title={t('address.noMatch.title')}
+            message={t('address.noMatch.message')}
+          />
+        }
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  list: { paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,69 @@
+import { blankAddress, type AddressValues } from '../../../redux/draft/draft';
+import type { AddressFormat, AddressRegion } from '../../../types/api';
+import { NO_POSTAL_CODE, type AddressField } from '../../../utils/address';
+import { hasNonLatinLetter } from '../../../utils/address-format';
+
+export type LayoutField = Exclude<AddressField, 'country'>;
+
+const fieldsByLayoutToken: Record<string, LayoutField[]> = {
+  '%A': ['line1', 'line2'],
+  '%C': ['city'],
+  '%Z': ['postalCode'],
+  '%S': ['region'],
+};
+
+/** Lists the fields in the country's postal order, then those that the country does not use. */
+export function listFieldsInOrder(
+  format: AddressFormat | undefined,
+): LayoutField[] {
+  const tokens = new Set([
+    ...(format?.layout.match(/%[ACSZ]/g) ?? []),
+    ...Object.keys(fieldsByLayoutToken),
+  ]);
+  return [...tokens].flatMap(token => fieldsByLayoutToken[token]);
+}
+
+/** Keeps what the user typed. Only a region chosen from the previous country's list is dropped. */
+export function changeCountry(
+  values: AddressValues,
+  previousFormat: AddressFormat | undefined,
+  format: AddressFormat,
+): AddressValues {
+  if (format.country === values.country) {
+    return values;
+  }
+  const typedPostalCode =
+    values.postalCode === NO_POSTAL_CODE ? '' : values.postalCode;
+  return {
+    ...values,
+    country: format.country,
+    region: findRegion(previousFormat, values.region) ? '' : values.region,
+    postalCode: format.hasPostalCode ? typedPostalCode : NO_POSTAL_CODE,
+  };
+}
+
+export function createBlankAddress(
+  format: AddressFormat | undefined,
+): AddressValues {
+  return format ? changeCountry(blankAddress, undefined, format) : blankAddress;
+}
+
+export function findRegion(
+  format: AddressFormat | undefined,
+  value: string,
+): AddressRegion | undefined {
+  return format?.regions.find(({ code, name, latinName }) =>
+    [code, name, latinName].includes(value),
+  );
+}
+
+/** Returns `region` as mail shows it: its abbreviation, or its name in the script of `values`. */
+export function getRegionValue(
+  region: AddressRegion,
+  { line1, city }: Pick<AddressValues, 'line1' | 'city'>,
+): string {
+  const latinName = hasNonLatinLetter(line1 + city)
+    ? undefined
+    : region.latinName;
+  return region.code ?? latinName ?? region.name;
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, FieldMessage, Typography } from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { MAX_DOCUMENT_COUNT } from '../../../redux/draft/draft';
+import { refusalChanged } from '../../../redux/draft/transfer-slice';
+import { uploadDraftDocuments } from '../../../redux/draft/upload-thunks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { StepHeading } from '../StepHeading';
+import { StepScreen } from '../StepScreen';
+import { useStepNavigation } from '../useStepNavigation';
+import { DocumentRow } from './DocumentRow';
+import { FileRefusalBanner } from './FileRefusalBanner';
+import { PickerProblemBanner } from './PickerProblemBanner';
+import { ProofGuidance } from './ProofGuidance';
+import { SourceButtons } from './SourceButtons';
+import { useDocumentPicker, type DocumentSource } from './useDocumentPicker';
+
+export function DocumentsStep() {
+  const { t } = useTranslation('newRequest');
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const { navigation, nextLabel, goToNextStep } = useStepNavigation();
+  const { sources, problem, pickDocument } = useDocumentPicker();
+  const documents = useAppSelector(state => state.draft.documents);
+  const hasFailedUpload = useAppSelector(({ draft, draftTransfer }) =>
+    draft.documents.some(
+      ({ key }) => draftTransfer.uploads[key]?.status === 'failed',
+    ),
+  );
+  const [isValidated, setIsValidated] = useState(false);
+  const [isAwaitingUploads, setIsAwaitingUploads] = useState(false);
+  const isFull = documents.length >= MAX_DOCUMENT_COUNT;
+
+  async function addDocumentFrom(source: DocumentSource) {
+    const documentKey = await pickDocument(source);
+    if (documentKey !== null && source === 'camera') {
+      navigation.navigate('PhotoCheck', { documentKey });
+    }
+  }
+
+  /** Online, it waits for the uploads, so that a refusal is seen on this step. */
+  async function submitStep() {
+    setIsValidated(true);
+    if (documents.length === 0) {
+      return;
+    }
+    setIsAwaitingUploads(true);
+    const canContinue = !isOnline || (await dispatch(uploadDraftDocuments()));
+    setIsAwaitingUploads(false);
+    if (canContinue) {
+      setIsValidated(false);
+      dispatch(refusalChanged(null));
+      goToNextStep();
+    }
+  }
+
+  return (
+    <StepScreen
+      footer={
+        <>
+          {isValidated && documents.length === 0 && (
+            <FieldMessage message={t('problems.documentRequired')} />
+          )}
+          {isValidated && hasFailedUpload && (
+            <FieldMessage message={t('problems.uploadIncomplete')} />
+          )}
+          <Button
+            label={nextLabel}
+            loading={isAwaitingUploads}
+            onPress={submitStep}
+          />
+        </>
+      }
+    >
+      <StepHeading />
+      <ProofGuidance />
+      {!isFull && <SourceButtons sources={sources} onPress={addDocumentFrom} />}
+      {!isFull && problem && <PickerProblemBanner problem={problem} />}
+      <FileRefusalBanner />
+      {documents.map(document => (
+        <DocumentRow key={document.key} document={document} />
+      ))}
+      <Typography variant="caption" color="secondary">
+        {t(isFull ? 'documents.full' : 'documents.count', {
+          number: documents.length,
+          limit: MAX_DOCUMENT_COUNT,
+        })}
+      </Typography>
+    </StepScreen>
+  );
+}

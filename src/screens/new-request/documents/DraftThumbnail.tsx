@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { DocumentThumbnail, FileThumbnail } from '../../../components/request';
+import { useServices } from '../../../hooks/useServices';
+import { getLocalFile, type DraftDocument } from '../../../redux/draft/draft';
+import { usePreviewPolling } from './usePreviewPolling';
+
+/** Shows the server's preview, and until then the file itself if it is an image. Opens the viewer. */
+export function DraftThumbnail({ document }: { document: DraftDocument }) {
+  const navigation = useNavigation();
+  const { files } = useServices();
+  const { uploaded } = document;
+  const localFile = getLocalFile(document, files);
+  usePreviewPolling(document);
+
+  // The local file opens without a connection.
+  const source = localFile ?? uploaded;
+  const thumbnailProps = {
+    onPress: () => source && navigation.navigate('DocumentViewer', { source }),
+    style: styles.thumbnail,
+  };
+
+  if (uploaded?.previewStatus === 'ready') {
+    return <DocumentThumbnail {...thumbnailProps} document={uploaded} />;
+  }
+  const isImage = localFile?.mimeType.startsWith('image/');
+  return (
+    <FileThumbnail
+      {...thumbnailProps}
+      file={document}
+      uri={isImage ? localFile?.uri : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 48, height: 60, borderRadius: 6 },
+});

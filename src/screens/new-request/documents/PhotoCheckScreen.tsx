@@ -1,0 +1,89 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Maximize from 'lucide-react-native/icons/maximize';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import {
+  Button,
+  LinkButton,
+  Screen,
+  StackHeader,
+  Typography,
+} from '../../../components';
+import { useServices } from '../../../hooks/useServices';
+import type { NewRequestScreenProps } from '../../../navigation/types';
+import { getLocalFile } from '../../../redux/draft/draft';
+import { useAppSelector } from '../../../redux/hooks';
+import { radii, useTheme } from '../../../themes';
+import { FileRefusalBanner } from './FileRefusalBanner';
+import { PickerProblemBanner } from './PickerProblemBanner';
+import { useDocumentPicker } from './useDocumentPicker';
+
+/** The photo is already in the draft and uploading, so leaving this screen keeps it. */
+export function PhotoCheckScreen({
+  navigation,
+  route,
+}: NewRequestScreenProps<'PhotoCheck'>) {
+  const { t } = useTranslation('newRequest');
+  const { colors } = useTheme();
+  const { files } = useServices();
+  const { problem, pickDocument } = useDocumentPicker();
+  const document = useAppSelector(({ draft }) =>
+    draft.documents.find(({ key }) => key === route.params.documentKey),
+  );
+  const photo = document && getLocalFile(document, files);
+  const goBack = () => navigation.goBack();
+
+  async function retakePhoto() {
+    const documentKey = await pickDocument('camera', document);
+    if (documentKey !== null) {
+      navigation.setParams({ documentKey });
+    }
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t('photoCheck.title')} onBack={goBack} />}
+      footer={
+        <>
+          {photo && <Button label={t('photoCheck.use')} onPress={goBack} />}
+          <Button
+            variant="secondary"
+            icon={Camera}
+            label={t('photoCheck.retake')}
+            onPress={retakePhoto}
+          />
+        </>
+      }
+    >
+      {problem && <PickerProblemBanner problem={problem} />}
+      <FileRefusalBanner />
+      {photo && (
+        <>
+          <Typography variant="strong" align="center">
+            {t('photoCheck.question')}
+          </Typography>
+          <Image
+            accessible
+            alt={photo.name}
+            source={{ uri: photo.uri }}
+            resizeMode="contain"
+            style={[styles.photo, { backgroundColor: colors.surface }]}
+          />
+          <LinkButton
+            icon={Maximize}
+            label={t('photoCheck.enlarge')}
+            onPress={() =>
+              navigation.navigate('DocumentViewer', { source: photo })
+            }
+            style={styles.link}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { flexGrow: 1, minHeight: 200, borderRadius: radii.card },
+  link: { alignSelf: 'center' },
+});

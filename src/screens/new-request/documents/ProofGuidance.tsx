@@ -1,0 +1,33 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Typography } from '../../../components';
+import { useAppSelector } from '../../../redux/hooks';
+import { spacing, useTheme } from '../../../themes';
+
+const GUIDANCE_TOPICS = ['identity', 'kind', 'framing'] as const;
+
+export function ProofGuidance() {
+  const { t } = useTranslation('newRequest');
+  const { colors } = useTheme();
+  const street = useAppSelector(state => state.draft.newAddress.line1);
+
+  return (
+    <Card tone="success" style={styles.card}>
+      {GUIDANCE_TOPICS.map(topic => (
+        <View key={topic} style={styles.row}>
+          <Check size={20} color={colors.link} />
+          <Typography style={styles.text}>
+            {t(`documents.guidance.${topic}`, { street })}
+          </Typography>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingHorizontal: 14 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FieldMessage, ProgressBar, Typography } from '../../../components';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { useFormatters } from '../../../i18n';
+import type { DraftDocument } from '../../../redux/draft/draft';
+import { useAppSelector } from '../../../redux/hooks';
+import { isConnectionError } from '../../../services/api/api-error';
+import { spacing, useTheme } from '../../../themes';
+
+/** Subscribes to the upload by itself, so that progress re-renders nothing else. */
+export function UploadStatus({ document }: { document: DraftDocument }) {
+  const { t } = useTranslation('newRequest');
+  const { tones } = useTheme();
+  const { getErrorText } = useErrorText();
+  const { formatFileSize } = useFormatters();
+  const upload = useAppSelector(
+    state => state.draftTransfer.uploads[document.key],
+  );
+
+  if (upload?.status === 'uploading') {
+    const percent = Math.round(upload.progress * 100);
+    return (
+      <>
+        <Typography variant="caption" color="secondary">
+          {t('documents.uploading', { percent })}
+        </Typography>
+        <ProgressBar
+          progress={upload.progress}
+          label={t('documents.uploadProgress', { name: document.fileName })}
+          style={styles.progress}
+        />
+      </>
+    );
+  }
+  if (upload?.status === 'failed') {
+    return (
+      <FieldMessage
+        message={
+          isConnectionError(upload.error)
+            ? t('documents.interrupted')
+            : getErrorText(upload.error)
+        }
+      />
+    );
+  }
+
+  const tone = document.uploaded ? 'success' : 'warning';
+  const Icon = document.uploaded ? CircleCheck : CloudOff;
+  return (
+    <View style={styles.row}>
+      <Icon size={15} color={tones[tone].text} />
+      <Typography variant="caption" color={tone} style={styles.text}>
+        {document.uploaded
+          ? t('documents.uploaded', {
+              size: formatFileSize(document.sizeBytes),
+            })
+          : t('documents.waiting')}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { marginTop: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

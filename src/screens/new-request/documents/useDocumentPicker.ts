@@ -1,0 +1,110 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useForegroundCount } from '../../../hooks/useForegroundCount';
+import { useServices } from '../../../hooks/useServices';
+import { useSignedInUser } from '../../../hooks/useSession';
+import type { DraftDocument } from '../../../redux/draft/draft';
+import { refusalChanged } from '../../../redux/draft/transfer-slice';
+import { addDocument } from '../../../redux/draft/upload-thunks';
+import { useAppStore } from '../../../redux/hooks';
+import type { PermissionStatus } from '../../../services/permissions/types';
+
+export type DocumentSource = 'camera' | 'photos' | 'files';
+export type PickerProblem = 'cameraDenied' | 'photosDenied' | 'failed';
+
+const pickerMethods = {
+  camera: 'capturePhoto',
+  photos: 'pickPhoto',
+  files: 'pickDocument',
+} as const;
+
+/** Checks again on each return to the foreground, since the user may have been to the settings. */
+function useCameraPermission() {
+  const { permissions } = useServices();
+  const foregroundCount = useForegroundCount();
+  const [status, setStatus] = useState<PermissionStatus>('requestable');
+
+  useEffect(() => {
+    permissions.checkPermission('camera').then(
+      checkedStatus => {
+        // Android also reports a refusal as requestable, which must not undo a known refusal.
+        if (checkedStatus !== 'requestable') {
+          setStatus(checkedStatus);
+        }
+      },
+      // The camera stays on offer, and opening it reports the failure.
+      () => {},
+    );
+  }, [foregroundCount, permissions]);
+
+  return [status, setStatus] as const;
+}
+
+export function useDocumentPicker() {
+  const { t } = useTranslation('newRequest');
+  const store = useAppStore();
+  const { pickers } = useServices();
+  const user = useSignedInUser();
+  const [cameraStatus, setCameraStatus] = useCameraPermission();
+  const [lastProblem, setLastProblem] = useState<PickerProblem>();
+  const isPicking = useRef(false);
+
+  /** A camera names its files by time or at random, which tells the reviewer nothing. */
+  function createPhotoName(): string {
+    const names = store.getState().draft.documents.map(item => item.fileName);
+    let number = 1;
+    while (names.includes(t('documents.photoName', { number }))) {
+      number += 1;
+    }
+    return t('documents.photoName', { number });
+  }
+
+  async function runPicker(source: DocumentSource, replaced?: DraftDocument) {
+    const result = await pickers[pickerMethods[source]]();
+    if (result.status === 'picked') {
+      const name =
+        source === 'camera'
+          ? (replaced?.fileName ?? createPhotoName())
+          : result.file.name;
+      return store.dispatch(
+        addDocument(user.id, { ...result.file, name }, replaced),
+      );
+    }
+    if (result.status === 'denied' && source === 'camera') {
+      setCameraStatus('denied');
+    } else if (result.status === 'denied') {
+      setLastProblem('photosDenied');
+    }
+    return null;
+  }
+
+  /** Resolves to the key of the added document, or to null if none was added. */
+  async function pickDocument(
+    source: DocumentSource,
+    replaced?: DraftDocument,
+  ): Promise<string | null> {
+    if (isPicking.current) {
+      return null;
+    }
+    isPicking.current = true;
+    setLastProblem(undefined);
+    store.dispatch(refusalChanged(null));
+    try {
+      return await runPicker(source, replaced);
+    } catch {
+      setLastProblem('failed');
+      return null;
+    } finally {
+      isPicking.current = false;
+    }
+  }
+
+  const hasCamera = cameraStatus !== 'denied' && cameraStatus !== 'unavailable';
+  const sources: DocumentSource[] = hasCamera
+    ? ['camera', 'photos', 'files']
+    : ['photos', 'files'];
+  const problem: PickerProblem | undefined =
+    lastProblem ?? (cameraStatus === 'denied' ? 'cameraDenied' : undefined);
+
+  return { sources, problem, pickDocument };
+}

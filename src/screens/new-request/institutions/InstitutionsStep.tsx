@@ -1,0 +1,117 @@
+import Building from 'lucide-react-native/icons/building';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  FieldMessage,
+  Skeleton,
+  SkeletonGroup,
+} from '../../../components';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { useInstitutions } from '../../../hooks/useReferenceData';
+import { MAX_INSTITUTION_COUNT } from '../../../redux/draft/draft';
+import { radii, sizes, spacing } from '../../../themes';
+import { StepHeading } from '../StepHeading';
+import { StepScreen } from '../StepScreen';
+import { useStepNavigation } from '../useStepNavigation';
+import { InstitutionList } from './InstitutionList';
+import { useSelectedInstitutions } from './useSelectedInstitutions';
+
+const SKELETON_NAME_WIDTHS = [150, 190, 120, 170, 140, 200];
+
+export function InstitutionsStep() {
+  const { t } = useTranslation(['newRequest', 'common']);
+  const { getErrorText } = useErrorText();
+  const { nextLabel, goToNextStep } = useStepNavigation();
+  const { institutions, error, refetch } = useInstitutions();
+  const { selected, unavailable, problem } = useSelectedInstitutions();
+  const [isValidated, setIsValidated] = useState(false);
+
+  if (institutions === undefined || institutions.length === 0) {
+    return (
+      <StepScreen>
+        <StepHeading />
+        {institutions && (
+          <EmptyState
+            icon={Building}
+            tone="neutral"
+            title={t('institutions.empty.title')}
+            message={t('institutions.empty.message')}
+            action={{ label: t('common:actions.retry'), onPress: refetch }}
+          />
+        )}
+        {!institutions && error && (
+          <ErrorState message={getErrorText(error)} onRetry={refetch} />
+        )}
+        {!institutions && !error && <InstitutionsSkeleton />}
+      </StepScreen>
+    );
+  }
+
+  function submitStep() {
+    setIsValidated(problem !== undefined);
+    if (problem === undefined) {
+      Keyboard.dismiss();
+      goToNextStep();
+    }
+  }
+
+  const count = selected.length;
+  const shownProblem =
+    isValidated || unavailable.length > 0 ? problem : undefined;
+
+  return (
+    <StepScreen
+      scrollable={false}
+      footer={
+        <>
+          {shownProblem && <FieldMessage message={shownProblem} />}
+          {!shownProblem && count >= MAX_INSTITUTION_COUNT && (
+            <FieldMessage
+              tone="warning"
+              message={t('institutions.limit', {
+                limit: MAX_INSTITUTION_COUNT,
+              })}
+            />
+          )}
+          <Button
+            label={
+              count === 0
+                ? nextLabel
+                : t('institutions.withCount', { action: nextLabel, count })
+            }
+            onPress={submitStep}
+          />
+        </>
+      }
+    >
+      <InstitutionList
+        institutions={institutions}
+        selected={selected}
+        unavailable={unavailable}
+      />
+    </StepScreen>
+  );
+}
+
+function InstitutionsSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton height={sizes.input} radius={radii.input} />
+      {SKELETON_NAME_WIDTHS.map(width => (
+        <View key={width} style={styles.skeletonRow}>
+          <Skeleton width={40} height={40} radius={radii.full} />
+          <Skeleton width={width} height={16} />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg },
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

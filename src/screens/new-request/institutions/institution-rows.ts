@@ -1,0 +1,80 @@
+import type { Institution, InstitutionCategory } from '../../../types/api';
+
+export const INSTITUTION_FILTERS = [
+  'all',
+  'selected',
+  'bank',
+  'insurer',
+  'utility',
+  'government',
+  'employer',
+  'school',
+  'other',
+] as const satisfies ReadonlyArray<InstitutionCategory | 'all' | 'selected'>;
+
+export type InstitutionFilter = (typeof INSTITUTION_FILTERS)[number];
+export type Section = 'unavailable' | 'lastTime' | 'all' | 'results';
+
+export type ListRow =
+  | { kind: 'section'; section: Section; institutions: Institution[] }
+  | { kind: 'institution'; section: Section; institution: Institution };
+
+interface RowSources {
+  /** The active institutions that match the search text. */
+  matches: Institution[];
+  isSearching: boolean;
+  filter: InstitutionFilter;
+  selected: Institution[];
+  unavailable: Institution[];
+  lastTimeIds: string[];
+}
+
+export function listUnavailable(
+  selected: Institution[],
+  active: Institution[],
+): Institution[] {
+  const activeIds = new Set(active.map(({ id }) => id));
+  return selected.filter(({ id }) => !activeIds.has(id));
+}
+
+function createSection(
+  section: Section,
+  institutions: Institution[],
+): ListRow[] {
+  if (institutions.length === 0) {
+    return [];
+  }
+  const rows = institutions.map(
+    institution => ({ kind: 'institution', section, institution }) as const,
+  );
+  return [{ kind: 'section', section, institutions }, ...rows];
+}
+
+/** Unavailable institutions are listed under every filter, since they must be removed. */
+export function createListRows({
+  matches,
+  isSearching,
+  filter,
+  selected,
+  unavailable,
+  lastTimeIds,
+}: RowSources): ListRow[] {
+  const unavailableRows = createSection('unavailable', unavailable);
+  if (isSearching || filter !== 'all') {
+    const selectedIds = new Set(selected.map(({ id }) => id));
+    const results = matches.filter(({ id, category }) =>
+      filter === 'selected'
+        ? selectedIds.has(id)
+        : filter === 'all' || filter === category,
+    );
+    return unavailableRows.concat(createSection('results', results));
+  }
+  const wasTold = ({ id }: Institution) => lastTimeIds.includes(id);
+  return unavailableRows.concat(
+    createSection('lastTime', matches.filter(wasTold)),
+    createSection(
+      'all',
+      matches.filter(institution => !wasTold(institution)),
+    ),
+  );
+}

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { useInstitutions } from '../../../hooks/useReferenceData';
+import { useAppSelector } from '../../../redux/hooks';
+import type { Institution } from '../../../types/api';
+import {
+  customerReferenceSchema,
+  findFieldError,
+} from '../../../utils/schemas';
+import { listUnavailable } from './institution-rows';
+
+export function joinNames(institutions: Institution[]): string {
+  return institutions.map(({ name }) => name).join(', ');
+}
+
+/** The draft's institutions, and the reason why they cannot be submitted, if there is one. */
+export function useSelectedInstitutions() {
+  const { t } = useTranslation('newRequest');
+  const { institutions: active } = useInstitutions();
+  const selected = useAppSelector(state => state.draft.institutions);
+  const unavailable = useMemo(
+    () => (active ? listUnavailable(selected, active) : []),
+    [active, selected],
+  );
+  const withInvalidReference = useAppSelector(
+    ({ draft }) =>
+      draft.institutions.filter(({ id }) =>
+        findFieldError(
+          customerReferenceSchema,
+          draft.customerReferences[id] ?? '',
+        ),
+      ),
+    shallowEqual,
+  );
+
+  function getProblem() {
+    if (selected.length === 0) {
+      return t('problems.institutionRequired');
+    }
+    if (unavailable.length > 0) {
+      return t('problems.institutionUnavailable', {
+        count: unavailable.length,
+        names: joinNames(unavailable),
+      });
+    }
+    if (withInvalidReference.length > 0) {
+      const names = joinNames(withInvalidReference);
+      return t('problems.referenceInvalid', { names });
+    }
+    return undefined;
+  }
+
+  return { selected, unavailable, problem: getProblem() };
+}

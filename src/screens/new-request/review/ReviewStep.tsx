@@ -1,0 +1,130 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  FieldMessage,
+  LinkButton,
+  Typography,
+} from '../../../components';
+import { AddressRoute } from '../../../components/request';
+import { useAppSelector } from '../../../redux/hooks';
+import { spacing } from '../../../themes';
+import { DraftThumbnail } from '../documents/DraftThumbnail';
+import { FileRefusalBanner } from '../documents/FileRefusalBanner';
+import { UploadStatus } from '../documents/UploadStatus';
+import {
+  joinNames,
+  useSelectedInstitutions,
+} from '../institutions/useSelectedInstitutions';
+import { OpenRequestBanner } from '../OpenRequestBanner';
+import { StepHeading } from '../StepHeading';
+import { StepScreen } from '../StepScreen';
+import { ChangeLink } from './ChangeLink';
+import { NoticePreviewSheet } from './NoticePreviewSheet';
+import { ReviewCard } from './ReviewCard';
+import { useAddressProblem } from './useAddressProblem';
+import { UserMessageField } from './UserMessageField';
+import { useSubmission } from './useSubmission';
+
+export function ReviewStep() {
+  const { t } = useTranslation(['newRequest', 'request']);
+  const origin = useAppSelector(state => state.draft.origin);
+  const currentAddress = useAppSelector(state => state.draft.currentAddress);
+  const newAddress = useAppSelector(state => state.draft.newAddress);
+  const effectiveDate = useAppSelector(state => state.draft.effectiveDate);
+  const documents = useAppSelector(state => state.draft.documents);
+  const [isNoticeOpen, setIsNoticeOpen] = useState(false);
+
+  const addressProblem = useAddressProblem();
+  const { selected, problem: institutionProblem } = useSelectedInstitutions();
+  const documentProblem =
+    documents.length === 0 ? t('problems.documentRequired') : undefined;
+  const { submit, isSubmitting, failureText } = useSubmission(
+    Boolean(addressProblem ?? institutionProblem ?? documentProblem),
+  );
+  const pendingDocument = documents.find(({ uploaded }) => uploaded === null);
+
+  return (
+    <StepScreen
+      contentStyle={isSubmitting && styles.locked}
+      footer={
+        <>
+          {failureText && <FieldMessage message={failureText} />}
+          <Button
+            label={t(
+              origin.kind === 'resubmission'
+                ? 'review.resubmit'
+                : 'review.submit',
+            )}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <StepHeading />
+      <OpenRequestBanner />
+      <ReviewCard problem={addressProblem}>
+        <AddressRoute
+          currentAddress={currentAddress}
+          newAddress={newAddress}
+          effectiveDate={effectiveDate || undefined}
+          actions={{
+            currentAddress: <ChangeLink step="CurrentAddress" />,
+            newAddress: <ChangeLink step="NewAddress" />,
+          }}
+        />
+      </ReviewCard>
+      <ReviewCard
+        heading={{
+          title: t('request:institutionCount', { count: selected.length }),
+          step: 'ChooseInstitutions',
+        }}
+        problem={institutionProblem}
+      >
+        {selected.length > 0 && (
+          <View>
+            <Typography>{joinNames(selected)}</Typography>
+            <LinkButton
+              icon={Mail}
+              label={t('notice.open')}
+              onPress={() => setIsNoticeOpen(true)}
+              style={styles.noticeLink}
+            />
+          </View>
+        )}
+      </ReviewCard>
+      <FileRefusalBanner />
+      <ReviewCard
+        heading={{
+          title: t('review.documentCount', { count: documents.length }),
+          step: 'Documents',
+        }}
+        problem={documentProblem}
+      >
+        <View style={styles.thumbnails}>
+          {documents.map(document => (
+            <DraftThumbnail key={document.key} document={document} />
+          ))}
+        </View>
+        {pendingDocument && <UploadStatus document={pendingDocument} />}
+        <Typography variant="caption" color="secondary">
+          {t('review.attachmentNote')}
+        </Typography>
+      </ReviewCard>
+      <UserMessageField />
+      {isNoticeOpen && (
+        <NoticePreviewSheet onClose={() => setIsNoticeOpen(false)} />
+      )}
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // An edit during the call would not be part of the submission.
+  locked: { pointerEvents: 'none' },
+  noticeLink: { alignSelf: 'flex-start', marginBottom: -10 },
+  thumbnails: { flexDirection: 'row', gap: spacing.sm },
+});

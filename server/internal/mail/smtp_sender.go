@@ -92,7 +92,7 @@ func (s *SMTPSender) buildEnvelope(message Message) (*gomail.Msg, error) {
 		message.MessageID = rand.Text() + "@" + s.fromDomain
 	}
 	envelope.SetMessageIDWithValue(message.MessageID)
-	envelope.Subject(message.Subject)
+	envelope.Subject(escapeEncodedWords(message.Subject))
 	envelope.SetGenHeader("Auto-Submitted", "auto-generated")
 	envelope.SetBodyString(gomail.TypeTextPlain, message.Text)
 	envelope.AddAlternativeString(gomail.TypeTextHTML, message.HTML)

@@ -2,6 +2,7 @@ package api_test
 
 import (
 	"bytes"
+	"mime"
 	"net/http"
 	"strings"
 	"testing"
@@ -83,7 +84,9 @@ func TestANameThatLooksLikeAnEncodedWordStaysTextInTheSubject(t *testing.T) {
 	f := startFixture(t)
 	const name = "=?utf-8?q?Other_Name?="
 	f.requester.CompleteProfile(name)
-	expectNoSubstrings(t, f.sendNotice().email.Subject, "Other Name")
+	subject, err := new(mime.WordDecoder).DecodeHeader(f.sendNotice().email.Header.Get("Subject"))
+	testserver.RequireNoError(t, err)
+	expectSubstrings(t, subject, name)
 }
 
 func TestNoticeEmailCarriesTheNameThatWasReviewed(t *testing.T) {

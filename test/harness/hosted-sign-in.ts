@@ -4,7 +4,10 @@ const flowParameters = { state: 'state', code_challenge: 'a'.repeat(43) };
 
 /** Drives the server's sign-in page on its own, outside the app. */
 export class HostedSignInDriver {
-  constructor(readonly page: Page, private readonly serverUrl: string) {}
+  constructor(
+    readonly page: Page,
+    private readonly serverUrl: string,
+  ) {}
 
   async open(parameters: Record<string, string> = {}) {
     const query = new URLSearchParams({ ...flowParameters, ...parameters });

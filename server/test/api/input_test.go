@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"slices"
 	"testing"
+	"time"
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/apperror"
@@ -12,11 +13,17 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-// submitAddresses submits a move as a new user, whose failures are reported to the subtest t.
-func (f fixture) submitAddresses(t *testing.T, currentAddress, newAddress address.Address) testserver.Response {
+// createSubtestUser returns a new requester whose failures are reported to the subtest t.
+func (f fixture) createSubtestUser(t *testing.T) *testserver.Client {
 	t.Helper()
 	requester := f.CreateUser("Maya Okafor")
 	requester.T = t
+	return requester
+}
+
+func (f fixture) submitAddresses(t *testing.T, currentAddress, newAddress address.Address) testserver.Response {
+	t.Helper()
+	requester := f.createSubtestUser(t)
 	submission := requester.PrepareSubmission(f.bank.ID)
 	submission.CurrentAddress, submission.NewAddress = currentAddress, newAddress
 	return requester.Post("/requests", submission)
@@ -54,16 +61,31 @@ func TestSubmitAppliesSharedAddressPairCases(t *testing.T) {
 func TestProfileAppliesSharedPhoneCases(t *testing.T) {
 	f := startFixture(t)
 	sharedcases.Run(t, "phones.json", func(t *testing.T, testCase sharedcases.NormalizationCase) {
-		requester := *f.requester
-		requester.T = t
-
-		response := requester.Send(http.MethodPatch, "/me", oapi.UserUpdate{Phone: &testCase.Input})
+		response := f.createSubtestUser(t).Send(http.MethodPatch, "/me", oapi.UserUpdate{Phone: &testCase.Input})
 
 		if testCase.Expected == nil {
 			response.ExpectError(http.StatusUnprocessableEntity, apperror.ValidationFailed)
 			return
 		}
 		testserver.ExpectEqual(t, "phone", testserver.Decode[oapi.User](response).Phone, *testCase.Expected)
+	})
+}
+
+func TestSubmitAcceptsTheDateBoundsOfEveryTimeZone(t *testing.T) {
+	f := startFixture(t)
+	type dateRangeCase struct {
+		Now              time.Time
+		Earliest, Latest string
+	}
+	sharedcases.Run(t, "effective-dates.json", func(t *testing.T, testCase dateRangeCase) {
+		f.Clock.Set(testCase.Now)
+		for _, date := range []string{testCase.Earliest, testCase.Latest} {
+			requester := f.createSubtestUser(t)
+			submission := requester.PrepareSubmission(f.bank.ID)
+			submission.EffectiveDate = date
+
+			testserver.ExpectEqual(t, "effectiveDate", requester.Submit(submission).EffectiveDate, date)
+		}
 	})
 }
 

@@ -11,9 +11,11 @@ import (
 	"image/png"
 	"io"
 	"math"
+	"strings"
 
 	"github.com/gen2brain/h265/heic"
 	"github.com/kovidgoyal/imaging"
+	imagingjpeg "github.com/kovidgoyal/imaging/jpeg"
 
 	"readdress.app/server/internal/apperror"
 )
@@ -25,6 +27,7 @@ const (
 	// maxPreviewPixels is an A4 page at 200 dpi. It bounds the area, so that a long screenshot stays legible.
 	maxPreviewPixels = 4_000_000
 	previewQuality   = 85
+	jpegEndMarker    = "\xFF\xD9"
 )
 
 type imageCodec struct {
@@ -33,9 +36,15 @@ type imageCodec struct {
 }
 
 var imageCodecs = map[string]imageCodec{
-	MimeTypeJPEG: {jpeg.DecodeConfig, jpeg.Decode},
+	MimeTypeJPEG: {imagingjpeg.DecodeConfig, decodeJPEG},
 	MimeTypePNG:  {png.DecodeConfig, png.Decode},
 	MimeTypeHEIC: {heic.DecodeConfig, decodeHEIC},
+}
+
+// decodeJPEG uses imaging's decoder, which unlike image/jpeg reads mixed chroma subsampling. Like photo viewers,
+// it does not need the end marker that some cameras omit.
+func decodeJPEG(reader io.Reader) (image.Image, error) {
+	return imagingjpeg.Decode(io.MultiReader(reader, strings.NewReader(jpegEndMarker)))
 }
 
 func decodeHEIC(reader io.Reader) (image.Image, error) {
@@ -76,11 +85,12 @@ func (d *Decoder) withImage(
 }
 
 func classifyImageError(err error) error {
+	_, isUnsupportedJPEG := errors.AsType[imagingjpeg.UnsupportedError](err)
 	switch {
 	case err == nil:
 		return nil
-	case errors.Is(err, heic.ErrUnsupported):
-		return apperror.Wrap(err, apperror.FileTypeUnsupported, "the HEIF file uses an unsupported coding")
+	case isUnsupportedJPEG, errors.Is(err, heic.ErrUnsupported):
+		return apperror.Wrap(err, apperror.FileTypeUnsupported, "the image uses an unsupported coding")
 	default:
 		return newDamagedError(err)
 	}

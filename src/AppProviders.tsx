@@ -6,7 +6,7 @@ import { LanguageProvider } from './i18n';
 import type { SessionController } from './redux/session-controller';
 import { StoreProvider } from './redux/StoreProvider';
 import type { Services } from './services/services';
-import { ThemeProvider } from './themes';
+import { MotionProvider, ThemeProvider } from './themes';
 
 function SettingsProviders({ children }: PropsWithChildren) {
   const { themePreference, language } = useSettings();
@@ -36,11 +36,13 @@ export function AppProviders({
 }: AppProvidersProps) {
   return (
     <ServicesProvider services={services}>
-      <StoreProvider controller={controller}>
-        <SettingsProviders>
-          <ToastProvider>{children}</ToastProvider>
-        </SettingsProviders>
-      </StoreProvider>
+      <MotionProvider>
+        <StoreProvider controller={controller}>
+          <SettingsProviders>
+            <ToastProvider>{children}</ToastProvider>
+          </SettingsProviders>
+        </StoreProvider>
+      </MotionProvider>
     </ServicesProvider>
   );
 }

@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 import { FailedEmailsScreen } from '../screens/admin/FailedEmailsScreen';
@@ -15,6 +14,7 @@ import { NewRequestNavigator } from '../screens/new-request/NewRequestNavigator'
 import { DataUseScreen } from '../screens/profile/DataUseScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { RequestDetailScreen } from '../screens/request-detail/RequestDetailScreen';
+import { useReducedMotion } from '../themes';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 import { useNavigationTheme } from './useNavigationTheme';

@@ -1,3 +1,4 @@
+export * from './MotionProvider';
 export * from './palettes';
 export * from './ThemeProvider';
 export * from './tokens';

@@ -4,6 +4,11 @@ import type { BrowserContext } from '@playwright/test';
 const browserNetworkLine =
   /^(Failed to load resource: (net::ERR_|the server responded with a status of 4)|WebSocket connection to )/;
 
+// The browser has no native animation driver, and react-native-web says so once.
+const nativeDriverWarning = /^Animated: `useNativeDriver` is not supported/;
+
+const ignoredLines = [browserNetworkLine, nativeDriverWarning];
+
 /** Appends each uncaught exception, console error and console warning of `context` to `errors`. */
 export function collectConsoleErrors(
   context: BrowserContext,
@@ -14,7 +19,7 @@ export function collectConsoleErrors(
   });
   context.on('console', message => {
     const isError = ['error', 'warning'].includes(message.type());
-    if (isError && !browserNetworkLine.test(message.text())) {
+    if (isError && !ignoredLines.some(line => line.test(message.text()))) {
       errors.push(`${message.text()} (${message.location().url})`);
     }
   });

@@ -1,11 +1,6 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { durations, radii, useTheme } from '../../themes';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useTransitionValue } from '../../hooks/useTransitionValue';
+import { radii, useTheme } from '../../themes';
 
 interface ProgressFillProps {
   /** From 0 to 1. */
@@ -16,22 +11,18 @@ interface ProgressFillProps {
 /** A track whose filled part animates to `progress`. It fills the width of its row. */
 export function ProgressFill({ progress, thickness }: ProgressFillProps) {
   const { colors } = useTheme();
-  const shownProgress = useSharedValue(progress);
-  const fillStyle = useAnimatedStyle(() => ({
-    width: `${shownProgress.get() * 100}%`,
-  }));
-
-  useEffect(() => {
-    shownProgress.set(withTiming(progress, { duration: durations.medium }));
-  }, [progress, shownProgress]);
+  const scaleX = useTransitionValue(progress);
 
   return (
     <View style={[styles.track, { backgroundColor: colors.border }]}>
       <Animated.View
         style={[
           styles.fill,
-          { height: thickness, backgroundColor: colors.accent },
-          fillStyle,
+          {
+            height: thickness,
+            backgroundColor: colors.accent,
+            transform: [{ scaleX }],
+          },
         ]}
       />
     </View>
@@ -40,5 +31,5 @@ export function ProgressFill({ progress, thickness }: ProgressFillProps) {
 
 const styles = StyleSheet.create({
   track: { flex: 1, borderRadius: radii.full, overflow: 'hidden' },
-  fill: { borderRadius: radii.full },
+  fill: { borderRadius: radii.full, transformOrigin: 'left' },
 });

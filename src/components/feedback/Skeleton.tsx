@@ -1,20 +1,15 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Animated,
   View,
   type DimensionValue,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
-import { useTheme } from '../../themes';
+import { useReducedMotion, useTheme } from '../../themes';
 
-const PULSE_DURATION_MS = 800;
+const PULSE_DURATION_MS = 1600;
 
 interface SkeletonProps {
   height: number;
@@ -52,14 +47,27 @@ interface SkeletonGroupProps extends PropsWithChildren {
 /** Pulses its skeletons together, and reads as one "Loading" element. */
 export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isMotionReduced = useReducedMotion();
+  const [phase] = useState(() => new Animated.Value(0));
+  const opacity = phase.interpolate({
+    inputRange: [0, 0.5, 1],
+    outputRange: [1, 0.55, 1],
+  });
 
   useEffect(() => {
-    opacity.set(
-      withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true),
+    if (isMotionReduced) {
+      return;
+    }
+    const pulse = Animated.loop(
+      Animated.timing(phase, {
+        toValue: 1,
+        duration: PULSE_DURATION_MS,
+        useNativeDriver: true,
+      }),
     );
-  }, [opacity]);
+    pulse.start();
+    return () => pulse.stop();
+  }, [isMotionReduced, phase]);
 
   return (
     <Animated.View
@@ -67,7 +75,7 @@ export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
       role="progressbar"
       aria-label={t('loading')}
       aria-busy
-      style={[style, pulseStyle]}
+      style={[style, { opacity }]}
     >
       {children}
     </Animated.View>

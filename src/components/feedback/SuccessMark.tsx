@@ -1,28 +1,22 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { useTransitionValue } from '../../hooks/useTransitionValue';
 import { radii, useTheme } from '../../themes';
 import { IconDisc } from '../badges/IconDisc';
+
+const overshoot = Easing.out(Easing.back(2.5));
 
 /** Springs in and plays the success haptic when it mounts. */
 export function SuccessMark({ size = 96 }: { size?: number }) {
   const { tones } = useTheme();
   const { haptics } = useServices();
-  const scale = useSharedValue(0.3);
-  const springStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
+  const scale = useTransitionValue(1, { initialValue: 0.3, easing: overshoot });
 
   useEffect(() => {
     haptics.triggerFeedback('success');
-    scale.set(withSpring(1, { duration: 450, dampingRatio: 0.55 }));
-  }, [haptics, scale]);
+  }, [haptics]);
 
   return (
     <View
@@ -31,7 +25,7 @@ export function SuccessMark({ size = 96 }: { size?: number }) {
         { width: size, height: size, backgroundColor: tones.success.fill },
       ]}
     >
-      <Animated.View style={springStyle}>
+      <Animated.View style={{ transform: [{ scale }] }}>
         <IconDisc icon={Check} tone="accent" size={Math.round(size * 0.72)} />
       </Animated.View>
     </View>

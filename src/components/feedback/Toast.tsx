@@ -1,10 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useEntranceProgress } from '../../hooks/useEntranceProgress';
+import { useEntranceStyle } from '../../hooks/useTransitionValue';
 import { radii, spacing, themes, useTheme, type Tone } from '../../themes';
 import { Typography } from '../typography/Typography';
 
@@ -19,11 +18,7 @@ export interface ToastProps {
 export function Toast({ message, tone }: ToastProps) {
   const inverseTheme = themes[useTheme().scheme === 'dark' ? 'light' : 'dark'];
   const insets = useSafeAreaInsets();
-  const progress = useEntranceProgress();
-  const entranceStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * spacing.lg }],
-  }));
+  const entranceStyle = useEntranceStyle(spacing.lg);
   const Icon = tone === 'success' ? CircleCheck : CircleAlert;
   useAnnouncement(message);
 

@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useEntranceProgress } from '../../hooks/useEntranceProgress';
+import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
+import { useEntranceStyle } from '../../hooks/useTransitionValue';
 import { useTheme } from '../../themes';
 import { KeyboardSafeView } from '../layout/KeyboardSafeView';
 
@@ -19,13 +18,7 @@ interface OverlayProps extends PropsWithChildren {
  */
 export function Overlay({ label, position, onClose, children }: OverlayProps) {
   const { colors } = useTheme();
-  const progress = useEntranceProgress();
-  const entranceOffset = position === 'bottom' ? 240 : 16;
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const panelStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, progress.get() * 2),
-    transform: [{ translateY: (1 - progress.get()) * entranceOffset }],
-  }));
+  const panelStyle = useEntranceStyle(position === 'bottom' ? 160 : 16);
 
   return (
     <Modal
@@ -39,8 +32,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
-          { backgroundColor: colors.scrim },
-          backdropStyle,
+          { backgroundColor: colors.scrim, opacity: panelStyle.opacity },
         ]}
       />
       <KeyboardSafeView hasBottomInset style={styles[position]}>

@@ -6,8 +6,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
-import { durations } from '../../themes';
+import { durations, useReducedMotion } from '../../themes';
 import { initialZoom, panZoom, scaleZoom, type Size, type Zoom } from './zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;

@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { NewRequestParamList } from '../../navigation/types';
 import { useListInstitutionsQuery } from '../../redux/api';
 import { uploadDraftDocuments } from '../../redux/draft/upload-thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useReducedMotion } from '../../themes';
 import { CurrentAddressStep } from './address/CurrentAddressStep';
 import { NewAddressStep } from './address/NewAddressStep';
 import { DocumentsStep } from './documents/DocumentsStep';

@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, IconRow } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { selectDraft } from '../../redux/draft/draft-slice';
+import { useAppSelector } from '../../redux/hooks';
 
 export function SignOutRow() {
   const { t } = useTranslation(['profile', 'common']);
   const { signOut } = useSession();
-  const hasDraft = false;
+  const hasDraft = useAppSelector(selectDraft) !== null;
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
 

@@ -1,0 +1,119 @@
+import { currentAddress, newAddress } from '../factories';
+import { expect, test } from '../harness';
+import { FormDriver } from '../harness/form-driver';
+
+test('a draft made offline survives a restart with its file', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  await api.createInstitution();
+  const form = new FormDriver(await openApp(await api.createUser()));
+  await form.advanceToDocuments();
+  await form.app.setDeviceState({ isOnline: false });
+  await form.completeDocuments(await server.createBill());
+
+  await form.app.restart();
+  await form.getButton('Continue draft').click();
+  await form.expectStep(5);
+  await form.app.setDeviceState({ isOnline: true });
+
+  expect(await api.getRequest(await form.submit())).toMatchObject({
+    currentAddress,
+    newAddress,
+    documents: [{ fileName: 'water-bill.pdf' }],
+  });
+});
+
+test('a resubmission with a new document is pending as version 2', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  const user = await api.createUser();
+  await api.rejectRequest(await api.submitRequest(user));
+  const form = new FormDriver(await openApp(user));
+
+  await form.getButton(/^Rejected/).click();
+  await form.getButton('Edit and resubmit').click();
+  await form.getButton('Remove water-bill.pdf').click();
+  await form.completeDocuments(await server.createBill({ name: 'gas.png' }));
+
+  expect(await api.getRequest(await form.submit())).toMatchObject({
+    status: 'pending',
+    version: 2,
+    newAddress,
+    documents: [{ fileName: 'gas.png' }],
+  });
+});
+
+test('a resubmission sends a push to the admin', async ({ api, openApp }) => {
+  const user = await api.createUser();
+  await api.rejectRequest(await api.submitRequest(user), {
+    rejectReason: 'other',
+  });
+  const adminApp = await openApp(await api.createAdmin());
+  const form = new FormDriver(await openApp(user));
+
+  await form.getButton(/^Rejected/).click();
+  await form.getButton('Edit and resubmit').click();
+  const { id } = await form.submit();
+
+  expect(await adminApp.waitForNotification(id)).toMatchObject({
+    title: 'Request resubmitted',
+  });
+});
+
+test('a second move reuses the last address, institutions and references', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  const user = await api.createUser();
+  const bank = await api.createInstitution();
+  const customerReferences = { [bank.id]: '00482211' };
+  await api.approveRequest(
+    await api.submitRequest(user, { institutions: [bank], customerReferences }),
+  );
+  const form = new FormDriver(await openApp(user));
+
+  await form.open();
+  await expect(form.getField('Address line 1')).toHaveValue(newAddress.line1);
+  await form.pressNext();
+  await form.expectStep(2);
+  await form.fillAddress({ ...newAddress, line1: '7 Canal Walk' });
+  await form.chooseDate();
+  await form.pressNext();
+  await form.getButton('Select all').click();
+  await form.pressNext();
+  await form.completeDocuments(await server.createBill());
+
+  expect(await api.getRequest(await form.submit())).toMatchObject({
+    currentAddress: newAddress,
+    institutionIds: [bank.id],
+    customerReferences,
+  });
+});
+
+test('Tell more institutions reuses the addresses and the proof', async ({
+  api,
+  openApp,
+}) => {
+  const user = await api.createUser();
+  await api.approveRequest(await api.submitRequest(user));
+  const utility = await api.createInstitution({ name: 'City Water' });
+  const form = new FormDriver(await openApp(user));
+
+  await form.getButton(/^Approved/).click();
+  await form.getButton('Tell more institutions').click();
+  await form.pressNext();
+  await form.completeInstitutions([utility.name]);
+  await form.pressNext();
+
+  expect(await api.getRequest(await form.submit())).toMatchObject({
+    currentAddress,
+    newAddress,
+    institutionIds: [utility.id],
+    documents: [{ fileName: 'water-bill.pdf' }],
+  });
+});

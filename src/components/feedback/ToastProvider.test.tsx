@@ -1,0 +1,45 @@
+import { act, renderHookAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createProviders } from '../../../test/render';
+import { TOAST_DURATION_MS, useToast } from './ToastProvider';
+
+async function renderToastHook() {
+  const { wrapper } = await createProviders();
+  const { result } = await renderHookAsync(useToast, { wrapper });
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  return (message: string) => act(() => result.current(message));
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('announces the message', async () => {
+  const showToast = await renderToastHook();
+
+  showToast('Saved');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Saved',
+  );
+});
+
+it('removes the toast after its duration', async () => {
+  const showToast = await renderToastHook();
+  showToast('Saved');
+
+  act(() => jest.advanceTimersByTime(TOAST_DURATION_MS));
+
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
+});
+
+it('gives a second toast its full duration', async () => {
+  const showToast = await renderToastHook();
+  showToast('Saved');
+  act(() => jest.advanceTimersByTime(TOAST_DURATION_MS - 1));
+  showToast('Sent');
+
+  act(() => jest.advanceTimersByTime(TOAST_DURATION_MS - 1));
+
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { previewBasePath } from './protocol';
 import {
   buildDevServer,
@@ -11,6 +12,7 @@ import {
 import { createProxy, createViteConfig } from './vite-config';
 
 const metroPort = process.env.METRO_PORT ?? '8081';
+const metroUrl = `http://localhost:${metroPort}`;
 const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
 
 function startMetro() {
@@ -19,6 +21,17 @@ function startMetro() {
   return spawn(process.execPath, args, {
     stdio: ['ignore', 'inherit', 'inherit'],
   });
+}
+
+async function waitForMetro(metro: ChildProcess) {
+  while (metro.exitCode === null && metro.signalCode === null) {
+    const response = await fetch(`${metroUrl}/status`).catch(() => null);
+    if (response?.ok) {
+      return;
+    }
+    await setTimeout(250);
+  }
+  throw new Error(`Metro did not start on port ${metroPort}; check METRO_PORT`);
 }
 
 async function startPreview(serverUrl: string) {
@@ -44,12 +57,12 @@ async function runDevelopmentStack(): Promise<number> {
   const metroExited = once(metro, 'exit');
 
   try {
-    await startPreview(server.url);
+    await Promise.all([startPreview(server.url), waitForMetro(metro)]);
     console.log(`
   Preview  http://127.0.0.1:${previewPort}${previewBasePath}
   Server   ${server.url}
   Inbox    ${server.url}/dev/inbox
-  Metro    http://localhost:${metroPort}
+  Metro    ${metroUrl}
 
   Press Ctrl-C to stop.
 `);

@@ -3,7 +3,7 @@ import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
 
-const canvasWidth = 1200;
+const canvasWidth = innerWidth * Math.max(devicePixelRatio, 2);
 
 /** Draws each page of the PDF at `uri` on a canvas of its own. */
 export async function renderPdfPages(

@@ -34,10 +34,10 @@ export function PreviewPage({ device }: { device: FakeDevice }) {
       <aside aria-label="Preview controls">
         <h1>Readdress preview</h1>
         <LoginPanel onSignIn={signIn} />
+        <InboxPanel />
         <DevicePanel device={device} onRestart={restartApp} />
         <ServerPanel />
         <OutputPanel device={device} />
-        <InboxPanel />
       </aside>
     </>
   );

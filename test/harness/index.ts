@@ -11,16 +11,21 @@ import { collectConsoleErrors } from './console-errors';
 import { ServerDriver } from './server-driver';
 import { startStack, type Stack } from './stack';
 
+interface PageOptions {
+  /** Tolerates Chromium's console line for a 5xx response. */
+  expectsServerError?: boolean;
+}
+
 interface TestFixtures {
   /** Reset before each test, so a test starts with no user and no institution. */
   server: ServerDriver;
   api: ApiDriver;
   /** Opens a page with its own storage. A console error or warning in it fails the test. */
-  openPage: () => Promise<Page>;
+  openPage: (options?: PageOptions) => Promise<Page>;
   /** Starts the app on a new phone, signed in as `session` or signed out. */
   openApp: (
     session: Session | null,
-    options?: LaunchOptions,
+    options?: LaunchOptions & PageOptions,
   ) => Promise<AppDriver>;
 }
 
@@ -46,10 +51,10 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
   async openPage({ browser, stack, server: _server }, provide) {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
-    await provide(async () => {
+    await provide(async ({ expectsServerError = false } = {}) => {
       const context = await browser.newContext({ baseURL: stack.previewUrl });
       contexts.push(context);
-      collectConsoleErrors(context, errors);
+      collectConsoleErrors(context, errors, expectsServerError);
       return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));
@@ -58,7 +63,7 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
 
   openApp: ({ openPage }, provide) =>
     provide(async (session, options = {}) => {
-      const app = new AppDriver(await openPage());
+      const app = new AppDriver(await openPage(options));
       await app.launch(session, options);
       return app;
     }),

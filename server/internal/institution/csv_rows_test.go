@@ -27,14 +27,14 @@ func parseRows(t *testing.T, content string) []importRow {
 	return rows
 }
 
-func expectRefusal(t *testing.T, content string, code apperror.Code) *apperror.Error {
+func expectRefusal(t *testing.T, content string, code apperror.Code) apperror.Error {
 	t.Helper()
 	_, err := parseImportFile(strings.NewReader(content))
 	refusal, ok := errors.AsType[*apperror.Error](err)
 	if !ok || refusal.Code != code {
 		t.Fatalf("error = %v, expected %s", err, code)
 	}
-	return refusal
+	return *refusal
 }
 
 func generateFile(rowCount int) string {
@@ -64,6 +64,7 @@ func TestSpreadsheetExportsGiveTheSameRowsAsACleanFile(t *testing.T) {
 		"title rows":         "Our \"partners\", 2027\n,,\n" + cleanFile,
 		"empty rows":         "\n" + headerLine + "\n , ,\n" + cleanRows + ",,\n\n",
 		"repeated header":    cleanFile + headerLine,
+		"no-break spaces":    strings.ReplaceAll(cleanFile, " ", "\u00a0"),
 		"decomposed accents": strings.ReplaceAll(cleanFile, "é", "e\u0301"),
 		"case and spaces":    " NAME , Category,E-mail address\n Crédit Nord , BANK , Mail@Nord.example\n \"Hale, Ward & Co\",Insurers,post@hale.example",
 		"other columns":      ",email,notes,category,name\n,mail@nord.example,x,bank,Crédit Nord\n,post@hale.example,,insurer,\"Hale, Ward & Co\"",

@@ -2,6 +2,7 @@ package institution
 
 import (
 	"slices"
+	"strings"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/postgres/db"
@@ -53,7 +54,9 @@ func applyChanges(institution db.Institution, changes Changes) (db.Institution, 
 
 // validateInstitution returns institution with normalized fields and its NameKey.
 func validateInstitution(fieldErrors apperror.FieldErrors, institution db.Institution) db.Institution {
-	institution.Name = text.ValidateLine(fieldErrors, "name", institution.Name, 1, maxNameLength)
+	// Names that are pasted from web pages hold no-break and repeated spaces.
+	name := strings.Join(strings.Fields(institution.Name), " ")
+	institution.Name = text.ValidateLine(fieldErrors, "name", name, 1, maxNameLength)
 	institution.NameKey = text.FoldForSearch(institution.Name)
 	if institution.NameKey == "" || len(institution.NameKey) > maxNameKeyBytes {
 		fieldErrors.Add("name", apperror.FieldInvalid)

@@ -177,6 +177,18 @@ func (f fixture) terminateConnections(condition string) {
 	testserver.RequireNoError(f.T, err)
 }
 
+func TestAnEmailThatWasBeingSentInACrashSkipsTheRetryDelay(t *testing.T) {
+	f := startFixture(t, testserver.WithEnvironment("MAIL_RETRY_DELAYS", "1h,1h,1h"))
+	queued := f.queueNoticeForRetry()
+	f.updateWaitingJob("state = 'running', attempt = 1, attempted_at = now() - interval '5 minutes'")
+	f.Stop()
+	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
+
+	f.Server = f.StartReplica()
+	f.admin = f.SignIn(f.admin.Email)
+	testserver.ExpectEqual(t, "attempts", f.waitForDelivery(queued.RequestID, oapi.NotificationStatusSent).Attempts, 2)
+}
+
 func TestTheSweepFailsANotificationWhoseJobWasDiscarded(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()

@@ -31,7 +31,7 @@ type SessionParams struct {
 	ID        uuid.UUID
 	ExpiresAt time.Time
 	Email     string
-	// Locale is the language of a new user. An existing user keeps theirs.
+	// Locale is the language of a new user, English if empty. An existing user keeps theirs.
 	Locale locale.Locale
 }
 

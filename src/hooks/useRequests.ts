@@ -34,7 +34,8 @@ export function useRequestList() {
     isFetchingNextPage,
     refetch,
     loadNextPage() {
-      if (hasNextPage && !isFetching) {
+      // A list at its end calls this after each render, so a failure waits for `refetch`.
+      if (hasNextPage && !isFetching && !error) {
         fetchNextPage();
       }
     },

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../themes';
 import type { Institution } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
 import { Typography } from '../typography/Typography';
 import { categoryIcons } from './category-icons';
+
+const MIN_TEXT_WIDTH = 110;
 
 interface InstitutionRowProps {
   institution: Pick<Institution, 'name' | 'category'>;
@@ -24,11 +26,12 @@ export function InstitutionRow({
   right,
 }: InstitutionRowProps) {
   const { t } = useTranslation('request');
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <IconDisc icon={categoryIcons[category]} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Typography variant="medium">{name}</Typography>
           <Typography variant="caption" color="secondary">
             {detail ?? t(`category.${category}`)}
@@ -56,5 +59,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexBasis: 140 },
+  text: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme, type Tone } from '../../themes';
 import type { AuditAction, RequestDetail } from '../../types/api';
@@ -12,6 +12,7 @@ import { Typography } from '../typography/Typography';
 import { listTimelineEntries, type TimelineEntry } from './timeline-entries';
 
 const MARKER_SIZE = 22;
+const MIN_LABEL_WIDTH = 120;
 
 type Marker = { icon: LucideIcon; tone: Tone | 'accent' };
 
@@ -34,6 +35,7 @@ export function Timeline({
   const { t } = useTranslation('request');
   const { colors } = useTheme();
   const { formatDateTime } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const entries = listTimelineEntries(auditEvents);
 
   function getLabel({ event, eventCount }: TimelineEntry): string {
@@ -43,7 +45,9 @@ export function Timeline({
     const institution = institutions.find(
       ({ id }) => id === event.institutionId,
     );
-    return t(`timeline.${event.action}`, {
+    const isConfirmation =
+      event.action === 'institution_responded' && event.note === 'updated';
+    return t(`timeline.${isConfirmation ? 'confirmed' : event.action}`, {
       institution: institution?.name,
       version: event.version,
     });
@@ -67,7 +71,14 @@ export function Timeline({
               )}
             </View>
             <View style={[styles.text, !isLast && styles.spaced]}>
-              <Typography style={styles.label}>{getLabel(entry)}</Typography>
+              <Typography
+                style={[
+                  styles.label,
+                  { flexBasis: MIN_LABEL_WIDTH * fontScale },
+                ]}
+              >
+                {getLabel(entry)}
+              </Typography>
               <Typography variant="caption" color="secondary">
                 {formatDateTime(entry.event.at)}
               </Typography>
@@ -91,5 +102,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   spaced: { paddingBottom: 14 },
-  label: { flexGrow: 1, flexBasis: 130 },
+  label: { flexGrow: 1 },
 });

@@ -9,3 +9,4 @@ export * from './StaleDataBanner';
 export * from './status-appearance';
 export * from './StatusBadge';
 export * from './Timeline';
+export * from './status-summary';

@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
-  waitFor,
 } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -82,17 +82,17 @@ it('rotates an image by a quarter turn', async () => {
 
 it('enlarges an image on a pinch', async () => {
   await renderViewer({ source: photo });
-  fireGestureHandler(getByGestureTestId('pinch'), [
-    { scale: 1 },
-    { scale: 1 },
-    { scale: 2 },
-    { scale: 2 },
-  ]);
-  await waitFor(() =>
-    expect(screen.getByTestId('zoom-layer')).toHaveStyle({
-      transform: [{ translateX: 0 }, { translateY: 0 }, { scale: 2 }],
-    }),
+  act(() =>
+    fireGestureHandler(getByGestureTestId('pinch'), [
+      { scale: 1 },
+      { scale: 1 },
+      { scale: 2 },
+      { scale: 2 },
+    ]),
   );
+  expect(screen.getByTestId('zoom-layer')).toHaveStyle({
+    transform: [{ translateX: 0 }, { translateY: 0 }, { scale: 2 }],
+  });
 });
 
 it('says that a missing document was deleted', async () => {

@@ -26,7 +26,10 @@ export function ViewerFrame({
     <>
       <View
         onLayout={onViewportLayout}
-        style={[styles.viewport, { backgroundColor: colors.input }]}
+        style={[
+          styles.viewport,
+          { backgroundColor: colors.input, borderColor: colors.border },
+        ]}
       >
         {children}
       </View>
@@ -36,7 +39,12 @@ export function ViewerFrame({
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
+  viewport: {
+    flex: 1,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    overflow: 'hidden',
+  },
   toolbar: {
     minHeight: sizes.header,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
@@ -44,7 +44,7 @@ export function ZoomableImage({ uri, label, onError }: FileContentProps) {
             onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)}
           />
           <IconButton
-            icon={RotateCw}
+            icon={RotateCwSquare}
             label={t('rotate')}
             onPress={rotateImage}
           />

@@ -7,6 +7,7 @@ import {
   AddressRoute,
   statusAppearances,
   StatusBadge,
+  summarizeStatus,
 } from '../../components/request';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
@@ -24,7 +25,8 @@ export function CurrentRequestCard({
   request,
   onPress,
 }: CurrentRequestCardProps) {
-  const { t } = useTranslation(['home', 'request']);
+  const { t } = useTranslation('home');
+  const { t: translateRequest } = useTranslation('request');
   const { colors } = useTheme();
   const { formatDate, formatInlineDateTime } = useFormatters();
   const label = useRequestLabel(request);
@@ -40,7 +42,7 @@ export function CurrentRequestCard({
     },
     {
       Icon: Landmark,
-      text: t('request:institutionCount', {
+      text: translateRequest('institutionCount', {
         count: request.institutionIds.length,
       }),
     },
@@ -66,14 +68,22 @@ export function CurrentRequestCard({
         newAddress={request.newAddress}
       />
       {status === 'rejected' ? (
-        <Typography variant="label" color="danger">
-          {t('card.rejected')}
-        </Typography>
+        <View style={styles.rejection}>
+          <Typography numberOfLines={2}>{`“${request.adminNote}”`}</Typography>
+          <Typography variant="label" color="danger">
+            {t('card.rejected')}
+          </Typography>
+        </View>
       ) : (
         <RequestProgress
           status={status}
           notifications={detail?.notifications ?? []}
         />
+      )}
+      {detail?.status === 'approved' && (
+        <Typography variant="label">
+          {summarizeStatus(detail, translateRequest).message}
+        </Typography>
       )}
       <Divider />
       <View style={styles.row}>
@@ -96,6 +106,7 @@ export function CurrentRequestCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  rejection: { gap: spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

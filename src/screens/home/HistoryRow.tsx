@@ -25,7 +25,6 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
   const facts = [
     newAddress.city,
     t('institutionCount', { count: institutionIds.length }),
-    year,
   ];
 
   return (
@@ -45,6 +44,13 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
           maxFontSizeMultiplier={1.5}
         >
           {month}
+        </Typography>
+        <Typography
+          variant="caption"
+          color="secondary"
+          maxFontSizeMultiplier={1.5}
+        >
+          {year}
         </Typography>
       </View>
       <View style={styles.text}>

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StepSegments, Typography } from '../../components';
 import { spacing } from '../../themes';
 import type { Notification, RequestStatus } from '../../types/api';
+
+const ALL_LABELS_MIN_WIDTH = 350;
 
 const steps = ['submitted', 'inReview', 'approved', 'notified'] as const;
 
@@ -26,29 +28,40 @@ function getCurrentStep({
 
 export function RequestProgress(props: RequestProgressProps) {
   const { t } = useTranslation('home');
+  const { width, fontScale } = useWindowDimensions();
   const currentStep = getCurrentStep(props);
+  const stepNumber = steps.indexOf(currentStep) + 1;
+  const stepName = t(`progress.${currentStep}`);
 
   return (
     <View style={styles.progress}>
       <StepSegments
         count={steps.length}
-        completedCount={steps.indexOf(currentStep) + 1}
+        completedCount={stepNumber}
         thickness={6}
-        label={t('progress.label', { step: t(`progress.${currentStep}`) })}
+        label={t('progress.label', { step: stepName })}
       />
       <View aria-hidden style={styles.labels}>
-        {steps.map(step => (
-          <Typography
-            key={step}
-            variant="tab"
-            color={step === currentStep ? 'primary' : 'secondary'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.label}
-          >
-            {t(`progress.${step}`)}
+        {width / fontScale >= ALL_LABELS_MIN_WIDTH ? (
+          steps.map(step => (
+            <Typography
+              key={step}
+              variant="tab"
+              color={step === currentStep ? 'primary' : 'secondary'}
+              style={styles.label}
+            >
+              {t(`progress.${step}`)}
+            </Typography>
+          ))
+        ) : (
+          <Typography variant="tab" style={styles.label}>
+            {t('progress.position', {
+              stepNumber,
+              stepCount: steps.length,
+              step: stepName,
+            })}
           </Typography>
-        ))}
+        )}
       </View>
     </View>
   );
@@ -56,6 +69,6 @@ export function RequestProgress(props: RequestProgressProps) {
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm },
-  labels: { flexDirection: 'row', gap: spacing.xs },
-  label: { flex: 1, letterSpacing: -0.2 },
+  labels: { flexDirection: 'row', gap: 5 },
+  label: { flex: 1 },
 });

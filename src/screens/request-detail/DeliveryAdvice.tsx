@@ -5,12 +5,17 @@ import { getDelivery } from '../../components/request';
 import { spacing } from '../../themes';
 import type { Notification } from '../../types/api';
 
+interface DeliveryAdviceProps {
+  notification: Notification;
+  /** The labelled customer reference that the institution received. */
+  referenceText?: string;
+}
+
 /** What the requester should do next, and the institution's note. Renders nothing without either. */
 export function DeliveryAdvice({
   notification,
-}: {
-  notification: Notification;
-}) {
+  referenceText,
+}: DeliveryAdviceProps) {
   const { t } = useTranslation('request');
   const { state } = getDelivery(notification);
   const note = notification.institutionNote;
@@ -27,6 +32,11 @@ export function DeliveryAdvice({
       {needsAction && (
         <Typography variant="captionMedium">{t(`advice.${state}`)}</Typography>
       )}
+      {needsAction && referenceText ? (
+        <Typography variant="caption" color="secondary" selectable>
+          {referenceText}
+        </Typography>
+      ) : null}
       {note ? (
         <Typography variant="caption" color="secondary" selectable>
           {t('advice.note', { note })}

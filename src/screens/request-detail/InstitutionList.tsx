@@ -16,21 +16,27 @@ export function InstitutionList({ request }: { request: RequestDetail }) {
     const notification = request.notifications.find(
       ({ institutionId }) => institutionId === institution.id,
     );
+    const reference = request.customerReferences?.[institution.id];
+    const referenceLabel = institution.referenceLabel ?? t('customerReference');
+    const referenceText = reference
+      ? `${referenceLabel}: ${reference}`
+      : undefined;
     if (notification) {
       return (
         <View key={institution.id} style={styles.list}>
           <DeliveryRow institution={institution} notification={notification} />
-          <DeliveryAdvice notification={notification} />
+          <DeliveryAdvice
+            notification={notification}
+            referenceText={referenceText}
+          />
         </View>
       );
     }
-    const reference = request.customerReferences?.[institution.id];
-    const referenceLabel = institution.referenceLabel ?? t('customerReference');
     return (
       <InstitutionRow
         key={institution.id}
         institution={institution}
-        detail={reference ? `${referenceLabel}: ${reference}` : undefined}
+        detail={referenceText}
       />
     );
   }

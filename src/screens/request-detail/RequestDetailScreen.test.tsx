@@ -65,6 +65,10 @@ it.each<[string, Partial<Notification>[]]>([
     '2 of 4 institutions have confirmed',
     [confirmed, confirmed, {}, { institutionResponse: 'customer_not_found' }],
   ],
+  [
+    '1 institution needs to hear from you',
+    [{}, { institutionResponse: 'contact_required' }],
+  ],
   ['All 2 institutions have confirmed', [confirmed, confirmed]],
 ])('summarizes an approval as "%s"', async (expectedText, deliveries) => {
   await renderApproved(deliveries);
@@ -76,7 +80,7 @@ it.each<[Partial<Notification>, RegExp]>([
     { institutionResponse: 'customer_not_found' },
     /with your account or policy/,
   ],
-  [{ institutionResponse: 'contact_required' }, /need to hear from you/],
+  [{ institutionResponse: 'contact_required' }, /need to hear from you first/],
   [{ ...confirmed, institutionNote: 'New card sent' }, /New card sent/],
   [{ status: 'failed' }, /tell them yourself/],
   [

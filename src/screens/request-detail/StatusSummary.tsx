@@ -2,11 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconDisc, Typography } from '../../components';
-import { statusAppearances } from '../../components/request';
+import { statusAppearances, summarizeStatus } from '../../components/request';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../themes';
 import type { RequestDetail } from '../../types/api';
-import { summarizeStatus } from './status-summary';
 
 export function StatusSummary({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('request');

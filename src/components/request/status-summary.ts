@@ -11,11 +11,17 @@ function describeDelivery(notifications: Notification[], t: Translate): string {
   const failedCount = notifications.filter(
     ({ status }) => status === 'failed',
   ).length;
+  const answerCount = notifications.filter(
+    ({ institutionResponse }) => institutionResponse !== null,
+  ).length;
 
   if (confirmedCount > 0) {
     return confirmedCount === total
       ? t('summary.approved.allConfirmed', { count: total })
       : t('summary.approved.confirmed', { count: confirmedCount, total });
+  }
+  if (answerCount > 0) {
+    return t('summary.approved.needsContact', { count: answerCount });
   }
   if (failedCount > 0) {
     return t('summary.approved.failed', { count: failedCount });

@@ -43,6 +43,8 @@ function waitForPaint(page: Page) {
 
 async function listAccessibilityFindings(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a page per run, which only cross-origin frames need.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
   return violations

@@ -1,0 +1,42 @@
+import { previewBasePath } from '../../dev/protocol';
+import { expect, test } from '../harness';
+
+test('a test login opens the seeded history', async ({ server, openPage }) => {
+  await server.seed();
+  const page = await openPage();
+  await page.goto(previewBasePath);
+
+  await page.getByRole('button', { name: /^Maya Okafor/ }).click();
+
+  const app = page.frameLocator('iframe');
+  await expect(app.getByText('48 Alder Grove, Flat 2')).toBeVisible();
+});
+
+test('the controls stay below the app at a phone-sized viewport', async ({
+  openPage,
+}) => {
+  const page = await openPage();
+  await page.goto(previewBasePath);
+
+  await expect(page.locator('iframe')).toBeInViewport({ ratio: 1 });
+  const controls = await page.getByLabel('Preview controls').boundingBox();
+  expect(controls?.y).toBeGreaterThanOrEqual(page.viewportSize()!.height);
+});
+
+test('the inbox page shows the HTML part of an email', async ({
+  api,
+  server,
+  openPage,
+}) => {
+  const requester = await api.createUser();
+  await api.rejectRequest(await api.submitRequest(requester), {
+    note: 'The bill is too old.',
+  });
+  await server.waitForEmail(requester.user.email);
+  const page = await openPage();
+
+  await page.goto('/dev/inbox');
+
+  const htmlPart = page.frameLocator('iframe');
+  await expect(htmlPart.getByText('The bill is too old.').last()).toBeVisible();
+});

@@ -52,9 +52,9 @@ func buildPDF(label string, paddingBytes int) []byte {
 		formatStream(strings.Repeat("0", paddingBytes)),
 	}
 	output := bytes.NewBufferString("%PDF-1.4\n")
-	crossReferences := fmt.Sprintf("xref\n0 %d\n0000000000 65535 f \n", len(objects)+1)
+	crossReferences := fmt.Appendf(nil, "xref\n0 %d\n0000000000 65535 f \n", len(objects)+1)
 	for index, object := range objects {
-		crossReferences += fmt.Sprintf("%010d 00000 n \n", output.Len())
+		crossReferences = fmt.Appendf(crossReferences, "%010d 00000 n \n", output.Len())
 		fmt.Fprintf(output, "%d 0 obj\n%s\nendobj\n", index+1, object)
 	}
 	fmt.Fprintf(output, "%strailer\n<< /Size %d /Root 1 0 R >>\nstartxref\n%010d\n%%%%EOF\n",

@@ -94,8 +94,11 @@ func (d *Decoder) renderFirstPDFPage(ctx context.Context, content *io.SectionRea
 			return newDamagedError(err)
 		}
 		defer response.Cleanup()
-		// PDFium's alpha is not premultiplied, although the library labels the bitmap RGBA.
-		preview, err = encodePreview((*image.NRGBA)(response.Result.Image))
+		page := response.Result.RenderedImage
+		if bitmap, ok := page.(*image.RGBA); ok {
+			page = (*image.NRGBA)(bitmap) // PDFium's alpha is not premultiplied, despite the type.
+		}
+		preview, err = encodePreview(page)
 		return err
 	})
 	return preview, err

@@ -3,7 +3,5 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    // The worklets plugin must be last.
-    'react-native-worklets/plugin',
   ],
 };

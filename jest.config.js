@@ -15,7 +15,6 @@ const transformedPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: [
     '<rootDir>/(android|ios|server|build|vendor|\\.data)/',

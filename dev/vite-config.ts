@@ -1,6 +1,5 @@
-import { transformAsync } from '@babel/core';
 import path from 'node:path';
-import type { InlineConfig, Plugin, ProxyOptions } from 'vite';
+import type { InlineConfig, ProxyOptions } from 'vite';
 import { offlineCookie, previewBasePath } from './protocol';
 
 // Libraries ship their react-native-web renderers as `.web.*` files.
@@ -15,27 +14,6 @@ const extensions = [
   '.js',
 ];
 
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      id: { include: /\.tsx?$/, exclude: /node_modules/ },
-      code: /react-native-(reanimated|gesture-handler|worklets)|'worklet'/,
-    },
-    async handler(source, filename) {
-      const result = await transformAsync(source, {
-        filename,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: ['typescript', 'jsx'] },
-        plugins: ['react-native-worklets/plugin'],
-      });
-      return result?.code ? { code: result.code, map: result.map } : null;
-    },
-  },
-};
-
 /** Returns the configuration that compiles the preview's two pages. */
 export function createViteConfig(
   mode: 'development' | 'production',
@@ -47,7 +25,6 @@ export function createViteConfig(
     base: previewBasePath,
     appType: 'mpa',
     logLevel: 'warn',
-    plugins: [workletsPlugin],
     define: { __DEV__: mode === 'development', global: 'globalThis' },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: { extensions, alias: { 'react-native': 'react-native-web' } },

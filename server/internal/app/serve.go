@@ -51,6 +51,7 @@ func (a *App) serveMetrics(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
 	}
+	a.Logger.Info("listening for metrics", "address", listener.Addr().String())
 	mux := http.NewServeMux()
 	mux.Handle("GET /metrics", a.metrics.Handler())
 	return a.serveHTTP(ctx, listener, mux)

@@ -16,7 +16,8 @@ export interface ServerProcess {
 export function buildDevServer(outputDirectory: string): string {
   const extension = process.platform === 'win32' ? '.exe' : '';
   const executable = path.join(outputDirectory, `readdress-dev${extension}`);
-  execFileSync('go', ['build', '-o', executable, './dev'], {
+  // Linking is faster without debug information.
+  execFileSync('go', ['build', '-ldflags=-w', '-o', executable, './dev'], {
     cwd: path.join(projectDirectory, 'server'),
     stdio: 'inherit',
   });

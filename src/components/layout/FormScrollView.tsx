@@ -89,6 +89,8 @@ export function FormScrollView({
       <FocusedFieldContext value={revealField}>
         <ScrollView
           ref={scrollViewRef}
+          // A hardware keyboard can then scroll content that has no control.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
           onScroll={event => {

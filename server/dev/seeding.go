@@ -5,15 +5,12 @@ import (
 	"errors"
 	"fmt"
 	"net"
-	"time"
 
 	"readdress.app/server/dev/seed"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/test/smtpsink"
 )
-
-const seedRetryDelay = 100 * time.Millisecond
 
 // prepareDatabase migrates the database, and seeds it if shouldSeed is set and it has no users.
 func prepareDatabase(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, shouldSeed bool) error {
@@ -29,22 +26,20 @@ func prepareDatabase(ctx context.Context, cfg config.Config, sink *smtpsink.Sink
 	if err != nil || !isEmpty || !shouldSeed {
 		return err
 	}
-	if err := seedWithShortRetries(ctx, cfg, sink); err != nil {
+	if err := seedThroughTemporaryServer(ctx, cfg, sink); err != nil {
 		// The next start would take a partly seeded database for a seeded one.
 		return errors.Join(fmt.Errorf("seed the database: %w", err), deleteAllData(context.WithoutCancel(ctx), database))
 	}
 	return nil
 }
 
-// seedWithShortRetries runs a server of its own, on which an email can fail at once and no sweep runs.
-func seedWithShortRetries(ctx context.Context, cfg config.Config, sink *smtpsink.Sink) error {
-	cfg.MailRetryDelays = []time.Duration{seedRetryDelay, seedRetryDelay, seedRetryDelay}
-	server, err := openDevServer(ctx, cfg, sink, false)
+// seedThroughTemporaryServer uses an ephemeral server's settings, under which an email fails at once.
+func seedThroughTemporaryServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink) error {
+	server, err := openDevServer(ctx, cfg, sink, true)
 	if err != nil {
 		return err
 	}
 	defer server.app.Close()
-	server.app.Sweeps = nil
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:0")
 	if err != nil {
 		return err

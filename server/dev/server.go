@@ -5,6 +5,7 @@ import (
 	"errors"
 	"log/slog"
 	"os"
+	"slices"
 	"sync/atomic"
 	"time"
 
@@ -13,6 +14,8 @@ import (
 	"readdress.app/server/internal/push"
 	"readdress.app/server/test/smtpsink"
 )
+
+const ephemeralRetryDelay = 100 * time.Millisecond
 
 // failures is the state of the failure switches.
 type failures struct {
@@ -32,6 +35,9 @@ type devServer struct {
 func openDevServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, isEphemeral bool) (*devServer, error) {
 	s := &devServer{sink: sink}
 	s.setFailures(failures{})
+	if isEphemeral {
+		cfg.MailRetryDelays = slices.Repeat([]time.Duration{ephemeralRetryDelay}, len(cfg.MailRetryDelays))
+	}
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelError}))
 	dependencies, err := app.OpenDependencies(ctx, cfg, logger)

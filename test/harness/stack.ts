@@ -12,7 +12,7 @@ export async function startStack(): Promise<Stack> {
   const server = await startDevServer(
     process.env.E2E_SERVER_EXECUTABLE!,
     ['-ephemeral'],
-    { SERVER_PORT: '0', MAIL_RETRY_DELAYS: '100ms,100ms,100ms' },
+    { SERVER_PORT: '0' },
   );
 
   const vite = await import('vite');

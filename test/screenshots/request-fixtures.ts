@@ -31,7 +31,7 @@ export function stallResponses(page: Page, url: RegExp) {
   return page.route(url, () => {});
 }
 
-/** Answers the matching calls with a body that the app treats as a server error. */
+/** The app shows its generic error for this response, and Chromium logs no console error. */
 export function failResponses(page: Page, url: RegExp) {
   return page.route(url, route => route.fulfill({ status: 400, body: '' }));
 }

@@ -4,6 +4,7 @@ import { findChromium } from './test/harness/chromium';
 export default defineConfig({
   globalSetup: './test/harness/global-setup.ts',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,

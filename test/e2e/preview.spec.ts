@@ -1,5 +1,7 @@
 import { previewBasePath } from '../../dev/protocol';
+import type { QueueCounts } from '../../src/types/api';
 import { expect, test } from '../harness';
+import { FormDriver } from '../harness/form-driver';
 
 test('a test login opens the seeded history', async ({ server, openPage }) => {
   await server.seed();
@@ -39,4 +41,39 @@ test('the inbox page shows the HTML part of an email', async ({
 
   const htmlPart = page.frameLocator('iframe');
   await expect(htmlPart.getByText('The bill is too old.').last()).toBeVisible();
+});
+
+test('the seed fills each queue tab and has one failed email', async ({
+  api,
+  server,
+}) => {
+  await server.seed();
+
+  const counts = await api.sendRequest<QueueCounts>(
+    await api.createAdmin(),
+    'GET',
+    '/admin/requests/counts',
+  );
+
+  expect(counts).toMatchObject({
+    pending: 4,
+    inReview: 2,
+    approved: 3,
+    rejected: 1,
+    failedEmails: 1,
+  });
+});
+
+test('the server accepts the picker’s sample document', async ({
+  api,
+  openApp,
+}) => {
+  await api.createInstitution();
+  const form = new FormDriver(await openApp(await api.createUser()));
+  await form.advanceToDocuments();
+
+  await form.getButton('Files').click();
+  await form.getButton(/^Use the sample/).click();
+
+  await expect(form.getText(/^Uploaded/)).toBeVisible();
 });

@@ -1,5 +1,127 @@
-import { Screen } from '../../components';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  Screen,
+  SearchField,
+  TabHeader,
+  Touchable,
+} from '../../components';
+import { InstitutionRow } from '../../components/request';
+import type { TabScreenProps } from '../../navigation/types';
+import { useTabBarInset } from '../../navigation/useTabBarInset';
+import { useListAdminInstitutionsInfiniteQuery } from '../../redux/api';
+import { spacing, useTheme } from '../../themes';
+import type { AdminInstitution } from '../../types/api';
+import { ButtonRow } from './ButtonRow';
+import { PagedList } from './PagedList';
+import { useSearchQuery } from './useSearchQuery';
 
-export function InstitutionsScreen() {
-  return <Screen />;
+export function InstitutionsScreen({
+  navigation,
+}: TabScreenProps<'Institutions'>) {
+  const { t } = useTranslation(['admin', 'request']);
+  const { colors } = useTheme();
+  const paddingBottom = useTabBarInset();
+  const { query, searchFieldProps } = useSearchQuery();
+  const institutions = useListAdminInstitutionsInfiniteQuery({ query });
+
+  function renderInstitution(institution: AdminInstitution) {
+    const { id, name, category, email, active } = institution;
+    const spokenParts = [
+      name,
+      t(`request:category.${category}`),
+      email,
+      !active && t('institutions.deactivated'),
+    ];
+    return (
+      <Touchable
+        role="button"
+        aria-label={spokenParts.filter(Boolean).join(', ')}
+        onPress={() =>
+          navigation.navigate('InstitutionForm', { institutionId: id })
+        }
+      >
+        <InstitutionRow
+          institution={institution}
+          detail={email}
+          badge={
+            !active && (
+              <Badge
+                label={t('institutions.deactivated')}
+                icon={CircleOff}
+                tone="neutral"
+              />
+            )
+          }
+          right={<ChevronRight size={18} color={colors.secondaryText} />}
+        />
+      </Touchable>
+    );
+  }
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <>
+          <TabHeader
+            title={t('institutions.title')}
+            subtitle={t('institutions.subtitle')}
+          />
+          <SearchField
+            label={t('institutions.search')}
+            {...searchFieldProps}
+            style={styles.search}
+          />
+        </>
+      }
+    >
+      <PagedList
+        key={query}
+        query={institutions}
+        skeletonRowHeight={48}
+        paddingBottom={paddingBottom}
+        renderItem={renderInstitution}
+        header={
+          <ButtonRow>
+            <Button
+              compact
+              icon={Plus}
+              label={t('institutions.add')}
+              aria-label={t('form.addTitle')}
+              onPress={() => navigation.navigate('InstitutionForm')}
+            />
+            <Button
+              compact
+              variant="secondary"
+              icon={FileUp}
+              label={t('institutions.import')}
+              onPress={() => navigation.navigate('ImportInstitutions')}
+            />
+          </ButtonRow>
+        }
+        emptyState={
+          <EmptyState
+            icon={query ? SearchX : Landmark}
+            tone={query ? 'neutral' : 'success'}
+            title={t(`institutions.${query ? 'noMatch' : 'empty'}.title`)}
+            message={t(`institutions.${query ? 'noMatch' : 'empty'}.message`)}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.gutter },
+});

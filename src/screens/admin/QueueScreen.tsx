@@ -1,5 +1,101 @@
-import { Screen } from '../../components';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  Screen,
+  SearchField,
+  TabHeader,
+  Touchable,
+} from '../../components';
+import { useSignedInUser } from '../../hooks/useSession';
+import { useFormatters } from '../../i18n';
+import type { TabScreenProps } from '../../navigation/types';
+import { useGetQueueCountsQuery } from '../../redux/api';
+import { spacing } from '../../themes';
+import { queueStatuses, type QueueStatus } from './queue/queue-tabs';
+import { QueueList } from './queue/QueueList';
+import { QueueTabBar } from './queue/QueueTabBar';
+import { useCurrentTime } from './useCurrentTime';
+import { useSearchQuery } from './useSearchQuery';
 
-export function QueueScreen() {
-  return <Screen />;
+const Tab = createBottomTabNavigator<Record<QueueStatus, undefined>>();
+
+export function QueueScreen({ navigation }: TabScreenProps<'Queue'>) {
+  const { t } = useTranslation(['admin', 'home']);
+  const { fullName } = useSignedInUser();
+  const { formatLongDuration } = useFormatters();
+  const currentTime = useCurrentTime();
+  const { data: counts } = useGetQueueCountsQuery();
+  const { query, clearSearch, searchFieldProps } = useSearchQuery();
+
+  const subtitle = counts?.oldestPendingAt
+    ? t('queue.oldest', {
+        duration: formatLongDuration(
+          currentTime - Date.parse(counts.oldestPendingAt),
+        ),
+      })
+    : t('home:greeting', { name: fullName.split(' ')[0] });
+
+  function renderTabBar({
+    state,
+    navigation: tabNavigation,
+  }: BottomTabBarProps) {
+    return (
+      <View>
+        <QueueTabBar
+          counts={counts}
+          selectedStatus={query ? undefined : state.routeNames[state.index]}
+          onSelect={status => {
+            clearSearch();
+            tabNavigation.navigate(status);
+          }}
+        />
+        <SearchField
+          label={t('queue.search')}
+          {...searchFieldProps}
+          style={styles.search}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <TabHeader
+          title={t('queue.title')}
+          subtitle={subtitle}
+          right={
+            <Touchable
+              role="button"
+              aria-label={t('home:openProfile')}
+              onPress={() => navigation.navigate('Profile')}
+            >
+              <Avatar name={fullName} />
+            </Touchable>
+          }
+        />
+      }
+    >
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+      >
+        {queueStatuses.map(status => (
+          <Tab.Screen key={status} name={status}>
+            {() => <QueueList status={status} query={query} />}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { marginTop: spacing.md, marginHorizontal: spacing.gutter },
+});

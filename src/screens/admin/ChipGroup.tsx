@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip, Typography } from '../../components';
+import { spacing } from '../../themes';
+
+interface ChipGroupProps<Value> {
+  label: string;
+  values: readonly Value[];
+  selectedValue: Value | undefined;
+  getLabel: (value: Value) => string;
+  onSelect: (value: Value) => void;
+}
+
+/** A labelled set of exclusive chips that wraps, so that every choice is visible. */
+export function ChipGroup<Value extends string>({
+  label,
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: ChipGroupProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <Typography variant="label">{label}</Typography>
+      <View style={styles.chips}>
+        {values.map(value => (
+          <Chip
+            key={value}
+            label={getLabel(value)}
+            selected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingTop: 2,
+  },
+});

@@ -1,0 +1,129 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { ErrorState, Skeleton, SkeletonGroup } from '../../components';
+import { StaleDataBanner } from '../../components/request';
+import { useErrorText } from '../../hooks/useErrorText';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { radii, spacing, useTheme } from '../../themes';
+
+const SKELETON_ROW_COUNT = 6;
+
+/** The part of an infinite query's result that the list needs. */
+interface PagedQuery<Item> {
+  currentData?: { pages: { items: Item[] }[] };
+  error?: unknown;
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => PromiseLike<unknown>;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  /** Scrolls with the list, and is also shown while the list is empty. */
+  header?: ReactElement;
+  skeletonRowHeight: number;
+  paddingBottom: number;
+  /** Refetches whatever else a pull should refresh. */
+  onRefresh?: () => void;
+}
+
+/** A virtualized list with its loading, empty, error, offline and refreshing states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  header,
+  skeletonRowHeight,
+  paddingBottom,
+  onRefresh,
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { getErrorText } = useErrorText();
+  const { currentData, error } = query;
+  const items = useMemo(
+    () => currentData?.pages.flatMap(page => page.items),
+    [currentData],
+  );
+
+  function refresh() {
+    onRefresh?.();
+    return query.refetch();
+  }
+  const refreshControlProps = usePullToRefresh(refresh);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !error) {
+      query.fetchNextPage();
+    }
+  }
+
+  function renderPlaceholder() {
+    if (items) {
+      return emptyState;
+    }
+    return error ? (
+      <ErrorState message={getErrorText(error)} onRetry={refresh} />
+    ) : (
+      <SkeletonGroup style={styles.skeleton}>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <Skeleton
+            key={index}
+            height={skeletonRowHeight}
+            radius={radii.card}
+          />
+        ))}
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <>
+      {items && <StaleDataBanner error={error} onRetry={refresh} />}
+      <FlashList
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={
+          header ? <View style={styles.row}>{header}</View> : null
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={
+          query.isFetchingNextPage ? (
+            <ActivityIndicator
+              aria-label={t('loading')}
+              color={colors.secondaryText}
+            />
+          ) : null
+        }
+        onEndReached={loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<RefreshControl {...refreshControlProps} />}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.gutter,
+          paddingBottom,
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md },
+  skeleton: { gap: spacing.md, paddingTop: spacing.md },
+});

@@ -1,0 +1,61 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { Banner, Card, Typography } from '../../../components';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { toApiError } from '../../../services/api/api-error';
+import type { RowError } from '../../../types/api';
+import { institutionCategories } from '../institutions/institution-schema';
+
+export function ImportRefusal({ error }: { error: unknown }) {
+  const { t } = useTranslation('admin');
+  const { getErrorText, getFieldErrorText } = useErrorText();
+  const { code: errorCode, rowErrors = [] } = toApiError(error);
+
+  function describeRowError({ column, code }: RowError): string {
+    if (code === 'required') {
+      return t('import.rowErrors.required', { column });
+    }
+    if (code === 'duplicate') {
+      return t('import.rowErrors.duplicate');
+    }
+    if (code === 'invalid' && column === 'category') {
+      return t('import.rowErrors.category', {
+        categories: institutionCategories.join(', '),
+      });
+    }
+    if (code === 'invalid' && column === 'email') {
+      return t('form.emailInvalid');
+    }
+    return code === 'too_many'
+      ? t('import.rowErrors.tooManyCells')
+      : getFieldErrorText(code);
+  }
+
+  const isFileRefused =
+    errorCode.startsWith('import_') || errorCode.startsWith('file_');
+
+  return (
+    <>
+      <Banner icon={CircleAlert} tone="danger" message={getErrorText(error)} />
+      {isFileRefused && (
+        <Typography color="secondary">{t('import.correctFile')}</Typography>
+      )}
+      {rowErrors.map((rowError, index) => (
+        <Card key={index} stripe="danger">
+          <Typography variant="caption" color="secondary">
+            {t('import.rowErrors.position', {
+              row: rowError.row,
+              column: rowError.column,
+            })}
+          </Typography>
+          {rowError.value ? (
+            <Typography variant="medium">{rowError.value}</Typography>
+          ) : null}
+          <Typography variant="caption" color="danger">
+            {describeRowError(rowError)}
+          </Typography>
+        </Card>
+      ))}
+    </>
+  );
+}

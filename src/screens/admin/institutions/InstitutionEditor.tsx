@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  FieldMessage,
+  Screen,
+  StackHeader,
+  useToast,
+} from '../../../components';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { institutionApi } from '../../../redux/api';
+import type { AdminInstitution } from '../../../types/api';
+import { DiscardGuard } from '../DiscardGuard';
+import { ActivationButton } from './ActivationButton';
+import { InstitutionFields } from './InstitutionFields';
+import { MisdirectedNoticesBanner } from './MisdirectedNoticesBanner';
+import { RevokeNoticesDialog } from './RevokeNoticesDialog';
+import { useInstitutionForm } from './useInstitutionForm';
+
+/** Adds an institution when `institution` is undefined. */
+export function InstitutionEditor({
+  institution,
+}: {
+  institution?: AdminInstitution;
+}) {
+  const { t } = useTranslation(['admin', 'common']);
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { getErrorText } = useErrorText();
+  const [countMisdirectedNotices] =
+    institutionApi.useLazyCountMisdirectedNoticesQuery();
+  const [revocation, setRevocation] = useState<{
+    institution: AdminInstitution;
+    noticeCount: number;
+  }>();
+  const [isFinished, setIsFinished] = useState(false);
+
+  async function finishSaving(saved: AdminInstitution) {
+    showToast(t('form.saved', { name: saved.name }));
+    if (!institution || institution.email === saved.email) {
+      setIsFinished(true);
+      return;
+    }
+    // After a failed count the screen stays open, and its banner offers a retry.
+    const { data, isError } = await countMisdirectedNotices(saved.id);
+    if (!isError && data?.noticeCount) {
+      setRevocation({ institution: saved, noticeCount: data.noticeCount });
+    } else {
+      setIsFinished(!isError);
+    }
+  }
+
+  const institutionForm = useInstitutionForm(institution, finishSaving);
+  const { isDirty, isSubmitting, saveError, saveInstitution } = institutionForm;
+
+  // An effect, so that the guard has been lifted before the screen is left.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t(institution ? 'form.editTitle' : 'form.addTitle')}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <>
+          {saveError ? (
+            <FieldMessage message={getErrorText(saveError)} />
+          ) : null}
+          <Button
+            label={t('common:actions.save')}
+            loading={isSubmitting}
+            onPress={saveInstitution}
+          />
+        </>
+      }
+    >
+      {institution?.active === false && (
+        <Banner
+          icon={CircleOff}
+          tone="neutral"
+          message={t('activation.banner')}
+        />
+      )}
+      {institution && <MisdirectedNoticesBanner institution={institution} />}
+      <InstitutionFields {...institutionForm} />
+      {institution && <ActivationButton institution={institution} />}
+      <DiscardGuard
+        hasUnsavedText={isDirty && !isFinished}
+        message={t('form.discard')}
+      />
+      {revocation && !isFinished && (
+        <RevokeNoticesDialog
+          {...revocation}
+          onClose={() => setIsFinished(true)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FieldMessage, FormTextField } from '../../../components';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { spacing } from '../../../themes';
+import type { FieldErrorCode } from '../../../types/api';
+import { ChipGroup } from '../ChipGroup';
+import {
+  institutionCategories,
+  MAX_REFERENCE_LABEL_LENGTH,
+} from './institution-schema';
+import { useInstitutionForm } from './useInstitutionForm';
+
+export function InstitutionFields({
+  form,
+  saveInstitution,
+}: ReturnType<typeof useInstitutionForm>) {
+  const { t } = useTranslation(['admin', 'request']);
+  const { getFieldErrorText } = useErrorText();
+  const { control, setFocus } = form;
+  const category = useController({ control, name: 'category' });
+  const createTranslator =
+    (textsByCode: Partial<Record<string, string>>) => (code: string) =>
+      textsByCode[code] ?? getFieldErrorText(code as FieldErrorCode);
+
+  return (
+    <View style={styles.fields}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        translateError={createTranslator({
+          required: t('form.nameRequired'),
+          duplicate: t('form.nameDuplicate'),
+        })}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <View>
+        <ChipGroup
+          label={t('form.category')}
+          values={institutionCategories}
+          selectedValue={category.field.value}
+          getLabel={value => t(`request:category.${value}`)}
+          onSelect={category.field.onChange}
+        />
+        {category.fieldState.error && (
+          <FieldMessage message={t('form.categoryRequired')} />
+        )}
+      </View>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('form.email')}
+        hint={t('form.emailHint')}
+        translateError={() => t('form.emailInvalid')}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        inputMode="email"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('referenceLabel')}
+      />
+      <FormTextField
+        control={control}
+        name="referenceLabel"
+        optional
+        label={t('form.referenceLabel')}
+        hint={t('form.referenceLabelHint')}
+        characterLimit={MAX_REFERENCE_LABEL_LENGTH}
+        translateError={createTranslator({})}
+        autoComplete="off"
+        returnKeyType="done"
+        onSubmitEditing={saveInstitution}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});

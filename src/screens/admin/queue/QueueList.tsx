@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { Banner, EmptyState } from '../../../components';
+import { statusAppearances } from '../../../components/request';
+import { useTabBarInset } from '../../../navigation/useTabBarInset';
+import {
+  useGetQueueCountsQuery,
+  useListQueueInfiniteQuery,
+} from '../../../redux/api';
+import { PagedList } from '../PagedList';
+import { useCurrentTime } from '../useCurrentTime';
+import type { QueueStatus } from './queue-tabs';
+import { QueueRow } from './QueueRow';
+
+interface QueueListProps {
+  status: QueueStatus;
+  /** Replaces the tab's requests with the matches in every status. */
+  query: string | undefined;
+}
+
+export function QueueList({ status, query }: QueueListProps) {
+  const { t } = useTranslation('admin');
+  const navigation = useNavigation();
+  const currentTime = useCurrentTime();
+  const paddingBottom = useTabBarInset();
+  const queue = useListQueueInfiniteQuery(query ? { query } : { status });
+  const { data: counts, refetch: refetchCounts } = useGetQueueCountsQuery();
+
+  return (
+    <PagedList
+      key={query}
+      query={queue}
+      onRefresh={refetchCounts}
+      skeletonRowHeight={74}
+      paddingBottom={paddingBottom}
+      header={
+        counts?.failedEmails && !query ? (
+          <Banner
+            icon={MailWarning}
+            tone="danger"
+            message={t('queue.failedEmails', { count: counts.failedEmails })}
+            onPress={() => navigation.navigate('FailedEmails')}
+          />
+        ) : undefined
+      }
+      renderItem={item => (
+        <QueueRow
+          item={item}
+          currentTime={currentTime}
+          showsStatus={query !== undefined}
+        />
+      )}
+      emptyState={
+        query ? (
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title={t('queue.noMatch.title')}
+            message={t('queue.noMatch.message')}
+          />
+        ) : (
+          <EmptyState
+            icon={
+              status === 'pending'
+                ? statusAppearances.approved.icon
+                : statusAppearances[status].icon
+            }
+            tone={status === 'pending' ? 'success' : 'neutral'}
+            title={t(`queue.empty.${status}.title`)}
+            message={t(`queue.empty.${status}.message`)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Badge, Card, Typography } from '../../../components';
+import {
+  statusAppearances,
+  type Appearance,
+} from '../../../components/request';
+import { useSignedInUser } from '../../../hooks/useSession';
+import { useFormatters } from '../../../i18n';
+import { spacing } from '../../../themes';
+import type { QueueItem } from '../../../types/api';
+import { getWaitingTime } from './waiting-time';
+
+interface QueueRowProps {
+  item: QueueItem;
+  currentTime: number;
+  /** Set among search results, where no tab states the status. */
+  showsStatus: boolean;
+}
+
+export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
+  const { t } = useTranslation(['admin', 'request']);
+  const navigation = useNavigation();
+  const { id: adminId } = useSignedInUser();
+  const { formatDateTime, formatDuration, formatLongDuration } =
+    useFormatters();
+  const { status, requesterName, assignedAdminId, assignedAdminName } = item;
+  const waitingTime = getWaitingTime(item, currentTime);
+  const appearance = statusAppearances[status];
+  const facts = [
+    formatDateTime(item.submittedAt),
+    t('request:institutionCount', { count: item.institutionCount }),
+    ...(showsStatus ? [item.referenceCode] : []),
+  ];
+
+  const badges: (Appearance & { label: string })[] = [];
+  if (showsStatus) {
+    badges.push({ label: t(`request:status.${status}`), ...appearance });
+  }
+  if (waitingTime?.isOverdue) {
+    badges.push({
+      label: t('queue.overdue'),
+      icon: ClockAlert,
+      tone: 'danger',
+    });
+  }
+  if (item.version > 1) {
+    badges.push({
+      label: t('queue.resubmitted'),
+      icon: RotateCcw,
+      tone: 'info',
+    });
+  }
+  if (status === 'in_review') {
+    const isMine = assignedAdminId === adminId;
+    badges.push({
+      label: isMine
+        ? t('queue.assignedToMe')
+        : t('queue.assignedTo', { name: assignedAdminName }),
+      icon: UserRound,
+      tone: isMine ? 'success' : 'neutral',
+    });
+  }
+  if (item.userId === adminId) {
+    badges.push({
+      label: t('queue.ownRequest'),
+      icon: UserRound,
+      tone: 'neutral',
+    });
+  }
+
+  const spokenParts = [
+    requesterName,
+    ...facts,
+    ...(waitingTime
+      ? [
+          t('queue.waiting', {
+            duration: formatLongDuration(waitingTime.durationMs),
+          }),
+        ]
+      : []),
+    ...badges.map(badge => badge.label),
+  ];
+
+  return (
+    <Card
+      stripe={waitingTime?.isOverdue ? 'danger' : appearance.tone}
+      label={spokenParts.join(', ')}
+      onPress={() =>
+        navigation.navigate('ReviewRequest', { requestId: item.id })
+      }
+      style={styles.card}
+    >
+      <Avatar name={requesterName} size={42} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Typography variant="strong" numberOfLines={2} style={styles.text}>
+            {requesterName}
+          </Typography>
+          {waitingTime && (
+            <Typography
+              variant="captionMedium"
+              color={waitingTime.isOverdue ? 'danger' : 'secondary'}
+            >
+              {formatDuration(waitingTime.durationMs)}
+            </Typography>
+          )}
+        </View>
+        <Typography variant="caption" color="secondary">
+          {facts.join(' · ')}
+        </Typography>
+        {badges.length > 0 && (
+          <View style={styles.badges}>
+            {badges.map(badge => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 6 },
+});

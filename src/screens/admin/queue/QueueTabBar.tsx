@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable, Typography } from '../../../components';
+import { useFormatters } from '../../../i18n';
+import { radii, spacing, useTheme } from '../../../themes';
+import type { QueueCounts } from '../../../types/api';
+import {
+  countKeysByStatus,
+  queueStatuses,
+  type QueueStatus,
+} from './queue-tabs';
+
+const MAX_FONT_SCALE = 1.2;
+
+interface QueueTabBarProps {
+  counts: QueueCounts | undefined;
+  /** Undefined during a search, which covers every status. */
+  selectedStatus: string | undefined;
+  onSelect: (status: QueueStatus) => void;
+}
+
+export function QueueTabBar({
+  counts,
+  selectedStatus,
+  onSelect,
+}: QueueTabBarProps) {
+  const { t } = useTranslation('admin');
+  const { colors } = useTheme();
+  const { formatNumber } = useFormatters();
+
+  function renderTab(status: QueueStatus) {
+    const isSelected = status === selectedStatus;
+    const color = isSelected ? 'primary' : 'secondary';
+    const label = t(`queue.tabs.${status}`);
+    const countText = counts && formatNumber(counts[countKeysByStatus[status]]);
+    return (
+      <Touchable
+        key={status}
+        role="tab"
+        aria-label={countText ? `${label}, ${countText}` : label}
+        aria-selected={isSelected}
+        haptic
+        onPress={() => onSelect(status)}
+        style={styles.tab}
+      >
+        <Typography
+          variant="heading"
+          role="none"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {countText ?? '–'}
+        </Typography>
+        <Typography
+          variant="captionMedium"
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {label}
+        </Typography>
+        {isSelected && (
+          <View
+            style={[styles.indicator, { backgroundColor: colors.accent }]}
+          />
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { borderColor: colors.border }]}>
+      {queueStatuses.map(renderTab)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.sm,
+    borderBottomWidth: 1,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingBottom: spacing.sm,
+    paddingHorizontal: 2,
+  },
+  indicator: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    borderRadius: radii.full,
+  },
+});

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card, Typography } from '../../../components';
+import { useAddressText } from '../../../hooks/useAddressText';
+import { useFormatters } from '../../../i18n';
+import { fonts, spacing, useTheme } from '../../../themes';
+import type { RequestDetail } from '../../../types/api';
+import { markChangedLines } from './request-changes';
+
+const MIN_COLUMN_WIDTH = 128;
+
+/** Both addresses side by side, or stacked when large text leaves too little room. */
+export function AddressComparison({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('admin');
+  const { tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { formatDate } = useFormatters();
+  const { listAddressLines } = useAddressText();
+  const currentLines = listAddressLines(request.currentAddress);
+  const newLines = markChangedLines(
+    currentLines,
+    listAddressLines(request.newAddress),
+  );
+  const newCaption = t('review.newAddress', {
+    date: formatDate(request.effectiveDate),
+  });
+  const columnStyle = [
+    styles.column,
+    { flexBasis: MIN_COLUMN_WIDTH * fontScale },
+  ];
+
+  return (
+    <View style={styles.columns}>
+      <Card style={columnStyle}>
+        <View accessible>
+          <Typography variant="caption" color="secondary">
+            {t('review.currentAddress')}
+          </Typography>
+          {currentLines.map((text, index) => (
+            <Typography key={index}>{text}</Typography>
+          ))}
+        </View>
+      </Card>
+      <Card style={columnStyle}>
+        <View
+          accessible
+          role="group"
+          aria-label={[
+            newCaption,
+            ...newLines.map(({ text, isChanged }) =>
+              isChanged ? t('review.changedLine', { text }) : text,
+            ),
+          ].join('. ')}
+        >
+          <Typography variant="caption" color="secondary">
+            {newCaption}
+          </Typography>
+          {newLines.map(({ text, isChanged }, index) => (
+            <Typography
+              key={index}
+              color={isChanged ? 'success' : 'primary'}
+              style={
+                isChanged && [
+                  styles.changedLine,
+                  { backgroundColor: tones.success.fill },
+                ]
+              }
+            >
+              {text}
+            </Typography>
+          ))}
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
+  changedLine: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginLeft: -3,
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    fontFamily: fonts.bold,
+  },
+});

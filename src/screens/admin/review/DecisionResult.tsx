@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  IconDisc,
+  Screen,
+  StackHeader,
+  SuccessMark,
+  Typography,
+} from '../../../components';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { spacing } from '../../../themes';
+import type { RequestDetail } from '../../../types/api';
+import { NextRequestButton } from './NextRequestButton';
+import { ReviewInstitutions } from './ReviewInstitutions';
+
+/** Confirms the admin's decision. After an approval it follows each email's delivery. */
+export function DecisionResult({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('admin');
+  const navigation = useNavigation();
+  const decision = request.status === 'approved' ? 'approved' : 'rejected';
+  const title = t(`result.${decision}.title`);
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      header={
+        <StackHeader title={request.referenceCode} onBack={navigation.goBack} />
+      }
+      footer={<NextRequestButton />}
+      contentStyle={styles.content}
+    >
+      <View style={styles.summary}>
+        {decision === 'approved' ? (
+          <SuccessMark size={112} />
+        ) : (
+          <IconDisc icon={MessageSquareText} tone="info" size={96} />
+        )}
+        <Typography variant="title" align="center" style={styles.title}>
+          {title}
+        </Typography>
+        <Typography color="secondary" align="center">
+          {t(`result.${decision}.message`, { name: request.requesterName })}
+        </Typography>
+      </View>
+      {decision === 'approved' ? (
+        <ReviewInstitutions request={request} />
+      ) : (
+        <Card stripe="danger">
+          <Typography>{request.adminNote}</Typography>
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  summary: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
+  title: { paddingTop: spacing.md },
+});

@@ -1,0 +1,166 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  BottomSheet,
+  Button,
+  Checkbox,
+  FieldMessage,
+  TextField,
+} from '../../../components';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { useRejectRequestMutation } from '../../../redux/api';
+import type {
+  FieldErrorCode,
+  RejectReason,
+  RequestDetail,
+} from '../../../types/api';
+import {
+  findFieldError,
+  MAX_MESSAGE_LENGTH,
+  MIN_REJECT_NOTE_LENGTH,
+  rejectNoteSchema,
+} from '../../../utils/schemas';
+import { ChipGroup } from '../ChipGroup';
+import { DiscardGuard } from '../DiscardGuard';
+import {
+  commonNotes,
+  insertCommonText,
+  reasonsByCommonNote,
+  type CommonNote,
+} from './common-notes';
+
+const OTHER_REASONS: RejectReason[] = [
+  'invalid_document',
+  'address_mismatch',
+  'other',
+];
+
+interface RejectSheetProps {
+  request: RequestDetail;
+  visible: boolean;
+  onClose: () => void;
+  onRejected: () => void;
+}
+
+/** Stays mounted while it is closed, so that the note survives until the screen is left. */
+export function RejectSheet({
+  request,
+  visible,
+  onClose,
+  onRejected,
+}: RejectSheetProps) {
+  const { t } = useTranslation('admin');
+  const { getErrorText, getFieldErrorText } = useErrorText();
+  const [rejectRequest, { error, isLoading, reset }] =
+    useRejectRequestMutation();
+  const [note, setNote] = useState('');
+  const [rejectReason, setRejectReason] = useState<RejectReason>('other');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const noteError = findFieldError(rejectNoteSchema, note);
+  const needsMoreInfo = rejectReason === 'needs_more_info';
+  const getCommonText = (key: CommonNote) =>
+    t(`reject.commonNotes.${key}.text`);
+
+  function selectCommonNote(key: CommonNote) {
+    setNote(
+      insertCommonText(
+        note,
+        getCommonText(key),
+        commonNotes.map(getCommonText),
+      ),
+    );
+    setRejectReason(reasonsByCommonNote[key]);
+  }
+
+  function describeNoteError(code: FieldErrorCode) {
+    return code === 'required' || code === 'too_short'
+      ? t('reject.noteTooShort', { minLength: MIN_REJECT_NOTE_LENGTH })
+      : getFieldErrorText(code);
+  }
+
+  function closeSheet() {
+    setHasSubmitted(false);
+    reset();
+    onClose();
+  }
+
+  async function submitRejection() {
+    setHasSubmitted(true);
+    if (noteError) {
+      return;
+    }
+    const { data } = await rejectRequest({
+      id: request.id,
+      expectedVersion: request.version,
+      note,
+      rejectReason,
+    });
+    if (data) {
+      onRejected();
+    }
+  }
+
+  return (
+    <>
+      <DiscardGuard
+        hasUnsavedText={note.trim() !== ''}
+        message={t('reject.discard')}
+      />
+      <BottomSheet
+        visible={visible}
+        onClose={closeSheet}
+        title={t('reject.title')}
+        footer={
+          <>
+            {error && <FieldMessage message={getErrorText(error)} />}
+            <Button
+              variant="danger"
+              label={t('reject.confirm')}
+              loading={isLoading}
+              onPress={submitRejection}
+            />
+          </>
+        }
+      >
+        <ChipGroup
+          label={t('reject.commonNotesLabel')}
+          values={commonNotes}
+          selectedValue={commonNotes.find(key =>
+            note.includes(getCommonText(key)),
+          )}
+          getLabel={key => t(`reject.commonNotes.${key}.label`)}
+          onSelect={selectCommonNote}
+        />
+        <TextField
+          multiline
+          label={t('reject.note', { name: request.requesterName })}
+          value={note}
+          onChangeText={setNote}
+          characterLimit={MAX_MESSAGE_LENGTH}
+          error={
+            hasSubmitted && noteError ? describeNoteError(noteError) : undefined
+          }
+        />
+        <View>
+          <Checkbox
+            label={t('reject.reasons.needs_more_info')}
+            checked={needsMoreInfo}
+            onChange={isChecked =>
+              setRejectReason(isChecked ? 'needs_more_info' : 'other')
+            }
+          />
+          {!needsMoreInfo && (
+            <ChipGroup
+              label={t('reject.reasonLabel')}
+              values={OTHER_REASONS}
+              selectedValue={rejectReason}
+              getLabel={reason => t(`reject.reasons.${reason}`)}
+              onSelect={setRejectReason}
+            />
+          )}
+        </View>
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Typography } from '../../../components';
+import { useAddressText } from '../../../hooks/useAddressText';
+import { useFormatters } from '../../../i18n';
+import { spacing } from '../../../themes';
+import type { RequestDetail, RequestVersion } from '../../../types/api';
+import { listVersionChanges, type VersionChange } from './request-changes';
+
+interface ResubmissionCardProps {
+  request: RequestDetail;
+  previousVersion: RequestVersion;
+}
+
+export function ResubmissionCard({
+  request,
+  previousVersion,
+}: ResubmissionCardProps) {
+  const { t } = useTranslation('admin');
+  const { formatDate } = useFormatters();
+  const { listAddressLines } = useAddressText();
+  const changes = listVersionChanges(previousVersion, request);
+
+  function describeChange(change: VersionChange): string {
+    switch (change.kind) {
+      case 'name':
+        return t('changes.name', { value: change.previousValue });
+      case 'effectiveDate':
+        return t('changes.effectiveDate', {
+          value: formatDate(change.previousValue),
+        });
+      case 'currentAddress':
+      case 'newAddress':
+        return t(`changes.${change.kind}`, {
+          value: listAddressLines(change.previousAddress).join(', '),
+        });
+      case 'documentsAdded':
+        return t('changes.documentsAdded', {
+          count: change.ids.length,
+          value: request.documents
+            .filter(({ id }) => change.ids.includes(id))
+            .map(({ fileName }) => fileName)
+            .join(', '),
+        });
+      case 'documentsRemoved':
+        return t('changes.documentsRemoved', { count: change.ids.length });
+      case 'institutionsAdded':
+      case 'institutionsRemoved':
+        return t(`changes.${change.kind}`, {
+          value: request.institutions
+            .filter(({ id }) => change.ids.includes(id))
+            .map(({ name }) => name)
+            .join(', '),
+        });
+      default:
+        return t(`changes.${change.kind}`);
+    }
+  }
+
+  return (
+    <Card stripe="info" style={styles.card}>
+      {previousVersion.adminNote ? (
+        <View>
+          <Typography variant="caption" color="secondary">
+            {t('review.earlierNote', { version: previousVersion.version })}
+          </Typography>
+          <Typography selectable>{previousVersion.adminNote}</Typography>
+        </View>
+      ) : null}
+      <View>
+        <Typography variant="caption" color="secondary">
+          {t('changes.title')}
+        </Typography>
+        {changes.length === 0 && (
+          <Typography color="warning">{t('changes.none')}</Typography>
+        )}
+        {changes.map(change => (
+          <View key={change.kind} style={styles.change}>
+            <Typography aria-hidden color="info">
+              •
+            </Typography>
+            <Typography style={styles.changeText}>
+              {describeChange(change)}
+            </Typography>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  change: { flexDirection: 'row', gap: spacing.sm },
+  changeText: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Card, Typography } from '../../../components';
+import { DeliveryRow, InstitutionRow } from '../../../components/request';
+import { spacing } from '../../../themes';
+import type { Institution, RequestDetail } from '../../../types/api';
+import { FailedEmailActions } from '../emails/FailedEmailActions';
+import { listCurrentInstitutions } from './review-state';
+
+export function ReviewInstitutions({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation(['admin', 'request']);
+
+  function renderInstitution(institution: Institution) {
+    const notification = request.notifications.find(
+      ({ institutionId }) => institutionId === institution.id,
+    );
+    const reference = request.customerReferences?.[institution.id];
+    const referenceText =
+      reference &&
+      `${institution.referenceLabel ?? t('review.customerReference')}: ${reference}`;
+
+    if (!notification) {
+      return (
+        <InstitutionRow
+          key={institution.id}
+          institution={institution}
+          detail={referenceText}
+          badge={
+            !institution.active && (
+              <Badge
+                label={t('institutions.deactivated')}
+                icon={CircleOff}
+                tone="neutral"
+              />
+            )
+          }
+        />
+      );
+    }
+    const notes = [
+      referenceText,
+      notification.institutionNote &&
+        t('request:advice.note', { note: notification.institutionNote }),
+    ].filter(Boolean);
+    return (
+      <View key={institution.id} style={styles.delivery}>
+        <DeliveryRow institution={institution} notification={notification} />
+        {notes.length > 0 && (
+          <Typography
+            variant="caption"
+            color="secondary"
+            selectable
+            style={styles.notes}
+          >
+            {notes.join('\n')}
+          </Typography>
+        )}
+        {notification.status === 'failed' &&
+          !request.review?.requesterDeleted && (
+            <Card>
+              <FailedEmailActions
+                notification={notification}
+                institutionName={institution.name}
+              />
+            </Card>
+          )}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.list}>
+      {listCurrentInstitutions(request).map(renderInstitution)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  delivery: { gap: spacing.xs },
+  // Aligns with the text beside the row's icon.
+  notes: { paddingLeft: 52 },
+});

@@ -1,0 +1,86 @@
+import type { Address, RequestVersion } from '../../../types/api';
+import { isSameAddress } from '../../../utils/address';
+import { foldCase } from '../../../utils/text';
+
+/** Marks each line of the new address that the current address does not have, ignoring case. */
+export function markChangedLines(currentLines: string[], newLines: string[]) {
+  const currentKeys = new Set(currentLines.map(foldCase));
+  return newLines.map(text => ({
+    text,
+    isChanged: !currentKeys.has(foldCase(text)),
+  }));
+}
+
+export type VersionChange =
+  | { kind: 'name' | 'effectiveDate'; previousValue: string }
+  | { kind: 'currentAddress' | 'newAddress'; previousAddress: Address }
+  | {
+      kind:
+        | 'documentsAdded'
+        | 'documentsRemoved'
+        | 'institutionsAdded'
+        | 'institutionsRemoved';
+      ids: string[];
+    }
+  | { kind: 'customerReferences' | 'userMessage' };
+
+const subtractIds = (ids: string[], otherIds: string[]) =>
+  ids.filter(id => !otherIds.includes(id));
+
+export function listVersionChanges(
+  previous: RequestVersion,
+  current: RequestVersion,
+): VersionChange[] {
+  const changes: VersionChange[] = [];
+  const addIdChange = (
+    kind: Extract<VersionChange, { ids: string[] }>['kind'],
+    ids: string[],
+  ) => {
+    if (ids.length > 0) {
+      changes.push({ kind, ids });
+    }
+  };
+
+  addIdChange(
+    'documentsAdded',
+    subtractIds(current.documentIds, previous.documentIds),
+  );
+  addIdChange(
+    'documentsRemoved',
+    subtractIds(previous.documentIds, current.documentIds),
+  );
+  if (previous.requesterName !== current.requesterName) {
+    changes.push({ kind: 'name', previousValue: previous.requesterName });
+  }
+  for (const kind of ['currentAddress', 'newAddress'] as const) {
+    if (!isSameAddress(previous[kind], current[kind])) {
+      changes.push({ kind, previousAddress: previous[kind] });
+    }
+  }
+  if (previous.effectiveDate !== current.effectiveDate) {
+    changes.push({
+      kind: 'effectiveDate',
+      previousValue: previous.effectiveDate,
+    });
+  }
+  addIdChange(
+    'institutionsAdded',
+    subtractIds(current.institutionIds, previous.institutionIds),
+  );
+  addIdChange(
+    'institutionsRemoved',
+    subtractIds(previous.institutionIds, current.institutionIds),
+  );
+  if (
+    current.institutionIds.some(
+      id =>
+        previous.customerReferences?.[id] !== current.customerReferences?.[id],
+    )
+  ) {
+    changes.push({ kind: 'customerReferences' });
+  }
+  if ((previous.userMessage ?? '') !== (current.userMessage ?? '')) {
+    changes.push({ kind: 'userMessage' });
+  }
+  return changes;
+}

@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { useSignedInUser } from '../../../hooks/useSession';
+import {
+  useGetRequestForReviewQuery,
+  useOpenRequestMutation,
+} from '../../../redux/api';
+import { getReviewState } from './review-state';
+
+/**
+ * Loads a request and opens it, at most once per mount: only the first response
+ * can cause that, so a request that is released later is not claimed again.
+ */
+export function useReview(requestId: string) {
+  const { id: adminId } = useSignedInUser();
+  const [mountedAt] = useState(Date.now);
+  const {
+    currentData: request,
+    error,
+    fulfilledTimeStamp = 0,
+    refetch,
+  } = useGetRequestForReviewQuery(requestId, {
+    refetchOnMountOrArgChange: true,
+  });
+  const [openRequest, opening] = useOpenRequestMutation();
+  const [hasCheckedStatus, setHasCheckedStatus] = useState(false);
+  const state = request && getReviewState(request, adminId);
+  const isFresh = fulfilledTimeStamp >= mountedAt;
+
+  useEffect(() => {
+    if (isFresh && !hasCheckedStatus) {
+      setHasCheckedStatus(true);
+      if (state === 'unassigned') {
+        openRequest(requestId);
+      }
+    }
+  }, [hasCheckedStatus, isFresh, openRequest, requestId, state]);
+
+  return {
+    request,
+    state,
+    error,
+    refetch,
+    startReview: () => openRequest(requestId),
+    isOpening: opening.isLoading || (!hasCheckedStatus && !error),
+    openError: opening.error,
+  };
+}

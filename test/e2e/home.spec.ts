@@ -88,7 +88,7 @@ test('a 401 returns to Welcome and says that the session expired', async ({
   const user = await api.createUser();
   await api.sendRequest(user, 'DELETE', '/sessions/current');
   const { page } = await openApp(user);
-  await expect(page.getByText('You were signed out')).toBeVisible();
+  await expect(page.getByText(/session.*expired/i)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
@@ -100,5 +100,5 @@ test('a session that is revoked while the app is idle returns to Welcome', async
   const { page } = await openApp(user);
   await expect(page.getByText('No requests yet')).toBeVisible();
   await api.sendRequest(user, 'DELETE', '/sessions/current');
-  await expect(page.getByText('You were signed out')).toBeVisible();
+  await expect(page.getByText(/session.*expired/i)).toBeVisible();
 });

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Touchable, Typography } from '../components';
-import { getTextColor, useTheme } from '../themes';
+import { getTextColor, sizes, useTheme } from '../themes';
 import type { TabParamList } from './types';
 
 const icons: Record<keyof TabParamList, LucideIcon> = {
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -167,3 +167,15 @@ test.describe('account deletion', () => {
     );
   });
 });
+
+test('dragging a sheet down closes it', async ({ account }) => {
+  const { mouse } = account.page;
+  await account.openProfileRow('Appearance, System');
+  await account.dialog.getByRole('heading').hover();
+
+  await mouse.down();
+  await mouse.move(195, 830, { steps: 4 });
+  await mouse.up();
+
+  await expect(account.dialog).toBeHidden();
+});

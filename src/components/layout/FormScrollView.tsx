@@ -92,6 +92,7 @@ export function FormScrollView({
           // A hardware keyboard can then scroll content that has no control.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          onContentSizeChange={() => revealField(focusedField.current)}
           scrollEventThrottle={16}
           onScroll={event => {
             scrollOffset.current = event.nativeEvent.contentOffset.y;

@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, useTheme } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
 import { FormScrollView } from '../layout/FormScrollView';
 import { Typography } from '../typography/Typography';
 import { Overlay } from './Overlay';
+import { useDragToClose } from './useDragToClose';
 
 interface BottomSheetProps extends PropsWithChildren {
   visible: boolean;
@@ -19,35 +20,34 @@ interface BottomSheetProps extends PropsWithChildren {
   scrollable?: boolean;
 }
 
-export function BottomSheet({
-  visible,
+function OpenSheet({
   onClose,
   title,
   footer,
   scrollable = true,
   children,
-}: BottomSheetProps) {
+}: Omit<BottomSheetProps, 'visible'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { dragHandlers, translateY } = useDragToClose(onClose);
 
-  if (!visible) {
-    return null;
-  }
   return (
     <Overlay label={title} position="bottom" onClose={onClose}>
-      <View
+      <Animated.View
         style={[
           styles.sheet,
           !scrollable && { height },
           {
             backgroundColor: colors.elevated,
             paddingBottom: insets.bottom + spacing.sm,
+            transform: [{ translateY }],
           },
         ]}
       >
-        <View style={styles.header}>
+        <View style={[styles.handle, { backgroundColor: colors.border }]} />
+        <View {...dragHandlers} style={styles.header}>
           <Typography variant="heading" style={styles.fill}>
             {title}
           </Typography>
@@ -66,9 +66,14 @@ export function BottomSheet({
           <View style={styles.fill}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+      </Animated.View>
     </Overlay>
   );
+}
+
+/** Each opening mounts the sheet afresh, so no drag offset carries over. */
+export function BottomSheet({ visible, ...sheetProps }: BottomSheetProps) {
+  return visible ? <OpenSheet {...sheetProps} /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -78,10 +83,18 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  handle: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radii.full,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: spacing.md,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,

@@ -14,7 +14,8 @@ interface OverlayProps extends PropsWithChildren {
 /**
  * The modal layer under a dialog or a sheet. It animates in by itself and
  * leaves at once, because iOS drops a modal, picker or share sheet that is
- * presented while another one is still animating out.
+ * presented while another one is still animating out. iOS also presents only one
+ * of two siblings: render a dialog that opens over a sheet among its children.
  */
 export function Overlay({ label, position, onClose, children }: OverlayProps) {
   const { colors } = useTheme();

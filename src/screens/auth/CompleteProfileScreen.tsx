@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, LinkButton, Logo, Screen, Typography } from '../../components';
+import { LinkButton, Logo, Screen, Typography } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../themes';
 import { ProfileFields } from '../profile/ProfileFields';
+import { ProfileSaveButton } from '../profile/ProfileSaveButton';
 import { useProfileForm } from '../profile/useProfileForm';
 
 /** Saving updates the session's user, and the navigator then replaces this route. */
@@ -16,10 +17,9 @@ export function CompleteProfileScreen() {
     <Screen
       contentStyle={styles.content}
       footer={
-        <Button
+        <ProfileSaveButton
           label={t('completeProfile.submit')}
-          loading={profileForm.isSaving}
-          onPress={profileForm.saveProfile}
+          profileForm={profileForm}
         />
       }
     >
@@ -28,7 +28,7 @@ export function CompleteProfileScreen() {
         {t('completeProfile.title')}
       </Typography>
       <Typography color="secondary">{t('completeProfile.message')}</Typography>
-      <ProfileFields {...profileForm} />
+      <ProfileFields profileForm={profileForm} />
       <LinkButton
         label={t('completeProfile.switchAccount')}
         onPress={signOut}

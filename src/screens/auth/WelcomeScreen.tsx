@@ -23,7 +23,7 @@ const NARROW_WINDOW_WIDTH = 360;
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation(['auth', 'profile']);
   const { endReason } = useSession();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const illustrationWidth = Math.min(
     width - 2 * spacing.gutter,
     Math.max(height - RESERVED_HEIGHT, MIN_ILLUSTRATION_HEIGHT) *
@@ -56,7 +56,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
         <View style={styles.illustration}>
           <MovingIllustration width={illustrationWidth} />
         </View>
-        <Typography variant={width < NARROW_WINDOW_WIDTH ? 'title' : 'display'}>
+        <Typography
+          variant={
+            width / fontScale < NARROW_WINDOW_WIDTH ? 'title' : 'display'
+          }
+        >
           {t('welcome.title')}
         </Typography>
         <Typography variant="regular" color="secondary">

@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { ProfileFields } from './ProfileFields';
+import { ProfileSaveButton } from './ProfileSaveButton';
 import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen({
@@ -23,7 +24,7 @@ export function EditProfileScreen({
   const { t } = useTranslation(['profile', 'common']);
   const showToast = useToast();
   const profileForm = useProfileForm();
-  const { form, saveProfile, isSaving, isSaved } = profileForm;
+  const { form, isSaved } = profileForm;
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) =>
@@ -43,14 +44,13 @@ export function EditProfileScreen({
         <StackHeader title={t('details.title')} onBack={navigation.goBack} />
       }
       footer={
-        <Button
+        <ProfileSaveButton
           label={t('common:actions.save')}
-          loading={isSaving}
-          onPress={saveProfile}
+          profileForm={profileForm}
         />
       }
     >
-      <ProfileFields {...profileForm} />
+      <ProfileFields profileForm={profileForm} />
       <FieldMessage tone="neutral" message={t('details.nameChangeNote')} />
       {blockedAction && (
         <Dialog

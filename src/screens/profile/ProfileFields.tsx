@@ -1,38 +1,21 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  Card,
-  FormTextField,
-  IconDisc,
-  Typography,
-} from '../../components';
+import { Card, FormTextField, IconDisc, Typography } from '../../components';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useSignedInUser } from '../../hooks/useSession';
 import { spacing } from '../../themes';
 import type { FieldErrorCode } from '../../types/api';
-import type { useProfileForm } from './useProfileForm';
+import type { ProfileForm } from './useProfileForm';
 
-export function ProfileFields({
-  form,
-  saveProfile,
-  saveError,
-}: ReturnType<typeof useProfileForm>) {
+export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
+  const { form, saveProfile } = profileForm;
   const { t } = useTranslation('profile');
   const { email } = useSignedInUser();
-  const { getErrorText, getFieldErrorText } = useErrorText();
+  const { getFieldErrorText } = useErrorText();
 
   return (
     <View style={styles.fields}>
-      {saveError && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          message={getErrorText(saveError)}
-        />
-      )}
       <FormTextField
         control={form.control}
         name="fullName"

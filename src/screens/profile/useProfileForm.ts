@@ -34,3 +34,5 @@ export function useProfileForm() {
     saveError: toApiError(error).fieldErrors ? undefined : error,
   };
 }
+
+export type ProfileForm = ReturnType<typeof useProfileForm>;

@@ -84,9 +84,9 @@ func TestPreviewFinishedAfterSubmitUpdatesOpenScreens(t *testing.T) {
 	f := startFixture(t)
 	request := f.submitRequest()
 	waitForPreview(f.requester, request.DocumentIDs[0])
-	socket := openEventSocket(f.Server, f.admin)
+	socket := f.admin.OpenEventSocket()
 
 	f.requeuePreview(request.DocumentIDs[0], 0)
 
-	testserver.ExpectEqual(t, "requestId", socket.waitForEvent(oapi.EventTypeRequestChanged).RequestID, &request.ID)
+	testserver.ExpectEqual(t, "requestId", socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, &request.ID)
 }

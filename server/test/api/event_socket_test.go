@@ -11,128 +11,130 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
+const statusSessionEnded websocket.StatusCode = 4401
+
 func TestASocketWithAnInvalidTokenIsClosed(t *testing.T) {
 	f := startFixture(t)
-	socket := dialEventSocket(f.Server)
-	socket.sendToken("not-a-token")
-	testserver.ExpectEqual(t, "close status", socket.waitForClose(), statusSessionEnded)
+	socket := f.CreateAnonymousClient().DialEventSocket()
+	socket.SendToken("not-a-token")
+	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), statusSessionEnded)
 }
 
 func TestASilentSocketIsDroppedWithoutEndingTheSession(t *testing.T) {
 	f := startFixture(t)
-	if status := dialEventSocket(f.Server).waitForClose(); status == statusSessionEnded {
+	if status := f.CreateAnonymousClient().DialEventSocket().WaitForClose(); status == statusSessionEnded {
 		t.Errorf("close status = %d", status)
 	}
 }
 
 func TestAChangeReachesTheOwnerAndAdmins(t *testing.T) {
 	f := startFixture(t)
-	sockets := []eventSocket{openEventSocket(f.Server, f.requester), openEventSocket(f.Server, f.admin)}
+	sockets := []testserver.EventSocket{f.requester.OpenEventSocket(), f.admin.OpenEventSocket()}
 	request := f.submitRequest()
 	for _, socket := range sockets {
-		testserver.ExpectEqual(t, "requestId", *socket.waitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
+		testserver.ExpectEqual(t, "requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
 	}
 }
 
 func TestAChangeDoesNotReachAnotherUser(t *testing.T) {
 	f := startFixture(t)
 	other := f.CreateUser("Sam Reed")
-	socket := openEventSocket(f.Server, other)
+	socket := other.OpenEventSocket()
 	f.submitRequest()
 	ownRequest := other.SubmitRequest(f.bank.ID)
-	testserver.ExpectEqual(t, "first requestId", *socket.waitForEvent(oapi.EventTypeRequestChanged).RequestID, ownRequest.ID)
+	testserver.ExpectEqual(t, "first requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, ownRequest.ID)
 }
 
 func TestAnInstitutionChangeReachesRequesters(t *testing.T) {
 	f := startFixture(t)
-	socket := openEventSocket(f.Server, f.requester)
+	socket := f.requester.OpenEventSocket()
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Active: new(false)})
-	testserver.ExpectEqual(t, "event", socket.waitForEvent(oapi.EventTypeInstitutionsChanged), oapi.Event{Type: oapi.EventTypeInstitutionsChanged})
+	testserver.ExpectEqual(t, "event", socket.WaitForEvent(oapi.EventTypeInstitutionsChanged), oapi.Event{Type: oapi.EventTypeInstitutionsChanged})
 }
 
 func TestAnInstitutionsAnswerIsPushedToTheRequester(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	registerPushToken(f.requester)
-	socket := openEventSocket(f.Server, f.requester)
+	f.requester.RegisterPushToken()
+	socket := f.requester.OpenEventSocket()
 	f.answerNotice(notice.path, "updated", "").ExpectSuccess()
 
 	expected := oapi.Event{Type: oapi.EventTypePush, Kind: new(oapi.PushKindInstitutionResponded), RequestID: &notice.request.ID}
-	testserver.ExpectEqual(t, "push", socket.waitForEvent(oapi.EventTypePush), expected)
+	testserver.ExpectEqual(t, "push", socket.WaitForEvent(oapi.EventTypePush), expected)
 }
 
 func TestAPushCrossesReplicasAndCarriesIdentifiersOnly(t *testing.T) {
 	f := startFixture(t)
-	registerPushToken(f.admin)
-	socket := openEventSocket(f.StartReplica(), f.admin)
+	f.admin.RegisterPushToken()
+	socket := f.admin.ConnectTo(f.StartReplica().URL).OpenEventSocket()
 	request := f.submitRequest()
 
 	expected := oapi.Event{Type: oapi.EventTypePush, Kind: new(oapi.PushKindSubmitted), RequestID: &request.ID}
-	testserver.ExpectEqual(t, "push", socket.waitForEvent(oapi.EventTypePush), expected)
+	testserver.ExpectEqual(t, "push", socket.WaitForEvent(oapi.EventTypePush), expected)
 }
 
 func TestSigningOutClosesOnlyThatSessionsSocket(t *testing.T) {
 	f := startFixture(t)
 	otherDevice := f.SignIn(f.requester.Email)
-	endedSocket, keptSocket := openEventSocket(f.StartReplica(), otherDevice), openEventSocket(f.Server, f.requester)
+	endedSocket, keptSocket := otherDevice.ConnectTo(f.StartReplica().URL).OpenEventSocket(), f.requester.OpenEventSocket()
 	otherDevice.Send(http.MethodDelete, "/sessions/current", nil).ExpectSuccess()
 
-	testserver.ExpectEqual(t, "close status", endedSocket.waitForClose(), statusSessionEnded)
+	testserver.ExpectEqual(t, "close status", endedSocket.WaitForClose(), statusSessionEnded)
 	request := f.submitRequest()
-	testserver.ExpectEqual(t, "requestId", *keptSocket.waitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
+	testserver.ExpectEqual(t, "requestId", *keptSocket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
 }
 
 func TestAccountDeletionClosesTheSocket(t *testing.T) {
 	f := startFixture(t)
-	socket := openEventSocket(f.Server, f.requester)
+	socket := f.requester.OpenEventSocket()
 	f.requester.Send(http.MethodDelete, "/me", nil).ExpectSuccess()
-	testserver.ExpectEqual(t, "close status", socket.waitForClose(), statusSessionEnded)
+	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), statusSessionEnded)
 }
 
 func TestAnExpiredSessionsSocketIsClosed(t *testing.T) {
 	f := startFixture(t)
-	socket := openEventSocket(f.Server, f.requester)
+	socket := f.requester.OpenEventSocket()
 	f.Clock.Advance(30 * 24 * time.Hour)
 	f.SignIn(f.admin.Email).CreateInstitution("Late Bank")
-	testserver.ExpectEqual(t, "close status", socket.waitForClose(), statusSessionEnded)
+	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), statusSessionEnded)
 }
 
 func TestANewAdminsOpenSocketGetsEveryChange(t *testing.T) {
 	f := startFixture(t)
 	promoted := f.CreateUser("Priya Nair")
-	socket := openEventSocket(f.Server, promoted)
+	socket := promoted.OpenEventSocket()
 	testserver.RequireNoError(t, f.Accounts.GrantAdmin(t.Context(), promoted.Email))
-	socket.waitForEvent(oapi.EventTypeUserChanged)
+	socket.WaitForEvent(oapi.EventTypeUserChanged)
 
 	request := f.submitRequest()
-	testserver.ExpectEqual(t, "requestId", *socket.waitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
+	testserver.ExpectEqual(t, "requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
 }
 
 func TestARevokedAdminsOpenSocketGetsOnlyTheirOwnChanges(t *testing.T) {
 	f := startFixture(t)
 	revoked := f.CreateAdmin("Priya Nair")
-	socket := openEventSocket(f.Server, revoked)
+	socket := revoked.OpenEventSocket()
 	testserver.RequireNoError(t, f.Accounts.RevokeAdmin(t.Context(), revoked.Email))
 
 	f.submitRequest()
 	ownRequest := revoked.SubmitRequest(f.bank.ID)
-	testserver.ExpectEqual(t, "first requestId", *socket.waitForEvent(oapi.EventTypeRequestChanged).RequestID, ownRequest.ID)
+	testserver.ExpectEqual(t, "first requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, ownRequest.ID)
 }
 
 func TestALostListenerConnectionMakesClientsReconnect(t *testing.T) {
 	f := startFixture(t)
-	socket := openEventSocket(f.Server, f.requester)
+	socket := f.requester.OpenEventSocket()
 	f.terminateConnections(`query = 'listen "live_events"'`)
-	testserver.ExpectEqual(t, "close status", socket.waitForClose(), websocket.StatusServiceRestart)
+	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), websocket.StatusServiceRestart)
 
-	socket = openEventSocket(f.Server, f.requester)
+	socket = f.requester.OpenEventSocket()
 	request := f.submitRequest()
-	testserver.ExpectEqual(t, "requestId", *socket.waitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
+	testserver.ExpectEqual(t, "requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
 }
 
 func TestShutdownTellsClientsToReconnect(t *testing.T) {
 	f := startFixture(t)
-	socket := openEventSocket(f.Server, f.requester)
+	socket := f.requester.OpenEventSocket()
 	f.Stop()
-	testserver.ExpectEqual(t, "close status", socket.waitForClose(), websocket.StatusServiceRestart)
+	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), websocket.StatusServiceRestart)
 }

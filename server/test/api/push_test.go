@@ -35,7 +35,7 @@ func (f pushFixture) waitForPushes(token string, count int) []push.Payload {
 // expectNoPushOnSubmit submits a request, and waits for a second admin's push to know that all were sent.
 func (f pushFixture) expectNoPushOnSubmit(token string) {
 	f.T.Helper()
-	otherAdminToken := registerPushToken(f.CreateAdmin("Priya Nair"))
+	otherAdminToken := f.CreateAdmin("Priya Nair").RegisterPushToken()
 	f.CreateUser("Sam Reed").SubmitRequest(f.bank.ID)
 	f.waitForPushes(otherAdminToken, 1)
 	testserver.ExpectEqual(f.T, "pushes", f.sender.ListPayloads(token), nil)
@@ -44,7 +44,7 @@ func (f pushFixture) expectNoPushOnSubmit(token string) {
 func TestEveryAdminDeviceGetsAPushOnSubmit(t *testing.T) {
 	f := startPushFixture(t)
 	tokens := []string{
-		registerPushToken(f.admin), registerPushToken(f.SignIn(f.admin.Email)), registerPushToken(f.CreateAdmin("Priya Nair")),
+		f.admin.RegisterPushToken(), f.SignIn(f.admin.Email).RegisterPushToken(), f.CreateAdmin("Priya Nair").RegisterPushToken(),
 	}
 	request := f.submitRequest()
 	for _, token := range tokens {
@@ -54,7 +54,7 @@ func TestEveryAdminDeviceGetsAPushOnSubmit(t *testing.T) {
 
 func TestARejectionAResubmissionAndAnApprovalEachCauseOnePush(t *testing.T) {
 	f := startPushFixture(t)
-	adminToken, requesterToken := registerPushToken(f.admin), registerPushToken(f.requester)
+	adminToken, requesterToken := f.admin.RegisterPushToken(), f.requester.RegisterPushToken()
 	request := f.admin.RejectRequest(f.submitRequest().ID)
 	resubmission := oapi.Resubmission{RequestContent: request.RequestContent, ExpectedVersion: 1}
 	f.requester.Post(testserver.GetRequestPath(request.ID)+"/resubmit", resubmission).ExpectSuccess()
@@ -71,8 +71,8 @@ func TestAFailedPushNeverBlocksAStatusChange(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			f := startPushFixture(t)
 			f.sender.SetMode(mode)
-			adminToken := registerPushToken(f.admin)
-			registerPushToken(f.requester)
+			adminToken := f.admin.RegisterPushToken()
+			f.requester.RegisterPushToken()
 			request := f.submitRequest()
 			f.waitForPushes(adminToken, 1)
 
@@ -84,21 +84,21 @@ func TestAFailedPushNeverBlocksAStatusChange(t *testing.T) {
 
 func TestAPushTokenIsDeletedWithItsSession(t *testing.T) {
 	f := startPushFixture(t)
-	token := registerPushToken(f.admin)
+	token := f.admin.RegisterPushToken()
 	f.admin.Send(http.MethodDelete, "/sessions/current", nil).ExpectSuccess()
 	f.expectNoPushOnSubmit(token)
 }
 
 func TestAnExpiredSessionGetsNoPush(t *testing.T) {
 	f := startPushFixture(t)
-	token := registerPushToken(f.admin)
+	token := f.admin.RegisterPushToken()
 	f.Clock.Advance(30 * 24 * time.Hour)
 	f.expectNoPushOnSubmit(token)
 }
 
 func TestAPushTokenMovesToTheSessionThatRegisteredItLast(t *testing.T) {
 	f := startPushFixture(t)
-	token := registerPushToken(f.admin)
+	token := f.admin.RegisterPushToken()
 	f.requester.Send(http.MethodPut, "/me/push-token", oapi.PushRegistration{Token: token}).ExpectSuccess()
 	f.expectNoPushOnSubmit(token)
 }

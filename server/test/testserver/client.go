@@ -87,14 +87,20 @@ func (c *Client) SendRaw(method, path, contentType string, body io.Reader) Respo
 	httpResponse, err := c.HTTP.Do(request)
 	RequireNoError(c.T, err)
 	defer httpResponse.Body.Close()
-	responseBody, err := io.ReadAll(httpResponse.Body)
-	RequireNoError(c.T, err)
 
-	response := Response{t: c.T, StatusCode: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody}
+	response := ReadResponse(c.T, httpResponse)
 	if err := validateResponse(c.T.Context(), request, response); err != nil {
 		c.T.Errorf("%s %s: the response violates the contract: %v", method, path, err)
 	}
 	return response
+}
+
+// ReadResponse reads the whole body of httpResponse.
+func ReadResponse(t testing.TB, httpResponse *http.Response) Response {
+	t.Helper()
+	body, err := io.ReadAll(httpResponse.Body)
+	RequireNoError(t, err)
+	return Response{t: t, StatusCode: httpResponse.StatusCode, Header: httpResponse.Header, Body: body}
 }
 
 // IsSuccess reports whether the status is 2xx.

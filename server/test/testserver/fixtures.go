@@ -28,6 +28,13 @@ func (s *Server) CreateAnonymousClient() *Client {
 	return &Client{T: s.T, HTTP: s.httpClient, BaseURL: s.URL}
 }
 
+// ConnectTo returns a copy of the client that calls baseURL, such as another replica's.
+func (c *Client) ConnectTo(baseURL string) *Client {
+	client := *c
+	client.BaseURL = baseURL
+	return &client
+}
+
 // SignIn starts a session for email. A new user has no name or phone yet.
 func (s *Server) SignIn(email string) *Client {
 	s.T.Helper()
@@ -83,8 +90,12 @@ func (c *Client) UploadDocument(requestID uuid.UUID, content []byte) oapi.Docume
 func (c *Client) PrepareSubmission(institutionIDs ...uuid.UUID) oapi.Submission {
 	c.T.Helper()
 	requestID := uuid.New()
-	document := c.UploadDocument(requestID, samplefile.PDF(requestID.String()))
-	return oapi.Submission{ID: requestID, RequestContent: oapi.RequestContent{
+	return CreateSubmission(c.UploadDocument(requestID, samplefile.PDF(requestID.String())), institutionIDs...)
+}
+
+// CreateSubmission returns a valid body that submits the draft of document.
+func CreateSubmission(document oapi.Document, institutionIDs ...uuid.UUID) oapi.Submission {
+	return oapi.Submission{ID: document.RequestID, RequestContent: oapi.RequestContent{
 		CurrentAddress: CurrentAddress,
 		NewAddress:     NewAddress,
 		// The upload's time is the server's, so the date is in range wherever the test has set the clock.

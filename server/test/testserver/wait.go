@@ -22,10 +22,16 @@ func CreateWaitContext(t testing.TB) context.Context {
 // WaitUntil polls condition, and fails the test if it does not become true.
 func WaitUntil(t testing.TB, description string, condition func() bool) {
 	t.Helper()
-	ctx := CreateWaitContext(t)
+	WaitUntilWithTimeout(t, description, waitTimeout, condition)
+}
+
+// WaitUntilWithTimeout is WaitUntil for a wait that has its own bound.
+func WaitUntilWithTimeout(t testing.TB, description string, timeout time.Duration, condition func() bool) {
+	t.Helper()
+	deadline := time.After(timeout)
 	for !condition() {
 		select {
-		case <-ctx.Done():
+		case <-deadline:
 			t.Fatalf("timed out waiting until %s", description)
 		case <-time.After(pollInterval):
 		}

@@ -81,11 +81,12 @@ func FetchPage[Item, Key any](params Params, list List[Item, Key]) (Page[Item], 
 	if len(items) <= limit {
 		return Page[Item]{Items: items}, nil
 	}
-	nextCursor, err := encodeCursor(list.GetKey(items[limit-1]))
+	nextCursor, err := EncodeCursor(list.GetKey(items[limit-1]))
 	return Page[Item]{Items: items[:limit], NextCursor: &nextCursor}, err
 }
 
-func encodeCursor[Key any](key Key) (string, error) {
+// EncodeCursor returns the cursor of the page that follows key.
+func EncodeCursor[Key any](key Key) (string, error) {
 	encodedKey, err := json.Marshal(key)
 	return base64.RawURLEncoding.EncodeToString(encodedKey), err
 }

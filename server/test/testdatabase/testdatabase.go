@@ -24,10 +24,10 @@ var (
 	// createTemplate migrates once per process. Copying the result is much faster than migrating again.
 	createTemplate = sync.OnceValue(func() error {
 		ctx := context.Background()
-		if err := execute(ctx, "CREATE DATABASE "+templateName); err != nil {
+		if err := Execute(ctx, "CREATE DATABASE "+templateName); err != nil {
 			return err
 		}
-		database, err := postgres.Open(ctx, getURL(templateName))
+		database, err := postgres.Open(ctx, GetURL(templateName))
 		if err != nil {
 			return err
 		}
@@ -39,7 +39,7 @@ var (
 // RunTests is the TestMain of a package that calls Create. It drops the template afterwards.
 func RunTests(m *testing.M) {
 	m.Run()
-	if err := drop(templateName); err != nil {
+	if err := Drop(templateName); err != nil {
 		fmt.Fprintln(os.Stderr, "drop template database:", err)
 	}
 }
@@ -62,25 +62,26 @@ func CreateEmpty(t testing.TB) string {
 func createFromTemplate(t testing.TB, template string) string {
 	t.Helper()
 	name := generateName()
-	if err := execute(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+template); err != nil {
+	if err := Execute(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+template); err != nil {
 		t.Fatalf("create test database: %v", err)
 	}
 	t.Cleanup(func() {
-		if err := drop(name); err != nil {
+		if err := Drop(name); err != nil {
 			t.Errorf("drop test database: %v", err)
 		}
 	})
-	return getURL(name)
+	return GetURL(name)
 }
 
-func drop(name string) error {
-	return execute(context.Background(), "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
+// Drop drops the database name, if it exists.
+func Drop(name string) error {
+	return Execute(context.Background(), "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
 }
 
 func generateName() string { return "readdress_test_" + strings.ToLower(rand.Text()) }
 
-// getURL returns DATABASE_URL with another database name.
-func getURL(name string) string {
+// GetURL returns DATABASE_URL with another database name.
+func GetURL(name string) string {
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL))
 	if err != nil {
 		panic("DATABASE_URL is not a URL")
@@ -89,8 +90,9 @@ func getURL(name string) string {
 	return serverURL.String()
 }
 
-func execute(ctx context.Context, statement string) error {
-	connection, err := pgx.Connect(ctx, getURL("postgres"))
+// Execute runs statement outside any of the databases that this package creates.
+func Execute(ctx context.Context, statement string) error {
+	connection, err := pgx.Connect(ctx, GetURL("postgres"))
 	if err != nil {
 		return fmt.Errorf("PostgreSQL is unreachable; set DATABASE_URL: %w", err)
 	}

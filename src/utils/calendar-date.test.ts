@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import rangeCases from '../../testdata/effective-dates.json';
 
 /** Jest cannot change the time zone of its own process, so `expression` runs in a child process. */
 function evaluateInTimeZone(timeZone: string, expression: string): unknown {
@@ -28,17 +29,15 @@ describe('toLocalNoon', () => {
 });
 
 describe('getEffectiveDateRange', () => {
-  it.each([
-    ['Pacific/Kiritimati', '2027-01-10T10:30Z', '2026-10-13', '2027-07-10'],
-    ['Pacific/Pago_Pago', '2027-01-10T10:30Z', '2026-10-11', '2027-07-08'],
-    // 23:30 in winter: both bounds fall in summer time.
-    ['Europe/London', '2027-01-10T23:30Z', '2026-10-12', '2027-07-09'],
-  ])('counts local days in %s at %s', (timeZone, now, earliest, latest) => {
-    expect(
-      evaluateInTimeZone(
-        timeZone,
-        `dates.getEffectiveDateRange(new Date('${now}'))`,
-      ),
-    ).toEqual({ earliest, latest });
-  });
+  it.each(rangeCases)(
+    'counts local days in $timeZone at $now',
+    ({ now, timeZone, earliest, latest }) => {
+      expect(
+        evaluateInTimeZone(
+          timeZone,
+          `dates.getEffectiveDateRange(new Date('${now}'))`,
+        ),
+      ).toEqual({ earliest, latest });
+    },
+  );
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { FormTextField } from '../../../components';
 import type { AddressFormat } from '../../../types/api';
 import { MAX_LINE_LENGTH } from '../../../utils/schemas';
@@ -51,7 +52,7 @@ export function AddressLayoutField({
         <FormTextField
           {...textProps}
           label={t(`address.city.${format?.cityLabel ?? 'city'}`)}
-          autoComplete="postal-address-locality"
+          autoComplete={Platform.select({ android: 'postal-address-locality' })}
           textContentType="addressCity"
         />
       );
@@ -73,7 +74,7 @@ export function AddressLayoutField({
         <FormTextField
           {...textProps}
           {...regionProps}
-          autoComplete="postal-address-region"
+          autoComplete={Platform.select({ android: 'postal-address-region' })}
           textContentType="addressState"
         />
       );

@@ -30,7 +30,10 @@ export function InstitutionsStep() {
   const { selected, unavailable, problem } = useSelectedInstitutions();
   const [isValidated, setIsValidated] = useState(false);
 
-  if (institutions === undefined || institutions.length === 0) {
+  if (
+    institutions === undefined ||
+    institutions.length + selected.length === 0
+  ) {
     return (
       <StepScreen>
         <StepHeading />

@@ -1,0 +1,129 @@
+import { setUpApiStub, type StubResponse } from '../../../test/api-stub';
+import {
+  buildDraft,
+  createDraftStore,
+  draftId,
+  uploadRoute,
+} from '../../../test/drafts';
+import {
+  buildDocument,
+  buildPage,
+  buildRequest,
+} from '../../../test/factories';
+import { selectDraft } from './draft-slice';
+import { submitDraft } from './submit-thunk';
+import { uploadDraftDocuments } from './upload-thunks';
+
+const api = setUpApiStub();
+const success = { status: 201, body: buildRequest({ id: draftId }) };
+
+function answerSubmissions(...responses: StubResponse[]) {
+  api.setResponse('POST /requests', () => responses.shift() ?? success);
+}
+
+function refuseAsMissing(documentId: string): StubResponse {
+  const fieldErrors = { [`documentIds.${documentId}`]: 'missing' };
+  return { status: 422, body: { code: 'validation_failed', fieldErrors } };
+}
+
+async function setUpDraftWithLocalFile() {
+  const uploaded = buildDocument({ requestId: draftId });
+  api.setResponse(uploadRoute, { status: 201, body: uploaded });
+  const context = await createDraftStore(api, buildDraft({ documents: [] }));
+  await context.addFile();
+  await context.store.dispatch(uploadDraftDocuments());
+  return { ...context, uploaded };
+}
+
+it('removes the draft and its local files after a submission', async () => {
+  const { store, services } = await setUpDraftWithLocalFile();
+  answerSubmissions(success);
+  await store.dispatch(submitDraft());
+  expect(selectDraft(store.getState())).toBeNull();
+  expect(services.fileStore.listPaths()).toEqual([]);
+});
+
+it('keeps the draft after a server error', async () => {
+  const draft = buildDraft();
+  const { store, getDraft } = await createDraftStore(api, draft);
+  answerSubmissions({ status: 500 });
+  expect(await store.dispatch(submitDraft())).toMatchObject({
+    code: 'internal',
+  });
+  expect(getDraft()).toMatchObject(draft);
+});
+
+it('does not submit while an upload fails', async () => {
+  api.setResponse(uploadRoute, { status: 500 });
+  const { store, addFile } = await createDraftStore(api, buildDraft());
+  await addFile();
+  expect(await store.dispatch(submitDraft())).toEqual({
+    code: 'upload_incomplete',
+  });
+  expect(api.listCalls('POST /requests')).toEqual([]);
+});
+
+it('sends a resubmission with the version that was rejected', async () => {
+  const route = `POST /requests/${draftId}/resubmit`;
+  api.setResponse(route, success);
+  const { store } = await createDraftStore(
+    api,
+    buildDraft({
+      origin: { kind: 'resubmission', expectedVersion: 3, adminNote: null },
+    }),
+  );
+  await store.dispatch(submitDraft());
+  expect(api.listCalls(route)).toMatchObject([
+    { body: { expectedVersion: 3 } },
+  ]);
+});
+
+it('uploads a cleaned-up document again, and submits its new id', async () => {
+  const { store, uploaded } = await setUpDraftWithLocalFile();
+  const replacement = buildDocument({ requestId: draftId });
+  api.setResponse(uploadRoute, { status: 201, body: replacement });
+  answerSubmissions(refuseAsMissing(uploaded.id));
+
+  await store.dispatch(submitDraft());
+
+  expect(api.listCalls('POST /requests')[1].body).toMatchObject({
+    documentIds: [replacement.id],
+  });
+});
+
+it('copies a cleaned-up copy again, and submits its new id', async () => {
+  const draft = buildDraft({
+    origin: { kind: 'copy', sourceRequestId: 'old' },
+  });
+  const copy = buildDocument({ requestId: draftId });
+  api.setResponse('POST /requests/old/copy', { body: buildPage([copy]) });
+  answerSubmissions(refuseAsMissing(draft.documents[0].key));
+  const { store } = await createDraftStore(api, draft);
+
+  await store.dispatch(submitDraft());
+
+  expect(api.listCalls('POST /requests')[1].body).toMatchObject({
+    documentIds: [copy.id],
+  });
+});
+
+it('repeats a submission with missing documents only once', async () => {
+  const { store, uploaded } = await setUpDraftWithLocalFile();
+  api.setResponse('POST /requests', refuseAsMissing(uploaded.id));
+  await store.dispatch(submitDraft());
+  expect(api.listCalls('POST /requests')).toHaveLength(2);
+});
+
+it('reports the earlier submission that an upload discovers', async () => {
+  api.setResponse(uploadRoute, {
+    status: 409,
+    body: { code: 'invalid_status' },
+  });
+  const { store, addFile } = await createDraftStore(api, buildDraft());
+  await addFile();
+  await store.dispatch(uploadDraftDocuments());
+  expect(store.getState().draftTransfer.outcome).toEqual({
+    kind: 'superseded',
+    requestId: draftId,
+  });
+});

@@ -1,0 +1,127 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
+import { setUpApiStub } from '../../../../test/api-stub';
+import { buildDraft, getButton, renderForm } from '../../../../test/drafts';
+import { buildRequest } from '../../../../test/factories';
+import { blankDraft } from '../../../redux/draft/draft';
+import { getEffectiveDateRange } from '../../../utils/calendar-date';
+
+const api = setUpApiStub();
+
+/** The host instance records its props, so the label identifies the field that was focused. */
+function getLastFocusedLabel(): string | undefined {
+  const { contexts } = jest.mocked(TextInput.prototype.focus).mock;
+  return (contexts.at(-1) as TextInput | undefined)?.props['aria-label'];
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('defaults to the region of the phone, with its labels', async () => {
+  await renderForm(api, blankDraft, {
+    locale: { languageCode: 'en', regionCode: 'US' },
+  });
+  expect(getButton('Country, United States')).toBeVisible();
+  expect(screen.getByLabelText('ZIP code')).toBeVisible();
+});
+
+it('asks for a country when the region of the phone is unknown', async () => {
+  await renderForm(api, blankDraft, {
+    locale: { languageCode: 'en', regionCode: '419' },
+  });
+  await userEvent.press(getButton('Next'));
+  expect(screen.getByRole('alert', { name: 'Choose a country' })).toBeVisible();
+});
+
+it('finds the United Kingdom by "uk"', async () => {
+  await renderForm(api, blankDraft);
+  await userEvent.press(getButton(/^Country/));
+  await userEvent.paste(screen.getByRole('searchbox'), 'uk');
+  expect(screen.getByRole('radio')).toHaveAccessibleName('United Kingdom');
+});
+
+it('does not prefill over an address that the user entered', async () => {
+  api.setResponse('GET /me/last-approved-request', {
+    body: { request: buildRequest() },
+  });
+  await renderForm(api, buildDraft());
+  expect(screen.getByLabelText('Address line 1')).toHaveDisplayValue(
+    '12 Mill Lane',
+  );
+});
+
+it('saves each keystroke in the draft', async () => {
+  const { getDraft } = await renderForm(api, blankDraft);
+  fireEvent.changeText(screen.getByLabelText('Town or city'), 'Mün');
+  expect(getDraft().currentAddress.city).toBe('Mün');
+});
+
+it('moves to the next field on Return', async () => {
+  await renderForm(api, blankDraft);
+  await userEvent.type(screen.getByLabelText('Town or city'), 'Leeds', {
+    submitEditing: true,
+  });
+  await waitFor(() => expect(getLastFocusedLabel()).toBe('Postcode'));
+});
+
+it('focuses the first invalid field in the order of the country', async () => {
+  await renderForm(api, blankDraft, {
+    locale: { languageCode: 'en', regionCode: 'JP' },
+  });
+  await userEvent.press(getButton('Next'));
+  await waitFor(() => expect(getLastFocusedLabel()).toBe('Postal code'));
+});
+
+it('hints at an unusual postal code, and accepts it', async () => {
+  await renderForm(api, buildDraft());
+  await userEvent.paste(screen.getByLabelText('Postcode'), '12345');
+  expect(screen.getByText(/usually looks like EC1Y 8SY/)).toBeVisible();
+
+  await userEvent.press(getButton('Next'));
+  expect(await screen.findByText('Step 2 of 5')).toBeVisible();
+});
+
+it('keeps what was typed when the back gesture leaves a step', async () => {
+  const { navigation } = await renderForm(
+    api,
+    buildDraft({ step: 'NewAddress' }),
+  );
+  await userEvent.paste(screen.getByLabelText('Address line 2'), 'Flat 9');
+
+  await act(async () => navigation.goBack());
+  await userEvent.press(getButton('Next'));
+
+  await screen.findByText('Step 2 of 5');
+  expect(screen.getByLabelText('Address line 2')).toHaveDisplayValue('Flat 9');
+});
+
+it('requires the effective date', async () => {
+  await renderForm(api, buildDraft({ step: 'NewAddress', effectiveDate: '' }));
+  await userEvent.press(getButton('Next'));
+  expect(screen.getByText('Choose the date of your move')).toBeVisible();
+});
+
+it('reports a saved date that has fallen out of range', async () => {
+  const draft = buildDraft({ step: 'NewAddress', effectiveDate: '2020-01-01' });
+  await renderForm(api, draft);
+  expect(screen.getByText(/no more than 90 days ago/)).toBeVisible();
+});
+
+it('takes the date from the Android dialog without a second confirmation', async () => {
+  const { getDraft } = await renderForm(
+    api,
+    buildDraft({ step: 'NewAddress' }),
+  );
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { latest } = getEffectiveDateRange(new Date());
+
+  await userEvent.press(getButton(/^Use this address from/));
+  fireEvent(screen.getByLabelText('Calendar'), 'change', latest);
+
+  expect(getDraft().effectiveDate).toBe(latest);
+});

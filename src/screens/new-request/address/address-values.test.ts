@@ -1,0 +1,69 @@
+import { getAddressFormat } from '../../../../test/address-formats';
+import { blankAddress, type AddressValues } from '../../../redux/draft/draft';
+import {
+  changeCountry,
+  findRegion,
+  getRegionValue,
+  listFieldsInOrder,
+} from './address-values';
+
+function moveTo(country: string, values: Partial<AddressValues>) {
+  const address = { ...blankAddress, country: 'US', ...values };
+  return changeCountry(
+    address,
+    getAddressFormat(address.country),
+    getAddressFormat(country),
+  );
+}
+
+describe('listFieldsInOrder', () => {
+  it.each([
+    ['US', 'line1 line2 city region postalCode'],
+    ['DE', 'line1 line2 postalCode city region'],
+    ['JP', 'postalCode region city line1 line2'],
+    ['QA', 'line1 line2 city postalCode region'],
+  ])('orders %s as %s', (country, expected) => {
+    expect(listFieldsInOrder(getAddressFormat(country)).join(' ')).toBe(
+      expected,
+    );
+  });
+});
+
+describe('changeCountry', () => {
+  it('fills in N/A for a country without postal codes', () => {
+    expect(moveTo('QA', {}).postalCode).toBe('N/A');
+  });
+
+  it('clears N/A for a country with postal codes', () => {
+    expect(moveTo('DE', { country: 'QA', postalCode: 'N/A' }).postalCode).toBe(
+      '',
+    );
+  });
+
+  it('drops a region of the previous country', () => {
+    expect(moveTo('DE', { region: 'CA' }).region).toBe('');
+  });
+
+  it('keeps typed text', () => {
+    const typed = {
+      line1: 'Hauptstraße 1',
+      region: 'NRW',
+      postalCode: '48143',
+    };
+    expect(moveTo('DE', typed)).toMatchObject(typed);
+  });
+});
+
+describe('getRegionValue', () => {
+  it.each([
+    ['US', 'California', 'Cupertino', 'CA'],
+    ['JP', 'Tokyo', 'Setagaya', 'Tokyo'],
+    ['JP', 'Tokyo', '世田谷区', '東京都'],
+  ])(
+    'in %s writes %s for the city %s as %s',
+    (country, name, city, expected) => {
+      const region = findRegion(getAddressFormat(country), name)!;
+      expect(getRegionValue(region, { line1: '', city })).toBe(expected);
+    },
+  );
+});

@@ -1,0 +1,102 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { setUpApiStub } from '../../../../test/api-stub';
+import {
+  buildDraft,
+  buildDraftDocument,
+  draftId,
+  getButton,
+  renderForm,
+  uploadRoute,
+} from '../../../../test/drafts';
+import { buildDocument } from '../../../../test/factories';
+import type { FakeServicesOptions } from '../../../../test/fakes';
+
+const api = setUpApiStub();
+const photo = { name: 'IMG_0042.jpg', mimeType: 'image/jpeg' };
+
+function renderStep(options?: FakeServicesOptions, documentCount = 0) {
+  api.setResponse(uploadRoute, () => ({
+    status: 201,
+    body: buildDocument({ requestId: draftId }),
+  }));
+  const documents = Array.from({ length: documentCount }, buildDraftDocument);
+  return renderForm(api, buildDraft({ step: 'Documents', documents }), options);
+}
+
+function queryButton(name: string) {
+  return screen.queryByRole('button', { name });
+}
+
+function returnToForeground() {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return act(async () => calls.forEach(([, listener]) => listener('active')));
+}
+
+it('requires a document', async () => {
+  await renderStep();
+  await userEvent.press(getButton('Next'));
+  expect(screen.getByText('Add at least one document')).toBeVisible();
+});
+
+it('offers no source once there are three documents', async () => {
+  await renderStep({}, 3);
+  expect(queryButton('Files')).toBeNull();
+});
+
+it('replaces the camera with a link to the settings when it is denied', async () => {
+  const { services } = await renderStep({ promptResult: 'denied' });
+  await userEvent.press(getButton('Take photo'));
+  await userEvent.press(getButton('Open settings'));
+  expect(queryButton('Take photo')).toBeNull();
+  expect(services.device.getState().settingsOpenCount).toBe(1);
+});
+
+it('offers the camera again once it is allowed in the settings', async () => {
+  const { services } = await renderStep({ cameraPermission: 'denied' });
+  services.device.setState({ cameraPermission: 'granted' });
+  await returnToForeground();
+  expect(getButton('Take photo')).toBeVisible();
+});
+
+it('reports a picker that fails', async () => {
+  await renderStep({ failPickers: true });
+  await userEvent.press(getButton('Files'));
+  expect(screen.getByText(/We couldn’t add that/)).toBeVisible();
+});
+
+it('replaces a photo that is retaken', async () => {
+  const { services, getDraft } = await renderStep({ isOnline: false });
+  services.queuePickedFile({ ...photo, sizeBytes: 100 });
+  services.queuePickedFile({ ...photo, sizeBytes: 200 });
+  await userEvent.press(getButton('Take photo'));
+  await userEvent.press(getButton('Retake'));
+  expect(getDraft().documents).toMatchObject([
+    { fileName: 'Photo 1.jpg', sizeBytes: 200 },
+  ]);
+});
+
+it('keeps the photo when the retake is cancelled', async () => {
+  const { services, getDraft } = await renderStep({ isOnline: false });
+  services.queuePickedFile(photo);
+  await userEvent.press(getButton('Take photo'));
+  await userEvent.press(getButton('Retake'));
+  expect(getDraft().documents).toHaveLength(1);
+});
+
+it('uploads a waiting file when the connection returns', async () => {
+  const { services } = await renderStep({ isOnline: false });
+  services.queuePickedFile();
+  await userEvent.press(getButton('Files'));
+  await act(async () => services.device.setState({ isOnline: true }));
+  expect(await screen.findByText('Uploaded · 2 KB')).toBeVisible();
+});
+
+it('stays on the step while an upload fails', async () => {
+  const { services } = await renderStep();
+  api.setResponse(uploadRoute, { status: 500 });
+  services.queuePickedFile();
+  await userEvent.press(getButton('Files'));
+  await userEvent.press(getButton('Next'));
+  expect(await screen.findByText(/A document didn’t upload/)).toBeVisible();
+});

@@ -1,0 +1,91 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { setUpApiStub } from '../../../../test/api-stub';
+import {
+  buildDraft,
+  getButton,
+  harbourBank,
+  renderForm,
+} from '../../../../test/drafts';
+import { buildInstitution } from '../../../../test/factories';
+import type { Draft } from '../../../redux/draft/draft';
+import type { Institution } from '../../../types/api';
+
+const api = setUpApiStub();
+const insurer = buildInstitution({ name: 'L’Équité', category: 'insurer' });
+
+function renderStep(
+  overrides: Partial<Draft> = {},
+  institutions: Institution[] = [harbourBank, insurer],
+) {
+  const draft = buildDraft({ step: 'ChooseInstitutions', ...overrides });
+  return renderForm(api, draft, { institutions });
+}
+
+function buildInstitutions(count: number): Institution[] {
+  return Array.from({ length: count }, (_, index) =>
+    buildInstitution({ name: `Bank ${index}` }),
+  );
+}
+
+function listShownNames(): string[] {
+  return screen
+    .getAllByRole('checkbox')
+    .map(checkbox => checkbox.props.accessibilityLabel);
+}
+
+it('requires an institution', async () => {
+  await renderStep({ institutions: [] });
+  await userEvent.press(getButton('Next'));
+  expect(screen.getByText('Choose at least one institution')).toBeVisible();
+});
+
+it('searches without regard to case, accents or apostrophes', async () => {
+  await renderStep();
+  await userEvent.paste(screen.getByRole('searchbox'), "l'EQUITE");
+  expect(listShownNames()).toEqual([insurer.name]);
+});
+
+it.each([
+  ['Insurers', insurer.name],
+  ['Selected', harbourBank.name],
+])('filters by "%s"', async (name, expectedName) => {
+  await renderStep();
+  await userEvent.press(screen.getByRole('radio', { name }));
+  expect(listShownNames()).toEqual([expectedName]);
+});
+
+it('mounts only a window of 5,000 institutions', async () => {
+  await renderStep({ institutions: [] }, buildInstitutions(5000));
+  expect(listShownNames().length).toBeLessThan(50);
+});
+
+it('disables the other institutions once 20 are selected', async () => {
+  const institutions = buildInstitutions(21);
+  await renderStep({ institutions: institutions.slice(1) }, institutions);
+  expect(screen.getByRole('checkbox', { name: 'Bank 0' })).toBeDisabled();
+});
+
+it('lets the user remove a deactivated institution when no other is active', async () => {
+  const { getDraft } = await renderStep({}, []);
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Harbour Bank' }));
+  expect(getDraft().institutions).toEqual([]);
+});
+
+it('stays on the step while a customer reference is too long', async () => {
+  await renderStep({
+    customerReferences: { [harbourBank.id]: '1'.repeat(65) },
+  });
+  await userEvent.press(getButton(/^Next/));
+  expect(
+    screen.getByText('Check your reference for Harbour Bank'),
+  ).toBeVisible();
+});
+
+it('names the customer reference as the institution does', async () => {
+  const clinic = buildInstitution({
+    name: 'Clinic',
+    referenceLabel: 'NHS number',
+  });
+  await renderStep({ institutions: [clinic] }, [clinic]);
+  expect(getButton('Add NHS number for Clinic')).toBeVisible();
+});

@@ -1,0 +1,85 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setUpApiStub } from '../../../../test/api-stub';
+import {
+  buildDraft,
+  draftId,
+  getButton,
+  harbourBank,
+  renderForm,
+} from '../../../../test/drafts';
+import { buildInstitution, buildRequest } from '../../../../test/factories';
+import { blankAddress, type Draft } from '../../../redux/draft/draft';
+
+const api = setUpApiStub();
+const cityWater = buildInstitution({ name: 'City Water' });
+
+function renderStep(overrides: Partial<Draft> = {}) {
+  api.setResponse('POST /requests', { body: buildRequest({ id: draftId }) });
+  return renderForm(api, buildDraft({ step: 'Review', ...overrides }), {
+    institutions: [cityWater, harbourBank],
+  });
+}
+
+it('confirms a submission, and then opens the request', async () => {
+  const { navigation } = await renderStep();
+  await userEvent.press(getButton('Submit request'));
+  expect(await screen.findByText('Request submitted')).toBeVisible();
+  await waitFor(() =>
+    expect(navigation.getRootState().routes).toMatchObject([
+      { name: 'RequestDetail', params: { requestId: draftId } },
+    ]),
+  );
+});
+
+it('sends one request for two taps', async () => {
+  await renderStep();
+  api.setResponse('POST /requests', () => new Promise(() => {}));
+  await userEvent.press(getButton('Submit request'));
+  await waitFor(() => expect(api.listCalls('POST /requests')).not.toEqual([]));
+  await userEvent.press(getButton('Submit request'));
+  expect(api.listCalls('POST /requests')).toHaveLength(1);
+});
+
+it('keeps the form after a server error', async () => {
+  await renderStep({ userMessage: 'Hello' });
+  api.setResponse('POST /requests', { status: 500 });
+  await userEvent.press(getButton('Submit request'));
+  await screen.findByText('Something went wrong, try again');
+  expect(screen.getByLabelText('Message to the reviewer')).toHaveDisplayValue(
+    'Hello',
+  );
+});
+
+it.each<[string, Partial<Draft>]>([
+  ['Your new address needs correcting', { newAddress: blankAddress }],
+  ['must differ', { newAddress: buildDraft().currentAddress }],
+  ['no more than 90 days ago', { effectiveDate: '2020-01-01' }],
+  ['Choose at least one institution', { institutions: [] }],
+  ['Add at least one document', { documents: [] }],
+  ['Use 1000 characters or fewer', { userMessage: 'a'.repeat(1001) }],
+])('shows "%s" and sends nothing', async (message, overrides) => {
+  await renderStep(overrides);
+  await userEvent.press(getButton('Submit request'));
+  await screen.findByText(/Some details need correcting/);
+  expect(screen.getByText(message, { exact: false })).toBeVisible();
+  expect(api.listCalls('POST /requests')).toEqual([]);
+});
+
+it('returns from a Change link by the back gesture', async () => {
+  const { navigation } = await renderStep();
+  await userEvent.press(getButton('Change current address'));
+  expect(screen.getByText('Step 1 of 5')).toBeVisible();
+  await act(async () => navigation.goBack());
+  expect(screen.getByText('Step 5 of 5')).toBeVisible();
+});
+
+it('previews each notice with only that institution’s reference', async () => {
+  await renderStep({
+    institutions: [harbourBank, cityWater],
+    customerReferences: { [harbourBank.id]: 'B-1', [cityWater.id]: 'W-2' },
+  });
+  await userEvent.press(getButton('See what they will receive'));
+  await userEvent.press(screen.getByRole('radio', { name: 'City Water' }));
+  expect(screen.getByText('W-2')).toBeOnTheScreen();
+  expect(screen.queryByText('B-1')).toBeNull();
+});

@@ -1,0 +1,130 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { View } from 'react-native';
+import type { RootStackParamList } from '../src/navigation/types';
+import { baseApi } from '../src/redux/api';
+import {
+  blankDraft,
+  DRAFT_STEPS,
+  toAddressValues,
+  type Draft,
+  type DraftDocument,
+} from '../src/redux/draft/draft';
+import { draftReplaced } from '../src/redux/draft/draft-slice';
+import { addDocument } from '../src/redux/draft/upload-thunks';
+import { NewRequestNavigator } from '../src/screens/new-request/NewRequestNavigator';
+import type { Institution } from '../src/types/api';
+import { toCalendarDate } from '../src/utils/calendar-date';
+import { getAddressFormat } from './address-formats';
+import type { ApiStub } from './api-stub';
+import {
+  buildDocument,
+  buildInstitution,
+  buildPage,
+  buildUser,
+  currentAddress,
+  newAddress,
+} from './factories';
+import { createFakeServices, type FakeServicesOptions } from './fakes';
+import { createProviders } from './render';
+
+export const draftId = '00000000-0000-4000-8000-0000000000d1';
+export const uploadRoute = `POST /requests/${draftId}/documents`;
+export const harbourBank = buildInstitution();
+
+/** Returns a document that the server has, without a local file. */
+export function buildDraftDocument(): DraftDocument {
+  const uploaded = buildDocument({ requestId: draftId });
+  const { id: key, fileName, mimeType, sizeBytes } = uploaded;
+  return { key, fileName, mimeType, sizeBytes, relativePath: null, uploaded };
+}
+
+/** Returns a draft that can be submitted. */
+export function buildDraft(overrides: Partial<Draft> = {}): Draft {
+  return {
+    ...blankDraft,
+    id: draftId,
+    isEdited: true,
+    currentAddress: toAddressValues(currentAddress),
+    newAddress: toAddressValues(newAddress),
+    effectiveDate: toCalendarDate(addDays(new Date(), 22)),
+    institutions: [harbourBank],
+    documents: [buildDraftDocument()],
+    ...overrides,
+  };
+}
+
+/** Opens a session whose store holds `draft`. */
+export async function createDraftStore(
+  api: ApiStub,
+  draft: Draft,
+  options: FakeServicesOptions = {},
+) {
+  const services = createFakeServices({ apiUrl: api.url, ...options });
+  const providers = await createProviders({ services });
+  providers.store.dispatch(draftReplaced(draft));
+
+  async function addFile(
+    file?: Parameters<typeof services.queuePickedFile>[0],
+  ) {
+    services.queuePickedFile(file);
+    const result = await services.pickers.pickDocument();
+    if (result.status === 'picked') {
+      await providers.store.dispatch(addDocument(buildUser().id, result.file));
+    }
+  }
+
+  const getDraft = () => providers.store.getState().draft;
+  return { ...providers, addFile, getDraft };
+}
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+interface FormOptions extends FakeServicesOptions {
+  institutions?: Institution[];
+}
+
+/** Renders the form at the step of `draft`, and waits until its lists have loaded. */
+export async function renderForm(
+  api: ApiStub,
+  draft: Draft,
+  { institutions = [harbourBank], ...options }: FormOptions = {},
+) {
+  const formats = ['DE', 'GB', 'JP', 'QA', 'US'].map(getAddressFormat);
+  api.setResponse('GET /address-formats', { body: buildPage(formats) });
+  api.setResponse('GET /institutions', { body: buildPage(institutions) });
+  const context = await createDraftStore(api, draft, options);
+  const routes = DRAFT_STEPS.slice(0, DRAFT_STEPS.indexOf(draft.step) + 1).map(
+    name => ({ name }),
+  );
+
+  await renderAsync(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen
+        name="NewRequest"
+        component={NewRequestNavigator}
+        initialParams={{ state: { routes } }}
+      />
+      <Stack.Screen name="RequestDetail" component={RequestDetailStub} />
+    </Stack.Navigator>,
+    { wrapper: context.wrapper },
+  );
+  await act(async () => {
+    const queries = context.store.dispatch(
+      baseApi.util.getRunningQueriesThunk(),
+    );
+    await Promise.all(queries);
+    // The store notifies components of a query's result in the next frame.
+    await new Promise(requestAnimationFrame);
+  });
+  return context;
+}
+
+function RequestDetailStub() {
+  return <View />;
+}
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}

@@ -1,0 +1,103 @@
+import type { Route } from '@playwright/test';
+import { currentAddress, newAddress } from '../factories';
+import { captureScene, expect, test } from '../harness';
+import { FormDriver, getDateInDays } from '../harness/form-driver';
+
+test('current address', async ({ api, openApp }) => {
+  const form = new FormDriver(await openApp(await api.createUser()));
+  const { page } = form;
+  await form.open();
+  await expect(form.getField('Postcode')).toBeVisible();
+  await captureScene(page, 'form-current-address');
+
+  await form.pressNext();
+  await expect(form.getText('Fill this in')).toHaveCount(3);
+  await captureScene(page, 'form-current-address-errors');
+
+  await form.getButton(/^Country,/).click();
+  await captureScene(page, 'form-country-list');
+  await page.getByRole('searchbox').fill('united');
+  await captureScene(page, 'form-country-search');
+});
+
+test('addresses in other countries', async ({ api, openApp }) => {
+  const form = new FormDriver(await openApp(await api.createUser()));
+  const { page } = form;
+  await form.open();
+  await form.chooseOption('Country', 'United States');
+  await form.getField('ZIP code').fill('9501');
+  await form.getField('Address line 1').fill('100 Example Avenue');
+  await form.getField('City').fill('Cupertino');
+  await form.chooseOption('State', 'California');
+  await captureScene(page, 'form-address-postal-hint');
+
+  await form.chooseOption('Country', 'Qatar');
+  await form.getField('Address line 1').fill('Villa 12, Street 840');
+  await form.getField('City').fill('Doha');
+  await captureScene(page, 'form-address-no-postal-code');
+
+  await form.chooseOption('Country', 'Japan');
+  await form.getButton(/^Prefecture,/).click();
+  await captureScene(page, 'form-region-list');
+});
+
+test('new address', async ({ api, openApp }) => {
+  const form = new FormDriver(await openApp(await api.createUser()));
+  const { page } = form;
+  await form.advanceToNewAddress();
+  await form.fillAddress(currentAddress);
+  await expect(form.getButton('Next')).toBeDisabled();
+  await captureScene(page, 'form-new-address-same');
+
+  await form.fillAddress(newAddress);
+  await form.getButton(/^Use this address from/).click();
+  await captureScene(page, 'form-date-picker');
+  await page.keyboard.press('Escape');
+  await form.chooseDate();
+  await captureScene(page, 'form-new-address');
+});
+
+test('prefilled while another request is open', async ({ api, openApp }) => {
+  const user = await api.createUser();
+  await api.approveRequest(await api.submitRequest(user));
+  await api.submitRequest(user);
+  const form = new FormDriver(await openApp(user));
+  await form.open();
+  await expect(form.getText('We filled this in')).toBeVisible();
+  await captureScene(form.page, 'form-current-address-prefilled');
+});
+
+test('telling more institutions after the date has passed out of range', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  const user = await api.createUser();
+  const request = await server.runInPast(20 * 24, async () =>
+    api.submitRequest(await api.createUser(), {
+      effectiveDate: getDateInDays(-100),
+    }),
+  );
+  await api.approveRequest(request);
+  const form = new FormDriver(await openApp(user));
+  await form.getButton(/^Approved/).click();
+  await form.getButton('Tell more institutions').click();
+  await form.pressNext();
+  await expect(form.getText('no more than 90 days ago')).toBeInViewport();
+  await captureScene(form.page, 'form-date-out-of-range');
+});
+
+test('address formats loading and failed', async ({ api, openApp }) => {
+  const form = new FormDriver(await openApp(await api.createUser()));
+  const { page } = form;
+  const route = new Promise<Route>(resolve => {
+    page.route('**/address-formats', resolve);
+  });
+  await form.open();
+  const pendingRoute = await route;
+  await captureScene(page, 'form-address-loading');
+
+  await pendingRoute.abort();
+  await expect(form.getButton('Try again')).toBeVisible();
+  await captureScene(page, 'form-address-failed');
+});

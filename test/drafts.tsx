@@ -3,7 +3,6 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { View } from 'react-native';
 import type { RootStackParamList } from '../src/navigation/types';
-import { baseApi } from '../src/redux/api';
 import {
   blankDraft,
   DRAFT_STEPS,
@@ -13,8 +12,9 @@ import {
 } from '../src/redux/draft/draft';
 import { draftReplaced } from '../src/redux/draft/draft-slice';
 import { addDocument } from '../src/redux/draft/upload-thunks';
+import type { AppStore } from '../src/redux/store';
 import { NewRequestNavigator } from '../src/screens/new-request/NewRequestNavigator';
-import type { Institution } from '../src/types/api';
+import type { Institution, Request } from '../src/types/api';
 import { toCalendarDate } from '../src/utils/calendar-date';
 import { getAddressFormat } from './address-formats';
 import type { ApiStub } from './api-stub';
@@ -81,19 +81,41 @@ export async function createDraftStore(
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** The store notifies components of a result one frame later, and they may then start more queries. */
+async function waitForQueries(store: AppStore) {
+  const hasPendingQuery = () =>
+    Object.values(store.getState().api.queries).some(
+      query => query?.status === 'pending',
+    );
+  let wasPending;
+  do {
+    wasPending = hasPendingQuery();
+    await act(() => new Promise(requestAnimationFrame));
+  } while (wasPending || hasPendingQuery());
+}
+
 interface FormOptions extends FakeServicesOptions {
   institutions?: Institution[];
+  lastApprovedRequest?: Request;
 }
 
 /** Renders the form at the step of `draft`, and waits until its lists have loaded. */
 export async function renderForm(
   api: ApiStub,
   draft: Draft,
-  { institutions = [harbourBank], ...options }: FormOptions = {},
+  {
+    institutions = [harbourBank],
+    lastApprovedRequest,
+    ...options
+  }: FormOptions = {},
 ) {
   const formats = ['DE', 'GB', 'JP', 'QA', 'US'].map(getAddressFormat);
   api.setResponse('GET /address-formats', { body: buildPage(formats) });
   api.setResponse('GET /institutions', { body: buildPage(institutions) });
+  api.setResponse('GET /requests', { body: buildPage([]) });
+  api.setResponse('GET /me/last-approved-request', {
+    body: { request: lastApprovedRequest },
+  });
   const context = await createDraftStore(api, draft, options);
   const routes = DRAFT_STEPS.slice(0, DRAFT_STEPS.indexOf(draft.step) + 1).map(
     name => ({ name }),
@@ -110,14 +132,7 @@ export async function renderForm(
     </Stack.Navigator>,
     { wrapper: context.wrapper },
   );
-  await act(async () => {
-    const queries = context.store.dispatch(
-      baseApi.util.getRunningQueriesThunk(),
-    );
-    await Promise.all(queries);
-    // The store notifies components of a query's result in the next frame.
-    await new Promise(requestAnimationFrame);
-  });
+  await waitForQueries(context.store);
   return context;
 }
 

@@ -1,6 +1,7 @@
 import { foldCase } from './text';
 
 const IGNORED_CHARACTER = /[\p{Mn}'`´‘’ʼ′]|(?!\p{White_Space})\p{Cc}/gu;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 
 /** Letters that users type without their stroke or ligature, and that Unicode does not decompose. */
 const BASE_LETTERS: Record<string, string> = {
@@ -14,17 +15,23 @@ const BASE_LETTERS: Record<string, string> = {
 
 export type SearchIndex<Item> = ReadonlyArray<{ item: Item; text: string }>;
 
+function foldUnicode(text: string): string {
+  const unaccentedText = text.normalize('NFKD').replace(IGNORED_CHARACTER, '');
+  return foldCase(unaccentedText).replace(
+    /[æđıłøœ]/g,
+    letter => BASE_LETTERS[letter] ?? letter,
+  );
+}
+
 /** Removes the differences that a search ignores: case, accents, apostrophes and spacing. */
 export function foldForSearch(text: string): string {
-  // The first pass removes U+00B4, which NFKD would turn into a space and an accent.
-  const unaccentedText = text
-    .replace(IGNORED_CHARACTER, '')
-    .normalize('NFKD')
-    .replace(IGNORED_CHARACTER, '');
-  return foldCase(unaccentedText)
-    .replace(/[æđıłøœ]/g, letter => BASE_LETTERS[letter] ?? letter)
-    .replace(/\p{White_Space}+/gu, ' ')
-    .trim();
+  // This precedes NFKD, which would turn U+00B4 into a space and an accent.
+  const strippedText = text.replace(IGNORED_CHARACTER, '');
+  // Hermes leaves normalization to the platform, which is slow for thousands of names.
+  const foldedText = PRINTABLE_ASCII.test(strippedText)
+    ? strippedText.toLowerCase()
+    : foldUnicode(strippedText);
+  return foldedText.replace(/\p{White_Space}+/gu, ' ').trim();
 }
 
 /** Folds each item's text once, so that a keystroke costs only substring comparisons. */

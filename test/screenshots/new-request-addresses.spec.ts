@@ -63,7 +63,7 @@ test('prefilled while another request is open', async ({ api, openApp }) => {
   await api.submitRequest(user);
   const form = new FormDriver(await openApp(user));
   await form.open();
-  await expect(form.getText('We filled this in')).toBeVisible();
+  await expect(form.getText('Filled in from')).toBeVisible();
   await captureScene(form.page, 'form-current-address-prefilled');
 });
 

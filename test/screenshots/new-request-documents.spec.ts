@@ -1,6 +1,19 @@
-import type { Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { captureScene, expect, test } from '../harness';
 import { FormDriver } from '../harness/form-driver';
+
+/** Returns a function that sets the connection of `page`. A throughput of -1 has no limit. */
+async function controlConnection(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  return ({ offline = false, uploadThroughput = -1 }) =>
+    session.send('Network.emulateNetworkConditions', {
+      offline,
+      uploadThroughput,
+      downloadThroughput: -1,
+      latency: 0,
+    });
+}
 
 test.beforeEach(({ api }) => api.createInstitution());
 
@@ -10,16 +23,16 @@ test('documents', async ({ api, server, openApp }) => {
   await form.advanceToDocuments();
   await captureScene(page, 'form-documents-empty');
 
-  await form.addFile(await server.createBill({ paddingBytes: 2_000_000 }));
-  await expect(page.getByTestId('document-preview')).toBeVisible();
-  const heldUpload = new Promise<Route>(resolve => {
-    page.route('**/documents', resolve, { times: 1 });
-  });
   await form.addFile(await server.createBill({ name: 'a.jpg' }), 'Take photo');
   await expect(form.getText('Check your photo')).toBeVisible();
   await captureScene(page, 'form-photo-check');
-
   await form.getButton('Use this photo').click();
+  await expect(form.getText(/^Uploaded/)).toBeVisible();
+
+  const setConnection = await controlConnection(page);
+  await setConnection({ uploadThroughput: 50_000 });
+  await form.addFile(await server.createBill({ paddingBytes: 4_000_000 }));
+  await expect(form.getText(/Uploading · \d\d%/)).toBeVisible();
   await form.addFile({
     name: 'lease-scan.png',
     mimeType: 'image/png',
@@ -28,12 +41,13 @@ test('documents', async ({ api, server, openApp }) => {
   await expect(form.getText('File over 10 MB')).toBeVisible();
   await captureScene(page, 'form-documents-uploading');
 
-  await (await heldUpload).abort();
+  await setConnection({ offline: true });
   await form.getButton('Dismiss').click();
-  await expect(form.getText('The upload was interrupted')).toBeVisible();
+  await expect(form.getText('Upload interrupted')).toBeVisible();
   await captureScene(page, 'form-documents-failed');
 
-  await form.getButton('Upload Photo 1.jpg again').click();
+  await setConnection({});
+  await form.getButton('Upload water-bill.pdf again').click();
   await expect(form.getText(/^Uploaded/)).toHaveCount(2);
   await form.app.setDeviceState({ isOnline: false });
   await form.addFile(await server.createBill({ name: 'energy-bill.png' }));

@@ -40,7 +40,7 @@ export interface DraftDocument {
 export type DraftOrigin =
   | { kind: 'new' }
   | { kind: 'resubmission'; expectedVersion: number; adminNote: string | null }
-  | { kind: 'copy'; sourceRequestId: string };
+  | { kind: 'copy'; sourceRequestId: string; toldInstitutionIds: string[] };
 
 /** Persisted: a change to this shape needs a migration in persistence.ts. */
 export interface Draft {
@@ -158,7 +158,11 @@ export function createCopyDraft(
   return {
     ...createDraftOfSameMove(source),
     id,
-    origin: { kind: 'copy', sourceRequestId: source.id },
+    origin: {
+      kind: 'copy',
+      sourceRequestId: source.id,
+      toldInstitutionIds: source.institutionIds,
+    },
     step: 'NewAddress',
     documents: copiedDocuments.map(toDraftDocument),
   };

@@ -93,7 +93,7 @@ it('uploads a cleaned-up document again, and submits its new id', async () => {
 
 it('copies a cleaned-up copy again, and submits its new id', async () => {
   const draft = buildDraft({
-    origin: { kind: 'copy', sourceRequestId: 'old' },
+    origin: { kind: 'copy', sourceRequestId: 'old', toldInstitutionIds: [] },
   });
   const copy = buildDocument({ requestId: draftId });
   api.setResponse('POST /requests/old/copy', { body: buildPage([copy]) });

@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../themes';
 import type { AddressFormat } from '../../../types/api';
-import { listFieldsInOrder, type LayoutField } from './address-values';
+import { listFieldsInOrder, listPostalCodeRow } from './address-values';
 import { AddressLayoutField } from './AddressLayoutField';
 import type { AddressForm } from './useAddressForm';
 
-/** The window width, at a font scale of 1, from which the city and the postal code share a row. */
+/** The window width, at a font scale of 1, from which two fields share a row. */
 const TWO_COLUMN_MIN_WIDTH = 350;
 
 interface AddressFieldsProps {
@@ -19,17 +19,16 @@ export function AddressFields({ form, format }: AddressFieldsProps) {
   const textFieldNames = names.filter(
     name => name !== 'region' || !format?.regions.length,
   );
-  const hasSharedRow =
-    width / fontScale >= TWO_COLUMN_MIN_WIDTH &&
-    format?.hasPostalCode !== false &&
-    Math.abs(names.indexOf('city') - names.indexOf('postalCode')) === 1;
-  const isHalfWidth = (name: LayoutField) =>
-    hasSharedRow && (name === 'city' || name === 'postalCode');
+  const halfWidthNames =
+    width / fontScale >= TWO_COLUMN_MIN_WIDTH ? listPostalCodeRow(format) : [];
 
   return (
     <View style={styles.fields}>
       {names.map(name => (
-        <View key={name} style={isHalfWidth(name) ? styles.half : styles.full}>
+        <View
+          key={name}
+          style={halfWidthNames.includes(name) ? styles.half : styles.full}
+        >
           <AddressLayoutField
             form={form}
             name={name}

@@ -46,10 +46,7 @@ it('finds the United Kingdom by "uk"', async () => {
 });
 
 it('does not prefill over an address that the user entered', async () => {
-  api.setResponse('GET /me/last-approved-request', {
-    body: { request: buildRequest() },
-  });
-  await renderForm(api, buildDraft());
+  await renderForm(api, buildDraft(), { lastApprovedRequest: buildRequest() });
   expect(screen.getByLabelText('Address line 1')).toHaveDisplayValue(
     '12 Mill Lane',
   );

@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   Button,
   ErrorState,
@@ -19,6 +19,7 @@ import { findAddressFormat } from '../../../utils/address-format';
 import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
+import { useStepScroll } from '../useStepScroll';
 import {
   changeCountry,
   findRegion,
@@ -32,8 +33,12 @@ import { useAddressForm } from './useAddressForm';
 interface AddressStepProps {
   name: AddressName;
   banners: ReactNode;
-  /** A field below the address. `validate` runs on Next, and false keeps the user on the step. */
-  extraField?: { element: ReactNode; validate: () => boolean };
+  /** A further field. `validate` runs on Next, and false keeps the user on the step. */
+  extraField?: {
+    element: ReactNode;
+    position: 'start' | 'end';
+    validate: () => boolean;
+  };
   /** Disables Next, and is shown beside it. */
   blockingError?: string;
   onComplete?: (values: AddressValues) => void;
@@ -53,7 +58,7 @@ export function AddressStep({
   const form = useAddressForm(name, addressFormats);
   const country = useAppSelector(state => state.draft[name].country);
   const format = findAddressFormat(addressFormats, country);
-  const scrollRef = useRef<ScrollView>(null);
+  const scroll = useStepScroll();
 
   function selectCountry(selectedCountry: string) {
     const selectedFormat = findAddressFormat(addressFormats, selectedCountry);
@@ -77,7 +82,7 @@ export function AddressStep({
   function revealFirstError(errors: FieldErrors<AddressValues>) {
     const firstInvalid = listFieldsInOrder(format).find(field => errors[field]);
     if (errors.country || !firstInvalid) {
-      scrollRef.current?.scrollTo({ y: 0 });
+      scroll.scrollToStart();
     } else {
       form.setFocus(firstInvalid);
     }
@@ -89,8 +94,10 @@ export function AddressStep({
       Keyboard.dismiss();
       if (isExtraFieldValid) {
         completeStep(values);
+      } else if (extraField?.position === 'start') {
+        scroll.scrollToStart();
       } else {
-        scrollRef.current?.scrollToEnd();
+        scroll.scrollToEnd();
       }
     }, revealFirstError)();
   }
@@ -109,7 +116,7 @@ export function AddressStep({
   }
   return (
     <StepScreen
-      scrollRef={scrollRef}
+      scrollRef={scroll.ref}
       footer={
         <>
           {blockingError && <FieldMessage message={blockingError} />}
@@ -123,13 +130,14 @@ export function AddressStep({
     >
       <StepHeading />
       {banners}
+      {extraField?.position === 'start' && extraField.element}
       <CountryField
         control={form.control}
         formats={addressFormats}
         onSelect={selectCountry}
       />
       <AddressFields form={form} format={format} />
-      {extraField?.element}
+      {extraField?.position === 'end' && extraField.element}
     </StepScreen>
   );
 }

@@ -36,6 +36,8 @@ export function NewAddressStep() {
         element: (
           <EffectiveDateField error={showsDateError ? dateError : undefined} />
         ),
+        // In a copy, the date is all that is left to confirm.
+        position: isCopy ? 'start' : 'end',
         validate() {
           setIsDateValidated(true);
           return dateError === undefined;

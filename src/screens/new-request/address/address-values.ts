@@ -23,6 +23,18 @@ export function listFieldsInOrder(
   return [...tokens].flatMap(token => fieldsByLayoutToken[token]);
 }
 
+/** Lists the postal code and the city or region next to it, which are short enough to share a row. */
+export function listPostalCodeRow(
+  format: AddressFormat | undefined,
+): LayoutField[] {
+  const names = listFieldsInOrder(format);
+  const neighbor = (['city', 'region'] as const).find(
+    name => Math.abs(names.indexOf(name) - names.indexOf('postalCode')) === 1,
+  );
+  // Without postal codes, the field needs the full width for its explanation.
+  return neighbor && format?.hasPostalCode ? [neighbor, 'postalCode'] : [];
+}
+
 /** Keeps what the user typed. Only a region chosen from the previous country's list is dropped. */
 export function changeCountry(
   values: AddressValues,

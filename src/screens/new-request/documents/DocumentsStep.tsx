@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FieldMessage, Typography } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
+import { useStepScroll } from '../useStepScroll';
 import { DocumentRow } from './DocumentRow';
 import { FileRefusalBanner } from './FileRefusalBanner';
 import { PickerProblemBanner } from './PickerProblemBanner';
@@ -30,10 +31,21 @@ export function DocumentsStep() {
   );
   const [isValidated, setIsValidated] = useState(false);
   const [isAwaitingUploads, setIsAwaitingUploads] = useState(false);
+  const [pickCount, setPickCount] = useState(0);
+  const refusal = useAppSelector(state => state.draftTransfer.refusal);
+  const scroll = useStepScroll();
   const isFull = documents.length >= MAX_DOCUMENT_COUNT;
+
+  // On a short screen, the result of a pick appears below the guidance and out of view.
+  useEffect(() => {
+    if (pickCount > 0) {
+      scroll.scrollToEnd();
+    }
+  }, [pickCount, refusal, scroll]);
 
   async function addDocumentFrom(source: DocumentSource) {
     const documentKey = await pickDocument(source);
+    setPickCount(count => count + 1);
     if (documentKey !== null && source === 'camera') {
       navigation.navigate('PhotoCheck', { documentKey });
     }
@@ -43,6 +55,7 @@ export function DocumentsStep() {
   async function submitStep() {
     setIsValidated(true);
     if (documents.length === 0) {
+      scroll.scrollToEnd();
       return;
     }
     setIsAwaitingUploads(true);
@@ -57,6 +70,7 @@ export function DocumentsStep() {
 
   return (
     <StepScreen
+      scrollRef={scroll.ref}
       footer={
         <>
           {isValidated && documents.length === 0 && (

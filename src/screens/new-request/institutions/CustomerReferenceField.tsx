@@ -24,13 +24,13 @@ function toInlineLabel(label: string): string {
 
 interface CustomerReferenceFieldProps {
   institution: Institution;
-  onFocus: () => void;
+  onFocusChange: (isFocused: boolean) => void;
 }
 
 /** A link until there is a reference, so that the optional field does not crowd the list. */
 export function CustomerReferenceField({
   institution,
-  onFocus,
+  onFocusChange,
 }: CustomerReferenceFieldProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
@@ -46,6 +46,11 @@ export function CustomerReferenceField({
       label: text,
       institution: institution.name,
     });
+
+  function changeFocus(isFocused: boolean) {
+    setIsEditing(isFocused);
+    onFocusChange(isFocused);
+  }
 
   if (value === '' && !isEditing) {
     const addLabel = t('institutions.reference.add', {
@@ -78,11 +83,8 @@ export function CustomerReferenceField({
           customerReferenceChanged({ institutionId: institution.id, text }),
         )
       }
-      onFocus={() => {
-        setIsEditing(true);
-        onFocus();
-      }}
-      onBlur={() => setIsEditing(false)}
+      onFocus={() => changeFocus(true)}
+      onBlur={() => changeFocus(false)}
       containerStyle={styles.field}
     />
   );

@@ -17,8 +17,8 @@ import {
 } from '../../../components';
 import { useLastApprovedRequest } from '../../../hooks/useRequests';
 import { institutionsSelected } from '../../../redux/draft/draft-slice';
-import { useAppDispatch } from '../../../redux/hooks';
-import { spacing } from '../../../themes';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { spacing, useReducedMotion } from '../../../themes';
 import type { Institution } from '../../../types/api';
 import { createSearchIndex, searchIndex } from '../../../utils/search';
 import { ChipRow } from '../ChipRow';
@@ -50,6 +50,9 @@ export function InstitutionList({
   const dispatch = useAppDispatch();
   const { request: lastRequest } = useLastApprovedRequest();
   const listRef = useRef<FlashListRef<ListRow>>(null);
+  const focusedRowIndex = useRef<number>(undefined);
+  const animated = !useReducedMotion();
+  const isCopy = useAppSelector(state => state.draft.origin.kind === 'copy');
   const [filter, setFilter] = useState<InstitutionFilter>('all');
   const [query, setQuery] = useState('');
   // The field shows each keystroke before the list follows it.
@@ -67,9 +70,21 @@ export function InstitutionList({
         filter,
         selected,
         unavailable,
-        lastTimeIds: lastRequest?.institutionIds ?? [],
+        // A copy is for those who were not told, so it does not suggest those who were.
+        lastTimeIds: isCopy ? [] : (lastRequest?.institutionIds ?? []),
       }),
-    [deferredQuery, filter, index, lastRequest, selected, unavailable],
+    [deferredQuery, filter, index, isCopy, lastRequest, selected, unavailable],
+  );
+
+  // At the top of the list, the row whose field has the focus stays clear of the keyboard.
+  const revealRow = useCallback(
+    (rowIndex: number | undefined) => {
+      focusedRowIndex.current = rowIndex;
+      if (rowIndex !== undefined) {
+        listRef.current?.scrollToIndex({ index: rowIndex, animated });
+      }
+    },
+    [animated],
   );
 
   const renderRow = useCallback(
@@ -99,14 +114,13 @@ export function InstitutionList({
           institution={row.institution}
           isAvailable={row.section !== 'unavailable'}
           onSelect={() => selectInstitutions([row.institution])}
-          // At the top of the list, the field stays clear of the keyboard.
-          onReferenceFocus={() =>
-            listRef.current?.scrollToIndex({ index: rowIndex, animated: true })
+          onReferenceFocusChange={isFocused =>
+            revealRow(isFocused ? rowIndex : undefined)
           }
         />
       );
     },
-    [dispatch, lastRequest, t],
+    [dispatch, lastRequest, revealRow, t],
   );
 
   return (
@@ -116,6 +130,7 @@ export function InstitutionList({
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={row => row.kind}
+      onLayout={() => revealRow(focusedRowIndex.current)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -15,14 +15,14 @@ interface InstitutionOptionProps {
   institution: Institution;
   isAvailable: boolean;
   onSelect: () => void;
-  onReferenceFocus: () => void;
+  onReferenceFocusChange: (isFocused: boolean) => void;
 }
 
 export function InstitutionOption({
   institution,
   isAvailable,
   onSelect,
-  onReferenceFocus,
+  onReferenceFocusChange,
 }: InstitutionOptionProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
@@ -32,7 +32,14 @@ export function InstitutionOption({
   const isLimitReached = useAppSelector(
     ({ draft }) => draft.institutions.length >= MAX_INSTITUTION_COUNT,
   );
+  const isAlreadyTold = useAppSelector(
+    ({ draft: { origin } }) =>
+      origin.kind === 'copy' &&
+      origin.toldInstitutionIds.includes(institution.id),
+  );
   const isDisabled = isLimitReached && !isSelected;
+  const toldDetail = isAlreadyTold ? t('institutions.alreadyTold') : undefined;
+  const detail = isAvailable ? toldDetail : t('institutions.unavailable');
 
   return (
     <View>
@@ -40,6 +47,7 @@ export function InstitutionOption({
         role="checkbox"
         aria-label={institution.name}
         aria-checked={isSelected}
+        accessibilityHint={detail}
         disabled={isDisabled}
         haptic
         onPress={() =>
@@ -51,7 +59,7 @@ export function InstitutionOption({
       >
         <InstitutionRow
           institution={institution}
-          detail={isAvailable ? undefined : t('institutions.unavailable')}
+          detail={detail}
           right={<CheckboxMark checked={isSelected} />}
         />
       </Touchable>
@@ -61,7 +69,7 @@ export function InstitutionOption({
           <CustomerReferenceField
             key={institution.id}
             institution={institution}
-            onFocus={onReferenceFocus}
+            onFocusChange={onReferenceFocusChange}
           />
         </View>
       )}

@@ -89,3 +89,16 @@ it('names the customer reference as the institution does', async () => {
   await renderStep({ institutions: [clinic] }, [clinic]);
   expect(getButton('Add NHS number for Clinic')).toBeVisible();
 });
+
+it('marks the institutions that the copied request has told', async () => {
+  await renderStep({
+    origin: {
+      kind: 'copy',
+      sourceRequestId: 'old',
+      toldInstitutionIds: [insurer.id],
+    },
+  });
+  expect(
+    screen.getByRole('checkbox', { name: insurer.name }),
+  ).toHaveTextContent(/Already told/);
+});

@@ -1,85 +1,57 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  BottomSheet,
-  Card,
-  Chip,
-  Divider,
-  Typography,
-} from '../../../components';
-import { useAddressText } from '../../../hooks/useAddressText';
-import { useSignedInUser } from '../../../hooks/useSession';
-import { useFormatters } from '../../../i18n';
+import { BottomSheet, Chip, Typography } from '../../../components';
 import { useAppSelector } from '../../../redux/hooks';
-import { spacing } from '../../../themes';
+import { spacing, useTheme } from '../../../themes';
 import { ChipRow } from '../ChipRow';
-import { useReferenceLabel } from '../institutions/useReferenceLabel';
+import { NoticeCard } from './NoticeCard';
 
-/** The facts of the email to each selected institution. The draft must have at least one. */
+const notes = [
+  { icon: ShieldCheck, textKey: 'notice.checks' },
+  { icon: Paperclip, textKey: 'review.attachmentNote' },
+  { icon: EyeOff, textKey: 'notice.privacy' },
+] as const;
+
+/** The email to each selected institution. The draft must have at least one. */
 export function NoticePreviewSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('newRequest');
-  const { fullName } = useSignedInUser();
-  const { formatLongDate } = useFormatters();
-  const { listAddressLines } = useAddressText();
-  const draft = useAppSelector(state => state.draft);
-  const [institution, setInstitution] = useState(draft.institutions[0]);
-  const referenceLabel = useReferenceLabel(institution);
-
-  const facts = [
-    [referenceLabel, draft.customerReferences[institution.id]?.trim()],
-    [t('notice.newAddress'), listAddressLines(draft.newAddress).join('\n')],
-    [
-      t('notice.previousAddress'),
-      listAddressLines(draft.currentAddress).join('\n'),
-    ],
-    [
-      t('notice.effectiveDate'),
-      draft.effectiveDate && formatLongDate(draft.effectiveDate),
-    ],
-  ].filter(([, value]) => value);
+  const { colors } = useTheme();
+  const institutions = useAppSelector(state => state.draft.institutions);
+  const [recipient, setRecipient] = useState(institutions[0]);
 
   return (
     <BottomSheet visible title={t('notice.title')} onClose={onClose}>
       <Typography color="secondary">{t('notice.introduction')}</Typography>
-      {draft.institutions.length > 1 && (
+      {institutions.length > 1 && (
         <ChipRow label={t('notice.recipients')}>
-          {draft.institutions.map(item => (
+          {institutions.map(institution => (
             <Chip
-              key={item.id}
-              label={item.name}
-              selected={item.id === institution.id}
-              onPress={() => setInstitution(item)}
+              key={institution.id}
+              label={institution.name}
+              selected={institution.id === recipient.id}
+              onPress={() => setRecipient(institution)}
             />
           ))}
         </ChipRow>
       )}
-      <Card style={styles.notice}>
-        <View accessible>
-          <Typography variant="caption" color="secondary">
-            {t('notice.recipient', { institution: institution.name })}
-          </Typography>
-          <Typography variant="strong">
-            {t('notice.subject', { name: fullName })}
+      <NoticeCard institution={recipient} />
+      {notes.map(({ icon: Icon, textKey }) => (
+        <View key={textKey} style={styles.note}>
+          <Icon size={18} color={colors.link} />
+          <Typography variant="caption" color="secondary" style={styles.text}>
+            {t(textKey)}
           </Typography>
         </View>
-        <Divider />
-        {facts.map(([label, value]) => (
-          <View key={label} accessible>
-            <Typography variant="caption" color="secondary">
-              {label}
-            </Typography>
-            <Typography>{value}</Typography>
-          </View>
-        ))}
-      </Card>
-      <Typography variant="caption" color="secondary">
-        {`${t('notice.checks')} ${t('review.attachmentNote')} ${t('notice.privacy')}`}
-      </Typography>
+      ))}
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.md },
+  note: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1 },
 });

@@ -25,7 +25,7 @@ it('confirms a submission, and then opens the request', async () => {
   await userEvent.press(getButton('Submit request'));
   expect(await screen.findByText('Request submitted')).toBeVisible();
   await waitFor(() =>
-    expect(navigation.getRootState().routes).toMatchObject([
+    expect(navigation.getRootState()?.routes).toMatchObject([
       { name: 'RequestDetail', params: { requestId: draftId } },
     ]),
   );
@@ -82,4 +82,10 @@ it('previews each notice with only that institution’s reference', async () => 
   await userEvent.press(screen.getByRole('radio', { name: 'City Water' }));
   expect(screen.getByText('W-2')).toBeOnTheScreen();
   expect(screen.queryByText('B-1')).toBeNull();
+});
+
+it('warns about an unusual postal code', async () => {
+  const newAddress = { ...buildDraft().newAddress, postalCode: '12345' };
+  await renderStep({ newAddress });
+  expect(screen.getByText(/Is 12345 right\?/)).toBeVisible();
 });

@@ -23,6 +23,7 @@ import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
 import { ChangeLink } from './ChangeLink';
 import { NoticePreviewSheet } from './NoticePreviewSheet';
+import { PostalCodeWarning } from './PostalCodeWarning';
 import { ReviewCard } from './ReviewCard';
 import { useAddressProblem } from './useAddressProblem';
 import { UserMessageField } from './UserMessageField';
@@ -76,6 +77,7 @@ export function ReviewStep() {
             newAddress: <ChangeLink step="NewAddress" />,
           }}
         />
+        <PostalCodeWarning address={newAddress} />
       </ReviewCard>
       <ReviewCard
         heading={{

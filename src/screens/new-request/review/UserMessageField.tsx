@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components';
 import { userMessageChanged } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { sizes } from '../../../themes';
 import {
   findFieldError,
   MAX_MESSAGE_LENGTH,
@@ -24,7 +26,13 @@ export function UserMessageField() {
       value={message}
       error={errorCode && translateError(errorCode)}
       characterLimit={message === '' ? undefined : MAX_MESSAGE_LENGTH}
+      style={styles.input}
       onChangeText={text => dispatch(userMessageChanged(text))}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Most users leave it empty, so it starts at one line and grows.
+  input: { minHeight: sizes.input },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card, Divider, Typography } from '../../../components';
+import { useAddressText } from '../../../hooks/useAddressText';
+import { useSignedInUser } from '../../../hooks/useSession';
+import { useFormatters } from '../../../i18n';
+import { useAppSelector } from '../../../redux/hooks';
+import { spacing } from '../../../themes';
+import type { Institution } from '../../../types/api';
+import { useReferenceLabel } from '../institutions/useReferenceLabel';
+
+/** At a font scale of 1, two facts share a row on a phone of ordinary width. */
+const MIN_FACT_WIDTH = 130;
+
+/** The facts that the email to `institution` will state. */
+export function NoticeCard({ institution }: { institution: Institution }) {
+  const { t } = useTranslation('newRequest');
+  const { fontScale } = useWindowDimensions();
+  const { fullName } = useSignedInUser();
+  const { formatDate } = useFormatters();
+  const { listAddressLines } = useAddressText();
+  const referenceLabel = useReferenceLabel(institution);
+  const { currentAddress, newAddress, effectiveDate, customerReferences } =
+    useAppSelector(state => state.draft);
+
+  const facts = [
+    [t('notice.previousAddress'), listAddressLines(currentAddress).join('\n')],
+    [t('notice.newAddress'), listAddressLines(newAddress).join('\n')],
+    [t('notice.effectiveDate'), effectiveDate && formatDate(effectiveDate)],
+    [referenceLabel, customerReferences[institution.id]?.trim()],
+  ].filter(([, value]) => value);
+  const factStyle = [styles.fact, { width: MIN_FACT_WIDTH * fontScale }];
+
+  return (
+    <Card style={styles.card}>
+      <View accessible>
+        <Typography variant="caption" color="secondary">
+          {t('notice.recipient', { institution: institution.name })}
+        </Typography>
+        <Typography variant="strong">
+          {t('notice.subject', { name: fullName })}
+        </Typography>
+      </View>
+      <Divider />
+      <View style={styles.facts}>
+        {facts.map(([label, value]) => (
+          <View key={label} accessible style={factStyle}>
+            <Typography variant="caption" color="secondary">
+              {label}
+            </Typography>
+            <Typography>{value}</Typography>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  fact: { flexGrow: 1, maxWidth: '100%' },
+});

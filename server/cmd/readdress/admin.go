@@ -9,11 +9,15 @@ import (
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/app"
 	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/text"
 )
 
 // changeAdminRole runs change on the server's own wiring. Role changes send no email and read no file,
 // so they need only the database.
 func changeAdminRole(ctx context.Context, email string, change func(*account.Service, context.Context, string) error, result string) error {
+	if _, isValid := text.NormalizeEmail(email); !isValid {
+		return fmt.Errorf("%q is not an email address", email)
+	}
 	database, err := openDatabase(ctx)
 	if err != nil {
 		return err

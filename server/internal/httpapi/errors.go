@@ -6,6 +6,7 @@ import (
 	"errors"
 	"net/http"
 	"os"
+	"strconv"
 	"strings"
 
 	"github.com/go-chi/chi/v5/middleware"
@@ -39,8 +40,11 @@ func (h *handlers) writeError(w http.ResponseWriter, r *http.Request, err error)
 		w.Header().Set("WWW-Authenticate", "Bearer")
 	}
 	w.Header().Set("Content-Type", "application/json")
+	body, _ := json.Marshal(refusal) // It holds only strings and integers.
+	// With its length declared, the response is complete for the client while discardRefusedBody still reads.
+	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
 	w.WriteHeader(status)
-	_ = json.NewEncoder(w).Encode(refusal) // A write error means that the client is gone.
+	_, _ = w.Write(body) // An error means that the client is gone.
 }
 
 // writeDecodingError answers a request whose parameters or body do not have the contract's types.

@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"github.com/go-chi/chi/v5/middleware"
+
+	"readdress.app/server/internal/apperror"
 )
 
 const (
@@ -21,7 +23,10 @@ const (
 )
 
 var (
-	uploadRoutes   = []string{"/requests/{id}/documents", "/admin/institutions/import"}
+	sizeErrorByUploadRoute = map[string]apperror.Code{
+		"/requests/{id}/documents":   apperror.FileTooLarge,
+		"/admin/institutions/import": apperror.ImportTooLarge,
+	}
 	downloadRoutes = []string{"/documents/{id}/content", "/documents/{id}/preview", "/me/export"}
 )
 
@@ -33,8 +38,8 @@ func limitRequest(next http.Handler) http.Handler {
 		deadlines.extend()
 
 		bodyLimit := int64(maxBodyBytes)
-		switch {
-		case slices.Contains(uploadRoutes, route):
+		switch _, isUpload := sizeErrorByUploadRoute[route]; {
+		case isUpload:
 			bodyLimit = maxUploadBodyBytes
 			r.Body = &progressReader{r.Body, deadlines}
 		case slices.Contains(downloadRoutes, route):

@@ -74,7 +74,7 @@ func NewRouter(dependencies Dependencies) http.Handler {
 
 	// A group's middleware runs after routing, so it can read the route pattern.
 	router.Group(func(api chi.Router) {
-		api.Use(limitRequest, h.authenticate, compressSharedLists)
+		api.Use(discardRefusedBody, limitRequest, h.authenticate, h.refuseOversizedUpload, compressSharedLists)
 		strictHandler := oapi.NewStrictHandlerWithOptions(h, nil, oapi.StrictHTTPServerOptions{
 			RequestErrorHandlerFunc:  h.writeDecodingError,
 			ResponseErrorHandlerFunc: h.writeError,

@@ -1,0 +1,165 @@
+package faults_test
+
+import (
+	"fmt"
+	"net/http"
+	"slices"
+
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/test/testserver"
+)
+
+func (r *modelRequest) applyTransition(action oapi.AuditAction, status oapi.RequestStatus, assignee *testserver.Client) {
+	r.actions, r.status, r.assignee = append(r.actions, action), status, assignee
+}
+
+func (r *modelRequest) isReviewedBy(caller *testserver.Client) bool {
+	return r.status == oapi.RequestStatusInReview && r.assignee == caller
+}
+
+func (r *modelRequest) getOwnerPath(action string) string {
+	return testserver.GetRequestPath(r.submission.ID) + "/" + action
+}
+
+func (r *modelRequest) getAdminPath(action string) string {
+	return testserver.GetReviewPath(r.submission.ID) + "/" + action
+}
+
+// postAction expects a success if isAllowed, and otherwise a refusal that is not a server error.
+func (m *model) postAction(caller *testserver.Client, path string, body any, isAllowed bool) {
+	response := caller.Post(path, body)
+	if response.IsSuccess() != isAllowed || response.StatusCode >= http.StatusInternalServerError {
+		m.t.Errorf("POST %s = %d %s; allowed by the model: %t", path, response.StatusCode, response.Body, isAllowed)
+	}
+}
+
+// createUniqueText keeps a call from being a replay of an earlier one.
+func (m *model) createUniqueText() string { return fmt.Sprint("Written at step ", m.step) }
+
+func (m *model) canSubmit(caller *testserver.Client, request *modelRequest) bool {
+	hasOpenRequest := slices.ContainsFunc(m.requests, func(other *modelRequest) bool {
+		return other.owner == caller && (other.status == oapi.RequestStatusPending || other.status == oapi.RequestStatusInReview)
+	})
+	return caller == request.owner && !hasOpenRequest
+}
+
+func (m *model) canReview(caller *testserver.Client, request *modelRequest) bool {
+	return slices.Contains(m.admins, caller) && caller != request.owner
+}
+
+func (m *model) addVersion(request *modelRequest, action oapi.AuditAction) {
+	request.applyTransition(action, oapi.RequestStatusPending, nil)
+	request.version, request.submittedStep = request.version+1, m.step
+}
+
+func (m *model) submit(request *modelRequest) {
+	caller, submission := m.chooseCaller(request.owner), request.submission
+	submission.UserMessage = new(m.createUniqueText())
+	isAllowed := m.canSubmit(caller, request) && request.status == oapi.RequestStatusDraft
+	m.postAction(caller, "/requests", submission, isAllowed)
+	if isAllowed {
+		m.addVersion(request, oapi.AuditActionSubmitted)
+	}
+}
+
+func (m *model) resubmit(request *modelRequest) {
+	caller := m.chooseCaller(request.owner)
+	body := oapi.Resubmission{RequestContent: request.submission.RequestContent, ExpectedVersion: m.chooseVersion(request)}
+	body.UserMessage = new(m.createUniqueText())
+	isAllowed := m.canSubmit(caller, request) && request.status == oapi.RequestStatusRejected && body.ExpectedVersion == request.version
+	m.postAction(caller, request.getOwnerPath("resubmit"), body, isAllowed)
+	if isAllowed {
+		m.addVersion(request, oapi.AuditActionResubmitted)
+	}
+}
+
+func (m *model) withdraw(request *modelRequest) {
+	caller := m.chooseCaller(request.owner)
+	isTransition := caller == request.owner && request.status == oapi.RequestStatusPending
+	isReplay := caller == request.owner && request.status == oapi.RequestStatusWithdrawn
+	m.postAction(caller, request.getOwnerPath("withdraw"), nil, isTransition || isReplay)
+	if isTransition {
+		request.applyTransition(oapi.AuditActionWithdrawn, oapi.RequestStatusWithdrawn, nil)
+	}
+}
+
+func (m *model) open(request *modelRequest) {
+	caller := m.chooseCaller(nil)
+	isTransition := m.canReview(caller, request) && request.status == oapi.RequestStatusPending
+	isReadOnly := m.canReview(caller, request) && request.status == oapi.RequestStatusInReview
+	m.postAction(caller, request.getAdminPath("open"), nil, isTransition || isReadOnly)
+	if isTransition {
+		request.applyTransition(oapi.AuditActionOpened, oapi.RequestStatusInReview, caller)
+	}
+}
+
+func (m *model) claimNext(*modelRequest) {
+	caller := m.chooseCaller(nil)
+	var oldest *modelRequest
+	for _, request := range m.requests {
+		isCandidate := m.canReview(caller, request) && request.status == oapi.RequestStatusPending
+		if isCandidate && (oldest == nil || request.submittedStep < oldest.submittedStep) {
+			oldest = request
+		}
+	}
+	m.postAction(caller, "/admin/requests/claim-next", nil, oldest != nil)
+	if oldest != nil {
+		oldest.applyTransition(oapi.AuditActionOpened, oapi.RequestStatusInReview, caller)
+		m.expectRequest(oldest)
+	}
+}
+
+func (m *model) release(request *modelRequest) {
+	caller := m.chooseCaller(request.assignee)
+	isAllowed := request.isReviewedBy(caller)
+	m.postAction(caller, request.getAdminPath("release"), nil, isAllowed)
+	if isAllowed {
+		request.applyRelease()
+	}
+}
+
+func (r *modelRequest) applyRelease() {
+	r.applyTransition(oapi.AuditActionReleased, oapi.RequestStatusPending, nil)
+}
+
+func (m *model) approve(request *modelRequest) {
+	caller, version := m.chooseCaller(request.assignee), m.chooseVersion(request)
+	isTransition := request.isReviewedBy(caller) && version == request.version
+	isReplay := request.status == oapi.RequestStatusApproved && request.assignee == caller && version == request.version
+	m.postAction(caller, request.getAdminPath("approve"), oapi.Approval{ExpectedVersion: version}, isTransition || isReplay)
+	if isTransition {
+		request.applyTransition(oapi.AuditActionApproved, oapi.RequestStatusApproved, caller)
+	}
+}
+
+func (m *model) reject(request *modelRequest) {
+	caller, version := m.chooseCaller(request.assignee), m.chooseVersion(request)
+	isAllowed := request.isReviewedBy(caller) && version == request.version
+	m.postAction(caller, request.getAdminPath("reject"), oapi.Rejection{ExpectedVersion: version, Note: m.createUniqueText()}, isAllowed)
+	if isAllowed {
+		request.applyTransition(oapi.AuditActionRejected, oapi.RequestStatusRejected, caller)
+	}
+}
+
+func (m *model) expireReview(request *modelRequest) {
+	m.executeSQL("UPDATE requests SET opened_at = opened_at - interval '25 hours' WHERE id = $1", request.submission.ID)
+	m.runSweep("release_expired_reviews")
+	if request.status == oapi.RequestStatusInReview {
+		request.applyRelease()
+	}
+}
+
+// revokeAssignee takes the role from the request's admin, and grants it again.
+func (m *model) revokeAssignee(request *modelRequest) {
+	admin := request.assignee
+	if admin == nil {
+		return
+	}
+	m.requireCommand("revoke-admin", admin.Email)
+	m.requireCommand("grant-admin", admin.Email)
+	for _, other := range m.requests {
+		if other.isReviewedBy(admin) {
+			other.applyRelease()
+		}
+	}
+}

@@ -11,6 +11,7 @@ import (
 	"image/png"
 	"io"
 	"math"
+	"runtime/debug"
 	"strings"
 
 	"github.com/gen2brain/h265/heic"
@@ -76,6 +77,10 @@ func (d *Decoder) withImage(
 
 	slots := (pixelCount*slotCount + maxImagePixels - 1) / maxImagePixels
 	return d.runInPool(ctx, slots, func(ctx context.Context) error {
+		if slots > 1 {
+			// The pool bounds only live pixels. Until a collection, each large image would add to the last one's.
+			defer debug.FreeOSMemory()
+		}
 		decoded, err := codec.decode(contextReader{ctx, rewind(content)})
 		if err != nil {
 			return classifyImageError(err)

@@ -102,7 +102,7 @@ textarea {
 }
 .calendar button[aria-pressed='true'] {
   background: var(--accent);
-  color: contrast-color(var(--accent));
+  color: Canvas;
   font-family: NotoSans-Bold;
 }
 

@@ -9,7 +9,7 @@ import { Platform, TextInput } from 'react-native';
 import { setUpApiStub } from '../../../../test/api-stub';
 import { buildDraft, getButton, renderForm } from '../../../../test/drafts';
 import { buildRequest } from '../../../../test/factories';
-import { blankDraft } from '../../../redux/draft/draft';
+import { blankAddress, blankDraft } from '../../../redux/draft/draft';
 import { getEffectiveDateRange } from '../../../utils/calendar-date';
 
 const api = setUpApiStub();
@@ -81,6 +81,40 @@ it('hints at an unusual postal code, and accepts it', async () => {
 
   await userEvent.press(getButton('Next'));
   expect(await screen.findByText('Step 2 of 5')).toBeVisible();
+});
+
+it('fills in N/A again when the postal code of a country without any is cleared', async () => {
+  const currentAddress = {
+    ...blankAddress,
+    country: 'QA',
+    line1: 'Building 5',
+    city: 'Doha',
+    postalCode: 'N/A',
+  };
+  const { getDraft } = await renderForm(api, buildDraft({ currentAddress }));
+  await userEvent.clear(screen.getByLabelText('Postal code'));
+
+  await userEvent.press(getButton('Next'));
+
+  expect(await screen.findByText('Step 2 of 5')).toBeVisible();
+  expect(getDraft().currentAddress.postalCode).toBe('N/A');
+});
+
+it('disables Next for the same address whose region was chosen by its Latin name', async () => {
+  const currentAddress = {
+    ...blankAddress,
+    country: 'JP',
+    line1: '見本町1-2-3',
+    city: '世田谷区',
+    region: '東京都',
+    postalCode: '154-0023',
+  };
+  const newAddress = { ...currentAddress, region: 'Tokyo' };
+  await renderForm(
+    api,
+    buildDraft({ step: 'NewAddress', currentAddress, newAddress }),
+  );
+  expect(getButton('Next')).toBeDisabled();
 });
 
 it('keeps what was typed when the back gesture leaves a step', async () => {

@@ -22,8 +22,7 @@ import { useStepNavigation } from '../useStepNavigation';
 import { useStepScroll } from '../useStepScroll';
 import {
   changeCountry,
-  findRegion,
-  getRegionValue,
+  completeAddress,
   listFieldsInOrder,
 } from './address-values';
 import { AddressFields } from './AddressFields';
@@ -69,12 +68,7 @@ export function AddressStep({
   }
 
   function completeStep(values: AddressValues) {
-    // The region can be chosen before the street shows which script the address is in.
-    const region = findRegion(format, values.region);
-    const regionValue = region ? getRegionValue(region, values) : values.region;
-    dispatch(
-      addressChanged({ name, values: { ...values, region: regionValue } }),
-    );
+    dispatch(addressChanged({ name, values }));
     onComplete?.(values);
     goToNextStep();
   }
@@ -89,6 +83,9 @@ export function AddressStep({
   }
 
   function submitStep() {
+    const { region, postalCode } = completeAddress(form.getValues(), format);
+    form.setValue('region', region);
+    form.setValue('postalCode', postalCode);
     const isExtraFieldValid = extraField?.validate() ?? true;
     return form.handleSubmit(values => {
       Keyboard.dismiss();

@@ -3,8 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { useErrorText } from '../../../hooks/useErrorText';
+import { useAddressFormats } from '../../../hooks/useReferenceData';
 import { useAppSelector } from '../../../redux/hooks';
 import { isSameAddress } from '../../../utils/address';
+import { findAddressFormat } from '../../../utils/address-format';
+import { completeAddress } from './address-values';
 import { AddressStep } from './AddressStep';
 import { EffectiveDateField } from './EffectiveDateField';
 import { useEffectiveDate } from './useEffectiveDate';
@@ -15,9 +18,12 @@ export function NewAddressStep() {
   const { effectiveDate, error: dateError } = useEffectiveDate();
   const [isDateValidated, setIsDateValidated] = useState(false);
   const isCopy = useAppSelector(state => state.draft.origin.kind === 'copy');
-  const isUnchanged = useAppSelector(({ draft }) =>
-    isSameAddress(draft.currentAddress, draft.newAddress),
-  );
+  const { addressFormats } = useAddressFormats();
+  const isUnchanged = useAppSelector(({ draft }) => {
+    const format = findAddressFormat(addressFormats, draft.newAddress.country);
+    const newAddress = completeAddress(draft.newAddress, format);
+    return isSameAddress(draft.currentAddress, newAddress);
+  });
   // A date that has fallen out of range is reported at once, and a missing one only after Next.
   const showsDateError = isDateValidated || effectiveDate !== '';
 

@@ -2,6 +2,7 @@ import { blankAddress, type AddressValues } from '../../../redux/draft/draft';
 import type { AddressFormat, AddressRegion } from '../../../types/api';
 import { NO_POSTAL_CODE, type AddressField } from '../../../utils/address';
 import { hasNonLatinLetter } from '../../../utils/address-format';
+import { normalizeLine } from '../../../utils/text';
 
 export type LayoutField = Exclude<AddressField, 'country'>;
 
@@ -78,4 +79,22 @@ export function getRegionValue(
     ? undefined
     : region.latinName;
   return region.code ?? latinName ?? region.name;
+}
+
+/**
+ * Returns `values` as they are submitted. The region can be chosen before the street shows which
+ * script the address is in, and the user can clear the postal code of a country that has none.
+ */
+export function completeAddress(
+  values: AddressValues,
+  format: AddressFormat | undefined,
+): AddressValues {
+  const region = findRegion(format, values.region);
+  const needsPlaceholder =
+    format?.hasPostalCode === false && normalizeLine(values.postalCode) === '';
+  return {
+    ...values,
+    region: region ? getRegionValue(region, values) : values.region,
+    postalCode: needsPlaceholder ? NO_POSTAL_CODE : values.postalCode,
+  };
 }

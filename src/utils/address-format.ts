@@ -29,7 +29,10 @@ function fillLayoutLine(layoutLine: string, values: LayoutValues): string {
     const [, literal = '', field = ''] = match;
     const value = values[field];
     if (value) {
-      line += match.index === 0 || line !== '' ? literal + value : value;
+      // A user may have typed the literal, such as Japan's postal mark.
+      const hasLiteral =
+        (match.index === 0 || line !== '') && !value.startsWith(literal);
+      line += hasLiteral ? literal + value : value;
     }
   }
   return line;

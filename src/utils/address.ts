@@ -1,5 +1,5 @@
 import type { Address, AddressFormat } from '../types/api';
-import { convertDigitsToAscii, foldCase, normalizeLine } from './text';
+import { foldCase, normalizeLine, normalizeNumericText } from './text';
 
 /** The postal code of an address in a country that has none. */
 export const NO_POSTAL_CODE = 'N/A';
@@ -33,15 +33,15 @@ export function isSameAddress(first: Address, second: Address): boolean {
 }
 
 /**
- * Reports whether `postalCode` deserves a hint. Case, width, spacing, the kind of hyphen and the
- * script of the digits never cause one.
+ * Reports whether `postalCode` deserves a hint. Case, width, spacing, the kind of hyphen, the
+ * script of the digits and Japan's postal mark never cause one.
  */
 export function isUnusualPostalCode(
   postalCode: string,
   format: AddressFormat,
 ): boolean {
-  const code = convertDigitsToAscii(normalizeLine(postalCode).normalize('NFKC'))
-    .replace(/[\p{Pd}\u2212]/gu, '-')
+  const code = normalizeNumericText(normalizeLine(postalCode))
+    .replace(/^〒/, '')
     .toUpperCase();
   if (code === '' || format.postalCodePattern === undefined) {
     return false;

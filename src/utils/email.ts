@@ -7,7 +7,8 @@ const EMAIL_ADDRESS =
   /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9]([a-z0-9-]*[a-z0-9])?\.)+[a-z][a-z0-9-]*[a-z0-9]$/;
 
 export function normalizeEmail(input: string): string {
-  return trimInvisible(input).toLowerCase();
+  // The server lower-cases the Turkish capital I to ASCII; toLowerCase would add a combining dot.
+  return trimInvisible(input).replaceAll('İ', 'i').toLowerCase();
 }
 
 export function isValidEmail(normalizedEmail: string): boolean {

@@ -1,6 +1,6 @@
 import { foldCase } from './text';
 
-const IGNORED_CHARACTER = /[\p{Mn}'`´‘’ʼ′]|(?!\p{White_Space})\p{Cc}/gu;
+const IGNORED_CHARACTER = /[\p{Mn}\p{Cf}'`´‘’ʼ′]|(?!\p{White_Space})\p{Cc}/gu;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 /** Letters that users type without their stroke or ligature, and that Unicode does not decompose. */
@@ -23,7 +23,7 @@ function foldUnicode(text: string): string {
   );
 }
 
-/** Removes the differences that a search ignores: case, accents, apostrophes and spacing. */
+/** Removes the differences that a search ignores: case, accents, apostrophes, format characters and spacing. */
 export function foldForSearch(text: string): string {
   // This precedes NFKD, which would turn U+00B4 into a space and an accent.
   const strippedText = text.replace(IGNORED_CHARACTER, '');

@@ -3,18 +3,21 @@ const WHITE_SPACE = /\p{White_Space}/u;
 const INVISIBLE_CHARACTER = /[\p{White_Space}\p{Cf}]/u;
 const CONTROL_CHARACTER = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
 const DECIMAL_DIGIT = /\p{Nd}/u;
+/** The hyphen key of a Japanese keyboard types U+30FC. */
+const DASH = /[\p{Pd}\u2212\u30fc]/gu;
 const DOTLESS_I = '\u0131';
 
 function trimMatching(text: string, character: RegExp): string {
+  const codePoints = Array.from(text);
   let start = 0;
-  let end = text.length;
-  while (start < end && character.test(text.charAt(start))) {
+  let end = codePoints.length;
+  while (start < end && character.test(codePoints[start])) {
     start += 1;
   }
-  while (end > start && character.test(text.charAt(end - 1))) {
+  while (end > start && character.test(codePoints[end - 1])) {
     end -= 1;
   }
-  return text.slice(start, end);
+  return codePoints.slice(start, end).join('');
 }
 
 /** Trims white space and format characters, such as the direction marks around pasted text. */
@@ -62,8 +65,15 @@ export function foldCase(text: string): string {
     .normalize('NFC');
 }
 
+/** Converts full-width characters, digits and dashes to ASCII, and removes format characters. */
+export function normalizeNumericText(text: string): string {
+  return convertDigitsToAscii(text.normalize('NFKC'))
+    .replace(DASH, '-')
+    .replace(/\p{Cf}/gu, '');
+}
+
 /** Replaces the decimal digits of every script with ASCII digits. */
-export function convertDigitsToAscii(text: string): string {
+function convertDigitsToAscii(text: string): string {
   return text.replace(/\p{Nd}/gu, digit => {
     // Unicode encodes each script's digits as ten consecutive code points that start at zero.
     const codePoint = digit.codePointAt(0) ?? 0;

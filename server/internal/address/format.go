@@ -62,7 +62,8 @@ func fillLayoutLine(layoutLine string, values map[string]string) string {
 		if value == "" {
 			continue
 		}
-		if index == 0 || line.Len() > 0 {
+		// A user may have typed the literal, such as Japan's postal mark.
+		if (index == 0 || line.Len() > 0) && !strings.HasPrefix(value, literal) {
 			line.WriteString(literal)
 		}
 		line.WriteString(value)

@@ -9,7 +9,8 @@ import (
 )
 
 const (
-	phonePunctuation = ".()[]\u2212"
+	// The hyphen key of a Japanese keyboard types U+30FC.
+	phonePunctuation = ".()[]\u2212\u30fc"
 	maxEmailLength   = 254
 )
 
@@ -27,7 +28,7 @@ func NormalizePhone(value string) (string, bool) {
 	return normalized, phonePattern.MatchString(normalized)
 }
 
-// NormalizeDigits removes separators and bidirectional marks from value and converts its digits to ASCII.
+// NormalizeDigits removes separators and format characters from value and converts its digits to ASCII.
 func NormalizeDigits(value string) string {
 	return strings.Map(mapPhoneRune, norm.NFKC.String(value))
 }
@@ -41,7 +42,7 @@ func NormalizeEmail(value string) (string, bool) {
 
 func mapPhoneRune(r rune) rune {
 	switch {
-	case unicode.In(r, unicode.White_Space, unicode.Pd, unicode.Bidi_Control), strings.ContainsRune(phonePunctuation, r):
+	case unicode.In(r, unicode.White_Space, unicode.Pd, unicode.Cf), strings.ContainsRune(phonePunctuation, r):
 		return -1
 	case unicode.IsDigit(r):
 		return convertDigitToASCII(r)

@@ -20,7 +20,8 @@ func FoldCase(value string) string {
 	return norm.NFC.String(cases.Fold().String(strings.ToLower(norm.NFD.String(value))))
 }
 
-// FoldForSearch removes the differences that a search ignores: case, accents, width, apostrophes and spacing.
+// FoldForSearch removes the differences that a search ignores: case, accents, width, apostrophes, format characters
+// and spacing.
 func FoldForSearch(value string) string {
 	// The first pass removes U+00B4, which NFKD would turn into a space and an accent.
 	decomposed := norm.NFKD.String(strings.Map(dropIgnoredInSearch, value))
@@ -29,7 +30,7 @@ func FoldForSearch(value string) string {
 }
 
 func dropIgnoredInSearch(r rune) rune {
-	if unicode.Is(unicode.Mn, r) || strings.ContainsRune(apostrophes, r) || (unicode.IsControl(r) && !unicode.IsSpace(r)) {
+	if unicode.In(r, unicode.Mn, unicode.Cf) || strings.ContainsRune(apostrophes, r) || (unicode.IsControl(r) && !unicode.IsSpace(r)) {
 		return -1
 	}
 	return r

@@ -11,9 +11,12 @@ export function ImportRefusal({ error }: { error: unknown }) {
   const { getErrorText, getFieldErrorText } = useErrorText();
   const { code: errorCode, rowErrors = [] } = toApiError(error);
 
-  function describeRowError({ column, code }: RowError): string {
+  function describeRowError({ column, code, value }: RowError): string {
     if (code === 'required') {
       return t('import.rowErrors.required', { column });
+    }
+    if (code === 'invalid_characters' && value === '"') {
+      return t('import.rowErrors.quotationMark');
     }
     if (code === 'duplicate') {
       return t('import.rowErrors.duplicate');

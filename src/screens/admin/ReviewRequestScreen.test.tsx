@@ -1,0 +1,129 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { setUpApiStub } from '../../../test/api-stub';
+import {
+  buildAdmin,
+  buildInstitution,
+  buildRequest,
+  buildReview,
+} from '../../../test/factories';
+import { createFakeServices } from '../../../test/fakes';
+import { renderWithProviders } from '../../../test/render';
+import type { RootStackParamList } from '../../navigation/types';
+import type { RequestDetail } from '../../types/api';
+import { ReviewRequestScreen } from './ReviewRequestScreen';
+
+const api = setUpApiStub();
+const Stack = createNativeStackNavigator<RootStackParamList>();
+const admin = buildAdmin();
+const note = 'Please add the second page.';
+
+async function renderReview(overrides: Partial<RequestDetail> = {}) {
+  api.setResponse('GET /admin/requests/1', {
+    body: buildRequest({
+      id: '1',
+      status: 'in_review',
+      assignedAdminId: admin.id,
+      documents: [],
+      review: buildReview(),
+      ...overrides,
+    }),
+  });
+  await renderWithProviders(
+    <Stack.Navigator>
+      <Stack.Screen
+        name="ReviewRequest"
+        component={ReviewRequestScreen}
+        initialParams={{ requestId: '1' }}
+      />
+    </Stack.Navigator>,
+    { user: admin, services: createFakeServices({ apiUrl: api.url }) },
+  );
+  await screen.findByRole('heading', { name: 'Maya Okafor' });
+}
+
+const pressButton = (name: string) =>
+  userEvent.press(screen.getByRole('button', { name }));
+const getNoteField = () => screen.getByLabelText('Note to Maya Okafor');
+
+test('does not open the admin’s own request', async () => {
+  await renderReview({
+    status: 'pending',
+    userId: admin.id,
+    assignedAdminId: null,
+  });
+  expect(screen.getByText(/This is your own request/)).toBeOnTheScreen();
+  expect(api.listCalls('POST /admin/requests/1/open')).toEqual([]);
+});
+
+test('offers to start the review when opening fails', async () => {
+  api.setResponse('POST /admin/requests/1/open', { status: 500 });
+  await renderReview({ status: 'pending', assignedAdminId: null });
+  expect(
+    await screen.findByText('Something went wrong, try again'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start review' })).toBeEnabled();
+});
+
+test.each([
+  ['Email maya?cc=x@example.com', 'mailto:maya%3Fcc%3Dx@example.com'],
+  ['Call +447700900123', 'tel:+447700900123'],
+])('"%s" opens %s', async (name, expectedUrl) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await renderReview({
+    review: buildReview({ requesterEmail: 'maya?cc=x@example.com' }),
+  });
+  await userEvent.press(screen.getByRole('link', { name }));
+  expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+test.each([
+  ['too_large', /too large to email/],
+  ['not_ready', /Still being prepared/],
+  ['failed', /couldn’t be prepared/],
+] as const)(
+  '"Attach documents" is unavailable, with the reason, when %s',
+  async (attachmentState, expectedReason) => {
+    await renderReview({ review: buildReview({ attachmentState }) });
+    await pressButton('Approve');
+    expect(
+      screen.getByRole('checkbox', { name: 'Attach documents' }),
+    ).toBeDisabled();
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  },
+);
+
+test('the approval dialog says that a deactivated institution is still emailed', async () => {
+  await renderReview({
+    institutions: [
+      buildInstitution({ name: 'Old Mill School', active: false }),
+    ],
+  });
+  await pressButton('Approve');
+  expect(
+    screen.getByText(/^Old Mill School was deactivated.*still be emailed/),
+  ).toBeOnTheScreen();
+});
+
+test('keeps the note when the rejection is refused', async () => {
+  api.setResponse('POST /admin/requests/1/reject', {
+    status: 409,
+    body: { code: 'version_mismatch', message: '' },
+  });
+  await renderReview();
+  await pressButton('Reject');
+  await userEvent.paste(getNoteField(), note);
+  await pressButton('Reject and send note');
+  expect(await screen.findByText(/has a newer version/)).toBeOnTheScreen();
+  expect(getNoteField()).toHaveDisplayValue(note);
+});
+
+test('keeps the note when the sheet is closed', async () => {
+  await renderReview();
+  await pressButton('Reject');
+  await userEvent.paste(getNoteField(), note);
+  await pressButton('Close');
+  await pressButton('Reject');
+  expect(getNoteField()).toHaveDisplayValue(note);
+});

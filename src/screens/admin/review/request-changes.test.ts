@@ -1,0 +1,60 @@
+import { buildRequest, newAddress } from '../../../../test/factories';
+import type { RequestVersion } from '../../../types/api';
+import { listVersionChanges, markChangedLines } from './request-changes';
+
+test('marks only the lines that differ by more than case', () => {
+  expect(
+    markChangedLines(['12 Mill Lane', 'Leeds'], ['48 Alder Grove', 'LEEDS']),
+  ).toEqual([
+    { text: '48 Alder Grove', isChanged: true },
+    { text: 'LEEDS', isChanged: false },
+  ]);
+});
+
+describe('listVersionChanges', () => {
+  const previous = buildRequest({
+    institutionIds: ['bank'],
+    documentIds: ['bill'],
+    customerReferences: { bank: '1' },
+  });
+
+  test('finds nothing in an identical version', () => {
+    expect(listVersionChanges(previous, { ...previous })).toEqual([]);
+  });
+
+  test.each<[string, Partial<RequestVersion>, object]>([
+    ['documentsAdded', { documentIds: ['bill', 'lease'] }, { ids: ['lease'] }],
+    ['documentsRemoved', { documentIds: [] }, { ids: ['bill'] }],
+    [
+      'name',
+      { requesterName: 'Maya Reed' },
+      { previousValue: previous.requesterName },
+    ],
+    [
+      'newAddress',
+      { newAddress: { ...newAddress, line2: 'Flat 3' } },
+      { previousAddress: newAddress },
+    ],
+    [
+      'effectiveDate',
+      { effectiveDate: '2030-01-01' },
+      { previousValue: previous.effectiveDate },
+    ],
+    [
+      'institutionsAdded',
+      { institutionIds: ['bank', 'school'] },
+      { ids: ['school'] },
+    ],
+    [
+      'institutionsRemoved',
+      { institutionIds: [], customerReferences: {} },
+      { ids: ['bank'] },
+    ],
+    ['customerReferences', { customerReferences: { bank: '2' } }, {}],
+    ['userMessage', { userMessage: 'Here is the whole page.' }, {}],
+  ])('reports %s alone', (kind, overrides, details) => {
+    expect(listVersionChanges(previous, { ...previous, ...overrides })).toEqual(
+      [{ kind, ...details }],
+    );
+  });
+});

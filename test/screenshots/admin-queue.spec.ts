@@ -1,0 +1,70 @@
+import { captureScene, expect, test } from '../harness';
+import { getVisibleText } from '../harness/requests';
+import {
+  createFailedEmail,
+  getButton,
+  getQueueRow,
+  selectQueueTab,
+} from '../harness/review';
+import { failResponses, stallResponses } from './request-fixtures';
+
+test('Review queue with the seed data', async ({ api, server, openApp }) => {
+  await server.seed();
+  const app = await openApp(await api.createAdmin());
+  const { page } = app;
+  await expect(getButton(page, /waiting/).first()).toBeVisible();
+  await captureScene(page, 'admin-queue');
+
+  await selectQueueTab(page, 'In review');
+  await expect(getQueueRow(page)).toBeVisible();
+  await captureScene(page, 'admin-queue-in-review');
+
+  await page.getByRole('searchbox').fill('maya');
+  await expect(getQueueRow(page)).toHaveCount(3);
+  await captureScene(page, 'admin-queue-search');
+
+  await page.getByRole('searchbox').fill('nobody');
+  await expect(getVisibleText(page, 'No matching requests')).toBeVisible();
+  await captureScene(page, 'admin-queue-no-match');
+
+  await selectQueueTab(page, 'Approved');
+  await expect(getQueueRow(page)).toBeVisible();
+  await app.setDeviceState({ isOnline: false });
+  await captureScene(page, 'admin-queue-offline');
+});
+
+test('Review queue without requests', async ({ api, openApp }) => {
+  const { page } = await openApp(await api.createAdmin());
+  await expect(getVisibleText(page, 'All caught up')).toBeVisible();
+  await captureScene(page, 'admin-queue-empty');
+
+  await stallResponses(page, /status=approved/);
+  await selectQueueTab(page, 'Approved');
+  await captureScene(page, 'admin-queue-loading');
+
+  await failResponses(page, /status=rejected/);
+  await selectQueueTab(page, 'Rejected');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScene(page, 'admin-queue-error');
+});
+
+test('Failed emails until the last is resent', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  await createFailedEmail(api, server, { attachDocuments: true });
+  const { page } = await openApp(await api.createAdmin());
+  await getButton(page, '1 email failed to send').click();
+  await expect(getButton(page, /^Resend:/)).toBeVisible();
+  await captureScene(page, 'admin-failed-emails');
+
+  await getButton(page, /^Open request/).click();
+  await getVisibleText(page, 'Timeline').scrollIntoViewIfNeeded();
+  await captureScene(page, 'admin-review-failed-email');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Resend:/).click();
+  await expect(getVisibleText(page, 'No failed emails')).toBeVisible();
+  await captureScene(page, 'admin-failed-emails-empty');
+});

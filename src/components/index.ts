@@ -34,5 +34,6 @@ export * from './inputs/TextField';
 export * from './layout/Screen';
 export * from './modals/BottomSheet';
 export * from './modals/Dialog';
+export * from './modals/DiscardGuard';
 export * from './typography/SectionTitle';
 export * from './typography/Typography';

@@ -65,7 +65,7 @@ test('Importing institutions', async ({ api, openApp }) => {
     await expect(getVisibleText(page, expectedText)).toBeVisible();
   }
   await openInstitutionsTab(page);
-  await getButton(page, 'Import CSV').click();
+  await getButton(page, 'Import').click();
   await captureScene(page, 'admin-import');
 
   await previewFile(createCsvFile(['City Water'], 'company'), /needs columns/);
@@ -83,7 +83,7 @@ test('Importing institutions', async ({ api, openApp }) => {
 
   await previewFile(
     createCsvFile(['Harbour Bank,bank,records@harbourbank.example']),
-    /nothing to import/,
+    /^Already up to date$/,
   );
   await captureScene(page, 'admin-import-unchanged');
 

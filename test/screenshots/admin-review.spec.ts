@@ -160,7 +160,9 @@ test('Review request that is decided, then loses its requester', async ({
   await expect(page.getByTestId('document-preview')).toBeVisible();
   await captureScene(page, 'admin-review-decided');
 
+  await getButton(page, 'Back').click();
   await api.sendRequest(requester, 'DELETE', '/me');
+  await getQueueRow(page, '(Maya Okafor|Deleted user)').click();
   await expect(getHeading(page, 'Deleted user')).toBeVisible();
   await captureScene(page, 'admin-review-deleted-user');
 });

@@ -1,4 +1,4 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import {
   getTextColor,
   typography,
@@ -31,6 +31,7 @@ export function Typography({
       // Large type scales less, so that one long word still fits a narrow phone.
       maxFontSizeMultiplier={isHeading ? 1.5 : undefined}
       style={[
+        styles.text,
         typography[variant],
         { color: getTextColor(theme, color), textAlign: align },
         style,
@@ -39,3 +40,8 @@ export function Typography({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a long word wrap inside a row instead of widening it.
+  text: { minWidth: 0 },
+});

@@ -24,7 +24,7 @@ export function FailedEmailsScreen({
     >
       <PagedList
         query={failedNotifications}
-        skeletonRowHeight={260}
+
         paddingBottom={insets.bottom + spacing.xl}
         // The key stops a recycled row from showing another email's Resend error.
         renderItem={item => (

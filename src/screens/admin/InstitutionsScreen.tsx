@@ -52,7 +52,7 @@ export function InstitutionsScreen({
       >
         <InstitutionRow
           institution={institution}
-          detail={email}
+          detail={active ? email : undefined}
           badge={
             !active && (
               <Badge
@@ -88,7 +88,7 @@ export function InstitutionsScreen({
       <PagedList
         key={query}
         query={institutions}
-        skeletonRowHeight={48}
+
         paddingBottom={paddingBottom}
         renderItem={renderInstitution}
         header={
@@ -123,5 +123,5 @@ export function InstitutionsScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.gutter },
+  search: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
 });

@@ -7,13 +7,12 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { ErrorState, Skeleton, SkeletonGroup } from '../../components';
+import { ErrorState } from '../../components';
 import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { radii, spacing, useTheme } from '../../themes';
-
-const SKELETON_ROW_COUNT = 6;
+import { spacing, useTheme } from '../../themes';
+import { ListSkeleton } from './ListSkeleton';
 
 /** The part of an infinite query's result that the list needs. */
 interface PagedQuery<Item> {
@@ -32,7 +31,7 @@ interface PagedListProps<Item> {
   emptyState: ReactElement;
   /** Scrolls with the list, and is also shown while the list is empty. */
   header?: ReactElement;
-  skeletonRowHeight: number;
+
   paddingBottom: number;
   /** Refetches whatever else a pull should refresh. */
   onRefresh?: () => void;
@@ -44,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
-  skeletonRowHeight,
+
   paddingBottom,
   onRefresh,
 }: PagedListProps<Item>) {
@@ -70,21 +69,17 @@ export function PagedList<Item extends { id: string }>({
   }
 
   function renderPlaceholder() {
-    if (items) {
-      return emptyState;
+    if (!items && !error) {
+      return <ListSkeleton />;
     }
-    return error ? (
-      <ErrorState message={getErrorText(error)} onRetry={refresh} />
-    ) : (
-      <SkeletonGroup style={styles.skeleton}>
-        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-          <Skeleton
-            key={index}
-            height={skeletonRowHeight}
-            radius={radii.card}
-          />
-        ))}
-      </SkeletonGroup>
+    return (
+      <View style={styles.message}>
+        {items ? (
+          emptyState
+        ) : (
+          <ErrorState message={getErrorText(error)} onRetry={refresh} />
+        )}
+      </View>
     );
   }
 
@@ -124,6 +119,6 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.md },
-  skeleton: { gap: spacing.md, paddingTop: spacing.md },
+  row: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  message: { paddingTop: spacing.xxl },
 });

@@ -88,7 +88,7 @@ export function QueueScreen({ navigation }: TabScreenProps<'Queue'>) {
       >
         {queueStatuses.map(status => (
           <Tab.Screen key={status} name={status}>
-            {() => <QueueList status={status} query={query} />}
+            {() => <QueueList status={status} searchQuery={query} />}
           </Tab.Screen>
         ))}
       </Tab.Navigator>
@@ -97,5 +97,9 @@ export function QueueScreen({ navigation }: TabScreenProps<'Queue'>) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginTop: spacing.md, marginHorizontal: spacing.gutter },
+  search: {
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+    marginHorizontal: spacing.gutter,
+  },
 });

@@ -1,13 +1,7 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
-  Dialog,
+  DiscardGuard,
   FieldMessage,
   Screen,
   StackHeader,
@@ -25,11 +19,6 @@ export function EditProfileScreen({
   const showToast = useToast();
   const profileForm = useProfileForm();
   const { form, isSaved } = profileForm;
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) =>
-    setBlockedAction(data.action),
-  );
 
   useEffect(() => {
     if (isSaved) {
@@ -52,30 +41,10 @@ export function EditProfileScreen({
     >
       <ProfileFields profileForm={profileForm} />
       <FieldMessage tone="neutral" message={t('details.nameChangeNote')} />
-      {blockedAction && (
-        <Dialog
-          visible
-          icon={Pencil}
-          tone="warning"
-          title={t('details.discard.title')}
-          message={t('details.discard.message')}
-          onClose={() => setBlockedAction(undefined)}
-        >
-          <Button
-            variant="danger"
-            label={t('details.discard.confirm')}
-            onPress={() => {
-              setBlockedAction(undefined);
-              navigation.dispatch(blockedAction);
-            }}
-          />
-          <Button
-            variant="secondary"
-            label={t('details.discard.cancel')}
-            onPress={() => setBlockedAction(undefined)}
-          />
-        </Dialog>
-      )}
+      <DiscardGuard
+        hasUnsavedText={form.formState.isDirty && !isSaved}
+        message={t('details.discard')}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Card,
+  EmptyState,
   SectionTitle,
   SuccessMark,
   Typography,
@@ -87,10 +89,15 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
           ),
         )}
       </Card>
-      {!isApplied && (
-        <Typography color="secondary">
-          {t(hasChanges ? 'import.previewHint' : 'import.noChanges')}
-        </Typography>
+      {!isApplied && hasChanges && (
+        <Typography color="secondary">{t('import.previewHint')}</Typography>
+      )}
+      {!isApplied && !hasChanges && (
+        <EmptyState
+          icon={CheckCheck}
+          title={t('import.noChanges.title')}
+          message={t('import.noChanges.message')}
+        />
       )}
       {isApplied && changes.length > 0 && (
         <SectionTitle title={t('import.changedEmails')} />
@@ -118,6 +125,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  count: { flexGrow: 1, alignItems: 'center' },
+  count: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
   change: { gap: spacing.sm, paddingTop: spacing.md },
 });

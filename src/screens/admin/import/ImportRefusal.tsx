@@ -5,6 +5,7 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { toApiError } from '../../../services/api/api-error';
 import type { RowError } from '../../../types/api';
 import { institutionCategories } from '../institutions/institution-schema';
+import { ImportFormat } from './ImportFormat';
 
 export function ImportRefusal({ error }: { error: unknown }) {
   const { t } = useTranslation('admin');
@@ -43,6 +44,7 @@ export function ImportRefusal({ error }: { error: unknown }) {
       {isFileRefused && (
         <Typography color="secondary">{t('import.correctFile')}</Typography>
       )}
+      {isFileRefused && rowErrors.length === 0 && <ImportFormat />}
       {rowErrors.map((rowError, index) => (
         <Card key={index} stripe="danger">
           <Typography variant="caption" color="secondary">

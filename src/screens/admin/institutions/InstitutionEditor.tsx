@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  DiscardGuard,
   FieldMessage,
   Screen,
   StackHeader,
@@ -13,7 +14,6 @@ import {
 import { useErrorText } from '../../../hooks/useErrorText';
 import { institutionApi } from '../../../redux/api';
 import type { AdminInstitution } from '../../../types/api';
-import { DiscardGuard } from '../DiscardGuard';
 import { ActivationButton } from './ActivationButton';
 import { InstitutionFields } from './InstitutionFields';
 import { MisdirectedNoticesBanner } from './MisdirectedNoticesBanner';

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
@@ -16,13 +16,17 @@ import { QueueRow } from './QueueRow';
 
 interface QueueListProps {
   status: QueueStatus;
-  /** Replaces the tab's requests with the matches in every status. */
-  query: string | undefined;
+  /** Replaces the selected tab's requests with the matches in every status. */
+  searchQuery: string | undefined;
 }
 
-export function QueueList({ status, query }: QueueListProps) {
+export function QueueList({ status, searchQuery }: QueueListProps) {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
+  const isSelected = useNavigationState(
+    state => state.routeNames[state.index] === status,
+  );
+  const query = isSelected ? searchQuery : undefined;
   const currentTime = useCurrentTime();
   const paddingBottom = useTabBarInset();
   const queue = useListQueueInfiniteQuery(query ? { query } : { status });
@@ -33,7 +37,7 @@ export function QueueList({ status, query }: QueueListProps) {
       key={query}
       query={queue}
       onRefresh={refetchCounts}
-      skeletonRowHeight={74}
+
       paddingBottom={paddingBottom}
       header={
         counts?.failedEmails && !query ? (

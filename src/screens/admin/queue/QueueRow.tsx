@@ -34,7 +34,6 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
   const facts = [
     formatDateTime(item.submittedAt),
     t('request:institutionCount', { count: item.institutionCount }),
-    ...(showsStatus ? [item.referenceCode] : []),
   ];
 
   const badges: (Appearance & { label: string })[] = [];
@@ -113,6 +112,11 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
         <Typography variant="caption" color="secondary">
           {facts.join(' · ')}
         </Typography>
+        {showsStatus && (
+          <Typography variant="caption" color="secondary">
+            {item.referenceCode}
+          </Typography>
+        )}
         {badges.length > 0 && (
           <View style={styles.badges}>
             {badges.map(badge => (

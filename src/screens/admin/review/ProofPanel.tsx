@@ -7,10 +7,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Touchable, Typography } from '../../../components';
 import { useGetRequestForReviewQuery } from '../../../redux/api';
 import { radii, sizes, spacing, useTheme } from '../../../themes';
-import type { Document, RequestDetail } from '../../../types/api';
+import type { RequestDetail } from '../../../types/api';
 import { ProofPreview } from './ProofPreview';
 
-const WINDOW_HEIGHT_FRACTION = 0.28;
+const WINDOW_HEIGHT_FRACTION = 0.235;
 const PREVIEW_POLLING_INTERVAL_MS = 2000;
 
 /** Shows one document at a time, and opens it in the viewer with the name and new address pinned. */
@@ -19,9 +19,8 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
-  const [pressCount, setPressCount] = useState(0);
+  const [index, setIndex] = useState(0);
   const { documents } = request;
-  const index = pressCount % documents.length;
   const document = documents[index];
 
   // No live update announces a finished preview.
@@ -33,90 +32,85 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
   if (!document) {
     return null;
   }
-  const captionParts = [
-    documents.length > 1 &&
-      t('review.documentPosition', {
-        position: index + 1,
-        total: documents.length,
-      }),
-    document.pageCount > 1 &&
-      t('review.pageCount', { count: document.pageCount }),
-    document.fileName,
-  ];
-  const overlayStyle = { backgroundColor: colors.scrim };
-
-  function openViewer(source: Document) {
+  const position = t('review.documentPosition', {
+    position: index + 1,
+    total: documents.length,
+  });
+  const openViewer = () =>
     navigation.navigate('DocumentViewer', {
-      source,
+      source: document,
       pinned: { name: request.requesterName, address: request.newAddress },
     });
-  }
 
   return (
-    <View>
+    <View
+      style={[
+        styles.panel,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
       <Touchable
         role="button"
         aria-label={t('request:viewDocument', { name: document.fileName })}
-        onPress={() => openViewer(document)}
+        onPress={openViewer}
         style={[
-          styles.frame,
+          styles.preview,
           {
             height: height * WINDOW_HEIGHT_FRACTION,
-            backgroundColor: colors.surface,
             borderColor: colors.border,
           },
         ]}
       >
         <ProofPreview key={document.id} document={document} />
-        <View style={[styles.expand, overlayStyle]}>
-          <Maximize2 size={18} color={colors.onScrim} />
-        </View>
-        <View style={[styles.caption, overlayStyle]}>
-          <Typography
-            variant="badge"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={{ color: colors.onScrim }}
-          >
-            {captionParts.filter(Boolean).join(' · ')}
-          </Typography>
-        </View>
       </Touchable>
-      {documents.length > 1 && (
+      <View style={styles.toolbar}>
+        <Typography
+          variant="captionMedium"
+          numberOfLines={1}
+          style={styles.caption}
+        >
+          {document.fileName}
+          {document.pageCount > 1 &&
+            ` · ${t('review.pageCount', { count: document.pageCount })}`}
+        </Typography>
+        {documents.length > 1 && (
+          <Touchable
+            role="button"
+            aria-label={`${position}. ${t('review.nextDocument')}`}
+            onPress={() => setIndex((index + 1) % documents.length)}
+            style={styles.pager}
+          >
+            <Typography variant="badge" color="success">
+              {position}
+            </Typography>
+            <ChevronRight size={16} color={colors.link} />
+          </Touchable>
+        )}
         <IconButton
-          icon={ChevronRight}
-          label={t('review.nextDocument')}
-          color={colors.onScrim}
-          onPress={() => setPressCount(pressCount + 1)}
-          style={[styles.next, overlayStyle]}
+          icon={Maximize2}
+          size={18}
+          label={t('review.fullScreen')}
+          onPress={openViewer}
         />
-      )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
-  caption: {
-    position: 'absolute',
-    left: spacing.sm,
-    bottom: spacing.sm,
-    maxWidth: '75%',
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: radii.full,
+  panel: { borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
+  preview: { borderBottomWidth: 1, overflow: 'hidden' },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
   },
-  expand: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    padding: 13,
-    borderRadius: radii.full,
-  },
-  next: {
-    position: 'absolute',
-    right: spacing.sm + 1,
-    bottom: sizes.touchTarget + spacing.lg,
-    borderRadius: radii.full,
+  caption: { flex: 1 },
+  pager: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.sm,
   },
 });

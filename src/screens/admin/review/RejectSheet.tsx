@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import {
   BottomSheet,
   Button,
   Checkbox,
+  DiscardGuard,
   FieldMessage,
   TextField,
 } from '../../../components';
@@ -22,7 +23,6 @@ import {
   rejectNoteSchema,
 } from '../../../utils/schemas';
 import { ChipGroup } from '../ChipGroup';
-import { DiscardGuard } from '../DiscardGuard';
 import {
   commonNotes,
   insertCommonText,
@@ -54,6 +54,7 @@ export function RejectSheet({
   const { getErrorText, getFieldErrorText } = useErrorText();
   const [rejectRequest, { error, isLoading, reset }] =
     useRejectRequestMutation();
+  const noteRef = useRef<TextInput>(null);
   const [note, setNote] = useState('');
   const [rejectReason, setRejectReason] = useState<RejectReason>('other');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -88,6 +89,7 @@ export function RejectSheet({
   async function submitRejection() {
     setHasSubmitted(true);
     if (noteError) {
+      noteRef.current?.focus();
       return;
     }
     const { data } = await rejectRequest({
@@ -133,6 +135,7 @@ export function RejectSheet({
           onSelect={selectCommonNote}
         />
         <TextField
+          ref={noteRef}
           multiline
           label={t('reject.note', { name: request.requesterName })}
           value={note}

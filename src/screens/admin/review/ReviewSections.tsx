@@ -15,7 +15,7 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
 
   return (
     <>
-      <ProofPanel request={request} />
+      <ProofPanel key={request.version} request={request} />
       <AddressComparison request={request} />
       {adminNote ? (
         <Card stripe="danger">

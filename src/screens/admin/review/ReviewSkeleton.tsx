@@ -6,7 +6,7 @@ export function ReviewSkeleton() {
   return (
     <SkeletonGroup style={styles.sections}>
       <Skeleton width="70%" height={24} radius={radii.full} />
-      <Skeleton height={236} radius={radii.card} />
+      <Skeleton height={244} radius={radii.card} />
       <View style={styles.columns}>
         <Skeleton width="49%" height={148} radius={radii.card} />
         <Skeleton width="49%" height={148} radius={radii.card} />

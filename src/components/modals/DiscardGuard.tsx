@@ -6,7 +6,8 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog } from '../../components';
+import { Button } from '../buttons/Button';
+import { Dialog } from './Dialog';
 
 interface DiscardGuardProps {
   hasUnsavedText: boolean;
@@ -16,7 +17,7 @@ interface DiscardGuardProps {
 
 /** Asks before the screen is left by any means while `hasUnsavedText` is set. */
 export function DiscardGuard({ hasUnsavedText, message }: DiscardGuardProps) {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const closeDialog = () => setBlockedAction(undefined);
@@ -31,13 +32,13 @@ export function DiscardGuard({ hasUnsavedText, message }: DiscardGuardProps) {
       visible
       icon={Pencil}
       tone="warning"
-      title={t('details.discard.title')}
+      title={t('discard.title')}
       message={message}
       onClose={closeDialog}
     >
       <Button
         variant="danger"
-        label={t('details.discard.confirm')}
+        label={t('discard.confirm')}
         onPress={() => {
           closeDialog();
           navigation.dispatch(blockedAction);
@@ -45,7 +46,7 @@ export function DiscardGuard({ hasUnsavedText, message }: DiscardGuardProps) {
       />
       <Button
         variant="secondary"
-        label={t('details.discard.cancel')}
+        label={t('discard.cancel')}
         onPress={closeDialog}
       />
     </Dialog>

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { Card, Skeleton, SkeletonGroup } from '../../components';
+import { radii, spacing } from '../../themes';
+
+const ROW_COUNT = 6;
+
+export function ListSkeleton() {
+  return (
+    <SkeletonGroup style={styles.rows}>
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <Skeleton width={42} height={42} radius={radii.full} />
+          <View style={styles.lines}>
+            <Skeleton width="45%" height={15} />
+            <Skeleton width="75%" height={12} />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.md, paddingTop: spacing.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+});

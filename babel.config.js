@@ -1,7 +1,3 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod uses `export * as`, which the preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-  ],
 };

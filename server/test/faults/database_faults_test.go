@@ -12,20 +12,6 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-// waitForDatabaseRecovery returns once the server's pool holds no dropped connection.
-func (d *deployment) waitForDatabaseRecovery() {
-	d.t.Helper()
-	// Each failed call discards one dropped connection, but a successful one may have taken a new connection.
-	successCount := 0
-	testserver.WaitUntil(d.t, "consecutive calls succeed", func() bool {
-		successCount++
-		if !d.requester.Get("/me").IsSuccess() {
-			successCount = 0
-		}
-		return successCount == 10
-	})
-}
-
 func TestSubmitThatLosesItsConnectionFailsAndCanBeRepeated(t *testing.T) {
 	d := startDeployment(t)
 	submission := d.requester.PrepareSubmission(d.bank.ID)
@@ -36,7 +22,7 @@ func TestSubmitThatLosesItsConnectionFailsAndCanBeRepeated(t *testing.T) {
 
 	resumeCall().ExpectError(http.StatusInternalServerError, apperror.Internal)
 	d.waitForSuccess(submit)
-	d.expectConsistentRequests()
+	testserver.ExpectEqual(t, "number of audit events", d.countRows("audit_events"), 1)
 }
 
 func TestDatabaseOutageFailsReadinessButNotLiveness(t *testing.T) {
@@ -62,14 +48,15 @@ func TestDatabaseOutageDoesNotSignUsersOut(t *testing.T) {
 
 func TestWorkersResumeAfterADatabaseOutage(t *testing.T) {
 	d := startDeployment(t)
-	requestID := d.submitRequest()
+	requestID := d.admin.OpenRequest(d.submitRequest()).ID
 	endOutage := d.startDatabaseOutage()
 	d.waitForReadiness(http.StatusServiceUnavailable)
 
 	endOutage()
 
-	d.waitForDatabaseRecovery()
-	d.admin.ApproveRequest(requestID)
+	d.waitForSuccess(func() testserver.Response {
+		return d.admin.Post(testserver.GetReviewPath(requestID)+"/approve", oapi.Approval{ExpectedVersion: 1})
+	})
 	d.expectSentOnce(requestID)
 }
 
@@ -83,7 +70,6 @@ func TestEmailAcceptedDuringADatabaseOutageIsNotRepeated(t *testing.T) {
 	testserver.RequireNoError(t, err)
 	endOutage()
 
-	d.waitForDatabaseRecovery()
 	d.expectSentOnce(requestID)
 }
 
@@ -95,7 +81,6 @@ func TestLiveUpdatesResumeAfterDroppedConnections(t *testing.T) {
 	d.dropConnections()
 
 	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), websocket.StatusServiceRestart)
-	d.waitForDatabaseRecovery()
 	socket = admin.OpenEventSocket()
 	requestID := d.submitRequest()
 	testserver.ExpectEqual(t, "changed request", socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, &requestID)

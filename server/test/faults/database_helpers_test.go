@@ -56,10 +56,10 @@ func (d *deployment) pauseCall(table string, call func() testserver.Response) (r
 	return resumeCall
 }
 
-// dropConnections terminates the server's connections to this test's database.
+// dropConnections terminates the server's connections to this test's database, and waits until they are gone.
 func (d *deployment) dropConnections() {
 	d.t.Helper()
-	d.executeSQL(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+	d.executeSQL(`SELECT pg_terminate_backend(pid, timeout => 60000) FROM pg_stat_activity
 		WHERE datname = current_database() AND application_name = $1`, serverApplicationName)
 }
 

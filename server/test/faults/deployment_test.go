@@ -6,6 +6,7 @@ import (
 	"io"
 	"net/http"
 	"net/url"
+	"os"
 	"strings"
 	"sync"
 	"sync/atomic"
@@ -47,6 +48,9 @@ type deployment struct {
 func createDeployment(t *testing.T) *deployment {
 	t.Helper()
 	t.Parallel()
+	// No test imports this package, so only reading it makes a change there invalidate Go's cached test result.
+	_, err := os.ReadDir("../../cmd/readdress")
+	testserver.RequireNoError(t, err)
 	sink := testserver.StartSink(t)
 	d := &deployment{t: t, smtp: sink, environment: testserver.CreateEnvironment(t, sink)}
 	// An idle connection that never carried a request would delay a graceful shutdown.
@@ -54,7 +58,6 @@ func createDeployment(t *testing.T) *deployment {
 
 	databaseURL := addQueryParameter(t, d.environment["DATABASE_URL"], "pool_max_conns", "3")
 	d.environment["DATABASE_URL"] = addQueryParameter(t, databaseURL, "application_name", serverApplicationName)
-	var err error
 	d.database, err = postgres.Open(t.Context(), databaseURL)
 	testserver.RequireNoError(t, err)
 	t.Cleanup(d.database.Close)

@@ -44,7 +44,9 @@ func (d *deployment) waitForAttempts(recipient string, count int) {
 func (d *deployment) waitForOutcome(requestID uuid.UUID) oapi.Notification {
 	d.t.Helper()
 	d.waitForNoRows("notifications WHERE request_id = $1 AND status = 'queued'", requestID)
-	return d.admin.GetReview(requestID).Notifications[0]
+	// Just after an outage, the call can still get one of the pool's dropped connections.
+	response := d.waitForSuccess(func() testserver.Response { return d.admin.Get(testserver.GetReviewPath(requestID)) })
+	return testserver.Decode[oapi.RequestDetail](response).Notifications[0]
 }
 
 // expectSentOnce waits for the bank's email, and returns its notification.

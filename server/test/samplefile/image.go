@@ -69,6 +69,15 @@ func HEIC() []byte {
 	return output.Bytes()
 }
 
+// RotatedHEIC returns a photo as an iPhone held upright stores it: in tiles, with a clockwise quarter turn both in
+// the container and in EXIF.
+func RotatedHEIC() []byte {
+	var output bytes.Buffer
+	panicOnError(heic.Encode(&output, drawPhoto(color.White), heic.EncodeOptions{Exif: buildExif(6), Tile: 64}))
+	// The encoder writes no rotation property, so one overwrites the optional "pixi" and no offset changes.
+	return bytes.Replace(output.Bytes(), []byte("pixi\x00"), []byte("irot\x03"), 1)
+}
+
 // HEIFWithBrand returns HEIC with another major brand, such as "mif1" or "avif".
 func HEIFWithBrand(brand string) []byte { return slices.Replace(HEIC(), 8, 12, []byte(brand)...) }
 

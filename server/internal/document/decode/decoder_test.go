@@ -46,24 +46,27 @@ func TestInspectReadsTypeAndPageCountFromTheBytes(t *testing.T) {
 }
 
 func TestInspectNamesTheCauseOfARefusal(t *testing.T) {
+	restartJPEG := samplefile.ReadGenerated("progressive-restart.jpg")
 	for name, testCase := range map[string]struct {
 		content  []byte
 		expected apperror.Code
 	}{
-		"empty file":             {nil, apperror.FileEmpty},
-		"HTML":                   {[]byte("<html><body>Bill</body></html>"), apperror.FileTypeUnsupported},
-		"WebP":                   {[]byte("RIFF\x24\x00\x00\x00WEBPVP8 "), apperror.FileTypeUnsupported},
-		"ZIP, as in DOCX":        {[]byte("PK\x03\x04\x14\x00\x00\x00"), apperror.FileTypeUnsupported},
-		"arithmetic-coded JPEG":  {bytes.Replace(samplefile.JPEG(), []byte("\xFF\xC0"), []byte("\xFF\xC9"), 1), apperror.FileTypeUnsupported},
-		"AVIF":                   {samplefile.HEIFWithBrand("avif"), apperror.FileTypeUnsupported},
-		"PDF header alone":       {[]byte("%PDF-1.7\n"), apperror.FileDamaged},
-		"truncated PDF":          {samplefile.Truncate(samplefile.PDF("Bill")), apperror.FileDamaged},
-		"truncated JPEG":         {samplefile.JPEG()[:len(samplefile.JPEG())-40], apperror.FileDamaged},
-		"truncated PNG":          {samplefile.Truncate(samplefile.TransparentPNG()), apperror.FileDamaged},
-		"truncated HEIC":         {samplefile.Truncate(samplefile.HEIC()), apperror.FileDamaged},
-		"PDF with a password":    {samplefile.EncryptedPDF("secret"), apperror.FilePasswordProtected},
-		"PNG of 400 MP":          {samplefile.PNGDeclaringSize(20_000, 20_000), apperror.ImageTooLarge},
-		"PNG of one endless row": {samplefile.PNGDeclaringSize(30_001, 1), apperror.ImageTooLarge},
+		"empty file":                 {nil, apperror.FileEmpty},
+		"HTML":                       {[]byte("<html><body>Bill</body></html>"), apperror.FileTypeUnsupported},
+		"WebP":                       {[]byte("RIFF\x24\x00\x00\x00WEBPVP8 "), apperror.FileTypeUnsupported},
+		"ZIP, as in DOCX":            {[]byte("PK\x03\x04\x14\x00\x00\x00"), apperror.FileTypeUnsupported},
+		"arithmetic-coded JPEG":      {samplefile.ReadGenerated("arithmetic.jpg"), apperror.FileTypeUnsupported},
+		"AVIF":                       {samplefile.HEIFWithBrand("avif"), apperror.FileTypeUnsupported},
+		"PDF header alone":           {[]byte("%PDF-1.7\n"), apperror.FileDamaged},
+		"truncated PDF":              {samplefile.Truncate(samplefile.PDF("Bill")), apperror.FileDamaged},
+		"truncated JPEG":             {samplefile.JPEG()[:len(samplefile.JPEG())-40], apperror.FileDamaged},
+		"truncated PNG":              {samplefile.Truncate(samplefile.TransparentPNG()), apperror.FileDamaged},
+		"truncated HEIC":             {samplefile.Truncate(samplefile.HEIC()), apperror.FileDamaged},
+		"PDF with a password":        {samplefile.EncryptedPDF("secret"), apperror.FilePasswordProtected},
+		"PDF with an AES password":   {samplefile.ReadGenerated("aes-user-password.pdf"), apperror.FilePasswordProtected},
+		"truncated progressive JPEG": {restartJPEG[:len(restartJPEG)-20], apperror.FileDamaged},
+		"PNG of 400 MP":              {samplefile.PNGDeclaringSize(20_000, 20_000), apperror.ImageTooLarge},
+		"PNG of one endless row":     {samplefile.PNGDeclaringSize(30_001, 1), apperror.ImageTooLarge},
 	} {
 		t.Run(name, func(t *testing.T) {
 			if _, err := decoder.Inspect(t.Context(), newReader(testCase.content)); !apperror.HasCode(err, testCase.expected) {

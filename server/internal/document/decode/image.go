@@ -12,7 +12,6 @@ import (
 	"io"
 	"math"
 	"runtime/debug"
-	"strings"
 
 	"github.com/gen2brain/h265/heic"
 	"github.com/kovidgoyal/imaging"
@@ -28,7 +27,6 @@ const (
 	// maxPreviewPixels is an A4 page at 200 dpi. It bounds the area, so that a long screenshot stays legible.
 	maxPreviewPixels = 4_000_000
 	previewQuality   = 85
-	jpegEndMarker    = "\xFF\xD9"
 )
 
 type imageCodec struct {
@@ -42,22 +40,25 @@ var imageCodecs = map[string]imageCodec{
 	MimeTypeHEIC: {heic.DecodeConfig, decodeHEIC},
 }
 
-// decodeJPEG uses imaging's decoder, which unlike image/jpeg reads mixed chroma subsampling. Like photo viewers,
-// it does not need the end marker that some cameras omit.
-func decodeJPEG(reader io.Reader) (image.Image, error) {
-	return imagingjpeg.Decode(io.MultiReader(reader, strings.NewReader(jpegEndMarker)))
-}
-
 func decodeHEIC(reader io.Reader) (image.Image, error) {
 	return heic.Decode(reader, heic.Options{AutoRotate: true, FrameSizeLimit: maxImagePixels, Threads: 2})
 }
 
-// withImage decodes content and calls use while it holds the pool's slots. It checks the declared dimensions
-// before any pixel is allocated.
+// withImage decodes content and calls use while it holds the pool's slots.
 func (d *Decoder) withImage(
 	ctx context.Context, content *io.SectionReader, mimeType string, use func(image.Image) error,
 ) error {
-	codec := imageCodecs[mimeType]
+	err := d.withCodecImage(ctx, content, imageCodecs[mimeType], use)
+	if mimeType == MimeTypeJPEG && needsPDFiumDecoder(content, err) {
+		return d.withPDFiumJPEG(ctx, content, use)
+	}
+	return err
+}
+
+// withCodecImage checks the declared dimensions before any pixel is allocated.
+func (d *Decoder) withCodecImage(
+	ctx context.Context, content *io.SectionReader, codec imageCodec, use func(image.Image) error,
+) error {
 	var config image.Config
 	err := d.runInPool(ctx, 1, func(context.Context) (err error) {
 		config, err = codec.decodeConfig(rewind(content))
@@ -66,15 +67,11 @@ func (d *Decoder) withImage(
 	if err != nil {
 		return err
 	}
-	pixelCount := int64(config.Width) * int64(config.Height)
-	if max(config.Width, config.Height) > maxImageSide || pixelCount > maxImagePixels {
-		return apperror.New(apperror.ImageTooLarge, "the image is %dx%d pixels; the limits are %d a side and %d in all",
-			config.Width, config.Height, maxImageSide, maxImagePixels)
-	}
-	if pixelCount == 0 {
-		return newDamagedError(errors.New("the image has no pixels"))
+	if err := checkImageSize(config.Width, config.Height); err != nil {
+		return err
 	}
 
+	pixelCount := int64(config.Width) * int64(config.Height)
 	slots := (pixelCount*slotCount + maxImagePixels - 1) / maxImagePixels
 	return d.runInPool(ctx, slots, func(ctx context.Context) error {
 		if slots > 1 {
@@ -89,16 +86,31 @@ func (d *Decoder) withImage(
 	})
 }
 
+func checkImageSize(width, height int) error {
+	if max(width, height) > maxImageSide || width*height > maxImagePixels {
+		return apperror.New(apperror.ImageTooLarge, "the image is %dx%d pixels; the limits are %d a side and %d in all",
+			width, height, maxImageSide, maxImagePixels)
+	}
+	if width*height == 0 {
+		return newDamagedError(errors.New("the image has no pixels"))
+	}
+	return nil
+}
+
 func classifyImageError(err error) error {
 	_, isUnsupportedJPEG := errors.AsType[imagingjpeg.UnsupportedError](err)
 	switch {
 	case err == nil:
 		return nil
 	case isUnsupportedJPEG, errors.Is(err, heic.ErrUnsupported):
-		return apperror.Wrap(err, apperror.FileTypeUnsupported, "the image uses an unsupported coding")
+		return newUnsupportedCodingError(err)
 	default:
 		return newDamagedError(err)
 	}
+}
+
+func newUnsupportedCodingError(cause error) error {
+	return apperror.Wrap(cause, apperror.FileTypeUnsupported, "the image uses an unsupported coding")
 }
 
 // contextReader stops a streaming decoder when its context ends.

@@ -1,7 +1,6 @@
 package decode
 
 import (
-	"bytes"
 	"encoding/binary"
 	"image"
 	"io"
@@ -16,8 +15,6 @@ const (
 	maxExifBytes       = 64 << 10
 	exifOrientationTag = 0x0112
 	exifEntryBytes     = 12
-	jpegMarkerAPP1     = 0xE1
-	jpegMarkerScan     = 0xDA
 	pngSignatureBytes  = 8
 )
 
@@ -39,27 +36,11 @@ func applyOrientation(source image.Image, orientation uint16) image.Image {
 func readOrientation(content *io.SectionReader, mimeType string) uint16 {
 	switch mimeType {
 	case MimeTypeJPEG:
-		return parseOrientation(findJPEGExif(content))
+		return parseOrientation(readJPEGHeader(content).exif)
 	case MimeTypePNG:
 		return parseOrientation(findPNGExif(content))
 	default:
 		return 0
-	}
-}
-
-func findJPEGExif(content *io.SectionReader) []byte {
-	for offset := int64(2); ; {
-		header := readBytes(content, offset, 4)
-		if len(header) < 4 || header[0] != 0xFF || header[1] == jpegMarkerScan {
-			return nil
-		}
-		length := int64(binary.BigEndian.Uint16(header[2:]))
-		if header[1] == jpegMarkerAPP1 {
-			if exif, found := bytes.CutPrefix(readBytes(content, offset+4, length), []byte("Exif\x00\x00")); found {
-				return exif
-			}
-		}
-		offset += 2 + length
 	}
 }
 

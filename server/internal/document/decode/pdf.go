@@ -108,11 +108,25 @@ func (d *Decoder) renderFirstPDFPage(ctx context.Context, content *io.SectionRea
 func (d *Decoder) withPDF(
 	ctx context.Context, content *io.SectionReader, use func(pdfium.Pdfium, references.FPDF_DOCUMENT) error,
 ) error {
+	return d.withPDFEngine(ctx, 1, func(engine pdfium.Pdfium) error {
+		opened, err := engine.OpenDocument(&requests.OpenDocument{FileReader: rewind(content), FileReaderSize: content.Size()})
+		if errors.Is(err, pdfiumerrors.ErrPassword) || errors.Is(err, pdfiumerrors.ErrSecurity) {
+			return apperror.New(apperror.FilePasswordProtected, "the PDF needs a password to open")
+		}
+		if err != nil {
+			return newDamagedError(err)
+		}
+		return use(engine, opened.Document)
+	})
+}
+
+// withPDFEngine calls use with a new instance of PDFium, while it holds the given number of the pool's slots.
+func (d *Decoder) withPDFEngine(ctx context.Context, slots int64, use func(pdfium.Pdfium) error) error {
 	pool, err := d.getPDFPool()
 	if err != nil {
 		return err
 	}
-	return d.runInPool(ctx, 1, func(ctx context.Context) error {
+	return d.runInPool(ctx, slots, func(ctx context.Context) error {
 		engine, err := pool.GetInstanceWithContext(ctx)
 		if err != nil {
 			return fmt.Errorf("instantiate the PDF engine: %w", err)
@@ -124,14 +138,6 @@ func (d *Decoder) withPDF(
 				_ = engine.Close()
 			}
 		}()
-
-		opened, err := engine.OpenDocument(&requests.OpenDocument{FileReader: rewind(content), FileReaderSize: content.Size()})
-		if errors.Is(err, pdfiumerrors.ErrPassword) || errors.Is(err, pdfiumerrors.ErrSecurity) {
-			return apperror.New(apperror.FilePasswordProtected, "the PDF needs a password to open")
-		}
-		if err != nil {
-			return newDamagedError(err)
-		}
-		return use(engine, opened.Document)
+		return use(engine)
 	})
 }

@@ -76,6 +76,36 @@ func TestPreviewIgnoresExifOrientationOfHEIC(t *testing.T) {
 	assertPhoto(t, renderPreview(t, samplefile.HEIC(), decode.MimeTypeHEIC), landscapeSize, "top left")
 }
 
+func TestPreviewRotatesAHEICOnce(t *testing.T) {
+	assertPhoto(t, renderPreview(t, samplefile.RotatedHEIC(), decode.MimeTypeHEIC), portraitSize, "top right")
+}
+
+func TestPreviewAppliesTheRotationOfAPDFPage(t *testing.T) {
+	assertPhoto(t, renderPreview(t, samplefile.ReadGenerated("rotated.pdf"), decode.MimeTypePDF), portraitSize, "top right")
+}
+
+func TestEveryAcceptedCodingGivesTheSamePreview(t *testing.T) {
+	for _, fileName := range []string{
+		"progressive.jpg", "progressive-restart.jpg", "subsampled-3x1.jpg", "cmyk.jpg", "cmyk-subsampled.jpg",
+		"palette.png", "interlaced-16-bit.png", "aes-owner-password.pdf", "form.pdf",
+	} {
+		t.Run(fileName, func(t *testing.T) {
+			content := samplefile.ReadGenerated(fileName)
+			properties, err := decoder.Inspect(t.Context(), newReader(content))
+			if err != nil {
+				t.Fatal(err)
+			}
+			assertPhoto(t, renderPreview(t, content, properties.MimeType), landscapeSize, "top left")
+		})
+	}
+}
+
+func TestPreviewFindsExifAfterFillBytes(t *testing.T) {
+	content := slices.Insert(samplefile.JPEGWithExif(6), 2, 0xFF, 0xFF)
+
+	assertPhoto(t, renderPreview(t, content, decode.MimeTypeJPEG), portraitSize, "top right")
+}
+
 func TestPreviewIgnoresMalformedExif(t *testing.T) {
 	content := samplefile.JPEGWithExif(6)
 	directoryOffsetIndex := bytes.Index(content, []byte("II*\x00")) + 4

@@ -8,10 +8,9 @@ import (
 	"time"
 	"unicode"
 
-	"github.com/google/uuid"
-
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
 
@@ -22,8 +21,8 @@ const maxExportStemLength = 50
 type Export struct {
 	CreatedAt time.Time
 	User      db.User
-	// RequestIDs are the submitted requests, newest first.
-	RequestIDs []uuid.UUID
+	// Requests are the submitted requests, newest first.
+	Requests []postgres.RequestDetail
 	// Files are all of the user's documents, submitted or not, oldest first.
 	Files []ExportFile
 }
@@ -40,7 +39,7 @@ func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (
 	if err != nil {
 		return Export{}, err
 	}
-	requestIDs, err := s.dependencies.Database.ListUserRequestIDs(ctx, user.ID)
+	requests, err := s.dependencies.Database.ListUserRequestDetails(ctx, user.ID)
 	if err != nil {
 		return Export{}, fmt.Errorf("list requests: %w", err)
 	}
@@ -52,7 +51,7 @@ func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (
 	for index, stored := range documents {
 		files[index] = ExportFile{Document: stored, Path: buildExportPath(index+1, stored)}
 	}
-	return Export{CreatedAt: s.dependencies.Now(), User: user, RequestIDs: requestIDs, Files: files}, nil
+	return Export{CreatedAt: s.dependencies.Now(), User: user, Requests: requests, Files: files}, nil
 }
 
 // buildExportPath returns a path that any system can extract. fileNumber makes it unique and never a reserved

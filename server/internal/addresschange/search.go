@@ -2,6 +2,7 @@ package addresschange
 
 import (
 	"context"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -12,7 +13,12 @@ import (
 	"readdress.app/server/internal/text"
 )
 
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+const trigramLength = 3
+
+var (
+	likeEscaper           = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+	shortLatinWordPattern = regexp.MustCompile(`^[a-z]{1,2}$`)
+)
 
 // buildSearchText includes the reference code twice, so that it is found with or without its hyphens.
 func buildSearchText(referenceCode, fullName, email string) string {
@@ -20,16 +26,37 @@ func buildSearchText(referenceCode, fullName, email string) string {
 	return text.FoldForSearch(strings.Join([]string{referenceCode, compactCode, fullName, email}, " "))
 }
 
-// buildSearchPatterns returns one LIKE pattern per word of query, longest first, and at least one.
-func buildSearchPatterns(query string) []string {
+// searchPatterns are LIKE patterns that must all match. The trigram index serves first and second.
+type searchPatterns struct {
+	first  string
+	second *string
+	others []string
+}
+
+// buildSearchPatterns gives the index the two longest words, which are likely to be the rarest.
+func buildSearchPatterns(query string) searchPatterns {
 	words := strings.Split(text.FoldForSearch(query), " ")
 	slices.SortFunc(words, func(a, b string) int { return utf8.RuneCountInString(b) - utf8.RuneCountInString(a) })
 	patterns := make([]string, len(words))
 	for index, word := range words {
-		patterns[index] = "%" + likeEscaper.Replace(word) + "%"
+		patterns[index] = buildSubstringPattern(word)
 	}
-	return patterns
+
+	// Most rows share the trigrams of an email domain, which makes them slow to look up.
+	if localPart, _, isEmail := strings.Cut(words[0], "@"); isEmail && len(localPart) >= trigramLength {
+		return searchPatterns{first: buildSubstringPattern(localPart), others: patterns}
+	}
+	// One or two letters form a trigram only at the start of a word. Other scripts may have no spaces between words.
+	if shortLatinWordPattern.MatchString(words[0]) {
+		patterns[0] = buildSubstringPattern(" " + words[0])
+	}
+	if len(patterns) == 1 {
+		return searchPatterns{first: patterns[0], others: []string{}}
+	}
+	return searchPatterns{first: patterns[0], second: &patterns[1], others: patterns[2:]}
 }
+
+func buildSubstringPattern(value string) string { return "%" + likeEscaper.Replace(value) + "%" }
 
 func (s *Service) buildSearchList(ctx context.Context, filter QueueFilter) queueList {
 	patterns := buildSearchPatterns(filter.Query)
@@ -40,12 +67,12 @@ func (s *Service) buildSearchList(ctx context.Context, filter QueueFilter) queue
 		FetchItems: func(before paging.TimeKey, rowLimit int32) (items []db.QueueItem, err error) {
 			err = s.database.Transact(ctx, func(tx *postgres.Tx) error {
 				// A rare word needs the trigram index and a common one the time index, so no one plan fits.
-				if err := tx.ForceCustomPlans(ctx); err != nil {
+				if err := tx.ConfigureSearchPlanner(ctx); err != nil {
 					return err
 				}
 				items, err = tx.SearchQueue(ctx, db.SearchQueueParams{
-					LongestPattern: patterns[0], OtherPatterns: patterns[1:], Status: filter.Status,
-					BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+					FirstPattern: patterns.first, SecondPattern: patterns.second, OtherPatterns: patterns.others,
+					Status: filter.Status, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
 				})
 				return err
 			})

@@ -13,6 +13,9 @@ import (
 )
 
 const (
+	// jobFetchCooldown is the least time between two fetches of a queue. River's 100 ms would limit each worker
+	// to 10 jobs a second.
+	jobFetchCooldown = 20 * time.Millisecond
 	// stuckJobAge is when a job of a process that died runs again. It exceeds every job's timeout.
 	stuckJobAge = 4 * time.Minute
 	// jobStopTimeout is how long running jobs may take to finish at shutdown.
@@ -65,6 +68,7 @@ func (a *App) runJobs(ctx context.Context) error {
 			&river.PeriodicJobOpts{RunOnStart: true})
 	}
 	client, err := river.NewClient(riverpgxv5.New(a.Database.Pool), &river.Config{
+		FetchCooldown:        jobFetchCooldown,
 		Logger:               a.Logger,
 		PeriodicJobs:         periodicJobs,
 		Queues:               jobQueues,

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"archive/zip"
+	"compress/flate"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -12,6 +13,7 @@ import (
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/postgres"
 )
 
 // exportResponse streams the archive, one document at a time.
@@ -33,12 +35,7 @@ func (h *handlers) ExportUserData(ctx context.Context, _ oapi.ExportUserDataRequ
 	if err != nil {
 		return nil, err
 	}
-	requests := make([]oapi.RequestDetail, len(export.RequestIDs))
-	for index, requestID := range export.RequestIDs {
-		if requests[index], err = h.loadRequesterView(ctx, requestID); err != nil {
-			return nil, err
-		}
-	}
+	requests := mapItems(export.Requests, func(detail postgres.RequestDetail) oapi.RequestDetail { return toRequestDetail(detail, false) })
 	return exportResponse{export: export, requests: requests, documents: h.Documents}, nil
 }
 
@@ -47,6 +44,10 @@ func (e exportResponse) VisitExportUserDataResponse(w http.ResponseWriter) error
 	w.Header().Set("Content-Type", "application/zip")
 	w.Header().Set("Content-Disposition", `attachment; filename="readdress-data.zip"`)
 	archive := zip.NewWriter(w)
+	// Documents are already compressed, so a higher level would only take longer.
+	archive.RegisterCompressor(zip.Deflate, func(output io.Writer) (io.WriteCloser, error) {
+		return flate.NewWriter(output, flate.BestSpeed)
+	})
 
 	documentIndex := mapItems(e.export.Files, func(file account.ExportFile) exportedDocument {
 		return exportedDocument{Document: toDocument(file.Document), Path: file.Path}

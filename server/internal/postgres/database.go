@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -16,6 +17,10 @@ import (
 
 	"readdress.app/server/internal/postgres/db"
 )
+
+// defaultPoolSize replaces pgx's one connection per core, which the job workers alone can occupy while they wait
+// for commits. Four replicas fit in PostgreSQL's default of 100 connections.
+const defaultPoolSize = 20
 
 // Database runs queries on a connection pool.
 type Database struct {
@@ -29,6 +34,9 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultPoolSize
 	}
 	poolConfig.AfterConnect = registerTypes
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)

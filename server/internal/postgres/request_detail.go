@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -41,8 +42,59 @@ func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID) (R
 	return detail, nil
 }
 
-func queueList[Row any](batch *pgx.Batch, query string, requestID uuid.UUID, result *[]Row) {
-	batch.Queue(query, requestID).Query(func(rows pgx.Rows) (err error) {
+// ListUserRequestDetails is GetRequestDetail for each of a user's submitted requests, newest first.
+// It also runs six queries, however many requests there are.
+func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID) ([]RequestDetail, error) {
+	var userRows RequestDetail
+	var requests []db.Request
+	batch := &pgx.Batch{}
+	queueList(batch, db.ExportRequests, userID, &requests)
+	queueList(batch, db.ExportInstitutions, userID, &userRows.Institutions)
+	queueList(batch, db.ListUserDocuments, userID, &userRows.Documents)
+	queueList(batch, db.ExportNotifications, userID, &userRows.Notifications)
+	queueList(batch, db.ExportAuditEvents, userID, &userRows.AuditEvents)
+	queueList(batch, db.ExportEarlierVersions, userID, &userRows.EarlierVersions)
+	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, err
+	}
+	details := make([]RequestDetail, len(requests))
+	for index, request := range requests {
+		details[index] = selectRequestRows(request, userRows)
+	}
+	return details, nil
+}
+
+// selectRequestRows returns request with those of userRows that refer to it.
+func selectRequestRows(request db.Request, userRows RequestDetail) RequestDetail {
+	detail := RequestDetail{
+		Request:         request,
+		Notifications:   filterRows(userRows.Notifications, func(row db.Notification) bool { return row.RequestID == request.ID }),
+		AuditEvents:     filterRows(userRows.AuditEvents, func(row db.AuditEvent) bool { return row.RequestID == request.ID }),
+		EarlierVersions: filterRows(userRows.EarlierVersions, func(row db.EarlierVersion) bool { return row.RequestID == request.ID }),
+	}
+	for _, documentID := range request.DocumentIDs {
+		detail.Documents = append(detail.Documents, filterRows(userRows.Documents, func(row db.Document) bool { return row.ID == documentID })...)
+	}
+	institutionIDs := slices.Clone(request.InstitutionIDs)
+	for _, version := range detail.EarlierVersions {
+		institutionIDs = append(institutionIDs, version.InstitutionIDs...)
+	}
+	detail.Institutions = filterRows(userRows.Institutions, func(row db.Institution) bool { return slices.Contains(institutionIDs, row.ID) })
+	return detail
+}
+
+func filterRows[Row any](rows []Row, isMatch func(Row) bool) []Row {
+	var matches []Row
+	for _, row := range rows {
+		if isMatch(row) {
+			matches = append(matches, row)
+		}
+	}
+	return matches
+}
+
+func queueList[Row any](batch *pgx.Batch, query string, id uuid.UUID, result *[]Row) {
+	batch.Queue(query, id).Query(func(rows pgx.Rows) (err error) {
 		*result, err = pgx.CollectRows(rows, pgx.RowToStructByPos[Row])
 		return err
 	})

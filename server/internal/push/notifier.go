@@ -8,14 +8,16 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
 
 const (
-	queueCapacity   = 4096
-	deliveryTimeout = 5 * time.Second
+	queueCapacity       = 4096
+	maxConcurrentPushes = 16
+	deliveryTimeout     = 5 * time.Second
 )
 
 // Dependencies are what a Notifier and a Hub need. A Hub does not use Sender.
@@ -82,7 +84,8 @@ func (n *Notifier) PushToUser(ctx context.Context, userID uuid.UUID, kind Kind, 
 	})
 }
 
-// Run delivers each queue in order. Once ctx ends, it delivers the remainder for at most deliveryTimeout.
+// Run delivers live updates in order, and pushes in any order. Once ctx ends, it delivers the remainder for at
+// most deliveryTimeout.
 func (n *Notifier) Run(ctx context.Context) {
 	deliveryCtx, cancelDelivery := context.WithCancel(context.WithoutCancel(ctx))
 	defer cancelDelivery()
@@ -106,12 +109,19 @@ func (n *Notifier) publishBatch(ctx context.Context, batch []envelope) {
 	}
 }
 
+// sendBatch sends concurrently: one at a time, pushes would fall behind the requests that queue them.
 func (n *Notifier) sendBatch(ctx context.Context, batch []queuedPush) {
+	var senders errgroup.Group
+	senders.SetLimit(maxConcurrentPushes)
 	for _, item := range batch {
-		if err := n.sendPush(ctx, item); err != nil {
-			n.dependencies.Logger.WarnContext(ctx, "push dropped", "kind", item.payload.Kind, "error", err)
-		}
+		senders.Go(func() error {
+			if err := n.sendPush(ctx, item); err != nil {
+				n.dependencies.Logger.WarnContext(ctx, "push dropped", "kind", item.payload.Kind, "error", err)
+			}
+			return nil
+		})
 	}
+	_ = senders.Wait() // Each sender logs its own error.
 }
 
 func (n *Notifier) sendPush(ctx context.Context, item queuedPush) error {

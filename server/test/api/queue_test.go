@@ -140,6 +140,32 @@ func TestSearchMatchesAsPeopleType(t *testing.T) {
 	}
 }
 
+func TestSearchNeedsEveryWordToMatch(t *testing.T) {
+	f := startFixture(t)
+	f.submitRequest()
+	localPart, _, _ := strings.Cut(f.requester.Email, "@")
+	for _, query := range []string{"okafor dana", "okafor maya 太郎", localPart + "@example.org", f.requester.Email + " 太郎"} {
+		testserver.ExpectEqual(t, query, collectPagedIDs(f.admin, "/admin/requests?query="+url.QueryEscape(query)), []uuid.UUID{})
+	}
+}
+
+func TestSearchForTwoLettersMatchesTheStartOfAWord(t *testing.T) {
+	f := startFixture(t)
+	var ids []uuid.UUID
+	for index, fullName := range []string{"Wei Li", "Olivia Hart"} {
+		requester := f.SignIn([]string{"wei@example.com", "hart@example.com"}[index])
+		requester.CompleteProfile(fullName)
+		ids = append(ids, requester.SubmitRequest(f.bank.ID).ID)
+	}
+	testserver.ExpectEqual(t, "ids", collectPagedIDs(f.admin, "/admin/requests?query=Li"), ids[:1])
+}
+
+func TestSearchMatchesInsideANameWithoutSpaces(t *testing.T) {
+	f := startFixture(t)
+	ids := submitAsUsers(f, "山田太郎")
+	testserver.ExpectEqual(t, "ids", collectPagedIDs(f.admin, "/admin/requests?query="+url.QueryEscape("太郎")), ids)
+}
+
 func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()

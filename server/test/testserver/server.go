@@ -9,6 +9,7 @@ import (
 	"maps"
 	"net"
 	"net/http"
+	"net/url"
 	"strconv"
 	"strings"
 	"sync"
@@ -20,6 +21,9 @@ import (
 	"readdress.app/server/test/smtpsink"
 	"readdress.app/server/test/testdatabase"
 )
+
+// poolSize keeps the servers of parallel tests within PostgreSQL's default of 100 connections.
+const poolSize = "4"
 
 // Server is one running replica. No sweep runs by itself: a test calls the service's method.
 type Server struct {
@@ -71,6 +75,17 @@ func CreateEnvironment(t testing.TB, sink *smtpsink.Sink) map[string]string {
 	}
 }
 
+// AddQueryParameter returns rawURL with the parameter name set to value.
+func AddQueryParameter(t testing.TB, rawURL, name, value string) string {
+	t.Helper()
+	parsedURL, err := url.Parse(rawURL)
+	RequireNoError(t, err)
+	query := parsedURL.Query()
+	query.Set(name, value)
+	parsedURL.RawQuery = query.Encode()
+	return parsedURL.String()
+}
+
 // StartSink starts an SMTP sink that closes when the test ends.
 func StartSink(t testing.TB) *smtpsink.Sink {
 	t.Helper()
@@ -113,6 +128,7 @@ func (s *Server) start() {
 	s.URL = "http://" + listener.Addr().String()
 	environment := maps.Clone(s.options.environment)
 	environment["PUBLIC_URL"] = s.URL
+	environment["DATABASE_URL"] = AddQueryParameter(t, environment["DATABASE_URL"], "pool_max_conns", poolSize)
 	cfg, err := config.Load(environment)
 	RequireNoError(t, err)
 

@@ -41,6 +41,9 @@ CREATE INDEX requests_by_queue_order ON requests (status, coalesce(decided_at, s
 CREATE INDEX requests_by_submission_time ON requests (submitted_at, id);
 CREATE INDEX requests_by_search_text ON requests USING gin (search_text gin_trgm_ops);
 
+-- The planner tells a common search word from a rare one by this many sampled values. 100 are too few.
+ALTER TABLE requests ALTER search_text SET STATISTICS 1000;
+
 -- The rejected versions that a resubmission replaced.
 CREATE TABLE earlier_versions (
     request_id          uuid NOT NULL REFERENCES requests,

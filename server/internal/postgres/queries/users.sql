@@ -30,6 +30,3 @@ SELECT EXISTS (SELECT FROM users WHERE role = 'admin' AND id <> $1);
 
 -- name: ListUserDocuments :many
 SELECT * FROM documents WHERE user_id = $1 ORDER BY uploaded_at, id;
-
--- name: ListUserRequestIDs :many
-SELECT id FROM requests WHERE user_id = $1 AND status <> 'draft' ORDER BY submitted_at DESC, id DESC;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../redux/hooks';
@@ -34,9 +34,14 @@ export function usePushNotifications() {
         const isOwnRequest =
           session.user?.role !== 'admin' ||
           requestCache.list?.some(({ id }) => id === requestId);
-        navigation.navigate(isOwnRequest ? 'RequestDetail' : 'ReviewRequest', {
-          requestId,
-        });
+        if (isOwnRequest) {
+          navigation.navigate('RequestDetail', { requestId });
+        } else {
+          // `navigate` would replace an open review, and lose its unsent note.
+          navigation.dispatch(
+            StackActions.push('ReviewRequest', { requestId }),
+          );
+        }
       }),
     [navigation, notifications, store],
   );

@@ -2,6 +2,7 @@ import { expect, test } from '../harness';
 import { getVisibleText } from '../harness/requests';
 import {
   getButton,
+  getHeading,
   getQueueRow,
   selectQueueTab,
   submitRequestAs,
@@ -157,4 +158,24 @@ test('a tapped push about a submission opens its review', async ({
   await app.tapNotification(request.id);
 
   await expect(getButton(app.page, 'Approve')).toBeEnabled();
+});
+
+test('a tapped push keeps the unsent note of the open review', async ({
+  api,
+  openApp,
+}) => {
+  await submitRequestAs(api, 'Maya Okafor');
+  const app = await openApp(await api.createAdmin());
+  const { page } = app;
+  await app.waitForPushRegistration();
+  await getQueueRow(page).click();
+  await getButton(page, 'Reject').click();
+  await page.getByLabel('Note to Maya Okafor').fill('Please add the');
+
+  await app.tapNotification((await submitRequestAs(api, 'Hana Sato')).id);
+  await expect(getHeading(page, 'Hana Sato')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByLabel('Note to Maya Okafor')).toHaveValue(
+    'Please add the',
+  );
 });

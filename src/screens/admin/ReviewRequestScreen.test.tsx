@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { addressFormats } from '../../../test/address-formats';
 import { setUpApiStub } from '../../../test/api-stub';
 import {
   buildAdmin,
   buildInstitution,
+  buildPage,
   buildRequest,
   buildReview,
 } from '../../../test/factories';
@@ -20,6 +22,7 @@ const admin = buildAdmin();
 const note = 'Please add the second page.';
 
 async function renderReview(overrides: Partial<RequestDetail> = {}) {
+  api.setResponse('GET /address-formats', { body: buildPage(addressFormats) });
   api.setResponse('GET /admin/requests/1', {
     body: buildRequest({
       id: '1',
@@ -41,6 +44,7 @@ async function renderReview(overrides: Partial<RequestDetail> = {}) {
     { user: admin, services: createFakeServices({ apiUrl: api.url }) },
   );
   await screen.findByRole('heading', { name: 'Maya Okafor' });
+  await screen.findAllByText('United Kingdom');
 }
 
 const pressButton = (name: string) =>

@@ -5,6 +5,7 @@ import {
   getHeading,
   getQueueRow,
   selectQueueTab,
+  startReview,
   submitRequestAs,
 } from '../harness/review';
 
@@ -15,9 +16,8 @@ test('opening a pending request starts its review', async ({
   const request = await submitRequestAs(api, 'Maya Okafor');
   const admin = await api.createAdmin();
   const { page } = await openApp(admin);
-  await getQueueRow(page).click();
+  await startReview(page);
 
-  await expect(getButton(page, 'Approve')).toBeEnabled();
   expect(await api.getRequest(request)).toMatchObject({
     status: 'in_review',
     assignedAdminId: admin.user.id,
@@ -140,8 +140,7 @@ test('a request that is released meanwhile is not claimed again', async ({
   const request = await submitRequestAs(api, 'Maya Okafor');
   const admin = await api.createAdmin();
   const { page } = await openApp(admin);
-  await getQueueRow(page).click();
-  await expect(getButton(page, 'Approve')).toBeEnabled();
+  await startReview(page);
 
   await api.sendRequest(admin, 'POST', `/admin/requests/${request.id}/release`);
   await expect(getButton(page, 'Start review')).toBeVisible();

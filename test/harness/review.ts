@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { ApiDriver, RequestOptions } from './api-driver';
 import type { ServerDriver, TestFile } from './server-driver';
 
@@ -21,6 +21,12 @@ export function getQueueRow(page: Page, requesterName = 'Maya Okafor') {
 
 export function selectQueueTab(page: Page, label: string) {
   return page.getByRole('tab', { name: new RegExp(`^${label},`) }).click();
+}
+
+/** Opens Maya Okafor's request from the queue, and waits until it is assigned. */
+export async function startReview(page: Page) {
+  await getQueueRow(page).click();
+  await expect(getButton(page, 'Approve')).toBeEnabled();
 }
 
 export async function approveOpenRequest(page: Page) {

@@ -41,8 +41,9 @@ test('documents', async ({ api, server, openApp }) => {
   await expect(form.getText('File over 10 MB')).toBeVisible();
   await captureScene(page, 'form-documents-uploading');
 
+  await form.getButton('Cancel the upload of water-bill.pdf').click();
   await setConnection({ offline: true });
-  await form.getButton('Dismiss').click();
+  await form.addFile(await server.createBill());
   await expect(form.getText('Upload interrupted')).toBeVisible();
   await captureScene(page, 'form-documents-failed');
 

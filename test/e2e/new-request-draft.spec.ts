@@ -1,14 +1,13 @@
 import { currentAddress, newAddress } from '../factories';
-import { expect, test } from '../harness';
+import { expect } from '../harness';
 import { FormDriver } from '../harness/form-driver';
+import { test } from './new-request-fixtures';
 
 test('a draft made offline survives a restart with its file', async ({
   api,
   server,
-  openApp,
+  form,
 }) => {
-  await api.createInstitution();
-  const form = new FormDriver(await openApp(await api.createUser()));
   await form.advanceToDocuments();
   await form.app.setDeviceState({ isOnline: false });
   await form.completeDocuments(await server.createBill());

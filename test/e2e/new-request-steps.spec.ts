@@ -1,14 +1,13 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { currentAddress } from '../factories';
-import { expect, test } from '../harness';
+import { expect } from '../harness';
 import { FormDriver, getDateInDays } from '../harness/form-driver';
+import { test } from './new-request-fixtures';
 
 test('an identical new address disables Next and says why', async ({
-  api,
-  openApp,
+  form,
 }) => {
-  const form = new FormDriver(await openApp(await api.createUser()));
   await form.advanceToNewAddress();
 
   await form.fillAddress({ ...currentAddress, line1: ' 12 MILL LANE ' });
@@ -19,9 +18,7 @@ test('an identical new address disables Next and says why', async ({
   ).toBeVisible();
 });
 
-test('a 12 MB image is refused and not added', async ({ api, openApp }) => {
-  await api.createInstitution();
-  const form = new FormDriver(await openApp(await api.createUser()));
+test('a 12 MB image is refused and not added', async ({ form }) => {
   await form.advanceToDocuments();
 
   await form.addFile(
@@ -38,11 +35,8 @@ test('a 12 MB image is refused and not added', async ({ api, openApp }) => {
 });
 
 test('a file that is a PDF only by name is refused and not added', async ({
-  api,
-  openApp,
+  form,
 }) => {
-  await api.createInstitution();
-  const form = new FormDriver(await openApp(await api.createUser()));
   await form.advanceToDocuments();
 
   await form.addFile({
@@ -58,10 +52,8 @@ test('a file that is a PDF only by name is refused and not added', async ({
 test('a move to Qatar is submitted without a postal code', async ({
   api,
   server,
-  openApp,
+  form,
 }) => {
-  await api.createInstitution();
-  const form = new FormDriver(await openApp(await api.createUser()));
   await form.advanceToNewAddress();
 
   await form.chooseOption('Country', 'Qatar');
@@ -80,14 +72,8 @@ test('a move to Qatar is submitted without a postal code', async ({
 });
 
 test('a Change link returns to Review, and the earlier step shows the change', async ({
-  api,
-  server,
-  openApp,
+  formAtReview: form,
 }) => {
-  await api.createInstitution();
-  const form = new FormDriver(await openApp(await api.createUser()));
-  await form.advanceToReview({ file: await server.createBill() });
-
   await form.getButton('Change new address or date').click();
   await form.getField('Address line 2').fill('Flat 9');
   await form.getButton('Back to review').click();
@@ -115,6 +101,11 @@ for (const [timezoneId, offset] of [
       const bank = await api.createInstitution();
       const form = new FormDriver(await openApp(await api.createUser()));
       const effectiveDate = getDateInDays(10);
+      expect(
+        await form.page.evaluate(
+          () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+        ),
+      ).toBe(timezoneId);
 
       await form.advanceToReview({
         file: await server.createBill(),

@@ -119,6 +119,11 @@ for (const [variant, options] of Object.entries(displayVariants)) {
         form.getText(new RegExp(`${stepNumber} (of|de) 5`)),
       ).toBeVisible();
       await captureScene(form.page, `form-step-${stepNumber}-${variant}`);
+      if (stepNumber >= 4 && variant !== 'spanish') {
+        const lastText = stepNumber === 5 ? 'Message to the' : '1 of 3 files';
+        await form.getText(lastText).evaluate(text => text.scrollIntoView());
+        await captureScene(form.page, `form-step-${stepNumber}-end-${variant}`);
+      }
       await form.getButton(/^(Back|Atrás|Volver)$/).click();
     }
   });

@@ -1,11 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useAddressText } from '../../hooks/useAddressText';
 import { useFormatters } from '../../i18n';
-import { spacing, useTheme } from '../../themes';
+import { sizes, spacing, typography, useTheme } from '../../themes';
 import type { Address } from '../../types/api';
 import { Typography } from '../typography/Typography';
 
@@ -33,6 +33,13 @@ export function AddressRoute({
   const includeCountry = currentAddress.country !== newAddress.country;
   const origin = summarizeAddress(currentAddress, { includeCountry });
   const destination = summarizeAddress(newAddress, { includeCountry });
+  const { fontScale } = useWindowDimensions();
+  // Centres a control of the minimum touch size on the caption's line.
+  const captionHeight = typography.caption.lineHeight * fontScale;
+  const actionStyle = [
+    styles.action,
+    { top: (captionHeight - sizes.touchTarget) / 2 },
+  ];
 
   return (
     <View>
@@ -66,7 +73,7 @@ export function AddressRoute({
           </Typography>
           <Typography>{`${origin.street}, ${origin.locality}`}</Typography>
         </View>
-        <View style={styles.action}>{actions?.currentAddress}</View>
+        <View style={actionStyle}>{actions?.currentAddress}</View>
       </View>
       <View style={styles.row}>
         <MapPin size={RAIL_WIDTH} color={colors.link} />
@@ -81,7 +88,7 @@ export function AddressRoute({
               ` · ${t('route.effectiveDate', { date: formatDate(effectiveDate) })}`}
           </Typography>
         </View>
-        <View style={styles.action}>{actions?.newAddress}</View>
+        <View style={actionStyle}>{actions?.newAddress}</View>
       </View>
     </View>
   );
@@ -99,6 +106,6 @@ const styles = StyleSheet.create({
   },
   connector: { flex: 1, alignSelf: 'stretch', marginVertical: 3 },
   text: { flex: 1 },
-  action: { position: 'absolute', top: -14, right: 0 },
+  action: { position: 'absolute', right: 0 },
   originText: { paddingBottom: spacing.md },
 });

@@ -7,7 +7,11 @@ import {
   harbourBank,
   renderForm,
 } from '../../../../test/drafts';
-import { buildInstitution, buildRequest } from '../../../../test/factories';
+import {
+  buildInstitution,
+  buildPage,
+  buildRequest,
+} from '../../../../test/factories';
 import { blankAddress, type Draft } from '../../../redux/draft/draft';
 
 const api = setUpApiStub();
@@ -88,4 +92,18 @@ it('warns about an unusual postal code', async () => {
   const newAddress = { ...buildDraft().newAddress, postalCode: '12345' };
   await renderStep({ newAddress });
   expect(screen.getByText(/Is 12345 right\?/)).toBeVisible();
+});
+
+it('names an institution that the server refuses as inactive', async () => {
+  await renderStep();
+  const fieldErrors = { [`institutionIds.${harbourBank.id}`]: 'inactive' };
+  api.setResponse('GET /institutions', { body: buildPage([cityWater]) });
+  api.setResponse('POST /requests', {
+    status: 422,
+    body: { code: 'validation_failed', fieldErrors },
+  });
+  await userEvent.press(getButton('Submit request'));
+  expect(
+    await screen.findByText(/Harbour Bank is no longer available/),
+  ).toBeVisible();
 });

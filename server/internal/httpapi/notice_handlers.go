@@ -15,13 +15,18 @@ const tokenParameter = "token"
 // mountNoticePages mounts the pages for institutions. Only a POST changes a notice: mail scanners follow links.
 func (h *handlers) mountNoticePages(router chi.Router) {
 	noticeRoute := notification.NoticesPath + "/{" + tokenParameter + "}"
-	router.Get(notification.NoticesPath, func(w http.ResponseWriter, r *http.Request) {
-		h.createNoticePage(w, r).renderLookupForm(http.StatusOK, noticeView{})
-	})
+	router.Get(notification.NoticesPath, h.showLookupForm)
 	router.Post(notification.NoticesPath, h.lookUpNotice)
 	router.Get(noticeRoute, h.showNotice)
 	router.Head(noticeRoute, h.showNotice)
 	router.Post(noticeRoute, h.answerNotice)
+	// A typed URL can end with a slash, and must not get the API's JSON error.
+	router.Get(notification.NoticesPath+"/", h.showLookupForm)
+	router.Get(noticeRoute+"/", h.showNotice)
+}
+
+func (h *handlers) showLookupForm(w http.ResponseWriter, r *http.Request) {
+	h.createNoticePage(w, r).renderLookupForm(http.StatusOK, noticeView{})
 }
 
 func (h *handlers) lookUpNotice(w http.ResponseWriter, r *http.Request) {

@@ -99,6 +99,12 @@ func TestATypedTokenOpensTheNotice(t *testing.T) {
 	expectNoticePage(t, f.typeNoticeToken(typedToken), http.StatusOK, "Maya Okafor")
 }
 
+func TestNoticePagesOpenWithATrailingSlash(t *testing.T) {
+	f := startFixture(t)
+	expectNoticePage(t, f.getNoticePage("/notices/"), http.StatusOK, `name="token"`)
+	expectNoticePage(t, f.getNoticePage(f.sendNotice().path+"/"), http.StatusOK, "Maya Okafor")
+}
+
 func TestTypedTokensAreRefusedForTenMinutesAfterTenMisses(t *testing.T) {
 	f := startFixture(t)
 	token := f.sendNotice().getToken()

@@ -7,7 +7,6 @@ import { useFormatters } from '../../../i18n';
 import { useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import type { Institution } from '../../../types/api';
-import { useReferenceLabel } from '../institutions/useReferenceLabel';
 
 /** At a font scale of 1, two facts share a row on a phone of ordinary width. */
 const MIN_FACT_WIDTH = 130;
@@ -19,7 +18,8 @@ export function NoticeCard({ institution }: { institution: Institution }) {
   const { fullName } = useSignedInUser();
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
-  const referenceLabel = useReferenceLabel(institution);
+  const referenceLabel =
+    institution.referenceLabel ?? t('notice.customerReference');
   const { currentAddress, newAddress, effectiveDate, customerReferences } =
     useAppSelector(state => state.draft);
 

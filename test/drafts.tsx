@@ -97,6 +97,8 @@ async function waitForQueries(store: AppStore) {
 interface FormOptions extends FakeServicesOptions {
   institutions?: Institution[];
   lastApprovedRequest?: Request;
+  /** Newest first. */
+  requests?: Request[];
 }
 
 /** Renders the form at the step of `draft`, and waits until its lists have loaded. */
@@ -106,13 +108,14 @@ export async function renderForm(
   {
     institutions = [harbourBank],
     lastApprovedRequest,
+    requests = [],
     ...options
   }: FormOptions = {},
 ) {
   const formats = ['DE', 'GB', 'JP', 'QA', 'US'].map(getAddressFormat);
   api.setResponse('GET /address-formats', { body: buildPage(formats) });
   api.setResponse('GET /institutions', { body: buildPage(institutions) });
-  api.setResponse('GET /requests', { body: buildPage([]) });
+  api.setResponse('GET /requests', { body: buildPage(requests) });
   api.setResponse('GET /me/last-approved-request', {
     body: { request: lastApprovedRequest },
   });

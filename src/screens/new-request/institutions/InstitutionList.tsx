@@ -15,9 +15,8 @@ import {
   SearchField,
   SectionTitle,
 } from '../../../components';
-import { useLastApprovedRequest } from '../../../hooks/useRequests';
 import { institutionsSelected } from '../../../redux/draft/draft-slice';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useAppDispatch } from '../../../redux/hooks';
 import { spacing, useReducedMotion } from '../../../themes';
 import type { Institution } from '../../../types/api';
 import { createSearchIndex, searchIndex } from '../../../utils/search';
@@ -30,6 +29,7 @@ import {
   type ListRow,
 } from './institution-rows';
 import { InstitutionOption } from './InstitutionOption';
+import { useEarlierInstitutions } from './useEarlierInstitutions';
 
 interface InstitutionListProps {
   institutions: Institution[];
@@ -48,11 +48,10 @@ export function InstitutionList({
 }: InstitutionListProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const { request: lastRequest } = useLastApprovedRequest();
+  const { lastTimeIds, toldIds, earlierReferences } = useEarlierInstitutions();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const focusedRowIndex = useRef<number>(undefined);
   const animated = !useReducedMotion();
-  const isCopy = useAppSelector(state => state.draft.origin.kind === 'copy');
   const [filter, setFilter] = useState<InstitutionFilter>('all');
   const [query, setQuery] = useState('');
   // The field shows each keystroke before the list follows it.
@@ -70,10 +69,9 @@ export function InstitutionList({
         filter,
         selected,
         unavailable,
-        // A copy is for those who were not told, so it does not suggest those who were.
-        lastTimeIds: isCopy ? [] : (lastRequest?.institutionIds ?? []),
+        lastTimeIds,
       }),
-    [deferredQuery, filter, index, isCopy, lastRequest, selected, unavailable],
+    [deferredQuery, filter, index, lastTimeIds, selected, unavailable],
   );
 
   // At the top of the list, the row whose field has the focus stays clear of the keyboard.
@@ -91,10 +89,7 @@ export function InstitutionList({
     ({ item: row, index: rowIndex }: { item: ListRow; index: number }) => {
       const selectInstitutions = (additions: Institution[]) =>
         dispatch(
-          institutionsSelected({
-            institutions: additions,
-            earlierReferences: lastRequest?.customerReferences,
-          }),
+          institutionsSelected({ institutions: additions, earlierReferences }),
         );
       if (row.kind === 'section') {
         const selectAll = {
@@ -113,6 +108,7 @@ export function InstitutionList({
         <InstitutionOption
           institution={row.institution}
           isAvailable={row.section !== 'unavailable'}
+          isAlreadyTold={toldIds.includes(row.institution.id)}
           onSelect={() => selectInstitutions([row.institution])}
           onReferenceFocusChange={isFocused =>
             revealRow(isFocused ? rowIndex : undefined)
@@ -120,7 +116,7 @@ export function InstitutionList({
         />
       );
     },
-    [dispatch, lastRequest, revealRow, t],
+    [dispatch, earlierReferences, revealRow, t, toldIds],
   );
 
   return (

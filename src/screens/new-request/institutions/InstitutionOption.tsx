@@ -14,6 +14,7 @@ const TEXT_INSET = 52;
 interface InstitutionOptionProps {
   institution: Institution;
   isAvailable: boolean;
+  isAlreadyTold: boolean;
   onSelect: () => void;
   onReferenceFocusChange: (isFocused: boolean) => void;
 }
@@ -21,6 +22,7 @@ interface InstitutionOptionProps {
 export function InstitutionOption({
   institution,
   isAvailable,
+  isAlreadyTold,
   onSelect,
   onReferenceFocusChange,
 }: InstitutionOptionProps) {
@@ -31,11 +33,6 @@ export function InstitutionOption({
   );
   const isLimitReached = useAppSelector(
     ({ draft }) => draft.institutions.length >= MAX_INSTITUTION_COUNT,
-  );
-  const isAlreadyTold = useAppSelector(
-    ({ draft: { origin } }) =>
-      origin.kind === 'copy' &&
-      origin.toldInstitutionIds.includes(institution.id),
   );
   const isDisabled = isLimitReached && !isSelected;
   const toldDetail = isAlreadyTold ? t('institutions.alreadyTold') : undefined;

@@ -6,7 +6,11 @@ import {
   harbourBank,
   renderForm,
 } from '../../../../test/drafts';
-import { buildInstitution } from '../../../../test/factories';
+import {
+  buildInstitution,
+  buildRequest,
+  newAddress,
+} from '../../../../test/factories';
 import type { Draft } from '../../../redux/draft/draft';
 import type { Institution } from '../../../types/api';
 
@@ -101,4 +105,56 @@ it('marks the institutions that the copied request has told', async () => {
   expect(
     screen.getByRole('checkbox', { name: insurer.name }),
   ).toHaveTextContent(/Already told/);
+});
+
+describe('after a move that took two requests', () => {
+  const school = buildInstitution({ name: 'Oak School' });
+  const requests = [
+    buildRequest({
+      status: 'approved',
+      institutions: [insurer],
+      customerReferences: { [insurer.id]: 'P-2' },
+    }),
+    buildRequest({ status: 'withdrawn', institutions: [school] }),
+    buildRequest({
+      status: 'approved',
+      institutions: [harbourBank, insurer],
+      customerReferences: { [harbourBank.id]: 'B-1', [insurer.id]: 'P-1' },
+    }),
+    buildRequest({
+      status: 'approved',
+      institutions: [school],
+      newAddress: { ...newAddress, line1: '7 Canal Walk' },
+    }),
+  ];
+
+  function renderWithHistory(origin: Draft['origin']) {
+    return renderForm(
+      api,
+      buildDraft({ step: 'ChooseInstitutions', institutions: [], origin }),
+      {
+        institutions: [harbourBank, insurer, school],
+        lastApprovedRequest: requests[0],
+        requests,
+      },
+    );
+  }
+
+  it('selects the institutions of both, with their latest references', async () => {
+    const { getDraft } = await renderWithHistory({ kind: 'new' });
+    await userEvent.press(getButton('Select all'));
+    expect(getDraft()).toMatchObject({
+      institutions: [harbourBank, insurer],
+      customerReferences: { [harbourBank.id]: 'B-1', [insurer.id]: 'P-2' },
+    });
+  });
+
+  it('marks the institutions of both as told in a copy', async () => {
+    await renderWithHistory({
+      kind: 'copy',
+      sourceRequestId: requests[0].id,
+      toldInstitutionIds: [insurer.id],
+    });
+    expect(screen.getAllByText(/Already told/)).toHaveLength(2);
+  });
 });

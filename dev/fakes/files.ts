@@ -19,6 +19,8 @@ export type FetchFile = (request: DownloadRequest) => Promise<Response>;
 export const fetchFileOverHttp: FetchFile = ({ url, token, signal }) =>
   fetch(url, { headers: { Authorization: `Bearer ${token}` }, signal });
 
+const getCacheDirectory = (userId: string) => `${userId}/cache`;
+
 export function createFakeFiles(
   device: FakeDevice,
   store: FileStore,
@@ -36,10 +38,17 @@ export function createFakeFiles(
     return { path, content };
   }
 
+  async function removeDirectory(directory: string) {
+    const paths = store
+      .listPaths()
+      .filter(path => path.startsWith(`${directory}/`));
+    await Promise.all(paths.map(store.removeFile));
+  }
+
   async function downloadFile(
     request: DownloadRequest,
   ): Promise<DownloadResult> {
-    const path = `${request.userId}/cache/${request.cacheFileName}`;
+    const path = `${getCacheDirectory(request.userId)}/${request.cacheFileName}`;
     if (request.bypassCache || store.readFile(path) === undefined) {
       if (!device.getState().isOnline) {
         return { status: 'networkError' };
@@ -76,12 +85,10 @@ export function createFakeFiles(
         await store.removeFile(path);
       }
     },
-    async removeUserFiles(userId) {
-      const paths = store
-        .listPaths()
-        .filter(path => path.startsWith(`${userId}/`));
-      await Promise.all(paths.map(store.removeFile));
-    },
+    removeDownload: (userId, cacheFileName) =>
+      store.removeFile(`${getCacheDirectory(userId)}/${cacheFileName}`),
+    removeAllDownloads: userId => removeDirectory(getCacheDirectory(userId)),
+    removeUserFiles: removeDirectory,
     async createUploadPart({ uri, name, mimeType }) {
       return new File([getStoredFile(uri).content], name, { type: mimeType });
     },

@@ -6,7 +6,37 @@ import {
   type DocumentVariant,
 } from '../services/api/document-download';
 import type { Document } from '../types/api';
+import { createUuid } from '../utils/uuid';
 import { useIsOnline } from './useIsOnline';
+import { useServices } from './useServices';
+import { useSignedInUser } from './useSession';
+
+/**
+ * The user's own documents stay cached for offline use. Another user's document is removed on
+ * unmount, so each component has its own copy, which no other component can be showing.
+ */
+function useDownloadTarget(document: Document, variant: DocumentVariant) {
+  const { files, random } = useServices();
+  const { id: userId } = useSignedInUser();
+  const [copyId] = useState(() => createUuid(random));
+  const download = describeDownload(document, variant);
+  const isTemporary = document.userId !== userId;
+  const cacheFileName = isTemporary
+    ? `${copyId}-${download.cacheFileName}`
+    : download.cacheFileName;
+
+  useEffect(
+    () => () => {
+      if (isTemporary) {
+        // A file that cannot be removed now is removed when the app next starts.
+        files.removeDownload(userId, cacheFileName).catch(() => {});
+      }
+    },
+    [cacheFileName, files, isTemporary, userId],
+  );
+
+  return { url: download.url, cacheFileName };
+}
 
 /**
  * Downloads a file into the private cache, and again on reconnection if that
@@ -21,7 +51,7 @@ export function useDocumentFile(document: Document, variant: DocumentVariant) {
     key: string;
     result: ApiResult<string>;
   }>();
-  const { url, cacheFileName } = describeDownload(document, variant);
+  const { url, cacheFileName } = useDownloadTarget(document, variant);
   const isAvailable =
     variant === 'content' || document.previewStatus === 'ready';
   const key = `${url}#${attemptCount}`;

@@ -140,6 +140,32 @@ describe('a 401', () => {
   });
 });
 
+describe('downloaded documents', () => {
+  const downloadDocument = () =>
+    controller
+      .getScope()!
+      .client.downloadFile({ url: '/documents/1', cacheFileName: '1.pdf' });
+
+  it('are removed by a 401', async () => {
+    await downloadDocument();
+    await receiveUnauthorized();
+    expect(services.fileStore.listPaths()).toEqual([draftFilePath]);
+  });
+
+  it("survive a requester's restart", async () => {
+    await downloadDocument();
+    await restartApp();
+    expect(services.fileStore.listPaths()).toHaveLength(2);
+  });
+
+  it("are removed by an admin's restart", async () => {
+    await signIn(buildAdmin());
+    await downloadDocument();
+    await restartApp();
+    expect(services.fileStore.listPaths()).toEqual([draftFilePath]);
+  });
+});
+
 describe.each(['signOut', 'deleteAccount'] as const)('%s', action => {
   beforeEach(() => api.setResponse('DELETE /me', { status: 204 }));
 
@@ -173,6 +199,22 @@ it('keeps the session when deletion is refused', async () => {
     code: 'last_admin',
   });
   expect(getState().session.user).toEqual(user);
+});
+
+it('removes the draft on a 401 that follows a deletion whose response was lost', async () => {
+  api.setResponse('DELETE /me', { status: 504 });
+  await expect(controller.deleteAccount()).rejects.toBeDefined();
+  await receiveUnauthorized();
+  await signIn(user);
+  expect(getState().draft.userMessage).toBe('');
+  expect(services.fileStore.listPaths()).toEqual([]);
+});
+
+it('keeps the draft on a 401 that follows a refused deletion', async () => {
+  api.setResponse('DELETE /me', { status: 409, body: { code: 'last_admin' } });
+  await expect(controller.deleteAccount()).rejects.toBeDefined();
+  await receiveUnauthorized();
+  expect(services.fileStore.listPaths()).toEqual([draftFilePath]);
 });
 
 it('completes a deletion whose socket closes before the response', async () => {

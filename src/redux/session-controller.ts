@@ -1,4 +1,5 @@
 import { createApiClient } from '../services/api/api-client';
+import { isConnectionError } from '../services/api/api-error';
 import type { Services } from '../services/services';
 import {
   loadSession,
@@ -21,7 +22,7 @@ export interface SessionController {
   signOut(): Promise<void>;
   /** Rejects with an `ApiError` if the server refuses. */
   deleteAccount(): Promise<void>;
-  /** Ends a session that the server no longer accepts, and keeps the user's draft. */
+  /** Ends a session that the server no longer accepts, and keeps the user's draft unless they tried to delete the account. */
   expireSession(): Promise<void>;
 }
 
@@ -29,6 +30,8 @@ export function createSessionController(services: Services): SessionController {
   const { secureStorage, keyValueStorage, files, notifications } = services;
   const listeners = new Set<() => void>();
   let scope: SessionScope | null = null;
+  /** The scope whose deletion failed without a refusal, so the server may have committed it. */
+  let scopeWithUnconfirmedDeletion: SessionScope | null = null;
   let lastTransition: Promise<unknown> = Promise.resolve();
 
   async function openScope(
@@ -61,21 +64,23 @@ export function createSessionController(services: Services): SessionController {
     return result;
   }
 
-  async function endSession(
-    { session, storages, close }: SessionScope,
-    reason: SessionEndReason,
-  ) {
+  async function endSession(current: SessionScope, reason: SessionEndReason) {
+    const { session, storages, close } = current;
     if (session === null) {
       return;
     }
     await close();
     const userId = session.user.id;
+    // Nobody could sign in again to reach the draft of a deleted account.
+    const keepsDraft =
+      reason === 'expired' && current !== scopeWithUnconfirmedDeletion;
+    scopeWithUnconfirmedDeletion = null;
     // One failed removal must not prevent the others, or the return to Welcome.
     await Promise.allSettled([
       removeSession(secureStorage),
       notifications.clearNotifications(),
-      ...(reason === 'expired'
-        ? [removeCachedState(storages.user)]
+      ...(keepsDraft
+        ? [removeCachedState(storages.user), files.removeAllDownloads(userId)]
         : [
             keyValueStorage.removeUserStore(userId),
             files.removeUserFiles(userId),
@@ -128,6 +133,9 @@ export function createSessionController(services: Services): SessionController {
           url: '/me',
         });
         if (error) {
+          if (isConnectionError(error) || error.code === 'internal') {
+            scopeWithUnconfirmedDeletion = current;
+          }
           throw error;
         }
         await endSession(current, 'deleted');

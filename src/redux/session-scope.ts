@@ -49,6 +49,12 @@ export async function openSessionScope({
     );
   });
 
+  const { user } = store.getState().session;
+  if (user?.role === 'admin') {
+    // A process that ends during a review leaves the requester's documents in the cache.
+    await services.files.removeAllDownloads(user.id).catch(() => {});
+  }
+
   async function close() {
     client.close();
     unsubscribeFromNetwork();

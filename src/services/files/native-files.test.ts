@@ -73,6 +73,24 @@ test("removes one user's drafts, downloads and picked files, and no other user's
   ]);
 });
 
+test('removes one download and keeps the others', async () => {
+  contentByPath.set('/app/cache/downloads/ana/first.pdf', 'proof');
+  contentByPath.set('/app/cache/downloads/ana/second.pdf', 'proof');
+  await files.removeDownload('ana', 'first.pdf');
+  expect([...contentByPath.keys()]).toEqual([
+    '/app/cache/downloads/ana/second.pdf',
+  ]);
+});
+
+test("removes all of a user's downloads and keeps their draft files", async () => {
+  const relativePath = await files.moveToDraft('ana', createPickedFile());
+  contentByPath.set('/app/cache/downloads/ana/proof.pdf', 'proof');
+  await files.removeAllDownloads('ana');
+  expect([...contentByPath.keys()]).toEqual([
+    `/app/documents/drafts/${relativePath}`,
+  ]);
+});
+
 test("builds the upload part in React Native's form", async () => {
   expect(await files.createUploadPart(createPickedFile())).toEqual({
     uri: 'file:///app/cache/picked/copy',

@@ -31,12 +31,13 @@ function getDownloadDirectory(userId: string): string {
 export function createNativeFiles(): FileService {
   const activeDownloads = new Set<ActiveDownload>();
 
-  async function cancelDownloads(userId: string): Promise<void> {
+  async function removeAllDownloads(userId: string): Promise<void> {
     const downloads = [...activeDownloads].filter(
       download => download.userId === userId,
     );
     downloads.forEach(download => download.controller.abort());
     await Promise.allSettled(downloads.map(download => download.result));
+    await removePath(getDownloadDirectory(userId));
   }
 
   return {
@@ -51,16 +52,16 @@ export function createNativeFiles(): FileService {
     hasFile: async relativePath => fs.exists(getDraftPath(relativePath)),
     removeFile: async relativePath => removePath(getDraftPath(relativePath)),
     discardPickedFile: async file => removePath(toFilePath(file.uri)),
+    removeDownload: async (userId, cacheFileName) =>
+      removePath(joinPath(getDownloadDirectory(userId), cacheFileName)),
+    removeAllDownloads,
 
     async removeUserFiles(userId) {
-      await cancelDownloads(userId);
-      await Promise.all(
-        [
-          getDraftPath(userId),
-          getDownloadDirectory(userId),
-          getPickedDirectory(),
-        ].map(removePath),
-      );
+      await Promise.all([
+        removeAllDownloads(userId),
+        removePath(getDraftPath(userId)),
+        removePath(getPickedDirectory()),
+      ]);
     },
 
     createUploadPart: async ({ uri, name, mimeType }) => ({

@@ -42,6 +42,10 @@ export interface FileService {
   removeFile(relativePath: string): Promise<void>;
   /** Removes the temporary copy of a picked file that will not be moved into a draft. */
   discardPickedFile(file: LocalFile): Promise<void>;
+  /** Removes one file from the user's cache. Succeeds if it is already absent. */
+  removeDownload(userId: string, cacheFileName: string): Promise<void>;
+  /** Cancels the user's downloads and empties their cache. Their draft files stay. */
+  removeAllDownloads(userId: string): Promise<void>;
   /** Cancels the user's downloads, and removes their draft files and cache. */
   removeUserFiles(userId: string): Promise<void>;
   createUploadPart(file: LocalFile): Promise<UploadPart>;

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { setUpApiStub } from '../../../test/api-stub';
 import { createFakeServices } from '../../../test/fakes';
 import { renderWithProviders } from '../../../test/render';
@@ -26,6 +27,16 @@ it('explains that queued emails block the deletion', async () => {
   expect(
     await screen.findByText(/still emailing your institutions/),
   ).toBeOnTheScreen();
+});
+
+it('shows a refusal in the native modal that is already presented', async () => {
+  api.setResponse('DELETE /me', { status: 409, body: { code: 'last_admin' } });
+  await confirmDeletion();
+  const modal = screen.UNSAFE_getByType(Modal);
+
+  await screen.findByText(/only administrator/);
+
+  expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
 });
 
 it('shows a server error and allows another attempt', async () => {

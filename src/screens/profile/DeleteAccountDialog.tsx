@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,10 @@ import { useErrorText } from '../../hooks/useErrorText';
 import { useSession } from '../../hooks/useSession';
 import { toApiError, type ApiError } from '../../services/api/api-error';
 import { spacing } from '../../themes';
-import { blockingCodes, DeletionBlockedDialog } from './DeletionBlockedDialog';
+import {
+  blockingCodes,
+  DeletionBlockedActions,
+} from './DeletionBlockedActions';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('profile');
@@ -44,16 +48,26 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
     }
   }
 
+  // Both branches return a Dialog, so React keeps one native modal: iOS can drop a modal that replaces another.
   if (blockingCode) {
     return (
-      <DeletionBlockedDialog
-        code={blockingCode}
+      <Dialog
+        visible
+        icon={Clock}
+        tone="warning"
+        title={t('deletion.blockedTitle')}
+        message={t(`deletion.blocked.${blockingCode}`)}
         onClose={onClose}
-        onWithdrawn={() => {
-          setHasWithdrawn(true);
-          setError(undefined);
-        }}
-      />
+      >
+        <DeletionBlockedActions
+          code={blockingCode}
+          onClose={onClose}
+          onWithdrawn={() => {
+            setHasWithdrawn(true);
+            setError(undefined);
+          }}
+        />
+      </Dialog>
     );
   }
   return (

@@ -1,7 +1,6 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, FieldMessage } from '../../components';
+import { Button, FieldMessage } from '../../components';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useRequestList } from '../../hooks/useRequests';
 import { useWithdrawRequestMutation } from '../../redux/api';
@@ -13,17 +12,17 @@ export const blockingCodes = [
   'last_admin',
 ] as const;
 
-interface DeletionBlockedDialogProps {
+interface DeletionBlockedActionsProps {
   code: (typeof blockingCodes)[number];
   onWithdrawn: () => void;
   onClose: () => void;
 }
 
-export function DeletionBlockedDialog({
+export function DeletionBlockedActions({
   code,
   onWithdrawn,
   onClose,
-}: DeletionBlockedDialogProps) {
+}: DeletionBlockedActionsProps) {
   const { t } = useTranslation(['profile', 'common']);
   const { getErrorText } = useErrorText();
   const { openRequest, refetch } = useRequestList();
@@ -42,14 +41,7 @@ export function DeletionBlockedDialog({
   }
 
   return (
-    <Dialog
-      visible
-      icon={Clock}
-      tone="warning"
-      title={t('deletion.blockedTitle')}
-      message={t(`deletion.blocked.${code}`)}
-      onClose={onClose}
-    >
+    <>
       {error && <FieldMessage message={getErrorText(error)} />}
       {code === 'deletion_blocked_pending' &&
         openRequest?.status === 'pending' && (
@@ -65,6 +57,6 @@ export function DeletionBlockedDialog({
         label={t('common:actions.close')}
         onPress={onClose}
       />
-    </Dialog>
+    </>
   );
 }

@@ -21,6 +21,7 @@ import { createProviders, renderWithProviders } from '../../../test/render';
 import type { TabParamList } from '../../navigation/types';
 import { requestApi } from '../../redux/api';
 import { userMessageChanged } from '../../redux/draft/draft-slice';
+import { settingsChanged } from '../../redux/settings-slice';
 import type { RequestDetail } from '../../types/api';
 import { HomeScreen } from './HomeScreen';
 
@@ -49,6 +50,16 @@ const buildWithdrawnRequest = (line1: string) =>
     status: 'withdrawn',
     newAddress: { ...newAddress, line1, line2: null },
   });
+
+it('shows the tip about denied notifications without any request', async () => {
+  serveRequests([]);
+  const { store } = await renderHome();
+  await screen.findByText('No requests yet');
+  act(() => {
+    store.dispatch(settingsChanged({ pushPermission: 'denied' }));
+  });
+  expect(screen.getByText('Notifications are off')).toBeVisible();
+});
 
 it('draws the cached list before any network reply', async () => {
   const services = createFakeServices({ apiUrl: api.url });

@@ -84,6 +84,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
         contentStyle={{ paddingBottom }}
         refreshControl={<RefreshControl {...refreshControlProps} />}
       >
+        <PushTip />
         <DraftCard />
         {requests && (
           <EmptyState

@@ -10,7 +10,7 @@ import {
   submitRequestAs,
 } from '../harness/review';
 
-test('approving emails each institution and shows both as sent', async ({
+test('Approval emails: approving emails each institution and shows both as sent @acceptance', async ({
   api,
   server,
   openApp,
@@ -33,7 +33,10 @@ test('approving emails each institution and shows both as sent', async ({
   }
 });
 
-test('approving sends the requester a push', async ({ api, openApp }) => {
+test('Approval emails: approving sends the requester a push @acceptance', async ({
+  api,
+  openApp,
+}) => {
   const requester = await api.createUser();
   const request = await api.submitRequest(requester);
   const requesterApp = await openApp(requester);
@@ -64,7 +67,10 @@ test('"Attach documents" attaches the proof', async ({
   expect(attachmentNames).toEqual([expect.stringMatching(/\.pdf$/)]);
 });
 
-test('rejecting with an empty note is blocked', async ({ api, openApp }) => {
+test('Reject without note: rejecting with an empty note is blocked @acceptance', async ({
+  api,
+  openApp,
+}) => {
   const request = await submitRequestAs(api, 'Maya Okafor');
   const { page } = await openApp(await api.createAdmin());
   await getQueueRow(page).click();
@@ -75,7 +81,7 @@ test('rejecting with an empty note is blocked', async ({ api, openApp }) => {
   expect((await api.getRequest(request)).status).toBe('in_review');
 });
 
-test('the requester sees the note of a rejection that needs more information', async ({
+test('Reject without note: the requester sees the note of a rejection that needs more information @acceptance', async ({
   api,
   openApp,
 }) => {

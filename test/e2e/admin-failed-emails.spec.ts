@@ -8,7 +8,7 @@ import {
   submitRequestAs,
 } from '../harness/review';
 
-test('an email fails after three retries, and the admin sees Resend', async ({
+test('Email failure: an email fails after three retries, and the admin sees Resend @acceptance', async ({
   api,
   server,
   openApp,

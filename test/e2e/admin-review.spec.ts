@@ -9,7 +9,7 @@ import {
   submitRequestAs,
 } from '../harness/review';
 
-test('opening a pending request starts its review', async ({
+test('Admin opens a request: opening a pending request starts its review @acceptance', async ({
   api,
   openApp,
 }) => {

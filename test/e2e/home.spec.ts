@@ -2,7 +2,7 @@ import { newAddress } from '../factories';
 import { expect, test } from '../harness';
 import { openRequestCard } from '../harness/requests';
 
-test('a new account sees "No requests yet" and a New request button', async ({
+test('Empty history: a new account sees "No requests yet" and a New request button @acceptance', async ({
   api,
   openApp,
 }) => {

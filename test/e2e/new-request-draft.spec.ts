@@ -24,7 +24,7 @@ test('a draft made offline survives a restart with its file', async ({
   });
 });
 
-test('a resubmission with a new document is pending as version 2', async ({
+test('Resubmit: a resubmission with a new document is pending as version 2 @acceptance', async ({
   api,
   server,
   openApp,
@@ -46,7 +46,10 @@ test('a resubmission with a new document is pending as version 2', async ({
   });
 });
 
-test('a resubmission sends a push to the admin', async ({ api, openApp }) => {
+test('Resubmit: a resubmission sends a push to the admin @acceptance', async ({
+  api,
+  openApp,
+}) => {
   const user = await api.createUser();
   await api.rejectRequest(await api.submitRequest(user), {
     rejectReason: 'other',

@@ -5,7 +5,7 @@ import { expect } from '../harness';
 import { FormDriver, getDateInDays } from '../harness/form-driver';
 import { test } from './new-request-fixtures';
 
-test('an identical new address disables Next and says why', async ({
+test('Same address: an identical new address disables Next and says why @acceptance', async ({
   form,
 }) => {
   await form.advanceToNewAddress();
@@ -18,7 +18,9 @@ test('an identical new address disables Next and says why', async ({
   ).toBeVisible();
 });
 
-test('a 12 MB image is refused and not added', async ({ form }) => {
+test('Oversized file: a 12 MB image is refused and not added @acceptance', async ({
+  form,
+}) => {
   await form.advanceToDocuments();
 
   await form.addFile(

@@ -6,7 +6,7 @@ import { test } from './new-request-fixtures';
 
 const MEGABYTE = 1024 * 1024;
 
-test('a request with two institutions and a 2 MB PDF becomes pending', async ({
+test('Submit a request: a request with two institutions and a 2 MB PDF becomes pending @acceptance', async ({
   api,
   server,
   openApp,
@@ -36,7 +36,7 @@ test('a request with two institutions and a 2 MB PDF becomes pending', async ({
   expect(request.institutionIds.sort()).toEqual([bank.id, utility.id].sort());
 });
 
-test('a submission sends a push to the admin', async ({
+test('Submit a request: a submission sends a push to the admin @acceptance', async ({
   api,
   server,
   openApp,
@@ -53,7 +53,7 @@ test('a submission sends a push to the admin', async ({
   });
 });
 
-test('a second request is blocked while one is pending', async ({
+test('Second open request: a second request is blocked while one is pending @acceptance', async ({
   api,
   server,
   openApp,
@@ -70,7 +70,7 @@ test('a second request is blocked while one is pending', async ({
   ).toBeVisible();
 });
 
-test('Submit is blocked offline, and the kept draft is submitted later', async ({
+test('Offline submit: Submit is blocked offline, and the kept draft is submitted later @acceptance', async ({
   api,
   formAtReview: form,
 }) => {

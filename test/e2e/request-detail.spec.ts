@@ -94,7 +94,10 @@ test('a thumbnail opens its PDF with the page count', async ({
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
 });
 
-test("another user's request shows access denied", async ({ api, openApp }) => {
+test("Access control: another user's request shows access denied @acceptance", async ({
+  api,
+  openApp,
+}) => {
   const request = await api.submitRequest(await api.createUser());
   const { page } = await openApp(
     await api.createUser({ fullName: 'Sam Reed' }),

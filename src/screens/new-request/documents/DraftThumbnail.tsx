@@ -4,6 +4,7 @@ import { DocumentThumbnail, FileThumbnail } from '../../../components/request';
 import { useServices } from '../../../hooks/useServices';
 import { getLocalFile, type DraftDocument } from '../../../redux/draft/draft';
 import { usePreviewPolling } from './usePreviewPolling';
+import { selectViewerSource } from './viewer-source';
 
 /** Shows the server's preview, and until then the file itself if it is an image. Opens the viewer. */
 export function DraftThumbnail({ document }: { document: DraftDocument }) {
@@ -13,8 +14,7 @@ export function DraftThumbnail({ document }: { document: DraftDocument }) {
   const localFile = getLocalFile(document, files);
   usePreviewPolling(document);
 
-  // The local file opens without a connection.
-  const source = localFile ?? uploaded;
+  const source = selectViewerSource(localFile, uploaded);
   const thumbnailProps = {
     onPress: () => source && navigation.navigate('DocumentViewer', { source }),
     style: styles.thumbnail,

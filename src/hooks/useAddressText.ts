@@ -3,8 +3,7 @@ import type { Address } from '../types/api';
 import {
   findAddressFormat,
   formatAddressLines,
-  formatLocality,
-  formatStreet,
+  formatAddressParts,
   getCountryName,
 } from '../utils/address-format';
 import { useAddressFormats } from './useReferenceData';
@@ -20,13 +19,11 @@ export function useAddressText() {
   }
 
   return {
-    summarizeAddress(address: Address, { includeCountry = false } = {}) {
+    /** The first part has the street. Joined by commas, the parts are the address on one line. */
+    listAddressParts(address: Address, { includeCountry = false } = {}) {
       const { format, countryName } = getCountry(address);
-      const locality = formatLocality(address, format);
-      return {
-        street: formatStreet(address),
-        locality: includeCountry ? `${locality}, ${countryName}` : locality,
-      };
+      const parts = formatAddressParts(address, format);
+      return includeCountry ? [...parts, countryName] : parts;
     },
     /** The last line is the country. */
     listAddressLines(address: Address): string[] {

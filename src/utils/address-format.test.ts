@@ -2,7 +2,7 @@ import { getAddressFormat } from '../../test/address-formats';
 import formattedAddresses from '../../testdata/formatted-addresses.json';
 import {
   formatAddressLines,
-  formatLocality,
+  formatAddressParts,
   formatStreet,
 } from './address-format';
 
@@ -39,10 +39,25 @@ describe('formatStreet', () => {
   });
 });
 
-describe('formatLocality', () => {
-  it('follows the postal order of the country', () => {
-    expect(formatLocality(address, getAddressFormat('DE'))).toBe(
+describe('formatAddressParts', () => {
+  it('separates a leading street from the locality', () => {
+    expect(formatAddressParts(address, getAddressFormat('DE'))).toEqual([
+      'Musterstraße 7a, Hinterhaus',
       '48143 Münster',
-    );
+    ]);
+  });
+
+  it('keeps the street last where the country writes it last', () => {
+    const tokyoAddress = {
+      line1: '見本町1-2-3',
+      line2: null,
+      city: '世田谷区',
+      region: '東京都',
+      postalCode: '154-0023',
+      country: 'JP',
+    };
+    expect(formatAddressParts(tokyoAddress, getAddressFormat('JP'))).toEqual([
+      '〒154-0023 東京都世田谷区 見本町1-2-3',
+    ]);
   });
 });

@@ -76,12 +76,19 @@ export function formatStreet(address: Address): string {
   return listStreetLines(address).join(', ');
 }
 
-/** Returns the city, region and postal code as one line in postal order: "Bristol BS6 5QT". */
-export function formatLocality(
+/**
+ * Returns `address` in postal order as the street and the locality: "48 Alder Grove" and
+ * "Bristol BS6 5QT". Where the street does not come first, the whole address is one part.
+ */
+export function formatAddressParts(
   address: Address,
   format: AddressFormat | undefined,
-): string {
-  return fillLayout(address, format, []).join(' ');
+): string[] {
+  const street = formatStreet(address);
+  const lines = fillLayout(address, format, [street]);
+  return lines[0] === street
+    ? [street, lines.slice(1).join(' ')]
+    : [lines.join(' ')];
 }
 
 /** Falls back to `country`, the ISO code, until the formats are loaded. */

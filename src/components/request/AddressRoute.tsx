@@ -29,10 +29,20 @@ export function AddressRoute({
   const { t } = useTranslation('request');
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
-  const { summarizeAddress } = useAddressText();
+  const { listAddressParts } = useAddressText();
   const includeCountry = currentAddress.country !== newAddress.country;
-  const origin = summarizeAddress(currentAddress, { includeCountry });
-  const destination = summarizeAddress(newAddress, { includeCountry });
+  const originParts = listAddressParts(currentAddress, { includeCountry });
+  const [destinationHeading, ...destinationParts] = listAddressParts(
+    newAddress,
+    { includeCountry },
+  );
+  const destinationDetails = [
+    destinationParts.join(', '),
+    effectiveDate &&
+      t('route.effectiveDate', { date: formatDate(effectiveDate) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const { fontScale } = useWindowDimensions();
   // Centres a control of the minimum touch size on the caption's line.
   const captionHeight = typography.caption.lineHeight * fontScale;
@@ -71,7 +81,7 @@ export function AddressRoute({
           <Typography variant="caption" color="secondary">
             {t('route.from')}
           </Typography>
-          <Typography>{`${origin.street}, ${origin.locality}`}</Typography>
+          <Typography>{originParts.join(', ')}</Typography>
         </View>
         <View style={actionStyle}>{actions?.currentAddress}</View>
       </View>
@@ -81,12 +91,10 @@ export function AddressRoute({
           <Typography variant="caption" color="secondary">
             {t('route.to')}
           </Typography>
-          <Typography variant="strong">{destination.street}</Typography>
-          <Typography>
-            {destination.locality}
-            {effectiveDate &&
-              ` · ${t('route.effectiveDate', { date: formatDate(effectiveDate) })}`}
-          </Typography>
+          <Typography variant="strong">{destinationHeading}</Typography>
+          {destinationDetails !== '' && (
+            <Typography>{destinationDetails}</Typography>
+          )}
         </View>
         <View style={actionStyle}>{actions?.newAddress}</View>
       </View>

@@ -12,7 +12,7 @@ interface PinnedFactsProps {
 
 export function PinnedFacts({ name, address }: PinnedFactsProps) {
   const { success } = useTheme().tones;
-  const { street, locality } = useAddressText().summarizeAddress(address, {
+  const addressParts = useAddressText().listAddressParts(address, {
     includeCountry: true,
   });
 
@@ -24,10 +24,9 @@ export function PinnedFacts({ name, address }: PinnedFactsProps) {
         <Typography variant="strong" maxFontSizeMultiplier={1.4}>
           {name}
         </Typography>
-        <Typography
-          variant="label"
-          maxFontSizeMultiplier={1.4}
-        >{`${street}, ${locality}`}</Typography>
+        <Typography variant="label" maxFontSizeMultiplier={1.4}>
+          {addressParts.join(', ')}
+        </Typography>
       </View>
     </View>
   );

@@ -95,6 +95,8 @@ func (p noticePage) renderLookupForm(status int, view noticeView) {
 func (p noticePage) renderLookupError(typedToken string, err error) {
 	status, view := http.StatusNotFound, noticeView{TypedToken: typedToken}
 	switch {
+	case errors.Is(err, notification.ErrMalformedToken):
+		status, view.TokenError = http.StatusUnprocessableEntity, p.language.Translate("noticePage.error.malformedToken")
 	case errors.Is(err, notification.ErrNoticeNotFound):
 		view.TokenError = p.language.Translate("noticePage.error.unknownToken")
 	case errors.Is(err, notification.ErrNoticeExpired):

@@ -18,6 +18,8 @@ var (
 	ErrNoticeNotFound = errors.New("no notice has this token")
 	// ErrNoticeExpired also covers a deleted account, which the institution is not told of.
 	ErrNoticeExpired = errors.New("the notice has expired")
+	// ErrMalformedToken is returned only for a typed token, and does not count as a miss.
+	ErrMalformedToken = errors.New("the input does not have the format of a notice token")
 )
 
 // unknownTokenLimit counts only misses, because all clerks of an institution can share one IP address.
@@ -37,6 +39,9 @@ func (s *Service) OpenNotice(ctx context.Context, token string, clientIP netip.A
 
 // LookUpNotice is OpenNotice for a typed token. Past the limit it refuses every token, also a correct one.
 func (s *Service) LookUpNotice(ctx context.Context, typedToken string, clientIP netip.Addr) (Notice, error) {
+	if _, isWellFormed := parseToken(typedToken); !isWellFormed {
+		return Notice{}, ErrMalformedToken
+	}
 	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		return s.dependencies.Limiter.Check(ctx, tx, getUnknownTokenCounter(clientIP))
 	})

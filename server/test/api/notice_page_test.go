@@ -105,6 +105,15 @@ func TestNoticePagesOpenWithATrailingSlash(t *testing.T) {
 	expectNoticePage(t, f.getNoticePage(f.sendNotice().path+"/"), http.StatusOK, "Maya Okafor")
 }
 
+func TestAMalformedTokenIsExplainedAndNotCountedAsAMiss(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+	for _, input := range []string{"", notice.request.ReferenceCode, notice.getToken()[1:]} {
+		expectNoticePage(t, f.typeNoticeToken(input), http.StatusUnprocessableEntity, "Type the whole notice code", input)
+	}
+	f.exhaustNoticeLookups()
+}
+
 func TestTypedTokensAreRefusedForTenMinutesAfterTenMisses(t *testing.T) {
 	f := startFixture(t)
 	token := f.sendNotice().getToken()

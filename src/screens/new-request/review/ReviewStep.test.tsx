@@ -107,3 +107,9 @@ it('names an institution that the server refuses as inactive', async () => {
     await screen.findByText(/Harbour Bank is no longer available/),
   ).toBeVisible();
 });
+
+it('previews a reference under the email’s default label', async () => {
+  await renderStep({ customerReferences: { [harbourBank.id]: 'B-1' } });
+  await userEvent.press(getButton('See what they will receive'));
+  expect(screen.getByText('Customer reference')).toBeOnTheScreen();
+});

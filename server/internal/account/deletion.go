@@ -77,7 +77,7 @@ func anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) e
 	if err != nil {
 		return err
 	}
-	if err := tx.EraseNotificationNotes(ctx, userID); err != nil {
+	if err := tx.AnonymizeNotifications(ctx, userID); err != nil {
 		return err
 	}
 	return tx.EraseAuditNotes(ctx, userID)

@@ -19,12 +19,6 @@ type QueueFilter struct {
 	Query  string
 }
 
-// QueueCounts holds the size of each queue tab and of the failed-email list.
-type QueueCounts struct {
-	db.GetQueueCountsRow
-	FailedEmails int64
-}
-
 type queueList = paging.List[db.QueueItem, paging.TimeKey]
 
 // ListQueue returns a page of a queue tab, or of a search.
@@ -81,18 +75,14 @@ func getQueueKey(item db.QueueItem) paging.TimeKey {
 	return paging.TimeKey{At: item.QueuedAt, ID: item.ID}
 }
 
-// GetQueueCounts returns the counts. Its cost does not depend on the number of requests.
-func (s *Service) GetQueueCounts(ctx context.Context, caller auth.Principal) (QueueCounts, error) {
+// GetQueueCounts returns the size of each queue tab and of the failed-email list, without scanning requests.
+func (s *Service) GetQueueCounts(ctx context.Context, caller auth.Principal) (db.GetQueueCountsRow, error) {
 	if err := caller.RequireAdmin(); err != nil {
-		return QueueCounts{}, err
+		return db.GetQueueCountsRow{}, err
 	}
-	requestCounts, err := s.database.GetQueueCounts(ctx)
+	counts, err := s.database.GetQueueCounts(ctx)
 	if err != nil {
-		return QueueCounts{}, fmt.Errorf("count requests: %w", err)
+		return db.GetQueueCountsRow{}, fmt.Errorf("count requests: %w", err)
 	}
-	failedEmailCount, err := s.database.CountFailedNotifications(ctx)
-	if err != nil {
-		return QueueCounts{}, fmt.Errorf("count failed emails: %w", err)
-	}
-	return QueueCounts{GetQueueCountsRow: requestCounts, FailedEmails: failedEmailCount}, nil
+	return counts, nil
 }

@@ -53,11 +53,5 @@ func (c *QueueCollector) Collect(metrics chan<- prometheus.Metric) {
 	}
 	metrics <- prometheus.MustNewConstMetric(pendingCountDescription, prometheus.GaugeValue, float64(counts.Pending))
 	metrics <- prometheus.MustNewConstMetric(queueAgeDescription, prometheus.GaugeValue, queueAge.Seconds())
-
-	failedEmailCount, err := c.database.CountFailedNotifications(ctx)
-	if err != nil {
-		metrics <- prometheus.NewInvalidMetric(failedEmailCountDescription, err)
-		return
-	}
-	metrics <- prometheus.MustNewConstMetric(failedEmailCountDescription, prometheus.GaugeValue, float64(failedEmailCount))
+	metrics <- prometheus.MustNewConstMetric(failedEmailCountDescription, prometheus.GaugeValue, float64(counts.FailedEmails))
 }

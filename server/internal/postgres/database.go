@@ -14,6 +14,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"readdress.app/server/internal/postgres/db"
 )
@@ -55,8 +56,9 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	return &Database{Queries: db.New(pool), Pool: pool, jobInserter: jobInserter}, nil
 }
 
-// registerTypes makes timestamps independent of the process's time zone.
+// registerTypes makes timestamps independent of the process's time zone, and passes UUIDs in binary form.
 func registerTypes(_ context.Context, conn *pgx.Conn) error {
+	pgxuuid.Register(conn.TypeMap())
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -23,10 +23,13 @@ CREATE TABLE notifications (
     -- The SHA-256 of the notice token. Null before the first attempt and after revocation.
     token_hash           bytea UNIQUE,
     token_expires_at     timestamptz,
+    -- Repeats users.deleted_at, so that counting the emails that can be resent needs no join.
+    requester_deleted    boolean NOT NULL DEFAULT false,
     UNIQUE (request_id, institution_id)
 );
 
 CREATE INDEX notifications_unsent ON notifications (status, updated_at, id) WHERE status <> 'sent';
+CREATE INDEX notifications_resendable ON notifications (updated_at, id) WHERE status = 'failed' AND NOT requester_deleted;
 CREATE INDEX notifications_by_token_expiry ON notifications (institution_id, token_expires_at)
     WHERE token_hash IS NOT NULL;
 

@@ -24,8 +24,8 @@ WHERE request_id IN (SELECT id FROM requests WHERE user_id = @user_id);
 -- name: EraseAuditNotes :exec
 UPDATE audit_events SET note = NULL WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
 
--- name: EraseNotificationNotes :exec
-UPDATE notifications SET institution_note = NULL, last_error = NULL
+-- name: AnonymizeNotifications :exec
+UPDATE notifications SET institution_note = NULL, last_error = NULL, requester_deleted = true
 WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
 
 -- name: DeleteUserSessions :exec

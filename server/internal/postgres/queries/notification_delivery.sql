@@ -37,22 +37,14 @@ SET status = 'queued', cycle = cycle + 1, attempts = 0,
 WHERE id = ANY(@ids::uuid[])
 RETURNING *;
 
--- name: CountFailedNotifications :one
--- A deleted requester's emails cannot be resent, so neither this count nor the list includes them.
-SELECT count(*)
-FROM notifications
-JOIN requests ON requests.id = notifications.request_id
-JOIN users ON users.id = requests.user_id
-WHERE notifications.status = 'failed' AND users.deleted_at IS NULL;
-
 -- name: ListFailedNotifications :many
+-- A deleted requester's emails cannot be resent, so neither this list nor GetQueueCounts includes them.
 SELECT sqlc.embed(notifications), requests.reference_code, requests.requester_name,
        institutions.name AS institution_name, institutions.email AS institution_email
 FROM notifications
 JOIN requests ON requests.id = notifications.request_id
-JOIN users ON users.id = requests.user_id
 JOIN institutions ON institutions.id = notifications.institution_id
-WHERE notifications.status = 'failed' AND users.deleted_at IS NULL
+WHERE notifications.status = 'failed' AND NOT requester_deleted
   AND (notifications.updated_at, notifications.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY notifications.updated_at DESC, notifications.id DESC
 LIMIT @row_limit;

@@ -82,7 +82,7 @@ export async function createDraftStore(
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** The store notifies components of a result one frame later, and they may then start more queries. */
-async function waitForQueries(store: AppStore) {
+export async function waitForQueries(store: AppStore) {
   const hasPendingQuery = () =>
     Object.values(store.getState().api.queries).some(
       query => query?.status === 'pending',

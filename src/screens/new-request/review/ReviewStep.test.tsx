@@ -6,6 +6,7 @@ import {
   getButton,
   harbourBank,
   renderForm,
+  waitForQueries,
 } from '../../../../test/drafts';
 import {
   buildInstitution,
@@ -45,10 +46,11 @@ it('sends one request for two taps', async () => {
 });
 
 it('keeps the form after a server error', async () => {
-  await renderStep({ userMessage: 'Hello' });
+  const { store } = await renderStep({ userMessage: 'Hello' });
   api.setResponse('POST /requests', { status: 500 });
   await userEvent.press(getButton('Submit request'));
   await screen.findByText('Something went wrong, try again');
+  await waitForQueries(store);
   expect(screen.getByLabelText('Message to the reviewer')).toHaveDisplayValue(
     'Hello',
   );
@@ -95,7 +97,7 @@ it('warns about an unusual postal code', async () => {
 });
 
 it('names an institution that the server refuses as inactive', async () => {
-  await renderStep();
+  const { store } = await renderStep();
   const fieldErrors = { [`institutionIds.${harbourBank.id}`]: 'inactive' };
   api.setResponse('GET /institutions', { body: buildPage([cityWater]) });
   api.setResponse('POST /requests', {
@@ -103,9 +105,9 @@ it('names an institution that the server refuses as inactive', async () => {
     body: { code: 'validation_failed', fieldErrors },
   });
   await userEvent.press(getButton('Submit request'));
-  expect(
-    await screen.findByText(/Harbour Bank is no longer available/),
-  ).toBeVisible();
+  await screen.findByText(/This institution is no longer available/);
+  await waitForQueries(store);
+  expect(screen.getByText(/Harbour Bank is no longer available/)).toBeVisible();
 });
 
 it('previews a reference under the email’s default label', async () => {

@@ -197,3 +197,32 @@ func TestAnUnconfirmedLinkEndsWhenTheAddressChanges(t *testing.T) {
 	path := noticePathPattern.FindString(f.waitForEmailTo(f.bank.Email, 1).Text)
 	testserver.ExpectEqual(t, "status", f.getNoticePage(path).StatusCode, http.StatusNotFound)
 }
+
+// answerFailedNotice answers an email that arrived although the relay's reply was lost.
+func (f fixture) answerFailedNotice() oapi.Notification {
+	f.T.Helper()
+	failed := f.failNotice(smtpsink.CloseBeforeReply)
+	path := noticePathPattern.FindString(f.waitForEmailTo(f.bank.Email, 1).Text)
+	f.answerNotice(path, "updated", "Done").ExpectSuccess()
+	return failed
+}
+
+func TestResendToACorrectedAddressDiscardsTheEarlierAnswer(t *testing.T) {
+	f := startFixture(t)
+	failed := f.answerFailedNotice()
+	f.correctBankEmail()
+	f.admin.Post(getResendPath(failed), nil).ExpectSuccess()
+
+	sent := f.waitForDelivery(failed.RequestID, oapi.NotificationStatusSent)
+	testserver.ExpectEqual(t, "institutionResponse", sent.InstitutionResponse, nil)
+	testserver.ExpectEqual(t, "institutionNote", sent.InstitutionNote, nil)
+}
+
+func TestResendToTheSameAddressKeepsTheAnswer(t *testing.T) {
+	f := startFixture(t)
+	failed := f.answerFailedNotice()
+	f.admin.Post(getResendPath(failed), nil).ExpectSuccess()
+
+	sent := f.waitForDelivery(failed.RequestID, oapi.NotificationStatusSent)
+	testserver.ExpectEqual(t, "institutionNote", sent.InstitutionNote, new("Done"))
+}

@@ -18,8 +18,12 @@ SELECT * FROM notifications WHERE id = $1 FOR NO KEY UPDATE;
 SELECT * FROM documents WHERE id = ANY(@ids::uuid[]) ORDER BY array_position(@ids::uuid[], id);
 
 -- name: StartDeliveryAttempt :exec
+-- An attempt that was reported as failed may have been answered. The answer is discarded if recipient_email changes.
 UPDATE notifications
-SET recipient_email = @recipient_email::text, token_hash = @token_hash, token_expires_at = @token_expires_at::timestamptz
+SET recipient_email = @recipient_email::text, token_hash = @token_hash, token_expires_at = @token_expires_at::timestamptz,
+    institution_response = CASE WHEN recipient_email = @recipient_email::text THEN institution_response END,
+    institution_note = CASE WHEN recipient_email = @recipient_email::text THEN institution_note END,
+    responded_at = CASE WHEN recipient_email = @recipient_email::text THEN responded_at END
 WHERE id = @id;
 
 -- name: RecordDeliveryOutcome :exec
@@ -32,7 +36,7 @@ WHERE id = @id;
 UPDATE notifications
 SET status = 'queued', cycle = cycle + 1, attempts = 0,
     attach_documents = attach_documents AND NOT @drop_attachments::boolean,
-    recipient_email = NULL, provider_message_id = NULL, last_error = NULL, failure_cause = NULL,
+    provider_message_id = NULL, last_error = NULL, failure_cause = NULL,
     next_attempt_at = NULL, sent_at = NULL, token_hash = NULL, token_expires_at = NULL, updated_at = @now
 WHERE id = ANY(@ids::uuid[])
 RETURNING *;

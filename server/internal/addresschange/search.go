@@ -42,9 +42,10 @@ func buildSearchPatterns(query string) searchPatterns {
 		patterns[index] = buildSubstringPattern(word)
 	}
 
-	// Most rows share the trigrams of an email domain, which makes them slow to look up.
-	if localPart, _, isEmail := strings.Cut(words[0], "@"); isEmail && len(localPart) >= trigramLength {
-		return searchPatterns{first: buildSubstringPattern(localPart), others: patterns}
+	// Most rows share the trigrams of a reference code's prefix or an email domain, which makes them slow to look up.
+	distinctivePart, _, _ := strings.Cut(strings.TrimPrefix(words[0], "ra-"), "@")
+	if distinctivePart != words[0] && len(distinctivePart) >= trigramLength {
+		return searchPatterns{first: buildSubstringPattern(distinctivePart), others: patterns}
 	}
 	// One or two letters form a trigram only at the start of a word. Other scripts may have no spaces between words.
 	if shortLatinWordPattern.MatchString(words[0]) {

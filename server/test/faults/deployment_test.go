@@ -5,7 +5,6 @@ import (
 	"context"
 	"io"
 	"net/http"
-	"net/url"
 	"os"
 	"strings"
 	"sync"
@@ -56,8 +55,8 @@ func createDeployment(t *testing.T) *deployment {
 	// An idle connection that never carried a request would delay a graceful shutdown.
 	d.transport = &http.Transport{DisableKeepAlives: true}
 
-	databaseURL := addQueryParameter(t, d.environment["DATABASE_URL"], "pool_max_conns", "3")
-	d.environment["DATABASE_URL"] = addQueryParameter(t, databaseURL, "application_name", serverApplicationName)
+	databaseURL := testserver.AddQueryParameter(t, d.environment["DATABASE_URL"], "pool_max_conns", "3")
+	d.environment["DATABASE_URL"] = testserver.AddQueryParameter(t, databaseURL, "application_name", serverApplicationName)
 	d.database, err = postgres.Open(t.Context(), databaseURL)
 	testserver.RequireNoError(t, err)
 	t.Cleanup(d.database.Close)
@@ -81,15 +80,6 @@ func startDeployment(t *testing.T) *deployment {
 	d.requester, d.admin = d.createUser(), d.createAdmin()
 	d.bank = d.admin.CreateInstitution("Harbour Bank")
 	return d
-}
-
-func addQueryParameter(t *testing.T, rawURL, name, value string) string {
-	parsedURL, err := url.Parse(rawURL)
-	testserver.RequireNoError(t, err)
-	query := parsedURL.Query()
-	query.Set(name, value)
-	parsedURL.RawQuery = query.Encode()
-	return parsedURL.String()
 }
 
 // startReplica starts a process that the deployment's clients do not call.

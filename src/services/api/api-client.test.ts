@@ -23,8 +23,10 @@ function deferResponse(route: string) {
   );
 }
 
-async function startUpload(signal?: AbortSignal) {
-  const { client, services } = setUpClient();
+async function startUpload(
+  signal?: AbortSignal,
+  { client, services } = setUpClient(),
+) {
   const file = {
     uri: services.fileStore.getUri('bill'),
     name: 'Rechnung März.pdf',
@@ -116,6 +118,16 @@ describe('uploadFile', () => {
     // A throttled progress event can restart the timer once.
     jest.advanceTimersByTime(2 * REQUEST_TIMEOUT_MS);
     expect(await result).toEqual({ error: { code: 'timeout' } });
+  });
+
+  it('is aborted by close, without waiting for the server', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    const context = setUpClient();
+    const arrival = deferResponse('POST /upload');
+    const result = startUpload(undefined, context);
+    await arrival;
+    context.client.close();
+    expect(await result).toEqual({ error: { code: 'cancelled' } });
   });
 
   it('distinguishes a cancellation from a timeout', async () => {

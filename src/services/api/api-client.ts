@@ -36,7 +36,7 @@ export interface ApiClient {
   uploadFile<Data>(upload: ApiUpload): Promise<ApiResult<Data>>;
   /** Resolves to the URI of the file in the user's private cache. */
   downloadFile(download: ApiDownload): Promise<ApiResult<string>>;
-  /** Makes every unfinished and later call resolve as `cancelled`. */
+  /** Makes every unfinished and later call resolve as `cancelled`, and aborts the uploads. */
   close(): void;
 }
 
@@ -74,6 +74,7 @@ export function createApiClient({
     timeout: REQUEST_TIMEOUT_MS,
     headers: session ? { Authorization: `Bearer ${session.token}` } : {},
   });
+  const activeUploads = new Set<AbortController>();
   let isClosed = false;
 
   async function runCall<Data>(
@@ -108,7 +109,8 @@ export function createApiClient({
     const abortUpload = () => controller.abort();
     let stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
     signal?.addEventListener('abort', abortUpload);
-    if (signal?.aborted) {
+    activeUploads.add(controller);
+    if (signal?.aborted || isClosed) {
       abortUpload();
     }
     try {
@@ -130,6 +132,7 @@ export function createApiClient({
         error: hasStalled ? { code: 'timeout' } : convertAxiosError(error),
       };
     } finally {
+      activeUploads.delete(controller);
       clearTimeout(stallTimer);
       signal?.removeEventListener('abort', abortUpload);
     }
@@ -164,6 +167,7 @@ export function createApiClient({
     downloadFile: download => runCall(() => getFile(download)),
     close() {
       isClosed = true;
+      activeUploads.forEach(upload => upload.abort());
     },
   };
 }

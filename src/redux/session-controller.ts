@@ -22,7 +22,7 @@ export interface SessionController {
   signOut(): Promise<void>;
   /** Rejects with an `ApiError` if the server refuses. */
   deleteAccount(): Promise<void>;
-  /** Ends a session that the server no longer accepts, and keeps the user's draft unless they tried to delete the account. */
+  /** Ends a session that the server no longer accepts, and keeps the user's draft unless a deletion is unconfirmed. */
   expireSession(): Promise<void>;
 }
 
@@ -30,14 +30,15 @@ export function createSessionController(services: Services): SessionController {
   const { secureStorage, keyValueStorage, files, notifications } = services;
   const listeners = new Set<() => void>();
   let scope: SessionScope | null = null;
-  /** The scope whose deletion failed without a refusal, so the server may have committed it. */
-  let scopeWithUnconfirmedDeletion: SessionScope | null = null;
+  /** True after a deletion failed without a refusal, so the server may have committed it. */
+  let hasUnconfirmedDeletion = false;
   let lastTransition: Promise<unknown> = Promise.resolve();
 
   async function openScope(
     session: Session | null,
     endReason: SessionEndReason | null = null,
   ) {
+    hasUnconfirmedDeletion = false;
     scope = await openSessionScope({
       services,
       session,
@@ -64,22 +65,20 @@ export function createSessionController(services: Services): SessionController {
     return result;
   }
 
-  async function endSession(current: SessionScope, reason: SessionEndReason) {
-    const { session, storages, close } = current;
+  async function endSession(
+    { session, storages, close }: SessionScope,
+    reason: SessionEndReason,
+  ) {
     if (session === null) {
       return;
     }
     await close();
     const userId = session.user.id;
-    // Nobody could sign in again to reach the draft of a deleted account.
-    const keepsDraft =
-      reason === 'expired' && current !== scopeWithUnconfirmedDeletion;
-    scopeWithUnconfirmedDeletion = null;
     // One failed removal must not prevent the others, or the return to Welcome.
     await Promise.allSettled([
       removeSession(secureStorage),
       notifications.clearNotifications(),
-      ...(keepsDraft
+      ...(reason === 'expired'
         ? [removeCachedState(storages.user), files.removeAllDownloads(userId)]
         : [
             keyValueStorage.removeUserStore(userId),
@@ -90,7 +89,10 @@ export function createSessionController(services: Services): SessionController {
   }
 
   function expireSession() {
-    return enqueueTransition(current => endSession(current, 'expired'));
+    // An expiry keeps the draft, which no sign-in could reach if the account was deleted.
+    return enqueueTransition(current =>
+      endSession(current, hasUnconfirmedDeletion ? 'signedOut' : 'expired'),
+    );
   }
 
   return {
@@ -133,9 +135,8 @@ export function createSessionController(services: Services): SessionController {
           url: '/me',
         });
         if (error) {
-          if (isConnectionError(error) || error.code === 'internal') {
-            scopeWithUnconfirmedDeletion = current;
-          }
+          hasUnconfirmedDeletion ||=
+            isConnectionError(error) || error.code === 'internal';
           throw error;
         }
         await endSession(current, 'deleted');

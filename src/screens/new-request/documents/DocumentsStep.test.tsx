@@ -92,6 +92,27 @@ it('uploads a waiting file when the connection returns', async () => {
   expect(await screen.findByText('Uploaded · 2 KB')).toBeVisible();
 });
 
+it('shows the progress of an upload, and cancels it', async () => {
+  const { services, getDraft } = await renderStep();
+  api.setResponse(uploadRoute, () => new Promise(() => {}));
+  services.queuePickedFile();
+  await userEvent.press(getButton('Files'));
+  await screen.findByRole('progressbar', { name: 'Uploading water-bill.pdf' });
+  await userEvent.press(getButton('Cancel the upload of water-bill.pdf'));
+  expect(getDraft().documents).toEqual([]);
+});
+
+it('uploads a failed file again from its retry button', async () => {
+  const { services } = await renderStep();
+  api.setResponse(uploadRoute, { status: 500 });
+  services.queuePickedFile();
+  await userEvent.press(getButton('Files'));
+  await screen.findByText('Something went wrong, try again');
+  api.setResponse(uploadRoute, { status: 201, body: buildDocument() });
+  await userEvent.press(getButton('Upload water-bill.pdf again'));
+  expect(await screen.findByText('Uploaded · 2 KB')).toBeVisible();
+});
+
 it('stays on the step while an upload fails', async () => {
   const { services } = await renderStep();
   api.setResponse(uploadRoute, { status: 500 });

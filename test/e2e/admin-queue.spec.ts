@@ -74,10 +74,9 @@ test('scrolling to the end loads the next page', async ({
   await submitRequestAs(api, 'Maya Okafor', { files });
   const { page } = await openApp(await api.createAdmin());
 
+  await page.mouse.move(195, 500);
   await expect(async () => {
-    await getButton(page, /1 institution/)
-      .last()
-      .scrollIntoViewIfNeeded();
+    await page.mouse.wheel(0, 600);
     expect(await getQueueRow(page).count()).toBe(1);
   }).toPass();
 });

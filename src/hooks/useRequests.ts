@@ -6,19 +6,14 @@ import {
 } from '../redux/api';
 import { useAppSelector } from '../redux/hooks';
 import { isAccessError } from '../services/api/api-error';
+import { useNextPageLoader } from './useNextPageLoader';
 
 // Each hook returns the persisted copy until the server has answered.
 
 export function useRequestList() {
-  const {
-    data,
-    error,
-    hasNextPage,
-    isFetching,
-    isFetchingNextPage,
-    fetchNextPage,
-    refetch,
-  } = useListRequestsInfiniteQuery();
+  const query = useListRequestsInfiniteQuery();
+  const { data, error, isFetchingNextPage, refetch } = query;
+  const loadNextPage = useNextPageLoader(query);
   const cached = useAppSelector(state => state.requestCache.list);
   const requests = useMemo(
     () => data?.pages.flatMap(page => page.items) ?? cached,
@@ -33,12 +28,7 @@ export function useRequestList() {
     error,
     isFetchingNextPage,
     refetch,
-    loadNextPage() {
-      // A list at its end calls this after each render, so a failure waits for `refetch`.
-      if (hasNextPage && !isFetching && !error) {
-        fetchNextPage();
-      }
-    },
+    loadNextPage,
   };
 }
 

@@ -10,18 +10,17 @@ import {
 import { ErrorState } from '../../components';
 import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
+import {
+  useNextPageLoader,
+  type PagingState,
+} from '../../hooks/useNextPageLoader';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing, useTheme } from '../../themes';
 import { ListSkeleton } from './ListSkeleton';
 
 /** The part of an infinite query's result that the list needs. */
-interface PagedQuery<Item> {
-  currentData?: { pages: { items: Item[] }[] };
-  error?: unknown;
-  hasNextPage: boolean;
-  isFetching: boolean;
+interface PagedQuery<Item> extends PagingState<{ items: Item[] }> {
   isFetchingNextPage: boolean;
-  fetchNextPage: () => unknown;
   refetch: () => PromiseLike<unknown>;
 }
 
@@ -61,12 +60,7 @@ export function PagedList<Item extends { id: string }>({
     return query.refetch();
   }
   const refreshControlProps = usePullToRefresh(refresh);
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !error) {
-      query.fetchNextPage();
-    }
-  }
+  const loadNextPage = useNextPageLoader(query);
 
   function renderPlaceholder() {
     if (!items && !error) {

@@ -35,8 +35,14 @@ func JPEG() []byte {
 
 // JPEGWithExif returns a photo with a GPS directory and an EXIF orientation from 1 to 8.
 func JPEGWithExif(orientation uint16) []byte {
-	payload := append([]byte("Exif\x00\x00"), buildExif(orientation)...)
-	header := binary.BigEndian.AppendUint16([]byte{0xFF, 0xE1}, uint16(len(payload)+2))
+	return buildJPEGWithSegment(0xE1, append([]byte("Exif\x00\x00"), buildExif(orientation)...))
+}
+
+// JPEGWithComment returns a photo whose first segment is comment.
+func JPEGWithComment(comment string) []byte { return buildJPEGWithSegment(0xFE, []byte(comment)) }
+
+func buildJPEGWithSegment(marker byte, payload []byte) []byte {
+	header := binary.BigEndian.AppendUint16([]byte{0xFF, marker}, uint16(len(payload)+2))
 	return slices.Insert(JPEG(), 2, append(header, payload...)...)
 }
 

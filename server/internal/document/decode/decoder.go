@@ -2,6 +2,8 @@
 package decode
 
 import (
+	"bytes"
+	"cmp"
 	"context"
 	"fmt"
 	"image"
@@ -28,6 +30,12 @@ const (
 	// slotCount is the size of the pool. A PDF takes one slot, and an image of maxImagePixels takes all of them.
 	slotCount     = 4
 	decodeTimeout = 45 * time.Second
+)
+
+// A PDF's signature may be anywhere in its first kilobyte.
+const (
+	pdfSignature            = "%PDF-"
+	pdfSignatureSearchBytes = 1024
 )
 
 // acceptedMimeTypes maps a detected media type to the recorded one.
@@ -129,7 +137,17 @@ func detectMimeType(content *io.SectionReader) (string, error) {
 	if !accepted {
 		return "", apperror.New(apperror.FileTypeUnsupported, "the file is %s, not a PDF, JPEG, PNG or HEIC", detected)
 	}
+	if mimeType == MimeTypePDF {
+		return resolvePDFMatch(content), nil
+	}
 	return mimeType, nil
+}
+
+// resolvePDFMatch returns the type of an image whose metadata contains pdfSignature, and otherwise MimeTypePDF.
+// Package mimetype looks for that signature before it checks for an image.
+func resolvePDFMatch(content *io.SectionReader) string {
+	header := bytes.ReplaceAll(readBytes(content, 0, pdfSignatureSearchBytes), []byte(pdfSignature), nil)
+	return cmp.Or(acceptedMimeTypes[mimetype.Detect(header).String()], MimeTypePDF)
 }
 
 // rewind returns an independent reader at the start of content.

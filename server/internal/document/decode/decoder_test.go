@@ -30,6 +30,7 @@ func TestInspectReadsTypeAndPageCountFromTheBytes(t *testing.T) {
 		"JPEG":                            {samplefile.JPEG(), decode.MimeTypeJPEG, 1},
 		"JPEG with trailing data":         {append(samplefile.JPEG(), "motion photo"...), decode.MimeTypeJPEG, 1},
 		"JPEG without its end marker":     {bytes.TrimSuffix(samplefile.JPEG(), []byte("\xFF\xD9")), decode.MimeTypeJPEG, 1},
+		"JPEG with a PDF signature":       {samplefile.JPEGWithComment("Scanned from %PDF-1.7"), decode.MimeTypeJPEG, 1},
 		"PNG":                             {samplefile.TransparentPNG(), decode.MimeTypePNG, 1},
 		"HEIC":                            {samplefile.HEIC(), decode.MimeTypeHEIC, 1},
 		"HEIC with the generic brand":     {samplefile.HEIFWithBrand("mif1"), decode.MimeTypeHEIC, 1},

@@ -14,7 +14,7 @@ export function hasNonLatinLetter(text: string): boolean {
 }
 
 /** Returns a layout with line feeds that has every field, also those that the country does not use. */
-export function completeLayout(countryLayout: string): string {
+function completeLayout(countryLayout: string): string {
   let layout = countryLayout.replaceAll('%n', '\n');
   if (!layout.includes('%S')) {
     layout = layout.replace(/%C.*/, '$&\n%S');
@@ -47,10 +47,13 @@ function fillLayout(
     ? undefined
     : format?.latinLayout;
   const hasPostalCode = address.postalCode.toUpperCase() !== NO_POSTAL_CODE;
+  // Puerto Rico's layout spells out the region's code.
+  const isRegionInLayout =
+    format?.country === 'PR' && address.region.toUpperCase() === 'PR';
   const values = {
     '%A': streetLines.join('\n'),
     '%C': address.city,
-    '%S': address.region,
+    '%S': isRegionInLayout ? '' : address.region,
     '%Z': hasPostalCode ? address.postalCode : '',
   };
   return completeLayout(latinLayout ?? format?.layout ?? DEFAULT_LAYOUT)

@@ -17,13 +17,16 @@ var (
 )
 
 // FormatLines returns a validated address in its country's postal order, followed by the country's name in locale
-// ("en" or "es"). Every field that is not empty appears, except the postal code "N/A".
+// ("en" or "es"). Every field that is not empty appears once, except the postal code "N/A".
 func FormatLines(address Address, locale string) []string {
 	format, _ := findFormat(address.Country)
 	values := map[string]string{
 		"%A": strings.TrimSpace(address.Line1 + "\n" + address.getLine2()),
 		"%C": address.City,
-		"%S": address.Region,
+	}
+	// Puerto Rico's layout spells out the region's code.
+	if format.Country != "PR" || !strings.EqualFold(address.Region, "PR") {
+		values["%S"] = address.Region
 	}
 	if !strings.EqualFold(address.PostalCode, noPostalCode) {
 		values["%Z"] = address.PostalCode

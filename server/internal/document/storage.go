@@ -14,10 +14,11 @@ import (
 )
 
 const (
-	stagingDirectoryName = "staging"
-	previewSuffix        = ".preview.jpg"
-	directoryMode        = 0o700
-	fileMode             = 0o600
+	documentsDirectoryName = "documents"
+	stagingDirectoryName   = "staging"
+	previewSuffix          = ".preview.jpg"
+	directoryMode          = 0o700
+	fileMode               = 0o600
 )
 
 // storage keeps files under one directory, which replicas may share.
@@ -36,7 +37,7 @@ type stagedFile struct {
 
 func getStoragePath(documentID uuid.UUID) string {
 	name := documentID.String()
-	return "documents/" + name[:2] + "/" + name
+	return documentsDirectoryName + "/" + name[:2] + "/" + name
 }
 
 func (s storage) resolvePath(storagePath string) string {
@@ -77,7 +78,7 @@ func (s storage) publish(staged *stagedFile, storagePath string) error {
 	return wrapStorageError(syncPath(directory))
 }
 
-// createDirectory creates a shard directory if it is absent, and makes the new entries durable.
+// createDirectory creates directory if it is absent, and makes the new entries durable.
 func (s storage) createDirectory(directory string) error {
 	if _, err := os.Stat(directory); err == nil {
 		return nil

@@ -33,13 +33,13 @@ type move struct {
 	message  string
 }
 
-func (s *seeder) submit(content move) (request oapi.RequestDetail) {
+func (s *seeder) submitRequest(content move) (request oapi.RequestDetail) {
 	token, id := s.signIn(content.requester), uuid.New()
 	s.postJSON(token, "/requests", oapi.Submission{RequestContent: s.uploadContent(token, id, content), ID: id}, &request)
 	return request
 }
 
-func (s *seeder) resubmit(request oapi.RequestDetail, content move) {
+func (s *seeder) resubmitRequest(request oapi.RequestDetail, content move) {
 	token := s.signIn(content.requester)
 	s.postJSON(token, fmt.Sprintf("/requests/%s/resubmit", request.ID), oapi.Resubmission{
 		RequestContent:  s.uploadContent(token, request.ID, content),
@@ -74,23 +74,23 @@ func (s *seeder) uploadContent(token string, requestID uuid.UUID, content move) 
 	return body
 }
 
-func (s *seeder) withdraw(requester Account, request oapi.RequestDetail) {
+func (s *seeder) withdrawRequest(requester Account, request oapi.RequestDetail) {
 	s.sendRequest(http.MethodPost, s.signIn(requester), fmt.Sprintf("/requests/%s/withdraw", request.ID), "", nil, nil)
 }
 
-func (s *seeder) open(admin Account, request oapi.RequestDetail) {
+func (s *seeder) openRequest(admin Account, request oapi.RequestDetail) {
 	s.sendRequest(http.MethodPost, s.signIn(admin), getReviewPath(request)+"/open", "", nil, nil)
 }
 
-func (s *seeder) reject(admin Account, request oapi.RequestDetail, reason oapi.RejectReason, note string) {
-	s.open(admin, request)
+func (s *seeder) rejectRequest(admin Account, request oapi.RequestDetail, reason oapi.RejectReason, note string) {
+	s.openRequest(admin, request)
 	s.postJSON(s.signIn(admin), getReviewPath(request)+"/reject",
 		oapi.Rejection{ExpectedVersion: request.Version, RejectReason: &reason, Note: note}, nil)
 }
 
 // approve returns once each of the request's emails is sent or has failed.
-func (s *seeder) approve(admin Account, request oapi.RequestDetail) {
-	s.open(admin, request)
+func (s *seeder) approveRequest(admin Account, request oapi.RequestDetail) {
+	s.openRequest(admin, request)
 	token, path := s.signIn(admin), getReviewPath(request)
 	s.postJSON(token, path+"/approve", oapi.Approval{ExpectedVersion: request.Version}, &request)
 

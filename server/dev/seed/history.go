@@ -31,13 +31,13 @@ func (s *seeder) createEarlierMove() {
 		fileNames:    []string{"water-bill.pdf"},
 	}
 	s.setAge(526 * day)
-	s.withdraw(maya, s.submit(earlierMove))
+	s.withdrawRequest(maya, s.submitRequest(earlierMove))
 
 	earlierMove.to = millLane
 	s.setAge(514 * day)
-	request := s.submit(earlierMove)
+	request := s.submitRequest(earlierMove)
 	s.setAge(514*day - 3*time.Hour)
-	s.approve(jordan, request)
+	s.approveRequest(jordan, request)
 	s.setAge(512 * day)
 	for _, name := range earlierMove.institutions {
 		s.answerNotice(name, "updated", "")
@@ -46,7 +46,7 @@ func (s *seeder) createEarlierMove() {
 
 func (s *seeder) createDecidedRequests() {
 	s.setAge(6 * day)
-	request := s.submit(move{
+	request := s.submitRequest(move{
 		requester:    elena,
 		from:         newAddress("3 Orchard Close", "", "Norwich", "NR2 3TH"),
 		to:           newAddress("91 Quayside", "Apartment 14", "Newcastle upon Tyne", "NE1 3DX"),
@@ -55,7 +55,7 @@ func (s *seeder) createDecidedRequests() {
 		fileNames:    []string{"water-bill.pdf", "energy-bill.jpg"},
 	})
 	s.setAge(6*day - 2*time.Hour)
-	s.approve(amara, request)
+	s.approveRequest(amara, request)
 	s.setAge(5 * day)
 	s.answerNotice(harbourBank, "updated", "")
 	s.answerNotice(cityWater, "updated", "")
@@ -64,7 +64,7 @@ func (s *seeder) createDecidedRequests() {
 	s.answerNotice(kestrel, "contact_required", "Please call your branch so that we can check your identity.")
 
 	s.setAge(3 * day)
-	request = s.submit(move{
+	request = s.submitRequest(move{
 		requester:    marcus,
 		from:         newAddress("22 Station Road", "", "Reading", "RG1 1JX"),
 		to:           newAddress("5 Fern Hill", "", "Bath", "BA1 5NR"),
@@ -73,11 +73,11 @@ func (s *seeder) createDecidedRequests() {
 	})
 	s.setAge(3*day - time.Hour)
 	s.Sink.SetRecipientMode(getInstitutionEmail(fenwick), smtpsink.RejectRecipient)
-	s.approve(jordan, request)
+	s.approveRequest(jordan, request)
 	s.Sink.ResetModes()
 
 	s.setAge(2 * day)
-	request = s.submit(move{
+	request = s.submitRequest(move{
 		requester:    owen,
 		from:         newAddress("16 Castle Street", "", "Cardiff", "CF10 1BT"),
 		to:           newAddress("8 Harbour View", "", "Swansea", "SA1 3XG"),
@@ -86,13 +86,13 @@ func (s *seeder) createDecidedRequests() {
 		proofAge:     240 * day,
 	})
 	s.setAge(2*day - 4*time.Hour)
-	s.reject(jordan, request, "needs_more_info",
+	s.rejectRequest(jordan, request, "needs_more_info",
 		"This bill is about eight months old. Please add one from the last three months.")
 }
 
 func (s *seeder) createQueue() {
 	s.setAge(26 * time.Hour)
-	s.submit(move{
+	s.submitRequest(move{
 		requester:    tomas,
 		from:         address.Address{Line1: "Via Garibaldi 18", City: "Torino", Region: "TO", PostalCode: "10122", Country: "IT"},
 		to:           newAddress("27 Marchmont Road", "", "Edinburgh", "EH9 1HY"),
@@ -110,16 +110,16 @@ func (s *seeder) createQueue() {
 		fileNames:    []string{"energy-bill.jpg"},
 		proofAge:     150 * day,
 	}
-	request := s.submit(priyaMove)
+	request := s.submitRequest(priyaMove)
 	s.setAge(18 * time.Hour)
-	s.reject(amara, request, "invalid_document",
+	s.rejectRequest(amara, request, "invalid_document",
 		"This bill is too old. Please add one from the last three months.")
 	s.setAge(3 * time.Hour)
 	priyaMove.fileNames, priyaMove.proofAge = []string{"water-bill.pdf"}, 0
-	s.resubmit(request, priyaMove)
+	s.resubmitRequest(request, priyaMove)
 
 	s.setAge(2 * time.Hour)
-	request = s.submit(move{
+	request = s.submitRequest(move{
 		requester:    leila,
 		from:         newAddress("55 Oxford Road", "", "Manchester", "M1 6EQ"),
 		to:           newAddress("2 Rosemary Court", "", "York", "YO1 9UQ"),
@@ -127,10 +127,10 @@ func (s *seeder) createQueue() {
 		fileNames:    []string{"water-bill.png"},
 	})
 	s.setAge(time.Hour)
-	s.open(amara, request)
+	s.openRequest(amara, request)
 
 	s.setAge(29 * time.Minute)
-	request = s.submit(move{
+	request = s.submitRequest(move{
 		requester:    maya,
 		from:         millLane,
 		to:           alderGrove,
@@ -139,10 +139,10 @@ func (s *seeder) createQueue() {
 		fileNames:    []string{"water-bill.pdf", "energy-bill.jpg"},
 	})
 	s.setAge(15 * time.Minute)
-	s.open(jordan, request)
+	s.openRequest(jordan, request)
 
 	s.setAge(11 * time.Minute)
-	s.submit(move{
+	s.submitRequest(move{
 		requester:    hana,
 		from:         newAddress("31 Park Row", "", "Nottingham", "NG1 6GR"),
 		to:           newAddress("64 Lime Walk", "", "Oxford", "OX3 7AE"),
@@ -151,7 +151,7 @@ func (s *seeder) createQueue() {
 	})
 
 	s.setAge(3 * time.Minute)
-	s.submit(move{
+	s.submitRequest(move{
 		requester: dan,
 		from:      newAddress("4 Chapel Yard", "", "Durham", "DH1 3NU"),
 		to:        newAddress("The Old Forge", "High Street", "Alnwick", "NE66 1HT"),

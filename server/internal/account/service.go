@@ -3,24 +3,22 @@ package account
 
 import (
 	"context"
-	"crypto/hmac"
-	"crypto/sha256"
 	"errors"
 	"log/slog"
-	"strings"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/text"
 )
 
-// Dependencies holds what a Service uses.
+// Dependencies holds what a Service needs.
 type Dependencies struct {
 	Database      *postgres.Database
 	Now           func() time.Time
@@ -59,11 +57,8 @@ func (s *Service) PruneExpiredRecords(ctx context.Context) error {
 	)
 }
 
-// computeHMAC includes purpose, so that a value computed for one use is never valid for another.
 func (s *Service) computeHMAC(purpose string, values ...string) []byte {
-	mac := hmac.New(sha256.New, []byte(s.dependencies.SessionSecret))
-	mac.Write([]byte(purpose + "\x00" + strings.Join(values, "\x00")))
-	return mac.Sum(nil)
+	return auth.ComputeHMAC(s.dependencies.SessionSecret, purpose, values...)
 }
 
 func parseEmail(value string) (string, error) {

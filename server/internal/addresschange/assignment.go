@@ -21,52 +21,52 @@ const (
 )
 
 // OpenRequest assigns a pending request to the caller. A request that is already in review is left as it is.
-func (s *Service) OpenRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID) error {
-	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
-		if err := lockAdmin(ctx, tx, caller); err != nil {
+func (s *Service) OpenRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		if err := lockAdmin(ctx, tx, principal); err != nil {
 			return err
 		}
-		request, err := lockRequestForReview(ctx, tx, caller, requestID)
+		request, err := lockRequestForReview(ctx, tx, principal, requestID)
 		if err != nil || request.Status == db.RequestStatusInReview {
 			return err
 		}
 		if err := checkTransition(request, db.AuditActionOpened); err != nil {
 			return err
 		}
-		return s.assignRequest(ctx, tx, caller, request)
+		return s.assignRequest(ctx, tx, principal, request)
 	})
 }
 
 // ClaimNextRequest opens the oldest pending request of another user. Concurrent callers get different ones.
-func (s *Service) ClaimNextRequest(ctx context.Context, caller auth.Principal) (uuid.UUID, error) {
+func (s *Service) ClaimNextRequest(ctx context.Context, principal auth.Principal) (uuid.UUID, error) {
 	var request db.Request
-	err := s.database.Transact(ctx, func(tx *postgres.Tx) (err error) {
-		if err := lockAdmin(ctx, tx, caller); err != nil {
+	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) (err error) {
+		if err := lockAdmin(ctx, tx, principal); err != nil {
 			return err
 		}
-		request, err = tx.LockOldestPendingRequest(ctx, caller.UserID)
+		request, err = tx.LockOldestPendingRequest(ctx, principal.UserID)
 		if postgres.IsNotFound(err) {
 			return apperror.New(apperror.QueueEmpty, "no request of another user is pending")
 		}
 		if err != nil {
 			return fmt.Errorf("lock the oldest pending request: %w", err)
 		}
-		return s.assignRequest(ctx, tx, caller, request)
+		return s.assignRequest(ctx, tx, principal, request)
 	})
 	return request.ID, err
 }
 
 // ReleaseRequest returns the caller's review to the pending queue, at its original position.
-func (s *Service) ReleaseRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID) error {
-	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
-		request, err := lockRequestForReview(ctx, tx, caller, requestID)
+func (s *Service) ReleaseRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		request, err := lockRequestForReview(ctx, tx, principal, requestID)
 		if err != nil {
 			return err
 		}
-		if err := checkAssignee(request, caller, db.AuditActionReleased); err != nil {
+		if err := checkAssignee(request, principal, db.AuditActionReleased); err != nil {
 			return err
 		}
-		return s.releaseRequests(ctx, tx, []db.Request{request}, &caller.UserID, s.now())
+		return s.releaseRequests(ctx, tx, []db.Request{request}, &principal.UserID, s.dependencies.Now())
 	})
 }
 
@@ -82,8 +82,8 @@ func (s *Service) ReleaseReviews(ctx context.Context, tx *postgres.Tx, adminID u
 // ReleaseExpiredReviews releases the requests that have been in review for reviewTimeout.
 func (s *Service) ReleaseExpiredReviews(ctx context.Context) error {
 	for hasMore := true; hasMore; {
-		err := s.database.Transact(ctx, func(tx *postgres.Tx) error {
-			now := s.now()
+		err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+			now := s.dependencies.Now()
 			requests, err := tx.LockExpiredReviews(ctx, db.LockExpiredReviewsParams{
 				OpenedBy: now.Add(-reviewTimeout),
 				RowLimit: releaseBatchSize,
@@ -102,49 +102,49 @@ func (s *Service) ReleaseExpiredReviews(ctx context.Context) error {
 }
 
 // lockAdmin rechecks the role under the user's lock, so that no review is assigned to a revoked admin.
-func lockAdmin(ctx context.Context, tx *postgres.Tx, caller auth.Principal) error {
-	user, err := tx.LockActiveUser(ctx, caller.UserID)
+func lockAdmin(ctx context.Context, tx *postgres.Tx, principal auth.Principal) error {
+	user, err := tx.LockActiveUser(ctx, principal.UserID)
 	if err != nil {
 		return err
 	}
-	caller.IsAdmin = user.Role == db.UserRoleAdmin
-	return caller.RequireAdmin()
+	principal.IsAdmin = user.Role == db.UserRoleAdmin
+	return principal.RequireAdmin()
 }
 
-func lockRequestForReview(ctx context.Context, tx *postgres.Tx, caller auth.Principal, requestID uuid.UUID) (db.Request, error) {
-	if err := caller.RequireAdmin(); err != nil {
+func lockRequestForReview(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID) (db.Request, error) {
+	if err := principal.RequireAdmin(); err != nil {
 		return db.Request{}, err
 	}
 	request, err := lockRequest(ctx, tx, requestID)
 	if err != nil {
 		return db.Request{}, err
 	}
-	if request.UserID == caller.UserID {
+	if request.UserID == principal.UserID {
 		return db.Request{}, apperror.New(apperror.OwnRequest, "an admin cannot review their own request")
 	}
-	return request, checkReadAccess(request, caller)
+	return request, checkReadAccess(request, principal)
 }
 
-func isAssignedTo(request db.Request, caller auth.Principal) bool {
-	return request.AssignedAdminID != nil && *request.AssignedAdminID == caller.UserID
+func isAssignedTo(request db.Request, principal auth.Principal) bool {
+	return request.AssignedAdminID != nil && *request.AssignedAdminID == principal.UserID
 }
 
-func checkAssignee(request db.Request, caller auth.Principal, action db.AuditAction) error {
+func checkAssignee(request db.Request, principal auth.Principal, action db.AuditAction) error {
 	if err := checkTransition(request, action); err != nil {
 		return err
 	}
-	if !isAssignedTo(request, caller) {
+	if !isAssignedTo(request, principal) {
 		return apperror.New(apperror.NotAssignee, "the request is assigned to another admin")
 	}
 	return nil
 }
 
-func (s *Service) assignRequest(ctx context.Context, tx *postgres.Tx, caller auth.Principal, request db.Request) error {
-	now := s.now()
-	if err := tx.AssignRequest(ctx, db.AssignRequestParams{ID: request.ID, AdminID: caller.UserID, Now: now}); err != nil {
+func (s *Service) assignRequest(ctx context.Context, tx *postgres.Tx, principal auth.Principal, request db.Request) error {
+	now := s.dependencies.Now()
+	if err := tx.AssignRequest(ctx, db.AssignRequestParams{ID: request.ID, AdminID: principal.UserID, Now: now}); err != nil {
 		return fmt.Errorf("assign request: %w", err)
 	}
-	return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionOpened, ActorID: &caller.UserID, At: now})
+	return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionOpened, ActorID: &principal.UserID, At: now})
 }
 
 func (s *Service) releaseRequests(ctx context.Context, tx *postgres.Tx, requests []db.Request, actorID *uuid.UUID, now time.Time) error {

@@ -44,13 +44,13 @@ type decision struct {
 
 // ApproveRequest approves the caller's review and queues one email per institution, atomically.
 // An identical replay changes nothing.
-func (s *Service) ApproveRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID, approval Approval) error {
-	return s.decideRequest(ctx, caller, requestID, approval.ExpectedVersion,
+func (s *Service) ApproveRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, approval Approval) error {
+	return s.decideRequest(ctx, principal, requestID, approval.ExpectedVersion,
 		decision{status: db.RequestStatusApproved, attachDocuments: approval.AttachDocuments})
 }
 
 // RejectRequest rejects the caller's review with a note. An identical replay changes nothing.
-func (s *Service) RejectRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID, rejection Rejection) error {
+func (s *Service) RejectRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, rejection Rejection) error {
 	fieldErrors := apperror.FieldErrors{}
 	note := text.ValidateParagraphs(fieldErrors, "note", rejection.Note, minNoteLength, maxNoteLength)
 	reason := cmp.Or(rejection.Reason, db.RejectReasonOther)
@@ -60,13 +60,13 @@ func (s *Service) RejectRequest(ctx context.Context, caller auth.Principal, requ
 	if err := fieldErrors.Err(); err != nil {
 		return err
 	}
-	return s.decideRequest(ctx, caller, requestID, rejection.ExpectedVersion,
+	return s.decideRequest(ctx, principal, requestID, rejection.ExpectedVersion,
 		decision{status: db.RequestStatusRejected, note: &note, reason: &reason})
 }
 
-func (s *Service) decideRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID, expectedVersion int, input decision) error {
-	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
-		request, err := lockRequestForReview(ctx, tx, caller, requestID)
+func (s *Service) decideRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, expectedVersion int, input decision) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		request, err := lockRequestForReview(ctx, tx, principal, requestID)
 		if err != nil {
 			return err
 		}
@@ -74,10 +74,10 @@ func (s *Service) decideRequest(ctx context.Context, caller auth.Principal, requ
 			return err
 		}
 		stored := decision{request.Status, request.AdminNote, request.RejectReason, request.AttachDocuments}
-		if isAssignedTo(request, caller) && reflect.DeepEqual(stored, input) {
+		if isAssignedTo(request, principal) && reflect.DeepEqual(stored, input) {
 			return nil
 		}
-		if err := checkAssignee(request, caller, input.getAction()); err != nil {
+		if err := checkAssignee(request, principal, input.getAction()); err != nil {
 			return err
 		}
 		if input.attachDocuments {
@@ -85,7 +85,7 @@ func (s *Service) decideRequest(ctx context.Context, caller auth.Principal, requ
 				return err
 			}
 		}
-		return s.saveDecision(ctx, tx, caller, requestID, input)
+		return s.saveDecision(ctx, tx, principal, requestID, input)
 	})
 }
 
@@ -101,11 +101,11 @@ func (s *Service) checkAttachments(ctx context.Context, tx *postgres.Tx, request
 	if err != nil {
 		return fmt.Errorf("list documents to attach: %w", err)
 	}
-	return s.notifications.GetAttachmentState(documents).Err()
+	return s.dependencies.Notifications.GetAttachmentState(documents).Err()
 }
 
-func (s *Service) saveDecision(ctx context.Context, tx *postgres.Tx, caller auth.Principal, requestID uuid.UUID, input decision) error {
-	now := s.now()
+func (s *Service) saveDecision(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID, input decision) error {
+	now := s.dependencies.Now()
 	request, err := tx.DecideRequest(ctx, db.DecideRequestParams{
 		ID:              requestID,
 		Status:          input.status,
@@ -118,13 +118,13 @@ func (s *Service) saveDecision(ctx context.Context, tx *postgres.Tx, caller auth
 		return fmt.Errorf("save decision: %w", err)
 	}
 	if request.Status == db.RequestStatusApproved {
-		if err := s.notifications.QueueInstitutionEmails(ctx, tx, request, now); err != nil {
+		if err := s.dependencies.Notifications.QueueInstitutionEmails(ctx, tx, request, now); err != nil {
 			return err
 		}
 	}
-	if err := s.notifications.QueueDecisionEmail(ctx, tx, request); err != nil {
+	if err := s.dependencies.Notifications.QueueDecisionEmail(ctx, tx, request); err != nil {
 		return err
 	}
 	return s.recordTransition(ctx, tx, request,
-		audit.Event{Action: input.getAction(), ActorID: &caller.UserID, Note: input.note, At: now})
+		audit.Event{Action: input.getAction(), ActorID: &principal.UserID, Note: input.note, At: now})
 }

@@ -14,7 +14,7 @@ import (
 )
 
 // ListRequests returns a page of the caller's submitted requests, newest first.
-func (s *Service) ListRequests(ctx context.Context, caller auth.Principal, params paging.Params) (paging.Page[db.Request], error) {
+func (s *Service) ListRequests(ctx context.Context, principal auth.Principal, params paging.Params) (paging.Page[db.Request], error) {
 	return paging.FetchPage(params, paging.List[db.Request, paging.TimeKey]{
 		Limits:   paging.StandardLimits,
 		StartKey: paging.MaximumTimeKey,
@@ -22,16 +22,16 @@ func (s *Service) ListRequests(ctx context.Context, caller auth.Principal, param
 			return paging.TimeKey{At: *request.SubmittedAt, ID: request.ID}
 		},
 		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.Request, error) {
-			return s.database.ListUserRequests(ctx, db.ListUserRequestsParams{
-				UserID: caller.UserID, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+			return s.dependencies.Database.ListUserRequests(ctx, db.ListUserRequestsParams{
+				UserID: principal.UserID, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
 			})
 		},
 	})
 }
 
 // FindLastApprovedRequest returns the caller's newest approved request, and whether there is one.
-func (s *Service) FindLastApprovedRequest(ctx context.Context, caller auth.Principal) (db.Request, bool, error) {
-	request, err := s.database.GetLastApprovedRequest(ctx, caller.UserID)
+func (s *Service) FindLastApprovedRequest(ctx context.Context, principal auth.Principal) (db.Request, bool, error) {
+	request, err := s.dependencies.Database.GetLastApprovedRequest(ctx, principal.UserID)
 	if postgres.IsNotFound(err) {
 		return db.Request{}, false, nil
 	}
@@ -42,12 +42,12 @@ func (s *Service) FindLastApprovedRequest(ctx context.Context, caller auth.Princ
 }
 
 // GetRequestDetail returns a submitted request to its owner or to an admin.
-func (s *Service) GetRequestDetail(ctx context.Context, caller auth.Principal, requestID uuid.UUID) (postgres.RequestDetail, error) {
-	detail, err := s.database.GetRequestDetail(ctx, requestID)
+func (s *Service) GetRequestDetail(ctx context.Context, principal auth.Principal, requestID uuid.UUID) (postgres.RequestDetail, error) {
+	detail, err := s.dependencies.Database.GetRequestDetail(ctx, requestID)
 	if err != nil {
 		return postgres.RequestDetail{}, describeLookupError(err, requestID)
 	}
-	if err := checkReadAccess(detail.Request, caller); err != nil {
+	if err := checkReadAccess(detail.Request, principal); err != nil {
 		return postgres.RequestDetail{}, err
 	}
 	if detail.Request.Status == db.RequestStatusDraft {
@@ -57,9 +57,9 @@ func (s *Service) GetRequestDetail(ctx context.Context, caller auth.Principal, r
 }
 
 // checkReadAccess admits the owner, and any admin once the request is submitted.
-func checkReadAccess(request db.Request, caller auth.Principal) error {
-	if caller.IsAdmin && request.Status != db.RequestStatusDraft {
+func checkReadAccess(request db.Request, principal auth.Principal) error {
+	if principal.IsAdmin && request.Status != db.RequestStatusDraft {
 		return nil
 	}
-	return caller.RequireOwner(request.UserID)
+	return principal.RequireOwner(request.UserID)
 }

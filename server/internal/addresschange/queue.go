@@ -11,8 +11,6 @@ import (
 	"readdress.app/server/internal/text"
 )
 
-const maxQueryLength = 254
-
 // QueueFilter selects requests. Without a Status or a Query it selects every submitted request.
 type QueueFilter struct {
 	Status *db.RequestStatus
@@ -22,12 +20,12 @@ type QueueFilter struct {
 type queueList = paging.List[db.QueueItem, paging.TimeKey]
 
 // ListQueue returns a page of a queue tab, or of a search.
-func (s *Service) ListQueue(ctx context.Context, caller auth.Principal, filter QueueFilter, params paging.Params) (paging.Page[db.QueueItem], error) {
-	if err := caller.RequireAdmin(); err != nil {
+func (s *Service) ListQueue(ctx context.Context, principal auth.Principal, filter QueueFilter, params paging.Params) (paging.Page[db.QueueItem], error) {
+	if err := principal.RequireAdmin(); err != nil {
 		return paging.Page[db.QueueItem]{}, err
 	}
 	fieldErrors := apperror.FieldErrors{}
-	filter.Query = text.ValidateLine(fieldErrors, "query", filter.Query, 0, maxQueryLength)
+	filter.Query = text.ValidateQuery(fieldErrors, filter.Query)
 	if filter.Status != nil && (!filter.Status.Valid() || *filter.Status == db.RequestStatusDraft) {
 		fieldErrors.Add("status", apperror.FieldInvalid)
 	}
@@ -51,7 +49,7 @@ func (s *Service) buildOldestFirstList(ctx context.Context, status db.RequestSta
 		StartKey: paging.MinimumTimeKey,
 		GetKey:   getQueueKey,
 		FetchItems: func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
-			return s.database.ListQueueOldestFirst(ctx, db.ListQueueOldestFirstParams{
+			return s.dependencies.Database.ListQueueOldestFirst(ctx, db.ListQueueOldestFirstParams{
 				Status: status, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
 			})
 		},
@@ -64,7 +62,7 @@ func (s *Service) buildNewestFirstList(ctx context.Context, status db.RequestSta
 		StartKey: paging.MaximumTimeKey,
 		GetKey:   getQueueKey,
 		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
-			return s.database.ListQueueNewestFirst(ctx, db.ListQueueNewestFirstParams{
+			return s.dependencies.Database.ListQueueNewestFirst(ctx, db.ListQueueNewestFirstParams{
 				Status: status, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
 			})
 		},
@@ -76,11 +74,11 @@ func getQueueKey(item db.QueueItem) paging.TimeKey {
 }
 
 // GetQueueCounts returns the size of each queue tab and of the failed-email list, without scanning requests.
-func (s *Service) GetQueueCounts(ctx context.Context, caller auth.Principal) (db.GetQueueCountsRow, error) {
-	if err := caller.RequireAdmin(); err != nil {
+func (s *Service) GetQueueCounts(ctx context.Context, principal auth.Principal) (db.GetQueueCountsRow, error) {
+	if err := principal.RequireAdmin(); err != nil {
 		return db.GetQueueCountsRow{}, err
 	}
-	counts, err := s.database.GetQueueCounts(ctx)
+	counts, err := s.dependencies.Database.GetQueueCounts(ctx)
 	if err != nil {
 		return db.GetQueueCountsRow{}, fmt.Errorf("count requests: %w", err)
 	}

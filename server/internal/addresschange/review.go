@@ -31,15 +31,15 @@ type Review struct {
 }
 
 // GetReview returns a submitted request for an admin. It does not open the request.
-func (s *Service) GetReview(ctx context.Context, caller auth.Principal, requestID uuid.UUID) (Review, error) {
-	if err := caller.RequireAdmin(); err != nil {
+func (s *Service) GetReview(ctx context.Context, principal auth.Principal, requestID uuid.UUID) (Review, error) {
+	if err := principal.RequireAdmin(); err != nil {
 		return Review{}, err
 	}
-	detail, err := s.GetRequestDetail(ctx, caller, requestID)
+	detail, err := s.GetRequestDetail(ctx, principal, requestID)
 	if err != nil {
 		return Review{}, err
 	}
-	reviewContext, err := s.database.GetReviewContext(ctx, requestID)
+	reviewContext, err := s.dependencies.Database.GetReviewContext(ctx, requestID)
 	if err != nil {
 		return Review{}, fmt.Errorf("read review context: %w", err)
 	}
@@ -50,7 +50,7 @@ func (s *Service) GetReview(ctx context.Context, caller auth.Principal, requestI
 		RequesterPhone:    reviewContext.RequesterPhone,
 		RequesterDeleted:  reviewContext.RequesterDeleted,
 		AssigneeName:      reviewContext.AssigneeName,
-		AttachmentState:   s.notifications.GetAttachmentState(detail.Documents),
+		AttachmentState:   s.dependencies.Notifications.GetAttachmentState(detail.Documents),
 		ReusedDocumentIDs: reviewContext.ReusedDocumentIDs,
 	}
 	if detail.Request.Status == db.RequestStatusInReview {

@@ -66,7 +66,7 @@ func (s *Service) buildSearchList(ctx context.Context, filter QueueFilter) queue
 		StartKey: paging.MaximumTimeKey,
 		GetKey:   func(item db.QueueItem) paging.TimeKey { return paging.TimeKey{At: *item.SubmittedAt, ID: item.ID} },
 		FetchItems: func(before paging.TimeKey, rowLimit int32) (items []db.QueueItem, err error) {
-			err = s.database.Transact(ctx, func(tx *postgres.Tx) error {
+			err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 				// A rare word needs the trigram index and a common one the time index, so no one plan fits.
 				if err := tx.ConfigureSearchPlanner(ctx); err != nil {
 					return err

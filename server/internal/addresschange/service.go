@@ -19,7 +19,7 @@ import (
 	"readdress.app/server/internal/push"
 )
 
-// Dependencies holds what the use cases call.
+// Dependencies holds what a Service needs.
 type Dependencies struct {
 	Database      *postgres.Database
 	Notifications *notification.Service
@@ -29,20 +29,12 @@ type Dependencies struct {
 
 // Service holds the use cases of requesters and admins.
 type Service struct {
-	database      *postgres.Database
-	notifications *notification.Service
-	notifier      *push.Notifier
-	now           func() time.Time
+	dependencies Dependencies
 }
 
-// NewService returns the service.
+// NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{
-		database:      dependencies.Database,
-		notifications: dependencies.Notifications,
-		notifier:      dependencies.Notifier,
-		now:           dependencies.Now,
-	}
+	return &Service{dependencies: dependencies}
 }
 
 func lockRequest(ctx context.Context, tx *postgres.Tx, requestID uuid.UUID) (db.Request, error) {
@@ -65,12 +57,12 @@ func describeLookupError(err error, requestID uuid.UUID) error {
 func (s *Service) recordTransition(ctx context.Context, tx *postgres.Tx, request db.Request, event audit.Event) error {
 	event.RequestID = request.ID
 	tx.AfterCommit(func() {
-		s.notifier.PublishRequestChange(ctx, request.ID, request.UserID)
+		s.dependencies.Notifier.PublishRequestChange(ctx, request.ID, request.UserID)
 		switch event.Action {
 		case db.AuditActionSubmitted, db.AuditActionResubmitted:
-			s.notifier.PushToAdmins(ctx, push.Kind(event.Action), request.ID)
+			s.dependencies.Notifier.PushToAdmins(ctx, push.Kind(event.Action), request.ID)
 		case db.AuditActionApproved, db.AuditActionRejected:
-			s.notifier.PushToUser(ctx, request.UserID, push.Kind(event.Action), request.ID)
+			s.dependencies.Notifier.PushToUser(ctx, request.UserID, push.Kind(event.Action), request.ID)
 		}
 	})
 	return audit.RecordEvent(ctx, tx, event)

@@ -24,12 +24,12 @@ type submission struct {
 }
 
 // SubmitRequest turns the caller's draft into a pending request. An identical replay changes nothing.
-func (s *Service) SubmitRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID, content Content) error {
+func (s *Service) SubmitRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, content Content) error {
 	if requestID == uuid.Nil {
 		return apperror.FieldErrors{"id": apperror.FieldRequired}.Err()
 	}
-	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
-		submission, err := s.prepareSubmission(ctx, tx, caller, requestID, content)
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		submission, err := s.prepareSubmission(ctx, tx, principal, requestID, content)
 		// Without a draft row the request has no documents, so checkSubmission names them as missing.
 		if apperror.HasCode(err, apperror.NotFound) {
 			return checkSubmission(ctx, tx, submission)
@@ -54,9 +54,9 @@ func (s *Service) SubmitRequest(ctx context.Context, caller auth.Principal, requ
 }
 
 // ResubmitRequest adds a version to the caller's rejected request. An identical replay changes nothing.
-func (s *Service) ResubmitRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID, expectedVersion int, content Content) error {
-	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
-		submission, err := s.prepareSubmission(ctx, tx, caller, requestID, content)
+func (s *Service) ResubmitRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, expectedVersion int, content Content) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		submission, err := s.prepareSubmission(ctx, tx, principal, requestID, content)
 		if err != nil {
 			return err
 		}
@@ -82,42 +82,42 @@ func (s *Service) ResubmitRequest(ctx context.Context, caller auth.Principal, re
 }
 
 // WithdrawRequest ends the caller's pending request. A replay changes nothing.
-func (s *Service) WithdrawRequest(ctx context.Context, caller auth.Principal, requestID uuid.UUID) error {
-	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
-		request, err := lockOwnRequest(ctx, tx, caller, requestID)
+func (s *Service) WithdrawRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		request, err := lockOwnRequest(ctx, tx, principal, requestID)
 		if err != nil || request.Status == db.RequestStatusWithdrawn {
 			return err
 		}
 		if err := checkTransition(request, db.AuditActionWithdrawn); err != nil {
 			return err
 		}
-		now := s.now()
+		now := s.dependencies.Now()
 		if err := tx.WithdrawRequest(ctx, db.WithdrawRequestParams{ID: requestID, Now: now}); err != nil {
 			return fmt.Errorf("withdraw request: %w", err)
 		}
-		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionWithdrawn, ActorID: &caller.UserID, At: now})
+		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionWithdrawn, ActorID: &principal.UserID, At: now})
 	})
 }
 
-func lockOwnRequest(ctx context.Context, tx *postgres.Tx, caller auth.Principal, requestID uuid.UUID) (db.Request, error) {
+func lockOwnRequest(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID) (db.Request, error) {
 	request, err := lockRequest(ctx, tx, requestID)
 	if err != nil {
 		return db.Request{}, err
 	}
-	return request, caller.RequireOwner(request.UserID)
+	return request, principal.RequireOwner(request.UserID)
 }
 
 // prepareSubmission locks the user, which serializes their submissions against each other and against
 // account deletion, and then the request, which excludes orphan cleanup.
 // With a NotFound error, every field of the result but request is still set.
-func (s *Service) prepareSubmission(ctx context.Context, tx *postgres.Tx, caller auth.Principal, requestID uuid.UUID, content Content) (submission, error) {
-	requester, err := tx.LockActiveUser(ctx, caller.UserID)
+func (s *Service) prepareSubmission(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID, content Content) (submission, error) {
+	requester, err := tx.LockActiveUser(ctx, principal.UserID)
 	if err != nil {
 		return submission{}, err
 	}
-	prepared := submission{requester: requester, fieldErrors: apperror.FieldErrors{}, now: s.now()}
+	prepared := submission{requester: requester, fieldErrors: apperror.FieldErrors{}, now: s.dependencies.Now()}
 	prepared.content = normalizeContent(prepared.fieldErrors, content, prepared.now)
-	prepared.request, err = lockOwnRequest(ctx, tx, caller, requestID)
+	prepared.request, err = lockOwnRequest(ctx, tx, principal, requestID)
 	return prepared, err
 }
 

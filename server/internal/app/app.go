@@ -76,13 +76,13 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 	s.Notifications = notification.NewService(notification.Dependencies{
 		Database:        d.Database,
 		Documents:       s.Documents,
-		Mail:            d.MailSender,
+		MailSender:      d.MailSender,
 		Limiter:         s.Limiter,
 		Notifier:        s.Notifier,
 		Now:             d.Now,
 		Logger:          d.Logger,
 		PublicURL:       cfg.PublicURL,
-		Secret:          cfg.SessionSecret,
+		SessionSecret:   cfg.SessionSecret,
 		RetryDelays:     cfg.MailRetryDelays,
 		MaxMessageBytes: cfg.MailMaxBytes,
 	})

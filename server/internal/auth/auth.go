@@ -1,4 +1,5 @@
-// Package auth describes the authenticated caller that every use case receives.
+// Package auth describes the authenticated caller that every use case receives, and derives values from the
+// session secret.
 package auth
 
 import (

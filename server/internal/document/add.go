@@ -53,7 +53,7 @@ func (s *Service) publishAndRecord(
 		}
 	}
 	documents := make([]db.Document, len(candidates))
-	err := s.database.Transact(ctx, func(tx *postgres.Tx) error {
+	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		request, err := s.lockEditableRequest(ctx, tx, principal, requestID)
 		if err != nil {
 			return err
@@ -81,7 +81,7 @@ func (s *Service) lockEditableRequest(
 	if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {
 		return db.Request{}, err
 	}
-	draft := db.InsertDraftIfAbsentParams{ID: requestID, UserID: principal.UserID, Now: s.now()}
+	draft := db.InsertDraftIfAbsentParams{ID: requestID, UserID: principal.UserID, Now: s.dependencies.Now()}
 	if err := tx.InsertDraftIfAbsent(ctx, draft); err != nil {
 		return db.Request{}, fmt.Errorf("insert draft: %w", err)
 	}
@@ -123,7 +123,7 @@ func (s *Service) findOrInsertDocument(
 		PageCount:   int32(candidate.properties.PageCount),
 		SHA256:      staged.sha256,
 		StoragePath: getStoragePath(staged.documentID),
-		UploadedAt:  s.now(),
+		UploadedAt:  s.dependencies.Now(),
 	})
 	if err != nil {
 		return db.Document{}, fmt.Errorf("insert document: %w", err)

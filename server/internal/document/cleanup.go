@@ -21,8 +21,8 @@ const orphanAge = 24 * time.Hour
 // DeleteOrphans deletes the documents that are in no submitted version and were uploaded over 24 h ago, the drafts
 // that this leaves empty, and the files of uploads that a crash interrupted. Replicas may run it concurrently.
 func (s *Service) DeleteOrphans(ctx context.Context) error {
-	cutoff := s.now().Add(-orphanAge)
-	userIDs, err := s.database.ListOrphanOwners(ctx, cutoff)
+	cutoff := s.dependencies.Now().Add(-orphanAge)
+	userIDs, err := s.dependencies.Database.ListOrphanOwners(ctx, cutoff)
 	if err != nil {
 		return fmt.Errorf("list owners of orphans: %w", err)
 	}
@@ -35,7 +35,7 @@ func (s *Service) DeleteOrphans(ctx context.Context) error {
 }
 
 func (s *Service) deleteUserOrphans(ctx context.Context, userID uuid.UUID, cutoff time.Time) error {
-	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		// A concurrent submission either has marked its documents by now, or will find them missing.
 		if _, err := tx.LockUser(ctx, userID); err != nil {
 			return fmt.Errorf("lock user: %w", err)
@@ -76,7 +76,7 @@ func (s *Service) sweepStagingDirectory(ctx context.Context) error {
 }
 
 func (s *Service) removeFilesIfUnrecorded(ctx context.Context, documentID uuid.UUID) error {
-	_, err := s.database.GetDocument(ctx, documentID)
+	_, err := s.dependencies.Database.GetDocument(ctx, documentID)
 	if postgres.IsNotFound(err) {
 		err = s.storage.removeDocumentFiles(getStoragePath(documentID))
 	}

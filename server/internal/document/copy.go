@@ -18,7 +18,7 @@ import (
 func (s *Service) CopyToDraft(
 	ctx context.Context, principal auth.Principal, sourceID, draftID uuid.UUID,
 ) ([]db.Document, error) {
-	source, err := s.database.GetRequest(ctx, sourceID)
+	source, err := s.dependencies.Database.GetRequest(ctx, sourceID)
 	if postgres.IsNotFound(err) {
 		return nil, apperror.New(apperror.NotFound, "request %s does not exist", sourceID)
 	}
@@ -47,7 +47,7 @@ func (s *Service) CopyToDraft(
 }
 
 func (s *Service) stageCopy(ctx context.Context, documentID uuid.UUID) (candidate, error) {
-	original, err := getDocument(ctx, s.database.Queries, documentID)
+	original, err := getDocument(ctx, s.dependencies.Database.Queries, documentID)
 	if err != nil {
 		return candidate{}, err
 	}

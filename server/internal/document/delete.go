@@ -14,7 +14,7 @@ import (
 
 // Delete removes one of the caller's documents that no submitted version includes.
 func (s *Service) Delete(ctx context.Context, principal auth.Principal, requestID, documentID uuid.UUID) error {
-	return s.database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {
 			return err
 		}

@@ -43,7 +43,7 @@ type previewWorker struct {
 func (*previewWorker) Timeout(*river.Job[previewArgs]) time.Duration { return previewJobTimeout }
 
 func (w *previewWorker) Work(ctx context.Context, job *river.Job[previewArgs]) error {
-	document, err := getDocument(ctx, w.service.database.Queries, job.Args.DocumentID)
+	document, err := getDocument(ctx, w.service.dependencies.Database.Queries, job.Args.DocumentID)
 	if apperror.HasCode(err, apperror.NotFound) {
 		return nil
 	}
@@ -64,7 +64,7 @@ func (s *Service) createPreview(ctx context.Context, document db.Document) error
 		return err
 	}
 	defer file.Close()
-	preview, err := s.decoder.RenderPreview(ctx, io.NewSectionReader(file, 0, int64(document.SizeBytes)), document.MimeType)
+	preview, err := s.dependencies.Decoder.RenderPreview(ctx, io.NewSectionReader(file, 0, int64(document.SizeBytes)), document.MimeType)
 	if err != nil {
 		return err
 	}
@@ -85,7 +85,7 @@ func (s *Service) createPreview(ctx context.Context, document db.Document) error
 }
 
 func (s *Service) recordPreview(ctx context.Context, document db.Document, status db.PreviewStatus, sizeBytes int) error {
-	updated, err := s.database.SetDocumentPreview(ctx, db.SetDocumentPreviewParams{
+	updated, err := s.dependencies.Database.SetDocumentPreview(ctx, db.SetDocumentPreviewParams{
 		ID: document.ID, PreviewStatus: status, PreviewSizeBytes: int32(sizeBytes),
 	})
 	if postgres.IsNotFound(err) {
@@ -97,7 +97,7 @@ func (s *Service) recordPreview(ctx context.Context, document db.Document, statu
 	}
 	// Admins receive this event too, and a draft is its owner's alone.
 	if updated.Submitted {
-		s.notifier.PublishRequestChange(ctx, updated.RequestID, updated.UserID)
+		s.dependencies.Notifier.PublishRequestChange(ctx, updated.RequestID, updated.UserID)
 	}
 	return nil
 }

@@ -15,7 +15,7 @@ import (
 
 // GetReadable returns a document to its owner, or to an admin once it is submitted.
 func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, documentID uuid.UUID) (db.Document, error) {
-	document, err := getDocument(ctx, s.database.Queries, documentID)
+	document, err := getDocument(ctx, s.dependencies.Database.Queries, documentID)
 	if err != nil {
 		return db.Document{}, err
 	}

@@ -13,7 +13,7 @@ import (
 	"readdress.app/server/internal/push"
 )
 
-// Dependencies are the collaborators of a Service.
+// Dependencies holds what a Service needs.
 type Dependencies struct {
 	Database         *postgres.Database
 	Decoder          *decode.Decoder
@@ -24,22 +24,13 @@ type Dependencies struct {
 
 // Service implements the document use cases.
 type Service struct {
-	database *postgres.Database
-	decoder  *decode.Decoder
-	notifier *push.Notifier
-	storage  storage
-	now      func() time.Time
+	dependencies Dependencies
+	storage      storage
 }
 
 // NewService returns a Service that keeps its files under dependencies.StorageDirectory.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{
-		database: dependencies.Database,
-		decoder:  dependencies.Decoder,
-		notifier: dependencies.Notifier,
-		storage:  storage{directory: dependencies.StorageDirectory},
-		now:      dependencies.Now,
-	}
+	return &Service{dependencies: dependencies, storage: storage{directory: dependencies.StorageDirectory}}
 }
 
 // RegisterWorkers adds the workers that render previews and remove files. Both run on Queue.

@@ -45,7 +45,7 @@ func (s *Service) inspectUpload(
 	ctx context.Context, principal auth.Principal, requestID uuid.UUID, staged *stagedFile,
 ) (decode.Properties, error) {
 	// This check spares the decoder a file that would be refused anyway. addDocuments repeats it under the locks.
-	request, err := s.database.GetRequest(ctx, requestID)
+	request, err := s.dependencies.Database.GetRequest(ctx, requestID)
 	if err == nil {
 		err = requireEditableRequest(principal, request)
 	}
@@ -61,7 +61,7 @@ func (s *Service) inspectUpload(
 		return decode.Properties{}, wrapStorageError(err)
 	}
 	defer file.Close()
-	return s.decoder.Inspect(ctx, io.NewSectionReader(file, 0, staged.sizeBytes))
+	return s.dependencies.Decoder.Inspect(ctx, io.NewSectionReader(file, 0, staged.sizeBytes))
 }
 
 func requireEditableRequest(principal auth.Principal, request db.Request) error {

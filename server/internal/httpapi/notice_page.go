@@ -70,7 +70,7 @@ func (p noticePage) renderNotice(status int, notice notification.Notice, view no
 func (p noticePage) renderAnswerError(notice notification.Notice, answer notification.Answer, err error) {
 	status, view := http.StatusUnprocessableEntity, noticeView{Form: answer}
 	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.FieldErrors != nil {
-		view.Banner = &hosted.Banner{Tone: "danger", Icon: "circle-alert", Text: p.language.Translate("noticePage.error.notSent")}
+		view.Banner = hosted.NewFailureBanner(p.language.Translate("noticePage.error.notSent"))
 		if _, found := refusal.FieldErrors[notification.ResponseField]; found {
 			view.ResponseError = p.language.Translate("noticePage.error.responseRequired")
 		}
@@ -120,11 +120,11 @@ func (p noticePage) describeFailure(err error) (int, *hosted.Banner) {
 	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
 		p.writer.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(exceeded.RetryAfter.Seconds()))))
 		text := p.language.Translate("noticePage.error.throttled", locale.Values{"Delay": p.language.FormatDuration(exceeded.RetryAfter)})
-		return http.StatusTooManyRequests, &hosted.Banner{Tone: "warning", Icon: "clock", Text: text}
+		return http.StatusTooManyRequests, hosted.NewDelayBanner(text)
 	}
 	p.logError(err)
 	return http.StatusInternalServerError,
-		&hosted.Banner{Tone: "danger", Icon: "circle-alert", Text: p.language.Translate("noticePage.error.server")}
+		hosted.NewFailureBanner(p.language.Translate("noticePage.error.server"))
 }
 
 func (p noticePage) buildPage(titleID string, view noticeView) hosted.Page {

@@ -25,16 +25,16 @@ func createFieldFeedback(text string) signInFeedback {
 }
 
 func createWarningFeedback(status int, text string) signInFeedback {
-	return signInFeedback{status: status, Banner: &hosted.Banner{Tone: "warning", Icon: "clock", Text: text}}
+	return signInFeedback{status: status, Banner: hosted.NewDelayBanner(text)}
 }
 
 func createFailureFeedback(status int, text string) signInFeedback {
-	return signInFeedback{status: status, Banner: &hosted.Banner{Tone: "danger", Icon: "circle-alert", Text: text}}
+	return signInFeedback{status: status, Banner: hosted.NewFailureBanner(text)}
 }
 
 func (p signInPage) describeResend() signInFeedback {
 	text := p.language.Translate("signIn.code.resent")
-	return signInFeedback{status: http.StatusOK, Banner: &hosted.Banner{Tone: "success", Icon: "check", Text: text}}
+	return signInFeedback{status: http.StatusOK, Banner: hosted.NewSuccessBanner(text)}
 }
 
 // describeSendError has the status 500 for an error that is not a refusal.

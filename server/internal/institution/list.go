@@ -13,8 +13,6 @@ import (
 	"readdress.app/server/internal/text"
 )
 
-const maxQueryLength = 254
-
 // pageLimits lets the app fetch the whole list in one call, and search it offline.
 var pageLimits = paging.Limits{Default: 100, Maximum: 5000}
 
@@ -51,7 +49,7 @@ func (s *Service) SearchInstitutions(
 		return paging.Page[db.Institution]{}, err
 	}
 	fieldErrors := apperror.FieldErrors{}
-	words := strings.Fields(text.FoldForSearch(text.ValidateLine(fieldErrors, "query", query, 0, maxQueryLength)))
+	words := strings.Fields(text.FoldForSearch(text.ValidateQuery(fieldErrors, query)))
 	if err := fieldErrors.Err(); err != nil {
 		return paging.Page[db.Institution]{}, err
 	}

@@ -1,7 +1,6 @@
 package institution
 
 import (
-	"slices"
 	"strings"
 
 	"readdress.app/server/internal/apperror"
@@ -15,12 +14,6 @@ const (
 	// maxNameKeyBytes is below the size limit of a B-tree entry. Folding can expand a code point to 18.
 	maxNameKeyBytes = 2000
 )
-
-var categories = []db.InstitutionCategory{
-	db.InstitutionCategoryBank, db.InstitutionCategoryInsurer, db.InstitutionCategoryEmployer,
-	db.InstitutionCategoryGovernment, db.InstitutionCategoryUtility, db.InstitutionCategorySchool,
-	db.InstitutionCategoryOther,
-}
 
 // Changes holds the fields to set. A nil field keeps its value, and an empty ReferenceLabel removes the label.
 type Changes struct {
@@ -64,7 +57,7 @@ func validateInstitution(fieldErrors apperror.FieldErrors, institution db.Instit
 
 	if institution.Category == "" {
 		fieldErrors.Add("category", apperror.FieldRequired)
-	} else if !slices.Contains(categories, institution.Category) {
+	} else if !institution.Category.Valid() {
 		fieldErrors.Add("category", apperror.FieldInvalid)
 	}
 

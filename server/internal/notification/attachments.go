@@ -6,12 +6,13 @@ import (
 	"io"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres/db"
 )
 
 const (
-	pdfMIMEType = "application/pdf"
 	// MIME's base64 turns each 57 bytes into a line of 76 characters and a CRLF.
 	base64LineInputBytes  = 57
 	base64LineOutputBytes = 78
@@ -49,13 +50,13 @@ func (state AttachmentState) Err() error {
 func (s *Service) GetAttachmentState(documents []db.Document) AttachmentState {
 	state := AttachmentsAvailable
 	messageBytes := maxBodyBytes
-	for _, document := range documents {
+	for _, stored := range documents {
 		switch {
-		case document.MimeType == pdfMIMEType:
-			messageBytes += getEncodedSize(document.SizeBytes)
-		case document.PreviewStatus == db.PreviewStatusReady:
-			messageBytes += getEncodedSize(document.PreviewSizeBytes)
-		case document.PreviewStatus == db.PreviewStatusFailed:
+		case stored.MimeType == decode.MimeTypePDF:
+			messageBytes += getEncodedSize(stored.SizeBytes)
+		case stored.PreviewStatus == db.PreviewStatusReady:
+			messageBytes += getEncodedSize(stored.PreviewSizeBytes)
+		case stored.PreviewStatus == db.PreviewStatusFailed:
 			return AttachmentsFailed
 		default:
 			state = AttachmentsNotReady
@@ -84,21 +85,21 @@ func (s *Service) sendWithDocuments(ctx context.Context, message mail.Message, r
 			_ = file.Close()
 		}
 	}()
-	for index, document := range documents {
-		openFile, contentType, extension := s.dependencies.Documents.OpenPreview, "image/jpeg", "jpg"
-		if document.MimeType == pdfMIMEType {
-			openFile, contentType, extension = s.dependencies.Documents.OpenContent, pdfMIMEType, "pdf"
+	for index, stored := range documents {
+		openFile, contentType := s.dependencies.Documents.OpenPreview, decode.MimeTypeJPEG
+		if stored.MimeType == decode.MimeTypePDF {
+			openFile, contentType = s.dependencies.Documents.OpenContent, decode.MimeTypePDF
 		}
-		file, err := openFile(document)
+		file, err := openFile(stored)
 		if err != nil {
 			return fmt.Errorf("open attachment: %w", err)
 		}
 		files = append(files, file)
 		message.Attachments = append(message.Attachments, mail.Attachment{
-			FileName:    fmt.Sprintf("%s-proof-%d.%s", request.ReferenceCode, index+1, extension),
+			FileName:    fmt.Sprintf("%s-proof-%d%s", request.ReferenceCode, index+1, document.GetFileExtension(contentType)),
 			ContentType: contentType,
 			Content:     file,
 		})
 	}
-	return s.dependencies.Mail.Send(ctx, message)
+	return s.dependencies.MailSender.Send(ctx, message)
 }

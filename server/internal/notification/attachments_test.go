@@ -3,11 +3,12 @@ package notification
 import (
 	"testing"
 
+	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres/db"
 )
 
 func TestGetAttachmentState(t *testing.T) {
-	largePDF := db.Document{MimeType: pdfMIMEType, SizeBytes: 10 << 20}
+	largePDF := db.Document{MimeType: decode.MimeTypePDF, SizeBytes: 10 << 20}
 	buildImage := func(status db.PreviewStatus) db.Document {
 		return db.Document{MimeType: "image/heic", SizeBytes: 10 << 20, PreviewStatus: status, PreviewSizeBytes: 1 << 20}
 	}

@@ -86,7 +86,7 @@ func (s *Service) attemptDelivery(ctx context.Context, args institutionEmailArgs
 	if source.Notification.AttachDocuments {
 		sendErr = s.sendWithDocuments(ctx, message, source.Request)
 	} else {
-		sendErr = s.dependencies.Mail.Send(ctx, message)
+		sendErr = s.dependencies.MailSender.Send(ctx, message)
 	}
 	if sendErr != nil && errors.Is(ctx.Err(), context.Canceled) {
 		// The process is stopping. River runs the job again, and the attempt is not counted.
@@ -112,7 +112,7 @@ func (s *Service) attemptDelivery(ctx context.Context, args institutionEmailArgs
 // reply is lost.
 func (s *Service) prepareNoticeMessage(ctx context.Context, source db.GetNoticeSourceRow) (mail.Message, error) {
 	notification, recipient := source.Notification, source.Institution.Email
-	token := deriveToken(s.dependencies.Secret, notification, recipient)
+	token := deriveToken(s.dependencies.SessionSecret, notification, recipient)
 	notice := buildNotice(source, token, s.dependencies.Now().Add(tokenLifetime))
 	err := s.dependencies.Database.StartDeliveryAttempt(ctx, db.StartDeliveryAttemptParams{
 		ID:             notification.ID,

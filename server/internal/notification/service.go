@@ -32,17 +32,17 @@ const JobTimeout = 3 * time.Minute
 
 // Dependencies holds what a Service needs.
 type Dependencies struct {
-	Database  *postgres.Database
-	Documents *document.Service
-	Mail      mail.Sender
-	Notifier  *push.Notifier
-	Limiter   *ratelimit.Limiter
-	Now       func() time.Time
-	Logger    *slog.Logger
+	Database   *postgres.Database
+	Documents  *document.Service
+	MailSender mail.Sender
+	Notifier   *push.Notifier
+	Limiter    *ratelimit.Limiter
+	Now        func() time.Time
+	Logger     *slog.Logger
 	// PublicURL is the origin of notice links.
 	PublicURL string
-	// Secret keys the notice tokens.
-	Secret string
+	// SessionSecret keys the notice tokens.
+	SessionSecret string
 	// RetryDelays has one delay for each attempt after the first.
 	RetryDelays     []time.Duration
 	MaxMessageBytes int

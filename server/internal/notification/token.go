@@ -1,7 +1,6 @@
 package notification
 
 import (
-	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/base32"
 	"fmt"
@@ -12,6 +11,7 @@ import (
 
 	"golang.org/x/text/unicode/norm"
 
+	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres/db"
 )
 
@@ -31,9 +31,8 @@ var (
 // deriveToken returns the same token for each attempt of a cycle, so the token need not be stored. It differs by
 // recipient, so an attempt at a corrected address invalidates what the earlier address may have received.
 func deriveToken(secret string, notification db.Notification, recipient string) string {
-	mac := hmac.New(sha256.New, []byte(secret))
-	mac.Write(fmt.Appendf(nil, "notice token\x00%s\x00%d\x00%s", notification.ID, notification.Cycle, recipient))
-	return groupToken(tokenEncoding.EncodeToString(mac.Sum(nil))[:tokenLength])
+	mac := auth.ComputeHMAC(secret, "notice token", notification.ID.String(), fmt.Sprint(notification.Cycle), recipient)
+	return groupToken(tokenEncoding.EncodeToString(mac)[:tokenLength])
 }
 
 // parseToken returns the canonical form of a token as a person typed it, or of a pasted notice link.

@@ -26,12 +26,12 @@ func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID) (R
 	var detail RequestDetail
 	var requests []db.Request
 	batch := &pgx.Batch{}
-	queueList(batch, db.GetRequest, requestID, &requests)
-	queueList(batch, db.ListRequestInstitutions, requestID, &detail.Institutions)
-	queueList(batch, db.ListCurrentDocuments, requestID, &detail.Documents)
-	queueList(batch, db.ListRequestNotifications, requestID, &detail.Notifications)
-	queueList(batch, db.ListAuditEvents, requestID, &detail.AuditEvents)
-	queueList(batch, db.ListEarlierVersions, requestID, &detail.EarlierVersions)
+	addListQuery(batch, db.GetRequest, requestID, &requests)
+	addListQuery(batch, db.ListRequestInstitutions, requestID, &detail.Institutions)
+	addListQuery(batch, db.ListCurrentDocuments, requestID, &detail.Documents)
+	addListQuery(batch, db.ListRequestNotifications, requestID, &detail.Notifications)
+	addListQuery(batch, db.ListAuditEvents, requestID, &detail.AuditEvents)
+	addListQuery(batch, db.ListEarlierVersions, requestID, &detail.EarlierVersions)
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return RequestDetail{}, err
 	}
@@ -48,12 +48,12 @@ func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID)
 	var userRows RequestDetail
 	var requests []db.Request
 	batch := &pgx.Batch{}
-	queueList(batch, db.ExportRequests, userID, &requests)
-	queueList(batch, db.ExportInstitutions, userID, &userRows.Institutions)
-	queueList(batch, db.ListUserDocuments, userID, &userRows.Documents)
-	queueList(batch, db.ExportNotifications, userID, &userRows.Notifications)
-	queueList(batch, db.ExportAuditEvents, userID, &userRows.AuditEvents)
-	queueList(batch, db.ExportEarlierVersions, userID, &userRows.EarlierVersions)
+	addListQuery(batch, db.ExportRequests, userID, &requests)
+	addListQuery(batch, db.ExportInstitutions, userID, &userRows.Institutions)
+	addListQuery(batch, db.ListUserDocuments, userID, &userRows.Documents)
+	addListQuery(batch, db.ExportNotifications, userID, &userRows.Notifications)
+	addListQuery(batch, db.ExportAuditEvents, userID, &userRows.AuditEvents)
+	addListQuery(batch, db.ExportEarlierVersions, userID, &userRows.EarlierVersions)
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, err
 	}
@@ -93,7 +93,7 @@ func filterRows[Row any](rows []Row, isMatch func(Row) bool) []Row {
 	return matches
 }
 
-func queueList[Row any](batch *pgx.Batch, query string, id uuid.UUID, result *[]Row) {
+func addListQuery[Row any](batch *pgx.Batch, query string, id uuid.UUID, result *[]Row) {
 	batch.Queue(query, id).Query(func(rows pgx.Rows) (err error) {
 		*result, err = pgx.CollectRows(rows, pgx.RowToStructByPos[Row])
 		return err

@@ -3,15 +3,13 @@ package ratelimit
 
 import (
 	"context"
-	"crypto/hmac"
-	"crypto/sha256"
 	"encoding/binary"
 	"fmt"
 	"net/netip"
 	"slices"
-	"strings"
 	"time"
 
+	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -57,13 +55,13 @@ func (e *ExceededError) Error() string {
 // Limiter enforces limits exactly, also for concurrent callers.
 type Limiter struct {
 	database *postgres.Database
-	secret   []byte
+	secret   string
 	now      func() time.Time
 }
 
 // NewLimiter returns a limiter that stores subjects only as HMACs under secret.
 func NewLimiter(database *postgres.Database, secret string, now func() time.Time) *Limiter {
-	return &Limiter{database: database, secret: []byte(secret), now: now}
+	return &Limiter{database: database, secret: secret, now: now}
 }
 
 // Consume counts one event on every counter. If any is at its limit, it counts none and returns *ExceededError.
@@ -144,7 +142,5 @@ func (l *Limiter) lockCounters(ctx context.Context, tx *postgres.Tx, counters []
 }
 
 func (l *Limiter) computeKey(counter Counter) []byte {
-	mac := hmac.New(sha256.New, l.secret)
-	mac.Write([]byte("rate limit\x00" + counter.limit.Name + "\x00" + strings.Join(counter.subject, "\x00")))
-	return mac.Sum(nil)
+	return auth.ComputeHMAC(l.secret, "rate limit "+counter.limit.Name, counter.subject...)
 }

@@ -17,6 +17,11 @@ func ValidateParagraphs(fieldErrors apperror.FieldErrors, path, value string, mi
 	return validateWith(NormalizeParagraphs, fieldErrors, path, value, minLength, maxLength)
 }
 
+// ValidateQuery is ValidateLine for a search's optional parameter "query", which may be as long as an email address.
+func ValidateQuery(fieldErrors apperror.FieldErrors, query string) string {
+	return ValidateLine(fieldErrors, "query", query, 0, maxEmailLength)
+}
+
 func validateWith(
 	normalize func(string) (string, bool),
 	fieldErrors apperror.FieldErrors, path, value string, minLength, maxLength int,

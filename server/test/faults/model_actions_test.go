@@ -52,7 +52,7 @@ func (m *model) addVersion(request *modelRequest, action oapi.AuditAction) {
 	request.version, request.submittedStep = request.version+1, m.step
 }
 
-func (m *model) submit(request *modelRequest) {
+func (m *model) submitRequest(request *modelRequest) {
 	caller, submission := m.chooseCaller(request.owner), request.submission
 	submission.UserMessage = new(m.createUniqueText())
 	isAllowed := m.canSubmit(caller, request) && request.status == oapi.RequestStatusDraft
@@ -62,7 +62,7 @@ func (m *model) submit(request *modelRequest) {
 	}
 }
 
-func (m *model) resubmit(request *modelRequest) {
+func (m *model) resubmitRequest(request *modelRequest) {
 	caller := m.chooseCaller(request.owner)
 	body := oapi.Resubmission{RequestContent: request.submission.RequestContent, ExpectedVersion: m.chooseVersion(request)}
 	body.UserMessage = new(m.createUniqueText())
@@ -73,7 +73,7 @@ func (m *model) resubmit(request *modelRequest) {
 	}
 }
 
-func (m *model) withdraw(request *modelRequest) {
+func (m *model) withdrawRequest(request *modelRequest) {
 	caller := m.chooseCaller(request.owner)
 	isTransition := caller == request.owner && request.status == oapi.RequestStatusPending
 	isReplay := caller == request.owner && request.status == oapi.RequestStatusWithdrawn
@@ -83,7 +83,7 @@ func (m *model) withdraw(request *modelRequest) {
 	}
 }
 
-func (m *model) open(request *modelRequest) {
+func (m *model) openRequest(request *modelRequest) {
 	caller := m.chooseCaller(nil)
 	isTransition := m.canReview(caller, request) && request.status == oapi.RequestStatusPending
 	isReadOnly := m.canReview(caller, request) && request.status == oapi.RequestStatusInReview
@@ -109,7 +109,7 @@ func (m *model) claimNext(*modelRequest) {
 	}
 }
 
-func (m *model) release(request *modelRequest) {
+func (m *model) releaseRequest(request *modelRequest) {
 	caller := m.chooseCaller(request.assignee)
 	isAllowed := request.isReviewedBy(caller)
 	m.postAction(caller, request.getAdminPath("release"), nil, isAllowed)
@@ -122,7 +122,7 @@ func (r *modelRequest) applyRelease() {
 	r.applyTransition(oapi.AuditActionReleased, oapi.RequestStatusPending, nil)
 }
 
-func (m *model) approve(request *modelRequest) {
+func (m *model) approveRequest(request *modelRequest) {
 	caller, version := m.chooseCaller(request.assignee), m.chooseVersion(request)
 	isTransition := request.isReviewedBy(caller) && version == request.version
 	isReplay := request.status == oapi.RequestStatusApproved && request.assignee == caller && version == request.version
@@ -132,7 +132,7 @@ func (m *model) approve(request *modelRequest) {
 	}
 }
 
-func (m *model) reject(request *modelRequest) {
+func (m *model) rejectRequest(request *modelRequest) {
 	caller, version := m.chooseCaller(request.assignee), m.chooseVersion(request)
 	isAllowed := request.isReviewedBy(caller) && version == request.version
 	m.postAction(caller, request.getAdminPath("reject"), oapi.Rejection{ExpectedVersion: version, Note: m.createUniqueText()}, isAllowed)

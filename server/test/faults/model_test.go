@@ -100,7 +100,7 @@ func (m *model) chooseAction() func(*modelRequest) {
 		return chooseItem(m.random, []func(*modelRequest){m.expireReview, m.revokeAssignee})
 	}
 	return chooseItem(m.random, []func(*modelRequest){
-		m.submit, m.withdraw, m.resubmit, m.open, m.claimNext, m.release, m.approve, m.reject,
+		m.submitRequest, m.withdrawRequest, m.resubmitRequest, m.openRequest, m.claimNext, m.releaseRequest, m.approveRequest, m.rejectRequest,
 	})
 }
 

@@ -38,6 +38,19 @@ type Banner struct {
 	Text string
 }
 
+// NewSuccessBanner returns a banner that confirms an action.
+func NewSuccessBanner(text string) *Banner {
+	return &Banner{Tone: "success", Icon: "check", Text: text}
+}
+
+// NewDelayBanner returns a banner about a rate limit or an expiry.
+func NewDelayBanner(text string) *Banner { return &Banner{Tone: "warning", Icon: "clock", Text: text} }
+
+// NewFailureBanner returns a banner about a form that was not accepted.
+func NewFailureBanner(text string) *Banner {
+	return &Banner{Tone: "danger", Icon: "circle-alert", Text: text}
+}
+
 // ParseTemplate returns the shared layout around the template "content", which the named files define.
 // A template can call {{icon "name"}} for a symbol of assets/icons.svg. ParseTemplate panics on an error.
 func ParseTemplate(files fs.FS, patterns ...string) *template.Template {

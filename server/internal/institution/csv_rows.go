@@ -48,6 +48,8 @@ func parseImportFile(file io.Reader) ([]importRow, error) {
 	for rowCount := 0; rowCount <= maxImportRows; {
 		number, cells, err := reader.readRecord()
 		switch {
+		case errors.Is(err, io.EOF) && rowCount == 0:
+			return nil, apperror.New(apperror.FileEmpty, "the file has no rows below its header")
 		case errors.Is(err, io.EOF):
 			return parser.rows, parser.getRefusal()
 		case err != nil:

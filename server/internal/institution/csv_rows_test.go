@@ -130,6 +130,10 @@ func TestAnEmptyFileIsRefused(t *testing.T) {
 	expectRefusal(t, "\ufeff\r\n", apperror.FileEmpty)
 }
 
+func TestAFileWithOnlyAHeaderIsRefused(t *testing.T) {
+	expectRefusal(t, headerLine+",,\r\n", apperror.FileEmpty)
+}
+
 func TestTheRowLimitIsInclusive(t *testing.T) {
 	if rowCount := len(parseRows(t, generateFile(10_000))); rowCount != 10_000 {
 		t.Errorf("rowCount = %d", rowCount)

@@ -179,6 +179,7 @@ export function buildQueueItem(overrides: Partial<QueueItem> = {}): QueueItem {
     userId,
     referenceCode: 'RA-7K2M-9QXD',
     requesterName: 'Maya Okafor',
+    requesterDeleted: false,
     status: 'pending',
     version: 1,
     institutionCount: 1,

@@ -1044,12 +1044,13 @@ components:
         rejectReason: { allOf: [{ $ref: '#/components/schemas/RejectReason' }], description: "Defaults to other." }
     QueueItem:
       type: object
-      required: [id, userId, referenceCode, requesterName, status, version, institutionCount, assignedAdminId, assignedAdminName, submittedAt, decidedAt]
+      required: [id, userId, referenceCode, requesterName, requesterDeleted, status, version, institutionCount, assignedAdminId, assignedAdminName, submittedAt, decidedAt]
       properties:
         id: { type: string, format: uuid }
         userId: { type: string, format: uuid }
         referenceCode: { type: string }
         requesterName: { type: string }
+        requesterDeleted: { type: boolean }
         status: { $ref: '#/components/schemas/RequestStatus' }
         version: { type: integer }
         institutionCount: { type: integer }

@@ -115,6 +115,7 @@ func toQueueItem(item db.QueueItem) oapi.QueueItem {
 		UserID:            item.UserID,
 		ReferenceCode:     item.ReferenceCode,
 		RequesterName:     item.RequesterName,
+		RequesterDeleted:  item.RequesterDeleted,
 		Status:            oapi.RequestStatus(item.Status),
 		Version:           int(item.Version),
 		InstitutionCount:  int(item.InstitutionCount),

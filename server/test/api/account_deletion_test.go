@@ -161,6 +161,19 @@ func TestDeletedUsersRequestIsStillFoundByReferenceCode(t *testing.T) {
 	}
 }
 
+func TestTheQueueMarksADeletedUsersRequest(t *testing.T) {
+	f := startFixture(t)
+	f.admin.RejectRequest(f.requester.SubmitRequest(f.bank.ID).ID)
+	isMarked := func() bool {
+		return testserver.Decode[oapi.QueuePage](f.admin.Get("/admin/requests?status=rejected")).Items[0].RequesterDeleted
+	}
+	testserver.ExpectEqual(t, "requesterDeleted before deletion", isMarked(), false)
+
+	deleteAccount(f.requester).ExpectSuccess()
+
+	testserver.ExpectEqual(t, "requesterDeleted", isMarked(), true)
+}
+
 func TestDeletionKeepsOtherUsersData(t *testing.T) {
 	f := startFixture(t)
 	otherUser := f.CreateUser("Tom Reed")

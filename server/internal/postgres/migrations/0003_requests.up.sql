@@ -121,6 +121,7 @@ SELECT
     requests.user_id,
     requests.reference_code,
     requests.requester_name,
+    (SELECT deleted_at IS NOT NULL FROM users WHERE users.id = requests.user_id)::boolean AS requester_deleted,
     requests.status,
     requests.version,
     cardinality(requests.institution_ids)::integer AS institution_count,

@@ -28,7 +28,10 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
   const { id: adminId } = useSignedInUser();
   const { formatDateTime, formatDuration, formatLongDuration } =
     useFormatters();
-  const { status, requesterName, assignedAdminId, assignedAdminName } = item;
+  const { status, assignedAdminId, assignedAdminName } = item;
+  const requesterName = item.requesterDeleted
+    ? t('review.deletedUser')
+    : item.requesterName;
   const waitingTime = getWaitingTime(item, currentTime);
   const appearance = statusAppearances[status];
   const facts = [

@@ -162,7 +162,7 @@ test('Review request that is decided, then loses its requester', async ({
 
   await getButton(page, 'Back').click();
   await api.sendRequest(requester, 'DELETE', '/me');
-  await getQueueRow(page, '(Maya Okafor|Deleted user)').click();
+  await getQueueRow(page, 'Deleted user').click();
   await expect(getHeading(page, 'Deleted user')).toBeVisible();
   await captureScene(page, 'admin-review-deleted-user');
 });

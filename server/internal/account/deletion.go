@@ -35,7 +35,7 @@ func (s *Service) DeleteAccount(ctx context.Context, principal auth.Principal) e
 		if err := s.dependencies.EraseDocuments(ctx, tx, user.ID); err != nil {
 			return err
 		}
-		if err := anonymizeRequests(ctx, tx, user.ID); err != nil {
+		if err := s.anonymizeRequests(ctx, tx, user.ID); err != nil {
 			return fmt.Errorf("anonymize requests: %w", err)
 		}
 		if err := deleteCredentials(ctx, tx, user); err != nil {
@@ -68,11 +68,17 @@ func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.U
 	}
 }
 
-func anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
-	err := tx.AnonymizeRequests(ctx, db.AnonymizeRequestsParams{UserID: userID, RequesterName: deletedUserName})
+// anonymizeRequests announces each request after the commit, so that admins' screens drop the erased data.
+func (s *Service) anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	requestIDs, err := tx.AnonymizeRequests(ctx, db.AnonymizeRequestsParams{UserID: userID, RequesterName: deletedUserName})
 	if err != nil {
 		return err
 	}
+	tx.AfterCommit(func() {
+		for _, requestID := range requestIDs {
+			s.dependencies.Notifier.PublishRequestChange(ctx, requestID, userID)
+		}
+	})
 	err = tx.AnonymizeEarlierVersions(ctx, db.AnonymizeEarlierVersionsParams{UserID: userID, RequesterName: deletedUserName})
 	if err != nil {
 		return err

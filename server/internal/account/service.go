@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/text"
 )
@@ -26,6 +27,7 @@ type Dependencies struct {
 	SessionSecret string
 	MailSender    mail.Sender
 	Limiter       *ratelimit.Limiter
+	Notifier      *push.Notifier
 	// ReleaseReviews returns the requests that adminID is reviewing to the queue.
 	ReleaseReviews func(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, now time.Time) error
 	// EraseDocuments deletes userID's documents and drafts, and the files once tx commits.

@@ -99,6 +99,7 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		SessionSecret:  cfg.SessionSecret,
 		MailSender:     d.MailSender,
 		Limiter:        s.Limiter,
+		Notifier:       s.Notifier,
 		ReleaseReviews: s.Requests.ReleaseReviews,
 		EraseDocuments: s.Documents.EraseUserDocuments,
 	})

@@ -45,6 +45,19 @@ func TestAChangeDoesNotReachAnotherUser(t *testing.T) {
 	testserver.ExpectEqual(t, "first requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, ownRequest.ID)
 }
 
+func TestAnAccountDeletionAnnouncesItsRequestsToAdmins(t *testing.T) {
+	f := startFixture(t)
+	socket := f.admin.OpenEventSocket()
+	request := f.submitRequest()
+	socket.WaitForEvent(oapi.EventTypeRequestChanged)
+	f.requester.Post(testserver.GetRequestPath(request.ID)+"/withdraw", nil).ExpectSuccess()
+	socket.WaitForEvent(oapi.EventTypeRequestChanged)
+
+	deleteAccount(f.requester).ExpectSuccess()
+
+	testserver.ExpectEqual(t, "requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
+}
+
 func TestAnInstitutionChangeReachesRequesters(t *testing.T) {
 	f := startFixture(t)
 	socket := f.requester.OpenEventSocket()

@@ -8,12 +8,13 @@ SELECT EXISTS (
 );
 
 -- Admins can still find the record by its reference code, with or without hyphens.
--- name: AnonymizeRequests :exec
+-- name: AnonymizeRequests :many
 UPDATE requests
 SET requester_name = @requester_name, user_message = NULL, admin_note = NULL,
     customer_references = '{}', document_ids = '{}',
     search_text = lower(reference_code || ' ' || replace(reference_code, '-', ''))
-WHERE user_id = @user_id;
+WHERE user_id = @user_id
+RETURNING id;
 
 -- name: AnonymizeEarlierVersions :exec
 UPDATE earlier_versions

@@ -11,7 +11,12 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { setUpApiStub } from '../../../test/api-stub';
-import { buildDocument, newAddress } from '../../../test/factories';
+import {
+  buildDocument,
+  buildRequest,
+  buildReview,
+  newAddress,
+} from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakes';
 import { renderWithProviders } from '../../../test/render';
 import type { RootStackParamList } from '../../navigation/types';
@@ -123,4 +128,17 @@ it('pins the name and the new address', async () => {
   expect(
     await screen.findByText(/^48 Alder Grove, Flat 2, Bristol/),
   ).toBeVisible();
+});
+
+it('hides the document and the pinned name of a deleted requester', async () => {
+  const source = buildDocument();
+  api.setResponse(`GET /admin/requests/${source.requestId}`, {
+    body: buildRequest({ review: buildReview({ requesterDeleted: true }) }),
+  });
+  await renderViewer({
+    source,
+    pinned: { name: 'Maya Okafor', address: newAddress },
+  });
+  expect(await screen.findByText('This document was deleted')).toBeVisible();
+  expect(screen.queryByText(/Maya Okafor|water-bill/)).toBeNull();
 });

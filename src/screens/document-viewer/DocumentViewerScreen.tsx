@@ -1,5 +1,9 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
 import { Screen, StackHeader } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
+import { useGetRequestForReviewQuery } from '../../redux/api';
+import { DeletedDocument } from './DeletedDocument';
 import { FileView } from './FileView';
 import { PinnedFacts } from './PinnedFacts';
 import { UploadedDocumentView } from './UploadedDocumentView';
@@ -8,8 +12,28 @@ export function DocumentViewerScreen({
   navigation,
   route,
 }: RootScreenProps<'DocumentViewer'>) {
+  const { t } = useTranslation('admin');
   const { source, pinned } = route.params;
   const isLocal = 'uri' in source;
+  // Only a review pins facts. Its requester may delete their account while the viewer is open.
+  const { data: reviewedRequest } = useGetRequestForReviewQuery(
+    pinned && !isLocal ? source.requestId : skipToken,
+  );
+
+  if (reviewedRequest?.review?.requesterDeleted) {
+    return (
+      <Screen
+        header={
+          <StackHeader
+            title={t('review.deletedUser')}
+            onClose={navigation.goBack}
+          />
+        }
+      >
+        <DeletedDocument />
+      </Screen>
+    );
+  }
 
   return (
     <Screen

@@ -1,16 +1,11 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  EmptyState,
-  ErrorState,
-  Skeleton,
-  SkeletonGroup,
-} from '../../components';
+import { ErrorState, Skeleton, SkeletonGroup } from '../../components';
 import { useDocumentFile } from '../../hooks/useDocumentFile';
 import { useErrorText } from '../../hooks/useErrorText';
 import { spacing } from '../../themes';
 import type { Document } from '../../types/api';
+import { DeletedDocument } from './DeletedDocument';
 import { FileView } from './FileView';
 
 export function UploadedDocumentView({ document }: { document: Document }) {
@@ -29,14 +24,7 @@ export function UploadedDocumentView({ document }: { document: Document }) {
     return <FileView file={{ uri, name, mimeType }} />;
   }
   if (error?.code === 'not_found') {
-    return (
-      <EmptyState
-        icon={FileX}
-        tone="neutral"
-        title={t('deletedTitle')}
-        message={t('deletedMessage')}
-      />
-    );
+    return <DeletedDocument />;
   }
   if (error) {
     return (

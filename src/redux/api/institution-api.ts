@@ -1,4 +1,4 @@
-import type { LocalFile } from '../../services/files/types';
+import type { PickedFile } from '../../services/pickers/types';
 import type {
   AdminInstitution,
   AdminInstitutionPage,
@@ -10,6 +10,8 @@ import type {
 } from '../../types/api';
 import type { ThunkExtra } from '../thunk-extra';
 import { baseApi, cursorPaging, type PageCursor } from './base-api';
+
+const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 
 /** The queries that show an institution's name, state or email address. */
 export const institutionTags = [
@@ -53,15 +55,17 @@ export const institutionApi = baseApi.injectEndpoints({
     }),
     importInstitutions: build.mutation<
       ImportResult,
-      { file: LocalFile; dryRun: boolean }
+      { file: PickedFile; dryRun: boolean }
     >({
       queryFn: ({ file, dryRun }, { extra, signal }) =>
-        (extra as ThunkExtra).client.uploadFile<ImportResult>({
-          url: '/admin/institutions/import',
-          params: { dryRun },
-          file,
-          signal,
-        }),
+        file.sizeBytes > MAX_IMPORT_BYTES
+          ? { error: { code: 'import_too_large' } }
+          : (extra as ThunkExtra).client.uploadFile<ImportResult>({
+              url: '/admin/institutions/import',
+              params: { dryRun },
+              file,
+              signal,
+            }),
       invalidatesTags: (_result, _error, { dryRun }) =>
         dryRun ? [] : institutionTags,
     }),

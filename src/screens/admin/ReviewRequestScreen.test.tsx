@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addressFormats } from '../../../test/address-formats';
 import { setUpApiStub } from '../../../test/api-stub';
@@ -13,6 +13,7 @@ import {
 import { createFakeServices } from '../../../test/fakes';
 import { renderWithProviders } from '../../../test/render';
 import type { RootStackParamList } from '../../navigation/types';
+import { baseApi, tagTypes } from '../../redux/api';
 import type { RequestDetail } from '../../types/api';
 import { ReviewRequestScreen } from './ReviewRequestScreen';
 
@@ -21,9 +22,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const admin = buildAdmin();
 const note = 'Please add the second page.';
 
-async function renderReview(overrides: Partial<RequestDetail> = {}) {
-  api.setResponse('GET /address-formats', { body: buildPage(addressFormats) });
-  api.setResponse('GET /admin/requests/1', {
+const QueueStub = () => null;
+
+function buildReviewResponse(overrides: Partial<RequestDetail> = {}) {
+  return {
     body: buildRequest({
       id: '1',
       status: 'in_review',
@@ -32,24 +34,40 @@ async function renderReview(overrides: Partial<RequestDetail> = {}) {
       review: buildReview(),
       ...overrides,
     }),
-  });
-  await renderWithProviders(
+  };
+}
+
+async function renderReview(overrides: Partial<RequestDetail> = {}) {
+  api.setResponse('GET /address-formats', { body: buildPage(addressFormats) });
+  api.setResponse('GET /admin/requests/1', buildReviewResponse(overrides));
+  const { navigation, store } = await renderWithProviders(
     <Stack.Navigator>
-      <Stack.Screen
-        name="ReviewRequest"
-        component={ReviewRequestScreen}
-        initialParams={{ requestId: '1' }}
-      />
+      <Stack.Screen name="Tabs" component={QueueStub} />
+      <Stack.Screen name="ReviewRequest" component={ReviewRequestScreen} />
     </Stack.Navigator>,
     { user: admin, services: createFakeServices({ apiUrl: api.url }) },
   );
+  act(() => navigation.navigate('ReviewRequest', { requestId: '1' }));
   await screen.findByRole('heading', { name: 'Maya Okafor' });
   await screen.findAllByText('United Kingdom');
+  return {
+    getRouteName: () => navigation.getCurrentRoute()?.name,
+    refetchQueries: () =>
+      act(() => {
+        store.dispatch(baseApi.util.invalidateTags([...tagTypes]));
+      }),
+  };
 }
 
 const pressButton = (name: string) =>
   userEvent.press(screen.getByRole('button', { name }));
 const getNoteField = () => screen.getByLabelText('Note to Maya Okafor');
+
+async function leaveUnsentNote() {
+  await pressButton('Reject');
+  await userEvent.paste(getNoteField(), note);
+  await pressButton('Close');
+}
 
 test('does not open the admin’s own request', async () => {
   await renderReview({
@@ -125,9 +143,57 @@ test('keeps the note when the rejection is refused', async () => {
 
 test('keeps the note when the sheet is closed', async () => {
   await renderReview();
-  await pressButton('Reject');
-  await userEvent.paste(getNoteField(), note);
-  await pressButton('Close');
+  await leaveUnsentNote();
   await pressButton('Reject');
   expect(getNoteField()).toHaveDisplayValue(note);
+});
+
+test('asks before leaving with an unsent note', async () => {
+  await renderReview();
+  await leaveUnsentNote();
+  await pressButton('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('warns of an unsent note before a release, and not again after it', async () => {
+  api.setResponse(
+    'POST /admin/requests/1/release',
+    buildReviewResponse({ status: 'pending', assignedAdminId: null }),
+  );
+  const { getRouteName } = await renderReview();
+  await leaveUnsentNote();
+  await pressButton('More actions');
+  expect(screen.getByText(/Your note hasn’t been sent/)).toBeOnTheScreen();
+  await pressButton('Release to the queue');
+  await waitFor(() => expect(getRouteName()).toBe('Tabs'));
+});
+
+test('leaves without asking once another admin has the request', async () => {
+  const { getRouteName, refetchQueries } = await renderReview();
+  await leaveUnsentNote();
+  api.setResponse(
+    'GET /admin/requests/1',
+    buildReviewResponse({ assignedAdminId: 'other-admin' }),
+  );
+  refetchQueries();
+  await screen.findByText(/you can only read it/);
+  await pressButton('Back');
+  expect(getRouteName()).toBe('Tabs');
+});
+
+test('offers Next again when a request arrives after the queue was empty', async () => {
+  api.setResponse('GET /admin/requests/counts', { body: { pending: 1 } });
+  api.setResponse('POST /admin/requests/claim-next', {
+    status: 404,
+    body: { code: 'queue_empty', message: '' },
+  });
+  const { refetchQueries } = await renderReview({ status: 'withdrawn' });
+  await screen.findByText('1 request is waiting');
+  await pressButton('Next request');
+  await screen.findByText('No more requests are waiting for you');
+  api.setResponse('GET /admin/requests/counts', { body: { pending: 2 } });
+  refetchQueries();
+  expect(
+    await screen.findByRole('button', { name: 'Next request' }),
+  ).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import {
   Button,
+  DiscardGuard,
   ErrorState,
   FieldMessage,
   Screen,
@@ -43,6 +44,15 @@ export function ReviewRequestScreen({
   const refreshControlProps = usePullToRefresh(refetch);
   const [overlay, setOverlay] = useState<'approve' | 'reject'>();
   const [decidedVersion, setDecidedVersion] = useState<number>();
+  const [hasUnsentNote, setHasUnsentNote] = useState(false);
+  const [isReleased, setIsReleased] = useState(false);
+
+  // An effect, so that the guard has been lifted before the screen is left.
+  useEffect(() => {
+    if (isReleased && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, isReleased, navigation]);
 
   if (!request || !state) {
     return (
@@ -62,18 +72,23 @@ export function ReviewRequestScreen({
       </Screen>
     );
   }
-  if (state === 'decided' && request.version === decidedVersion) {
+  const isJustDecided =
+    state === 'decided' && request.version === decidedVersion;
+  const isRequesterDeleted = request.review?.requesterDeleted;
+  if (isJustDecided && !isRequesterDeleted) {
     return <DecisionResult request={request} />;
   }
 
+  const isDecidable = state === 'assignedToMe' || state === 'unassigned';
   const closeOverlay = () => setOverlay(undefined);
   const showResult = () => {
     closeOverlay();
+    setHasUnsentNote(false);
     setDecidedVersion(request.version);
   };
 
   function renderFooter() {
-    if (state === 'decided') {
+    if (state === 'decided' && !isJustDecided) {
       return null;
     }
     if (state === 'unassigned' && !isOpening) {
@@ -89,7 +104,7 @@ export function ReviewRequestScreen({
         </>
       );
     }
-    if (state !== 'assignedToMe' && state !== 'unassigned') {
+    if (!isDecidable) {
       return <NextRequestButton />;
     }
     const isDisabled = !isOnline || state === 'unassigned';
@@ -117,14 +132,18 @@ export function ReviewRequestScreen({
         <>
           <StackHeader
             title={
-              request.review?.requesterDeleted
+              isRequesterDeleted
                 ? t('review.deletedUser')
                 : request.requesterName
             }
             onBack={navigation.goBack}
             right={
               state === 'assignedToMe' && (
-                <ReleaseAction requestId={requestId} />
+                <ReleaseAction
+                  requestId={requestId}
+                  hasUnsentNote={hasUnsentNote}
+                  onReleased={() => setIsReleased(true)}
+                />
               )
             }
           />
@@ -147,7 +166,12 @@ export function ReviewRequestScreen({
         request={request}
         visible={isFocused && overlay === 'reject'}
         onClose={closeOverlay}
+        onNoteChange={note => setHasUnsentNote(note.trim() !== '')}
         onRejected={showResult}
+      />
+      <DiscardGuard
+        hasUnsavedText={hasUnsentNote && isDecidable && !isReleased}
+        message={t('reject.discard')}
       />
     </Screen>
   );

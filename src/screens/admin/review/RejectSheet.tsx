@@ -5,7 +5,6 @@ import {
   BottomSheet,
   Button,
   Checkbox,
-  DiscardGuard,
   FieldMessage,
   TextField,
 } from '../../../components';
@@ -40,6 +39,7 @@ interface RejectSheetProps {
   request: RequestDetail;
   visible: boolean;
   onClose: () => void;
+  onNoteChange: (note: string) => void;
   onRejected: () => void;
 }
 
@@ -48,6 +48,7 @@ export function RejectSheet({
   request,
   visible,
   onClose,
+  onNoteChange,
   onRejected,
 }: RejectSheetProps) {
   const { t } = useTranslation('admin');
@@ -63,8 +64,13 @@ export function RejectSheet({
   const getCommonText = (key: CommonNote) =>
     t(`reject.commonNotes.${key}.text`);
 
+  function changeNote(text: string) {
+    setNote(text);
+    onNoteChange(text);
+  }
+
   function selectCommonNote(key: CommonNote) {
-    setNote(
+    changeNote(
       insertCommonText(
         note,
         getCommonText(key),
@@ -104,66 +110,60 @@ export function RejectSheet({
   }
 
   return (
-    <>
-      <DiscardGuard
-        hasUnsavedText={note.trim() !== ''}
-        message={t('reject.discard')}
+    <BottomSheet
+      visible={visible}
+      onClose={closeSheet}
+      title={t('reject.title')}
+      footer={
+        <>
+          {error && <FieldMessage message={getErrorText(error)} />}
+          <Button
+            variant="danger"
+            label={t('reject.confirm')}
+            loading={isLoading}
+            onPress={submitRejection}
+          />
+        </>
+      }
+    >
+      <ChipGroup
+        label={t('reject.commonNotesLabel')}
+        values={commonNotes}
+        selectedValue={commonNotes.find(key =>
+          note.includes(getCommonText(key)),
+        )}
+        getLabel={key => t(`reject.commonNotes.${key}.label`)}
+        onSelect={selectCommonNote}
       />
-      <BottomSheet
-        visible={visible}
-        onClose={closeSheet}
-        title={t('reject.title')}
-        footer={
-          <>
-            {error && <FieldMessage message={getErrorText(error)} />}
-            <Button
-              variant="danger"
-              label={t('reject.confirm')}
-              loading={isLoading}
-              onPress={submitRejection}
-            />
-          </>
+      <TextField
+        ref={noteRef}
+        multiline
+        label={t('reject.note', { name: request.requesterName })}
+        value={note}
+        onChangeText={changeNote}
+        characterLimit={MAX_MESSAGE_LENGTH}
+        error={
+          hasSubmitted && noteError ? describeNoteError(noteError) : undefined
         }
-      >
-        <ChipGroup
-          label={t('reject.commonNotesLabel')}
-          values={commonNotes}
-          selectedValue={commonNotes.find(key =>
-            note.includes(getCommonText(key)),
-          )}
-          getLabel={key => t(`reject.commonNotes.${key}.label`)}
-          onSelect={selectCommonNote}
-        />
-        <TextField
-          ref={noteRef}
-          multiline
-          label={t('reject.note', { name: request.requesterName })}
-          value={note}
-          onChangeText={setNote}
-          characterLimit={MAX_MESSAGE_LENGTH}
-          error={
-            hasSubmitted && noteError ? describeNoteError(noteError) : undefined
+      />
+      <View>
+        <Checkbox
+          label={t('reject.reasons.needs_more_info')}
+          checked={needsMoreInfo}
+          onChange={isChecked =>
+            setRejectReason(isChecked ? 'needs_more_info' : 'other')
           }
         />
-        <View>
-          <Checkbox
-            label={t('reject.reasons.needs_more_info')}
-            checked={needsMoreInfo}
-            onChange={isChecked =>
-              setRejectReason(isChecked ? 'needs_more_info' : 'other')
-            }
+        {!needsMoreInfo && (
+          <ChipGroup
+            label={t('reject.reasonLabel')}
+            values={OTHER_REASONS}
+            selectedValue={rejectReason}
+            getLabel={reason => t(`reject.reasons.${reason}`)}
+            onSelect={setRejectReason}
           />
-          {!needsMoreInfo && (
-            <ChipGroup
-              label={t('reject.reasonLabel')}
-              values={OTHER_REASONS}
-              selectedValue={rejectReason}
-              getLabel={reason => t(`reject.reasons.${reason}`)}
-              onSelect={setRejectReason}
-            />
-          )}
-        </View>
-      </BottomSheet>
-    </>
+        )}
+      </View>
+    </BottomSheet>
   );
 }

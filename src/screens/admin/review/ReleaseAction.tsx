@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
@@ -14,9 +14,19 @@ import {
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useReleaseRequestMutation } from '../../../redux/api';
 
-export function ReleaseAction({ requestId }: { requestId: string }) {
+interface ReleaseActionProps {
+  requestId: string;
+  hasUnsentNote: boolean;
+  onReleased: () => void;
+}
+
+export function ReleaseAction({
+  requestId,
+  hasUnsentNote,
+  onReleased,
+}: ReleaseActionProps) {
   const { t } = useTranslation('admin');
-  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const showToast = useToast();
   const { getErrorText } = useErrorText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -26,9 +36,7 @@ export function ReleaseAction({ requestId }: { requestId: string }) {
     const { data } = await releaseRequest(requestId);
     if (data) {
       showToast(t('release.done'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      onReleased();
     }
   }
 
@@ -40,11 +48,14 @@ export function ReleaseAction({ requestId }: { requestId: string }) {
         onPress={() => setIsSheetOpen(true)}
       />
       <BottomSheet
-        visible={isSheetOpen}
+        visible={isFocused && isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title={t('release.title')}
       >
         <Typography color="secondary">{t('release.message')}</Typography>
+        {hasUnsentNote && (
+          <FieldMessage tone="warning" message={t('reject.discard')} />
+        )}
         {error && <FieldMessage message={getErrorText(error)} />}
         <Button
           variant="secondary"

@@ -197,3 +197,19 @@ test('offers Next again when a request arrives after the queue was empty', async
     await screen.findByRole('button', { name: 'Next request' }),
   ).toBeOnTheScreen();
 });
+
+test('does not compare the erased versions of a deleted requester', async () => {
+  const { refetchQueries } = await renderReview();
+  api.setResponse(
+    'GET /admin/requests/1',
+    buildReviewResponse({
+      status: 'rejected',
+      version: 2,
+      earlierVersions: [buildRequest({ documents: [] })],
+      review: buildReview({ requesterDeleted: true }),
+    }),
+  );
+  refetchQueries();
+  await screen.findByRole('heading', { name: 'Deleted user' });
+  expect(screen.queryByText('What changed since')).toBeNull();
+});

@@ -27,7 +27,7 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
           <Typography selectable>{adminNote}</Typography>
         </Card>
       ) : null}
-      {previousVersion && (
+      {previousVersion && !review?.requesterDeleted && (
         <ResubmissionCard request={request} previousVersion={previousVersion} />
       )}
       {userMessage ? (

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, type EasingFunction } from 'react-native';
 import { durations, useReducedMotion } from '../themes';
+import { useServices } from './useServices';
 
 const easeOut = Easing.out(Easing.cubic);
 
@@ -19,6 +20,7 @@ export function useTransitionValue(
   { initialValue = target, easing = easeOut }: TransitionOptions = {},
 ): Animated.Value {
   const isMotionReduced = useReducedMotion();
+  const { hasNativeDriver } = useServices().animation;
   const [value] = useState(
     () => new Animated.Value(isMotionReduced ? target : initialValue),
   );
@@ -32,11 +34,11 @@ export function useTransitionValue(
       toValue: target,
       duration: durations.medium,
       easing,
-      useNativeDriver: true,
+      useNativeDriver: hasNativeDriver,
     });
     animation.start();
     return () => animation.stop();
-  }, [easing, isMotionReduced, target, value]);
+  }, [easing, hasNativeDriver, isMotionReduced, target, value]);
 
   return value;
 }

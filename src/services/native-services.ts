@@ -44,6 +44,7 @@ export function createNativeServices(): Services {
     appearance: nativeAppearance,
     share: nativeShare,
     haptics: nativeHaptics,
+    animation: { hasNativeDriver: true },
     random: nativeRandom,
     splashScreen: nativeSplashScreen,
     PdfView: NativePdfView,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { AnimationSupport } from './animation/types';
 import type { AppearanceService } from './appearance/types';
 import type { AppConfig } from './config/types';
 import type { DatePickerProps } from './date-picker/types';
@@ -36,6 +37,7 @@ export interface Services {
   appearance: AppearanceService;
   share: ShareService;
   haptics: HapticService;
+  animation: AnimationSupport;
   random: RandomService;
   splashScreen: SplashScreenService;
   PdfView: ComponentType<PdfViewProps>;

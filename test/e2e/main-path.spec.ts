@@ -3,6 +3,9 @@ import { AccountDriver } from '../harness/account-driver';
 import { FormDriver, getDateInDays } from '../harness/form-driver';
 import { getVisibleText } from '../harness/requests';
 
+// Every other test runs with reduce-motion on.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test('a new user’s request is approved, emailed to both institutions and shown as sent', async ({
   api,
   server,

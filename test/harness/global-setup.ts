@@ -9,9 +9,12 @@ export default async function buildArtifacts() {
   const directory = await mkdtemp(path.join(tmpdir(), 'readdress-e2e-'));
   const outDir = path.join(directory, 'preview');
 
+  // Vite reads NODE_ENV too, to select React's development build.
+  const mode =
+    process.env.NODE_ENV === 'development' ? 'development' : 'production';
   const { build, mergeConfig } = await import('vite');
   await build(
-    mergeConfig(createViteConfig('production'), {
+    mergeConfig(createViteConfig(mode), {
       build: { outDir, emptyOutDir: true },
     }),
   );

@@ -4,6 +4,7 @@ import {
   type GestureResponderEvent,
   type ViewProps,
 } from 'react-native';
+import { useServices } from '../../hooks/useServices';
 import { durations, useReducedMotion } from '../../themes';
 
 const CLOSE_DISTANCE = 80;
@@ -14,6 +15,7 @@ const CLOSE_DISTANCE = 80;
  */
 export function useDragToClose(onClose: () => void) {
   const isMotionReduced = useReducedMotion();
+  const { hasNativeDriver } = useServices().animation;
   const [translateY] = useState(() => new Animated.Value(0));
   const startY = useRef(0);
 
@@ -29,7 +31,7 @@ export function useDragToClose(onClose: () => void) {
     Animated.timing(translateY, {
       toValue: 0,
       duration: durations.short,
-      useNativeDriver: true,
+      useNativeDriver: hasNativeDriver,
     }).start();
   }
 

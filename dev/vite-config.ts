@@ -26,7 +26,13 @@ export function createViteConfig(
     appType: 'mpa',
     logLevel: 'warn',
     define: { __DEV__: mode === 'development', global: 'globalThis' },
-    oxc: { jsx: { runtime: 'automatic' } },
+    oxc: {
+      jsx: {
+        runtime: 'automatic',
+        development: false,
+        importSource: path.join(__dirname, 'browser/jsx'),
+      },
+    },
     resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
     build: {

@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 // An animation would update components after the test has ended.
@@ -7,7 +7,8 @@ AccessibilityInfo.isReduceMotionEnabled = async () => true;
 // The default of 1 s is too short on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-// The preset's version calls `jest.now()`, which fails the run when a store's
-// batched notification fires after its test file has ended.
+// The store batches its notifications into animation frames, which can fire
+// between a test's steps, so they run in `act`. The preset's version also calls
+// `jest.now()`, which fails the run after the test file has ended.
 globalThis.requestAnimationFrame = callback =>
-  Number(setTimeout(() => callback(Date.now()), 0));
+  Number(setTimeout(() => act(() => callback(Date.now())), 0));

@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   act,
   fireEvent,
@@ -26,11 +26,12 @@ import type { RequestDetail } from '../../types/api';
 import { HomeScreen } from './HomeScreen';
 
 const api = setUpApiStub();
-const Tab = createBottomTabNavigator<TabParamList>();
+// A tab navigator sets its state from a timer, outside `act`.
+const Stack = createNativeStackNavigator<TabParamList>();
 const home = (
-  <Tab.Navigator>
-    <Tab.Screen name="Requests" component={HomeScreen} />
-  </Tab.Navigator>
+  <Stack.Navigator>
+    <Stack.Screen name="Requests" component={HomeScreen} />
+  </Stack.Navigator>
 );
 
 const renderHome = () =>

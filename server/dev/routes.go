@@ -37,6 +37,9 @@ func (s *devServer) addDevRoutes(next http.Handler, isEphemeral bool) http.Handl
 	if isEphemeral {
 		addRoute("PUT /dev/clock", s.updateClock)
 		addRoute("POST /dev/reset", func(_ http.ResponseWriter, r *http.Request) error { return s.reset(r.Context()) })
+		addRoute("POST /dev/digests", func(_ http.ResponseWriter, r *http.Request) error {
+			return s.app.Notifications.QueueAdminDigests(r.Context())
+		})
 		addRoute("POST /dev/seed", s.serveSeed)
 	}
 

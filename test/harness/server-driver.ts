@@ -41,6 +41,11 @@ export class ServerDriver {
     await requestJson('POST', `${this.url}/dev/seed`);
   }
 
+  /** Runs the digest sweep once. */
+  async queueAdminDigests() {
+    await requestJson('POST', `${this.url}/dev/digests`);
+  }
+
   /** Replaces the failures; an omitted one is switched off. */
   async setFailures(failures: Partial<Failures>) {
     await requestJson('PUT', `${this.url}/dev/failures`, failures);

@@ -1,5 +1,6 @@
 import { captureScene, expect, test, type LaunchOptions } from '../harness';
 import { AccountDriver } from '../harness/account-driver';
+import { stallResponses } from './request-fixtures';
 
 test('welcome and the sign-in page', async ({ openApp }) => {
   const account = new AccountDriver(await openApp(null));
@@ -17,6 +18,14 @@ test('welcome and the sign-in page', async ({ openApp }) => {
   ).toBeVisible();
   await expect(page.getByLabel('Loading')).toBeHidden();
   await captureScene(page, 'auth-sign-in');
+});
+
+test('the sign-in page while it loads', async ({ openApp }) => {
+  const account = new AccountDriver(await openApp(null));
+  await stallResponses(account.page, /\/sign-in\?/);
+  await account.getButton('Sign in').click();
+  await expect(account.page.getByLabel('Loading')).toBeVisible();
+  await captureScene(account.page, 'auth-sign-in-loading');
 });
 
 test('the code exchange', async ({ server, openApp }) => {

@@ -95,3 +95,16 @@ test('decision emails', async ({ api, server, openPage }) => {
     'email-approved',
   );
 });
+
+test('digest email', async ({ api, server, openPage }) => {
+  const admin = await api.createAdmin();
+  await server.runInPast(2, async () =>
+    api.submitRequest(await api.createUser()),
+  );
+  await server.queueAdminDigests();
+  await captureEmail(
+    await openPage(),
+    await server.waitForEmail(admin.user.email),
+    'email-digest',
+  );
+});

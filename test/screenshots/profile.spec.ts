@@ -101,6 +101,29 @@ test('deletion with a request in review', async ({ api, openApp }) => {
   await captureDialog(account, 'delete-in-review');
 });
 
+test('deletion by the last admin', async ({ api, openApp }) => {
+  const account = new AccountDriver(await openApp(await api.createAdmin()));
+  await account.requestDeletion();
+  await expect(account.dialog).toContainText('You are the only');
+  await captureDialog(account, 'delete-last-admin');
+});
+
+test('deletion with queued emails', async ({ api, openApp }) => {
+  const account = new AccountDriver(await openApp(await api.createUser()));
+  // The test server empties its mail queue too quickly to refuse by itself.
+  await account.page.route('**/me', route =>
+    route.request().method() === 'DELETE'
+      ? route.fulfill({
+          status: 409,
+          json: { code: 'deletion_blocked_emails_queued' },
+        })
+      : route.continue(),
+  );
+  await account.requestDeletion();
+  await expect(account.dialog).toContainText('still emailing');
+  await captureDialog(account, 'delete-emails-queued');
+});
+
 const variants: Record<string, LaunchOptions> = {
   'small-spanish': { isSmallPhone: true, language: 'es' },
   'large-text': { fontScale: 2 },

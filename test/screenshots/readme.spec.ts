@@ -1,0 +1,39 @@
+// The scenes that docs/images/ holds, reduced in size.
+import { captureScene, expect, test } from '../harness';
+import { FormDriver } from '../harness/form-driver';
+import { openRequestCard } from '../harness/requests';
+import { startReview, selectQueueTab } from '../harness/review';
+
+test('the README’s screens with the seed data', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  await server.seed();
+
+  const home = await openApp(await api.createUser());
+  await expect(home.page.getByLabel('Progress: In review')).toBeVisible();
+  await captureScene(home.page, 'readme-home');
+
+  const form = new FormDriver(
+    await openApp(await api.createUser({ fullName: 'Sam Rivera' })),
+  );
+  await form.advanceToInstitutions();
+  for (const index of [0, 2]) {
+    await form.page.getByRole('checkbox').nth(index).click();
+  }
+  await captureScene(form.page, 'readme-institutions');
+
+  const detail = await openApp(
+    await api.createUser({ fullName: 'Elena Petrova' }),
+  );
+  await openRequestCard(detail.page, 'Approved');
+  await expect(detail.page.getByText('Confirmed').first()).toBeVisible();
+  await captureScene(detail.page, 'readme-detail');
+
+  const review = await openApp(await api.createAdmin());
+  await selectQueueTab(review.page, 'In review');
+  await startReview(review.page);
+  await expect(review.page.getByTestId('document-preview')).toBeVisible();
+  await captureScene(review.page, 'readme-review');
+});

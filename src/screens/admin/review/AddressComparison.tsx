@@ -7,9 +7,9 @@ import { fonts, spacing, useTheme } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { markChangedLines } from './request-changes';
 
-const MIN_COLUMN_WIDTH = 128;
+const MIN_COLUMN_WIDTH = 150;
 
-/** Both addresses side by side, or stacked when large text leaves too little room. */
+/** Both addresses side by side, or stacked when a narrow phone or large text leaves too little room. */
 export function AddressComparison({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
   const { tones } = useTheme();

@@ -1,22 +1,42 @@
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '../../../components';
+import { Card, Skeleton, SkeletonGroup } from '../../../components';
 import { radii, spacing } from '../../../themes';
+
+function AddressSkeleton() {
+  return (
+    <Card style={[styles.card, styles.column]}>
+      <Skeleton width="45%" height={12} />
+      <Skeleton width="85%" height={14} />
+      <Skeleton width="55%" height={14} />
+      <Skeleton width="65%" height={14} />
+      <Skeleton width="90%" height={14} />
+    </Card>
+  );
+}
 
 export function ReviewSkeleton() {
   return (
     <SkeletonGroup style={styles.sections}>
       <Skeleton width="70%" height={24} radius={radii.full} />
-      <Skeleton height={244} radius={radii.card} />
+      <Card style={styles.card}>
+        <Skeleton height={190} />
+        <Skeleton width="50%" height={14} />
+      </Card>
       <View style={styles.columns}>
-        <Skeleton width="49%" height={148} radius={radii.card} />
-        <Skeleton width="49%" height={148} radius={radii.card} />
+        <AddressSkeleton />
+        <AddressSkeleton />
       </View>
-      <Skeleton height={96} radius={radii.card} />
+      <Card style={styles.card}>
+        <Skeleton width="70%" height={16} />
+        <Skeleton width="45%" height={16} />
+      </Card>
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.md },
-  columns: { flexDirection: 'row', justifyContent: 'space-between' },
+  columns: { flexDirection: 'row', gap: spacing.sm },
+  column: { flex: 1 },
+  card: { gap: spacing.md, padding: spacing.md },
 });

@@ -1,18 +1,24 @@
 import Config from 'react-native-config';
 import type { AppConfig } from './types';
 
-const API_URL_PATTERN = /^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/;
+const ORIGIN_PATTERN = /^https?:\/\/[^\s/?#@]+$/;
 
 /** Reads the values that the native build took from `.env.debug` or `.env.release`. */
 export function readNativeConfig(isDebugBuild: boolean): AppConfig {
-  const apiUrl = Config.API_URL ?? '';
-  if (!API_URL_PATTERN.test(apiUrl)) {
-    throw new Error(`API_URL must be an HTTP or HTTPS URL, got "${apiUrl}"`);
+  // The web view reports URLs in this form, and sign-in compares them with `apiUrl`.
+  const apiUrl = (Config.API_URL ?? '')
+    .toLowerCase()
+    .replace(/\/$/, '')
+    .replace(/^(https:.*):443$/, '$1');
+  if (!ORIGIN_PATTERN.test(apiUrl)) {
+    throw new Error(
+      `API_URL must be an HTTP or HTTPS URL without a path, got "${apiUrl}"`,
+    );
   }
   if (!isDebugBuild && !apiUrl.startsWith('https://')) {
     throw new Error(
       `API_URL must use HTTPS in a release build, got "${apiUrl}"`,
     );
   }
-  return { apiUrl: apiUrl.replace(/\/+$/, '') };
+  return { apiUrl };
 }

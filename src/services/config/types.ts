@@ -1,4 +1,4 @@
 export interface AppConfig {
-  /** Base URL of the Readdress server, without a trailing slash. */
+  /** Origin of the Readdress server, without a trailing slash. */
   apiUrl: string;
 }

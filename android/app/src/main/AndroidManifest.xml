@@ -44,11 +44,13 @@
     </intent>
   </queries>
 
+  <!-- React Navigation does not support the predictive back gesture. -->
   <!-- React Native's Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
+    android:enableOnBackInvokedCallback="false"
     android:fullBackupContent="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"

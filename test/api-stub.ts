@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-export interface StubCall {
+interface StubCall {
   /** Method and path, such as `POST /requests`. */
   route: string;
   query: Record<string, string>;

@@ -13,7 +13,7 @@ import type { User } from '../src/types/api';
 import { buildUser } from './factories';
 import { createFakeServices, type FakeServices } from './fakes';
 
-export const testToken = 'test-token';
+const testToken = 'test-token';
 
 const phoneMetrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

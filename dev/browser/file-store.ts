@@ -1,6 +1,6 @@
 import type { FileStore } from '../fakes/files';
 
-export const fileCacheName = 'files';
+const fileCacheName = 'files';
 
 /**
  * Persists files in Cache Storage. All of them are loaded up front, because

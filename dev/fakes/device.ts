@@ -33,7 +33,7 @@ export interface DeviceState {
   colorScheme: 'light' | 'dark' | 'system';
 }
 
-export const defaultDeviceState: DeviceState = {
+const defaultDeviceState: DeviceState = {
   isOnline: true,
   locale: { languageCode: 'en', regionCode: 'GB' },
   cameraPermission: 'requestable',

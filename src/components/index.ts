@@ -18,6 +18,7 @@ export * from './feedback/Skeleton';
 export * from './feedback/StepSegments';
 export * from './feedback/SuccessMark';
 export * from './feedback/ToastProvider';
+export * from './headers/ProfileButton';
 export * from './headers/StackHeader';
 export * from './headers/TabHeader';
 export * from './illustrations/Logo';

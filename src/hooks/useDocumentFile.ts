@@ -74,6 +74,6 @@ export function useDocumentFile(document: Document, variant: DocumentVariant) {
   return {
     uri: result?.data,
     error: result?.error,
-    retry: () => setAttemptCount(count => count + 1),
+    retryDownload: () => setAttemptCount(count => count + 1),
   };
 }

@@ -6,6 +6,7 @@ import {
 } from '../redux/api';
 import { useAppSelector } from '../redux/hooks';
 import { isAccessError } from '../services/api/api-error';
+import { isOpenStatus } from '../utils/request';
 import { useNextPageLoader } from './useNextPageLoader';
 
 // Each hook returns the persisted copy until the server has answered.
@@ -22,9 +23,7 @@ export function useRequestList() {
 
   return {
     requests,
-    openRequest: requests?.find(
-      ({ status }) => status === 'pending' || status === 'in_review',
-    ),
+    openRequest: requests?.find(({ status }) => isOpenStatus(status)),
     error,
     isFetchingNextPage,
     refetch,
@@ -44,10 +43,7 @@ export function useRequestDetail(requestId: string) {
 }
 
 export function useLastApprovedRequest() {
-  const { data, isLoading } = useGetLastApprovedRequestQuery();
+  const { data } = useGetLastApprovedRequestQuery();
   const cached = useAppSelector(state => state.requestCache.lastApproved);
-  return {
-    request: (data ?? cached)?.request,
-    isLoading: isLoading && cached === undefined,
-  };
+  return (data ?? cached)?.request;
 }

@@ -84,13 +84,11 @@ export function createFormatters(language: Language, t: TFunction) {
   }
 
   return {
-    formatTime,
     formatInlineDateTime,
     formatFileSize,
     formatDateTime: (instant: string) =>
       capitalizeText(formatInlineDateTime(instant)),
     formatDate: (date: string) => formatPattern(date, 'd MMM yyyy'),
-    formatShortDate: (date: string) => formatPattern(date, 'd MMM'),
     formatLongDate: (date: string) => formatPattern(date, longDatePattern),
     formatDateParts: (date: string) => ({
       day: formatPattern(date, 'dd'),

@@ -1,4 +1,3 @@
-export type { Formatters } from './formatters';
 export * from './LanguageProvider';
 export * from './languages';
 export * from './useFormatters';

@@ -12,7 +12,6 @@ const fixedColors = {
   destructive: '#BE2222',
   onDestructive: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.62)',
-  onScrim: '#FFFFFF',
   paper: '#FFFFFF',
   illustrationOutline: '#17592A',
   illustrationWindow: '#FFF2D6',

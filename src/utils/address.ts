@@ -16,7 +16,7 @@ export const ADDRESS_FIELDS = [
 export type AddressField = (typeof ADDRESS_FIELDS)[number];
 
 /** Compares one field after normalization and case folding. A null `line2` equals an empty one. */
-export function isSameAddressField(
+function isSameAddressField(
   first: Address,
   second: Address,
   field: AddressField,

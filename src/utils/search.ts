@@ -4,7 +4,7 @@ const IGNORED_CHARACTER = /[\p{Mn}\p{Cf}'`´‘’ʼ′]|(?!\p{White_Space})\p{C
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 /** Letters that users type without their stroke or ligature, and that Unicode does not decompose. */
-const BASE_LETTERS: Record<string, string> = {
+const baseLetters: Record<string, string> = {
   æ: 'ae',
   đ: 'd',
   ı: 'i',
@@ -19,7 +19,7 @@ function foldUnicode(text: string): string {
   const unaccentedText = text.normalize('NFKD').replace(IGNORED_CHARACTER, '');
   return foldCase(unaccentedText).replace(
     /[æđıłøœ]/g,
-    letter => BASE_LETTERS[letter] ?? letter,
+    letter => baseLetters[letter] ?? letter,
   );
 }
 

@@ -46,9 +46,9 @@ export function Banner({
 }: BannerProps) {
   const { t } = useTranslation();
   const { text, fill } = useTheme().tones[tone];
-  const spokenText = title ? `${title}. ${message}` : message;
+  const accessibleLabel = title ? `${title}. ${message}` : message;
   const isAlert = (tone === 'danger' || tone === 'warning') && !onPress;
-  useAnnouncement(isAlert ? spokenText : undefined);
+  useAnnouncement(isAlert ? accessibleLabel : undefined);
 
   const bannerStyle = [
     styles.banner,
@@ -92,7 +92,7 @@ export function Banner({
     return (
       <Touchable
         role="button"
-        aria-label={spokenText}
+        aria-label={accessibleLabel}
         onPress={onPress}
         style={bannerStyle}
       >

@@ -10,9 +10,9 @@ import type { Institution, Notification } from '../../types/api';
 import { Badge } from '../badges/Badge';
 import { getDelivery, type DeliveryState } from './delivery-state';
 import { InstitutionRow } from './InstitutionRow';
-import type { Appearance } from './status-appearance';
+import type { StatusAppearance } from './status-appearance';
 
-const deliveryAppearances: Record<DeliveryState, Appearance> = {
+const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
   sending: { icon: Clock, tone: 'warning' },
   retrying: { icon: Clock, tone: 'warning' },
   sent: { icon: Send, tone: 'info' },

@@ -8,6 +8,10 @@ import { Typography } from '../typography/Typography';
 import { categoryIcons } from './category-icons';
 
 const MIN_TEXT_WIDTH = 110;
+const ICON_SIZE = 40;
+
+/** Aligns content below a row with the institution's name. */
+export const INSTITUTION_TEXT_INSET = ICON_SIZE + spacing.md;
 
 interface InstitutionRowProps {
   institution: Pick<Institution, 'name' | 'category'>;
@@ -29,7 +33,7 @@ export function InstitutionRow({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <IconDisc icon={categoryIcons[category]} />
+      <IconDisc icon={categoryIcons[category]} size={ICON_SIZE} />
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Typography variant="medium">{name}</Typography>

@@ -8,12 +8,12 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { Tone } from '../../themes';
 import type { RequestStatus } from '../../types/api';
 
-export interface Appearance {
+export interface StatusAppearance {
   icon: LucideIcon;
   tone: Tone;
 }
 
-export const statusAppearances: Record<RequestStatus, Appearance> = {
+export const statusAppearances: Record<RequestStatus, StatusAppearance> = {
   draft: { icon: Pencil, tone: 'neutral' },
   pending: { icon: Clock, tone: 'warning' },
   in_review: { icon: Eye, tone: 'info' },

@@ -2,6 +2,8 @@ import type { PushRegistration, User, UserUpdate } from '../../types/api';
 import type { ThunkExtra } from '../thunk-extra';
 import { baseApi } from './base-api';
 
+export const EXPORT_FILE_NAME = 'readdress-data.zip';
+
 export const accountApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getUser: build.query<User, void>({
@@ -19,7 +21,7 @@ export const accountApi = baseApi.injectEndpoints({
       queryFn: (_argument, { extra, signal }) =>
         (extra as ThunkExtra).client.downloadFile({
           url: '/me/export',
-          cacheFileName: 'readdress-data.zip',
+          cacheFileName: EXPORT_FILE_NAME,
           bypassCache: true,
           signal,
         }),

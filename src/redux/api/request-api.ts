@@ -115,9 +115,5 @@ export const {
   useGetLastApprovedRequestQuery,
   useGetRequestQuery,
   useGetRequestForReviewQuery,
-  useSubmitRequestMutation,
-  useResubmitRequestMutation,
   useWithdrawRequestMutation,
-  useCopyRequestDocumentsMutation,
-  useDeleteDocumentMutation,
 } = requestApi;

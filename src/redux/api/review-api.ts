@@ -18,7 +18,7 @@ import {
 } from './base-api';
 import { cacheResponseAs } from './request-api';
 
-export interface QueueFilter {
+interface QueueFilter {
   status?: RequestStatus;
   query?: string;
 }
@@ -27,7 +27,7 @@ type WithId<Body> = Body & { id: string };
 
 const onQueryStarted = cacheResponseAs('getRequestForReview');
 
-export const reviewApi = baseApi.injectEndpoints({
+const reviewApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listQueue: build.infiniteQuery<QueuePage, QueueFilter, PageCursor>({
       infiniteQueryOptions: cursorPaging,

@@ -8,6 +8,7 @@ import type {
   RequestDetail,
 } from '../../types/api';
 import type { AddressField } from '../../utils/address';
+import { listCurrentInstitutions } from '../../utils/request';
 
 export const MAX_INSTITUTION_COUNT = 20;
 export const MAX_DOCUMENT_COUNT = 3;
@@ -37,10 +38,10 @@ export interface DraftDocument {
   uploaded: Document | null;
 }
 
-export type DraftOrigin =
+type DraftOrigin =
   | { kind: 'new' }
   | { kind: 'resubmission'; expectedVersion: number; adminNote: string | null }
-  | { kind: 'copy'; sourceRequestId: string; toldInstitutionIds: string[] };
+  | { kind: 'copy'; sourceRequestId: string; notifiedInstitutionIds: string[] };
 
 /** Persisted: a change to this shape needs a migration in persistence.ts. */
 export interface Draft {
@@ -140,9 +141,7 @@ export function createResubmissionDraft(request: RequestDetail): Draft {
       adminNote: request.adminNote,
     },
     step: stepsByRejectReason[request.rejectReason ?? 'other'],
-    institutions: request.institutions.filter(({ id }) =>
-      request.institutionIds.includes(id),
-    ),
+    institutions: listCurrentInstitutions(request),
     customerReferences: request.customerReferences ?? {},
     documents: request.documents.map(toDraftDocument),
     userMessage: request.userMessage ?? '',
@@ -161,7 +160,7 @@ export function createCopyDraft(
     origin: {
       kind: 'copy',
       sourceRequestId: source.id,
-      toldInstitutionIds: source.institutionIds,
+      notifiedInstitutionIds: source.institutionIds,
     },
     step: 'NewAddress',
     documents: copiedDocuments.map(toDraftDocument),

@@ -93,7 +93,11 @@ it('uploads a cleaned-up document again, and submits its new id', async () => {
 
 it('copies a cleaned-up copy again, and submits its new id', async () => {
   const draft = buildDraft({
-    origin: { kind: 'copy', sourceRequestId: 'old', toldInstitutionIds: [] },
+    origin: {
+      kind: 'copy',
+      sourceRequestId: 'old',
+      notifiedInstitutionIds: [],
+    },
   });
   const copy = buildDocument({ requestId: draftId });
   api.setResponse('POST /requests/old/copy', { body: buildPage([copy]) });

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleOff from 'lucide-react-native/icons/circle-off';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,7 +6,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Badge,
   Button,
   EmptyState,
   Screen,
@@ -22,6 +20,7 @@ import { useListAdminInstitutionsInfiniteQuery } from '../../redux/api';
 import { spacing, useTheme } from '../../themes';
 import type { AdminInstitution } from '../../types/api';
 import { ButtonRow } from './ButtonRow';
+import { DeactivatedBadge } from './DeactivatedBadge';
 import { PagedList } from './PagedList';
 import { useSearchQuery } from './useSearchQuery';
 
@@ -36,7 +35,7 @@ export function InstitutionsScreen({
 
   function renderInstitution(institution: AdminInstitution) {
     const { id, name, category, email, active } = institution;
-    const spokenParts = [
+    const labelParts = [
       name,
       t(`request:category.${category}`),
       email,
@@ -45,7 +44,7 @@ export function InstitutionsScreen({
     return (
       <Touchable
         role="button"
-        aria-label={spokenParts.filter(Boolean).join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() =>
           navigation.navigate('InstitutionForm', { institutionId: id })
         }
@@ -53,15 +52,7 @@ export function InstitutionsScreen({
         <InstitutionRow
           institution={institution}
           detail={active ? email : undefined}
-          badge={
-            !active && (
-              <Badge
-                label={t('institutions.deactivated')}
-                icon={CircleOff}
-                tone="neutral"
-              />
-            )
-          }
+          badge={!active && <DeactivatedBadge />}
           right={<ChevronRight size={18} color={colors.secondaryText} />}
         />
       </Touchable>

@@ -55,11 +55,11 @@ export function PagedList<Item extends { id: string }>({
     [currentData],
   );
 
-  function refresh() {
+  function refreshList() {
     onRefresh?.();
     return query.refetch();
   }
-  const refreshControlProps = usePullToRefresh(refresh);
+  const refreshControlProps = usePullToRefresh(refreshList);
   const loadNextPage = useNextPageLoader(query);
 
   function renderPlaceholder() {
@@ -71,7 +71,7 @@ export function PagedList<Item extends { id: string }>({
         {items ? (
           emptyState
         ) : (
-          <ErrorState message={getErrorText(error)} onRetry={refresh} />
+          <ErrorState message={getErrorText(error)} onRetry={refreshList} />
         )}
       </View>
     );
@@ -79,7 +79,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <>
-      {items && <StaleDataBanner error={error} onRetry={refresh} />}
+      {items && <StaleDataBanner error={error} onRetry={refreshList} />}
       <FlashList
         data={items}
         keyExtractor={item => item.id}

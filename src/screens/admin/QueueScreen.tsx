@@ -5,11 +5,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Avatar,
+  ProfileButton,
   Screen,
   SearchField,
   TabHeader,
-  Touchable,
 } from '../../components';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useFormatters } from '../../i18n';
@@ -71,13 +70,10 @@ export function QueueScreen({ navigation }: TabScreenProps<'Queue'>) {
           title={t('queue.title')}
           subtitle={subtitle}
           right={
-            <Touchable
-              role="button"
-              aria-label={t('home:openProfile')}
+            <ProfileButton
+              name={fullName}
               onPress={() => navigation.navigate('Profile')}
-            >
-              <Avatar name={fullName} />
-            </Touchable>
+            />
           }
         />
       }

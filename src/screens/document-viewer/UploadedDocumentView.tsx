@@ -15,7 +15,7 @@ export function UploadedDocumentView({ document }: { document: Document }) {
   // An image's preview is upright and in a format that every phone decodes.
   const shouldShowPreview =
     mimeType.startsWith('image/') && previewStatus === 'ready';
-  const { uri, error, retry } = useDocumentFile(
+  const { uri, error, retryDownload } = useDocumentFile(
     document,
     shouldShowPreview ? 'preview' : 'content',
   );
@@ -31,7 +31,7 @@ export function UploadedDocumentView({ document }: { document: Document }) {
       <ErrorState
         title={t('failedTitle')}
         message={getErrorText(error)}
-        onRetry={retry}
+        onRetry={retryDownload}
       />
     );
   }

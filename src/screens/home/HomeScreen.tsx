@@ -8,13 +8,12 @@ import {
   View,
 } from 'react-native';
 import {
-  Avatar,
   EmptyState,
   ErrorState,
+  ProfileButton,
   Screen,
   SectionTitle,
   TabHeader,
-  Touchable,
 } from '../../components';
 import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -64,13 +63,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
         title={t('title')}
         subtitle={t('greeting', { name: fullName.split(' ')[0] })}
         right={
-          <Touchable
-            role="button"
-            aria-label={t('openProfile')}
+          <ProfileButton
+            name={fullName}
             onPress={() => navigation.navigate('Profile')}
-          >
-            <Avatar name={fullName} />
-          </Touchable>
+          />
         }
       />
       {requests && <StaleDataBanner error={error} onRetry={refetch} />}

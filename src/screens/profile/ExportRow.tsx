@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconRow, useToast } from '../../components';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useServices } from '../../hooks/useServices';
-import { useExportUserDataMutation } from '../../redux/api';
+import { EXPORT_FILE_NAME, useExportUserDataMutation } from '../../redux/api';
 import { isConnectionError } from '../../services/api/api-error';
 
 export function ExportRow() {
@@ -18,7 +18,7 @@ export function ExportRow() {
       const uri = await exportUserData().unwrap();
       await share.shareFile({
         uri,
-        name: 'readdress-data.zip',
+        name: EXPORT_FILE_NAME,
         mimeType: 'application/zip',
       });
     } catch (error) {

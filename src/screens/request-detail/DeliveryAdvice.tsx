@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Typography } from '../../components';
-import { getDelivery } from '../../components/request';
+import { getDelivery, INSTITUTION_TEXT_INSET } from '../../components/request';
 import { spacing } from '../../themes';
 import type { Notification } from '../../types/api';
 
@@ -47,10 +47,9 @@ export function DeliveryAdvice({
 }
 
 const styles = StyleSheet.create({
-  // The margin aligns the card with the institution's name.
   advice: {
     gap: spacing.xs,
-    marginLeft: 52,
+    marginLeft: INSTITUTION_TEXT_INSET,
     marginBottom: spacing.xs,
     padding: spacing.md,
   },

@@ -10,7 +10,7 @@ import {
 import { spacing } from '../../themes';
 import type { RequestDetail } from '../../types/api';
 import { EarlierVersionCard } from './EarlierVersionCard';
-import { InstitutionList } from './InstitutionList';
+import { RequestInstitutions } from './RequestInstitutions';
 import { StatusSummary } from './StatusSummary';
 import { TellMoreButton } from './TellMoreButton';
 import { WithdrawAction } from './WithdrawAction';
@@ -43,7 +43,7 @@ export function RequestSections({ request }: { request: RequestDetail }) {
       </Card>
 
       <SectionTitle title={t('detail.institutions')} />
-      <InstitutionList request={request} />
+      <RequestInstitutions request={request} />
       {status === 'approved' && <TellMoreButton request={request} />}
 
       {documents.length > 0 && (

@@ -18,10 +18,7 @@ export type ApiRequest = Pick<
   signal?: AbortSignal;
 };
 
-export interface ApiUpload extends Pick<
-  ApiRequest,
-  'url' | 'params' | 'signal'
-> {
+interface ApiUpload extends Pick<ApiRequest, 'url' | 'params' | 'signal'> {
   file: LocalFile;
   /** Receives the fraction sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;

@@ -1,7 +1,7 @@
 import type { Error as ErrorBody, ErrorCode } from '../../types/api';
 
 /** Failures for which no response arrived. */
-export type TransportErrorCode = 'network' | 'timeout' | 'cancelled';
+type TransportErrorCode = 'network' | 'timeout' | 'cancelled';
 
 export type ApiErrorCode = ErrorCode | TransportErrorCode;
 

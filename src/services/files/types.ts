@@ -7,7 +7,7 @@ export interface LocalFile {
 }
 
 /** A value for `FormData.append`: a file reference in React Native, a `Blob` elsewhere. */
-export type UploadPart = { uri: string; name: string; type: string } | Blob;
+type UploadPart = { uri: string; name: string; type: string } | Blob;
 
 export interface DownloadRequest {
   userId: string;

@@ -1,7 +1,7 @@
 import { trigger } from 'react-native-haptic-feedback';
 import type { HapticService } from './types';
 
-const LIBRARY_TYPE_BY_FEEDBACK = {
+const libraryTypeByFeedback = {
   selection: 'selection',
   success: 'notificationSuccess',
   warning: 'notificationWarning',
@@ -9,5 +9,5 @@ const LIBRARY_TYPE_BY_FEEDBACK = {
 } as const;
 
 export const nativeHaptics: HapticService = {
-  triggerFeedback: feedback => trigger(LIBRARY_TYPE_BY_FEEDBACK[feedback]),
+  triggerFeedback: feedback => trigger(libraryTypeByFeedback[feedback]),
 };

@@ -11,7 +11,7 @@ import {
 } from 'react-native-permissions';
 import type { PermissionService, PermissionStatus } from './types';
 
-const STATUS_BY_LIBRARY_STATUS: Record<LibraryStatus, PermissionStatus> = {
+const statusByLibraryStatus: Record<LibraryStatus, PermissionStatus> = {
   granted: 'granted',
   limited: 'granted',
   denied: 'requestable',
@@ -31,7 +31,7 @@ export const nativePermissions: PermissionService = {
       name === 'camera'
         ? await check(getCameraPermission())
         : (await checkNotifications()).status;
-    return STATUS_BY_LIBRARY_STATUS[status];
+    return statusByLibraryStatus[status];
   },
 
   async requestPermission(name) {
@@ -40,7 +40,7 @@ export const nativePermissions: PermissionService = {
         ? await request(getCameraPermission())
         : (await requestNotifications(['alert', 'sound'])).status;
     // Android answers a first refusal with `denied`, and only a second with `blocked`.
-    return status === 'denied' ? 'denied' : STATUS_BY_LIBRARY_STATUS[status];
+    return status === 'denied' ? 'denied' : statusByLibraryStatus[status];
   },
 
   openSettings: () => openSettings('application'),

@@ -1,4 +1,4 @@
-export type PermissionName = 'camera' | 'notifications';
+type PermissionName = 'camera' | 'notifications';
 
 /**
  * `requestable`: a request can show the system prompt. `denied`: the user

@@ -12,7 +12,7 @@ const { fs } = ReactNativeBlobUtil;
 const CAPTURE_MAX_EDGE_PIXELS = 3200;
 const CAPTURE_JPEG_QUALITY = 0.85;
 
-const STATUS_BY_ERROR_CODE = {
+const statusByErrorCode = {
   E_PICKER_CANCELLED: 'cancelled',
   E_NO_CAMERA_PERMISSION: 'denied',
   E_NO_LIBRARY_PERMISSION: 'denied',
@@ -57,7 +57,7 @@ export async function pickPhoto(): Promise<PickResult> {
     }
     return await importImage(image, image.filename ?? createPhotoName());
   } catch (error) {
-    return toPickResult(error, STATUS_BY_ERROR_CODE);
+    return toPickResult(error, statusByErrorCode);
   }
 }
 
@@ -71,6 +71,6 @@ export async function capturePhoto(): Promise<PickResult> {
     });
     return await importImage(image, createPhotoName());
   } catch (error) {
-    return toPickResult(error, STATUS_BY_ERROR_CODE);
+    return toPickResult(error, statusByErrorCode);
   }
 }

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Card, Typography } from '../../../components';
 import {
   statusAppearances,
-  type Appearance,
+  type StatusAppearance,
 } from '../../../components/request';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useFormatters } from '../../../i18n';
@@ -39,7 +39,7 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
     t('request:institutionCount', { count: item.institutionCount }),
   ];
 
-  const badges: (Appearance & { label: string })[] = [];
+  const badges: (StatusAppearance & { label: string })[] = [];
   if (showsStatus) {
     badges.push({ label: t(`request:status.${status}`), ...appearance });
   }
@@ -75,7 +75,7 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
     });
   }
 
-  const spokenParts = [
+  const labelParts = [
     requesterName,
     ...facts,
     ...(waitingTime
@@ -91,7 +91,7 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
   return (
     <Card
       stripe={waitingTime?.isOverdue ? 'danger' : appearance.tone}
-      label={spokenParts.join(', ')}
+      label={labelParts.join(', ')}
       onPress={() =>
         navigation.navigate('ReviewRequest', { requestId: item.id })
       }

@@ -15,7 +15,7 @@ import { useApproveRequestMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { formatStreet } from '../../../utils/address-format';
-import { listCurrentInstitutions } from './review-state';
+import { listCurrentInstitutions } from '../../../utils/request';
 
 interface ApproveDialogProps {
   request: RequestDetail;

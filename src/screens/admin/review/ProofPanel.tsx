@@ -5,13 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Touchable, Typography } from '../../../components';
-import { useGetRequestForReviewQuery } from '../../../redux/api';
 import { radii, sizes, spacing, useTheme } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { ProofPreview } from './ProofPreview';
 
 const WINDOW_HEIGHT_FRACTION = 0.235;
-const PREVIEW_POLLING_INTERVAL_MS = 2000;
 
 /** Shows one document at a time, and opens it in the viewer with the name and new address pinned. */
 export function ProofPanel({ request }: { request: RequestDetail }) {
@@ -22,12 +20,6 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
   const [index, setIndex] = useState(0);
   const { documents } = request;
   const document = documents[index];
-
-  // No live update announces a finished preview.
-  useGetRequestForReviewQuery(request.id, {
-    skip: documents.every(({ previewStatus }) => previewStatus !== 'pending'),
-    pollingInterval: PREVIEW_POLLING_INTERVAL_MS,
-  });
 
   if (!document) {
     return null;

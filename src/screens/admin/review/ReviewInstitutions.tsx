@@ -1,12 +1,16 @@
-import CircleOff from 'lucide-react-native/icons/circle-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Typography } from '../../../components';
-import { DeliveryRow, InstitutionRow } from '../../../components/request';
+import { Card, Typography } from '../../../components';
+import {
+  DeliveryRow,
+  InstitutionRow,
+  INSTITUTION_TEXT_INSET,
+} from '../../../components/request';
 import { spacing } from '../../../themes';
 import type { Institution, RequestDetail } from '../../../types/api';
+import { listCurrentInstitutions } from '../../../utils/request';
+import { DeactivatedBadge } from '../DeactivatedBadge';
 import { FailedEmailActions } from '../emails/FailedEmailActions';
-import { listCurrentInstitutions } from './review-state';
 
 export function ReviewInstitutions({ request }: { request: RequestDetail }) {
   const { t } = useTranslation(['admin', 'request']);
@@ -26,15 +30,7 @@ export function ReviewInstitutions({ request }: { request: RequestDetail }) {
           key={institution.id}
           institution={institution}
           detail={referenceText}
-          badge={
-            !institution.active && (
-              <Badge
-                label={t('institutions.deactivated')}
-                icon={CircleOff}
-                tone="neutral"
-              />
-            )
-          }
+          badge={!institution.active && <DeactivatedBadge />}
         />
       );
     }
@@ -79,6 +75,5 @@ export function ReviewInstitutions({ request }: { request: RequestDetail }) {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   delivery: { gap: spacing.xs },
-  // Aligns with the text beside the row's icon.
-  notes: { paddingLeft: 52 },
+  notes: { paddingLeft: INSTITUTION_TEXT_INSET },
 });

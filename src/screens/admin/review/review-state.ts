@@ -1,4 +1,4 @@
-import type { Institution, RequestDetail } from '../../../types/api';
+import type { RequestDetail } from '../../../types/api';
 
 /** What a request means to the admin who is looking at it. */
 export type ReviewState =
@@ -30,12 +30,4 @@ export function getReviewState(
     return 'unassigned';
   }
   return assignedAdminId === adminId ? 'assignedToMe' : 'assignedToOther';
-}
-
-/** `request.institutions` also holds those of earlier versions. */
-export function listCurrentInstitutions({
-  institutions,
-  institutionIds,
-}: RequestDetail): Institution[] {
-  return institutions.filter(({ id }) => institutionIds.includes(id));
 }

@@ -24,7 +24,7 @@ export function CurrentAddressStep() {
   const store = useAppStore();
   const { locale } = useServices();
   const { addressFormats } = useAddressFormats();
-  const lastAddress = useLastApprovedRequest().request?.newAddress;
+  const lastAddress = useLastApprovedRequest()?.newAddress;
   const [isPrefilled, setIsPrefilled] = useState(false);
 
   // Runs again as responses arrive, but never over what the user entered or another request supplied.
@@ -42,7 +42,7 @@ export function CurrentAddressStep() {
   }, [addressFormats, lastAddress, locale, store]);
 
   /** Most moves stay within a country. */
-  function defaultNewCountry({ country }: AddressValues) {
+  function prefillNewCountry({ country }: AddressValues) {
     if (store.getState().draft.newAddress.country === '') {
       const format = findAddressFormat(addressFormats, country);
       const values = createBlankAddress(format);
@@ -53,7 +53,7 @@ export function CurrentAddressStep() {
   return (
     <AddressStep
       name="currentAddress"
-      onComplete={defaultNewCountry}
+      onComplete={prefillNewCountry}
       banners={
         <>
           <OpenRequestBanner />

@@ -12,7 +12,7 @@ import { useStepNavigation } from '../useStepNavigation';
 import { useStepScroll } from '../useStepScroll';
 import { DocumentRow } from './DocumentRow';
 import { FileRefusalBanner } from './FileRefusalBanner';
-import { PickerProblemBanner } from './PickerProblemBanner';
+import { PickerErrorBanner } from './PickerErrorBanner';
 import { ProofGuidance } from './ProofGuidance';
 import { SourceButtons } from './SourceButtons';
 import { useDocumentPicker, type DocumentSource } from './useDocumentPicker';
@@ -22,7 +22,7 @@ export function DocumentsStep() {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { navigation, nextLabel, goToNextStep } = useStepNavigation();
-  const { sources, problem, pickDocument } = useDocumentPicker();
+  const { sources, pickerError, pickDocument } = useDocumentPicker();
   const documents = useAppSelector(state => state.draft.documents);
   const hasFailedUpload = useAppSelector(({ draft, draftTransfer }) =>
     draft.documents.some(
@@ -90,7 +90,7 @@ export function DocumentsStep() {
       <StepHeading />
       <ProofGuidance />
       {!isFull && <SourceButtons sources={sources} onPress={addDocumentFrom} />}
-      {!isFull && problem && <PickerProblemBanner problem={problem} />}
+      {!isFull && pickerError && <PickerErrorBanner error={pickerError} />}
       <FileRefusalBanner />
       {documents.map(document => (
         <DocumentRow key={document.key} document={document} />

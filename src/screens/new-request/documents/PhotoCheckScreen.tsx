@@ -15,7 +15,7 @@ import { getLocalFile } from '../../../redux/draft/draft';
 import { useAppSelector } from '../../../redux/hooks';
 import { radii, useTheme } from '../../../themes';
 import { FileRefusalBanner } from './FileRefusalBanner';
-import { PickerProblemBanner } from './PickerProblemBanner';
+import { PickerErrorBanner } from './PickerErrorBanner';
 import { useDocumentPicker } from './useDocumentPicker';
 
 /** The photo is already in the draft and uploading, so leaving this screen keeps it. */
@@ -26,7 +26,7 @@ export function PhotoCheckScreen({
   const { t } = useTranslation('newRequest');
   const { colors } = useTheme();
   const { files } = useServices();
-  const { problem, pickDocument } = useDocumentPicker();
+  const { pickerError, pickDocument } = useDocumentPicker();
   const document = useAppSelector(({ draft }) =>
     draft.documents.find(({ key }) => key === route.params.documentKey),
   );
@@ -55,7 +55,7 @@ export function PhotoCheckScreen({
         </>
       }
     >
-      {problem && <PickerProblemBanner problem={problem} />}
+      {pickerError && <PickerErrorBanner error={pickerError} />}
       <FileRefusalBanner />
       {photo && (
         <>

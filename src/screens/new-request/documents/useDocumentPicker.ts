@@ -1,16 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useForegroundCount } from '../../../hooks/useForegroundCount';
 import { useServices } from '../../../hooks/useServices';
 import { useSignedInUser } from '../../../hooks/useSession';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { refusalChanged } from '../../../redux/draft/transfer-slice';
 import { addDocument } from '../../../redux/draft/upload-thunks';
 import { useAppStore } from '../../../redux/hooks';
-import type { PermissionStatus } from '../../../services/permissions/types';
+import { useCameraPermission } from './useCameraPermission';
 
 export type DocumentSource = 'camera' | 'photos' | 'files';
-export type PickerProblem = 'cameraDenied' | 'photosDenied' | 'failed';
+export type PickerError = 'cameraDenied' | 'photosDenied' | 'failed';
 
 const pickerMethods = {
   camera: 'capturePhoto',
@@ -18,35 +17,13 @@ const pickerMethods = {
   files: 'pickDocument',
 } as const;
 
-/** Checks again on each return to the foreground, since the user may have been to the settings. */
-function useCameraPermission() {
-  const { permissions } = useServices();
-  const foregroundCount = useForegroundCount();
-  const [status, setStatus] = useState<PermissionStatus>('requestable');
-
-  useEffect(() => {
-    permissions.checkPermission('camera').then(
-      checkedStatus => {
-        // Android also reports a refusal as requestable, which must not undo a known refusal.
-        if (checkedStatus !== 'requestable') {
-          setStatus(checkedStatus);
-        }
-      },
-      // The camera stays on offer, and opening it reports the failure.
-      () => {},
-    );
-  }, [foregroundCount, permissions]);
-
-  return [status, setStatus] as const;
-}
-
 export function useDocumentPicker() {
   const { t } = useTranslation('newRequest');
   const store = useAppStore();
   const { pickers } = useServices();
   const user = useSignedInUser();
   const [cameraStatus, setCameraStatus] = useCameraPermission();
-  const [lastProblem, setLastProblem] = useState<PickerProblem>();
+  const [lastError, setLastError] = useState<PickerError>();
   const isPicking = useRef(false);
 
   /** A camera names its files by time or at random, which tells the reviewer nothing. */
@@ -73,7 +50,7 @@ export function useDocumentPicker() {
     if (result.status === 'denied' && source === 'camera') {
       setCameraStatus('denied');
     } else if (result.status === 'denied') {
-      setLastProblem('photosDenied');
+      setLastError('photosDenied');
     }
     return null;
   }
@@ -87,12 +64,12 @@ export function useDocumentPicker() {
       return null;
     }
     isPicking.current = true;
-    setLastProblem(undefined);
+    setLastError(undefined);
     store.dispatch(refusalChanged(null));
     try {
       return await runPicker(source, replaced);
     } catch {
-      setLastProblem('failed');
+      setLastError('failed');
       return null;
     } finally {
       isPicking.current = false;
@@ -103,8 +80,8 @@ export function useDocumentPicker() {
   const sources: DocumentSource[] = hasCamera
     ? ['camera', 'photos', 'files']
     : ['photos', 'files'];
-  const problem: PickerProblem | undefined =
-    lastProblem ?? (cameraStatus === 'denied' ? 'cameraDenied' : undefined);
+  const pickerError: PickerError | undefined =
+    lastError ?? (cameraStatus === 'denied' ? 'cameraDenied' : undefined);
 
-  return { sources, problem, pickDocument };
+  return { sources, pickerError, pickDocument };
 }

@@ -48,7 +48,8 @@ export function InstitutionList({
 }: InstitutionListProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const { lastTimeIds, toldIds, earlierReferences } = useEarlierInstitutions();
+  const { suggestedIds, notifiedIds, earlierReferences } =
+    useEarlierInstitutions();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const focusedRowIndex = useRef<number>(undefined);
   const animated = !useReducedMotion();
@@ -69,9 +70,9 @@ export function InstitutionList({
         filter,
         selected,
         unavailable,
-        lastTimeIds,
+        suggestedIds,
       }),
-    [deferredQuery, filter, index, lastTimeIds, selected, unavailable],
+    [deferredQuery, filter, index, suggestedIds, selected, unavailable],
   );
 
   // At the top of the list, the row whose field has the focus stays clear of the keyboard.
@@ -108,7 +109,7 @@ export function InstitutionList({
         <InstitutionOption
           institution={row.institution}
           isAvailable={row.section !== 'unavailable'}
-          isAlreadyTold={toldIds.includes(row.institution.id)}
+          isAlreadyNotified={notifiedIds.includes(row.institution.id)}
           onSelect={() => selectInstitutions([row.institution])}
           onReferenceFocusChange={isFocused =>
             revealRow(isFocused ? rowIndex : undefined)
@@ -116,7 +117,7 @@ export function InstitutionList({
         />
       );
     },
-    [dispatch, earlierReferences, revealRow, t, toldIds],
+    [dispatch, earlierReferences, revealRow, t, notifiedIds],
   );
 
   return (

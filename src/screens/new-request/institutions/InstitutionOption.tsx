@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckboxMark, Touchable } from '../../../components';
-import { InstitutionRow } from '../../../components/request';
+import {
+  InstitutionRow,
+  INSTITUTION_TEXT_INSET,
+} from '../../../components/request';
 import { MAX_INSTITUTION_COUNT } from '../../../redux/draft/draft';
 import { institutionDeselected } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import type { Institution } from '../../../types/api';
 import { CustomerReferenceField } from './CustomerReferenceField';
 
-/** The width of the category's disc and the gap after it. */
-const TEXT_INSET = 52;
-
 interface InstitutionOptionProps {
   institution: Institution;
   isAvailable: boolean;
-  isAlreadyTold: boolean;
+  isAlreadyNotified: boolean;
   onSelect: () => void;
   onReferenceFocusChange: (isFocused: boolean) => void;
 }
@@ -22,7 +22,7 @@ interface InstitutionOptionProps {
 export function InstitutionOption({
   institution,
   isAvailable,
-  isAlreadyTold,
+  isAlreadyNotified,
   onSelect,
   onReferenceFocusChange,
 }: InstitutionOptionProps) {
@@ -35,8 +35,10 @@ export function InstitutionOption({
     ({ draft }) => draft.institutions.length >= MAX_INSTITUTION_COUNT,
   );
   const isDisabled = isLimitReached && !isSelected;
-  const toldDetail = isAlreadyTold ? t('institutions.alreadyTold') : undefined;
-  const detail = isAvailable ? toldDetail : t('institutions.unavailable');
+  const notifiedDetail = isAlreadyNotified
+    ? t('institutions.alreadyTold')
+    : undefined;
+  const detail = isAvailable ? notifiedDetail : t('institutions.unavailable');
 
   return (
     <View>
@@ -77,5 +79,5 @@ export function InstitutionOption({
 const styles = StyleSheet.create({
   row: { paddingVertical: 6 },
   disabled: { opacity: 0.45 },
-  reference: { paddingLeft: TEXT_INSET },
+  reference: { paddingLeft: INSTITUTION_TEXT_INSET },
 });

@@ -99,7 +99,7 @@ it('marks the institutions that the copied request has told', async () => {
     origin: {
       kind: 'copy',
       sourceRequestId: 'old',
-      toldInstitutionIds: [insurer.id],
+      notifiedInstitutionIds: [insurer.id],
     },
   });
   expect(
@@ -153,7 +153,7 @@ describe('after a move that took two requests', () => {
     await renderWithHistory({
       kind: 'copy',
       sourceRequestId: requests[0].id,
-      toldInstitutionIds: [insurer.id],
+      notifiedInstitutionIds: [insurer.id],
     });
     expect(screen.getAllByText(/Already told/)).toHaveLength(2);
   });

@@ -27,7 +27,7 @@ export function InstitutionsStep() {
   const { getErrorText } = useErrorText();
   const { nextLabel, goToNextStep } = useStepNavigation();
   const { institutions, error, refetch } = useInstitutions();
-  const { selected, unavailable, problem } = useSelectedInstitutions();
+  const { selected, unavailable, validationError } = useSelectedInstitutions();
   const [isValidated, setIsValidated] = useState(false);
 
   if (
@@ -55,24 +55,24 @@ export function InstitutionsStep() {
   }
 
   function submitStep() {
-    setIsValidated(problem !== undefined);
-    if (problem === undefined) {
+    setIsValidated(validationError !== undefined);
+    if (validationError === undefined) {
       Keyboard.dismiss();
       goToNextStep();
     }
   }
 
   const count = selected.length;
-  const shownProblem =
-    isValidated || unavailable.length > 0 ? problem : undefined;
+  const visibleError =
+    isValidated || unavailable.length > 0 ? validationError : undefined;
 
   return (
     <StepScreen
       scrollable={false}
       footer={
         <>
-          {shownProblem && <FieldMessage message={shownProblem} />}
-          {!shownProblem && count >= MAX_INSTITUTION_COUNT && (
+          {visibleError && <FieldMessage message={visibleError} />}
+          {!visibleError && count >= MAX_INSTITUTION_COUNT && (
             <FieldMessage
               tone="warning"
               message={t('institutions.limit', {

@@ -13,7 +13,7 @@ export const INSTITUTION_FILTERS = [
 ] as const satisfies ReadonlyArray<InstitutionCategory | 'all' | 'selected'>;
 
 export type InstitutionFilter = (typeof INSTITUTION_FILTERS)[number];
-export type Section = 'unavailable' | 'lastTime' | 'all' | 'results';
+type Section = 'unavailable' | 'lastTime' | 'all' | 'results';
 
 export type ListRow =
   | { kind: 'section'; section: Section; institutions: Institution[] }
@@ -26,7 +26,7 @@ interface RowSources {
   filter: InstitutionFilter;
   selected: Institution[];
   unavailable: Institution[];
-  lastTimeIds: string[];
+  suggestedIds: string[];
 }
 
 export function listUnavailable(
@@ -57,7 +57,7 @@ export function createListRows({
   filter,
   selected,
   unavailable,
-  lastTimeIds,
+  suggestedIds,
 }: RowSources): ListRow[] {
   const unavailableRows = createSection('unavailable', unavailable);
   if (isSearching || filter !== 'all') {
@@ -69,12 +69,12 @@ export function createListRows({
     );
     return unavailableRows.concat(createSection('results', results));
   }
-  const wasTold = ({ id }: Institution) => lastTimeIds.includes(id);
+  const isSuggested = ({ id }: Institution) => suggestedIds.includes(id);
   return unavailableRows.concat(
-    createSection('lastTime', matches.filter(wasTold)),
+    createSection('lastTime', matches.filter(isSuggested)),
     createSection(
       'all',
-      matches.filter(institution => !wasTold(institution)),
+      matches.filter(institution => !isSuggested(institution)),
     ),
   );
 }

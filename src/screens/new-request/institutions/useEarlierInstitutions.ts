@@ -9,9 +9,9 @@ import { isSameAddress } from '../../../utils/address';
 
 interface EarlierInstitutions {
   /** Suggested in a section of their own. */
-  lastTimeIds: string[];
-  /** Already told about the draft's move. */
-  toldIds: string[];
+  suggestedIds: string[];
+  /** Already notified of the draft's move. */
+  notifiedIds: string[];
   earlierReferences: Record<string, string>;
 }
 
@@ -31,7 +31,7 @@ function listRequestsOfMove(source: Request, requests: Request[]): Request[] {
 /** The institutions and customer references of the move that the draft copies, or else of the last approved move. */
 export function useEarlierInstitutions(): EarlierInstitutions {
   const origin = useAppSelector(state => state.draft.origin);
-  const { request: lastRequest } = useLastApprovedRequest();
+  const lastRequest = useLastApprovedRequest();
   const { requests } = useRequestList();
 
   return useMemo(() => {
@@ -53,13 +53,13 @@ export function useEarlierInstitutions(): EarlierInstitutions {
       }),
       {},
     );
-    // A copy is for those who were not told, so it does not suggest those who were.
+    // A copy is for those who were not notified, so it does not suggest those who were.
     return origin.kind === 'copy'
       ? {
-          lastTimeIds: [],
-          toldIds: [...origin.toldInstitutionIds, ...institutionIds],
+          suggestedIds: [],
+          notifiedIds: [...origin.notifiedInstitutionIds, ...institutionIds],
           earlierReferences,
         }
-      : { lastTimeIds: institutionIds, toldIds: [], earlierReferences };
+      : { suggestedIds: institutionIds, notifiedIds: [], earlierReferences };
   }, [lastRequest, origin, requests]);
 }

@@ -34,7 +34,7 @@ export function useSelectedInstitutions() {
     shallowEqual,
   );
 
-  function getProblem() {
+  function getValidationError() {
     if (selected.length === 0) {
       return t('problems.institutionRequired');
     }
@@ -51,5 +51,5 @@ export function useSelectedInstitutions() {
     return undefined;
   }
 
-  return { selected, unavailable, problem: getProblem() };
+  return { selected, unavailable, validationError: getValidationError() };
 }

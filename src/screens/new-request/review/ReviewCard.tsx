@@ -7,12 +7,12 @@ import { ChangeLink } from './ChangeLink';
 interface ReviewCardProps extends PropsWithChildren {
   heading?: { title: string } & ComponentProps<typeof ChangeLink>;
   /** Why the card's content cannot be submitted. */
-  problem: string | undefined;
+  error: string | undefined;
 }
 
-export function ReviewCard({ heading, problem, children }: ReviewCardProps) {
+export function ReviewCard({ heading, error, children }: ReviewCardProps) {
   return (
-    <Card stripe={problem ? 'danger' : undefined} style={styles.card}>
+    <Card stripe={error ? 'danger' : undefined} style={styles.card}>
       {heading && (
         <View style={styles.heading}>
           <Typography variant="caption" color="secondary" style={styles.title}>
@@ -22,7 +22,7 @@ export function ReviewCard({ heading, problem, children }: ReviewCardProps) {
         </View>
       )}
       {children}
-      {problem && <FieldMessage message={problem} />}
+      {error && <FieldMessage message={error} />}
     </Card>
   );
 }

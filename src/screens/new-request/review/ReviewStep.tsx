@@ -25,7 +25,7 @@ import { ChangeLink } from './ChangeLink';
 import { NoticePreviewSheet } from './NoticePreviewSheet';
 import { PostalCodeWarning } from './PostalCodeWarning';
 import { ReviewCard } from './ReviewCard';
-import { useAddressProblem } from './useAddressProblem';
+import { useAddressError } from './useAddressError';
 import { UserMessageField } from './UserMessageField';
 import { useSubmission } from './useSubmission';
 
@@ -38,12 +38,13 @@ export function ReviewStep() {
   const documents = useAppSelector(state => state.draft.documents);
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
 
-  const addressProblem = useAddressProblem();
-  const { selected, problem: institutionProblem } = useSelectedInstitutions();
-  const documentProblem =
+  const addressError = useAddressError();
+  const { selected, validationError: institutionError } =
+    useSelectedInstitutions();
+  const documentError =
     documents.length === 0 ? t('problems.documentRequired') : undefined;
-  const { submit, isSubmitting, failureText } = useSubmission(
-    Boolean(addressProblem ?? institutionProblem ?? documentProblem),
+  const { submitRequest, isSubmitting, failureText } = useSubmission(
+    Boolean(addressError ?? institutionError ?? documentError),
   );
   const pendingDocument = documents.find(({ uploaded }) => uploaded === null);
 
@@ -60,14 +61,14 @@ export function ReviewStep() {
                 : 'review.submit',
             )}
             loading={isSubmitting}
-            onPress={submit}
+            onPress={submitRequest}
           />
         </>
       }
     >
       <StepHeading />
       <OpenRequestBanner />
-      <ReviewCard problem={addressProblem}>
+      <ReviewCard error={addressError}>
         <AddressRoute
           currentAddress={currentAddress}
           newAddress={newAddress}
@@ -84,7 +85,7 @@ export function ReviewStep() {
           title: t('request:institutionCount', { count: selected.length }),
           step: 'ChooseInstitutions',
         }}
-        problem={institutionProblem}
+        error={institutionError}
       >
         {selected.length > 0 && (
           <View>
@@ -104,7 +105,7 @@ export function ReviewStep() {
           title: t('review.documentCount', { count: documents.length }),
           step: 'Documents',
         }}
-        problem={documentProblem}
+        error={documentError}
       >
         <View style={styles.thumbnails}>
           {documents.map(document => (

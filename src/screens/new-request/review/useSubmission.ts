@@ -23,8 +23,8 @@ const SELF_EXPLANATORY_CODES: FieldErrorCode[] = [
   'missing',
 ];
 
-/** `hasProblem` is true while the Review step shows something that the server would refuse. */
-export function useSubmission(hasProblem: boolean) {
+/** `hasValidationError` is true while the Review step shows something that the server would refuse. */
+export function useSubmission(hasValidationError: boolean) {
   const { t } = useTranslation('newRequest');
   const store = useAppStore();
   const { haptics } = useServices();
@@ -41,13 +41,13 @@ export function useSubmission(hasProblem: boolean) {
     if (!isOnline) {
       return { code: 'offline' };
     }
-    if (hasProblem || findFieldError(userMessageSchema, userMessage)) {
+    if (hasValidationError || findFieldError(userMessageSchema, userMessage)) {
       return { code: 'validation_failed' };
     }
     return store.dispatch(submitDraft());
   }
 
-  async function submit() {
+  async function submitRequest() {
     Keyboard.dismiss();
     setFailure(undefined);
     setIsSubmitting(true);
@@ -73,7 +73,7 @@ export function useSubmission(hasProblem: boolean) {
   }
 
   return {
-    submit,
+    submitRequest,
     isSubmitting,
     failureText: failure && getFailureText(failure),
   };

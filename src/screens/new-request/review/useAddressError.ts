@@ -10,14 +10,14 @@ import { useEffectiveDate } from '../address/useEffectiveDate';
  * Returns why the addresses or the date cannot be submitted. The user can leave a Change link's
  * step by the back gesture, and a saved date can fall out of range.
  */
-export function useAddressProblem(): string | undefined {
+export function useAddressError(): string | undefined {
   const { t } = useTranslation('newRequest');
   const { getFieldErrorText } = useErrorText();
   const { addressFormats } = useAddressFormats();
   const schema = useAddressSchema(addressFormats);
   const { error: dateError } = useEffectiveDate();
 
-  const problem = useAppSelector(({ draft }) => {
+  const addressError = useAppSelector(({ draft }) => {
     const invalidName = (['currentAddress', 'newAddress'] as const).find(
       name => addressFormats && !schema.safeParse(draft[name]).success,
     );
@@ -28,5 +28,5 @@ export function useAddressProblem(): string | undefined {
       ? getFieldErrorText('same_address')
       : undefined;
   });
-  return problem ?? dateError;
+  return addressError ?? dateError;
 }

@@ -3,14 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { DeliveryRow, InstitutionRow } from '../../components/request';
 import { spacing } from '../../themes';
 import type { Institution, RequestDetail } from '../../types/api';
+import { listCurrentInstitutions } from '../../utils/request';
 import { DeliveryAdvice } from './DeliveryAdvice';
 
-export function InstitutionList({ request }: { request: RequestDetail }) {
+export function RequestInstitutions({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('request');
-  // `request.institutions` also holds those of earlier versions.
-  const institutions = request.institutions.filter(({ id }) =>
-    request.institutionIds.includes(id),
-  );
 
   function renderInstitution(institution: Institution) {
     const notification = request.notifications.find(
@@ -41,7 +38,11 @@ export function InstitutionList({ request }: { request: RequestDetail }) {
     );
   }
 
-  return <View style={styles.list}>{institutions.map(renderInstitution)}</View>;
+  return (
+    <View style={styles.list}>
+      {listCurrentInstitutions(request).map(renderInstitution)}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,19 +4,19 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { useServices } from '../../../hooks/useServices';
-import type { PickerProblem } from './useDocumentPicker';
+import type { PickerError } from './useDocumentPicker';
 
-export function PickerProblemBanner({ problem }: { problem: PickerProblem }) {
+export function PickerErrorBanner({ error }: { error: PickerError }) {
   const { t } = useTranslation(['newRequest', 'common']);
   const { permissions } = useServices();
-  const message = t(`documents.pickerProblems.${problem}`);
+  const message = t(`documents.pickerProblems.${error}`);
 
-  if (problem === 'failed') {
+  if (error === 'failed') {
     return <Banner icon={CircleAlert} tone="danger" message={message} />;
   }
   return (
     <Banner
-      icon={problem === 'cameraDenied' ? CameraOff : ImageOff}
+      icon={error === 'cameraDenied' ? CameraOff : ImageOff}
       tone="warning"
       message={message}
       action={{

@@ -1,0 +1,14 @@
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components';
+
+export function DeactivatedBadge() {
+  const { t } = useTranslation('admin');
+  return (
+    <Badge
+      label={t('institutions.deactivated')}
+      icon={CircleOff}
+      tone="neutral"
+    />
+  );
+}

@@ -29,6 +29,16 @@ test.each(fontFileNames)(
   },
 );
 
+const swiftFileNames = readdirSync(
+  path.join(projectDirectory, 'ios/Readdress'),
+).filter(name => name.endsWith('.swift'));
+
+test.each(swiftFileNames)('the iOS project compiles %s', fileName => {
+  expect(readProjectFile('ios/Readdress.xcodeproj/project.pbxproj')).toContain(
+    `${fileName} in Sources`,
+  );
+});
+
 test.each(['en', 'es'])(
   'every iOS usage description has a text in %s',
   language => {

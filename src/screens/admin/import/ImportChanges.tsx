@@ -26,7 +26,7 @@ interface ImportChangesProps {
 }
 
 export function ImportChanges({ result, isApplied }: ImportChangesProps) {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'request']);
   const { formatNumber } = useFormatters();
   const changes = isApplied
     ? result.changes.filter(({ previousEmail }) => previousEmail)
@@ -35,15 +35,18 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
   useAnnouncement(isApplied ? t('import.done') : undefined);
 
   function renderChange(change: ImportChange) {
-    const { action, email, previousEmail, institutionId } = change;
+    const { action, category, email, previousEmail, institutionId } = change;
+    const emailText = previousEmail
+      ? t('import.emailChange', { email, previousEmail })
+      : email;
     return (
       <View style={styles.change}>
         <InstitutionRow
           institution={change}
           detail={
-            previousEmail
-              ? t('import.emailChange', { email, previousEmail })
-              : email
+            action === 'update'
+              ? `${t(`request:category.${category}`)} · ${emailText}`
+              : emailText
           }
           badge={
             !isApplied && (

@@ -9,6 +9,7 @@ import {
   StackHeader,
 } from '../../components';
 import { useErrorText } from '../../hooks/useErrorText';
+import { useFormatters } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { isConnectionError, toApiError } from '../../services/api/api-error';
 import { radii } from '../../themes';
@@ -21,6 +22,7 @@ export function ImportInstitutionsScreen({
   navigation,
 }: RootScreenProps<'ImportInstitutions'>) {
   const { t } = useTranslation(['admin', 'common']);
+  const { formatNumber } = useFormatters();
   const { getErrorText } = useErrorText();
   const { file, preview, outcome, chooseFile, retryPreview, confirmImport } =
     useInstitutionImport();
@@ -67,7 +69,10 @@ export function ImportInstitutionsScreen({
         )}
         {changeCount > 0 && (
           <Button
-            label={t('import.confirm', { count: changeCount })}
+            label={t('import.confirm', {
+              count: changeCount,
+              formattedCount: formatNumber(changeCount),
+            })}
             loading={outcome.isLoading}
             onPress={confirmImport}
           />

@@ -36,7 +36,7 @@ func (s *devServer) addDevRoutes(next http.Handler, isEphemeral bool) http.Handl
 	addRoute("GET /dev/samples/{fileName}", s.serveSampleBill)
 	if isEphemeral {
 		addRoute("PUT /dev/clock", s.updateClock)
-		addRoute("POST /dev/reset", func(_ http.ResponseWriter, r *http.Request) error { return s.reset(r.Context()) })
+		addRoute("POST /dev/reset", func(_ http.ResponseWriter, r *http.Request) error { return s.resetData(r.Context()) })
 		addRoute("POST /dev/digests", func(_ http.ResponseWriter, r *http.Request) error {
 			return s.app.Notifications.QueueAdminDigests(r.Context())
 		})

@@ -73,8 +73,8 @@ func (s *devServer) setFailures(state failures) {
 	}
 }
 
-// reset returns the server to its state at start-up.
-func (s *devServer) reset(ctx context.Context) error {
+// resetData returns the server to its state at start-up.
+func (s *devServer) resetData(ctx context.Context) error {
 	err := deleteAllData(ctx, s.app.Database)
 	s.setClockOffset(0)
 	s.setFailures(failures{})

@@ -112,7 +112,7 @@ func TestGrantAdminWorksBeforeTheFirstSignIn(t *testing.T) {
 
 	flow.requestCode(d.getServer().URL)
 
-	flow.complete(d.getServer().URL).Get("/admin/requests/counts").ExpectSuccess()
+	flow.completeSignIn(d.getServer().URL).Get("/admin/requests/counts").ExpectSuccess()
 }
 
 func TestGrantAdminNamesAnInvalidAddress(t *testing.T) {

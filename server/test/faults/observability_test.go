@@ -93,7 +93,7 @@ func TestLogHoldsNoSecretOrPersonalData(t *testing.T) {
 	flow.requestCode(serverURL)
 	d.smtp.ResetModes()
 	flow.requestCode(serverURL)
-	d.requester = flow.complete(serverURL)
+	d.requester = flow.completeSignIn(serverURL)
 	d.requester.CompleteProfile("Maya Okafor")
 	pushToken := d.requester.RegisterPushToken()
 	d.connectDirectly(d.requester, serverURL).OpenEventSocket()

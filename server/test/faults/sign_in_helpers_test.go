@@ -46,8 +46,8 @@ func (f *signInFlow) requestCode(baseURL string) int {
 	return f.postForm(baseURL, f.path, url.Values{"email": {f.email}}).StatusCode
 }
 
-// complete enters the latest emailed code, and returns the signed-in client.
-func (f *signInFlow) complete(baseURL string) *testserver.Client {
+// completeSignIn enters the latest emailed code, and returns the signed-in client.
+func (f *signInFlow) completeSignIn(baseURL string) *testserver.Client {
 	f.t.Helper()
 	messages, err := f.smtp.WaitForMessages(testserver.CreateWaitContext(f.t), f.email, 1)
 	testserver.RequireNoError(f.t, err)

@@ -48,7 +48,7 @@ func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if s.recipient != "" {
 		return errSecondRecipient
 	}
-	s.sink.update(func() { s.sink.attemptCounts[strings.ToLower(recipient)]++ })
+	s.sink.updateState(func() { s.sink.attemptCounts[strings.ToLower(recipient)]++ })
 	isReleased := func() bool { return s.sink.getRecipientMode(recipient) != Hang }
 	if err := s.sink.waitUntil(context.Background(), isReleased); err != nil {
 		return err
@@ -76,7 +76,7 @@ func (s *session) Data(reader io.Reader) error {
 	if err != nil {
 		return err
 	}
-	s.sink.update(func() { s.sink.messages = append(s.sink.messages, message) })
+	s.sink.updateState(func() { s.sink.messages = append(s.sink.messages, message) })
 	if mode == CloseBeforeReply {
 		return s.connection.Conn().Close()
 	}

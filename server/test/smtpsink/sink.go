@@ -95,7 +95,7 @@ func Start(options Options) (*Sink, error) {
 
 // Close releases hanging sessions and stops the server.
 func (s *Sink) Close() {
-	s.update(func() { s.isClosed = true })
+	s.updateState(func() { s.isClosed = true })
 	_ = s.listener.Close()
 	_ = s.server.Close()
 }
@@ -115,17 +115,17 @@ func (s *Sink) Mode() Mode {
 
 // SetMode sets the mode for recipients that have none of their own.
 func (s *Sink) SetMode(mode Mode) {
-	s.update(func() { s.mode = mode })
+	s.updateState(func() { s.mode = mode })
 }
 
 // SetRecipientMode sets the mode for one recipient.
 func (s *Sink) SetRecipientMode(recipient string, mode Mode) {
-	s.update(func() { s.recipientModes[strings.ToLower(recipient)] = mode })
+	s.updateState(func() { s.recipientModes[strings.ToLower(recipient)] = mode })
 }
 
 // ResetModes returns the sink to Accept for every recipient.
 func (s *Sink) ResetModes() {
-	s.update(func() {
+	s.updateState(func() {
 		s.mode = Accept
 		clear(s.recipientModes)
 	})
@@ -133,7 +133,7 @@ func (s *Sink) ResetModes() {
 
 // DeleteMessages forgets the messages and the attempts so far.
 func (s *Sink) DeleteMessages() {
-	s.update(func() {
+	s.updateState(func() {
 		s.messages = nil
 		clear(s.attemptCounts)
 	})
@@ -185,8 +185,8 @@ func (s *Sink) getRecipientMode(recipient string) Mode {
 	return s.mode
 }
 
-// update applies change under the lock and wakes every waitUntil.
-func (s *Sink) update(change func()) {
+// updateState applies change under the lock and wakes every waitUntil.
+func (s *Sink) updateState(change func()) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	change()

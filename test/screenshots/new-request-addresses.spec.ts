@@ -11,7 +11,7 @@ test('current address', async ({ api, openApp }) => {
   await captureScene(page, 'form-current-address');
 
   await form.pressNext();
-  await expect(form.getText('Fill this in')).toHaveCount(3);
+  await expect(form.getText(/^Enter the /)).toHaveCount(3);
   await captureScene(page, 'form-current-address-errors');
 
   await form.getButton(/^Country,/).click();

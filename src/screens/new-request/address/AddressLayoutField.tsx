@@ -25,7 +25,17 @@ export function AddressLayoutField({
   format,
 }: AddressLayoutFieldProps) {
   const { t } = useTranslation('newRequest');
-  const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
+  const translateTextError = useTextErrorTranslator(MAX_LINE_LENGTH);
+  const cityLabel = format?.cityLabel ?? 'city';
+  const postalCodeLabel = format?.postalCodeLabel ?? 'postal';
+  // An announced error is heard without its label, so it names the field.
+  const requiredMessages: Partial<Record<LayoutField, string>> = {
+    line1: t('address.required.line1'),
+    city: t(`address.required.city.${cityLabel}`),
+    postalCode: t(`address.required.postalCode.${postalCodeLabel}`),
+  };
+  const translateError = (code: string) =>
+    (code === 'required' && requiredMessages[name]) || translateTextError(code);
   const textProps = {
     control,
     name,
@@ -51,13 +61,19 @@ export function AddressLayoutField({
       return (
         <FormTextField
           {...textProps}
-          label={t(`address.city.${format?.cityLabel ?? 'city'}`)}
+          label={t(`address.city.${cityLabel}`)}
           autoComplete={Platform.select({ android: 'postal-address-locality' })}
           textContentType="addressCity"
         />
       );
     case 'postalCode':
-      return <PostalCodeField {...textProps} format={format} />;
+      return (
+        <PostalCodeField
+          {...textProps}
+          label={t(`address.postalCode.${postalCodeLabel}`)}
+          format={format}
+        />
+      );
     case 'region': {
       const regionProps = {
         label: t(`address.region.${format?.regionLabel ?? 'region'}`),

@@ -38,6 +38,20 @@ it('asks for a country when the region of the phone is unknown', async () => {
   expect(screen.getByRole('alert', { name: 'Choose a country' })).toBeVisible();
 });
 
+it('names each empty field in its error', async () => {
+  await renderForm(api, blankDraft, {
+    locale: { languageCode: 'en', regionCode: 'US' },
+  });
+  await userEvent.press(getButton('Next'));
+  for (const name of [
+    'Enter the number and street',
+    'Enter the city',
+    'Enter the ZIP code',
+  ]) {
+    expect(await screen.findByRole('alert', { name })).toBeVisible();
+  }
+});
+
 it('finds the United Kingdom by "uk"', async () => {
   await renderForm(api, blankDraft);
   await userEvent.press(getButton(/^Country/));

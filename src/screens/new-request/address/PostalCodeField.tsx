@@ -6,9 +6,8 @@ import type { AddressValues } from '../../../redux/draft/draft';
 import type { AddressFormat } from '../../../types/api';
 import { isUnusualPostalCode, NO_POSTAL_CODE } from '../../../utils/address';
 
-interface PostalCodeFieldProps extends Omit<
-  ComponentProps<typeof FormTextField<AddressValues, AddressValues>>,
-  'label'
+interface PostalCodeFieldProps extends ComponentProps<
+  typeof FormTextField<AddressValues, AddressValues>
 > {
   format: AddressFormat | undefined;
 }
@@ -40,7 +39,6 @@ export function PostalCodeField({
   return (
     <FormTextField
       {...fieldProps}
-      label={t(`address.postalCode.${format?.postalCodeLabel ?? 'postal'}`)}
       hint={getHint()}
       keyboardType={isNumeric ? 'numbers-and-punctuation' : 'default'}
       autoCapitalize="characters"

@@ -15,7 +15,12 @@ export function TabHeader({ title, subtitle, right }: TabHeaderProps) {
     <View style={styles.header}>
       <View style={styles.text}>
         {subtitle ? (
-          <Typography variant="caption" color="secondary" numberOfLines={1}>
+          <Typography
+            variant="caption"
+            color="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
             {subtitle}
           </Typography>
         ) : null}

@@ -17,6 +17,8 @@ interface InstitutionRowProps {
   institution: Pick<Institution, 'name' | 'category'>;
   /** Defaults to the category's name. */
   detail?: string;
+  /** Truncates `detail` to this many lines. */
+  detailLineLimit?: number;
   /** Moves below the text when both do not fit on one line. */
   badge?: ReactNode;
   /** Stays at the end of the row. */
@@ -26,6 +28,7 @@ interface InstitutionRowProps {
 export function InstitutionRow({
   institution: { name, category },
   detail,
+  detailLineLimit,
   badge,
   right,
 }: InstitutionRowProps) {
@@ -37,7 +40,11 @@ export function InstitutionRow({
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Typography variant="medium">{name}</Typography>
-          <Typography variant="caption" color="secondary">
+          <Typography
+            variant="caption"
+            color="secondary"
+            numberOfLines={detailLineLimit}
+          >
             {detail ?? t(`category.${category}`)}
           </Typography>
         </View>

@@ -52,6 +52,7 @@ export function InstitutionsScreen({
         <InstitutionRow
           institution={institution}
           detail={active ? email : undefined}
+          detailLineLimit={1}
           badge={!active && <DeactivatedBadge />}
           right={<ChevronRight size={18} color={colors.secondaryText} />}
         />

@@ -26,7 +26,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { width, height, fontScale } = useWindowDimensions();
   const illustrationWidth = Math.min(
     width - 2 * spacing.gutter,
-    Math.max(height - RESERVED_HEIGHT, MIN_ILLUSTRATION_HEIGHT) *
+    Math.max(height - RESERVED_HEIGHT * fontScale, MIN_ILLUSTRATION_HEIGHT) *
       ILLUSTRATION_ASPECT_RATIO,
   );
   // A returning user's main action is to sign in.

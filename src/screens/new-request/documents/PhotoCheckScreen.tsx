@@ -67,7 +67,10 @@ export function PhotoCheckScreen({
             alt={photo.name}
             source={{ uri: photo.uri }}
             resizeMode="contain"
-            style={[styles.photo, { backgroundColor: colors.surface }]}
+            style={[
+              styles.photo,
+              { backgroundColor: colors.input, borderColor: colors.border },
+            ]}
           />
           <LinkButton
             icon={Maximize}
@@ -84,6 +87,11 @@ export function PhotoCheckScreen({
 }
 
 const styles = StyleSheet.create({
-  photo: { flexGrow: 1, minHeight: 200, borderRadius: radii.card },
+  photo: {
+    flexGrow: 1,
+    minHeight: 200,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
   link: { alignSelf: 'center' },
 });

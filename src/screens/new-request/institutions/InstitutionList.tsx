@@ -157,6 +157,7 @@ export function InstitutionList({
           tone="neutral"
           title={t('institutions.noMatch.title')}
           message={t('institutions.noMatch.message')}
+          style={styles.noMatch}
         />
       }
     />
@@ -166,5 +167,6 @@ export function InstitutionList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   header: { gap: spacing.md, paddingTop: spacing.sm },
+  noMatch: { paddingTop: 2 * spacing.xxl },
   section: { minHeight: 40 },
 });

@@ -5,18 +5,28 @@ import { projectDirectory } from '../../dev/server-process';
 
 const outputDirectory = path.join(projectDirectory, 'build/screenshots');
 
+const minimumTargetSize = 44;
+
+interface CaptureOptions {
+  fullPage?: boolean;
+  /** Runs after each change of colour scheme, for content that reads the scheme only once. */
+  prepareScene?: () => Promise<void>;
+}
+
 /**
  * Saves the page as `<name>-light.png` and `<name>-dark.png`, and fails the test
- * on a serious or critical axe-core finding in either. Wait for the content first.
+ * on a serious or critical axe-core finding in either, or on a touch target under
+ * 44 points. Wait for the content first.
  */
 export async function captureScene(
   page: Page,
   name: string,
-  { fullPage = false } = {},
+  { fullPage = false, prepareScene }: CaptureOptions = {},
 ) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitForPaint(page);
+    await prepareScene?.();
     await page.screenshot({
       path: path.join(outputDirectory, `${name}-${colorScheme}.png`),
       animations: 'disabled',
@@ -29,6 +39,32 @@ export async function captureScene(
       )
       .toEqual([]);
   }
+  expect
+    .soft(await listSmallTargets(page), `small touch targets in ${name}`)
+    .toEqual([]);
+}
+
+/** Measures the app's controls, which all have an explicit role. */
+function listSmallTargets(page: Page): Promise<string[]> {
+  const selector = ['button', 'link', 'tab', 'checkbox', 'radio']
+    .map(role => `[role="${role}"]`)
+    .join();
+  return page
+    .locator(selector)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], minimumSize) =>
+        controls
+          .filter(
+            ({ offsetWidth, offsetHeight }) =>
+              Math.min(offsetWidth, offsetHeight) < minimumSize,
+          )
+          .map(
+            ({ ariaLabel, offsetWidth, offsetHeight }) =>
+              `${ariaLabel}: ${offsetWidth} × ${offsetHeight}`,
+          ),
+      minimumTargetSize,
+    );
 }
 
 function waitForPaint(page: Page) {

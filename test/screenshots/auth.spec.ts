@@ -12,12 +12,17 @@ test('welcome and the sign-in page', async ({ openApp }) => {
   await account.expectHeading('The page didn’t load');
   await captureScene(page, 'auth-page-failed');
 
-  await account.getButton('Try again').click();
-  await expect(
-    account.app.signInPage.getByLabel('Email address'),
-  ).toBeVisible();
-  await expect(page.getByLabel('Loading')).toBeHidden();
-  await captureScene(page, 'auth-sign-in');
+  await captureScene(page, 'auth-sign-in', {
+    // The page keeps the theme that it was opened with.
+    async prepareScene() {
+      await account.getButton('Close').click();
+      await account.getButton('Sign in').click();
+      await expect(
+        account.app.signInPage.getByLabel('Email address'),
+      ).toBeVisible();
+      await expect(page.getByLabel('Loading')).toBeHidden();
+    },
+  });
 });
 
 test('the sign-in page while it loads', async ({ openApp }) => {

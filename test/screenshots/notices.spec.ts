@@ -96,6 +96,17 @@ test('decision emails', async ({ api, server, openPage }) => {
   );
 });
 
+test('decision email in Spanish', async ({ api, server, openPage }) => {
+  const requester = await api.createUser();
+  await api.sendRequest(requester, 'PATCH', '/me', { locale: 'es' });
+  await api.approveRequest(await api.submitRequest(requester));
+  await captureEmail(
+    await openPage(),
+    await server.waitForEmail(requester.user.email),
+    'email-approved-spanish',
+  );
+});
+
 test('digest email', async ({ api, server, openPage }) => {
   const admin = await api.createAdmin();
   await server.runInPast(2, async () =>

@@ -105,12 +105,13 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  inset: {
+  banner: {
     minHeight: sizes.touchTarget,
-    padding: spacing.md,
-    borderRadius: radii.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
   },
+  inset: { padding: spacing.md, borderRadius: radii.input },
   fullWidth: { paddingVertical: 10, paddingHorizontal: spacing.gutter },
   topAligned: { alignItems: 'flex-start' },
   text: { flex: 1 },

@@ -74,10 +74,10 @@ export function DocumentsStep() {
       footer={
         <>
           {isValidated && documents.length === 0 && (
-            <FieldMessage message={t('problems.documentRequired')} />
+            <FieldMessage message={t('validation.documentRequired')} />
           )}
           {isValidated && hasFailedUpload && (
-            <FieldMessage message={t('problems.uploadIncomplete')} />
+            <FieldMessage message={t('validation.uploadIncomplete')} />
           )}
           <Button
             label={nextLabel}

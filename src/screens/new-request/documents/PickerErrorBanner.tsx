@@ -9,7 +9,7 @@ import type { PickerError } from './useDocumentPicker';
 export function PickerErrorBanner({ error }: { error: PickerError }) {
   const { t } = useTranslation(['newRequest', 'common']);
   const { permissions } = useServices();
-  const message = t(`documents.pickerProblems.${error}`);
+  const message = t(`documents.pickerErrors.${error}`);
 
   if (error === 'failed') {
     return <Banner icon={CircleAlert} tone="danger" message={message} />;

@@ -36,7 +36,7 @@ export function InstitutionOption({
   );
   const isDisabled = isLimitReached && !isSelected;
   const notifiedDetail = isAlreadyNotified
-    ? t('institutions.alreadyTold')
+    ? t('institutions.alreadyNotified')
     : undefined;
   const detail = isAvailable ? notifiedDetail : t('institutions.unavailable');
 

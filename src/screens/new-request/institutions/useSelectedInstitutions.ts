@@ -36,17 +36,17 @@ export function useSelectedInstitutions() {
 
   function getValidationError() {
     if (selected.length === 0) {
-      return t('problems.institutionRequired');
+      return t('validation.institutionRequired');
     }
     if (unavailable.length > 0) {
-      return t('problems.institutionUnavailable', {
+      return t('validation.institutionUnavailable', {
         count: unavailable.length,
         names: joinNames(unavailable),
       });
     }
     if (withInvalidReference.length > 0) {
       const names = joinNames(withInvalidReference);
-      return t('problems.referenceInvalid', { names });
+      return t('validation.referenceInvalid', { names });
     }
     return undefined;
   }

@@ -42,7 +42,7 @@ export function ReviewStep() {
   const { selected, validationError: institutionError } =
     useSelectedInstitutions();
   const documentError =
-    documents.length === 0 ? t('problems.documentRequired') : undefined;
+    documents.length === 0 ? t('validation.documentRequired') : undefined;
   const { submitRequest, isSubmitting, failureText } = useSubmission(
     Boolean(addressError ?? institutionError ?? documentError),
   );

@@ -22,7 +22,7 @@ export function useAddressError(): string | undefined {
       name => addressFormats && !schema.safeParse(draft[name]).success,
     );
     if (invalidName) {
-      return t(`problems.${invalidName}`);
+      return t(`validation.${invalidName}`);
     }
     return isSameAddress(draft.currentAddress, draft.newAddress)
       ? getFieldErrorText('same_address')

@@ -64,7 +64,7 @@ export function useSubmission(hasValidationError: boolean) {
       return isOnline ? undefined : t('review.offline');
     }
     if (cause.code === 'upload_incomplete') {
-      return t('problems.uploadIncomplete');
+      return t('validation.uploadIncomplete');
     }
     const fieldCode = Object.values(cause.fieldErrors ?? {}).find(code =>
       SELF_EXPLANATORY_CODES.includes(code),

@@ -39,7 +39,11 @@ export function AddressRoute({
   const destinationDetails = [
     destinationParts.join(', '),
     effectiveDate &&
-      t('route.effectiveDate', { date: formatDate(effectiveDate) }),
+      // Non-breaking spaces keep the phrase on one line.
+      t('route.effectiveDate', { date: formatDate(effectiveDate) }).replace(
+        / /g,
+        '\u00A0',
+      ),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { Profiler, type ProfilerOnRenderCallback } from 'react';
 import { View } from 'react-native';
 import type { RootStackParamList } from '../src/navigation/types';
 import {
@@ -99,6 +100,7 @@ interface FormOptions extends FakeServicesOptions {
   lastApprovedRequest?: Request;
   /** Newest first. */
   requests?: Request[];
+  onRender?: ProfilerOnRenderCallback;
 }
 
 /** Renders the form at the step of `draft`, and waits until its lists have loaded. */
@@ -109,6 +111,7 @@ export async function renderForm(
     institutions = [harbourBank],
     lastApprovedRequest,
     requests = [],
+    onRender = () => {},
     ...options
   }: FormOptions = {},
 ) {
@@ -125,14 +128,16 @@ export async function renderForm(
   );
 
   await renderAsync(
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen
-        name="NewRequest"
-        component={NewRequestNavigator}
-        initialParams={{ state: { routes } }}
-      />
-      <Stack.Screen name="RequestDetail" component={RequestDetailStub} />
-    </Stack.Navigator>,
+    <Profiler id="form" onRender={onRender}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen
+          name="NewRequest"
+          component={NewRequestNavigator}
+          initialParams={{ state: { routes } }}
+        />
+        <Stack.Screen name="RequestDetail" component={RequestDetailStub} />
+      </Stack.Navigator>
+    </Profiler>,
     { wrapper: context.wrapper },
   );
   await waitForQueries(context.store);

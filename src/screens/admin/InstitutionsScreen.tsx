@@ -3,13 +3,13 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
   Screen,
-  SearchField,
   TabHeader,
   Touchable,
 } from '../../components';
@@ -21,8 +21,8 @@ import { spacing, useTheme } from '../../themes';
 import type { AdminInstitution } from '../../types/api';
 import { ButtonRow } from './ButtonRow';
 import { DeactivatedBadge } from './DeactivatedBadge';
+import { DebouncedSearchField } from './DebouncedSearchField';
 import { PagedList } from './PagedList';
-import { useSearchQuery } from './useSearchQuery';
 
 export function InstitutionsScreen({
   navigation,
@@ -30,7 +30,7 @@ export function InstitutionsScreen({
   const { t } = useTranslation(['admin', 'request']);
   const { colors } = useTheme();
   const paddingBottom = useTabBarInset();
-  const { query, searchFieldProps } = useSearchQuery();
+  const [query, setQuery] = useState<string>();
   const institutions = useListAdminInstitutionsInfiniteQuery({ query });
 
   function renderInstitution(institution: AdminInstitution) {
@@ -69,9 +69,9 @@ export function InstitutionsScreen({
             title={t('institutions.title')}
             subtitle={t('institutions.subtitle')}
           />
-          <SearchField
+          <DebouncedSearchField
             label={t('institutions.search')}
-            {...searchFieldProps}
+            onQueryChange={setQuery}
             style={styles.search}
           />
         </>

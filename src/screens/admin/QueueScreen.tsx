@@ -2,24 +2,23 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  ProfileButton,
-  Screen,
-  SearchField,
-  TabHeader,
-} from '../../components';
+import { ProfileButton, Screen, TabHeader } from '../../components';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useFormatters } from '../../i18n';
 import type { TabScreenProps } from '../../navigation/types';
 import { useGetQueueCountsQuery } from '../../redux/api';
 import { spacing } from '../../themes';
+import {
+  DebouncedSearchField,
+  type DebouncedSearchFieldRef,
+} from './DebouncedSearchField';
 import { queueStatuses, type QueueStatus } from './queue/queue-tabs';
 import { QueueList } from './queue/QueueList';
 import { QueueTabBar } from './queue/QueueTabBar';
 import { useCurrentTime } from './useCurrentTime';
-import { useSearchQuery } from './useSearchQuery';
 
 const Tab = createBottomTabNavigator<Record<QueueStatus, undefined>>();
 
@@ -29,7 +28,8 @@ export function QueueScreen({ navigation }: TabScreenProps<'Queue'>) {
   const { formatLongDuration } = useFormatters();
   const currentTime = useCurrentTime();
   const { data: counts } = useGetQueueCountsQuery();
-  const { query, clearSearch, searchFieldProps } = useSearchQuery();
+  const [query, setQuery] = useState<string>();
+  const searchFieldRef = useRef<DebouncedSearchFieldRef>(null);
 
   const subtitle = counts?.oldestPendingAt
     ? t('queue.oldest', {
@@ -49,13 +49,14 @@ export function QueueScreen({ navigation }: TabScreenProps<'Queue'>) {
           counts={counts}
           selectedStatus={query ? undefined : state.routeNames[state.index]}
           onSelect={status => {
-            clearSearch();
+            searchFieldRef.current?.clearText();
             tabNavigation.navigate(status);
           }}
         />
-        <SearchField
+        <DebouncedSearchField
+          ref={searchFieldRef}
           label={t('queue.search')}
-          {...searchFieldProps}
+          onQueryChange={setQuery}
           style={styles.search}
         />
       </View>

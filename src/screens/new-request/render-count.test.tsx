@@ -39,3 +39,14 @@ it.each<[DraftStep, string, string[]]>([
     expect(listRenderedTexts()).toEqual(expectedTexts);
   },
 );
+
+it('a search keystroke that keeps the results re-renders only their heading', async () => {
+  await renderForm(api, buildDraft({ step: 'ChooseInstitutions' }));
+  const searchField = screen.getByLabelText('Search institutions');
+  await act(async () => fireEvent.changeText(searchField, 'har'));
+  typographySpy.mockClear();
+
+  await act(async () => fireEvent.changeText(searchField, 'harb'));
+
+  expect(listRenderedTexts()).toEqual(['Results']);
+});

@@ -1,33 +1,20 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  Chip,
-  EmptyState,
-  SearchField,
-  SectionTitle,
-} from '../../../components';
+import { StyleSheet } from 'react-native';
+import { EmptyState, SectionTitle } from '../../../components';
 import { institutionsSelected } from '../../../redux/draft/draft-slice';
 import { useAppDispatch } from '../../../redux/hooks';
 import { spacing, useReducedMotion } from '../../../themes';
 import type { Institution } from '../../../types/api';
 import { createSearchIndex, searchIndex } from '../../../utils/search';
-import { ChipRow } from '../ChipRow';
-import { StepHeading } from '../StepHeading';
 import {
   createListRows,
-  INSTITUTION_FILTERS,
   type InstitutionFilter,
   type ListRow,
 } from './institution-rows';
+import { InstitutionListHeader } from './InstitutionListHeader';
 import { InstitutionOption } from './InstitutionOption';
 import { useEarlierInstitutions } from './useEarlierInstitutions';
 
@@ -55,8 +42,6 @@ export function InstitutionList({
   const animated = !useReducedMotion();
   const [filter, setFilter] = useState<InstitutionFilter>('all');
   const [query, setQuery] = useState('');
-  // The field shows each keystroke before the list follows it.
-  const deferredQuery = useDeferredValue(query);
 
   const index = useMemo(
     () => createSearchIndex(institutions, ({ name }) => name),
@@ -65,14 +50,14 @@ export function InstitutionList({
   const rows = useMemo(
     () =>
       createListRows({
-        matches: searchIndex(index, deferredQuery),
-        isSearching: deferredQuery.trim() !== '',
+        matches: searchIndex(index, query),
+        isSearching: query.trim() !== '',
         filter,
         selected,
         unavailable,
         suggestedIds,
       }),
-    [deferredQuery, filter, index, suggestedIds, selected, unavailable],
+    [query, filter, index, suggestedIds, selected, unavailable],
   );
 
   // At the top of the list, the row whose field has the focus stays clear of the keyboard.
@@ -132,24 +117,11 @@ export function InstitutionList({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <StepHeading />
-          <SearchField
-            label={t('institutions.search')}
-            value={query}
-            onChangeText={setQuery}
-          />
-          <ChipRow label={t('institutions.filterLabel')}>
-            {INSTITUTION_FILTERS.map(item => (
-              <Chip
-                key={item}
-                label={t(`institutions.filters.${item}`)}
-                selected={item === filter}
-                onPress={() => setFilter(item)}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <InstitutionListHeader
+          filter={filter}
+          onFilterChange={setFilter}
+          onQueryChange={setQuery}
+        />
       }
       ListEmptyComponent={
         <EmptyState
@@ -166,7 +138,6 @@ export function InstitutionList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  header: { gap: spacing.md, paddingTop: spacing.sm },
   noMatch: { paddingTop: 2 * spacing.xxl },
   section: { minHeight: 40 },
 });

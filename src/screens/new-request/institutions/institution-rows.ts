@@ -37,6 +37,18 @@ export function listUnavailable(
   return selected.filter(({ id }) => !activeIds.has(id));
 }
 
+// The list re-renders a row whose object has changed, so each search reuses the rows of the last.
+const rowsByInstitution = new WeakMap<Institution, ListRow>();
+
+function getInstitutionRow(section: Section, institution: Institution) {
+  let row = rowsByInstitution.get(institution);
+  if (row?.section !== section) {
+    row = { kind: 'institution', section, institution };
+    rowsByInstitution.set(institution, row);
+  }
+  return row;
+}
+
 function createSection(
   section: Section,
   institutions: Institution[],
@@ -44,8 +56,8 @@ function createSection(
   if (institutions.length === 0) {
     return [];
   }
-  const rows = institutions.map(
-    institution => ({ kind: 'institution', section, institution }) as const,
+  const rows = institutions.map(institution =>
+    getInstitutionRow(section, institution),
   );
   return [{ kind: 'section', section, institutions }, ...rows];
 }

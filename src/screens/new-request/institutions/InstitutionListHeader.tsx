@@ -1,0 +1,71 @@
+import { memo, startTransition, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, SearchField } from '../../../components';
+import { spacing } from '../../../themes';
+import { ChipRow } from '../ChipRow';
+import { StepHeading } from '../StepHeading';
+import {
+  INSTITUTION_FILTERS,
+  type InstitutionFilter,
+} from './institution-rows';
+
+interface QueryFieldProps {
+  onQueryChange: (query: string) => void;
+}
+
+interface InstitutionListHeaderProps extends QueryFieldProps {
+  filter: InstitutionFilter;
+  onFilterChange: (filter: InstitutionFilter) => void;
+}
+
+/** Shows each keystroke at once. The list follows in a transition, which the next keystroke interrupts. */
+function QueryField({ onQueryChange }: QueryFieldProps) {
+  const { t } = useTranslation('newRequest');
+  const [text, setText] = useState('');
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    startTransition(() => onQueryChange(nextText));
+  }
+
+  return (
+    <SearchField
+      label={t('institutions.search')}
+      value={text}
+      onChangeText={changeText}
+    />
+  );
+}
+
+/** Memoized, because the list re-renders for each query. */
+export const InstitutionListHeader = memo(
+  function InstitutionListHeaderContent({
+    filter,
+    onFilterChange,
+    onQueryChange,
+  }: InstitutionListHeaderProps) {
+    const { t } = useTranslation('newRequest');
+
+    return (
+      <View style={styles.header}>
+        <StepHeading />
+        <QueryField onQueryChange={onQueryChange} />
+        <ChipRow label={t('institutions.filterLabel')}>
+          {INSTITUTION_FILTERS.map(item => (
+            <Chip
+              key={item}
+              label={t(`institutions.filters.${item}`)}
+              selected={item === filter}
+              onPress={() => onFilterChange(item)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.sm },
+});

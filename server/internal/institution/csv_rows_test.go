@@ -62,6 +62,7 @@ func TestSpreadsheetExportsGiveTheSameRowsAsACleanFile(t *testing.T) {
 		"tabs":               strings.ReplaceAll(semicolonFile, ";", "\t"),
 		"separator hint":     "sep=;\n" + semicolonFile,
 		"title rows":         "Our \"partners\", 2027\n,,\n" + cleanFile,
+		"title of columns":   "Name, category, email;;\n" + semicolonFile,
 		"empty rows":         "\n" + headerLine + "\n , ,\n" + cleanRows + ",,\n\n",
 		"repeated header":    cleanFile + headerLine,
 		"no-break spaces":    strings.ReplaceAll(cleanFile, " ", "\u00a0"),

@@ -81,27 +81,41 @@ func (r *recordReader) readRecord() (rowNumber int, cells []string, err error) {
 	return rowNumber, cells, nil
 }
 
-// findHeader returns the first record that names every column under one of the delimiters, and a reader of the
-// records after it. Whatever precedes the header, such as a title, is ignored.
+// findHeader returns the record that names every column, and a reader of the records after it. Whatever precedes
+// the header is ignored. If several delimiters give a header, the later one wins: the earlier one is a title.
 func findHeader(content string) (header, *recordReader, error) {
-	closest := header{}
+	var best header
+	var bestReader *recordReader
+	var bestRowNumber int
 	for _, delimiter := range delimiters {
 		reader := newRecordReader(content, delimiter)
-		for range maxHeaderRecord {
-			_, cells, err := reader.readRecord()
-			if errors.Is(err, io.EOF) {
-				break
-			}
-			candidate := parseHeader(cells)
-			if err == nil && len(candidate.listMissingColumns()) == 0 {
-				return candidate, reader, candidate.checkAmbiguity()
-			}
-			if len(candidate.indexesByColumn) > len(closest.indexesByColumn) {
-				closest = candidate
-			}
+		candidate, rowNumber := readClosestHeader(reader)
+		columnCount, bestColumnCount := len(candidate.indexesByColumn), len(best.indexesByColumn)
+		if columnCount > bestColumnCount || (columnCount == bestColumnCount && rowNumber > bestRowNumber) {
+			best, bestReader, bestRowNumber = candidate, reader, rowNumber
 		}
 	}
-	return header{}, nil, apperror.New(apperror.ImportColumnsMissing,
-		"no header row has the columns name, category and email; missing: %s",
-		strings.Join(closest.listMissingColumns(), ", "))
+	if missingColumns := best.listMissingColumns(); len(missingColumns) > 0 {
+		return header{}, nil, apperror.New(apperror.ImportColumnsMissing,
+			"no header row has the columns name, category and email; missing: %s", strings.Join(missingColumns, ", "))
+	}
+	return best, bestReader, best.checkAmbiguity()
+}
+
+// readClosestHeader stops after the first record that names every column. Without one, it returns the record
+// that names the most.
+func readClosestHeader(reader *recordReader) (closest header, closestRowNumber int) {
+	for range maxHeaderRecord {
+		rowNumber, cells, err := reader.readRecord()
+		if errors.Is(err, io.EOF) {
+			break
+		}
+		if candidate := parseHeader(cells); err == nil && len(candidate.indexesByColumn) > len(closest.indexesByColumn) {
+			closest, closestRowNumber = candidate, rowNumber
+		}
+		if len(closest.listMissingColumns()) == 0 {
+			break
+		}
+	}
+	return closest, closestRowNumber
 }

@@ -7,6 +7,9 @@ import type { RowError } from '../../../types/api';
 import { institutionCategories } from '../institutions/institution-schema';
 import { ImportFormat } from './ImportFormat';
 
+/** The server lists no more row errors than this. */
+const MAX_ROW_ERRORS = 100;
+
 export function ImportRefusal({ error }: { error: unknown }) {
   const { t } = useTranslation('admin');
   const { getErrorText, getFieldErrorText } = useErrorText();
@@ -43,6 +46,11 @@ export function ImportRefusal({ error }: { error: unknown }) {
       <Banner icon={CircleAlert} tone="danger" message={getErrorText(error)} />
       {isFileRefused && (
         <Typography color="secondary">{t('import.correctFile')}</Typography>
+      )}
+      {rowErrors.length >= MAX_ROW_ERRORS && (
+        <Typography color="secondary">
+          {t('import.rowErrors.truncated', { limit: MAX_ROW_ERRORS })}
+        </Typography>
       )}
       {isFileRefused && rowErrors.length === 0 && <ImportFormat />}
       {rowErrors.map((rowError, index) => (

@@ -5,7 +5,7 @@ import { useAddressText } from '../../../hooks/useAddressText';
 import { useFormatters } from '../../../i18n';
 import { fonts, spacing, useTheme } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
-import { markChangedLines } from './request-changes';
+import { markChangedLines, markRemovedLines } from './request-changes';
 
 const MIN_COLUMN_WIDTH = 150;
 
@@ -16,11 +16,10 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
   const { fontScale } = useWindowDimensions();
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
-  const currentLines = listAddressLines(request.currentAddress);
-  const newLines = markChangedLines(
-    currentLines,
-    listAddressLines(request.newAddress),
-  );
+  const currentTexts = listAddressLines(request.currentAddress);
+  const newTexts = listAddressLines(request.newAddress);
+  const currentLines = markRemovedLines(currentTexts, newTexts);
+  const newLines = markChangedLines(currentTexts, newTexts);
   const newCaption = t('review.newAddress', {
     date: formatDate(request.effectiveDate),
   });
@@ -32,12 +31,27 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
   return (
     <View style={styles.columns}>
       <Card style={columnStyle}>
-        <View accessible>
+        <View
+          accessible
+          role="group"
+          aria-label={[
+            t('review.currentAddress'),
+            ...currentLines.map(({ text, isRemoved }) =>
+              isRemoved ? t('review.removedLine', { text }) : text,
+            ),
+          ].join('. ')}
+        >
           <Typography variant="caption" color="secondary">
             {t('review.currentAddress')}
           </Typography>
-          {currentLines.map((text, index) => (
-            <Typography key={index}>{text}</Typography>
+          {currentLines.map(({ text, isRemoved }, index) => (
+            <Typography
+              key={index}
+              color={isRemoved ? 'danger' : 'primary'}
+              style={isRemoved && styles.removedLine}
+            >
+              {text}
+            </Typography>
           ))}
         </View>
       </Card>
@@ -78,6 +92,7 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   column: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
+  removedLine: { textDecorationLine: 'line-through' },
   changedLine: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

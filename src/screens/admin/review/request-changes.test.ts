@@ -1,6 +1,10 @@
 import { buildRequest, newAddress } from '../../../../test/factories';
 import type { RequestVersion } from '../../../types/api';
-import { listVersionChanges, markChangedLines } from './request-changes';
+import {
+  listVersionChanges,
+  markChangedLines,
+  markRemovedLines,
+} from './request-changes';
 
 test('marks only the lines that differ by more than case', () => {
   expect(
@@ -8,6 +12,19 @@ test('marks only the lines that differ by more than case', () => {
   ).toEqual([
     { text: '48 Alder Grove', isChanged: true },
     { text: 'LEEDS', isChanged: false },
+  ]);
+});
+
+test('marks a dropped line when nothing else differs', () => {
+  expect(markRemovedLines(['Flat 2', 'Leeds'], ['Leeds'])).toEqual([
+    { text: 'Flat 2', isRemoved: true },
+    { text: 'Leeds', isRemoved: false },
+  ]);
+});
+
+test('marks no dropped line when the new address has a changed one', () => {
+  expect(markRemovedLines(['Leeds'], ['Bristol'])).toEqual([
+    { text: 'Leeds', isRemoved: false },
   ]);
 });
 

@@ -11,6 +11,17 @@ export function markChangedLines(currentLines: string[], newLines: string[]) {
   }));
 }
 
+/** Marks the lines that the new address drops, but only when it has no changed line of its own to mark. */
+export function markRemovedLines(currentLines: string[], newLines: string[]) {
+  const hasChangedLine = markChangedLines(currentLines, newLines).some(
+    line => line.isChanged,
+  );
+  return markChangedLines(newLines, currentLines).map(line => ({
+    text: line.text,
+    isRemoved: line.isChanged && !hasChangedLine,
+  }));
+}
+
 export type VersionChange =
   | { kind: 'name' | 'effectiveDate'; previousValue: string }
   | { kind: 'currentAddress' | 'newAddress'; previousAddress: Address }

@@ -80,7 +80,7 @@ export function InstitutionsScreen({
       <PagedList
         key={query}
         query={institutions}
-
+        hasPlainRows
         paddingBottom={paddingBottom}
         renderItem={renderInstitution}
         header={

@@ -4,17 +4,19 @@ import { radii, spacing } from '../../themes';
 
 const ROW_COUNT = 6;
 
-export function ListSkeleton() {
+export function ListSkeleton({ hasPlainRows }: { hasPlainRows: boolean }) {
+  const Row = hasPlainRows ? View : Card;
+
   return (
     <SkeletonGroup style={styles.rows}>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
-        <Card key={index} style={styles.card}>
+        <Row key={index} style={styles.row}>
           <Skeleton width={42} height={42} radius={radii.full} />
           <View style={styles.lines}>
             <Skeleton width="45%" height={15} />
             <Skeleton width="75%" height={12} />
           </View>
-        </Card>
+        </Row>
       ))}
     </SkeletonGroup>
   );
@@ -22,6 +24,6 @@ export function ListSkeleton() {
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.md, paddingTop: spacing.xs },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -30,7 +30,8 @@ interface PagedListProps<Item> {
   emptyState: ReactElement;
   /** Scrolls with the list, and is also shown while the list is empty. */
   header?: ReactElement;
-
+  /** Set when the items are not cards, so that the skeleton matches them. */
+  hasPlainRows?: boolean;
   paddingBottom: number;
   /** Refetches whatever else a pull should refresh. */
   onRefresh?: () => void;
@@ -42,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
-
+  hasPlainRows = false,
   paddingBottom,
   onRefresh,
 }: PagedListProps<Item>) {
@@ -64,7 +65,7 @@ export function PagedList<Item extends { id: string }>({
 
   function renderPlaceholder() {
     if (!items && !error) {
-      return <ListSkeleton />;
+      return <ListSkeleton hasPlainRows={hasPlainRows} />;
     }
     return (
       <View style={styles.message}>

@@ -62,8 +62,9 @@ func ensureDatabase(ctx context.Context, databaseURL *url.URL) error {
 		databaseURL.Redacted(), reason)
 }
 
+// dropDatabase avoids WITH (FORCE), which fails for an ordinary role while autovacuum works in the database.
 func dropDatabase(ctx context.Context, databaseURL *url.URL) error {
-	return runMaintenanceStatement(ctx, databaseURL, "DROP DATABASE %s WITH (FORCE)")
+	return runMaintenanceStatement(ctx, databaseURL, "DROP DATABASE %s")
 }
 
 // runMaintenanceStatement puts the database's name into statementFormat, and runs it from the database "postgres".

@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"context"
 	"net/http"
 	"strings"
 	"testing"
@@ -39,8 +40,12 @@ func TestUnknownRouteGetsAJSONError(t *testing.T) {
 
 func TestServerErrorRevealsNoCause(t *testing.T) {
 	f := startFixture(t)
-	_, err := f.Database.Pool.Exec(t.Context(), "DROP VIEW queue_items")
+	_, err := f.Database.Pool.Exec(t.Context(), "ALTER VIEW queue_items RENAME TO renamed_queue_items")
 	testserver.RequireNoError(t, err)
+	t.Cleanup(func() {
+		_, err := f.Database.Pool.Exec(context.Background(), "ALTER VIEW renamed_queue_items RENAME TO queue_items")
+		testserver.RequireNoError(t, err)
+	})
 	refusal := f.admin.Get("/admin/requests?status=pending").ExpectError(http.StatusInternalServerError, apperror.Internal)
 	testserver.ExpectEqual(t, "message", refusal.Message, "internal server error")
 }

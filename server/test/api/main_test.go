@@ -9,7 +9,10 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestMain(m *testing.M) { testdatabase.RunTests(m) }
+// parallelTestCount keeps this package and test/faults together within PostgreSQL's default of 100 connections.
+const parallelTestCount = 6
+
+func TestMain(m *testing.M) { testdatabase.RunTests(m, parallelTestCount) }
 
 // fixture is a running server with one requester, one admin and two institutions.
 type fixture struct {

@@ -20,6 +20,7 @@ import (
 	"readdress.app/server/test/samplefile"
 	"readdress.app/server/test/serverprocess"
 	"readdress.app/server/test/smtpsink"
+	"readdress.app/server/test/testdatabase"
 	"readdress.app/server/test/testserver"
 )
 
@@ -51,7 +52,7 @@ func createDeployment(t *testing.T) *deployment {
 	_, err := os.ReadDir("../../cmd/readdress")
 	testserver.RequireNoError(t, err)
 	sink := testserver.StartSink(t)
-	d := &deployment{t: t, smtp: sink, environment: testserver.CreateEnvironment(t, sink)}
+	d := &deployment{t: t, smtp: sink, environment: testserver.CreateEnvironment(t, sink, testdatabase.Create(t))}
 	// An idle connection that never carried a request would delay a graceful shutdown.
 	d.transport = &http.Transport{DisableKeepAlives: true}
 

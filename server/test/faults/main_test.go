@@ -13,7 +13,7 @@ import (
 )
 
 // parallelTestCount does not follow the core count: these tests mostly wait, and each holds database connections.
-const parallelTestCount = "4"
+const parallelTestCount = 4
 
 var (
 	isLongMode = flag.Bool("long", false, "kill the server 100 times, and wait for timeouts and job rescue in real time")
@@ -29,10 +29,6 @@ func TestMain(m *testing.M) {
 }
 
 func runTests(m *testing.M) error {
-	// The command line is parsed later, so -parallel still overrides this value.
-	if err := flag.Set("test.parallel", parallelTestCount); err != nil {
-		return err
-	}
 	outputDirectory, err := os.MkdirTemp("", "readdress-faults-")
 	if err != nil {
 		return err
@@ -41,6 +37,6 @@ func runTests(m *testing.M) error {
 	if binary, err = serverprocess.Build(context.Background(), outputDirectory); err != nil {
 		return err
 	}
-	testdatabase.RunTests(m)
+	testdatabase.RunTests(m, parallelTestCount)
 	return nil
 }

@@ -5,9 +5,12 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"errors"
+	"flag"
 	"fmt"
 	"net/url"
 	"os"
+	"strconv"
 	"strings"
 	"sync"
 	"testing"
@@ -17,9 +20,28 @@ import (
 	"readdress.app/server/internal/postgres"
 )
 
-const defaultServerURL = "postgres://localhost:5432/readdress_dev"
+const (
+	defaultServerURL     = "postgres://localhost:5432/readdress_dev"
+	maxIdleDatabaseCount = 16
+)
+
+// deleteAllRowsStatement deletes from every table in one statement, so that foreign keys impose no order.
+// TRUNCATE is slower, because it creates a file for each table and index.
+const deleteAllRowsStatement = `
+	DO $$ BEGIN
+		EXECUTE (
+			SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM %I)', 'deleted_' || tablename, tablename), ', ')
+				|| ' SELECT'
+			FROM pg_tables
+			WHERE schemaname = current_schema()
+				AND tablename NOT IN ('schema_migrations', 'river_migration', 'request_counts'));
+		SET CONSTRAINTS ALL IMMEDIATE;
+		UPDATE request_counts SET pending = 0, in_review = 0, approved = 0, rejected = 0;
+	END $$`
 
 var (
+	// idleNames holds emptied databases. Reuse is cheaper than a copy, and than the checkpoint that a drop forces.
+	idleNames    = make(chan string, maxIdleDatabaseCount)
 	templateName = generateName()
 	// createTemplate migrates once per process. Copying the result is much faster than migrating again.
 	createTemplate = sync.OnceValue(func() error {
@@ -36,35 +58,65 @@ var (
 	})
 )
 
-// RunTests is the TestMain of a package that calls Create. It drops the template afterwards.
-func RunTests(m *testing.M) {
+// RunTests is the TestMain of a package that calls Acquire or Create. It drops the package's databases afterwards.
+// parallelTestCount replaces Go's default of one test per core, so that the connection count is the same on every
+// machine. The -parallel flag overrides it.
+func RunTests(m *testing.M, parallelTestCount int) {
+	if err := flag.Set("test.parallel", strconv.Itoa(parallelTestCount)); err != nil {
+		panic(err)
+	}
 	m.Run()
-	if err := Drop(templateName); err != nil {
-		fmt.Fprintln(os.Stderr, "drop template database:", err)
+	close(idleNames)
+	err := Drop(templateName)
+	for name := range idleNames {
+		err = errors.Join(err, Drop(name))
+	}
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "drop test databases:", err)
 	}
 }
 
-// Create returns the URL of a migrated database that is dropped when the test ends.
+// Acquire returns the URL of a migrated database without data, which only this test uses until it ends.
+// A later test reuses the database, so a test that changes the schema must restore it, or call Create.
+func Acquire(t testing.TB) string {
+	t.Helper()
+	var name string
+	select {
+	case name = <-idleNames:
+	default:
+		name = createFromTemplate(t, getTemplateName(t))
+	}
+	t.Cleanup(func() {
+		if err := releaseDatabase(name, !t.Failed()); err != nil {
+			t.Errorf("release test database: %v", err)
+		}
+	})
+	return GetURL(name)
+}
+
+// Create returns the URL of a new migrated database that is dropped when the test ends.
 func Create(t testing.TB) string {
 	t.Helper()
-	if err := createTemplate(); err != nil {
-		t.Fatalf("create template database: %v", err)
-	}
-	return createFromTemplate(t, templateName)
+	return createTemporaryDatabase(t, getTemplateName(t))
 }
 
 // CreateEmpty is Create without the migrations.
 func CreateEmpty(t testing.TB) string {
 	t.Helper()
-	return createFromTemplate(t, "template1")
+	return createTemporaryDatabase(t, "template1")
 }
 
-func createFromTemplate(t testing.TB, template string) string {
+func getTemplateName(t testing.TB) string {
 	t.Helper()
-	name := generateName()
-	if err := Execute(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+template); err != nil {
-		t.Fatalf("create test database: %v", err)
+	if err := createTemplate(); err != nil {
+		t.Fatalf("create template database: %v", err)
 	}
+	return templateName
+}
+
+func createTemporaryDatabase(t testing.TB, template string) string {
+	t.Helper()
+	name := createFromTemplate(t, template)
 	t.Cleanup(func() {
 		if err := Drop(name); err != nil {
 			t.Errorf("drop test database: %v", err)
@@ -73,9 +125,41 @@ func createFromTemplate(t testing.TB, template string) string {
 	return GetURL(name)
 }
 
+func createFromTemplate(t testing.TB, template string) string {
+	t.Helper()
+	name := generateName()
+	if err := Execute(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+template); err != nil {
+		t.Fatalf("create test database: %v", err)
+	}
+	return name
+}
+
+// releaseDatabase empties the database for a later test if isReusable is set, and otherwise drops it.
+func releaseDatabase(name string, isReusable bool) error {
+	if !isReusable {
+		return Drop(name)
+	}
+	if err := executeInDatabase(context.Background(), name, formatDisconnectStatement(name), deleteAllRowsStatement); err != nil {
+		return errors.Join(err, Drop(name))
+	}
+	select {
+	case idleNames <- name:
+		return nil
+	default:
+		return Drop(name)
+	}
+}
+
 // Drop drops the database name, if it exists.
+// It avoids WITH (FORCE), which fails for an ordinary role while autovacuum works in the database.
 func Drop(name string) error {
-	return Execute(context.Background(), "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
+	return Execute(context.Background(), formatDisconnectStatement(name), "DROP DATABASE IF EXISTS "+name)
+}
+
+// formatDisconnectStatement returns SQL that ends this role's other connections to the database name.
+func formatDisconnectStatement(name string) string {
+	return `SELECT pg_terminate_backend(pid, timeout => 60000) FROM pg_stat_activity
+		WHERE datname = '` + name + `' AND usename = current_user AND pid <> pg_backend_pid()`
 }
 
 func generateName() string { return "readdress_test_" + strings.ToLower(rand.Text()) }
@@ -90,13 +174,21 @@ func GetURL(name string) string {
 	return serverURL.String()
 }
 
-// Execute runs statement outside any of the databases that this package creates.
-func Execute(ctx context.Context, statement string) error {
-	connection, err := pgx.Connect(ctx, GetURL("postgres"))
+// Execute runs the statements in order, outside any of the databases that this package creates.
+func Execute(ctx context.Context, statements ...string) error {
+	return executeInDatabase(ctx, "postgres", statements...)
+}
+
+func executeInDatabase(ctx context.Context, name string, statements ...string) error {
+	connection, err := pgx.Connect(ctx, GetURL(name))
 	if err != nil {
 		return fmt.Errorf("PostgreSQL is unreachable; set DATABASE_URL: %w", err)
 	}
 	defer connection.Close(ctx)
-	_, err = connection.Exec(ctx, statement)
-	return err
+	for _, statement := range statements {
+		if _, err := connection.Exec(ctx, statement); err != nil {
+			return err
+		}
+	}
+	return nil
 }

@@ -58,11 +58,11 @@ func WithDependencies(customize func(*app.Dependencies)) Option {
 	return func(o *options) { o.customizers = append(o.customizers, customize) }
 }
 
-// CreateEnvironment returns a valid configuration for a new database and storage directory.
-func CreateEnvironment(t testing.TB, sink *smtpsink.Sink) map[string]string {
+// CreateEnvironment returns a valid configuration for databaseURL and a new storage directory.
+func CreateEnvironment(t testing.TB, sink *smtpsink.Sink, databaseURL string) map[string]string {
 	t.Helper()
 	return map[string]string{
-		"DATABASE_URL":      testdatabase.Create(t),
+		"DATABASE_URL":      databaseURL,
 		"PUBLIC_URL":        "http://localhost",
 		"SESSION_SECRET":    strings.Repeat("test-secret-", 3),
 		"STORAGE_DIRECTORY": t.TempDir(),
@@ -103,7 +103,7 @@ func Start(t testing.TB, optionList ...Option) *Server {
 		T:       t,
 		Clock:   &Clock{now: time.Now().UTC().Truncate(time.Second)},
 		SMTP:    sink,
-		options: options{environment: CreateEnvironment(t, sink)},
+		options: options{environment: CreateEnvironment(t, sink, testdatabase.Acquire(t))},
 	}
 	for _, option := range optionList {
 		option(&server.options)

@@ -11,7 +11,7 @@ test.each([
   'with reduce motion %p, hides with fade %p',
   async (isReduceMotionEnabled, fade) => {
     jest
-      .mocked(AccessibilityInfo.isReduceMotionEnabled)
+      .spyOn(AccessibilityInfo, 'isReduceMotionEnabled')
       .mockResolvedValueOnce(isReduceMotionEnabled);
     await nativeSplashScreen.hideSplashScreen();
     expect(BootSplash.hide).toHaveBeenLastCalledWith({ fade });

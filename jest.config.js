@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that React Native resolves to ES modules or untranspiled source.
 const transformedPackages = [
   'react-native[^/]*',
@@ -27,7 +29,11 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${transformedPackages.join('|')})/)`,
+    // React's prebuilt renderer is plain CommonJS, and slow to transform.
+    'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // A file's first render transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

@@ -38,7 +38,7 @@ export interface DraftDocument {
   uploaded: Document | null;
 }
 
-type DraftOrigin =
+export type DraftOrigin =
   | { kind: 'new' }
   | { kind: 'resubmission'; expectedVersion: number; adminNote: string | null }
   | { kind: 'copy'; sourceRequestId: string; notifiedInstitutionIds: string[] };

@@ -68,3 +68,33 @@ test('Failed emails until the last is resent', async ({
   await expect(getVisibleText(page, 'No failed emails')).toBeVisible();
   await captureScene(page, 'admin-failed-emails-empty');
 });
+
+test('Failed emails while loading', async ({ api, server, openApp }) => {
+  await createFailedEmail(api, server);
+  const { page } = await openApp(await api.createAdmin());
+  await stallResponses(page, /notifications\/failed/);
+  await getButton(page, '1 email failed to send').click();
+  await captureScene(page, 'admin-failed-emails-loading');
+});
+
+test('Failed emails that fail to load', async ({ api, server, openApp }) => {
+  await createFailedEmail(api, server);
+  const { page } = await openApp(await api.createAdmin());
+  await failResponses(page, /notifications\/failed/);
+  await getButton(page, '1 email failed to send').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScene(page, 'admin-failed-emails-error');
+});
+
+test('Failed emails with Resend in progress', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  await createFailedEmail(api, server);
+  const { page } = await openApp(await api.createAdmin());
+  await getButton(page, '1 email failed to send').click();
+  await stallResponses(page, /\/resend$/);
+  await getButton(page, /^Resend:/).click();
+  await captureScene(page, 'admin-failed-emails-resending');
+});

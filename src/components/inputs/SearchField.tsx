@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   TextInput,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
@@ -13,8 +14,11 @@ import { sizes, useTheme } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
 import { getBoxColors, getThemedInputProps, inputStyles } from './input-styles';
 
+/** Above this font scale a label no longer fits the field. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 interface SearchFieldProps {
-  /** Also the placeholder. */
+  /** Also the placeholder, unless the text is large. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -31,6 +35,7 @@ export function SearchField({
 }: SearchFieldProps) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -47,7 +52,9 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={
+          fontScale > MAX_LABEL_FONT_SCALE ? t('actions.search') : label
+        }
         value={value}
         maxLength={maxLength}
         onChangeText={onChangeText}

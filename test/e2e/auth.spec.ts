@@ -25,7 +25,7 @@ test('a returning user goes from sign-in straight to Home, and stays signed in a
   await account.signIn(server, user.email);
   await account.expectHeading('My requests');
 
-  await account.app.restart();
+  await account.app.restartApp();
 
   await account.expectHeading('My requests');
 });

@@ -57,7 +57,7 @@ test('an offline restart shows the cached list and detail, read-only', async ({
   );
 
   await app.setDeviceState({ isOnline: false });
-  await app.restart();
+  await app.restartApp();
   await expect(app.page.getByText('You’re offline')).toBeVisible();
   await openRequestCard(app.page, 'Pending');
   await expect(app.page.getByText(request.referenceCode)).toBeVisible();

@@ -8,7 +8,7 @@ test('a reload after a wrong code submits nothing', async ({
   server,
 }) => {
   const signIn = new HostedSignInDriver(await openPage(), server.url);
-  await signIn.open();
+  await signIn.openSignInPage();
   await signIn.submitField(email);
   await signIn.submitWrongCode(await server.waitForSignInCode(email));
 
@@ -23,7 +23,7 @@ test('a form in progress ignores a second submission', async ({
   server,
 }) => {
   const signIn = new HostedSignInDriver(await openPage(), server.url);
-  await signIn.open();
+  await signIn.openSignInPage();
 
   const wasSubmitted = await signIn.page.locator('form').evaluate(form => {
     const dispatchSubmit = () =>
@@ -40,7 +40,7 @@ test("the app's theme overrides the system's", async ({ openPage, server }) => {
   const signIn = new HostedSignInDriver(await openPage(), server.url);
   await signIn.page.emulateMedia({ colorScheme: 'dark' });
 
-  await signIn.open({ theme: 'light' });
+  await signIn.openSignInPage({ theme: 'light' });
 
   await expect(signIn.page.locator('body')).toHaveCSS(
     'background-color',

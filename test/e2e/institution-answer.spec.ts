@@ -26,7 +26,7 @@ test('a clerk finds the customer by their reference, and the answer changes the 
       .fill(customerReference);
     await form.completeInstitutions([utility.name]);
     await form.completeDocuments(await server.createBill());
-    await api.approveRequest(await api.getRequest(await form.submit()));
+    await api.approveRequest(await api.getRequest(await form.submitRequest()));
     await expect(getVisibleText(app.page, 'Sent')).toHaveCount(2);
   });
 

@@ -34,7 +34,7 @@ test('a new user’s request is approved, emailed to both institutions and shown
         institutions: institutions.map(({ name }) => name),
         file: await server.createBill({ paddingBytes: 2 * 1024 * 1024 }),
       });
-      return form.submit();
+      return form.submitRequest();
     });
 
   await test.step('an admin opens and approves the request', async () => {

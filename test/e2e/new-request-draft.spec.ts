@@ -12,12 +12,12 @@ test('a draft made offline survives a restart with its file', async ({
   await form.app.setDeviceState({ isOnline: false });
   await form.completeDocuments(await server.createBill());
 
-  await form.app.restart();
+  await form.app.restartApp();
   await form.getButton('Continue draft').click();
   await form.expectStep(5);
   await form.app.setDeviceState({ isOnline: true });
 
-  expect(await api.getRequest(await form.submit())).toMatchObject({
+  expect(await api.getRequest(await form.submitRequest())).toMatchObject({
     currentAddress,
     newAddress,
     documents: [{ fileName: 'water-bill.pdf' }],
@@ -38,7 +38,7 @@ test('Resubmit: a resubmission with a new document is pending as version 2 @acce
   await form.getButton('Remove water-bill.pdf').click();
   await form.completeDocuments(await server.createBill({ name: 'gas.png' }));
 
-  expect(await api.getRequest(await form.submit())).toMatchObject({
+  expect(await api.getRequest(await form.submitRequest())).toMatchObject({
     status: 'pending',
     version: 2,
     newAddress,
@@ -59,7 +59,7 @@ test('Resubmit: a resubmission sends a push to the admin @acceptance', async ({
 
   await form.getButton(/^Rejected/).click();
   await form.getButton('Edit and resubmit').click();
-  const { id } = await form.submit();
+  const { id } = await form.submitRequest();
 
   expect(await adminApp.waitForNotification(id)).toMatchObject({
     title: 'Request resubmitted',
@@ -79,7 +79,7 @@ test('a second move reuses the last address, institutions and references', async
   );
   const form = new FormDriver(await openApp(user));
 
-  await form.open();
+  await form.openForm();
   await expect(form.getField('Address line 1')).toHaveValue(newAddress.line1);
   await form.pressNext();
   await form.expectStep(2);
@@ -90,7 +90,7 @@ test('a second move reuses the last address, institutions and references', async
   await form.pressNext();
   await form.completeDocuments(await server.createBill());
 
-  expect(await api.getRequest(await form.submit())).toMatchObject({
+  expect(await api.getRequest(await form.submitRequest())).toMatchObject({
     currentAddress: newAddress,
     institutionIds: [bank.id],
     customerReferences,
@@ -112,7 +112,7 @@ test('Tell more institutions reuses the addresses and the proof', async ({
   await form.completeInstitutions([utility.name]);
   await form.pressNext();
 
-  expect(await api.getRequest(await form.submit())).toMatchObject({
+  expect(await api.getRequest(await form.submitRequest())).toMatchObject({
     currentAddress,
     newAddress,
     institutionIds: [utility.id],

@@ -66,7 +66,9 @@ test('a move to Qatar is submitted without a postal code', async ({
   await form.completeInstitutions();
   await form.completeDocuments(await server.createBill());
 
-  expect((await api.getRequest(await form.submit())).newAddress).toMatchObject({
+  expect(
+    (await api.getRequest(await form.submitRequest())).newAddress,
+  ).toMatchObject({
     city: 'Doha',
     postalCode: 'N/A',
     country: 'QA',
@@ -113,7 +115,9 @@ for (const [timezoneId, offset] of [
         file: await server.createBill(),
         effectiveDate,
       });
-      await api.approveRequest(await api.getRequest(await form.submit()));
+      await api.approveRequest(
+        await api.getRequest(await form.submitRequest()),
+      );
 
       const { text } = await server.waitForEmail(bank.email);
       const spelledDate = format(parseISO(effectiveDate), 'd MMMM yyyy');

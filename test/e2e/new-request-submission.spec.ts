@@ -23,7 +23,7 @@ test('Submit a request: a request with two institutions and a 2 MB PDF becomes p
     institutions: [bank.name, utility.name],
   });
   await form.getField('Message to the reviewer').fill('The flat is upstairs.');
-  const request = await api.getRequest(await form.submit());
+  const request = await api.getRequest(await form.submitRequest());
 
   expect(request).toMatchObject({
     status: 'pending',
@@ -46,7 +46,7 @@ test('Submit a request: a submission sends a push to the admin @acceptance', asy
   const form = new FormDriver(await openApp(await api.createUser()));
 
   await form.advanceToReview({ file: await server.createBill() });
-  const { id } = await form.submit();
+  const { id } = await form.submitRequest();
 
   expect(await adminApp.waitForNotification(id)).toMatchObject({
     title: 'New request',
@@ -79,7 +79,7 @@ test('Offline submit: Submit is blocked offline, and the kept draft is submitted
   await expect(form.getText('You can’t submit while offline')).toBeVisible();
 
   await form.app.setDeviceState({ isOnline: true });
-  expect(await api.getRequest(await form.submit())).toMatchObject({
+  expect(await api.getRequest(await form.submitRequest())).toMatchObject({
     newAddress,
   });
 });
@@ -102,7 +102,7 @@ test('a document that the server cleaned up is uploaded again without a question
     `/requests/${requestId}/documents/${id}`,
   );
 
-  const request = await api.getRequest(await form.submit());
+  const request = await api.getRequest(await form.submitRequest());
 
   expect(request.documents).toMatchObject([{ fileName: 'water-bill.pdf' }]);
 });

@@ -4,7 +4,7 @@ import { expect, test } from '../harness';
 import { FormDriver } from '../harness/form-driver';
 
 test('a test login opens the seeded history', async ({ server, openPage }) => {
-  await server.seed();
+  await server.seedDatabase();
   const page = await openPage();
   await page.goto(previewBasePath);
 
@@ -47,7 +47,7 @@ test('the seed fills each queue tab and has one failed email', async ({
   api,
   server,
 }) => {
-  await server.seed();
+  await server.seedDatabase();
 
   const counts = await api.sendRequest<QueueCounts>(
     await api.createAdmin(),

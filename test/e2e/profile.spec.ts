@@ -45,7 +45,7 @@ test('a chosen theme overrides the system and survives a restart', async ({
   await account.openProfileRow('Appearance, System');
   await account.page.getByRole('radio', { name: 'Dark' }).click();
 
-  await account.app.restart();
+  await account.app.restartApp();
 
   await expect(
     account.page.getByRole('heading', { name: 'My requests' }),

@@ -36,7 +36,7 @@ test.describe('with the permission denied', () => {
     await app.page.waitForFunction(() =>
       /isPushTipDismissed\W+true/.test(JSON.stringify(localStorage)),
     );
-    await app.restart();
+    await app.restartApp();
     await expect(app.page.getByText('Pending')).toBeVisible();
     await expect(tip).toBeHidden();
   });

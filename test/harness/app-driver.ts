@@ -63,7 +63,7 @@ export class AppDriver {
   }
 
   /** Ends the app's process and starts it again, keeping its storage and files. */
-  async restart() {
+  async restartApp() {
     await this.page.reload();
     await this.waitForFirstScreen();
   }

@@ -46,7 +46,7 @@ export class FormDriver {
     await expect(this.getText(`Step ${stepNumber} of 5`).last()).toBeVisible();
   }
 
-  async open() {
+  async openForm() {
     await this.getButton('New request').last().click();
   }
 
@@ -82,7 +82,7 @@ export class FormDriver {
   }
 
   async advanceToNewAddress() {
-    await this.open();
+    await this.openForm();
     await this.fillAddress(currentAddress);
     await this.pressNext();
     await this.expectStep(2);
@@ -126,7 +126,7 @@ export class FormDriver {
   }
 
   /** Submits, waits until the request's detail opens, and returns the request's id. */
-  async submit(): Promise<{ id: string }> {
+  async submitRequest(): Promise<{ id: string }> {
     const response = this.page.waitForResponse(
       candidate =>
         candidate.ok() &&

@@ -9,7 +9,7 @@ export class HostedSignInDriver {
     private readonly serverUrl: string,
   ) {}
 
-  async open(parameters: Record<string, string> = {}) {
+  async openSignInPage(parameters: Record<string, string> = {}) {
     const query = new URLSearchParams({ ...flowParameters, ...parameters });
     await this.page.goto(`${this.serverUrl}/sign-in?${query}`);
   }

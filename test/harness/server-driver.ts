@@ -37,7 +37,7 @@ export class ServerDriver {
   }
 
   /** Loads the data of `npm run dev`. Call it before creating anything else. */
-  async seed() {
+  async seedDatabase() {
     await requestJson('POST', `${this.url}/dev/seed`);
   }
 

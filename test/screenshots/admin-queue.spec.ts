@@ -9,7 +9,7 @@ import {
 import { failResponses, stallResponses } from './request-fixtures';
 
 test('Review queue with the seed data', async ({ api, server, openApp }) => {
-  await server.seed();
+  await server.seedDatabase();
   const app = await openApp(await api.createAdmin());
   const { page } = app;
   await expect(getButton(page, /waiting/).first()).toBeVisible();

@@ -90,7 +90,7 @@ test('Home with a rejection and its draft', async ({ api, openApp }) => {
   await page.waitForFunction(() =>
     JSON.stringify(localStorage).includes('Here is the whole page.'),
   );
-  await app.restart();
+  await app.restartApp();
   await expect(page.getByText('Finish your changes')).toBeVisible();
   await captureScene(page, 'home-draft');
 
@@ -118,11 +118,11 @@ test('Home without a list', async ({ api, openApp }) => {
 
   await stallResponses(page, /\/requests$/);
   await app.setDeviceState({ isOnline: true });
-  await app.restart();
+  await app.restartApp();
   await captureScene(page, 'home-loading');
 
   await page.unrouteAll();
-  await app.restart();
+  await app.restartApp();
   await expect(page.getByText('No requests yet')).toBeVisible();
   await captureScene(page, 'home-empty');
 });

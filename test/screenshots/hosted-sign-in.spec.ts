@@ -19,12 +19,12 @@ async function captureStep(
 }
 
 test('email step', async ({ signIn }) => {
-  await signIn.open({ mode: 'create-account' });
+  await signIn.openSignInPage({ mode: 'create-account' });
   await captureStep(signIn, 'create-account', 'Create your account');
-  await signIn.open({ mode: 'sign-in' });
+  await signIn.openSignInPage({ mode: 'sign-in' });
   await signIn.submitField('maya.okafor@example');
   await captureStep(signIn, 'invalid-email', 'Enter an email address');
-  await signIn.open({ code_challenge: '' });
+  await signIn.openSignInPage({ code_challenge: '' });
   await captureStep(signIn, 'invalid-link', 'Sign in from the app');
 });
 
@@ -32,13 +32,13 @@ test('failed send', async ({ page, server }) => {
   // This page is not checked for console errors: the browser logs the expected 503.
   const signIn = new HostedSignInDriver(page, server.url);
   await server.setFailures({ smtp: true });
-  await signIn.open();
+  await signIn.openSignInPage();
   await signIn.submitField(email);
   await captureStep(signIn, 'send-failed', 'couldn’t send');
 });
 
 test('code step', async ({ signIn, server }) => {
-  await signIn.open();
+  await signIn.openSignInPage();
   await signIn.submitField(email);
   await signIn.page.getByRole('textbox').fill('4829');
   await captureStep(signIn, 'code', 'Check your email');
@@ -49,7 +49,7 @@ test('code step', async ({ signIn, server }) => {
 });
 
 test('wrong codes', async ({ signIn, server }) => {
-  await signIn.open();
+  await signIn.openSignInPage();
   await signIn.submitField(email);
   const code = await server.waitForSignInCode(email);
   for (let entryCount = 0; entryCount < 4; entryCount++) {
@@ -61,7 +61,7 @@ test('wrong codes', async ({ signIn, server }) => {
 });
 
 test('expired and resent code', async ({ signIn, server }) => {
-  await signIn.open();
+  await signIn.openSignInPage();
   await server.runInPast(0.25, () => signIn.submitField(email));
   await signIn.submitField(await server.waitForSignInCode(email));
   await captureStep(signIn, 'expired', 'has expired');
@@ -71,7 +71,7 @@ test('expired and resent code', async ({ signIn, server }) => {
 
 test('Spanish, with a long address on a small phone', async ({ signIn }) => {
   await signIn.page.setViewportSize({ width: 320, height: 568 });
-  await signIn.open({ locale: 'es' });
+  await signIn.openSignInPage({ locale: 'es' });
   await captureStep(signIn, 'small-spanish', 'Correo electrónico');
   await signIn.submitField(
     'maria.de.los.angeles.fernandez.villalobos@correo.example.com',
@@ -82,12 +82,12 @@ test('Spanish, with a long address on a small phone', async ({ signIn }) => {
 
 test('desktop', async ({ signIn }) => {
   await signIn.page.setViewportSize(desktopViewport);
-  await signIn.open();
+  await signIn.openSignInPage();
   await captureStep(signIn, 'desktop', 'Welcome back');
 });
 
 test('code email', async ({ signIn, server, openPage }) => {
-  await signIn.open();
+  await signIn.openSignInPage();
   await signIn.submitField(email);
   const page = await openPage();
   await page.setContent((await server.waitForEmail(email)).html);

@@ -6,7 +6,7 @@ import { FormDriver, getDateInDays } from '../harness/form-driver';
 test('current address', async ({ api, openApp }) => {
   const form = new FormDriver(await openApp(await api.createUser()));
   const { page } = form;
-  await form.open();
+  await form.openForm();
   await expect(form.getField('Postcode')).toBeVisible();
   await captureScene(page, 'form-current-address');
 
@@ -23,7 +23,7 @@ test('current address', async ({ api, openApp }) => {
 test('addresses in other countries', async ({ api, openApp }) => {
   const form = new FormDriver(await openApp(await api.createUser()));
   const { page } = form;
-  await form.open();
+  await form.openForm();
   await form.chooseOption('Country', 'United States');
   await form.getField('ZIP code').fill('9501');
   await form.getField('Address line 1').fill('100 Example Avenue');
@@ -62,7 +62,7 @@ test('prefilled while another request is open', async ({ api, openApp }) => {
   await api.approveRequest(await api.submitRequest(user));
   await api.submitRequest(user);
   const form = new FormDriver(await openApp(user));
-  await form.open();
+  await form.openForm();
   await expect(form.getText('Filled in from')).toBeVisible();
   await captureScene(form.page, 'form-current-address-prefilled');
 });
@@ -93,7 +93,7 @@ test('address formats loading and failed', async ({ api, openApp }) => {
   const route = new Promise<Route>(resolve => {
     page.route('**/address-formats', resolve);
   });
-  await form.open();
+  await form.openForm();
   const pendingRoute = await route;
   await captureScene(page, 'form-address-loading');
 

@@ -9,7 +9,7 @@ test('the README’s screens with the seed data', async ({
   server,
   openApp,
 }) => {
-  await server.seed();
+  await server.seedDatabase();
 
   const home = await openApp(await api.createUser());
   await expect(home.page.getByLabel('Progress: In review')).toBeVisible();

@@ -124,7 +124,7 @@ test('Request detail with failing emails', async ({ api, server, openApp }) => {
       },
     });
   });
-  await app.restart();
+  await app.restartApp();
   await openRequestCard(page, 'Approved');
   await expect(page.getByText('Trying again')).toBeVisible();
   await captureScene(page, 'detail-email-retrying');
@@ -140,7 +140,7 @@ test('Request detail without content', async ({ api, openApp }) => {
   await captureScene(page, 'detail-loading');
 
   await failResponses(page, detailUrl);
-  await app.restart();
+  await app.restartApp();
   await app.setDeviceState({ tappedRequestId: id });
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScene(page, 'detail-error');

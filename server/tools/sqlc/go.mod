@@ -1,6 +1,6 @@
 module readdress.app/server/tools/sqlc
 
-go 1.26.8
+go 1.26.0
 
 tool github.com/sqlc-dev/sqlc/cmd/sqlc
 

@@ -34,7 +34,11 @@ export function createViteConfig(
       },
     },
     resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
-    optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+    optimizeDeps: {
+      // The dependency scan does not follow importSource, and a late discovery reloads the page.
+      include: ['react/jsx-runtime'],
+      rolldownOptions: { resolve: { extensions } },
+    },
     build: {
       minify: false,
       chunkSizeWarningLimit: Infinity,

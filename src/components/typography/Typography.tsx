@@ -18,7 +18,8 @@ interface TypographyProps extends TextProps {
 export function Typography({
   variant = 'body',
   color = 'primary',
-  align,
+  // Explicit, so that a right-to-left address lines up with the text around it.
+  align = 'left',
   style,
   ...textProps
 }: TypographyProps) {

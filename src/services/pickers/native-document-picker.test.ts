@@ -33,15 +33,13 @@ function selectFile(
       { uri: SOURCE_URI, ...metadata } as DocumentPickerResponse,
     ]);
   contentByPath.set('/app/cache/local copy/document', 'proof');
-  jest
-    .mocked(keepLocalCopy)
-    .mockResolvedValue([
-      {
-        status: 'success',
-        sourceUri: SOURCE_URI,
-        localUri: 'file:///app/cache/local%20copy/document',
-      },
-    ]);
+  jest.mocked(keepLocalCopy).mockResolvedValue([
+    {
+      status: 'success',
+      sourceUri: SOURCE_URI,
+      localUri: 'file:///app/cache/local%20copy/document',
+    },
+  ]);
 }
 
 function failLocalCopy() {

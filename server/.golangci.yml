@@ -25,10 +25,16 @@ linters:
             - pkg: readdress.app/server/test
               desc: production code does not import test code
         domain:
-          files: ['**/server/internal/**', '!**/internal/app/**', '!**/internal/httpapi/**', '!**/internal/metrics/**', '!$test']
+          files:
+            - '**/server/internal/**'
+            - '!**/internal/app/**'
+            - '!**/internal/hosted/**'
+            - '!**/internal/httpapi/**'
+            - '!**/internal/metrics/**'
+            - '!$test'
           deny:
             - pkg: net/http
-              desc: HTTP belongs in httpapi
+              desc: HTTP belongs in httpapi and hosted
             - pkg: readdress.app/server/internal/httpapi
               desc: dependencies point from httpapi to the domain packages
             - pkg: readdress.app/server/internal/app$

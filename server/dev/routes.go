@@ -38,7 +38,7 @@ func (s *devServer) addDevRoutes(next http.Handler, isEphemeral bool) http.Handl
 		addRoute("PUT /dev/clock", s.updateClock)
 		addRoute("POST /dev/reset", func(_ http.ResponseWriter, r *http.Request) error { return s.resetData(r.Context()) })
 		addRoute("POST /dev/digests", func(_ http.ResponseWriter, r *http.Request) error {
-			return s.app.Notifications.QueueAdminDigests(r.Context())
+			return s.app.UserMail.QueueAdminDigests(r.Context())
 		})
 		addRoute("POST /dev/seed", s.serveSeed)
 	}

@@ -101,7 +101,7 @@ func (s *Service) checkAttachments(ctx context.Context, tx *postgres.Tx, request
 	if err != nil {
 		return fmt.Errorf("list documents to attach: %w", err)
 	}
-	return s.dependencies.Notifications.GetAttachmentState(documents).Err()
+	return s.dependencies.Notices.GetAttachmentState(documents).Err()
 }
 
 func (s *Service) saveDecision(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID, input decision) error {
@@ -118,11 +118,11 @@ func (s *Service) saveDecision(ctx context.Context, tx *postgres.Tx, principal a
 		return fmt.Errorf("save decision: %w", err)
 	}
 	if request.Status == db.RequestStatusApproved {
-		if err := s.dependencies.Notifications.QueueInstitutionEmails(ctx, tx, request, now); err != nil {
+		if err := s.dependencies.Notices.QueueNotices(ctx, tx, request, now); err != nil {
 			return err
 		}
 	}
-	if err := s.dependencies.Notifications.QueueDecisionEmail(ctx, tx, request); err != nil {
+	if err := s.dependencies.UserMail.QueueDecisionEmail(ctx, tx, request); err != nil {
 		return err
 	}
 	return s.recordTransition(ctx, tx, request,

@@ -8,7 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/auth"
-	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/text"
@@ -23,7 +23,7 @@ type Review struct {
 	AssigneeName     *string
 	// ExpiresAt is when a request in review is released automatically.
 	ExpiresAt       *time.Time
-	AttachmentState notification.AttachmentState
+	AttachmentState notice.AttachmentState
 	// ReusedDocumentIDs lists the documents whose bytes another account also submitted.
 	ReusedDocumentIDs []uuid.UUID
 	// PreviousName is set when the requester's last approved request has another name.
@@ -50,7 +50,7 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		RequesterPhone:    reviewContext.RequesterPhone,
 		RequesterDeleted:  reviewContext.RequesterDeleted,
 		AssigneeName:      reviewContext.AssigneeName,
-		AttachmentState:   s.dependencies.Notifications.GetAttachmentState(detail.Documents),
+		AttachmentState:   s.dependencies.Notices.GetAttachmentState(detail.Documents),
 		ReusedDocumentIDs: reviewContext.ReusedDocumentIDs,
 	}
 	if detail.Request.Status == db.RequestStatusInReview {

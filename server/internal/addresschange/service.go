@@ -13,18 +13,20 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/audit"
-	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/usermail"
 )
 
 // Dependencies holds what a Service needs.
 type Dependencies struct {
-	Database      *postgres.Database
-	Notifications *notification.Service
-	Notifier      *push.Notifier
-	Now           func() time.Time
+	Database *postgres.Database
+	Notices  *notice.Service
+	UserMail *usermail.Service
+	Notifier *push.Notifier
+	Now      func() time.Time
 }
 
 // Service holds the use cases of requesters and admins.

@@ -14,9 +14,10 @@ import (
 	"readdress.app/server/internal/httpapi"
 	"readdress.app/server/internal/institution"
 	"readdress.app/server/internal/metrics"
-	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
+	"readdress.app/server/internal/usermail"
 )
 
 // App is one replica of the server.
@@ -46,8 +47,8 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 	})
 	a.Sweeps = []Sweep{
 		{"release_expired_reviews", time.Minute, a.Requests.ReleaseExpiredReviews},
-		{"fail_abandoned_notifications", time.Minute, a.Notifications.FailAbandonedNotifications},
-		{"queue_admin_digests", time.Minute, a.Notifications.QueueAdminDigests},
+		{"fail_abandoned_notifications", time.Minute, a.Notices.FailAbandonedNotifications},
+		{"queue_admin_digests", time.Minute, a.UserMail.QueueAdminDigests},
 		{"delete_orphan_documents", time.Hour, a.Documents.DeleteOrphans},
 		{"prune_expired_records", time.Hour, a.Accounts.PruneExpiredRecords},
 	}
@@ -73,7 +74,7 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		StorageDirectory: cfg.StorageDirectory,
 		Now:              d.Now,
 	})
-	s.Notifications = notification.NewService(notification.Dependencies{
+	s.Notices = &notice.Service{
 		Database:        d.Database,
 		Documents:       s.Documents,
 		MailSender:      d.MailSender,
@@ -85,12 +86,19 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		SessionSecret:   cfg.SessionSecret,
 		RetryDelays:     cfg.MailRetryDelays,
 		MaxMessageBytes: cfg.MailMaxBytes,
-	})
+	}
+	s.UserMail = &usermail.Service{
+		Database:   d.Database,
+		MailSender: d.MailSender,
+		Now:        d.Now,
+		PublicURL:  cfg.PublicURL,
+	}
 	s.Requests = addresschange.NewService(addresschange.Dependencies{
-		Database:      d.Database,
-		Notifications: s.Notifications,
-		Notifier:      s.Notifier,
-		Now:           d.Now,
+		Database: d.Database,
+		Notices:  s.Notices,
+		UserMail: s.UserMail,
+		Notifier: s.Notifier,
+		Now:      d.Now,
 	})
 	s.Accounts = account.NewService(account.Dependencies{
 		Database:       d.Database,

@@ -9,7 +9,8 @@ import (
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"readdress.app/server/internal/document"
-	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/usermail"
 )
 
 const (
@@ -23,10 +24,10 @@ const (
 )
 
 var jobQueues = map[string]river.QueueConfig{
-	river.QueueDefault:            {MaxWorkers: 2},
-	document.Queue:                {MaxWorkers: document.QueueWorkerCount},
-	notification.InstitutionQueue: {MaxWorkers: 8},
-	notification.UserQueue:        {MaxWorkers: 4},
+	river.QueueDefault: {MaxWorkers: 2},
+	document.Queue:     {MaxWorkers: document.QueueWorkerCount},
+	notice.Queue:       {MaxWorkers: 8},
+	usermail.Queue:     {MaxWorkers: 4},
 }
 
 // Sweep is periodic, idempotent maintenance. One replica schedules it, at start-up and at each interval.
@@ -58,7 +59,8 @@ func (a *App) runSweep(ctx context.Context, job *river.Job[sweepArgs]) error {
 func (a *App) runJobs(ctx context.Context) error {
 	workers := river.NewWorkers()
 	a.Documents.RegisterWorkers(workers)
-	a.Notifications.RegisterWorkers(workers)
+	a.Notices.RegisterWorkers(workers)
+	a.UserMail.RegisterWorkers(workers)
 	river.AddWorker(workers, river.WorkFunc(a.runSweep))
 	periodicJobs := make([]*river.PeriodicJob, len(a.Sweeps))
 	for index, sweep := range a.Sweeps {

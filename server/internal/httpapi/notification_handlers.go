@@ -9,7 +9,7 @@ import (
 )
 
 func (h *handlers) ListFailedNotifications(ctx context.Context, request oapi.ListFailedNotificationsRequestObject) (oapi.ListFailedNotificationsResponseObject, error) {
-	page, err := h.Notifications.ListFailedNotifications(ctx, getPrincipal(ctx), paging.Params(request.Params))
+	page, err := h.Notices.ListFailedNotifications(ctx, getPrincipal(ctx), paging.Params(request.Params))
 	if err != nil {
 		return nil, err
 	}
@@ -18,7 +18,7 @@ func (h *handlers) ListFailedNotifications(ctx context.Context, request oapi.Lis
 
 func (h *handlers) ResendNotification(ctx context.Context, request oapi.ResendNotificationRequestObject) (oapi.ResendNotificationResponseObject, error) {
 	dropAttachments := getValueOrZero(getValueOrZero(request.Body).DropAttachments)
-	row, err := h.Notifications.ResendNotification(ctx, getPrincipal(ctx), request.ID, dropAttachments)
+	row, err := h.Notices.ResendNotification(ctx, getPrincipal(ctx), request.ID, dropAttachments)
 	if err != nil {
 		return nil, err
 	}
@@ -26,7 +26,7 @@ func (h *handlers) ResendNotification(ctx context.Context, request oapi.ResendNo
 }
 
 func (h *handlers) CountMisdirectedNotices(ctx context.Context, request oapi.CountMisdirectedNoticesRequestObject) (oapi.CountMisdirectedNoticesResponseObject, error) {
-	noticeCount, err := h.Notifications.CountMisdirectedNotices(ctx, getPrincipal(ctx), request.ID)
+	noticeCount, err := h.Notices.CountMisdirectedNotices(ctx, getPrincipal(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}
@@ -34,7 +34,7 @@ func (h *handlers) CountMisdirectedNotices(ctx context.Context, request oapi.Cou
 }
 
 func (h *handlers) RevokeMisdirectedNotices(ctx context.Context, request oapi.RevokeMisdirectedNoticesRequestObject) (oapi.RevokeMisdirectedNoticesResponseObject, error) {
-	noticeCount, err := h.Notifications.RevokeMisdirectedNotices(ctx, getPrincipal(ctx), request.ID, request.Body.Resend)
+	noticeCount, err := h.Notices.RevokeMisdirectedNotices(ctx, getPrincipal(ctx), request.ID, request.Body.Resend)
 	if err != nil {
 		return nil, err
 	}

@@ -1,4 +1,4 @@
-// Package httpapi serves the JSON API, the WebSocket and the hosted pages.
+// Package httpapi serves the JSON API and the WebSocket, and routes to the hosted pages.
 package httpapi
 
 import (
@@ -13,25 +13,27 @@ import (
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document"
-	"readdress.app/server/internal/httpapi/hosted"
+	"readdress.app/server/internal/hosted"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/institution"
 	"readdress.app/server/internal/metrics"
-	"readdress.app/server/internal/notification"
+	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
+	"readdress.app/server/internal/usermail"
 )
 
 // Services holds the use cases that the routes expose.
 type Services struct {
-	Accounts      *account.Service
-	Documents     *document.Service
-	Hub           *push.Hub
-	Institutions  *institution.Service
-	Limiter       *ratelimit.Limiter
-	Notifications *notification.Service
-	Notifier      *push.Notifier
-	Requests      *addresschange.Service
+	Accounts     *account.Service
+	Documents    *document.Service
+	Hub          *push.Hub
+	Institutions *institution.Service
+	Limiter      *ratelimit.Limiter
+	Notices      *notice.Service
+	Notifier     *push.Notifier
+	Requests     *addresschange.Service
+	UserMail     *usermail.Service
 }
 
 // Dependencies holds what the handlers and the middleware use.
@@ -65,12 +67,8 @@ func NewRouter(dependencies Dependencies) http.Handler {
 
 	router.Get("/events", h.streamEvents)
 
-	router.Group(func(pages chi.Router) {
-		pages.Use(limitRequest)
-		pages.Get(hosted.AssetRoute, hosted.ServeAsset)
-		h.mountSignInPages(pages)
-		h.mountNoticePages(pages)
-	})
+	pages := &hosted.Pages{Accounts: h.Accounts, Notices: h.Notices, GetClientIP: getClientIP, LogError: h.logError}
+	pages.Mount(router.With(limitRequest))
 
 	// A group's middleware runs after routing, so it can read the route pattern.
 	router.Group(func(api chi.Router) {

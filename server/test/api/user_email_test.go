@@ -13,7 +13,7 @@ import (
 func (f fixture) countDigestsAfter(duration time.Duration, recipient *testserver.Client) int {
 	f.T.Helper()
 	f.Clock.Advance(duration)
-	testserver.RequireNoError(f.T, f.Notifications.QueueAdminDigests(f.T.Context()))
+	testserver.RequireNoError(f.T, f.UserMail.QueueAdminDigests(f.T.Context()))
 	f.waitForIdleJobs()
 	return len(f.SMTP.ListMessagesTo(recipient.Email))
 }
@@ -99,7 +99,7 @@ func TestConcurrentSweepsSendOneDigest(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()
 	f.Clock.Advance(time.Hour)
-	sweep := func() { testserver.ExpectEqual(t, "error", f.Notifications.QueueAdminDigests(t.Context()), nil) }
+	sweep := func() { testserver.ExpectEqual(t, "error", f.UserMail.QueueAdminDigests(t.Context()), nil) }
 	testserver.RunConcurrently(sweep, sweep)
 	testserver.ExpectEqual(t, "digest count", f.countDigestsAfter(0, f.admin), 1)
 }

@@ -1,0 +1,75 @@
+package hosted
+
+import (
+	"errors"
+	"net/http"
+
+	"github.com/go-chi/chi/v5"
+
+	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/postgres/db"
+)
+
+const tokenParameter = "token"
+
+// mountNoticePages mounts the pages for institutions. Only a POST changes a notice: mail scanners follow links.
+func (h *Pages) mountNoticePages(router chi.Router) {
+	noticeRoute := notice.NoticesPath + "/{" + tokenParameter + "}"
+	router.Get(notice.NoticesPath, h.showLookupForm)
+	router.Post(notice.NoticesPath, h.lookUpNotice)
+	router.Get(noticeRoute, h.showNotice)
+	router.Head(noticeRoute, h.showNotice)
+	router.Post(noticeRoute, h.answerNotice)
+	// A typed URL can end with a slash, and must not get the API's JSON error.
+	router.Get(notice.NoticesPath+"/", h.showLookupForm)
+	router.Get(noticeRoute+"/", h.showNotice)
+}
+
+func (h *Pages) showLookupForm(w http.ResponseWriter, r *http.Request) {
+	h.createNoticePage(w, r).renderLookupForm(http.StatusOK, noticeView{})
+}
+
+func (h *Pages) lookUpNotice(w http.ResponseWriter, r *http.Request) {
+	typedToken := r.PostFormValue(tokenParameter)
+	opened, err := h.Notices.LookUpNotice(r.Context(), typedToken, h.GetClientIP(r.Context()))
+	if err != nil {
+		h.createNoticePage(w, r).renderLookupError(typedToken, err)
+		return
+	}
+	http.Redirect(w, r, opened.Path(), http.StatusSeeOther)
+}
+
+func (h *Pages) showNotice(w http.ResponseWriter, r *http.Request) {
+	page := h.createNoticePage(w, r)
+	opened, err := h.Notices.OpenNotice(r.Context(), chi.URLParam(r, tokenParameter), h.GetClientIP(r.Context()))
+	if err != nil {
+		page.renderLinkError(err)
+		return
+	}
+	var view noticeView
+	if opened.Answer != nil {
+		view.Form = *opened.Answer
+	}
+	page.renderNotice(http.StatusOK, opened, view)
+}
+
+func (h *Pages) answerNotice(w http.ResponseWriter, r *http.Request) {
+	page := h.createNoticePage(w, r)
+	opened, err := h.Notices.OpenNotice(r.Context(), chi.URLParam(r, tokenParameter), h.GetClientIP(r.Context()))
+	if err != nil {
+		page.renderLinkError(err)
+		return
+	}
+	answer := notice.Answer{
+		Response: db.InstitutionResponse(r.PostFormValue(notice.ResponseField)),
+		Note:     r.PostFormValue(notice.NoteField),
+	}
+	switch err := h.Notices.RecordAnswer(r.Context(), opened, answer); {
+	case err == nil:
+		http.Redirect(w, r, opened.Path(), http.StatusSeeOther)
+	case errors.Is(err, notice.ErrNoticeNotFound), errors.Is(err, notice.ErrNoticeExpired):
+		page.renderLinkError(err)
+	default:
+		page.renderAnswerError(opened, answer, err)
+	}
+}

@@ -1,0 +1,127 @@
+package hosted
+
+import (
+	"errors"
+	"math"
+	"net/http"
+	"strconv"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
+)
+
+var (
+	noticeTemplate       = parseTemplate("notice.html.tmpl")
+	noticeLookupTemplate = parseTemplate("notice_lookup.html.tmpl")
+)
+
+// noticePage renders the pages for institutions, in the browser's language.
+type noticePage struct {
+	writer   http.ResponseWriter
+	language locale.Locale
+	logError func(error)
+}
+
+// noticeView is the data of both templates.
+type noticeView struct {
+	Banner *Banner
+
+	// Refusal names the catalogue entry that explains why a link opens no notice.
+	Refusal    string
+	TypedToken string
+	TokenError string
+
+	Notice        notice.Notice
+	Values        locale.Values
+	Responses     []db.InstitutionResponse
+	Form          notice.Answer
+	ResponseError string
+	NoteError     string
+}
+
+func (h *Pages) createNoticePage(w http.ResponseWriter, r *http.Request) noticePage {
+	return noticePage{
+		writer:   w,
+		language: locale.Negotiate(r.Header.Get("Accept-Language")),
+		logError: func(err error) { h.LogError(r, err) },
+	}
+}
+
+func (p noticePage) renderNotice(status int, opened notice.Notice, view noticeView) {
+	view.Notice, view.Responses = opened, notice.Responses
+	view.Values = locale.Values{
+		"Name":          opened.RequesterName,
+		"Institution":   opened.InstitutionName,
+		"ExpiryDate":    p.language.FormatDate(opened.ExpiresAt),
+		"MaxNoteLength": notice.MaxNoteLength,
+	}
+	renderPage(p.writer, status, noticeTemplate, p.buildPage("notice.heading", view))
+}
+
+// renderAnswerError keeps what the clerk typed.
+func (p noticePage) renderAnswerError(opened notice.Notice, answer notice.Answer, err error) {
+	status, view := http.StatusUnprocessableEntity, noticeView{Form: answer}
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.FieldErrors != nil {
+		view.Banner = createFailureBanner(p.language.Translate("noticePage.error.notSent"))
+		if _, found := refusal.FieldErrors[notice.ResponseField]; found {
+			view.ResponseError = p.language.Translate("noticePage.error.responseRequired")
+		}
+		if code, found := refusal.FieldErrors[notice.NoteField]; found {
+			view.NoteError = p.language.Translate("noticePage.error.note."+string(code),
+				locale.Values{"MaxNoteLength": notice.MaxNoteLength})
+		}
+	} else {
+		status, view.Banner = p.describeFailure(err)
+	}
+	p.renderNotice(status, opened, view)
+}
+
+func (p noticePage) renderLookupForm(status int, view noticeView) {
+	titleID := "noticePage.lookup.title"
+	if view.Refusal != "" {
+		titleID = "noticePage." + view.Refusal + ".title"
+	}
+	renderPage(p.writer, status, noticeLookupTemplate, p.buildPage(titleID, view))
+}
+
+func (p noticePage) renderLookupError(typedToken string, err error) {
+	status, view := http.StatusNotFound, noticeView{TypedToken: typedToken}
+	switch {
+	case errors.Is(err, notice.ErrMalformedToken):
+		status, view.TokenError = http.StatusUnprocessableEntity, p.language.Translate("noticePage.error.malformedToken")
+	case errors.Is(err, notice.ErrNoticeNotFound):
+		view.TokenError = p.language.Translate("noticePage.error.unknownToken")
+	case errors.Is(err, notice.ErrNoticeExpired):
+		status, view = http.StatusGone, noticeView{Refusal: "expired"}
+	default:
+		status, view.Banner = p.describeFailure(err)
+	}
+	p.renderLookupForm(status, view)
+}
+
+func (p noticePage) renderLinkError(err error) {
+	if errors.Is(err, notice.ErrNoticeNotFound) {
+		p.renderLookupForm(http.StatusNotFound, noticeView{Refusal: "notFound"})
+		return
+	}
+	p.renderLookupError("", err)
+}
+
+// describeFailure describes an exceeded limit, or logs any other error and describes it generically.
+func (p noticePage) describeFailure(err error) (int, *Banner) {
+	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
+		p.writer.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(exceeded.RetryAfter.Seconds()))))
+		text := p.language.Translate("noticePage.error.throttled", locale.Values{"Delay": p.language.FormatDuration(exceeded.RetryAfter)})
+		return http.StatusTooManyRequests, createDelayBanner(text)
+	}
+	p.logError(err)
+	return http.StatusInternalServerError,
+		createFailureBanner(p.language.Translate("noticePage.error.server"))
+}
+
+func (p noticePage) buildPage(titleID string, view noticeView) layoutView {
+	return layoutView{Locale: p.language, Title: p.language.Translate(titleID), Stylesheet: "notice.css", Data: view}
+}

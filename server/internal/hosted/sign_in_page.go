@@ -1,0 +1,127 @@
+package hosted
+
+import (
+	"net/http"
+	"net/url"
+
+	"readdress.app/server/internal/account"
+	"readdress.app/server/internal/locale"
+)
+
+const (
+	signInPath         = "/sign-in"
+	signInCompletePath = "/sign-in/complete"
+	// viewParameter selects a variant of the page, and is not carried over to the page's forms.
+	viewParameter   = "view"
+	viewChangeEmail = "change-email"
+	viewCodeResent  = "code-resent"
+)
+
+var signInTemplate = parseTemplate("sign_in.html.tmpl")
+
+// signInPage renders the steps of one flow. All of its state is in the URL and the database, so it needs no
+// cookie and survives a restart of the web view.
+type signInPage struct {
+	writer   http.ResponseWriter
+	flow     account.Flow
+	language locale.Locale
+	mode     string
+	theme    string
+}
+
+// signInView is the data of the template.
+type signInView struct {
+	signInFeedback
+	// Step is "email", "code", or empty for a page without a form.
+	Step           string
+	Icon           string
+	Tone           string
+	Lead           string
+	Hint           string
+	Email          string
+	FormURL        string
+	ChangeEmailURL string
+}
+
+func createSignInPage(w http.ResponseWriter, r *http.Request) signInPage {
+	query := r.URL.Query()
+	return signInPage{
+		writer:   w,
+		flow:     account.Flow{State: query.Get("state"), CodeChallenge: query.Get("code_challenge")},
+		language: locale.Negotiate(query.Get("locale"), r.Header.Get("Accept-Language")),
+		mode:     query.Get("mode"),
+		theme:    query.Get("theme"),
+	}
+}
+
+// buildURL returns a relative URL, so that the flow stays on the host that the app opened.
+func (p signInPage) buildURL(view string) string {
+	query := url.Values{"state": {p.flow.State}, "code_challenge": {p.flow.CodeChallenge}, "locale": {string(p.language)}}
+	for name, value := range map[string]string{"mode": p.mode, "theme": p.theme, viewParameter: view} {
+		if value != "" {
+			query.Set(name, value)
+		}
+	}
+	return signInPath + "?" + query.Encode()
+}
+
+func (p signInPage) renderEmailStep(email string, feedback signInFeedback) {
+	messagePrefix := "signIn.existingAccount"
+	if p.mode == "create-account" {
+		messagePrefix = "signIn.newAccount"
+	}
+	p.render(messagePrefix+".title", signInView{
+		signInFeedback: feedback,
+		Step:           "email",
+		Lead:           p.language.Translate(messagePrefix + ".lead"),
+		Hint:           p.language.Translate(messagePrefix + ".hint"),
+		Email:          email,
+		FormURL:        p.buildURL(""),
+	})
+}
+
+func (p signInPage) renderCodeStep(attempt account.Attempt, feedback signInFeedback) {
+	if attempt.RemainingEntryCount <= 0 {
+		p.render("signIn.locked.title", signInView{
+			signInFeedback: feedback,
+			Icon:           "lock",
+			Tone:           "danger",
+			Lead:           p.language.Translate("signIn.locked.lead"),
+			ChangeEmailURL: p.buildURL(viewChangeEmail),
+		})
+		return
+	}
+	lifetime := p.language.FormatDuration(account.VerificationCodeLifetime)
+	p.render("signIn.code.title", signInView{
+		signInFeedback: feedback,
+		Step:           "code",
+		Lead:           p.language.Translate("signIn.code.lifetime", locale.Values{"Lifetime": lifetime}),
+		Email:          attempt.Email,
+		FormURL:        p.buildURL(""),
+		ChangeEmailURL: p.buildURL(viewChangeEmail),
+	})
+}
+
+func (p signInPage) renderInvalidLink() {
+	p.render("signIn.invalidLink.title", signInView{
+		signInFeedback: signInFeedback{status: http.StatusBadRequest},
+		Icon:           "circle-alert",
+		Tone:           "warning",
+		Lead:           p.language.Translate("signIn.invalidLink.lead"),
+	})
+}
+
+func (p signInPage) renderCompletion() {
+	p.render("signIn.complete.title", signInView{
+		signInFeedback: signInFeedback{status: http.StatusOK},
+		Icon:           "check",
+		Tone:           "success",
+		Lead:           p.language.Translate("signIn.complete.lead"),
+	})
+}
+
+func (p signInPage) render(titleID string, view signInView) {
+	renderPage(p.writer, view.status, signInTemplate, layoutView{
+		Locale: p.language, Theme: p.theme, Title: p.language.Translate(titleID), Data: view,
+	})
+}

@@ -1,0 +1,33 @@
+package notice
+
+import (
+	"testing"
+
+	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/postgres/db"
+)
+
+func TestGetAttachmentState(t *testing.T) {
+	largePDF := db.Document{MimeType: decode.MimeTypePDF, SizeBytes: 10 << 20}
+	buildImage := func(status db.PreviewStatus) db.Document {
+		return db.Document{MimeType: "image/heic", SizeBytes: 10 << 20, PreviewStatus: status, PreviewSizeBytes: 1 << 20}
+	}
+	service := &Service{MaxMessageBytes: 25_000_000}
+
+	for name, testCase := range map[string]struct {
+		documents []db.Document
+		expected  AttachmentState
+	}{
+		"a PDF needs no preview":           {[]db.Document{largePDF}, AttachmentsAvailable},
+		"the limit applies after encoding": {[]db.Document{largePDF, largePDF}, AttachmentsTooLarge},
+		"an image counts as its preview":   {[]db.Document{largePDF, buildImage(db.PreviewStatusReady)}, AttachmentsAvailable},
+		"an image is not yet converted":    {[]db.Document{largePDF, buildImage(db.PreviewStatusPending)}, AttachmentsNotReady},
+		"a failed conversion is final": {
+			[]db.Document{buildImage(db.PreviewStatusFailed), buildImage(db.PreviewStatusPending)}, AttachmentsFailed,
+		},
+	} {
+		if state := service.GetAttachmentState(testCase.documents); state != testCase.expected {
+			t.Errorf("%s: state = %s, expected %s", name, state, testCase.expected)
+		}
+	}
+}

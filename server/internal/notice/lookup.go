@@ -1,0 +1,80 @@
+package notice
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/netip"
+	"time"
+
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
+)
+
+// The reasons for which a token opens no notice.
+var (
+	// ErrNoticeNotFound also covers a revoked token.
+	ErrNoticeNotFound = errors.New("no notice has this token")
+	// ErrNoticeExpired also covers a deleted account, which the institution is not told of.
+	ErrNoticeExpired = errors.New("the notice has expired")
+	// ErrMalformedToken is returned only for a typed token, and does not count as a miss.
+	ErrMalformedToken = errors.New("the input does not have the format of a notice token")
+)
+
+// unknownTokenLimit counts only misses, because all clerks of an institution can share one IP address.
+var unknownTokenLimit = ratelimit.Limit{Name: "unknown notice tokens", MaxCount: 10, Window: 10 * time.Minute}
+
+// OpenNotice returns the notice behind an emailed link, and changes nothing about it. An unknown token counts
+// against clientIP's limit, past which the error is a *ratelimit.ExceededError.
+func (s *Service) OpenNotice(ctx context.Context, token string, clientIP netip.Addr) (Notice, error) {
+	notice, err := s.findNotice(ctx, s.Database.Queries, token)
+	if errors.Is(err, ErrNoticeNotFound) {
+		if err := s.Limiter.Consume(ctx, getUnknownTokenCounter(clientIP)); err != nil {
+			return Notice{}, err
+		}
+	}
+	return notice, err
+}
+
+// LookUpNotice is OpenNotice for a typed token. Past the limit it refuses every token, also a correct one.
+func (s *Service) LookUpNotice(ctx context.Context, typedToken string, clientIP netip.Addr) (Notice, error) {
+	if _, isWellFormed := parseToken(typedToken); !isWellFormed {
+		return Notice{}, ErrMalformedToken
+	}
+	err := s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		return s.Limiter.Check(ctx, tx, getUnknownTokenCounter(clientIP))
+	})
+	if err != nil {
+		return Notice{}, err
+	}
+	return s.OpenNotice(ctx, typedToken, clientIP)
+}
+
+func getUnknownTokenCounter(clientIP netip.Addr) ratelimit.Counter {
+	return unknownTokenLimit.For(ratelimit.FormatIPSubject(clientIP))
+}
+
+func (s *Service) findNotice(ctx context.Context, queries *db.Queries, input string) (Notice, error) {
+	token, isWellFormed := parseToken(input)
+	if !isWellFormed {
+		return Notice{}, ErrNoticeNotFound
+	}
+	id, err := queries.FindNotificationByToken(ctx, hashToken(token))
+	if postgres.IsNotFound(err) {
+		return Notice{}, ErrNoticeNotFound
+	}
+	if err != nil {
+		return Notice{}, fmt.Errorf("find notification by token: %w", err)
+	}
+	source, err := queries.GetNoticeSource(ctx, id)
+	if err != nil {
+		return Notice{}, fmt.Errorf("read notification: %w", err)
+	}
+	// expiresAt is nil if the token was revoked between the two queries.
+	expiresAt := source.Notification.TokenExpiresAt
+	if expiresAt == nil || source.RequesterDeleted || !s.Now().Before(*expiresAt) {
+		return Notice{}, ErrNoticeExpired
+	}
+	return buildNotice(source, token, *expiresAt), nil
+}

@@ -1,0 +1,68 @@
+package notice
+
+import (
+	"crypto/sha256"
+	"encoding/base32"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+	"unicode"
+
+	"golang.org/x/text/unicode/norm"
+
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/postgres/db"
+)
+
+const (
+	tokenLifetime = 90 * 24 * time.Hour
+	// tokenLength characters of Crockford's base 32 hold 140 bits.
+	tokenLength    = 28
+	tokenGroupSize = 4
+	tokenAlphabet  = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+)
+
+var (
+	tokenEncoding     = base32.NewEncoding(tokenAlphabet).WithPadding(base32.NoPadding)
+	lookalikeReplacer = strings.NewReplacer("O", "0", "I", "1", "L", "1")
+)
+
+// deriveToken returns the same token for each attempt of a cycle, so the token need not be stored. It differs by
+// recipient, so an attempt at a corrected address invalidates what the earlier address may have received.
+func deriveToken(secret string, notification db.Notification, recipient string) string {
+	mac := auth.ComputeHMAC(secret, "notice token", notification.ID.String(), fmt.Sprint(notification.Cycle), recipient)
+	return groupToken(tokenEncoding.EncodeToString(mac)[:tokenLength])
+}
+
+// parseToken returns the canonical form of a token as a person typed it, or of a pasted notice link.
+func parseToken(input string) (string, bool) {
+	if _, path, isLink := strings.Cut(input, NoticesPath+"/"); isLink {
+		input, _, _ = strings.Cut(path, "?")
+		input, _, _ = strings.Cut(input, "#")
+	}
+	characters := strings.Map(func(r rune) rune {
+		if unicode.In(r, unicode.White_Space, unicode.P, unicode.Cf) {
+			return -1
+		}
+		return unicode.ToUpper(r)
+	}, norm.NFKC.String(input))
+	characters = lookalikeReplacer.Replace(characters)
+	if len(characters) != tokenLength || strings.Trim(characters, tokenAlphabet) != "" {
+		return "", false
+	}
+	return groupToken(characters), true
+}
+
+func groupToken(characters string) string {
+	var groups []string
+	for group := range slices.Chunk([]byte(characters), tokenGroupSize) {
+		groups = append(groups, string(group))
+	}
+	return strings.Join(groups, "-")
+}
+
+func hashToken(token string) []byte {
+	hash := sha256.Sum256([]byte(token))
+	return hash[:]
+}

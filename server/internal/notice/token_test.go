@@ -1,0 +1,60 @@
+package notice
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/postgres/db"
+)
+
+const sampleToken = "7K2M-9QXD-01AB-CDEF-GHJK-MNPQ-RSTV"
+
+func TestDeriveTokenIsStableWithinACycle(t *testing.T) {
+	first := db.Notification{ID: uuid.New(), Cycle: 1}
+	retry := db.Notification{ID: first.ID, Cycle: 1, Attempts: 3}
+	if deriveToken("secret", first, "a@example.com") != deriveToken("secret", retry, "a@example.com") {
+		t.Error("a retry has another token")
+	}
+}
+
+func TestDeriveTokenDependsOnEveryInput(t *testing.T) {
+	notification := db.Notification{ID: uuid.New(), Cycle: 1}
+	token := deriveToken("secret", notification, "a@example.com")
+	for changedInput, other := range map[string]string{
+		"secret":       deriveToken("other", notification, "a@example.com"),
+		"notification": deriveToken("secret", db.Notification{ID: uuid.New(), Cycle: 1}, "a@example.com"),
+		"cycle":        deriveToken("secret", db.Notification{ID: notification.ID, Cycle: 2}, "a@example.com"),
+		"recipient":    deriveToken("secret", notification, "b@example.com"),
+	} {
+		if other == token {
+			t.Errorf("the token does not depend on the %s", changedInput)
+		}
+	}
+}
+
+func TestParseTokenAcceptsWhatPeopleTypeAndPaste(t *testing.T) {
+	for _, input := range []string{
+		sampleToken,
+		" " + strings.ToLower(sampleToken) + ".\n",
+		strings.ReplaceAll(sampleToken, "-", ""),
+		strings.ReplaceAll(sampleToken, "-", " "),
+		strings.ReplaceAll(sampleToken, "-", "\u2011\u200b"),
+		strings.ReplaceAll(sampleToken, "01", "Ol"),
+		strings.ReplaceAll(sampleToken, "7K", "７Ｋ"),
+		"https://readdress.example/notices/" + sampleToken + "?tracking=1",
+	} {
+		if token, ok := parseToken(input); !ok || token != sampleToken {
+			t.Errorf("parseToken(%q) = %q, %t", input, token, ok)
+		}
+	}
+}
+
+func TestParseTokenRefusesAnyOtherText(t *testing.T) {
+	for _, input := range []string{"", "RA-7K2M-9QXD", sampleToken + "A", sampleToken[1:], strings.Replace(sampleToken, "Q", "U", 1)} {
+		if token, ok := parseToken(input); ok {
+			t.Errorf("parseToken(%q) = %q, expected a refusal", input, token)
+		}
+	}
+}

@@ -1,0 +1,99 @@
+package usermail
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+// maxDecisionEmailAttempts spans about 80 minutes of River's default backoff.
+const maxDecisionEmailAttempts = 8
+
+type decisionEmailArgs struct {
+	RequestID uuid.UUID `json:"requestId"`
+	Version   int32     `json:"version"`
+}
+
+func (decisionEmailArgs) Kind() string { return "decision_email" }
+
+func (decisionEmailArgs) InsertOpts() river.InsertOpts {
+	return river.InsertOpts{Queue: Queue, MaxAttempts: maxDecisionEmailAttempts}
+}
+
+// QueueDecisionEmail tells the requester of an approval or a rejection, which no push does while the app is closed.
+func (s *Service) QueueDecisionEmail(ctx context.Context, tx *postgres.Tx, request db.Request) error {
+	return tx.InsertJobs(ctx, decisionEmailArgs{RequestID: request.ID, Version: request.Version})
+}
+
+type decisionEmailWorker struct {
+	river.WorkerDefaults[decisionEmailArgs]
+	service *Service
+}
+
+func (*decisionEmailWorker) Timeout(*river.Job[decisionEmailArgs]) time.Duration {
+	return mail.JobTimeout
+}
+
+func (w *decisionEmailWorker) Work(ctx context.Context, job *river.Job[decisionEmailArgs]) error {
+	return w.service.sendDecisionEmail(ctx, job.Args)
+}
+
+// sendDecisionEmail sends nothing to a requester who has since resubmitted or deleted the account.
+func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs) error {
+	database := s.Database
+	request, err := database.GetRequest(ctx, args.RequestID)
+	if err != nil {
+		return fmt.Errorf("read request: %w", err)
+	}
+	requester, err := database.GetActiveUser(ctx, request.UserID)
+	if postgres.IsNotFound(err) || request.Version != args.Version {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("read requester: %w", err)
+	}
+	institutionNames, err := database.ListInstitutionNames(ctx, request.InstitutionIDs)
+	if err != nil {
+		return fmt.Errorf("list institution names: %w", err)
+	}
+	content := buildDecisionEmail(locale.Parse(requester.Locale), request, institutionNames)
+	return s.sendUserEmail(ctx, *requester.Email, content, mail.FormatMessageID(s.PublicURL, "decision", request.ID, request.Version))
+}
+
+func buildDecisionEmail(language locale.Locale, request db.Request, institutionNames []string) mail.Content {
+	outcome := string(request.Status)
+	if request.RejectReason != nil && *request.RejectReason == db.RejectReasonNeedsMoreInfo {
+		outcome = "needsMoreInfo"
+	}
+	values := locale.Values{"Name": request.RequesterName, "ReferenceCode": request.ReferenceCode}
+	translate := func(key string) string { return language.Translate("decision."+key, values) }
+
+	blocks := []mail.Block{{Paragraph: translate("greeting")}, {Paragraph: translate(outcome + ".summary")}}
+	if request.AdminNote != nil {
+		blocks = append(blocks, mail.Block{Subheading: translate("noteHeading")}, mail.Block{Note: *request.AdminNote})
+	}
+	blocks = append(blocks,
+		mail.Block{Paragraph: translate(outcome + ".nextStep")},
+		mail.Block{Facts: []mail.Fact{
+			mail.CreateNewAddressFact(language, request.NewAddress),
+			mail.CreateFact(language, "effectiveDate", language.FormatDate(*request.EffectiveDate)),
+			mail.CreateFact(language, "institutions", institutionNames...),
+			mail.CreateFact(language, "referenceCode", request.ReferenceCode),
+		}},
+	)
+	return mail.Content{
+		Locale:  language,
+		Subject: translate(outcome + ".subject"),
+		Heading: translate(outcome + ".heading"),
+		Blocks:  blocks,
+		Footer:  translate("footer"),
+	}
+}

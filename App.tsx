@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -7,12 +6,15 @@ import {
 import { AppProviders } from './src/AppProviders';
 import { ErrorBoundary } from './src/components';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { createSessionController } from './src/redux/session-controller';
+import type { SessionController } from './src/redux/session-controller';
 import type { Services } from './src/services/services';
 
-export default function App({ services }: { services: Services }) {
-  const [controller] = useState(() => createSessionController(services));
+interface AppProps {
+  services: Services;
+  controller: SessionController;
+}
 
+export default function App({ services, controller }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -49,3 +49,9 @@ test.each(['en', 'es'])(
     ).toEqual(findUsageDescriptionKeys('ios/Readdress/Info.plist'));
   },
 );
+
+test('the Podfile raises the deployment target of every Pods target', () => {
+  expect(readProjectFile('ios/Podfile')).toMatch(
+    /pods_project\.targets\.flat_map\(&:build_configurations\)[^]+'IPHONEOS_DEPLOYMENT_TARGET'\] = /,
+  );
+});

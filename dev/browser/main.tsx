@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
+import { createSessionController } from '../../src/redux/session-controller';
 import type { FakeDevice } from '../fakes/device';
 import { fetchFileOverHttp } from '../fakes/files';
 import { composeFakeServices } from '../fakes/services';
@@ -43,5 +44,5 @@ await applyPendingLogin(services);
 await Promise.all([...document.fonts].map(font => font.load()));
 
 createRoot(document.getElementById('root')!).render(
-  <App services={services} />,
+  <App services={services} controller={createSessionController(services)} />,
 );

@@ -33,13 +33,14 @@ export function composeFakeServices(platform: FakePlatform): Services {
   const eventStream =
     platform.eventStream ?? createWebSocketEventStream(config);
   const permissions = createFakePermissions(device);
+  const secureStorage = createFakeSecureStorage(storageBackend);
   const random = {
     getRandomBytes: (byteCount: number) =>
       crypto.getRandomValues(new Uint8Array(byteCount)),
   };
   return {
     config,
-    secureStorage: createFakeSecureStorage(storageBackend),
+    secureStorage,
     keyValueStorage: createFakeKeyValueStorage(storageBackend),
     pickers: createFakePickers(device, fileStore, platform.chooseFile),
     files: createFakeFiles(device, fileStore, platform.fetchFile),
@@ -48,7 +49,12 @@ export function composeFakeServices(platform: FakePlatform): Services {
     eventStream,
     push: createFakePushService(
       device,
-      createWebSocketPushService({ eventStream, permissions, random }),
+      createWebSocketPushService({
+        eventStream,
+        permissions,
+        random,
+        secureStorage,
+      }),
     ),
     notifications: createFakeNotifications(device),
     locale: { getDeviceLocale: () => device.getState().locale },

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import {
   refreshPushPermission,
@@ -18,6 +18,7 @@ export function usePushRegistration() {
   const { openRequest } = useRequestList();
   const isOnline = useIsOnline();
   const foregroundCount = useForegroundCount();
+  const isRegistered = useRef(false);
   const shouldPrompt =
     permission === 'undecided' &&
     (role === 'admin' || openRequest !== undefined);
@@ -33,8 +34,10 @@ export function usePushRegistration() {
   }, [dispatch, shouldPrompt]);
 
   useEffect(() => {
-    if (permission === 'granted' && isOnline) {
-      dispatch(registerPushToken());
+    if (permission === 'granted' && isOnline && !isRegistered.current) {
+      dispatch(registerPushToken()).then(hasSucceeded => {
+        isRegistered.current ||= hasSucceeded;
+      });
     }
   }, [dispatch, foregroundCount, isOnline, permission]);
 }

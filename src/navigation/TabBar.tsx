@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../components';
 import { useOpenDraft } from '../hooks/useOpenDraft';
 import { radii, spacing, useTheme } from '../themes';
+import { getTabListProps } from './tab-roles';
 import { TabBarBackground } from './TabBarBackground';
 import { TabButton } from './TabButton';
 import type { TabParamList } from './types';
@@ -42,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View style={styles.container}>
       <TabBarBackground height={height} />
       <View
-        role="tablist"
+        {...getTabListProps()}
         style={[styles.tabs, { height, paddingBottom: insets.bottom }]}
       >
         <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Touchable, Typography } from '../components';
 import { getTextColor, sizes, useTheme } from '../themes';
+import { getTabRole } from './tab-roles';
 import type { TabParamList } from './types';
 
 const icons: Record<keyof TabParamList, LucideIcon> = {
@@ -32,7 +33,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
   // The bar has a fixed height. At large font sizes iOS shows the label on a long press.
   return (
     <Touchable
-      role="tab"
+      role={getTabRole()}
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

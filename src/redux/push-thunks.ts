@@ -26,14 +26,16 @@ export const requestPushPermission =
     );
   };
 
-/** A failure leaves the user with in-app status only, until the next registration. */
+/** Resolves to whether the server has the token. Until it has, the user gets in-app status only. */
 export const registerPushToken =
-  (): AppThunk<Promise<void>> =>
+  (): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, { services }) => {
     const token = await services.push.register().catch(() => null);
-    if (token !== null) {
-      await dispatch(
-        accountApi.endpoints.setPushToken.initiate({ token }, { track: false }),
-      );
+    if (token === null) {
+      return false;
     }
+    const { error } = await dispatch(
+      accountApi.endpoints.setPushToken.initiate({ token }, { track: false }),
+    );
+    return error === undefined;
   };

@@ -15,6 +15,7 @@ export interface SessionController {
   /** Null until `restoreSession` resolves. */
   getScope(): SessionScope | null;
   subscribe(listener: () => void): () => void;
+  /** Opens the stored session on the first call. Later calls share that result. */
   restoreSession(): Promise<void>;
   /** Exchanges the hosted page's code for a session. Rejects with an `ApiError`. */
   completeSignIn(exchange: SessionExchange): Promise<void>;
@@ -32,6 +33,7 @@ export function createSessionController(services: Services): SessionController {
   let scope: SessionScope | null = null;
   /** True after a deletion failed without a refusal, so the server may have committed it. */
   let hasUnconfirmedDeletion = false;
+  let restoration: Promise<void> | undefined;
   let lastTransition: Promise<unknown> = Promise.resolve();
 
   async function openScope(
@@ -101,10 +103,14 @@ export function createSessionController(services: Services): SessionController {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    async restoreSession() {
-      // With an unreadable keychain, the user can still sign in again.
-      await openScope(await loadSession(secureStorage).catch(() => null));
+    restoreSession() {
+      restoration ??= loadSession(secureStorage)
+        // With an unreadable keychain, the user can still sign in again.
+        .catch(() => null)
+        .then(session => openScope(session));
+      return restoration;
     },
+
     completeSignIn: exchange =>
       enqueueTransition(async ({ client, close }) => {
         const { data: session, error } = await client.sendRequest<Session>({

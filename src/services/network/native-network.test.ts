@@ -13,9 +13,7 @@ type Connectivity = [
 
 function collectReports(...states: Connectivity[]): boolean[] {
   const reports: boolean[] = [];
-  createNativeNetworkMonitor('https://api.example.com').subscribe(isOnline =>
-    reports.push(isOnline),
-  );
+  createNativeNetworkMonitor().subscribe(isOnline => reports.push(isOnline));
   const emitState = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
   for (const [isConnected, isInternetReachable] of states) {
     emitState?.({ isConnected, isInternetReachable } as NetInfoState);
@@ -23,21 +21,17 @@ function collectReports(...states: Connectivity[]): boolean[] {
   return reports;
 }
 
-test('probes only the Readdress server', () => {
-  createNativeNetworkMonitor('https://api.example.com');
-  expect(NetInfo.configure).toHaveBeenLastCalledWith(
-    expect.objectContaining({
-      reachabilityUrl: 'https://api.example.com/healthz',
-      useNativeReachability: false,
-    }),
-  );
+test('turns off the reachability probe', () => {
+  createNativeNetworkMonitor();
+  const configuration = jest.mocked(NetInfo.configure).mock.lastCall?.[0];
+  expect(configuration?.reachabilityShouldRun?.()).toBe(false);
 });
 
 test.each([
   [true, true, true],
   [true, null, true],
   [null, null, true],
-  [true, false, false],
+  [true, false, true],
   [false, false, false],
 ])(
   'with isConnected %p and isInternetReachable %p, isOnline is %p',

@@ -1,30 +1,22 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { NetworkMonitor } from './types';
 
-export function createNativeNetworkMonitor(apiUrl: string): NetworkMonitor {
-  // By default both the library and Android decide reachability by probing a third party.
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: `${apiUrl}/healthz`,
-    reachabilityMethod: 'GET',
-    // Any response proves the connection: a 5xx status is a server error, not an offline phone.
-    reachabilityTest: async () => true,
-  });
+export function createNativeNetworkMonitor(): NetworkMonitor {
+  // By default the library probes a third party's server for `isInternetReachable`.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     subscribe(listener) {
       let wasOnline: boolean | undefined;
-      return NetInfo.addEventListener(
-        ({ isConnected, isInternetReachable }) => {
-          // `null` means not yet known, which must not block a request.
-          const isOnline =
-            isConnected !== false && isInternetReachable !== false;
-          if (isOnline !== wasOnline) {
-            wasOnline = isOnline;
-            listener(isOnline);
-          }
-        },
-      );
+      // `isInternetReachable` is ignored: it is false on a working network that Android has not validated.
+      return NetInfo.addEventListener(({ isConnected }) => {
+        // `null` means not yet known, which must not block a request.
+        const isOnline = isConnected !== false;
+        if (isOnline !== wasOnline) {
+          wasOnline = isOnline;
+          listener(isOnline);
+        }
+      });
     },
   };
 }

@@ -5,7 +5,11 @@ import {
 } from '@react-native-documents/picker';
 import { contentByPath, resetBlobUtil } from '../../../test/native/blob-util';
 import { createNativeError, setPlatform } from '../../../test/native/platform';
-import { pickCsvFile, pickDocument } from './native-document-picker';
+import {
+  pickCsvFile,
+  pickDocument,
+  pickImageFile,
+} from './native-document-picker';
 
 jest.mock('react-native-blob-util', () =>
   jest.requireActual('../../../test/native/blob-util'),
@@ -127,5 +131,12 @@ test('offers CSV files under each type that Android providers give them', async 
       'text/plain',
       'application/vnd.ms-excel',
     ],
+  });
+});
+
+test('keeps the name, type and size of a HEIC photo', async () => {
+  selectFile({ name: 'Water bill.heic', type: 'image/heic', size: 5 });
+  expect(await pickImageFile()).toMatchObject({
+    file: { name: 'Water bill.heic', mimeType: 'image/heic', sizeBytes: 5 },
   });
 });

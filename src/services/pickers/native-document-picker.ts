@@ -52,12 +52,18 @@ async function pickFile(fileTypes: string[]): Promise<PickResult> {
   }
 }
 
+function listImageTypes(): string[] {
+  return Platform.OS === 'ios'
+    ? ['public.jpeg', 'public.png', 'public.heic', 'public.heif']
+    : ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
+}
+
 export function pickDocument(): Promise<PickResult> {
-  const imageTypes =
-    Platform.OS === 'ios'
-      ? ['public.jpeg', 'public.png', 'public.heic', 'public.heif']
-      : ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
-  return pickFile([types.pdf, ...imageTypes]);
+  return pickFile([types.pdf, ...listImageTypes()]);
+}
+
+export function pickImageFile(): Promise<PickResult> {
+  return pickFile(listImageTypes());
 }
 
 /** Some Android providers label a CSV file as plain text or as an Excel file. */

@@ -1,6 +1,7 @@
 import ImagePicker from 'react-native-image-crop-picker';
 import { contentByPath, resetBlobUtil } from '../../../test/native/blob-util';
 import { createNativeError, setPlatform } from '../../../test/native/platform';
+import { pickImageFile } from './native-document-picker';
 import { capturePhoto, pickPhoto } from './native-photo-picker';
 
 jest.mock('react-native-blob-util', () =>
@@ -11,6 +12,7 @@ jest.mock('react-native-image-crop-picker', () => ({
   openCamera: jest.fn(),
   clean: jest.fn(),
 }));
+jest.mock('./native-document-picker', () => ({ pickImageFile: jest.fn() }));
 
 const openPicker = ImagePicker.openPicker as jest.Mock;
 const openCamera = ImagePicker.openCamera as jest.Mock;
@@ -22,7 +24,7 @@ function createImage(path: string, filename: string | null) {
 
 beforeEach(() => {
   resetBlobUtil();
-  setPlatform('android');
+  setPlatform('ios');
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -56,6 +58,14 @@ test('requests a library photo with the options that keep its bytes', async () =
   });
 });
 
+test('selects a library photo as a file on Android', async () => {
+  setPlatform('android');
+  openPicker.mockClear();
+  await pickPhoto();
+  expect(pickImageFile).toHaveBeenCalled();
+  expect(openPicker).not.toHaveBeenCalled();
+});
+
 test('compresses a capture and names it after its time', async () => {
   openCamera.mockResolvedValue(createImage('/tmp/capture.jpg', null));
   expect(await capturePhoto()).toMatchObject({
@@ -65,6 +75,7 @@ test('compresses a capture and names it after its time', async () => {
 });
 
 test("removes a capture and its uncompressed original from Android's external storage", async () => {
+  setPlatform('android');
   createImage('/external/app/files/Pictures/original.jpg', null);
   openCamera.mockResolvedValue(
     createImage('/external/app/files/Pictures/compressed.jpg', 'original.jpg'),

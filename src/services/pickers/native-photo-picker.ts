@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
 import { joinPath, removePath } from '../files/native-file-system';
+import { pickImageFile } from './native-document-picker';
 import { createPickedFile, toPickResult } from './native-picked-file';
 import type { PickResult } from './types';
 
@@ -30,7 +31,6 @@ async function clearExternalStorage(): Promise<void> {
 
 async function importImage(image: Image, name: string): Promise<PickResult> {
   try {
-    // Copied, never moved: up to Android 9, `image.path` is the user's own photo.
     return await createPickedFile({ name, mimeType: image.mime }, path =>
       fs.cp(image.path, path),
     );
@@ -45,6 +45,11 @@ function createPhotoName(): string {
 }
 
 export async function pickPhoto(): Promise<PickResult> {
+  // On Android, ImagePicker re-encodes HEIC as JPEG at quality 100, which can exceed the
+  // 10 MB limit, and replaces the file name with a timestamp.
+  if (Platform.OS === 'android') {
+    return pickImageFile();
+  }
   try {
     // With `multiple: false`, iOS re-encodes the photo, which would hide its real size.
     const [image] = await ImagePicker.openPicker({

@@ -24,6 +24,17 @@ async function clearKeychainOnFirstLaunch(): Promise<void> {
   installation.set(KEYCHAIN_CLEARED_KEY, true);
 }
 
+/**
+ * After Android's Keystore loses a key, the library generates another, and every read of the item rejects.
+ * Only the message tells that apart from a temporary failure, since both have the code `E_INTERNAL_ERROR`.
+ */
+function isLostKeyError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    error.message.includes('Authentication tag verification failed')
+  );
+}
+
 export function createNativeSecureStorage(): SecureStorage {
   let initialization: Promise<void> | null = null;
 
@@ -39,10 +50,17 @@ export function createNativeSecureStorage(): SecureStorage {
 
   return {
     async getItem(key) {
-      const credentials = await getGenericPassword({
-        service: await resolveService(key),
-      });
-      return credentials ? credentials.password : null;
+      const service = await resolveService(key);
+      try {
+        const credentials = await getGenericPassword({ service });
+        return credentials ? credentials.password : null;
+      } catch (error) {
+        if (!isLostKeyError(error)) {
+          throw error;
+        }
+        await resetGenericPassword({ service });
+        return null;
+      }
     },
 
     async setItem(key, value) {

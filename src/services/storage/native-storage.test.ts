@@ -15,10 +15,12 @@ jest.mock('react-native-keychain', () => ({
   getAllGenericPasswordServices: jest.fn(async () => [
     ...mockPasswordsByService.keys(),
   ]),
-  getGenericPassword: async ({ service }: { service: string }) =>
-    mockPasswordsByService.has(service) && {
-      password: mockPasswordsByService.get(service),
-    },
+  getGenericPassword: jest.fn(
+    async ({ service }: { service: string }) =>
+      mockPasswordsByService.has(service) && {
+        password: mockPasswordsByService.get(service),
+      },
+  ),
   setGenericPassword: jest.fn(
     async (
       _username: string,
@@ -141,6 +143,31 @@ describe('key-value storage', () => {
     expect(
       (await createStorage().openUserStore('ana')).getItem('draft'),
     ).toBeNull();
+  });
+
+  test("persists again after Android's Keystore loses the key", async () => {
+    await createStorage().openUserStore('ana');
+    jest
+      .mocked(Keychain.getGenericPassword)
+      .mockRejectedValueOnce(
+        new Error('Decryption failed: Authentication tag verification failed.'),
+      );
+
+    (await createStorage().openUserStore('ana')).setItem('draft', 'new');
+
+    const store = await createStorage().openUserStore('ana');
+    expect(store.getItem('draft')).toBe('new');
+  });
+
+  test('keeps the values through a temporary failure to read the key', async () => {
+    (await createStorage().openUserStore('ana')).setItem('draft', 'saved');
+    jest
+      .mocked(Keychain.getGenericPassword)
+      .mockRejectedValueOnce(new Error('Keystore is busy'));
+    await expect(createStorage().openUserStore('ana')).rejects.toThrow('busy');
+
+    const store = await createStorage().openUserStore('ana');
+    expect(store.getItem('draft')).toBe('saved');
   });
 
   test('opens a store after an earlier attempt failed', async () => {

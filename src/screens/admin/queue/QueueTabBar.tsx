@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
+import { getTabListProps, getTabRole } from '../../../navigation/tab-roles';
 import { radii, spacing, useTheme } from '../../../themes';
 import type { QueueCounts } from '../../../types/api';
 import {
@@ -36,7 +37,7 @@ export function QueueTabBar({
     return (
       <Touchable
         key={status}
-        role="tab"
+        role={getTabRole()}
         aria-label={countText ? `${label}, ${countText}` : label}
         aria-selected={isSelected}
         haptic
@@ -70,7 +71,10 @@ export function QueueTabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { borderColor: colors.border }]}>
+    <View
+      {...getTabListProps()}
+      style={[styles.bar, { borderColor: colors.border }]}
+    >
       {queueStatuses.map(renderTab)}
     </View>
   );

@@ -1,6 +1,12 @@
+import type { IncomingMessage } from 'node:http';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { InlineConfig, ProxyOptions } from 'vite';
-import { offlineCookie, previewBasePath } from './protocol';
+import {
+  networkFaultCookies,
+  previewBasePath,
+  slowNetworkDelayMs,
+} from './protocol';
 
 // Libraries ship their react-native-web renderers as `.web.*` files.
 const extensions = [
@@ -53,20 +59,43 @@ export function createViteConfig(
   };
 }
 
+/** The preview's own calls, under /dev/, are exempt from every fault. */
+function hasNetworkFault(
+  request: IncomingMessage,
+  fault: keyof typeof networkFaultCookies,
+) {
+  return (
+    request.headers.cookie?.includes(networkFaultCookies[fault]) &&
+    !request.url?.startsWith('/dev/')
+  );
+}
+
 /** Proxies the API, the WebSocket and the hosted pages, which makes them same-origin. */
 export function createProxy(serverUrl: string): Record<string, ProxyOptions> {
   return {
     [`^/(?!${previewBasePath.slice(1)}|$)`]: {
       target: serverUrl,
       ws: true,
-      bypass(request) {
-        const isOffline = request.headers.cookie?.includes(offlineCookie);
-        if (isOffline && !request.url?.startsWith('/dev/')) {
+      async bypass(request) {
+        if (hasNetworkFault(request, 'offline')) {
           request.socket.destroy();
           return false;
         }
+        if (hasNetworkFault(request, 'slowNetwork')) {
+          await sleep(slowNetworkDelayMs);
+        }
       },
       configure(proxy) {
+        proxy.on('proxyRes', (_serverResponse, request, response) => {
+          if (
+            request.method !== 'GET' &&
+            hasNetworkFault(request, 'droppedResponses')
+          ) {
+            // Chromium silently repeats a call whose connection closes before any header.
+            response.writeHead(200).flushHeaders();
+            request.socket.end();
+          }
+        });
         // The server forbids framing, and the preview's web view is an iframe.
         proxy.on('proxyRes', ({ headers }) => {
           delete headers['x-frame-options'];

@@ -15,6 +15,8 @@ interface StubCall {
 export interface StubResponse {
   status?: number;
   body?: unknown;
+  /** Closes the connection instead of answering. */
+  isLost?: boolean;
 }
 
 type Responder = (call: StubCall) => StubResponse | Promise<StubResponse>;
@@ -45,8 +47,15 @@ export function setUpApiStub(): ApiStub {
     calls.push(call);
 
     const responder = responses.get(call.route) ?? notFound;
-    const { status = 200, body } =
-      typeof responder === 'function' ? await responder(call) : responder;
+    const {
+      status = 200,
+      body,
+      isLost,
+    } = typeof responder === 'function' ? await responder(call) : responder;
+    if (isLost) {
+      response.destroy();
+      return;
+    }
     response.writeHead(status, { 'Content-Type': 'application/json' });
     response.end(JSON.stringify(body));
   });

@@ -1,5 +1,9 @@
 import { createFakeDevice, type FakeDevice } from '../fakes/device';
-import { deviceStorageKey, offlineCookie } from '../protocol';
+import { deviceStorageKey, networkFaultCookies } from '../protocol';
+
+function setCookie(cookie: string, isSet: boolean) {
+  document.cookie = `${cookie}; path=/; max-age=${isSet ? 86_400 : 0}`;
+}
 
 /**
  * Returns a device whose state survives a reload and is shared, through
@@ -13,7 +17,9 @@ export function createPersistentDevice(): FakeDevice {
   function saveState() {
     const state = device.getState();
     localStorage.setItem(deviceStorageKey, JSON.stringify(state));
-    document.cookie = `${offlineCookie}; path=/; max-age=${state.isOnline ? 0 : 86_400}`;
+    setCookie(networkFaultCookies.offline, !state.isOnline);
+    setCookie(networkFaultCookies.slowNetwork, state.isNetworkSlow);
+    setCookie(networkFaultCookies.droppedResponses, state.dropResponses);
   }
 
   saveState();

@@ -10,6 +10,9 @@ export type SharedContent =
 /** The switches that the fakes obey, and the calls that they record. Serializable as JSON. */
 export interface DeviceState {
   isOnline: boolean;
+  /** These two take effect in the preview's proxy only. */
+  isNetworkSlow: boolean;
+  dropResponses: boolean;
   locale: DeviceLocale;
   /** A `requestable` permission becomes `promptResult` when the app requests it. */
   cameraPermission: PermissionStatus;
@@ -35,6 +38,8 @@ export interface DeviceState {
 
 const defaultDeviceState: DeviceState = {
   isOnline: true,
+  isNetworkSlow: false,
+  dropResponses: false,
   locale: { languageCode: 'en', regionCode: 'GB' },
   cameraPermission: 'requestable',
   photosPermission: 'granted',

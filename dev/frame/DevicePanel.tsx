@@ -9,6 +9,8 @@ const permissionSwitches = [
 ] as const;
 
 const failureSwitches = [
+  ['isNetworkSlow', 'Slow network'],
+  ['dropResponses', 'Drop responses to writes'],
   ['failNotifications', 'Fail local notifications'],
   ['failPushRegistration', 'Fail push registration'],
   ['failPickers', 'Fail pickers'],

@@ -34,6 +34,7 @@ export * from './inputs/SelectField';
 export * from './inputs/TextField';
 export * from './layout/Screen';
 export * from './modals/BottomSheet';
+export * from './modals/ConfirmDialog';
 export * from './modals/Dialog';
 export * from './modals/DiscardGuard';
 export * from './typography/SectionTitle';

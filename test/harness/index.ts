@@ -8,6 +8,7 @@ import type { Session } from '../../src/types/api';
 import { ApiDriver } from './api-driver';
 import { AppDriver, type LaunchOptions } from './app-driver';
 import { collectConsoleErrors } from './console-errors';
+import { pauseBetweenTaps } from './double-tap';
 import { ServerDriver } from './server-driver';
 import { startStack, type Stack } from './stack';
 
@@ -64,6 +65,7 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
   openApp: ({ openPage }, provide) =>
     provide(async (session, options = {}) => {
       const app = new AppDriver(await openPage(options));
+      await pauseBetweenTaps(app.page);
       await app.launch(session, options);
       return app;
     }),
@@ -71,5 +73,6 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
 
 export { expect };
 export type { ApiDriver, AppDriver, LaunchOptions, ServerDriver };
+export { doubleTap } from './double-tap';
 export { captureScene } from './capture-scene';
 export type { TestFile } from './server-driver';

@@ -8,6 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { useIsInputLocked } from '../layout/input-lock';
+import { detectDoubleTap } from './double-tap';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   role: Role;
@@ -17,16 +19,22 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: it requires a role and a label, and shows a pressed state. */
+/** The base of every control: it requires a role and a label, shows a pressed state, and ignores a double tap's second half. */
 export function Touchable({
   haptic = false,
+  disabled,
   onPress,
   style,
   ...pressableProps
 }: TouchableProps) {
   const { haptics } = useServices();
+  const isLocked = useIsInputLocked();
+  const { role, 'aria-label': label } = pressableProps;
 
   function handlePress(event: GestureResponderEvent) {
+    if (detectDoubleTap(event, role === 'checkbox' ? label : undefined)) {
+      return;
+    }
     if (haptic) {
       haptics.triggerFeedback('selection');
     }
@@ -35,6 +43,7 @@ export function Touchable({
 
   return (
     <Pressable
+      disabled={isLocked || disabled}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}

@@ -6,6 +6,7 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
+import { Keyboard } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import type { Tone } from '../../themes';
 import { Toast, type ToastProps } from './Toast';
@@ -23,6 +24,8 @@ export function ToastProvider({ children }: PropsWithChildren) {
   const showToast = useCallback<ShowToast>(
     (message, tone = 'success') => {
       haptics.triggerFeedback(tone === 'success' ? 'success' : 'warning');
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
       setToast({ message, tone });
     },
     [haptics],

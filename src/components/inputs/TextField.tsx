@@ -9,6 +9,7 @@ import {
 import { spacing, typography, useTheme } from '../../themes';
 import { countCodePoints, normalizeParagraphs } from '../../utils/text';
 import { useFocusedFieldReporter } from '../layout/FormScrollView';
+import { useIsInputLocked } from '../layout/input-lock';
 import { Typography } from '../typography/Typography';
 import { FieldLayout, type FieldProps } from './FieldLayout';
 import { getBoxColors, getThemedInputProps, inputStyles } from './input-styles';
@@ -50,6 +51,7 @@ export function TextField({
   const fieldRef = useRef<View>(null);
   const reportFocusedField = useFocusedFieldReporter();
   const [isFocused, setIsFocused] = useState(false);
+  const isLocked = useIsInputLocked();
 
   return (
     <FieldLayout
@@ -67,6 +69,7 @@ export function TextField({
     >
       <TextInput
         aria-label={label}
+        readOnly={isLocked}
         accessibilityHint={error ?? hint}
         // The keyboard stays open while Return moves to the next field.
         submitBehavior={

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import {
   StyleSheet,
@@ -10,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../themes';
 import { FormScrollView } from './FormScrollView';
+import { InputLockContext } from './input-lock';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
 interface ScreenProps extends PropsWithChildren {
@@ -19,15 +21,24 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Pass false for content that scrolls by itself; it then gets no padding. */
   scrollable?: boolean;
+  /** Set while the screen's call runs: it can be neither left nor edited. */
+  isLocked?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   refreshControl?: ScrollViewProps['refreshControl'];
   scrollRef?: Ref<ScrollView | null>;
+}
+
+/** Blocks Android's back button and the iOS back swipe. A component, since a screen outside a navigator has no route. */
+function RemovalBlocker() {
+  usePreventRemove(true, () => {});
+  return null;
 }
 
 export function Screen({
   header,
   footer,
   scrollable = true,
+  isLocked = false,
   contentStyle,
   refreshControl,
   scrollRef,
@@ -42,36 +53,39 @@ export function Screen({
       hasBottomInset={Boolean(footer)}
       style={{ backgroundColor: colors.background }}
     >
-      {header}
-      {scrollable ? (
-        <FormScrollView
-          scrollRef={scrollRef}
-          refreshControl={refreshControl}
-          style={styles.fill}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: contentInset + spacing.xl },
-            contentStyle,
-          ]}
-        >
-          {children}
-        </FormScrollView>
-      ) : (
-        <View style={[styles.fill, contentStyle]}>{children}</View>
-      )}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {
-              borderTopColor: colors.border,
-              paddingBottom: insets.bottom + spacing.sm,
-            },
-          ]}
-        >
-          {footer}
-        </View>
-      ) : null}
+      <InputLockContext value={isLocked}>
+        {isLocked && <RemovalBlocker />}
+        {header}
+        {scrollable ? (
+          <FormScrollView
+            scrollRef={scrollRef}
+            refreshControl={refreshControl}
+            style={styles.fill}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: contentInset + spacing.xl },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </FormScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              {
+                borderTopColor: colors.border,
+                paddingBottom: insets.bottom + spacing.sm,
+              },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </InputLockContext>
     </KeyboardSafeView>
   );
 }

@@ -18,6 +18,8 @@ interface BottomSheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Pass false for a list: the sheet takes the full height, and the content gets no padding. */
   scrollable?: boolean;
+  /** Set while the sheet's call runs: it can be neither closed nor edited. */
+  isLocked?: boolean;
 }
 
 function OpenSheet({
@@ -25,6 +27,7 @@ function OpenSheet({
   title,
   footer,
   scrollable = true,
+  isLocked = false,
   children,
 }: Omit<BottomSheetProps, 'visible'>) {
   const { t } = useTranslation();
@@ -34,7 +37,12 @@ function OpenSheet({
   const { dragHandlers, translateY } = useDragToClose(onClose);
 
   return (
-    <Overlay label={title} position="bottom" onClose={onClose}>
+    <Overlay
+      label={title}
+      position="bottom"
+      isLocked={isLocked}
+      onClose={onClose}
+    >
       <Animated.View
         style={[
           styles.sheet,
@@ -47,7 +55,7 @@ function OpenSheet({
         ]}
       >
         <View style={[styles.handle, { backgroundColor: colors.border }]} />
-        <View {...dragHandlers} style={styles.header}>
+        <View {...(!isLocked && dragHandlers)} style={styles.header}>
           <Typography variant="heading" style={styles.fill}>
             {title}
           </Typography>

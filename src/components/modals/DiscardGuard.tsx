@@ -6,8 +6,8 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../buttons/Button';
-import { Dialog } from './Dialog';
+import { useIsInputLocked } from '../layout/input-lock';
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardGuardProps {
   hasUnsavedText: boolean;
@@ -15,40 +15,29 @@ interface DiscardGuardProps {
   message: string;
 }
 
-/** Asks before the screen is left by any means while `hasUnsavedText` is set. */
+/** Asks before the screen is left by any means while `hasUnsavedText` is set. Render it inside the `Screen`. */
 export function DiscardGuard({ hasUnsavedText, message }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const closeDialog = () => setBlockedAction(undefined);
+  const isLocked = useIsInputLocked();
 
-  usePreventRemove(hasUnsavedText, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedText && !isLocked, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
-  if (!blockedAction) {
-    return null;
-  }
   return (
-    <Dialog
-      visible
+    <ConfirmDialog
+      visible={blockedAction !== undefined}
       icon={Pencil}
       tone="warning"
       title={t('discard.title')}
       message={message}
-      onClose={closeDialog}
-    >
-      <Button
-        variant="danger"
-        label={t('discard.confirm')}
-        onPress={() => {
-          closeDialog();
-          navigation.dispatch(blockedAction);
-        }}
-      />
-      <Button
-        variant="secondary"
-        label={t('discard.cancel')}
-        onPress={closeDialog}
-      />
-    </Dialog>
+      isDestructive
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(undefined)}
+    />
   );
 }

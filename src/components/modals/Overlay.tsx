@@ -1,13 +1,18 @@
-import type { PropsWithChildren } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
 import { useEntranceStyle } from '../../hooks/useTransitionValue';
 import { useTheme } from '../../themes';
+import { detectDoubleTap } from '../buttons/double-tap';
+import { InputLockContext } from '../layout/input-lock';
 import { KeyboardSafeView } from '../layout/KeyboardSafeView';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
   position: 'center' | 'bottom';
-  /** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
+  /** Set while a call runs: nothing closes the overlay, and its content takes no input. */
+  isLocked?: boolean;
+  /** Called for the backdrop, Android's back button, VoiceOver's escape gesture, and when another screen opens. */
   onClose: () => void;
 }
 
@@ -17,10 +22,34 @@ interface OverlayProps extends PropsWithChildren {
  * presented while another one is still animating out. iOS also presents only one
  * of two siblings: render a dialog that opens over a sheet among its children.
  */
-export function Overlay({ label, position, onClose, children }: OverlayProps) {
+export function Overlay({
+  label,
+  position,
+  isLocked = false,
+  onClose,
+  children,
+}: OverlayProps) {
   const { colors } = useTheme();
   const panelStyle = useEntranceStyle(position === 'bottom' ? 160 : 16);
+  const navigation = useNavigation();
+  const isScreenFocused = useIsFocused();
 
+  function requestClose() {
+    if (!isLocked) {
+      onClose();
+    }
+  }
+
+  const handleBlur = useEffectEvent(requestClose);
+  useEffect(
+    () => navigation.addListener('blur', () => handleBlur()),
+    [navigation],
+  );
+
+  // A locked overlay outlasts the blur, and returns with its screen to show the call's error.
+  if (!isScreenFocused) {
+    return null;
+  }
   return (
     <Modal
       aria-label={label}
@@ -28,7 +57,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="none"
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <Animated.View
         style={[
@@ -41,14 +70,18 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={event => {
+            if (!detectDoubleTap(event)) {
+              requestClose();
+            }
+          }}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={[styles.panel, panelStyle]}
         >
-          {children}
+          <InputLockContext value={isLocked}>{children}</InputLockContext>
         </Animated.View>
       </KeyboardSafeView>
     </Modal>

@@ -2,8 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Dialog, FieldMessage, useToast } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
+import { Button, ConfirmDialog, useToast } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWithdrawRequestMutation } from '../../redux/api';
 import { toApiError } from '../../services/api/api-error';
@@ -12,27 +11,25 @@ import type { RequestDetail } from '../../types/api';
 
 /** Mounted in every status, so that an open dialog can explain a review that starts meanwhile. */
 export function WithdrawAction({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation(['request', 'common']);
-  const { getErrorText } = useErrorText();
+  const { t } = useTranslation('request');
   const showToast = useToast();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [withdrawRequest, { error, isLoading, reset }] =
-    useWithdrawRequestMutation();
+  const [withdrawRequest, { error, reset }] = useWithdrawRequestMutation();
   const isPending = request.status === 'pending';
-  const isTooLate = !isPending || toApiError(error).code === 'invalid_status';
+  const isWithdrawn = request.status === 'withdrawn';
+  const isTooLate =
+    !isWithdrawn && (!isPending || toApiError(error).code === 'invalid_status');
+  const isOpenRequest = isPending || request.status === 'in_review';
+
+  // Another device or a decision has ended the request, so the question no longer applies.
+  if (isConfirming && !isOpenRequest) {
+    setIsConfirming(false);
+  }
 
   function closeDialog() {
     setIsConfirming(false);
     reset();
-  }
-
-  async function confirmWithdrawal() {
-    const { data } = await withdrawRequest(request.id);
-    if (data) {
-      closeDialog();
-      showToast(t('withdraw.done'));
-    }
   }
 
   return (
@@ -47,31 +44,20 @@ export function WithdrawAction({ request }: { request: RequestDetail }) {
           style={styles.button}
         />
       )}
-      <Dialog
-        visible={isConfirming && request.status !== 'withdrawn'}
-        onClose={closeDialog}
+      <ConfirmDialog
+        visible={isConfirming}
         icon={Undo2}
         tone={isTooLate ? 'info' : 'danger'}
         title={t(isTooLate ? 'withdraw.tooLateTitle' : 'withdraw.title')}
         message={t(isTooLate ? 'withdraw.tooLate' : 'withdraw.message')}
-      >
-        {!isTooLate && (
-          <>
-            {error && <FieldMessage message={getErrorText(error)} />}
-            <Button
-              variant="danger"
-              label={t('withdraw.confirm')}
-              loading={isLoading}
-              onPress={confirmWithdrawal}
-            />
-          </>
-        )}
-        <Button
-          variant="secondary"
-          label={t(isTooLate ? 'common:actions.close' : 'withdraw.keep')}
-          onPress={closeDialog}
-        />
-      </Dialog>
+        isDestructive
+        confirmLabel={isTooLate ? undefined : t('withdraw.confirm')}
+        cancelLabel={isTooLate ? undefined : t('withdraw.keep')}
+        onConfirm={() => withdrawRequest(request.id)}
+        isApplied={isWithdrawn}
+        onSuccess={() => showToast(t('withdraw.done'))}
+        onClose={closeDialog}
+      />
     </>
   );
 }

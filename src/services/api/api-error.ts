@@ -51,6 +51,11 @@ export function isConnectionError(error: unknown): boolean {
   return code === 'network' || code === 'timeout';
 }
 
+/** The server may have applied the call: no response arrived, or the server or a proxy failed. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return isConnectionError(error) || (toApiError(error).status ?? 0) >= 500;
+}
+
 /** The resource does not exist or belongs to another user, so a retry cannot succeed. */
 export function isAccessError(error: unknown): boolean {
   const { code } = toApiError(error);

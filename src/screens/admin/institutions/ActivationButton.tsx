@@ -3,8 +3,13 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Dialog, FieldMessage, useToast } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
+import {
+  Button,
+  ConfirmDialog,
+  FieldMessage,
+  useToast,
+} from '../../../components';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { useUpdateInstitutionMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import type { AdminInstitution } from '../../../types/api';
@@ -15,62 +20,50 @@ export function ActivationButton({
 }: {
   institution: AdminInstitution;
 }) {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const showToast = useToast();
-  const { getErrorText } = useErrorText();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [updateInstitution, { error, isLoading, reset }] =
-    useUpdateInstitutionMutation();
-  const errorMessage = error && <FieldMessage message={getErrorText(error)} />;
+  const [updateInstitution] = useUpdateInstitutionMutation();
+  const reactivation = useServerCall({
+    isApplied: active,
+    onSuccess: () => showToast(t('activation.reactivated', { name })),
+  });
 
-  function closeDialog() {
+  if (isConfirming && !active) {
     setIsConfirming(false);
-    reset();
-  }
-
-  async function setActive(isActive: boolean) {
-    const { data } = await updateInstitution({ id, active: isActive });
-    if (data) {
-      closeDialog();
-      showToast(
-        t(isActive ? 'activation.reactivated' : 'activation.deactivated', {
-          name,
-        }),
-      );
-    }
   }
 
   return (
     <View style={styles.section}>
-      {!isConfirming && errorMessage}
+      {reactivation.errorText ? (
+        <FieldMessage message={reactivation.errorText} />
+      ) : null}
       <Button
         variant="secondary"
         icon={active ? CircleOff : RotateCcw}
         label={t(active ? 'activation.deactivate' : 'activation.reactivate')}
-        loading={isLoading}
-        onPress={active ? () => setIsConfirming(true) : () => setActive(true)}
+        loading={reactivation.isRunning}
+        onPress={() =>
+          active
+            ? setIsConfirming(true)
+            : reactivation.runCall(() =>
+                updateInstitution({ id, active: true }),
+              )
+        }
       />
-      <Dialog
+      <ConfirmDialog
         visible={isConfirming}
-        onClose={closeDialog}
         icon={CircleOff}
         tone="danger"
         title={t('activation.title', { name })}
         message={t('activation.message')}
-      >
-        {errorMessage}
-        <Button
-          variant="danger"
-          label={t('activation.deactivate')}
-          loading={isLoading}
-          onPress={() => setActive(false)}
-        />
-        <Button
-          variant="secondary"
-          label={t('common:actions.cancel')}
-          onPress={closeDialog}
-        />
-      </Dialog>
+        isDestructive
+        confirmLabel={t('activation.deactivate')}
+        onConfirm={() => updateInstitution({ id, active: false })}
+        isApplied={!active}
+        onSuccess={() => showToast(t('activation.deactivated', { name }))}
+        onClose={() => setIsConfirming(false)}
+      />
     </View>
   );
 }

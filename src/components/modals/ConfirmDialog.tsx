@@ -1,0 +1,147 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServerCall, type CallResult } from '../../hooks/useServerCall';
+import { radii, spacing, useTheme, type Tone } from '../../themes';
+import { IconDisc } from '../badges/IconDisc';
+import { Button } from '../buttons/Button';
+import { FieldMessage } from '../inputs/FieldMessage';
+import { FormScrollView } from '../layout/FormScrollView';
+import { Typography } from '../typography/Typography';
+import { Overlay } from './Overlay';
+
+interface ConfirmDialogProps extends PropsWithChildren {
+  visible: boolean;
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** Without it the dialog only informs, and has no confirm button and no error. */
+  confirmLabel?: string;
+  isDestructive?: boolean;
+  cancelLabel?: string;
+  /** The dialog is locked until a returned promise settles, and shows its `error` or rejection. */
+  onConfirm?: () => Promise<CallResult | void> | void;
+  /** Whether the server's latest data shows the confirmed change. See `useServerCall`. */
+  isApplied?: boolean;
+  /** Called after `onClose` when `onConfirm` has succeeded. */
+  onSuccess?: () => void;
+  /** Called to cancel, and after a success. */
+  onClose: () => void;
+}
+
+/**
+ * Every dialog of the app. It owns the confirmed call's progress and error, and
+ * closes on success. `children` go between the message and the buttons. Keep it
+ * mounted while it is hidden, so that it can report a success that is learned late.
+ */
+export function ConfirmDialog({
+  visible,
+  icon,
+  tone,
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  cancelLabel,
+  onConfirm,
+  isApplied,
+  onSuccess,
+  onClose,
+  children,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { runCall, isRunning, errorText, clearError } = useServerCall({
+    isApplied,
+    onSuccess() {
+      onClose();
+      onSuccess?.();
+    },
+  });
+
+  useEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+    }
+  }, [visible]);
+
+  function closeDialog() {
+    clearError();
+    onClose();
+  }
+
+  if (!visible && !isRunning) {
+    return null;
+  }
+  return (
+    <Overlay
+      label={title}
+      position="center"
+      isLocked={isRunning}
+      onClose={closeDialog}
+    >
+      <FormScrollView
+        style={[
+          styles.dialog,
+          {
+            backgroundColor: colors.elevated,
+            borderColor: colors.border,
+            marginBottom: insets.bottom + spacing.md,
+          },
+        ]}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          <IconDisc icon={icon} tone={tone} size={68} />
+          <Typography variant="heading" align="center" style={styles.title}>
+            {title}
+          </Typography>
+          {message ? (
+            <Typography color="secondary" align="center">
+              {message}
+            </Typography>
+          ) : null}
+        </View>
+        {children}
+        {confirmLabel !== undefined && (
+          <>
+            {errorText ? <FieldMessage message={errorText} /> : null}
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              loading={isRunning}
+              onPress={() => runCall(async () => onConfirm?.())}
+            />
+          </>
+        )}
+        <Button
+          variant="secondary"
+          label={
+            cancelLabel ?? t(confirmLabel ? 'actions.cancel' : 'actions.close')
+          }
+          disabled={isRunning}
+          onPress={closeDialog}
+        />
+      </FormScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 420,
+    marginTop: spacing.md,
+    borderRadius: radii.dialog,
+    borderWidth: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+  },
+  content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxl },
+  heading: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
+  title: { paddingTop: spacing.xs },
+});

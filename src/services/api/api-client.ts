@@ -12,7 +12,7 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 
 export type ApiRequest = Pick<
   AxiosRequestConfig,
-  'method' | 'params' | 'data'
+  'method' | 'params' | 'data' | 'headers'
 > & {
   url: string;
   signal?: AbortSignal;

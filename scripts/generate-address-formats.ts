@@ -11,6 +11,8 @@ interface SourceCountry {
   key: string;
   fmt?: string;
   lfmt?: string;
+  /** The letters of the fields that mail needs. */
+  require?: string;
   zip?: string;
   zipex?: string;
   postprefix?: string;
@@ -33,6 +35,10 @@ const RESERVED_COUNTRIES = ['AC', 'TA'];
 const COUNTRIES_WITH_REGION_CODES = ['AU', 'BR', 'CA', 'IT', 'US'];
 /** The source does not distinguish "postcode" from "postal code". */
 const COUNTRIES_WITH_POSTCODES = ['AU', 'GB', 'GG', 'IM', 'JE', 'NZ'];
+/** Correos writes the province on a line of its own, where the source appends it to the city. */
+const CORRECTED_LAYOUTS: Partial<Record<string, string>> = {
+  ES: '%A%n%Z %C%n%S',
+};
 const DEFAULT_LAYOUT = '%A%n%C';
 const LATIN_LETTER = /\p{Script=Latin}/u;
 
@@ -84,9 +90,12 @@ function convertRegion({ key, name }: SourceRegion, country: SourceCountry) {
 }
 
 function convertCountry(country: SourceCountry) {
-  const layout = convertLayout(country.fmt ?? DEFAULT_LAYOUT, country);
+  const layout =
+    CORRECTED_LAYOUTS[country.key] ??
+    convertLayout(country.fmt ?? DEFAULT_LAYOUT, country);
   const latinLayout = country.lfmt && convertLayout(country.lfmt, country);
   const defaultRegionLabel = layout.includes('%S') ? 'province' : 'region';
+  const hasPostalCode = layout.includes('%Z');
   return {
     country: country.key,
     layout,
@@ -96,7 +105,10 @@ function convertCountry(country: SourceCountry) {
     postalCodeLabel:
       country.zip_name_type ??
       (COUNTRIES_WITH_POSTCODES.includes(country.key) ? 'postcode' : 'postal'),
-    hasPostalCode: layout.includes('%Z'),
+    hasPostalCode,
+    isPostalCodeOptional:
+      (hasPostalCode && !country.require?.includes('Z')) || undefined,
+    isRegionExpected: country.require?.includes('S') || undefined,
     postalCodePattern: convertPostalCodePattern(country),
     postalCodeExample: country.zipex?.split(/[,:]/)[0],
     regions: (country.sub_regions ?? []).map(region =>

@@ -19,13 +19,13 @@ export function useAddressText() {
   }
 
   return {
-    /** The first part has the street. Joined by commas, the parts are the address on one line. */
+    /** The first part has the street. Each is isolated, and joined by commas they are the address on one line. */
     listAddressParts(address: Address, { includeCountry = false } = {}) {
       const { format, countryName } = getCountry(address);
       const parts = formatAddressParts(address, format);
       return includeCountry ? [...parts, countryName] : parts;
     },
-    /** The last line is the country. */
+    /** The last line is the country. To print them in one text, join them with `joinIsolated`. */
     listAddressLines(address: Address): string[] {
       const { format, countryName } = getCountry(address);
       return [...formatAddressLines(address, format), countryName];

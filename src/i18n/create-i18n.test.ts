@@ -66,3 +66,15 @@ describe('without Intl.PluralRules, as on Hermes', () => {
     );
   });
 });
+
+test('isolates a right-to-left value from the words around it', () => {
+  expect(createI18n('en').t('home:greeting', { name: 'ليلى' })).toBe(
+    'Hello, \u200E\u2068ليلى\u2069',
+  );
+});
+
+test('leaves markup characters in a value unescaped', () => {
+  expect(createI18n('en').t('home:greeting', { name: "O'Neil & <b>" })).toBe(
+    "Hello, O'Neil & <b>",
+  );
+});

@@ -1,4 +1,5 @@
 import { createInstance, type i18n } from 'i18next';
+import { isolateText } from '../utils/bidi';
 import type { Language } from './languages';
 import { en } from './locales/en';
 import { es } from './locales/es';
@@ -24,8 +25,8 @@ export function createI18n(language: Language): i18n {
     defaultNS: 'common',
     resources: { en, es },
     initAsync: false,
-    // React Native renders strings as text, never as markup.
-    interpolation: { escapeValue: false },
+    // React Native renders strings as text, never as markup, so a value needs only isolation.
+    interpolation: { escape: value => isolateText(String(value)) },
   });
   return instance;
 }

@@ -47,6 +47,32 @@ describe('formatAddressParts', () => {
     ]);
   });
 
+  test('separates the postal lines of the locality', () => {
+    const bristolAddress = {
+      ...address,
+      city: 'Bristol',
+      region: 'Avon',
+      postalCode: 'BS6 5QT',
+      country: 'GB',
+    };
+    expect(formatAddressParts(bristolAddress, getAddressFormat('GB'))[1]).toBe(
+      'Bristol, Avon, BS6 5QT',
+    );
+  });
+
+  test('isolates a right-to-left city from the postal code', () => {
+    const tehranAddress = {
+      ...address,
+      line2: null,
+      city: 'تهران',
+      postalCode: '11936-54321',
+      country: 'IR',
+    };
+    expect(formatAddressParts(tehranAddress, getAddressFormat('IR'))).toEqual([
+      '\u200E\u2068تهران\u2069, Musterstraße 7a, 11936-54321',
+    ]);
+  });
+
   it('keeps the street last where the country writes it last', () => {
     const tokyoAddress = {
       line1: '見本町1-2-3',
@@ -57,7 +83,7 @@ describe('formatAddressParts', () => {
       country: 'JP',
     };
     expect(formatAddressParts(tokyoAddress, getAddressFormat('JP'))).toEqual([
-      '〒154-0023 東京都世田谷区 見本町1-2-3',
+      '〒154-0023, 東京都世田谷区, 見本町1-2-3',
     ]);
   });
 });

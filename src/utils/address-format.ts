@@ -1,5 +1,7 @@
 import type { Address, AddressFormat } from '../types/api';
 import { NO_POSTAL_CODE } from './address';
+import { hasRightToLeft, joinIsolated } from './bidi';
+import { foldForSearch } from './search';
 
 type LayoutValues = Partial<Record<string, string>>;
 
@@ -32,10 +34,26 @@ function fillLayoutLine(layoutLine: string, values: LayoutValues): string {
       // A user may have typed the literal, such as Japan's postal mark.
       const hasLiteral =
         (match.index === 0 || line !== '') && !value.startsWith(literal);
-      line += hasLiteral ? literal + value : value;
+      // After right-to-left letters, the groups of a code such as 11936-54321 would swap without an isolate.
+      const needsIsolate = field === '%Z' && hasRightToLeft(line);
+      line += hasLiteral ? literal : '';
+      line += needsIsolate ? `\u2066${value}\u2069` : value;
     }
   }
   return line;
+}
+
+/**
+ * Reports whether the region's line would repeat the city, as in Dubai, or the layout spells the
+ * region out, as Puerto Rico's does.
+ */
+function isRegionRedundant(
+  { city, region, country }: Address,
+  layoutLines: string[],
+): boolean {
+  const repeatsCity =
+    layoutLines.includes('%S') && foldForSearch(region) === foldForSearch(city);
+  return repeatsCity || (country === 'PR' && region.toUpperCase() === 'PR');
 }
 
 function fillLayout(
@@ -47,17 +65,16 @@ function fillLayout(
     ? undefined
     : format?.latinLayout;
   const hasPostalCode = address.postalCode.toUpperCase() !== NO_POSTAL_CODE;
-  // Puerto Rico's layout spells out the region's code.
-  const isRegionInLayout =
-    format?.country === 'PR' && address.region.toUpperCase() === 'PR';
+  const layoutLines = completeLayout(
+    latinLayout ?? format?.layout ?? DEFAULT_LAYOUT,
+  ).split('\n');
   const values = {
     '%A': streetLines.join('\n'),
     '%C': address.city,
-    '%S': isRegionInLayout ? '' : address.region,
+    '%S': isRegionRedundant(address, layoutLines) ? '' : address.region,
     '%Z': hasPostalCode ? address.postalCode : '',
   };
-  return completeLayout(latinLayout ?? format?.layout ?? DEFAULT_LAYOUT)
-    .split('\n')
+  return layoutLines
     .flatMap(layoutLine => fillLayoutLine(layoutLine, values).split('\n'))
     .filter(line => line !== '');
 }
@@ -76,12 +93,12 @@ export function formatAddressLines(
 
 /** Returns both street lines as one: "48 Alder Grove, Flat 2". */
 export function formatStreet(address: Address): string {
-  return listStreetLines(address).join(', ');
+  return joinIsolated(listStreetLines(address));
 }
 
 /**
  * Returns `address` in postal order as the street and the locality: "48 Alder Grove" and
- * "Bristol BS6 5QT". Where the street does not come first, the whole address is one part.
+ * "Bristol, BS6 5QT". Where the street does not come first, the whole address is one part.
  */
 export function formatAddressParts(
   address: Address,
@@ -90,8 +107,8 @@ export function formatAddressParts(
   const street = formatStreet(address);
   const lines = fillLayout(address, format, [street]);
   return lines[0] === street
-    ? [street, lines.slice(1).join(' ')]
-    : [lines.join(' ')];
+    ? [street, joinIsolated(lines.slice(1))]
+    : [joinIsolated(lines)];
 }
 
 /** Falls back to `country`, the ISO code, until the formats are loaded. */

@@ -19,17 +19,19 @@ var formatsJSON []byte
 
 // Format describes how one country writes addresses. Its JSON form is the API's AddressFormat.
 type Format struct {
-	Country           string            `json:"country"`
-	Names             map[string]string `json:"names"`
-	Layout            string            `json:"layout"`
-	LatinLayout       string            `json:"latinLayout,omitempty"`
-	CityLabel         string            `json:"cityLabel"`
-	RegionLabel       string            `json:"regionLabel"`
-	PostalCodeLabel   string            `json:"postalCodeLabel"`
-	HasPostalCode     bool              `json:"hasPostalCode"`
-	PostalCodePattern string            `json:"postalCodePattern,omitempty"`
-	PostalCodeExample string            `json:"postalCodeExample,omitempty"`
-	Regions           []Region          `json:"regions"`
+	Country              string            `json:"country"`
+	Names                map[string]string `json:"names"`
+	Layout               string            `json:"layout"`
+	LatinLayout          string            `json:"latinLayout,omitempty"`
+	CityLabel            string            `json:"cityLabel"`
+	RegionLabel          string            `json:"regionLabel"`
+	PostalCodeLabel      string            `json:"postalCodeLabel"`
+	HasPostalCode        bool              `json:"hasPostalCode"`
+	IsPostalCodeOptional bool              `json:"isPostalCodeOptional,omitempty"`
+	IsRegionExpected     bool              `json:"isRegionExpected,omitempty"`
+	PostalCodePattern    string            `json:"postalCodePattern,omitempty"`
+	PostalCodeExample    string            `json:"postalCodeExample,omitempty"`
+	Regions              []Region          `json:"regions"`
 }
 
 // Region is a state, province or similar subdivision. Code is set only where mail uses an abbreviation.

@@ -3,8 +3,11 @@ package address
 import (
 	"cmp"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
+
+	"readdress.app/server/internal/text"
 )
 
 // noPostalCode is the postal code of an address in a country that has none.
@@ -17,15 +20,16 @@ var (
 )
 
 // FormatLines returns a validated address in its country's postal order, followed by the country's name in locale
-// ("en" or "es"). Every field that is not empty appears once, except the postal code "N/A".
+// ("en" or "es"). Every field that is not empty appears once, except the postal code "N/A" and a region
+// whose line would repeat the city. Each line must be its own paragraph, or isolated from the text beside it.
 func FormatLines(address Address, locale string) []string {
 	format, _ := findFormat(address.Country)
+	layoutLines := strings.Split(selectLayout(format, address), "\n")
 	values := map[string]string{
 		"%A": strings.TrimSpace(address.Line1 + "\n" + address.getLine2()),
 		"%C": address.City,
 	}
-	// Puerto Rico's layout spells out the region's code.
-	if format.Country != "PR" || !strings.EqualFold(address.Region, "PR") {
+	if !isRegionRedundant(address, layoutLines) {
 		values["%S"] = address.Region
 	}
 	if !strings.EqualFold(address.PostalCode, noPostalCode) {
@@ -33,12 +37,19 @@ func FormatLines(address Address, locale string) []string {
 	}
 
 	var lines []string
-	for layoutLine := range strings.SplitSeq(selectLayout(format, address), "\n") {
+	for _, layoutLine := range layoutLines {
 		if filled := fillLayoutLine(layoutLine, values); filled != "" {
 			lines = append(lines, strings.Split(filled, "\n")...)
 		}
 	}
 	return append(lines, cmp.Or(format.Names[locale], format.Names["en"], address.Country))
+}
+
+// isRegionRedundant reports whether the region's line would repeat the city, as in Dubai, or the layout spells the
+// region out, as Puerto Rico's does.
+func isRegionRedundant(address Address, layoutLines []string) bool {
+	repeatsCity := slices.Contains(layoutLines, "%S") && text.FoldForSearch(address.Region) == text.FoldForSearch(address.City)
+	return repeatsCity || (address.Country == "PR" && strings.EqualFold(address.Region, "PR"))
 }
 
 // selectLayout returns a layout with line feeds that has every field, also those that the country does not use.
@@ -68,6 +79,10 @@ func fillLayoutLine(layoutLine string, values map[string]string) string {
 		// A user may have typed the literal, such as Japan's postal mark.
 		if (index == 0 || line.Len() > 0) && !strings.HasPrefix(value, literal) {
 			line.WriteString(literal)
+		}
+		// After right-to-left letters, the groups of a code such as 11936-54321 would swap without an isolate.
+		if match[2] == "%Z" && text.HasRightToLeft(line.String()) {
+			value = "\u2066" + value + "\u2069"
 		}
 		line.WriteString(value)
 	}

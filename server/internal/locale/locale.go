@@ -8,12 +8,13 @@ import (
 	"fmt"
 	"io/fs"
 	"log/slog"
-	"maps"
 	"math"
 	"time"
 
 	"github.com/nicksnyder/go-i18n/v2/i18n"
 	"golang.org/x/text/language"
+
+	"readdress.app/server/internal/text"
 )
 
 // Locale is a supported language, as its ISO 639-1 code.
@@ -25,7 +26,7 @@ const (
 	Spanish Locale = "es"
 )
 
-// Values fills the {{.Name}} placeholders of a message.
+// Values fills the {{.Name}} placeholders of a message. A right-to-left string is isolated from the words around it.
 type Values map[string]any
 
 //go:embed catalogues/*.json
@@ -105,7 +106,12 @@ func (l Locale) localize(config *i18n.LocalizeConfig) string {
 func mergeValues(values []Values) Values {
 	merged := Values{}
 	for _, entries := range values {
-		maps.Copy(merged, entries)
+		for name, value := range entries {
+			if plainText, isString := value.(string); isString {
+				value = text.Isolate(plainText)
+			}
+			merged[name] = value
+		}
 	}
 	return merged
 }

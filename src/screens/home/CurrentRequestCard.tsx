@@ -13,6 +13,7 @@ import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme } from '../../themes';
 import type { Request } from '../../types/api';
+import { isolateText } from '../../utils/bidi';
 import { RequestProgress } from './RequestProgress';
 import { useRequestLabel } from './useRequestLabel';
 
@@ -69,7 +70,9 @@ export function CurrentRequestCard({
       />
       {status === 'rejected' ? (
         <View style={styles.rejection}>
-          <Typography numberOfLines={2}>{`“${request.adminNote}”`}</Typography>
+          <Typography
+            numberOfLines={2}
+          >{`“${isolateText(request.adminNote ?? '')}”`}</Typography>
           <Typography variant="label" color="danger">
             {t('card.rejected')}
           </Typography>

@@ -7,6 +7,7 @@ import { useFormatters } from '../../i18n';
 import { spacing, useTheme } from '../../themes';
 import type { Request } from '../../types/api';
 import { formatStreet } from '../../utils/address-format';
+import { joinIsolated } from '../../utils/bidi';
 import { useRequestLabel } from './useRequestLabel';
 
 interface HistoryRowProps {
@@ -58,7 +59,7 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
           {formatStreet(newAddress)}
         </Typography>
         <Typography variant="caption" color="secondary" style={styles.facts}>
-          {facts.join(' · ')}
+          {joinIsolated(facts, ' · ')}
         </Typography>
         <StatusBadge status={status} />
       </View>

@@ -6,6 +6,7 @@ import { Card, Touchable, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { sizes, spacing, useTheme } from '../../../themes';
 import type { FailedNotification } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
 import { FailedEmailActions } from './FailedEmailActions';
 
 export function FailedEmailCard({
@@ -27,7 +28,7 @@ export function FailedEmailCard({
   } = notification;
   const isAddressCorrected =
     recipientEmail && recipientEmail !== institutionEmail;
-  const requestText = `${requesterName} · ${referenceCode}`;
+  const requestText = joinIsolated([requesterName, referenceCode], ' · ');
 
   return (
     <Card stripe="danger" style={styles.card}>

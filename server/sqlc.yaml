@@ -35,3 +35,5 @@ sql:
             go_type: readdress.app/server/internal/address.Address
           - column: '*.customer_references'
             go_type: { type: 'map[string]string' }
+          - column: '*.reference_labels'
+            go_type: { type: 'map[string]string' }

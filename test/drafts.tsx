@@ -32,7 +32,9 @@ import { createProviders } from './render';
 
 export const draftId = '00000000-0000-4000-8000-0000000000d1';
 export const uploadRoute = `POST /requests/${draftId}/documents`;
-export const harbourBank = buildInstitution();
+export const harbourBank = buildInstitution({
+  resolvedReferenceLabel: 'Account number',
+});
 
 /** Returns a document that the server has, without a local file. */
 export function buildDraftDocument(): DraftDocument {

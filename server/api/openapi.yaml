@@ -803,6 +803,8 @@ components:
         regionLabel: { $ref: '#/components/schemas/RegionLabel' }
         postalCodeLabel: { $ref: '#/components/schemas/PostalCodeLabel' }
         hasPostalCode: { type: boolean }
+        isPostalCodeOptional: { type: boolean, description: "True if the country has postal codes, but mail does not need one." }
+        isRegionExpected: { type: boolean, description: "True if mail needs the region. An address without one is still accepted." }
         postalCodePattern: { type: string, description: "An anchored regular expression for an upper-case ASCII postal code." }
         postalCodeExample: { type: string }
         regions: { type: array, items: { $ref: '#/components/schemas/AddressRegion' } }
@@ -824,6 +826,7 @@ components:
         category: { $ref: '#/components/schemas/InstitutionCategory' }
         active: { type: boolean }
         referenceLabel: { type: string, nullable: true, description: "The institution's name for its customer reference." }
+        resolvedReferenceLabel: { type: string, description: "referenceLabel, or else the usual label of the category, in English." }
     AdminInstitution:
       allOf:
         - { $ref: '#/components/schemas/Institution' }
@@ -966,6 +969,7 @@ components:
           properties:
             version: { type: integer }
             requesterName: { type: string, description: "The name at submission." }
+            referenceLabels: { type: object, additionalProperties: { type: string }, description: "For each entry of customerReferences, the institution's resolvedReferenceLabel at submission." }
             adminNote: { type: string, nullable: true }
             rejectReason: { allOf: [{ $ref: '#/components/schemas/RejectReason' }], nullable: true }
             submittedAt: { type: string, format: date-time }

@@ -21,6 +21,7 @@ func GetCurrentVersion(request db.Request) db.EarlierVersion {
 		InstitutionIDs:     request.InstitutionIDs,
 		DocumentIDs:        request.DocumentIDs,
 		CustomerReferences: request.CustomerReferences,
+		ReferenceLabels:    request.ReferenceLabels,
 		UserMessage:        request.UserMessage,
 		AdminNote:          request.AdminNote,
 		RejectReason:       request.RejectReason,

@@ -17,6 +17,7 @@ func (h *handlers) ListInstitutions(ctx context.Context, request oapi.ListInstit
 	items := mapItems(page.Items, func(row db.ListActiveInstitutionsRow) oapi.Institution {
 		return toInstitution(db.Institution{
 			ID: row.ID, Name: row.Name, Category: row.Category, ReferenceLabel: row.ReferenceLabel, Active: true,
+			ResolvedReferenceLabel: row.ResolvedReferenceLabel,
 		})
 	})
 	return oapi.ListInstitutions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil

@@ -34,12 +34,13 @@ func toRequestVersion(version db.EarlierVersion) oapi.RequestVersion {
 			CustomerReferences: &version.CustomerReferences,
 			UserMessage:        version.UserMessage,
 		},
-		Version:       int(version.Version),
-		RequesterName: version.RequesterName,
-		AdminNote:     version.AdminNote,
-		RejectReason:  (*oapi.RejectReason)(version.RejectReason),
-		SubmittedAt:   version.SubmittedAt,
-		DecidedAt:     version.DecidedAt,
+		Version:         int(version.Version),
+		RequesterName:   version.RequesterName,
+		ReferenceLabels: &version.ReferenceLabels,
+		AdminNote:       version.AdminNote,
+		RejectReason:    (*oapi.RejectReason)(version.RejectReason),
+		SubmittedAt:     version.SubmittedAt,
+		DecidedAt:       version.DecidedAt,
 	}
 }
 

@@ -7,11 +7,12 @@ import (
 
 func toInstitution(row db.Institution) oapi.Institution {
 	return oapi.Institution{
-		ID:             row.ID,
-		Name:           row.Name,
-		Category:       oapi.InstitutionCategory(row.Category),
-		Active:         row.Active,
-		ReferenceLabel: row.ReferenceLabel,
+		ID:                     row.ID,
+		Name:                   row.Name,
+		Category:               oapi.InstitutionCategory(row.Category),
+		Active:                 row.Active,
+		ReferenceLabel:         row.ReferenceLabel,
+		ResolvedReferenceLabel: &row.ResolvedReferenceLabel,
 	}
 }
 

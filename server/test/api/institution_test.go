@@ -36,6 +36,7 @@ func TestANewInstitutionIsNormalizedAndActive(t *testing.T) {
 	testserver.ExpectEqual(t, "institution", f.readInstitution(created.ID), oapi.AdminInstitution{
 		Institution: oapi.Institution{
 			ID: created.ID, Name: "Crédit Nord", Category: oapi.InstitutionCategoryBank, Active: true, ReferenceLabel: new("IBAN"),
+			ResolvedReferenceLabel: new("IBAN"),
 		},
 		Email: "mail@nord.example", CreatedBy: f.admin.UserID, UpdatedAt: f.Clock.Now(),
 	})

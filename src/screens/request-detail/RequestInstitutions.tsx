@@ -1,23 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DeliveryRow, InstitutionRow } from '../../components/request';
+import { useReferenceText } from '../../hooks/useReferenceText';
 import { spacing } from '../../themes';
 import type { Institution, RequestDetail } from '../../types/api';
 import { listCurrentInstitutions } from '../../utils/request';
 import { DeliveryAdvice } from './DeliveryAdvice';
 
 export function RequestInstitutions({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation('request');
+  const { describeReference } = useReferenceText();
 
   function renderInstitution(institution: Institution) {
     const notification = request.notifications.find(
       ({ institutionId }) => institutionId === institution.id,
     );
-    const reference = request.customerReferences?.[institution.id];
-    const referenceLabel = institution.referenceLabel ?? t('customerReference');
-    const referenceText = reference
-      ? `${referenceLabel}: ${reference}`
-      : undefined;
+    const referenceText = describeReference(request, institution);
     if (notification) {
       return (
         <View key={institution.id} style={styles.list}>

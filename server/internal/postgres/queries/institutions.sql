@@ -2,7 +2,7 @@
 SELECT * FROM institutions WHERE id = $1;
 
 -- name: ListActiveInstitutions :many
-SELECT id, name, name_key, category, reference_label
+SELECT id, name, name_key, category, reference_label, resolved_reference_label
 FROM institutions
 WHERE active AND name_key > @after_name_key
 ORDER BY name_key

@@ -26,11 +26,11 @@ UPDATE documents SET submitted = true WHERE id = ANY (@ids::uuid[]) AND NOT subm
 -- name: ArchiveCurrentVersion :exec
 INSERT INTO earlier_versions (
     request_id, version, requester_name, current_address, new_address, effective_date, institution_ids,
-    document_ids, customer_references, user_message, admin_note, reject_reason, submitted_at, decided_at
+    document_ids, customer_references, reference_labels, user_message, admin_note, reject_reason, submitted_at, decided_at
 )
 SELECT
     id, version, requester_name, current_address, new_address, effective_date, institution_ids,
-    document_ids, customer_references, user_message, admin_note, reject_reason, submitted_at, decided_at
+    document_ids, customer_references, reference_labels, user_message, admin_note, reject_reason, submitted_at, decided_at
 FROM requests WHERE id = $1;
 
 -- name: SubmitNextVersion :exec
@@ -45,6 +45,7 @@ SET status = 'pending',
     institution_ids = @institution_ids,
     document_ids = @document_ids,
     customer_references = @customer_references,
+    reference_labels = resolve_reference_labels(@customer_references),
     user_message = @user_message,
     search_text = @search_text,
     assigned_admin_id = NULL,

@@ -6,6 +6,7 @@ import {
   InstitutionRow,
   INSTITUTION_TEXT_INSET,
 } from '../../../components/request';
+import { useReferenceText } from '../../../hooks/useReferenceText';
 import { spacing } from '../../../themes';
 import type { Institution, RequestDetail } from '../../../types/api';
 import { listCurrentInstitutions } from '../../../utils/request';
@@ -14,15 +15,13 @@ import { FailedEmailActions } from '../emails/FailedEmailActions';
 
 export function ReviewInstitutions({ request }: { request: RequestDetail }) {
   const { t } = useTranslation(['admin', 'request']);
+  const { describeReference } = useReferenceText();
 
   function renderInstitution(institution: Institution) {
     const notification = request.notifications.find(
       ({ institutionId }) => institutionId === institution.id,
     );
-    const reference = request.customerReferences?.[institution.id];
-    const referenceText =
-      reference &&
-      `${institution.referenceLabel ?? t('review.customerReference')}: ${reference}`;
+    const referenceText = describeReference(request, institution);
 
     if (!notification) {
       return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LinkButton, TextField } from '../../../components';
+import { useReferenceText } from '../../../hooks/useReferenceText';
 import { customerReferenceChanged } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
@@ -13,7 +14,6 @@ import {
   MAX_CUSTOMER_REFERENCE_LENGTH,
 } from '../../../utils/schemas';
 import { useTextErrorTranslator } from '../useTextErrorTranslator';
-import { useReferenceLabel } from './useReferenceLabel';
 
 /** Lowers the capital that starts a label, unless it starts an abbreviation such as "NHS". */
 function toInlineLabel(label: string): string {
@@ -35,7 +35,7 @@ export function CustomerReferenceField({
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
   const translateError = useTextErrorTranslator(MAX_CUSTOMER_REFERENCE_LENGTH);
-  const label = useReferenceLabel(institution);
+  const label = useReferenceText().getReferenceLabel(institution);
   const value = useAppSelector(
     state => state.draft.customerReferences[institution.id] ?? '',
   );

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { useInstitutions } from '../../../hooks/useReferenceData';
 import { useAppSelector } from '../../../redux/hooks';
 import type { Institution } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
 import {
   customerReferenceSchema,
   findFieldError,
@@ -11,14 +12,19 @@ import {
 import { listUnavailable } from './institution-rows';
 
 export function joinNames(institutions: Institution[]): string {
-  return institutions.map(({ name }) => name).join(', ');
+  return joinIsolated(institutions.map(({ name }) => name));
 }
 
 /** The draft's institutions, and the reason why they cannot be submitted, if there is one. */
 export function useSelectedInstitutions() {
   const { t } = useTranslation('newRequest');
   const { institutions: active } = useInstitutions();
-  const selected = useAppSelector(state => state.draft.institutions);
+  const stored = useAppSelector(state => state.draft.institutions);
+  // An institution's name or reference label may have changed since it was selected.
+  const selected = useMemo(
+    () => stored.map(item => active?.find(({ id }) => id === item.id) ?? item),
+    [active, stored],
+  );
   const unavailable = useMemo(
     () => (active ? listUnavailable(selected, active) : []),
     [active, selected],

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Divider, Typography } from '../../../components';
 import { useAddressText } from '../../../hooks/useAddressText';
+import { useReferenceText } from '../../../hooks/useReferenceText';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useFormatters } from '../../../i18n';
 import { useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import type { Institution } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
 
 /** At a font scale of 1, two facts share a row on a phone of ordinary width. */
 const MIN_FACT_WIDTH = 130;
@@ -18,14 +20,16 @@ export function NoticeCard({ institution }: { institution: Institution }) {
   const { fullName } = useSignedInUser();
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
-  const referenceLabel =
-    institution.referenceLabel ?? t('notice.customerReference');
+  const referenceLabel = useReferenceText().getReferenceLabel(institution);
   const { currentAddress, newAddress, effectiveDate, customerReferences } =
     useAppSelector(state => state.draft);
 
   const facts = [
-    [t('notice.previousAddress'), listAddressLines(currentAddress).join('\n')],
-    [t('notice.newAddress'), listAddressLines(newAddress).join('\n')],
+    [
+      t('notice.previousAddress'),
+      joinIsolated(listAddressLines(currentAddress), '\n'),
+    ],
+    [t('notice.newAddress'), joinIsolated(listAddressLines(newAddress), '\n')],
     [t('notice.effectiveDate'), effectiveDate && formatDate(effectiveDate)],
     [referenceLabel, customerReferences[institution.id]?.trim()],
   ].filter(([, value]) => value);

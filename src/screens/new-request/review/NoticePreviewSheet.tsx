@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet, Chip, Typography } from '../../../components';
-import { useAppSelector } from '../../../redux/hooks';
 import { spacing, useTheme } from '../../../themes';
 import { ChipRow } from '../ChipRow';
+import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
 import { NoticeCard } from './NoticeCard';
 
 const notes = [
@@ -20,7 +20,7 @@ const notes = [
 export function NoticePreviewSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('newRequest');
   const { colors } = useTheme();
-  const institutions = useAppSelector(state => state.draft.institutions);
+  const { selected: institutions } = useSelectedInstitutions();
   const [recipient, setRecipient] = useState(institutions[0]);
 
   return (

@@ -113,5 +113,5 @@ it('names an institution that the server refuses as inactive', async () => {
 it('previews a reference under the email’s default label', async () => {
   await renderStep({ customerReferences: { [harbourBank.id]: 'B-1' } });
   await userEvent.press(getButton('See what they will receive'));
-  expect(screen.getByText('Customer reference')).toBeOnTheScreen();
+  expect(screen.getByText('Account number')).toBeOnTheScreen();
 });

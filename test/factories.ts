@@ -164,11 +164,14 @@ export function buildReview(overrides: Partial<Review> = {}): Review {
   return {
     requesterEmail: 'maya.okafor@example.com',
     requesterPhone: '+447700900123',
+    requesterLocale: 'en',
     requesterDeleted: false,
     assignedAdminName: null,
     expiresAt: null,
     attachmentState: 'available',
     warnings: [],
+    actorNames: {},
+    removedFileNames: {},
     ...overrides,
   };
 }
@@ -179,6 +182,7 @@ export function buildQueueItem(overrides: Partial<QueueItem> = {}): QueueItem {
     userId,
     referenceCode: 'RA-7K2M-9QXD',
     requesterName: 'Maya Okafor',
+    requesterEmail: 'maya.okafor@example.com',
     requesterDeleted: false,
     status: 'pending',
     version: 1,

@@ -33,27 +33,50 @@ func (s *Service) OpenRequest(ctx context.Context, principal auth.Principal, req
 		if err := checkTransition(request, db.AuditActionOpened); err != nil {
 			return err
 		}
-		return s.assignRequest(ctx, tx, principal, request)
+		return s.assignRequest(ctx, tx, principal, request, nil)
 	})
 }
 
-// ClaimNextRequest opens the oldest pending request of another user. Concurrent callers get different ones.
-func (s *Service) ClaimNextRequest(ctx context.Context, principal auth.Principal) (uuid.UUID, error) {
-	var request db.Request
+// ClaimNextRequest opens the next pending request of another user. Concurrent callers get different ones.
+// claimID is an optional idempotency key: while the request that it opened is the caller's review, a repeated call
+// returns that request.
+func (s *Service) ClaimNextRequest(ctx context.Context, principal auth.Principal, claimID *uuid.UUID) (uuid.UUID, error) {
+	var requestID uuid.UUID
 	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) (err error) {
+		// The lock also makes a retry wait for the call that it repeats.
 		if err := lockAdmin(ctx, tx, principal); err != nil {
 			return err
 		}
-		request, err = tx.LockOldestPendingRequest(ctx, principal.UserID)
-		if postgres.IsNotFound(err) {
-			return apperror.New(apperror.QueueEmpty, "no request of another user is pending")
+		if claimID != nil {
+			requestID, err = tx.GetClaimedRequestID(ctx, db.GetClaimedRequestIDParams{AdminID: principal.UserID, ClaimID: *claimID})
+			if !postgres.IsNotFound(err) {
+				return err
+			}
 		}
+		request, err := lockNextRequest(ctx, tx, principal.UserID)
 		if err != nil {
-			return fmt.Errorf("lock the oldest pending request: %w", err)
+			return err
 		}
-		return s.assignRequest(ctx, tx, principal, request)
+		requestID = request.ID
+		return s.assignRequest(ctx, tx, principal, request, claimID)
 	})
-	return request.ID, err
+	return requestID, err
+}
+
+// lockNextRequest returns the oldest pending request that adminID has not released. If only released ones are
+// pending, it returns the one that adminID released longest ago.
+func lockNextRequest(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID) (db.Request, error) {
+	request, err := tx.LockOldestPendingRequest(ctx, adminID)
+	if postgres.IsNotFound(err) {
+		request, err = tx.LockEarliestReleasedRequest(ctx, adminID)
+	}
+	if postgres.IsNotFound(err) {
+		return db.Request{}, apperror.New(apperror.QueueEmpty, "no request of another user is pending")
+	}
+	if err != nil {
+		return db.Request{}, fmt.Errorf("lock the next pending request: %w", err)
+	}
+	return request, nil
 }
 
 // ReleaseRequest returns the caller's review to the pending queue, at its original position.
@@ -139,9 +162,9 @@ func checkAssignee(request db.Request, principal auth.Principal, action db.Audit
 	return nil
 }
 
-func (s *Service) assignRequest(ctx context.Context, tx *postgres.Tx, principal auth.Principal, request db.Request) error {
+func (s *Service) assignRequest(ctx context.Context, tx *postgres.Tx, principal auth.Principal, request db.Request, claimID *uuid.UUID) error {
 	now := s.dependencies.Now()
-	if err := tx.AssignRequest(ctx, db.AssignRequestParams{ID: request.ID, AdminID: principal.UserID, Now: now}); err != nil {
+	if err := tx.AssignRequest(ctx, db.AssignRequestParams{ID: request.ID, AdminID: principal.UserID, ClaimID: claimID, Now: now}); err != nil {
 		return fmt.Errorf("assign request: %w", err)
 	}
 	return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionOpened, ActorID: &principal.UserID, At: now})

@@ -43,6 +43,23 @@ func (s *Service) ListQueue(ctx context.Context, principal auth.Principal, filte
 	}
 }
 
+// ListAssignedRequests returns a page of the requests that the caller has in review, oldest first.
+func (s *Service) ListAssignedRequests(ctx context.Context, principal auth.Principal, params paging.Params) (paging.Page[db.QueueItem], error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return paging.Page[db.QueueItem]{}, err
+	}
+	return paging.FetchPage(params, queueList{
+		Limits:   paging.StandardLimits,
+		StartKey: paging.MinimumTimeKey,
+		GetKey:   getQueueKey,
+		FetchItems: func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
+			return s.dependencies.Database.ListAssignedRequests(ctx, db.ListAssignedRequestsParams{
+				AdminID: principal.UserID, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
+			})
+		},
+	})
+}
+
 func (s *Service) buildOldestFirstList(ctx context.Context, status db.RequestStatus) queueList {
 	return queueList{
 		Limits:   paging.StandardLimits,

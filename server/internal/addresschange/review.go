@@ -2,6 +2,8 @@ package addresschange
 
 import (
 	"context"
+	"encoding/json"
+	"errors"
 	"fmt"
 	"time"
 
@@ -19,6 +21,7 @@ type Review struct {
 	postgres.RequestDetail
 	RequesterEmail   string
 	RequesterPhone   string
+	RequesterLocale  string
 	RequesterDeleted bool
 	AssigneeName     *string
 	// ExpiresAt is when a request in review is released automatically.
@@ -28,6 +31,10 @@ type Review struct {
 	ReusedDocumentIDs []uuid.UUID
 	// PreviousName is set when the requester's last approved request has another name.
 	PreviousName *string
+	// ActorNames maps the id of each user in the audit events to their name, unless the account was deleted.
+	ActorNames map[string]string
+	// RemovedFileNames maps the id of each document that only earlier versions have to its file name.
+	RemovedFileNames map[string]string
 }
 
 // GetReview returns a submitted request for an admin. It does not open the request.
@@ -48,10 +55,17 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		RequestDetail:     detail,
 		RequesterEmail:    reviewContext.RequesterEmail,
 		RequesterPhone:    reviewContext.RequesterPhone,
+		RequesterLocale:   string(reviewContext.RequesterLocale),
 		RequesterDeleted:  reviewContext.RequesterDeleted,
 		AssigneeName:      reviewContext.AssigneeName,
 		AttachmentState:   s.dependencies.Notices.GetAttachmentState(detail.Documents),
 		ReusedDocumentIDs: reviewContext.ReusedDocumentIDs,
+	}
+	err = errors.Join(
+		json.Unmarshal(reviewContext.ActorNames, &review.ActorNames),
+		json.Unmarshal(reviewContext.RemovedFileNames, &review.RemovedFileNames))
+	if err != nil {
+		return Review{}, fmt.Errorf("decode review context: %w", err)
 	}
 	if detail.Request.Status == db.RequestStatusInReview {
 		review.ExpiresAt = new(detail.Request.OpenedAt.Add(reviewTimeout))

@@ -7,73 +7,107 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"github.com/google/uuid"
+
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/text"
 )
 
-const trigramLength = 3
-
-var (
-	likeEscaper           = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-	shortLatinWordPattern = regexp.MustCompile(`^[a-z]{1,2}$`)
+const (
+	trigramLength = 3
+	cjkCharacter  = `[\x{2E80}-\x{D7FF}\x{20000}-\x{3FFFF}]`
 )
 
-// buildSearchText includes the reference code twice, so that it is found with or without its hyphens.
+var (
+	// queryWordPattern matches an email address, the start of a reference code that is too short to split, or a run
+	// without punctuation.
+	queryWordPattern      = regexp.MustCompile(`(?:\w[\w.+-]*)?@[\w.-]*\w|^ra-\w{1,2}$|(?:_|[^\pP\p{Sm} ])+`)
+	requestIDPattern      = regexp.MustCompile(`\b[0-9a-f]{8}(?: ?[0-9a-f]{4}){3} ?[0-9a-f]{12}\b`)
+	shortLatinWordPattern = regexp.MustCompile(`^[a-z]{1,2}$`)
+	spacedCJKPattern      = regexp.MustCompile(cjkCharacter + `(?: ?` + cjkCharacter + `)+`)
+)
+
+// buildSearchText includes the reference code twice, so that it is found with or without its hyphens. It removes the
+// spaces between Chinese, Japanese or Korean characters, so that such a name is found with or without them.
 func buildSearchText(referenceCode, fullName, email string) string {
 	compactCode := strings.ReplaceAll(referenceCode, "-", "")
-	return text.FoldForSearch(strings.Join([]string{referenceCode, compactCode, fullName, email}, " "))
+	folded := text.FoldForSearch(strings.Join([]string{referenceCode, compactCode, fullName, email}, " "))
+	return spacedCJKPattern.ReplaceAllStringFunc(folded, removeSpaces)
 }
 
-// searchPatterns are LIKE patterns that must all match. The trigram index serves first and second.
-type searchPatterns struct {
-	first  string
-	second *string
-	others []string
+func removeSpaces(value string) string { return strings.ReplaceAll(value, " ", "") }
+
+// searchCriteria must all match. The trigram index serves firstPattern and secondPattern.
+type searchCriteria struct {
+	requestID     *uuid.UUID
+	firstPattern  string
+	secondPattern *string
+	otherPatterns []string
 }
 
-// buildSearchPatterns gives the index the two longest words, which are likely to be the rarest.
-func buildSearchPatterns(query string) searchPatterns {
-	words := strings.Split(text.FoldForSearch(query), " ")
-	slices.SortFunc(words, func(a, b string) int { return utf8.RuneCountInString(b) - utf8.RuneCountInString(a) })
+// parseSearchQuery returns false for a query of punctuation only, which matches nothing. An empty query matches
+// every request.
+func parseSearchQuery(query string) (searchCriteria, bool) {
+	words := queryWordPattern.FindAllString(text.FoldForSearch(query), -1)
+	if len(words) == 0 {
+		return searchCriteria{firstPattern: "%", otherPatterns: []string{}}, query == ""
+	}
+	if requestID, err := uuid.Parse(removeSpaces(requestIDPattern.FindString(strings.Join(words, " ")))); err == nil {
+		return searchCriteria{requestID: &requestID, firstPattern: "%", otherPatterns: []string{}}, true
+	}
+	return buildWordCriteria(words), true
+}
+
+// buildWordCriteria gives the index the two longest words, which are likely to be the rarest.
+func buildWordCriteria(words []string) searchCriteria {
+	// Short words keep their order, since only the first word of "J-Lo" follows a space in search_text.
+	getRank := func(word string) int { return max(utf8.RuneCountInString(word), trigramLength-1) }
+	slices.SortStableFunc(words, func(a, b string) int { return getRank(b) - getRank(a) })
 	patterns := make([]string, len(words))
 	for index, word := range words {
 		patterns[index] = buildSubstringPattern(word)
 	}
 
-	// Most rows share the trigrams of a reference code's prefix or an email domain, which makes them slow to look up.
-	distinctivePart, _, _ := strings.Cut(strings.TrimPrefix(words[0], "ra-"), "@")
-	if distinctivePart != words[0] && len(distinctivePart) >= trigramLength {
-		return searchPatterns{first: buildSubstringPattern(distinctivePart), others: patterns}
+	// Most rows share the trigrams of an email domain, which makes them slow to look up.
+	if localPart, _, isEmail := strings.Cut(words[0], "@"); isEmail && len(localPart) >= trigramLength {
+		return searchCriteria{firstPattern: buildSubstringPattern(localPart), otherPatterns: patterns}
 	}
 	// One or two letters form a trigram only at the start of a word. Other scripts may have no spaces between words.
 	if shortLatinWordPattern.MatchString(words[0]) {
 		patterns[0] = buildSubstringPattern(" " + words[0])
 	}
 	if len(patterns) == 1 {
-		return searchPatterns{first: patterns[0], others: []string{}}
+		return searchCriteria{firstPattern: patterns[0], otherPatterns: []string{}}
 	}
-	return searchPatterns{first: patterns[0], second: &patterns[1], others: patterns[2:]}
+	return searchCriteria{firstPattern: patterns[0], secondPattern: &patterns[1], otherPatterns: patterns[2:]}
 }
 
-func buildSubstringPattern(value string) string { return "%" + likeEscaper.Replace(value) + "%" }
+// buildSubstringPattern escapes the underscore, the only LIKE metacharacter that queryWordPattern admits.
+func buildSubstringPattern(word string) string {
+	return "%" + strings.ReplaceAll(word, "_", `\_`) + "%"
+}
 
 func (s *Service) buildSearchList(ctx context.Context, filter QueueFilter) queueList {
-	patterns := buildSearchPatterns(filter.Query)
+	criteria, canMatch := parseSearchQuery(filter.Query)
 	return queueList{
 		Limits:   paging.StandardLimits,
 		StartKey: paging.MaximumTimeKey,
 		GetKey:   func(item db.QueueItem) paging.TimeKey { return paging.TimeKey{At: *item.SubmittedAt, ID: item.ID} },
 		FetchItems: func(before paging.TimeKey, rowLimit int32) (items []db.QueueItem, err error) {
+			if !canMatch {
+				return nil, nil
+			}
 			err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 				// A rare word needs the trigram index and a common one the time index, so no one plan fits.
 				if err := tx.ConfigureSearchPlanner(ctx); err != nil {
 					return err
 				}
 				items, err = tx.SearchQueue(ctx, db.SearchQueueParams{
-					FirstPattern: patterns.first, SecondPattern: patterns.second, OtherPatterns: patterns.others,
-					Status: filter.Status, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+					RequestID: criteria.requestID, Status: filter.Status,
+					FirstPattern: criteria.firstPattern, SecondPattern: criteria.secondPattern, OtherPatterns: criteria.otherPatterns,
+					BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
 				})
 				return err
 			})

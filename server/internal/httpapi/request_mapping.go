@@ -102,11 +102,14 @@ func toReview(review addresschange.Review) oapi.Review {
 	return oapi.Review{
 		RequesterEmail:    review.RequesterEmail,
 		RequesterPhone:    review.RequesterPhone,
+		RequesterLocale:   oapi.Locale(review.RequesterLocale),
 		RequesterDeleted:  review.RequesterDeleted,
 		AssignedAdminName: review.AssigneeName,
 		ExpiresAt:         review.ExpiresAt,
 		AttachmentState:   oapi.AttachmentState(review.AttachmentState),
 		Warnings:          warnings,
+		ActorNames:        review.ActorNames,
+		RemovedFileNames:  review.RemovedFileNames,
 	}
 }
 
@@ -116,6 +119,7 @@ func toQueueItem(item db.QueueItem) oapi.QueueItem {
 		UserID:            item.UserID,
 		ReferenceCode:     item.ReferenceCode,
 		RequesterName:     item.RequesterName,
+		RequesterEmail:    item.RequesterEmail,
 		RequesterDeleted:  item.RequesterDeleted,
 		Status:            oapi.RequestStatus(item.Status),
 		Version:           int(item.Version),

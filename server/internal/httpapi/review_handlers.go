@@ -21,6 +21,14 @@ func (h *handlers) ListQueue(ctx context.Context, request oapi.ListQueueRequestO
 	return oapi.ListQueue200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, nil
 }
 
+func (h *handlers) ListAssignedRequests(ctx context.Context, request oapi.ListAssignedRequestsRequestObject) (oapi.ListAssignedRequestsResponseObject, error) {
+	page, err := h.Requests.ListAssignedRequests(ctx, getPrincipal(ctx), paging.Params{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
+	if err != nil {
+		return nil, err
+	}
+	return oapi.ListAssignedRequests200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, nil
+}
+
 func (h *handlers) GetQueueCounts(ctx context.Context, _ oapi.GetQueueCountsRequestObject) (oapi.GetQueueCountsResponseObject, error) {
 	counts, err := h.Requests.GetQueueCounts(ctx, getPrincipal(ctx))
 	if err != nil {
@@ -49,8 +57,8 @@ func (h *handlers) OpenRequest(ctx context.Context, request oapi.OpenRequestRequ
 	return oapi.OpenRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) ClaimNextRequest(ctx context.Context, _ oapi.ClaimNextRequestRequestObject) (oapi.ClaimNextRequestResponseObject, error) {
-	requestID, err := h.Requests.ClaimNextRequest(ctx, getPrincipal(ctx))
+func (h *handlers) ClaimNextRequest(ctx context.Context, request oapi.ClaimNextRequestRequestObject) (oapi.ClaimNextRequestResponseObject, error) {
+	requestID, err := h.Requests.ClaimNextRequest(ctx, getPrincipal(ctx), request.Params.ClaimID)
 	if err != nil {
 		return nil, err
 	}

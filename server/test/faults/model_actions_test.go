@@ -1,6 +1,7 @@
 package faults_test
 
 import (
+	"cmp"
 	"fmt"
 	"net/http"
 	"slices"
@@ -50,6 +51,7 @@ func (m *model) canReview(caller *testserver.Client, request *modelRequest) bool
 func (m *model) addVersion(request *modelRequest, action oapi.AuditAction) {
 	request.applyTransition(action, oapi.RequestStatusPending, nil)
 	request.version, request.submittedStep = request.version+1, m.step
+	request.releaseStepByAdmin = map[*testserver.Client]int{}
 }
 
 func (m *model) submitRequest(request *modelRequest) {
@@ -95,17 +97,17 @@ func (m *model) openRequest(request *modelRequest) {
 
 func (m *model) claimNext(*modelRequest) {
 	caller := m.chooseCaller(nil)
-	var oldest *modelRequest
-	for _, request := range m.requests {
-		isCandidate := m.canReview(caller, request) && request.status == oapi.RequestStatusPending
-		if isCandidate && (oldest == nil || request.submittedStep < oldest.submittedStep) {
-			oldest = request
-		}
-	}
-	m.postAction(caller, "/admin/requests/claim-next", nil, oldest != nil)
-	if oldest != nil {
-		oldest.applyTransition(oapi.AuditActionOpened, oapi.RequestStatusInReview, caller)
-		m.expectRequest(oldest)
+	candidates := slices.DeleteFunc(slices.Clone(m.requests), func(request *modelRequest) bool {
+		return !m.canReview(caller, request) || request.status != oapi.RequestStatusPending
+	})
+	m.postAction(caller, "/admin/requests/claim-next", nil, len(candidates) > 0)
+	if len(candidates) > 0 {
+		// A request that caller has not released has the release step 0, and so comes first.
+		next := slices.MinFunc(candidates, func(a, b *modelRequest) int {
+			return cmp.Or(a.releaseStepByAdmin[caller]-b.releaseStepByAdmin[caller], a.submittedStep-b.submittedStep)
+		})
+		next.applyTransition(oapi.AuditActionOpened, oapi.RequestStatusInReview, caller)
+		m.expectRequest(next)
 	}
 }
 
@@ -115,6 +117,7 @@ func (m *model) releaseRequest(request *modelRequest) {
 	m.postAction(caller, request.getAdminPath("release"), nil, isAllowed)
 	if isAllowed {
 		request.applyRelease()
+		request.releaseStepByAdmin[caller] = m.step
 	}
 }
 

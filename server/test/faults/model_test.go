@@ -37,6 +37,8 @@ type modelRequest struct {
 	version       int
 	submittedStep int
 	actions       []oapi.AuditAction
+	// releaseStepByAdmin holds each admin's last release of the current version.
+	releaseStepByAdmin map[*testserver.Client]int
 }
 
 func TestRandomActionsFollowTheStateMachine(t *testing.T) {

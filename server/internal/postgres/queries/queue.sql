@@ -10,6 +10,13 @@ WHERE status = @status AND (queued_at, id) < (@before_at::timestamptz, @before_i
 ORDER BY queued_at DESC, id DESC
 LIMIT @row_limit;
 
+-- name: ListAssignedRequests :many
+SELECT * FROM queue_items
+WHERE status = 'in_review' AND assigned_admin_id = @admin_id::uuid
+    AND (queued_at, id) > (@after_at::timestamptz, @after_id::uuid)
+ORDER BY queued_at, id
+LIMIT @row_limit;
+
 -- name: ConfigureSearchPlanner :exec
 -- Until the transaction ends, each statement is planned for its actual parameters. Parallel workers and
 -- compilation take longer to start than a search runs.
@@ -26,6 +33,7 @@ WHERE queue_items.id IN (
     WHERE search_text LIKE @first_pattern::text
         AND (sqlc.narg(second_pattern)::text IS NULL OR search_text LIKE sqlc.narg(second_pattern))
         AND search_text LIKE ALL (@other_patterns::text[])
+        AND (sqlc.narg(request_id)::uuid IS NULL OR requests.id = sqlc.narg(request_id))
         AND (sqlc.narg(status)::request_status IS NULL OR requests.status = sqlc.narg(status))
         AND (requests.submitted_at, requests.id) < (@before_at::timestamptz, @before_id::uuid)
     ORDER BY requests.submitted_at DESC, requests.id DESC

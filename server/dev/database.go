@@ -118,7 +118,7 @@ func truncateTables(ctx context.Context, database *postgres.Database) error {
 				FROM pg_tables
 				WHERE schemaname = current_schema()
 					AND tablename NOT LIKE 'river%'
-					AND tablename NOT IN ('schema_migrations', 'request_counts'));
+					AND tablename NOT IN ('schema_migrations', 'request_counts', 'blob_store'));
 			UPDATE request_counts SET pending = 0, in_review = 0, approved = 0, rejected = 0;
 		END $$`)
 	return err

@@ -79,6 +79,7 @@ func run(ctx context.Context, isEphemeral bool) (err error) {
 		"PUBLIC_URL":        serverURL,
 		"SESSION_SECRET":    "development-only-session-secret-0123456789",
 		"STORAGE_DIRECTORY": storageDirectory,
+		"S3_BUCKET":         "",
 		"TRUSTED_PROXIES":   "none",
 		"MAIL_FROM":         "Readdress <no-reply@readdress.example>",
 		"SMTP_HOST":         sink.Host(),

@@ -28,8 +28,8 @@ func serveAPI(ctx context.Context) error {
 		return err
 	}
 	application := app.New(cfg, dependencies)
-	if err := application.Documents.CheckStorage(); err != nil {
-		return fmt.Errorf("STORAGE_DIRECTORY is not writable: %w", err)
+	if err := application.Documents.CheckStorage(ctx); err != nil {
+		return fmt.Errorf("check STORAGE_DIRECTORY or S3_BUCKET: %w", err)
 	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", cfg.HTTPAddress)
 	if err != nil {

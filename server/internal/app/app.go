@@ -68,11 +68,13 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Now:      d.Now,
 	})
 	s.Documents = document.NewService(document.Dependencies{
-		Database:         d.Database,
-		Decoder:          d.Decoder,
-		Notifier:         s.Notifier,
-		StorageDirectory: cfg.StorageDirectory,
-		Now:              d.Now,
+		Database:       d.Database,
+		Decoder:        d.Decoder,
+		Notifier:       s.Notifier,
+		Blobs:          d.Blobs,
+		SpoolDirectory: d.SpoolDirectory,
+		Logger:         d.Logger,
+		Now:            d.Now,
 	})
 	s.Notices = &notice.Service{
 		Database:        d.Database,
@@ -118,5 +120,5 @@ func (a *App) checkDependencies(ctx context.Context) error {
 	if err := a.Database.Pool.Ping(ctx); err != nil {
 		return fmt.Errorf("ping database: %w", err)
 	}
-	return a.Documents.CheckStorage()
+	return a.Documents.CheckStorage(ctx)
 }

@@ -3,9 +3,11 @@ package app
 import (
 	"context"
 	"log/slog"
+	"os"
 	"sync"
 	"time"
 
+	"readdress.app/server/internal/blob"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/mail"
@@ -21,6 +23,9 @@ type Dependencies struct {
 	MailSender mail.Sender
 	PushSender push.Sender
 	Decoder    *decode.Decoder
+	Blobs      blob.Store
+	// SpoolDirectory holds uploads until they are in Blobs.
+	SpoolDirectory string
 }
 
 // getDecoder returns the process's one decoder, whose pool bounds the memory that documents can take.
@@ -32,18 +37,33 @@ func OpenDependencies(ctx context.Context, cfg config.Config, logger *slog.Logge
 	if err != nil {
 		return Dependencies{}, err
 	}
+	blobs, spoolDirectory, err := createBlobStore(cfg)
+	if err != nil {
+		return Dependencies{}, err
+	}
 	database, err := postgres.Open(ctx, cfg.DatabaseURL)
 	if err != nil {
 		return Dependencies{}, err
 	}
 	return Dependencies{
-		Database:   database,
-		Logger:     logger,
-		Now:        time.Now,
-		MailSender: mailSender,
-		PushSender: push.NewSocketSender(database),
-		Decoder:    getDecoder(),
+		Database:       database,
+		Logger:         logger,
+		Now:            time.Now,
+		MailSender:     mailSender,
+		PushSender:     push.NewSocketSender(database),
+		Decoder:        getDecoder(),
+		Blobs:          blobs,
+		SpoolDirectory: spoolDirectory,
 	}, nil
+}
+
+func createBlobStore(cfg config.Config) (store blob.Store, spoolDirectory string, err error) {
+	if cfg.S3.Bucket != "" {
+		bucket, err := blob.NewBucket(cfg.S3)
+		return bucket, os.TempDir(), err
+	}
+	directory := blob.NewDirectory(cfg.StorageDirectory)
+	return directory, directory.GetStagingDirectory(), nil
 }
 
 // Close releases what OpenDependencies opened.

@@ -16,9 +16,11 @@ import (
 type Config struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 	// PublicURL is the origin of emailed links. Load removes a trailing slash.
-	PublicURL        string `env:"PUBLIC_URL,notEmpty"`
-	SessionSecret    string `env:"SESSION_SECRET,notEmpty"`
-	StorageDirectory string `env:"STORAGE_DIRECTORY,notEmpty"`
+	PublicURL     string `env:"PUBLIC_URL,notEmpty"`
+	SessionSecret string `env:"SESSION_SECRET,notEmpty"`
+	// Exactly one of StorageDirectory and S3.Bucket is set.
+	StorageDirectory string `env:"STORAGE_DIRECTORY"`
+	S3               S3
 	HTTPAddress      string `env:"HTTP_ADDRESS" envDefault:":8080"`
 	// MetricsAddress is empty when the metrics listener is off.
 	MetricsAddress  string          `env:"METRICS_ADDRESS"`
@@ -26,6 +28,16 @@ type Config struct {
 	MailRetryDelays []time.Duration `env:"MAIL_RETRY_DELAYS" envDefault:"1m,5m,30m"`
 	MailMaxBytes    int             `env:"MAIL_MAX_BYTES" envDefault:"25000000"`
 	SMTP            SMTP
+}
+
+// S3 describes the bucket that holds the documents. It is unused if Bucket is empty.
+type S3 struct {
+	Bucket   string `env:"S3_BUCKET"`
+	Endpoint string `env:"S3_ENDPOINT"`
+	// Region is empty if the client asks the service for it.
+	Region          string `env:"S3_REGION"`
+	AccessKeyID     string `env:"S3_ACCESS_KEY_ID"`
+	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY"`
 }
 
 // SMTP describes the relay and the sender of every email.

@@ -48,6 +48,12 @@ func (c Config) validate() error {
 		"MAIL_RETRY_DELAYS must be three positive durations, such as 1m,5m,30m")
 	require(c.MailMaxBytes > 0, "MAIL_MAX_BYTES must be positive")
 
+	require((c.StorageDirectory == "") != (c.S3.Bucket == ""), "exactly one of STORAGE_DIRECTORY and S3_BUCKET must be set")
+	if c.S3.Bucket != "" {
+		require(isOrigin(strings.TrimSuffix(c.S3.Endpoint, "/")), "S3_ENDPOINT must be an http or https URL without a path")
+		require(c.S3.AccessKeyID != "" && c.S3.SecretAccessKey != "", "S3_BUCKET needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY")
+	}
+
 	smtp := c.SMTP
 	require(smtp.Port > 0 && smtp.Port <= math.MaxUint16, "SMTP_PORT must be from 1 to 65535")
 	require(slices.Contains([]TLSMode{TLSModeStartTLS, TLSModeImplicit, TLSModeNone}, smtp.TLS),

@@ -4,54 +4,52 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/blob"
 	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
 
-const maxUnsubmittedDocuments = 30
-
-// candidate is an inspected file that is about to become a document.
+// candidate is an inspected file that is about to become the document id.
 type candidate struct {
-	staged     *stagedFile
+	id         uuid.UUID
+	file       *blob.SpooledFile
 	fileName   string
 	properties decode.Properties
 }
 
-// addDocuments records all candidates or none, and disposes of their staged files. Files are durable before their
-// rows exist, so an acknowledged document is always whole.
+// addDocuments records all candidates or none. Files are durable before their rows exist, so an acknowledged
+// document is always whole.
 func (s *Service) addDocuments(
 	ctx context.Context, principal auth.Principal, requestID uuid.UUID, candidates []candidate,
 ) ([]db.Document, error) {
-	documents, err := s.publishAndRecord(ctx, principal, requestID, candidates)
+	writes := make([]db.DocumentWrite, len(candidates))
+	for index, candidate := range candidates {
+		write, err := s.putFile(ctx, candidate.id, getStoragePath(candidate.id), candidate.file.NewReader())
+		if err != nil {
+			return nil, err
+		}
+		writes[index] = write
+	}
+	documents, err := s.recordDocuments(ctx, principal, requestID, candidates)
 	if _, isRefusal := errors.AsType[*apperror.Error](err); err != nil && !isRefusal {
-		// The commit may have succeeded although its reply was lost. The files stay until the sweep can tell.
+		// The commit may still succeed although its reply was lost, so the writes are left to the sweep.
 		return nil, err
 	}
-	for _, candidate := range candidates {
-		id := candidate.staged.documentID
-		isRecorded := slices.ContainsFunc(documents, func(document db.Document) bool { return document.ID == id })
-		if isRecorded || s.storage.removeDocumentFiles(getStoragePath(id)) == nil {
-			candidate.staged.removeDirectory()
-		}
+	for _, write := range writes {
+		_ = s.finishWrite(ctx, write) // After an error, the sweep finishes the write.
 	}
 	return documents, err
 }
 
-func (s *Service) publishAndRecord(
+func (s *Service) recordDocuments(
 	ctx context.Context, principal auth.Principal, requestID uuid.UUID, candidates []candidate,
 ) ([]db.Document, error) {
-	for _, candidate := range candidates {
-		if err := s.storage.publish(candidate.staged, getStoragePath(candidate.staged.documentID)); err != nil {
-			return nil, err
-		}
-	}
 	documents := make([]db.Document, len(candidates))
 	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		request, err := s.lockEditableRequest(ctx, tx, principal, requestID)
@@ -95,38 +93,48 @@ func (s *Service) lockEditableRequest(
 func (s *Service) findOrInsertDocument(
 	ctx context.Context, tx *postgres.Tx, request db.Request, candidate candidate,
 ) (db.Document, error) {
-	staged := candidate.staged
-	existing, err := tx.GetDocumentByHash(ctx, db.GetDocumentByHashParams{RequestID: request.ID, SHA256: staged.sha256})
-	if err == nil {
-		return existing, nil
-	}
-	if !postgres.IsNotFound(err) {
-		return db.Document{}, fmt.Errorf("find document by hash: %w", err)
-	}
-
-	unsubmittedCount, err := tx.CountUnsubmittedDocuments(ctx, request.UserID)
+	existing, err := s.findDuplicateOrCheckQuotas(ctx, tx.Queries, request.UserID, request.ID, candidate.file)
 	if err != nil {
-		return db.Document{}, fmt.Errorf("count unsubmitted documents: %w", err)
+		return db.Document{}, err
 	}
-	if unsubmittedCount >= maxUnsubmittedDocuments {
-		return db.Document{}, apperror.New(apperror.DocumentQuotaExceeded,
-			"the user already has %d unsubmitted documents", maxUnsubmittedDocuments)
+	if existing != nil {
+		return *existing, nil
 	}
 
+	now := s.dependencies.Now()
+	usage := db.AddUploadUsageParams{UserID: request.UserID, SizeBytes: candidate.file.SizeBytes, Now: now}
+	if err := tx.AddUploadUsage(ctx, usage); err != nil {
+		return db.Document{}, fmt.Errorf("add upload usage: %w", err)
+	}
 	document, err := tx.InsertDocument(ctx, db.InsertDocumentParams{
-		ID:          staged.documentID,
+		ID:          candidate.id,
 		RequestID:   request.ID,
 		UserID:      request.UserID,
 		FileName:    candidate.fileName,
 		MimeType:    candidate.properties.MimeType,
-		SizeBytes:   int32(staged.sizeBytes),
+		SizeBytes:   int32(candidate.file.SizeBytes),
 		PageCount:   int32(candidate.properties.PageCount),
-		SHA256:      staged.sha256,
-		StoragePath: getStoragePath(staged.documentID),
-		UploadedAt:  s.dependencies.Now(),
+		SHA256:      candidate.file.SHA256,
+		StoragePath: getStoragePath(candidate.id),
+		UploadedAt:  now,
 	})
 	if err != nil {
 		return db.Document{}, fmt.Errorf("insert document: %w", err)
 	}
 	return document, tx.InsertJobs(ctx, previewArgs{DocumentID: document.ID})
+}
+
+// findDuplicateOrCheckQuotas returns the document of requestID that has file's content, which needs no quota.
+// Without one it returns nil, and the result of checkQuotas.
+func (s *Service) findDuplicateOrCheckQuotas(
+	ctx context.Context, queries *db.Queries, userID, requestID uuid.UUID, file *blob.SpooledFile,
+) (*db.Document, error) {
+	existing, err := queries.GetDocumentByHash(ctx, db.GetDocumentByHashParams{RequestID: requestID, SHA256: file.SHA256})
+	if postgres.IsNotFound(err) {
+		return nil, s.checkQuotas(ctx, queries, userID, file.SizeBytes)
+	}
+	if err != nil {
+		return nil, fmt.Errorf("find document by hash: %w", err)
+	}
+	return &existing, nil
 }

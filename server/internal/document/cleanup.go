@@ -2,12 +2,7 @@ package document
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"io/fs"
-	"os"
-	"path/filepath"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,9 +14,13 @@ import (
 const orphanAge = 24 * time.Hour
 
 // DeleteOrphans deletes the documents that are in no submitted version and were uploaded over 24 h ago, the drafts
-// that this leaves empty, and the files of uploads that a crash interrupted. Replicas may run it concurrently.
+// that this leaves empty, the files of interrupted uploads, and expired upload usage. Replicas may run it concurrently.
 func (s *Service) DeleteOrphans(ctx context.Context) error {
-	cutoff := s.dependencies.Now().Add(-orphanAge)
+	now := s.dependencies.Now()
+	if err := s.dependencies.Database.DeleteExpiredUploadUsage(ctx, now.Add(-uploadQuotaPeriod)); err != nil {
+		return fmt.Errorf("delete expired upload usage: %w", err)
+	}
+	cutoff := now.Add(-orphanAge)
 	userIDs, err := s.dependencies.Database.ListOrphanOwners(ctx, cutoff)
 	if err != nil {
 		return fmt.Errorf("list owners of orphans: %w", err)
@@ -31,7 +30,7 @@ func (s *Service) DeleteOrphans(ctx context.Context) error {
 			return err
 		}
 	}
-	return s.sweepStagingDirectory(ctx)
+	return s.finishInterruptedWrites(ctx, cutoff)
 }
 
 func (s *Service) deleteUserOrphans(ctx context.Context, userID uuid.UUID, cutoff time.Time) error {
@@ -44,44 +43,22 @@ func (s *Service) deleteUserOrphans(ctx context.Context, userID uuid.UUID, cutof
 		if err != nil {
 			return fmt.Errorf("delete orphan documents: %w", err)
 		}
-		if err := tx.DeleteEmptyDrafts(ctx, db.DeleteEmptyDraftsParams{UserID: userID, Cutoff: cutoff}); err != nil {
+		if err := tx.DeleteEmptyDrafts(ctx, userID); err != nil {
 			return fmt.Errorf("delete empty drafts: %w", err)
 		}
 		return queueFileRemoval(ctx, tx, storagePaths...)
 	})
 }
 
-func (s *Service) sweepStagingDirectory(ctx context.Context) error {
-	directory := s.storage.resolvePath(stagingDirectoryName)
-	entries, err := os.ReadDir(directory)
-	if err != nil && !errors.Is(err, fs.ErrNotExist) {
-		return fmt.Errorf("list staged files: %w", err)
+func (s *Service) finishInterruptedWrites(ctx context.Context, cutoff time.Time) error {
+	writes, err := s.dependencies.Database.ListDocumentWritesBefore(ctx, cutoff)
+	if err != nil {
+		return fmt.Errorf("list interrupted writes: %w", err)
 	}
-	for _, entry := range entries {
-		idText, _, _ := strings.Cut(entry.Name(), ".")
-		documentID, parseErr := uuid.Parse(idText)
-		info, statErr := entry.Info()
-		// Modification times come from the system clock, so the injected clock does not apply to them.
-		if parseErr != nil || statErr != nil || time.Since(info.ModTime()) <= orphanAge {
-			continue
-		}
-		if err := s.removeFilesIfUnrecorded(ctx, documentID); err != nil {
+	for _, write := range writes {
+		if err := s.finishWrite(ctx, write); err != nil {
 			return err
 		}
-		if err := os.RemoveAll(filepath.Join(directory, entry.Name())); err != nil {
-			return fmt.Errorf("remove staged file: %w", err)
-		}
-	}
-	return nil
-}
-
-func (s *Service) removeFilesIfUnrecorded(ctx context.Context, documentID uuid.UUID) error {
-	_, err := s.dependencies.Database.GetDocument(ctx, documentID)
-	if postgres.IsNotFound(err) {
-		err = s.storage.removeDocumentFiles(getStoragePath(documentID))
-	}
-	if err != nil {
-		return fmt.Errorf("remove unrecorded files: %w", err)
 	}
 	return nil
 }

@@ -31,32 +31,33 @@ func (s *Service) CopyToDraft(
 	if source.Status != db.RequestStatusApproved {
 		return nil, apperror.New(apperror.InvalidStatus, "the request is %s, not approved", source.Status)
 	}
+	if err := s.CheckStorage(ctx); err != nil {
+		return nil, err
+	}
 
 	var candidates []candidate
 	for _, documentID := range source.DocumentIDs {
-		copied, err := s.stageCopy(ctx, documentID)
+		copied, err := s.spoolCopy(ctx, documentID)
 		if err != nil {
-			for _, candidate := range candidates {
-				candidate.staged.removeDirectory()
-			}
 			return nil, err
 		}
+		defer copied.file.Close()
 		candidates = append(candidates, copied)
 	}
 	return s.addDocuments(ctx, principal, draftID, candidates)
 }
 
-func (s *Service) stageCopy(ctx context.Context, documentID uuid.UUID) (candidate, error) {
+func (s *Service) spoolCopy(ctx context.Context, documentID uuid.UUID) (candidate, error) {
 	original, err := getDocument(ctx, s.dependencies.Database.Queries, documentID)
 	if err != nil {
 		return candidate{}, err
 	}
-	file, err := s.OpenContent(original)
+	content, err := s.OpenContent(ctx, original)
 	if err != nil {
 		return candidate{}, err
 	}
-	defer file.Close()
-	staged, err := s.storage.stage(uuid.New(), file)
+	defer content.Close()
+	file, err := s.spoolFile(ctx, content)
 	properties := decode.Properties{MimeType: original.MimeType, PageCount: int(original.PageCount)}
-	return candidate{staged: staged, fileName: original.FileName, properties: properties}, err
+	return candidate{id: uuid.New(), file: file, fileName: original.FileName, properties: properties}, err
 }

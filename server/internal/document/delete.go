@@ -12,7 +12,7 @@ import (
 	"readdress.app/server/internal/postgres"
 )
 
-// Delete removes one of the caller's documents that no submitted version includes.
+// Delete removes one of the caller's documents that no submitted version includes, and a draft that this leaves empty.
 func (s *Service) Delete(ctx context.Context, principal auth.Principal, requestID, documentID uuid.UUID) error {
 	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {
@@ -34,12 +34,15 @@ func (s *Service) Delete(ctx context.Context, principal auth.Principal, requestI
 		if err := tx.DeleteDocument(ctx, documentID); err != nil {
 			return fmt.Errorf("delete document: %w", err)
 		}
+		if err := tx.DeleteEmptyDrafts(ctx, principal.UserID); err != nil {
+			return fmt.Errorf("delete empty drafts: %w", err)
+		}
 		return queueFileRemoval(ctx, tx, document.StoragePath)
 	})
 }
 
-// EraseUserDocuments deletes all documents and drafts of userID, whose row tx must have locked. The files are
-// removed by a job, so a rollback keeps them and a crash cannot.
+// EraseUserDocuments deletes all documents and drafts of userID, whose row tx must have locked. The removal job
+// is inserted in tx, so the files are removed only if tx commits.
 func (s *Service) EraseUserDocuments(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 	storagePaths, err := tx.DeleteDocumentsOfUser(ctx, userID)
 	if err != nil {
@@ -47,6 +50,9 @@ func (s *Service) EraseUserDocuments(ctx context.Context, tx *postgres.Tx, userI
 	}
 	if err := tx.DeleteDraftsOfUser(ctx, userID); err != nil {
 		return fmt.Errorf("delete drafts: %w", err)
+	}
+	if err := tx.DeleteUploadUsageOfUser(ctx, userID); err != nil {
+		return fmt.Errorf("delete upload usage: %w", err)
 	}
 	return queueFileRemoval(ctx, tx, storagePaths...)
 }
@@ -66,11 +72,6 @@ func queueFileRemoval(ctx context.Context, tx *postgres.Tx, storagePaths ...stri
 	return tx.InsertJobs(ctx, removeFilesArgs{StoragePaths: storagePaths})
 }
 
-func (s *Service) removeFiles(_ context.Context, job *river.Job[removeFilesArgs]) error {
-	for _, storagePath := range job.Args.StoragePaths {
-		if err := s.storage.removeDocumentFiles(storagePath); err != nil {
-			return fmt.Errorf("remove document files: %w", err)
-		}
-	}
-	return nil
+func (s *Service) removeFiles(ctx context.Context, job *river.Job[removeFilesArgs]) error {
+	return s.deleteFiles(ctx, job.Args.StoragePaths...)
 }

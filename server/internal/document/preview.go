@@ -1,10 +1,9 @@
 package document
 
 import (
-	"bytes"
 	"context"
+	"crypto/sha256"
 	"fmt"
-	"io"
 	"time"
 
 	"github.com/google/uuid"
@@ -55,42 +54,37 @@ func (w *previewWorker) Work(ctx context.Context, job *river.Job[previewArgs]) e
 			return err
 		}
 	}
-	return w.service.recordPreview(ctx, document, db.PreviewStatusFailed, 0)
+	return w.service.recordPreview(ctx, db.SetDocumentPreviewParams{ID: document.ID, PreviewStatus: db.PreviewStatusFailed})
 }
 
 func (s *Service) createPreview(ctx context.Context, document db.Document) error {
-	file, err := s.OpenContent(document)
+	content, err := s.ReadContent(ctx, document)
 	if err != nil {
 		return err
 	}
-	defer file.Close()
-	preview, err := s.dependencies.Decoder.RenderPreview(ctx, io.NewSectionReader(file, 0, int64(document.SizeBytes)), document.MimeType)
+	preview, err := s.dependencies.Decoder.RenderPreview(ctx, newBytesSection(content), document.MimeType)
 	if err != nil {
 		return err
 	}
 
-	staged, err := s.storage.stage(document.ID, bytes.NewReader(preview))
+	write, err := s.putFile(ctx, document.ID, document.StoragePath+previewSuffix, newBytesSection(preview))
 	if err != nil {
 		return err
 	}
-	// On failure the staging directory stays, so the sweep removes the preview of a document deleted meanwhile.
-	if err := s.storage.publish(staged, document.StoragePath+previewSuffix); err != nil {
+	hash := sha256.Sum256(preview)
+	err = s.recordPreview(ctx, db.SetDocumentPreviewParams{
+		ID: document.ID, PreviewStatus: db.PreviewStatusReady, PreviewSizeBytes: int32(len(preview)), PreviewSha256: hash[:],
+	})
+	if err != nil {
 		return err
 	}
-	if err := s.recordPreview(ctx, document, db.PreviewStatusReady, len(preview)); err != nil {
-		return err
-	}
-	staged.removeDirectory()
-	return nil
+	return s.finishWrite(ctx, write)
 }
 
-func (s *Service) recordPreview(ctx context.Context, document db.Document, status db.PreviewStatus, sizeBytes int) error {
-	updated, err := s.dependencies.Database.SetDocumentPreview(ctx, db.SetDocumentPreviewParams{
-		ID: document.ID, PreviewStatus: status, PreviewSizeBytes: int32(sizeBytes),
-	})
+func (s *Service) recordPreview(ctx context.Context, preview db.SetDocumentPreviewParams) error {
+	updated, err := s.dependencies.Database.SetDocumentPreview(ctx, preview)
 	if postgres.IsNotFound(err) {
-		// The document was deleted during rendering, and its removal job may have run before the preview existed.
-		return s.storage.removeDocumentFiles(document.StoragePath)
+		return nil // The document was deleted during rendering.
 	}
 	if err != nil {
 		return fmt.Errorf("record preview: %w", err)

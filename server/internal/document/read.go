@@ -1,9 +1,10 @@
 package document
 
 import (
+	"bytes"
 	"context"
 	"fmt"
-	"os"
+	"io"
 
 	"github.com/google/uuid"
 
@@ -28,20 +29,58 @@ func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, doc
 	return document, nil
 }
 
-// OpenContent opens the file as it was uploaded, metadata included. The caller checks access and closes the file.
-func (s *Service) OpenContent(document db.Document) (*os.File, error) {
-	file, err := os.Open(s.storage.resolvePath(document.StoragePath))
-	return file, wrapStorageError(err)
+// The methods below leave access checks to the caller. Each returns an Unavailable refusal, and no content, if the
+// stored file is absent or differs from its recorded size or SHA-256.
+
+// VerifyContent checks the file as it was uploaded.
+func (s *Service) VerifyContent(ctx context.Context, document db.Document) error {
+	return s.copyVerified(ctx, io.Discard, describeOriginal(document))
 }
 
-// OpenPreview opens the upright JPEG without metadata, and refuses with NotFound unless it is ready. The caller
-// checks access and closes the file.
-func (s *Service) OpenPreview(document db.Document) (*os.File, error) {
-	if document.PreviewStatus != db.PreviewStatusReady {
-		return nil, apperror.New(apperror.NotFound, "the preview is %s, not ready", document.PreviewStatus)
+// ReadContent returns the file as it was uploaded, metadata included.
+func (s *Service) ReadContent(ctx context.Context, document db.Document) ([]byte, error) {
+	return s.readFile(ctx, describeOriginal(document))
+}
+
+// OpenContent is ReadContent as a stream, for callers whose number is not bounded. The caller closes it.
+func (s *Service) OpenContent(ctx context.Context, document db.Document) (io.ReadCloser, error) {
+	return s.openFile(ctx, describeOriginal(document))
+}
+
+// ReadPreview returns the upright JPEG without metadata, and refuses with NotFound unless it is ready.
+func (s *Service) ReadPreview(ctx context.Context, document db.Document) ([]byte, error) {
+	preview, err := describePreview(document)
+	if err != nil {
+		return nil, err
 	}
-	file, err := os.Open(s.storage.resolvePath(document.StoragePath + previewSuffix))
-	return file, wrapStorageError(err)
+	return s.readFile(ctx, preview)
+}
+
+// OpenPreview is ReadPreview as a stream. The caller closes it.
+func (s *Service) OpenPreview(ctx context.Context, document db.Document) (io.ReadCloser, error) {
+	preview, err := describePreview(document)
+	if err != nil {
+		return nil, err
+	}
+	return s.openFile(ctx, preview)
+}
+
+func (s *Service) readFile(ctx context.Context, file storedFile) ([]byte, error) {
+	content := bytes.NewBuffer(make([]byte, 0, file.sizeBytes))
+	if err := s.copyVerified(ctx, content, file); err != nil {
+		return nil, err
+	}
+	return content.Bytes(), nil
+}
+
+// openFile reads file twice, so that it is verified before its first byte is returned, without a copy in memory or
+// on a disk that may be full.
+func (s *Service) openFile(ctx context.Context, file storedFile) (io.ReadCloser, error) {
+	if err := s.copyVerified(ctx, io.Discard, file); err != nil {
+		return nil, err
+	}
+	content, err := s.dependencies.Blobs.Open(ctx, file.key)
+	return content, wrapStorageError(ctx, err)
 }
 
 func getDocument(ctx context.Context, queries *db.Queries, documentID uuid.UUID) (db.Document, error) {

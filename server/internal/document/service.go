@@ -4,10 +4,12 @@
 package document
 
 import (
+	"log/slog"
 	"time"
 
 	"github.com/riverqueue/river"
 
+	"readdress.app/server/internal/blob"
 	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
@@ -15,22 +17,24 @@ import (
 
 // Dependencies holds what a Service needs.
 type Dependencies struct {
-	Database         *postgres.Database
-	Decoder          *decode.Decoder
-	Notifier         *push.Notifier
-	StorageDirectory string
-	Now              func() time.Time
+	Database *postgres.Database
+	Decoder  *decode.Decoder
+	Notifier *push.Notifier
+	Blobs    blob.Store
+	// SpoolDirectory holds each upload while it is received and inspected.
+	SpoolDirectory string
+	Logger         *slog.Logger
+	Now            func() time.Time
 }
 
 // Service implements the document use cases.
 type Service struct {
 	dependencies Dependencies
-	storage      storage
 }
 
-// NewService returns a Service that keeps its files under dependencies.StorageDirectory.
+// NewService returns a Service that keeps its files in dependencies.Blobs.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies, storage: storage{directory: dependencies.StorageDirectory}}
+	return &Service{dependencies: dependencies}
 }
 
 // RegisterWorkers adds the workers that render previews and remove files. Both run on Queue.

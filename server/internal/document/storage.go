@@ -1,134 +1,89 @@
 package document
 
 import (
-	"crypto/sha256"
+	"bytes"
+	"context"
 	"errors"
+	"fmt"
 	"io"
-	"io/fs"
-	"os"
-	"path/filepath"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/blob"
+	"readdress.app/server/internal/postgres/db"
 )
 
-const (
-	documentsDirectoryName = "documents"
-	stagingDirectoryName   = "staging"
-	previewSuffix          = ".preview.jpg"
-	directoryMode          = 0o700
-	fileMode               = 0o600
-)
-
-// storage keeps files under one directory, which replicas may share.
-type storage struct {
-	directory string
-}
-
-// stagedFile is a complete file that no row refers to yet. It has a directory of its own, named after the document.
-// That directory outlives publish as a marker, so the sweep finds what a crash left without scanning all files.
-type stagedFile struct {
-	documentID uuid.UUID
-	directory  string
-	sizeBytes  int64
-	sha256     []byte
-}
+const previewSuffix = ".preview.jpg"
 
 func getStoragePath(documentID uuid.UUID) string {
 	name := documentID.String()
-	return documentsDirectoryName + "/" + name[:2] + "/" + name
+	return "documents/" + name[:2] + "/" + name
 }
 
-func (s storage) resolvePath(storagePath string) string {
-	return filepath.Join(s.directory, filepath.FromSlash(storagePath))
+func newBytesSection(content []byte) *io.SectionReader {
+	return io.NewSectionReader(bytes.NewReader(content), 0, int64(len(content)))
 }
 
-// stage streams content to disk. It returns an error of content unchanged, and leaves nothing behind on failure.
-func (s storage) stage(documentID uuid.UUID, content io.Reader) (*stagedFile, error) {
-	parent := s.resolvePath(stagingDirectoryName)
-	if err := os.MkdirAll(parent, directoryMode); err != nil {
-		return nil, wrapStorageError(err)
-	}
-	directory, err := os.MkdirTemp(parent, documentID.String()+".")
+func (s *Service) spoolFile(ctx context.Context, content io.Reader) (*blob.SpooledFile, error) {
+	file, err := blob.Spool(s.dependencies.SpoolDirectory, content)
+	return file, wrapStorageError(ctx, err)
+}
+
+// putFile stores a file of the document documentID, whose row may not exist yet or may be deleted meanwhile. The
+// caller passes the result to finishWrite once the row is certain to be committed or absent. Otherwise the sweep does.
+func (s *Service) putFile(
+	ctx context.Context, documentID uuid.UUID, key string, content *io.SectionReader,
+) (db.DocumentWrite, error) {
+	write, err := s.dependencies.Database.InsertDocumentWrite(ctx, db.InsertDocumentWriteParams{
+		DocumentID: documentID, StartedAt: s.dependencies.Now(),
+	})
 	if err != nil {
-		return nil, wrapStorageError(err)
+		return db.DocumentWrite{}, fmt.Errorf("record the start of a write: %w", err)
 	}
-	staged := &stagedFile{documentID: documentID, directory: directory}
-	if err := staged.write(content); err != nil {
-		staged.removeDirectory()
-		return nil, wrapStorageError(err)
-	}
-	return staged, nil
+	return write, wrapStorageError(ctx, s.dependencies.Blobs.Put(ctx, key, content))
 }
 
-// publish moves staged to storagePath. Once it returns, the file survives a power failure.
-func (s storage) publish(staged *stagedFile, storagePath string) error {
-	target := s.resolvePath(storagePath)
-	directory := filepath.Dir(target)
-	if err := s.createDirectory(directory); err != nil {
-		return wrapStorageError(err)
+// finishWrite removes the files of write's document if that document has no row, and then deletes write.
+func (s *Service) finishWrite(ctx context.Context, write db.DocumentWrite) error {
+	deletedCount, err := s.dependencies.Database.DeleteDocumentWriteIfRecorded(ctx, write.ID)
+	if err != nil {
+		return fmt.Errorf("finish write: %w", err)
 	}
-	if err := syncPath(staged.getPath()); err != nil {
-		return wrapStorageError(err)
-	}
-	if err := os.Rename(staged.getPath(), target); err != nil {
-		return wrapStorageError(err)
-	}
-	return wrapStorageError(syncPath(directory))
-}
-
-// createDirectory creates directory if it is absent, and makes the new entries durable.
-func (s storage) createDirectory(directory string) error {
-	if _, err := os.Stat(directory); err == nil {
+	if deletedCount > 0 {
 		return nil
 	}
-	if err := os.MkdirAll(directory, directoryMode); err != nil {
+	// deletedCount is also 0 if a concurrent sweep has finished the same write.
+	_, err = getDocument(ctx, s.dependencies.Database.Queries, write.DocumentID)
+	if !apperror.HasCode(err, apperror.NotFound) {
 		return err
 	}
-	return errors.Join(syncPath(filepath.Dir(directory)), syncPath(s.directory))
+	if err := s.deleteFiles(ctx, getStoragePath(write.DocumentID)); err != nil {
+		return err
+	}
+	return s.dependencies.Database.DeleteDocumentWrite(ctx, write.ID)
 }
 
-// removeDocumentFiles removes an original and its preview. Absent files are not an error.
-func (s storage) removeDocumentFiles(storagePath string) error {
-	for _, path := range []string{storagePath, storagePath + previewSuffix} {
-		if err := os.Remove(s.resolvePath(path)); err != nil && !errors.Is(err, fs.ErrNotExist) {
-			return err
+// deleteFiles removes originals and their previews. It checks the store first, because deleting from an unmounted
+// directory would succeed and leave the files on the volume.
+func (s *Service) deleteFiles(ctx context.Context, storagePaths ...string) error {
+	if err := s.CheckStorage(ctx); err != nil {
+		return err
+	}
+	for _, storagePath := range storagePaths {
+		for _, key := range []string{storagePath, storagePath + previewSuffix} {
+			if err := s.dependencies.Blobs.Delete(ctx, key); err != nil {
+				return fmt.Errorf("delete %s: %w", key, err)
+			}
 		}
 	}
 	return nil
 }
 
-func (f *stagedFile) getPath() string { return filepath.Join(f.directory, "content") }
-
-func (f *stagedFile) write(content io.Reader) error {
-	file, err := os.OpenFile(f.getPath(), os.O_WRONLY|os.O_CREATE|os.O_EXCL, fileMode)
-	if err != nil {
+// wrapStorageError turns err into an Unavailable refusal, unless it is a refusal already or ctx has ended.
+func wrapStorageError(ctx context.Context, err error) error {
+	if _, isRefusal := errors.AsType[*apperror.Error](err); err == nil || isRefusal || ctx.Err() != nil {
 		return err
 	}
-	hash := sha256.New()
-	f.sizeBytes, err = io.Copy(io.MultiWriter(file, hash), content)
-	f.sha256 = hash.Sum(nil)
-	return errors.Join(err, file.Close())
-}
-
-// removeDirectory ignores a failure, since the sweep removes the directory later.
-func (f *stagedFile) removeDirectory() { _ = os.RemoveAll(f.directory) }
-
-func syncPath(path string) error {
-	file, err := os.Open(filepath.Clean(path))
-	if err != nil {
-		return err
-	}
-	return errors.Join(file.Sync(), file.Close())
-}
-
-// wrapStorageError turns a file system error into an Unavailable refusal, and returns any other error unchanged.
-func wrapStorageError(err error) error {
-	_, isPathError := errors.AsType[*fs.PathError](err)
-	_, isLinkError := errors.AsType[*os.LinkError](err)
-	if isPathError || isLinkError {
-		return apperror.Wrap(err, apperror.Unavailable, "the document storage is unavailable")
-	}
-	return err
+	return apperror.Wrap(err, apperror.Unavailable, "the document storage is unavailable")
 }

@@ -4,13 +4,11 @@ import (
 	"context"
 	"fmt"
 	"io"
-	"os"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
-	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -23,17 +21,39 @@ const MaxSizeBytes = 10 << 20
 func (s *Service) Upload(
 	ctx context.Context, principal auth.Principal, requestID uuid.UUID, fileName string, content io.Reader,
 ) (db.Document, error) {
-	staged, err := s.storage.stage(uuid.New(), io.LimitReader(content, MaxSizeBytes+1))
+	if err := s.CheckStorage(ctx); err != nil {
+		return db.Document{}, err
+	}
+	file, err := s.spoolFile(ctx, io.LimitReader(content, MaxSizeBytes+1))
 	if err != nil {
 		return db.Document{}, err
 	}
-	properties, err := s.inspectUpload(ctx, principal, requestID, staged)
+	defer file.Close()
+	if err := s.repairDocuments(ctx, principal.UserID, requestID, file); err != nil {
+		return db.Document{}, err
+	}
+
+	// These checks spare the decoder a file that would be refused. addDocuments repeats them under the locks.
+	if err := s.checkRequestIsEditable(ctx, principal, requestID); err != nil {
+		return db.Document{}, err
+	}
+	if file.SizeBytes > MaxSizeBytes {
+		return db.Document{}, apperror.New(apperror.FileTooLarge, "the file is over %d bytes", MaxSizeBytes)
+	}
+	existing, err := s.findDuplicateOrCheckQuotas(ctx, s.dependencies.Database.Queries, principal.UserID, requestID, file)
 	if err != nil {
-		staged.removeDirectory()
+		return db.Document{}, err
+	}
+	if existing != nil {
+		return *existing, nil
+	}
+
+	properties, err := s.dependencies.Decoder.Inspect(ctx, file.NewReader())
+	if err != nil {
 		return db.Document{}, err
 	}
 	documents, err := s.addDocuments(ctx, principal, requestID, []candidate{
-		{staged: staged, fileName: cleanFileName(fileName, properties.MimeType), properties: properties},
+		{id: uuid.New(), file: file, fileName: cleanFileName(fileName, properties.MimeType), properties: properties},
 	})
 	if err != nil {
 		return db.Document{}, err
@@ -41,27 +61,16 @@ func (s *Service) Upload(
 	return documents[0], nil
 }
 
-func (s *Service) inspectUpload(
-	ctx context.Context, principal auth.Principal, requestID uuid.UUID, staged *stagedFile,
-) (decode.Properties, error) {
-	// This check spares the decoder a file that would be refused anyway. addDocuments repeats it under the locks.
+// checkRequestIsEditable accepts a requestID that does not exist, since the upload creates it.
+func (s *Service) checkRequestIsEditable(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
 	request, err := s.dependencies.Database.GetRequest(ctx, requestID)
-	if err == nil {
-		err = requireEditableRequest(principal, request)
+	if postgres.IsNotFound(err) {
+		return nil
 	}
-	if err != nil && !postgres.IsNotFound(err) {
-		return decode.Properties{}, fmt.Errorf("check request: %w", err)
-	}
-	if staged.sizeBytes > MaxSizeBytes {
-		return decode.Properties{}, apperror.New(apperror.FileTooLarge, "the file is over %d bytes", MaxSizeBytes)
-	}
-
-	file, err := os.Open(staged.getPath())
 	if err != nil {
-		return decode.Properties{}, wrapStorageError(err)
+		return fmt.Errorf("get request: %w", err)
 	}
-	defer file.Close()
-	return s.dependencies.Decoder.Inspect(ctx, io.NewSectionReader(file, 0, staged.sizeBytes))
+	return requireEditableRequest(principal, request)
 }
 
 func requireEditableRequest(principal auth.Principal, request db.Request) error {

@@ -46,7 +46,7 @@ func (h *handlers) GetDocumentContent(
 	if err != nil {
 		return nil, err
 	}
-	file, err := h.Documents.OpenContent(document)
+	file, err := h.Documents.OpenContent(ctx, document)
 	if err != nil {
 		return nil, err
 	}
@@ -63,7 +63,7 @@ func (h *handlers) GetDocumentPreview(
 	if err != nil {
 		return nil, err
 	}
-	file, err := h.Documents.OpenPreview(document)
+	file, err := h.Documents.OpenPreview(ctx, document)
 	if err != nil {
 		return nil, err
 	}

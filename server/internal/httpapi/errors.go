@@ -73,8 +73,9 @@ func toJSONPath(field string) string {
 	return strings.TrimPrefix(field, "RequestContent.")
 }
 
+// isClientGone is false after a handler's timeout, whose cause is context.DeadlineExceeded.
 func isClientGone(r *http.Request) bool {
-	return errors.Is(r.Context().Err(), context.Canceled)
+	return errors.Is(context.Cause(r.Context()), context.Canceled)
 }
 
 func (h *handlers) logError(r *http.Request, err error) {

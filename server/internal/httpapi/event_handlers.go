@@ -10,12 +10,14 @@ import (
 	"github.com/coder/websocket/wsjson"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/push"
 )
 
 const (
 	statusSessionEnded    websocket.StatusCode = 4401
+	statusTooManySockets  websocket.StatusCode = 4429
 	maxClientFrameBytes                        = 4 << 10
 	authenticationTimeout                      = 5 * time.Second
 	frameTimeout                               = 10 * time.Second
@@ -41,15 +43,28 @@ func (h *handlers) streamEvents(w http.ResponseWriter, r *http.Request) {
 
 	err = h.serveSocket(r, socket)
 	status, reason := websocket.StatusServiceRestart, "reconnect and refetch"
-	if errors.Is(err, push.ErrSessionEnded) || apperror.HasCode(err, apperror.Unauthenticated) {
+	switch {
+	case errors.Is(err, push.ErrSessionEnded) || apperror.HasCode(err, apperror.Unauthenticated):
 		status, reason = statusSessionEnded, "the session is not valid"
+	case apperror.HasCode(err, apperror.RateLimited):
+		status, reason = statusTooManySockets, "the account has too many open sockets"
 	}
 	_ = socket.Close(status, reason) // An error means that the client is gone.
 }
 
 // serveSocket returns the reason for closing the socket.
 func (h *handlers) serveSocket(r *http.Request, socket *websocket.Conn) error {
-	subscription, err := h.subscribeSocket(r, socket)
+	setupCtx, cancelSetup := context.WithTimeout(r.Context(), handlerTimeout)
+	defer cancelSetup()
+	principal, err := h.authenticateSocket(setupCtx, socket)
+	if err != nil {
+		return err
+	}
+	if !h.socketLimiter.TryAcquire(principal.UserID) {
+		return apperror.New(apperror.RateLimited, "the account has %d open sockets", maxConcurrentSockets)
+	}
+	defer h.socketLimiter.Release(principal.UserID)
+	subscription, err := h.Hub.Subscribe(setupCtx, principal)
 	if err != nil {
 		return err
 	}
@@ -78,21 +93,14 @@ func (h *handlers) serveSocket(r *http.Request, socket *websocket.Conn) error {
 	return err
 }
 
-func (h *handlers) subscribeSocket(r *http.Request, socket *websocket.Conn) (*push.Subscription, error) {
-	readCtx, cancelRead := context.WithTimeout(r.Context(), authenticationTimeout)
+func (h *handlers) authenticateSocket(ctx context.Context, socket *websocket.Conn) (auth.Principal, error) {
+	readCtx, cancelRead := context.WithTimeout(ctx, authenticationTimeout)
 	defer cancelRead()
 	var authentication oapi.EventAuthentication
 	if err := wsjson.Read(readCtx, socket, &authentication); err != nil {
-		return nil, err
+		return auth.Principal{}, err
 	}
-
-	ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
-	defer cancel()
-	principal, err := h.Accounts.Authenticate(ctx, authentication.Token)
-	if err != nil {
-		return nil, err
-	}
-	return h.Hub.Subscribe(ctx, principal)
+	return h.Accounts.Authenticate(ctx, authentication.Token)
 }
 
 func writeEvent(ctx context.Context, socket *websocket.Conn, event push.Event) error {

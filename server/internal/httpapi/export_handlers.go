@@ -5,22 +5,26 @@ import (
 	"compress/flate"
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
 	"time"
 
 	"readdress.app/server/internal/account"
-	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
 )
 
 // exportResponse streams the archive, one document at a time.
 type exportResponse struct {
-	export    account.Export
-	requests  []oapi.RequestDetail
-	documents *document.Service
+	export   account.Export
+	requests []oapi.RequestDetail
+	// openContent is bound to the request's context, which VisitExportUserDataResponse does not receive.
+	openContent func(db.Document) (io.ReadCloser, error)
 }
 
 // exportedDocument is an entry of documents.json, which maps each document to its file.
@@ -31,12 +35,27 @@ type exportedDocument struct {
 
 // ExportUserData reads the database before the response begins, so a slow download holds no connection.
 func (h *handlers) ExportUserData(ctx context.Context, _ oapi.ExportUserDataRequestObject) (oapi.ExportUserDataResponseObject, error) {
-	export, err := h.Accounts.PrepareExport(ctx, getPrincipal(ctx))
+	principal := getPrincipal(ctx)
+	err := h.Limiter.Consume(ctx, exportsPerUser.For(principal.UserID.String()))
+	if _, isExceeded := errors.AsType[*ratelimit.ExceededError](err); isExceeded {
+		return nil, apperror.New(apperror.RateLimited, "the limit is %d exports in an hour", exportsPerUser.MaxCount)
+	}
 	if err != nil {
 		return nil, err
 	}
+	export, err := h.Accounts.PrepareExport(ctx, principal)
+	if err != nil {
+		return nil, err
+	}
+	// Once the archive has begun, an error can only abort the connection.
+	for _, file := range export.Files {
+		if err := h.Documents.VerifyContent(ctx, file.Document); err != nil {
+			return nil, err
+		}
+	}
+	openContent := func(stored db.Document) (io.ReadCloser, error) { return h.Documents.OpenContent(ctx, stored) }
 	requests := mapItems(export.Requests, func(detail postgres.RequestDetail) oapi.RequestDetail { return toRequestDetail(detail, false) })
-	return exportResponse{export: export, requests: requests, documents: h.Documents}, nil
+	return exportResponse{export: export, requests: requests, openContent: openContent}, nil
 }
 
 // VisitExportUserDataResponse leaves the archive unfinished after an error, so that it cannot pass as complete.
@@ -81,7 +100,7 @@ func (e exportResponse) addJSON(archive *zip.Writer, name string, value any) err
 }
 
 func (e exportResponse) addDocument(archive *zip.Writer, file account.ExportFile) error {
-	content, err := e.documents.OpenContent(file.Document)
+	content, err := e.openContent(file.Document)
 	if err != nil {
 		return err
 	}

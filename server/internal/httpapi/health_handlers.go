@@ -13,7 +13,7 @@ func (h *handlers) CheckLiveness(context.Context, oapi.CheckLivenessRequestObjec
 
 func (h *handlers) CheckReadiness(ctx context.Context, _ oapi.CheckReadinessRequestObject) (oapi.CheckReadinessResponseObject, error) {
 	if err := h.CheckDependencies(ctx); err != nil {
-		return nil, apperror.Wrap(err, apperror.Unavailable, "the database or the storage directory is unavailable")
+		return nil, apperror.Wrap(err, apperror.Unavailable, "the database or the document storage is unavailable")
 	}
 	return oapi.CheckReadiness200Response{}, nil
 }

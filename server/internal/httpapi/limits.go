@@ -15,7 +15,8 @@ import (
 const (
 	// requestTimeout bounds a whole call, or the time without progress in an upload or a download.
 	requestTimeout = 20 * time.Second
-	// handlerTimeout is shorter, so that the app receives the error before its own timeout.
+	// handlerTimeout is shorter, so that the app receives the error before its own timeout. In an upload or a
+	// download, it bounds the server's work after each read or write.
 	handlerTimeout = 18 * time.Second
 	maxBodyBytes   = 64 << 10
 	// maxUploadBodyBytes is above every file limit, so that a handler can name the limit that a file exceeds.
@@ -30,26 +31,34 @@ var (
 	downloadRoutes = []string{"/documents/{id}/content", "/documents/{id}/preview", "/me/export"}
 )
 
-// limitRequest bounds the size and the duration of a request.
+// limitRequest bounds the size and the duration of a request. The context ends before the read deadline does,
+// because net/http reports that deadline as a cancellation by the client.
 func limitRequest(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		route := getRoutePattern(r)
+		_, isUpload := sizeErrorByUploadRoute[route]
 		deadlines := connectionDeadlines{http.NewResponseController(w)}
 		deadlines.extend()
 
-		bodyLimit := int64(maxBodyBytes)
-		switch _, isUpload := sizeErrorByUploadRoute[route]; {
-		case isUpload:
-			bodyLimit = maxUploadBodyBytes
-			r.Body = &progressReader{r.Body, deadlines}
-		case slices.Contains(downloadRoutes, route):
-			w = middleware.NewWrapResponseWriter(&progressWriter{w, deadlines}, r.ProtoMajor)
-		default:
+		if !isUpload && !slices.Contains(downloadRoutes, route) {
 			ctx, cancel := context.WithTimeout(r.Context(), handlerTimeout)
 			defer cancel()
 			r = r.WithContext(ctx)
+			r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
+			next.ServeHTTP(w, r)
+			return
 		}
-		r.Body = http.MaxBytesReader(w, r.Body, bodyLimit)
+
+		ctx, cancel := context.WithCancelCause(r.Context())
+		defer cancel(nil)
+		progress := transferProgress{deadlines, time.AfterFunc(handlerTimeout, func() { cancel(context.DeadlineExceeded) })}
+		defer progress.handlerTimer.Stop()
+		r = r.WithContext(ctx)
+		if isUpload {
+			r.Body = http.MaxBytesReader(w, &progressReader{r.Body, progress}, maxUploadBodyBytes)
+		} else {
+			w = middleware.NewWrapResponseWriter(&progressWriter{w, progress}, r.ProtoMajor)
+		}
 		next.ServeHTTP(w, r)
 	})
 }
@@ -66,22 +75,36 @@ func (d connectionDeadlines) extend() {
 	_ = d.controller.SetWriteDeadline(readDeadline.Add(requestTimeout))
 }
 
+// transferProgress restarts the timeouts of an upload or a download at each read or write.
+type transferProgress struct {
+	deadlines    connectionDeadlines
+	handlerTimer *time.Timer
+}
+
+// transfer calls readOrWrite with handlerTimer stopped, since that time is spent waiting for the client.
+func (p transferProgress) transfer(readOrWrite func([]byte) (int, error), buffer []byte) (int, error) {
+	p.handlerTimer.Stop()
+	p.deadlines.extend()
+	count, err := readOrWrite(buffer)
+	p.deadlines.extend()
+	p.handlerTimer.Reset(handlerTimeout)
+	return count, err
+}
+
 type progressReader struct {
 	io.ReadCloser
-	deadlines connectionDeadlines
+	progress transferProgress
 }
 
 func (r *progressReader) Read(buffer []byte) (int, error) {
-	r.deadlines.extend()
-	return r.ReadCloser.Read(buffer)
+	return r.progress.transfer(r.ReadCloser.Read, buffer)
 }
 
 type progressWriter struct {
 	http.ResponseWriter
-	deadlines connectionDeadlines
+	progress transferProgress
 }
 
 func (w *progressWriter) Write(buffer []byte) (int, error) {
-	w.deadlines.extend()
-	return w.ResponseWriter.Write(buffer)
+	return w.progress.transfer(w.ResponseWriter.Write, buffer)
 }

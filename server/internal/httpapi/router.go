@@ -50,11 +50,12 @@ type Dependencies struct {
 // handlers implements oapi.StrictServerInterface, with one file per area.
 type handlers struct {
 	Dependencies
+	socketLimiter *ratelimit.ConcurrencyLimiter
 }
 
 // NewRouter returns the handler for every route.
 func NewRouter(dependencies Dependencies) http.Handler {
-	h := &handlers{Dependencies: dependencies}
+	h := &handlers{Dependencies: dependencies, socketLimiter: ratelimit.NewConcurrencyLimiter(maxConcurrentSockets)}
 
 	router := chi.NewRouter()
 	router.Use(h.observeRequest, h.recoverPanic, h.setSecurityHeaders, h.resolveClientIP)
@@ -72,7 +73,7 @@ func NewRouter(dependencies Dependencies) http.Handler {
 
 	// A group's middleware runs after routing, so it can read the route pattern.
 	router.Group(func(api chi.Router) {
-		api.Use(discardRefusedBody, limitRequest, h.authenticate, h.refuseOversizedUpload, compressSharedLists)
+		api.Use(discardRefusedBody, limitRequest, h.authenticate, h.refuseOversizedUpload, h.createConcurrencyMiddleware(), compressSharedLists)
 		strictHandler := oapi.NewStrictHandlerWithOptions(h, nil, oapi.StrictHTTPServerOptions{
 			RequestErrorHandlerFunc:  h.writeDecodingError,
 			ResponseErrorHandlerFunc: h.writeError,

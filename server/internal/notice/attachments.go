@@ -1,9 +1,9 @@
 package notice
 
 import (
+	"bytes"
 	"context"
 	"fmt"
-	"io"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/document"
@@ -72,33 +72,26 @@ func getEncodedSize(sizeBytes int32) int {
 	return (int(sizeBytes) + base64LineInputBytes - 1) / base64LineInputBytes * base64LineOutputBytes
 }
 
-// sendWithDocuments streams request's documents into message. Their names are generated: an uploaded name could
+// sendWithDocuments attaches request's documents to message. Their names are generated: an uploaded name could
 // reveal something of the requester, or be garbled by a mail client.
 func (s *Service) sendWithDocuments(ctx context.Context, message mail.Message, request db.Request) error {
 	documents, err := s.Database.ListAttachedDocuments(ctx, request.DocumentIDs)
 	if err != nil {
 		return fmt.Errorf("list documents: %w", err)
 	}
-	var files []io.Closer
-	defer func() {
-		for _, file := range files {
-			_ = file.Close()
-		}
-	}()
 	for index, stored := range documents {
-		openFile, contentType := s.Documents.OpenPreview, decode.MimeTypeJPEG
+		readFile, contentType := s.Documents.ReadPreview, decode.MimeTypeJPEG
 		if stored.MimeType == decode.MimeTypePDF {
-			openFile, contentType = s.Documents.OpenContent, decode.MimeTypePDF
+			readFile, contentType = s.Documents.ReadContent, decode.MimeTypePDF
 		}
-		file, err := openFile(stored)
+		content, err := readFile(ctx, stored)
 		if err != nil {
-			return fmt.Errorf("open attachment: %w", err)
+			return fmt.Errorf("read attachment: %w", err)
 		}
-		files = append(files, file)
 		message.Attachments = append(message.Attachments, mail.Attachment{
 			FileName:    fmt.Sprintf("%s-proof-%d%s", request.ReferenceCode, index+1, document.GetFileExtension(contentType)),
 			ContentType: contentType,
-			Content:     file,
+			Content:     bytes.NewReader(content),
 		})
 	}
 	return s.MailSender.Send(ctx, message)

@@ -1,10 +1,8 @@
 package api_test
 
 import (
-	"io/fs"
 	"net/http"
 	"net/url"
-	"path/filepath"
 	"regexp"
 	"strings"
 	"testing"
@@ -125,14 +123,7 @@ func TestDeletionRemovesDocumentsAndPreviewsFromStorage(t *testing.T) {
 
 	deleteAccount(f.requester).ExpectSuccess()
 
-	testserver.WaitUntil(t, "the storage directory has no files", func() bool {
-		hasFiles := false
-		err := filepath.WalkDir(f.Config.StorageDirectory, func(_ string, entry fs.DirEntry, err error) error {
-			hasFiles = hasFiles || (err == nil && !entry.IsDir())
-			return err
-		})
-		return err == nil && !hasFiles
-	})
+	f.waitUntilStorageIsEmpty()
 }
 
 func TestDeletedUsersRequestStaysAsTheAuditRecord(t *testing.T) {

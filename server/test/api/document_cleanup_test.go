@@ -2,14 +2,13 @@ package api_test
 
 import (
 	"net/http"
-	"os"
-	"path/filepath"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/test/samplefile"
 	"readdress.app/server/test/testserver"
 )
@@ -21,17 +20,19 @@ func (f fixture) deleteOrphans() {
 	testserver.RequireNoError(f.T, f.Documents.DeleteOrphans(f.T.Context()))
 }
 
-// writeStoredFile creates a file under the storage directory, and backdates its directory by age.
-func (f fixture) writeStoredFile(storagePath string, age time.Duration) {
+// recordInterruptedWrite leaves the row that a crash during a write of documentID's file does.
+func (f fixture) recordInterruptedWrite(documentID uuid.UUID) {
 	f.T.Helper()
-	path, modifiedAt := filepath.Join(f.Config.StorageDirectory, storagePath), time.Now().Add(-age)
-	testserver.RequireNoError(f.T, os.MkdirAll(filepath.Dir(path), 0o700))
-	testserver.RequireNoError(f.T, os.WriteFile(path, samplefile.JPEG(), 0o600))
-	testserver.RequireNoError(f.T, os.Chtimes(filepath.Dir(path), modifiedAt, modifiedAt))
+	_, err := f.Database.InsertDocumentWrite(f.T.Context(), db.InsertDocumentWriteParams{DocumentID: documentID, StartedAt: f.Clock.Now()})
+	testserver.RequireNoError(f.T, err)
 }
 
-func getStagedPath(documentID uuid.UUID) string {
-	return "staging/" + documentID.String() + ".1/content"
+// interruptUpload leaves what a crash between storing a file and inserting its document does.
+func (f fixture) interruptUpload() {
+	f.T.Helper()
+	documentID := uuid.New()
+	f.recordInterruptedWrite(documentID)
+	f.writeStoredFile(getStorageKey(documentID), samplefile.JPEG())
 }
 
 func TestCleanupDeletesAnOrphanWithItsDraftAndFiles(t *testing.T) {
@@ -57,17 +58,6 @@ func TestCleanupKeepsADocumentOfExactly24Hours(t *testing.T) {
 
 	f.requester.Get(getContentPath(recent.ID)).ExpectSuccess()
 	f.requester.Get(getContentPath(draft.DocumentIDs[0])).ExpectError(http.StatusNotFound, apperror.NotFound)
-}
-
-func TestCleanupDeletesADraftWhoseDocumentsWereDeleted(t *testing.T) {
-	f := startFixture(t)
-	draft := f.requester.PrepareSubmission()
-	deleteDocument(f.requester, draft.ID, draft.DocumentIDs[0]).ExpectSuccess()
-	f.Clock.Advance(overOrphanAge)
-
-	f.deleteOrphans()
-
-	testserver.ExpectEqual(t, "draft exists", f.hasRequestRow(draft.ID), false)
 }
 
 func TestCleanupKeepsOnlyTheSubmittedDocumentsOfARejectedRequest(t *testing.T) {
@@ -103,9 +93,8 @@ func TestCleanupRacingSubmitNeverLeavesARequestWithoutDocuments(t *testing.T) {
 
 func TestCleanupRemovesTheFilesOfAnUploadThatCrashedBeforeItsCommit(t *testing.T) {
 	f := startFixture(t)
-	documentID := uuid.New()
-	f.writeStoredFile(getStagedPath(documentID), overOrphanAge)
-	f.writeStoredFile("documents/"+documentID.String()[:2]+"/"+documentID.String(), overOrphanAge)
+	f.interruptUpload()
+	f.Clock.Advance(overOrphanAge)
 
 	f.deleteOrphans()
 
@@ -114,17 +103,18 @@ func TestCleanupRemovesTheFilesOfAnUploadThatCrashedBeforeItsCommit(t *testing.T
 
 func TestCleanupKeepsTheFileOfAnUploadThatCrashedAfterItsCommit(t *testing.T) {
 	f := startFixture(t)
-	uploaded := f.requester.UploadDocument(uuid.New(), samplefile.JPEG())
-	f.writeStoredFile(getStagedPath(uploaded.ID), overOrphanAge)
+	documentID := f.submitRequest().DocumentIDs[0]
+	f.recordInterruptedWrite(documentID)
+	f.Clock.Advance(overOrphanAge)
 
 	f.deleteOrphans()
 
-	f.requester.Get(getContentPath(uploaded.ID)).ExpectSuccess()
+	f.requester.Get(getContentPath(documentID)).ExpectSuccess()
 }
 
 func TestCleanupKeepsAnUploadInProgress(t *testing.T) {
 	f := startFixture(t)
-	f.writeStoredFile(getStagedPath(uuid.New()), 0)
+	f.interruptUpload()
 
 	f.deleteOrphans()
 

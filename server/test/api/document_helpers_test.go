@@ -4,9 +4,11 @@ import (
 	"io/fs"
 	"net/http"
 	"os"
+	"path/filepath"
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/test/testserver"
@@ -44,13 +46,27 @@ func waitForPreview(client *testserver.Client, documentID uuid.UUID) testserver.
 	return response
 }
 
-// countStoredFiles counts the files under the storage directory, staged ones included.
+func getStorageKey(documentID uuid.UUID) string {
+	return "documents/" + documentID.String()[:2] + "/" + documentID.String()
+}
+
+func (f fixture) getStoredFilePath(key string) string {
+	return filepath.Join(f.Config.StorageDirectory, key)
+}
+
+func (f fixture) writeStoredFile(key string, content []byte) {
+	f.T.Helper()
+	testserver.RequireNoError(f.T, os.MkdirAll(filepath.Dir(f.getStoredFilePath(key)), 0o700))
+	testserver.RequireNoError(f.T, os.WriteFile(f.getStoredFilePath(key), content, 0o600))
+}
+
+// countStoredFiles counts the files under the storage directory, staged ones included, apart from the marker.
 func (f fixture) countStoredFiles() int {
 	f.T.Helper()
 	fileCount := 0
 	// Jobs remove entries during the walk, and those must not count.
 	err := fs.WalkDir(os.DirFS(f.Config.StorageDirectory), ".", func(_ string, entry fs.DirEntry, err error) error {
-		if err == nil && !entry.IsDir() {
+		if err == nil && !entry.IsDir() && entry.Name() != document.MarkerKey {
 			fileCount++
 		}
 		return nil

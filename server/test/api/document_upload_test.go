@@ -137,8 +137,12 @@ func TestUploadToARejectedRequestLeavesItsVersionUnchanged(t *testing.T) {
 
 func TestConcurrentUploadsCannotExceedTheQuota(t *testing.T) {
 	f := startFixture(t)
+	const remainingCount = 5
+	for range unsubmittedDocumentQuota - remainingCount {
+		f.requester.UploadDocument(uuid.New(), samplefile.JPEG())
+	}
 	var acceptedCount atomic.Int32
-	uploads := make([]func(), unsubmittedDocumentQuota+3)
+	uploads := make([]func(), 2*remainingCount)
 	for index := range uploads {
 		uploads[index] = func() {
 			response := f.requester.PostFile(getUploadPath(uuid.New()), "bill.jpg", samplefile.JPEG())
@@ -152,7 +156,7 @@ func TestConcurrentUploadsCannotExceedTheQuota(t *testing.T) {
 
 	testserver.RunConcurrently(uploads...)
 
-	testserver.ExpectEqual(t, "accepted uploads", acceptedCount.Load(), unsubmittedDocumentQuota)
+	testserver.ExpectEqual(t, "accepted uploads", acceptedCount.Load(), remainingCount)
 }
 
 func TestUploadReplaySucceedsAtTheQuota(t *testing.T) {

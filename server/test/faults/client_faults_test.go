@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"io"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -56,11 +57,13 @@ func TestAbandonedUploadLeavesNoFile(t *testing.T) {
 	d := startDeployment(t)
 	upload := d.startRawUpload(samplefile.PDFOfSize("Bill", 1<<20))
 	upload.sendBytes(100_000)
-	testserver.WaitUntil(t, "the upload is staged", func() bool { return d.countStagedFiles() == 1 })
 
 	testserver.RequireNoError(t, upload.connection.Close())
 
-	testserver.WaitUntil(t, "the staged file is removed", func() bool { return d.countStagedFiles() == 0 })
+	testserver.WaitUntil(t, "the upload has ended", func() bool {
+		return strings.Contains(d.readLog(d.getServer()), "POST /requests/{id}/documents")
+	})
+	testserver.ExpectEqual(t, "number of staged files", d.countStagedFiles(), 0)
 }
 
 func TestOversizedUploadIsRefusedBeforeItsBody(t *testing.T) {

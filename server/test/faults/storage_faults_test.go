@@ -53,5 +53,5 @@ func TestServeRefusesUnwritableStorage(t *testing.T) {
 	d := createDeployment(t)
 	d.blockStorage()
 
-	d.expectStartFailure("STORAGE_DIRECTORY is not writable")
+	d.expectStartFailure("check STORAGE_DIRECTORY")
 }

@@ -4,9 +4,6 @@ SELECT * FROM documents WHERE id = $1;
 -- name: GetDocumentByHash :one
 SELECT * FROM documents WHERE request_id = $1 AND sha256 = $2;
 
--- name: CountUnsubmittedDocuments :one
-SELECT count(*) FROM documents WHERE user_id = $1 AND NOT submitted;
-
 -- name: InsertDraftIfAbsent :exec
 INSERT INTO requests (id, user_id, created_at, updated_at) VALUES ($1, $2, @now, @now)
 ON CONFLICT (id) DO NOTHING;
@@ -18,7 +15,7 @@ INSERT INTO documents (
 RETURNING *;
 
 -- name: SetDocumentPreview :one
-UPDATE documents SET preview_status = $2, preview_size_bytes = $3 WHERE id = $1 RETURNING *;
+UPDATE documents SET preview_status = $2, preview_size_bytes = $3, preview_sha256 = $4 WHERE id = $1 RETURNING *;
 
 -- name: DeleteDocument :exec
 DELETE FROM documents WHERE id = $1;
@@ -41,5 +38,5 @@ DELETE FROM documents WHERE user_id = $1 AND NOT submitted AND uploaded_at < @cu
 
 -- name: DeleteEmptyDrafts :exec
 DELETE FROM requests
-WHERE requests.user_id = $1 AND status = 'draft' AND created_at < @cutoff
+WHERE requests.user_id = $1 AND status = 'draft'
   AND NOT EXISTS (SELECT FROM documents WHERE request_id = requests.id);

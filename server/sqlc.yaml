@@ -12,7 +12,7 @@ sql:
         emit_enum_valid_method: true
         emit_exported_queries: true
         emit_pointers_for_null_types: true
-        rename: { institution_ids: InstitutionIDs, document_ids: DocumentIDs, reused_document_ids: ReusedDocumentIDs, ids: IDs, sha256: SHA256 }
+        rename: { institution_ids: InstitutionIDs, document_ids: DocumentIDs, reused_document_ids: ReusedDocumentIDs, ids: IDs, sha256: SHA256, preview_sha256: PreviewSHA256 }
         overrides:
           - db_type: uuid
             go_type: github.com/google/uuid.UUID

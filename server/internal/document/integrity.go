@@ -44,7 +44,7 @@ func describePreview(document db.Document) (storedFile, error) {
 		isPreview: true,
 		key:       document.StoragePath + previewSuffix,
 		sizeBytes: int64(document.PreviewSizeBytes),
-		sha256:    document.PreviewSha256,
+		sha256:    document.PreviewSHA256,
 	}, nil
 }
 

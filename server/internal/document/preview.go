@@ -73,7 +73,7 @@ func (s *Service) createPreview(ctx context.Context, document db.Document) error
 	}
 	hash := sha256.Sum256(preview)
 	err = s.recordPreview(ctx, db.SetDocumentPreviewParams{
-		ID: document.ID, PreviewStatus: db.PreviewStatusReady, PreviewSizeBytes: int32(len(preview)), PreviewSha256: hash[:],
+		ID: document.ID, PreviewStatus: db.PreviewStatusReady, PreviewSizeBytes: int32(len(preview)), PreviewSHA256: hash[:],
 	})
 	if err != nil {
 		return err

@@ -133,7 +133,8 @@ paths:
       summary: Open the WebSocket for pushes and live updates
       description: >-
         The client's first frame is an `EventAuthentication`, within 5 s. Every server frame is an `Event`,
-        starting with `ready`. The socket closes with status 4401 when the token is refused or the session ends.
+        starting with `ready`. The socket closes with status 4401 when the token is refused or the session ends,
+        and with 4429 when the account has 20 sockets open.
       security: []
       responses:
         '101':
@@ -681,7 +682,7 @@ paths:
       operationId: checkReadiness
       tags: [operations]
       x-access: public
-      summary: Report that the database and the storage directory are usable
+      summary: Report that the database and the document storage are usable
       security: []
       responses:
         '200':
@@ -713,7 +714,7 @@ components:
         rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused rows of an import." }
     ErrorCode:
       type: string
-      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
+      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
     FieldErrorCode:
       type: string
       enum: [required, too_short, too_long, invalid_characters, invalid, same_address, too_early, too_late, too_many, duplicate, inactive, missing]

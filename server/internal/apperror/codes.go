@@ -42,6 +42,7 @@ const (
 	ImportColumnsMissing        Code = "import_columns_missing"
 	ImportRowsInvalid           Code = "import_rows_invalid"
 	DocumentQuotaExceeded       Code = "document_quota_exceeded"
+	UploadQuotaExceeded         Code = "upload_quota_exceeded"
 	SubmissionQuotaExceeded     Code = "submission_quota_exceeded"
 	RateLimited                 Code = "rate_limited"
 	Unavailable                 Code = "unavailable"

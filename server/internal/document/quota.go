@@ -28,7 +28,7 @@ func (s *Service) checkQuotas(ctx context.Context, queries *db.Queries, userID u
 	case err != nil:
 		return fmt.Errorf("read document usage: %w", err)
 	case usage.UploadedBytes+sizeBytes > maxUploadedBytes:
-		return apperror.New(apperror.DocumentQuotaExceeded,
+		return apperror.New(apperror.UploadQuotaExceeded,
 			"the user has uploaded %d bytes in 30 days, and the limit is %d", usage.UploadedBytes, maxUploadedBytes)
 	case usage.UnsubmittedCount >= maxUnsubmittedDocuments:
 		return apperror.New(apperror.DocumentQuotaExceeded, "the user already has %d unsubmitted documents", maxUnsubmittedDocuments)

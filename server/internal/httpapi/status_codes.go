@@ -44,6 +44,7 @@ var statusByCode = map[apperror.Code]int{
 	apperror.ImportColumnsMissing:        http.StatusUnprocessableEntity,
 	apperror.ImportRowsInvalid:           http.StatusUnprocessableEntity,
 	apperror.DocumentQuotaExceeded:       http.StatusTooManyRequests,
+	apperror.UploadQuotaExceeded:         http.StatusTooManyRequests,
 	apperror.SubmissionQuotaExceeded:     http.StatusTooManyRequests,
 	apperror.RateLimited:                 http.StatusTooManyRequests,
 	apperror.Unavailable:                 http.StatusServiceUnavailable,

@@ -84,6 +84,25 @@ paths:
         '204':
           description: Success.
         default: { $ref: '#/components/responses/ErrorBody' }
+  /users/{id}/deletion:
+    get:
+      operationId: getAccountDeletion
+      tags: [account]
+      x-access: public
+      summary: Report whether an account is deleted
+      description: >-
+        Lets a device whose session has ended decide whether to erase the user's draft. An unknown id gets the
+        same answer as an active account.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccountDeletion' }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /me/export:
     get:
       operationId: exportUserData
@@ -749,6 +768,11 @@ components:
         fullName: { type: string }
         phone: { type: string }
         locale: { $ref: '#/components/schemas/Locale' }
+    AccountDeletion:
+      type: object
+      required: [isDeleted]
+      properties:
+        isDeleted: { type: boolean }
     SessionExchange:
       type: object
       required: [authorizationCode, codeVerifier]

@@ -47,6 +47,16 @@ func (s *Service) DeleteAccount(ctx context.Context, principal auth.Principal) e
 	})
 }
 
+// IsAccountDeleted reports whether userID's account is deleted, so that a device without a valid session can erase
+// that user's draft. An unknown userID gives false, as an active account does.
+func (s *Service) IsAccountDeleted(ctx context.Context, userID uuid.UUID) (bool, error) {
+	isDeleted, err := s.dependencies.Database.IsUserDeleted(ctx, userID)
+	if err != nil {
+		return false, fmt.Errorf("read deletion status: %w", err)
+	}
+	return isDeleted, nil
+}
+
 func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 	statuses, err := tx.LockUserRequests(ctx, userID)
 	if err != nil {

@@ -42,6 +42,16 @@ func (h *handlers) DeleteUser(ctx context.Context, _ oapi.DeleteUserRequestObjec
 	return oapi.DeleteUser204Response{}, h.Accounts.DeleteAccount(ctx, getPrincipal(ctx))
 }
 
+func (h *handlers) GetAccountDeletion(
+	ctx context.Context, request oapi.GetAccountDeletionRequestObject,
+) (oapi.GetAccountDeletionResponseObject, error) {
+	isDeleted, err := h.Accounts.IsAccountDeleted(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return oapi.GetAccountDeletion200JSONResponse{IsDeleted: isDeleted}, nil
+}
+
 func toUser(user db.User) oapi.User {
 	return oapi.User{
 		ID:        user.ID,

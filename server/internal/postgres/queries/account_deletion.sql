@@ -1,3 +1,6 @@
+-- name: IsUserDeleted :one
+SELECT EXISTS (SELECT FROM users WHERE id = $1 AND deleted_at IS NOT NULL);
+
 -- name: LockUserRequests :many
 SELECT status FROM requests WHERE user_id = $1 ORDER BY id FOR NO KEY UPDATE;
 

@@ -42,6 +42,10 @@ func (s *Service) CopyToDraft(
 			return nil, err
 		}
 		defer copied.file.Close()
+		// This check spares the store a file that would be refused. addDocuments repeats it under the locks.
+		if _, err := s.findDuplicateOrCheckQuotas(ctx, s.dependencies.Database.Queries, principal.UserID, draftID, copied.file); err != nil {
+			return nil, err
+		}
 		candidates = append(candidates, copied)
 	}
 	return s.addDocuments(ctx, principal, draftID, candidates)

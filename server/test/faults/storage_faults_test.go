@@ -3,6 +3,8 @@ package faults_test
 import (
 	"net/http"
 	"os"
+	"path/filepath"
+	"sync/atomic"
 	"testing"
 
 	"github.com/google/uuid"
@@ -54,4 +56,41 @@ func TestServeRefusesUnwritableStorage(t *testing.T) {
 	d.blockStorage()
 
 	d.expectStartFailure("check STORAGE_DIRECTORY")
+}
+
+func TestServeRefusesAnEmptyDirectoryInPlaceOfItsStorage(t *testing.T) {
+	d := startDeployment(t)
+	d.stopServer()
+
+	d.environment["STORAGE_DIRECTORY"] = t.TempDir()
+
+	d.expectStartFailure("the store is unmounted or not this database's")
+}
+
+func TestServeStartsOnStorageThatTakesNoNewFile(t *testing.T) {
+	d := startDeployment(t)
+	d.stopServer()
+	// Every write begins in this directory, so a file at its path acts as a full disk.
+	stagingDirectory := filepath.Join(d.environment["STORAGE_DIRECTORY"], "staging")
+	testserver.RequireNoError(t, os.RemoveAll(stagingDirectory))
+	testserver.RequireNoError(t, os.WriteFile(stagingDirectory, nil, 0o600))
+
+	d.startServer()
+
+	d.createAnonymousClient().Get("/readyz").ExpectSuccess()
+	d.requester.PostFile(getUploadPath(uuid.New()), "bill.jpg", samplefile.JPEG()).
+		ExpectError(http.StatusServiceUnavailable, apperror.Unavailable)
+}
+
+func TestUploadThatTheServerCannotFinishInTimeIsAServerError(t *testing.T) {
+	d := startDeployment(t)
+	var hasResponded atomic.Bool
+	resumeCall := d.pauseCall("documents", func() testserver.Response {
+		defer hasResponded.Store(true)
+		return d.requester.PostFile(getUploadPath(uuid.New()), "bill.jpg", samplefile.JPEG())
+	})
+
+	testserver.WaitUntil(t, "the upload times out", hasResponded.Load)
+
+	resumeCall().ExpectError(http.StatusInternalServerError, apperror.Internal)
 }

@@ -1,6 +1,7 @@
 package mail
 
 import (
+	"regexp"
 	"strings"
 	"testing"
 
@@ -41,5 +42,15 @@ func TestPlainTextSeparatesBlocksWithBlankLines(t *testing.T) {
 		"Answer:\nhttps://readdress.example/a\n\n--\nReaddress\nWhy\n"
 	if diff := cmp.Diff(expected, message.Text); diff != "" {
 		t.Error(diff)
+	}
+}
+
+func TestWidthAndButtonPaddingAreSetOnTableCellsForOutlook(t *testing.T) {
+	html := composeMessage(t, Content{Blocks: []Block{{Button: &Button{Label: "Answer", URL: "https://readdress.example"}}}}).HTML
+
+	for _, pattern := range []string{`<td [^>]*width="560"`, `<td [^>]*mso-padding-alt:[^>]*>\s*<a `} {
+		if !regexp.MustCompile(pattern).MatchString(html) {
+			t.Errorf("no match for %s in:\n%s", pattern, html)
+		}
 	}
 }

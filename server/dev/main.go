@@ -87,6 +87,9 @@ func run(ctx context.Context, isEphemeral bool) (err error) {
 		"SMTP_TLS":          string(config.TLSModeNone),
 		"SMTP_USERNAME":     "",
 		"SMTP_PASSWORD":     "",
+		"IMAP_HOST":         "",
+		"IMAP_USERNAME":     "",
+		"IMAP_PASSWORD":     "",
 	})
 	cfg, err := config.Load(environment)
 	if err != nil {

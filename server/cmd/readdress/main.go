@@ -13,12 +13,14 @@ import (
 )
 
 const usage = `Usage:
-  readdress serve               Run the API and the background workers
-  readdress migrate             Apply the pending database migrations
-  readdress grant-admin EMAIL   Make an account an admin, even before its first sign-in
-  readdress revoke-admin EMAIL  Remove the admin role and release the account's reviews
+  readdress serve                  Run the API and the background workers
+  readdress migrate                Apply the pending database migrations
+  readdress grant-admin EMAIL      Make an account an admin, even before its first sign-in
+  readdress revoke-admin EMAIL     Remove the admin role and release the account's reviews
+  readdress send-test-email EMAIL  Send an email through the relay, and print the relay's error if it fails
 
-Configuration is read from environment variables. Only serve needs more than DATABASE_URL.`
+Configuration is read from environment variables. send-test-email needs the relay's, serve needs all,
+and the other commands need only DATABASE_URL.`
 
 var errUsage = errors.New("unknown command")
 
@@ -46,6 +48,8 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return changeAdminRole(ctx, arguments[1], (*account.Service).GrantAdmin, "is an admin.")
 	case len(arguments) == 2 && arguments[0] == "revoke-admin":
 		return changeAdminRole(ctx, arguments[1], (*account.Service).RevokeAdmin, "is not an admin.")
+	case len(arguments) == 2 && arguments[0] == "send-test-email":
+		return sendTestEmail(ctx, arguments[1])
 	default:
 		return errUsage
 	}

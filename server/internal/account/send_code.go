@@ -59,6 +59,7 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	if err != nil {
 		return err
 	}
+	message.IsInteractive = true
 
 	// From here the work is finished even if the client leaves: a code that was emailed must be valid,
 	// and disconnecting must not earn a refund.
@@ -66,7 +67,7 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	sendCtx, cancel := context.WithTimeout(ctx, codeSendTimeout)
 	defer cancel()
 	if err := s.dependencies.MailSender.Send(sendCtx, message); err != nil {
-		return s.handleSendFailure(ctx, mail.GetFailureCause(err), recipientCounters)
+		return s.handleSendFailure(ctx, err, recipientCounters)
 	}
 	// Stored last, so that a failed send does not displace a code that the user has.
 	return s.dependencies.Database.InsertVerificationCode(ctx, db.InsertVerificationCodeParams{
@@ -101,14 +102,12 @@ func (s *Service) reserveSend(
 }
 
 // handleSendFailure refunds recipientCounters, so that a relay outage does not lock the user out afterwards.
-func (s *Service) handleSendFailure(
-	ctx context.Context, cause mail.FailureCause, recipientCounters []ratelimit.Counter,
-) error {
-	s.dependencies.Logger.WarnContext(ctx, "verification code not sent", "cause", cause)
+func (s *Service) handleSendFailure(ctx context.Context, sendErr error, recipientCounters []ratelimit.Counter) error {
+	s.dependencies.Logger.WarnContext(ctx, "verification code not sent", "failure", mail.DescribeFailure(sendErr))
 	if err := s.dependencies.Limiter.Refund(ctx, recipientCounters...); err != nil {
 		return err
 	}
-	if cause == mail.RecipientRejected {
+	if mail.GetFailureCause(sendErr) == mail.RecipientRejected {
 		return ErrRecipientRefused
 	}
 	return ErrSendFailed

@@ -36,7 +36,7 @@ type App struct {
 // New wires the services. It starts nothing.
 func New(cfg config.Config, dependencies Dependencies) *App {
 	a := &App{Dependencies: dependencies, Services: createServices(cfg, dependencies), Config: cfg}
-	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now))
+	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now), metrics.NewLostEmailCounter(a.UserMail.CountLostEmails))
 	a.Handler = httpapi.NewRouter(httpapi.Dependencies{
 		Services:          a.Services,
 		Logger:            a.Logger,
@@ -87,12 +87,13 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		PublicURL:       cfg.PublicURL,
 		SessionSecret:   cfg.SessionSecret,
 		RetryDelays:     cfg.MailRetryDelays,
-		MaxMessageBytes: cfg.MailMaxBytes,
+		MaxMessageBytes: cfg.SMTP.MaxMessageBytes,
 	}
 	s.UserMail = &usermail.Service{
 		Database:   d.Database,
 		MailSender: d.MailSender,
 		Now:        d.Now,
+		Logger:     d.Logger,
 		PublicURL:  cfg.PublicURL,
 	}
 	s.Requests = addresschange.NewService(addresschange.Dependencies{

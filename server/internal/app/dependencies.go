@@ -15,12 +15,12 @@ import (
 	"readdress.app/server/internal/push"
 )
 
-// Dependencies holds what a caller may replace before New: the clock, the senders and the shared resources.
+// Dependencies holds what a caller may replace before New: the clock, the push sender and the shared resources.
 type Dependencies struct {
 	Database   *postgres.Database
 	Logger     *slog.Logger
 	Now        func() time.Time
-	MailSender mail.Sender
+	MailSender *mail.SMTPSender
 	PushSender push.Sender
 	Decoder    *decode.Decoder
 	Blobs      blob.Store
@@ -68,5 +68,6 @@ func createBlobStore(cfg config.Config) (store blob.Store, spoolDirectory string
 
 // Close releases what OpenDependencies opened.
 func (d Dependencies) Close() {
+	d.MailSender.Close()
 	d.Database.Close()
 }

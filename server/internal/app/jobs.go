@@ -9,6 +9,7 @@ import (
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/usermail"
 )
@@ -23,11 +24,15 @@ const (
 	jobStopTimeout = 20 * time.Second
 )
 
-var jobQueues = map[string]river.QueueConfig{
-	river.QueueDefault: {MaxWorkers: 2},
-	document.Queue:     {MaxWorkers: document.QueueWorkerCount},
-	notice.Queue:       {MaxWorkers: 8},
-	usermail.Queue:     {MaxWorkers: 4},
+func (a *App) getJobQueues() map[string]river.QueueConfig {
+	// More workers would only spend their jobs' timeouts waiting for a connection.
+	mailWorkerCount := mail.CountBackgroundConnections(a.Config.SMTP.MaxConnections)
+	return map[string]river.QueueConfig{
+		river.QueueDefault: {MaxWorkers: 2},
+		document.Queue:     {MaxWorkers: document.QueueWorkerCount},
+		notice.Queue:       {MaxWorkers: mailWorkerCount},
+		usermail.Queue:     {MaxWorkers: mailWorkerCount},
+	}
 }
 
 // Sweep is periodic, idempotent maintenance. One replica schedules it, at start-up and at each interval.
@@ -73,7 +78,7 @@ func (a *App) runJobs(ctx context.Context) error {
 		FetchCooldown:        jobFetchCooldown,
 		Logger:               a.Logger,
 		PeriodicJobs:         periodicJobs,
-		Queues:               jobQueues,
+		Queues:               a.getJobQueues(),
 		RescueStuckJobsAfter: stuckJobAge,
 		SoftStopTimeout:      jobStopTimeout,
 		Workers:              workers,

@@ -40,6 +40,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		a.Hub.Run(ctx)
 		return nil
 	})
+	group.Go(func() error {
+		a.MailSender.Run(ctx, a.Logger)
+		return nil
+	})
 	if a.Config.MetricsAddress != "" {
 		group.Go(func() error { return a.serveMetrics(ctx) })
 	}

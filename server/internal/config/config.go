@@ -26,8 +26,9 @@ type Config struct {
 	MetricsAddress  string          `env:"METRICS_ADDRESS"`
 	TrustedProxies  ProxyRanges     `env:"TRUSTED_PROXIES,notEmpty"`
 	MailRetryDelays []time.Duration `env:"MAIL_RETRY_DELAYS" envDefault:"1m,5m,30m"`
-	MailMaxBytes    int             `env:"MAIL_MAX_BYTES" envDefault:"25000000"`
-	SMTP            SMTP
+	// SMTP and IMAP are parsed separately.
+	SMTP SMTP `env:"-"`
+	IMAP IMAP `env:"-"`
 }
 
 // S3 describes the bucket that holds the documents. It is unused if Bucket is empty.
@@ -40,60 +41,35 @@ type S3 struct {
 	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY"`
 }
 
-// SMTP describes the relay and the sender of every email.
-type SMTP struct {
-	Host     string  `env:"SMTP_HOST,notEmpty"`
-	Port     int     `env:"SMTP_PORT" envDefault:"587"`
-	Username string  `env:"SMTP_USERNAME"`
-	Password string  `env:"SMTP_PASSWORD"`
-	TLS      TLSMode `env:"SMTP_TLS" envDefault:"starttls"`
-	From     string  `env:"MAIL_FROM,notEmpty"`
-	ReplyTo  string  `env:"MAIL_REPLY_TO"`
-	// The three DKIM values are all set or all empty.
-	DKIMDomain   string `env:"DKIM_DOMAIN"`
-	DKIMSelector string `env:"DKIM_SELECTOR"`
-	// DKIMPrivateKey is the PEM content of the file that the variable names.
-	DKIMPrivateKey string `env:"DKIM_PRIVATE_KEY_FILE,file"`
-}
-
-// TLSMode selects how the SMTP connection is encrypted.
-type TLSMode string
-
-// The values of SMTP_TLS.
-const (
-	TLSModeStartTLS TLSMode = "starttls"
-	TLSModeImplicit TLSMode = "implicit"
-	TLSModeNone     TLSMode = "none"
-)
-
 // ProxyRanges lists the proxies whose X-Forwarded-For header is trusted.
 type ProxyRanges []netip.Prefix
 
 // Load parses environment. Its error names every missing or invalid variable.
 func Load(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
-	if aggregate, ok := errors.AsType[env.AggregateError](err); ok {
-		return Config{}, nameVariables(aggregate.Errors)
+	config, err := parseVariables[Config](environment)
+	if err == nil {
+		config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
+		err = config.validate()
 	}
-	if err != nil {
-		return Config{}, err
-	}
-	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
-	return config, config.validate()
+	var smtpErr, imapErr error
+	config.SMTP, smtpErr = LoadSMTP(environment)
+	config.IMAP, imapErr = loadIMAP(environment)
+	return config, errors.Join(err, smtpErr, imapErr)
 }
 
-// nameVariables replaces the Go field name in each parse error with the name of its variable.
-func nameVariables(parseErrors []error) error {
-	variableByField := map[string]string{}
-	for _, structType := range []reflect.Type{reflect.TypeFor[Config](), reflect.TypeFor[SMTP]()} {
-		for field := range structType.Fields() {
-			variableByField[field.Name], _, _ = strings.Cut(field.Tag.Get("env"), ",")
-		}
+// parseVariables fills a Section. Its error names variables, where the library's names Go fields.
+func parseVariables[Section any](environment map[string]string) (Section, error) {
+	section, err := env.ParseAsWithOptions[Section](env.Options{Environment: environment})
+	aggregate, ok := errors.AsType[env.AggregateError](err)
+	if !ok {
+		return section, err
 	}
-	for index, err := range parseErrors {
+	for index, err := range aggregate.Errors {
 		if parseError, ok := errors.AsType[env.ParseError](err); ok {
-			parseErrors[index] = fmt.Errorf("%s is invalid: %w", variableByField[parseError.Name], parseError.Err)
+			field, _ := reflect.TypeFor[Section]().FieldByName(parseError.Name)
+			variable, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+			aggregate.Errors[index] = fmt.Errorf("%s is invalid: %w", variable, parseError.Err)
 		}
 	}
-	return errors.Join(parseErrors...)
+	return section, errors.Join(aggregate.Errors...)
 }

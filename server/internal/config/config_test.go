@@ -37,6 +37,23 @@ func TestRetryDelaysDefaultToOneFiveAndThirtyMinutes(t *testing.T) {
 	}
 }
 
+func TestSMTPConnectionsDefaultToThree(t *testing.T) {
+	if actual := loadConfig(t, createEnvironment()).SMTP.MaxConnections; actual != 3 {
+		t.Errorf("MaxConnections = %d, expected 3", actual)
+	}
+}
+
+func TestSenderAddressMustBeASCIIButNotItsDisplayName(t *testing.T) {
+	environment := createEnvironment()
+	environment["MAIL_FROM"] = "Dirección <notices@readdress.example>"
+	loadConfig(t, environment)
+
+	environment["MAIL_FROM"] = "dirección@readdress.example"
+	if _, err := config.Load(environment); err == nil || !strings.Contains(err.Error(), "MAIL_FROM") {
+		t.Errorf("error = %v, expected it to name MAIL_FROM", err)
+	}
+}
+
 func TestPublicURLLosesItsTrailingSlash(t *testing.T) {
 	if actual := loadConfig(t, createEnvironment()).PublicURL; actual != "https://readdress.example" {
 		t.Errorf("PublicURL = %q", actual)
@@ -74,6 +91,10 @@ func TestInvalidVariableIsNamed(t *testing.T) {
 		"MAIL_REPLY_TO":         "support",
 		"SMTP_PORT":             "smtp",
 		"SMTP_TLS":              "ssl",
+		"SMTP_MAX_CONNECTIONS":  "1",
+		"IMAP_HOST":             "without-login.example",
+		"IMAP_PORT":             "imaps",
+		"IMAP_TLS":              "ssl",
 		"SMTP_USERNAME":         "without-password",
 		"DKIM_DOMAIN":           "without-key.example",
 		"DKIM_PRIVATE_KEY_FILE": "/missing/key.pem",

@@ -2,10 +2,9 @@ package mail
 
 import (
 	"errors"
-	"net/textproto"
+	"fmt"
+	"log/slog"
 	"strings"
-
-	gomail "github.com/wneessen/go-mail"
 )
 
 // FailureCause classifies a failed send. Its values are those of the API's FailureCause.
@@ -13,9 +12,13 @@ type FailureCause string
 
 // The causes that a send can report.
 const (
+	// RecipientRejected means that the address is permanently wrong. No other cause blames the address.
 	RecipientRejected FailureCause = "recipient_rejected"
+	MailboxFull       FailureCause = MessageRejected
 	MessageTooLarge   FailureCause = "message_too_large"
 	MessageRejected   FailureCause = "message_rejected"
+	SenderRejected    FailureCause = MessageRejected
+	TemporaryFailure  FailureCause = MessageRejected
 	RelayUnreachable  FailureCause = "relay_unreachable"
 	RelayLoginFailed  FailureCause = "relay_login_failed"
 	// Interrupted means that the connection ended mid-send, so the relay may have the message.
@@ -23,24 +26,37 @@ const (
 	UnknownCause FailureCause = "unknown"
 )
 
-// SMTP reply codes, from RFC 4954 and RFC 5321.
+// stage is the step of a send at which it failed.
+type stage string
+
 const (
-	replyTemporaryLoginFailure = 454
-	replyLoginRequired         = 530
-	replyMechanismTooWeak      = 534
-	replyInvalidCredentials    = 535
-	replySizeExceeded          = 552
+	stageCompose stage = "compose"
+	// stageConnect covers the wait for a free connection, TCP, the greeting and TLS.
+	stageConnect   stage = "connect"
+	stageLogin     stage = "login"
+	stageSender    stage = "sender"
+	stageRecipient stage = "recipient"
+	stageData      stage = "data"
 )
 
-// SendError is a failed send. Its text can contain the recipient's address, so log only Cause.
+// SendError is a failed send. Its text can contain the recipient's address, so log DescribeFailure instead.
 type SendError struct {
 	Cause FailureCause
-	Err   error
+	stage stage
+	err   error
 }
 
-func (e *SendError) Error() string { return e.Err.Error() }
+func (e *SendError) Error() string { return SanitizeRelayText(fmt.Sprintf("%s: %v", e.stage, e.err)) }
 
-func (e *SendError) Unwrap() error { return e.Err }
+func (e *SendError) Unwrap() error { return e.err }
+
+const maxRelayTextBytes = 1000
+
+// SanitizeRelayText makes text storable. A relay can send any bytes, and PostgreSQL takes only UTF-8 without NUL.
+func SanitizeRelayText(text string) string {
+	text = strings.ReplaceAll(text, "\x00", "")
+	return strings.ToValidUTF8(text[:min(len(text), maxRelayTextBytes)], "")
+}
 
 // GetFailureCause returns the cause of an error from Sender.Send.
 func GetFailureCause(err error) FailureCause {
@@ -50,40 +66,19 @@ func GetFailureCause(err error) FailureCause {
 	return UnknownCause
 }
 
-func classifyDialError(err error) FailureCause {
-	reply, isReply := errors.AsType[*textproto.Error](err)
-	// go-mail has no error value for a relay that does not offer AUTH.
-	if (isReply && isLoginReply(reply.Code)) ||
-		errors.Is(err, gomail.ErrNoSupportedAuthDiscovered) ||
-		strings.Contains(err.Error(), "SMTP AUTH") {
-		return RelayLoginFailed
+// DescribeFailure returns the log attributes of an error from Sender.Send. They hold no address: a reply's text is
+// left out, and another error's text is included only if it occurred before any address was sent.
+func DescribeFailure(err error) slog.Value {
+	attributes := []slog.Attr{slog.String("cause", string(GetFailureCause(err)))}
+	sendError, ok := errors.AsType[*SendError](err)
+	if !ok {
+		return slog.GroupValue(attributes...)
 	}
-	return RelayUnreachable
-}
-
-func classifyTransferError(err error) FailureCause {
-	sendError, ok := errors.AsType[*gomail.SendError](err)
-	switch {
-	case !ok:
-		return UnknownCause
-	case sendError.ErrorCode() == 0:
-		return Interrupted
-	case isLoginReply(sendError.ErrorCode()):
-		return RelayLoginFailed
-	case sendError.Reason == gomail.ErrSMTPRcptTo:
-		return RecipientRejected
-	case sendError.ErrorCode() == replySizeExceeded:
-		return MessageTooLarge
-	default:
-		return MessageRejected
+	attributes = append(attributes, slog.String("stage", string(sendError.stage)))
+	if reply, isReply := parseReply(err); isReply {
+		attributes = append(attributes, slog.Int("replyCode", reply.code), slog.String("enhancedCode", reply.enhancedCode))
+	} else if sendError.stage == stageConnect || sendError.stage == stageLogin {
+		attributes = append(attributes, slog.String("error", sendError.err.Error()))
 	}
-}
-
-func isLoginReply(replyCode int) bool {
-	switch replyCode {
-	case replyTemporaryLoginFailure, replyLoginRequired, replyMechanismTooWeak, replyInvalidCredentials:
-		return true
-	default:
-		return false
-	}
+	return slog.GroupValue(attributes...)
 }

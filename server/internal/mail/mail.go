@@ -6,6 +6,9 @@ import (
 	"io"
 )
 
+// OriginalMessageIDHeader repeats the Message-ID, which some relays replace. A bounce returns both headers.
+const OriginalMessageIDHeader = "X-Readdress-Message-ID"
+
 // Message is an email to one recipient.
 type Message struct {
 	To      string
@@ -16,6 +19,8 @@ type Message struct {
 	// discard a duplicate. If it is empty, the sender generates one.
 	MessageID   string
 	Attachments []Attachment
+	// IsInteractive means that a user is waiting for the message, so it may use the reserved connection.
+	IsInteractive bool
 }
 
 // Attachment is a file that is streamed into a message.
@@ -30,4 +35,6 @@ type Attachment struct {
 type Sender interface {
 	// Send returns nil once the relay has accepted message. It returns as soon as ctx ends.
 	Send(ctx context.Context, message Message) error
+	// GetMaxMessageBytes returns the size of the largest message that can be sent, after encoding. It does no I/O.
+	GetMaxMessageBytes() int
 }

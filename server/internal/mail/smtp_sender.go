@@ -3,14 +3,14 @@ package mail
 import (
 	"context"
 	"crypto"
-	"crypto/rand"
-	"crypto/tls"
 	"crypto/x509"
 	"errors"
 	"fmt"
-	"net"
+	"log/slog"
 	netmail "net/mail"
 	"strings"
+	"sync"
+	"sync/atomic"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -19,19 +19,22 @@ import (
 )
 
 const (
-	// sendTimeout covers a whole message, so it allows for the largest attachments.
-	sendTimeout = 2 * time.Minute
-	dialTimeout = 15 * time.Second
-	quitTimeout = 2 * time.Second
+	// sendTimeout covers a whole message, so it allows for the largest attachments. It starts once the message
+	// has a connection.
+	sendTimeout     = 2 * time.Minute
+	probeRetryDelay = 30 * time.Second
 )
 
-// SMTPSender sends each message over a connection of its own, so that one send never delays another.
+// SMTPSender sends over at most config.SMTP.MaxConnections connections, which it reuses.
 type SMTPSender struct {
 	config     config.SMTP
 	fromDomain string
 	dkimKey    crypto.Signer
 	// rootCertificates is nil for the system's certificate authorities.
 	rootCertificates *x509.CertPool
+	pool             *connectionPool
+	// advertisedBytes is the relay's SIZE at the latest connection, or 0 if it stated no limit.
+	advertisedBytes atomic.Int64
 }
 
 // NewSMTPSender checks the sender address and the DKIM key. It does not connect.
@@ -46,110 +49,101 @@ func NewSMTPSender(smtpConfig config.SMTP) (*SMTPSender, error) {
 			return nil, fmt.Errorf("parse DKIM_PRIVATE_KEY_FILE: %w", err)
 		}
 	}
+	if sender.pool, err = newConnectionPool(smtpConfig.MaxConnections); err != nil {
+		return nil, err
+	}
 	return sender, nil
 }
 
-// Send implements Sender. Its error is a *SendError.
+// Send implements Sender. It waits for a free connection. Its error is a *SendError.
 func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	envelope, err := s.buildEnvelope(message)
 	if err != nil {
 		return err
 	}
+	connection, release, err := s.pool.acquire(ctx, message.IsInteractive)
+	if err != nil {
+		return s.createSendError(ctx, stageConnect, err)
+	}
+	defer release()
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
 
-	client, err := gomail.NewClient(s.config.Host, s.buildClientOptions(ctx)...)
-	if err != nil {
-		return &SendError{Cause: UnknownCause, Err: fmt.Errorf("create SMTP client: %w", err)}
+	if connection.isOpen() {
+		failedStage, err := connection.transfer(ctx, envelope)
+		if failedStage != stageSender {
+			return s.createSendError(ctx, failedStage, err)
+		}
+		// The relay may have closed the idle connection, or limit the messages of one. It has nothing of this
+		// message yet, so a new connection cannot cause a duplicate.
+		connection.close()
 	}
-	if err := client.DialWithContext(ctx); err != nil {
-		return &SendError{Cause: classifyDialError(err), Err: errors.Join(err, ctx.Err())}
+	if err := s.connect(ctx, connection); err != nil {
+		return err
 	}
-	// go-mail can return an error after the relay has accepted the message.
-	if err := client.Send(envelope); err != nil && !envelope.IsDelivered() {
-		return &SendError{Cause: classifyTransferError(err), Err: errors.Join(err, ctx.Err())}
-	}
-	// The message is accepted, so a failed or slow QUIT must not cause a retry.
-	defer time.AfterFunc(quitTimeout, cancel).Stop()
-	_ = client.Close()
-	return nil
+	failedStage, err := connection.transfer(ctx, envelope)
+	return s.createSendError(ctx, failedStage, err)
 }
 
-func (s *SMTPSender) buildEnvelope(message Message) (*gomail.Msg, error) {
-	envelope := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
-	if err := envelope.To(message.To); err != nil {
-		return nil, &SendError{Cause: RecipientRejected, Err: err}
+// GetMaxMessageBytes implements Sender. It is the lower of MAIL_MAX_BYTES and the size that the relay advertises.
+func (s *SMTPSender) GetMaxMessageBytes() int {
+	if advertisedBytes := int(s.advertisedBytes.Load()); advertisedBytes > 0 {
+		return min(advertisedBytes, s.config.MaxMessageBytes)
 	}
-	if err := envelope.From(s.config.From); err != nil {
-		return nil, &SendError{Cause: UnknownCause, Err: err}
-	}
-	if s.config.ReplyTo != "" {
-		if err := envelope.ReplyTo(s.config.ReplyTo); err != nil {
-			return nil, &SendError{Cause: UnknownCause, Err: err}
+	return s.config.MaxMessageBytes
+}
+
+// Run reads the relay's size limit, and closes idle connections until ctx ends.
+func (s *SMTPSender) Run(ctx context.Context, logger *slog.Logger) {
+	var probe sync.WaitGroup
+	probe.Go(func() { s.probeUntilReachable(ctx, logger) })
+	s.pool.closeIdleConnections(ctx)
+	probe.Wait()
+}
+
+// Close waits for the running sends, and closes every connection.
+func (s *SMTPSender) Close() { s.pool.close() }
+
+// probeUntilReachable makes the size limit known before the first email. It does not repeat a refused login,
+// which could lock the relay account.
+func (s *SMTPSender) probeUntilReachable(ctx context.Context, logger *slog.Logger) {
+	for {
+		err := s.probeRelay(ctx)
+		if err == nil || ctx.Err() != nil {
+			return
+		}
+		logger.WarnContext(ctx, "relay check failed", "failure", DescribeFailure(err))
+		if GetFailureCause(err) == RelayLoginFailed {
+			return
+		}
+		select {
+		case <-time.After(probeRetryDelay):
+		case <-ctx.Done():
+			return
 		}
 	}
-	if message.MessageID == "" {
-		message.MessageID = rand.Text() + "@" + s.fromDomain
-	}
-	envelope.SetMessageIDWithValue(message.MessageID)
-	envelope.Subject(escapeEncodedWords(message.Subject))
-	envelope.SetGenHeader("Auto-Submitted", "auto-generated")
-	envelope.SetBodyString(gomail.TypeTextPlain, message.Text)
-	envelope.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
-	for _, attachment := range message.Attachments {
-		contentType := gomail.WithFileContentType(gomail.ContentType(attachment.ContentType))
-		envelope.AttachReadSeeker(attachment.FileName, attachment.Content, contentType)
-	}
-	if s.dkimKey != nil {
-		envelope.SetDKIM(s.createDKIMSigner())
-	}
-	return envelope, nil
 }
 
-// createDKIMSigner returns a signer for one message: go-mail's signer is not safe for concurrent use.
-func (s *SMTPSender) createDKIMSigner() *gomail.DKIMSigner {
-	signer := gomail.NewDKIMSigner(s.config.DKIMDomain, s.config.DKIMSelector, s.dkimKey)
-	signer.SignHeaders("From", "Reply-To", "To", "Subject", "Date", "Message-ID", "Content-Type", "MIME-Version")
-	return signer
-}
-
-func (s *SMTPSender) buildClientOptions(ctx context.Context) []gomail.Option {
-	tlsConfig := &tls.Config{ServerName: s.config.Host, RootCAs: s.rootCertificates, MinVersion: tls.VersionTLS12}
-	startTLSPolicy := gomail.NoTLS
-	if s.config.TLS == config.TLSModeStartTLS {
-		startTLSPolicy = gomail.TLSMandatory
-	}
-	options := []gomail.Option{
-		gomail.WithPort(s.config.Port),
-		gomail.WithHELO(s.fromDomain),
-		gomail.WithTimeout(sendTimeout),
-		gomail.WithTLSConfig(tlsConfig),
-		gomail.WithTLSPolicy(startTLSPolicy),
-		gomail.WithoutRset(),
-		gomail.WithDialContextFunc(func(_ context.Context, network, address string) (net.Conn, error) {
-			return s.dialRelay(ctx, network, address, tlsConfig)
-		}),
-	}
-	if s.config.Username == "" {
-		return options
-	}
-	// go-mail sends PLAIN and LOGIN credentials only over TLS or to localhost.
-	return append(options,
-		gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlain, gomail.SMTPAuthLogin),
-		gomail.WithUsername(s.config.Username),
-		gomail.WithPassword(s.config.Password),
-	)
-}
-
-// dialRelay returns a connection that closes when ctx ends. go-mail applies a context to the dial only.
-func (s *SMTPSender) dialRelay(ctx context.Context, network, address string, tlsConfig *tls.Config) (net.Conn, error) {
-	connection, err := (&net.Dialer{Timeout: dialTimeout}).DialContext(ctx, network, address)
+func (s *SMTPSender) probeRelay(ctx context.Context) error {
+	connection, release, err := s.pool.acquire(ctx, false)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	context.AfterFunc(ctx, func() { _ = connection.Close() })
-	if s.config.TLS == config.TLSModeImplicit {
-		return tls.Client(connection, tlsConfig), nil
+	defer release()
+	if connection.isOpen() {
+		return nil
 	}
-	return connection, nil
+	return s.connect(ctx, connection)
+}
+
+// createSendError returns nil if err is nil.
+func (s *SMTPSender) createSendError(ctx context.Context, failedStage stage, err error) error {
+	if err == nil {
+		return nil
+	}
+	cause := classifyFailure(failedStage, err, s.config.Username != "")
+	if ctx.Err() != nil && !errors.Is(err, ctx.Err()) {
+		err = fmt.Errorf("%w: %w", ctx.Err(), err)
+	}
+	return &SendError{Cause: cause, stage: failedStage, err: err}
 }

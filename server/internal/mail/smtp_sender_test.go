@@ -7,6 +7,7 @@ import (
 	"errors"
 	"net/http"
 	"net/http/httptest"
+	"os"
 	"strings"
 	"testing"
 
@@ -27,6 +28,7 @@ func startSink(t *testing.T, options smtpsink.Options) (*smtpsink.Sink, config.S
 	t.Cleanup(sink.Close)
 	return sink, config.SMTP{
 		Host: sink.Host(), Port: sink.Port(), TLS: config.TLSModeNone, From: "Readdress <notices@readdress.example>",
+		MaxConnections: 3, MaxMessageBytes: 25_000_000,
 	}
 }
 
@@ -36,6 +38,7 @@ func createSender(t *testing.T, smtpConfig config.SMTP) *SMTPSender {
 	if err != nil {
 		t.Fatal(err)
 	}
+	t.Cleanup(sender.Close)
 	return sender
 }
 
@@ -106,6 +109,60 @@ func TestMessageCarriesItsIDAndReplyTo(t *testing.T) {
 	}
 }
 
+func TestMessageRepeatsItsIDInAHeaderThatRelaysKeep(t *testing.T) {
+	sink, smtpConfig := startSink(t, smtpsink.Options{})
+
+	header := deliverMessage(t, sink, createSender(t, smtpConfig), createMessage()).Header
+
+	if actual, expected := header.Get(OriginalMessageIDHeader), header.Get("Message-ID"); actual != expected {
+		t.Errorf("%s = %q, expected %q", OriginalMessageIDHeader, actual, expected)
+	}
+}
+
+func TestRelayIsAskedToReturnHeadersOnlyAndNotForSMTPUTF8(t *testing.T) {
+	sink, smtpConfig := startSink(t, smtpsink.Options{})
+
+	options := deliverMessage(t, sink, createSender(t, smtpConfig), createMessage()).MailOptions
+
+	if options.Return != "HDRS" || options.UTF8 {
+		t.Errorf("RET = %q and SMTPUTF8 = %t, expected HDRS and false", options.Return, options.UTF8)
+	}
+}
+
+func TestSizeLimitIsTheLowerOfTheSettingAndTheRelays(t *testing.T) {
+	for advertisedBytes, expected := range map[int64]int{0: 25_000_000, 10_240_000: 10_240_000, 50_000_000: 25_000_000} {
+		_, smtpConfig := startSink(t, smtpsink.Options{MaxMessageBytes: advertisedBytes})
+		sender := createSender(t, smtpConfig)
+
+		if err := sender.probeRelay(t.Context()); err != nil {
+			t.Fatal(err)
+		}
+
+		if actual := sender.GetMaxMessageBytes(); actual != expected {
+			t.Errorf("SIZE %d: limit = %d, expected %d", advertisedBytes, actual, expected)
+		}
+	}
+}
+
+func TestUnreadableAttachmentSubmitsNoTruncatedMessage(t *testing.T) {
+	sink, smtpConfig := startSink(t, smtpsink.Options{})
+	sender := createSender(t, smtpConfig)
+	closedFile, err := os.Open(os.DevNull)
+	if err != nil {
+		t.Fatal(err)
+	}
+	_ = closedFile.Close()
+	message := createMessage()
+	message.Attachments = []Attachment{{"proof-1.pdf", "application/pdf", closedFile}}
+
+	err = sender.Send(t.Context(), message)
+	deliverMessage(t, sink, sender, createMessage())
+
+	if messageCount := len(sink.ListMessages()); err == nil || messageCount != 1 {
+		t.Errorf("Send = %v with %d messages received, expected an error and only the next message", err, messageCount)
+	}
+}
+
 func TestAttachmentArrivesIntact(t *testing.T) {
 	sink, smtpConfig := startSink(t, smtpsink.Options{})
 	content := bytes.Repeat([]byte{0, '\r', '\n', '.', 0xff}, 1000)
@@ -163,7 +220,7 @@ func TestWrongOrMissingCredentialsAreALoginFailure(t *testing.T) {
 
 func TestEachRefusalHasItsCause(t *testing.T) {
 	for mode, expected := range map[smtpsink.Mode]FailureCause{
-		smtpsink.Fail:             MessageRejected,
+		smtpsink.Fail:             TemporaryFailure,
 		smtpsink.RejectRecipient:  RecipientRejected,
 		smtpsink.RejectSize:       MessageTooLarge,
 		smtpsink.CloseBeforeReply: Interrupted,

@@ -14,7 +14,7 @@ import (
 	"readdress.app/server/internal/postgres/db"
 )
 
-// maxDecisionEmailAttempts spans about 80 minutes of River's default backoff.
+// maxDecisionEmailAttempts counts crashes and database errors, over about 80 minutes of River's default backoff.
 const maxDecisionEmailAttempts = 8
 
 type decisionEmailArgs struct {
@@ -43,11 +43,11 @@ func (*decisionEmailWorker) Timeout(*river.Job[decisionEmailArgs]) time.Duration
 }
 
 func (w *decisionEmailWorker) Work(ctx context.Context, job *river.Job[decisionEmailArgs]) error {
-	return w.service.sendDecisionEmail(ctx, job.Args)
+	return w.service.sendDecisionEmail(ctx, job.Args, job.CreatedAt)
 }
 
 // sendDecisionEmail sends nothing to a requester who has since resubmitted or deleted the account.
-func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs) error {
+func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs, queuedAt time.Time) error {
 	database := s.Database
 	request, err := database.GetRequest(ctx, args.RequestID)
 	if err != nil {
@@ -65,7 +65,11 @@ func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs)
 		return fmt.Errorf("list institution names: %w", err)
 	}
 	content := buildDecisionEmail(locale.Parse(requester.Locale), request, institutionNames)
-	return s.sendUserEmail(ctx, *requester.Email, content, mail.FormatMessageID(s.PublicURL, "decision", request.ID, request.Version))
+	isSent, err := s.sendUserEmail(ctx, *requester.Email, content, mail.FormatMessageID(s.PublicURL, "decision", request.ID, request.Version))
+	if isSent || err != nil {
+		return err
+	}
+	return s.retryLater(ctx, queuedAt)
 }
 
 func buildDecisionEmail(language locale.Locale, request db.Request, institutionNames []string) mail.Content {

@@ -80,7 +80,8 @@ func (s *Service) sendDigestEmail(ctx context.Context, adminID uuid.UUID) error 
 	}
 	longestWait := s.Now().Sub(pending.OldestSubmittedAt)
 	content := buildDigestEmail(locale.Parse(admin.Locale), int(pending.RequestCount), longestWait)
-	return s.sendUserEmail(ctx, *admin.Email, content, "")
+	_, err = s.sendUserEmail(ctx, *admin.Email, content, "")
+	return err
 }
 
 // buildDigestEmail includes nothing about any requester.

@@ -4,7 +4,8 @@ package usermail
 
 import (
 	"context"
-	"fmt"
+	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"github.com/riverqueue/river"
@@ -16,13 +17,22 @@ import (
 // Queue has its own workers, so that a backlog of notices delays no email to a user.
 const Queue = "user_email"
 
+const (
+	retryPeriod   = 3 * 24 * time.Hour
+	minRetryDelay = time.Second
+	maxRetryDelay = 30 * time.Minute
+)
+
 // Service implements the package's use cases.
 type Service struct {
 	Database   *postgres.Database
 	MailSender mail.Sender
 	Now        func() time.Time
+	Logger     *slog.Logger
 	// PublicURL supplies the host of each Message-ID.
 	PublicURL string
+
+	lostEmailCount atomic.Int64
 }
 
 // RegisterWorkers adds the workers of Queue.
@@ -31,16 +41,35 @@ func (s *Service) RegisterWorkers(workers *river.Workers) {
 	river.AddWorker(workers, &digestEmailWorker{service: s})
 }
 
-// sendUserEmail returns only the cause of a failure. River logs and stores a job's error, and a relay's reply can
-// contain the recipient's address.
-func (s *Service) sendUserEmail(ctx context.Context, recipient string, content mail.Content, messageID string) error {
+// CountLostEmails returns how many emails this process has given up on.
+func (s *Service) CountLostEmails() int64 { return s.lostEmailCount.Load() }
+
+// sendUserEmail logs a refusal and reports it as isSent, not as err: River logs and stores a job's error, and a
+// relay's reply can contain the recipient's address.
+func (s *Service) sendUserEmail(
+	ctx context.Context, recipient string, content mail.Content, messageID string,
+) (isSent bool, err error) {
 	message, err := mail.Compose(recipient, content)
 	if err != nil {
-		return err
+		return false, err
 	}
 	message.MessageID = messageID
 	if err := s.MailSender.Send(ctx, message); err != nil {
-		return fmt.Errorf("send email: %s", mail.GetFailureCause(err))
+		s.Logger.WarnContext(ctx, "user email failed", "failure", mail.DescribeFailure(err))
+		return false, nil
 	}
-	return nil
+	return true, nil
+}
+
+// retryLater snoozes the job that was queued at queuedAt, until retryPeriod has passed. A snooze uses none of the
+// job's attempts, which are left for crashes and database errors.
+func (s *Service) retryLater(ctx context.Context, queuedAt time.Time) error {
+	age := s.Now().Sub(queuedAt)
+	if age >= retryPeriod {
+		s.lostEmailCount.Add(1)
+		s.Logger.ErrorContext(ctx, "user email lost", "queuedAt", queuedAt)
+		return nil
+	}
+	// Waiting for as long as the job is old doubles the delay with each retry.
+	return river.JobSnooze(min(max(age, minRetryDelay), maxRetryDelay))
 }

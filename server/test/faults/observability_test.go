@@ -101,7 +101,7 @@ func TestLogHoldsNoSecretOrPersonalData(t *testing.T) {
 	d.smtp.SetRecipientMode(d.requester.Email, smtpsink.RejectRecipient)
 	requestID := d.approveRequestWithMode(smtpsink.RejectRecipient)
 	failedNotification := d.waitForOutcome(requestID)
-	d.waitForNoRows("river_job WHERE kind = 'decision_email' AND errors IS NULL")
+	d.waitForNoRows("river_job WHERE kind = 'decision_email' AND metadata->'snoozes' IS NULL")
 	d.smtp.ResetModes()
 	d.resendNotification(failedNotification)
 	d.expectSentOnce(requestID)

@@ -7,6 +7,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/emersion/go-smtp"
 	"github.com/jhillyerd/enmime/v2"
 )
 
@@ -19,6 +20,8 @@ type Message struct {
 	HTML        string
 	Header      textproto.MIMEHeader
 	Attachments []Attachment
+	// MailOptions holds the parameters of the MAIL command.
+	MailOptions smtp.MailOptions
 	// Raw is the message as it was transferred.
 	Raw        []byte
 	ReceivedAt time.Time

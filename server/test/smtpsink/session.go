@@ -10,10 +10,11 @@ import (
 )
 
 var (
-	errTemporaryFailure = &smtp.SMTPError{Code: 451, EnhancedCode: smtp.EnhancedCode{4, 3, 0}, Message: "Try again later"}
-	errUnknownRecipient = &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "No such mailbox"}
-	errSecondRecipient  = &smtp.SMTPError{Code: 452, EnhancedCode: smtp.EnhancedCode{4, 5, 3}, Message: "Too many recipients"}
-	errLoginRequired    = &smtp.SMTPError{Code: 530, EnhancedCode: smtp.EnhancedCode{5, 7, 0}, Message: "Authentication required"}
+	errTemporaryFailure   = &smtp.SMTPError{Code: 451, EnhancedCode: smtp.EnhancedCode{4, 3, 0}, Message: "Try again later"}
+	errUnknownRecipient   = &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "No such mailbox"}
+	errSecondRecipient    = &smtp.SMTPError{Code: 452, EnhancedCode: smtp.EnhancedCode{4, 5, 3}, Message: "Too many recipients"}
+	errLoginRequired      = &smtp.SMTPError{Code: 530, EnhancedCode: smtp.EnhancedCode{5, 7, 0}, Message: "Authentication required"}
+	errTooManyConnections = &smtp.SMTPError{Code: 421, EnhancedCode: smtp.EnhancedCode{4, 7, 0}, Message: "Too many connections"}
 )
 
 // session is one client's connection. It takes one recipient per message, as the product sends.
@@ -21,6 +22,7 @@ type session struct {
 	sink            *Sink
 	connection      *smtp.Conn
 	isAuthenticated bool
+	mailOptions     smtp.MailOptions
 	recipient       string
 	closesOnReset   bool
 }
@@ -37,11 +39,12 @@ func (s *session) Auth(string) (sasl.Server, error) {
 	}), nil
 }
 
-func (s *session) Mail(string, *smtp.MailOptions) error {
+func (s *session) Mail(_ string, options *smtp.MailOptions) error {
 	if s.sink.options.Username != "" && !s.isAuthenticated {
 		return errLoginRequired
 	}
-	return nil
+	s.mailOptions = *options
+	return s.sink.getRefusal(Mail)
 }
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
@@ -56,11 +59,17 @@ func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if s.sink.getRecipientMode(recipient) == RejectRecipient {
 		return errUnknownRecipient
 	}
+	if err := s.sink.getRefusal(Rcpt); err != nil {
+		return err
+	}
 	s.recipient = recipient
 	return nil
 }
 
 func (s *session) Data(reader io.Reader) error {
+	if err := s.sink.getRefusal(Data); err != nil {
+		return err
+	}
 	mode := s.sink.getRecipientMode(s.recipient)
 	if mode == Fail {
 		return errTemporaryFailure
@@ -76,6 +85,7 @@ func (s *session) Data(reader io.Reader) error {
 	if err != nil {
 		return err
 	}
+	message.MailOptions = s.mailOptions
 	s.sink.updateState(func() { s.sink.messages = append(s.sink.messages, message) })
 	if mode == CloseBeforeReply {
 		return s.connection.Conn().Close()
@@ -92,4 +102,7 @@ func (s *session) Reset() {
 	}
 }
 
-func (s *session) Logout() error { return nil }
+func (s *session) Logout() error {
+	s.sink.updateState(func() { s.sink.openSessionCount-- })
+	return nil
+}

@@ -35,6 +35,16 @@ const (
 	CloseBeforeReply Mode = "close_before_reply"
 )
 
+// Command is a step of a mail transaction.
+type Command string
+
+// The commands that SetRefusal takes.
+const (
+	Mail Command = "MAIL"
+	Rcpt Command = "RCPT"
+	Data Command = "DATA"
+)
+
 // Options configures a sink. The zero value is a plain-text server on a free loopback port.
 type Options struct {
 	Address string
@@ -44,6 +54,10 @@ type Options struct {
 	// Username and Password, if set, are required of every client.
 	Username string
 	Password string
+	// MaxMessageBytes, if set, is advertised as SIZE and enforced.
+	MaxMessageBytes int64
+	// MaxConnections, if set, refuses further concurrent clients with 421.
+	MaxConnections int
 }
 
 // Sink is safe for concurrent use.
@@ -52,13 +66,16 @@ type Sink struct {
 	server   *smtp.Server
 	listener net.Listener
 
-	mutex          sync.Mutex
-	changed        chan struct{}
-	isClosed       bool
-	mode           Mode
-	recipientModes map[string]Mode
-	attemptCounts  map[string]int
-	messages       []Message
+	mutex             sync.Mutex
+	changed           chan struct{}
+	isClosed          bool
+	mode              Mode
+	recipientModes    map[string]Mode
+	attemptCounts     map[string]int
+	messages          []Message
+	refusals          map[Command]error
+	openSessionCount  int
+	totalSessionCount int
 }
 
 // Start listens until Close.
@@ -80,14 +97,15 @@ func Start(options Options) (*Sink, error) {
 		mode:           Accept,
 		recipientModes: map[string]Mode{},
 		attemptCounts:  map[string]int{},
+		refusals:       map[Command]error{},
 	}
-	sink.server = smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
-		return &session{sink: sink, connection: connection}, nil
-	}))
+	sink.server = smtp.NewServer(smtp.BackendFunc(sink.openSession))
 	sink.server.Domain = "localhost"
 	sink.server.TLSConfig = options.TLS
 	sink.server.AllowInsecureAuth = true
 	sink.server.EnableSMTPUTF8 = true
+	sink.server.EnableDSN = true
+	sink.server.MaxMessageBytes = options.MaxMessageBytes
 	sink.server.ErrorLog = log.New(io.Discard, "", 0)
 	go func() { _ = sink.server.Serve(listener) }()
 	return sink, nil
@@ -123,11 +141,19 @@ func (s *Sink) SetRecipientMode(recipient string, mode Mode) {
 	s.updateState(func() { s.recipientModes[strings.ToLower(recipient)] = mode })
 }
 
+// SetRefusal answers command with code and text, which may start with an enhanced status code, until ResetModes.
+func (s *Sink) SetRefusal(command Command, code int, text string) {
+	s.updateState(func() {
+		s.refusals[command] = &smtp.SMTPError{Code: code, EnhancedCode: smtp.NoEnhancedCode, Message: text}
+	})
+}
+
 // ResetModes returns the sink to Accept for every recipient.
 func (s *Sink) ResetModes() {
 	s.updateState(func() {
 		s.mode = Accept
 		clear(s.recipientModes)
+		clear(s.refusals)
 	})
 }
 
@@ -160,6 +186,13 @@ func (s *Sink) CountAttempts(recipient string) int {
 	return s.attemptCounts[strings.ToLower(recipient)]
 }
 
+// CountSessions returns how many clients the sink has admitted so far.
+func (s *Sink) CountSessions() int {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.totalSessionCount
+}
+
 // WaitForMessages blocks until recipient has at least count messages, and returns them all.
 func (s *Sink) WaitForMessages(ctx context.Context, recipient string, count int) ([]Message, error) {
 	if err := s.waitUntil(ctx, func() bool { return len(s.ListMessagesTo(recipient)) >= count }); err != nil {
@@ -174,6 +207,23 @@ func (s *Sink) WaitForAttempts(ctx context.Context, recipient string, count int)
 		return fmt.Errorf("wait for %d attempts to %s: %w", count, recipient, err)
 	}
 	return nil
+}
+
+func (s *Sink) openSession(connection *smtp.Conn) (smtp.Session, error) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	if s.options.MaxConnections > 0 && s.openSessionCount == s.options.MaxConnections {
+		return nil, errTooManyConnections
+	}
+	s.openSessionCount++
+	s.totalSessionCount++
+	return &session{sink: s, connection: connection}, nil
+}
+
+func (s *Sink) getRefusal(command Command) error {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.refusals[command]
 }
 
 func (s *Sink) getRecipientMode(recipient string) Mode {

@@ -1,0 +1,47 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+
+	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/text"
+)
+
+// sendTestEmail needs only the relay's variables. Its error has the relay's whole reply, which the log omits.
+func sendTestEmail(ctx context.Context, address string) error {
+	recipient, isValid := text.NormalizeEmail(address)
+	if !isValid {
+		return fmt.Errorf("%q is not an email address", address)
+	}
+	smtpConfig, err := config.LoadSMTP(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	sender, err := mail.NewSMTPSender(smtpConfig)
+	if err != nil {
+		return err
+	}
+	defer sender.Close()
+
+	message, err := mail.Compose(recipient, mail.Content{
+		Locale:  locale.English,
+		Subject: "Readdress test email",
+		Heading: "Your relay works",
+		Blocks:  []mail.Block{{Paragraph: "Check in this email’s headers that SPF, DKIM and DMARC pass."}},
+		Footer:  "An operator sent this email with readdress send-test-email.",
+	})
+	if err != nil {
+		return err
+	}
+	if err := sender.Send(ctx, message); err != nil {
+		return fmt.Errorf("the email was not sent (%s): %w", mail.GetFailureCause(err), err)
+	}
+	fmt.Printf("The relay accepted the email to %s. The size limit is %d bytes.\n", recipient, sender.GetMaxMessageBytes())
+	return nil
+}

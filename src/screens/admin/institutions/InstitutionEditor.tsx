@@ -11,7 +11,6 @@ import {
   StackHeader,
   useToast,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
 import { institutionApi } from '../../../redux/api';
 import type { AdminInstitution } from '../../../types/api';
 import { ActivationButton } from './ActivationButton';
@@ -29,7 +28,6 @@ export function InstitutionEditor({
   const { t } = useTranslation(['admin', 'common']);
   const navigation = useNavigation();
   const showToast = useToast();
-  const { getErrorText } = useErrorText();
   const [countMisdirectedNotices] =
     institutionApi.useLazyCountMisdirectedNoticesQuery();
   const [revocation, setRevocation] = useState<{
@@ -38,9 +36,9 @@ export function InstitutionEditor({
   }>();
   const [isFinished, setIsFinished] = useState(false);
 
-  async function finishSaving(saved: AdminInstitution) {
+  async function finishSaving(saved: AdminInstitution, hasNewEmail: boolean) {
     showToast(t('form.saved', { name: saved.name }));
-    if (!institution || institution.email === saved.email) {
+    if (!hasNewEmail) {
       setIsFinished(true);
       return;
     }
@@ -54,7 +52,7 @@ export function InstitutionEditor({
   }
 
   const institutionForm = useInstitutionForm(institution, finishSaving);
-  const { isDirty, isSubmitting, saveError, saveInstitution } = institutionForm;
+  const { isDirty, isSaving, errorText, saveInstitution } = institutionForm;
 
   // An effect, so that the guard has been lifted before the screen is left.
   useEffect(() => {
@@ -65,6 +63,7 @@ export function InstitutionEditor({
 
   return (
     <Screen
+      isLocked={isSaving}
       header={
         <StackHeader
           title={t(institution ? 'form.editTitle' : 'form.addTitle')}
@@ -73,12 +72,10 @@ export function InstitutionEditor({
       }
       footer={
         <>
-          {saveError ? (
-            <FieldMessage message={getErrorText(saveError)} />
-          ) : null}
+          {errorText ? <FieldMessage message={errorText} /> : null}
           <Button
             label={t('common:actions.save')}
-            loading={isSubmitting}
+            loading={isSaving}
             onPress={saveInstitution}
           />
         </>

@@ -1,15 +1,11 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Checkbox, ConfirmDialog, useToast } from '../../../components';
 import {
-  Button,
-  Checkbox,
-  Dialog,
-  FieldMessage,
-  useToast,
-} from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useRevokeMisdirectedNoticesMutation } from '../../../redux/api';
+  useCountMisdirectedNoticesQuery,
+  useRevokeMisdirectedNoticesMutation,
+} from '../../../redux/api';
 import type { AdminInstitution } from '../../../types/api';
 
 export type NoticeRecipient = Pick<AdminInstitution, 'id' | 'name' | 'email'>;
@@ -27,24 +23,24 @@ export function RevokeNoticesDialog({
 }: RevokeNoticesDialogProps) {
   const { t } = useTranslation('admin');
   const showToast = useToast();
-  const { getErrorText } = useErrorText();
   const [resend, setResend] = useState(true);
-  const [revokeNotices, { error, isLoading }] =
-    useRevokeMisdirectedNoticesMutation();
-
-  async function confirmRevocation() {
-    const { data } = await revokeNotices({ id: institution.id, resend });
-    if (data) {
-      showToast(
-        t(resend ? 'revoke.resent' : 'revoke.revoked', { count: noticeCount }),
-      );
-      onClose();
-    }
-  }
+  const [revokeNotices] = useRevokeMisdirectedNoticesMutation();
+  const { data: remaining } = useCountMisdirectedNoticesQuery(institution.id);
 
   return (
-    <Dialog
+    <ConfirmDialog
       visible
+      confirmLabel={t(resend ? 'revoke.confirmWithResend' : 'revoke.confirm')}
+      cancelLabel={t('revoke.later')}
+      onConfirm={() => revokeNotices({ id: institution.id, resend })}
+      isApplied={remaining?.noticeCount === 0}
+      onSuccess={() =>
+        showToast(
+          t(resend ? 'revoke.resent' : 'revoke.revoked', {
+            count: noticeCount,
+          }),
+        )
+      }
       onClose={onClose}
       icon={Unlink}
       tone="warning"
@@ -59,13 +55,6 @@ export function RevokeNoticesDialog({
         checked={resend}
         onChange={setResend}
       />
-      {error && <FieldMessage message={getErrorText(error)} />}
-      <Button
-        label={t(resend ? 'revoke.confirmWithResend' : 'revoke.confirm')}
-        loading={isLoading}
-        onPress={confirmRevocation}
-      />
-      <Button variant="secondary" label={t('revoke.later')} onPress={onClose} />
-    </Dialog>
+    </ConfirmDialog>
   );
 }

@@ -1,11 +1,13 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useServerCall } from '../../../hooks/useServerCall';
 import {
   useCreateInstitutionMutation,
+  useListAdminInstitutionsInfiniteQuery,
   useUpdateInstitutionMutation,
 } from '../../../redux/api';
-import { toApiError } from '../../../services/api/api-error';
 import type { AdminInstitution } from '../../../types/api';
 import {
   institutionSchema,
@@ -23,61 +25,92 @@ function toFormValues(institution?: AdminInstitution) {
   };
 }
 
-/** Edits `institution`, or creates one when it is undefined. */
+function hasValues(
+  institution: AdminInstitution,
+  values: Partial<InstitutionValues>,
+) {
+  const storedValues = toFormValues(institution);
+  return FIELD_NAMES.every(
+    name => !(name in values) || values[name] === storedValues[name],
+  );
+}
+
+/** Edits `institution`, or creates one when it is undefined. Fields that are not edited follow the server. */
 export function useInstitutionForm(
   institution: AdminInstitution | undefined,
-  onSaved: (saved: AdminInstitution) => Promise<void>,
+  onSaved: (saved: AdminInstitution, hasNewEmail: boolean) => void,
 ) {
-  const [createInstitution] = useCreateInstitutionMutation();
+  const [createInstitution, creation] = useCreateInstitutionMutation();
   const [updateInstitution] = useUpdateInstitutionMutation();
-  const [saveError, setSaveError] = useState<unknown>();
+  const [sentValues, setSentValues] = useState<Partial<InstitutionValues>>({});
   const form = useForm<InstitutionValues>({
     resolver: standardSchemaResolver(institutionSchema),
     defaultValues: toFormValues(institution),
+    values: institution && {
+      ...toFormValues(institution),
+      category: institution.category,
+    },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const { dirtyFields, isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isDirty } = form.formState;
+
+  // After a lost response, a search shows whether the institution was added.
+  const { currentData: namesakes } = useListAdminInstitutionsInfiniteQuery(
+    creation.isError ? { query: sentValues.name } : skipToken,
+  );
+  const storedInstitutions = institution
+    ? [institution]
+    : namesakes?.pages[0].items;
+  const appliedInstitution = storedInstitutions?.find(stored =>
+    hasValues(stored, sentValues),
+  );
+
+  const { runCall, isRunning, error, errorText } =
+    useServerCall<AdminInstitution>({
+      isApplied: appliedInstitution !== undefined,
+      onSuccess(saved = appliedInstitution) {
+        if (saved) {
+          form.reset(toFormValues(saved), { keepDirtyValues: false });
+          onSaved(saved, institution !== undefined && 'email' in sentValues);
+        }
+      },
+      onError({ fieldErrors = {} }) {
+        for (const name of FIELD_NAMES.filter(field => fieldErrors[field])) {
+          form.setError(
+            name,
+            { message: fieldErrors[name] },
+            { shouldFocus: true },
+          );
+        }
+      },
+    });
 
   /** Sends only the edited fields, so that another admin's change to the others is kept. */
   function sendValues(values: InstitutionValues) {
     if (!institution) {
+      setSentValues(values);
       return createInstitution(values);
     }
-    const editedEntries = FIELD_NAMES.filter(name => dirtyFields[name]).map(
-      name => [name, values[name]],
+    const editedValues = Object.fromEntries(
+      FIELD_NAMES.filter(name => dirtyFields[name]).map(name => [
+        name,
+        values[name],
+      ]),
     );
-    return updateInstitution({
-      id: institution.id,
-      ...Object.fromEntries(editedEntries),
-    });
+    setSentValues(editedValues);
+    return updateInstitution({ id: institution.id, ...editedValues });
   }
 
-  const submitForm = form.handleSubmit(async values => {
-    setSaveError(undefined);
-    const { data, error } = await sendValues(values);
-    if (data) {
-      form.reset(toFormValues(data), { keepIsSubmitted: true });
-      await onSaved(data);
-      return;
-    }
-    const { fieldErrors = {} } = toApiError(error);
-    const refusedNames = FIELD_NAMES.filter(name => fieldErrors[name]);
-    refusedNames.forEach(name =>
-      form.setError(
-        name,
-        { message: fieldErrors[name] },
-        { shouldFocus: true },
-      ),
-    );
-    if (refusedNames.length === 0) {
-      setSaveError(error);
-    }
-  });
+  const submitForm = form.handleSubmit(values =>
+    runCall(() => sendValues(values)),
+  );
+  const hasFieldError = FIELD_NAMES.some(name => error?.fieldErrors?.[name]);
 
   return {
     form,
     isDirty,
-    isSubmitting,
-    saveError,
+    isSaving: isRunning,
+    errorText: hasFieldError ? undefined : errorText,
     saveInstitution: () => submitForm(),
   };
 }

@@ -1,0 +1,126 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setUpApiStub } from '../../../test/api-stub';
+import {
+  buildAdmin,
+  buildInstitution,
+  buildPage,
+} from '../../../test/factories';
+import { createFakeServices } from '../../../test/fakes';
+import { renderWithProviders } from '../../../test/render';
+import { baseApi } from '../../redux/api';
+import { InstitutionFormScreen } from './InstitutionFormScreen';
+
+const api = setUpApiStub();
+const Stack = createNativeStackNavigator();
+const bank = {
+  ...buildInstitution({ name: 'Harbour Bank', category: 'bank' }),
+  email: 'post@harbour.example',
+};
+const bankPath = `/admin/institutions/${bank.id}`;
+
+async function openForm(institutionId?: string) {
+  api.setResponse(`GET ${bankPath}`, { body: bank });
+  api.setResponse(`GET ${bankPath}/misdirected-notices`, {
+    body: { noticeCount: 0, recipients: [] },
+  });
+  const providers = await renderWithProviders(
+    <Stack.Navigator>
+      <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
+      <Stack.Screen name="InstitutionForm" component={InstitutionFormScreen} />
+    </Stack.Navigator>,
+    { user: buildAdmin(), services: createFakeServices({ apiUrl: api.url }) },
+  );
+  await act(async () =>
+    providers.navigation.navigate('InstitutionForm', { institutionId }),
+  );
+  await screen.findByLabelText('Name');
+  return providers;
+}
+
+const pressButton = name =>
+  act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1)),
+  );
+const typeText = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
+test('shows success when an addition whose response was lost has been stored', async () => {
+  api.setResponse('POST /admin/institutions', { isLost: true });
+  api.setResponse('GET /admin/institutions', { body: buildPage([bank]) });
+  const { navigation } = await openForm();
+  await typeText('Name', bank.name);
+  await typeText('Notification email', 'Post@Harbour.example');
+  await act(async () => fireEvent.press(screen.getByLabelText('Bank')));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/Harbour Bank.*saved/)).toBeVisible();
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
+});
+
+test('shows success when an edit whose response was lost has been stored', async () => {
+  await openForm(bank.id);
+  api.setResponse(`PATCH ${bankPath}`, { isLost: true });
+  api.setResponse(`GET ${bankPath}`, {
+    body: { ...bank, name: 'Harbour Trust' },
+  });
+  await typeText('Name', 'Harbour Trust');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/Harbour Trust.*saved/)).toBeVisible();
+});
+
+test('shows success when a deactivation whose response was lost has been stored', async () => {
+  await openForm(bank.id);
+  api.setResponse(`PATCH ${bankPath}`, { isLost: true });
+  api.setResponse(`GET ${bankPath}`, { body: { ...bank, active: false } });
+
+  await pressButton('Deactivate');
+  await pressButton('Deactivate');
+
+  expect(await screen.findByText(/Harbour Bank.*deactivated/)).toBeVisible();
+});
+
+test('locks the fields while saving', async () => {
+  await openForm(bank.id);
+  api.setResponse(`PATCH ${bankPath}`, () => new Promise(() => {}));
+  await typeText('Name', 'Harbour Trust');
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Name')).toHaveProp('readOnly', true);
+});
+
+describe('after another admin changes the email address', () => {
+  async function editNameDuringChange() {
+    const { store } = await openForm(bank.id);
+    await typeText('Name', 'Harbour Trust');
+    api.setResponse(`GET ${bankPath}`, {
+      body: { ...bank, email: 'new@harbour.example' },
+    });
+    await act(async () =>
+      store.dispatch(baseApi.util.invalidateTags(['Institutions'])),
+    );
+    await screen.findByDisplayValue('new@harbour.example');
+  }
+
+  test('shows that address and keeps the typed name', async () => {
+    await editNameDuringChange();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Harbour Trust');
+  });
+
+  test('sends only the typed name', async () => {
+    await editNameDuringChange();
+
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(api.listCalls(`PATCH ${bankPath}`)[0].body).toEqual({
+        name: 'Harbour Trust',
+      }),
+    );
+  });
+});

@@ -38,8 +38,23 @@ export function useRequestDetail(requestId: string) {
   const cached = useAppSelector(state =>
     state.requestCache.details.find(({ id }) => id === requestId),
   );
-  const request = isAccessError(error) ? undefined : (currentData ?? cached);
-  return { request, error, refetch };
+  const listed = useAppSelector(state =>
+    state.requestCache.list?.find(({ id }) => id === requestId),
+  );
+  if (isAccessError(error)) {
+    return { request: undefined, listed: undefined, error, refetch };
+  }
+  const isCacheOutdated =
+    cached &&
+    listed &&
+    Date.parse(listed.updatedAt) > Date.parse(cached.updatedAt);
+  return {
+    request: currentData ?? (isCacheOutdated ? undefined : cached),
+    /** The list's copy, which has no institutions' names, documents or timeline. */
+    listed,
+    error,
+    refetch,
+  };
 }
 
 export function useLastApprovedRequest() {

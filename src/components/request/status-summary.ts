@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Notification, RequestDetail } from '../../types/api';
+import type { Notification, Request } from '../../types/api';
 
 type Translate = TFunction<'request'>;
 
@@ -32,14 +32,20 @@ function describeDelivery(notifications: Notification[], t: Translate): string {
 }
 
 export function summarizeStatus(
-  { status, rejectReason, notifications }: RequestDetail,
+  {
+    status,
+    rejectReason,
+    notifications,
+  }: Request & { notifications?: Notification[] },
   t: Translate,
 ): { title: string; message: string } {
   switch (status) {
     case 'approved':
       return {
         title: t('status.approved'),
-        message: describeDelivery(notifications, t),
+        message: notifications
+          ? describeDelivery(notifications, t)
+          : t('summary.approved.unloaded'),
       };
     case 'rejected':
       return {

@@ -6,6 +6,7 @@ import {
   buildDocument,
   buildInstitution,
   buildNotification,
+  buildPage,
   buildRequest,
 } from '../../../test/factories';
 import {
@@ -14,7 +15,7 @@ import {
 } from '../../../test/fakes';
 import { renderWithProviders } from '../../../test/render';
 import type { RootStackParamList } from '../../navigation/types';
-import { baseApi } from '../../redux/api';
+import { baseApi, requestApi } from '../../redux/api';
 import type { Notification, RequestDetail } from '../../types/api';
 import { RequestDetailScreen } from './RequestDetailScreen';
 
@@ -26,21 +27,24 @@ const serveRequest = (overrides: Partial<RequestDetail>) =>
     body: buildRequest({ id: '1', ...overrides }),
   });
 
+const createDetailStack = () => (
+  <Stack.Navigator>
+    <Stack.Screen
+      name="RequestDetail"
+      component={RequestDetailScreen}
+      initialParams={{ requestId: '1' }}
+    />
+  </Stack.Navigator>
+);
+
 async function renderDetail(
   overrides: Partial<RequestDetail> = {},
   options: FakeServicesOptions = {},
 ) {
   serveRequest(overrides);
-  const providers = await renderWithProviders(
-    <Stack.Navigator>
-      <Stack.Screen
-        name="RequestDetail"
-        component={RequestDetailScreen}
-        initialParams={{ requestId: '1' }}
-      />
-    </Stack.Navigator>,
-    { services: createFakeServices({ apiUrl: api.url, ...options }) },
-  );
+  const providers = await renderWithProviders(createDetailStack(), {
+    services: createFakeServices({ apiUrl: api.url, ...options }),
+  });
   await screen.findByText('RA-7K2M-9QXD');
   return providers;
 }
@@ -181,4 +185,36 @@ describe('withdrawing', () => {
       screen.getByRole('button', { name: 'Withdraw request' }),
     ).toBeDisabled();
   });
+});
+
+test('opens with the list’s copy of a request whose detail cannot load', async () => {
+  const request = buildRequest({
+    id: '1',
+    status: 'rejected',
+    adminNote: 'The bill is too old.',
+  });
+  api.setResponse('GET /requests', { body: buildPage([request]) });
+  api.setResponse('GET /requests/1', { isLost: true });
+  const { store } = await renderWithProviders(createDetailStack(), {
+    services: createFakeServices({ apiUrl: api.url }),
+  });
+
+  await act(() => store.dispatch(requestApi.endpoints.listRequests.initiate()));
+
+  expect(await screen.findByText('The bill is too old.')).toBeVisible();
+  expect(screen.getByText(/48 Alder Grove/)).toBeVisible();
+});
+
+test('shows success when a withdrawal whose response was lost has been applied', async () => {
+  await renderDetail({ status: 'pending' });
+  api.setResponse('POST /requests/1/withdraw', { isLost: true });
+  serveRequest({ status: 'withdrawn' });
+
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Withdraw request' }),
+  );
+  await userEvent.press(screen.getByRole('button', { name: 'Withdraw' }));
+
+  expect(await screen.findByText('Request withdrawn')).toBeVisible();
+  expect(screen.queryByText('Withdraw this request?')).toBeNull();
 });

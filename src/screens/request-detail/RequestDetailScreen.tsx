@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRequestDetail } from '../../hooks/useRequests';
 import type { RootScreenProps } from '../../navigation/types';
@@ -26,13 +27,24 @@ export function RequestDetailScreen({
 }: RootScreenProps<'RequestDetail'>) {
   const { t } = useTranslation('request');
   const { getErrorText } = useErrorText();
-  const { request, error, refetch } = useRequestDetail(route.params.requestId);
+  const { request, listed, error, refetch } = useRequestDetail(
+    route.params.requestId,
+  );
+  const isOnline = useIsOnline();
+  // The list's copy stands in only if the detail cannot load, since the layout would jump when it arrives.
+  const shownRequest = request ?? (error || !isOnline ? listed : undefined);
   const refreshControlProps = usePullToRefresh(refetch);
   const shareNotice = useShareNotice();
 
   function renderContent() {
-    if (request) {
-      return <RequestSections key={request.id} request={request} />;
+    if (shownRequest) {
+      return (
+        <RequestSections
+          key={shownRequest.id}
+          request={shownRequest}
+          detail={request}
+        />
+      );
     }
     if (isAccessError(error)) {
       return (
@@ -60,7 +72,7 @@ export function RequestDetailScreen({
       header={
         <>
           <StackHeader
-            title={request?.referenceCode ?? t('detail.title')}
+            title={shownRequest?.referenceCode ?? t('detail.title')}
             onBack={navigation.goBack}
             right={
               request?.status === 'approved' && (
@@ -72,7 +84,7 @@ export function RequestDetailScreen({
               )
             }
           />
-          {request && <StaleDataBanner error={error} onRetry={refetch} />}
+          {shownRequest && <StaleDataBanner error={error} onRetry={refetch} />}
         </>
       }
       footer={

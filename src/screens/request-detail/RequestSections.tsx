@@ -8,22 +8,29 @@ import {
   Timeline,
 } from '../../components/request';
 import { spacing } from '../../themes';
-import type { RequestDetail } from '../../types/api';
+import type { Request, RequestDetail } from '../../types/api';
 import { EarlierVersionCard } from './EarlierVersionCard';
 import { RequestInstitutions } from './RequestInstitutions';
 import { StatusSummary } from './StatusSummary';
 import { TellMoreButton } from './TellMoreButton';
+import { UnloadedSections } from './UnloadedSections';
 import { WithdrawAction } from './WithdrawAction';
 
-export function RequestSections({ request }: { request: RequestDetail }) {
+interface RequestSectionsProps {
+  request: Request;
+  /** Undefined while only the list's copy of the request is on the phone. */
+  detail: RequestDetail | undefined;
+}
+
+export function RequestSections({ request, detail }: RequestSectionsProps) {
   const { t } = useTranslation('request');
   const navigation = useNavigation();
-  const { status, adminNote, userMessage, documents, earlierVersions } =
-    request;
+  const { status, adminNote, userMessage } = request;
+  const { documents = [], earlierVersions = [] } = detail ?? {};
 
   return (
     <>
-      <StatusSummary request={request} />
+      <StatusSummary request={detail ?? request} />
       {adminNote ? (
         <Card stripe="danger" style={styles.note}>
           <Typography variant="caption" color="secondary">
@@ -42,9 +49,15 @@ export function RequestSections({ request }: { request: RequestDetail }) {
         />
       </Card>
 
-      <SectionTitle title={t('detail.institutions')} />
-      <RequestInstitutions request={request} />
-      {status === 'approved' && <TellMoreButton request={request} />}
+      {detail ? (
+        <>
+          <SectionTitle title={t('detail.institutions')} />
+          <RequestInstitutions request={detail} />
+          {status === 'approved' && <TellMoreButton request={detail} />}
+        </>
+      ) : (
+        <UnloadedSections request={request} />
+      )}
 
       {documents.length > 0 && (
         <>
@@ -70,8 +83,12 @@ export function RequestSections({ request }: { request: RequestDetail }) {
         </>
       ) : null}
 
-      <SectionTitle title={t('detail.timeline')} />
-      <Timeline request={request} />
+      {detail && (
+        <>
+          <SectionTitle title={t('detail.timeline')} />
+          <Timeline request={detail} />
+        </>
+      )}
 
       {earlierVersions.length > 0 && (
         <SectionTitle title={t('detail.earlierVersions')} />

@@ -5,9 +5,13 @@ import { IconDisc, Typography } from '../../components';
 import { statusAppearances, summarizeStatus } from '../../components/request';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../themes';
-import type { RequestDetail } from '../../types/api';
+import type { Request, RequestDetail } from '../../types/api';
 
-export function StatusSummary({ request }: { request: RequestDetail }) {
+export function StatusSummary({
+  request,
+}: {
+  request: Request | RequestDetail;
+}) {
   const { t } = useTranslation('request');
   const { title, message } = summarizeStatus(request, t);
   const appearance =

@@ -7,10 +7,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWithdrawRequestMutation } from '../../redux/api';
 import { toApiError } from '../../services/api/api-error';
 import { spacing } from '../../themes';
-import type { RequestDetail } from '../../types/api';
+import type { Request } from '../../types/api';
 
 /** Mounted in every status, so that an open dialog can explain a review that starts meanwhile. */
-export function WithdrawAction({ request }: { request: RequestDetail }) {
+export function WithdrawAction({ request }: { request: Request }) {
   const { t } = useTranslation('request');
   const showToast = useToast();
   const isOnline = useIsOnline();

@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'benchmark', testDir: 'test/benchmark' },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',

@@ -8,6 +8,7 @@ interface StubCall {
   route: string;
   query: Record<string, string>;
   authorization: string | undefined;
+  ifNoneMatch: string | undefined;
   /** Parsed if it is JSON, and otherwise the raw text. */
   body: unknown;
 }
@@ -15,6 +16,7 @@ interface StubCall {
 export interface StubResponse {
   status?: number;
   body?: unknown;
+  headers?: Record<string, string>;
   /** Closes the connection instead of answering. */
   isLost?: boolean;
 }
@@ -42,6 +44,7 @@ export function setUpApiStub(): ApiStub {
       route: `${request.method} ${url.pathname}`,
       query: Object.fromEntries(url.searchParams),
       authorization: request.headers.authorization,
+      ifNoneMatch: request.headers['if-none-match'],
       body: isJson && content ? JSON.parse(content) : content,
     };
     calls.push(call);
@@ -50,13 +53,17 @@ export function setUpApiStub(): ApiStub {
     const {
       status = 200,
       body,
+      headers,
       isLost,
     } = typeof responder === 'function' ? await responder(call) : responder;
     if (isLost) {
       response.destroy();
       return;
     }
-    response.writeHead(status, { 'Content-Type': 'application/json' });
+    response.writeHead(status, {
+      'Content-Type': 'application/json',
+      ...headers,
+    });
     response.end(JSON.stringify(body));
   });
 

@@ -5,7 +5,8 @@ info:
   description: >-
     The API of the Readdress app. Every operation states its access rule in `x-access`: `public`; `user`, any
     signed-in user; `owner`, the owner of the request or document, which admins may also read once it is
-    submitted; or `admin`.
+    submitted; or `admin`. Every JSON response to a GET has an `ETag`. A call that repeats it in `If-None-Match`
+    gets 304 without a body while the response is unchanged.
 security:
   - sessionToken: []
 paths:
@@ -171,6 +172,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/AddressFormatList' }
+        '304': { description: The ETag in If-None-Match is current. }
         default: { $ref: '#/components/responses/ErrorBody' }
   /institutions:
     get:
@@ -187,6 +189,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/InstitutionPage' }
+        '304': { description: The ETag in If-None-Match is current. }
         default: { $ref: '#/components/responses/ErrorBody' }
   /requests:
     get:
@@ -415,6 +418,25 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/QueuePage' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/changes:
+    get:
+      operationId: getQueueChanges
+      tags: [review]
+      x-access: admin
+      summary: Read the queue rows of changed requests, with the counts
+      description: Lets a client apply `request_changed` events to the pages that it has loaded. Unknown ids are left out.
+      parameters:
+        - name: ids
+          in: query
+          explode: false
+          schema: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueueChanges' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/requests/claim-next:
     post:
@@ -809,6 +831,8 @@ components:
         type: { $ref: '#/components/schemas/EventType' }
         requestId: { type: string, format: uuid }
         kind: { allOf: [{ $ref: '#/components/schemas/PushKind' }], description: "Set when type is push." }
+        userId: { type: string, format: uuid, description: "The request's owner. Set when type is request_changed." }
+        isDetailOnly: { type: boolean, description: "True for a request_changed that shows in no list and in no count, such as a sent email." }
     Address:
       x-go-type: address.Address
       x-go-type-import: { path: readdress.app/server/internal/address }
@@ -1120,6 +1144,12 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/QueueItem' } }
         nextCursor: { type: string, nullable: true }
+    QueueChanges:
+      type: object
+      required: [items, counts]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/QueueItem' } }
+        counts: { $ref: '#/components/schemas/QueueCounts' }
     QueueCounts:
       type: object
       required: [pending, inReview, approved, rejected, failedEmails, oldestPendingAt]

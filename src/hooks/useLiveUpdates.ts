@@ -1,11 +1,13 @@
 import { useEffect, useRef } from 'react';
-import { tagTypes } from '../redux/api';
 import { useAppDispatch } from '../redux/hooks';
+import { applyEvents, createEventBatcher } from '../redux/live-updates';
 import { useSessionController } from '../redux/StoreProvider';
-import { createTagInvalidator, listEventTags } from '../redux/tag-invalidation';
 import { useForegroundCount } from './useForegroundCount';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
+
+/** Some networks block WebSockets, so after this long the app refetches without the socket's `ready`. */
+export const READY_TIMEOUT_MS = 2000;
 
 /** Refetches the queries that the server's events make stale. */
 export function useLiveUpdates() {
@@ -24,18 +26,21 @@ export function useLiveUpdates() {
     if (!isOnline || sessionToken === undefined) {
       return;
     }
-    const { invalidateTags, cancel } = createTagInvalidator(dispatch);
-    if (isResuming) {
-      // Does not wait for `ready`, since some networks block WebSockets.
-      invalidateTags(tagTypes);
-    }
-    const unsubscribe = eventStream.subscribe(event =>
-      invalidateTags(listEventTags(event)),
+    const { addEvent, cancel } = createEventBatcher(events =>
+      dispatch(applyEvents(events)),
     );
+    const readyTimer = isResuming
+      ? setTimeout(() => addEvent({ type: 'ready' }), READY_TIMEOUT_MS)
+      : undefined;
+    const unsubscribe = eventStream.subscribe(event => {
+      clearTimeout(readyTimer);
+      addEvent(event);
+    });
     const disconnect = eventStream.connect(sessionToken, expireSession);
     return () => {
       disconnect();
       unsubscribe();
+      clearTimeout(readyTimer);
       cancel();
     };
   }, [

@@ -4,12 +4,16 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
+
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/text"
 )
+
+const maxQueueItemIDCount = 100
 
 // QueueFilter selects requests. Without a Status or a Query it selects every submitted request.
 type QueueFilter struct {
@@ -88,6 +92,21 @@ func (s *Service) buildNewestFirstList(ctx context.Context, status db.RequestSta
 
 func getQueueKey(item db.QueueItem) paging.TimeKey {
 	return paging.TimeKey{At: item.QueuedAt, ID: item.ID}
+}
+
+// ListQueueItemsByID returns the queue rows of the submitted requests among ids, in no order.
+func (s *Service) ListQueueItemsByID(ctx context.Context, principal auth.Principal, ids []uuid.UUID) ([]db.QueueItem, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return nil, err
+	}
+	if len(ids) > maxQueueItemIDCount {
+		return nil, apperror.FieldErrors{"ids": apperror.FieldTooMany}.Err()
+	}
+	items, err := s.dependencies.Database.ListQueueItemsByID(ctx, ids)
+	if err != nil {
+		return nil, fmt.Errorf("list queue items: %w", err)
+	}
+	return items, nil
 }
 
 // GetQueueCounts returns the size of each queue tab and of the failed-email list, without scanning requests.

@@ -34,14 +34,30 @@ func (h *handlers) GetQueueCounts(ctx context.Context, _ oapi.GetQueueCountsRequ
 	if err != nil {
 		return nil, err
 	}
-	return oapi.GetQueueCounts200JSONResponse{
+	return oapi.GetQueueCounts200JSONResponse(toQueueCounts(counts)), nil
+}
+
+func (h *handlers) GetQueueChanges(ctx context.Context, request oapi.GetQueueChangesRequestObject) (oapi.GetQueueChangesResponseObject, error) {
+	items, err := h.Requests.ListQueueItemsByID(ctx, getPrincipal(ctx), getValueOrZero(request.Params.IDs))
+	if err != nil {
+		return nil, err
+	}
+	counts, err := h.Requests.GetQueueCounts(ctx, getPrincipal(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return oapi.GetQueueChanges200JSONResponse{Items: mapItems(items, toQueueItem), Counts: toQueueCounts(counts)}, nil
+}
+
+func toQueueCounts(counts db.GetQueueCountsRow) oapi.QueueCounts {
+	return oapi.QueueCounts{
 		Pending:         int(counts.Pending),
 		InReview:        int(counts.InReview),
 		Approved:        int(counts.Approved),
 		Rejected:        int(counts.Rejected),
 		FailedEmails:    int(counts.FailedEmails),
 		OldestPendingAt: counts.OldestPendingAt,
-	}, nil
+	}
 }
 
 func (h *handlers) GetRequestForReview(ctx context.Context, request oapi.GetRequestForReviewRequestObject) (oapi.GetRequestForReviewResponseObject, error) {

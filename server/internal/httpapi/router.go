@@ -73,7 +73,7 @@ func NewRouter(dependencies Dependencies) http.Handler {
 
 	// A group's middleware runs after routing, so it can read the route pattern.
 	router.Group(func(api chi.Router) {
-		api.Use(discardRefusedBody, limitRequest, h.authenticate, h.refuseOversizedUpload, h.createConcurrencyMiddleware(), compressSharedLists)
+		api.Use(discardRefusedBody, limitRequest, h.authenticate, h.refuseOversizedUpload, h.createConcurrencyMiddleware(), compressSharedLists, answerConditionalGet)
 		strictHandler := oapi.NewStrictHandlerWithOptions(h, nil, oapi.StrictHTTPServerOptions{
 			RequestErrorHandlerFunc:  h.writeDecodingError,
 			ResponseErrorHandlerFunc: h.writeError,

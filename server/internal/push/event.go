@@ -45,6 +45,10 @@ type Event struct {
 	Type      EventType `json:"type"`
 	RequestID uuid.UUID `json:"requestId,omitzero"`
 	Kind      Kind      `json:"kind,omitzero"`
+	// UserID is the owner of the request that changed.
+	UserID uuid.UUID `json:"userId,omitzero"`
+	// IsDetailOnly means that the change shows in no list and in no count.
+	IsDetailOnly bool `json:"isDetailOnly,omitzero"`
 }
 
 // envelope is one NOTIFY payload. It names at most one user, so its size is bounded far below NOTIFY's limit

@@ -53,7 +53,14 @@ func NewNotifier(dependencies Dependencies) *Notifier {
 
 // PublishRequestChange tells the request's owner and every admin to refetch it.
 func (n *Notifier) PublishRequestChange(ctx context.Context, requestID, ownerID uuid.UUID) {
-	event := Event{Type: EventRequestChanged, RequestID: requestID}
+	event := Event{Type: EventRequestChanged, RequestID: requestID, UserID: ownerID}
+	enqueue(ctx, n.dependencies.Logger, n.envelopes, envelope{Event: event, UserID: ownerID, ToAdmins: true})
+}
+
+// PublishDetailChange is PublishRequestChange for a change that shows in no list, such as a sent email.
+// Only an app that shows the request refetches it.
+func (n *Notifier) PublishDetailChange(ctx context.Context, requestID, ownerID uuid.UUID) {
+	event := Event{Type: EventRequestChanged, RequestID: requestID, UserID: ownerID, IsDetailOnly: true}
 	enqueue(ctx, n.dependencies.Logger, n.envelopes, envelope{Event: event, UserID: ownerID, ToAdmins: true})
 }
 

@@ -8,6 +8,7 @@ export const tagTypes = [
   'RequestList',
   'Request',
   'Queue',
+  'AssignedRequests',
   'FailedNotifications',
   'Institutions',
   'AddressFormats',
@@ -24,6 +25,8 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
+export type ApiState = { api: ReturnType<typeof baseApi.reducer> };
+
 export type PageCursor = string | null;
 
 /** Keyset paging for every list. axios omits the first page's `null` cursor. */
@@ -32,16 +35,11 @@ export const cursorPaging = {
   getNextPageParam: (page: { nextCursor: PageCursor }) => page.nextCursor,
 };
 
-/** The lists in which a request appears. */
-export const requestListTags = [
-  'RequestList',
-  'Queue',
-  'FailedNotifications',
-] as const;
-
 export const createRequestTag = (id: string) =>
   ({ type: 'Request', id }) as const;
 
 /** A refusal means that the cached request is stale. A success returns the request itself. */
 export const listStaleTags = (requestId: string, error?: ApiError) =>
-  error ? [...requestListTags, createRequestTag(requestId)] : requestListTags;
+  error
+    ? (['RequestList', createRequestTag(requestId)] as const)
+    : (['RequestList'] as const);

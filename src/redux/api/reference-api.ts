@@ -13,7 +13,7 @@ export const referenceApi = baseApi.injectEndpoints({
     /** Reads every page, so that the form can search offline. */
     listInstitutions: build.query<Institution[], void>({
       async queryFn(_argument, _api, _options, baseQuery) {
-        let institutions: Institution[] = [];
+        const pages: Institution[][] = [];
         let cursor: PageCursor = null;
         do {
           const { data, error } = await baseQuery({
@@ -24,10 +24,11 @@ export const referenceApi = baseApi.injectEndpoints({
             return { error };
           }
           const page = data as InstitutionPage;
-          institutions = institutions.concat(page.items);
+          pages.push(page.items);
           cursor = page.nextCursor;
         } while (cursor !== null);
-        return { data: institutions };
+        // A single unchanged page keeps its identity, so the persisted copy is not written again.
+        return { data: pages.length === 1 ? pages[0] : pages.flat() };
       },
       providesTags: ['Institutions'],
     }),

@@ -1,4 +1,4 @@
-import type { Dispatch } from '@reduxjs/toolkit';
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type {
   DocumentList,
   LastApprovedRequest,
@@ -12,6 +12,7 @@ import {
   createRequestTag,
   cursorPaging,
   listStaleTags,
+  type ApiState,
   type PageCursor,
 } from './base-api';
 
@@ -40,8 +41,8 @@ const requestQueries = baseApi.injectEndpoints({
   }),
 });
 
-interface RequestMutationLifecycle {
-  dispatch: Dispatch;
+export interface RequestMutationLifecycle {
+  dispatch: ThunkDispatch<ApiState, unknown, UnknownAction>;
   queryFulfilled: Promise<{ data: RequestDetail }>;
 }
 

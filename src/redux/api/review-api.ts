@@ -2,48 +2,46 @@ import type {
   Approval,
   FailedNotificationPage,
   Notification,
-  QueueCounts,
-  QueuePage,
   Rejection,
   RequestDetail,
-  RequestStatus,
   Resend,
 } from '../../types/api';
 import {
   baseApi,
   cursorPaging,
-  listStaleTags,
-  requestListTags,
+  createRequestTag,
   type PageCursor,
 } from './base-api';
-import { cacheResponseAs } from './request-api';
-
-interface QueueFilter {
-  status?: RequestStatus;
-  query?: string;
-}
+import { refreshQueueItems } from './queue-api';
+import { cacheResponseAs, type RequestMutationLifecycle } from './request-api';
 
 type WithId<Body> = Body & { id: string };
 
-const onQueryStarted = cacheResponseAs('getRequestForReview');
+/** Stores the returned request, and updates its row in the queue without waiting for the live event. */
+function onQueryStarted(
+  argument: unknown,
+  lifecycle: RequestMutationLifecycle,
+) {
+  cacheResponseAs('getRequestForReview')(argument, lifecycle);
+  lifecycle.queryFulfilled.then(
+    ({ data }) => lifecycle.dispatch(refreshQueueItems([data.id])),
+    // The mutation's caller handles a failure.
+    () => undefined,
+  );
+}
+
+/** A failure means that the cached request and the queue may be stale. */
+const listStaleTags = (requestId: string, error: unknown) =>
+  error
+    ? (['Queue', 'AssignedRequests', createRequestTag(requestId)] as const)
+    : [];
 
 const reviewApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listQueue: build.infiniteQuery<QueuePage, QueueFilter, PageCursor>({
-      infiniteQueryOptions: cursorPaging,
-      query: ({ queryArg, pageParam: cursor }) => ({
-        url: '/admin/requests',
-        params: { ...queryArg, cursor },
-      }),
-      providesTags: ['Queue'],
-    }),
-    getQueueCounts: build.query<QueueCounts, void>({
-      query: () => ({ url: '/admin/requests/counts' }),
-      providesTags: ['Queue'],
-    }),
     claimNextRequest: build.mutation<RequestDetail, void>({
       query: () => ({ method: 'POST', url: '/admin/requests/claim-next' }),
-      invalidatesTags: ['Queue'],
+      invalidatesTags: (_request, error) =>
+        error ? ['Queue', 'AssignedRequests'] : [],
       onQueryStarted,
     }),
     openRequest: build.mutation<RequestDetail, string>({
@@ -92,14 +90,12 @@ const reviewApi = baseApi.injectEndpoints({
         url: `/admin/notifications/${id}/resend`,
         data,
       }),
-      invalidatesTags: [...requestListTags, 'Request'],
+      invalidatesTags: ['Queue', 'FailedNotifications', 'Request'],
     }),
   }),
 });
 
 export const {
-  useListQueueInfiniteQuery,
-  useGetQueueCountsQuery,
   useClaimNextRequestMutation,
   useOpenRequestMutation,
   useReleaseRequestMutation,

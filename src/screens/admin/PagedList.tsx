@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -63,8 +63,16 @@ export function PagedList<Item extends { id: string }>({
   const refreshControlProps = usePullToRefresh(refreshList);
   const loadNextPage = useNextPageLoader(query);
 
+  // Live updates can remove every loaded row, and an empty list never reports its end.
+  const needsNextPage = items?.length === 0 && query.hasNextPage;
+  useEffect(() => {
+    if (needsNextPage) {
+      loadNextPage();
+    }
+  });
+
   function renderPlaceholder() {
-    if (!items && !error) {
+    if ((!items || needsNextPage) && !error) {
       return <ListSkeleton hasPlainRows={hasPlainRows} />;
     }
     return (
@@ -100,7 +108,8 @@ export function PagedList<Item extends { id: string }>({
           ) : null
         }
         onEndReached={loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
+        // A row that is added above the visible ones moves none of them, unless the list is at its top.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={<RefreshControl {...refreshControlProps} />}

@@ -7,6 +7,7 @@ import {
   type ApiError,
   type ApiResult,
 } from './api-error';
+import { createConditionalGet } from './conditional-get';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -71,6 +72,7 @@ export function createApiClient({
     timeout: REQUEST_TIMEOUT_MS,
     headers: session ? { Authorization: `Bearer ${session.token}` } : {},
   });
+  const getData = createConditionalGet(http);
   const activeUploads = new Set<AbortController>();
   let isClosed = false;
 
@@ -159,7 +161,11 @@ export function createApiClient({
 
   return {
     sendRequest: request =>
-      runCall(async () => ({ data: (await http.request(request)).data })),
+      runCall(async () => ({
+        data: request.method
+          ? (await http.request(request)).data
+          : await getData(request),
+      })),
     uploadFile: upload => runCall(() => postFile(upload)),
     downloadFile: download => runCall(() => getFile(download)),
     close() {

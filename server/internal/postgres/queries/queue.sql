@@ -17,6 +17,9 @@ WHERE status = 'in_review' AND assigned_admin_id = @admin_id::uuid
 ORDER BY queued_at, id
 LIMIT @row_limit;
 
+-- name: ListQueueItemsByID :many
+SELECT * FROM queue_items WHERE id = ANY(@ids::uuid[]);
+
 -- name: ConfigureSearchPlanner :exec
 -- Until the transaction ends, each statement is planned for its actual parameters. Parallel workers and
 -- compilation take longer to start than a search runs.

@@ -1,14 +1,21 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import {
+  useFocusEffect,
+  useNavigation,
+  useNavigationState,
+} from '@react-navigation/native';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState } from '../../../components';
 import { statusAppearances } from '../../../components/request';
 import { useTabBarInset } from '../../../navigation/useTabBarInset';
 import {
+  pruneQueueTab,
   useGetQueueCountsQuery,
   useListQueueInfiniteQuery,
 } from '../../../redux/api';
+import { useAppDispatch } from '../../../redux/hooks';
 import { PagedList } from '../PagedList';
 import { useCurrentTime } from '../useCurrentTime';
 import type { QueueStatus } from './queue-tabs';
@@ -31,13 +38,19 @@ export function QueueList({ status, searchQuery }: QueueListProps) {
   const paddingBottom = useTabBarInset();
   const queue = useListQueueInfiniteQuery(query ? { query } : { status });
   const { data: counts, refetch: refetchCounts } = useGetQueueCountsQuery();
+  const dispatch = useAppDispatch();
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(pruneQueueTab(status));
+    }, [dispatch, status]),
+  );
 
   return (
     <PagedList
       key={query}
       query={queue}
       onRefresh={refetchCounts}
-
       paddingBottom={paddingBottom}
       header={
         counts?.failedEmails && !query ? (
@@ -53,7 +66,7 @@ export function QueueList({ status, searchQuery }: QueueListProps) {
         <QueueRow
           item={item}
           currentTime={currentTime}
-          showsStatus={query !== undefined}
+          showsStatus={query !== undefined || item.status !== status}
         />
       )}
       emptyState={

@@ -1171,7 +1171,7 @@ components:
       enum: [updated, customer_not_found, contact_required]
     FailureCause:
       type: string
-      enum: [recipient_rejected, message_too_large, message_rejected, relay_unreachable, relay_login_failed, interrupted, link_revoked, unknown]
+      enum: [recipient_rejected, mailbox_full, message_too_large, message_rejected, sender_rejected, temporary_failure, relay_unreachable, relay_login_failed, interrupted, link_revoked, unknown]
     Notification:
       type: object
       required: [id, requestId, institutionId, channel, status, attempts, attachDocuments, nextAttemptAt, sentAt, institutionResponse, institutionNote, respondedAt, updatedAt]

@@ -14,11 +14,11 @@ type FailureCause string
 const (
 	// RecipientRejected means that the address is permanently wrong. No other cause blames the address.
 	RecipientRejected FailureCause = "recipient_rejected"
-	MailboxFull       FailureCause = MessageRejected
+	MailboxFull       FailureCause = "mailbox_full"
 	MessageTooLarge   FailureCause = "message_too_large"
 	MessageRejected   FailureCause = "message_rejected"
-	SenderRejected    FailureCause = MessageRejected
-	TemporaryFailure  FailureCause = MessageRejected
+	SenderRejected    FailureCause = "sender_rejected"
+	TemporaryFailure  FailureCause = "temporary_failure"
 	RelayUnreachable  FailureCause = "relay_unreachable"
 	RelayLoginFailed  FailureCause = "relay_login_failed"
 	// Interrupted means that the connection ended mid-send, so the relay may have the message.

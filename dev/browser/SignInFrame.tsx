@@ -1,6 +1,9 @@
 import { useRef, type SyntheticEvent } from 'react';
 import { View } from 'react-native';
-import type { SignInWebViewProps } from '../../src/services/sign-in/types';
+import {
+  HOSTED_PAGE_SELECTOR,
+  type SignInWebViewProps,
+} from '../../src/services/sign-in/types';
 
 export function SignInFrame({
   url,
@@ -14,11 +17,16 @@ export function SignInFrame({
 
   function handleLoad(event: SyntheticEvent<HTMLIFrameElement>) {
     // The browser's own error page is cross-origin, so its document is null.
-    const loadedUrl = event.currentTarget.contentDocument?.URL;
-    if (loadedUrl === undefined) {
-      onError();
+    const page = event.currentTarget.contentDocument;
+    if (page === null) {
+      onError('loadFailed');
       return;
     }
+    if (page.querySelector(HOSTED_PAGE_SELECTOR) === null) {
+      onError('unavailable');
+      return;
+    }
+    const loadedUrl = page.URL;
     if (loadedUrl !== reportedUrl.current) {
       reportedUrl.current = loadedUrl;
       onNavigate(loadedUrl);

@@ -13,17 +13,20 @@ export function useSettings() {
   const { themePreference, languagePreference } = useAppSelector(
     state => state.settings,
   );
-  const languageCode =
-    languagePreference === 'system'
-      ? locale.getDeviceLocale().languageCode
-      : languagePreference;
-  const language: Language =
-    languages.find(code => code === languageCode) ?? 'en';
+
+  function resolveLanguage(preference: LanguagePreference): Language {
+    const languageCode =
+      preference === 'system'
+        ? locale.getDeviceLocale().languageCode
+        : preference;
+    return languages.find(code => code === languageCode) ?? 'en';
+  }
 
   return {
     themePreference,
     languagePreference,
-    language,
+    language: resolveLanguage(languagePreference),
+    resolveLanguage,
     setThemePreference: (preference: ThemePreference) =>
       dispatch(settingsChanged({ themePreference: preference })),
     setLanguagePreference: (preference: LanguagePreference) =>

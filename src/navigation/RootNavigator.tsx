@@ -1,7 +1,13 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
+import { useAppStore } from '../redux/hooks';
+import { findResumableAttempt } from '../redux/sign-in-slice';
+import type { RootState } from '../redux/store';
 import { FailedEmailsScreen } from '../screens/admin/FailedEmailsScreen';
 import { ImportInstitutionsScreen } from '../screens/admin/ImportInstitutionsScreen';
 import { InstitutionFormScreen } from '../screens/admin/InstitutionFormScreen';
@@ -21,10 +27,27 @@ import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** Reopens the sign-in page if the app ended during an attempt. */
+function getInitialState({
+  session,
+  signIn,
+}: RootState): InitialState | undefined {
+  const attempt = findResumableAttempt(signIn);
+  return session.user === null && attempt !== null
+    ? {
+        routes: [
+          { name: 'Welcome' },
+          { name: 'SignIn', params: { mode: attempt.mode } },
+        ],
+      }
+    : undefined;
+}
+
 /** Only the routes that the session allows exist, so a change of session or role leaves the others. */
 export function RootNavigator() {
   const { splashScreen } = useServices();
   const { user } = useSession();
+  const store = useAppStore();
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   const hasProfile = Boolean(user?.fullName && user.phone);
@@ -33,6 +56,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       theme={theme}
+      initialState={getInitialState(store.getState())}
       onReady={() => splashScreen.hideSplashScreen()}
     >
       <Stack.Navigator

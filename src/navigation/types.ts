@@ -5,10 +5,9 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DraftStep } from '../redux/draft/draft';
+import type { SignInMode } from '../redux/sign-in-slice';
 import type { LocalFile } from '../services/files/types';
 import type { Address, Document } from '../types/api';
-
-export type SignInMode = 'sign-in' | 'create-account';
 
 export type TabParamList = {
   Queue: undefined;

@@ -10,7 +10,12 @@ import {
 import type { KeyValueStorage, KeyValueStore } from '../services/storage/types';
 
 type PersistedKey =
-  'settings' | 'session' | 'requestCache' | 'referenceCache' | 'draft';
+  | 'settings'
+  | 'signIn'
+  | 'session'
+  | 'requestCache'
+  | 'referenceCache'
+  | 'draft';
 
 /** When a persisted shape changes, increment this and add that version to the slice's migrations. */
 const PERSISTENCE_VERSION = 1;

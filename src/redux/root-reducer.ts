@@ -8,12 +8,14 @@ import { referenceCacheSlice } from './reference-cache-slice';
 import { requestCacheSlice } from './request-cache-slice';
 import { sessionSlice } from './session-slice';
 import { settingsSlice } from './settings-slice';
+import { signInSlice } from './sign-in-slice';
 
 export function createRootReducer(storages: Storages) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
     network: networkSlice.reducer,
     settings: persistSlice('settings', storages.device, settingsSlice.reducer),
+    signIn: persistSlice('signIn', storages.device, signInSlice.reducer),
     session: persistSlice('session', storages.user, sessionSlice.reducer, {
       whitelist: ['user'],
     }),

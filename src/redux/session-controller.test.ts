@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { setUpApiStub } from '../../test/api-stub';
+import { setUpApiStub, type StubResponse } from '../../test/api-stub';
 import {
   buildAdmin,
   buildPage,
@@ -7,6 +7,7 @@ import {
   buildUser,
 } from '../../test/factories';
 import { createFakeServices, type FakeServices } from '../../test/fakes';
+import { createEndedSessions } from '../services/session/ended-sessions';
 import { loadSession } from '../services/session/session-storage';
 import type { User } from '../types/api';
 import { accountApi, requestApi } from './api';
@@ -201,13 +202,103 @@ it('keeps the session when deletion is refused', async () => {
   expect(getState().session.user).toEqual(user);
 });
 
-it('removes the draft on a 401 that follows a deletion whose response was lost', async () => {
-  api.setResponse('DELETE /me', { status: 504 });
-  await expect(controller.deleteAccount()).rejects.toBeDefined();
-  await receiveUnauthorized();
-  await signIn(user);
-  expect(getState().draft.userMessage).toBe('');
-  expect(services.fileStore.listPaths()).toEqual([]);
+describe('a deleted account', () => {
+  const setDeletionResponse = (response: StubResponse) =>
+    api.setResponse(`GET /users/${user.id}/deletion`, response);
+  const deleted = { body: { isDeleted: true } };
+
+  test('is reported on a 401, and its draft and files are erased', async () => {
+    setDeletionResponse(deleted);
+
+    await receiveUnauthorized();
+
+    expect(getState().session.endReason).toBe('deleted');
+    expect(services.fileStore.listPaths()).toEqual([]);
+    await signIn(user);
+    expect(getState().draft.userMessage).toBe('');
+  });
+
+  test('is reported when the response to the deletion is lost', async () => {
+    api.setResponse('DELETE /me', { status: 504 });
+    setDeletionResponse(deleted);
+
+    await controller.deleteAccount();
+
+    expect(getState().session.endReason).toBe('deleted');
+  });
+
+  test('is reported on reconnecting if the first check failed', async () => {
+    services.device.setState({ isOnline: false });
+    setDeletionResponse({ status: 504 });
+    await receiveUnauthorized();
+    setDeletionResponse(deleted);
+
+    services.device.setState({ isOnline: true });
+
+    await waitFor(() => expect(getState().session.endReason).toBe('deleted'));
+  });
+
+  test('loses the draft that an earlier expiry kept, on the next start', async () => {
+    services.device.setState({ isOnline: false });
+    await receiveUnauthorized();
+    await controller.getScope()!.close();
+    services.device.setState({ isOnline: true });
+    setDeletionResponse(deleted);
+
+    await startApp();
+
+    await waitFor(() => expect(services.fileStore.listPaths()).toEqual([]));
+  });
+
+  test('is not assumed on an expiry that follows a failed deletion', async () => {
+    api.setResponse('DELETE /me', { status: 504 });
+    setDeletionResponse({ body: { isDeleted: false } });
+    await expect(controller.deleteAccount()).rejects.toBeDefined();
+
+    await receiveUnauthorized();
+
+    expect(getState().session.endReason).toBe('expired');
+    expect(services.fileStore.listPaths()).toEqual([draftFilePath]);
+  });
+});
+
+describe('an offline sign-out', () => {
+  const listRevocations = () => api.listCalls('DELETE /sessions/current');
+  const listStoredTokens = () =>
+    createEndedSessions(services).signedOutTokens.listValues();
+
+  beforeEach(async () => {
+    services.device.setState({ isOnline: false });
+    await controller.signOut();
+  });
+
+  test('revokes the token on reconnecting, also after a restart', async () => {
+    await restartApp();
+
+    services.device.setState({ isOnline: true });
+
+    await waitFor(() =>
+      expect(listRevocations()).toMatchObject([
+        { authorization: 'Bearer secret-token' },
+      ]),
+    );
+  });
+
+  test.each([204, 401])('erases the token after status %d', async status => {
+    api.setResponse('DELETE /sessions/current', { status });
+
+    services.device.setState({ isOnline: true });
+
+    await waitFor(async () => expect(await listStoredTokens()).toEqual([]));
+  });
+
+  test('keeps the token for another attempt after a server error', async () => {
+    api.setResponse('DELETE /sessions/current', { status: 503 });
+
+    await createEndedSessions(services).revokeSignedOutTokens();
+
+    expect(await listStoredTokens()).toEqual(['secret-token']);
+  });
 });
 
 it('keeps the draft on a 401 that follows a refused deletion', async () => {

@@ -1,6 +1,5 @@
-import { createApiClient } from '../services/api/api-client';
-import { isConnectionError } from '../services/api/api-error';
 import type { Services } from '../services/services';
+import { createEndedSessions } from '../services/session/ended-sessions';
 import {
   loadSession,
   removeSession,
@@ -9,7 +8,7 @@ import {
 import type { Session, SessionExchange } from '../types/api';
 import { removeCachedState } from './persistence';
 import { openSessionScope, type SessionScope } from './session-scope';
-import type { SessionEndReason } from './session-slice';
+import { sessionInitialized, type SessionEndReason } from './session-slice';
 
 export interface SessionController {
   /** Null until `restoreSession` resolves. */
@@ -19,20 +18,21 @@ export interface SessionController {
   restoreSession(): Promise<void>;
   /** Exchanges the hosted page's code for a session. Rejects with an `ApiError`. */
   completeSignIn(exchange: SessionExchange): Promise<void>;
-  /** Also works offline. Removes the user's draft, cache and files. */
+  /** Removes the user's draft, cache and files. Offline, the token is revoked on reconnecting. */
   signOut(): Promise<void>;
-  /** Rejects with an `ApiError` if the server refuses. */
+  /** Rejects with an `ApiError` unless the account is known to be deleted. */
   deleteAccount(): Promise<void>;
-  /** Ends a session that the server no longer accepts, and keeps the user's draft unless a deletion is unconfirmed. */
+  /** Ends a session that the server no longer accepts, and keeps the user's draft unless the account is deleted. */
   expireSession(): Promise<void>;
 }
 
 export function createSessionController(services: Services): SessionController {
-  const { secureStorage, keyValueStorage, files, notifications } = services;
+  const { secureStorage, files, notifications } = services;
+  const endedSessions = createEndedSessions(services);
   const listeners = new Set<() => void>();
   let scope: SessionScope | null = null;
-  /** True after a deletion failed without a refusal, so the server may have committed it. */
-  let hasUnconfirmedDeletion = false;
+  /** The user whom Welcome tells that their session has expired. */
+  let expiredUserId: string | null = null;
   let restoration: Promise<void> | undefined;
   let lastTransition: Promise<unknown> = Promise.resolve();
 
@@ -40,14 +40,28 @@ export function createSessionController(services: Services): SessionController {
     session: Session | null,
     endReason: SessionEndReason | null = null,
   ) {
-    hasUnconfirmedDeletion = false;
     scope = await openSessionScope({
       services,
       session,
       endReason,
       onUnauthorized: expireSession,
+      // What fails stays stored, and runs again on the next connection.
+      onOnline: () =>
+        Promise.allSettled([
+          endedSessions.revokeSignedOutTokens(),
+          eraseDeletedAccounts(),
+        ]),
     });
     listeners.forEach(listener => listener());
+  }
+
+  async function eraseDeletedAccounts() {
+    const erasedUserIds = await endedSessions.eraseDeletedAccounts();
+    if (expiredUserId !== null && erasedUserIds.includes(expiredUserId)) {
+      scope?.store.dispatch(
+        sessionInitialized({ user: null, endReason: 'deleted' }),
+      );
+    }
   }
 
   /**
@@ -76,24 +90,34 @@ export function createSessionController(services: Services): SessionController {
     }
     await close();
     const userId = session.user.id;
-    // One failed removal must not prevent the others, or the return to Welcome.
+    expiredUserId = reason === 'expired' ? userId : null;
+    // One failed step must not prevent the others, or the return to Welcome.
     await Promise.allSettled([
       removeSession(secureStorage),
       notifications.clearNotifications(),
+      reason === 'signedOut' &&
+        endedSessions.signedOutTokens.addValue(session.token),
       ...(reason === 'expired'
-        ? [removeCachedState(storages.user), files.removeAllDownloads(userId)]
-        : [
-            keyValueStorage.removeUserStore(userId),
-            files.removeUserFiles(userId),
-          ]),
+        ? [
+            endedSessions.expiredUserIds.addValue(userId),
+            removeCachedState(storages.user),
+            files.removeAllDownloads(userId),
+          ]
+        : [endedSessions.eraseUserData(userId)]),
     ]);
     await openScope(null, reason);
   }
 
+  async function isAccountDeleted({ session }: SessionScope) {
+    return session !== null && endedSessions.isAccountDeleted(session.user.id);
+  }
+
   function expireSession() {
-    // An expiry keeps the draft, which no sign-in could reach if the account was deleted.
-    return enqueueTransition(current =>
-      endSession(current, hasUnconfirmedDeletion ? 'signedOut' : 'expired'),
+    return enqueueTransition(async current =>
+      endSession(
+        current,
+        (await isAccountDeleted(current)) ? 'deleted' : 'expired',
+      ),
     );
   }
 
@@ -122,27 +146,28 @@ export function createSessionController(services: Services): SessionController {
           throw error;
         }
         await saveSession(secureStorage, session);
+        expiredUserId = null;
+        // A leftover ID costs only a repeated check, so it must not fail the sign-in.
+        await endedSessions.expiredUserIds
+          .removeValue(session.user.id)
+          .catch(() => {});
         await close();
         await openScope(session);
       }),
     signOut: () =>
-      enqueueTransition(current => {
-        // Not awaited, and on its own client: the token is erased even if the server is unreachable.
-        createApiClient({ services, session: current.session }).sendRequest({
-          method: 'DELETE',
-          url: '/sessions/current',
-        });
-        return endSession(current, 'signedOut');
-      }),
+      enqueueTransition(current => endSession(current, 'signedOut')),
+
     deleteAccount: () =>
       enqueueTransition(async current => {
         const { error } = await current.client.sendRequest({
           method: 'DELETE',
           url: '/me',
         });
-        if (error) {
-          hasUnconfirmedDeletion ||=
-            isConnectionError(error) || error.code === 'internal';
+        // After any error but a 409, this call or another device may have deleted the account.
+        if (
+          error &&
+          (error.status === 409 || !(await isAccountDeleted(current)))
+        ) {
           throw error;
         }
         await endSession(current, 'deleted');

@@ -25,6 +25,8 @@ interface SessionScopeOptions {
   session: Session | null;
   endReason: SessionEndReason | null;
   onUnauthorized: () => void;
+  /** Called when the scope opens online, and on each reconnection. */
+  onOnline: () => void;
 }
 
 /** Resolves once the persisted state is in the store, without a network call. */
@@ -33,6 +35,7 @@ export async function openSessionScope({
   session,
   endReason,
   onUnauthorized,
+  onOnline,
 }: SessionScopeOptions): Promise<SessionScope> {
   const client = createApiClient({ services, session, onUnauthorized });
   const storages = openStorages(services.keyValueStorage, session?.user.id);
@@ -40,9 +43,12 @@ export async function openSessionScope({
   store.dispatch(
     sessionInitialized({ user: session?.user ?? null, endReason }),
   );
-  const unsubscribeFromNetwork = services.network.subscribe(isOnline =>
-    store.dispatch(connectivityChanged(isOnline)),
-  );
+  const unsubscribeFromNetwork = services.network.subscribe(isOnline => {
+    store.dispatch(connectivityChanged(isOnline));
+    if (isOnline) {
+      onOnline();
+    }
+  });
   const persistor = await new Promise<Persistor>(resolve => {
     const pendingPersistor = persistStore(store, null, () =>
       resolve(pendingPersistor),

@@ -26,6 +26,8 @@ interface ConfirmDialogProps extends PropsWithChildren {
   onConfirm?: () => Promise<CallResult | void> | void;
   /** Whether the server's latest data shows the confirmed change. See `useServerCall`. */
   isApplied?: boolean;
+  /** Set when a success leads to another step of the same dialog. */
+  staysOpenOnSuccess?: boolean;
   /** Called after `onClose` when `onConfirm` has succeeded. */
   onSuccess?: () => void;
   /** Called to cancel, and after a success. */
@@ -48,6 +50,7 @@ export function ConfirmDialog({
   cancelLabel,
   onConfirm,
   isApplied,
+  staysOpenOnSuccess = false,
   onSuccess,
   onClose,
   children,
@@ -58,7 +61,9 @@ export function ConfirmDialog({
   const { runCall, isRunning, errorText, clearError } = useServerCall({
     isApplied,
     onSuccess() {
-      onClose();
+      if (!staysOpenOnSuccess) {
+        onClose();
+      }
       onSuccess?.();
     },
   });

@@ -1,8 +1,5 @@
 import type { PushRegistration, User, UserUpdate } from '../../types/api';
-import type { ThunkExtra } from '../thunk-extra';
 import { baseApi } from './base-api';
-
-export const EXPORT_FILE_NAME = 'readdress-data.zip';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -12,25 +9,13 @@ export const accountApi = baseApi.injectEndpoints({
     }),
     updateUser: build.mutation<User, UserUpdate>({
       query: data => ({ method: 'PATCH', url: '/me', data }),
+      // A call whose response was lost may have been applied.
+      invalidatesTags: (_user, error) => (error ? ['User'] : []),
     }),
     setPushToken: build.mutation<void, PushRegistration>({
       query: data => ({ method: 'PUT', url: '/me/push-token', data }),
     }),
-    /** Resolves to the URI of the downloaded ZIP file. */
-    exportUserData: build.mutation<string, void>({
-      queryFn: (_argument, { extra, signal }) =>
-        (extra as ThunkExtra).client.downloadFile({
-          url: '/me/export',
-          cacheFileName: EXPORT_FILE_NAME,
-          bypassCache: true,
-          signal,
-        }),
-    }),
   }),
 });
 
-export const {
-  useGetUserQuery,
-  useUpdateUserMutation,
-  useExportUserDataMutation,
-} = accountApi;
+export const { useGetUserQuery, useUpdateUserMutation } = accountApi;

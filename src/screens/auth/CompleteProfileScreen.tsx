@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LinkButton, Logo, Screen, Typography } from '../../components';
+import { useLiveUpdates } from '../../hooks/useLiveUpdates';
 import { useSession } from '../../hooks/useSession';
+import { useGetUserQuery } from '../../redux/api';
 import { spacing } from '../../themes';
 import { ProfileFields } from '../profile/ProfileFields';
 import { ProfileSaveButton } from '../profile/ProfileSaveButton';
 import { useProfileForm } from '../profile/useProfileForm';
 
-/** Saving updates the session's user, and the navigator then replaces this route. */
+/** Saving, here or on another device, updates the session's user, and the navigator then replaces this route. */
 export function CompleteProfileScreen() {
   const { t } = useTranslation('auth');
   const { signOut } = useSession();
   const profileForm = useProfileForm();
+  useGetUserQuery();
+  useLiveUpdates();
 
   return (
     <Screen
+      isLocked={profileForm.isSaving}
       contentStyle={styles.content}
       footer={
         <ProfileSaveButton

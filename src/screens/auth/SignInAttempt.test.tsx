@@ -70,7 +70,17 @@ it('offers a retry when the server refuses the code', async () => {
 it('says so when the page fails to load', async () => {
   const { page } = await renderAttempt();
 
-  await fireEventAsync(page, 'error');
+  await fireEventAsync(page, 'error', 'loadFailed');
 
   expect(screen.getByText('The page didn’t load')).toBeOnTheScreen();
+});
+
+test('does not blame the connection when the server is unavailable', async () => {
+  const { page } = await renderAttempt();
+
+  await fireEventAsync(page, 'error', 'unavailable');
+
+  expect(
+    screen.getByText('Sign-in isn’t available right now'),
+  ).toBeOnTheScreen();
 });

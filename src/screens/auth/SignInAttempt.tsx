@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import {
@@ -11,12 +11,19 @@ import {
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useLanguage } from '../../i18n';
-import type { SignInMode } from '../../navigation/types';
+import { useAppStore } from '../../redux/hooks';
+import {
+  attemptEnded,
+  attemptStarted,
+  findResumableAttempt,
+  type SignInMode,
+} from '../../redux/sign-in-slice';
+import type { PageFailure } from '../../services/sign-in/types';
 import { radii, sizes, spacing, useTheme } from '../../themes';
 import { createAuthorizationAttempt, parseRedirect } from './authorization';
 
 type AttemptStatus =
-  'loading' | 'loaded' | 'loadFailed' | 'exchanging' | 'exchangeFailed';
+  'loading' | 'loaded' | PageFailure | 'exchanging' | 'exchangeFailed';
 
 interface SignInAttemptProps {
   mode: SignInMode;
@@ -47,7 +54,8 @@ function PageSkeleton() {
 
 /**
  * One pass through the hosted page. Its URL is fixed on mount, so the page does
- * not reload while the user is away reading the emailed code.
+ * not reload while the user is away reading the emailed code. A stored attempt
+ * is resumed, and the server then shows its current step.
  */
 export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
   const { t } = useTranslation('auth');
@@ -55,15 +63,22 @@ export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
   const { completeSignIn } = useSession();
   const { scheme, colors } = useTheme();
   const locale = useLanguage();
+  const store = useAppStore();
   const [status, setStatus] = useState<AttemptStatus>('loading');
-  const [attempt] = useState(() =>
-    createAuthorizationAttempt(random, {
-      apiUrl: config.apiUrl,
-      mode,
-      locale,
-      theme: scheme,
-    }),
+  const [attempt] = useState(
+    () =>
+      findResumableAttempt(store.getState().signIn) ??
+      createAuthorizationAttempt(random, {
+        apiUrl: config.apiUrl,
+        mode,
+        locale,
+        theme: scheme,
+      }),
   );
+
+  useEffect(() => {
+    store.dispatch(attemptStarted(attempt));
+  }, [attempt, store]);
 
   /** A page event that arrives after the redirect or a failure changes nothing. */
   function setPageStatus(pageStatus: AttemptStatus) {
@@ -74,9 +89,13 @@ export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
 
   function handleNavigate(url: string) {
     const redirect = parseRedirect(url, attempt);
+    if (redirect.status === 'unrelated') {
+      return;
+    }
+    store.dispatch(attemptEnded());
     if (redirect.status === 'invalid') {
       setStatus('exchangeFailed');
-    } else if (redirect.status === 'authorized') {
+    } else {
       setStatus('exchanging');
       completeSignIn({
         authorizationCode: redirect.authorizationCode,
@@ -85,7 +104,11 @@ export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
     }
   }
 
-  if (status === 'loadFailed' || status === 'exchangeFailed') {
+  if (
+    status === 'loadFailed' ||
+    status === 'unavailable' ||
+    status === 'exchangeFailed'
+  ) {
     return (
       <ScrollView contentContainerStyle={styles.error}>
         <ErrorState
@@ -114,7 +137,7 @@ export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
         accessibilityLabel={t('signIn.pageLabel')}
         onNavigate={handleNavigate}
         onLoad={() => setPageStatus('loaded')}
-        onError={() => setPageStatus('loadFailed')}
+        onError={setPageStatus}
         style={[styles.page, { backgroundColor: colors.background }]}
       />
       {status === 'loading' && <PageSkeleton />}

@@ -1,7 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Language } from '../../i18n';
-import type { SignInMode } from '../../navigation/types';
+import type {
+  AuthorizationAttempt,
+  SignInMode,
+} from '../../redux/sign-in-slice';
 import type { RandomService } from '../../services/random/types';
 import type { ColorScheme } from '../../themes';
 
@@ -12,14 +15,6 @@ interface AuthorizationOptions {
   mode: SignInMode;
   locale: Language;
   theme: ColorScheme;
-}
-
-export interface AuthorizationAttempt {
-  url: string;
-  redirectUrl: string;
-  state: string;
-  /** Stays in memory, and is sent only with the authorization code. */
-  codeVerifier: string;
 }
 
 export type RedirectResult =
@@ -50,10 +45,12 @@ export function createAuthorizationAttempt(
   });
 
   return {
+    mode: pageOptions.mode,
     url: `${apiUrl}/sign-in?${query}`,
     redirectUrl: `${apiUrl}/sign-in/complete`,
     state,
     codeVerifier,
+    startedAtMs: Date.now(),
   };
 }
 

@@ -1,8 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { setUpApiStub } from '../../../test/api-stub';
+import { setUpApiStub, type StubResponse } from '../../../test/api-stub';
+import { buildPage, buildRequest } from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakes';
 import { renderWithProviders } from '../../../test/render';
+import type { RequestStatus } from '../../types/api';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 
 const api = setUpApiStub();
@@ -60,4 +66,53 @@ it("stays open on Android's back button while the deletion is in progress", asyn
   await screen.findByText('Something went wrong, try again');
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+describe('with a pending request', () => {
+  const request = buildRequest({ status: 'pending' });
+
+  function setRequestStatus(status: RequestStatus) {
+    api.setResponse('GET /requests', {
+      body: buildPage([{ ...request, status }]),
+    });
+  }
+
+  async function withdrawRequest(
+    resultingStatus: RequestStatus,
+    response: StubResponse,
+  ) {
+    setRequestStatus('pending');
+    api.setResponse('DELETE /me', {
+      status: 409,
+      body: { code: 'deletion_blocked_pending' },
+    });
+    api.setResponse(`POST /requests/${request.id}/withdraw`, () => {
+      setRequestStatus(resultingStatus);
+      return response;
+    });
+    await confirmDeletion();
+    await fireEventAsync.press(
+      await screen.findByRole('button', {
+        name: 'Withdraw request',
+        busy: false,
+      }),
+    );
+  }
+
+  test('a withdrawal whose response was lost returns to the question without an error', async () => {
+    await withdrawRequest('withdrawn', { isLost: true });
+
+    await screen.findByText('Your request was withdrawn.');
+    expect(screen.queryByText(/We got no reply/)).toBeNull();
+  });
+
+  test('a review that starts meanwhile replaces the offer to withdraw', async () => {
+    await withdrawRequest('in_review', {
+      status: 409,
+      body: { code: 'invalid_status' },
+    });
+
+    await screen.findByText(/Your request is being reviewed/);
+    expect(screen.queryByText('Withdraw request')).toBeNull();
+  });
 });

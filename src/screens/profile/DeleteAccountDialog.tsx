@@ -1,85 +1,53 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  Button,
-  Card,
-  Dialog,
-  FieldMessage,
-  Typography,
-} from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useSession } from '../../hooks/useSession';
-import { toApiError, type ApiError } from '../../services/api/api-error';
+import { Banner, Card, ConfirmDialog, Typography } from '../../components';
 import { spacing } from '../../themes';
-import {
-  blockingCodes,
-  DeletionBlockedActions,
-} from './DeletionBlockedActions';
+import { useAccountDeletion } from './useAccountDeletion';
 
+/** A successful deletion ends the session, which removes the dialog. */
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('profile');
-  const { getErrorText } = useErrorText();
-  const { deleteAccount } = useSession();
-  const [isDeleting, setIsDeleting] = useState(false);
-  const [hasWithdrawn, setHasWithdrawn] = useState(false);
-  const [error, setError] = useState<ApiError>();
-  const blockingCode = blockingCodes.find(code => code === error?.code);
+  const deletion = useAccountDeletion();
+  const { blockingCode } = deletion;
 
-  async function confirmDeletion() {
-    setIsDeleting(true);
-    setError(undefined);
-    try {
-      await deleteAccount();
-    } catch (cause) {
-      setError(toApiError(cause));
-      setIsDeleting(false);
-    }
-  }
-
-  /** A deletion that has been sent cannot be cancelled, so the dialog stays until it ends. */
-  function closeUnlessDeleting() {
-    if (!isDeleting) {
-      onClose();
-    }
-  }
-
-  // Both branches return a Dialog, so React keeps one native modal: iOS can drop a modal that replaces another.
+  // Both branches return a ConfirmDialog, so React keeps one native modal: iOS can drop a modal that replaces another.
   if (blockingCode) {
+    const canWithdraw =
+      blockingCode === 'deletion_blocked_pending' && deletion.canWithdraw;
     return (
-      <Dialog
+      <ConfirmDialog
         visible
         icon={Clock}
         tone="warning"
         title={t('deletion.blockedTitle')}
         message={t(`deletion.blocked.${blockingCode}`)}
+        isDestructive
+        confirmLabel={canWithdraw ? t('deletion.withdraw') : undefined}
+        onConfirm={deletion.withdrawOpenRequest}
+        staysOpenOnSuccess
         onClose={onClose}
-      >
-        <DeletionBlockedActions
-          code={blockingCode}
-          onClose={onClose}
-          onWithdrawn={() => {
-            setHasWithdrawn(true);
-            setError(undefined);
-          }}
-        />
-      </Dialog>
+      />
     );
   }
   return (
-    <Dialog
+    <ConfirmDialog
       visible
       icon={Trash}
       tone="danger"
       title={t('deletion.title')}
       message={t('deletion.message')}
-      onClose={closeUnlessDeleting}
+      isDestructive
+      confirmLabel={t('deletion.confirm')}
+      cancelLabel={t('deletion.cancel')}
+      onConfirm={deletion.requestDeletion}
+      isApplied={deletion.isLastCallApplied}
+      staysOpenOnSuccess
+      onClose={onClose}
     >
-      {hasWithdrawn && (
+      {deletion.hasWithdrawn && (
         <Banner
           tone="success"
           icon={CircleCheck}
@@ -96,20 +64,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
           </View>
         ))}
       </Card>
-      {error && <FieldMessage message={getErrorText(error)} />}
-      <Button
-        variant="danger"
-        label={t('deletion.confirm')}
-        loading={isDeleting}
-        onPress={confirmDeletion}
-      />
-      <Button
-        variant="secondary"
-        label={t('deletion.cancel')}
-        disabled={isDeleting}
-        onPress={onClose}
-      />
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 

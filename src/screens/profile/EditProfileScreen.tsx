@@ -18,7 +18,7 @@ export function EditProfileScreen({
   const { t } = useTranslation(['profile', 'common']);
   const showToast = useToast();
   const profileForm = useProfileForm();
-  const { form, isSaved } = profileForm;
+  const { form, isSaving, isSaved, isUnconfirmed } = profileForm;
 
   useEffect(() => {
     if (isSaved) {
@@ -29,6 +29,7 @@ export function EditProfileScreen({
 
   return (
     <Screen
+      isLocked={isSaving}
       header={
         <StackHeader title={t('details.title')} onBack={navigation.goBack} />
       }
@@ -43,7 +44,9 @@ export function EditProfileScreen({
       <FieldMessage tone="neutral" message={t('details.nameChangeNote')} />
       <DiscardGuard
         hasUnsavedText={form.formState.isDirty && !isSaved}
-        message={t('details.discard')}
+        message={t(
+          isUnconfirmed ? 'details.discardUnconfirmed' : 'details.discard',
+        )}
       />
     </Screen>
   );

@@ -1,32 +1,30 @@
 import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconRow, useToast } from '../../components';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useServices } from '../../hooks/useServices';
-import { EXPORT_FILE_NAME, useExportUserDataMutation } from '../../redux/api';
+import { shareUserData } from '../../redux/export-thunk';
+import { useAppDispatch } from '../../redux/hooks';
 import { isConnectionError } from '../../services/api/api-error';
 
 export function ExportRow() {
   const { t } = useTranslation('profile');
-  const { share } = useServices();
+  const dispatch = useAppDispatch();
   const { getErrorText } = useErrorText();
   const showToast = useToast();
-  const [exportUserData, { isLoading }] = useExportUserDataMutation();
+  const [isLoading, setIsLoading] = useState(false);
 
   async function shareExport() {
+    setIsLoading(true);
     try {
-      const uri = await exportUserData().unwrap();
-      await share.shareFile({
-        uri,
-        name: EXPORT_FILE_NAME,
-        mimeType: 'application/zip',
-      });
+      await dispatch(shareUserData());
     } catch (error) {
       showToast(
         isConnectionError(error) ? getErrorText(error) : t('export.failed'),
         'danger',
       );
     }
+    setIsLoading(false);
   }
 
   return (

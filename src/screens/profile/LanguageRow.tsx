@@ -1,25 +1,95 @@
 import Languages from 'lucide-react-native/icons/languages';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button, FieldMessage, IconRow } from '../../components';
+import { useServerCall } from '../../hooks/useServerCall';
+import { useSignedInUser } from '../../hooks/useSession';
 import { useSettings } from '../../hooks/useSettings';
-import { languageNames, languages } from '../../i18n';
-import { ChoiceRow } from './ChoiceRow';
+import { languageNames, languages, type Language } from '../../i18n';
+import { useUpdateUserMutation } from '../../redux/api';
+import type { LanguagePreference } from '../../redux/settings-slice';
+import { ChoiceSheet } from './ChoiceSheet';
 
+/** A choice applies to this device at once, and is saved as the language of the account's emails. */
 export function LanguageRow() {
   const { t } = useTranslation('profile');
-  const { language, languagePreference, setLanguagePreference } = useSettings();
+  const {
+    language,
+    languagePreference,
+    resolveLanguage,
+    setLanguagePreference,
+  } = useSettings();
+  const { locale: emailLanguage } = useSignedInUser();
+  const [updateUser] = useUpdateUserMutation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { runCall, isRunning, isUnconfirmed, errorText, clearError } =
+    useServerCall({
+      isApplied: emailLanguage === language,
+      onSuccess: () => setIsOpen(false),
+    });
+
+  function saveEmailLanguage(locale: Language) {
+    return runCall(() => updateUser({ locale }));
+  }
+
+  function closeSheet() {
+    clearError();
+    setIsOpen(false);
+  }
+
+  function selectPreference(preference: LanguagePreference) {
+    const selectedLanguage = resolveLanguage(preference);
+    setLanguagePreference(preference);
+    if (selectedLanguage === emailLanguage && !isUnconfirmed) {
+      closeSheet();
+    } else {
+      saveEmailLanguage(selectedLanguage);
+    }
+  }
 
   return (
-    <ChoiceRow
-      icon={Languages}
-      title={t('language.title')}
-      summary={languageNames[language]}
-      note={t('language.note')}
-      value={languagePreference}
-      onChange={setLanguagePreference}
-      options={[
-        { value: 'system', label: t('language.system') },
-        ...languages.map(value => ({ value, label: languageNames[value] })),
-      ]}
-    />
+    <>
+      <IconRow
+        icon={Languages}
+        label={t('language.title')}
+        value={languageNames[language]}
+        onPress={() => setIsOpen(true)}
+      />
+      <ChoiceSheet
+        visible={isOpen}
+        title={t('language.title')}
+        options={[
+          { value: 'system', label: t('language.system') },
+          ...languages.map(value => ({ value, label: languageNames[value] })),
+        ]}
+        value={languagePreference}
+        isLocked={isRunning}
+        onSelect={selectPreference}
+        onClose={closeSheet}
+      >
+        {errorText ? (
+          <FieldMessage
+            message={
+              isUnconfirmed
+                ? errorText
+                : t('language.saveFailed', { reason: errorText })
+            }
+          />
+        ) : (
+          <FieldMessage
+            tone="neutral"
+            message={t(`language.emails.${emailLanguage}`)}
+          />
+        )}
+        {(isRunning || emailLanguage !== language) && (
+          <Button
+            variant="secondary"
+            label={t('language.useForEmails')}
+            loading={isRunning}
+            onPress={() => saveEmailLanguage(language)}
+          />
+        )}
+      </ChoiceSheet>
+    </>
   );
 }

@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Banner, Button } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
 import type { ProfileForm } from './useProfileForm';
 
 interface ProfileSaveButtonProps {
@@ -13,18 +12,13 @@ export function ProfileSaveButton({
   label,
   profileForm,
 }: ProfileSaveButtonProps) {
-  const { getErrorText } = useErrorText();
-  const { saveError, isSaving, saveProfile } = profileForm;
+  const { saveErrorText, isSaving, saveProfile } = profileForm;
 
   return (
     <>
-      {saveError && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          message={getErrorText(saveError)}
-        />
-      )}
+      {saveErrorText ? (
+        <Banner tone="danger" icon={CircleAlert} message={saveErrorText} />
+      ) : null}
       <Button label={label} loading={isSaving} onPress={saveProfile} />
     </>
   );

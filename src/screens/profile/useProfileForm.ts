@@ -1,37 +1,71 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useServerCall } from '../../hooks/useServerCall';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useUpdateUserMutation } from '../../redux/api';
-import { toApiError } from '../../services/api/api-error';
+import type { UserUpdate } from '../../types/api';
 import { profileSchema } from '../../utils/schemas';
 
 const FIELD_NAMES = ['fullName', 'phone'] as const;
 
 export function useProfileForm() {
-  const { fullName, phone } = useSignedInUser();
-  const [updateUser, { isLoading, isSuccess, error }] = useUpdateUserMutation();
+  const user = useSignedInUser();
+  const [updateUser, { originalArgs: sentUpdate }] = useUpdateUserMutation();
+  const [isSaved, setIsSaved] = useState(false);
+  // A field that the user has not edited follows the stored value.
   const form = useForm({
     resolver: standardSchemaResolver(profileSchema),
-    defaultValues: { fullName, phone },
+    values: { fullName: user.fullName, phone: user.phone },
+    resetOptions: { keepDirtyValues: true },
   });
 
-  const saveProfile = form.handleSubmit(async values => {
-    const result = await updateUser(values);
-    const { fieldErrors } = toApiError(result.error);
+  function isStored(update: UserUpdate | undefined) {
+    return (
+      update !== undefined &&
+      FIELD_NAMES.every(name => (update[name] ?? user[name]) === user[name])
+    );
+  }
+
+  const { runCall, isRunning, isUnconfirmed, error, errorText } = useServerCall(
+    {
+      // A success closes the form, so it must not arrive over text typed since the call.
+      isApplied:
+        isStored(sentUpdate) &&
+        isStored(profileSchema.safeParse(form.getValues()).data),
+      onSuccess: () => setIsSaved(true),
+      onError({ fieldErrors }) {
+        for (const name of FIELD_NAMES) {
+          if (fieldErrors?.[name]) {
+            form.setError(name, { message: fieldErrors[name] });
+          }
+        }
+      },
+    },
+  );
+
+  const saveProfile = form.handleSubmit(values => {
+    const update: UserUpdate = {};
     for (const name of FIELD_NAMES) {
-      if (fieldErrors?.[name]) {
-        form.setError(name, { message: fieldErrors[name] });
+      // After an unconfirmed call, the stored value of each field that it carried is unknown.
+      if (
+        values[name] !== user[name] ||
+        (isUnconfirmed && sentUpdate?.[name])
+      ) {
+        update[name] = values[name];
       }
     }
+    return runCall(() => updateUser(update));
   });
 
   return {
     form,
     saveProfile: () => saveProfile(),
-    isSaving: isLoading,
-    isSaved: isSuccess,
-    /** A failure that belongs to no field. */
-    saveError: toApiError(error).fieldErrors ? undefined : error,
+    isSaving: isRunning,
+    isSaved,
+    isUnconfirmed,
+    /** The text of a failure that belongs to no field. */
+    saveErrorText: error?.fieldErrors ? undefined : errorText,
   };
 }
 

@@ -1,10 +1,17 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { SignInWebViewProps } from './types';
+import { HOSTED_PAGE_SELECTOR, type SignInWebViewProps } from './types';
 
 /** The library hands any URL outside this list to the system, so the origin check is done here. */
 const ALL_ORIGINS = ['*'];
+
+const REPORT_PAGE_SOURCE_SCRIPT = `
+  window.ReactNativeWebView.postMessage(
+    document.querySelector('${HOSTED_PAGE_SELECTOR}') ? 'server' : 'proxy'
+  );
+  true;
+`;
 
 export function NativeSignInWebView({
   url,
@@ -16,6 +23,7 @@ export function NativeSignInWebView({
 }: SignInWebViewProps) {
   const webViewRef = useRef<WebView>(null);
   const reportedUrls = useRef(new Set<string>());
+  const errorStatusCode = useRef<number>(null);
   const originPrefix = `${new URL(url).origin}/`;
 
   /** Both navigation events call this: Android does not ask before it follows a form post. */
@@ -26,6 +34,21 @@ export function NativeSignInWebView({
       onNavigate(nextUrl);
     }
     return isSameOrigin;
+  }
+
+  function handleHttpError(statusCode: number) {
+    errorStatusCode.current = statusCode;
+    if (statusCode === 502 || statusCode === 504) {
+      onError('unavailable');
+    }
+  }
+
+  /** The server also answers 503, with the form and the reason, when it cannot send the email. */
+  function handlePageSource(source: string) {
+    if (errorStatusCode.current === 503 && source === 'proxy') {
+      onError('unavailable');
+    }
+    errorStatusCode.current = null;
   }
 
   return (
@@ -45,9 +68,12 @@ export function NativeSignInWebView({
       onError={event => {
         // Suppresses the library's untranslated error view.
         event.preventDefault();
-        onError();
+        onError('loadFailed');
       }}
-      onRenderProcessGone={() => onError()}
+      onHttpError={event => handleHttpError(event.nativeEvent.statusCode)}
+      injectedJavaScript={REPORT_PAGE_SOURCE_SCRIPT}
+      onMessage={event => handlePageSource(event.nativeEvent.data)}
+      onRenderProcessGone={() => onError('loadFailed')}
       // iOS may end the page's process while the user reads the code in their mail app.
       onContentProcessDidTerminate={() => webViewRef.current?.reload()}
     />

@@ -755,7 +755,7 @@ components:
         rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused rows of an import." }
     ErrorCode:
       type: string
-      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
+      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
     FieldErrorCode:
       type: string
       enum: [required, too_short, too_long, invalid_characters, invalid, same_address, too_early, too_late, too_many, duplicate, inactive, missing]
@@ -907,6 +907,7 @@ components:
           properties:
             email: { type: string }
             createdBy: { type: string, format: uuid }
+            misdirectedNoticeCount: { type: integer, description: "Live notice links at an earlier address. Only in the list." }
             updatedAt: { type: string, format: date-time }
     InstitutionPage:
       type: object
@@ -964,11 +965,25 @@ components:
       required: [noticeCount]
       properties:
         noticeCount: { type: integer }
+    MisdirectedRecipient:
+      type: object
+      required: [recipientEmail, noticeCount, responseCount]
+      properties:
+        recipientEmail: { type: string }
+        noticeCount: { type: integer }
+        responseCount: { type: integer }
+    MisdirectedNotices:
+      type: object
+      required: [noticeCount, recipients]
+      properties:
+        noticeCount: { type: integer }
+        recipients: { type: array, items: { $ref: '#/components/schemas/MisdirectedRecipient' }, description: "By address." }
     NoticeRevocation:
       type: object
       required: [resend]
       properties:
         resend: { type: boolean }
+        recipientEmail: { type: string, description: "The earlier address whose links to revoke. Required if there are several." }
     FileUpload:
       type: object
       required: [file]
@@ -1171,8 +1186,27 @@ components:
       enum: [updated, customer_not_found, contact_required]
     FailureCause:
       type: string
-      enum: [recipient_rejected, mailbox_full, message_too_large, message_rejected, sender_rejected, temporary_failure, relay_unreachable, relay_login_failed, interrupted, link_revoked, unknown]
+      enum: [recipient_rejected, mailbox_full, message_too_large, message_rejected, sender_rejected, temporary_failure, relay_unreachable, relay_login_failed, interrupted, bounced, link_revoked, superseded, unknown]
+    DeliveryKind:
+      type: string
+      enum: [initial, resend]
+    Delivery:
+      description: One email of a notice, with its attempts.
+      type: object
+      required: [id, kind, status, attempts, attachDocuments, recipientEmail, failureCause, lastError, createdAt, sentAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/DeliveryKind' }
+        status: { $ref: '#/components/schemas/NotificationStatus' }
+        attempts: { type: integer }
+        attachDocuments: { type: boolean }
+        recipientEmail: { type: string, nullable: true, description: "Null before the first attempt." }
+        failureCause: { allOf: [{ $ref: '#/components/schemas/FailureCause' }], nullable: true }
+        lastError: { type: string, nullable: true }
+        createdAt: { type: string, format: date-time }
+        sentAt: { type: string, format: date-time, nullable: true, description: "When the relay accepted it, even if it bounced or was revoked later." }
     Notification:
+      description: The current state of one institution's notice.
       type: object
       required: [id, requestId, institutionId, channel, status, attempts, attachDocuments, nextAttemptAt, sentAt, institutionResponse, institutionNote, respondedAt, updatedAt]
       properties:
@@ -1189,10 +1223,15 @@ components:
         institutionNote: { type: string, nullable: true }
         respondedAt: { type: string, format: date-time, nullable: true }
         updatedAt: { type: string, format: date-time }
+        isBounceTracked: { type: boolean, description: "Whether a bounce mailbox was polled when the email was sent. If not, sent means only that the relay accepted it." }
+        isSuperseded: { type: boolean, description: "Whether a later approved request of the requester names this institution. Such a notice is never sent again." }
+        needsAttention: { type: boolean, description: "Whether it is in the failed list. Only on the admin routes." }
+        deliveryId: { type: string, format: uuid, description: "The current delivery. Only on the admin routes." }
+        deliveries: { type: array, items: { $ref: '#/components/schemas/Delivery' }, description: "Oldest first. Only in a RequestDetail on the admin routes." }
         recipientEmail: { type: string, description: "Only on the admin routes." }
         providerMessageId: { type: string, description: "Only on the admin routes." }
         lastError: { type: string, description: "Only on the admin routes." }
-        failureCause: { allOf: [{ $ref: '#/components/schemas/FailureCause' }], description: "Only on the admin routes." }
+        failureCause: { allOf: [{ $ref: '#/components/schemas/FailureCause' }], description: "Also set while a retry is due. Outside the admin routes, only bounced and superseded." }
     FailedNotification:
       allOf:
         - { $ref: '#/components/schemas/Notification' }
@@ -1203,16 +1242,44 @@ components:
             requesterName: { type: string }
             institutionName: { type: string }
             institutionEmail: { type: string, description: "The current address, which Resend uses." }
+    InstitutionFailureCount:
+      type: object
+      required: [institutionId, institutionName, noticeCount]
+      properties:
+        institutionId: { type: string, format: uuid }
+        institutionName: { type: string }
+        noticeCount: { type: integer }
     FailedNotificationPage:
       type: object
       required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/FailedNotification' } }
+        institutions: { type: array, items: { $ref: '#/components/schemas/InstitutionFailureCount' }, description: "Totals of the whole list, by name." }
         nextCursor: { type: string, nullable: true }
     Resend:
       type: object
       properties:
         dropAttachments: { type: boolean }
+        expectedDeliveryId: { type: string, format: uuid, description: "The deliveryId that the caller saw. If it is no longer current, the call is refused with invalid_status." }
+    NotificationRevocation:
+      type: object
+      properties:
+        resend: { type: boolean }
+        expectedDeliveryId: { type: string, format: uuid, description: "The deliveryId that the caller saw. If it is no longer current, the call is refused with invalid_status." }
+    Dismissal:
+      type: object
+      properties:
+        expectedDeliveryId: { type: string, format: uuid, description: "The deliveryId that the caller saw. If it is no longer current, the call is refused with invalid_status." }
+    BulkResend:
+      type: object
+      properties:
+        institutionId: { type: string, format: uuid }
+    BulkResendResult:
+      type: object
+      required: [noticeCount, skippedCount]
+      properties:
+        noticeCount: { type: integer }
+        skippedCount: { type: integer, description: "Revoked notices whose institution still has the revoked address. They stay in the failed list." }
     AuditAction:
       type: string
       enum: [submitted, opened, approved, rejected, resubmitted, withdrawn, released, email_sent, email_failed, email_resent, institution_responded, notice_revoked]
@@ -1227,4 +1294,6 @@ components:
         version: { type: integer }
         institutionId: { type: string, format: uuid, nullable: true }
         note: { type: string, nullable: true, description: "The admin's note for rejected, and the InstitutionResponse for institution_responded." }
+        institutionResponse: { allOf: [{ $ref: '#/components/schemas/InstitutionResponse' }], description: "Only for institution_responded." }
+        isDiscarded: { type: boolean, description: "Marks a response whose link was closed as wrong. Only the admin routes return such an event." }
         at: { type: string, format: date-time }

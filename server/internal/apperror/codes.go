@@ -22,6 +22,7 @@ const (
 	VersionMismatch             Code = "version_mismatch"
 	NotAssignee                 Code = "not_assignee"
 	RequesterDeleted            Code = "requester_deleted"
+	NoticeSuperseded            Code = "notice_superseded"
 	DeletionBlockedPending      Code = "deletion_blocked_pending"
 	DeletionBlockedInReview     Code = "deletion_blocked_in_review"
 	DeletionBlockedEmailsQueued Code = "deletion_blocked_emails_queued"

@@ -24,6 +24,7 @@ var statusByCode = map[apperror.Code]int{
 	apperror.VersionMismatch:             http.StatusConflict,
 	apperror.NotAssignee:                 http.StatusConflict,
 	apperror.RequesterDeleted:            http.StatusConflict,
+	apperror.NoticeSuperseded:            http.StatusConflict,
 	apperror.DeletionBlockedPending:      http.StatusConflict,
 	apperror.DeletionBlockedInReview:     http.StatusConflict,
 	apperror.DeletionBlockedEmailsQueued: http.StatusConflict,

@@ -7,6 +7,7 @@ import (
 	"net/http"
 
 	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
 
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/addresschange"
@@ -59,6 +60,7 @@ func NewRouter(dependencies Dependencies) http.Handler {
 
 	router := chi.NewRouter()
 	router.Use(h.observeRequest, h.recoverPanic, h.setSecurityHeaders, h.resolveClientIP)
+	router.Use(middleware.Maybe(middleware.GetHead, isHealthCheck))
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		h.writeError(w, r, apperror.New(apperror.NotFound, "no route matches the path"))
 	})
@@ -85,6 +87,9 @@ func NewRouter(dependencies Dependencies) http.Handler {
 	})
 	return router
 }
+
+// isHealthCheck selects the routes that also answer HEAD, which load balancers and uptime monitors send.
+func isHealthCheck(r *http.Request) bool { return r.URL.Path == "/healthz" || r.URL.Path == "/readyz" }
 
 func getRoutePattern(r *http.Request) string {
 	return chi.RouteContext(r.Context()).RoutePattern()

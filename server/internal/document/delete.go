@@ -73,5 +73,5 @@ func queueFileRemoval(ctx context.Context, tx *postgres.Tx, storagePaths ...stri
 }
 
 func (s *Service) removeFiles(ctx context.Context, job *river.Job[removeFilesArgs]) error {
-	return s.deleteFiles(ctx, job.Args.StoragePaths...)
+	return s.snoozeOnStoreFailure(ctx, s.deleteFiles(ctx, job.Args.StoragePaths...))
 }

@@ -6,15 +6,23 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/blob"
 	"readdress.app/server/internal/postgres/db"
 )
 
-const previewSuffix = ".preview.jpg"
+const (
+	previewSuffix = ".preview.jpg"
+	// storageRetryDelay is how long a job waits for a store that is full, unmounted or unreachable.
+	storageRetryDelay = time.Minute
+)
+
+var errStoreFailed = errors.New("the blob store failed")
 
 func getStoragePath(documentID uuid.UUID) string {
 	name := documentID.String()
@@ -73,7 +81,7 @@ func (s *Service) deleteFiles(ctx context.Context, storagePaths ...string) error
 	for _, storagePath := range storagePaths {
 		for _, key := range []string{storagePath, storagePath + previewSuffix} {
 			if err := s.dependencies.Blobs.Delete(ctx, key); err != nil {
-				return fmt.Errorf("delete %s: %w", key, err)
+				return wrapStorageError(ctx, err)
 			}
 		}
 	}
@@ -85,5 +93,15 @@ func wrapStorageError(ctx context.Context, err error) error {
 	if _, isRefusal := errors.AsType[*apperror.Error](err); err == nil || isRefusal || ctx.Err() != nil {
 		return err
 	}
-	return apperror.Wrap(err, apperror.Unavailable, "the document storage is unavailable")
+	return apperror.Wrap(fmt.Errorf("%w: %w", errStoreFailed, err), apperror.Unavailable, "the document storage is unavailable")
+}
+
+// snoozeOnStoreFailure returns a job's err, or a snooze if the store caused it. A snooze uses no attempt, so the job
+// is not discarded however long the failure lasts.
+func (s *Service) snoozeOnStoreFailure(ctx context.Context, err error) error {
+	if !errors.Is(err, errStoreFailed) {
+		return err
+	}
+	s.dependencies.Logger.ErrorContext(ctx, "job waits for the document storage", "error", err)
+	return river.JobSnooze(storageRetryDelay)
 }

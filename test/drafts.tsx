@@ -8,6 +8,7 @@ import {
   blankDraft,
   DRAFT_STEPS,
   toAddressValues,
+  toRequestContent,
   type Draft,
   type DraftDocument,
 } from '../src/redux/draft/draft';
@@ -15,7 +16,12 @@ import { draftReplaced } from '../src/redux/draft/draft-slice';
 import { addDocument } from '../src/redux/draft/upload-thunks';
 import type { AppStore } from '../src/redux/store';
 import { NewRequestNavigator } from '../src/screens/new-request/NewRequestNavigator';
-import type { Institution, Request } from '../src/types/api';
+import type {
+  Document,
+  Institution,
+  Request,
+  RequestDetail,
+} from '../src/types/api';
 import { toCalendarDate } from '../src/utils/calendar-date';
 import { getAddressFormat } from './address-formats';
 import type { ApiStub } from './api-stub';
@@ -23,6 +29,7 @@ import {
   buildDocument,
   buildInstitution,
   buildPage,
+  buildRequest,
   buildUser,
   currentAddress,
   newAddress,
@@ -37,8 +44,14 @@ export const harbourBank = buildInstitution({
 });
 
 /** Returns a document that the server has, without a local file. */
-export function buildDraftDocument(): DraftDocument {
-  const uploaded = buildDocument({ requestId: draftId });
+export function buildDraftDocument(
+  overrides: Partial<Document> = {},
+): DraftDocument {
+  const uploaded = buildDocument({
+    requestId: draftId,
+    uploadedAt: new Date().toISOString(),
+    ...overrides,
+  });
   const { id: key, fileName, mimeType, sizeBytes } = uploaded;
   return { key, fileName, mimeType, sizeBytes, relativePath: null, uploaded };
 }
@@ -58,6 +71,15 @@ export function buildDraft(overrides: Partial<Draft> = {}): Draft {
   };
 }
 
+/** Returns the request that the server makes of `draft`. */
+export function buildSubmittedRequest(draft: Draft): RequestDetail {
+  return buildRequest({
+    id: draft.id,
+    ...toRequestContent(draft),
+    userMessage: draft.userMessage || null,
+  });
+}
+
 /** Opens a session whose store holds `draft`. */
 export async function createDraftStore(
   api: ApiStub,
@@ -70,11 +92,14 @@ export async function createDraftStore(
 
   async function addFile(
     file?: Parameters<typeof services.queuePickedFile>[0],
+    replacedKey?: string,
   ) {
     services.queuePickedFile(file);
     const result = await services.pickers.pickDocument();
     if (result.status === 'picked') {
-      await providers.store.dispatch(addDocument(buildUser().id, result.file));
+      await providers.store.dispatch(
+        addDocument(buildUser().id, result.file, replacedKey),
+      );
     }
   }
 
@@ -117,7 +142,7 @@ export async function renderForm(
     ...options
   }: FormOptions = {},
 ) {
-  const formats = ['DE', 'GB', 'JP', 'QA', 'US'].map(getAddressFormat);
+  const formats = ['DE', 'GB', 'IE', 'JP', 'QA', 'US'].map(getAddressFormat);
   api.setResponse('GET /address-formats', { body: buildPage(formats) });
   api.setResponse('GET /institutions', { body: buildPage(institutions) });
   api.setResponse('GET /requests', { body: buildPage(requests) });

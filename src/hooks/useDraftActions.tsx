@@ -2,7 +2,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, useToast } from '../components';
+import { ConfirmDialog, useToast } from '../components';
 import { replaceDraft } from '../redux/draft/cleanup-thunks';
 import { blankDraft, createResubmissionDraft } from '../redux/draft/draft';
 import { selectDraft } from '../redux/draft/draft-slice';
@@ -68,30 +68,19 @@ export function useDraftActions() {
     });
   }
 
-  const closeDialog = () => setConfirmation(undefined);
   const dialog = confirmation && (
-    <Dialog
+    <ConfirmDialog
       visible
-      onClose={closeDialog}
+      isDestructive
       icon={confirmation.kind === 'discard' ? Trash : FilePen}
       tone={confirmation.kind === 'discard' ? 'danger' : 'warning'}
       title={t(`draft.${confirmation.kind}.title`)}
       message={t(`draft.${confirmation.kind}.message`)}
-    >
-      <Button
-        variant="danger"
-        label={t(`draft.${confirmation.kind}.confirm`)}
-        onPress={() => {
-          closeDialog();
-          confirmation.onConfirm();
-        }}
-      />
-      <Button
-        variant="secondary"
-        label={t('draft.keep')}
-        onPress={closeDialog}
-      />
-    </Dialog>
+      confirmLabel={t(`draft.${confirmation.kind}.confirm`)}
+      cancelLabel={t('draft.keep')}
+      onSuccess={confirmation.onConfirm}
+      onClose={() => setConfirmation(undefined)}
+    />
   );
 
   return {

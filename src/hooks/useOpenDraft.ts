@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { DRAFT_STEPS } from '../redux/draft/draft';
 import { selectDraft } from '../redux/draft/draft-slice';
-import {
-  finishSupersededDraft,
-  startBlankDraft,
-} from '../redux/draft/start-thunks';
+import { startBlankDraft } from '../redux/draft/start-thunks';
 import { useAppStore } from '../redux/hooks';
 
 export function useOpenDraft() {
@@ -22,8 +19,6 @@ export function useOpenDraft() {
   function openDraft() {
     if (selectDraft(store.getState()) === null) {
       store.dispatch(startBlankDraft());
-    } else {
-      store.dispatch(finishSupersededDraft());
     }
     showForm();
   }

@@ -56,6 +56,8 @@ describe('isUnusualPostalCode', () => {
     ['US', '22162\u20131010'],
     ['US', ''],
     ['QA', 'N/A'],
+    ['IE', 'N/A'],
+    ['NG', 'n/a'],
   ])('gives no hint in %s for "%s"', (country, postalCode) => {
     expect(isUnusualPostalCode(postalCode, getAddressFormat(country))).toBe(
       false,
@@ -64,6 +66,15 @@ describe('isUnusualPostalCode', () => {
 
   it('gives a hint for a code that does not fit the country', () => {
     expect(isUnusualPostalCode('9501', getAddressFormat('US'))).toBe(true);
+  });
+
+  test.each([
+    ['US', 'N/A'],
+    ['QA', 'BS6 5QT'],
+  ])('gives a hint in %s for "%s"', (country, postalCode) => {
+    expect(isUnusualPostalCode(postalCode, getAddressFormat(country))).toBe(
+      true,
+    );
   });
 
   it('gives no hint for the example that the hint shows', () => {

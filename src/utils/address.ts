@@ -1,7 +1,7 @@
 import type { Address, AddressFormat } from '../types/api';
 import { foldCase, normalizeLine, normalizeNumericText } from './text';
 
-/** The postal code of an address in a country that has none. */
+/** The postal code of an address that has none. */
 export const NO_POSTAL_CODE = 'N/A';
 
 export const ADDRESS_FIELDS = [
@@ -32,6 +32,13 @@ export function isSameAddress(first: Address, second: Address): boolean {
   );
 }
 
+export function isRegionMissing(
+  { region }: Address,
+  format: AddressFormat,
+): boolean {
+  return format.isRegionExpected === true && normalizeLine(region) === '';
+}
+
 /**
  * Reports whether `postalCode` deserves a hint. Case, width, spacing, the kind of hyphen, the
  * script of the digits and Japan's postal mark never cause one.
@@ -43,8 +50,14 @@ export function isUnusualPostalCode(
   const code = normalizeNumericText(normalizeLine(postalCode))
     .replace(/^〒/, '')
     .toUpperCase();
-  if (code === '' || format.postalCodePattern === undefined) {
+  if (code === '') {
     return false;
+  }
+  if (code === NO_POSTAL_CODE) {
+    return format.hasPostalCode && !format.isPostalCodeOptional;
+  }
+  if (format.postalCodePattern === undefined) {
+    return !format.hasPostalCode;
   }
   const pattern = new RegExp(format.postalCodePattern);
   return !pattern.test(code) && !pattern.test(code.replace(/\s/g, ''));

@@ -2,12 +2,7 @@ import { requestApi } from '../api';
 import type { AppThunk } from '../store';
 import { blankDraft, type Draft, type DraftDocument } from './draft';
 import { documentRemoved, draftReplaced } from './draft-slice';
-import {
-  outcomeReached,
-  refusalChanged,
-  type DraftOutcome,
-  type FileRefusal,
-} from './transfer-slice';
+import { outcomeReached, type DraftOutcome } from './transfer-slice';
 
 /** By document key, which is unique across drafts and users. */
 export const runningUploads = new Map<
@@ -15,20 +10,23 @@ export const runningUploads = new Map<
   { controller: AbortController; completion: Promise<void> }
 >();
 
-/** Cancels the upload of `document` and removes the draft's copy of its file. */
+/** Cancels the upload of `document` and removes the draft's copy of its file, and of the photos that it replaces. */
 const releaseLocalFile =
   (document: DraftDocument): AppThunk =>
-  (_dispatch, _getState, { services }) => {
+  (dispatch, _getState, { services }) => {
     runningUploads.get(document.key)?.controller.abort();
     if (document.relativePath !== null) {
       // A file that cannot be removed now is removed with the user's other files at sign-out.
       services.files.removeFile(document.relativePath).catch(() => {});
     }
+    if (document.replaced) {
+      dispatch(releaseLocalFile(document.replaced));
+    }
   };
 
 /** Not awaited: whatever this call misses, the server's orphan cleanup removes. */
 const deleteServerDocument =
-  ({ uploaded, relativePath }: DraftDocument): AppThunk =>
+  ({ uploaded, relativePath, replaced }: DraftDocument): AppThunk =>
   (dispatch, getState) => {
     const isSubmitted =
       relativePath === null && getState().draft.origin.kind === 'resubmission';
@@ -40,32 +38,33 @@ const deleteServerDocument =
         ),
       );
     }
+    if (replaced) {
+      dispatch(deleteServerDocument(replaced));
+    }
+  };
+
+/** Removes the files of `document`, on the device and on the server. */
+export const releaseDocument =
+  (document: DraftDocument): AppThunk =>
+  dispatch => {
+    dispatch(releaseLocalFile(document));
+    dispatch(deleteServerDocument(document));
   };
 
 export const removeDocument =
   (document: DraftDocument): AppThunk =>
   dispatch => {
-    dispatch(releaseLocalFile(document));
-    dispatch(deleteServerDocument(document));
+    dispatch(releaseDocument(document));
     dispatch(documentRemoved(document.key));
-  };
-
-export const refuseDocument =
-  (document: DraftDocument, code: FileRefusal['code']): AppThunk =>
-  dispatch => {
-    const { fileName, sizeBytes } = document;
-    dispatch(removeDocument(document));
-    dispatch(refusalChanged({ code, fileName, sizeBytes }));
   };
 
 /** Removes the current draft with its files, on the device and on the server. */
 export const replaceDraft =
   (replacement: Draft): AppThunk =>
   (dispatch, getState) => {
-    for (const document of getState().draft.documents) {
-      dispatch(releaseLocalFile(document));
-      dispatch(deleteServerDocument(document));
-    }
+    getState().draft.documents.forEach(document =>
+      dispatch(releaseDocument(document)),
+    );
     dispatch(draftReplaced(replacement));
   };
 

@@ -8,6 +8,7 @@ import {
   type Draft,
   type DraftDocument,
   type DraftStep,
+  type FileRefusal,
 } from './draft';
 
 export const draftSlice = createSlice({
@@ -71,6 +72,27 @@ export const draftSlice = createSlice({
         ({ key }) => key !== action.payload,
       );
     },
+    documentReplaced(
+      draft,
+      { payload }: PayloadAction<{ key: string; document: DraftDocument }>,
+    ) {
+      draft.documents = draft.documents.map(document =>
+        document.key === payload.key ? payload.document : document,
+      );
+    },
+    fileRefused(draft, action: PayloadAction<FileRefusal>) {
+      draft.refusals.push(action.payload);
+    },
+    refusalDismissed(draft, action: PayloadAction<string>) {
+      draft.refusals = draft.refusals.filter(
+        ({ key }) => key !== action.payload,
+      );
+    },
+    refusalsCleared(draft) {
+      if (draft.refusals.length > 0) {
+        draft.refusals = [];
+      }
+    },
     /** `uploaded` is null when the server has cleaned the document up. */
     serverDocumentChanged(
       draft,
@@ -79,6 +101,7 @@ export const draftSlice = createSlice({
       const document = draft.documents.find(({ key }) => key === payload.key);
       if (document) {
         document.uploaded = payload.uploaded;
+        delete document.replaced;
       }
     },
     previewDetected(draft, action: PayloadAction<string>) {
@@ -114,6 +137,10 @@ export const {
   customerReferenceChanged,
   documentAdded,
   documentRemoved,
+  documentReplaced,
+  fileRefused,
+  refusalDismissed,
+  refusalsCleared,
   serverDocumentChanged,
   previewDetected,
   userMessageChanged,

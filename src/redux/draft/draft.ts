@@ -4,11 +4,13 @@ import type {
   Document,
   Institution,
   RejectReason,
+  Request,
   RequestContent,
   RequestDetail,
 } from '../../types/api';
-import type { AddressField } from '../../utils/address';
+import { isSameAddress, type AddressField } from '../../utils/address';
 import { listCurrentInstitutions } from '../../utils/request';
+import { normalizeLine, normalizeParagraphs } from '../../utils/text';
 
 export const MAX_INSTITUTION_COUNT = 20;
 export const MAX_DOCUMENT_COUNT = 3;
@@ -36,14 +38,34 @@ export interface DraftDocument {
   relativePath: string | null;
   /** Null until the server has the file. */
   uploaded: Document | null;
+  /** The photo that this one is a retake of, kept until the server has accepted the retake. */
+  replaced?: DraftDocument;
+}
+
+export const SERVER_REFUSAL_CODES = [
+  'file_empty',
+  'file_too_large',
+  'file_type_unsupported',
+  'file_damaged',
+  'file_password_protected',
+  'image_too_large',
+] as const;
+
+/** Why a file is not in the draft. Sending it again would not help. */
+export interface FileRefusal extends Pick<
+  DraftDocument,
+  'key' | 'fileName' | 'sizeBytes'
+> {
+  code: (typeof SERVER_REFUSAL_CODES)[number] | 'duplicate' | 'unreadable';
+  isRetake: boolean;
 }
 
 export type DraftOrigin =
   | { kind: 'new' }
   | { kind: 'resubmission'; expectedVersion: number; adminNote: string | null }
-  | { kind: 'copy'; sourceRequestId: string; notifiedInstitutionIds: string[] };
+  | { kind: 'copy'; sourceRequestId: string };
 
-/** Persisted: a change to this shape needs a migration in persistence.ts. */
+/** Persisted: a stored draft takes a new top-level field from `blankDraft`, and any other change needs a migration. */
 export interface Draft {
   /** The id of the request that the draft becomes. */
   id: string;
@@ -59,6 +81,8 @@ export interface Draft {
   institutions: Institution[];
   customerReferences: Record<string, string>;
   documents: DraftDocument[];
+  /** Kept until the user dismisses them, picks another file or continues past them. */
+  refusals: FileRefusal[];
   userMessage: string;
 }
 
@@ -82,6 +106,7 @@ export const blankDraft: Draft = {
   institutions: [],
   customerReferences: {},
   documents: [],
+  refusals: [],
   userMessage: '',
 };
 
@@ -157,11 +182,7 @@ export function createCopyDraft(
   return {
     ...createDraftOfSameMove(source),
     id,
-    origin: {
-      kind: 'copy',
-      sourceRequestId: source.id,
-      notifiedInstitutionIds: source.institutionIds,
-    },
+    origin: { kind: 'copy', sourceRequestId: source.id },
     step: 'NewAddress',
     documents: copiedDocuments.map(toDraftDocument),
   };
@@ -183,4 +204,23 @@ export function toRequestContent(draft: Draft): RequestContent {
     documentIds: draft.documents.flatMap(({ uploaded }) => uploaded?.id ?? []),
     userMessage: draft.userMessage,
   };
+}
+
+/** Reports whether `request` holds what `draft` would submit, as the server normalizes it. */
+export function hasSameContent(draft: Draft, request: Request): boolean {
+  const documentIds = draft.documents.map(({ uploaded }) => uploaded?.id);
+  return (
+    isSameAddress(draft.currentAddress, request.currentAddress) &&
+    isSameAddress(draft.newAddress, request.newAddress) &&
+    draft.effectiveDate === request.effectiveDate &&
+    documentIds.join() === request.documentIds.join() &&
+    normalizeParagraphs(draft.userMessage) === (request.userMessage ?? '') &&
+    draft.institutions.length === request.institutionIds.length &&
+    draft.institutions.every(
+      ({ id }) =>
+        request.institutionIds.includes(id) &&
+        normalizeLine(draft.customerReferences[id] ?? '') ===
+          (request.customerReferences?.[id] ?? ''),
+    )
+  );
 }

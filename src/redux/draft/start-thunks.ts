@@ -2,29 +2,13 @@ import type { RequestDetail } from '../../types/api';
 import { createUuid } from '../../utils/uuid';
 import { requestApi } from '../api';
 import type { AppThunk } from '../store';
-import { finishDraft, replaceDraft } from './cleanup-thunks';
+import { replaceDraft } from './cleanup-thunks';
 import { blankDraft, createCopyDraft } from './draft';
 
 export const startBlankDraft =
   (): AppThunk =>
   (dispatch, _getState, { services }) =>
     dispatch(replaceDraft({ ...blankDraft, id: createUuid(services.random) }));
-
-/**
- * Ends a draft whose submission reached the server although its response was lost. Otherwise the
- * user could rewrite the draft for another move, and lose that work when the server refuses its id.
- */
-export const finishSupersededDraft = (): AppThunk => (dispatch, getState) => {
-  const { draft, requestCache } = getState();
-  const baseVersion =
-    draft.origin.kind === 'resubmission' ? draft.origin.expectedVersion : 0;
-  const isSubmitted = requestCache.list?.some(
-    ({ id, version }) => id === draft.id && version > baseVersion,
-  );
-  if (isSubmitted) {
-    dispatch(finishDraft('superseded'));
-  }
-};
 
 /** A replay returns the same copies, and restores those that were cleaned up. */
 export const copyDocuments = (requestId: string, draftId: string) =>

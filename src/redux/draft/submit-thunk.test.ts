@@ -10,7 +10,9 @@ import {
   buildPage,
   buildRequest,
 } from '../../../test/factories';
-import { selectDraft } from './draft-slice';
+import { replaceDraft } from './cleanup-thunks';
+import { blankDraft } from './draft';
+import { addressChanged, selectDraft } from './draft-slice';
 import { submitDraft } from './submit-thunk';
 import { uploadDraftDocuments } from './upload-thunks';
 
@@ -93,11 +95,7 @@ it('uploads a cleaned-up document again, and submits its new id', async () => {
 
 it('copies a cleaned-up copy again, and submits its new id', async () => {
   const draft = buildDraft({
-    origin: {
-      kind: 'copy',
-      sourceRequestId: 'old',
-      notifiedInstitutionIds: [],
-    },
+    origin: { kind: 'copy', sourceRequestId: 'old' },
   });
   const copy = buildDocument({ requestId: draftId });
   api.setResponse('POST /requests/old/copy', { body: buildPage([copy]) });
@@ -130,4 +128,32 @@ it('reports the earlier submission that an upload discovers', async () => {
     kind: 'superseded',
     requestId: draftId,
   });
+});
+
+async function startSubmissionDuringUpload() {
+  api.setResponse(uploadRoute, { status: 201, body: buildDocument() });
+  answerSubmissions(success);
+  const context = await createDraftStore(api, buildDraft({ documents: [] }));
+  await context.addFile();
+  return { ...context, submission: context.store.dispatch(submitDraft()) };
+}
+
+test('sends the address as it was confirmed, not as it is after the upload', async () => {
+  const { store, getDraft, submission } = await startSubmissionDuringUpload();
+  const { newAddress } = getDraft();
+  const values = { ...newAddress, line1: '84 Al' };
+
+  store.dispatch(addressChanged({ name: 'newAddress', values }));
+  await submission;
+
+  expect(api.listCalls('POST /requests')).toMatchObject([
+    { body: { newAddress } },
+  ]);
+});
+
+test('does not submit a draft that is discarded during its upload', async () => {
+  const { store, submission } = await startSubmissionDuringUpload();
+  store.dispatch(replaceDraft(blankDraft));
+  await submission;
+  expect(api.listCalls('POST /requests')).toEqual([]);
 });

@@ -3,12 +3,18 @@ import {
   type ApiError,
   type ApiErrorCode,
 } from '../../services/api/api-error';
+import type { Request } from '../../types/api';
 import { baseApi, requestApi } from '../api';
 import type { AppThunk } from '../store';
 import { finishDraft } from './cleanup-thunks';
-import { toRequestContent, type DraftDocument } from './draft';
+import {
+  hasSameContent,
+  toRequestContent,
+  type Draft,
+  type DraftDocument,
+} from './draft';
 import { serverDocumentChanged } from './draft-slice';
-import { copyDocuments } from './start-thunks';
+import type { DraftOutcome } from './transfer-slice';
 import { uploadDraftDocuments } from './upload-thunks';
 
 /** `upload_incomplete`: the state of each upload and the file refusal give the cause. */
@@ -20,13 +26,20 @@ const SUPERSEDED_CODES: string[] = [
   'version_mismatch',
 ] satisfies ApiErrorCode[];
 
+function joinKeys(documents: DraftDocument[]): string {
+  return documents.map(({ key }) => key).join();
+}
+
+/** Sends `confirmed`, the draft as the user confirmed it, with the ids that its documents then have. */
 const sendDraft =
-  (): AppThunk<Promise<SubmitFailure | undefined>> =>
+  (confirmed: Draft): AppThunk<Promise<SubmitFailure | undefined>> =>
   async (dispatch, getState) => {
-    if (!(await dispatch(uploadDraftDocuments()))) {
+    const isUploaded = await dispatch(uploadDraftDocuments());
+    const { documents } = getState().draft;
+    if (!isUploaded || joinKeys(documents) !== joinKeys(confirmed.documents)) {
       return { code: 'upload_incomplete' };
     }
-    const { draft } = getState();
+    const draft = { ...confirmed, documents };
     const { submitRequest, resubmitRequest } = requestApi.endpoints;
     const body = { id: draft.id, ...toRequestContent(draft) };
     const { error } = await (draft.origin.kind === 'resubmission'
@@ -44,36 +57,11 @@ function getFieldErrors(failure: SubmitFailure | undefined) {
   return (failure?.code === 'validation_failed' && failure.fieldErrors) || {};
 }
 
-/**
- * Prepares documents that the server cleaned up for another attempt. One with a local file is
- * uploaded again; a copied one is copied again. Resolves to the error of a copy that fails.
- */
-const restoreDocuments =
-  (documents: DraftDocument[]): AppThunk<Promise<ApiError | undefined>> =>
-  async (dispatch, getState) => {
-    const { id, origin } = getState().draft;
-    const needsCopy =
-      origin.kind === 'copy' &&
-      documents.some(({ relativePath }) => relativePath === null);
-    const copies = needsCopy
-      ? await dispatch(copyDocuments(origin.sourceRequestId, id))
-      : undefined;
-    if (copies?.error) {
-      return toApiError(copies.error);
-    }
-    for (const { key, fileName, sizeBytes } of documents) {
-      const copy = copies?.data.items.find(
-        item => item.fileName === fileName && item.sizeBytes === sizeBytes,
-      );
-      dispatch(serverDocumentChanged({ key, uploaded: copy ?? null }));
-    }
-  };
-
 /** Sends the draft, and once more if the server had cleaned up some of its documents. */
 const sendDraftWithRecovery =
-  (): AppThunk<Promise<SubmitFailure | undefined>> =>
+  (confirmed: Draft): AppThunk<Promise<SubmitFailure | undefined>> =>
   async (dispatch, getState) => {
-    const failure = await dispatch(sendDraft());
+    const failure = await dispatch(sendDraft(confirmed));
     const fieldErrors = getFieldErrors(failure);
     const missingDocuments = getState().draft.documents.filter(
       ({ uploaded }) =>
@@ -82,8 +70,10 @@ const sendDraftWithRecovery =
     if (missingDocuments.length === 0) {
       return failure;
     }
-    const copyError = await dispatch(restoreDocuments(missingDocuments));
-    return copyError ?? dispatch(sendDraft());
+    for (const { key } of missingDocuments) {
+      dispatch(serverDocumentChanged({ key, uploaded: null }));
+    }
+    return dispatch(sendDraft(confirmed));
   };
 
 /**
@@ -93,9 +83,9 @@ const sendDraftWithRecovery =
 export const submitDraft =
   (): AppThunk<Promise<SubmitFailure | undefined>> =>
   async (dispatch, getState) => {
-    const requestId = getState().draft.id;
-    const failure = await dispatch(sendDraftWithRecovery());
-    if (getState().draft.id !== requestId) {
+    const confirmed = getState().draft;
+    const failure = await dispatch(sendDraftWithRecovery(confirmed));
+    if (getState().draft.id !== confirmed.id) {
       // The draft was finished or replaced during the call.
       return undefined;
     }
@@ -108,4 +98,17 @@ export const submitDraft =
       dispatch(baseApi.util.invalidateTags(['Institutions']));
     }
     return failure;
+  };
+
+/** Ends the draft that became `request`. Returns the outcome, or null if that draft has already ended. */
+export const finishSubmittedDraft =
+  (request: Request): AppThunk<DraftOutcome['kind'] | null> =>
+  (dispatch, getState) => {
+    const { draft } = getState();
+    if (draft.id !== request.id) {
+      return null;
+    }
+    const kind = hasSameContent(draft, request) ? 'submitted' : 'superseded';
+    dispatch(finishDraft(kind));
+    return kind;
   };

@@ -6,22 +6,6 @@ export type UploadState =
   | { status: 'uploading'; progress: number }
   | { status: 'failed'; error: ApiError };
 
-export const SERVER_REFUSAL_CODES = [
-  'file_empty',
-  'file_too_large',
-  'file_type_unsupported',
-  'file_damaged',
-  'file_password_protected',
-  'image_too_large',
-] as const;
-
-/** Why a file is not in the draft. Sending it again would not help. */
-export interface FileRefusal {
-  code: (typeof SERVER_REFUSAL_CODES)[number] | 'duplicate' | 'unreadable';
-  fileName: string;
-  sizeBytes: number;
-}
-
 export interface DraftOutcome {
   /** `superseded`: the server already has a submission in the draft's place. */
   kind: 'submitted' | 'superseded';
@@ -31,15 +15,10 @@ export interface DraftOutcome {
 interface TransferState {
   /** By document key. A document that is uploaded, or waits for a connection, has no entry. */
   uploads: Partial<Record<string, UploadState>>;
-  refusal: FileRefusal | null;
   outcome: DraftOutcome | null;
 }
 
-const initialState: TransferState = {
-  uploads: {},
-  refusal: null,
-  outcome: null,
-};
+const initialState: TransferState = { uploads: {}, outcome: null };
 
 /** The draft's exchanges with the server. Not persisted, since none continues after a restart. */
 export const transferSlice = createSlice({
@@ -52,9 +31,6 @@ export const transferSlice = createSlice({
     ) {
       state.uploads[payload.key] = payload.upload;
     },
-    refusalChanged(state, action: PayloadAction<FileRefusal | null>) {
-      state.refusal = action.payload;
-    },
     outcomeReached(state, action: PayloadAction<DraftOutcome>) {
       state.outcome = action.payload;
     },
@@ -62,5 +38,4 @@ export const transferSlice = createSlice({
   extraReducers: builder => builder.addCase(draftReplaced, () => initialState),
 });
 
-export const { uploadChanged, refusalChanged, outcomeReached } =
-  transferSlice.actions;
+export const { uploadChanged, outcomeReached } = transferSlice.actions;

@@ -1,38 +1,78 @@
-import type { ApiError } from '../../services/api/api-error';
+import {
+  toApiError,
+  type ApiError,
+  type ApiResult,
+} from '../../services/api/api-error';
 import { describeDownload } from '../../services/api/document-download';
 import type { PickedFile } from '../../services/pickers/types';
 import type { Document } from '../../types/api';
 import { createUuid } from '../../utils/uuid';
 import type { AppThunk } from '../store';
+import { finishDraft, releaseDocument, runningUploads } from './cleanup-thunks';
 import {
-  finishDraft,
-  refuseDocument,
-  removeDocument,
-  runningUploads,
-} from './cleanup-thunks';
-import { getLocalFile, MAX_DOCUMENT_BYTES, type DraftDocument } from './draft';
+  getLocalFile,
+  MAX_DOCUMENT_BYTES,
+  SERVER_REFUSAL_CODES,
+  type DraftDocument,
+  type FileRefusal,
+} from './draft';
 import {
   documentAdded,
+  documentRemoved,
+  documentReplaced,
+  fileRefused,
   previewDetected,
   serverDocumentChanged,
 } from './draft-slice';
-import {
-  refusalChanged,
-  SERVER_REFUSAL_CODES,
-  uploadChanged,
-} from './transfer-slice';
+import { copyDocuments } from './start-thunks';
+import { uploadChanged } from './transfer-slice';
+
+/** The server deletes a document that is unsubmitted for longer. */
+const SERVER_RETENTION_MS = 24 * 60 * 60 * 1000;
+
+/** Removes `document` from the draft and records why. A retake gives way to the photo that it replaced. */
+const refuseDocument =
+  (
+    { replaced, ...document }: DraftDocument,
+    code: FileRefusal['code'],
+  ): AppThunk =>
+  dispatch => {
+    const { key, fileName, sizeBytes } = document;
+    dispatch(releaseDocument(document));
+    dispatch(
+      fileRefused({
+        key,
+        code,
+        fileName,
+        sizeBytes,
+        isRetake: Boolean(replaced),
+      }),
+    );
+    if (!replaced) {
+      dispatch(documentRemoved(key));
+      return;
+    }
+    dispatch(documentReplaced({ key, document: replaced }));
+    if (replaced.uploaded === null) {
+      dispatch(uploadDocument(replaced));
+    }
+  };
 
 const recordUploadSuccess =
   (document: DraftDocument, uploaded: Document): AppThunk =>
   (dispatch, getState) => {
+    const { key, replaced } = document;
     // The server answers the same bytes with the same document.
-    const isDuplicate = getState().draft.documents.some(
-      other => other.uploaded?.id === uploaded.id,
+    const isDuplicate = [...getState().draft.documents, replaced].some(
+      other => other?.uploaded?.id === uploaded.id,
     );
     if (isDuplicate) {
       dispatch(refuseDocument(document, 'duplicate'));
-    } else {
-      dispatch(serverDocumentChanged({ key: document.key, uploaded }));
+      return;
+    }
+    dispatch(serverDocumentChanged({ key, uploaded }));
+    if (replaced) {
+      dispatch(releaseDocument(replaced));
     }
   };
 
@@ -50,37 +90,63 @@ const recordUploadFailure =
     }
   };
 
-const sendDocument =
-  (document: DraftDocument, signal: AbortSignal): AppThunk<Promise<void>> =>
+/**
+ * Uploads the local file of `document`, or else copies it again from the request that it came from.
+ * Resolves to null if neither has it.
+ */
+const transferFile =
+  (
+    document: DraftDocument,
+    signal: AbortSignal,
+  ): AppThunk<Promise<ApiResult<Document> | null>> =>
   async (dispatch, getState, { client, services: { files } }) => {
-    const { key, relativePath } = document;
+    const { key, relativePath, fileName, sizeBytes } = document;
+    const { id, origin } = getState().draft;
     const file = getLocalFile(document, files);
-    const url = `/requests/${getState().draft.id}/documents`;
     const reportProgress = (progress: number) =>
       dispatch(
         uploadChanged({ key, upload: { status: 'uploading', progress } }),
       );
 
     reportProgress(0);
-    if (!file || !relativePath || !(await files.hasFile(relativePath))) {
-      if (!signal.aborted) {
-        dispatch(refuseDocument(document, 'unreadable'));
-      }
+    if (file && relativePath && (await files.hasFile(relativePath))) {
+      const url = `/requests/${id}/documents`;
+      return client.uploadFile<Document>({
+        url,
+        file,
+        signal,
+        onProgress: reportProgress,
+      });
+    }
+    if (file || origin.kind !== 'copy') {
+      return null;
+    }
+    const { data, error } = await dispatch(
+      copyDocuments(origin.sourceRequestId, id),
+    );
+    if (error) {
+      return { error: toApiError(error) };
+    }
+    const copy = data.items.find(
+      item => item.fileName === fileName && item.sizeBytes === sizeBytes,
+    );
+    return copy ? { data: copy } : null;
+  };
+
+const sendDocument =
+  (document: DraftDocument, signal: AbortSignal): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const result = await dispatch(transferFile(document, signal));
+    dispatch(uploadChanged({ key: document.key }));
+    if (signal.aborted) {
       return;
     }
-    const { data, error } = await client.uploadFile<Document>({
-      url,
-      file,
-      signal,
-      onProgress: reportProgress,
-    });
-    dispatch(uploadChanged({ key }));
-    if (!signal.aborted) {
-      dispatch(
-        error
-          ? recordUploadFailure(document, error)
-          : recordUploadSuccess(document, data),
-      );
+    if (result === null) {
+      dispatch(refuseDocument(document, 'unreadable'));
+    } else if (result.error) {
+      dispatch(recordUploadFailure(document, result.error));
+    } else {
+      dispatch(recordUploadSuccess(document, result.data));
     }
   };
 
@@ -98,7 +164,7 @@ export const uploadDocument =
     await runningUploads.get(document.key)?.completion;
   };
 
-/** Uploads what the server lacks. Resolves to true if every one of those documents then is uploaded. */
+/** Uploads what the server lacks. Resolves to true if it then has every document, and none was removed. */
 export const uploadDraftDocuments =
   (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
     const pending = getState().draft.documents.filter(
@@ -108,9 +174,31 @@ export const uploadDraftDocuments =
       pending.map(document => dispatch(uploadDocument(document))),
     );
     const { documents } = getState().draft;
-    return pending.every(({ key }) =>
-      documents.some(document => document.key === key && document.uploaded),
+    return (
+      documents.every(({ uploaded }) => uploaded !== null) &&
+      pending.every(({ key }) =>
+        documents.some(document => document.key === key),
+      )
     );
+  };
+
+/** Sends again what failed, what waited for a connection, and what the server no longer keeps. */
+export const resumeUploads =
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+    const { documents, origin } = getState().draft;
+    for (const { key, relativePath, uploaded } of documents) {
+      // Any other document belongs to a submitted version, which the server keeps.
+      const isTemporary = relativePath !== null || origin.kind === 'copy';
+      const age = uploaded ? Date.now() - Date.parse(uploaded.uploadedAt) : 0;
+      if (isTemporary && age > SERVER_RETENTION_MS) {
+        dispatch(serverDocumentChanged({ key, uploaded: null }));
+      }
+    }
+    // An upload that the system interrupted in the background may report its failure only now.
+    const wasUploading = documents.some(({ key }) => runningUploads.has(key));
+    if (!(await dispatch(uploadDraftDocuments())) && wasUploading) {
+      await dispatch(uploadDraftDocuments());
+    }
   };
 
 /** Marks the preview of `uploaded` as ready if the server can send it. */
@@ -126,35 +214,44 @@ export const detectPreview =
   };
 
 /**
- * Moves `file` into the draft, in place of `replaced` if given, and starts its upload. Resolves to
+ * Moves `file` into the draft, in place of the document `replacedKey` if given, and starts its upload. Resolves to
  * the document's key, or to null if its size is refused. The server checks the type, by the bytes.
  */
 export const addDocument =
   (
     userId: string,
     file: PickedFile,
-    replaced?: DraftDocument,
+    replacedKey?: string,
   ): AppThunk<Promise<string | null>> =>
-  async (dispatch, _getState, { services: { files, random } }) => {
+  async (dispatch, getState, { services: { files, random } }) => {
     const { name: fileName, mimeType, sizeBytes } = file;
+    const key = createUuid(random);
     if (sizeBytes === 0 || sizeBytes > MAX_DOCUMENT_BYTES) {
       const code = sizeBytes === 0 ? 'file_empty' : 'file_too_large';
-      dispatch(refusalChanged({ code, fileName, sizeBytes }));
+      const isRetake = replacedKey !== undefined;
+      dispatch(fileRefused({ key, code, fileName, sizeBytes, isRetake }));
       await files.discardPickedFile(file);
       return null;
     }
+    const relativePath = await files.moveToDraft(userId, file);
+    const replaced = getState().draft.documents.find(
+      other => other.key === replacedKey,
+    );
     const document = {
-      key: createUuid(random),
+      key,
       fileName,
       mimeType,
       sizeBytes,
-      relativePath: await files.moveToDraft(userId, file),
+      relativePath,
       uploaded: null,
+      replaced,
     };
     if (replaced) {
-      dispatch(removeDocument(replaced));
+      runningUploads.get(replaced.key)?.controller.abort();
+      dispatch(documentReplaced({ key: replaced.key, document }));
+    } else {
+      dispatch(documentAdded(document));
     }
-    dispatch(documentAdded(document));
     dispatch(uploadDocument(document));
-    return document.key;
+    return key;
   };

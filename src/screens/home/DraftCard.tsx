@@ -1,23 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconDisc, Typography } from '../../components';
+import { Button, Card, IconDisc, Typography, useToast } from '../../components';
 import { useDraftActions } from '../../hooks/useDraftActions';
+import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
 import { DRAFT_STEPS } from '../../redux/draft/draft';
 import { selectDraft } from '../../redux/draft/draft-slice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../themes';
 
 export function DraftCard() {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'newRequest']);
+  const navigation = useNavigation();
+  const showToast = useToast();
   const { openDraft, discardDraft, dialog } = useDraftActions();
   // Home stays mounted beneath the form, so it selects only values that a keystroke leaves unchanged.
   const step = useAppSelector(state => selectDraft(state)?.step);
   const isResubmission = useAppSelector(
     state => state.draft.origin.kind === 'resubmission',
   );
+  const isSubmitted = useSubmittedDraft(kind => {
+    // An open form shows the outcome itself.
+    if (navigation.isFocused()) {
+      showToast(
+        t(`newRequest:outcome.${kind}.toast`),
+        kind === 'submitted' ? 'success' : 'warning',
+      );
+    }
+  });
 
-  if (step === undefined) {
+  if (step === undefined || isSubmitted) {
     return null;
   }
   return (

@@ -11,6 +11,11 @@ import { Profiler } from 'react';
 import { RefreshControl } from 'react-native';
 import { setUpApiStub } from '../../../test/api-stub';
 import {
+  buildDraft,
+  buildSubmittedRequest,
+  createDraftStore,
+} from '../../../test/drafts';
+import {
   buildNotification,
   buildPage,
   buildRequest,
@@ -165,4 +170,13 @@ describe('with a draft', () => {
     await userEvent.press(confirmButton);
     expect(store.getState().draft.userMessage).toBe('');
   });
+});
+
+test('replaces the draft with a confirmation once its request is listed', async () => {
+  const draft = buildDraft();
+  serveRequests([buildSubmittedRequest(draft)]);
+  const { wrapper } = await createDraftStore(api, draft);
+  await renderAsync(home, { wrapper });
+  expect(await screen.findByText('Your request was submitted')).toBeVisible();
+  expect(screen.queryByText('Finish your request')).toBeNull();
 });

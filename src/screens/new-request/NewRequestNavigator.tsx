@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { useForegroundCount } from '../../hooks/useForegroundCount';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
 import type { NewRequestParamList } from '../../navigation/types';
 import { useListInstitutionsQuery } from '../../redux/api';
-import { uploadDraftDocuments } from '../../redux/draft/upload-thunks';
+import { resumeUploads } from '../../redux/draft/upload-thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { useReducedMotion } from '../../themes';
 import { CurrentAddressStep } from './address/CurrentAddressStep';
@@ -19,17 +21,18 @@ const Stack = createNativeStackNavigator<NewRequestParamList>();
 export function NewRequestNavigator() {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const foregroundCount = useForegroundCount();
   const isMotionReduced = useReducedMotion();
   const outcome = useAppSelector(state => state.draftTransfer.outcome);
 
   // Loaded with the first step, so that the later ones work if the connection drops.
   useListInstitutionsQuery();
 
+  useSubmittedDraft();
+
   useEffect(() => {
-    if (isOnline) {
-      dispatch(uploadDraftDocuments());
-    }
-  }, [dispatch, isOnline]);
+    dispatch(resumeUploads());
+  }, [dispatch, foregroundCount, isOnline]);
 
   if (outcome) {
     return <OutcomeScreen outcome={outcome} />;

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
@@ -9,6 +10,8 @@ export function TellMoreButton({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('request');
   const isOnline = useIsOnline();
   const { tellMoreInstitutions, isCopying, dialog } = useDraftActions();
+  // The copy ends by opening the form, which must not interrupt another screen.
+  usePreventRemove(isCopying, () => {});
 
   return (
     <>

@@ -3,6 +3,7 @@ import { spacing } from '../../../themes';
 import type { AddressFormat } from '../../../types/api';
 import { listFieldsInOrder, listPostalCodeRow } from './address-values';
 import { AddressLayoutField } from './AddressLayoutField';
+import { MissingRegionWarning } from './MissingRegionWarning';
 import type { AddressForm } from './useAddressForm';
 
 /** The window width, at a font scale of 1, from which two fields share a row. */
@@ -35,6 +36,13 @@ export function AddressFields({ form, format }: AddressFieldsProps) {
             nextName={textFieldNames[textFieldNames.indexOf(name) + 1]}
             format={format}
           />
+          {name === 'region' && format && (
+            <MissingRegionWarning
+              key={format.country}
+              control={form.control}
+              format={format}
+            />
+          )}
         </View>
       ))}
     </View>
@@ -43,6 +51,6 @@ export function AddressFields({ form, format }: AddressFieldsProps) {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  full: { width: '100%' },
-  half: { flexGrow: 1, width: '45%' },
+  full: { width: '100%', gap: 6 },
+  half: { flexGrow: 1, width: '45%', gap: 6 },
 });

@@ -2,12 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { FormTextField } from '../../../components';
 import type { AddressFormat } from '../../../types/api';
+import { NO_POSTAL_CODE } from '../../../utils/address';
 import { MAX_LINE_LENGTH } from '../../../utils/schemas';
 import { useTextErrorTranslator } from '../useTextErrorTranslator';
 import type { LayoutField } from './address-values';
 import { PostalCodeField } from './PostalCodeField';
 import { RegionSelectField } from './RegionSelectField';
 import type { AddressForm } from './useAddressForm';
+
+/** On Android, React Native maps `address-line1` and `address-line2` to the region and the city. */
+const androidStreetHints = {
+  line1: 'street-address',
+  line2: 'postal-address-extended',
+} as const;
 
 interface AddressLayoutFieldProps {
   form: AddressForm;
@@ -19,7 +26,7 @@ interface AddressLayoutFieldProps {
 
 /** One field of an address, with the label and the control that its country calls for. */
 export function AddressLayoutField({
-  form: { control, setFocus },
+  form: { control, setFocus, setValue },
   name,
   nextName,
   format,
@@ -54,7 +61,11 @@ export function AddressLayoutField({
           {...textProps}
           label={t(`address.${name}`)}
           optional={name === 'line2'}
-          autoComplete={`address-${name}`}
+          autoComplete={
+            Platform.OS === 'android'
+              ? androidStreetHints[name]
+              : `address-${name}`
+          }
         />
       );
     case 'city':
@@ -72,12 +83,15 @@ export function AddressLayoutField({
           {...textProps}
           label={t(`address.postalCode.${postalCodeLabel}`)}
           format={format}
+          onOmit={() =>
+            setValue('postalCode', NO_POSTAL_CODE, { shouldValidate: true })
+          }
         />
       );
     case 'region': {
       const regionProps = {
         label: t(`address.region.${format?.regionLabel ?? 'region'}`),
-        optional: !format?.layout.includes('%S'),
+        optional: !format?.isRegionExpected,
       };
       return format?.regions.length ? (
         <RegionSelectField

@@ -170,3 +170,52 @@ it('takes the date from the Android dialog without a second confirmation', async
 
   expect(getDraft().effectiveDate).toBe(latest);
 });
+
+test('warns at the field until an address that needs a state has one', async () => {
+  const currentAddress = { ...buildDraft().currentAddress, country: 'US' };
+  await renderForm(api, buildDraft({ currentAddress }));
+  expect(screen.getByText('Mail there usually needs this.')).toBeVisible();
+
+  await userEvent.press(getButton(/^State/));
+  await userEvent.press(screen.getByRole('radio', { name: 'Alabama' }));
+
+  expect(screen.queryByText('Mail there usually needs this.')).toBeNull();
+});
+
+test('does not warn about the state of a blank address', async () => {
+  await renderForm(api, blankDraft, {
+    locale: { languageCode: 'en', regionCode: 'US' },
+  });
+  expect(screen.queryByText('Mail there usually needs this.')).toBeNull();
+});
+
+test('stores N/A for an Irish address without an Eircode', async () => {
+  const currentAddress = {
+    ...buildDraft().currentAddress,
+    country: 'IE',
+    postalCode: '',
+  };
+  const { getDraft } = await renderForm(api, buildDraft({ currentAddress }));
+  await userEvent.press(getButton('I don’t have one'));
+  expect(getDraft().currentAddress.postalCode).toBe('N/A');
+});
+
+test('does not offer to omit a postal code that mail needs', async () => {
+  await renderForm(api, blankDraft);
+  expect(screen.queryByText('I don’t have one')).toBeNull();
+});
+
+test.each([
+  ['android', 'street-address', 'postal-address-extended'],
+  ['ios', 'address-line1', 'address-line2'],
+] as const)(
+  'autofills the street lines on %s',
+  async (platform, ...expectedHints) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    await renderForm(api, blankDraft);
+    const hints = screen
+      .getAllByLabelText(/^Address line/)
+      .map(({ props }) => props.autoComplete);
+    expect(hints).toEqual(expectedHints);
+  },
+);

@@ -62,7 +62,7 @@ export function AddressStep({
   function selectCountry(selectedCountry: string) {
     const selectedFormat = findAddressFormat(addressFormats, selectedCountry);
     if (selectedFormat) {
-      const values = changeCountry(form.getValues(), format, selectedFormat);
+      const values = changeCountry(form.getValues(), selectedFormat);
       dispatch(addressChanged({ name, values }));
     }
   }

@@ -4,41 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../../components';
 import { useLanguage } from '../../../i18n';
 import type { AddressFormat } from '../../../types/api';
-import { getCountryName } from '../../../utils/address-format';
-import { foldForSearch } from '../../../utils/search';
-import { OptionSheet, type Option } from './OptionSheet';
+import { listCountryOptions } from './options';
+import { OptionSheet } from './OptionSheet';
 import type { AddressForm } from './useAddressForm';
-
-/** Names in common use that neither the official names nor the ISO code contain. */
-const countryAliases: Partial<Record<string, string>> = {
-  AE: 'UAE EAU',
-  CZ: 'Czech Republic República Checa',
-  GB: 'UK Great Britain England Scotland Wales Northern Ireland Inglaterra Escocia Gales',
-  NL: 'Holland Holanda',
-  TR: 'Turkey',
-  US: 'USA America EEUU',
-};
-
-/** Sorted by name, with `selectedCountry` first. */
-function listCountryOptions(
-  formats: AddressFormat[],
-  language: string,
-  selectedCountry: string,
-): Option[] {
-  return formats
-    .map(format => {
-      const { country, names } = format;
-      const label = getCountryName(country, format, language);
-      const keywords = [
-        ...Object.values(names),
-        country,
-        countryAliases[country],
-      ];
-      const sortKey = country === selectedCountry ? '' : foldForSearch(label);
-      return { value: country, label, keywords: keywords.join(' '), sortKey };
-    })
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
-}
 
 interface CountryFieldProps {
   control: AddressForm['control'];

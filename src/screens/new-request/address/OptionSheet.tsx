@@ -11,15 +11,7 @@ import {
 } from '../../../components';
 import { spacing } from '../../../themes';
 import { MAX_LINE_LENGTH } from '../../../utils/schemas';
-import { createSearchIndex, searchIndex } from '../../../utils/search';
-
-export interface Option {
-  value: string;
-  label: string;
-  description?: string;
-  /** Further words by which a search finds the option. */
-  keywords?: string;
-}
+import { createOptionIndex, searchOptions, type Option } from './options';
 
 interface OptionSheetProps {
   title: string;
@@ -44,14 +36,8 @@ export function OptionSheet({
 }: OptionSheetProps) {
   const { t } = useTranslation('newRequest');
   const [query, setQuery] = useState('');
-  const index = useMemo(
-    () =>
-      createSearchIndex(options, ({ label, description, keywords }) =>
-        [label, description, keywords].join(' '),
-      ),
-    [options],
-  );
-  const matches = searchIndex(index, query);
+  const index = useMemo(() => createOptionIndex(options), [options]);
+  const matches = searchOptions(index, query);
   const typedText = query.trim();
   const canUseTypedText =
     typedText !== '' && !matches.some(({ value }) => value === typedText);

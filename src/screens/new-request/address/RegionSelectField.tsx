@@ -5,7 +5,8 @@ import { SelectField } from '../../../components';
 import { blankAddress } from '../../../redux/draft/draft';
 import type { AddressFormat, AddressRegion } from '../../../types/api';
 import { findRegion, getRegionValue } from './address-values';
-import { OptionSheet, type Option } from './OptionSheet';
+import type { Option } from './options';
+import { OptionSheet } from './OptionSheet';
 import type { AddressForm } from './useAddressForm';
 
 function toOption(region: AddressRegion): Option {
@@ -13,7 +14,7 @@ function toOption(region: AddressRegion): Option {
     value: getRegionValue(region, blankAddress),
     label: region.latinName ?? region.name,
     description: region.latinName && region.name,
-    keywords: region.code,
+    codes: region.code ? [region.code] : [],
   };
 }
 

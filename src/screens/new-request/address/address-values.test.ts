@@ -9,11 +9,7 @@ import {
 
 function moveTo(country: string, values: Partial<AddressValues>) {
   const address = { ...blankAddress, country: 'US', ...values };
-  return changeCountry(
-    address,
-    getAddressFormat(address.country),
-    getAddressFormat(country),
-  );
+  return changeCountry(address, getAddressFormat(country));
 }
 
 describe('listFieldsInOrder', () => {
@@ -40,14 +36,18 @@ describe('changeCountry', () => {
     );
   });
 
-  it('drops a region of the previous country', () => {
-    expect(moveTo('DE', { region: 'CA' }).region).toBe('');
+  test.each(['CA', 'Avon'])('clears the region %s', region => {
+    expect(moveTo('DE', { region }).region).toBe('');
+  });
+
+  test('keeps a typed postal code through a country without postal codes', () => {
+    const inQatar = moveTo('QA', { postalCode: '95014' });
+    expect(moveTo('US', inQatar).postalCode).toBe('95014');
   });
 
   it('keeps typed text', () => {
     const typed = {
       line1: 'Hauptstraße 1',
-      region: 'NRW',
       postalCode: '48143',
     };
     expect(moveTo('DE', typed)).toMatchObject(typed);

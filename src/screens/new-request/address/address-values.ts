@@ -36,10 +36,9 @@ export function listPostalCodeRow(
   return neighbor && format?.hasPostalCode ? [neighbor, 'postalCode'] : [];
 }
 
-/** Keeps what the user typed. Only a region chosen from the previous country's list is dropped. */
+/** Keeps what the user typed. Only the region, which belongs to the previous country, is cleared. */
 export function changeCountry(
   values: AddressValues,
-  previousFormat: AddressFormat | undefined,
   format: AddressFormat,
 ): AddressValues {
   if (format.country === values.country) {
@@ -50,15 +49,15 @@ export function changeCountry(
   return {
     ...values,
     country: format.country,
-    region: findRegion(previousFormat, values.region) ? '' : values.region,
-    postalCode: format.hasPostalCode ? typedPostalCode : NO_POSTAL_CODE,
+    region: '',
+    postalCode: typedPostalCode || (format.hasPostalCode ? '' : NO_POSTAL_CODE),
   };
 }
 
 export function createBlankAddress(
   format: AddressFormat | undefined,
 ): AddressValues {
-  return format ? changeCountry(blankAddress, undefined, format) : blankAddress;
+  return format ? changeCountry(blankAddress, format) : blankAddress;
 }
 
 export function findRegion(

@@ -20,7 +20,9 @@ function renderStep(options?: FakeServicesOptions, documentCount = 0) {
     status: 201,
     body: buildDocument({ requestId: draftId }),
   }));
-  const documents = Array.from({ length: documentCount }, buildDraftDocument);
+  const documents = Array.from({ length: documentCount }, () =>
+    buildDraftDocument(),
+  );
   return renderForm(api, buildDraft({ step: 'Documents', documents }), options);
 }
 
@@ -120,4 +122,39 @@ it('stays on the step while an upload fails', async () => {
   await userEvent.press(getButton('Files'));
   await userEvent.press(getButton('Next'));
   expect(await screen.findByText(/A document didn’t upload/)).toBeVisible();
+});
+
+test('uploads a failed file again on return to the foreground', async () => {
+  const { services } = await renderStep();
+  api.setResponse(uploadRoute, { status: 500 });
+  services.queuePickedFile();
+  await userEvent.press(getButton('Files'));
+  await screen.findByText('Something went wrong, try again');
+  api.setResponse(uploadRoute, { status: 201, body: buildDocument() });
+  await returnToForeground();
+  expect(await screen.findByText('Uploaded · 2 KB')).toBeVisible();
+});
+
+test('names each of two files that are refused together', async () => {
+  const { services } = await renderStep({ isOnline: false });
+  api.setResponse(uploadRoute, { status: 422, body: { code: 'file_damaged' } });
+  for (const name of ['first.pdf', 'second.pdf']) {
+    services.queuePickedFile({ name });
+    await userEvent.press(getButton('Files'));
+  }
+  await act(async () => services.device.setState({ isOnline: true }));
+  expect(await screen.findByText(/first.pdf won’t open/)).toBeVisible();
+  expect(await screen.findByText(/second.pdf won’t open/)).toBeVisible();
+});
+
+test('shows the earlier photo again when its retake is refused', async () => {
+  const { services } = await renderStep();
+  services.queuePickedFile(photo);
+  services.queuePickedFile(photo);
+  await userEvent.press(getButton('Take photo'));
+  await screen.findByText('Uploaded · 2 KB', { includeHiddenElements: true });
+  api.setResponse(uploadRoute, { status: 422, body: { code: 'file_damaged' } });
+  await userEvent.press(getButton('Retake'));
+  expect(await screen.findByText(/We kept your earlier photo/)).toBeVisible();
+  expect(getButton('Use this photo')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, FieldMessage, Typography } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { MAX_DOCUMENT_COUNT } from '../../../redux/draft/draft';
-import { refusalChanged } from '../../../redux/draft/transfer-slice';
+import { refusalsCleared } from '../../../redux/draft/draft-slice';
 import { uploadDraftDocuments } from '../../../redux/draft/upload-thunks';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { StepHeading } from '../StepHeading';
@@ -11,7 +11,7 @@ import { StepScreen } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
 import { useStepScroll } from '../useStepScroll';
 import { DocumentRow } from './DocumentRow';
-import { FileRefusalBanner } from './FileRefusalBanner';
+import { FileRefusalBanners } from './FileRefusalBanners';
 import { PickerErrorBanner } from './PickerErrorBanner';
 import { ProofGuidance } from './ProofGuidance';
 import { SourceButtons } from './SourceButtons';
@@ -32,16 +32,16 @@ export function DocumentsStep() {
   const [isValidated, setIsValidated] = useState(false);
   const [isAwaitingUploads, setIsAwaitingUploads] = useState(false);
   const [pickCount, setPickCount] = useState(0);
-  const refusal = useAppSelector(state => state.draftTransfer.refusal);
+  const refusalCount = useAppSelector(state => state.draft.refusals.length);
   const scroll = useStepScroll();
   const isFull = documents.length >= MAX_DOCUMENT_COUNT;
 
-  // On a short screen, the result of a pick appears below the guidance and out of view.
+  // On a short screen, a refusal or the result of a pick appears below the guidance and out of view.
   useEffect(() => {
-    if (pickCount > 0) {
+    if (pickCount > 0 || refusalCount > 0) {
       scroll.scrollToEnd();
     }
-  }, [pickCount, refusal, scroll]);
+  }, [pickCount, refusalCount, scroll]);
 
   async function addDocumentFrom(source: DocumentSource) {
     const documentKey = await pickDocument(source);
@@ -63,7 +63,7 @@ export function DocumentsStep() {
     setIsAwaitingUploads(false);
     if (canContinue) {
       setIsValidated(false);
-      dispatch(refusalChanged(null));
+      dispatch(refusalsCleared());
       goToNextStep();
     }
   }
@@ -91,7 +91,7 @@ export function DocumentsStep() {
       <ProofGuidance />
       {!isFull && <SourceButtons sources={sources} onPress={addDocumentFrom} />}
       {!isFull && pickerError && <PickerErrorBanner error={pickerError} />}
-      <FileRefusalBanner />
+      <FileRefusalBanners />
       {documents.map(document => (
         <DocumentRow key={document.key} document={document} />
       ))}

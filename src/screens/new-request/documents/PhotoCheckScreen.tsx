@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Maximize from 'lucide-react-native/icons/maximize';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import {
@@ -14,7 +15,7 @@ import type { NewRequestScreenProps } from '../../../navigation/types';
 import { getLocalFile } from '../../../redux/draft/draft';
 import { useAppSelector } from '../../../redux/hooks';
 import { radii, useTheme } from '../../../themes';
-import { FileRefusalBanner } from './FileRefusalBanner';
+import { FileRefusalBanners } from './FileRefusalBanners';
 import { PickerErrorBanner } from './PickerErrorBanner';
 import { useDocumentPicker } from './useDocumentPicker';
 
@@ -27,8 +28,10 @@ export function PhotoCheckScreen({
   const { colors } = useTheme();
   const { files } = useServices();
   const { pickerError, pickDocument } = useDocumentPicker();
+  // One of these is in the draft: the latest, or an earlier photo if its retake was refused.
+  const [photoKeys, setPhotoKeys] = useState([route.params.documentKey]);
   const document = useAppSelector(({ draft }) =>
-    draft.documents.find(({ key }) => key === route.params.documentKey),
+    draft.documents.find(({ key }) => photoKeys.includes(key)),
   );
   const photo = document && getLocalFile(document, files);
   const goBack = () => navigation.goBack();
@@ -36,7 +39,7 @@ export function PhotoCheckScreen({
   async function retakePhoto() {
     const documentKey = await pickDocument('camera', document);
     if (documentKey !== null) {
-      navigation.setParams({ documentKey });
+      setPhotoKeys(keys => [...keys, documentKey]);
     }
   }
 
@@ -56,7 +59,7 @@ export function PhotoCheckScreen({
       }
     >
       {pickerError && <PickerErrorBanner error={pickerError} />}
-      <FileRefusalBanner />
+      <FileRefusalBanners />
       {photo && (
         <>
           <Typography variant="strong" align="center">

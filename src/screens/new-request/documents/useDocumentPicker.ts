@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../hooks/useServices';
 import { useSignedInUser } from '../../../hooks/useSession';
 import type { DraftDocument } from '../../../redux/draft/draft';
-import { refusalChanged } from '../../../redux/draft/transfer-slice';
+import { refusalsCleared } from '../../../redux/draft/draft-slice';
 import { addDocument } from '../../../redux/draft/upload-thunks';
 import { useAppStore } from '../../../redux/hooks';
 import { useCameraPermission } from './useCameraPermission';
@@ -44,7 +44,7 @@ export function useDocumentPicker() {
           ? (replaced?.fileName ?? createPhotoName())
           : result.file.name;
       return store.dispatch(
-        addDocument(user.id, { ...result.file, name }, replaced),
+        addDocument(user.id, { ...result.file, name }, replaced?.key),
       );
     }
     if (result.status === 'denied' && source === 'camera') {
@@ -65,7 +65,7 @@ export function useDocumentPicker() {
     }
     isPicking.current = true;
     setLastError(undefined);
-    store.dispatch(refusalChanged(null));
+    store.dispatch(refusalsCleared());
     try {
       return await runPicker(source, replaced);
     } catch {

@@ -8,11 +8,16 @@ import {
 } from '../../../../test/drafts';
 import {
   buildInstitution,
+  buildNotification,
   buildRequest,
   newAddress,
 } from '../../../../test/factories';
 import type { Draft } from '../../../redux/draft/draft';
-import type { Institution } from '../../../types/api';
+import type {
+  Institution,
+  NotificationStatus,
+  RequestDetail,
+} from '../../../types/api';
 
 const api = setUpApiStub();
 const insurer = buildInstitution({ name: 'L’Équité', category: 'insurer' });
@@ -94,18 +99,48 @@ it('names the customer reference as the institution does', async () => {
   expect(getButton('Add NHS number for Clinic')).toBeVisible();
 });
 
-it('marks the institutions that the copied request has told', async () => {
-  await renderStep({
-    origin: {
-      kind: 'copy',
-      sourceRequestId: 'old',
-      notifiedInstitutionIds: [insurer.id],
-    },
+/** Serves the detail of `request`, with one email for each of its institutions. */
+function serveApprovedRequest(
+  request: RequestDetail,
+  status: NotificationStatus = 'sent',
+) {
+  const notifications = request.institutionIds.map(institutionId =>
+    buildNotification({ institutionId, status }),
+  );
+  api.setResponse(`GET /requests/${request.id}`, {
+    body: { ...request, notifications },
   });
-  expect(
-    screen.getByRole('checkbox', { name: insurer.name }),
-  ).toHaveTextContent(/Already told/);
-});
+}
+
+test.each<[string, NotificationStatus, Partial<Draft>, number]>([
+  ['after its email was sent', 'sent', {}, 1],
+  ['not if its email failed', 'failed', {}, 0],
+  [
+    'not once the address is edited',
+    'sent',
+    { newAddress: { ...buildDraft().newAddress, line1: '7 Canal Walk' } },
+    0,
+  ],
+])(
+  'marks an institution as told in a copy: %s',
+  async (_name, status, overrides, expectedCount) => {
+    const source = buildRequest({
+      status: 'approved',
+      institutions: [insurer],
+    });
+    serveApprovedRequest(source, status);
+    const draft = buildDraft({
+      step: 'ChooseInstitutions',
+      origin: { kind: 'copy', sourceRequestId: source.id },
+      ...overrides,
+    });
+    await renderForm(api, draft, {
+      institutions: [harbourBank, insurer],
+      requests: [source],
+    });
+    expect(screen.queryAllByText(/Already told/)).toHaveLength(expectedCount);
+  },
+);
 
 describe('after a move that took two requests', () => {
   const school = buildInstitution({ name: 'Oak School' });
@@ -150,11 +185,8 @@ describe('after a move that took two requests', () => {
   });
 
   it('marks the institutions of both as told in a copy', async () => {
-    await renderWithHistory({
-      kind: 'copy',
-      sourceRequestId: requests[0].id,
-      notifiedInstitutionIds: [insurer.id],
-    });
+    requests.forEach(request => serveApprovedRequest(request));
+    await renderWithHistory({ kind: 'copy', sourceRequestId: requests[0].id });
     expect(screen.getAllByText(/Already told/)).toHaveLength(2);
   });
 });

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setUpApiStub } from '../../../../test/api-stub';
 import {
   buildDraft,
+  buildSubmittedRequest,
   draftId,
   getButton,
   harbourBank,
@@ -110,8 +111,36 @@ it('names an institution that the server refuses as inactive', async () => {
   expect(screen.getByText(/Harbour Bank is no longer available/)).toBeVisible();
 });
 
-it('previews a reference under the email’s default label', async () => {
+it('previews a reference under the label that the server resolved', async () => {
   await renderStep({ customerReferences: { [harbourBank.id]: 'B-1' } });
   await userEvent.press(getButton('See what they will receive'));
   expect(screen.getByText('Account number')).toBeOnTheScreen();
+});
+
+test('warns about a US address without a state', async () => {
+  const newAddress = { ...buildDraft().newAddress, country: 'US' };
+  await renderStep({ newAddress });
+  expect(screen.getByText(/Your new address has no state/)).toBeVisible();
+});
+
+test('cannot be left or edited while the submission runs', async () => {
+  const { navigation } = await renderStep();
+  api.setResponse('POST /requests', () => new Promise(() => {}));
+  await userEvent.press(getButton('Submit request'));
+
+  await act(async () => navigation.goBack());
+
+  expect(screen.getByText('Step 5 of 5')).toBeVisible();
+  for (const name of ['Back', 'Close', 'Change current address']) {
+    expect(getButton(name)).toBeDisabled();
+  }
+});
+
+test('shows success when the list has a submission whose response was lost', async () => {
+  const { getDraft } = await renderStep();
+  const request = buildSubmittedRequest(getDraft());
+  api.setResponse('POST /requests', { isLost: true });
+  api.setResponse('GET /requests', { body: buildPage([request]) });
+  await userEvent.press(getButton('Submit request'));
+  expect(await screen.findByText('Request submitted')).toBeVisible();
 });

@@ -12,7 +12,7 @@ import { AddressRoute } from '../../../components/request';
 import { useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import { DraftThumbnail } from '../documents/DraftThumbnail';
-import { FileRefusalBanner } from '../documents/FileRefusalBanner';
+import { FileRefusalBanners } from '../documents/FileRefusalBanners';
 import { UploadStatus } from '../documents/UploadStatus';
 import {
   joinNames,
@@ -21,9 +21,9 @@ import {
 import { OpenRequestBanner } from '../OpenRequestBanner';
 import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
+import { AddressWarnings } from './AddressWarnings';
 import { ChangeLink } from './ChangeLink';
 import { NoticePreviewSheet } from './NoticePreviewSheet';
-import { PostalCodeWarning } from './PostalCodeWarning';
 import { ReviewCard } from './ReviewCard';
 import { useAddressError } from './useAddressError';
 import { UserMessageField } from './UserMessageField';
@@ -50,7 +50,7 @@ export function ReviewStep() {
 
   return (
     <StepScreen
-      contentStyle={isSubmitting && styles.locked}
+      isLocked={isSubmitting}
       footer={
         <>
           {failureText && <FieldMessage message={failureText} />}
@@ -68,6 +68,7 @@ export function ReviewStep() {
     >
       <StepHeading />
       <OpenRequestBanner />
+      <FileRefusalBanners />
       <ReviewCard error={addressError}>
         <AddressRoute
           currentAddress={currentAddress}
@@ -78,7 +79,8 @@ export function ReviewStep() {
             newAddress: <ChangeLink step="NewAddress" />,
           }}
         />
-        <PostalCodeWarning address={newAddress} />
+        <AddressWarnings name="currentAddress" />
+        <AddressWarnings name="newAddress" />
       </ReviewCard>
       <ReviewCard
         heading={{
@@ -99,7 +101,6 @@ export function ReviewStep() {
           </View>
         )}
       </ReviewCard>
-      <FileRefusalBanner />
       <ReviewCard
         heading={{
           title: t('review.documentCount', { count: documents.length }),
@@ -126,8 +127,6 @@ export function ReviewStep() {
 }
 
 const styles = StyleSheet.create({
-  // An edit during the call would not be part of the submission.
-  locked: { pointerEvents: 'none' },
   noticeLink: { alignSelf: 'flex-start', marginBottom: -10 },
   thumbnails: { flexDirection: 'row', gap: spacing.sm },
 });

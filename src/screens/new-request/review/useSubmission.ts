@@ -1,9 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { useServices } from '../../../hooks/useServices';
 import {
   submitDraft,
@@ -26,15 +27,21 @@ const SELF_EXPLANATORY_CODES: FieldErrorCode[] = [
 /** `hasValidationError` is true while the Review step shows something that the server would refuse. */
 export function useSubmission(hasValidationError: boolean) {
   const { t } = useTranslation('newRequest');
+  const navigation = useNavigation();
   const store = useAppStore();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
-  const { getErrorText, getFieldErrorText } = useErrorText();
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  const [failure, setFailure] = useState<Failure>();
+  const { getFieldErrorText } = useErrorText();
+  // A success, also one that is learned late, replaces the form with its outcome.
+  const { runCall, isRunning, error, errorText, clearError } = useServerCall({
+    onError: () => haptics.triggerFeedback('error'),
+  });
 
   // A failure no longer describes a draft that the user has left this step to change.
-  useFocusEffect(useCallback(() => () => setFailure(undefined), []));
+  useEffect(
+    () => navigation.addListener('blur', clearError),
+    [clearError, navigation],
+  );
 
   async function attemptSubmission(): Promise<Failure | undefined> {
     const { userMessage } = store.getState().draft;
@@ -47,16 +54,9 @@ export function useSubmission(hasValidationError: boolean) {
     return store.dispatch(submitDraft());
   }
 
-  async function submitRequest() {
+  function submitRequest() {
     Keyboard.dismiss();
-    setFailure(undefined);
-    setIsSubmitting(true);
-    const result = await attemptSubmission();
-    setIsSubmitting(false);
-    setFailure(result);
-    if (result) {
-      haptics.triggerFeedback('error');
-    }
+    return runCall(async () => ({ error: await attemptSubmission() }));
   }
 
   function getFailureText(cause: Failure): string | undefined {
@@ -69,12 +69,12 @@ export function useSubmission(hasValidationError: boolean) {
     const fieldCode = Object.values(cause.fieldErrors ?? {}).find(code =>
       SELF_EXPLANATORY_CODES.includes(code),
     );
-    return fieldCode ? getFieldErrorText(fieldCode) : getErrorText(cause);
+    return fieldCode ? getFieldErrorText(fieldCode) : errorText;
   }
 
   return {
     submitRequest,
-    isSubmitting,
-    failureText: failure && getFailureText(failure),
+    isSubmitting: isRunning,
+    failureText: error && getFailureText(error),
   };
 }

@@ -28,13 +28,21 @@ test('addresses in other countries', async ({ api, openApp }) => {
   await form.getField('ZIP code').fill('9501');
   await form.getField('Address line 1').fill('100 Example Avenue');
   await form.getField('City').fill('Cupertino');
+  await expect(form.getText('Mail there usually needs this')).toBeVisible();
+  await captureScene(page, 'form-address-missing-state');
   await form.chooseOption('State', 'California');
   await captureScene(page, 'form-address-postal-hint');
 
   await form.chooseOption('Country', 'Qatar');
   await form.getField('Address line 1').fill('Villa 12, Street 840');
   await form.getField('City').fill('Doha');
+  await captureScene(page, 'form-address-unexpected-postal-code');
+  await form.getButton('I don’t have one').click();
   await captureScene(page, 'form-address-no-postal-code');
+
+  await form.chooseOption('Country', 'Ireland');
+  await expect(form.getButton('I don’t have one')).toBeVisible();
+  await captureScene(page, 'form-address-optional-postal-code');
 
   await form.chooseOption('Country', 'Japan');
   await form.getButton(/^Prefecture,/).click();
@@ -100,4 +108,36 @@ test('address formats loading and failed', async ({ api, openApp }) => {
   await pendingRoute.abort();
   await expect(form.getButton('Try again')).toBeVisible();
   await captureScene(page, 'form-address-failed');
+});
+
+test('a right-to-left address, and one without its state', async ({
+  api,
+  openApp,
+}) => {
+  const user = await api.createUser();
+  const request = await api.submitRequest(user, {
+    currentAddress: {
+      ...currentAddress,
+      city: 'Cupertino',
+      postalCode: '95014',
+      country: 'US',
+    },
+    newAddress: {
+      line1: 'خیابان نمونه ۱۲',
+      line2: null,
+      city: 'تهران',
+      region: '',
+      postalCode: '11936-54321',
+      country: 'IR',
+    },
+  });
+  await api.rejectRequest(request, { rejectReason: 'other' });
+  const form = new FormDriver(await openApp(user));
+  await expect(form.getText('11936-54321, Iran')).toBeVisible();
+  await captureScene(form.page, 'home-right-to-left');
+
+  await form.getButton(/^Rejected/).click();
+  await form.getButton('Edit and resubmit').click();
+  await expect(form.getText('Your current address has no state')).toBeVisible();
+  await captureScene(form.page, 'form-review-address-warnings');
 });

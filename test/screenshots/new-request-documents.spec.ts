@@ -90,3 +90,30 @@ test('denied permissions', async ({ api, openApp }) => {
   await expect(form.getText('Photo access is off')).toBeVisible();
   await captureScene(form.page, 'form-documents-photos-denied');
 });
+
+test('refusals on the last step, and of a retake', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  const form = new FormDriver(await openApp(await api.createUser()));
+  const { page } = form;
+  const damagedFile = {
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7'),
+  };
+  await form.advanceToDocuments();
+  await form.addFile(await server.createBill({ name: 'a.jpg' }), 'Take photo');
+  await form.addFile({ ...damagedFile, name: 'b.jpg' }, 'Retake');
+  await expect(form.getText('We kept your earlier photo')).toBeVisible();
+  await captureScene(page, 'form-photo-retake-refused');
+  await form.getButton('Use this photo').click();
+
+  await form.app.setDeviceState({ isOnline: false });
+  await form.addFile({ ...damagedFile, name: 'lease.pdf' });
+  await form.completeDocuments({ ...damagedFile, name: 'statement.pdf' });
+  await form.app.setDeviceState({ isOnline: true });
+  await expect(form.getText('Damaged file').last()).toBeVisible();
+  await expect(form.getText('1 document')).toBeVisible();
+  await captureScene(page, 'form-review-refusals');
+});

@@ -1,12 +1,14 @@
 import { addressFormats } from '../../test/address-formats';
 import addressCases from '../../testdata/addresses.json';
 import emailCases from '../../testdata/emails.json';
+import nameCases from '../../testdata/names.json';
 import phoneCases from '../../testdata/phones.json';
 import {
   createAddressSchema,
   createEffectiveDateSchema,
   emailSchema,
   findFieldError,
+  nameSchema,
   phoneSchema,
   profileSchema,
   rejectNoteSchema,
@@ -37,6 +39,14 @@ describe('phoneSchema', () => {
 describe('emailSchema', () => {
   it.each(emailCases)('agrees with the server: $note', testCase => {
     expect(emailSchema.safeParse(testCase.input).data ?? null).toBe(
+      testCase.expected,
+    );
+  });
+});
+
+describe('nameSchema', () => {
+  test.each(nameCases)('agrees with the server: $note', testCase => {
+    expect(nameSchema.safeParse(testCase.input).data ?? null).toBe(
       testCase.expected,
     );
   });

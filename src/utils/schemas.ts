@@ -8,6 +8,7 @@ import {
   countCodePoints,
   hasControlCharacter,
   normalizeLine,
+  normalizeName,
   normalizeParagraphs,
 } from './text';
 
@@ -57,6 +58,8 @@ export function createLineSchema(minLength: number, maxLength: number) {
 const requiredLineSchema = createLineSchema(1, MAX_LINE_LENGTH);
 const optionalLineSchema = createLineSchema(0, MAX_LINE_LENGTH);
 
+export const nameSchema = createTextSchema(normalizeName, 1, MAX_LINE_LENGTH);
+
 export const emailSchema = createFieldSchema(normalizeEmail, [
   requiredRule,
   ['invalid', isValidEmail],
@@ -68,7 +71,7 @@ export const phoneSchema = createFieldSchema(normalizePhone, [
 ]);
 
 export const profileSchema = z.object({
-  fullName: requiredLineSchema,
+  fullName: nameSchema,
   phone: phoneSchema,
 });
 

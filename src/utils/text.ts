@@ -42,6 +42,11 @@ export function normalizeLine(text: string): string {
   return normalizeParagraphs(text).replace(/[\n\t]+/g, ' ');
 }
 
+/** `normalizeLine` for the name of a person or an institution: each run of white space becomes one space. */
+export function normalizeName(text: string): string {
+  return normalizeLine(text).replace(/\p{White_Space}+/gu, ' ');
+}
+
 /** Reports a control character other than line feed and tab, or an unpaired surrogate. */
 export function hasControlCharacter(normalizedText: string): boolean {
   return CONTROL_CHARACTER.test(normalizedText);

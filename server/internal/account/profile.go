@@ -34,7 +34,7 @@ func (s *Service) UpdateProfile(ctx context.Context, principal auth.Principal, u
 	params := db.UpdateUserProfileParams{ID: principal.UserID, Locale: update.Locale}
 	fieldErrors := apperror.FieldErrors{}
 	if update.FullName != nil {
-		params.FullName = new(text.ValidateLine(fieldErrors, "fullName", *update.FullName, 1, maxFullNameLength))
+		params.FullName = new(text.ValidateName(fieldErrors, "fullName", *update.FullName, maxFullNameLength))
 	}
 	if update.Phone != nil {
 		params.Phone = new(validatePhone(fieldErrors, *update.Phone))

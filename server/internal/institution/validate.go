@@ -1,8 +1,6 @@
 package institution
 
 import (
-	"strings"
-
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/text"
@@ -47,9 +45,7 @@ func applyChanges(institution db.Institution, changes Changes) (db.Institution, 
 
 // validateInstitution returns institution with normalized fields and its NameKey.
 func validateInstitution(fieldErrors apperror.FieldErrors, institution db.Institution) db.Institution {
-	// Names that are pasted from web pages hold no-break and repeated spaces.
-	name := strings.Join(strings.Fields(institution.Name), " ")
-	institution.Name = text.ValidateLine(fieldErrors, "name", name, 1, maxNameLength)
+	institution.Name = text.ValidateName(fieldErrors, "name", institution.Name, maxNameLength)
 	institution.NameKey = text.FoldForSearch(institution.Name)
 	if institution.NameKey == "" || len(institution.NameKey) > maxNameKeyBytes {
 		fieldErrors.Add("name", apperror.FieldInvalid)

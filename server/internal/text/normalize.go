@@ -22,6 +22,12 @@ func Normalize(value string) (string, bool) {
 	return lineSeparatorPattern.ReplaceAllLiteralString(normalized, " "), ok
 }
 
+// NormalizeName is Normalize for the name of a person or an institution: each run of white space becomes one space.
+func NormalizeName(value string) (string, bool) {
+	normalized, ok := Normalize(value)
+	return strings.Join(strings.Fields(normalized), " "), ok
+}
+
 // NormalizeParagraphs returns value in NFC, trimmed of Unicode white space, with a line feed for each line break.
 // A value without a visible character becomes empty. The second result is false if value is not UTF-8 or contains
 // a control character other than a line break or a tab.

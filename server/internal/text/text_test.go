@@ -35,6 +35,17 @@ func TestNormalizeRefusesInvalidUTF8(t *testing.T) {
 	assertNormalized(t, text.Normalize, "M\xfcnster", nil)
 }
 
+func TestValidateNameMatchesSharedCases(t *testing.T) {
+	validateName := func(value string) (string, bool) {
+		fieldErrors := apperror.FieldErrors{}
+		name := text.ValidateName(fieldErrors, "name", value, 120)
+		return name, len(fieldErrors) == 0
+	}
+	sharedcases.Run(t, "names.json", func(t *testing.T, testCase sharedcases.NormalizationCase) {
+		assertNormalized(t, validateName, testCase.Input, testCase.Expected)
+	})
+}
+
 func TestNormalizePhoneMatchesSharedCases(t *testing.T) {
 	sharedcases.Run(t, "phones.json", func(t *testing.T, testCase sharedcases.NormalizationCase) {
 		assertNormalized(t, text.NormalizePhone, testCase.Input, testCase.Expected)

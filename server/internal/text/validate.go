@@ -12,6 +12,11 @@ func ValidateLine(fieldErrors apperror.FieldErrors, path, value string, minLengt
 	return validateWith(Normalize, fieldErrors, path, value, minLength, maxLength)
 }
 
+// ValidateName is ValidateLine for a required name, which it returns after NormalizeName.
+func ValidateName(fieldErrors apperror.FieldErrors, path, value string, maxLength int) string {
+	return validateWith(NormalizeName, fieldErrors, path, value, 1, maxLength)
+}
+
 // ValidateParagraphs is ValidateLine for a value that keeps its line breaks.
 func ValidateParagraphs(fieldErrors apperror.FieldErrors, path, value string, minLength, maxLength int) string {
 	return validateWith(NormalizeParagraphs, fieldErrors, path, value, minLength, maxLength)

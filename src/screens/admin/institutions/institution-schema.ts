@@ -2,7 +2,7 @@ import type { InstitutionCategory } from '../../../types/api';
 import {
   createLineSchema,
   emailSchema,
-  MAX_LINE_LENGTH,
+  nameSchema,
 } from '../../../utils/schemas';
 
 import { z } from 'zod/v3';
@@ -20,7 +20,7 @@ export const institutionCategories = [
 ] as const satisfies InstitutionCategory[];
 
 export const institutionSchema = z.object({
-  name: createLineSchema(1, MAX_LINE_LENGTH),
+  name: nameSchema,
   category: z.enum(institutionCategories, { message: 'required' }),
   email: emailSchema,
   referenceLabel: createLineSchema(0, MAX_REFERENCE_LABEL_LENGTH),

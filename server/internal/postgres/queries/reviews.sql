@@ -2,11 +2,13 @@
 SELECT id FROM requests WHERE status = 'in_review' AND assigned_admin_id = @admin_id::uuid AND claim_id = @claim_id::uuid;
 
 -- name: LockOldestPendingRequest :one
--- Skips the versions that the admin has released.
+-- Skips the versions that the admin has released. OFFSET 0 keeps the subquery a lookup per request: as a join it
+-- scans all of audit_events when releases are rare.
 SELECT * FROM requests
 WHERE status = 'pending' AND user_id <> @admin_id AND NOT EXISTS (
     SELECT FROM audit_events
     WHERE request_id = requests.id AND audit_events.version = requests.version AND action = 'released' AND actor_id = @admin_id
+    OFFSET 0
 )
 ORDER BY coalesce(decided_at, submitted_at), requests.id
 LIMIT 1

@@ -96,7 +96,8 @@ export function RootNavigator() {
             <Stack.Screen
               name="DocumentViewer"
               component={DocumentViewerScreen}
-              options={{ animation: 'fade' }}
+              // From iOS 26 a swipe anywhere goes back by default, which would take over panning a zoomed document.
+              options={{ animation: 'fade', fullScreenGestureEnabled: false }}
             />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="DataUse" component={DataUseScreen} />

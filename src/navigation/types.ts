@@ -33,6 +33,8 @@ export type RootStackParamList = {
   DocumentViewer: {
     /** An uploaded document, or a draft's file on this device. */
     source: Document | LocalFile;
+    /** All documents of the request that `source` belongs to, which the viewer can switch between. */
+    documents?: Document[];
     /** Stays visible above the document, for comparison with it. */
     pinned?: { name: string; address: Address };
   };

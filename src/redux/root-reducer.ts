@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { baseApi } from './api';
+import { claimSlice } from './claim-slice';
 import { draftSlice } from './draft/draft-slice';
 import { transferSlice } from './draft/transfer-slice';
 import { networkSlice } from './network-slice';
@@ -13,6 +14,7 @@ import { signInSlice } from './sign-in-slice';
 export function createRootReducer(storages: Storages) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
+    claim: claimSlice.reducer,
     network: networkSlice.reducer,
     settings: persistSlice('settings', storages.device, settingsSlice.reducer),
     signIn: persistSlice('signIn', storages.device, signInSlice.reducer),

@@ -113,7 +113,7 @@ test('a common note fills the note and sets the reason', async ({
   const { page } = await openApp(await api.createAdmin());
   await getQueueRow(page).click();
   await getButton(page, 'Reject').click();
-  await page.getByRole('radio', { name: 'Address differs' }).click();
+  await page.getByRole('checkbox', { name: 'Address differs' }).click();
   await getButton(page, 'Reject and send note').click();
 
   await expect(getHeading(page, 'Request rejected')).toBeVisible();

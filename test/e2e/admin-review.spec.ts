@@ -159,7 +159,7 @@ test('a tapped push about a submission opens its review', async ({
   await expect(getButton(app.page, 'Approve')).toBeEnabled();
 });
 
-test('a tapped push keeps the unsent note of the open review', async ({
+test('a tapped push closes the sheet and keeps the unsent note of the open review', async ({
   api,
   openApp,
 }) => {
@@ -174,6 +174,7 @@ test('a tapped push keeps the unsent note of the open review', async ({
   await app.tapNotification((await submitRequestAs(api, 'Hana Sato')).id);
   await expect(getHeading(page, 'Hana Sato')).toBeVisible();
   await getButton(page, 'Back').click();
+  await getButton(page, 'Reject').click();
   await expect(page.getByLabel('Note to Maya Okafor')).toHaveValue(
     'Please add the',
   );

@@ -109,12 +109,35 @@ test('Review request with warnings until it is rejected', async ({
   await getButton(page, 'Reject and send note').click();
   await captureScene(page, 'admin-reject-empty-note');
 
-  await page.getByRole('radio', { name: 'Page cut off' }).click();
+  await page.getByRole('checkbox', { name: 'Page cut off' }).click();
   await captureScene(page, 'admin-reject');
 
   await getButton(page, 'Reject and send note').click();
   await expect(getButton(page, 'Back to the queue')).toBeVisible();
   await captureScene(page, 'admin-rejected');
+});
+
+test('Review run that ends with unfinished reviews', async ({
+  api,
+  openApp,
+}) => {
+  const admin = await api.createAdmin();
+  const requester = await api.createUser();
+  await api.sendRequest(requester, 'PATCH', '/me', { locale: 'es' });
+  await api.submitRequest(requester);
+  for (const name of ['Hana Sato', 'Tomás Bianchi']) {
+    await api.openRequest(await submitRequestAs(api, name), admin);
+  }
+  const { page } = await openApp(admin);
+  await getQueueRow(page).click();
+  await getButton(page, 'Reject').click();
+  await page.getByRole('checkbox', { name: 'Too old' }).click();
+  await page.getByRole('checkbox', { name: 'Name missing' }).click();
+  await captureScene(page, 'admin-reject-other-language');
+
+  await getButton(page, 'Reject and send note').click();
+  await expect(getButton(page, /^Hana Sato, RA-/)).toBeVisible();
+  await captureScene(page, 'admin-run-end');
 });
 
 test('Review request that cannot be decided', async ({ api, openApp }) => {
@@ -159,6 +182,8 @@ test('Review request that is decided, then loses its requester', async ({
   await getQueueRow(page).click();
   await expect(page.getByTestId('document-preview')).toBeVisible();
   await captureScene(page, 'admin-review-decided');
+  await getVisibleText(page, /^By /).last().scrollIntoViewIfNeeded();
+  await captureScene(page, 'admin-review-timeline');
 
   await getButton(page, 'Back').click();
   await api.sendRequest(requester, 'DELETE', '/me');

@@ -7,15 +7,17 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
+  /** Use `checkbox` where several chips can be selected. */
+  role?: 'radio' | 'checkbox';
 }
 
-/** One of a set of exclusive choices. The target is taller than the pill, so wrapped rows need no row gap. */
-export function Chip({ label, selected, onPress }: ChipProps) {
+/** One of a set of choices. The target is taller than the pill, so wrapped rows need no row gap. */
+export function Chip({ label, selected, onPress, role = 'radio' }: ChipProps) {
   const { colors } = useTheme();
 
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={selected}
       haptic

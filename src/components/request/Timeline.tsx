@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme, type Tone } from '../../themes';
-import type { AuditAction, RequestDetail } from '../../types/api';
+import type { AuditAction, AuditEvent, RequestDetail } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
 import { Typography } from '../typography/Typography';
 import { listTimelineEntries, type TimelineEntry } from './timeline-entries';
@@ -26,13 +26,13 @@ const markersByAction: Partial<Record<AuditAction, Marker>> = {
 };
 
 interface TimelineProps {
-  request: Pick<RequestDetail, 'auditEvents' | 'institutions'>;
+  request: Pick<RequestDetail, 'auditEvents' | 'institutions' | 'review'>;
 }
 
 export function Timeline({
-  request: { auditEvents, institutions },
+  request: { auditEvents, institutions, review },
 }: TimelineProps) {
-  const { t } = useTranslation('request');
+  const { t } = useTranslation(['request', 'admin']);
   const { colors } = useTheme();
   const { formatDateTime } = useFormatters();
   const { fontScale } = useWindowDimensions();
@@ -53,10 +53,26 @@ export function Timeline({
     });
   }
 
+  /** Only an admin's view has `review`, so a requester never sees who acted. */
+  function describeActor({ actorId, action }: AuditEvent): string | undefined {
+    if (!review) {
+      return undefined;
+    }
+    if (actorId === null) {
+      return action === 'released'
+        ? t('admin:review.automatically')
+        : undefined;
+    }
+    return t('admin:review.actor', {
+      name: review.actorNames[actorId] ?? t('admin:review.deletedUser'),
+    });
+  }
+
   return (
     <View>
       {entries.map((entry, index) => {
         const isLast = index === entries.length - 1;
+        const actorText = describeActor(entry.event);
         return (
           <View key={entry.event.id} accessible style={styles.row}>
             <View style={styles.rail}>
@@ -82,6 +98,15 @@ export function Timeline({
               <Typography variant="caption" color="secondary">
                 {formatDateTime(entry.event.at)}
               </Typography>
+              {actorText && (
+                <Typography
+                  variant="caption"
+                  color="secondary"
+                  style={styles.actor}
+                >
+                  {actorText}
+                </Typography>
+              )}
             </View>
           </View>
         );
@@ -103,4 +128,5 @@ const styles = StyleSheet.create({
   },
   spaced: { paddingBottom: 14 },
   label: { flexGrow: 1 },
+  actor: { width: '100%' },
 });

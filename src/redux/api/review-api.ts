@@ -2,6 +2,7 @@ import type {
   Approval,
   FailedNotificationPage,
   Notification,
+  QueuePage,
   Rejection,
   RequestDetail,
   Resend,
@@ -38,8 +39,21 @@ const listStaleTags = (requestId: string, error: unknown) =>
 
 const reviewApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    claimNextRequest: build.mutation<RequestDetail, void>({
-      query: () => ({ method: 'POST', url: '/admin/requests/claim-next' }),
+    listAssignedRequests: build.query<QueuePage, void>({
+      query: () => ({
+        url: '/admin/requests/assigned',
+        params: { limit: 100 },
+      }),
+      providesTags: ['AssignedRequests'],
+      // A kept list would show a request that has been decided since.
+      keepUnusedDataFor: 0,
+    }),
+    claimNextRequest: build.mutation<RequestDetail, string>({
+      query: claimId => ({
+        method: 'POST',
+        url: '/admin/requests/claim-next',
+        params: { claimId },
+      }),
       invalidatesTags: (_request, error) =>
         error ? ['Queue', 'AssignedRequests'] : [],
       onQueryStarted,
@@ -96,6 +110,7 @@ const reviewApi = baseApi.injectEndpoints({
 });
 
 export const {
+  useListAssignedRequestsQuery,
   useClaimNextRequestMutation,
   useOpenRequestMutation,
   useReleaseRequestMutation,

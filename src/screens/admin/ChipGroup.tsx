@@ -5,12 +5,13 @@ import { spacing } from '../../themes';
 interface ChipGroupProps<Value> {
   label: string;
   values: readonly Value[];
-  selectedValue: Value | undefined;
+  /** An array makes the chips independent, instead of exclusive. */
+  selectedValue: Value | Value[] | undefined;
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
 }
 
-/** A labelled set of exclusive chips that wraps, so that every choice is visible. */
+/** A labelled set of chips that wraps, so that every choice is visible. */
 export function ChipGroup<Value extends string>({
   label,
   values,
@@ -18,15 +19,22 @@ export function ChipGroup<Value extends string>({
   getLabel,
   onSelect,
 }: ChipGroupProps<Value>) {
+  const isMultiple = Array.isArray(selectedValue);
+
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
       <Typography variant="label">{label}</Typography>
       <View style={styles.chips}>
         {values.map(value => (
           <Chip
             key={value}
             label={getLabel(value)}
-            selected={value === selectedValue}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            selected={
+              isMultiple
+                ? selectedValue.includes(value)
+                : value === selectedValue
+            }
             onPress={() => onSelect(value)}
           />
         ))}

@@ -1,67 +1,22 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { addressFormats } from '../../../test/address-formats';
 import { setUpApiStub } from '../../../test/api-stub';
 import {
-  buildAdmin,
   buildInstitution,
   buildPage,
   buildRequest,
   buildReview,
 } from '../../../test/factories';
-import { createFakeServices } from '../../../test/fakes';
-import { renderWithProviders } from '../../../test/render';
-import type { RootStackParamList } from '../../navigation/types';
-import { baseApi, tagTypes } from '../../redux/api';
-import type { RequestDetail } from '../../types/api';
-import { ReviewRequestScreen } from './ReviewRequestScreen';
+import {
+  admin,
+  buildReviewResponse,
+  getNoteField,
+  pressButton,
+  renderReview,
+} from '../../../test/review-screen';
 
 const api = setUpApiStub();
-const Stack = createNativeStackNavigator<RootStackParamList>();
-const admin = buildAdmin();
 const note = 'Please add the second page.';
-
-const QueueStub = () => null;
-
-function buildReviewResponse(overrides: Partial<RequestDetail> = {}) {
-  return {
-    body: buildRequest({
-      id: '1',
-      status: 'in_review',
-      assignedAdminId: admin.id,
-      documents: [],
-      review: buildReview(),
-      ...overrides,
-    }),
-  };
-}
-
-async function renderReview(overrides: Partial<RequestDetail> = {}) {
-  api.setResponse('GET /address-formats', { body: buildPage(addressFormats) });
-  api.setResponse('GET /admin/requests/1', buildReviewResponse(overrides));
-  const { navigation, store } = await renderWithProviders(
-    <Stack.Navigator>
-      <Stack.Screen name="Tabs" component={QueueStub} />
-      <Stack.Screen name="ReviewRequest" component={ReviewRequestScreen} />
-    </Stack.Navigator>,
-    { user: admin, services: createFakeServices({ apiUrl: api.url }) },
-  );
-  act(() => navigation.navigate('ReviewRequest', { requestId: '1' }));
-  await screen.findByRole('heading', { name: 'Maya Okafor' });
-  await screen.findAllByText('United Kingdom');
-  return {
-    getRouteName: () => navigation.getCurrentRoute()?.name,
-    refetchQueries: () =>
-      act(() => {
-        store.dispatch(baseApi.util.invalidateTags([...tagTypes]));
-      }),
-  };
-}
-
-const pressButton = (name: string) =>
-  userEvent.press(screen.getByRole('button', { name }));
-const getNoteField = () => screen.getByLabelText('Note to Maya Okafor');
 
 async function leaveUnsentNote() {
   await pressButton('Reject');
@@ -70,7 +25,7 @@ async function leaveUnsentNote() {
 }
 
 test('does not open the admin’s own request', async () => {
-  await renderReview({
+  await renderReview(api, {
     status: 'pending',
     userId: admin.id,
     assignedAdminId: null,
@@ -81,7 +36,7 @@ test('does not open the admin’s own request', async () => {
 
 test('offers to start the review when opening fails', async () => {
   api.setResponse('POST /admin/requests/1/open', { status: 500 });
-  await renderReview({ status: 'pending', assignedAdminId: null });
+  await renderReview(api, { status: 'pending', assignedAdminId: null });
   expect(
     await screen.findByText('Something went wrong, try again'),
   ).toBeOnTheScreen();
@@ -93,7 +48,7 @@ test.each([
   ['Call +447700900123', 'tel:+447700900123'],
 ])('"%s" opens %s', async (name, expectedUrl) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-  await renderReview({
+  await renderReview(api, {
     review: buildReview({ requesterEmail: 'maya?cc=x@example.com' }),
   });
   await userEvent.press(screen.getByRole('link', { name }));
@@ -107,7 +62,7 @@ test.each([
 ] as const)(
   '"Attach documents" is unavailable, with the reason, when %s',
   async (attachmentState, expectedReason) => {
-    await renderReview({ review: buildReview({ attachmentState }) });
+    await renderReview(api, { review: buildReview({ attachmentState }) });
     await pressButton('Approve');
     expect(
       screen.getByRole('checkbox', { name: 'Attach documents' }),
@@ -117,7 +72,7 @@ test.each([
 );
 
 test('the approval dialog says that a deactivated institution is still emailed', async () => {
-  await renderReview({
+  await renderReview(api, {
     institutions: [
       buildInstitution({ name: 'Old Mill School', active: false }),
     ],
@@ -133,7 +88,7 @@ test('keeps the note when the rejection is refused', async () => {
     status: 409,
     body: { code: 'version_mismatch', message: '' },
   });
-  await renderReview();
+  await renderReview(api);
   await pressButton('Reject');
   await userEvent.paste(getNoteField(), note);
   await pressButton('Reject and send note');
@@ -142,14 +97,14 @@ test('keeps the note when the rejection is refused', async () => {
 });
 
 test('keeps the note when the sheet is closed', async () => {
-  await renderReview();
+  await renderReview(api);
   await leaveUnsentNote();
   await pressButton('Reject');
   expect(getNoteField()).toHaveDisplayValue(note);
 });
 
 test('asks before leaving with an unsent note', async () => {
-  await renderReview();
+  await renderReview(api);
   await leaveUnsentNote();
   await pressButton('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -160,7 +115,7 @@ test('warns of an unsent note before a release, and not again after it', async (
     'POST /admin/requests/1/release',
     buildReviewResponse({ status: 'pending', assignedAdminId: null }),
   );
-  const { getRouteName } = await renderReview();
+  const { getRouteName } = await renderReview(api);
   await leaveUnsentNote();
   await pressButton('More actions');
   expect(screen.getByText(/Your note hasn’t been sent/)).toBeOnTheScreen();
@@ -169,7 +124,7 @@ test('warns of an unsent note before a release, and not again after it', async (
 });
 
 test('leaves without asking once another admin has the request', async () => {
-  const { getRouteName, refetchQueries } = await renderReview();
+  const { getRouteName, refetchQueries } = await renderReview(api);
   await leaveUnsentNote();
   api.setResponse(
     'GET /admin/requests/1',
@@ -183,11 +138,12 @@ test('leaves without asking once another admin has the request', async () => {
 
 test('offers Next again when a request arrives after the queue was empty', async () => {
   api.setResponse('GET /admin/requests/counts', { body: { pending: 1 } });
+  api.setResponse('GET /admin/requests/assigned', { body: buildPage([]) });
   api.setResponse('POST /admin/requests/claim-next', {
     status: 404,
     body: { code: 'queue_empty', message: '' },
   });
-  const { refetchQueries } = await renderReview({ status: 'withdrawn' });
+  const { refetchQueries } = await renderReview(api, { status: 'withdrawn' });
   await screen.findByText('1 request is waiting');
   await pressButton('Next request');
   await screen.findByText('No more requests are waiting for you');
@@ -199,7 +155,7 @@ test('offers Next again when a request arrives after the queue was empty', async
 });
 
 test('does not compare the erased versions of a deleted requester', async () => {
-  const { refetchQueries } = await renderReview();
+  const { refetchQueries } = await renderReview(api);
   api.setResponse(
     'GET /admin/requests/1',
     buildReviewResponse({

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import {
   DiscardGuard,
   ErrorState,
   FieldMessage,
+  IconButton,
   Screen,
   StackHeader,
 } from '../../components';
@@ -16,6 +18,7 @@ import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSignedInUser } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/api-error';
 import { ButtonRow } from './ButtonRow';
@@ -23,7 +26,7 @@ import { ApproveDialog } from './review/ApproveDialog';
 import { DecisionResult } from './review/DecisionResult';
 import { NextRequestButton } from './review/NextRequestButton';
 import { RejectSheet } from './review/RejectSheet';
-import { ReleaseAction } from './review/ReleaseAction';
+import { ReleaseSheet } from './review/ReleaseSheet';
 import { ReviewSections } from './review/ReviewSections';
 import { ReviewSkeleton } from './review/ReviewSkeleton';
 import { ReviewStatus } from './review/ReviewStatus';
@@ -35,17 +38,22 @@ export function ReviewRequestScreen({
 }: RootScreenProps<'ReviewRequest'>) {
   const { t } = useTranslation('admin');
   const { requestId } = route.params;
-  // A modal would stay above a screen that a tapped notification opens.
+  const { id: adminId } = useSignedInUser();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { getErrorText } = useErrorText();
   const { request, state, error, refetch, startReview, isOpening, openError } =
     useReview(requestId);
   const refreshControlProps = usePullToRefresh(refetch);
-  const [overlay, setOverlay] = useState<'approve' | 'reject'>();
+  const [overlay, setOverlay] = useState<'approve' | 'reject' | 'release'>();
   const [decidedVersion, setDecidedVersion] = useState<number>();
   const [hasUnsentNote, setHasUnsentNote] = useState(false);
   const [isReleased, setIsReleased] = useState(false);
+
+  // Only the assignee can approve, reject or release.
+  if (overlay && state !== 'assignedToMe') {
+    setOverlay(undefined);
+  }
 
   // An effect, so that the guard has been lifted before the screen is left.
   useEffect(() => {
@@ -80,6 +88,8 @@ export function ReviewRequestScreen({
   }
 
   const isDecidable = state === 'assignedToMe' || state === 'unassigned';
+  // The assignee of a decided request is the admin who decided it.
+  const isAssignee = request.assignedAdminId === adminId;
   const closeOverlay = () => setOverlay(undefined);
   const showResult = () => {
     closeOverlay();
@@ -139,10 +149,10 @@ export function ReviewRequestScreen({
             onBack={navigation.goBack}
             right={
               state === 'assignedToMe' && (
-                <ReleaseAction
-                  requestId={requestId}
-                  hasUnsentNote={hasUnsentNote}
-                  onReleased={() => setIsReleased(true)}
+                <IconButton
+                  icon={Ellipsis}
+                  label={t('release.menu')}
+                  onPress={() => setOverlay('release')}
                 />
               )
             }
@@ -155,16 +165,25 @@ export function ReviewRequestScreen({
     >
       <ReviewStatus request={request} state={state} isOpening={isOpening} />
       <ReviewSections request={request} />
-      {isFocused && overlay === 'approve' && (
-        <ApproveDialog
-          request={request}
-          onClose={closeOverlay}
-          onApproved={showResult}
-        />
-      )}
+      <ApproveDialog
+        request={request}
+        visible={overlay === 'approve'}
+        isApplied={isAssignee && request.status === 'approved'}
+        onClose={closeOverlay}
+        onApproved={showResult}
+      />
+      <ReleaseSheet
+        requestId={requestId}
+        visible={overlay === 'release'}
+        isApplied={!isAssignee}
+        hasUnsentNote={hasUnsentNote}
+        onClose={closeOverlay}
+        onReleased={() => setIsReleased(true)}
+      />
       <RejectSheet
         request={request}
-        visible={isFocused && overlay === 'reject'}
+        visible={overlay === 'reject'}
+        isApplied={isAssignee && request.status === 'rejected'}
         onClose={closeOverlay}
         onNoteChange={note => setHasUnsentNote(note.trim() !== '')}
         onRejected={showResult}

@@ -5,6 +5,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -71,7 +72,7 @@ it('shows the JPEG preview of a HEIC image', async () => {
 
 it('shows a local file without a download', async () => {
   const { fetchFile } = await renderViewer({ source: photo });
-  expect(screen.getByLabelText('photo.jpg')).toHaveProp('source', {
+  expect(await screen.findByLabelText('photo.jpg')).toHaveProp('source', {
     uri: photo.uri,
   });
   expect(fetchFile).not.toHaveBeenCalled();
@@ -80,7 +81,7 @@ it('shows a local file without a download', async () => {
 it('rotates an image by a quarter turn', async () => {
   await renderViewer({ source: photo });
   await userEvent.press(screen.getByRole('button', { name: 'Rotate' }));
-  expect(screen.getByLabelText('photo.jpg')).toHaveStyle({
+  expect(await screen.findByLabelText('photo.jpg')).toHaveStyle({
     transform: [{ rotate: '90deg' }],
   });
 });
@@ -115,7 +116,7 @@ it('retries a failed download', async () => {
 
 it('reports a file that the phone cannot decode', async () => {
   await renderViewer({ source: photo });
-  fireEvent(screen.getByLabelText('photo.jpg'), 'error');
+  fireEvent(await screen.findByLabelText('photo.jpg'), 'error');
   expect(screen.getByText('This phone couldn’t show the file.')).toBeVisible();
 });
 
@@ -142,3 +143,28 @@ it('hides the document and the pinned name of a deleted requester', async () => 
   expect(await screen.findByText('This document was deleted')).toBeVisible();
   expect(screen.queryByText(/Maya Okafor|water-bill/)).toBeNull();
 });
+
+test('switches between the documents of a request', async () => {
+  const documents = [buildDocument(), buildDocument({ fileName: 'lease.pdf' })];
+  await renderViewer({ source: documents[0], documents });
+  await userEvent.press(screen.getByRole('button', { name: 'Next document' }));
+  expect(await screen.findByLabelText('lease.pdf')).toBeVisible();
+  expect(screen.getByText('Document 2 of 2')).toBeVisible();
+});
+
+test.each([
+  ['none', 1654, 2339],
+  ['scale', 9248, 6936],
+])(
+  'uses resizeMethod %s for an image of %i by %i pixels',
+  async (expected, width, height) => {
+    jest
+      .spyOn(Image, 'getSize')
+      .mockImplementationOnce((_uri, onSuccess) => onSuccess(width, height));
+    await renderViewer({ source: photo });
+    expect(await screen.findByLabelText('photo.jpg')).toHaveProp(
+      'resizeMethod',
+      expected,
+    );
+  },
+);

@@ -4,6 +4,7 @@ import { Screen, StackHeader } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetRequestForReviewQuery } from '../../redux/api';
 import { DeletedDocument } from './DeletedDocument';
+import { DocumentPager } from './DocumentPager';
 import { FileView } from './FileView';
 import { PinnedFacts } from './PinnedFacts';
 import { UploadedDocumentView } from './UploadedDocumentView';
@@ -13,7 +14,7 @@ export function DocumentViewerScreen({
   route,
 }: RootScreenProps<'DocumentViewer'>) {
   const { t } = useTranslation('admin');
-  const { source, pinned } = route.params;
+  const { source, documents = [], pinned } = route.params;
   const isLocal = 'uri' in source;
   // Only a review pins facts. Its requester may delete their account while the viewer is open.
   const { data: reviewedRequest } = useGetRequestForReviewQuery(
@@ -46,10 +47,17 @@ export function DocumentViewerScreen({
       }
     >
       {pinned && <PinnedFacts {...pinned} />}
+      {!isLocal && documents.length > 1 && (
+        <DocumentPager
+          documents={documents}
+          selectedId={source.id}
+          onSelect={document => navigation.setParams({ source: document })}
+        />
+      )}
       {isLocal ? (
         <FileView file={source} />
       ) : (
-        <UploadedDocumentView document={source} />
+        <UploadedDocumentView key={source.id} document={source} />
       )}
     </Screen>
   );

@@ -11,15 +11,15 @@ interface PinnedFactsProps {
 }
 
 export function PinnedFacts({ name, address }: PinnedFactsProps) {
-  const { success } = useTheme().tones;
+  const { colors } = useTheme();
   const addressParts = useAddressText().listAddressParts(address, {
     includeCountry: true,
   });
 
   // The font scale is capped, so that the document keeps most of the screen.
   return (
-    <View accessible style={[styles.bar, { backgroundColor: success.fill }]}>
-      <MapPin size={20} color={success.text} />
+    <View accessible style={[styles.bar, { backgroundColor: colors.surface }]}>
+      <MapPin size={20} color={colors.secondaryText} />
       <View style={styles.text}>
         <Typography variant="strong" maxFontSizeMultiplier={1.4}>
           {name}

@@ -68,7 +68,10 @@ export function RequestSections({ request, detail }: RequestSectionsProps) {
                 key={document.id}
                 document={document}
                 onPress={() =>
-                  navigation.navigate('DocumentViewer', { source: document })
+                  navigation.navigate('DocumentViewer', {
+                    source: document,
+                    documents,
+                  })
                 }
               />
             ))}

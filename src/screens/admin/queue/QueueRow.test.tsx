@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAdmin, buildQueueItem } from '../../../../test/factories';
 import { createFakeServices } from '../../../../test/fakes';
 import { renderWithProviders } from '../../../../test/render';
+import type { QueueItem } from '../../../types/api';
 import { QueueRow } from './QueueRow';
 
 test('names a deleted requester in the admin’s language', async () => {
@@ -21,4 +22,41 @@ test('names a deleted requester in the admin’s language', async () => {
   expect(
     await screen.findByRole('button', { name: /^Usuario eliminado,/ }),
   ).toBeOnTheScreen();
+});
+
+async function renderRow(overrides: Partial<QueueItem>, showsStatus = false) {
+  await renderWithProviders(
+    <QueueRow
+      item={buildQueueItem(overrides)}
+      currentTime={Date.now()}
+      showsStatus={showsStatus}
+    />,
+    { user: buildAdmin() },
+  );
+}
+
+const decisionTimes = {
+  submittedAt: '2020-03-02T12:00:00Z',
+  decidedAt: '2020-03-09T12:00:00Z',
+};
+
+test('shows the email address, which tells namesakes apart', async () => {
+  await renderRow({ requesterEmail: 'm.okafor@example.org' });
+  expect(screen.getByText('m.okafor@example.org')).toBeVisible();
+});
+
+test.each([
+  ['approved', /^Approved 9 Mar 2020/],
+  ['rejected', /^Rejected 9 Mar 2020/],
+] as const)(
+  'a row in the %s tab labels the time of the decision',
+  async (status, expected) => {
+    await renderRow({ status, ...decisionTimes });
+    expect(screen.getByText(expected)).toBeVisible();
+  },
+);
+
+test('a search result labels the time of the submission', async () => {
+  await renderRow({ status: 'approved', ...decisionTimes }, true);
+  expect(screen.getByText(/^Submitted 2 Mar 2020/)).toBeVisible();
 });

@@ -26,16 +26,36 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
   const { t } = useTranslation(['admin', 'request']);
   const navigation = useNavigation();
   const { id: adminId } = useSignedInUser();
-  const { formatDateTime, formatDuration, formatLongDuration } =
-    useFormatters();
+  const {
+    formatDateTime,
+    formatInlineDateTime,
+    formatDuration,
+    formatLongDuration,
+  } = useFormatters();
   const { status, assignedAdminId, assignedAdminName } = item;
   const requesterName = item.requesterDeleted
     ? t('review.deletedUser')
     : item.requesterName;
   const waitingTime = getWaitingTime(item, currentTime);
   const appearance = statusAppearances[status];
+
+  /** Search results are sorted by submission, and the decided tabs by decision. */
+  function describeSortTime(): string {
+    if (showsStatus) {
+      return t('queue.time.submitted', {
+        time: formatInlineDateTime(item.submittedAt),
+      });
+    }
+    if (item.decidedAt && (status === 'approved' || status === 'rejected')) {
+      return t(`queue.time.${status}`, {
+        time: formatInlineDateTime(item.decidedAt),
+      });
+    }
+    return formatDateTime(item.submittedAt);
+  }
+
   const facts = [
-    formatDateTime(item.submittedAt),
+    describeSortTime(),
     t('request:institutionCount', { count: item.institutionCount }),
   ];
 
@@ -77,6 +97,7 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
 
   const labelParts = [
     requesterName,
+    item.requesterEmail,
     ...facts,
     ...(waitingTime
       ? [
@@ -91,7 +112,7 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
   return (
     <Card
       stripe={waitingTime?.isOverdue ? 'danger' : appearance.tone}
-      label={labelParts.join(', ')}
+      label={labelParts.filter(Boolean).join(', ')}
       onPress={() =>
         navigation.navigate('ReviewRequest', { requestId: item.id })
       }
@@ -112,6 +133,9 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
             </Typography>
           )}
         </View>
+        {item.requesterEmail ? (
+          <Typography variant="caption">{item.requesterEmail}</Typography>
+        ) : null}
         <Typography variant="caption" color="secondary">
           {facts.join(' · ')}
         </Typography>

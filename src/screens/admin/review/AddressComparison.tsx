@@ -3,16 +3,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Typography } from '../../../components';
 import { useAddressText } from '../../../hooks/useAddressText';
 import { useFormatters } from '../../../i18n';
-import { fonts, spacing, useTheme } from '../../../themes';
+import { fonts, spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { markChangedLines, markRemovedLines } from './request-changes';
 
 const MIN_COLUMN_WIDTH = 150;
 
-/** Both addresses side by side, or stacked when a narrow phone or large text leaves too little room. */
+/**
+ * Both addresses side by side, or stacked when a narrow phone or large text leaves too little room.
+ * A changed line has no colour, which would read as a match with the proof.
+ */
 export function AddressComparison({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
-  const { tones } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
@@ -47,7 +49,7 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
           {currentLines.map(({ text, isRemoved }, index) => (
             <Typography
               key={index}
-              color={isRemoved ? 'danger' : 'primary'}
+              color="secondary"
               style={isRemoved && styles.removedLine}
             >
               {text}
@@ -70,16 +72,7 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
             {newCaption}
           </Typography>
           {newLines.map(({ text, isChanged }, index) => (
-            <Typography
-              key={index}
-              color={isChanged ? 'success' : 'primary'}
-              style={
-                isChanged && [
-                  styles.changedLine,
-                  { backgroundColor: tones.success.fill },
-                ]
-              }
-            >
+            <Typography key={index} style={isChanged && styles.changedLine}>
               {text}
             </Typography>
           ))}
@@ -93,12 +86,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   column: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   removedLine: { textDecorationLine: 'line-through' },
-  changedLine: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    marginLeft: -3,
-    paddingHorizontal: 3,
-    borderRadius: 4,
-    fontFamily: fonts.bold,
-  },
+  changedLine: { fontFamily: fonts.bold },
 });

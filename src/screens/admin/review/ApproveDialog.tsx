@@ -3,35 +3,38 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Button,
   Card,
   Checkbox,
-  Dialog,
+  ConfirmDialog,
   FieldMessage,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
 import { useFormatters } from '../../../i18n';
 import { useApproveRequestMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { formatStreet } from '../../../utils/address-format';
+import { joinIsolated } from '../../../utils/bidi';
 import { listCurrentInstitutions } from '../../../utils/request';
 
 interface ApproveDialogProps {
   request: RequestDetail;
+  visible: boolean;
+  /** Whether `request` shows this admin's approval. */
+  isApplied: boolean;
   onClose: () => void;
   onApproved: () => void;
 }
 
 export function ApproveDialog({
   request,
+  visible,
+  isApplied,
   onClose,
   onApproved,
 }: ApproveDialogProps) {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const { formatDate } = useFormatters();
-  const { getErrorText } = useErrorText();
-  const [approveRequest, { error, isLoading }] = useApproveRequestMutation();
+  const [approveRequest] = useApproveRequestMutation();
   const [isAttachChecked, setIsAttachChecked] = useState(false);
   const attachmentState = request.review?.attachmentState ?? 'not_ready';
   const canAttach = attachmentState === 'available';
@@ -41,21 +44,25 @@ export function ApproveDialog({
     .filter(({ active }) => !active)
     .map(({ name }) => name);
 
-  async function confirmApproval() {
-    const { data } = await approveRequest({
-      id: request.id,
-      expectedVersion: request.version,
-      attachDocuments,
-    });
-    if (data) {
-      onApproved();
-    }
+  function closeDialog() {
+    setIsAttachChecked(false);
+    onClose();
   }
 
   return (
-    <Dialog
-      visible
-      onClose={onClose}
+    <ConfirmDialog
+      visible={visible}
+      confirmLabel={t('approve.action')}
+      onConfirm={() =>
+        approveRequest({
+          id: request.id,
+          expectedVersion: request.version,
+          attachDocuments,
+        })
+      }
+      isApplied={isApplied}
+      onSuccess={onApproved}
+      onClose={closeDialog}
       icon={Send}
       title={t('approve.title', { count: institutions.length })}
       message={t('approve.message', {
@@ -69,7 +76,7 @@ export function ApproveDialog({
           tone="warning"
           message={t('approve.deactivated', {
             count: deactivatedNames.length,
-            names: deactivatedNames.join(', '),
+            names: joinIsolated(deactivatedNames),
           })}
         />
       )}
@@ -86,19 +93,7 @@ export function ApproveDialog({
           onChange={setIsAttachChecked}
         />
       </Card>
-      {error && <FieldMessage message={getErrorText(error)} />}
-      <Button
-        label={t('approve.action')}
-        loading={isLoading}
-        onPress={confirmApproval}
-      />
-      <Button
-        variant="secondary"
-        label={t('common:actions.cancel')}
-        disabled={isLoading}
-        onPress={onClose}
-      />
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 

@@ -3,50 +3,66 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FieldMessage, Typography } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
+import { useServerCall } from '../../../hooks/useServerCall';
+import { useServices } from '../../../hooks/useServices';
 import type { RootScreenProps } from '../../../navigation/types';
 import {
   useClaimNextRequestMutation,
   useGetQueueCountsQuery,
 } from '../../../redux/api';
-import { toApiError } from '../../../services/api/api-error';
-import type { QueueCounts } from '../../../types/api';
+import { claimResolved, claimStarted } from '../../../redux/claim-slice';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import type { QueueCounts, RequestDetail } from '../../../types/api';
+import { createUuid } from '../../../utils/uuid';
+import { AssignedRequests } from './AssignedRequests';
 
-/** Claims the oldest pending request, or leads back to the queue when there is none to claim. */
+/** Claims the next pending request, or ends the run when there is none to claim. */
 export function NextRequestButton() {
   const { t } = useTranslation('admin');
   const navigation =
     useNavigation<RootScreenProps<'ReviewRequest'>['navigation']>();
-  const { getErrorText } = useErrorText();
+  const { random } = useServices();
+  const dispatch = useAppDispatch();
+  const unresolvedClaimId = useAppSelector(
+    state => state.claim.unresolvedClaimId,
+  );
   const { data: counts } = useGetQueueCountsQuery();
-  const [claimNextRequest, { error, isLoading, isSuccess }] =
-    useClaimNextRequestMutation();
+  const [claimNextRequest, { isSuccess }] = useClaimNextRequestMutation();
   const [countsAtLastClaim, setCountsAtLastClaim] = useState<QueueCounts>();
-  const wasQueueEmpty = toApiError(error).code === 'queue_empty';
+  const openRequest = (requestId: string) =>
+    navigation.replace('ReviewRequest', { requestId });
+  const { runCall, isRunning, error, errorText } = useServerCall<RequestDetail>(
+    {
+      onSuccess(request) {
+        if (request && navigation.isFocused()) {
+          dispatch(claimResolved());
+          openRequest(request.id);
+        }
+      },
+      onError({ code }) {
+        if (code === 'queue_empty') {
+          dispatch(claimResolved());
+        }
+      },
+    },
+  );
+  const wasQueueEmpty = error?.code === 'queue_empty';
   // The count includes the admin's own request, so a refused claim stands until the counts change.
   const isQueueEmpty =
     (wasQueueEmpty && counts === countsAtLastClaim) ||
-    (counts?.pending === 0 && !isLoading && !isSuccess);
+    (counts?.pending === 0 && unresolvedClaimId === null && !isSuccess);
 
-  async function openNextRequest() {
+  function claimNext() {
+    const claimId = unresolvedClaimId ?? createUuid(random);
+    dispatch(claimStarted(claimId));
     setCountsAtLastClaim(counts);
-    const { data } = await claimNextRequest();
-    if (data && navigation.isFocused()) {
-      navigation.replace('ReviewRequest', { requestId: data.id });
-    }
+    return runCall(() => claimNextRequest(claimId));
   }
 
   if (isQueueEmpty) {
     return (
       <>
-        <Typography
-          role="status"
-          variant="caption"
-          color="secondary"
-          align="center"
-        >
-          {t('next.queueEmpty')}
-        </Typography>
+        <AssignedRequests onOpen={openRequest} />
         <Button
           label={t('next.backToQueue')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Queue' })}
@@ -56,9 +72,7 @@ export function NextRequestButton() {
   }
   return (
     <>
-      {error && !wasQueueEmpty && (
-        <FieldMessage message={getErrorText(error)} />
-      )}
+      {errorText && !wasQueueEmpty && <FieldMessage message={errorText} />}
       {counts && counts.pending > 0 && (
         <Typography variant="caption" color="secondary" align="center">
           {t('next.pendingCount', { count: counts.pending })}
@@ -67,8 +81,8 @@ export function NextRequestButton() {
       <Button
         icon={ArrowRight}
         label={t('next.action')}
-        loading={isLoading}
-        onPress={openNextRequest}
+        loading={isRunning}
+        onPress={claimNext}
       />
     </>
   );

@@ -5,32 +5,39 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Touchable, Typography } from '../../../components';
-import { radii, sizes, spacing, useTheme } from '../../../themes';
+import { radii, spacing, useTheme } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { ProofPreview } from './ProofPreview';
+import { findFirstNewDocumentIndex } from './request-changes';
 
 const WINDOW_HEIGHT_FRACTION = 0.235;
 
 /** Shows one document at a time, and opens it in the viewer with the name and new address pinned. */
 export function ProofPanel({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation(['admin', 'request']);
+  const { t } = useTranslation(['admin', 'request', 'viewer']);
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
-  const [index, setIndex] = useState(0);
+  const [index, setIndex] = useState(() => findFirstNewDocumentIndex(request));
   const { documents } = request;
   const document = documents[index];
 
   if (!document) {
     return null;
   }
-  const position = t('review.documentPosition', {
-    position: index + 1,
-    total: documents.length,
-  });
+  const facts = [
+    documents.length > 1 &&
+      t('viewer:documentPosition', {
+        position: index + 1,
+        total: documents.length,
+      }),
+    document.pageCount > 1 &&
+      t('review.pageCount', { count: document.pageCount }),
+  ].filter(Boolean);
   const openViewer = () =>
     navigation.navigate('DocumentViewer', {
       source: document,
+      documents,
       pinned: { name: request.requesterName, address: request.newAddress },
     });
 
@@ -56,27 +63,27 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
         <ProofPreview key={document.id} document={document} />
       </Touchable>
       <View style={styles.toolbar}>
-        <Typography
-          variant="captionMedium"
-          numberOfLines={1}
-          style={styles.caption}
-        >
-          {document.fileName}
-          {document.pageCount > 1 &&
-            ` · ${t('review.pageCount', { count: document.pageCount })}`}
-        </Typography>
-        {documents.length > 1 && (
-          <Touchable
-            role="button"
-            aria-label={`${position}. ${t('review.nextDocument')}`}
-            onPress={() => setIndex((index + 1) % documents.length)}
-            style={styles.pager}
+        <View style={styles.caption}>
+          <Typography
+            variant="captionMedium"
+            numberOfLines={1}
+            ellipsizeMode="middle"
           >
-            <Typography variant="badge" color="success">
-              {position}
+            {document.fileName}
+          </Typography>
+          {facts.length > 0 && (
+            <Typography variant="caption" color="secondary" aria-live="polite">
+              {facts.join(' · ')}
             </Typography>
-            <ChevronRight size={16} color={colors.link} />
-          </Touchable>
+          )}
+        </View>
+        {documents.length > 1 && (
+          <IconButton
+            icon={ChevronRight}
+            label={t('viewer:nextDocument')}
+            color={colors.link}
+            onPress={() => setIndex((index + 1) % documents.length)}
+          />
         )}
         <IconButton
           icon={Maximize2}
@@ -97,12 +104,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.md,
   },
-  caption: { flex: 1 },
-  pager: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.sm,
-  },
+  caption: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -1,9 +1,9 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Typography } from '../../../components';
 import { useDocumentFile } from '../../../hooks/useDocumentFile';
+import { useImageSize } from '../../../hooks/useImageSize';
 import { spacing, useTheme } from '../../../themes';
 import type { Document } from '../../../types/api';
 
@@ -12,25 +12,14 @@ export function ProofPreview({ document }: { document: Document }) {
   const { t } = useTranslation('admin');
   const { colors } = useTheme();
   const { uri, error } = useDocumentFile(document, 'preview');
-  const [aspectRatio, setAspectRatio] = useState<number>();
-  const [isUnreadable, setIsUnreadable] = useState(false);
+  const { size, isUnreadable } = useImageSize(uri);
 
-  useEffect(() => {
-    if (uri) {
-      Image.getSize(
-        uri,
-        (width, height) => setAspectRatio(width / height),
-        () => setIsUnreadable(true),
-      );
-    }
-  }, [uri]);
-
-  if (uri && aspectRatio) {
+  if (size) {
     return (
       <Image
         testID="document-preview"
         source={{ uri }}
-        style={[styles.page, { aspectRatio }]}
+        style={[styles.page, { aspectRatio: size.width / size.height }]}
       />
     );
   }

@@ -9,6 +9,8 @@ import {
   TextField,
 } from '../../../components';
 import { useErrorText } from '../../../hooks/useErrorText';
+import { useServerCall } from '../../../hooks/useServerCall';
+import { useLanguage } from '../../../i18n';
 import { useRejectRequestMutation } from '../../../redux/api';
 import type {
   FieldErrorCode,
@@ -24,8 +26,8 @@ import {
 import { ChipGroup } from '../ChipGroup';
 import {
   commonNotes,
-  insertCommonText,
   reasonsByCommonNote,
+  toggleCommonText,
   type CommonNote,
 } from './common-notes';
 
@@ -38,6 +40,8 @@ const OTHER_REASONS: RejectReason[] = [
 interface RejectSheetProps {
   request: RequestDetail;
   visible: boolean;
+  /** Whether `request` shows this admin's rejection. */
+  isApplied: boolean;
   onClose: () => void;
   onNoteChange: (note: string) => void;
   onRejected: () => void;
@@ -47,37 +51,43 @@ interface RejectSheetProps {
 export function RejectSheet({
   request,
   visible,
+  isApplied,
   onClose,
   onNoteChange,
   onRejected,
 }: RejectSheetProps) {
   const { t } = useTranslation('admin');
-  const { getErrorText, getFieldErrorText } = useErrorText();
-  const [rejectRequest, { error, isLoading, reset }] =
-    useRejectRequestMutation();
+  const language = useLanguage();
+  const { getFieldErrorText } = useErrorText();
+  const [rejectRequest] = useRejectRequestMutation();
+  const { runCall, isRunning, errorText, clearError } = useServerCall({
+    isApplied,
+    onSuccess: onRejected,
+  });
   const noteRef = useRef<TextInput>(null);
   const [note, setNote] = useState('');
   const [rejectReason, setRejectReason] = useState<RejectReason>('other');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const noteError = findFieldError(rejectNoteSchema, note);
   const needsMoreInfo = rejectReason === 'needs_more_info';
+  const requesterLanguage = request.review?.requesterLocale ?? language;
   const getCommonText = (key: CommonNote) =>
-    t(`reject.commonNotes.${key}.text`);
+    t(`reject.commonNotes.${key}.text`, { lng: requesterLanguage });
+  const selectedCommonNotes = commonNotes.filter(key =>
+    note.includes(getCommonText(key)),
+  );
 
   function changeNote(text: string) {
     setNote(text);
     onNoteChange(text);
   }
 
-  function selectCommonNote(key: CommonNote) {
-    changeNote(
-      insertCommonText(
-        note,
-        getCommonText(key),
-        commonNotes.map(getCommonText),
-      ),
-    );
-    setRejectReason(reasonsByCommonNote[key]);
+  function toggleCommonNote(key: CommonNote) {
+    changeNote(toggleCommonText(note, getCommonText(key)));
+    // A common note only suggests a reason, and never replaces one.
+    if (rejectReason === 'other' && !selectedCommonNotes.includes(key)) {
+      setRejectReason(reasonsByCommonNote[key]);
+    }
   }
 
   function describeNoteError(code: FieldErrorCode) {
@@ -88,7 +98,7 @@ export function RejectSheet({
 
   function closeSheet() {
     setHasSubmitted(false);
-    reset();
+    clearError();
     onClose();
   }
 
@@ -98,29 +108,29 @@ export function RejectSheet({
       noteRef.current?.focus();
       return;
     }
-    const { data } = await rejectRequest({
-      id: request.id,
-      expectedVersion: request.version,
-      note,
-      rejectReason,
-    });
-    if (data) {
-      onRejected();
-    }
+    await runCall(() =>
+      rejectRequest({
+        id: request.id,
+        expectedVersion: request.version,
+        note,
+        rejectReason,
+      }),
+    );
   }
 
   return (
     <BottomSheet
-      visible={visible}
+      visible={visible || isRunning}
+      isLocked={isRunning}
       onClose={closeSheet}
       title={t('reject.title')}
       footer={
         <>
-          {error && <FieldMessage message={getErrorText(error)} />}
+          {errorText && <FieldMessage message={errorText} />}
           <Button
             variant="danger"
             label={t('reject.confirm')}
-            loading={isLoading}
+            loading={isRunning}
             onPress={submitRejection}
           />
         </>
@@ -129,16 +139,19 @@ export function RejectSheet({
       <ChipGroup
         label={t('reject.commonNotesLabel')}
         values={commonNotes}
-        selectedValue={commonNotes.find(key =>
-          note.includes(getCommonText(key)),
-        )}
+        selectedValue={selectedCommonNotes}
         getLabel={key => t(`reject.commonNotes.${key}.label`)}
-        onSelect={selectCommonNote}
+        onSelect={toggleCommonNote}
       />
       <TextField
         ref={noteRef}
         multiline
         label={t('reject.note', { name: request.requesterName })}
+        hint={
+          requesterLanguage === language
+            ? undefined
+            : t(`reject.requesterLanguage.${requesterLanguage}`)
+        }
         value={note}
         onChangeText={changeNote}
         characterLimit={MAX_MESSAGE_LENGTH}

@@ -5,6 +5,7 @@ import { useAddressText } from '../../../hooks/useAddressText';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { RequestDetail, RequestVersion } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
 import { listVersionChanges, type VersionChange } from './request-changes';
 
 interface ResubmissionCardProps {
@@ -32,25 +33,40 @@ export function ResubmissionCard({
       case 'currentAddress':
       case 'newAddress':
         return t(`changes.${change.kind}`, {
-          value: listAddressLines(change.previousAddress).join(', '),
+          value: joinIsolated(listAddressLines(change.previousAddress)),
         });
       case 'documentsAdded':
         return t('changes.documentsAdded', {
           count: change.ids.length,
-          value: request.documents
-            .filter(({ id }) => change.ids.includes(id))
-            .map(({ fileName }) => fileName)
-            .join(', '),
+          value: joinIsolated(
+            request.documents
+              .filter(({ id }) => change.ids.includes(id))
+              .map(({ fileName }) => fileName),
+          ),
         });
       case 'documentsRemoved':
-        return t('changes.documentsRemoved', { count: change.ids.length });
+        return t('changes.documentsRemoved', {
+          count: change.ids.length,
+          value: joinIsolated(
+            change.ids.map(id => request.review?.removedFileNames[id]),
+          ),
+        });
+      case 'customerReference':
+        return t('changes.customerReference', {
+          institution: request.institutions.find(
+            ({ id }) => id === change.institutionId,
+          )?.name,
+          previousValue: change.previousValue ?? t('changes.noReference'),
+          value: change.value ?? t('changes.noReference'),
+        });
       case 'institutionsAdded':
       case 'institutionsRemoved':
         return t(`changes.${change.kind}`, {
-          value: request.institutions
-            .filter(({ id }) => change.ids.includes(id))
-            .map(({ name }) => name)
-            .join(', '),
+          value: joinIsolated(
+            request.institutions
+              .filter(({ id }) => change.ids.includes(id))
+              .map(({ name }) => name),
+          ),
         });
       default:
         return t(`changes.${change.kind}`);
@@ -74,8 +90,8 @@ export function ResubmissionCard({
         {changes.length === 0 && (
           <Typography color="warning">{t('changes.none')}</Typography>
         )}
-        {changes.map(change => (
-          <View key={change.kind} style={styles.change}>
+        {changes.map((change, index) => (
+          <View key={index} style={styles.change}>
             <Typography aria-hidden color="info">
               •
             </Typography>

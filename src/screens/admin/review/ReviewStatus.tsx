@@ -9,6 +9,7 @@ import { StatusBadge } from '../../../components/request';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
 import { useCurrentTime } from '../useCurrentTime';
 import type { ReviewState } from './review-state';
 
@@ -79,7 +80,7 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
           icon={TriangleAlert}
           tone="warning"
           message={t('review.documentReused', {
-            names: reusedFileNames.join(', '),
+            names: joinIsolated(reusedFileNames),
           })}
         />
       )}

@@ -12,15 +12,11 @@ export type CommonNote = keyof typeof reasonsByCommonNote;
 
 export const commonNotes = Object.keys(reasonsByCommonNote) as CommonNote[];
 
-/** Replaces the unedited common text in `note`, or else appends, so that nothing typed is lost. */
-export function insertCommonText(
-  note: string,
-  text: string,
-  commonTexts: string[],
-): string {
-  const previousText = commonTexts.find(candidate => note.includes(candidate));
-  if (previousText) {
-    return note.replace(previousText, () => text);
-  }
-  return note.trim() === '' ? text : `${note.trimEnd()}\n\n${text}`;
+/** Appends `text` as a paragraph, or removes it if `note` has it unedited. The rest of `note` is kept. */
+export function toggleCommonText(note: string, text: string): string {
+  const parts = note.includes(text) ? note.split(text) : [note, text];
+  return parts
+    .map(part => part.trim())
+    .filter(Boolean)
+    .join('\n\n');
 }

@@ -39,6 +39,16 @@ describe('listVersionChanges', () => {
     expect(listVersionChanges(previous, { ...previous })).toEqual([]);
   });
 
+  test('reports an address that differs only in case', () => {
+    const current = {
+      ...previous,
+      newAddress: { ...newAddress, city: 'BRISTOL' },
+    };
+    expect(listVersionChanges(previous, current)).toEqual([
+      { kind: 'newAddress', previousAddress: newAddress },
+    ]);
+  });
+
   test.each<[string, Partial<RequestVersion>, object]>([
     ['documentsAdded', { documentIds: ['bill', 'lease'] }, { ids: ['lease'] }],
     ['documentsRemoved', { documentIds: [] }, { ids: ['bill'] }],
@@ -67,7 +77,11 @@ describe('listVersionChanges', () => {
       { institutionIds: [], customerReferences: {} },
       { ids: ['bank'] },
     ],
-    ['customerReferences', { customerReferences: { bank: '2' } }, {}],
+    [
+      'customerReference',
+      { customerReferences: { bank: '2' } },
+      { institutionId: 'bank', previousValue: '1', value: '2' },
+    ],
     ['userMessage', { userMessage: 'Here is the whole page.' }, {}],
   ])('reports %s alone', (kind, overrides, details) => {
     expect(listVersionChanges(previous, { ...previous, ...overrides })).toEqual(

@@ -1,5 +1,8 @@
-import type { Address, RequestVersion } from '../../../types/api';
-import { isSameAddress } from '../../../utils/address';
+import type {
+  Address,
+  RequestDetail,
+  RequestVersion,
+} from '../../../types/api';
 import { foldCase } from '../../../utils/text';
 
 /** Marks each line of the new address that the current address does not have, ignoring case. */
@@ -33,10 +36,41 @@ export type VersionChange =
         | 'institutionsRemoved';
       ids: string[];
     }
-  | { kind: 'customerReferences' | 'userMessage' };
+  | {
+      kind: 'customerReference';
+      institutionId: string;
+      previousValue?: string;
+      value?: string;
+    }
+  | { kind: 'userMessage' };
 
 const subtractIds = (ids: string[], otherIds: string[]) =>
   ids.filter(id => !otherIds.includes(id));
+
+const addressFields = [
+  'line1',
+  'line2',
+  'city',
+  'region',
+  'postalCode',
+  'country',
+] as const;
+
+/** Case counts, since institutions get the address as it is written. */
+const isIdenticalAddress = (first: Address, second: Address) =>
+  addressFields.every(field => (first[field] ?? '') === (second[field] ?? ''));
+
+/** Returns the index of the first document that the previous version did not have, or else 0. */
+export function findFirstNewDocumentIndex({
+  documents,
+  earlierVersions,
+}: RequestDetail): number {
+  const previousIds = earlierVersions.at(-1)?.documentIds ?? [];
+  return Math.max(
+    0,
+    documents.findIndex(({ id }) => !previousIds.includes(id)),
+  );
+}
 
 export function listVersionChanges(
   previous: RequestVersion,
@@ -64,7 +98,7 @@ export function listVersionChanges(
     changes.push({ kind: 'name', previousValue: previous.requesterName });
   }
   for (const kind of ['currentAddress', 'newAddress'] as const) {
-    if (!isSameAddress(previous[kind], current[kind])) {
+    if (!isIdenticalAddress(previous[kind], current[kind])) {
       changes.push({ kind, previousAddress: previous[kind] });
     }
   }
@@ -82,13 +116,20 @@ export function listVersionChanges(
     'institutionsRemoved',
     subtractIds(previous.institutionIds, current.institutionIds),
   );
-  if (
-    current.institutionIds.some(
-      id =>
-        previous.customerReferences?.[id] !== current.customerReferences?.[id],
-    )
-  ) {
-    changes.push({ kind: 'customerReferences' });
+  for (const institutionId of current.institutionIds) {
+    const previousValue = previous.customerReferences?.[institutionId];
+    const value = current.customerReferences?.[institutionId];
+    if (
+      previous.institutionIds.includes(institutionId) &&
+      previousValue !== value
+    ) {
+      changes.push({
+        kind: 'customerReference',
+        institutionId,
+        previousValue,
+        value,
+      });
+    }
   }
   if ((previous.userMessage ?? '') !== (current.userMessage ?? '')) {
     changes.push({ kind: 'userMessage' });

@@ -44,6 +44,11 @@ func openDevServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, 
 	if err != nil {
 		return nil, err
 	}
+	// On a slow machine, the first compilation would outlast the timeout of the seed's first upload.
+	if err := dependencies.Decoder.WaitUntilReady(ctx); err != nil {
+		dependencies.Close()
+		return nil, err
+	}
 	dependencies.Now = s.getTime
 	dependencies.PushSender = switchablePushSender{dependencies.PushSender, &s.failures}
 	s.app = app.New(cfg, dependencies)

@@ -6,17 +6,22 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime/debug"
 
 	"github.com/caarlos0/env/v11"
 
 	"readdress.app/server/internal/app"
 	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/document/decode"
 )
 
 func serveAPI(ctx context.Context) error {
 	cfg, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
 		return err
+	}
+	if os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(decode.GoMemoryLimitBytes)
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	dependencies, err := app.OpenDependencies(ctx, cfg, logger)

@@ -49,6 +49,7 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 		{"release_expired_reviews", time.Minute, a.Requests.ReleaseExpiredReviews},
 		{"fail_abandoned_notifications", time.Minute, a.Notices.FailAbandonedNotifications},
 		{"queue_admin_digests", time.Minute, a.UserMail.QueueAdminDigests},
+		{"queue_pending_attachments", time.Minute, a.Documents.QueuePendingAttachments},
 		{"delete_orphan_documents", time.Hour, a.Documents.DeleteOrphans},
 		{"prune_expired_records", time.Hour, a.Accounts.PruneExpiredRecords},
 	}

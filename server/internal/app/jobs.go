@@ -28,10 +28,11 @@ func (a *App) getJobQueues() map[string]river.QueueConfig {
 	// More workers would only spend their jobs' timeouts waiting for a connection.
 	mailWorkerCount := mail.CountBackgroundConnections(a.Config.SMTP.MaxConnections)
 	return map[string]river.QueueConfig{
-		river.QueueDefault: {MaxWorkers: 2},
-		document.Queue:     {MaxWorkers: document.QueueWorkerCount},
-		notice.Queue:       {MaxWorkers: mailWorkerCount},
-		usermail.Queue:     {MaxWorkers: mailWorkerCount},
+		river.QueueDefault:    {MaxWorkers: 2},
+		document.RenderQueue:  {MaxWorkers: document.RenderWorkerCount},
+		document.RemovalQueue: {MaxWorkers: 2},
+		notice.Queue:          {MaxWorkers: mailWorkerCount},
+		usermail.Queue:        {MaxWorkers: mailWorkerCount},
 	}
 }
 

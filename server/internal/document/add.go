@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
@@ -106,22 +107,31 @@ func (s *Service) findOrInsertDocument(
 	if err := tx.AddUploadUsage(ctx, usage); err != nil {
 		return db.Document{}, fmt.Errorf("add upload usage: %w", err)
 	}
+	pdfAttachment := db.PDFAttachmentPending
+	if candidate.properties.IsPassivePDF {
+		pdfAttachment = db.PDFAttachmentOriginal
+	}
 	document, err := tx.InsertDocument(ctx, db.InsertDocumentParams{
-		ID:          candidate.id,
-		RequestID:   request.ID,
-		UserID:      request.UserID,
-		FileName:    candidate.fileName,
-		MimeType:    candidate.properties.MimeType,
-		SizeBytes:   int32(candidate.file.SizeBytes),
-		PageCount:   int32(candidate.properties.PageCount),
-		SHA256:      candidate.file.SHA256,
-		StoragePath: getStoragePath(candidate.id),
-		UploadedAt:  now,
+		ID:            candidate.id,
+		RequestID:     request.ID,
+		UserID:        request.UserID,
+		FileName:      candidate.fileName,
+		MimeType:      candidate.properties.MimeType,
+		SizeBytes:     int32(candidate.file.SizeBytes),
+		PageCount:     int32(candidate.properties.PageCount),
+		SHA256:        candidate.file.SHA256,
+		StoragePath:   getStoragePath(candidate.id),
+		UploadedAt:    now,
+		PDFAttachment: pdfAttachment,
 	})
 	if err != nil {
 		return db.Document{}, fmt.Errorf("insert document: %w", err)
 	}
-	return document, tx.InsertJobs(ctx, previewArgs{DocumentID: document.ID})
+	jobs := []river.JobArgs{previewArgs{DocumentID: document.ID}}
+	if isPDFAttachmentPending(document) {
+		jobs = append(jobs, attachmentArgs{DocumentID: document.ID})
+	}
+	return document, tx.InsertJobs(ctx, jobs...)
 }
 
 // findDuplicateOrCheckQuotas returns the document of requestID that has file's content, which needs no quota.

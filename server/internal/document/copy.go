@@ -62,6 +62,8 @@ func (s *Service) spoolCopy(ctx context.Context, documentID uuid.UUID) (candidat
 	}
 	defer content.Close()
 	file, err := s.spoolFile(ctx, content)
-	properties := decode.Properties{MimeType: original.MimeType, PageCount: int(original.PageCount)}
+	properties := decode.Properties{
+		MimeType: original.MimeType, PageCount: int(original.PageCount), IsPassivePDF: original.PDFAttachment == db.PDFAttachmentOriginal,
+	}
 	return candidate{id: uuid.New(), file: file, fileName: original.FileName, properties: properties}, err
 }

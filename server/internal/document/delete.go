@@ -57,13 +57,16 @@ func (s *Service) EraseUserDocuments(ctx context.Context, tx *postgres.Tx, userI
 	return queueFileRemoval(ctx, tx, storagePaths...)
 }
 
+// RemovalQueue is the River queue of the jobs that erase files, so that they never wait for rendering.
+const RemovalQueue = "document_removal"
+
 type removeFilesArgs struct {
 	StoragePaths []string `json:"storagePaths"`
 }
 
 func (removeFilesArgs) Kind() string { return "remove_document_files" }
 
-func (removeFilesArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: Queue} }
+func (removeFilesArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: RemovalQueue} }
 
 func queueFileRemoval(ctx context.Context, tx *postgres.Tx, storagePaths ...string) error {
 	if len(storagePaths) == 0 {

@@ -9,6 +9,7 @@ import (
 	"io"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/blob"
@@ -21,14 +22,30 @@ const maxRepairCount = 10
 
 var errStoredFileDamaged = errors.New("the stored file is missing or damaged")
 
-// storedFile is what a document's row records about its original or its preview.
+// storedFile is what a document's row records about its original or a file rendered from it.
 type storedFile struct {
 	document  db.Document
-	isPreview bool
 	key       string
 	sizeBytes int64
 	// sha256 is nil if only the size was recorded.
 	sha256 []byte
+	// rendering is nil for the original.
+	rendering *rendering
+}
+
+// rendering says how to render a file again.
+type rendering struct {
+	// reset makes the file pending, and returns 0 if it was pending already.
+	reset func(*db.Queries, context.Context, uuid.UUID) (int64, error)
+	job   river.JobArgs
+}
+
+func newPreviewRendering(documentID uuid.UUID) *rendering {
+	return &rendering{reset: (*db.Queries).ResetDocumentPreview, job: previewArgs{DocumentID: documentID}}
+}
+
+func newPagesRendering(documentID uuid.UUID) *rendering {
+	return &rendering{reset: (*db.Queries).ResetPDFAttachment, job: attachmentArgs{DocumentID: documentID}}
 }
 
 func describeOriginal(document db.Document) storedFile {
@@ -41,15 +58,25 @@ func describePreview(document db.Document) (storedFile, error) {
 	}
 	return storedFile{
 		document:  document,
-		isPreview: true,
+		rendering: newPreviewRendering(document.ID),
 		key:       document.StoragePath + previewSuffix,
 		sizeBytes: int64(document.PreviewSizeBytes),
 		sha256:    document.PreviewSHA256,
 	}, nil
 }
 
+func describeRenderedPages(document db.Document) storedFile {
+	return storedFile{
+		document:  document,
+		rendering: newPagesRendering(document.ID),
+		key:       document.StoragePath + renderedPagesSuffix,
+		sizeBytes: int64(document.RenderedSizeBytes),
+		sha256:    document.RenderedSHA256,
+	}
+}
+
 // copyVerified copies file to output, and returns an Unavailable refusal that wraps errStoredFileDamaged if the file
-// is absent or differs from its row. It logs the damage, and queues a damaged preview for rendering.
+// is absent or differs from its row. It logs the damage, and queues a rendered file to be rendered again.
 func (s *Service) copyVerified(ctx context.Context, output io.Writer, file storedFile) error {
 	err := s.copyAndCompare(ctx, output, file)
 	if !errors.Is(err, errStoredFileDamaged) {
@@ -60,8 +87,8 @@ func (s *Service) copyVerified(ctx context.Context, output io.Writer, file store
 		return err
 	}
 	s.dependencies.Logger.ErrorContext(ctx, "stored file is damaged", "documentId", file.document.ID, "key", file.key, "error", err)
-	if file.isPreview {
-		if err := s.requeuePreview(ctx, file.document.ID); err != nil {
+	if file.rendering != nil {
+		if err := s.requeueRendering(ctx, file.document.ID, file.rendering); err != nil {
 			return err
 		}
 	}
@@ -120,23 +147,28 @@ func (s *Service) restoreOriginal(ctx context.Context, document db.Document, upl
 	}
 	s.dependencies.Logger.InfoContext(ctx, "stored file is repaired", "documentId", document.ID)
 	if document.PreviewStatus == db.PreviewStatusFailed {
-		if err := s.requeuePreview(ctx, document.ID); err != nil {
+		if err := s.requeueRendering(ctx, document.ID, newPreviewRendering(document.ID)); err != nil {
+			return err
+		}
+	}
+	if document.PDFAttachment == db.PDFAttachmentFailed {
+		if err := s.requeueRendering(ctx, document.ID, newPagesRendering(document.ID)); err != nil {
 			return err
 		}
 	}
 	return s.finishWrite(ctx, write)
 }
 
-// requeuePreview does nothing if the preview is pending, since a job for it exists then.
-func (s *Service) requeuePreview(ctx context.Context, documentID uuid.UUID) error {
+// requeueRendering does nothing if the file is pending, since a job for it exists then.
+func (s *Service) requeueRendering(ctx context.Context, documentID uuid.UUID, rendering *rendering) error {
 	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		resetCount, err := tx.ResetDocumentPreview(ctx, documentID)
+		resetCount, err := rendering.reset(tx.Queries, ctx, documentID)
 		if err != nil {
-			return fmt.Errorf("reset preview: %w", err)
+			return fmt.Errorf("reset for %s: %w", rendering.job.Kind(), err)
 		}
 		if resetCount == 0 {
 			return nil
 		}
-		return tx.InsertJobs(ctx, previewArgs{DocumentID: documentID})
+		return tx.InsertJobs(ctx, rendering.job)
 	})
 }

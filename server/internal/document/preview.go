@@ -9,21 +9,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
-	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
-)
-
-const (
-	// Queue is the River queue of this package's jobs, so that rendering never delays an email.
-	Queue = "documents"
-	// QueueWorkerCount is below the decoder's capacity, which leaves room for inspecting uploads.
-	QueueWorkerCount = 2
-
-	// maxRenderAttempts spans about 15 minutes of River's backoff. The next attempt only records the failure,
-	// so a preview never stays pending, even if rendering crashes the process.
-	maxRenderAttempts = 5
-	previewJobTimeout = 2 * time.Minute
 )
 
 type previewArgs struct {
@@ -32,37 +19,27 @@ type previewArgs struct {
 
 func (previewArgs) Kind() string { return "render_preview" }
 
-func (previewArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: Queue} }
+func (previewArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: RenderQueue} }
 
 type previewWorker struct {
 	river.WorkerDefaults[previewArgs]
 	service *Service
 }
 
-func (*previewWorker) Timeout(*river.Job[previewArgs]) time.Duration { return previewJobTimeout }
+func (*previewWorker) Timeout(*river.Job[previewArgs]) time.Duration { return renderJobTimeout }
 
 func (w *previewWorker) Work(ctx context.Context, job *river.Job[previewArgs]) error {
-	document, err := getDocument(ctx, w.service.dependencies.Database.Queries, job.Args.DocumentID)
-	if apperror.HasCode(err, apperror.NotFound) {
-		return nil
-	}
-	if err != nil || document.PreviewStatus != db.PreviewStatusPending {
-		return err
-	}
-	if job.Attempt <= maxRenderAttempts {
-		if err := w.service.createPreview(ctx, document); !apperror.HasCode(err, apperror.FileDamaged) {
-			return err
-		}
-	}
-	return w.service.recordPreview(ctx, db.SetDocumentPreviewParams{ID: document.ID, PreviewStatus: db.PreviewStatusFailed})
+	return w.service.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		isPending: func(document db.Document) bool { return document.PreviewStatus == db.PreviewStatusPending },
+		run:       w.service.createPreview,
+		recordFailure: func(ctx context.Context, document db.Document) error {
+			return w.service.recordPreview(ctx, db.SetDocumentPreviewParams{ID: document.ID, PreviewStatus: db.PreviewStatusFailed})
+		},
+	})
 }
 
 func (s *Service) createPreview(ctx context.Context, document db.Document) error {
-	content, err := s.ReadContent(ctx, document)
-	if err != nil {
-		return err
-	}
-	preview, err := s.dependencies.Decoder.RenderPreview(ctx, newBytesSection(content), document.MimeType)
+	preview, err := s.dependencies.Decoder.RenderPreview(ctx, s.newDecoderFile(document))
 	if err != nil {
 		return err
 	}
@@ -89,9 +66,6 @@ func (s *Service) recordPreview(ctx context.Context, preview db.SetDocumentPrevi
 	if err != nil {
 		return fmt.Errorf("record preview: %w", err)
 	}
-	// Admins receive this event too, and a draft is its owner's alone.
-	if updated.Submitted {
-		s.dependencies.Notifier.PublishRequestChange(ctx, updated.RequestID, updated.UserID)
-	}
+	s.announceChange(ctx, updated)
 	return nil
 }

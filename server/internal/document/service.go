@@ -13,6 +13,7 @@ import (
 	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/ratelimit"
 )
 
 // Dependencies holds what a Service needs.
@@ -30,15 +31,17 @@ type Dependencies struct {
 // Service implements the document use cases.
 type Service struct {
 	dependencies Dependencies
+	renderJobs   *ratelimit.ConcurrencyLimiter
 }
 
 // NewService returns a Service that keeps its files in dependencies.Blobs.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies}
+	return &Service{dependencies: dependencies, renderJobs: ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser)}
 }
 
-// RegisterWorkers adds the workers that render previews and remove files. Both run on Queue.
+// RegisterWorkers adds the workers of RenderQueue and RemovalQueue.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
 	river.AddWorker(workers, &previewWorker{service: s})
+	river.AddWorker(workers, &attachmentWorker{service: s})
 	river.AddWorker(workers, river.WorkFunc(s.removeFiles))
 }

@@ -17,7 +17,8 @@ import (
 )
 
 const (
-	previewSuffix = ".preview.jpg"
+	previewSuffix       = ".preview.jpg"
+	renderedPagesSuffix = ".pages.pdf"
 	// storageRetryDelay is how long a job waits for a store that is full, unmounted or unreachable.
 	storageRetryDelay = time.Minute
 )
@@ -72,14 +73,14 @@ func (s *Service) finishWrite(ctx context.Context, write db.DocumentWrite) error
 	return s.dependencies.Database.DeleteDocumentWrite(ctx, write.ID)
 }
 
-// deleteFiles removes originals and their previews. It checks the store first, because deleting from an unmounted
+// deleteFiles removes originals and their rendered files. It checks the store first, because deleting from an unmounted
 // directory would succeed and leave the files on the volume.
 func (s *Service) deleteFiles(ctx context.Context, storagePaths ...string) error {
 	if err := s.CheckStorage(ctx); err != nil {
 		return err
 	}
 	for _, storagePath := range storagePaths {
-		for _, key := range []string{storagePath, storagePath + previewSuffix} {
+		for _, key := range []string{storagePath, storagePath + previewSuffix, storagePath + renderedPagesSuffix} {
 			if err := s.dependencies.Blobs.Delete(ctx, key); err != nil {
 				return wrapStorageError(ctx, err)
 			}

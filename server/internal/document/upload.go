@@ -9,6 +9,7 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -48,7 +49,14 @@ func (s *Service) Upload(
 		return *existing, nil
 	}
 
-	properties, err := s.dependencies.Decoder.Inspect(ctx, file.NewReader())
+	properties, err := s.dependencies.Decoder.Inspect(ctx, decode.File{
+		OwnerID: principal.UserID, SizeBytes: file.SizeBytes,
+		Read: func(ctx context.Context) ([]byte, error) {
+			content := make([]byte, file.SizeBytes)
+			_, err := io.ReadFull(file.NewReader(), content)
+			return content, wrapStorageError(ctx, err)
+		},
+	})
 	if err != nil {
 		return db.Document{}, err
 	}

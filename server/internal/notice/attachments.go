@@ -7,7 +7,6 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/document"
-	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -37,26 +36,23 @@ func (state AttachmentState) Err() error {
 	case AttachmentsTooLarge:
 		return apperror.New(apperror.AttachmentsTooLarge, "the encoded documents exceed the maximum size of an email")
 	case AttachmentsNotReady:
-		return apperror.New(apperror.AttachmentsNotReady, "an image is not yet converted to JPEG")
+		return apperror.New(apperror.AttachmentsNotReady, "a document is not yet prepared for email")
 	case AttachmentsFailed:
-		return apperror.New(apperror.AttachmentsFailed, "an image could not be converted to JPEG")
+		return apperror.New(apperror.AttachmentsFailed, "a document could not be prepared for email")
 	default:
 		return nil
 	}
 }
 
-// GetAttachmentState returns the state of documents. A PDF is attached as uploaded. An image is attached as its
-// preview, which has no metadata.
+// GetAttachmentState returns the state of documents, counting the size of what is attached for each.
 func (s *Service) GetAttachmentState(documents []db.Document) AttachmentState {
 	state := AttachmentsAvailable
 	messageBytes := maxBodyBytes
 	for _, stored := range documents {
-		switch {
-		case stored.MimeType == decode.MimeTypePDF:
-			messageBytes += getEncodedSize(stored.SizeBytes)
-		case stored.PreviewStatus == db.PreviewStatusReady:
-			messageBytes += getEncodedSize(stored.PreviewSizeBytes)
-		case stored.PreviewStatus == db.PreviewStatusFailed:
+		switch attachment := document.DescribeAttachment(stored); attachment.Status {
+		case db.PreviewStatusReady:
+			messageBytes += getEncodedSize(attachment.SizeBytes)
+		case db.PreviewStatusFailed:
 			return AttachmentsFailed
 		default:
 			state = AttachmentsNotReady
@@ -80,11 +76,8 @@ func (s *Service) sendWithDocuments(ctx context.Context, message mail.Message, r
 		return fmt.Errorf("list documents: %w", err)
 	}
 	for index, stored := range documents {
-		readFile, contentType := s.Documents.ReadPreview, decode.MimeTypeJPEG
-		if stored.MimeType == decode.MimeTypePDF {
-			readFile, contentType = s.Documents.ReadContent, decode.MimeTypePDF
-		}
-		content, err := readFile(ctx, stored)
+		contentType := document.DescribeAttachment(stored).MimeType
+		content, err := s.Documents.ReadAttachment(ctx, stored)
 		if err != nil {
 			return fmt.Errorf("read attachment: %w", err)
 		}

@@ -8,7 +8,10 @@ import (
 )
 
 func TestGetAttachmentState(t *testing.T) {
-	largePDF := db.Document{MimeType: decode.MimeTypePDF, SizeBytes: 10 << 20}
+	buildPDF := func(attachment db.PDFAttachment) db.Document {
+		return db.Document{MimeType: decode.MimeTypePDF, SizeBytes: 10 << 20, PDFAttachment: attachment, RenderedSizeBytes: 1 << 20}
+	}
+	largePDF := buildPDF(db.PDFAttachmentOriginal)
 	buildImage := func(status db.PreviewStatus) db.Document {
 		return db.Document{MimeType: "image/heic", SizeBytes: 10 << 20, PreviewStatus: status, PreviewSizeBytes: 1 << 20}
 	}
@@ -18,10 +21,13 @@ func TestGetAttachmentState(t *testing.T) {
 		documents []db.Document
 		expected  AttachmentState
 	}{
-		"a PDF needs no preview":           {[]db.Document{largePDF}, AttachmentsAvailable},
-		"the limit applies after encoding": {[]db.Document{largePDF, largePDF}, AttachmentsTooLarge},
-		"an image counts as its preview":   {[]db.Document{largePDF, buildImage(db.PreviewStatusReady)}, AttachmentsAvailable},
-		"an image is not yet converted":    {[]db.Document{largePDF, buildImage(db.PreviewStatusPending)}, AttachmentsNotReady},
+		"a PDF needs no preview":            {[]db.Document{largePDF}, AttachmentsAvailable},
+		"the limit applies after encoding":  {[]db.Document{largePDF, largePDF}, AttachmentsTooLarge},
+		"an image counts as its preview":    {[]db.Document{largePDF, buildImage(db.PreviewStatusReady)}, AttachmentsAvailable},
+		"an image is not yet converted":     {[]db.Document{largePDF, buildImage(db.PreviewStatusPending)}, AttachmentsNotReady},
+		"an active PDF counts as its pages": {[]db.Document{largePDF, buildPDF(db.PDFAttachmentRendered)}, AttachmentsAvailable},
+		"a PDF is not yet checked":          {[]db.Document{buildPDF(db.PDFAttachmentPending)}, AttachmentsNotReady},
+		"an active PDF does not render":     {[]db.Document{buildPDF(db.PDFAttachmentFailed)}, AttachmentsFailed},
 		"a failed conversion is final": {
 			[]db.Document{buildImage(db.PreviewStatusFailed), buildImage(db.PreviewStatusPending)}, AttachmentsFailed,
 		},

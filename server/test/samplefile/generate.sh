@@ -8,11 +8,12 @@ trap 'rm -r "$work_directory"' EXIT
 photo=$work_directory/photo.ppm
 page=$work_directory/page.pdf
 
-# Writes a page that renders at the photo's size. $1 is its content stream, and $2 lists its form fields.
+# Writes a page that renders at the photo's size. $1 is its content stream, $2 lists its form fields, and $3
+# adds to its catalog.
 write_page() {
   cat >"$page" <<PDF
 %PDF-1.7
-1 0 obj << /Type /Catalog /Pages 2 0 R /AcroForm << /Fields [$2] >> >> endobj
+1 0 obj << /Type /Catalog /Pages 2 0 R /AcroForm << /Fields [$2] >> ${3:-} >> endobj
 2 0 obj << /Type /Pages /Kids [3 0 R] /Count 1 >> endobj
 3 0 obj << /Type /Page /Parent 2 0 R /MediaBox [0 0 48 32] /Resources << >> /Contents 4 0 R /Annots [$2] >> endobj
 4 0 obj << /Length ${#1} >> stream
@@ -48,3 +49,6 @@ convert_page --encrypt user owner 256 -- aes-user-password.pdf
 convert_page --linearize --object-streams=generate --rotate=90 rotated.pdf
 write_page '' '5 0 R'
 convert_page form.pdf
+write_page '0 16 24 16 re f' '' '/OpenAction << /S /JavaScript /JS (app.alert(1)) >>'
+convert_page --object-streams=generate --encrypt '' owner 256 -- encrypted-script.pdf
+qpdf --static-id --empty --pages form.pdf rotated.pdf "$page" -- --no-warn --warning-exit-0 three-pages.pdf

@@ -27,11 +27,7 @@ const GPSMarker = "WGS-84"
 const pngHeaderEnd = 33
 
 // JPEG returns a photo without metadata.
-func JPEG() []byte {
-	var output bytes.Buffer
-	panicOnError(jpeg.Encode(&output, drawPhoto(color.White), nil))
-	return output.Bytes()
-}
+func JPEG() []byte { return JPEGOfSize(PhotoWidth, PhotoHeight) }
 
 // JPEGWithExif returns a photo with a GPS directory and an EXIF orientation from 1 to 8.
 func JPEGWithExif(orientation uint16) []byte {
@@ -46,6 +42,20 @@ func buildJPEGWithSegment(marker byte, payload []byte) []byte {
 	return slices.Insert(JPEG(), 2, append(header, payload...)...)
 }
 
+// JPEGOfSize returns the photo without metadata, enlarged to width by height pixels.
+func JPEGOfSize(width, height int) []byte {
+	var output bytes.Buffer
+	panicOnError(jpeg.Encode(&output, drawPhotoOfSize(color.White, width, height), nil))
+	return output.Bytes()
+}
+
+// TenBitHEICOfSize returns the photo in 10 bits per channel, enlarged to width by height pixels.
+func TenBitHEICOfSize(width, height int) []byte {
+	var output bytes.Buffer
+	panicOnError(heic.Encode(&output, drawPhotoOfSize(color.White, width, height), heic.EncodeOptions{BitDepth: 10}))
+	return output.Bytes()
+}
+
 // TransparentPNG returns a photo whose background is transparent black instead of white.
 func TransparentPNG() []byte { return EncodePNG(drawPhoto(color.Transparent)) }
 
@@ -56,7 +66,11 @@ func PNGWithExif(orientation uint16) []byte {
 
 // PNGDeclaringSize returns a small PNG whose header declares width by height pixels.
 func PNGDeclaringSize(width, height uint32) []byte {
-	original := TransparentPNG()
+	return ReplacePNGSize(TransparentPNG(), width, height)
+}
+
+// ReplacePNGSize returns original with a header that declares width by height pixels.
+func ReplacePNGSize(original []byte, width, height uint32) []byte {
 	header := binary.BigEndian.AppendUint32(binary.BigEndian.AppendUint32(nil, width), height)
 	return slices.Concat(original[:8], buildPNGChunk("IHDR", append(header, original[24:29]...)), original[pngHeaderEnd:])
 }
@@ -91,9 +105,13 @@ func HEIFWithBrand(brand string) []byte { return slices.Replace(HEIC(), 8, 12, [
 func Truncate(content []byte) []byte { return content[:len(content)/2] }
 
 func drawPhoto(background color.Color) image.Image {
-	photo := image.NewNRGBA(image.Rect(0, 0, PhotoWidth, PhotoHeight))
+	return drawPhotoOfSize(background, PhotoWidth, PhotoHeight)
+}
+
+func drawPhotoOfSize(background color.Color, width, height int) image.Image {
+	photo := image.NewRGBA(image.Rect(0, 0, width, height))
 	draw.Draw(photo, photo.Bounds(), image.NewUniform(background), image.Point{}, draw.Src)
-	draw.Draw(photo, image.Rect(0, 0, PhotoWidth/2, PhotoHeight/2), image.Black, image.Point{}, draw.Src)
+	draw.Draw(photo, image.Rect(0, 0, width/2, height/2), image.Black, image.Point{}, draw.Src)
 	return photo
 }
 

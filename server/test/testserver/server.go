@@ -137,7 +137,7 @@ func (s *Server) start() {
 	dependencies, err := app.OpenDependencies(t.Context(), cfg, slog.New(slog.NewTextHandler(s.log, nil)))
 	RequireNoError(t, err)
 	// With a cold cache and the race detector, compiling the PDF engine would outlast an upload's deadline.
-	RequireNoError(t, dependencies.Decoder.WaitUntilReady())
+	RequireNoError(t, dependencies.Decoder.WaitUntilReady(t.Context()))
 	dependencies.Now = s.Clock.Now
 	for _, customize := range s.options.customizers {
 		customize(&dependencies)

@@ -1,158 +1,126 @@
-// Package decode inspects untrusted PDF and image files and renders their previews, within bounded memory and time.
+// Package decode inspects untrusted PDF and image files and renders them, within bounded memory and time that are
+// shared fairly between accounts.
 package decode
 
 import (
-	"bytes"
-	"cmp"
 	"context"
-	"fmt"
-	"image"
-	"io"
-	"sync"
+	"errors"
 	"time"
 
-	"github.com/gabriel-vasile/mimetype"
-	"github.com/klippa-app/go-pdfium"
-	"golang.org/x/sync/semaphore"
+	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
 )
 
-// The accepted media types.
-const (
-	MimeTypePDF  = "application/pdf"
-	MimeTypeJPEG = "image/jpeg"
-	MimeTypePNG  = "image/png"
-	MimeTypeHEIC = "image/heic"
-)
+// inspectionTimeout includes all waiting. It leaves an upload time to answer within the app's timeout of 20 s.
+const inspectionTimeout = 15 * time.Second
 
-const (
-	// slotCount is the size of the pool. A PDF takes one slot, and an image of maxImagePixels takes all of them.
-	slotCount     = 4
-	decodeTimeout = 45 * time.Second
-)
+// ErrUnrenderable marks an error that the file causes, so that another attempt would fail too.
+var ErrUnrenderable = errors.New("the file cannot be rendered")
 
-// A PDF's signature may be anywhere in its first kilobyte.
-const (
-	pdfSignature            = "%PDF-"
-	pdfSignatureSearchBytes = 1024
-)
-
-// acceptedMimeTypes maps a detected media type to the recorded one.
-var acceptedMimeTypes = map[string]string{
-	MimeTypePDF:              MimeTypePDF,
-	MimeTypeJPEG:             MimeTypeJPEG,
-	MimeTypePNG:              MimeTypePNG,
-	"image/vnd.mozilla.apng": MimeTypePNG,
-	"image/apng":             MimeTypePNG,
-	MimeTypeHEIC:             MimeTypeHEIC,
-	"image/heif":             MimeTypeHEIC,
+// Decoder is safe for concurrent use, also by several servers in one process.
+type Decoder struct {
+	engine *engine
+	lanes  lanes
 }
 
-// Decoder is a bounded pool of decoders. It is safe for concurrent use, also by several servers in one process.
-type Decoder struct {
-	slots      *semaphore.Weighted
-	getPDFPool func() (pdfium.Pool, error)
+// File is the input of a Decoder.
+type File struct {
+	// OwnerID is the account whose share of the capacity the file uses.
+	OwnerID uuid.UUID
+	// MimeType is the result of Inspect, which itself ignores the field.
+	MimeType  string
+	SizeBytes int64
+	// Read returns the content. It is called once for each slot that the file gets, so a waiting file takes no memory.
+	Read func(context.Context) ([]byte, error)
 }
 
 // Properties are the facts that Inspect reads from a file's bytes.
 type Properties struct {
 	MimeType  string
 	PageCount int
+	// IsPassivePDF is true for a PDF that was found to have no active content. If it is false for a PDF, the search
+	// may have run out of time or memory, and HasActiveContent decides.
+	IsPassivePDF bool
 }
 
-// NewDecoder returns at once, and compiles the PDF engine in the background. A process needs only one Decoder.
+// NewDecoder returns at once, and compiles PDFium in the background. A process needs only one Decoder.
 func NewDecoder() *Decoder {
-	decoder := &Decoder{slots: semaphore.NewWeighted(slotCount), getPDFPool: sync.OnceValues(startPDFPool)}
-	go func() { _ = decoder.WaitUntilReady() }() // The first PDF reports a failure.
-	return decoder
+	return &Decoder{engine: startEngine(), lanes: newLanes()}
 }
 
-// WaitUntilReady blocks until the PDF engine is compiled, as the first call with a PDF does.
-func (d *Decoder) WaitUntilReady() error {
-	_, err := d.getPDFPool()
-	return err
-}
+// WaitUntilReady blocks until PDFium is compiled, as the first call that needs it does.
+func (d *Decoder) WaitUntilReady(ctx context.Context) error { return d.engine.waitUntilReady(ctx) }
 
-// Inspect detects the type of content and checks that it opens. An unacceptable file gets a refusal with the code
-// FileEmpty, FileTypeUnsupported, FileDamaged, FilePasswordProtected or ImageTooLarge.
-func (d *Decoder) Inspect(ctx context.Context, content *io.SectionReader) (Properties, error) {
-	mimeType, err := detectMimeType(content)
-	if err != nil {
+// Inspect detects the type of file and checks its structure, without decoding a pixel. An unacceptable file gets a
+// refusal with the code FileEmpty, FileTypeUnsupported, FileDamaged, FilePasswordProtected or ImageTooLarge. The
+// code is Unavailable after inspectionTimeout.
+func (d *Decoder) Inspect(ctx context.Context, file File) (Properties, error) {
+	inspectionCtx, cancel := context.WithTimeout(ctx, inspectionTimeout)
+	defer cancel()
+	properties, err := d.inspectFile(inspectionCtx, file)
+	switch {
+	case err == nil || ctx.Err() != nil:
+		return properties, err
+	case inspectionCtx.Err() != nil:
+		return Properties{}, apperror.New(apperror.Unavailable, "inspecting the file took over %s", inspectionTimeout)
+	case errors.Is(err, errLimitExceeded):
+		return Properties{}, newDamagedError(err)
+	default:
 		return Properties{}, err
 	}
-	properties := Properties{MimeType: mimeType, PageCount: 1}
-	if mimeType == MimeTypePDF {
-		properties.PageCount, err = d.countPDFPages(ctx, content)
-	} else {
-		err = d.withImage(ctx, content, mimeType, func(image.Image) error { return nil })
+}
+
+func (d *Decoder) inspectFile(ctx context.Context, file File) (Properties, error) {
+	properties := Properties{PageCount: 1}
+	err := d.lanes.inspection.run(ctx, file, func(_ context.Context, content []byte, _ int) (err error) {
+		if properties.MimeType, err = detectMimeType(content); err != nil || properties.MimeType == MimeTypePDF {
+			return err
+		}
+		_, err = readImageHeader(content, properties.MimeType)
+		return err
+	})
+	if err != nil || properties.MimeType != MimeTypePDF {
+		return properties, err
 	}
-	return properties, err
+	file.MimeType = MimeTypePDF
+	return d.inspectPDF(ctx, file)
 }
 
 // RenderPreview returns an upright JPEG without metadata: the image, or the first page of a PDF, on white.
-// mimeType is the result of Inspect.
-func (d *Decoder) RenderPreview(ctx context.Context, content *io.SectionReader, mimeType string) ([]byte, error) {
-	if mimeType == MimeTypePDF {
-		return d.renderFirstPDFPage(ctx, content)
-	}
-	var preview []byte
-	err := d.withImage(ctx, content, mimeType, func(decoded image.Image) (err error) {
-		preview, err = encodePreview(applyOrientation(shrinkImage(decoded), readOrientation(content, mimeType)))
+func (d *Decoder) RenderPreview(ctx context.Context, file File) (preview []byte, err error) {
+	err = d.runTask(ctx, d.lanes.smallFile, file, func(ctx context.Context, content []byte, memoryBytes int) (err error) {
+		if file.MimeType == MimeTypePDF {
+			preview, err = d.renderFirstPDFPage(ctx, content, memoryBytes)
+		} else {
+			preview, err = d.renderImage(ctx, content, file.MimeType, memoryBytes)
+		}
 		return err
 	})
 	return preview, err
 }
 
-// runInPool waits for slots, then calls run with a context that ends after decodeTimeout.
-func (d *Decoder) runInPool(ctx context.Context, slots int64, run func(context.Context) error) error {
-	if err := d.slots.Acquire(ctx, slots); err != nil {
-		return fmt.Errorf("wait for a decoder: %w", err)
-	}
-	defer d.slots.Release(slots)
-
-	decodeContext, cancel := context.WithTimeout(ctx, decodeTimeout)
-	defer cancel()
-	err := run(decodeContext)
-	// An error that an interruption caused says nothing about the file.
-	switch {
-	case err != nil && ctx.Err() != nil:
-		return fmt.Errorf("decode file: %w", ctx.Err())
-	case err != nil && decodeContext.Err() != nil:
-		return apperror.New(apperror.Unavailable, "decoding the file took over %s", decodeTimeout)
-	default:
+// runTask tries run in firstLane, and repeats it in a lane for large files if it exceeds the limits of firstLane.
+func (d *Decoder) runTask(ctx context.Context, firstLane lane, file File, run task) error {
+	// Compiling must neither count against the timeout of a lane, nor add its memory to that of a large image.
+	if err := d.engine.waitUntilReady(ctx); err != nil {
 		return err
 	}
-}
-
-func detectMimeType(content *io.SectionReader) (string, error) {
-	if content.Size() == 0 {
-		return "", apperror.New(apperror.FileEmpty, "the file has 0 bytes")
+	err := firstLane.run(ctx, file, run)
+	if !errors.Is(err, errLimitExceeded) {
+		return err
 	}
-	detected, err := mimetype.DetectReader(rewind(content))
-	if err != nil {
-		return "", fmt.Errorf("detect media type: %w", err)
+	secondLane := d.lanes.largeImage
+	if file.MimeType == MimeTypePDF {
+		secondLane = d.lanes.complexPDF
 	}
-	mimeType, accepted := acceptedMimeTypes[detected.String()]
-	if !accepted {
-		return "", apperror.New(apperror.FileTypeUnsupported, "the file is %s, not a PDF, JPEG, PNG or HEIC", detected)
+	if estimate, found := errors.AsType[memoryEstimateError](err); found {
+		if estimate.memoryBytes > largeFileMemoryBytes {
+			return err
+		}
+		secondLane.memoryBytes = estimate.memoryBytes
 	}
-	if mimeType == MimeTypePDF {
-		return resolvePDFMatch(content), nil
-	}
-	return mimeType, nil
-}
-
-// resolvePDFMatch returns the type of an image whose metadata contains pdfSignature, and otherwise MimeTypePDF.
-// Package mimetype looks for that signature before it checks for an image.
-func resolvePDFMatch(content *io.SectionReader) string {
-	header := bytes.ReplaceAll(readBytes(content, 0, pdfSignatureSearchBytes), []byte(pdfSignature), nil)
-	return cmp.Or(acceptedMimeTypes[mimetype.Detect(header).String()], MimeTypePDF)
-}
-
-// rewind returns an independent reader at the start of content.
-func rewind(content *io.SectionReader) *io.SectionReader {
-	return io.NewSectionReader(content, 0, content.Size())
+	return secondLane.run(ctx, file, run)
 }
 
 func newDamagedError(cause error) error {

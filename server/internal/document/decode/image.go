@@ -4,18 +4,11 @@ import (
 	"bytes"
 	"context"
 	"errors"
-	"fmt"
 	"image"
-	"image/draw"
-	"image/jpeg"
+	"image/color"
 	"image/png"
-	"io"
-	"math"
-	"runtime/debug"
 
-	"github.com/gen2brain/h265/heic"
 	"github.com/kovidgoyal/imaging"
-	imagingjpeg "github.com/kovidgoyal/imaging/jpeg"
 
 	"readdress.app/server/internal/apperror"
 )
@@ -24,106 +17,69 @@ const (
 	// maxImagePixels admits the photos of a 64 MP camera.
 	maxImagePixels = 65_000_000
 	maxImageSide   = 30_000
-	// maxPreviewPixels is an A4 page at 200 dpi. It bounds the area, so that a long screenshot stays legible.
-	maxPreviewPixels = 4_000_000
-	previewQuality   = 85
+	// previewBytesPerPixel is the depth of a preview, and of the intermediate image while it is resized.
+	previewBytesPerPixel = 4
 )
 
-type imageCodec struct {
-	decodeConfig func(io.Reader) (image.Config, error)
-	decode       func(io.Reader) (image.Image, error)
+// imageHeader holds what is known of an image before it is decoded.
+type imageHeader struct {
+	size image.Point
+	// orientation is the EXIF orientation that remains to be applied after decoding, or 0.
+	orientation uint16
+	// decodingBytes is an upper estimate of the decoder's memory, its result included.
+	decodingBytes int
 }
 
-var imageCodecs = map[string]imageCodec{
-	MimeTypeJPEG: {imagingjpeg.DecodeConfig, decodeJPEG},
-	MimeTypePNG:  {png.DecodeConfig, png.Decode},
-	MimeTypeHEIC: {heic.DecodeConfig, decodeHEIC},
+var imageHeaderReaders = map[string]func([]byte) (imageHeader, error){
+	MimeTypeJPEG: readJPEGHeader,
+	MimeTypePNG:  readPNGHeader,
+	MimeTypeHEIC: readHEICHeader,
 }
 
-func decodeHEIC(reader io.Reader) (image.Image, error) {
-	return heic.Decode(reader, heic.Options{AutoRotate: true, FrameSizeLimit: maxImagePixels, Threads: 2})
-}
-
-// withImage decodes content and calls use while it holds the pool's slots.
-func (d *Decoder) withImage(
-	ctx context.Context, content *io.SectionReader, mimeType string, use func(image.Image) error,
-) error {
-	err := d.withCodecImage(ctx, content, imageCodecs[mimeType], use)
-	if mimeType == MimeTypeJPEG && needsPDFiumDecoder(content, err) {
-		return d.withPDFiumJPEG(ctx, content, use)
-	}
-	return err
-}
-
-// withCodecImage checks the declared dimensions before any pixel is allocated.
-func (d *Decoder) withCodecImage(
-	ctx context.Context, content *io.SectionReader, codec imageCodec, use func(image.Image) error,
-) error {
-	var config image.Config
-	err := d.runInPool(ctx, 1, func(context.Context) (err error) {
-		config, err = codec.decodeConfig(rewind(content))
-		return classifyImageError(err)
-	})
+// readImageHeader checks the structure of content and its declared dimensions.
+func readImageHeader(content []byte, mimeType string) (imageHeader, error) {
+	header, err := imageHeaderReaders[mimeType](content)
 	if err != nil {
-		return err
+		return imageHeader{}, err
 	}
-	if err := checkImageSize(config.Width, config.Height); err != nil {
-		return err
-	}
-
-	pixelCount := int64(config.Width) * int64(config.Height)
-	slots := (pixelCount*slotCount + maxImagePixels - 1) / maxImagePixels
-	return d.runInPool(ctx, slots, func(ctx context.Context) error {
-		if slots > 1 {
-			// The pool bounds only live pixels. Until a collection, each large image would add to the last one's.
-			defer debug.FreeOSMemory()
-		}
-		decoded, err := codec.decode(contextReader{ctx, rewind(content)})
-		if err != nil {
-			return classifyImageError(err)
-		}
-		return use(decoded)
-	})
-}
-
-func checkImageSize(width, height int) error {
+	width, height := header.size.X, header.size.Y
 	if max(width, height) > maxImageSide || width*height > maxImagePixels {
-		return apperror.New(apperror.ImageTooLarge, "the image is %dx%d pixels; the limits are %d a side and %d in all",
-			width, height, maxImageSide, maxImagePixels)
+		return imageHeader{}, apperror.New(apperror.ImageTooLarge,
+			"the image is %dx%d pixels; the limits are %d a side and %d in all", width, height, maxImageSide, maxImagePixels)
 	}
 	if width*height == 0 {
-		return newDamagedError(errors.New("the image has no pixels"))
+		return imageHeader{}, newDamagedError(errors.New("the image has no pixels"))
 	}
-	return nil
+	return header, nil
 }
 
-func classifyImageError(err error) error {
-	_, isUnsupportedJPEG := errors.AsType[imagingjpeg.UnsupportedError](err)
-	switch {
-	case err == nil:
-		return nil
-	case isUnsupportedJPEG, errors.Is(err, heic.ErrUnsupported):
-		return newUnsupportedCodingError(err)
+// estimateMemory adds the memory of resizing, which first reduces the width and then the height.
+func (h imageHeader) estimateMemory() int {
+	preview := getPreviewSize(h.size)
+	return h.decodingBytes + preview.X*(h.size.Y+preview.Y)*previewBytesPerPixel
+}
+
+func (d *Decoder) renderImage(ctx context.Context, content []byte, mimeType string, memoryBytes int) ([]byte, error) {
+	header, err := readImageHeader(content, mimeType)
+	if err != nil {
+		return nil, err
+	}
+	if estimate := header.estimateMemory(); estimate > memoryBytes {
+		return nil, memoryEstimateError{memoryBytes: estimate}
+	}
+	var decoded image.Image
+	switch mimeType {
+	case MimeTypeJPEG:
+		return d.renderJPEG(ctx, content, header, memoryBytes)
+	case MimeTypePNG:
+		decoded, err = png.Decode(newContextReader(ctx, content))
 	default:
-		return newDamagedError(err)
+		decoded, err = decodeHEIC(ctx, content, header)
 	}
-}
-
-func newUnsupportedCodingError(cause error) error {
-	return apperror.Wrap(cause, apperror.FileTypeUnsupported, "the image uses an unsupported coding")
-}
-
-// contextReader stops a streaming decoder when its context ends.
-type contextReader struct {
-	ctx    context.Context
-	reader io.Reader
-}
-
-func (r contextReader) Read(buffer []byte) (int, error) {
-	if err := r.ctx.Err(); err != nil {
-		return 0, err
+	if err != nil {
+		return nil, err
 	}
-	return r.reader.Read(buffer)
+	return encodePreview(applyOrientation(shrinkImage(decoded), header.orientation))
 }
 
 func shrinkImage(source image.Image) image.Image {
@@ -134,21 +90,40 @@ func shrinkImage(source image.Image) image.Image {
 	return imaging.Resize(source, size.X, size.Y, imaging.CatmullRom)
 }
 
-func getPreviewSize(original image.Point) image.Point {
-	width, height := float64(original.X), float64(original.Y)
-	scale := min(1, math.Sqrt(maxPreviewPixels/(width*height)))
-	return image.Pt(int(math.Round(width*scale)), int(math.Round(height*scale)))
+// getDecodedBytes returns the size of the four-channel image that a Go decoder returns for config.
+func getDecodedBytes(config image.Config) int {
+	bytesPerPixel := 4
+	switch config.ColorModel {
+	case color.Gray16Model, color.RGBA64Model, color.NRGBA64Model:
+		bytesPerPixel = 8
+	}
+	return config.Width * config.Height * bytesPerPixel
 }
 
-// encodePreview writes only pixels, so no metadata of the original survives.
-func encodePreview(source image.Image) ([]byte, error) {
-	canvas := image.NewRGBA(source.Bounds())
-	draw.Draw(canvas, canvas.Bounds(), image.White, image.Point{}, draw.Src)
-	draw.Draw(canvas, canvas.Bounds(), source, source.Bounds().Min, draw.Over)
+func newUnsupportedCodingError(cause error) error {
+	return apperror.Wrap(cause, apperror.FileTypeUnsupported, "the image uses an unsupported coding")
+}
 
-	var encoded bytes.Buffer
-	if err := jpeg.Encode(&encoded, canvas, &jpeg.Options{Quality: previewQuality}); err != nil {
-		return nil, fmt.Errorf("encode preview: %w", err)
+// contextReader stops a decoder at its next read after ctx ends.
+type contextReader struct {
+	*bytes.Reader
+	ctx context.Context
+}
+
+func newContextReader(ctx context.Context, content []byte) contextReader {
+	return contextReader{Reader: bytes.NewReader(content), ctx: ctx}
+}
+
+func (r contextReader) Read(buffer []byte) (int, error) {
+	if err := r.ctx.Err(); err != nil {
+		return 0, err
 	}
-	return encoded.Bytes(), nil
+	return r.Reader.Read(buffer)
+}
+
+func (r contextReader) ReadAt(buffer []byte, offset int64) (int, error) {
+	if err := r.ctx.Err(); err != nil {
+		return 0, err
+	}
+	return r.Reader.ReadAt(buffer, offset)
 }

@@ -3,7 +3,6 @@ package decode
 import (
 	"encoding/binary"
 	"image"
-	"io"
 
 	"github.com/kovidgoyal/imaging"
 )
@@ -12,10 +11,8 @@ import (
 // declares, which would let a small file exhaust memory.
 
 const (
-	maxExifBytes       = 64 << 10
 	exifOrientationTag = 0x0112
 	exifEntryBytes     = 12
-	pngSignatureBytes  = 8
 )
 
 // orientationTransforms maps an EXIF orientation to the transform that makes the image upright.
@@ -31,34 +28,7 @@ func applyOrientation(source image.Image, orientation uint16) image.Image {
 	return source
 }
 
-// readOrientation returns 0 if the tag is absent or malformed. It also returns 0 for HEIC, whose decoder applies
-// the container's own rotation, which the EXIF tag only repeats.
-func readOrientation(content *io.SectionReader, mimeType string) uint16 {
-	switch mimeType {
-	case MimeTypeJPEG:
-		return parseOrientation(readJPEGHeader(content).exif)
-	case MimeTypePNG:
-		return parseOrientation(findPNGExif(content))
-	default:
-		return 0
-	}
-}
-
-func findPNGExif(content *io.SectionReader) []byte {
-	for offset := int64(pngSignatureBytes); ; {
-		header := readBytes(content, offset, 8)
-		if len(header) < 8 {
-			return nil
-		}
-		length := int64(binary.BigEndian.Uint32(header))
-		if string(header[4:]) == "eXIf" {
-			return readBytes(content, offset+8, length)
-		}
-		offset += 8 + length + 4 // The header, the data and the checksum.
-	}
-}
-
-// parseOrientation reads the first directory of exif, a TIFF structure.
+// parseOrientation reads the first directory of exif, a TIFF structure. It returns 0 if the tag is absent or malformed.
 func parseOrientation(exif []byte) uint16 {
 	if len(exif) < 8 {
 		return 0
@@ -79,11 +49,4 @@ func parseOrientation(exif []byte) uint16 {
 		entries = entries[exifEntryBytes:]
 	}
 	return 0
-}
-
-// readBytes returns up to length bytes, and fewer at the end of content or beyond maxExifBytes.
-func readBytes(content io.ReaderAt, offset, length int64) []byte {
-	buffer := make([]byte, min(length, maxExifBytes))
-	count, _ := content.ReadAt(buffer, offset)
-	return buffer[:count]
 }

@@ -1,143 +1,182 @@
 package decode
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
 	"image"
-	"io"
-	"os"
-	"path/filepath"
+	"time"
 
+	"github.com/go-pdf/fpdf"
 	"github.com/klippa-app/go-pdfium"
 	"github.com/klippa-app/go-pdfium/enums"
 	pdfiumerrors "github.com/klippa-app/go-pdfium/errors"
 	"github.com/klippa-app/go-pdfium/references"
 	"github.com/klippa-app/go-pdfium/requests"
-	"github.com/klippa-app/go-pdfium/webassembly"
-	"github.com/tetratelabs/wazero"
-	"github.com/tetratelabs/wazero/api"
-	"github.com/tetratelabs/wazero/experimental"
 
 	"readdress.app/server/internal/apperror"
 )
 
 const (
-	// pdfMemoryLimitPages is 256 MiB, in WebAssembly pages of 64 KiB.
-	pdfMemoryLimitPages = 4096
-	pdfPixelsPerPoint   = 2
-	maxPDFPreviewSide   = 1800
+	pdfPixelsPerPoint = 2
+	// maxRenderedPagesBytes equals the limit of an upload, so rendered pages fit in any email that a document does.
+	maxRenderedPagesBytes = 10 << 20
 )
 
-// startPDFPool compiles PDFium. Each file gets a new WebAssembly instance, which has no file system.
-func startPDFPool() (pdfium.Pool, error) {
-	pool, err := webassembly.Init(webassembly.Config{
-		MaxTotal: slotCount,
-		FSConfig: wazero.NewFSConfig(),
-		Stdout:   io.Discard,
-		Stderr:   io.Discard,
-		RuntimeConfig: wazero.NewRuntimeConfig().
-			WithCoreFeatures(api.CoreFeaturesV2 | experimental.CoreFeaturesExceptionHandling).
-			WithMemoryLimitPages(pdfMemoryLimitPages).
-			WithCloseOnContextDone(true).
-			WithCompilationCache(openCompilationCache()),
-	})
-	if err != nil {
-		return nil, fmt.Errorf("start the PDF engine: %w", err)
-	}
-	return pool, nil
+// openPDF is a document in an instance of PDFium.
+type openPDF struct {
+	instance pdfium.Pdfium
+	document references.FPDF_DOCUMENT
 }
 
-// openCompilationCache keeps the compiled engine in the user's cache directory. Without one, each start compiles.
-func openCompilationCache() wazero.CompilationCache {
-	if directory, err := os.UserCacheDir(); err == nil {
-		if cache, err := wazero.NewCompilationCacheWithDir(filepath.Join(directory, "readdress")); err == nil {
-			return cache
-		}
-	}
-	return wazero.NewCompilationCache()
+// renderedPage is a page as a JPEG, with its size in points.
+type renderedPage struct {
+	jpeg []byte
+	size fpdf.SizeType
 }
 
-func (d *Decoder) countPDFPages(ctx context.Context, content *io.SectionReader) (int, error) {
-	var pageCount int
-	err := d.withPDF(ctx, content, func(engine pdfium.Pdfium, pdf references.FPDF_DOCUMENT) error {
-		// PDFium opens some files whose pages are missing, so the first page is looked up as well.
-		if _, err := engine.FPDF_GetPageSizeByIndex(&requests.FPDF_GetPageSizeByIndex{Document: pdf}); err != nil {
-			return newDamagedError(err)
+func (d *Decoder) inspectPDF(ctx context.Context, file File) (Properties, error) {
+	properties := Properties{MimeType: MimeTypePDF}
+	err := d.runTask(ctx, d.lanes.inspection, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+		err := d.withPDF(ctx, d.engine.poolWithoutFonts, content, memoryBytes, func(pdf openPDF) (err error) {
+			if properties.PageCount, err = pdf.countPages(); err != nil {
+				return newDamagedError(err)
+			}
+			isActive, err := pdf.hasActiveContent(memoryBytes)
+			properties.IsPassivePDF = err == nil && !isActive
+			return err
+		})
+		if properties.PageCount == 0 {
+			return err
 		}
-		response, err := engine.FPDF_GetPageCount(&requests.FPDF_GetPageCount{Document: pdf})
-		if err != nil {
-			return newDamagedError(err)
-		}
-		pageCount = response.PageCount
+		// The upload is valid, so it does not wait for another lane only to complete the search for active content.
+		properties.IsPassivePDF = properties.IsPassivePDF && err == nil
 		return nil
 	})
-	return pageCount, err
+	return properties, err
 }
 
-func (d *Decoder) renderFirstPDFPage(ctx context.Context, content *io.SectionReader) ([]byte, error) {
-	var preview []byte
-	err := d.withPDF(ctx, content, func(engine pdfium.Pdfium, pdf references.FPDF_DOCUMENT) error {
-		size, err := engine.FPDF_GetPageSizeByIndex(&requests.FPDF_GetPageSizeByIndex{Document: pdf})
-		if err != nil {
-			return newDamagedError(err)
-		}
-		side := int(min(max(size.Width, size.Height)*pdfPixelsPerPoint, maxPDFPreviewSide))
-		response, err := engine.RenderPageInPixels(&requests.RenderPageInPixels{
-			Page:        requests.Page{ByIndex: &requests.PageByIndex{Document: pdf}},
-			Width:       side,
-			Height:      side,
-			RenderFlags: enums.FPDF_RENDER_FLAG_ANNOT,
-			RenderForm:  true,
-		})
-		if err != nil {
-			return newDamagedError(err)
-		}
-		defer response.Cleanup()
-		page := response.Result.RenderedImage
-		if bitmap, ok := page.(*image.RGBA); ok {
-			page = (*image.NRGBA)(bitmap) // PDFium's alpha is not premultiplied, despite the type.
-		}
-		preview, err = encodePreview(page)
+func (d *Decoder) renderFirstPDFPage(ctx context.Context, content []byte, memoryBytes int) (preview []byte, err error) {
+	err = d.withLegiblePDF(ctx, content, memoryBytes, func(pdf openPDF) error {
+		page, err := pdf.renderPage(0)
+		preview = page.jpeg
 		return err
 	})
 	return preview, err
 }
 
-// withPDF opens content and calls use while it holds one of the pool's slots.
-func (d *Decoder) withPDF(
-	ctx context.Context, content *io.SectionReader, use func(pdfium.Pdfium, references.FPDF_DOCUMENT) error,
-) error {
-	return d.withPDFEngine(ctx, 1, func(engine pdfium.Pdfium) error {
-		opened, err := engine.OpenDocument(&requests.OpenDocument{FileReader: rewind(content), FileReaderSize: content.Size()})
+// RenderPages returns a PDF that has an image of each page of file, a PDF, and nothing else of it. The same file
+// gives the same bytes.
+func (d *Decoder) RenderPages(ctx context.Context, file File) (rendered []byte, err error) {
+	err = d.runTask(ctx, d.lanes.smallFile, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+		return d.withLegiblePDF(ctx, content, memoryBytes, func(pdf openPDF) (err error) {
+			rendered, err = pdf.renderAllPages()
+			return err
+		})
+	})
+	return rendered, err
+}
+
+// withLegiblePDF calls render with PDFium's built-in fonts, which have the metrics of the standard PDF fonts. After
+// errMissingGlyph it calls render again with all fonts, whose directories take time to search.
+func (d *Decoder) withLegiblePDF(ctx context.Context, content []byte, memoryBytes int, render func(openPDF) error) error {
+	err := d.withPDF(ctx, d.engine.poolWithoutFonts, content, memoryBytes, render)
+	if errors.Is(err, errMissingGlyph) {
+		return d.withPDF(ctx, d.engine.poolWithFonts, content, memoryBytes, render)
+	}
+	return err
+}
+
+func (d *Decoder) withPDF(ctx context.Context, pool pdfium.Pool, content []byte, memoryBytes int, use func(openPDF) error) error {
+	return d.engine.withInstance(ctx, pool, memoryBytes, func(instance pdfium.Pdfium) error {
+		opened, err := instance.OpenDocument(&requests.OpenDocument{File: &content})
 		if errors.Is(err, pdfiumerrors.ErrPassword) || errors.Is(err, pdfiumerrors.ErrSecurity) {
 			return apperror.New(apperror.FilePasswordProtected, "the PDF needs a password to open")
 		}
 		if err != nil {
 			return newDamagedError(err)
 		}
-		return use(engine, opened.Document)
+		return use(openPDF{instance: instance, document: opened.Document})
 	})
 }
 
-// withPDFEngine calls use with a new instance of PDFium, while it holds the given number of the pool's slots.
-func (d *Decoder) withPDFEngine(ctx context.Context, slots int64, use func(pdfium.Pdfium) error) error {
-	pool, err := d.getPDFPool()
-	if err != nil {
-		return err
+func (p openPDF) countPages() (int, error) {
+	// PDFium opens some files whose pages are missing, so the first page is looked up as well.
+	if _, err := p.instance.FPDF_GetPageSizeByIndex(&requests.FPDF_GetPageSizeByIndex{Document: p.document}); err != nil {
+		return 0, err
 	}
-	return d.runInPool(ctx, slots, func(ctx context.Context) error {
-		engine, err := pool.GetInstanceWithContext(ctx)
-		if err != nil {
-			return fmt.Errorf("instantiate the PDF engine: %w", err)
-		}
-		// Kill and Close both discard the instance, so their errors leave nothing to recover.
-		cancelKill := context.AfterFunc(ctx, func() { _ = engine.Kill() })
-		defer func() {
-			if cancelKill() {
-				_ = engine.Close()
-			}
-		}()
-		return use(engine)
+	response, err := p.instance.FPDF_GetPageCount(&requests.FPDF_GetPageCount{Document: p.document})
+	if err != nil {
+		return 0, err
+	}
+	return response.PageCount, nil
+}
+
+// renderPage returns errMissingGlyph if the result would lack some of the page's text.
+func (p openPDF) renderPage(index int) (rendered renderedPage, err error) {
+	points, err := p.instance.FPDF_GetPageSizeByIndex(&requests.FPDF_GetPageSizeByIndex{Document: p.document, Index: index})
+	if err != nil {
+		return renderedPage{}, fmt.Errorf("get the size of page %d: %w", index, err)
+	}
+	rendered.size = fpdf.SizeType{Wd: points.Width, Ht: points.Height}
+	fullSize := image.Pt(int(points.Width*pdfPixelsPerPoint), int(points.Height*pdfPixelsPerPoint))
+	if min(fullSize.X, fullSize.Y) < 1 {
+		return renderedPage{}, fmt.Errorf("page %d is smaller than a pixel", index)
+	}
+	request := requests.RenderPageInPixels{
+		Page:        requests.Page{ByIndex: &requests.PageByIndex{Document: p.document, Index: index}},
+		RenderFlags: enums.FPDF_RENDER_FLAG_ANNOT,
+		RenderForm:  true,
+	}
+	err = withPageBitmap(p.instance, request, getPreviewSize(fullSize), func(bitmap *image.NRGBA) (err error) {
+		rendered.jpeg, err = encodePreview(bitmap)
+		return err
 	})
+	if err != nil {
+		return renderedPage{}, err
+	}
+	return rendered, p.checkGlyphs(request.Page)
+}
+
+func (p openPDF) renderAllPages() ([]byte, error) {
+	pageCount, err := p.countPages()
+	if err != nil {
+		return nil, err
+	}
+	output := fpdf.New("portrait", "pt", "A4", "")
+	output.SetCatalogSort(true)
+	output.SetCreationDate(time.Unix(0, 0).UTC())
+	output.SetModificationDate(time.Unix(0, 0).UTC())
+	totalBytes := 0
+	for index := range pageCount {
+		page, err := p.renderPage(index)
+		if err != nil {
+			return nil, err
+		}
+		if totalBytes += len(page.jpeg); totalBytes > maxRenderedPagesBytes {
+			return nil, fmt.Errorf("the first %d pages render to over %d bytes", index+1, maxRenderedPagesBytes)
+		}
+		imageName, options := fmt.Sprint(index), fpdf.ImageOptions{ImageType: "JPEG"}
+		output.AddPageFormat("portrait", page.size)
+		output.RegisterImageOptionsReader(imageName, options, bytes.NewReader(page.jpeg))
+		output.ImageOptions(imageName, 0, 0, page.size.Wd, page.size.Ht, false, options, 0, "")
+	}
+	var encoded bytes.Buffer
+	if err := output.Output(&encoded); err != nil {
+		return nil, fmt.Errorf("write the rendered pages: %w", err)
+	}
+	return encoded.Bytes(), nil
+}
+
+// withPageBitmap renders the page of request within size, and calls use with a view of the instance's memory.
+func withPageBitmap(instance pdfium.Pdfium, request requests.RenderPageInPixels, size image.Point, use func(*image.NRGBA) error) error {
+	request.Width, request.Height = size.X, size.Y
+	response, err := instance.RenderPageInPixels(&request)
+	if err != nil {
+		return fmt.Errorf("render page: %w", err)
+	}
+	defer response.Cleanup()
+	// PDFium's alpha is not premultiplied, despite the type.
+	return use((*image.NRGBA)(response.Result.RenderedImage.(*image.RGBA)))
 }

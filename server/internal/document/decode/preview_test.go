@@ -2,6 +2,7 @@ package decode_test
 
 import (
 	"bytes"
+	"errors"
 	"fmt"
 	"image"
 	"image/color"
@@ -20,7 +21,7 @@ var (
 
 func renderPreview(t *testing.T, content []byte, mimeType string) image.Image {
 	t.Helper()
-	encoded, err := decoder.RenderPreview(t.Context(), newReader(content), mimeType)
+	encoded, err := decoder.RenderPreview(t.Context(), newFile(content, mimeType))
 	if err != nil {
 		t.Fatal(err)
 	}
@@ -29,6 +30,13 @@ func renderPreview(t *testing.T, content []byte, mimeType string) image.Image {
 		t.Fatal(err)
 	}
 	return preview
+}
+
+func expectUnrenderable(t *testing.T, content []byte, mimeType string) {
+	t.Helper()
+	if _, err := decoder.RenderPreview(t.Context(), newFile(content, mimeType)); !errors.Is(err, decode.ErrUnrenderable) {
+		t.Errorf("got the error %v, expected ErrUnrenderable", err)
+	}
 }
 
 func isDark(pixel color.Color) bool {
@@ -91,12 +99,47 @@ func TestEveryAcceptedCodingGivesTheSamePreview(t *testing.T) {
 	} {
 		t.Run(fileName, func(t *testing.T) {
 			content := samplefile.ReadGenerated(fileName)
-			properties, err := decoder.Inspect(t.Context(), newReader(content))
+			properties, err := decoder.Inspect(t.Context(), newFile(content, ""))
 			if err != nil {
 				t.Fatal(err)
 			}
 			assertPhoto(t, renderPreview(t, content, properties.MimeType), landscapeSize, "top left")
 		})
+	}
+}
+
+func TestAJPEGThatLacksItsLastBytesGivesTheSamePreview(t *testing.T) {
+	for name, content := range map[string][]byte{
+		"baseline": samplefile.JPEG(), "progressive": samplefile.ReadGenerated("progressive-restart.jpg"),
+	} {
+		for _, missingBytes := range []int{1, 2, 3} {
+			t.Run(fmt.Sprintf("%s without %d bytes", name, missingBytes), func(t *testing.T) {
+				preview := renderPreview(t, content[:len(content)-missingBytes], decode.MimeTypeJPEG)
+				assertPhoto(t, preview, landscapeSize, "top left")
+			})
+		}
+	}
+}
+
+func TestAJPEGThatDoesNotDecodeGetsNoPreview(t *testing.T) {
+	const quantizationMarker, huffmanMarker, commentMarker = "\xFF\xDB", "\xFF\xC4", "\xFF\xFE"
+	for name, content := range map[string][]byte{
+		"no quantization table": bytes.Replace(samplefile.JPEG(), []byte(quantizationMarker), []byte(commentMarker), 1),
+		"invalid Huffman table": bytes.Replace(samplefile.JPEG(), []byte(quantizationMarker), []byte(huffmanMarker), 1),
+	} {
+		t.Run(name, func(t *testing.T) { expectUnrenderable(t, content, decode.MimeTypeJPEG) })
+	}
+}
+
+func TestALargePhotoIsReducedTo4Megapixels(t *testing.T) {
+	assertPhoto(t, renderPreview(t, samplefile.JPEGOfSize(3000, 3000), decode.MimeTypeJPEG), image.Pt(2000, 2000), "top left")
+}
+
+func TestPreviewOfAVeryLongPageKeepsALegibleWidth(t *testing.T) {
+	preview := renderPreview(t, samplefile.PDFParts{MediaBox: "0 0 390 6000"}.Build(), decode.MimeTypePDF)
+
+	if width := preview.Bounds().Dx(); width < 720 {
+		t.Errorf("the width is %d pixels, expected at least 720", width)
 	}
 }
 
@@ -118,9 +161,9 @@ func TestPreviewPutsTransparencyOnWhite(t *testing.T) {
 	assertPhoto(t, renderPreview(t, samplefile.TransparentPNG(), decode.MimeTypePNG), landscapeSize, "top left")
 }
 
-func TestPreviewOfAPDFShowsItsTextOnWhite(t *testing.T) {
-	preview := renderPreview(t, samplefile.PDF("Electricity bill"), decode.MimeTypePDF)
-
+// expectLineOfText checks the preview of a sample PDF with a label.
+func expectLineOfText(t *testing.T, preview image.Image) {
+	t.Helper()
 	const textRow = 42
 	darkPixelCount := 0
 	for x := range preview.Bounds().Dx() {
@@ -131,4 +174,8 @@ func TestPreviewOfAPDFShowsItsTextOnWhite(t *testing.T) {
 	if darkPixelCount == 0 || darkPixelCount > preview.Bounds().Dx()/2 {
 		t.Errorf("row %d has %d dark pixels, expected one line of text", textRow, darkPixelCount)
 	}
+}
+
+func TestPreviewOfAPDFShowsItsTextOnWhite(t *testing.T) {
+	expectLineOfText(t, renderPreview(t, samplefile.PDF("Electricity bill"), decode.MimeTypePDF))
 }

@@ -10,8 +10,9 @@ ON CONFLICT (id) DO NOTHING;
 
 -- name: InsertDocument :one
 INSERT INTO documents (
-    id, request_id, user_id, file_name, mime_type, size_bytes, page_count, sha256, storage_path, uploaded_at
-) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+    id, request_id, user_id, file_name, mime_type, size_bytes, page_count, sha256, storage_path, uploaded_at,
+    pdf_attachment
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
 RETURNING *;
 
 -- name: SetDocumentPreview :one

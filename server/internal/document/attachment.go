@@ -1,0 +1,163 @@
+package document
+
+import (
+	"context"
+	"crypto/sha256"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/rivertype"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+// maxAttachmentJobsPerSweep leaves most of the render workers to new uploads.
+const maxAttachmentJobsPerSweep = RenderWorkerCount / 2
+
+// Attachment describes what an email carries for a document. An image is attached as its preview, which has no
+// metadata. A PDF is attached as uploaded, or as its rendered pages if it has active content such as JavaScript.
+type Attachment struct {
+	// Status has the values of a preview's.
+	Status   db.PreviewStatus
+	MimeType string
+	// SizeBytes is 0 unless Status is ready.
+	SizeBytes int32
+}
+
+// DescribeAttachment returns what ReadAttachment would read for document.
+func DescribeAttachment(document db.Document) Attachment {
+	if document.MimeType != decode.MimeTypePDF {
+		return Attachment{Status: document.PreviewStatus, MimeType: decode.MimeTypeJPEG, SizeBytes: document.PreviewSizeBytes}
+	}
+	attachment := Attachment{Status: db.PreviewStatusReady, MimeType: decode.MimeTypePDF}
+	switch document.PDFAttachment {
+	case db.PDFAttachmentOriginal:
+		attachment.SizeBytes = document.SizeBytes
+	case db.PDFAttachmentRendered:
+		attachment.SizeBytes = document.RenderedSizeBytes
+	case db.PDFAttachmentPending:
+		attachment.Status = db.PreviewStatusPending
+	case db.PDFAttachmentFailed:
+		attachment.Status = db.PreviewStatusFailed
+	}
+	return attachment
+}
+
+// ReadAttachment returns the bytes that an email carries for document. It first checks a PDF that is still pending,
+// as that of a request that was approved before the upgrade is.
+func (s *Service) ReadAttachment(ctx context.Context, document db.Document) (content []byte, err error) {
+	if document.MimeType != decode.MimeTypePDF {
+		return s.ReadPreview(ctx, document)
+	}
+	if isPDFAttachmentPending(document) {
+		if err := s.preparePDFAttachment(ctx, document); err != nil {
+			return nil, err
+		}
+		if document, err = getDocument(ctx, s.dependencies.Database.Queries, document.ID); err != nil {
+			return nil, err
+		}
+	}
+	switch document.PDFAttachment {
+	case db.PDFAttachmentOriginal:
+		return s.ReadContent(ctx, document)
+	case db.PDFAttachmentRendered:
+		return s.readFile(ctx, describeRenderedPages(document))
+	default:
+		return nil, apperror.New(apperror.NotFound, "the attachment of document %s is %s", document.ID, document.PDFAttachment)
+	}
+}
+
+// QueuePendingAttachments queues the check of each unchecked PDF that an admin may soon attach. An upload queues its
+// own check, so this finds only the documents that an earlier release stored.
+func (s *Service) QueuePendingAttachments(ctx context.Context) error {
+	documentIDs, err := s.dependencies.Database.ListPendingPDFAttachmentsOfOpenRequests(ctx, maxAttachmentJobsPerSweep)
+	if err != nil {
+		return fmt.Errorf("list pending attachments: %w", err)
+	}
+	jobs := make([]river.JobArgs, len(documentIDs))
+	for index, documentID := range documentIDs {
+		jobs[index] = attachmentArgs{DocumentID: documentID}
+	}
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error { return tx.InsertJobs(ctx, jobs...) })
+}
+
+type attachmentArgs struct {
+	DocumentID uuid.UUID `json:"documentId"`
+}
+
+func (attachmentArgs) Kind() string { return "prepare_pdf_attachment" }
+
+// InsertOpts allows one unfinished job for each document.
+func (attachmentArgs) InsertOpts() river.InsertOpts {
+	return river.InsertOpts{Queue: RenderQueue, UniqueOpts: river.UniqueOpts{ByArgs: true, ByState: []rivertype.JobState{
+		rivertype.JobStateAvailable, rivertype.JobStatePending, rivertype.JobStateRetryable,
+		rivertype.JobStateRunning, rivertype.JobStateScheduled,
+	}}}
+}
+
+type attachmentWorker struct {
+	river.WorkerDefaults[attachmentArgs]
+	service *Service
+}
+
+func (*attachmentWorker) Timeout(*river.Job[attachmentArgs]) time.Duration { return renderJobTimeout }
+
+func (w *attachmentWorker) Work(ctx context.Context, job *river.Job[attachmentArgs]) error {
+	return w.service.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		isPending: isPDFAttachmentPending,
+		run:       w.service.preparePDFAttachment,
+		recordFailure: func(ctx context.Context, document db.Document) error {
+			return w.service.recordPDFAttachment(ctx, db.SetPDFAttachmentParams{ID: document.ID, PDFAttachment: db.PDFAttachmentFailed})
+		},
+	})
+}
+
+func isPDFAttachmentPending(document db.Document) bool {
+	return document.MimeType == decode.MimeTypePDF && document.PDFAttachment == db.PDFAttachmentPending
+}
+
+// preparePDFAttachment may run concurrently for one document, since every run stores the same bytes.
+func (s *Service) preparePDFAttachment(ctx context.Context, document db.Document) error {
+	file := s.newDecoderFile(document)
+	isActive, err := s.dependencies.Decoder.HasActiveContent(ctx, file)
+	if err != nil {
+		return err
+	}
+	if !isActive {
+		return s.recordPDFAttachment(ctx, db.SetPDFAttachmentParams{ID: document.ID, PDFAttachment: db.PDFAttachmentOriginal})
+	}
+
+	pages, err := s.dependencies.Decoder.RenderPages(ctx, file)
+	if err != nil {
+		return err
+	}
+	write, err := s.putFile(ctx, document.ID, document.StoragePath+renderedPagesSuffix, newBytesSection(pages))
+	if err != nil {
+		return err
+	}
+	hash := sha256.Sum256(pages)
+	err = s.recordPDFAttachment(ctx, db.SetPDFAttachmentParams{
+		ID: document.ID, PDFAttachment: db.PDFAttachmentRendered, RenderedSizeBytes: int32(len(pages)), RenderedSHA256: hash[:],
+	})
+	if err != nil {
+		return err
+	}
+	return s.finishWrite(ctx, write)
+}
+
+func (s *Service) recordPDFAttachment(ctx context.Context, attachment db.SetPDFAttachmentParams) error {
+	updated, err := s.dependencies.Database.SetPDFAttachment(ctx, attachment)
+	if postgres.IsNotFound(err) {
+		return nil // The document was deleted during rendering.
+	}
+	if err != nil {
+		return fmt.Errorf("record attachment: %w", err)
+	}
+	s.announceChange(ctx, updated)
+	return nil
+}

@@ -1,0 +1,94 @@
+package document
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/postgres/db"
+)
+
+const (
+	// RenderQueue is the River queue of the jobs that use the decoder.
+	RenderQueue = "documents"
+	// RenderWorkerCount far exceeds the decoder's slots, because River starts jobs in order of insertion and only the
+	// decoder orders them fairly. A job that waits for a slot holds no file and no database connection.
+	RenderWorkerCount = 200
+	// maxRenderJobsPerUser keeps one account from filling the workers. Its further jobs wait for renderSnoozeDelay.
+	maxRenderJobsPerUser = 4
+	renderSnoozeDelay    = time.Second
+
+	// maxRenderAttempts spans about 15 minutes of River's backoff. The next attempt only records the failure,
+	// so a result never stays pending, even if rendering crashes the process.
+	maxRenderAttempts = 5
+	renderJobTimeout  = 3 * time.Minute
+	// minRenderTime is the time that a job needs left when it gets a slot: the decoder's longest timeout, and a
+	// margin for storing the result.
+	minRenderTime = decode.LargeFileTimeout + 15*time.Second
+)
+
+var errTooLittleTime = errors.New("the job has less than minRenderTime left")
+
+// renderStep derives one result from a document.
+type renderStep struct {
+	isPending func(db.Document) bool
+	// run records the result, or returns an error.
+	run           func(context.Context, db.Document) error
+	recordFailure func(context.Context, db.Document) error
+}
+
+// runRenderJob records a failure at once if the file causes it, and leaves other errors to River's retries.
+func (s *Service) runRenderJob(ctx context.Context, documentID uuid.UUID, attempt int, step renderStep) error {
+	document, err := getDocument(ctx, s.dependencies.Database.Queries, documentID)
+	if apperror.HasCode(err, apperror.NotFound) {
+		return nil
+	}
+	if err != nil || !step.isPending(document) {
+		return err
+	}
+	if attempt > maxRenderAttempts {
+		return step.recordFailure(ctx, document)
+	}
+	if !s.renderJobs.TryAcquire(document.UserID) {
+		return river.JobSnooze(renderSnoozeDelay)
+	}
+	defer s.renderJobs.Release(document.UserID)
+
+	err = step.run(ctx, document)
+	switch {
+	case err == nil:
+		return nil
+	case errors.Is(err, decode.ErrUnrenderable):
+		s.dependencies.Logger.WarnContext(ctx, "document cannot be rendered", "documentId", document.ID, "error", err)
+		return step.recordFailure(ctx, document)
+	case ctx.Err() != nil, errors.Is(err, errTooLittleTime):
+		// A long wait for a slot, or a shutdown, does not use up an attempt.
+		return river.JobSnooze(renderSnoozeDelay)
+	default:
+		return s.snoozeOnStoreFailure(ctx, err)
+	}
+}
+
+// newDecoderFile returns the original of document as the decoder's input.
+func (s *Service) newDecoderFile(document db.Document) decode.File {
+	read := func(ctx context.Context) ([]byte, error) {
+		// Under a backlog, each slot would otherwise go to the oldest job, whose timeout would then interrupt it.
+		if deadline, found := ctx.Deadline(); found && time.Until(deadline) < minRenderTime {
+			return nil, errTooLittleTime
+		}
+		return s.ReadContent(ctx, document)
+	}
+	return decode.File{OwnerID: document.UserID, MimeType: document.MimeType, SizeBytes: int64(document.SizeBytes), Read: read}
+}
+
+// announceChange updates the screens that show updated. Admins receive the event too, and a draft is its owner's alone.
+func (s *Service) announceChange(ctx context.Context, updated db.Document) {
+	if updated.Submitted {
+		s.dependencies.Notifier.PublishDetailChange(ctx, updated.RequestID, updated.UserID)
+	}
+}

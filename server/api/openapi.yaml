@@ -553,7 +553,7 @@ paths:
       operationId: listFailedNotifications
       tags: [notifications]
       x-access: admin
-      summary: List failed institution emails that can be resent, newest first
+      summary: List the failed notices that need attention, newest first
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -564,12 +564,30 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/FailedNotificationPage' }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/notifications/resend-failed:
+    post:
+      operationId: resendFailedNotifications
+      tags: [notifications]
+      x-access: admin
+      summary: Resend the failed list, or one institution's part of it
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BulkResend' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BulkResendResult' }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /admin/notifications/{id}/resend:
     post:
       operationId: resendNotification
       tags: [notifications]
       x-access: admin
-      summary: Send a failed email again, to the institution's current address
+      summary: Send a notice again, to the institution's current address
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -577,6 +595,46 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/Resend' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Notification' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/notifications/{id}/revoke:
+    post:
+      operationId: revokeNotification
+      tags: [notifications]
+      x-access: admin
+      summary: Close a notice's link and discard its response, and optionally resend it
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationRevocation' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Notification' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/notifications/{id}/dismiss:
+    post:
+      operationId: dismissNotification
+      tags: [notifications]
+      x-access: admin
+      summary: Take a notice off the failed list
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Dismissal' }
       responses:
         '200':
           description: Success.
@@ -677,7 +735,7 @@ paths:
       operationId: countMisdirectedNotices
       tags: [notifications]
       x-access: admin
-      summary: Count live notice links that went to an earlier email address
+      summary: Count live notice links that went to an earlier email address, by address
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -685,14 +743,14 @@ paths:
           description: Success.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/NoticeCount' }
+              schema: { $ref: '#/components/schemas/MisdirectedNotices' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /admin/institutions/{id}/misdirected-notices/revoke:
     post:
       operationId: revokeMisdirectedNotices
       tags: [notifications]
       x-access: admin
-      summary: Revoke those links, and optionally resend the notices
+      summary: Revoke the links at one earlier address, and optionally resend the notices
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:

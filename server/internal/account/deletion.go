@@ -62,7 +62,7 @@ func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.U
 	if err != nil {
 		return fmt.Errorf("lock requests: %w", err)
 	}
-	hasQueuedEmails, err := tx.HasQueuedNotifications(ctx, userID)
+	hasQueuedEmails, err := tx.HasQueuedDeliveries(ctx, userID)
 	if err != nil {
 		return fmt.Errorf("look for queued emails: %w", err)
 	}
@@ -93,7 +93,7 @@ func (s *Service) anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID
 	if err != nil {
 		return err
 	}
-	if err := tx.AnonymizeNotifications(ctx, userID); err != nil {
+	if err := tx.AnonymizeNotices(ctx, db.AnonymizeNoticesParams{UserID: userID, RequesterName: deletedUserName}); err != nil {
 		return err
 	}
 	return tx.EraseAuditNotes(ctx, userID)

@@ -43,7 +43,7 @@ func (s *Service) FindLastApprovedRequest(ctx context.Context, principal auth.Pr
 
 // GetRequestDetail returns a submitted request to its owner or to an admin.
 func (s *Service) GetRequestDetail(ctx context.Context, principal auth.Principal, requestID uuid.UUID) (postgres.RequestDetail, error) {
-	detail, err := s.dependencies.Database.GetRequestDetail(ctx, requestID)
+	detail, err := s.dependencies.Database.GetRequestDetail(ctx, requestID, principal.IsAdmin)
 	if err != nil {
 		return postgres.RequestDetail{}, describeLookupError(err, requestID)
 	}

@@ -47,7 +47,7 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 	})
 	a.Sweeps = []Sweep{
 		{"release_expired_reviews", time.Minute, a.Requests.ReleaseExpiredReviews},
-		{"fail_abandoned_notifications", time.Minute, a.Notices.FailAbandonedNotifications},
+		{"fail_abandoned_notifications", time.Minute, a.Notices.FailAbandonedDeliveries},
 		{"queue_admin_digests", time.Minute, a.UserMail.QueueAdminDigests},
 		{"queue_pending_attachments", time.Minute, a.Documents.QueuePendingAttachments},
 		{"delete_orphan_documents", time.Hour, a.Documents.DeleteOrphans},
@@ -78,17 +78,17 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Now:            d.Now,
 	})
 	s.Notices = &notice.Service{
-		Database:        d.Database,
-		Documents:       s.Documents,
-		MailSender:      d.MailSender,
-		Limiter:         s.Limiter,
-		Notifier:        s.Notifier,
-		Now:             d.Now,
-		Logger:          d.Logger,
-		PublicURL:       cfg.PublicURL,
-		SessionSecret:   cfg.SessionSecret,
-		RetryDelays:     cfg.MailRetryDelays,
-		MaxMessageBytes: cfg.SMTP.MaxMessageBytes,
+		Database:      d.Database,
+		Documents:     s.Documents,
+		MailSender:    d.MailSender,
+		Limiter:       s.Limiter,
+		Notifier:      s.Notifier,
+		Now:           d.Now,
+		Logger:        d.Logger,
+		PublicURL:     cfg.PublicURL,
+		SessionSecret: cfg.SessionSecret,
+		RetryDelays:   cfg.MailRetryDelays,
+		ReadsBounces:  cfg.IMAP.Host != "",
 	}
 	s.UserMail = &usermail.Service{
 		Database:   d.Database,

@@ -21,7 +21,9 @@ type Event struct {
 	InstitutionID *uuid.UUID
 	// Note is shown to the requester.
 	Note *string
-	At   time.Time
+	// Response is set for institution_responded. Unlike Note, it survives account deletion.
+	Response *db.InstitutionResponse
+	At       time.Time
 }
 
 // RecordEvent appends event to the timeline of the request's current version.

@@ -19,7 +19,7 @@ func (h *Pages) mountNoticePages(router chi.Router) {
 	router.Post(notice.NoticesPath, h.lookUpNotice)
 	router.Get(noticeRoute, h.showNotice)
 	router.Head(noticeRoute, h.showNotice)
-	router.Post(noticeRoute, h.answerNotice)
+	router.Post(noticeRoute, h.respondToNotice)
 	// A typed URL can end with a slash, and must not get the API's JSON error.
 	router.Get(notice.NoticesPath+"/", h.showLookupForm)
 	router.Get(noticeRoute+"/", h.showNotice)
@@ -47,29 +47,29 @@ func (h *Pages) showNotice(w http.ResponseWriter, r *http.Request) {
 		return
 	}
 	var view noticeView
-	if opened.Answer != nil {
-		view.Form = *opened.Answer
+	if opened.Response != nil {
+		view.Form = *opened.Response
 	}
 	page.renderNotice(http.StatusOK, opened, view)
 }
 
-func (h *Pages) answerNotice(w http.ResponseWriter, r *http.Request) {
+func (h *Pages) respondToNotice(w http.ResponseWriter, r *http.Request) {
 	page := h.createNoticePage(w, r)
 	opened, err := h.Notices.OpenNotice(r.Context(), chi.URLParam(r, tokenParameter), h.GetClientIP(r.Context()))
 	if err != nil {
 		page.renderLinkError(err)
 		return
 	}
-	answer := notice.Answer{
-		Response: db.InstitutionResponse(r.PostFormValue(notice.ResponseField)),
-		Note:     r.PostFormValue(notice.NoteField),
+	response := notice.Response{
+		Kind: db.InstitutionResponse(r.PostFormValue(notice.ResponseField)),
+		Note: r.PostFormValue(notice.NoteField),
 	}
-	switch err := h.Notices.RecordAnswer(r.Context(), opened, answer); {
+	switch err := h.Notices.RecordResponse(r.Context(), opened, response); {
 	case err == nil:
 		http.Redirect(w, r, opened.Path(), http.StatusSeeOther)
 	case errors.Is(err, notice.ErrNoticeNotFound), errors.Is(err, notice.ErrNoticeExpired):
 		page.renderLinkError(err)
 	default:
-		page.renderAnswerError(opened, answer, err)
+		page.renderResponseError(opened, response, err)
 	}
 }

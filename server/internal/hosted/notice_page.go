@@ -36,8 +36,8 @@ type noticeView struct {
 
 	Notice        notice.Notice
 	Values        locale.Values
-	Responses     []db.InstitutionResponse
-	Form          notice.Answer
+	ResponseKinds []db.InstitutionResponse
+	Form          notice.Response
 	ResponseError string
 	NoteError     string
 }
@@ -51,7 +51,7 @@ func (h *Pages) createNoticePage(w http.ResponseWriter, r *http.Request) noticeP
 }
 
 func (p noticePage) renderNotice(status int, opened notice.Notice, view noticeView) {
-	view.Notice, view.Responses = opened, notice.Responses
+	view.Notice, view.ResponseKinds = opened, notice.ResponseKinds
 	view.Values = locale.Values{
 		"Name":          opened.RequesterName,
 		"Institution":   opened.InstitutionName,
@@ -61,9 +61,9 @@ func (p noticePage) renderNotice(status int, opened notice.Notice, view noticeVi
 	renderPage(p.writer, status, noticeTemplate, p.buildPage("notice.heading", view))
 }
 
-// renderAnswerError keeps what the clerk typed.
-func (p noticePage) renderAnswerError(opened notice.Notice, answer notice.Answer, err error) {
-	status, view := http.StatusUnprocessableEntity, noticeView{Form: answer}
+// renderResponseError keeps what the clerk typed.
+func (p noticePage) renderResponseError(opened notice.Notice, response notice.Response, err error) {
+	status, view := http.StatusUnprocessableEntity, noticeView{Form: response}
 	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.FieldErrors != nil {
 		view.Banner = createFailureBanner(p.language.Translate("noticePage.error.notSent"))
 		if _, found := refusal.FieldErrors[notice.ResponseField]; found {

@@ -3,6 +3,8 @@ package httpapi
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/institution"
 	"readdress.app/server/internal/paging"
@@ -29,7 +31,17 @@ func (h *handlers) ListAdminInstitutions(ctx context.Context, request oapi.ListA
 	if err != nil {
 		return nil, err
 	}
-	return oapi.ListAdminInstitutions200JSONResponse{Items: mapItems(page.Items, toAdminInstitution), NextCursor: page.NextCursor}, nil
+	institutionIDs := mapItems(page.Items, func(row db.Institution) uuid.UUID { return row.ID })
+	misdirectedCounts, err := h.Notices.CountMisdirectedNotices(ctx, getPrincipal(ctx), institutionIDs)
+	if err != nil {
+		return nil, err
+	}
+	items := mapItems(page.Items, func(row db.Institution) oapi.AdminInstitution {
+		item := toAdminInstitution(row)
+		item.MisdirectedNoticeCount = new(misdirectedCounts[row.ID])
+		return item
+	})
+	return oapi.ListAdminInstitutions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 func (h *handlers) GetInstitution(ctx context.Context, request oapi.GetInstitutionRequestObject) (oapi.GetInstitutionResponseObject, error) {

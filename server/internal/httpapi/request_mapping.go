@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"cmp"
 	"time"
 
 	"github.com/google/uuid"
@@ -63,15 +64,8 @@ func toRequestDetail(source postgres.RequestDetail, isAdminView bool) oapi.Reque
 		Institutions:    mapItems(source.Institutions, toInstitution),
 		Documents:       mapItems(source.Documents, toDocument),
 		EarlierVersions: mapItems(source.EarlierVersions, toRequestVersion),
-		Notifications: mapItems(source.Notifications, func(row db.Notification) oapi.Notification {
-			return toNotification(row, isAdminView)
-		}),
-		AuditEvents: mapItems(source.AuditEvents, func(event db.AuditEvent) oapi.AuditEvent {
-			if !isAdminView && getValueOrZero(event.ActorID) != source.Request.UserID {
-				event.ActorID = nil
-			}
-			return toAuditEvent(event)
-		}),
+		Notifications:   toNotifications(source, isAdminView),
+		AuditEvents:     toAuditEvents(source, isAdminView),
 	}
 	if isAdminView {
 		detail.AssignedAdminID = source.Request.AssignedAdminID
@@ -79,16 +73,36 @@ func toRequestDetail(source postgres.RequestDetail, isAdminView bool) oapi.Reque
 	return detail
 }
 
+// toAuditEvents omits discarded responses and admins' identities unless isAdminView is set.
+func toAuditEvents(source postgres.RequestDetail, isAdminView bool) []oapi.AuditEvent {
+	events := make([]oapi.AuditEvent, 0, len(source.AuditEvents))
+	for _, row := range source.AuditEvents {
+		event := toAuditEvent(row)
+		if isDiscardedResponse(row, source.Notices) {
+			if !isAdminView {
+				continue
+			}
+			event.IsDiscarded = new(true)
+		}
+		if !isAdminView && getValueOrZero(event.ActorID) != source.Request.UserID {
+			event.ActorID = nil
+		}
+		events = append(events, event)
+	}
+	return events
+}
+
 func toAuditEvent(event db.AuditEvent) oapi.AuditEvent {
 	return oapi.AuditEvent{
-		ID:            event.ID,
-		RequestID:     event.RequestID,
-		ActorID:       event.ActorID,
-		Action:        oapi.AuditAction(event.Action),
-		Version:       int(event.Version),
-		InstitutionID: event.InstitutionID,
-		Note:          event.Note,
-		At:            event.At,
+		ID:                  event.ID,
+		RequestID:           event.RequestID,
+		ActorID:             event.ActorID,
+		Action:              oapi.AuditAction(event.Action),
+		Version:             int(event.Version),
+		InstitutionID:       event.InstitutionID,
+		Note:                cmp.Or(event.Note, (*string)(event.Response)),
+		InstitutionResponse: (*oapi.InstitutionResponse)(event.Response),
+		At:                  event.At,
 	}
 }
 

@@ -58,7 +58,7 @@ func (s *Service) GetAttachmentState(documents []db.Document) AttachmentState {
 			state = AttachmentsNotReady
 		}
 	}
-	if messageBytes > s.MaxMessageBytes {
+	if messageBytes > s.MailSender.GetMaxMessageBytes() {
 		return AttachmentsTooLarge
 	}
 	return state
@@ -68,10 +68,10 @@ func getEncodedSize(sizeBytes int32) int {
 	return (int(sizeBytes) + base64LineInputBytes - 1) / base64LineInputBytes * base64LineOutputBytes
 }
 
-// sendWithDocuments attaches request's documents to message. Their names are generated: an uploaded name could
+// sendWithDocuments attaches the request's documents to message. Their names are generated: an uploaded name could
 // reveal something of the requester, or be garbled by a mail client.
-func (s *Service) sendWithDocuments(ctx context.Context, message mail.Message, request db.Request) error {
-	documents, err := s.Database.ListAttachedDocuments(ctx, request.DocumentIDs)
+func (s *Service) sendWithDocuments(ctx context.Context, message mail.Message, source record) error {
+	documents, err := s.Database.ListAttachedDocuments(ctx, source.DocumentIDs)
 	if err != nil {
 		return fmt.Errorf("list documents: %w", err)
 	}
@@ -82,7 +82,7 @@ func (s *Service) sendWithDocuments(ctx context.Context, message mail.Message, r
 			return fmt.Errorf("read attachment: %w", err)
 		}
 		message.Attachments = append(message.Attachments, mail.Attachment{
-			FileName:    fmt.Sprintf("%s-proof-%d%s", request.ReferenceCode, index+1, document.GetFileExtension(contentType)),
+			FileName:    fmt.Sprintf("%s-proof-%d%s", source.Notice.ReferenceCode, index+1, document.GetFileExtension(contentType)),
 			ContentType: contentType,
 			Content:     bytes.NewReader(content),
 		})

@@ -4,8 +4,13 @@ import (
 	"testing"
 
 	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres/db"
 )
+
+type sizeLimitedSender struct{ mail.Sender }
+
+func (sizeLimitedSender) GetMaxMessageBytes() int { return 25_000_000 }
 
 func TestGetAttachmentState(t *testing.T) {
 	buildPDF := func(attachment db.PDFAttachment) db.Document {
@@ -15,7 +20,7 @@ func TestGetAttachmentState(t *testing.T) {
 	buildImage := func(status db.PreviewStatus) db.Document {
 		return db.Document{MimeType: "image/heic", SizeBytes: 10 << 20, PreviewStatus: status, PreviewSizeBytes: 1 << 20}
 	}
-	service := &Service{MaxMessageBytes: 25_000_000}
+	service := &Service{MailSender: sizeLimitedSender{}}
 
 	for name, testCase := range map[string]struct {
 		documents []db.Document

@@ -14,90 +14,84 @@ import (
 	"readdress.app/server/internal/postgres/db"
 )
 
-// maxJobAttempts counts crashes and database errors. An SMTP error snoozes the job instead, so the job of a killed
-// process is rescued within minutes, and not after the next retry delay.
-const maxJobAttempts = 4
+const (
+	// maxJobAttempts counts crashes and database errors. An SMTP error snoozes the job instead, so the job of a
+	// killed process is rescued within minutes, and not after the next retry delay.
+	maxJobAttempts = 4
+	// supersededSendPollInterval is how often a delivery checks whether the notice that it supersedes is still
+	// being sent.
+	supersededSendPollInterval = time.Second
+)
 
-type institutionEmailArgs struct {
-	NotificationID uuid.UUID `json:"notificationId"`
-	Cycle          int32     `json:"cycle"`
+// deliveryArgs identifies a delivery. Its kind and JSON names are stored in queued jobs, so they cannot change.
+type deliveryArgs struct {
+	NoticeID uuid.UUID `json:"notificationId"`
+	Sequence int32     `json:"cycle"`
 }
 
-func (institutionEmailArgs) Kind() string { return "institution_email" }
+func (deliveryArgs) Kind() string { return "institution_email" }
 
-func (institutionEmailArgs) InsertOpts() river.InsertOpts {
+func (deliveryArgs) InsertOpts() river.InsertOpts {
 	return river.InsertOpts{Queue: Queue, MaxAttempts: maxJobAttempts}
 }
 
-func (args institutionEmailArgs) isDue(notification db.Notification) bool {
-	return notification.Status == db.NotificationStatusQueued && notification.Cycle == args.Cycle
+// isDue is false once the job's delivery has been replaced, revoked, superseded or bounced.
+func (args deliveryArgs) isDue(current db.Delivery) bool {
+	return current.Status == db.DeliveryStatusQueued && current.Sequence == args.Sequence
 }
 
-// QueueNotices creates a notification and its job for each institution of an approved request.
-func (s *Service) QueueNotices(ctx context.Context, tx *postgres.Tx, request db.Request, now time.Time) error {
-	notifications, err := tx.InsertNotifications(ctx, db.InsertNotificationsParams{
-		RequestID:       request.ID,
-		InstitutionIDs:  request.InstitutionIDs,
-		AttachDocuments: request.AttachDocuments,
-		Now:             now,
-	})
-	if err != nil {
-		return fmt.Errorf("insert notifications: %w", err)
-	}
-	return insertDeliveryJobs(ctx, tx, notifications)
-}
-
-func insertDeliveryJobs(ctx context.Context, tx *postgres.Tx, notifications []db.Notification) error {
-	jobs := make([]river.JobArgs, len(notifications))
-	for index, notification := range notifications {
-		jobs[index] = institutionEmailArgs{NotificationID: notification.ID, Cycle: notification.Cycle}
+func insertDeliveryJobs(ctx context.Context, tx *postgres.Tx, deliveries []db.Delivery) error {
+	jobs := make([]river.JobArgs, len(deliveries))
+	for index, delivery := range deliveries {
+		jobs[index] = deliveryArgs{NoticeID: delivery.NoticeID, Sequence: delivery.Sequence}
 	}
 	return tx.InsertJobs(ctx, jobs...)
 }
 
-type institutionEmailWorker struct {
-	river.WorkerDefaults[institutionEmailArgs]
+type deliveryWorker struct {
+	river.WorkerDefaults[deliveryArgs]
 	service *Service
 }
 
-func (*institutionEmailWorker) Timeout(*river.Job[institutionEmailArgs]) time.Duration {
-	return mail.JobTimeout
-}
+func (*deliveryWorker) Timeout(*river.Job[deliveryArgs]) time.Duration { return mail.JobTimeout }
 
-func (w *institutionEmailWorker) Work(ctx context.Context, job *river.Job[institutionEmailArgs]) error {
+func (w *deliveryWorker) Work(ctx context.Context, job *river.Job[deliveryArgs]) error {
 	return w.service.attemptDelivery(ctx, job.Args)
 }
 
+// attempt is a delivery attempt whose start is stored.
+type attempt struct {
+	record  record
+	message mail.Message
+}
+
 // attemptDelivery makes one attempt. It holds no database connection while it sends.
-func (s *Service) attemptDelivery(ctx context.Context, args institutionEmailArgs) error {
-	source, err := s.Database.GetNoticeSource(ctx, args.NotificationID)
-	if err != nil {
-		return fmt.Errorf("read notification: %w", err)
-	}
-	if !args.isDue(source.Notification) {
-		return nil
-	}
-	message, err := s.prepareNoticeMessage(ctx, source)
-	if err != nil {
+func (s *Service) attemptDelivery(ctx context.Context, args deliveryArgs) error {
+	var started *attempt
+	err := s.Database.Transact(ctx, func(tx *postgres.Tx) (err error) {
+		started, err = s.startAttempt(ctx, tx, args)
+		return err
+	})
+	if err != nil || started == nil {
 		return err
 	}
 
 	var sendErr error
-	if source.Notification.AttachDocuments {
-		sendErr = s.sendWithDocuments(ctx, message, source.Request)
+	if started.record.Delivery.AttachDocuments {
+		sendErr = s.sendWithDocuments(ctx, started.message, started.record)
 	} else {
-		sendErr = s.MailSender.Send(ctx, message)
+		sendErr = s.MailSender.Send(ctx, started.message)
 	}
 	if sendErr != nil && errors.Is(ctx.Err(), context.Canceled) {
 		// The process is stopping. River runs the job again, and the attempt is not counted.
 		return ctx.Err()
 	}
 
-	outcome := deliveryOutcome{attempts: source.Notification.Attempts + 1, messageID: message.MessageID}
+	outcome := deliveryOutcome{attempts: started.record.Delivery.Attempts + 1}
 	if sendErr != nil {
 		outcome = s.describeFailure(outcome.attempts, sendErr)
 		s.Logger.WarnContext(ctx, "institution email failed",
-			"notificationId", args.NotificationID, "attempts", outcome.attempts, "cause", outcome.cause)
+			"notificationId", args.NoticeID, "attempts", outcome.attempts, "failure", mail.DescribeFailure(sendErr))
 	}
 	if err := s.recordOutcomeWithRetries(ctx, args, outcome); err != nil {
 		return err
@@ -108,22 +102,70 @@ func (s *Service) attemptDelivery(ctx context.Context, args institutionEmailArgs
 	return nil
 }
 
-// prepareNoticeMessage stores the token's hash before anything is sent, so the link works even if the relay's
-// reply is lost.
-func (s *Service) prepareNoticeMessage(ctx context.Context, source db.GetNoticeSourceRow) (mail.Message, error) {
-	notification, recipient := source.Notification, source.Institution.Email
-	token := deriveToken(s.SessionSecret, notification, recipient)
-	notice := buildNotice(source, token, s.Now().Add(tokenLifetime))
-	err := s.Database.StartDeliveryAttempt(ctx, db.StartDeliveryAttemptParams{
-		ID:             notification.ID,
-		RecipientEmail: recipient,
-		TokenHash:      hashToken(token),
-		TokenExpiresAt: notice.ExpiresAt,
+// startAttempt returns nil if the job has nothing to send.
+func (s *Service) startAttempt(ctx context.Context, tx *postgres.Tx, args deliveryArgs) (*attempt, error) {
+	locked, err := lockNotice(ctx, tx, args.NoticeID)
+	if err != nil || !args.isDue(locked.Delivery) {
+		return nil, err
+	}
+	if locked.Notice.SupersededAt != nil {
+		return nil, s.storeOutcome(ctx, tx, locked, deliveryOutcome{cause: causeSuperseded})
+	}
+	if hasOtherAddress(locked.Delivery.RecipientEmail, locked.InstitutionEmail) {
+		// The corrected address gets its own Message-ID, so that a bounce from the earlier one cannot fail it.
+		s.publishDetailAfterCommit(ctx, tx, locked)
+		return nil, appendDeliveries(ctx, tx, []record{locked}, false, s.Now())
+	}
+	mustWait, err := tx.IsSupersededNoticeBeingSent(ctx, db.IsSupersededNoticeBeingSentParams{
+		UserID: locked.UserID, InstitutionID: locked.Notice.InstitutionID,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("look for a superseded notice that is being sent: %w", err)
+	}
+	if mustWait {
+		// Otherwise the outdated notice could be the institution's last email.
+		return nil, river.JobSnooze(supersededSendPollInterval)
+	}
+	message, err := s.prepareMessage(ctx, tx, locked)
+	return &attempt{record: locked, message: message}, err
+}
+
+// prepareMessage stores the token's hash and the Message-ID before anything is sent, so that the link works and a
+// bounce is matched even if the relay's reply is lost.
+func (s *Service) prepareMessage(ctx context.Context, tx *postgres.Tx, locked record) (mail.Message, error) {
+	stored, delivery, recipient := locked.Notice, locked.Delivery, locked.InstitutionEmail
+	if hasOtherAddress(stored.RecipientEmail, recipient) {
+		if err := tx.DiscardRecipients(ctx, []uuid.UUID{stored.ID}); err != nil {
+			return mail.Message{}, fmt.Errorf("discard the earlier recipient: %w", err)
+		}
+	}
+	notice := buildNotice(stored, deriveToken(s.SessionSecret, stored, recipient), s.Now().Add(tokenLifetime))
+	err := tx.IssueLink(ctx, db.IssueLinkParams{
+		ID: stored.ID, RecipientEmail: recipient, TokenHash: hashToken(notice.Token), TokenExpiresAt: notice.ExpiresAt,
+	})
+	if err != nil {
+		return mail.Message{}, fmt.Errorf("issue link: %w", err)
+	}
+	message, err := mail.Compose(recipient, buildNoticeEmail(notice, s.PublicURL, delivery.AttachDocuments))
+	if err != nil {
+		return mail.Message{}, err
+	}
+	// The Message-ID is the only proof that a bounce is real. delivery.ID is random, and no requester sees it.
+	message.MessageID = mail.FormatMessageID(s.PublicURL, "notice", delivery.ID, delivery.Sequence)
+	err = tx.StartDeliveryAttempt(ctx, db.StartDeliveryAttemptParams{
+		NoticeID:        stored.ID,
+		Sequence:        delivery.Sequence,
+		RecipientEmail:  recipient,
+		MessageID:       message.MessageID,
+		IsBounceTracked: s.ReadsBounces,
 	})
 	if err != nil {
 		return mail.Message{}, fmt.Errorf("start delivery attempt: %w", err)
 	}
-	message, err := mail.Compose(recipient, buildNoticeEmail(notice, s.PublicURL, notification.AttachDocuments))
-	message.MessageID = mail.FormatMessageID(s.PublicURL, "notice", notification.ID, notification.Cycle)
-	return message, err
+	return message, nil
+}
+
+// hasOtherAddress is false for a storedEmail that no attempt has set.
+func hasOtherAddress(storedEmail *string, email string) bool {
+	return storedEmail != nil && *storedEmail != email
 }

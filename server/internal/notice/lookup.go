@@ -14,7 +14,7 @@ import (
 
 // The reasons for which a token opens no notice.
 var (
-	// ErrNoticeNotFound also covers a revoked token.
+	// ErrNoticeNotFound also covers a link that was revoked or has bounced.
 	ErrNoticeNotFound = errors.New("no notice has this token")
 	// ErrNoticeExpired also covers a deleted account, which the institution is not told of.
 	ErrNoticeExpired = errors.New("the notice has expired")
@@ -60,21 +60,15 @@ func (s *Service) findNotice(ctx context.Context, queries *db.Queries, input str
 	if !isWellFormed {
 		return Notice{}, ErrNoticeNotFound
 	}
-	id, err := queries.FindNotificationByToken(ctx, hashToken(token))
+	stored, err := queries.FindNoticeByToken(ctx, hashToken(token))
 	if postgres.IsNotFound(err) {
 		return Notice{}, ErrNoticeNotFound
 	}
 	if err != nil {
-		return Notice{}, fmt.Errorf("find notification by token: %w", err)
+		return Notice{}, fmt.Errorf("find notice by token: %w", err)
 	}
-	source, err := queries.GetNoticeSource(ctx, id)
-	if err != nil {
-		return Notice{}, fmt.Errorf("read notification: %w", err)
-	}
-	// expiresAt is nil if the token was revoked between the two queries.
-	expiresAt := source.Notification.TokenExpiresAt
-	if expiresAt == nil || source.RequesterDeleted || !s.Now().Before(*expiresAt) {
+	if stored.RequesterDeleted || !s.Now().Before(*stored.TokenExpiresAt) {
 		return Notice{}, ErrNoticeExpired
 	}
-	return buildNotice(source, token, *expiresAt), nil
+	return buildNotice(stored, token, *stored.TokenExpiresAt), nil
 }

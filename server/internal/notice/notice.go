@@ -3,8 +3,6 @@ package notice
 import (
 	"time"
 
-	"github.com/google/uuid"
-
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
@@ -22,54 +20,22 @@ type Notice struct {
 	InstitutionName string
 	RequesterName   string
 	ReferenceCode   string
-	// Answer is nil until the institution has answered.
-	Answer *Answer
+	// Response is nil until the institution has responded.
+	Response *Response
 
-	notificationID    uuid.UUID
-	requestID         uuid.UUID
-	referenceLabel    *string
-	customerReference string
-	currentAddress    address.Address
-	newAddress        address.Address
-	effectiveDate     time.Time
-	approvedAt        time.Time
+	stored db.Notice
 }
 
-// Answer is an institution's answer to a notice.
-type Answer struct {
-	Response db.InstitutionResponse
-	Note     string
-}
-
-func buildNotice(source db.GetNoticeSourceRow, token string, expiresAt time.Time) Notice {
-	request, institution := source.Request, source.Institution
+func buildNotice(stored db.Notice, token string, expiresAt time.Time) Notice {
 	return Notice{
-		Token:             token,
-		ExpiresAt:         expiresAt,
-		InstitutionName:   institution.Name,
-		RequesterName:     request.RequesterName,
-		ReferenceCode:     request.ReferenceCode,
-		Answer:            getAnswer(source.Notification),
-		requestID:         request.ID,
-		notificationID:    source.Notification.ID,
-		referenceLabel:    institution.ReferenceLabel,
-		customerReference: request.CustomerReferences[institution.ID.String()],
-		currentAddress:    request.CurrentAddress,
-		newAddress:        request.NewAddress,
-		effectiveDate:     *request.EffectiveDate,
-		approvedAt:        *request.DecidedAt,
+		Token:           token,
+		ExpiresAt:       expiresAt,
+		InstitutionName: stored.InstitutionName,
+		RequesterName:   stored.RequesterName,
+		ReferenceCode:   stored.ReferenceCode,
+		Response:        getResponse(stored),
+		stored:          stored,
 	}
-}
-
-func getAnswer(notification db.Notification) *Answer {
-	if notification.InstitutionResponse == nil {
-		return nil
-	}
-	answer := &Answer{Response: *notification.InstitutionResponse}
-	if notification.InstitutionNote != nil {
-		answer.Note = *notification.InstitutionNote
-	}
-	return answer
 }
 
 // Path returns the path of the notice's page.
@@ -78,23 +44,19 @@ func (n Notice) Path() string { return NoticesPath + "/" + n.Token }
 // ListChangeFacts returns what a clerk needs to find the customer and change the record.
 func (n Notice) ListChangeFacts(language locale.Locale) []mail.Fact {
 	facts := []mail.Fact{mail.CreateFact(language, "customer", n.RequesterName)}
-	if n.customerReference != "" {
-		reference := mail.CreateFact(language, "customerReference", n.customerReference)
-		if n.referenceLabel != nil {
-			reference.Label = *n.referenceLabel
-		}
-		facts = append(facts, reference)
+	if n.stored.CustomerReference != nil {
+		facts = append(facts, mail.Fact{Label: *n.stored.ReferenceLabel, Lines: []string{*n.stored.CustomerReference}})
 	}
 	return append(facts,
-		mail.CreateFact(language, "previousAddress", address.FormatLines(n.currentAddress, string(language))...),
-		mail.CreateNewAddressFact(language, n.newAddress),
-		mail.CreateFact(language, "effectiveDate", language.FormatDate(n.effectiveDate)),
+		mail.CreateFact(language, "previousAddress", address.FormatLines(n.stored.CurrentAddress, string(language))...),
+		mail.CreateNewAddressFact(language, n.stored.NewAddress),
+		mail.CreateFact(language, "effectiveDate", language.FormatDate(n.stored.EffectiveDate)),
 	)
 }
 
 // ListCheckFacts returns what the review did and did not establish.
 func (n Notice) ListCheckFacts(language locale.Locale) []mail.Fact {
-	approval := locale.Values{"Date": language.FormatDate(n.approvedAt)}
+	approval := locale.Values{"Date": language.FormatDate(n.stored.ApprovedAt)}
 	return []mail.Fact{
 		mail.CreateFact(language, "checked", language.Translate("notice.checked", approval)),
 		mail.CreateFact(language, "notChecked", language.Translate("notice.notChecked")),
@@ -105,6 +67,6 @@ func (n Notice) ListCheckFacts(language locale.Locale) []mail.Fact {
 func (n Notice) ListReferenceFacts(language locale.Locale) []mail.Fact {
 	return []mail.Fact{
 		mail.CreateFact(language, "referenceCode", n.ReferenceCode),
-		mail.CreateFact(language, "requestId", n.requestID.String()),
+		mail.CreateFact(language, "requestId", n.stored.RequestID.String()),
 	}
 }

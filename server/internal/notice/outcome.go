@@ -3,7 +3,6 @@ package notice
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"readdress.app/server/internal/audit"
@@ -13,7 +12,6 @@ import (
 )
 
 const (
-	maxErrorBytes    = 1000
 	recordTimeout    = 30 * time.Second
 	recordRetryDelay = 500 * time.Millisecond
 )
@@ -21,7 +19,6 @@ const (
 // deliveryOutcome is the result of an attempt. An empty cause means that the relay accepted the message.
 type deliveryOutcome struct {
 	attempts  int32
-	messageID string
 	cause     mail.FailureCause
 	errorText string
 	// retryDelay is zero unless another attempt follows.
@@ -29,11 +26,7 @@ type deliveryOutcome struct {
 }
 
 func (s *Service) describeFailure(attempts int32, sendErr error) deliveryOutcome {
-	// A relay's reply can hold any bytes, and PostgreSQL's text takes only UTF-8 without NUL.
-	errorText := strings.ReplaceAll(sendErr.Error(), "\x00", "")
-	errorText = strings.ToValidUTF8(errorText[:min(len(errorText), maxErrorBytes)], "")
-
-	outcome := deliveryOutcome{attempts: attempts, cause: mail.GetFailureCause(sendErr), errorText: errorText}
+	outcome := deliveryOutcome{attempts: attempts, cause: mail.GetFailureCause(sendErr), errorText: mail.SanitizeRelayText(sendErr.Error())}
 	if int(attempts) <= len(s.RetryDelays) {
 		outcome.retryDelay = s.RetryDelays[attempts-1]
 	}
@@ -42,7 +35,7 @@ func (s *Service) describeFailure(attempts int32, sendErr error) deliveryOutcome
 
 // recordOutcomeWithRetries outlasts a shutdown or a dropped database connection, because an email whose
 // acceptance is not recorded is sent again.
-func (s *Service) recordOutcomeWithRetries(ctx context.Context, args institutionEmailArgs, outcome deliveryOutcome) error {
+func (s *Service) recordOutcomeWithRetries(ctx context.Context, args deliveryArgs, outcome deliveryOutcome) error {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), recordTimeout)
 	defer cancel()
 	for {
@@ -58,39 +51,51 @@ func (s *Service) recordOutcomeWithRetries(ctx context.Context, args institution
 	}
 }
 
-func (s *Service) recordOutcome(ctx context.Context, args institutionEmailArgs, outcome deliveryOutcome) error {
+func (s *Service) recordOutcome(ctx context.Context, args deliveryArgs, outcome deliveryOutcome) error {
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		notification, requester, err := lockNotification(ctx, tx, args.NotificationID)
-		if err != nil || !args.isDue(notification) {
+		locked, err := lockNotice(ctx, tx, args.NoticeID)
+		if err != nil || !args.isDue(locked.Delivery) {
 			return err
 		}
-		now := s.Now()
-		params := db.RecordDeliveryOutcomeParams{
-			ID:       notification.ID,
-			Attempts: max(notification.Attempts, outcome.attempts),
-			Now:      now,
-		}
-		event := audit.Event{RequestID: notification.RequestID, InstitutionID: &notification.InstitutionID, At: now}
-		if outcome.cause != "" {
-			params.FailureCause, params.LastError = new(string(outcome.cause)), &outcome.errorText
-		}
-		switch {
-		case outcome.cause == "":
-			params.Status, params.SentAt, params.ProviderMessageID = db.NotificationStatusSent, &now, &outcome.messageID
-			event.Action = db.AuditActionEmailSent
-		case outcome.retryDelay > 0:
-			params.Status, params.NextAttemptAt = db.NotificationStatusQueued, new(now.Add(outcome.retryDelay))
-		default:
-			params.Status = db.NotificationStatusFailed
-			event.Action = db.AuditActionEmailFailed
-		}
-		if err := tx.RecordDeliveryOutcome(ctx, params); err != nil {
-			return fmt.Errorf("record delivery outcome: %w", err)
-		}
-		s.publishAfterCommit(ctx, tx, notification.RequestID, requester.ID)
-		if event.Action == "" {
-			return nil
-		}
-		return audit.RecordEvent(ctx, tx, event)
+		return s.storeOutcome(ctx, tx, locked, outcome)
 	})
+}
+
+func (s *Service) storeOutcome(ctx context.Context, tx *postgres.Tx, locked record, outcome deliveryOutcome) error {
+	now := s.Now()
+	params := db.RecordDeliveryOutcomeParams{
+		NoticeID: locked.Notice.ID,
+		Sequence: locked.Delivery.Sequence,
+		Attempts: max(locked.Delivery.Attempts, outcome.attempts),
+		Now:      now,
+	}
+	if outcome.cause != "" {
+		params.FailureCause, params.LastError = new(string(outcome.cause)), &outcome.errorText
+	}
+	var action db.AuditAction
+	switch {
+	case outcome.cause == "":
+		params.Status, params.SentAt, action = db.DeliveryStatusSent, &now, db.AuditActionEmailSent
+		if err := tx.AcceptLink(ctx, locked.Notice.ID); err != nil {
+			return fmt.Errorf("accept link: %w", err)
+		}
+	case locked.Notice.SupersededAt != nil:
+		params.Status, params.FailureCause, params.LastError = db.DeliveryStatusFailed, new(causeSuperseded), nil
+	case outcome.retryDelay > 0:
+		params.Status, params.NextAttemptAt = db.DeliveryStatusQueued, new(now.Add(outcome.retryDelay))
+	default:
+		params.Status, action = db.DeliveryStatusFailed, db.AuditActionEmailFailed
+	}
+	if err := tx.RecordDeliveryOutcome(ctx, params); err != nil {
+		return fmt.Errorf("record delivery outcome: %w", err)
+	}
+	if action == db.AuditActionEmailFailed {
+		s.publishAfterCommit(ctx, tx, locked)
+	} else {
+		s.publishDetailAfterCommit(ctx, tx, locked)
+	}
+	if action == "" {
+		return nil
+	}
+	return recordEvents(ctx, tx, audit.Event{Action: action, At: now}, locked)
 }

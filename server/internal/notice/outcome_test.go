@@ -21,9 +21,9 @@ func TestEachRetryUsesTheNextDelayUntilNoneIsLeft(t *testing.T) {
 }
 
 func TestAnyRelayReplyCanBeStored(t *testing.T) {
-	reply := errors.New("550 \xff\x00" + strings.Repeat("é", maxErrorBytes))
+	reply := errors.New("550 \xff\x00" + strings.Repeat("é", 1000))
 	errorText := (&Service{}).describeFailure(1, reply).errorText
-	if !utf8.ValidString(errorText) || strings.ContainsRune(errorText, 0) || len(errorText) > maxErrorBytes {
+	if !utf8.ValidString(errorText) || strings.ContainsRune(errorText, 0) || len(errorText) > 1000 {
 		t.Errorf("errorText = %q", errorText)
 	}
 }

@@ -15,7 +15,7 @@ import (
 	"readdress.app/server/internal/text"
 )
 
-// The fields of the answer form, which also key its errors.
+// The fields of the response form, which also key its errors.
 const (
 	ResponseField = "institutionResponse"
 	NoteField     = "institutionNote"
@@ -24,66 +24,78 @@ const (
 // MaxNoteLength is in code points.
 const MaxNoteLength = 300
 
-// Responses lists the answers in the order of the form.
-var Responses = []db.InstitutionResponse{
+// ResponseKinds is in the order of the form.
+var ResponseKinds = []db.InstitutionResponse{
 	db.InstitutionResponseUpdated, db.InstitutionResponseCustomerNotFound, db.InstitutionResponseContactRequired,
 }
 
-// answerLimit bounds the pushes and timeline entries that one token can cause.
-var answerLimit = ratelimit.Limit{Name: "notice answers", MaxCount: 10, Window: 24 * time.Hour}
+// responseLimit bounds the pushes and timeline entries that one token can cause.
+var responseLimit = ratelimit.Limit{Name: "notice responses", MaxCount: 10, Window: 24 * time.Hour}
 
-// RecordAnswer stores or corrects the institution's answer to notice, and tells the requester. Repeating the stored
-// answer changes nothing. The delivery status is not affected.
-func (s *Service) RecordAnswer(ctx context.Context, notice Notice, answer Answer) error {
+// Response is what an institution reports on a notice's page.
+type Response struct {
+	Kind db.InstitutionResponse
+	Note string
+}
+
+func getResponse(stored db.Notice) *Response {
+	if stored.Response == nil {
+		return nil
+	}
+	response := &Response{Kind: *stored.Response}
+	if stored.ResponseNote != nil {
+		response.Note = *stored.ResponseNote
+	}
+	return response
+}
+
+// RecordResponse stores or corrects the institution's response to notice, and tells the requester. Repeating the
+// stored response changes nothing. The delivery status is not affected.
+func (s *Service) RecordResponse(ctx context.Context, notice Notice, response Response) error {
 	fieldErrors := apperror.FieldErrors{}
-	if !slices.Contains(Responses, answer.Response) {
+	if !slices.Contains(ResponseKinds, response.Kind) {
 		fieldErrors.Add(ResponseField, apperror.FieldRequired)
 	}
-	answer.Note = text.ValidateParagraphs(fieldErrors, NoteField, answer.Note, 0, MaxNoteLength)
+	response.Note = text.ValidateParagraphs(fieldErrors, NoteField, response.Note, 0, MaxNoteLength)
 	if err := fieldErrors.Err(); err != nil {
 		return err
 	}
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		notification, requester, err := lockNotification(ctx, tx, notice.notificationID)
+		locked, err := lockNotice(ctx, tx, notice.stored.ID)
 		if err != nil {
 			return err
 		}
-		// The token may have been revoked, or the account deleted, before the locks were granted.
+		// The link may have been closed, or the account deleted, before the locks were granted.
 		current, err := s.findNotice(ctx, tx.Queries, notice.Token)
-		if err != nil || (current.Answer != nil && *current.Answer == answer) {
+		if err != nil || (current.Response != nil && *current.Response == response) {
 			return err
 		}
-		if err := s.storeAnswer(ctx, tx, notification, answer); err != nil {
+		if err := s.storeResponse(ctx, tx, locked, response); err != nil {
 			return err
 		}
-		s.publishAfterCommit(ctx, tx, notification.RequestID, requester.ID)
+		s.publishDetailAfterCommit(ctx, tx, locked)
 		tx.AfterCommit(func() {
-			s.Notifier.PushToUser(ctx, requester.ID, push.KindInstitutionResponded, notification.RequestID)
+			s.Notifier.PushToUser(ctx, locked.UserID, push.KindInstitutionResponded, locked.Notice.RequestID)
 		})
 		return nil
 	})
 }
 
-func (s *Service) storeAnswer(ctx context.Context, tx *postgres.Tx, notification db.Notification, answer Answer) error {
-	counter := answerLimit.For(notification.ID.String(), fmt.Sprint(notification.Cycle))
+func (s *Service) storeResponse(ctx context.Context, tx *postgres.Tx, locked record, response Response) error {
+	counter := responseLimit.For(locked.Notice.ID.String(), fmt.Sprint(locked.Notice.TokenGeneration))
 	if err := s.Limiter.Check(ctx, tx, counter); err != nil {
 		return err
 	}
 	if err := s.Limiter.Record(ctx, tx, counter); err != nil {
 		return err
 	}
-	params := db.RecordInstitutionResponseParams{ID: notification.ID, Response: &answer.Response, Now: s.Now()}
-	if answer.Note != "" {
-		params.Note = &answer.Note
+	params := db.RecordResponseParams{ID: locked.Notice.ID, Response: &response.Kind, Now: s.Now()}
+	if response.Note != "" {
+		params.Note = &response.Note
 	}
-	if err := tx.RecordInstitutionResponse(ctx, params); err != nil {
-		return fmt.Errorf("record institution response: %w", err)
+	if err := tx.RecordResponse(ctx, params); err != nil {
+		return fmt.Errorf("record response: %w", err)
 	}
-	return audit.RecordEvent(ctx, tx, audit.Event{
-		RequestID:     notification.RequestID,
-		Action:        db.AuditActionInstitutionResponded,
-		InstitutionID: &notification.InstitutionID,
-		Note:          new(string(answer.Response)),
-		At:            params.Now,
-	})
+	event := audit.Event{Action: db.AuditActionInstitutionResponded, Response: &response.Kind, At: params.Now}
+	return recordEvents(ctx, tx, event, locked)
 }

@@ -3,18 +3,14 @@
 package notice
 
 import (
-	"context"
-	"fmt"
 	"log/slog"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
-	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 )
@@ -36,28 +32,12 @@ type Service struct {
 	// SessionSecret keys the notice tokens.
 	SessionSecret string
 	// RetryDelays has one delay for each attempt after the first.
-	RetryDelays     []time.Duration
-	MaxMessageBytes int
+	RetryDelays []time.Duration
+	// ReadsBounces is whether a mailbox is polled for bounces. Each delivery records it.
+	ReadsBounces bool
 }
 
 // RegisterWorkers adds the worker of Queue.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
-	river.AddWorker(workers, &institutionEmailWorker{service: s})
-}
-
-// lockNotification locks the requester first, which orders the caller's change against account deletion.
-func lockNotification(ctx context.Context, tx *postgres.Tx, id uuid.UUID) (db.Notification, db.User, error) {
-	requester, err := tx.LockNotificationRequester(ctx, id)
-	if err != nil {
-		return db.Notification{}, db.User{}, fmt.Errorf("lock requester: %w", err)
-	}
-	notification, err := tx.LockNotification(ctx, id)
-	if err != nil {
-		return db.Notification{}, db.User{}, fmt.Errorf("lock notification: %w", err)
-	}
-	return notification, requester, nil
-}
-
-func (s *Service) publishAfterCommit(ctx context.Context, tx *postgres.Tx, requestID, ownerID uuid.UUID) {
-	tx.AfterCommit(func() { s.Notifier.PublishRequestChange(ctx, requestID, ownerID) })
+	river.AddWorker(workers, &deliveryWorker{service: s})
 }

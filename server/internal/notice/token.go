@@ -28,10 +28,10 @@ var (
 	lookalikeReplacer = strings.NewReplacer("O", "0", "I", "1", "L", "1")
 )
 
-// deriveToken returns the same token for each attempt of a cycle, so the token need not be stored. It differs by
-// recipient, so an attempt at a corrected address invalidates what the earlier address may have received.
-func deriveToken(secret string, notification db.Notification, recipient string) string {
-	mac := auth.ComputeHMAC(secret, "notice token", notification.ID.String(), fmt.Sprint(notification.Cycle), recipient)
+// deriveToken returns the same token until the link is closed, so the token need not be stored. It differs by
+// recipient, so a delivery to a corrected address invalidates what the earlier address may have received.
+func deriveToken(secret string, stored db.Notice, recipient string) string {
+	mac := auth.ComputeHMAC(secret, "notice token", stored.ID.String(), fmt.Sprint(stored.TokenGeneration), recipient)
 	return groupToken(tokenEncoding.EncodeToString(mac)[:tokenLength])
 }
 

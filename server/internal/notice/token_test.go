@@ -11,22 +11,22 @@ import (
 
 const sampleToken = "7K2M-9QXD-01AB-CDEF-GHJK-MNPQ-RSTV"
 
-func TestDeriveTokenIsStableWithinACycle(t *testing.T) {
-	first := db.Notification{ID: uuid.New(), Cycle: 1}
-	retry := db.Notification{ID: first.ID, Cycle: 1, Attempts: 3}
-	if deriveToken("secret", first, "a@example.com") != deriveToken("secret", retry, "a@example.com") {
-		t.Error("a retry has another token")
+func TestDeriveTokenIsStableWithinAGeneration(t *testing.T) {
+	first := db.Notice{ID: uuid.New(), TokenGeneration: 1}
+	resend := db.Notice{ID: first.ID, TokenGeneration: 1, DeliverySequence: 3}
+	if deriveToken("secret", first, "a@example.com") != deriveToken("secret", resend, "a@example.com") {
+		t.Error("a resend has another token")
 	}
 }
 
 func TestDeriveTokenDependsOnEveryInput(t *testing.T) {
-	notification := db.Notification{ID: uuid.New(), Cycle: 1}
-	token := deriveToken("secret", notification, "a@example.com")
+	stored := db.Notice{ID: uuid.New(), TokenGeneration: 1}
+	token := deriveToken("secret", stored, "a@example.com")
 	for changedInput, other := range map[string]string{
-		"secret":       deriveToken("other", notification, "a@example.com"),
-		"notification": deriveToken("secret", db.Notification{ID: uuid.New(), Cycle: 1}, "a@example.com"),
-		"cycle":        deriveToken("secret", db.Notification{ID: notification.ID, Cycle: 2}, "a@example.com"),
-		"recipient":    deriveToken("secret", notification, "b@example.com"),
+		"secret":     deriveToken("other", stored, "a@example.com"),
+		"notice":     deriveToken("secret", db.Notice{ID: uuid.New(), TokenGeneration: 1}, "a@example.com"),
+		"generation": deriveToken("secret", db.Notice{ID: stored.ID, TokenGeneration: 2}, "a@example.com"),
+		"recipient":  deriveToken("secret", stored, "b@example.com"),
 	} {
 		if other == token {
 			t.Errorf("the token does not depend on the %s", changedInput)

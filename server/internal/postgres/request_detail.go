@@ -15,23 +15,28 @@ type RequestDetail struct {
 	Request         db.Request
 	Institutions    []db.Institution
 	Documents       []db.Document
-	Notifications   []db.Notification
+	Notices         []db.NoticeState
 	AuditEvents     []db.AuditEvent
 	EarlierVersions []db.EarlierVersion
+	// Deliveries is empty unless GetRequestDetail is called with includeDeliveries.
+	Deliveries []db.Delivery
 }
 
-// GetRequestDetail runs six generated queries in one round trip. The request is read first,
+// GetRequestDetail runs its generated queries in one round trip. The request is read first,
 // so the other rows are never older than its status.
-func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID) (RequestDetail, error) {
+func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, includeDeliveries bool) (RequestDetail, error) {
 	var detail RequestDetail
 	var requests []db.Request
 	batch := &pgx.Batch{}
 	addListQuery(batch, db.GetRequest, requestID, &requests)
 	addListQuery(batch, db.ListRequestInstitutions, requestID, &detail.Institutions)
 	addListQuery(batch, db.ListCurrentDocuments, requestID, &detail.Documents)
-	addListQuery(batch, db.ListRequestNotifications, requestID, &detail.Notifications)
+	addListQuery(batch, db.ListRequestNotices, requestID, &detail.Notices)
 	addListQuery(batch, db.ListAuditEvents, requestID, &detail.AuditEvents)
 	addListQuery(batch, db.ListEarlierVersions, requestID, &detail.EarlierVersions)
+	if includeDeliveries {
+		addListQuery(batch, db.ListRequestDeliveries, requestID, &detail.Deliveries)
+	}
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return RequestDetail{}, err
 	}
@@ -43,7 +48,7 @@ func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID) (R
 }
 
 // ListUserRequestDetails is GetRequestDetail for each of a user's submitted requests, newest first.
-// It also runs six queries, however many requests there are.
+// It runs six queries, however many requests there are.
 func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID) ([]RequestDetail, error) {
 	var userRows RequestDetail
 	var requests []db.Request
@@ -51,7 +56,7 @@ func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID)
 	addListQuery(batch, db.ExportRequests, userID, &requests)
 	addListQuery(batch, db.ExportInstitutions, userID, &userRows.Institutions)
 	addListQuery(batch, db.ListUserDocuments, userID, &userRows.Documents)
-	addListQuery(batch, db.ExportNotifications, userID, &userRows.Notifications)
+	addListQuery(batch, db.ExportNotices, userID, &userRows.Notices)
 	addListQuery(batch, db.ExportAuditEvents, userID, &userRows.AuditEvents)
 	addListQuery(batch, db.ExportEarlierVersions, userID, &userRows.EarlierVersions)
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
@@ -68,7 +73,7 @@ func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID)
 func selectRequestRows(request db.Request, userRows RequestDetail) RequestDetail {
 	detail := RequestDetail{
 		Request:         request,
-		Notifications:   filterRows(userRows.Notifications, func(row db.Notification) bool { return row.RequestID == request.ID }),
+		Notices:         filterRows(userRows.Notices, func(row db.NoticeState) bool { return row.RequestID == request.ID }),
 		AuditEvents:     filterRows(userRows.AuditEvents, func(row db.AuditEvent) bool { return row.RequestID == request.ID }),
 		EarlierVersions: filterRows(userRows.EarlierVersions, func(row db.EarlierVersion) bool { return row.RequestID == request.ID }),
 	}

@@ -177,7 +177,7 @@ func TestTheSweepFailsANotificationWhoseJobWasDiscarded(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	f.updateWaitingJob("state = 'discarded', finalized_at = now()")
-	testserver.RequireNoError(t, f.Notices.FailAbandonedNotifications(t.Context()))
+	testserver.RequireNoError(t, f.Notices.FailAbandonedDeliveries(t.Context()))
 
 	notification := f.admin.GetReview(queued.RequestID).Notifications[0]
 	testserver.ExpectEqual(t, "status", notification.Status, oapi.NotificationStatusFailed)
@@ -187,7 +187,7 @@ func TestTheSweepFailsANotificationWhoseJobWasDiscarded(t *testing.T) {
 func TestTheSweepLeavesANotificationThatWaitsForARetry(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
-	testserver.RequireNoError(t, f.Notices.FailAbandonedNotifications(t.Context()))
+	testserver.RequireNoError(t, f.Notices.FailAbandonedDeliveries(t.Context()))
 	testserver.ExpectEqual(t, "notification", f.admin.GetReview(queued.RequestID).Notifications[0], queued)
 }
 

@@ -64,7 +64,7 @@ func TestANoticeTokenIsNeitherStoredNorLogged(t *testing.T) {
 	f.answerNotice(notice.path, "updated", "").ExpectSuccess()
 
 	var stored string
-	const query = "SELECT concat(json_agg(n), (SELECT json_agg(j) FROM river_job j)) FROM notifications n"
+	const query = "SELECT concat(json_agg(n), (SELECT json_agg(d) FROM deliveries d), (SELECT json_agg(j) FROM river_job j)) FROM notices n"
 	testserver.RequireNoError(t, f.Database.Pool.QueryRow(t.Context(), query).Scan(&stored))
 	expectSubstrings(t, f.ReadLog(), "POST /notices/{token}")
 	expectNoSubstrings(t, stored+f.ReadLog(), notice.getToken(), strings.ReplaceAll(notice.getToken(), "-", ""))

@@ -111,8 +111,8 @@ func (d *deployment) expectConsistentRequests() {
 			GROUP BY user_id HAVING count(*) > 1) duplicates`,
 		"reviews of a non-admin or of the requester": `requests JOIN users ON users.id = assigned_admin_id
 			WHERE status = 'in_review' AND (role <> 'admin' OR users.id = user_id)`,
-		"requests without one notification per approved institution": `requests
-			WHERE (SELECT count(*) FROM notifications WHERE request_id = requests.id)
+		"requests without one notice per approved institution": `requests
+			WHERE (SELECT count(*) FROM notices WHERE request_id = requests.id)
 				<> CASE WHEN status = 'approved' THEN cardinality(institution_ids) ELSE 0 END`,
 		"requests without one audit event per version": `requests WHERE version <>
 			(SELECT count(*) FROM audit_events WHERE request_id = requests.id AND action IN ('submitted', 'resubmitted'))`,

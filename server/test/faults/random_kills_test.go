@@ -168,7 +168,7 @@ func (r *killRun) waitForRecovery() {
 	}
 	timeout := time.Until(r.restartedAt.Add(recoveryTimeout))
 	testserver.WaitUntilWithTimeout(r.t, "all notifications and previews have an outcome", timeout, func() bool {
-		return r.countRows("notifications WHERE status = 'queued'")+r.countRows("documents WHERE preview_status = 'pending'") == 0
+		return r.countRows("notice_states WHERE status = 'queued'")+r.countRows("documents WHERE preview_status = 'pending'") == 0
 	})
 	r.t.Logf("all work finished %s after the last restart", time.Since(r.restartedAt).Round(time.Second))
 }

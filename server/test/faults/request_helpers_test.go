@@ -43,7 +43,7 @@ func (d *deployment) waitForAttempts(recipient string, count int) {
 // waitForOutcome returns the request's only notification once it is sent or failed.
 func (d *deployment) waitForOutcome(requestID uuid.UUID) oapi.Notification {
 	d.t.Helper()
-	d.waitForNoRows("notifications WHERE request_id = $1 AND status = 'queued'", requestID)
+	d.waitForNoRows("notice_states WHERE request_id = $1 AND status = 'queued'", requestID)
 	// Just after an outage, the call can still get one of the pool's dropped connections.
 	response := d.waitForSuccess(func() testserver.Response { return d.admin.Get(testserver.GetReviewPath(requestID)) })
 	return testserver.Decode[oapi.RequestDetail](response).Notifications[0]

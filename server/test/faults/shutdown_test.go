@@ -39,7 +39,7 @@ func TestShutdownFinishesARunningEmail(t *testing.T) {
 	d.smtp.ResetModes()
 
 	testserver.RequireNoError(t, d.getServer().Wait())
-	testserver.ExpectEqual(t, "number of sent notifications", d.countRows("notifications WHERE status = 'sent'"), 1)
+	testserver.ExpectEqual(t, "number of sent notifications", d.countRows("notice_states WHERE status = 'sent'"), 1)
 }
 
 func TestShutdownLeavesAHangingEmailToTheNextProcess(t *testing.T) {

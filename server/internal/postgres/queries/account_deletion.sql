@@ -4,10 +4,10 @@ SELECT EXISTS (SELECT FROM users WHERE id = $1 AND deleted_at IS NOT NULL);
 -- name: LockUserRequests :many
 SELECT status FROM requests WHERE user_id = $1 ORDER BY id FOR NO KEY UPDATE;
 
--- name: HasQueuedNotifications :one
+-- name: HasQueuedDeliveries :one
 SELECT EXISTS (
-    SELECT FROM notifications JOIN requests ON requests.id = notifications.request_id
-    WHERE requests.user_id = $1 AND notifications.status = 'queued'
+    SELECT FROM notice_states JOIN requests ON requests.id = notice_states.request_id
+    WHERE requests.user_id = $1 AND notice_states.status = 'queued'
 );
 
 -- Admins can still find the record by its reference code, with or without hyphens.
@@ -28,9 +28,14 @@ WHERE request_id IN (SELECT id FROM requests WHERE user_id = @user_id);
 -- name: EraseAuditNotes :exec
 UPDATE audit_events SET note = NULL WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
 
--- name: AnonymizeNotifications :exec
-UPDATE notifications SET institution_note = NULL, last_error = NULL, requester_deleted = true
-WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
+-- name: AnonymizeNotices :exec
+WITH anonymized AS (
+    UPDATE notices
+    SET requester_name = @requester_name, customer_reference = NULL, response_note = NULL, requester_deleted = true
+    WHERE request_id IN (SELECT requests.id FROM requests WHERE user_id = @user_id)
+    RETURNING notices.id
+)
+UPDATE deliveries SET last_error = NULL, is_archived = true WHERE notice_id IN (SELECT id FROM anonymized);
 
 -- name: DeleteUserSessions :exec
 DELETE FROM sessions WHERE user_id = $1;

@@ -12,8 +12,8 @@ WHERE institutions.id = ANY (ARRAY(
 ))
 ORDER BY name_key;
 
--- name: ExportNotifications :many
-SELECT notifications.* FROM notifications JOIN requests ON requests.id = request_id
+-- name: ExportNotices :many
+SELECT notice_states.* FROM notice_states JOIN requests ON requests.id = request_id
 WHERE user_id = $1
 ORDER BY institution_id;
 

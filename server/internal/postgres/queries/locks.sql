@@ -1,4 +1,4 @@
--- Rows are locked in the order user, request, then documents and notifications. A check that depends on a
+-- Rows are locked in the order user, request, then documents and notices. A check that depends on a
 -- lock belongs in a later statement: at READ COMMITTED, a waiting statement keeps its old snapshot.
 -- NO KEY UPDATE lets other transactions insert rows that reference the locked one.
 

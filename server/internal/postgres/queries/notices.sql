@@ -1,40 +1,100 @@
--- name: GetNoticeSource :one
-SELECT sqlc.embed(notifications), sqlc.embed(requests), sqlc.embed(institutions),
-       (users.deleted_at IS NOT NULL)::boolean AS requester_deleted
-FROM notifications
-JOIN requests ON requests.id = notifications.request_id
-JOIN users ON users.id = requests.user_id
-JOIN institutions ON institutions.id = notifications.institution_id
-WHERE notifications.id = $1;
+-- name: InsertNotices :many
+WITH inserted AS (
+    INSERT INTO notices (
+        id, request_id, institution_id, institution_name, requester_name, reference_code, reference_label,
+        customer_reference, current_address, new_address, effective_date, approved_at
+    )
+    SELECT gen_random_uuid(), requests.id, institutions.id, institutions.name, requests.requester_name,
+        requests.reference_code, reference_labels ->> institutions.id::text, customer_references ->> institutions.id::text,
+        requests.current_address, requests.new_address, requests.effective_date, decided_at
+    FROM requests JOIN institutions ON institutions.id = ANY (institution_ids)
+    WHERE requests.id = @request_id
+    RETURNING id, approved_at
+)
+INSERT INTO deliveries (notice_id, kind, attach_documents, created_at, updated_at)
+SELECT id, 'initial', @attach_documents::boolean, approved_at, approved_at FROM inserted
+RETURNING *;
 
--- name: FindNotificationByToken :one
+-- name: SupersedeNotices :many
+-- Locks in the order of LockNotices, which rules out a deadlock with it.
+UPDATE notices SET superseded_at = @now::timestamptz
+WHERE notices.id IN (
+    SELECT earlier.id FROM notices earlier JOIN requests ON requests.id = earlier.request_id
+    WHERE requests.user_id = @user_id AND earlier.institution_id = ANY (@institution_ids::uuid[])
+        AND earlier.superseded_at IS NULL
+    ORDER BY earlier.id
+    FOR NO KEY UPDATE OF earlier
+)
+RETURNING notices.id, notices.request_id;
+
+-- name: LockNoticeRequesters :exec
+SELECT users.id FROM users
+WHERE users.id IN (
+    SELECT user_id FROM notices JOIN requests ON requests.id = request_id WHERE notices.id = ANY (@ids::uuid[])
+)
+ORDER BY users.id
+FOR NO KEY UPDATE;
+
+-- name: LockNotices :exec
+-- A notice's lock also covers its deliveries.
+SELECT id FROM notices WHERE id = ANY (@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
+
+-- name: ListNoticeRecords :many
+SELECT sqlc.embed(notices), sqlc.embed(deliveries), requests.user_id, requests.document_ids,
+    institutions.email AS institution_email
+FROM notices
+JOIN deliveries ON deliveries.notice_id = notices.id AND deliveries.sequence = notices.delivery_sequence
+JOIN requests ON requests.id = notices.request_id
+JOIN institutions ON institutions.id = notices.institution_id
+WHERE notices.id = ANY (@ids::uuid[])
+ORDER BY notices.id;
+
+-- name: GetNoticeState :one
+SELECT * FROM notice_states WHERE id = $1;
+
+-- name: FindNoticeByToken :one
 -- An attempt that was reported as failed may have been delivered all the same. Its token is valid only until the
--- institution's address changes, because no revocation is offered for it.
-SELECT notifications.id
-FROM notifications JOIN institutions ON institutions.id = notifications.institution_id
-WHERE token_hash = $1 AND (notifications.status = 'sent' OR recipient_email = institutions.email);
+-- institution's address changes, because it is not among the misdirected notices that an admin is offered.
+SELECT notices.*
+FROM notices JOIN institutions ON institutions.id = notices.institution_id
+WHERE token_hash = $1 AND (is_accepted OR recipient_email = institutions.email);
 
--- name: RecordInstitutionResponse :exec
-UPDATE notifications
-SET institution_response = @response, institution_note = @note, responded_at = @now::timestamptz, updated_at = @now
+-- name: IssueLink :exec
+UPDATE notices
+SET recipient_email = @recipient_email::text, token_hash = @token_hash, token_expires_at = @token_expires_at::timestamptz
 WHERE id = @id;
 
+-- name: AcceptLink :exec
+UPDATE notices SET is_accepted = true WHERE id = $1;
+
+-- name: CloseLinks :exec
+UPDATE notices SET token_generation = token_generation + 1, token_hash = NULL, token_expires_at = NULL
+WHERE id = ANY (@ids::uuid[]);
+
+-- name: DiscardRecipients :exec
+-- Forgets that the notices reached recipient_email, and discards the responses that came from there.
+WITH discarded AS (
+    UPDATE notices SET is_accepted = false, response = NULL, response_note = NULL, responded_at = NULL
+    WHERE notices.id = ANY (@ids::uuid[])
+    RETURNING request_id, institution_id
+)
+UPDATE audit_events SET is_discarded = true
+FROM discarded
+WHERE audit_events.request_id = discarded.request_id AND audit_events.institution_id = discarded.institution_id
+    AND action = 'institution_responded';
+
+-- name: RecordResponse :exec
+UPDATE notices SET response = @response, response_note = @note, responded_at = @now::timestamptz WHERE id = @id;
+
 -- name: ListMisdirectedNotices :many
-SELECT notifications.id, requests.user_id
-FROM notifications
-JOIN institutions ON institutions.id = notifications.institution_id
-JOIN requests ON requests.id = notifications.request_id
-JOIN users ON users.id = requests.user_id
-WHERE institution_id = @institution_id AND token_hash IS NOT NULL AND token_expires_at > @now::timestamptz
-  AND notifications.status = 'sent' AND recipient_email <> institutions.email AND users.deleted_at IS NULL;
+SELECT id, recipient_email::text, (response IS NOT NULL)::boolean AS has_response
+FROM misdirected_notices
+WHERE institution_id = @institution_id AND token_expires_at > @now::timestamptz
+ORDER BY recipient_email;
 
--- name: LockRequesters :exec
-SELECT id FROM users WHERE id = ANY(@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
-
--- name: RevokeNotices :many
--- An answer came from the wrong recipient, so it is discarded with the token.
-UPDATE notifications
-SET status = 'failed', failure_cause = 'link_revoked', token_hash = NULL, token_expires_at = NULL, sent_at = NULL,
-    institution_response = NULL, institution_note = NULL, responded_at = NULL, updated_at = @now
-WHERE id = ANY(@ids::uuid[])
-RETURNING *;
+-- name: CountMisdirectedNotices :many
+-- The subquery makes the planner search the index once per institution, and not scan every notice.
+SELECT listed.id::uuid AS institution_id, (
+    SELECT count(*) FROM misdirected_notices WHERE institution_id = listed.id AND token_expires_at > @now::timestamptz
+) AS notice_count
+FROM (SELECT unnest(@institution_ids::uuid[]) AS id) listed;

@@ -25,8 +25,8 @@ JOIN documents ON documents.request_id = requests.id AND documents.id = ANY (req
 WHERE requests.id = $1
 ORDER BY array_position(requests.document_ids, documents.id);
 
--- name: ListRequestNotifications :many
-SELECT * FROM notifications WHERE request_id = $1 ORDER BY institution_id;
+-- name: ListRequestNotices :many
+SELECT * FROM notice_states WHERE request_id = $1 ORDER BY institution_id;
 
 -- name: ListEarlierVersions :many
 SELECT * FROM earlier_versions WHERE request_id = $1 ORDER BY version;

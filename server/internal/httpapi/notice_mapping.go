@@ -1,0 +1,116 @@
+package httpapi
+
+import (
+	"slices"
+
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+// requesterFailureCauses reveal nothing of the relay or of the institution's address.
+var requesterFailureCauses = []oapi.FailureCause{oapi.FailureCauseBounced, oapi.FailureCauseSuperseded}
+
+// toNotification returns the requester's view, which has neither the institution's address nor the relay's errors.
+func toNotification(state db.NoticeState) oapi.Notification {
+	converted := oapi.Notification{
+		ID:              state.ID,
+		RequestID:       state.RequestID,
+		InstitutionID:   state.InstitutionID,
+		Channel:         oapi.NotificationChannelEmail,
+		Status:          oapi.NotificationStatus(state.Status),
+		Attempts:        int(state.Attempts),
+		AttachDocuments: state.AttachDocuments,
+		NextAttemptAt:   state.NextAttemptAt,
+		IsBounceTracked: new(state.IsBounceTracked),
+		IsSuperseded:    new(state.SupersededAt != nil),
+		UpdatedAt:       state.UpdatedAt,
+	}
+	if state.Status == db.DeliveryStatusSent {
+		converted.SentAt = state.SentAt
+	}
+	if cause := (*oapi.FailureCause)(state.FailureCause); cause != nil && slices.Contains(requesterFailureCauses, *cause) {
+		converted.FailureCause = cause
+	}
+	if state.HasValidResponse {
+		converted.InstitutionResponse = (*oapi.InstitutionResponse)(state.Response)
+		converted.InstitutionNote = state.ResponseNote
+		converted.RespondedAt = state.RespondedAt
+		if state.RespondedAt.After(state.UpdatedAt) {
+			converted.UpdatedAt = *state.RespondedAt
+		}
+	}
+	return converted
+}
+
+func toAdminNotification(state db.NoticeState) oapi.Notification {
+	converted := toNotification(state)
+	converted.DeliveryID = &state.DeliveryID
+	converted.NeedsAttention = new(state.Status == db.DeliveryStatusFailed && !state.IsArchived)
+	converted.RecipientEmail = state.RecipientEmail
+	converted.LastError = state.LastError
+	converted.FailureCause = (*oapi.FailureCause)(state.FailureCause)
+	converted.ProviderMessageID = state.MessageID
+	return converted
+}
+
+// toNotifications returns one Notification for each notice of detail. An admin's view lists its deliveries too.
+func toNotifications(detail postgres.RequestDetail, isAdminView bool) []oapi.Notification {
+	if !isAdminView {
+		return mapItems(detail.Notices, toNotification)
+	}
+	return mapItems(detail.Notices, func(state db.NoticeState) oapi.Notification {
+		deliveries := slices.DeleteFunc(slices.Clone(detail.Deliveries), func(row db.Delivery) bool { return row.NoticeID != state.ID })
+		converted := toAdminNotification(state)
+		converted.Deliveries = new(mapItems(deliveries, toDelivery))
+		return converted
+	})
+}
+
+// isDiscardedResponse reports whether event is a response that came through a link since closed as wrong.
+func isDiscardedResponse(event db.AuditEvent, notices []db.NoticeState) bool {
+	if event.Action != db.AuditActionInstitutionResponded {
+		return false
+	}
+	return event.IsDiscarded || slices.ContainsFunc(notices, func(state db.NoticeState) bool {
+		return state.InstitutionID == *event.InstitutionID && state.Response != nil && !state.HasValidResponse
+	})
+}
+
+func toDelivery(row db.Delivery) oapi.Delivery {
+	return oapi.Delivery{
+		ID:              row.ID,
+		Kind:            oapi.DeliveryKind(row.Kind),
+		Status:          oapi.NotificationStatus(row.Status),
+		Attempts:        int(row.Attempts),
+		AttachDocuments: row.AttachDocuments,
+		RecipientEmail:  row.RecipientEmail,
+		FailureCause:    (*oapi.FailureCause)(row.FailureCause),
+		LastError:       row.LastError,
+		CreatedAt:       row.CreatedAt,
+		SentAt:          row.SentAt,
+	}
+}
+
+func toFailedNotification(row db.ListFailedNoticesRow) oapi.FailedNotification {
+	return oapi.FailedNotification{
+		Notification:     toAdminNotification(row.NoticeState),
+		ReferenceCode:    row.ReferenceCode,
+		RequesterName:    row.RequesterName,
+		InstitutionName:  row.InstitutionName,
+		InstitutionEmail: row.InstitutionEmail,
+	}
+}
+
+func toInstitutionFailureCount(row db.CountFailedNoticesByInstitutionRow) oapi.InstitutionFailureCount {
+	return oapi.InstitutionFailureCount{
+		InstitutionID: row.InstitutionID, InstitutionName: row.InstitutionName, NoticeCount: int(row.NoticeCount),
+	}
+}
+
+func toMisdirectedRecipient(recipient notice.MisdirectedRecipient) oapi.MisdirectedRecipient {
+	return oapi.MisdirectedRecipient{
+		RecipientEmail: recipient.Email, NoticeCount: len(recipient.NoticeIDs), ResponseCount: recipient.ResponseCount,
+	}
+}

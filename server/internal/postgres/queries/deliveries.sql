@@ -1,0 +1,95 @@
+-- name: ListRequestDeliveries :many
+SELECT deliveries.* FROM deliveries JOIN notices ON notices.id = notice_id WHERE request_id = $1 ORDER BY sequence;
+
+-- name: FindDeliveryByMessageID :one
+SELECT * FROM deliveries WHERE message_id = @message_id::text;
+
+-- name: ListAttachedDocuments :many
+SELECT * FROM documents WHERE id = ANY(@ids::uuid[]) ORDER BY array_position(@ids::uuid[], id);
+
+-- name: AppendDeliveries :many
+WITH advanced AS (
+    UPDATE notices SET delivery_sequence = delivery_sequence + 1 WHERE notices.id = ANY (@notice_ids::uuid[])
+    RETURNING id, delivery_sequence
+)
+INSERT INTO deliveries (notice_id, sequence, kind, attach_documents, created_at, updated_at)
+SELECT advanced.id, delivery_sequence, 'resend', previous.attach_documents AND NOT @drop_attachments::boolean,
+    @now::timestamptz, @now::timestamptz
+FROM advanced JOIN deliveries previous ON previous.notice_id = advanced.id AND previous.sequence = delivery_sequence - 1
+RETURNING *;
+
+-- name: ArchiveDeliveries :exec
+UPDATE deliveries SET is_archived = true WHERE notice_id = ANY (@notice_ids::uuid[]) AND NOT is_archived;
+
+-- name: StopQueuedDeliveries :exec
+-- Each keeps the cause of its last attempt. Without one, its process died mid-send.
+UPDATE deliveries
+SET status = 'failed', failure_cause = coalesce(failure_cause, 'interrupted'), is_sending = false,
+    next_attempt_at = NULL, updated_at = @now
+WHERE notice_id = ANY (@notice_ids::uuid[]) AND status = 'queued';
+
+-- name: SupersedeQueuedDeliveries :exec
+-- A delivery that is being sent stays queued until its attempt has an outcome.
+UPDATE deliveries
+SET status = 'failed', failure_cause = 'superseded', next_attempt_at = NULL, updated_at = @now
+WHERE notice_id = ANY (@notice_ids::uuid[]) AND status = 'queued' AND NOT is_sending;
+
+-- name: RevokeDeliveries :exec
+UPDATE deliveries
+SET status = 'failed', failure_cause = 'link_revoked', is_sending = false, next_attempt_at = NULL, updated_at = @now
+FROM notices
+WHERE notices.id = ANY (@notice_ids::uuid[]) AND notice_id = notices.id AND sequence = delivery_sequence;
+
+-- name: IsSupersededNoticeBeingSent :one
+SELECT EXISTS (
+    SELECT FROM requests
+    JOIN notices ON notices.request_id = requests.id
+    JOIN deliveries ON deliveries.notice_id = notices.id
+    WHERE user_id = $1 AND institution_id = $2 AND superseded_at IS NOT NULL AND deliveries.status = 'queued' AND is_sending
+);
+
+-- name: StartDeliveryAttempt :exec
+UPDATE deliveries
+SET recipient_email = @recipient_email::text, message_id = @message_id::text, is_bounce_tracked = @is_bounce_tracked,
+    is_sending = true
+WHERE notice_id = @notice_id AND sequence = @sequence;
+
+-- name: RecordDeliveryOutcome :exec
+UPDATE deliveries
+SET status = @status, attempts = @attempts, is_sending = false, last_error = @last_error, failure_cause = @failure_cause,
+    next_attempt_at = @next_attempt_at, sent_at = @sent_at, updated_at = @now
+WHERE notice_id = @notice_id AND sequence = @sequence;
+
+-- name: RecordDeliveryBounce :exec
+-- A bounce proves that the relay accepted an attempt, also one whose outcome is not yet recorded.
+UPDATE deliveries
+SET status = 'failed', failure_cause = 'bounced', last_error = @reason, attempts = attempts + is_sending::integer,
+    is_sending = false, next_attempt_at = NULL, sent_at = coalesce(sent_at, @now), updated_at = @now
+WHERE message_id = @message_id::text;
+
+-- name: HasSentDelivery :one
+SELECT EXISTS (SELECT FROM deliveries WHERE notice_id = $1 AND recipient_email = $2 AND status = 'sent');
+
+-- name: ListFailedNotices :many
+SELECT sqlc.embed(notice_states), requests.reference_code, requests.requester_name,
+       institutions.name AS institution_name, institutions.email AS institution_email
+FROM notice_states
+JOIN requests ON requests.id = notice_states.request_id
+JOIN institutions ON institutions.id = notice_states.institution_id
+WHERE notice_states.status = 'failed' AND NOT is_archived
+  AND (notice_states.updated_at, notice_states.id) < (@before_time::timestamptz, @before_id::uuid)
+ORDER BY notice_states.updated_at DESC, notice_states.id DESC
+LIMIT @row_limit;
+
+-- name: CountFailedNoticesByInstitution :many
+SELECT institutions.id AS institution_id, institutions.name AS institution_name, count(*) AS notice_count
+FROM notice_states JOIN institutions ON institutions.id = institution_id
+WHERE status = 'failed' AND NOT is_archived
+GROUP BY institutions.id
+ORDER BY institutions.name_key;
+
+-- name: ListFailedNoticeIDs :many
+SELECT id FROM notice_states
+WHERE status = 'failed' AND NOT is_archived
+  AND (sqlc.narg(institution_id)::uuid IS NULL OR institution_id = sqlc.narg(institution_id))
+ORDER BY updated_at, id;

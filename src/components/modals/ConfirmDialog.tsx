@@ -12,7 +12,7 @@ import { FormScrollView } from '../layout/FormScrollView';
 import { Typography } from '../typography/Typography';
 import { Overlay } from './Overlay';
 
-interface ConfirmDialogProps extends PropsWithChildren {
+interface ConfirmDialogProps<Data> extends PropsWithChildren {
   visible: boolean;
   icon: LucideIcon;
   tone?: Tone;
@@ -23,13 +23,13 @@ interface ConfirmDialogProps extends PropsWithChildren {
   isDestructive?: boolean;
   cancelLabel?: string;
   /** The dialog is locked until a returned promise settles, and shows its `error` or rejection. */
-  onConfirm?: () => Promise<CallResult | void> | void;
+  onConfirm?: () => Promise<CallResult<Data> | void> | void;
   /** Whether the server's latest data shows the confirmed change. See `useServerCall`. */
   isApplied?: boolean;
   /** Set when a success leads to another step of the same dialog. */
   staysOpenOnSuccess?: boolean;
-  /** Called after `onClose` when `onConfirm` has succeeded. */
-  onSuccess?: () => void;
+  /** Called after `onClose` when `onConfirm` has succeeded. `data` is undefined after a lost response. */
+  onSuccess?: (data: Data | undefined) => void;
   /** Called to cancel, and after a success. */
   onClose: () => void;
 }
@@ -39,7 +39,7 @@ interface ConfirmDialogProps extends PropsWithChildren {
  * closes on success. `children` go between the message and the buttons. Keep it
  * mounted while it is hidden, so that it can report a success that is learned late.
  */
-export function ConfirmDialog({
+export function ConfirmDialog<Data>({
   visible,
   icon,
   tone,
@@ -54,17 +54,17 @@ export function ConfirmDialog({
   onSuccess,
   onClose,
   children,
-}: ConfirmDialogProps) {
+}: ConfirmDialogProps<Data>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { runCall, isRunning, errorText, clearError } = useServerCall({
+  const { runCall, isRunning, errorText, clearError } = useServerCall<Data>({
     isApplied,
-    onSuccess() {
+    onSuccess(data) {
       if (!staysOpenOnSuccess) {
         onClose();
       }
-      onSuccess?.();
+      onSuccess?.(data);
     },
   });
 

@@ -2,8 +2,10 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Phone from 'lucide-react-native/icons/phone';
+import Replace from 'lucide-react-native/icons/replace';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
 import type { Institution, Notification } from '../../types/api';
@@ -16,6 +18,9 @@ const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
   sending: { icon: Clock, tone: 'warning' },
   retrying: { icon: Clock, tone: 'warning' },
   sent: { icon: Send, tone: 'info' },
+  unconfirmed: { icon: Send, tone: 'info' },
+  bounced: { icon: CircleAlert, tone: 'danger' },
+  superseded: { icon: Replace, tone: 'neutral' },
   failed: { icon: CircleAlert, tone: 'danger' },
   updated: { icon: CheckCheck, tone: 'success' },
   customer_not_found: { icon: SearchX, tone: 'warning' },
@@ -25,9 +30,14 @@ const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
 interface DeliveryRowProps {
   institution: Institution;
   notification: Notification;
+  right?: ReactNode;
 }
 
-export function DeliveryRow({ institution, notification }: DeliveryRowProps) {
+export function DeliveryRow({
+  institution,
+  notification,
+  right,
+}: DeliveryRowProps) {
   const { t } = useTranslation('request');
   const { formatInlineDateTime } = useFormatters();
   const { state, at } = getDelivery(notification);
@@ -37,6 +47,7 @@ export function DeliveryRow({ institution, notification }: DeliveryRowProps) {
     <InstitutionRow
       institution={institution}
       detail={t(`delivery.${state}.detail`, { time })}
+      right={right}
       badge={
         <Badge
           label={t(`delivery.${state}.label`)}

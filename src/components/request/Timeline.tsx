@@ -45,8 +45,10 @@ export function Timeline({
     const institution = institutions.find(
       ({ id }) => id === event.institutionId,
     );
-    const isConfirmation =
-      event.action === 'institution_responded' && event.note === 'updated';
+    if (event.isDiscarded) {
+      return t('timeline.discarded', { institution: institution?.name });
+    }
+    const isConfirmation = event.institutionResponse === 'updated';
     return t(`timeline.${isConfirmation ? 'confirmed' : event.action}`, {
       institution: institution?.name,
       version: event.version,

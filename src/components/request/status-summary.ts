@@ -9,7 +9,7 @@ function describeDelivery(notifications: Notification[], t: Translate): string {
     ({ institutionResponse }) => institutionResponse === 'updated',
   ).length;
   const failedCount = notifications.filter(
-    ({ status }) => status === 'failed',
+    ({ status, isSuperseded }) => status === 'failed' && !isSuperseded,
   ).length;
   const answerCount = notifications.filter(
     ({ institutionResponse }) => institutionResponse !== null,
@@ -26,9 +26,15 @@ function describeDelivery(notifications: Notification[], t: Translate): string {
   if (failedCount > 0) {
     return t('summary.approved.failed', { count: failedCount });
   }
-  return notifications.some(({ status }) => status === 'queued')
-    ? t('summary.approved.sending')
-    : t('summary.approved.allSent', { count: total });
+  if (notifications.some(({ status }) => status === 'queued')) {
+    return t('summary.approved.sending');
+  }
+  const sentCount = notifications.filter(
+    ({ status }) => status === 'sent',
+  ).length;
+  return sentCount > 0
+    ? t('summary.approved.allSent', { count: sentCount })
+    : t('delivery.superseded.detail');
 }
 
 export function summarizeStatus(

@@ -8,8 +8,10 @@ export const tagTypes = [
   'RequestList',
   'Request',
   'Queue',
+  'QueueCounts',
   'AssignedRequests',
   'FailedNotifications',
+  'MisdirectedNotices',
   'Institutions',
   'AddressFormats',
 ] as const;

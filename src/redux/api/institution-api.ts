@@ -5,8 +5,6 @@ import type {
   ImportResult,
   InstitutionCreation,
   InstitutionUpdate,
-  NoticeCount,
-  NoticeRevocation,
 } from '../../types/api';
 import type { ThunkExtra } from '../thunk-extra';
 import { baseApi, cursorPaging, type PageCursor } from './base-api';
@@ -32,7 +30,7 @@ export const institutionApi = baseApi.injectEndpoints({
         url: '/admin/institutions',
         params: { ...queryArg, cursor },
       }),
-      providesTags: ['Institutions'],
+      providesTags: ['Institutions', 'MisdirectedNotices'],
     }),
     getInstitution: build.query<AdminInstitution, string>({
       query: id => ({ url: `/admin/institutions/${id}` }),
@@ -69,21 +67,6 @@ export const institutionApi = baseApi.injectEndpoints({
       invalidatesTags: (_result, _error, { dryRun }) =>
         dryRun ? [] : institutionTags,
     }),
-    countMisdirectedNotices: build.query<NoticeCount, string>({
-      query: id => ({ url: `/admin/institutions/${id}/misdirected-notices` }),
-      providesTags: ['Institutions'],
-    }),
-    revokeMisdirectedNotices: build.mutation<
-      NoticeCount,
-      NoticeRevocation & { id: string }
-    >({
-      query: ({ id, ...data }) => ({
-        method: 'POST',
-        url: `/admin/institutions/${id}/misdirected-notices/revoke`,
-        data,
-      }),
-      invalidatesTags: [...institutionTags, 'Queue'],
-    }),
   }),
 });
 
@@ -93,6 +76,4 @@ export const {
   useCreateInstitutionMutation,
   useUpdateInstitutionMutation,
   useImportInstitutionsMutation,
-  useCountMisdirectedNoticesQuery,
-  useRevokeMisdirectedNoticesMutation,
 } = institutionApi;

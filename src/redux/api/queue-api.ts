@@ -34,7 +34,7 @@ const queueApi = baseApi.injectEndpoints({
     }),
     getQueueCounts: build.query<QueueCounts, void>({
       query: () => ({ url: '/admin/requests/counts' }),
-      providesTags: ['Queue'],
+      providesTags: ['Queue', 'QueueCounts'],
     }),
   }),
 });

@@ -1,18 +1,10 @@
 import type {
   Approval,
-  FailedNotificationPage,
-  Notification,
   QueuePage,
   Rejection,
   RequestDetail,
-  Resend,
 } from '../../types/api';
-import {
-  baseApi,
-  cursorPaging,
-  createRequestTag,
-  type PageCursor,
-} from './base-api';
+import { baseApi, createRequestTag } from './base-api';
 import { refreshQueueItems } from './queue-api';
 import { cacheResponseAs, type RequestMutationLifecycle } from './request-api';
 
@@ -86,26 +78,6 @@ const reviewApi = baseApi.injectEndpoints({
       invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
       onQueryStarted,
     }),
-    listFailedNotifications: build.infiniteQuery<
-      FailedNotificationPage,
-      void,
-      PageCursor
-    >({
-      infiniteQueryOptions: cursorPaging,
-      query: ({ pageParam: cursor }) => ({
-        url: '/admin/notifications/failed',
-        params: { cursor },
-      }),
-      providesTags: ['FailedNotifications'],
-    }),
-    resendNotification: build.mutation<Notification, WithId<Resend>>({
-      query: ({ id, ...data }) => ({
-        method: 'POST',
-        url: `/admin/notifications/${id}/resend`,
-        data,
-      }),
-      invalidatesTags: ['Queue', 'FailedNotifications', 'Request'],
-    }),
   }),
 });
 
@@ -116,6 +88,4 @@ export const {
   useReleaseRequestMutation,
   useApproveRequestMutation,
   useRejectRequestMutation,
-  useListFailedNotificationsInfiniteQuery,
-  useResendNotificationMutation,
 } = reviewApi;

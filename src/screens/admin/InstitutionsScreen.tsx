@@ -3,10 +3,12 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  Badge,
   Button,
   EmptyState,
   Screen,
@@ -34,12 +36,17 @@ export function InstitutionsScreen({
   const institutions = useListAdminInstitutionsInfiniteQuery({ query });
 
   function renderInstitution(institution: AdminInstitution) {
-    const { id, name, category, email, active } = institution;
+    const { id, name, category, email, active, misdirectedNoticeCount } =
+      institution;
+    const earlierLinksText = misdirectedNoticeCount
+      ? t('institutions.earlierLinks', { count: misdirectedNoticeCount })
+      : undefined;
     const labelParts = [
       name,
       t(`request:category.${category}`),
       email,
       !active && t('institutions.deactivated'),
+      earlierLinksText,
     ];
     return (
       <Touchable
@@ -53,7 +60,14 @@ export function InstitutionsScreen({
           institution={institution}
           detail={active ? email : undefined}
           detailLineLimit={1}
-          badge={!active && <DeactivatedBadge />}
+          badge={
+            <>
+              {!active && <DeactivatedBadge />}
+              {earlierLinksText ? (
+                <Badge icon={Unlink} tone="warning" label={earlierLinksText} />
+              ) : null}
+            </>
+          }
           right={<ChevronRight size={18} color={colors.secondaryText} />}
         />
       </Touchable>

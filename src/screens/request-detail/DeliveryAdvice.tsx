@@ -21,6 +21,7 @@ export function DeliveryAdvice({
   const note = notification.institutionNote;
   const needsAction =
     state === 'failed' ||
+    state === 'bounced' ||
     state === 'customer_not_found' ||
     state === 'contact_required';
 

@@ -64,7 +64,13 @@ const confirmed = { institutionResponse: 'updated' } as const;
 it.each<[string, Partial<Notification>[]]>([
   ['We’re emailing your institutions', [{}, { status: 'queued' }]],
   ['Sent to 2 institutions', [{}, {}]],
-  ['1 email couldn’t be sent', [{}, { status: 'failed' }]],
+  ['1 email wasn’t delivered', [{}, { status: 'failed' }]],
+  ['Sent to 1 institution', [{}, { status: 'failed', isSuperseded: true }]],
+  [
+    'The email came back undelivered',
+    [{ status: 'failed', failureCause: 'bounced' }],
+  ],
+  [/Arrival not confirmed/, [{ isBounceTracked: false }]],
   [
     '2 of 4 institutions have confirmed',
     [confirmed, confirmed, {}, { institutionResponse: 'customer_not_found' }],

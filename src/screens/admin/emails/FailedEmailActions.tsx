@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -9,57 +10,58 @@ import {
   FieldMessage,
   LinkButton,
   Typography,
-  useToast,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useResendNotificationMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import type { Notification } from '../../../types/api';
+import { ButtonRow } from '../ButtonRow';
+import { ServerReply } from './ServerReply';
+import type { FailedEmailCall, FailedEmailCalls } from './useFailedEmailCalls';
 
 interface FailedEmailActionsProps {
   notification: Notification;
   institutionName: string;
+  calls: FailedEmailCalls;
+  /** More links, after the email's own. */
+  children?: ReactNode;
 }
 
 /** Says why an email failed, and offers the ways to get it delivered. */
 export function FailedEmailActions({
   notification,
   institutionName,
+  calls: { startCall, latestCall, isRunning, errorText },
+  children,
 }: FailedEmailActionsProps) {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
-  const showToast = useToast();
   const isOnline = useIsOnline();
-  const { getErrorText } = useErrorText();
-  const [resendNotification, { error, isLoading }] =
-    useResendNotificationMutation();
   const { id, institutionId, failureCause = 'unknown' } = notification;
   const nameAction = (label: string) => ({
     label,
     'aria-label': `${label}: ${institutionName}`,
   });
 
-  async function resendEmail(dropAttachments: boolean) {
-    const { data } = await resendNotification({ id, dropAttachments });
-    if (data) {
-      showToast(t('emails.resending', { name: institutionName }));
-    }
-  }
+  const ownAction =
+    latestCall?.notification.id === id ? latestCall.action : undefined;
+  const runAction = (action: FailedEmailCall['action']) =>
+    startCall({ action, notification, institutionName });
+
+  const resendButton = (
+    <Button
+      compact
+      icon={Send}
+      {...nameAction(t('emails.resend'))}
+      loading={isRunning && ownAction !== undefined && ownAction !== 'dismiss'}
+      disabled={!isOnline}
+      onPress={() => runAction('resend')}
+    />
+  );
 
   return (
     <View style={styles.content}>
       <Typography>{t(`emails.causes.${failureCause}`)}</Typography>
-      {notification.lastError ? (
-        <Typography
-          variant="caption"
-          color="secondary"
-          selectable
-          numberOfLines={3}
-        >
-          {t('emails.serverReply', { reply: notification.lastError })}
-        </Typography>
-      ) : null}
+      <ServerReply lastError={notification.lastError} />
       <View>
         <LinkButton
           icon={Pencil}
@@ -72,19 +74,27 @@ export function FailedEmailActions({
           <LinkButton
             icon={Paperclip}
             {...nameAction(t('emails.resendWithoutDocuments'))}
-            onPress={() => resendEmail(true)}
+            onPress={() => runAction('resendWithoutDocuments')}
           />
         )}
+        {children}
       </View>
-      {error && <FieldMessage message={getErrorText(error)} />}
-      <Button
-        compact
-        icon={Send}
-        {...nameAction(t('emails.resend'))}
-        loading={isLoading}
-        disabled={!isOnline}
-        onPress={() => resendEmail(false)}
-      />
+      {ownAction && errorText ? <FieldMessage message={errorText} /> : null}
+      {notification.needsAttention ? (
+        <ButtonRow>
+          <Button
+            compact
+            variant="secondary"
+            {...nameAction(t('emails.dismiss'))}
+            loading={isRunning && ownAction === 'dismiss'}
+            disabled={!isOnline}
+            onPress={() => runAction('dismiss')}
+          />
+          {resendButton}
+        </ButtonRow>
+      ) : (
+        resendButton
+      )}
     </View>
   );
 }

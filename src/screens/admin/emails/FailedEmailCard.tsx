@@ -1,19 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Mails from 'lucide-react-native/icons/mails';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Touchable, Typography } from '../../../components';
+import { Card, LinkButton, Touchable, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { sizes, spacing, useTheme } from '../../../themes';
 import type { FailedNotification } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { FailedEmailActions } from './FailedEmailActions';
+import type { FailedEmailCalls } from './useFailedEmailCalls';
+
+interface FailedEmailCardProps {
+  notification: FailedNotification;
+  /** How many emails to this institution have failed, this one included. */
+  institutionFailureCount: number;
+  calls: FailedEmailCalls;
+  onResendInstitution: () => void;
+}
 
 export function FailedEmailCard({
   notification,
-}: {
-  notification: FailedNotification;
-}) {
+  institutionFailureCount,
+  calls,
+  onResendInstitution,
+}: FailedEmailCardProps) {
   const { t } = useTranslation('admin');
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -60,7 +71,19 @@ export function FailedEmailCard({
       <FailedEmailActions
         notification={notification}
         institutionName={institutionName}
-      />
+        calls={calls}
+      >
+        {institutionFailureCount > 1 && (
+          <LinkButton
+            icon={Mails}
+            label={t('resendAll.institutionAction', {
+              count: institutionFailureCount,
+              name: institutionName,
+            })}
+            onPress={onResendInstitution}
+          />
+        )}
+      </FailedEmailActions>
     </Card>
   );
 }

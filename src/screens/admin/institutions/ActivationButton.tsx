@@ -14,20 +14,31 @@ import { useUpdateInstitutionMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import type { AdminInstitution } from '../../../types/api';
 
+/** The screen holds this call, to lock itself while it runs. */
+export function useReactivation(institution: AdminInstitution | undefined) {
+  const { t } = useTranslation('admin');
+  const showToast = useToast();
+  return useServerCall({
+    isApplied: institution?.active,
+    onSuccess: () =>
+      showToast(t('activation.reactivated', { name: institution?.name })),
+  });
+}
+
+interface ActivationButtonProps {
+  institution: AdminInstitution;
+  reactivation: ReturnType<typeof useReactivation>;
+}
+
 /** Deactivates after a confirmation, and reactivates at once. */
 export function ActivationButton({
   institution: { id, name, active },
-}: {
-  institution: AdminInstitution;
-}) {
+  reactivation,
+}: ActivationButtonProps) {
   const { t } = useTranslation('admin');
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [updateInstitution] = useUpdateInstitutionMutation();
-  const reactivation = useServerCall({
-    isApplied: active,
-    onSuccess: () => showToast(t('activation.reactivated', { name })),
-  });
 
   if (isConfirming && !active) {
     setIsConfirming(false);

@@ -11,9 +11,9 @@ import {
   StackHeader,
   useToast,
 } from '../../../components';
-import { institutionApi } from '../../../redux/api';
+import { noticeApi } from '../../../redux/api';
 import type { AdminInstitution } from '../../../types/api';
-import { ActivationButton } from './ActivationButton';
+import { ActivationButton, useReactivation } from './ActivationButton';
 import { InstitutionFields } from './InstitutionFields';
 import { MisdirectedNoticesBanner } from './MisdirectedNoticesBanner';
 import { RevokeNoticesDialog } from './RevokeNoticesDialog';
@@ -28,12 +28,9 @@ export function InstitutionEditor({
   const { t } = useTranslation(['admin', 'common']);
   const navigation = useNavigation();
   const showToast = useToast();
-  const [countMisdirectedNotices] =
-    institutionApi.useLazyCountMisdirectedNoticesQuery();
-  const [revocation, setRevocation] = useState<{
-    institution: AdminInstitution;
-    noticeCount: number;
-  }>();
+  const [getMisdirectedNotices] = noticeApi.useLazyGetMisdirectedNoticesQuery();
+  const reactivation = useReactivation(institution);
+  const [isOfferingRevocation, setIsOfferingRevocation] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
 
   async function finishSaving(saved: AdminInstitution, hasNewEmail: boolean) {
@@ -43,9 +40,9 @@ export function InstitutionEditor({
       return;
     }
     // After a failed count the screen stays open, and its banner offers a retry.
-    const { data, isError } = await countMisdirectedNotices(saved.id);
+    const { data, isError } = await getMisdirectedNotices(saved.id);
     if (!isError && data?.noticeCount) {
-      setRevocation({ institution: saved, noticeCount: data.noticeCount });
+      setIsOfferingRevocation(true);
     } else {
       setIsFinished(!isError);
     }
@@ -63,7 +60,7 @@ export function InstitutionEditor({
 
   return (
     <Screen
-      isLocked={isSaving}
+      isLocked={isSaving || reactivation.isRunning}
       header={
         <StackHeader
           title={t(institution ? 'form.editTitle' : 'form.addTitle')}
@@ -90,14 +87,20 @@ export function InstitutionEditor({
       )}
       {institution && <MisdirectedNoticesBanner institution={institution} />}
       <InstitutionFields {...institutionForm} />
-      {institution && <ActivationButton institution={institution} />}
+      {institution && (
+        <ActivationButton
+          institution={institution}
+          reactivation={reactivation}
+        />
+      )}
       <DiscardGuard
         hasUnsavedText={isDirty && !isFinished}
         message={t('form.discard')}
       />
-      {revocation && !isFinished && (
+      {institution && (
         <RevokeNoticesDialog
-          {...revocation}
+          visible={isOfferingRevocation && !isFinished}
+          institution={institution}
           onClose={() => setIsFinished(true)}
         />
       )}

@@ -3,7 +3,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
-import { useCountMisdirectedNoticesQuery } from '../../../redux/api';
+import { useGetMisdirectedNoticesQuery } from '../../../redux/api';
 import {
   RevokeNoticesDialog,
   type NoticeRecipient,
@@ -17,39 +17,34 @@ export function MisdirectedNoticesBanner({
 }) {
   const { t } = useTranslation('admin');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { currentData, error, refetch } = useCountMisdirectedNoticesQuery(
+  const { currentData, error, refetch } = useGetMisdirectedNoticesQuery(
     institution.id,
     { refetchOnMountOrArgChange: true },
   );
 
-  if (error) {
-    return (
-      <Banner
-        icon={RotateCw}
-        tone="warning"
-        message={t('revoke.checkFailed')}
-        onPress={refetch}
-      />
-    );
-  }
-  if (!currentData?.noticeCount) {
-    return null;
-  }
   return (
     <>
-      <Banner
-        icon={Unlink}
-        tone="warning"
-        message={t('revoke.banner', { count: currentData.noticeCount })}
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && (
-        <RevokeNoticesDialog
-          institution={institution}
-          noticeCount={currentData.noticeCount}
-          onClose={() => setIsDialogOpen(false)}
+      {error ? (
+        <Banner
+          icon={RotateCw}
+          tone="warning"
+          message={t('revoke.checkFailed')}
+          onPress={refetch}
         />
-      )}
+      ) : null}
+      {!error && currentData?.noticeCount ? (
+        <Banner
+          icon={Unlink}
+          tone="warning"
+          message={t('revoke.banner', { count: currentData.noticeCount })}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      ) : null}
+      <RevokeNoticesDialog
+        visible={isDialogOpen && Boolean(currentData?.noticeCount)}
+        institution={institution}
+        onClose={() => setIsDialogOpen(false)}
+      />
     </>
   );
 }

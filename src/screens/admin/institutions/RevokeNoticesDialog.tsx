@@ -1,60 +1,110 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Checkbox, ConfirmDialog, useToast } from '../../../components';
+import { StyleSheet } from 'react-native';
 import {
-  useCountMisdirectedNoticesQuery,
+  Card,
+  Checkbox,
+  ConfirmDialog,
+  RadioRow,
+  useToast,
+} from '../../../components';
+import {
+  useGetMisdirectedNoticesQuery,
   useRevokeMisdirectedNoticesMutation,
 } from '../../../redux/api';
+import { spacing } from '../../../themes';
 import type { AdminInstitution } from '../../../types/api';
 
 export type NoticeRecipient = Pick<AdminInstitution, 'id' | 'name' | 'email'>;
 
 interface RevokeNoticesDialogProps {
+  visible: boolean;
   institution: NoticeRecipient;
-  noticeCount: number;
   onClose: () => void;
 }
 
+/** Revokes the links at one earlier address. The admin has to choose it, since revoking discards its answers. */
 export function RevokeNoticesDialog({
+  visible,
   institution,
-  noticeCount,
   onClose,
 }: RevokeNoticesDialogProps) {
   const { t } = useTranslation('admin');
   const showToast = useToast();
+  const [chosenEmail, setChosenEmail] = useState<string>();
   const [resend, setResend] = useState(true);
+  const [revokedEmail, setRevokedEmail] = useState<string>();
   const [revokeNotices] = useRevokeMisdirectedNoticesMutation();
-  const { data: remaining } = useCountMisdirectedNoticesQuery(institution.id);
+  const recipients =
+    useGetMisdirectedNoticesQuery(institution.id).currentData?.recipients ?? [];
+  const findRecipient = (email?: string) =>
+    recipients.find(({ recipientEmail }) => recipientEmail === email);
+  // A lone address without answers has nothing to lose, so it needs no extra tap.
+  const isChoiceObvious =
+    recipients.length === 1 && recipients[0].responseCount === 0;
+  const selectedEmail = (
+    isChoiceObvious ? recipients[0] : findRecipient(chosenEmail)
+  )?.recipientEmail;
+
+  function revokeSelectedLinks() {
+    setRevokedEmail(selectedEmail);
+    return revokeNotices({
+      id: institution.id,
+      recipientEmail: selectedEmail,
+      resend,
+    });
+  }
 
   return (
     <ConfirmDialog
-      visible
-      confirmLabel={t(resend ? 'revoke.confirmWithResend' : 'revoke.confirm')}
-      cancelLabel={t('revoke.later')}
-      onConfirm={() => revokeNotices({ id: institution.id, resend })}
-      isApplied={remaining?.noticeCount === 0}
+      visible={visible}
+      icon={Unlink}
+      tone="warning"
+      title={t('revoke.title')}
+      message={t('revoke.message', { name: institution.name })}
+      isDestructive
+      confirmLabel={
+        selectedEmail &&
+        t(resend ? 'revoke.confirmWithResend' : 'revoke.confirm')
+      }
+      cancelLabel={t('revoke.keep')}
+      onConfirm={revokeSelectedLinks}
+      isApplied={!findRecipient(revokedEmail)}
       onSuccess={() =>
         showToast(
           t(resend ? 'revoke.resent' : 'revoke.revoked', {
-            count: noticeCount,
+            email: revokedEmail,
           }),
         )
       }
       onClose={onClose}
-      icon={Unlink}
-      tone="warning"
-      title={t('revoke.title', { count: noticeCount })}
-      message={t('revoke.message', {
-        count: noticeCount,
-        name: institution.name,
-      })}
     >
-      <Checkbox
-        label={t('revoke.resend', { email: institution.email })}
-        checked={resend}
-        onChange={setResend}
-      />
+      <Card style={styles.options}>
+        {recipients.map(({ recipientEmail, noticeCount, responseCount }) => (
+          <RadioRow
+            key={recipientEmail}
+            label={recipientEmail}
+            description={[
+              t('revoke.noticeCount', { count: noticeCount }),
+              t('revoke.responseCount', { count: responseCount }),
+            ].join(' · ')}
+            selected={recipientEmail === selectedEmail}
+            onPress={() => setChosenEmail(recipientEmail)}
+          />
+        ))}
+      </Card>
+      {selectedEmail ? (
+        <Checkbox
+          label={t('revoke.resend', { email: institution.email })}
+          checked={resend}
+          onChange={setResend}
+        />
+      ) : null}
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+});

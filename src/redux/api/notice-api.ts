@@ -1,0 +1,101 @@
+import type {
+  BulkResend,
+  BulkResendResult,
+  Dismissal,
+  FailedNotificationPage,
+  MisdirectedNotices,
+  NoticeCount,
+  NoticeRevocation,
+  Notification,
+  NotificationRevocation,
+  Resend,
+} from '../../types/api';
+import {
+  baseApi,
+  createRequestTag,
+  cursorPaging,
+  type PageCursor,
+} from './base-api';
+
+/** The delivery's id makes the server refuse a repeat, so no action can send a second email. */
+type NoticeAction<Body> = Body & { notification: Notification };
+
+const createNoticeAction = <Body>(action: string) => ({
+  query: ({ notification, ...body }: NoticeAction<Body>) => ({
+    method: 'POST',
+    url: `/admin/notifications/${notification.id}/${action}`,
+    data: { ...body, expectedDeliveryId: notification.deliveryId },
+  }),
+  invalidatesTags: (
+    _result: unknown,
+    _error: unknown,
+    { notification }: NoticeAction<Body>,
+  ) => [...noticeTags, createRequestTag(notification.requestId)] as const,
+});
+
+/** The queries that list or count notices. */
+const noticeTags = [
+  'FailedNotifications',
+  'QueueCounts',
+  'MisdirectedNotices',
+] as const;
+
+export const noticeApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listFailedNotifications: build.infiniteQuery<
+      FailedNotificationPage,
+      void,
+      PageCursor
+    >({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam: cursor }) => ({
+        url: '/admin/notifications/failed',
+        params: { cursor },
+      }),
+      providesTags: ['FailedNotifications'],
+    }),
+    resendNotification: build.mutation<Notification, NoticeAction<Resend>>(
+      createNoticeAction('resend'),
+    ),
+    revokeNotification: build.mutation<
+      Notification,
+      NoticeAction<NotificationRevocation>
+    >(createNoticeAction('revoke')),
+    dismissNotification: build.mutation<Notification, NoticeAction<Dismissal>>(
+      createNoticeAction('dismiss'),
+    ),
+    resendFailedNotifications: build.mutation<BulkResendResult, BulkResend>({
+      query: data => ({
+        method: 'POST',
+        url: '/admin/notifications/resend-failed',
+        data,
+      }),
+      invalidatesTags: [...noticeTags, 'Request'],
+    }),
+    getMisdirectedNotices: build.query<MisdirectedNotices, string>({
+      query: id => ({ url: `/admin/institutions/${id}/misdirected-notices` }),
+      providesTags: ['Institutions', 'MisdirectedNotices'],
+    }),
+    revokeMisdirectedNotices: build.mutation<
+      NoticeCount,
+      NoticeRevocation & { id: string }
+    >({
+      query: ({ id, ...data }) => ({
+        method: 'POST',
+        url: `/admin/institutions/${id}/misdirected-notices/revoke`,
+        data,
+      }),
+      invalidatesTags: [...noticeTags, 'Request'],
+    }),
+  }),
+});
+
+export const {
+  useListFailedNotificationsInfiniteQuery,
+  useResendNotificationMutation,
+  useRevokeNotificationMutation,
+  useDismissNotificationMutation,
+  useResendFailedNotificationsMutation,
+  useGetMisdirectedNoticesQuery,
+  useRevokeMisdirectedNoticesMutation,
+} = noticeApi;

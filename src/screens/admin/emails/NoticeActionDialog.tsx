@@ -1,0 +1,92 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Send from 'lucide-react-native/icons/send';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog, FieldMessage, useToast } from '../../../components';
+import {
+  useGetInstitutionQuery,
+  useResendNotificationMutation,
+  useRevokeNotificationMutation,
+} from '../../../redux/api';
+import type { Notification } from '../../../types/api';
+
+export type NoticeAction = 'resend' | 'revoke';
+
+interface NoticeActionDialogProps {
+  visible: boolean;
+  action: NoticeAction;
+  /** The notice as it was when the admin chose the action. */
+  notification: Notification;
+  currentNotification: Notification;
+  institutionName: string;
+  onClose: () => void;
+}
+
+/** Confirms resending or revoking one notice that has not failed. */
+export function NoticeActionDialog({
+  visible,
+  action,
+  notification,
+  currentNotification,
+  institutionName,
+  onClose,
+}: NoticeActionDialogProps) {
+  const { t } = useTranslation('admin');
+  const showToast = useToast();
+  const [resendNotification] = useResendNotificationMutation();
+  const [revokeNotification] = useRevokeNotificationMutation();
+  const isResend = action === 'resend';
+  const { currentData: institution } = useGetInstitutionQuery(
+    visible && isResend ? notification.institutionId : skipToken,
+  );
+  const { recipientEmail, institutionResponse } = notification;
+  const hasNewAddress =
+    institution !== undefined && institution.email !== recipientEmail;
+  const isApplied = isResend
+    ? currentNotification.deliveryId !== notification.deliveryId
+    : currentNotification.failureCause === 'link_revoked';
+
+  // Another admin may have done the same meanwhile.
+  useEffect(() => {
+    if (isApplied) {
+      onClose();
+    }
+  }, [isApplied, onClose]);
+
+  return (
+    <ConfirmDialog
+      visible={visible}
+      icon={isResend ? Send : Unlink}
+      tone={isResend ? 'success' : 'danger'}
+      title={t(`notice.${action}.title`, { name: institutionName })}
+      message={t(`notice.${action}.message`)}
+      isDestructive={!isResend}
+      confirmLabel={t(`notice.${action}.confirm`)}
+      onConfirm={() =>
+        isResend
+          ? resendNotification({ notification })
+          : revokeNotification({ notification })
+      }
+      isApplied={isApplied}
+      onSuccess={() =>
+        showToast(
+          t(isResend ? 'emails.resending' : 'notice.revoke.done', {
+            name: institutionName,
+          }),
+        )
+      }
+      onClose={onClose}
+    >
+      {isResend && hasNewAddress && (
+        <FieldMessage
+          tone="warning"
+          message={t('notice.newAddress', { email: institution.email })}
+        />
+      )}
+      {institutionResponse && (!isResend || hasNewAddress) && (
+        <FieldMessage tone="warning" message={t('notice.responseDiscarded')} />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,130 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Touchable, Typography } from '../../../components';
+import {
+  DeliveryRow,
+  getDelivery,
+  INSTITUTION_TEXT_INSET,
+} from '../../../components/request';
+import { useReferenceText } from '../../../hooks/useReferenceText';
+import { spacing, useTheme } from '../../../themes';
+import type {
+  Institution,
+  Notification,
+  RequestDetail,
+} from '../../../types/api';
+import { FailedEmailActions } from './FailedEmailActions';
+import { NoticeActionDialog, type NoticeAction } from './NoticeActionDialog';
+import { NoticeDetails } from './NoticeDetails';
+import type { FailedEmailCalls } from './useFailedEmailCalls';
+
+interface NoticeRowProps {
+  request: RequestDetail;
+  institution: Institution;
+  notification: Notification;
+  calls: FailedEmailCalls;
+}
+
+/** One institution's notice as an admin sees it. A tap unfolds its emails and actions. */
+export function NoticeRow({
+  request,
+  institution,
+  notification,
+  calls,
+}: NoticeRowProps) {
+  const { t } = useTranslation(['admin', 'request']);
+  const { colors } = useTheme();
+  const { describeReference } = useReferenceText();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [confirmation, setConfirmation] = useState<{
+    action: NoticeAction;
+    notification: Notification;
+  }>();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { recipientEmail, institutionNote, failureCause } = notification;
+  const { state } = getDelivery(notification);
+  const isEditable = !request.review?.requesterDeleted;
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const notes = [
+    !isExpanded &&
+      recipientEmail &&
+      t('notice.recipient', { email: recipientEmail }),
+    !isExpanded &&
+      state === 'retrying' &&
+      failureCause &&
+      t(`notice.causes.${failureCause}`),
+    describeReference(request, institution),
+    institutionNote && t('request:advice.note', { note: institutionNote }),
+  ].filter(Boolean);
+
+  function confirmAction(action: NoticeAction) {
+    setConfirmation({ action, notification });
+    setIsConfirming(true);
+  }
+
+  return (
+    <View style={styles.notice}>
+      <Touchable
+        role="button"
+        aria-label={t('notice.details', {
+          name: institution.name,
+          state: t(`request:delivery.${state}.label`),
+        })}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <DeliveryRow
+          institution={institution}
+          notification={notification}
+          right={<Chevron size={18} color={colors.secondaryText} />}
+        />
+      </Touchable>
+      {notes.length > 0 && (
+        <Typography
+          variant="caption"
+          color="secondary"
+          selectable
+          style={styles.notes}
+        >
+          {notes.join('\n')}
+        </Typography>
+      )}
+      {isExpanded && (
+        <NoticeDetails
+          notification={notification}
+          institutionName={institution.name}
+          documents={request.documents}
+          onAction={isEditable ? confirmAction : undefined}
+        />
+      )}
+      {notification.status === 'failed' &&
+        !notification.isSuperseded &&
+        isEditable && (
+          <Card>
+            <FailedEmailActions
+              notification={notification}
+              institutionName={institution.name}
+              calls={calls}
+            />
+          </Card>
+        )}
+      {confirmation && (
+        <NoticeActionDialog
+          {...confirmation}
+          visible={isConfirming}
+          currentNotification={notification}
+          institutionName={institution.name}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.xs },
+  notes: { paddingLeft: INSTITUTION_TEXT_INSET },
+});

@@ -5,7 +5,7 @@ import { IconRow, useToast } from '../../components';
 import { useErrorText } from '../../hooks/useErrorText';
 import { shareUserData } from '../../redux/export-thunk';
 import { useAppDispatch } from '../../redux/hooks';
-import { isConnectionError } from '../../services/api/api-error';
+import { isConnectionError, toApiError } from '../../services/api/api-error';
 
 export function ExportRow() {
   const { t } = useTranslation('profile');
@@ -19,8 +19,10 @@ export function ExportRow() {
     try {
       await dispatch(shareUserData());
     } catch (error) {
+      const hasOwnText =
+        isConnectionError(error) || toApiError(error).code === 'rate_limited';
       showToast(
-        isConnectionError(error) ? getErrorText(error) : t('export.failed'),
+        hasOwnText ? getErrorText(error) : t('export.failed'),
         'danger',
       );
     }

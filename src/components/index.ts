@@ -35,7 +35,6 @@ export * from './inputs/TextField';
 export * from './layout/Screen';
 export * from './modals/BottomSheet';
 export * from './modals/ConfirmDialog';
-export * from './modals/Dialog';
 export * from './modals/DiscardGuard';
 export * from './typography/SectionTitle';
 export * from './typography/Typography';

@@ -225,3 +225,16 @@ func TestUpgradeOnFullStorageIsReady(t *testing.T) {
 
 	f.getReadiness().ExpectSuccess()
 }
+
+func TestPreviewWaitsForFreeSpace(t *testing.T) {
+	f, store := startFillableFixture(t)
+	_, documentID := f.storeDocument()
+	store.isFull.Store(true)
+	f.requeuePreview(documentID, 0)
+	f.waitForSnoozedJob()
+
+	store.isFull.Store(false)
+	f.resumeSnoozedJobs()
+
+	waitForPreview(f.requester, documentID)
+}

@@ -30,6 +30,22 @@ test('a returning user goes from sign-in straight to Home, and stays signed in a
   await account.expectHeading('My requests');
 });
 
+test('the emailed code still works after the app is restarted', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  const { user } = await api.createUser();
+  const account = new AccountDriver(await openApp(null));
+  await account.requestCode(user.email);
+  await expect(account.app.signInPage.getByLabel('Code')).toBeVisible();
+
+  await account.app.restartApp();
+
+  await account.enterCode(await server.waitForSignInCode(user.email));
+  await account.expectHeading('My requests');
+});
+
 test('the sign-in page follows the language of the app', async ({
   openApp,
 }) => {

@@ -123,6 +123,23 @@ test.describe('account deletion', () => {
     ).toBeVisible();
   });
 
+  test('on another phone is reported here, and erases the draft', async ({
+    account,
+    api,
+    session,
+  }) => {
+    await account.createDraft();
+
+    await api.sendRequest(session, 'DELETE', '/me');
+
+    await expect(
+      account.page.getByText('Your account has been deleted'),
+    ).toBeVisible();
+    expect(
+      await account.page.evaluate(() => JSON.stringify(localStorage)),
+    ).not.toContain('12 Mill Lane');
+  });
+
   test('offers to withdraw a pending request, and then succeeds', async ({
     account,
     api,

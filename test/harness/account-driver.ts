@@ -28,13 +28,20 @@ export class AccountDriver {
 
   /** Goes from Welcome through the hosted page, with the code from the inbox. */
   async signIn(server: ServerDriver, email: string, action = 'Sign in') {
+    await this.requestCode(email, action);
+    await this.enterCode(await server.waitForSignInCode(email));
+  }
+
+  async requestCode(email: string, action = 'Sign in') {
     const { signInPage } = this.app;
     await this.getButton(action).click();
     await signInPage.getByLabel('Email address').fill(email);
     await signInPage.getByRole('button', { name: 'Send code' }).click();
-    await signInPage
-      .getByLabel('Code')
-      .fill(await server.waitForSignInCode(email));
+  }
+
+  async enterCode(code: string) {
+    const { signInPage } = this.app;
+    await signInPage.getByLabel('Code').fill(code);
     await signInPage.getByRole('button', { name: 'Continue' }).click();
   }
 

@@ -33,7 +33,8 @@ export async function pauseBetweenTaps(page: Page) {
 /** Touches the centre of `locator` twice, with timestamps 200 ms apart however busy the machine is. */
 export async function doubleTap(locator: Locator) {
   const page = locator.page();
-  await locator.click({ trial: true });
+  // Not a trial click, which would make `pauseBetweenTaps` cover the point.
+  await locator.hover();
   const box = (await locator.boundingBox())!;
   const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const session = await page.context().newCDPSession(page);

@@ -25,6 +25,18 @@ test('welcome and the sign-in page', async ({ openApp }) => {
   });
 });
 
+test('the sign-in page behind a failing proxy', async ({ openApp }) => {
+  const account = new AccountDriver(
+    await openApp(null, { expectsServerError: true }),
+  );
+  await account.page.route('**/sign-in?*', route =>
+    route.fulfill({ status: 502, body: 'Bad Gateway' }),
+  );
+  await account.getButton('Sign in').click();
+  await account.expectHeading('Sign-in isn’t available right now');
+  await captureScene(account.page, 'auth-page-unavailable');
+});
+
 test('the sign-in page while it loads', async ({ openApp }) => {
   const account = new AccountDriver(await openApp(null));
   await stallResponses(account.page, /\/sign-in\?/);

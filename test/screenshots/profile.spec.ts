@@ -51,6 +51,31 @@ test('name and phone', async ({ api, openApp }) => {
   await captureScene(page, 'profile-saved');
 });
 
+test('an unconfirmed save', async ({ api, openApp }) => {
+  const account = new AccountDriver(await openApp(await api.createUser()));
+  await account.openProfileRow('Name and phone');
+  await account.getField('Full name').fill('Maya Okafor-Reid');
+  await account.page.route('**/me', route => route.abort());
+  await account.getButton('Save').click();
+  await expect(account.page.getByRole('alert')).toBeVisible();
+  await captureScene(account.page, 'profile-edit-unconfirmed');
+
+  await account.getButton('Back').click();
+  await captureDialog(account, 'edit-discard-unconfirmed');
+});
+
+test('a language that the account did not get', async ({ api, openApp }) => {
+  const account = new AccountDriver(await openApp(await api.createUser()));
+  await account.openProfileRow('Language, English');
+  await account.app.setDeviceState({ isOnline: false });
+  await account.page.getByRole('radio', { name: 'Español' }).click();
+  await expect(account.dialog).toContainText('No se ha cambiado');
+  await captureDialog(account, 'language-failed');
+
+  await account.getButton('Idioma, Español').click();
+  await captureDialog(account, 'language-differs');
+});
+
 test('warnings', async ({ api, openApp }) => {
   const account = new AccountDriver(
     await openApp(await api.createUser(), {

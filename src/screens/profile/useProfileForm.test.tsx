@@ -1,18 +1,25 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   act,
   fireEventAsync,
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { setUpApiStub, type StubResponse } from '../../../test/api-stub';
 import { buildUser } from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakes';
 import { serveProfile } from '../../../test/profile-server';
 import { renderWithProviders } from '../../../test/render';
 import { RootNavigator } from '../../navigation/RootNavigator';
-import type { UserUpdate } from '../../types/api';
+import { SessionEffects } from '../../navigation/SessionEffects';
+import type { RootStackParamList } from '../../navigation/types';
+import type { User, UserUpdate } from '../../types/api';
+import { EditProfileScreen } from './EditProfileScreen';
 
 const api = setUpApiStub();
+const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const getField = (label: string) => screen.getByLabelText(label);
 const pressButton = (name: string) =>
@@ -21,10 +28,14 @@ const typeName = (name: string) =>
   fireEventAsync.changeText(getField('Full name'), name);
 const listUpdates = () => api.listCalls('PATCH /me').map(({ body }) => body);
 
-async function startApp(user = buildUser(), patchResponse?: StubResponse) {
+async function startApp(
+  app: ReactElement,
+  user: User,
+  patchResponse?: StubResponse,
+) {
   const storedUser = serveProfile(api, user, patchResponse);
   const services = createFakeServices({ apiUrl: api.url });
-  await renderWithProviders(<RootNavigator />, {
+  await renderWithProviders(app, {
     services,
     user,
     hasNavigationContainer: true,
@@ -44,11 +55,17 @@ async function startApp(user = buildUser(), patchResponse?: StubResponse) {
 describe('Name and phone', () => {
   async function editName(patchResponse?: StubResponse) {
     const app = await startApp(
+      <NavigationContainer
+        initialState={{ routes: [{ name: 'Tabs' }, { name: 'EditProfile' }] }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={SessionEffects} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>,
       buildUser({ fullName: 'Maya Okafor' }),
       patchResponse,
     );
-    await pressButton('Profile');
-    await pressButton('Name and phone');
     await typeName('Maya Lee');
     return app;
   }
@@ -122,7 +139,10 @@ describe('Complete profile', () => {
   const newUser = buildUser({ fullName: '', phone: '' });
 
   test('opens Home when another device completes the profile', async () => {
-    const { updateOnAnotherDevice } = await startApp(newUser);
+    const { updateOnAnotherDevice } = await startApp(
+      <RootNavigator />,
+      newUser,
+    );
 
     await updateOnAnotherDevice({
       fullName: 'Maya Lee',
@@ -133,7 +153,7 @@ describe('Complete profile', () => {
   });
 
   test('opens Home after a save whose response was lost', async () => {
-    await startApp(newUser, { isLost: true });
+    await startApp(<RootNavigator />, newUser, { isLost: true });
     await typeName('Maya Lee');
     await fireEventAsync.changeText(
       getField('Phone number'),

@@ -9,7 +9,7 @@
   <!-- React Native holds a wake lock while it handles a notification tap in the background. -->
   <uses-permission android:name="android.permission.WAKE_LOCK" />
 
-  <!-- Up to Android 10, react-native-image-crop-picker opens neither picker without these. -->
+  <!-- Up to Android 10, react-native-image-crop-picker does not open the camera without storage access. -->
   <uses-permission
     android:name="android.permission.READ_EXTERNAL_STORAGE"
     android:maxSdkVersion="29"

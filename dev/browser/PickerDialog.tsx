@@ -16,7 +16,11 @@ const pickers: Record<
     sampleName: 'energy-bill.png',
   },
   camera: { title: 'Camera', accept: 'image/*', sampleName: 'photo.jpg' },
-  csv: { title: 'Files', accept: '.csv', sampleName: 'institutions.csv' },
+  spreadsheet: {
+    title: 'Files',
+    accept: '.xlsx,.csv',
+    sampleName: 'institutions.csv',
+  },
 };
 
 interface PickerDialogProps {

@@ -6,7 +6,7 @@ import type { FakeDevice } from './device';
 import { createFakePermissions } from './device-services';
 import type { FileStore } from './files';
 
-export type PickerSource = 'document' | 'photo' | 'camera' | 'csv';
+export type PickerSource = 'document' | 'photo' | 'camera' | 'spreadsheet';
 
 /** Resolves to the selected file, or to `null` when the user cancels. */
 export type ChooseFile = (source: PickerSource) => Promise<File | null>;
@@ -41,7 +41,7 @@ export function createFakePickers(
 
   return {
     pickDocument: () => pickFile('document'),
-    pickCsvFile: () => pickFile('csv'),
+    pickSpreadsheet: () => pickFile('spreadsheet'),
     pickPhoto: async () =>
       device.getState().photosPermission === 'granted'
         ? pickFile('photo')

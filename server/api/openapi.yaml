@@ -681,7 +681,7 @@ paths:
       operationId: importInstitutions
       tags: [institutions]
       x-access: admin
-      summary: Add or update institutions from a CSV file, all rows or none
+      summary: Add or update institutions from a CSV file or an .xlsx workbook, all rows or none
       parameters:
         - { name: dryRun, in: query, schema: { type: boolean } }
       requestBody:
@@ -810,7 +810,7 @@ components:
         code: { $ref: '#/components/schemas/ErrorCode' }
         message: { type: string }
         fieldErrors: { type: object, additionalProperties: { $ref: '#/components/schemas/FieldErrorCode' }, description: "Keyed by path, such as newAddress.line1, institutionIds.<id> or documentIds.<id>." }
-        rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused rows of an import." }
+        rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused cells of an import, or the header cell that repeats a column." }
     ErrorCode:
       type: string
       enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
@@ -825,6 +825,12 @@ components:
         column: { type: string }
         code: { $ref: '#/components/schemas/FieldErrorCode' }
         value: { type: string }
+        earlierRow: { type: integer, description: "The row that a duplicate name repeats." }
+        cause: { $ref: '#/components/schemas/RowErrorCause' }
+    RowErrorCause:
+      description: How a spreadsheet program replaced the value of an invalid cell.
+      type: string
+      enum: [formula_error, question_marks]
     Role:
       type: string
       enum: [user, admin]
@@ -999,25 +1005,36 @@ components:
     ImportAction:
       type: string
       enum: [create, update]
-    ImportChange:
+    ImportRow:
       type: object
-      required: [row, action, name, category, email]
+      required: [row, name, category, email]
       properties:
         row: { type: integer }
-        action: { $ref: '#/components/schemas/ImportAction' }
         name: { type: string }
         category: { $ref: '#/components/schemas/InstitutionCategory' }
         email: { type: string }
-        previousEmail: { type: string, description: "Set when the email address changes." }
-        institutionId: { type: string, format: uuid, description: "Set for an update." }
+    ImportChange:
+      allOf:
+        - { $ref: '#/components/schemas/ImportRow' }
+        - type: object
+          required: [action]
+          properties:
+            action: { $ref: '#/components/schemas/ImportAction' }
+            previousName: { type: string, description: "Set when the spelling changes." }
+            previousEmail: { type: string, description: "Set when the email address changes." }
+            institutionId: { type: string, format: uuid, description: "Set for an update." }
+            similarName: { type: string, description: "For a new institution, another one whose name differs only in marks." }
     ImportResult:
       type: object
-      required: [createdCount, updatedCount, unchangedCount, changes]
+      required: [createdCount, updatedCount, unchangedCount, changes, deactivatedRows, ignoredColumns, ignoredSheets]
       properties:
         createdCount: { type: integer }
         updatedCount: { type: integer }
         unchangedCount: { type: integer }
         changes: { type: array, items: { $ref: '#/components/schemas/ImportChange' } }
+        deactivatedRows: { type: array, items: { $ref: '#/components/schemas/ImportRow' }, description: "The rows, changed or not, whose institution is deactivated and stays so." }
+        ignoredColumns: { type: array, items: { type: string }, description: "Each label, or the letter of a column without one. At most 100." }
+        ignoredSheets: { type: array, items: { type: string }, description: "A workbook's other visible sheets." }
     NoticeCount:
       type: object
       required: [noticeCount]

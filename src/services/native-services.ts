@@ -8,7 +8,10 @@ import { createNativeNetworkMonitor } from './network/native-network';
 import { createNativeNotifications } from './notifications/native-notifications';
 import { NativePdfView } from './pdf/NativePdfView';
 import { nativePermissions } from './permissions/native-permissions';
-import { pickCsvFile, pickDocument } from './pickers/native-document-picker';
+import {
+  pickSpreadsheet,
+  pickDocument,
+} from './pickers/native-document-picker';
 import { capturePhoto, pickPhoto } from './pickers/native-photo-picker';
 import { createWebSocketEventStream } from './push/websocket-event-stream';
 import { createWebSocketPushService } from './push/websocket-push-service';
@@ -29,7 +32,7 @@ export function createNativeServices(): Services {
     config,
     secureStorage,
     keyValueStorage: createNativeKeyValueStorage(secureStorage),
-    pickers: { pickDocument, pickPhoto, capturePhoto, pickCsvFile },
+    pickers: { pickDocument, pickPhoto, capturePhoto, pickSpreadsheet },
     files: createNativeFiles(),
     network: createNativeNetworkMonitor(),
     permissions: nativePermissions,

@@ -25,7 +25,7 @@ async function addInstitution(page: Page, name: string) {
 async function previewImport(app: AppDriver, file: TestFile) {
   await openInstitutionsTab(app.page);
   await getButton(app.page, 'Import').click();
-  await getButton(app.page, 'Choose a CSV file').click();
+  await getButton(app.page, 'Choose a file').click();
   await app.chooseFile(file);
 }
 

@@ -60,7 +60,7 @@ test('Importing institutions', async ({ api, openApp }) => {
   const app = await openApp(await api.createAdmin());
   const { page } = app;
   async function previewFile(file: TestFile, expectedText: RegExp) {
-    await getButton(page, /^Choose (a CSV|another) file$/).click();
+    await getButton(page, /^Choose (a|another) file$/).click();
     await app.chooseFile(file);
     await expect(getVisibleText(page, expectedText)).toBeVisible();
   }
@@ -117,5 +117,64 @@ for (const [variant, options] of Object.entries(displayVariants)) {
     await getButton(page, /^Aberystwyth/).click();
     await expect(page.getByRole('radiogroup')).toBeVisible();
     await captureScene(page, `admin-institution-${variant}`);
+  });
+}
+
+for (const [variant, options] of Object.entries({
+  en: {},
+  ...displayVariants,
+})) {
+  test(`Import warnings: ${variant}`, async ({ api, openApp }) => {
+    await api.createInstitution({ name: 'Ngân hàng Hòa Bình' });
+    await api.createInstitution({
+      name: 'Credit Nord',
+      email: 'post@nord.example',
+    });
+    await api.createInstitution({
+      name: 'Fenn Mutual',
+      email: 'post@fenn.example',
+      active: false,
+    });
+    const app = await openApp(await api.createAdmin(), options);
+    const { page } = app;
+    async function captureFile(
+      name: string,
+      file: TestFile,
+      expectedText: RegExp,
+    ) {
+      await getButton(page, /^(Choose|Elegir) /).click();
+      await app.chooseFile(file);
+      await expect(getVisibleText(page, expectedText)).toBeVisible();
+      await captureScene(page, `admin-import-${name}-${variant}`);
+    }
+    await openInstitutionsTab(page);
+    await getButton(page, /^(Import|Importar)$/).click();
+
+    await captureFile(
+      'warnings',
+      createCsvFile(
+        [
+          'Crédit Nord,bank,post@nord.example',
+          'Ngân hàng Hóa Bình,bank,post@hoabinh.example',
+          'Fenn Mutual,bank,post@fenn.example',
+        ],
+        'Institution,Type,Email,Phone,Notes',
+      ),
+      /Phone, Notes/,
+    );
+    await captureFile(
+      'damaged-cells',
+      createCsvFile([
+        'Bank ?od?,bank,biuro@lodz.example',
+        'Oak School,school,#N/A',
+        'OAK SCHOOL,school,office@oak.example',
+      ]),
+      /^#N\/A$/,
+    );
+    await captureFile(
+      'repeated-column',
+      createCsvFile([], 'name,category,email,Email address'),
+      /^Email address$/,
+    );
   });
 }

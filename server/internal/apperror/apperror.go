@@ -26,7 +26,19 @@ type RowError struct {
 	Column string    `json:"column"`
 	Code   FieldCode `json:"code"`
 	Value  string    `json:"value"`
+	// EarlierRow is the row that a duplicate repeats.
+	EarlierRow int           `json:"earlierRow,omitempty"`
+	Cause      RowErrorCause `json:"cause,omitempty"`
 }
+
+// RowErrorCause says how a spreadsheet program replaced the value of an invalid cell.
+type RowErrorCause string
+
+// The causes of a RowError.
+const (
+	CauseFormulaError  RowErrorCause = "formula_error"
+	CauseQuestionMarks RowErrorCause = "question_marks"
+)
 
 // New returns a refusal with a formatted message.
 func New(code Code, format string, arguments ...any) *Error {

@@ -17,26 +17,35 @@ func (h *handlers) ImportInstitutions(ctx context.Context, request oapi.ImportIn
 		return nil, err
 	}
 	return oapi.ImportInstitutions200JSONResponse{
-		CreatedCount:   plan.CreatedCount,
-		UpdatedCount:   plan.UpdatedCount,
-		UnchangedCount: plan.UnchangedCount,
-		Changes:        mapItems(plan.Changes, toImportChange),
+		CreatedCount:    plan.CreatedCount,
+		UpdatedCount:    plan.UpdatedCount,
+		UnchangedCount:  plan.UnchangedCount,
+		Changes:         mapItems(plan.Changes, toImportChange),
+		DeactivatedRows: mapItems(plan.Deactivated, toImportRow),
+		IgnoredColumns:  append([]string{}, plan.IgnoredColumns...),
+		IgnoredSheets:   append([]string{}, plan.IgnoredSheets...),
 	}, nil
 }
 
-func toImportChange(change institution.ImportChange) oapi.ImportChange {
-	converted := oapi.ImportChange{
-		Row:      change.RowNumber,
-		Action:   oapi.ImportActionCreate,
-		Name:     change.Imported.Name,
-		Category: oapi.InstitutionCategory(change.Imported.Category),
-		Email:    change.Imported.Email,
+func toImportRow(entry institution.ImportEntry) oapi.ImportRow {
+	return oapi.ImportRow{
+		Row:      entry.RowNumber,
+		Name:     entry.Imported.Name,
+		Category: oapi.InstitutionCategory(entry.Imported.Category),
+		Email:    entry.Imported.Email,
 	}
-	if existing := change.Existing; existing != nil {
-		converted.Action, converted.InstitutionID = oapi.ImportActionUpdate, &existing.ID
-		if existing.Email != change.Imported.Email {
-			converted.PreviousEmail = &existing.Email
+}
+
+func toImportChange(entry institution.ImportEntry) oapi.ImportChange {
+	change := oapi.ImportChange{ImportRow: toImportRow(entry), Action: oapi.ImportActionCreate, SimilarName: entry.SimilarName}
+	if existing := entry.Existing; existing != nil {
+		change.Action, change.InstitutionID = oapi.ImportActionUpdate, &existing.ID
+		if existing.Name != change.Name {
+			change.PreviousName = &existing.Name
+		}
+		if existing.Email != change.Email {
+			change.PreviousEmail = &existing.Email
 		}
 	}
-	return converted
+	return change
 }

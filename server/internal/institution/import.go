@@ -2,51 +2,40 @@ package institution
 
 import (
 	"context"
-	"fmt"
 	"io"
+
+	"github.com/google/uuid"
 
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
 
-// ImportPlan is what an import changes.
-type ImportPlan struct {
-	Changes        []ImportChange
-	CreatedCount   int
-	UpdatedCount   int
-	UnchangedCount int
-}
-
-// ImportChange is a row that creates or updates an institution.
-type ImportChange struct {
-	RowNumber int
-	// Imported has the row's name, category and email address.
-	Imported db.Institution
-	// Existing is nil if the row creates an institution.
-	Existing *db.Institution
-}
-
-// ImportInstitutions applies every row of a CSV file, or none. A row with an existing name updates that
-// institution's category and email address only. With dryRun, it returns the same plan and changes nothing.
+// ImportInstitutions applies every row of a CSV file or an .xlsx workbook, or none. A row of an existing institution
+// updates its spelling, category and email address only. With dryRun, it returns the same plan and changes nothing.
 func (s *Service) ImportInstitutions(ctx context.Context, principal auth.Principal, file io.Reader, dryRun bool) (ImportPlan, error) {
 	if err := principal.RequireAdmin(); err != nil {
 		return ImportPlan{}, err
 	}
-	rows, err := parseImportFile(file)
+	parsedFile, err := parseImportFile(file)
 	if err != nil {
 		return ImportPlan{}, err
 	}
 	if dryRun {
-		return planImport(ctx, s.dependencies.Database.Queries, rows)
+		return planImport(ctx, s.dependencies.Database.Queries, parsedFile)
 	}
 	var plan ImportPlan
 	err = s.writeInstitutions(ctx, principal, func(tx *postgres.Tx) error {
-		if plan, err = planImport(ctx, tx.Queries, rows); err != nil {
+		if plan, err = planImport(ctx, tx.Queries, parsedFile); err != nil {
 			return err
 		}
 		params := db.UpsertInstitutionsParams{CreatedBy: principal.UserID, Now: s.dependencies.Now()}
 		for _, change := range plan.Changes {
+			id := uuid.New()
+			if change.Existing != nil {
+				id = change.Existing.ID
+			}
+			params.IDs = append(params.IDs, id)
 			params.Names = append(params.Names, change.Imported.Name)
 			params.NameKeys = append(params.NameKeys, change.Imported.NameKey)
 			params.Categories = append(params.Categories, string(change.Imported.Category))
@@ -55,36 +44,4 @@ func (s *Service) ImportInstitutions(ctx context.Context, principal auth.Princip
 		return tx.UpsertInstitutions(ctx, params)
 	})
 	return plan, err
-}
-
-func planImport(ctx context.Context, queries *db.Queries, rows []importRow) (ImportPlan, error) {
-	nameKeys := make([]string, len(rows))
-	for index, row := range rows {
-		nameKeys[index] = row.institution.NameKey
-	}
-	matches, err := queries.ListInstitutionsByNameKey(ctx, nameKeys)
-	if err != nil {
-		return ImportPlan{}, fmt.Errorf("list institutions by name: %w", err)
-	}
-	existingByNameKey := make(map[string]*db.Institution, len(matches))
-	for index, match := range matches {
-		existingByNameKey[match.NameKey] = &matches[index]
-	}
-
-	var plan ImportPlan
-	for _, row := range rows {
-		imported, existing := row.institution, existingByNameKey[row.institution.NameKey]
-		switch {
-		case existing == nil:
-			plan.CreatedCount++
-		case existing.Category == imported.Category && existing.Email == imported.Email:
-			plan.UnchangedCount++
-			continue
-		default:
-			plan.UpdatedCount++
-			imported.Name = existing.Name
-		}
-		plan.Changes = append(plan.Changes, ImportChange{RowNumber: row.number, Imported: imported, Existing: existing})
-	}
-	return plan, nil
 }

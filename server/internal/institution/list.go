@@ -16,15 +16,24 @@ import (
 // pageLimits lets the app fetch the whole list in one call, and search it offline.
 var pageLimits = paging.Limits{Default: 100, Maximum: 5000}
 
-// nameCursor is the name key of a page's last item.
-type nameCursor string
+// nameCursor is the sort key of a page's last item.
+type nameCursor struct {
+	NameKey cursorText `json:"nameKey"`
+	Name    cursorText `json:"name"`
+}
 
-// UnmarshalText refuses a NUL byte, which no name key has and PostgreSQL does not accept.
-func (c *nameCursor) UnmarshalText(value []byte) error {
+func newNameCursor(nameKey, name string) nameCursor {
+	return nameCursor{NameKey: cursorText(nameKey), Name: cursorText(name)}
+}
+
+type cursorText string
+
+// UnmarshalText refuses a NUL byte, which no name has and PostgreSQL does not accept.
+func (c *cursorText) UnmarshalText(value []byte) error {
 	if bytes.ContainsRune(value, 0) {
 		return errors.New("the cursor contains a NUL byte")
 	}
-	*c = nameCursor(value)
+	*c = cursorText(value)
 	return nil
 }
 
@@ -32,10 +41,10 @@ func (c *nameCursor) UnmarshalText(value []byte) error {
 func (s *Service) ListActiveInstitutions(ctx context.Context, params paging.Params) (paging.Page[db.ListActiveInstitutionsRow], error) {
 	return paging.FetchPage(params, paging.List[db.ListActiveInstitutionsRow, nameCursor]{
 		Limits: pageLimits,
-		GetKey: func(row db.ListActiveInstitutionsRow) nameCursor { return nameCursor(row.NameKey) },
+		GetKey: func(row db.ListActiveInstitutionsRow) nameCursor { return newNameCursor(row.NameKey, row.Name) },
 		FetchItems: func(after nameCursor, rowLimit int32) ([]db.ListActiveInstitutionsRow, error) {
 			return s.dependencies.Database.ListActiveInstitutions(ctx, db.ListActiveInstitutionsParams{
-				AfterNameKey: string(after), RowLimit: rowLimit,
+				AfterNameKey: string(after.NameKey), AfterName: string(after.Name), RowLimit: rowLimit,
 			})
 		},
 	})
@@ -55,10 +64,10 @@ func (s *Service) SearchInstitutions(
 	}
 	return paging.FetchPage(params, paging.List[db.Institution, nameCursor]{
 		Limits: pageLimits,
-		GetKey: func(row db.Institution) nameCursor { return nameCursor(row.NameKey) },
+		GetKey: func(row db.Institution) nameCursor { return newNameCursor(row.NameKey, row.Name) },
 		FetchItems: func(after nameCursor, rowLimit int32) ([]db.Institution, error) {
 			return s.dependencies.Database.SearchInstitutions(ctx, db.SearchInstitutionsParams{
-				AfterNameKey: string(after), Words: words, RowLimit: rowLimit,
+				AfterNameKey: string(after.NameKey), AfterName: string(after.Name), Words: words, RowLimit: rowLimit,
 			})
 		},
 	})

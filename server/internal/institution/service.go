@@ -13,9 +13,8 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/text"
 )
-
-const nameKeyConstraint = "institutions_name_key_key"
 
 // Dependencies holds what a Service needs.
 type Dependencies struct {
@@ -62,6 +61,9 @@ func (s *Service) CreateInstitution(ctx context.Context, principal auth.Principa
 		if err != nil {
 			return err
 		}
+		if err := checkNameIsUnique(ctx, tx, valid); err != nil {
+			return err
+		}
 		created, err = tx.InsertInstitution(ctx, db.InsertInstitutionParams{
 			Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
 			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active,
@@ -86,6 +88,9 @@ func (s *Service) UpdateInstitution(
 		if err != nil {
 			return err
 		}
+		if err := checkNameIsUnique(ctx, tx, valid); err != nil {
+			return err
+		}
 		updated, err = tx.UpdateInstitution(ctx, db.UpdateInstitutionParams{
 			ID: id, Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
 			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active, UpdatedAt: s.dependencies.Now(),
@@ -93,6 +98,20 @@ func (s *Service) UpdateInstitution(
 		return err
 	})
 	return updated, err
+}
+
+// checkNameIsUnique refuses institution if another one has its name. Names that differ in marks are different.
+func checkNameIsUnique(ctx context.Context, tx *postgres.Tx, institution db.Institution) error {
+	candidates, err := tx.ListInstitutionsByNameKey(ctx, []string{institution.NameKey})
+	if err != nil {
+		return fmt.Errorf("list institutions by name: %w", err)
+	}
+	for _, candidate := range candidates {
+		if candidate.ID != institution.ID && text.FoldForIdentity(candidate.Name) == text.FoldForIdentity(institution.Name) {
+			return apperror.FieldErrors{"name": apperror.FieldDuplicate}.Err()
+		}
+	}
+	return nil
 }
 
 // writeInstitutions runs one admin's write at a time, so what write reads stays true until it commits.
@@ -107,9 +126,6 @@ func (s *Service) writeInstitutions(ctx context.Context, principal auth.Principa
 		tx.AfterCommit(func() { s.dependencies.Notifier.PublishInstitutionsChange(ctx) })
 		return write(tx)
 	})
-	if postgres.ViolatesUniqueIndex(err, nameKeyConstraint) {
-		return apperror.FieldErrors{"name": apperror.FieldDuplicate}.Err()
-	}
 	if err != nil {
 		return fmt.Errorf("write institutions: %w", err)
 	}

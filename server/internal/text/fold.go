@@ -8,7 +8,11 @@ import (
 	"golang.org/x/text/unicode/norm"
 )
 
-const apostrophes = "'`´‘’ʼ′"
+const (
+	apostrophes = "'`´‘’ʼ′"
+	// iotaSubscript is the one mark that case folding turns into a letter, which a search would then keep.
+	iotaSubscript = '\u0345'
+)
 
 // baseLetterReplacer covers the letters that users type without their stroke or ligature, and that Unicode does
 // not decompose.
@@ -20,18 +24,32 @@ func FoldCase(value string) string {
 	return norm.NFC.String(cases.Fold().String(strings.ToLower(norm.NFD.String(value))))
 }
 
-// FoldForSearch removes the differences that a search ignores: case, accents, width, apostrophes, format characters
-// and spacing.
+// FoldForIdentity removes the differences that leave a name the same: case, width, apostrophes, format characters
+// and spacing. It keeps marks, which distinguish かき from かぎ, and Hòa from Hóa.
+func FoldForIdentity(value string) string {
+	return strings.Join(strings.Fields(foldWithout(isIgnoredInIdentity, value)), " ")
+}
+
+// FoldForSearch is FoldForIdentity that also removes marks, strokes and ligatures.
 func FoldForSearch(value string) string {
-	// The first pass removes U+00B4, which NFKD would turn into a space and an accent.
-	decomposed := norm.NFKD.String(strings.Map(dropIgnoredInSearch, value))
-	folded := FoldCase(strings.Map(dropIgnoredInSearch, decomposed))
+	folded := foldWithout(func(r rune) bool { return unicode.Is(unicode.Mn, r) || isIgnoredInIdentity(r) }, value)
 	return strings.Join(strings.Fields(baseLetterReplacer.Replace(folded)), " ")
 }
 
-func dropIgnoredInSearch(r rune) rune {
-	if unicode.In(r, unicode.Mn, unicode.Cf) || strings.ContainsRune(apostrophes, r) || (unicode.IsControl(r) && !unicode.IsSpace(r)) {
-		return -1
+// foldWithout folds the case and the width of value, and removes the code points for which isIgnored is true.
+func foldWithout(isIgnored func(rune) bool, value string) string {
+	dropIgnored := func(r rune) rune {
+		if isIgnored(r) {
+			return -1
+		}
+		return r
 	}
-	return r
+	// The first pass removes U+00B4, which NFKD would turn into a space and an accent.
+	decomposed := norm.NFKD.String(strings.Map(dropIgnored, value))
+	return FoldCase(strings.Map(dropIgnored, decomposed))
+}
+
+func isIgnoredInIdentity(r rune) bool {
+	return unicode.Is(unicode.Cf, r) || strings.ContainsRune(apostrophes, r) || r == iotaSubscript ||
+		(unicode.IsControl(r) && !unicode.IsSpace(r))
 }

@@ -56,6 +56,11 @@ func TestFoldForSearchIgnoresCase(t *testing.T) {
 	checkInvariance(t, text.FoldForSearch, strings.ToLower)
 }
 
+// The server finds the institutions of one identity by their search key.
+func TestNamesOfOneIdentityHaveOneSearchKey(t *testing.T) {
+	checkInvariance(t, text.FoldForSearch, text.FoldForIdentity)
+}
+
 func TestNormalizeLeavesNoLineBreak(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		normalized, ok := text.Normalize(sharedcases.GenerateTypedText().Draw(t, "input"))

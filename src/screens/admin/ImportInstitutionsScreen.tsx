@@ -8,7 +8,6 @@ import {
   SkeletonGroup,
   StackHeader,
 } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useFormatters } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { isConnectionError, toApiError } from '../../services/api/api-error';
@@ -23,19 +22,26 @@ export function ImportInstitutionsScreen({
 }: RootScreenProps<'ImportInstitutions'>) {
   const { t } = useTranslation(['admin', 'common']);
   const { formatNumber } = useFormatters();
-  const { getErrorText } = useErrorText();
-  const { file, preview, outcome, chooseFile, retryPreview, confirmImport } =
-    useInstitutionImport();
-  const result = outcome.data ?? preview.data;
+  const {
+    file,
+    preview,
+    importCall,
+    appliedResult,
+    chooseFile,
+    retryPreview,
+    confirmImport,
+  } = useInstitutionImport();
+  const result = appliedResult ?? preview.data;
+  const isApplied = appliedResult !== undefined;
   const changeCount = preview.data?.changes.length ?? 0;
 
   function renderContent() {
     if (result) {
       return (
         <ImportChanges
-          key={outcome.status}
+          key={String(isApplied)}
           result={result}
-          isApplied={outcome.isSuccess}
+          isApplied={isApplied}
         />
       );
     }
@@ -54,7 +60,7 @@ export function ImportInstitutionsScreen({
   }
 
   function renderFooter() {
-    if (outcome.isSuccess) {
+    if (isApplied) {
       return (
         <Button label={t('common:actions.done')} onPress={navigation.goBack} />
       );
@@ -64,16 +70,16 @@ export function ImportInstitutionsScreen({
       (preview.isError && toApiError(preview.error).code === 'internal');
     return (
       <>
-        {outcome.error && (
-          <FieldMessage message={getErrorText(outcome.error)} />
-        )}
+        {importCall.errorText ? (
+          <FieldMessage message={importCall.errorText} />
+        ) : null}
         {changeCount > 0 && (
           <Button
             label={t('import.confirm', {
               count: changeCount,
               formattedCount: formatNumber(changeCount),
             })}
-            loading={outcome.isLoading}
+            loading={importCall.isRunning}
             onPress={confirmImport}
           />
         )}
@@ -85,7 +91,7 @@ export function ImportInstitutionsScreen({
           icon={FileUp}
           label={t(file ? 'import.chooseAnother' : 'import.choose')}
           loading={preview.isLoading}
-          disabled={outcome.isLoading}
+          disabled={importCall.isRunning}
           onPress={chooseFile}
         />
       </>
@@ -95,6 +101,7 @@ export function ImportInstitutionsScreen({
   return (
     <Screen
       scrollable={!result}
+      isLocked={importCall.isRunning}
       header={
         <StackHeader
           title={file?.name ?? t('import.title')}

@@ -6,7 +6,7 @@ import {
 import { contentByPath, resetBlobUtil } from '../../../test/native/blob-util';
 import { createNativeError, setPlatform } from '../../../test/native/platform';
 import {
-  pickCsvFile,
+  pickSpreadsheet,
   pickDocument,
   pickImageFile,
 } from './native-document-picker';
@@ -22,6 +22,7 @@ jest.mock('@react-native-documents/picker', () => ({
     pdf: 'application/pdf',
     csv: ['text/csv', 'text/comma-separated-values'],
     plainText: 'text/plain',
+    xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     xls: 'application/vnd.ms-excel',
   },
 }));
@@ -121,11 +122,12 @@ test.each([
   });
 });
 
-test('offers CSV files under each type that Android providers give them', async () => {
+test('offers workbooks, and CSV files under each type that Android providers give them', async () => {
   selectFile({ name: 'banks.csv', type: 'text/csv', size: 5 });
-  await pickCsvFile();
+  await pickSpreadsheet();
   expect(pick).toHaveBeenLastCalledWith({
     type: [
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
       'text/csv',
       'text/comma-separated-values',
       'text/plain',

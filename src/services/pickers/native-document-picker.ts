@@ -67,7 +67,9 @@ export function pickImageFile(): Promise<PickResult> {
 }
 
 /** Some Android providers label a CSV file as plain text or as an Excel file. */
-export function pickCsvFile(): Promise<PickResult> {
+export function pickSpreadsheet(): Promise<PickResult> {
   const alternativeTypes = Platform.OS === 'android' ? [types.xls] : [];
-  return pickFile([types.csv, types.plainText, alternativeTypes].flat());
+  return pickFile(
+    [types.xlsx, types.csv, types.plainText, alternativeTypes].flat(),
+  );
 }

@@ -17,5 +17,6 @@ export interface PickerService {
   pickDocument(): Promise<PickResult>;
   pickPhoto(): Promise<PickResult>;
   capturePhoto(): Promise<PickResult>;
-  pickCsvFile(): Promise<PickResult>;
+  /** Offers .xlsx and CSV files. */
+  pickSpreadsheet(): Promise<PickResult>;
 }

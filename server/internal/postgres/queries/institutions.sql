@@ -4,15 +4,15 @@ SELECT * FROM institutions WHERE id = $1;
 -- name: ListActiveInstitutions :many
 SELECT id, name, name_key, category, reference_label, resolved_reference_label
 FROM institutions
-WHERE active AND name_key > @after_name_key
-ORDER BY name_key
+WHERE active AND (name_key, name) > (@after_name_key::text, @after_name::text)
+ORDER BY name_key, name
 LIMIT @row_limit;
 
 -- name: SearchInstitutions :many
 SELECT * FROM institutions
-WHERE name_key > @after_name_key
+WHERE (name_key, name) > (@after_name_key::text, @after_name::text)
   AND NOT EXISTS (SELECT 1 FROM unnest(@words::text[]) AS word WHERE strpos(name_key || ' ' || email, word) = 0)
-ORDER BY name_key
+ORDER BY name_key, name
 LIMIT @row_limit;
 
 -- name: InsertInstitution :one
@@ -31,11 +31,11 @@ RETURNING *;
 SELECT pg_advisory_xact_lock(hashtextextended('institutions', 0));
 
 -- name: ListInstitutionsByNameKey :many
-SELECT * FROM institutions WHERE name_key = ANY(@name_keys::text[]);
+SELECT * FROM institutions WHERE name_key = ANY(@name_keys::text[]) ORDER BY name_key, name;
 
 -- name: UpsertInstitutions :exec
 INSERT INTO institutions (id, name, name_key, category, email, active, created_by, updated_at)
-SELECT gen_random_uuid(), unnest(@names::text[]), unnest(@name_keys::text[]),
+SELECT unnest(@ids::uuid[]), unnest(@names::text[]), unnest(@name_keys::text[]),
        unnest(@categories::text[])::institution_category, unnest(@emails::text[]), true, @created_by::uuid, @now::timestamptz
-ON CONFLICT (name_key) DO UPDATE
-SET category = excluded.category, email = excluded.email, updated_at = excluded.updated_at;
+ON CONFLICT (id) DO UPDATE
+SET name = excluded.name, category = excluded.category, email = excluded.email, updated_at = excluded.updated_at;

@@ -1,23 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Badge,
   Card,
   EmptyState,
   SectionTitle,
   SuccessMark,
   Typography,
 } from '../../../components';
-import { InstitutionRow } from '../../../components/request';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
-import type { ImportChange, ImportResult } from '../../../types/api';
-import { MisdirectedNoticesBanner } from '../institutions/MisdirectedNoticesBanner';
+import type { ImportResult } from '../../../types/api';
+import { IgnoredContentBanner } from './IgnoredContentBanner';
+import { listPreviewEntries, type ImportEntry } from './import-entries';
+import { ImportEntryRow } from './ImportEntryRow';
 
 interface ImportChangesProps {
   result: ImportResult;
@@ -26,47 +24,13 @@ interface ImportChangesProps {
 }
 
 export function ImportChanges({ result, isApplied }: ImportChangesProps) {
-  const { t } = useTranslation(['admin', 'request']);
+  const { t } = useTranslation('admin');
   const { formatNumber } = useFormatters();
-  const changes = isApplied
+  const entries: ImportEntry[] = isApplied
     ? result.changes.filter(({ previousEmail }) => previousEmail)
-    : result.changes;
+    : listPreviewEntries(result);
   const hasChanges = result.changes.length > 0;
   useAnnouncement(isApplied ? t('import.done') : undefined);
-
-  function renderChange(change: ImportChange) {
-    const { action, category, email, previousEmail, institutionId } = change;
-    const emailText = previousEmail
-      ? t('import.emailChange', { email, previousEmail })
-      : email;
-    return (
-      <View style={styles.change}>
-        <InstitutionRow
-          institution={change}
-          detail={
-            action === 'update'
-              ? `${t(`request:category.${category}`)} · ${emailText}`
-              : emailText
-          }
-          badge={
-            !isApplied && (
-              <Badge
-                label={t(`import.actions.${action}`)}
-                icon={action === 'create' ? Plus : Pencil}
-                tone={action === 'create' ? 'success' : 'info'}
-              />
-            )
-          }
-        />
-        {isApplied && institutionId && (
-          <MisdirectedNoticesBanner
-            key={institutionId}
-            institution={{ ...change, id: institutionId }}
-          />
-        )}
-      </View>
-    );
-  }
 
   const header = (
     <View style={styles.header}>
@@ -92,17 +56,23 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
           ),
         )}
       </Card>
+      {!isApplied && <IgnoredContentBanner result={result} />}
       {!isApplied && hasChanges && (
         <Typography color="secondary">{t('import.previewHint')}</Typography>
       )}
-      {!isApplied && !hasChanges && (
+      {!isApplied && !hasChanges && entries.length > 0 && (
+        <Typography color="secondary">
+          {t('import.noChanges.message')}
+        </Typography>
+      )}
+      {!isApplied && entries.length === 0 && (
         <EmptyState
           icon={CheckCheck}
           title={t('import.noChanges.title')}
           message={t('import.noChanges.message')}
         />
       )}
-      {isApplied && changes.length > 0 && (
+      {isApplied && entries.length > 0 && (
         <SectionTitle title={t('import.changedEmails')} />
       )}
     </View>
@@ -110,9 +80,11 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
 
   return (
     <FlashList
-      data={changes}
-      keyExtractor={change => String(change.row)}
-      renderItem={({ item }) => renderChange(item)}
+      data={entries}
+      keyExtractor={entry => String(entry.row)}
+      renderItem={({ item }) => (
+        <ImportEntryRow entry={item} isApplied={isApplied} />
+      )}
       ListHeaderComponent={header}
       contentContainerStyle={styles.list}
     />
@@ -129,5 +101,4 @@ const styles = StyleSheet.create({
   },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   count: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
-  change: { gap: spacing.sm, paddingTop: spacing.md },
 });

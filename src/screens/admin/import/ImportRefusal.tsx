@@ -15,7 +15,18 @@ export function ImportRefusal({ error }: { error: unknown }) {
   const { getErrorText, getFieldErrorText } = useErrorText();
   const { code: errorCode, rowErrors = [] } = toApiError(error);
 
-  function describeRowError({ column, code, value }: RowError): string {
+  // The server reports a column that is named twice as a row error of this refusal.
+  const repeatedColumn =
+    errorCode === 'import_columns_missing' ? rowErrors[0]?.column : undefined;
+
+  function describeRowError(rowError: RowError): string {
+    const { column, code, value, cause, earlierRow } = rowError;
+    if (repeatedColumn) {
+      return t('import.rowErrors.repeatedColumn');
+    }
+    if (cause) {
+      return t(`import.rowErrors.causes.${cause}`);
+    }
     if (code === 'required') {
       return t('import.rowErrors.required', { column });
     }
@@ -23,7 +34,7 @@ export function ImportRefusal({ error }: { error: unknown }) {
       return t('import.rowErrors.quotationMark');
     }
     if (code === 'duplicate') {
-      return t('import.rowErrors.duplicate');
+      return t('import.rowErrors.duplicate', { earlierRow });
     }
     if (code === 'invalid' && column === 'category') {
       return t('import.rowErrors.category', {
@@ -43,7 +54,15 @@ export function ImportRefusal({ error }: { error: unknown }) {
 
   return (
     <>
-      <Banner icon={CircleAlert} tone="danger" message={getErrorText(error)} />
+      <Banner
+        icon={CircleAlert}
+        tone="danger"
+        message={
+          repeatedColumn
+            ? t('import.columnNamedTwice', { column: repeatedColumn })
+            : getErrorText(error)
+        }
+      />
       {isFileRefused && (
         <Typography color="secondary">{t('import.correctFile')}</Typography>
       )}

@@ -1,0 +1,119 @@
+package institution
+
+import (
+	"archive/zip"
+	"bytes"
+	"encoding/xml"
+	"errors"
+	"io"
+	"path"
+	"strings"
+)
+
+const (
+	maxUnpackedBytes = 16 << 20
+	maxSheets        = 200
+	// maxLoadedElements applies outside the sheets, where excelize loads each element into a struct of up to 120 bytes.
+	maxLoadedElements = 250_000
+	// excelize copies a shared string for each cell, so a row takes up to maxRowValues × maxStringBytes.
+	maxRowValues   = 500
+	maxStringBytes = 64 << 10
+	maxXMLDepth    = 100
+)
+
+// checkWorkbookLimits bounds the memory that excelize will take for content. It also refuses a damaged part, which
+// excelize would read as a shorter sheet without an error.
+func checkWorkbookLimits(content []byte) error {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return refuseUnreadableFile(err)
+	}
+	remainingBytes := uint64(maxUnpackedBytes)
+	for _, part := range archive.File {
+		// archive/zip returns no more than the declared size.
+		if part.UncompressedSize64 > remainingBytes {
+			return refuseLargeWorkbook("more than %d bytes when unpacked", maxUnpackedBytes)
+		}
+		remainingBytes -= part.UncompressedSize64
+	}
+
+	loadedElementCount := 0
+	for _, part := range archive.File {
+		name := strings.ToLower(part.Name)
+		// Other programs write customXml, in any encoding, and excelize does not parse it.
+		if extension := path.Ext(name); (extension != ".xml" && extension != ".rels") || strings.HasPrefix(name, "customxml") {
+			continue
+		}
+		markup, err := unpackPart(part)
+		if err != nil {
+			return refuseUnreadableFile(err)
+		}
+		elementCount, err := checkMarkup(markup)
+		if err != nil {
+			return err
+		}
+		if path.Dir(name) != "xl/worksheets" {
+			loadedElementCount += elementCount
+		}
+	}
+	if loadedElementCount > maxLoadedElements {
+		return refuseLargeWorkbook("more than %d XML elements outside its sheets", maxLoadedElements)
+	}
+	return nil
+}
+
+func unpackPart(part *zip.File) ([]byte, error) {
+	reader, err := part.Open()
+	if err != nil {
+		return nil, err
+	}
+	defer reader.Close()
+	return io.ReadAll(reader)
+}
+
+// checkMarkup applies the limits of one XML part, and returns its number of elements.
+func checkMarkup(markup []byte) (elementCount int, err error) {
+	// The decoder allocates all attributes of a tag at once, so a tag's length is checked first.
+	for tagAndText := range bytes.SplitSeq(markup, []byte("<")) {
+		if len(tagAndText) > maxStringBytes {
+			return 0, refuseLargeWorkbook("a value of more than %d bytes", maxStringBytes)
+		}
+	}
+	decoder := xml.NewDecoder(bytes.NewReader(markup))
+	var depth, rowValueCount int
+	var stringOffset int64
+	for {
+		token, err := decoder.Token()
+		if errors.Is(err, io.EOF) {
+			return elementCount, nil
+		}
+		if err != nil {
+			return 0, refuseUnreadableFile(err)
+		}
+		switch element := token.(type) {
+		case xml.StartElement:
+			elementCount++
+			depth++
+			switch element.Name.Local {
+			case "row":
+				rowValueCount = 0
+			case "v", "f":
+				rowValueCount++
+			case "si", "is":
+				stringOffset = decoder.InputOffset()
+			}
+		case xml.EndElement:
+			depth--
+			isString := element.Name.Local == "si" || element.Name.Local == "is"
+			if isString && decoder.InputOffset()-stringOffset > maxStringBytes {
+				return 0, refuseLargeWorkbook("a value of more than %d bytes", maxStringBytes)
+			}
+			if element.Name.Local == "row" && rowValueCount > maxRowValues {
+				return 0, refuseLargeWorkbook("a row of more than %d values and formulas", maxRowValues)
+			}
+		}
+		if depth > maxXMLDepth {
+			return 0, refuseLargeWorkbook("more than %d levels of XML", maxXMLDepth)
+		}
+	}
+}

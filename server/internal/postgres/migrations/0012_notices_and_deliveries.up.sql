@@ -117,7 +117,7 @@ CREATE INDEX deliveries_needing_attention ON deliveries (updated_at, notice_id) 
 -- A notice with its current delivery, and without its snapshot.
 CREATE VIEW notice_states AS
 SELECT
-    notices.id,
+    deliveries.notice_id AS id,
     notices.request_id,
     notices.institution_id,
     deliveries.id AS delivery_id,
@@ -144,14 +144,16 @@ SELECT
 FROM notices
 JOIN deliveries ON deliveries.notice_id = notices.id AND deliveries.sequence = notices.delivery_sequence;
 
--- The live links that were accepted for an earlier address of their institution, until token_expires_at. With two
--- ranges in place of <>, the index scan skips the links at the current address.
+-- The links that were accepted for an earlier address of their institution, and are live until token_expires_at. Two
+-- ranges replace <>, so that the index scans skip the links at the current address.
 CREATE VIEW misdirected_notices AS
-SELECT institutions.id AS institution_id, links.id, links.recipient_email, links.token_expires_at, links.response
-FROM institutions
-JOIN notices links ON links.institution_id = institutions.id
-WHERE links.token_hash IS NOT NULL AND links.is_accepted AND NOT links.requester_deleted
-    AND (links.recipient_email < institutions.email OR links.recipient_email > institutions.email);
+SELECT institution_id, notices.id, recipient_email, token_expires_at, response
+FROM institutions JOIN notices ON institution_id = institutions.id AND recipient_email < institutions.email
+WHERE token_hash IS NOT NULL AND is_accepted AND NOT requester_deleted
+UNION ALL
+SELECT institution_id, notices.id, recipient_email, token_expires_at, response
+FROM institutions JOIN notices ON institution_id = institutions.id AND recipient_email > institutions.email
+WHERE token_hash IS NOT NULL AND is_accepted AND NOT requester_deleted;
 
 ALTER TABLE audit_events
     ADD response institution_response,

@@ -105,8 +105,8 @@ func (s *seeder) approveRequest(admin Account, request oapi.RequestDetail) {
 	}
 }
 
-// answerNotice follows the link in the institution's latest email, as its clerk would.
-func (s *seeder) answerNotice(institutionName, response, note string) {
+// respondToNotice follows the link in the institution's latest email, as its clerk would.
+func (s *seeder) respondToNotice(institutionName, response, note string) {
 	messages := s.Sink.ListMessagesTo(getInstitutionEmail(institutionName))
 	if len(messages) == 0 {
 		s.recordError(fmt.Errorf("institution %q has received no email", institutionName))

@@ -40,7 +40,7 @@ func (s *seeder) createEarlierMove() {
 	s.approveRequest(jordan, request)
 	s.setAge(512 * day)
 	for _, name := range earlierMove.institutions {
-		s.answerNotice(name, "updated", "")
+		s.respondToNotice(name, "updated", "")
 	}
 }
 
@@ -57,11 +57,11 @@ func (s *seeder) createDecidedRequests() {
 	s.setAge(6*day - 2*time.Hour)
 	s.approveRequest(amara, request)
 	s.setAge(5 * day)
-	s.answerNotice(harbourBank, "updated", "")
-	s.answerNotice(cityWater, "updated", "")
+	s.respondToNotice(harbourBank, "updated", "")
+	s.respondToNotice(cityWater, "updated", "")
 	s.setAge(4 * day)
-	s.answerNotice(northgate, "customer_not_found", "")
-	s.answerNotice(kestrel, "contact_required", "Please call your branch so that we can check your identity.")
+	s.respondToNotice(northgate, "customer_not_found", "")
+	s.respondToNotice(kestrel, "contact_required", "Please call your branch so that we can check your identity.")
 
 	s.setAge(3 * day)
 	request = s.submitRequest(move{

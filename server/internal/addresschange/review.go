@@ -55,7 +55,7 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		RequestDetail:     detail,
 		RequesterEmail:    reviewContext.RequesterEmail,
 		RequesterPhone:    reviewContext.RequesterPhone,
-		RequesterLocale:   string(reviewContext.RequesterLocale),
+		RequesterLocale:   reviewContext.RequesterLocale,
 		RequesterDeleted:  reviewContext.RequesterDeleted,
 		AssigneeName:      reviewContext.AssigneeName,
 		AttachmentState:   s.dependencies.Notices.GetAttachmentState(detail.Documents),

@@ -1,12 +1,16 @@
 package main
 
 import (
+	"bytes"
 	_ "embed"
+	"fmt"
 	"html/template"
 	"net/http"
 	"slices"
 	"strconv"
 	"time"
+
+	"readdress.app/server/internal/bounce"
 )
 
 //go:embed inbox.html.tmpl
@@ -53,4 +57,18 @@ func (s *devServer) serveInboxPage(w http.ResponseWriter, r *http.Request) error
 	}
 	w.Header().Set("Content-Type", "text/html; charset=utf-8")
 	return inboxTemplate.Execute(w, page)
+}
+
+// bounceMessage ingests the report that a relay would send if the message's recipient did not exist.
+func (s *devServer) bounceMessage(w http.ResponseWriter, r *http.Request) error {
+	messages := s.sink.ListMessages()
+	id, err := strconv.Atoi(r.PathValue("id"))
+	if err != nil || id < 1 || id > len(messages) {
+		return fmt.Errorf("no message has the id %q", r.PathValue("id"))
+	}
+	outcome, err := bounce.Ingest(r.Context(), bytes.NewReader(messages[id-1].CreateBounce()), s.app.Notices.RecordBounce)
+	if err != nil {
+		return err
+	}
+	return writeJSON(w, map[string]bounce.Outcome{"outcome": outcome})
 }

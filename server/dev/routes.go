@@ -30,6 +30,7 @@ func (s *devServer) addDevRoutes(next http.Handler, isEphemeral bool) http.Handl
 	addRoute("POST /dev/sessions", s.serveSession)
 	addRoute("GET /dev/inbox", s.serveInboxPage)
 	addRoute("GET /dev/messages", func(w http.ResponseWriter, _ *http.Request) error { return writeJSON(w, s.listInbox()) })
+	addRoute("POST /dev/messages/{id}/bounce", s.bounceMessage)
 	addRoute("GET /dev/failures", func(w http.ResponseWriter, _ *http.Request) error { return writeJSON(w, s.failures.Load()) })
 	addRoute("PUT /dev/failures", s.updateFailures)
 	addRoute("GET /dev/samples/institutions.csv", serveSampleCSV)

@@ -9,6 +9,7 @@ import (
 
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/addresschange"
+	"readdress.app/server/internal/bounce"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/httpapi"
@@ -52,6 +53,10 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 		{"queue_pending_attachments", time.Minute, a.Documents.QueuePendingAttachments},
 		{"delete_orphan_documents", time.Hour, a.Documents.DeleteOrphans},
 		{"prune_expired_records", time.Hour, a.Accounts.PruneExpiredRecords},
+	}
+	if cfg.IMAP.Host != "" {
+		mailbox := &bounce.Mailbox{Config: cfg.IMAP, Record: a.Notices.RecordBounce}
+		a.Sweeps = append(a.Sweeps, Sweep{"poll_bounce_mailbox", time.Minute, mailbox.Poll})
 	}
 	return a
 }

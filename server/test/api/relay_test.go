@@ -9,7 +9,9 @@ import (
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/test/samplefile"
 	"readdress.app/server/test/smtpsink"
 	"readdress.app/server/test/testserver"
 )
@@ -96,4 +98,12 @@ func TestRelayRefusalThatIsNotAboutTheAddressDoesNotBlameTheUser(t *testing.T) {
 		expectSubstrings(t, server.ReadLog(), fmt.Sprintf("failure.stage=recipient failure.replyCode=%d", code))
 	}
 	expectNoSubstrings(t, server.ReadLog(), signInEmail)
+}
+
+func TestAttachmentsOverTheRelaysAdvertisedSizeAreRefusedBeforeApproval(t *testing.T) {
+	f := startFixtureWithRelay(t, smtpsink.Options{MaxMessageBytes: 10_000_000})
+	testserver.WaitUntil(t, "the relay's limit is known", func() bool { return f.MailSender.GetMaxMessageBytes() == 10_000_000 })
+	_, approvePath := f.openRequestWithDocument(samplefile.PDFOfSize("large", 8_000_000))
+
+	f.admin.Post(approvePath, approvalWithAttachments).ExpectError(http.StatusUnprocessableEntity, apperror.AttachmentsTooLarge)
 }

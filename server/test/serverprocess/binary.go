@@ -7,6 +7,7 @@ import (
 	"os"
 	"os/exec"
 	"path/filepath"
+	"strings"
 )
 
 // Binary is a built `readdress` executable. Its directory is the working directory of its processes.
@@ -26,7 +27,14 @@ func Build(ctx context.Context, outputDirectory string) (Binary, error) {
 
 // Run runs a command to its end and returns its combined output. A status other than 0 is an *exec.ExitError.
 func (b Binary) Run(ctx context.Context, environment map[string]string, arguments ...string) (string, error) {
-	output, err := b.createCommand(ctx, environment, arguments...).CombinedOutput()
+	return b.RunWithInput(ctx, environment, "", arguments...)
+}
+
+// RunWithInput is Run with input on standard input.
+func (b Binary) RunWithInput(ctx context.Context, environment map[string]string, input string, arguments ...string) (string, error) {
+	command := b.createCommand(ctx, environment, arguments...)
+	command.Stdin = strings.NewReader(input)
+	output, err := command.CombinedOutput()
 	return string(output), err
 }
 

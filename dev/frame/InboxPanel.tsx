@@ -1,4 +1,5 @@
 import type { InboxMessage } from '../dev-api';
+import { InboxRow } from './InboxRow';
 import { usePolledJson } from './usePolledJson';
 
 const visibleMessageCount = 4;
@@ -8,11 +9,8 @@ export function InboxPanel() {
   return (
     <section>
       <h2>Inbox</h2>
-      {messages.slice(0, visibleMessageCount).map(({ id, subject, to }) => (
-        <a key={id} href={`/dev/inbox?id=${id}`} target="inbox">
-          {subject}
-          <small>To {to}</small>
-        </a>
+      {messages.slice(0, visibleMessageCount).map(message => (
+        <InboxRow key={message.id} message={message} />
       ))}
       <a href="/dev/inbox" target="inbox">
         Open the inbox ({messages.length})

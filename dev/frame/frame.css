@@ -53,7 +53,19 @@ section > :not(h2) {
   text-decoration: none;
   overflow-wrap: anywhere;
 }
-section > :is(button, a) {
+.message > * {
+  padding: 0;
+  border: 0;
+  background: none;
+  font: inherit;
+  text-decoration: none;
+}
+.message > button {
+  margin-top: 6px;
+  text-decoration: underline;
+}
+section > :is(button, a),
+.message > :is(button, a) {
   color: light-dark(#1b7230, #7bd681);
   cursor: pointer;
 }

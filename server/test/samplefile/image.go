@@ -49,10 +49,11 @@ func JPEGOfSize(width, height int) []byte {
 	return output.Bytes()
 }
 
-// TenBitHEICOfSize returns the photo in 10 bits per channel, enlarged to width by height pixels.
-func TenBitHEICOfSize(width, height int) []byte {
+// TenBitHEICOfSize returns the photo in 10 bits per channel, enlarged to width by height pixels. It is one
+// picture if tileSide is 0, and otherwise a grid.
+func TenBitHEICOfSize(width, height, tileSide int) []byte {
 	var output bytes.Buffer
-	panicOnError(heic.Encode(&output, drawPhotoOfSize(color.White, width, height), heic.EncodeOptions{BitDepth: 10}))
+	panicOnError(heic.Encode(&output, drawPhotoOfSize(color.White, width, height), heic.EncodeOptions{BitDepth: 10, Tile: tileSide}))
 	return output.Bytes()
 }
 

@@ -3,6 +3,7 @@
 package decode
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"time"
@@ -73,23 +74,23 @@ func (d *Decoder) Inspect(ctx context.Context, file File) (Properties, error) {
 
 func (d *Decoder) inspectFile(ctx context.Context, file File) (Properties, error) {
 	properties := Properties{PageCount: 1}
-	err := d.lanes.inspection.run(ctx, file, func(_ context.Context, content []byte, _ int) (err error) {
-		if properties.MimeType, err = detectMimeType(content); err != nil || properties.MimeType == MimeTypePDF {
-			return err
+	// Reading a header is not interrupted, so the lane must not report its refusal as a timeout.
+	var refusal error
+	err := d.lanes.inspection.run(ctx, file, func(_ context.Context, content []byte, _ int) error {
+		if properties.MimeType, refusal = detectMimeType(content); refusal == nil && properties.MimeType != MimeTypePDF {
+			_, refusal = readImageHeader(content, properties.MimeType)
 		}
-		_, err = readImageHeader(content, properties.MimeType)
-		return err
+		return nil
 	})
-	if err != nil || properties.MimeType != MimeTypePDF {
+	if err := cmp.Or(err, refusal); err != nil || properties.MimeType != MimeTypePDF {
 		return properties, err
 	}
-	file.MimeType = MimeTypePDF
 	return d.inspectPDF(ctx, file)
 }
 
 // RenderPreview returns an upright JPEG without metadata: the image, or the first page of a PDF, on white.
 func (d *Decoder) RenderPreview(ctx context.Context, file File) (preview []byte, err error) {
-	err = d.runTask(ctx, d.lanes.smallFile, file, func(ctx context.Context, content []byte, memoryBytes int) (err error) {
+	err = d.runRenderTask(ctx, file, func(ctx context.Context, content []byte, memoryBytes int) (err error) {
 		if file.MimeType == MimeTypePDF {
 			preview, err = d.renderFirstPDFPage(ctx, content, memoryBytes)
 		} else {
@@ -100,8 +101,15 @@ func (d *Decoder) RenderPreview(ctx context.Context, file File) (preview []byte,
 	return preview, err
 }
 
-// runTask tries run in firstLane, and repeats it in a lane for large files if it exceeds the limits of firstLane.
-func (d *Decoder) runTask(ctx context.Context, firstLane lane, file File, run task) error {
+func (d *Decoder) runRenderTask(ctx context.Context, file File, run task) error {
+	if file.MimeType == MimeTypePDF {
+		return d.runTask(ctx, d.lanes.smallFile, d.lanes.complexPDF, file, run)
+	}
+	return d.runTask(ctx, d.lanes.smallFile, d.lanes.largeImage, file, run)
+}
+
+// runTask tries run in firstLane, and repeats it in secondLane if it exceeds the limits of firstLane.
+func (d *Decoder) runTask(ctx context.Context, firstLane, secondLane lane, file File, run task) error {
 	// Compiling must neither count against the timeout of a lane, nor add its memory to that of a large image.
 	if err := d.engine.waitUntilReady(ctx); err != nil {
 		return err
@@ -109,10 +117,6 @@ func (d *Decoder) runTask(ctx context.Context, firstLane lane, file File, run ta
 	err := firstLane.run(ctx, file, run)
 	if !errors.Is(err, errLimitExceeded) {
 		return err
-	}
-	secondLane := d.lanes.largeImage
-	if file.MimeType == MimeTypePDF {
-		secondLane = d.lanes.complexPDF
 	}
 	if estimate, found := errors.AsType[memoryEstimateError](err); found {
 		if estimate.memoryBytes > largeFileMemoryBytes {

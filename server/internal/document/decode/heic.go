@@ -10,7 +10,8 @@ import (
 )
 
 const (
-	heicThreadCount = 2
+	heicThreadCount       = 2
+	heicConfigurationType = "hvcC"
 	// heicWorkingMemoryFactor is the decoder's memory for the tiles in progress, as a multiple of their size in
 	// the decoded image. It is the worst case: full chroma resolution, with a copy for the loop filter.
 	heicWorkingMemoryFactor = 1.5
@@ -31,12 +32,28 @@ func readHEICHeader(content []byte) (imageHeader, error) {
 		return imageHeader{}, newUnsupportedCodingError(err)
 	case err != nil && !errors.Is(err, heic.ErrNoXMP):
 		return imageHeader{}, newDamagedError(err)
-	case !bytes.Contains(content, []byte("hvcC")):
+	case !bytes.Contains(content, []byte(heicConfigurationType)):
 		return imageHeader{}, newUnsupportedCodingError(errors.New("the HEIF file has no HEVC configuration"))
 	}
-	decodedBytes := getDecodedBytes(config)
+	decodedBytes := getDecodedBytes(config, hasDeepHEICSamples(content))
 	workingBytes := float64(decodedBytes) * heicWorkingMemoryFactor * estimateHEICWorkingShare(content)
 	return imageHeader{size: image.Pt(config.Width, config.Height), decodingBytes: decodedBytes + int(workingBytes)}, nil
+}
+
+// hasDeepHEICSamples reports whether any HEVC configuration has over 8 bits per sample. DecodeConfig reports 8 bits
+// for every grid, because only the tiles have a configuration.
+func hasDeepHEICSamples(content []byte) bool {
+	const lumaDepthOffset, chromaDepthOffset, extraBitsMask = 17, 18, 0b111
+	for {
+		_, record, found := bytes.Cut(content, []byte(heicConfigurationType))
+		if !found || len(record) <= chromaDepthOffset {
+			return false
+		}
+		if (record[lumaDepthOffset]|record[chromaDepthOffset])&extraBitsMask != 0 {
+			return true
+		}
+		content = record
+	}
 }
 
 // estimateHEICWorkingShare returns the share of the image, up to 1, that the decoder holds in its own format at once.

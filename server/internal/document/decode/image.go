@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"image"
-	"image/color"
 	"image/png"
 
 	"github.com/kovidgoyal/imaging"
@@ -90,14 +89,13 @@ func shrinkImage(source image.Image) image.Image {
 	return imaging.Resize(source, size.X, size.Y, imaging.CatmullRom)
 }
 
-// getDecodedBytes returns the size of the four-channel image that a Go decoder returns for config.
-func getDecodedBytes(config image.Config) int {
-	bytesPerPixel := 4
-	switch config.ColorModel {
-	case color.Gray16Model, color.RGBA64Model, color.NRGBA64Model:
-		bytesPerPixel = 8
+// getDecodedBytes returns the size of the four-channel image that a Go decoder returns for config. A sample of over
+// 8 bits takes two bytes.
+func getDecodedBytes(config image.Config, hasDeepSamples bool) int {
+	if hasDeepSamples {
+		return config.Width * config.Height * 8
 	}
-	return config.Width * config.Height * bytesPerPixel
+	return config.Width * config.Height * 4
 }
 
 func newUnsupportedCodingError(cause error) error {

@@ -52,16 +52,17 @@ type lane struct {
 // lanes keep cheap work from waiting behind expensive work. The cost of a PDF is unknown until it is rendered, so
 // every task starts in a lane with a short timeout, which also bounds how long a slot of that lane stays taken.
 type lanes struct {
-	inspection, smallFile, largeImage, complexPDF lane
+	inspection, slowInspection, smallFile, largeImage, complexPDF lane
 }
 
 func newLanes() lanes {
 	sharedMemory := semaphore.NewWeighted(largeFileMemoryBytes)
 	return lanes{
-		inspection: lane{queue: fairqueue.New(3), memoryBytes: 32 << 20, timeout: 500 * time.Millisecond},
-		smallFile:  lane{queue: fairqueue.New(2), memoryBytes: 64 << 20, timeout: time.Second},
-		largeImage: lane{queue: fairqueue.New(2), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
-		complexPDF: lane{queue: fairqueue.New(1), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
+		inspection:     lane{queue: fairqueue.New(3), memoryBytes: 32 << 20, timeout: 500 * time.Millisecond},
+		slowInspection: lane{queue: fairqueue.New(1), memoryBytes: 64 << 20, timeout: inspectionTimeout},
+		smallFile:      lane{queue: fairqueue.New(2), memoryBytes: 64 << 20, timeout: time.Second},
+		largeImage:     lane{queue: fairqueue.New(2), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
+		complexPDF:     lane{queue: fairqueue.New(1), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
 	}
 }
 

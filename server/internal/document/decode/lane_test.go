@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/fairqueue"
 	"readdress.app/server/test/samplefile"
 )
@@ -29,7 +30,7 @@ func newTestFile(content []byte, mimeType string) File {
 func TestSmallFilesNeedNoLaneForLargeFiles(t *testing.T) {
 	decoder := newTestDecoder(t)
 	decoder.lanes.largeImage.queue, decoder.lanes.complexPDF.queue = fairqueue.New(0), fairqueue.New(0)
-	decoder.lanes.inspection.timeout, decoder.lanes.smallFile.timeout = time.Minute, time.Minute
+	decoder.lanes.smallFile.timeout = time.Minute
 	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
 	defer cancel()
 
@@ -43,9 +44,9 @@ func TestSmallFilesNeedNoLaneForLargeFiles(t *testing.T) {
 	}
 }
 
-func TestInspectionDoesNotWaitForRendering(t *testing.T) {
+func TestASlowInspectionDoesNotWaitForRendering(t *testing.T) {
 	decoder := newTestDecoder(t)
-	decoder.lanes.inspection.timeout = time.Minute
+	decoder.lanes.inspection.timeout = time.Nanosecond
 	for _, lane := range []*lane{&decoder.lanes.smallFile, &decoder.lanes.largeImage, &decoder.lanes.complexPDF} {
 		lane.queue = fairqueue.New(0)
 	}
@@ -54,6 +55,17 @@ func TestInspectionDoesNotWaitForRendering(t *testing.T) {
 		if _, err := decoder.Inspect(t.Context(), newTestFile(content, "")); err != nil {
 			t.Error(err)
 		}
+	}
+}
+
+func TestASlowInspectionKeepsTheCauseOfARefusal(t *testing.T) {
+	decoder := newTestDecoder(t)
+	decoder.lanes.inspection.timeout = time.Nanosecond
+
+	_, err := decoder.Inspect(t.Context(), newTestFile(samplefile.PNGDeclaringSize(30_001, 1), ""))
+
+	if !apperror.HasCode(err, apperror.ImageTooLarge) {
+		t.Errorf("got the error %v, expected %s", err, apperror.ImageTooLarge)
 	}
 }
 

@@ -38,7 +38,7 @@ type renderedPage struct {
 
 func (d *Decoder) inspectPDF(ctx context.Context, file File) (Properties, error) {
 	properties := Properties{MimeType: MimeTypePDF}
-	err := d.runTask(ctx, d.lanes.inspection, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+	err := d.runTask(ctx, d.lanes.inspection, d.lanes.slowInspection, file, func(ctx context.Context, content []byte, memoryBytes int) error {
 		err := d.withPDF(ctx, d.engine.poolWithoutFonts, content, memoryBytes, func(pdf openPDF) (err error) {
 			if properties.PageCount, err = pdf.countPages(); err != nil {
 				return newDamagedError(err)
@@ -69,7 +69,7 @@ func (d *Decoder) renderFirstPDFPage(ctx context.Context, content []byte, memory
 // RenderPages returns a PDF that has an image of each page of file, a PDF, and nothing else of it. The same file
 // gives the same bytes.
 func (d *Decoder) RenderPages(ctx context.Context, file File) (rendered []byte, err error) {
-	err = d.runTask(ctx, d.lanes.smallFile, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+	err = d.runRenderTask(ctx, file, func(ctx context.Context, content []byte, memoryBytes int) error {
 		return d.withLegiblePDF(ctx, content, memoryBytes, func(pdf openPDF) (err error) {
 			rendered, err = pdf.renderAllPages()
 			return err

@@ -16,7 +16,7 @@ var activeNamePattern = regexp.MustCompile(
 
 // HasActiveContent reports whether file, a PDF, has JavaScript, an embedded file or other active content.
 func (d *Decoder) HasActiveContent(ctx context.Context, file File) (isActive bool, err error) {
-	err = d.runTask(ctx, d.lanes.smallFile, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+	err = d.runRenderTask(ctx, file, func(ctx context.Context, content []byte, memoryBytes int) error {
 		return d.withPDF(ctx, d.engine.poolWithoutFonts, content, memoryBytes, func(pdf openPDF) (err error) {
 			isActive, err = pdf.hasActiveContent(memoryBytes)
 			return err

@@ -14,6 +14,7 @@ const (
 	pngSignatureBytes = 8
 	// pngChunkOverheadBytes is a chunk's length, type and checksum, of 4 bytes each.
 	pngChunkOverheadBytes = 12
+	pngBitDepthOffset     = 24
 	pngInterlaceOffset    = 28
 )
 
@@ -23,7 +24,7 @@ func readPNGHeader(content []byte) (imageHeader, error) {
 	if err != nil {
 		return imageHeader{}, newDamagedError(err)
 	}
-	header := imageHeader{size: image.Pt(config.Width, config.Height), decodingBytes: getDecodedBytes(config)}
+	header := imageHeader{size: image.Pt(config.Width, config.Height), decodingBytes: getDecodedBytes(config, content[pngBitDepthOffset] > 8)}
 	if content[pngInterlaceOffset] != 0 {
 		// Package png decodes each pass into an image of its own, and the last pass has half of the pixels.
 		header.decodingBytes += header.decodingBytes / 2

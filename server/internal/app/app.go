@@ -55,10 +55,20 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 		{"prune_expired_records", time.Hour, a.Accounts.PruneExpiredRecords},
 	}
 	if cfg.IMAP.Host != "" {
-		mailbox := &bounce.Mailbox{Config: cfg.IMAP, Record: a.Notices.RecordBounce}
-		a.Sweeps = append(a.Sweeps, Sweep{"poll_bounce_mailbox", time.Minute, mailbox.Poll})
+		a.Sweeps = append(a.Sweeps, a.createMailboxSweep())
 	}
 	return a
+}
+
+// createMailboxSweep logs a failed poll as a warning, since River logs a job's error only at the info level.
+func (a *App) createMailboxSweep() Sweep {
+	mailbox := &bounce.Mailbox{Config: a.Config.IMAP, Record: a.Notices.RecordBounce}
+	return Sweep{"poll_bounce_mailbox", time.Minute, func(ctx context.Context) error {
+		if err := mailbox.Poll(ctx); err != nil {
+			a.Logger.WarnContext(ctx, "bounce mailbox not read", "error", err)
+		}
+		return nil
+	}}
 }
 
 func createServices(cfg config.Config, d Dependencies) httpapi.Services {

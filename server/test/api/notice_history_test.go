@@ -106,6 +106,15 @@ func TestANoticeKeepsItsLabelsWhenTheInstitutionChanges(t *testing.T) {
 	expectNoticePage(t, f.getNoticePage(notice.path), http.StatusOK, "Harbour Bank", "Account number")
 }
 
+func TestAReferenceWithoutAStoredLabelGetsTheInstitutionsLabel(t *testing.T) {
+	f := startFixture(t)
+	request := f.submitBankReference()
+	_, err := f.Database.Pool.Exec(t.Context(), "UPDATE requests SET reference_labels = '{}'")
+	testserver.RequireNoError(t, err)
+	f.admin.ApproveRequest(request.ID)
+	expectSubstrings(t, f.waitForEmailTo(f.bank.Email, 1).Text, "Account number", "00482211")
+}
+
 func TestAccountDeletionKeepsTheResponseInTheTimeline(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()

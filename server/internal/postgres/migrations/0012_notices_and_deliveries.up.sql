@@ -10,7 +10,7 @@ CREATE TABLE notices (
     institution_name   text NOT NULL,
     requester_name     text NOT NULL,
     reference_code     text NOT NULL,
-    reference_label    text,
+    reference_label    text NOT NULL,
     customer_reference text,
     current_address    jsonb NOT NULL,
     new_address        jsonb NOT NULL,
@@ -70,8 +70,9 @@ INSERT INTO notices (
     requester_deleted
 )
 SELECT notifications.id, request_id, institution_id, institutions.name, requester_name, reference_code,
-    reference_labels ->> institution_id::text, customer_references ->> institution_id::text, current_address,
-    new_address, effective_date, decided_at, cycle, recipient_email, notifications.status = 'sent', cycle, token_hash,
+    coalesce(reference_labels ->> institution_id::text, resolved_reference_label),
+    customer_references ->> institution_id::text, current_address, new_address,
+    effective_date, decided_at, cycle, recipient_email, notifications.status = 'sent', cycle, token_hash,
     token_expires_at, institution_response, institution_note, responded_at, successors.superseded_at, requester_deleted
 FROM notifications
 JOIN requests ON requests.id = request_id

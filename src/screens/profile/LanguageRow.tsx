@@ -6,9 +6,9 @@ import { useServerCall } from '../../hooks/useServerCall';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useSettings } from '../../hooks/useSettings';
 import { languageNames, languages, type Language } from '../../i18n';
-import { useUpdateUserMutation } from '../../redux/api';
 import type { LanguagePreference } from '../../redux/settings-slice';
 import { ChoiceSheet } from './ChoiceSheet';
+import { useUserUpdate } from './useUserUpdate';
 
 /** A choice applies to this device at once, and is saved as the language of the account's emails. */
 export function LanguageRow() {
@@ -20,11 +20,11 @@ export function LanguageRow() {
     setLanguagePreference,
   } = useSettings();
   const { locale: emailLanguage } = useSignedInUser();
-  const [updateUser] = useUpdateUserMutation();
+  const { updateUser, isApplied } = useUserUpdate();
   const [isOpen, setIsOpen] = useState(false);
   const { runCall, isRunning, isUnconfirmed, errorText, clearError } =
     useServerCall({
-      isApplied: emailLanguage === language,
+      isApplied,
       onSuccess: () => setIsOpen(false),
     });
 

@@ -73,6 +73,7 @@ describe('Name and phone', () => {
   async function saveWithoutConfirmation() {
     await editName();
     api.setResponse('PATCH /me', { isLost: true });
+    api.setResponse('GET /me', { isLost: true });
     await pressButton('Save');
     await screen.findByText(/We got no reply/);
   }
@@ -129,9 +130,8 @@ describe('Name and phone', () => {
 
     await pressButton('Save');
 
-    await waitFor(() =>
-      expect(listUpdates()[1]).toEqual({ fullName: 'Maya Okafor' }),
-    );
+    await screen.findByText(/We got no reply/);
+    expect(listUpdates()[1]).toEqual({ fullName: 'Maya Okafor' });
   });
 });
 

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServerCall } from '../../hooks/useServerCall';
 import { useSignedInUser } from '../../hooks/useSession';
-import { useUpdateUserMutation } from '../../redux/api';
 import type { UserUpdate } from '../../types/api';
 import { profileSchema } from '../../utils/schemas';
+import { useUserUpdate } from './useUserUpdate';
 
 const FIELD_NAMES = ['fullName', 'phone'] as const;
 
 export function useProfileForm() {
   const user = useSignedInUser();
-  const [updateUser, { originalArgs: sentUpdate }] = useUpdateUserMutation();
+  const { updateUser, sentUpdate, isStored, isApplied } = useUserUpdate();
   const [isSaved, setIsSaved] = useState(false);
   // A field that the user has not edited follows the stored value.
   const form = useForm({
@@ -20,19 +20,11 @@ export function useProfileForm() {
     resetOptions: { keepDirtyValues: true },
   });
 
-  function isStored(update: UserUpdate | undefined) {
-    return (
-      update !== undefined &&
-      FIELD_NAMES.every(name => (update[name] ?? user[name]) === user[name])
-    );
-  }
-
   const { runCall, isRunning, isUnconfirmed, error, errorText } = useServerCall(
     {
       // A success closes the form, so it must not arrive over text typed since the call.
       isApplied:
-        isStored(sentUpdate) &&
-        isStored(profileSchema.safeParse(form.getValues()).data),
+        isApplied && isStored(profileSchema.safeParse(form.getValues()).data),
       onSuccess: () => setIsSaved(true),
       onError({ fieldErrors }) {
         for (const name of FIELD_NAMES) {

@@ -62,6 +62,7 @@ func (s *seeder) createDecidedRequests() {
 	s.setAge(4 * day)
 	s.respondToNotice(northgate, "customer_not_found", "")
 	s.respondToNotice(kestrel, "contact_required", "Please call your branch so that we can check your identity.")
+	s.changeInstitutionEmail(kestrel, "moves@kestrelbuildingsociety.example")
 
 	s.setAge(3 * day)
 	request = s.submitRequest(move{

@@ -1,6 +1,8 @@
 package seed
 
 import (
+	"encoding/json"
+	"net/http"
 	"strings"
 
 	"readdress.app/server/internal/httpapi/oapi"
@@ -80,4 +82,11 @@ func (s *seeder) createInstitutions() {
 		}, &created)
 		s.institutionIDs[item.name] = created.ID
 	}
+}
+
+// changeInstitutionEmail leaves the institution's sent notices at an earlier address.
+func (s *seeder) changeInstitutionEmail(name, email string) {
+	body, err := json.Marshal(oapi.InstitutionUpdate{Email: &email})
+	s.recordError(err)
+	s.sendRequest(http.MethodPatch, s.signIn(jordan), "/admin/institutions/"+s.institutionIDs[name].String(), "application/json", body, nil)
 }

@@ -80,6 +80,8 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
 
   return (
     <FlashList
+      // Its rows have no controls, so a keyboard needs the list itself to scroll.
+      tabIndex={0}
       data={entries}
       keyExtractor={entry => String(entry.row)}
       renderItem={({ item }) => (

@@ -71,6 +71,6 @@ export function ImportEntryRow({ entry, isApplied }: ImportEntryRowProps) {
 }
 
 const styles = StyleSheet.create({
-  entry: { gap: spacing.xs, paddingTop: spacing.md },
-  note: { marginLeft: INSTITUTION_TEXT_INSET },
+  entry: { gap: spacing.sm, paddingTop: spacing.md },
+  note: { marginLeft: INSTITUTION_TEXT_INSET, marginTop: -spacing.xs },
 });

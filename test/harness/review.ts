@@ -42,13 +42,13 @@ export async function submitRequestAs(
   return api.submitRequest(await api.createUser({ fullName }), options);
 }
 
-/** Approves a request whose email to Harbour Bank fails on every attempt. SMTP works again afterwards. */
+/** Approves a request whose only email fails on every attempt. SMTP works again afterwards. */
 export async function createFailedEmail(
   api: ApiDriver,
   server: ServerDriver,
-  { attachDocuments = false } = {},
+  { attachDocuments = false, institutionName = 'Harbour Bank' } = {},
 ) {
-  const institution = await api.createInstitution();
+  const institution = await api.createInstitution({ name: institutionName });
   const request = await submitRequestAs(api, 'Maya Okafor', {
     institutions: [institution],
   });
@@ -68,6 +68,36 @@ export async function createSentNotice(api: ApiDriver) {
   await api.approveRequest(request);
   await api.waitForDelivery(request);
   return institution;
+}
+
+/** Harbour Bank confirms a notice, then its address is mistyped for a second one, and corrected. */
+export async function createConfirmedAndMistypedNotices(api: ApiDriver) {
+  const admin = await api.createAdmin({ fullName: 'Amara Diallo' });
+  const bank = await api.createInstitution();
+  const changeEmail = (email: string) =>
+    api.sendRequest(admin, 'PATCH', `/admin/institutions/${bank.id}`, {
+      email,
+    });
+  async function sendNotice(fullName: string) {
+    const request = await submitRequestAs(api, fullName, {
+      institutions: [bank],
+    });
+    return api.waitForDelivery(await api.approveRequest(request));
+  }
+
+  const confirmedRequest = await sendNotice('Maya Okafor');
+  await api.answerNotice(bank, 'updated');
+  await changeEmail('moves@harbor.example');
+  await sendNotice('Tomás Bianchi');
+  await changeEmail('moves@harbour.example');
+  return { confirmedRequest };
+}
+
+/** Opens Maya Okafor's approved request from the queue, and unfolds Harbour Bank's notice. */
+export async function openNoticeDetails(page: Page) {
+  await selectQueueTab(page, 'Approved');
+  await getQueueRow(page).click();
+  await getButton(page, /^Harbour Bank, .*Email details$/).click();
 }
 
 export function openInstitutionsTab(page: Page) {

@@ -1,9 +1,8 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import {
-  Card,
   Checkbox,
   ConfirmDialog,
   RadioRow,
@@ -13,7 +12,6 @@ import {
   useGetMisdirectedNoticesQuery,
   useRevokeMisdirectedNoticesMutation,
 } from '../../../redux/api';
-import { spacing } from '../../../themes';
 import type { AdminInstitution } from '../../../types/api';
 
 export type NoticeRecipient = Pick<AdminInstitution, 'id' | 'name' | 'email'>;
@@ -80,7 +78,7 @@ export function RevokeNoticesDialog({
       }
       onClose={onClose}
     >
-      <Card style={styles.options}>
+      <View>
         {recipients.map(({ recipientEmail, noticeCount, responseCount }) => (
           <RadioRow
             key={recipientEmail}
@@ -93,7 +91,7 @@ export function RevokeNoticesDialog({
             onPress={() => setChosenEmail(recipientEmail)}
           />
         ))}
-      </Card>
+      </View>
       {selectedEmail ? (
         <Checkbox
           label={t('revoke.resend', { email: institution.email })}
@@ -104,7 +102,3 @@ export function RevokeNoticesDialog({
     </ConfirmDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
-});

@@ -19,6 +19,7 @@ function getContrast(first: string, second: string): number {
 function listTextPairs({
   colors,
   tones,
+  tints,
 }: Theme): [text: string, background: string][] {
   const toneColors = Object.values(tones);
   const textColors = [
@@ -40,6 +41,10 @@ function listTextPairs({
     ...textColors.flatMap(text =>
       backgrounds.map((background): [string, string] => [text, background]),
     ),
+    ...Object.values(tints).map(({ text, fill }): [string, string] => [
+      text,
+      fill,
+    ]),
     ...toneColors.flatMap(({ text, fill }): [string, string][] => [
       [text, fill],
       [colors.text, fill],

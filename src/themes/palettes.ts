@@ -1,6 +1,8 @@
 export type ColorScheme = 'light' | 'dark';
 export type ThemePreference = ColorScheme | 'system';
 export type Tone = 'success' | 'warning' | 'info' | 'danger' | 'neutral';
+/** Tells categories apart. A status has a `Tone` instead. */
+export type Tint = 'indigo' | 'teal' | 'orange' | 'plum' | 'slate';
 
 const accent = '#62C268';
 
@@ -12,6 +14,8 @@ const fixedColors = {
   destructive: '#BE2222',
   onDestructive: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.62)',
+  /** The share of a progress bar that needs the user. */
+  attention: '#E8A317',
   paper: '#FFFFFF',
   illustrationOutline: '#17592A',
   illustrationWindow: '#FFF2D6',
@@ -34,6 +38,7 @@ export interface Theme {
   scheme: ColorScheme;
   colors: typeof lightColors;
   tones: Record<Tone, { text: string; fill: string; stripe: string }>;
+  tints: Record<Tint, { text: string; fill: string }>;
 }
 
 export const themes: Record<ColorScheme, Theme> = {
@@ -46,6 +51,13 @@ export const themes: Record<ColorScheme, Theme> = {
       info: { text: '#1D5FC2', fill: '#E3EEFF', stripe: '#1D5FC2' },
       danger: { text: '#BE2222', fill: '#FDE8E8', stripe: '#BE2222' },
       neutral: { text: '#5E655F', fill: '#E9EAE9', stripe: '#5E655F' },
+    },
+    tints: {
+      indigo: { text: '#4338A8', fill: '#E9E7FC' },
+      teal: { text: '#0B6670', fill: '#DAF3F5' },
+      orange: { text: '#9A4210', fill: '#FFE9D9' },
+      plum: { text: '#8E2A72', fill: '#FBE5F4' },
+      slate: { text: '#3D4F66', fill: '#E4EAF2' },
     },
   },
   dark: {
@@ -67,6 +79,13 @@ export const themes: Record<ColorScheme, Theme> = {
       info: { text: '#8AB8FF', fill: '#14284A', stripe: '#8AB8FF' },
       danger: { text: '#FF8F8F', fill: '#401717', stripe: '#FF8F8F' },
       neutral: { text: '#B5BAB5', fill: '#2E2E2E', stripe: '#B5BAB5' },
+    },
+    tints: {
+      indigo: { text: '#B9B2FF', fill: '#25214D' },
+      teal: { text: '#7AD7E0', fill: '#0E3136' },
+      orange: { text: '#FFB585', fill: '#3D210E' },
+      plum: { text: '#F2A6DC', fill: '#3D1633' },
+      slate: { text: '#B4C5DC', fill: '#202A38' },
     },
   },
 };

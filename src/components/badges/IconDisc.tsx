@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useTheme, type Tone } from '../../themes';
+import { useTheme, type Tint, type Tone } from '../../themes';
 import { Disc } from './Disc';
 
 interface IconDiscProps {
   icon: LucideIcon;
-  tone?: Tone | 'accent';
+  tone?: Tone | Tint | 'accent';
   size?: number;
 }
 
@@ -13,11 +13,11 @@ export function IconDisc({
   tone = 'success',
   size = 40,
 }: IconDiscProps) {
-  const { colors, tones } = useTheme();
+  const { colors, tones, tints } = useTheme();
   const { text, fill } =
     tone === 'accent'
       ? { text: colors.onAccent, fill: colors.accent }
-      : tones[tone];
+      : { ...tones, ...tints }[tone];
 
   return (
     <Disc size={size} color={fill}>

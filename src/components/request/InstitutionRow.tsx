@@ -5,7 +5,7 @@ import { sizes, spacing } from '../../themes';
 import type { Institution } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
 import { Typography } from '../typography/Typography';
-import { categoryIcons } from './category-icons';
+import { categoryAppearances } from './category-appearance';
 
 const MIN_TEXT_WIDTH = 110;
 const ICON_SIZE = 40;
@@ -36,7 +36,7 @@ export function InstitutionRow({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <IconDisc icon={categoryIcons[category]} size={ICON_SIZE} />
+      <IconDisc {...categoryAppearances[category]} size={ICON_SIZE} />
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Typography variant="medium">{name}</Typography>

@@ -1,5 +1,5 @@
 export * from './AddressRoute';
-export * from './category-icons';
+export * from './category-appearance';
 export * from './delivery-state';
 export * from './DeliveryRow';
 export * from './DocumentThumbnail';

@@ -42,11 +42,10 @@ func renderPDF(document *fpdf.Fpdf, pageCount int) []byte {
 
 // PDFWithUnembeddedText returns a small page that shows text in baseFont, which the file does not embed.
 func PDFWithUnembeddedText(baseFont, text string) []byte {
-	var codes []byte
-	var glyphNames string
+	var codes, glyphNames []byte
 	for _, character := range text {
 		codes = append(codes, byte('!'+len(codes)))
-		glyphNames += fmt.Sprintf("/uni%04X", character)
+		glyphNames = fmt.Appendf(glyphNames, "/uni%04X", character)
 	}
 	return PDFParts{
 		Content: formatText(string(codes)),

@@ -813,7 +813,7 @@ components:
         rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused cells of an import, or the header cell that repeats a column." }
     ErrorCode:
       type: string
-      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
+      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, move_cancelled, move_outdated, move_mismatch, correction_unchanged, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
     FieldErrorCode:
       type: string
       enum: [required, too_short, too_long, invalid_characters, invalid, same_address, too_early, too_late, too_many, duplicate, inactive, missing]
@@ -887,7 +887,7 @@ components:
       enum: [ready, push, request_changed, institutions_changed, user_changed]
     PushKind:
       type: string
-      enum: [submitted, resubmitted, approved, rejected, institution_responded]
+      enum: [submitted, resubmitted, approved, rejected, recalled, institution_responded]
     Event:
       type: object
       required: [type]
@@ -1116,6 +1116,8 @@ components:
           required: [id]
           properties:
             id: { type: string, format: uuid }
+            correctsRequestId: { type: string, format: uuid, description: "The approved request whose addresses or date this one corrects. The server adds the move's institutions to institutionIds, which may be empty." }
+            extendsRequestId: { type: string, format: uuid, description: "The approved request whose move this one tells more institutions of, with the same addresses and date." }
     Resubmission:
       allOf:
         - { $ref: '#/components/schemas/RequestContent' }
@@ -1136,9 +1138,20 @@ components:
             rejectReason: { allOf: [{ $ref: '#/components/schemas/RejectReason' }], nullable: true }
             submittedAt: { type: string, format: date-time }
             decidedAt: { type: string, format: date-time, nullable: true }
+    MoveMembership:
+      description: A request's part in its move, which is a first request with the requests that extend or correct it.
+      type: object
+      properties:
+        moveId: { type: string, format: uuid, description: "The id of the move's first request." }
+        correctsRequestId: { type: string, format: uuid }
+        extendsRequestId: { type: string, format: uuid }
+        replacedByRequestId: { type: string, format: uuid, description: "The approved correction that replaced this request." }
+        cancelledAt: { type: string, format: date-time, description: "When the move was cancelled or recalled." }
+        isRecalled: { type: boolean, description: "Whether an admin cancelled the move. Set with cancelledAt." }
     Request:
       allOf:
         - { $ref: '#/components/schemas/RequestVersion' }
+        - { $ref: '#/components/schemas/MoveMembership' }
         - type: object
           required: [id, userId, referenceCode, status, assignedAdminId, updatedAt]
           properties:
@@ -1175,7 +1188,7 @@ components:
       enum: [available, too_large, not_ready, failed]
     ReviewWarningCode:
       type: string
-      enum: [document_reused, name_changed]
+      enum: [document_reused, name_changed, similar_request]
     ReviewWarning:
       type: object
       required: [code]
@@ -1183,6 +1196,17 @@ components:
         code: { $ref: '#/components/schemas/ReviewWarningCode' }
         documentId: { type: string, format: uuid, description: "The file that another account also submitted." }
         previousName: { type: string, description: "The name on the last approved request." }
+        requestId: { type: string, format: uuid, description: "Another account's similar request." }
+        referenceCode: { type: string, description: "That of requestId." }
+        institutionId: { type: string, format: uuid, description: "Where requestId has the same customer reference. Absent if it has the same name and current address." }
+    ApprovedProof:
+      type: object
+      required: [documentId, requestId, referenceCode, approvedAt]
+      properties:
+        documentId: { type: string, format: uuid }
+        requestId: { type: string, format: uuid, description: "The requester's latest earlier request that was approved with the same file." }
+        referenceCode: { type: string }
+        approvedAt: { type: string, format: date-time }
     Review:
       description: 'Present only on the admin routes.'
       type: object
@@ -1198,6 +1222,9 @@ components:
         warnings: { type: array, items: { $ref: '#/components/schemas/ReviewWarning' } }
         actorNames: { type: object, additionalProperties: { type: string }, description: "Keyed by the audit events' actorId. A deleted account has no entry." }
         removedFileNames: { type: object, additionalProperties: { type: string }, description: "Keyed by the id of each document that only earlier versions have." }
+        correctedRequest: { $ref: '#/components/schemas/Request' }
+        approvedProofs: { type: array, items: { $ref: '#/components/schemas/ApprovedProof' } }
+        repeatedInstitutionIds: { type: array, items: { type: string, format: uuid }, description: "Those of an extension that an earlier request of the move has told." }
     Approval:
       type: object
       required: [expectedVersion]
@@ -1211,23 +1238,30 @@ components:
         expectedVersion: { type: integer }
         note: { type: string, description: "10 to 1000 code points." }
         rejectReason: { allOf: [{ $ref: '#/components/schemas/RejectReason' }], description: "Defaults to other." }
-    QueueItem:
+    Recall:
       type: object
-      required: [id, userId, referenceCode, requesterName, requesterEmail, requesterDeleted, status, version, institutionCount, assignedAdminId, assignedAdminName, submittedAt, decidedAt]
+      required: [note]
       properties:
-        id: { type: string, format: uuid }
-        userId: { type: string, format: uuid }
-        referenceCode: { type: string }
-        requesterName: { type: string }
-        requesterEmail: { type: string, description: "Empty for a deleted account." }
-        requesterDeleted: { type: boolean }
-        status: { $ref: '#/components/schemas/RequestStatus' }
-        version: { type: integer }
-        institutionCount: { type: integer }
-        assignedAdminId: { type: string, format: uuid, nullable: true }
-        assignedAdminName: { type: string, nullable: true }
-        submittedAt: { type: string, format: date-time }
-        decidedAt: { type: string, format: date-time, nullable: true }
+        note: { type: string, description: "10 to 1000 code points. Only admins read it." }
+    QueueItem:
+      allOf:
+        - { $ref: '#/components/schemas/MoveMembership' }
+        - type: object
+          required: [id, userId, referenceCode, requesterName, requesterEmail, requesterDeleted, status, version, institutionCount, assignedAdminId, assignedAdminName, submittedAt, decidedAt]
+          properties:
+            id: { type: string, format: uuid }
+            userId: { type: string, format: uuid }
+            referenceCode: { type: string }
+            requesterName: { type: string }
+            requesterEmail: { type: string, description: "Empty for a deleted account." }
+            requesterDeleted: { type: boolean }
+            status: { $ref: '#/components/schemas/RequestStatus' }
+            version: { type: integer }
+            institutionCount: { type: integer }
+            assignedAdminId: { type: string, format: uuid, nullable: true }
+            assignedAdminName: { type: string, nullable: true }
+            submittedAt: { type: string, format: date-time }
+            decidedAt: { type: string, format: date-time, nullable: true }
     QueuePage:
       type: object
       required: [items, nextCursor]
@@ -1357,7 +1391,7 @@ components:
         skippedCount: { type: integer, description: "Revoked notices whose institution still has the revoked address. They stay in the failed list." }
     AuditAction:
       type: string
-      enum: [submitted, opened, approved, rejected, resubmitted, withdrawn, released, email_sent, email_failed, email_resent, institution_responded, notice_revoked]
+      enum: [submitted, opened, approved, rejected, resubmitted, withdrawn, released, replaced, cancelled, recalled, email_sent, email_failed, email_resent, institution_responded, notice_revoked]
     AuditEvent:
       type: object
       required: [id, requestId, actorId, action, version, institutionId, note, at]
@@ -1368,7 +1402,7 @@ components:
         action: { $ref: '#/components/schemas/AuditAction' }
         version: { type: integer }
         institutionId: { type: string, format: uuid, nullable: true }
-        note: { type: string, nullable: true, description: "The admin's note for rejected, and the InstitutionResponse for institution_responded." }
+        note: { type: string, nullable: true, description: "The admin's note for rejected, and the InstitutionResponse for institution_responded. Only the admin routes have the note of recalled." }
         institutionResponse: { allOf: [{ $ref: '#/components/schemas/InstitutionResponse' }], description: "Only for institution_responded." }
         isDiscarded: { type: boolean, description: "Marks a response whose link was closed as wrong. Only the admin routes return such an event." }
         at: { type: string, format: date-time }

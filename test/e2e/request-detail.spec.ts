@@ -37,7 +37,7 @@ test('an open detail follows the review and the answers without a refresh', asyn
   await expect(page.getByRole('heading', { name: 'In review' })).toBeVisible();
   await api.approveRequest(request);
   await expect(getVisibleText(page, 'Sent')).toHaveCount(2);
-  await api.answerNotice(bank, 'updated');
+  await api.respondToNotice(bank, 'updated');
   await expect(
     getVisibleText(page, '1 of 2 institutions has confirmed'),
   ).toBeVisible();

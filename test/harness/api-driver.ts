@@ -184,8 +184,8 @@ export class ApiDriver {
     );
   }
 
-  /** Answers the latest notice that `institution` received, as its clerk would. */
-  async answerNotice(
+  /** Responds to the latest notice that `institution` received, as its clerk would. */
+  async respondToNotice(
     institution: AdminInstitution,
     institutionResponse: InstitutionResponse,
     institutionNote = '',

@@ -86,7 +86,7 @@ export async function createConfirmedAndMistypedNotices(api: ApiDriver) {
   }
 
   const confirmedRequest = await sendNotice('Maya Okafor');
-  await api.answerNotice(bank, 'updated');
+  await api.respondToNotice(bank, 'updated');
   await changeEmail('moves@harbor.example');
   await sendNotice('Tomás Bianchi');
   await changeEmail('moves@harbour.example');

@@ -75,8 +75,8 @@ test('Request detail through a rejection', async ({ api, openApp }) => {
 test('Request detail with answers', async ({ api, openApp }) => {
   const { user, institutions, request } = await submitToFourInstitutions(api);
   await api.waitForDelivery(await api.approveRequest(request));
-  await api.answerNotice(institutions[0], 'updated');
-  await api.answerNotice(institutions[2], 'updated');
+  await api.respondToNotice(institutions[0], 'updated');
+  await api.respondToNotice(institutions[2], 'updated');
   const app = await openApp(user);
   const { page } = app;
   await openRequestCard(page, 'Approved');
@@ -84,12 +84,12 @@ test('Request detail with answers', async ({ api, openApp }) => {
   await captureScene(page, 'detail-approved');
   await captureEndOfScreen(page, 'detail-approved-end');
 
-  await api.answerNotice(
+  await api.respondToNotice(
     institutions[1],
     'contact_required',
     'Please call HR on extension 214.',
   );
-  await api.answerNotice(institutions[3], 'customer_not_found');
+  await api.respondToNotice(institutions[3], 'customer_not_found');
   await expect(page.getByText('Not found')).toBeVisible();
   await getHeading(page, 'Approved').scrollIntoViewIfNeeded();
   await captureScene(page, 'detail-answers');
@@ -161,7 +161,7 @@ for (const [name, options] of Object.entries({
       name === 'long' ? { newAddress: longAddress } : {},
     );
     await api.waitForDelivery(await api.approveRequest(request));
-    await api.answerNotice(institutions[0], 'updated');
+    await api.respondToNotice(institutions[0], 'updated');
     const { page } = await openApp(user, {
       ...options,
       device: { tappedRequestId: request.id },

@@ -70,7 +70,7 @@ func TestAnInstitutionsAnswerIsPushedToTheRequester(t *testing.T) {
 	notice := f.sendNotice()
 	f.requester.RegisterPushToken()
 	socket := f.requester.OpenEventSocket()
-	f.answerNotice(notice.path, "updated", "").ExpectSuccess()
+	f.respondToNotice(notice.path, "updated", "").ExpectSuccess()
 
 	expected := oapi.Event{Type: oapi.EventTypePush, Kind: new(oapi.PushKindInstitutionResponded), RequestID: &notice.request.ID}
 	testserver.ExpectEqual(t, "push", socket.WaitForEvent(oapi.EventTypePush), expected)

@@ -28,7 +28,7 @@ func TestABounceFailsTheNoticeForTheAdminAndTheRequester(t *testing.T) {
 func TestABounceClosesTheLinkAndDiscardsItsResponse(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	f.answerNotice(notice.path, "updated", "Done").ExpectSuccess()
+	f.respondToNotice(notice.path, "updated", "Done").ExpectSuccess()
 	f.recordBounce(getMessageID(notice.email))
 
 	f.expectClosedLink(notice.path)
@@ -98,7 +98,7 @@ func TestALateBounceFromAnEarlierAddressLeavesTheResendSent(t *testing.T) {
 func TestABouncedResendKeepsTheResponseToTheFirstEmail(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	f.answerNotice(notice.path, "updated", "Done").ExpectSuccess()
+	f.respondToNotice(notice.path, "updated", "Done").ExpectSuccess()
 	f.postNoticeAction(notice.request.ID, "resend", nil).ExpectSuccess()
 	f.recordBounce(getMessageID(f.waitForEmailTo(f.bank.Email, 2)))
 

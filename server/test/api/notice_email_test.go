@@ -107,7 +107,7 @@ func TestAnInstitutionLearnsNothingOfAnother(t *testing.T) {
 	submission.UserMessage = new("A message for the admin")
 	notice := f.sendNoticeFor(submission)
 	otherPath := noticePathPattern.FindString(f.waitForEmailTo(f.utility.Email, 1).Text)
-	f.answerNotice(otherPath, "contact_required", "Call the water desk").ExpectSuccess()
+	f.respondToNotice(otherPath, "contact_required", "Call the water desk").ExpectSuccess()
 
 	for _, content := range []string{notice.email.Text, notice.email.HTML, string(f.getNoticePage(notice.path).Body)} {
 		expectSubstrings(t, content, "BANK-4471")

@@ -103,7 +103,7 @@ func (f fixture) postNoticeForm(path string, form url.Values) testserver.Respons
 	return f.CreateAnonymousClient().SendRaw(http.MethodPost, path, "application/x-www-form-urlencoded", strings.NewReader(form.Encode()))
 }
 
-func (f fixture) answerNotice(path, response, note string) testserver.Response {
+func (f fixture) respondToNotice(path, response, note string) testserver.Response {
 	f.T.Helper()
 	return f.postNoticeForm(path, url.Values{"institutionResponse": {response}, "institutionNote": {note}})
 }

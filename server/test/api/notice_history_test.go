@@ -24,7 +24,7 @@ func TestASentNoticeIsResentWithItsLinkAndANewMessageID(t *testing.T) {
 func TestResendingASentNoticeToAnotherAddressClosesItsLink(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	f.answerNotice(notice.path, "updated", "").ExpectSuccess()
+	f.respondToNotice(notice.path, "updated", "").ExpectSuccess()
 	correctedEmail := f.correctBankEmail()
 	f.postNoticeAction(notice.request.ID, "resend", nil).ExpectSuccess()
 	f.waitForEmailTo(correctedEmail, 1)
@@ -118,7 +118,7 @@ func TestAReferenceWithoutAStoredLabelGetsTheInstitutionsLabel(t *testing.T) {
 func TestAccountDeletionKeepsTheResponseInTheTimeline(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	f.answerNotice(notice.path, "contact_required", "Call us").ExpectSuccess()
+	f.respondToNotice(notice.path, "contact_required", "Call us").ExpectSuccess()
 	deleteAccount(f.requester).ExpectSuccess()
 
 	event := selectAuditEvents(f.admin.GetReview(notice.request.ID), oapi.AuditActionInstitutionResponded)[0]

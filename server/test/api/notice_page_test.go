@@ -61,7 +61,7 @@ func TestFollowingANoticeLinkChangesNothing(t *testing.T) {
 func TestANoticeTokenIsNeitherStoredNorLogged(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	f.answerNotice(notice.path, "updated", "").ExpectSuccess()
+	f.respondToNotice(notice.path, "updated", "").ExpectSuccess()
 
 	var stored string
 	const query = "SELECT concat(json_agg(n), (SELECT json_agg(d) FROM deliveries d), (SELECT json_agg(j) FROM river_job j)) FROM notices n"
@@ -78,7 +78,7 @@ func TestANoticeExpiresAfterNinetyDays(t *testing.T) {
 
 	f.Clock.Advance(time.Second)
 	for _, page := range []testserver.Response{
-		f.getNoticePage(notice.path), f.typeNoticeToken(notice.getToken()), f.answerNotice(notice.path, "updated", ""),
+		f.getNoticePage(notice.path), f.typeNoticeToken(notice.getToken()), f.respondToNotice(notice.path, "updated", ""),
 	} {
 		expectNoticePage(t, page, http.StatusGone, "This notice has expired")
 		expectNoSubstrings(t, string(page.Body), "Maya Okafor", "Alder Grove")
@@ -132,10 +132,10 @@ func TestTheLookupLimitStopsUnknownLinksButNotValidOnes(t *testing.T) {
 	f.getNoticePage(notice.path).ExpectSuccess()
 }
 
-func TestAnAnswerIsStoredApartFromTheDeliveryStatus(t *testing.T) {
+func TestAResponseIsStoredApartFromTheDeliveryStatus(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	page := f.answerNotice(notice.path, "contact_required", " Please call <us>\r\non Monday ")
+	page := f.respondToNotice(notice.path, "contact_required", " Please call <us>\r\non Monday ")
 	expectNoticePage(t, page, http.StatusOK, "can see this answer", "Please call &lt;us&gt;")
 
 	notification := f.requester.GetRequest(notice.request.ID).Notifications[0]
@@ -144,53 +144,53 @@ func TestAnAnswerIsStoredApartFromTheDeliveryStatus(t *testing.T) {
 	testserver.ExpectEqual(t, "status", notification.Status, oapi.NotificationStatusSent)
 }
 
-func TestACorrectionReplacesTheAnswerAndBothAreAudited(t *testing.T) {
+func TestACorrectionReplacesTheResponseAndBothAreAudited(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	f.answerNotice(notice.path, "customer_not_found", "No match").ExpectSuccess()
-	f.answerNotice(notice.path, "updated", "").ExpectSuccess()
+	f.respondToNotice(notice.path, "customer_not_found", "No match").ExpectSuccess()
+	f.respondToNotice(notice.path, "updated", "").ExpectSuccess()
 
 	request := f.requester.GetRequest(notice.request.ID)
 	testserver.ExpectEqual(t, "institutionResponse", *request.Notifications[0].InstitutionResponse, oapi.InstitutionResponseUpdated)
 	testserver.ExpectEqual(t, "institutionNote", request.Notifications[0].InstitutionNote, nil)
 	events := selectAuditEvents(request, oapi.AuditActionInstitutionResponded)
-	testserver.ExpectEqual(t, "audited answers", []string{*events[0].Note, *events[1].Note}, []string{"customer_not_found", "updated"})
+	testserver.ExpectEqual(t, "audited responses", []string{*events[0].Note, *events[1].Note}, []string{"customer_not_found", "updated"})
 }
 
-func TestARepeatedAnswerIsAuditedOnce(t *testing.T) {
+func TestARepeatedResponseIsAuditedOnce(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	answer := func() { f.answerNotice(notice.path, "updated", "Done") }
-	testserver.RunConcurrently(answer, answer)
+	respond := func() { f.respondToNotice(notice.path, "updated", "Done") }
+	testserver.RunConcurrently(respond, respond)
 
 	events := selectAuditEvents(f.requester.GetRequest(notice.request.ID), oapi.AuditActionInstitutionResponded)
 	testserver.ExpectEqual(t, "event count", len(events), 1)
 }
 
-func TestARefusedAnswerKeepsTheNoteAndStoresNothing(t *testing.T) {
+func TestARefusedResponseKeepsTheNoteAndStoresNothing(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	longNote := strings.Repeat("é", 301)
 
-	expectNoticePage(t, f.answerNotice(notice.path, "maybe", "My note"), http.StatusUnprocessableEntity, "Choose one", "My note")
-	expectNoticePage(t, f.answerNotice(notice.path, "updated", longNote), http.StatusUnprocessableEntity, "300 characters or fewer", longNote)
+	expectNoticePage(t, f.respondToNotice(notice.path, "maybe", "My note"), http.StatusUnprocessableEntity, "Choose one", "My note")
+	expectNoticePage(t, f.respondToNotice(notice.path, "updated", longNote), http.StatusUnprocessableEntity, "300 characters or fewer", longNote)
 	testserver.ExpectEqual(t, "respondedAt", f.requester.GetRequest(notice.request.ID).Notifications[0].RespondedAt, nil)
 }
 
-func TestANoticeTakesTenAnswersADay(t *testing.T) {
+func TestANoticeTakesTenResponsesADay(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	for index := range 10 {
-		f.answerNotice(notice.path, "updated", strings.Repeat("x", index)).ExpectSuccess()
+		f.respondToNotice(notice.path, "updated", strings.Repeat("x", index)).ExpectSuccess()
 	}
-	expectNoticePage(t, f.answerNotice(notice.path, "updated", "One more"), http.StatusTooManyRequests, "One more")
+	expectNoticePage(t, f.respondToNotice(notice.path, "updated", "One more"), http.StatusTooManyRequests, "One more")
 }
 
-func TestAnAnswerThatRacesAccountDeletionLeavesNoNote(t *testing.T) {
+func TestAResponseThatRacesAccountDeletionLeavesNoNote(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	testserver.RunConcurrently(
-		func() { f.answerNotice(notice.path, "updated", "A personal detail") },
+		func() { f.respondToNotice(notice.path, "updated", "A personal detail") },
 		func() { f.requester.Send(http.MethodDelete, "/me", nil).ExpectSuccess() },
 	)
 	testserver.ExpectEqual(t, "institutionNote", f.admin.GetReview(notice.request.ID).Notifications[0].InstitutionNote, nil)

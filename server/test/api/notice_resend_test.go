@@ -160,10 +160,10 @@ func TestRevocationWithoutResendLeavesAFailedEmail(t *testing.T) {
 	testserver.ExpectEqual(t, "notice_revoked events", len(events), 1)
 }
 
-func TestRevocationDiscardsTheWrongRecipientsAnswer(t *testing.T) {
+func TestRevocationDiscardsTheWrongRecipientsResponse(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	f.answerNotice(notice.path, "updated", "Done").ExpectSuccess()
+	f.respondToNotice(notice.path, "updated", "Done").ExpectSuccess()
 	f.correctBankEmail()
 	f.revokeMisdirectedNotices(true)
 
@@ -190,18 +190,18 @@ func TestAnUnconfirmedLinkEndsWhenTheAddressChanges(t *testing.T) {
 	testserver.ExpectEqual(t, "status", f.getNoticePage(path).StatusCode, http.StatusNotFound)
 }
 
-// answerFailedNotice answers an email that arrived although the relay's reply was lost.
-func (f fixture) answerFailedNotice() oapi.Notification {
+// respondToFailedNotice responds to an email that arrived although the relay's reply was lost.
+func (f fixture) respondToFailedNotice() oapi.Notification {
 	f.T.Helper()
 	failed := f.failNotice(smtpsink.CloseBeforeReply)
 	path := noticePathPattern.FindString(f.waitForEmailTo(f.bank.Email, 1).Text)
-	f.answerNotice(path, "updated", "Done").ExpectSuccess()
+	f.respondToNotice(path, "updated", "Done").ExpectSuccess()
 	return failed
 }
 
-func TestResendToACorrectedAddressDiscardsTheEarlierAnswer(t *testing.T) {
+func TestResendToACorrectedAddressDiscardsTheEarlierResponse(t *testing.T) {
 	f := startFixture(t)
-	failed := f.answerFailedNotice()
+	failed := f.respondToFailedNotice()
 	f.correctBankEmail()
 	f.admin.Post(getResendPath(failed), nil).ExpectSuccess()
 
@@ -210,9 +210,9 @@ func TestResendToACorrectedAddressDiscardsTheEarlierAnswer(t *testing.T) {
 	testserver.ExpectEqual(t, "institutionNote", sent.InstitutionNote, nil)
 }
 
-func TestResendToTheSameAddressKeepsTheAnswer(t *testing.T) {
+func TestResendToTheSameAddressKeepsTheResponse(t *testing.T) {
 	f := startFixture(t)
-	failed := f.answerFailedNotice()
+	failed := f.respondToFailedNotice()
 	f.admin.Post(getResendPath(failed), nil).ExpectSuccess()
 
 	sent := f.waitForDelivery(failed.RequestID, oapi.NotificationStatusSent)

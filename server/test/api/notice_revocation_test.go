@@ -23,7 +23,7 @@ func (f fixture) createMisdirection() misdirection {
 	var created misdirection
 	for range 4 {
 		notice := f.sendNoticeTo(f.bank.Email)
-		f.answerNotice(notice.path, "updated", "").ExpectSuccess()
+		f.respondToNotice(notice.path, "updated", "").ExpectSuccess()
 		created.confirmed = append(created.confirmed, notice)
 	}
 	created.mistypedEmail = f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Email: new("zz-mistyped@example.com")}).Email
@@ -126,10 +126,10 @@ func TestALinkRevokedMidSendNeverOpens(t *testing.T) {
 func TestOnlyAdminsSeeADiscardedResponseInTheTimeline(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	f.answerNotice(notice.path, "customer_not_found", "").ExpectSuccess()
+	f.respondToNotice(notice.path, "customer_not_found", "").ExpectSuccess()
 	correctedEmail := f.correctBankEmail()
 	f.postNoticeAction(notice.request.ID, "revoke", oapi.NotificationRevocation{Resend: new(true)}).ExpectSuccess()
-	f.answerNotice(noticePathPattern.FindString(f.waitForEmailTo(correctedEmail, 1).Text), "updated", "").ExpectSuccess()
+	f.respondToNotice(noticePathPattern.FindString(f.waitForEmailTo(correctedEmail, 1).Text), "updated", "").ExpectSuccess()
 
 	requesterEvents := selectAuditEvents(f.requester.GetRequest(notice.request.ID), oapi.AuditActionInstitutionResponded)
 	if len(requesterEvents) != 1 || *requesterEvents[0].InstitutionResponse != oapi.InstitutionResponseUpdated {
@@ -141,7 +141,7 @@ func TestOnlyAdminsSeeADiscardedResponseInTheTimeline(t *testing.T) {
 
 func TestAResponseDisappearsWithAnUnconfirmedLink(t *testing.T) {
 	f := startFixture(t)
-	failed := f.answerFailedNotice()
+	failed := f.respondToFailedNotice()
 	f.correctBankEmail()
 	expectNoResponse(t, f.requester.GetRequest(failed.RequestID))
 }

@@ -36,9 +36,9 @@ func TestAnUpgradeKeepsEmailedLinksValid(t *testing.T) {
 
 	expectNoticePage(t, f.getNoticePage(paths.Sent), http.StatusOK, "Maya Okafor", "48 Alder Grove", "40-1188-27")
 	expectNoticePage(t, f.getNoticePage(paths.Answered), http.StatusOK, "Please call your branch.")
-	f.answerNotice(paths.Sent, "updated", "").ExpectSuccess()
-	answers := selectAuditEvents(f.requester.GetRequest(f.recording.RequestIDs.Approved), oapi.AuditActionInstitutionResponded)
-	testserver.ExpectEqual(t, "answer count", len(answers), 2)
+	f.respondToNotice(paths.Sent, "updated", "").ExpectSuccess()
+	responses := selectAuditEvents(f.requester.GetRequest(f.recording.RequestIDs.Approved), oapi.AuditActionInstitutionResponded)
+	testserver.ExpectEqual(t, "response count", len(responses), 2)
 }
 
 func TestAnUpgradeRestoresNoRevokedAccess(t *testing.T) {

@@ -51,4 +51,3 @@ write_page '' '5 0 R'
 convert_page form.pdf
 write_page '0 16 24 16 re f' '' '/OpenAction << /S /JavaScript /JS (app.alert(1)) >>'
 convert_page --object-streams=generate --encrypt '' owner 256 -- encrypted-script.pdf
-qpdf --static-id --empty --pages form.pdf rotated.pdf "$page" -- --no-warn --warning-exit-0 three-pages.pdf

@@ -1,14 +1,11 @@
 package decode
 
 import (
-	"bytes"
 	"context"
 	"errors"
 	"fmt"
 	"image"
-	"time"
 
-	"github.com/go-pdf/fpdf"
 	"github.com/klippa-app/go-pdfium"
 	"github.com/klippa-app/go-pdfium/enums"
 	pdfiumerrors "github.com/klippa-app/go-pdfium/errors"
@@ -28,12 +25,6 @@ const (
 type openPDF struct {
 	instance pdfium.Pdfium
 	document references.FPDF_DOCUMENT
-}
-
-// renderedPage is a page as a JPEG, with its size in points.
-type renderedPage struct {
-	jpeg []byte
-	size fpdf.SizeType
 }
 
 func (d *Decoder) inspectPDF(ctx context.Context, file File) (Properties, error) {
@@ -119,7 +110,7 @@ func (p openPDF) renderPage(index int) (rendered renderedPage, err error) {
 	if err != nil {
 		return renderedPage{}, fmt.Errorf("get the size of page %d: %w", index, err)
 	}
-	rendered.size = fpdf.SizeType{Wd: points.Width, Ht: points.Height}
+	rendered.widthPoints, rendered.heightPoints = points.Width, points.Height
 	fullSize := image.Pt(int(points.Width*pdfPixelsPerPoint), int(points.Height*pdfPixelsPerPoint))
 	if min(fullSize.X, fullSize.Y) < 1 {
 		return renderedPage{}, fmt.Errorf("page %d is smaller than a pixel", index)
@@ -130,6 +121,7 @@ func (p openPDF) renderPage(index int) (rendered renderedPage, err error) {
 		RenderForm:  true,
 	}
 	err = withPageBitmap(p.instance, request, getPreviewSize(fullSize), func(bitmap *image.NRGBA) (err error) {
+		rendered.pixels = bitmap.Bounds().Size()
 		rendered.jpeg, err = encodePreview(bitmap)
 		return err
 	})
@@ -144,10 +136,7 @@ func (p openPDF) renderAllPages() ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	output := fpdf.New("portrait", "pt", "A4", "")
-	output.SetCatalogSort(true)
-	output.SetCreationDate(time.Unix(0, 0).UTC())
-	output.SetModificationDate(time.Unix(0, 0).UTC())
+	var pages []renderedPage
 	totalBytes := 0
 	for index := range pageCount {
 		page, err := p.renderPage(index)
@@ -157,16 +146,9 @@ func (p openPDF) renderAllPages() ([]byte, error) {
 		if totalBytes += len(page.jpeg); totalBytes > maxRenderedPagesBytes {
 			return nil, fmt.Errorf("the first %d pages render to over %d bytes", index+1, maxRenderedPagesBytes)
 		}
-		imageName, options := fmt.Sprint(index), fpdf.ImageOptions{ImageType: "JPEG"}
-		output.AddPageFormat("portrait", page.size)
-		output.RegisterImageOptionsReader(imageName, options, bytes.NewReader(page.jpeg))
-		output.ImageOptions(imageName, 0, 0, page.size.Wd, page.size.Ht, false, options, 0, "")
+		pages = append(pages, page)
 	}
-	var encoded bytes.Buffer
-	if err := output.Output(&encoded); err != nil {
-		return nil, fmt.Errorf("write the rendered pages: %w", err)
-	}
-	return encoded.Bytes(), nil
+	return writeImagePDF(pages), nil
 }
 
 // withPageBitmap renders the page of request within size, and calls use with a view of the instance's memory.

@@ -83,7 +83,7 @@ func TestRenderedPagesIncludeEveryPage(t *testing.T) {
 }
 
 func TestRenderingPagesAgainGivesTheSameBytes(t *testing.T) {
-	content := samplefile.ReadGenerated("three-pages.pdf")
+	content := samplefile.PDFWithPages(3)
 
 	if !bytes.Equal(renderPages(t, content), renderPages(t, content)) {
 		t.Error("the two results differ")

@@ -813,7 +813,7 @@ components:
         rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused cells of an import, or the header cell that repeats a column." }
     ErrorCode:
       type: string
-      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, move_cancelled, move_outdated, move_mismatch, correction_unchanged, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
+      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, notice_confirmed, reissue_limit_reached, move_cancelled, move_outdated, move_mismatch, correction_unchanged, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
     FieldErrorCode:
       type: string
       enum: [required, too_short, too_long, invalid_characters, invalid, same_address, too_early, too_late, too_many, duplicate, inactive, missing]
@@ -1182,6 +1182,8 @@ components:
             notifications: { type: array, items: { $ref: '#/components/schemas/Notification' } }
             auditEvents: { type: array, items: { $ref: '#/components/schemas/AuditEvent' }, description: "Oldest first." }
             earlierVersions: { type: array, items: { $ref: '#/components/schemas/RequestVersion' }, description: "Oldest first." }
+            moveNotifications: { type: array, items: { $ref: '#/components/schemas/MoveNotification' }, description: "The latest notice to each institution across the move's requests, in the order of Progress and then by name." }
+            fraudReports: { type: array, items: { $ref: '#/components/schemas/FraudReport' }, description: "The move's, newest first. Only on the admin routes, and never for the caller's own request." }
             review: { $ref: '#/components/schemas/Review' }
     AttachmentState:
       type: string
@@ -1283,6 +1285,7 @@ components:
         approved: { type: integer }
         rejected: { type: integer }
         failedEmails: { type: integer }
+        fraudReports: { type: integer, description: "The open ones, except on the caller's own requests." }
         oldestPendingAt: { type: string, format: date-time, nullable: true }
     NotificationChannel:
       type: string
@@ -1298,7 +1301,7 @@ components:
       enum: [recipient_rejected, mailbox_full, message_too_large, message_rejected, sender_rejected, temporary_failure, relay_unreachable, relay_login_failed, interrupted, bounced, link_revoked, superseded, unknown]
     DeliveryKind:
       type: string
-      enum: [initial, resend]
+      enum: [initial, resend, reminder]
     Delivery:
       description: One email of a notice, with its attempts.
       type: object
@@ -1333,7 +1336,11 @@ components:
         respondedAt: { type: string, format: date-time, nullable: true }
         updatedAt: { type: string, format: date-time }
         isBounceTracked: { type: boolean, description: "Whether a bounce mailbox was polled when the email was sent. If not, sent means only that the relay accepted it." }
-        isSuperseded: { type: boolean, description: "Whether a later approved request of the requester names this institution. Such a notice is never sent again." }
+        isSuperseded: { type: boolean, description: "Whether a later notice to this institution, or a cancellation, replaced it. Such a notice is never sent again." }
+        kind: { $ref: '#/components/schemas/NoticeKind' }
+        isCancelled: { type: boolean, description: "Present if the move was cancelled." }
+        sortedAt: { type: string, format: date-time, description: "When the requester closed it. This is not the institution's confirmation." }
+        remindedAt: { type: string, format: date-time }
         needsAttention: { type: boolean, description: "Whether it is in the failed list. Only on the admin routes." }
         deliveryId: { type: string, format: uuid, description: "The current delivery. Only on the admin routes." }
         deliveries: { type: array, items: { $ref: '#/components/schemas/Delivery' }, description: "Oldest first. Only in a RequestDetail on the admin routes." }
@@ -1341,6 +1348,55 @@ components:
         providerMessageId: { type: string, description: "Only on the admin routes." }
         lastError: { type: string, description: "Only on the admin routes." }
         failureCause: { allOf: [{ $ref: '#/components/schemas/FailureCause' }], description: "Also set while a retry is due. Outside the admin routes, only bounced and superseded." }
+    NoticeKind:
+      type: string
+      enum: [original, correction, reissue, cancellation]
+    Progress:
+      description: A notice is closed once its move is cancelled, or a later move has gone to its institution.
+      type: string
+      enum: [needs_you, waiting, done, closed]
+    MoveNotification:
+      allOf:
+        - { $ref: '#/components/schemas/Notification' }
+        - type: object
+          required: [institutionName, institutionCategory, customerReference, referenceLabel, progress, reissuesLeft]
+          properties:
+            institutionName: { type: string }
+            institutionCategory: { $ref: '#/components/schemas/InstitutionCategory' }
+            customerReference: { type: string, nullable: true, description: "As this notice states it." }
+            referenceLabel: { type: string }
+            progress: { $ref: '#/components/schemas/Progress' }
+            reissuesLeft: { type: integer, description: "0 also if the notice is confirmed or closed." }
+    Reissue:
+      type: object
+      required: [customerReference]
+      properties:
+        customerReference: { type: string, description: "1 to 64 code points." }
+    FraudReportStatus:
+      type: string
+      enum: [open, dismissed, move_cancelled]
+    FraudReport:
+      description: An institution's answer suspected_fraud.
+      type: object
+      required: [id, requestId, referenceCode, requesterName, requesterDeleted, institutionId, institutionName, note, reportedAt, isRetracted, status]
+      properties:
+        id: { type: string, format: uuid }
+        requestId: { type: string, format: uuid }
+        referenceCode: { type: string }
+        requesterName: { type: string }
+        requesterDeleted: { type: boolean }
+        institutionId: { type: string, format: uuid }
+        institutionName: { type: string }
+        note: { type: string, nullable: true }
+        reportedAt: { type: string, format: date-time }
+        isRetracted: { type: boolean, description: "Whether the institution has given another answer since." }
+        status: { $ref: '#/components/schemas/FraudReportStatus' }
+    FraudReportPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/FraudReport' } }
+        nextCursor: { type: string, nullable: true }
     FailedNotification:
       allOf:
         - { $ref: '#/components/schemas/Notification' }

@@ -23,6 +23,8 @@ const (
 	NotAssignee                 Code = "not_assignee"
 	RequesterDeleted            Code = "requester_deleted"
 	NoticeSuperseded            Code = "notice_superseded"
+	NoticeConfirmed             Code = "notice_confirmed"
+	ReissueLimitReached         Code = "reissue_limit_reached"
 	MoveCancelled               Code = "move_cancelled"
 	MoveOutdated                Code = "move_outdated"
 	MoveMismatch                Code = "move_mismatch"

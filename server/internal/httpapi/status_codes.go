@@ -29,6 +29,8 @@ var statusByCode = map[apperror.Code]int{
 	apperror.MoveOutdated:                http.StatusConflict,
 	apperror.MoveMismatch:                http.StatusUnprocessableEntity,
 	apperror.CorrectionUnchanged:         http.StatusUnprocessableEntity,
+	apperror.NoticeConfirmed:             http.StatusConflict,
+	apperror.ReissueLimitReached:         http.StatusConflict,
 	apperror.DeletionBlockedPending:      http.StatusConflict,
 	apperror.DeletionBlockedInReview:     http.StatusConflict,
 	apperror.DeletionBlockedEmailsQueued: http.StatusConflict,

@@ -887,7 +887,7 @@ components:
       enum: [ready, push, request_changed, institutions_changed, user_changed]
     PushKind:
       type: string
-      enum: [submitted, resubmitted, approved, rejected, recalled, institution_responded]
+      enum: [submitted, resubmitted, approved, rejected, recalled, institution_responded, fraud_reported]
     Event:
       type: object
       required: [type]
@@ -1447,7 +1447,7 @@ components:
         skippedCount: { type: integer, description: "Revoked notices whose institution still has the revoked address. They stay in the failed list." }
     AuditAction:
       type: string
-      enum: [submitted, opened, approved, rejected, resubmitted, withdrawn, released, replaced, cancelled, recalled, email_sent, email_failed, email_resent, institution_responded, notice_revoked]
+      enum: [submitted, opened, approved, rejected, resubmitted, withdrawn, released, replaced, cancelled, recalled, email_sent, email_failed, email_resent, institution_responded, notice_revoked, notice_reissued, cancellation_sent]
     AuditEvent:
       type: object
       required: [id, requestId, actorId, action, version, institutionId, note, at]

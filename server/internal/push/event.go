@@ -38,6 +38,7 @@ const (
 	KindApproved             Kind = "approved"
 	KindRejected             Kind = "rejected"
 	KindInstitutionResponded Kind = "institution_responded"
+	KindFraudReported        Kind = "fraud_reported"
 )
 
 // Event is one frame of the socket.
@@ -61,6 +62,8 @@ type envelope struct {
 	SessionID  uuid.UUID `json:"sessionId,omitzero"`
 	ToAdmins   bool      `json:"toAdmins,omitzero"`
 	ToEveryone bool      `json:"toEveryone,omitzero"`
+	// ExceptUserID narrows ToAdmins.
+	ExceptUserID uuid.UUID `json:"exceptUserId,omitzero"`
 
 	// Only the triggers set these two.
 	SessionEnded bool        `json:"sessionEnded,omitzero"`

@@ -64,6 +64,12 @@ func (n *Notifier) PublishDetailChange(ctx context.Context, requestID, ownerID u
 	enqueue(ctx, n.dependencies.Logger, n.envelopes, envelope{Event: event, UserID: ownerID, ToAdmins: true})
 }
 
+// PublishConfidentialChange is PublishRequestChange for a change that the owner must not learn of, even as an admin.
+func (n *Notifier) PublishConfidentialChange(ctx context.Context, requestID, ownerID uuid.UUID) {
+	event := Event{Type: EventRequestChanged, RequestID: requestID, UserID: ownerID}
+	enqueue(ctx, n.dependencies.Logger, n.envelopes, envelope{Event: event, ToAdmins: true, ExceptUserID: ownerID})
+}
+
 // PublishInstitutionsChange tells every client to refetch the institutions.
 func (n *Notifier) PublishInstitutionsChange(ctx context.Context) {
 	event := Event{Type: EventInstitutionsChanged}
@@ -72,10 +78,16 @@ func (n *Notifier) PublishInstitutionsChange(ctx context.Context) {
 
 // PushToAdmins sends a push to every device of every admin.
 func (n *Notifier) PushToAdmins(ctx context.Context, kind Kind, requestID uuid.UUID) {
+	n.PushToOtherAdmins(ctx, uuid.Nil, kind, requestID)
+}
+
+// PushToOtherAdmins is PushToAdmins without the devices of exceptUserID.
+func (n *Notifier) PushToOtherAdmins(ctx context.Context, exceptUserID uuid.UUID, kind Kind, requestID uuid.UUID) {
 	enqueue(ctx, n.dependencies.Logger, n.pushes, queuedPush{
 		payload: Payload{Kind: kind, RequestID: requestID},
 		listTokens: func(ctx context.Context) ([]string, error) {
-			return n.dependencies.Database.ListAdminPushTokens(ctx, n.dependencies.Now())
+			params := db.ListAdminPushTokensParams{ExceptUserID: exceptUserID, Now: n.dependencies.Now()}
+			return n.dependencies.Database.ListAdminPushTokens(ctx, params)
 		},
 	})
 }

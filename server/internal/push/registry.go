@@ -78,6 +78,9 @@ func (r *registry) selectRecipients(received envelope) subscriptionSet {
 	}
 	if received.ToAdmins {
 		maps.Copy(recipients, r.admins)
+		for subscription := range r.byUser[received.ExceptUserID] {
+			delete(recipients, subscription)
+		}
 	}
 	if received.ToEveryone {
 		for _, subscriptions := range r.byUser {

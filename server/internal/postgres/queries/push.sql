@@ -7,7 +7,7 @@ SELECT users.role FROM sessions JOIN users ON users.id = sessions.user_id WHERE 
 -- name: ListAdminPushTokens :many
 SELECT sessions.push_token::text
 FROM users JOIN sessions ON sessions.user_id = users.id
-WHERE users.role = 'admin' AND sessions.push_token IS NOT NULL AND sessions.expires_at > @now;
+WHERE users.role = 'admin' AND users.id <> @except_user_id AND sessions.push_token IS NOT NULL AND sessions.expires_at > @now;
 
 -- name: ListUserPushTokens :many
 SELECT push_token::text FROM sessions WHERE user_id = @user_id AND push_token IS NOT NULL AND expires_at > @now;

@@ -45,7 +45,8 @@ func (n Notice) Path() string { return NoticesPath + "/" + n.Token }
 func (n Notice) ListChangeFacts(language locale.Locale) []mail.Fact {
 	facts := []mail.Fact{mail.CreateFact(language, "customer", n.RequesterName)}
 	if n.stored.CustomerReference != nil {
-		facts = append(facts, mail.Fact{Label: n.stored.ReferenceLabel, Lines: []string{*n.stored.CustomerReference}})
+		label := language.TranslateReferenceLabel(n.stored.ReferenceLabel)
+		facts = append(facts, mail.Fact{Label: label, Lines: []string{*n.stored.CustomerReference}})
 	}
 	return append(facts,
 		mail.CreateFact(language, "previousAddress", address.FormatLines(n.stored.CurrentAddress, string(language))...),

@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -37,6 +38,27 @@ func TestARequestKeepsItsLabelWhenTheInstitutionChangesIt(t *testing.T) {
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{ReferenceLabel: new("IBAN")})
 	expected := &map[string]string{f.bank.ID.String(): "Roll number"}
 	testserver.ExpectEqual(t, "referenceLabels", f.requester.GetRequest(request.ID).ReferenceLabels, expected)
+}
+
+func TestASpanishNoticePageTranslatesOnlyADefaultLabel(t *testing.T) {
+	for storedLabel, expected := range map[string]string{"": "Número de cuenta", "Roll number": "Roll number"} {
+		t.Run(expected, func(t *testing.T) {
+			f := startFixture(t)
+			f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{ReferenceLabel: &storedLabel})
+			f.admin.ApproveRequest(f.submitBankReference().ID)
+			path := noticePathPattern.FindString(f.waitForEmailTo(f.bank.Email, 1).Text)
+			client := f.CreateAnonymousClient()
+			request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, client.BaseURL+path, nil)
+			testserver.RequireNoError(t, err)
+			request.Header.Set("Accept-Language", "es")
+
+			response, err := client.HTTP.Do(request)
+			testserver.RequireNoError(t, err)
+			defer response.Body.Close()
+
+			expectSubstrings(t, string(testserver.ReadResponse(t, response).Body), expected)
+		})
+	}
 }
 
 func TestTheMigrationLabelsTheReferencesOfExistingRequests(t *testing.T) {

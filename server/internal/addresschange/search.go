@@ -26,6 +26,7 @@ var (
 	queryWordPattern      = regexp.MustCompile(`(?:\w[\w.+-]*)?@[\w.-]*\w|^ra-\w{1,2}$|(?:_|[^\pP\p{Sm} ])+`)
 	requestIDPattern      = regexp.MustCompile(`\b[0-9a-f]{8}(?: ?[0-9a-f]{4}){3} ?[0-9a-f]{12}\b`)
 	shortLatinWordPattern = regexp.MustCompile(`^[a-z]{1,2}$`)
+	shortCJKNamePattern   = regexp.MustCompile(`^` + cjkCharacter + `{2} ` + cjkCharacter + `{1,2}$|^` + cjkCharacter + ` ` + cjkCharacter + `{2}$`)
 	spacedCJKPattern      = regexp.MustCompile(cjkCharacter + `(?: ?` + cjkCharacter + `)+`)
 )
 
@@ -39,12 +40,14 @@ func buildSearchText(referenceCode, fullName, email string) string {
 
 func removeSpaces(value string) string { return strings.ReplaceAll(value, " ", "") }
 
-// searchCriteria must all match. The trigram index serves firstPattern and secondPattern.
+// searchCriteria must all match, except that alternativePattern may match instead of firstPattern. The trigram index
+// serves every pattern but otherPatterns.
 type searchCriteria struct {
-	requestID     *uuid.UUID
-	firstPattern  string
-	secondPattern *string
-	otherPatterns []string
+	requestID          *uuid.UUID
+	firstPattern       string
+	alternativePattern *string
+	secondPattern      *string
+	otherPatterns      []string
 }
 
 // parseSearchQuery returns false for a query of punctuation only, which matches nothing. An empty query matches
@@ -78,6 +81,13 @@ func buildWordCriteria(words []string) searchCriteria {
 	if shortLatinWordPattern.MatchString(words[0]) {
 		patterns[0] = buildSubstringPattern(" " + words[0])
 	}
+	// Neither part of "山田 太郎" forms a trigram, but one of them starts the stored name.
+	if shortCJKNamePattern.MatchString(strings.Join(words, " ")) {
+		return searchCriteria{
+			firstPattern: buildSubstringPattern(" " + words[0]), alternativePattern: new(buildSubstringPattern(" " + words[1])),
+			otherPatterns: patterns,
+		}
+	}
 	if len(patterns) == 1 {
 		return searchCriteria{firstPattern: patterns[0], otherPatterns: []string{}}
 	}
@@ -106,7 +116,8 @@ func (s *Service) buildSearchList(ctx context.Context, filter QueueFilter) queue
 				}
 				items, err = tx.SearchQueue(ctx, db.SearchQueueParams{
 					RequestID: criteria.requestID, Status: filter.Status,
-					FirstPattern: criteria.firstPattern, SecondPattern: criteria.secondPattern, OtherPatterns: criteria.otherPatterns,
+					FirstPattern: criteria.firstPattern, AlternativePattern: criteria.alternativePattern,
+					SecondPattern: criteria.secondPattern, OtherPatterns: criteria.otherPatterns,
 					BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
 				})
 				return err

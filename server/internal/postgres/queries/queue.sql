@@ -33,7 +33,7 @@ SELECT
 SELECT * FROM queue_items
 WHERE queue_items.id IN (
     SELECT requests.id FROM requests
-    WHERE search_text LIKE @first_pattern::text
+    WHERE (search_text LIKE @first_pattern::text OR search_text LIKE sqlc.narg(alternative_pattern)::text)
         AND (sqlc.narg(second_pattern)::text IS NULL OR search_text LIKE sqlc.narg(second_pattern))
         AND search_text LIKE ALL (@other_patterns::text[])
         AND (sqlc.narg(request_id)::uuid IS NULL OR requests.id = sqlc.narg(request_id))

@@ -21,6 +21,8 @@ export interface ServerCallOptions<Data> {
    * after a call whose outcome is unknown, and turns that call into a success.
    */
   isApplied?: boolean;
+  /** Whether the call's dialog or sheet is open. Its error is cleared when it closes, for any reason. */
+  isOpen?: boolean;
   /** Runs once the screen is unlocked, so it may navigate. `data` is undefined after a lost response. */
   onSuccess?: (data: Data | undefined) => void;
   /** Runs once the screen is unlocked, so it may focus a field. */
@@ -41,6 +43,7 @@ interface CallState<Data> {
  */
 export function useServerCall<Data = unknown>({
   isApplied = false,
+  isOpen = true,
   onSuccess,
   onError,
 }: ServerCallOptions<Data> = {}) {
@@ -52,6 +55,8 @@ export function useServerCall<Data = unknown>({
 
   if (isUnconfirmed && isApplied && !isRunning) {
     setState({ success: {} });
+  } else if (error && !isOpen) {
+    setState({ isUnconfirmed });
   }
 
   const reportOutcome = useEffectEvent(() => {

@@ -12,7 +12,11 @@ function LockedScreen() {
   return (
     <Screen isLocked header={<StackHeader title="Edit" onBack={jest.fn()} />}>
       <TextField label="Name" value="Maya" />
-      <DiscardGuard hasUnsavedText message="Your name will stay as it was." />
+      <DiscardGuard
+        hasUnsavedText
+        isUnconfirmed={false}
+        message="Your name will stay as it was."
+      />
     </Screen>
   );
 }

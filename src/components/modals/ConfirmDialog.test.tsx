@@ -81,6 +81,16 @@ test('stays open and shows a server error', async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
+test('reopens without its old error after its owner has closed it', async () => {
+  await renderWithProviders(createDialog({ onConfirm: loseResponse }));
+  await pressButton('Send');
+
+  await screen.rerenderAsync(createDialog({ visible: false }));
+  await screen.rerenderAsync(createDialog());
+
+  expect(screen.queryByText(responseLostText)).toBeNull();
+});
+
 test('claims neither success nor failure after a lost response', async () => {
   await renderWithProviders(createDialog({ onConfirm: loseResponse }));
 

@@ -58,8 +58,9 @@ export function ConfirmDialog<Data>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { runCall, isRunning, errorText, clearError } = useServerCall<Data>({
+  const { runCall, isRunning, errorText } = useServerCall<Data>({
     isApplied,
+    isOpen: visible,
     onSuccess(data) {
       if (!staysOpenOnSuccess) {
         onClose();
@@ -74,11 +75,6 @@ export function ConfirmDialog<Data>({
     }
   }, [visible]);
 
-  function closeDialog() {
-    clearError();
-    onClose();
-  }
-
   if (!visible && !isRunning) {
     return null;
   }
@@ -87,7 +83,7 @@ export function ConfirmDialog<Data>({
       label={title}
       position="center"
       isLocked={isRunning}
-      onClose={closeDialog}
+      onClose={onClose}
     >
       <FormScrollView
         style={[
@@ -129,7 +125,7 @@ export function ConfirmDialog<Data>({
             cancelLabel ?? t(confirmLabel ? 'actions.cancel' : 'actions.close')
           }
           disabled={isRunning}
-          onPress={closeDialog}
+          onPress={onClose}
         />
       </FormScrollView>
     </Overlay>

@@ -13,10 +13,16 @@ interface DiscardGuardProps {
   hasUnsavedText: boolean;
   /** Says what leaving would lose. */
   message: string;
+  /** Set while a lost call may have saved the text, which `message` would deny. */
+  isUnconfirmed: boolean;
 }
 
 /** Asks before the screen is left by any means while `hasUnsavedText` is set. Render it inside the `Screen`. */
-export function DiscardGuard({ hasUnsavedText, message }: DiscardGuardProps) {
+export function DiscardGuard({
+  hasUnsavedText,
+  message,
+  isUnconfirmed,
+}: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -32,7 +38,7 @@ export function DiscardGuard({ hasUnsavedText, message }: DiscardGuardProps) {
       icon={Pencil}
       tone="warning"
       title={t('discard.title')}
-      message={message}
+      message={isUnconfirmed ? t('discard.unconfirmed') : message}
       isDestructive
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}

@@ -18,6 +18,7 @@ const bank = {
   email: 'post@harbour.example',
 };
 const bankPath = `/admin/institutions/${bank.id}`;
+const responseLostText = /can’t tell yet whether this went through/;
 
 async function openForm(institutionId?: string) {
   api.setResponse(`GET ${bankPath}`, { body: bank });
@@ -44,6 +45,8 @@ const pressButton = name =>
   );
 const typeText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const waitForQueries = store =>
+  act(() => Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk())));
 
 test('shows success when an addition whose response was lost has been stored', async () => {
   api.setResponse('POST /admin/institutions', { isLost: true });
@@ -81,6 +84,88 @@ test('shows success when a deactivation whose response was lost has been stored'
   await pressButton('Deactivate');
 
   expect(await screen.findByText(/Harbour Bank.*deactivated/)).toBeVisible();
+});
+
+test('does not take a deactivated namesake for a lost addition', async () => {
+  api.setResponse('POST /admin/institutions', { isLost: true });
+  api.setResponse('GET /admin/institutions', {
+    body: buildPage([{ ...bank, active: false }]),
+  });
+  const { store } = await openForm();
+  await typeText('Name', bank.name);
+  await typeText('Notification email', bank.email);
+  await act(async () => fireEvent.press(screen.getByLabelText('Bank')));
+
+  await pressButton('Save');
+  await screen.findByText(responseLostText);
+  await waitForQueries(store);
+
+  expect(screen.queryByText(/Harbour Bank.*saved/)).toBeNull();
+});
+
+describe('after a lost edit that no fetch can confirm', () => {
+  async function loseEdit() {
+    const providers = await openForm(bank.id);
+    api.setResponse(`PATCH ${bankPath}`, { isLost: true });
+    api.setResponse(`GET ${bankPath}`, { isLost: true });
+    await typeText('Name', 'Harbour Trust');
+    await pressButton('Save');
+    await screen.findByText(responseLostText);
+    await waitForQueries(providers.store);
+    return providers;
+  }
+
+  async function saveOriginalName() {
+    await typeText('Name', bank.name);
+    await pressButton('Save');
+    await waitFor(() =>
+      expect(api.listCalls(`PATCH ${bankPath}`)).toHaveLength(2),
+    );
+  }
+
+  test('sends a field that was changed back', async () => {
+    await loseEdit();
+
+    await saveOriginalName();
+
+    expect(api.listCalls(`PATCH ${bankPath}`)[1].body).toEqual({
+      name: bank.name,
+    });
+  });
+
+  test('does not confirm a second lost edit from the cache', async () => {
+    await loseEdit();
+
+    await saveOriginalName();
+
+    expect(await screen.findByText(responseLostText)).toBeVisible();
+    expect(screen.queryByText(/Harbour Bank.*saved/)).toBeNull();
+  });
+
+  test('keeps text typed since, when a fetch shows the edit', async () => {
+    const { store } = await loseEdit();
+    await typeText('Reference label', 'Sort code');
+    api.setResponse(`GET ${bankPath}`, {
+      body: { ...bank, name: 'Harbour Trust' },
+    });
+
+    await act(async () =>
+      store.dispatch(baseApi.util.invalidateTags(['Institutions'])),
+    );
+    await waitForQueries(store);
+
+    expect(screen.getByLabelText('Reference label')).toHaveDisplayValue(
+      'Sort code',
+    );
+  });
+
+  test('leaving does not say that nothing was saved', async () => {
+    await loseEdit();
+
+    await pressButton('Back');
+
+    expect(screen.getByText(/may already have gone through/)).toBeVisible();
+  });
 });
 
 test('locks the fields while saving', async () => {

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import {
   Button,
-  DiscardGuard,
   ErrorState,
   FieldMessage,
   IconButton,
@@ -184,13 +183,10 @@ export function ReviewRequestScreen({
         request={request}
         visible={overlay === 'reject'}
         isApplied={isAssignee && request.status === 'rejected'}
+        isNoteGuarded={hasUnsentNote && isDecidable && !isReleased}
         onClose={closeOverlay}
         onNoteChange={note => setHasUnsentNote(note.trim() !== '')}
         onRejected={showResult}
-      />
-      <DiscardGuard
-        hasUnsavedText={hasUnsentNote && isDecidable && !isReleased}
-        message={t('reject.discard')}
       />
     </Screen>
   );

@@ -44,9 +44,8 @@ export function EditProfileScreen({
       <FieldMessage tone="neutral" message={t('details.nameChangeNote')} />
       <DiscardGuard
         hasUnsavedText={form.formState.isDirty && !isSaved}
-        message={t(
-          isUnconfirmed ? 'details.discardUnconfirmed' : 'details.discard',
-        )}
+        isUnconfirmed={isUnconfirmed}
+        message={t('details.discard')}
       />
     </Screen>
   );

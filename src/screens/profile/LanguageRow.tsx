@@ -22,26 +22,21 @@ export function LanguageRow() {
   const { locale: emailLanguage } = useSignedInUser();
   const { updateUser, isApplied } = useUserUpdate();
   const [isOpen, setIsOpen] = useState(false);
-  const { runCall, isRunning, isUnconfirmed, errorText, clearError } =
-    useServerCall({
-      isApplied,
-      onSuccess: () => setIsOpen(false),
-    });
+  const { runCall, isRunning, isUnconfirmed, errorText } = useServerCall({
+    isApplied,
+    isOpen,
+    onSuccess: () => setIsOpen(false),
+  });
 
   function saveEmailLanguage(locale: Language) {
     return runCall(() => updateUser({ locale }));
-  }
-
-  function closeSheet() {
-    clearError();
-    setIsOpen(false);
   }
 
   function selectPreference(preference: LanguagePreference) {
     const selectedLanguage = resolveLanguage(preference);
     setLanguagePreference(preference);
     if (selectedLanguage === emailLanguage && !isUnconfirmed) {
-      closeSheet();
+      setIsOpen(false);
     } else {
       saveEmailLanguage(selectedLanguage);
     }
@@ -65,7 +60,7 @@ export function LanguageRow() {
         value={languagePreference}
         isLocked={isRunning}
         onSelect={selectPreference}
-        onClose={closeSheet}
+        onClose={() => setIsOpen(false)}
       >
         {errorText ? (
           <FieldMessage

@@ -121,7 +121,7 @@ describe('Name and phone', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByText(/may already have changed/)).toBeOnTheScreen();
+    expect(screen.getByText(/may already have gone through/)).toBeOnTheScreen();
   });
 
   test('sends a field that is changed back after an unconfirmed save', async () => {

@@ -49,7 +49,8 @@ export function InstitutionEditor({
   }
 
   const institutionForm = useInstitutionForm(institution, finishSaving);
-  const { isDirty, isSaving, errorText, saveInstitution } = institutionForm;
+  const { isDirty, isSaving, isUnconfirmed, errorText, saveInstitution } =
+    institutionForm;
 
   // An effect, so that the guard has been lifted before the screen is left.
   useEffect(() => {
@@ -95,6 +96,7 @@ export function InstitutionEditor({
       )}
       <DiscardGuard
         hasUnsavedText={isDirty && !isFinished}
+        isUnconfirmed={isUnconfirmed}
         message={t('form.discard')}
       />
       {institution && (

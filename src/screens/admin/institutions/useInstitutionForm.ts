@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServerCall } from '../../../hooks/useServerCall';
 import {
+  institutionApi,
   useCreateInstitutionMutation,
   useListAdminInstitutionsInfiniteQuery,
   useUpdateInstitutionMutation,
@@ -41,7 +42,8 @@ export function useInstitutionForm(
   onSaved: (saved: AdminInstitution, hasNewEmail: boolean) => void,
 ) {
   const [createInstitution, creation] = useCreateInstitutionMutation();
-  const [updateInstitution] = useUpdateInstitutionMutation();
+  const [updateInstitution, { startedTimeStamp = Infinity }] =
+    useUpdateInstitutionMutation();
   const [sentValues, setSentValues] = useState<Partial<InstitutionValues>>({});
   const form = useForm<InstitutionValues>({
     resolver: standardSchemaResolver(institutionSchema),
@@ -58,14 +60,29 @@ export function useInstitutionForm(
   const { currentData: namesakes } = useListAdminInstitutionsInfiniteQuery(
     creation.isError ? { query: sentValues.name } : skipToken,
   );
-  const storedInstitutions = institution
-    ? [institution]
-    : namesakes?.pages[0].items;
-  const appliedInstitution = storedInstitutions?.find(stored =>
-    hasValues(stored, sentValues),
-  );
+  const { fulfilledTimeStamp = 0 } =
+    institutionApi.endpoints.getInstitution.useQueryState(
+      institution?.id ?? skipToken,
+    );
 
-  const { runCall, isRunning, error, errorText } =
+  function findAppliedInstitution() {
+    if (!institution) {
+      return namesakes?.pages[0].items.find(
+        stored => stored.active && hasValues(stored, sentValues),
+      );
+    }
+    // A record fetched before the call may predate an earlier, unconfirmed call.
+    const isFresh = fulfilledTimeStamp > startedTimeStamp;
+    // A success closes the form, so it must not arrive over text typed since the call.
+    const formValues = institutionSchema.safeParse(form.getValues()).data;
+    const isFormStored = formValues && hasValues(institution, formValues);
+    return isFresh && isFormStored && hasValues(institution, sentValues)
+      ? institution
+      : undefined;
+  }
+  const appliedInstitution = findAppliedInstitution();
+
+  const { runCall, isRunning, isUnconfirmed, error, errorText } =
     useServerCall<AdminInstitution>({
       isApplied: appliedInstitution !== undefined,
       onSuccess(saved = appliedInstitution) {
@@ -91,11 +108,12 @@ export function useInstitutionForm(
       setSentValues(values);
       return createInstitution(values);
     }
+    // After an unconfirmed call, the stored value of each field that it carried is unknown.
+    const editedNames = FIELD_NAMES.filter(
+      name => dirtyFields[name] || (isUnconfirmed && name in sentValues),
+    );
     const editedValues = Object.fromEntries(
-      FIELD_NAMES.filter(name => dirtyFields[name]).map(name => [
-        name,
-        values[name],
-      ]),
+      editedNames.map(name => [name, values[name]]),
     );
     setSentValues(editedValues);
     return updateInstitution({ id: institution.id, ...editedValues });
@@ -110,6 +128,7 @@ export function useInstitutionForm(
     form,
     isDirty,
     isSaving: isRunning,
+    isUnconfirmed,
     errorText: hasFieldError ? undefined : errorText,
     saveInstitution: () => submitForm(),
   };

@@ -5,6 +5,7 @@ import {
   BottomSheet,
   Button,
   Checkbox,
+  DiscardGuard,
   FieldMessage,
   TextField,
 } from '../../../components';
@@ -42,6 +43,8 @@ interface RejectSheetProps {
   visible: boolean;
   /** Whether `request` shows this admin's rejection. */
   isApplied: boolean;
+  /** Whether leaving the screen asks before it discards the note. */
+  isNoteGuarded: boolean;
   onClose: () => void;
   onNoteChange: (note: string) => void;
   onRejected: () => void;
@@ -52,6 +55,7 @@ export function RejectSheet({
   request,
   visible,
   isApplied,
+  isNoteGuarded,
   onClose,
   onNoteChange,
   onRejected,
@@ -60,8 +64,9 @@ export function RejectSheet({
   const language = useLanguage();
   const { getFieldErrorText } = useErrorText();
   const [rejectRequest] = useRejectRequestMutation();
-  const { runCall, isRunning, errorText, clearError } = useServerCall({
+  const { runCall, isRunning, isUnconfirmed, errorText } = useServerCall({
     isApplied,
+    isOpen: visible,
     onSuccess: onRejected,
   });
   const noteRef = useRef<TextInput>(null);
@@ -98,7 +103,6 @@ export function RejectSheet({
 
   function closeSheet() {
     setHasSubmitted(false);
-    clearError();
     onClose();
   }
 
@@ -119,64 +123,71 @@ export function RejectSheet({
   }
 
   return (
-    <BottomSheet
-      visible={visible || isRunning}
-      isLocked={isRunning}
-      onClose={closeSheet}
-      title={t('reject.title')}
-      footer={
-        <>
-          {errorText && <FieldMessage message={errorText} />}
-          <Button
-            variant="danger"
-            label={t('reject.confirm')}
-            loading={isRunning}
-            onPress={submitRejection}
-          />
-        </>
-      }
-    >
-      <ChipGroup
-        label={t('reject.commonNotesLabel')}
-        values={commonNotes}
-        selectedValue={selectedCommonNotes}
-        getLabel={key => t(`reject.commonNotes.${key}.label`)}
-        onSelect={toggleCommonNote}
-      />
-      <TextField
-        ref={noteRef}
-        multiline
-        label={t('reject.note', { name: request.requesterName })}
-        hint={
-          requesterLanguage === language
-            ? undefined
-            : t(`reject.requesterLanguage.${requesterLanguage}`)
+    <>
+      <BottomSheet
+        visible={visible || isRunning}
+        isLocked={isRunning}
+        onClose={closeSheet}
+        title={t('reject.title')}
+        footer={
+          <>
+            {errorText && <FieldMessage message={errorText} />}
+            <Button
+              variant="danger"
+              label={t('reject.confirm')}
+              loading={isRunning}
+              onPress={submitRejection}
+            />
+          </>
         }
-        value={note}
-        onChangeText={changeNote}
-        characterLimit={MAX_MESSAGE_LENGTH}
-        error={
-          hasSubmitted && noteError ? describeNoteError(noteError) : undefined
-        }
-      />
-      <View>
-        <Checkbox
-          label={t('reject.reasons.needs_more_info')}
-          checked={needsMoreInfo}
-          onChange={isChecked =>
-            setRejectReason(isChecked ? 'needs_more_info' : 'other')
+      >
+        <ChipGroup
+          label={t('reject.commonNotesLabel')}
+          values={commonNotes}
+          selectedValue={selectedCommonNotes}
+          getLabel={key => t(`reject.commonNotes.${key}.label`)}
+          onSelect={toggleCommonNote}
+        />
+        <TextField
+          ref={noteRef}
+          multiline
+          label={t('reject.note', { name: request.requesterName })}
+          hint={
+            requesterLanguage === language
+              ? undefined
+              : t(`reject.requesterLanguage.${requesterLanguage}`)
+          }
+          value={note}
+          onChangeText={changeNote}
+          characterLimit={MAX_MESSAGE_LENGTH}
+          error={
+            hasSubmitted && noteError ? describeNoteError(noteError) : undefined
           }
         />
-        {!needsMoreInfo && (
-          <ChipGroup
-            label={t('reject.reasonLabel')}
-            values={OTHER_REASONS}
-            selectedValue={rejectReason}
-            getLabel={reason => t(`reject.reasons.${reason}`)}
-            onSelect={setRejectReason}
+        <View>
+          <Checkbox
+            label={t('reject.reasons.needs_more_info')}
+            checked={needsMoreInfo}
+            onChange={isChecked =>
+              setRejectReason(isChecked ? 'needs_more_info' : 'other')
+            }
           />
-        )}
-      </View>
-    </BottomSheet>
+          {!needsMoreInfo && (
+            <ChipGroup
+              label={t('reject.reasonLabel')}
+              values={OTHER_REASONS}
+              selectedValue={rejectReason}
+              getLabel={reason => t(`reject.reasons.${reason}`)}
+              onSelect={setRejectReason}
+            />
+          )}
+        </View>
+      </BottomSheet>
+      <DiscardGuard
+        hasUnsavedText={isNoteGuarded}
+        isUnconfirmed={isUnconfirmed}
+        message={t('reject.discard')}
+      />
+    </>
   );
 }

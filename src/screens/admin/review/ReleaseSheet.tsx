@@ -31,24 +31,20 @@ export function ReleaseSheet({
   const { t } = useTranslation('admin');
   const showToast = useToast();
   const [releaseRequest] = useReleaseRequestMutation();
-  const { runCall, isRunning, errorText, clearError } = useServerCall({
+  const { runCall, isRunning, errorText } = useServerCall({
     isApplied,
+    isOpen: visible,
     onSuccess() {
       showToast(t('release.done'));
       onReleased();
     },
   });
 
-  function closeSheet() {
-    clearError();
-    onClose();
-  }
-
   return (
     <BottomSheet
       visible={visible || isRunning}
       isLocked={isRunning}
-      onClose={closeSheet}
+      onClose={onClose}
       title={t('release.title')}
     >
       <Typography color="secondary">{t('release.message')}</Typography>

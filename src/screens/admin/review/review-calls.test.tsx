@@ -123,6 +123,16 @@ test('a rejection whose response is lost shows its success', async () => {
   expect(await screen.findByText('Request rejected')).toBeOnTheScreen();
 });
 
+test('leaving after a lost rejection does not say that the note is unsent', async () => {
+  api.setResponse('POST /admin/requests/1/reject', { isLost: true });
+  await renderReview(api);
+  await confirmRejection();
+  await screen.findByText(/can’t tell yet/);
+  await pressButton('Close');
+  await pressButton('Back');
+  expect(screen.getByText(/may already have gone through/)).toBeOnTheScreen();
+});
+
 test('a release whose response is lost returns to the queue', async () => {
   loseResponse('release', { status: 'pending', assignedAdminId: null });
   const { getRouteName } = await renderReview(api);

@@ -882,9 +882,9 @@ components:
       properties:
         token: { type: string, description: "The session token." }
     EventType:
-      description: "Admins get request_changed for every request, and requesters for their own."
+      description: "Admins get request_changed for every request, and requesters for their own. Only the owner gets document_changed, when the preview or the text of an unsubmitted document is no longer pending."
       type: string
-      enum: [ready, push, request_changed, institutions_changed, user_changed]
+      enum: [ready, push, request_changed, document_changed, institutions_changed, user_changed]
     PushKind:
       type: string
       enum: [submitted, resubmitted, approved, rejected, recalled, institution_responded, fraud_reported]
@@ -1087,6 +1087,64 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Document' } }
         nextCursor: { type: string, nullable: true }
+    ProofQuery:
+      type: object
+      required: [newAddress, documentIds]
+      properties:
+        newAddress: { $ref: '#/components/schemas/Address' }
+        documentIds: { type: array, items: { type: string, format: uuid }, description: "At most 30. An id that the request does not have is ignored." }
+        currentAddress: { $ref: '#/components/schemas/Address' }
+        householdNames: { type: array, items: { type: string }, description: "At most 7 names that count like the caller's." }
+    ProofStatus:
+      type: string
+      enum: [pending, ready]
+    ProofMatch:
+      description: "unchecked means that no text could be read."
+      type: string
+      enum: [found, differs, not_found, unchecked]
+    ProofDifference:
+      type: object
+      required: [field, typed, read]
+      properties:
+        field: { type: string, enum: [line1, line2, postalCode] }
+        typed: { type: string, description: "Empty if the document names a flat and none was typed." }
+        read: { type: string }
+    ProofRegion:
+      description: "Words on one line, in fractions of the page's image from its top left corner."
+      type: object
+      required: [documentId, page, subject, match, x, 'y', width, height]
+      properties:
+        documentId: { type: string, format: uuid }
+        page: { type: integer }
+        subject: { type: string, enum: [name, address, current_address] }
+        match: { $ref: '#/components/schemas/ProofMatch' }
+        x: { type: number, format: double }
+        'y': { type: number, format: double }
+        width: { type: number, format: double }
+        height: { type: number, format: double }
+    ProofDocument:
+      type: object
+      required: [documentId, status, addressMatch, nameMatch, page, pageAspectRatio]
+      properties:
+        documentId: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/ProofStatus' }
+        addressMatch: { $ref: '#/components/schemas/ProofMatch' }
+        nameMatch: { $ref: '#/components/schemas/ProofMatch' }
+        page: { type: integer, nullable: true, description: "The page to show, from 1. Null if the document has no region." }
+        pageAspectRatio: { type: number, format: double, nullable: true, description: "That page's width divided by its height." }
+    ProofCheck:
+      type: object
+      required: [status, addressMatch, nameMatch, nameAsRead, householdName, differences, hasOnlyCurrentAddress, documents, regions]
+      properties:
+        status: { $ref: '#/components/schemas/ProofStatus' }
+        addressMatch: { $ref: '#/components/schemas/ProofMatch' }
+        nameMatch: { $ref: '#/components/schemas/ProofMatch' }
+        nameAsRead: { type: string, nullable: true }
+        householdName: { type: string, nullable: true, description: "The household member whose name was found instead of the requester's." }
+        differences: { type: array, items: { $ref: '#/components/schemas/ProofDifference' }, description: "Empty unless addressMatch is differs." }
+        hasOnlyCurrentAddress: { type: boolean }
+        documents: { type: array, items: { $ref: '#/components/schemas/ProofDocument' }, description: "The best evidence comes first." }
+        regions: { type: array, items: { $ref: '#/components/schemas/ProofRegion' } }
     DraftTarget:
       type: object
       required: [id]
@@ -1224,6 +1282,7 @@ components:
         warnings: { type: array, items: { $ref: '#/components/schemas/ReviewWarning' } }
         actorNames: { type: object, additionalProperties: { type: string }, description: "Keyed by the audit events' actorId. A deleted account has no entry." }
         removedFileNames: { type: object, additionalProperties: { type: string }, description: "Keyed by the id of each document that only earlier versions have." }
+        proofCheck: { $ref: '#/components/schemas/ProofCheck' }
         correctedRequest: { $ref: '#/components/schemas/Request' }
         approvedProofs: { type: array, items: { $ref: '#/components/schemas/ApprovedProof' } }
         repeatedInstitutionIds: { type: array, items: { type: string, format: uuid }, description: "Those of an extension that an earlier request of the move has told." }

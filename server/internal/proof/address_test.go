@@ -1,0 +1,137 @@
+package proof_test
+
+import (
+	"slices"
+	"testing"
+
+	"readdress.app/server/internal/proof"
+)
+
+const (
+	larchRoad     = "27 Larch Road|Flat 4|Sheffield|S7 2QN|GB"
+	larchRoadText = "Flat 4 / 27 Larch Rd / Sheffield / S7 2QN"
+)
+
+type addressCase struct{ text, typed string }
+
+func expectAddressMatch(t *testing.T, expected proof.Match, cases []addressCase) {
+	t.Helper()
+	for _, current := range cases {
+		if result := checkText("Nadia Ferreira / "+current.text, current.typed, "Nadia Ferreira"); result.AddressMatch != expected {
+			t.Errorf("%q in %q is %s %v, expected %s", current.typed, current.text, result.AddressMatch, result.Differences, expected)
+		}
+	}
+}
+
+func TestAddressIsFoundInAnotherSpelling(t *testing.T) {
+	expectAddressMatch(t, proof.MatchFound, []addressCase{
+		{larchRoadText, larchRoad},
+		{larchRoadText, "Flat 4|27 LARCH ROAD|sheffield|s72qn|GB"},
+		{larchRoadText, "Flat No. 4, 27 Larch Road||Sheffield|S7 2QN|GB"},
+		{larchRoadText, "27 Larch Road, Apt4|Nether Edge|Sheffield|S7 2QN|GB"},
+		{"Flat 4 Oak House 27 Larch Road Sheffield S7 2QN", larchRoad},
+		{"Flat 4 / Oak House / 27 Larch Road / West Didsbury / Sheffield / South Yorkshire / S7 2QN", larchRoad},
+		{"Flat 4, 2nd Floor / 27 Larch Road / Sheffield S7 2QN", larchRoad},
+		{"Account 8841 2207 14 / 3 Green Wood Lane St Albans AL1 3JE", "3 Greenwood Ln||Saint Albans|AL1 3JE|GB"},
+		{"Rose Cottage / Mill Lane / Ely / CB7 4NP", "Rose Cottage|Mill Lane|Ely|CB7 4NP|GB"},
+		{"8 North Street / York YO1 6JD", "8 North St||York|YO1 6JD|GB"},
+		{"1840 N JUNIPER AVE APT 12B / TACOMA WA 98406-2214", "1840 North Juniper Avenue|#12 B|Tacoma|98406|US"},
+		{"350 5TH AVE STE 2100 / NEW YORK NY 10118", "350 Fifth Avenue|Suite 2100|New York City|10118-0110|US"},
+		{"10250 SW 56TH ST / MIAMI FL 33165", "10250 Southwest 56th Street||Miami|33165|US"},
+		{"P.O. Box 184 / Salem, OR 97301", "PO Box 184||Salem|97301|US"},
+		{"5/31 BANKSIA ST / BOTANY NSW 2019", "31 Banksia Street|Unit 5|Botany|2019|AU"},
+		{"402-88 King St W / Toronto ON M5H 1J9", "88 King Street West|Apt 402|Toronto|m5h1j9|CA"},
+		{"12 Pembroke Road / Dublin 4 / D04 X5R3", "12 Pembroke Rd||Dublin|D04X5R3|IE"},
+		{"C/ ALMENDRO, Nº 14, 3º B / 28005 MADRID", "Calle Almendro 14|Piso 3, Puerta B|Madrid|28005|ES"},
+		{"Avda. de la Paz 7, 2º Izq. / 26004 Logroño", "Avenida Paz, 7|2 izquierda|Logrono|26004|ES"},
+		{"Lindenstr. 58 a / D-48143 Münster", "Linden Straße 58a||Muenster|48143|DE"},
+		{"Karl-Marx-Allee 3 10178 Berlin", "Karl Marx Allee 3||Berlin|10178|DE"},
+		{"Appt 12 / 5 bis, bd du Général Leclerc / 92110 CLICHY", "5bis boulevard du Gal Leclerc|Appartement 12|Clichy|92110|FR"},
+		{"12 rue du 8 Mai 1945 / 69100 Villeurbanne", "12, Rue du 8 mai 1945||Villeurbanne|69100|FR"},
+		{"V.le Roma, 10 int. 4 / 47121 Forlì FC", "Viale Roma 10|Interno 4|Forli|47121|IT"},
+		{"Kerkstr. 12-2 / 1017 GL AMSTERDAM", "Kerkstraat 12-2||Amsterdam|1017gl|NL"},
+		{"R. Augusta 100, 2º Esq / 1100-053 Lisboa", "Rua Augusta 100|2 Esquerdo|Lisboa|1100-053|PT"},
+		{"ul. Długa 5 m. 3 / 90-001 Łódź", "Dluga 5/3||Lodz|90-001|PL"},
+		{"Storgatan 4 / 114 55 Stockholm", "Storgatan 4||Stockholm|11455|SE"},
+		{"1051 Budapest, Nádor u. 5.", "Nádor utca 5||Budapest|1051|HU"},
+		{"〒154-0023 / 東京都世田谷区見本町1丁目2-3", "見本町１丁目２−３||世田谷区|154-0023|JP"},
+		{"Villa 12, Al Wasl Road / Dubai", "Villa 12, Al Wasl Rd||Dubai|N/A|AE"},
+	})
+}
+
+func TestAnotherNumberDirectionOrStreetTypeDiffers(t *testing.T) {
+	expectAddressMatch(t, proof.MatchDiffers, []addressCase{
+		{larchRoadText, "72 Larch Road|Flat 4|Sheffield|S7 2QN|GB"},
+		{larchRoadText, "27a Larch Road|Flat 4|Sheffield|S7 2QN|GB"},
+		{larchRoadText, "27 Larch Road|Flat 14|Sheffield|S7 2QN|GB"},
+		{larchRoadText, "4 Larch Road|Flat 27|Sheffield|S7 2QN|GB"},
+		{larchRoadText, "27 Larch Road||Sheffield|S7 2QN|GB"},
+		{larchRoadText, "27 Larch Close|Flat 4|Sheffield|S7 2QN|GB"},
+		{larchRoadText, "27 Larch|Flat 4|Sheffield|S7 2QN|GB"},
+		{larchRoadText, "27 Larch Road|Flat 4|Sheffield|S7 2QW|GB"},
+		{larchRoadText, "27 Larch Road|Flat 4|Sheffield|S7|GB"},
+		{"8 Oak House / 27 Larch Road / Sheffield S7 2QN", "27 Larch Road||Sheffield|S7 2QN|GB"},
+		{"Flat 4 / 27 Larch Road East / Sheffield S7 2QN", larchRoad},
+		{"Flat 4 / 27 Upper Larch Road / Sheffield S7 2QN", larchRoad},
+		{"Flat 4 / 25-27 Larch Road / Sheffield S7 2QN", larchRoad},
+		{"Flat 2, Floor 5 / 1 Elm St / Ely CB7 4NP", "1 Elm St|Floor 2, Flat 5|Ely|CB7 4NP|GB"},
+		{"1840 N JUNIPER AVE / TACOMA WA 98406", "1840 South Juniper Avenue||Tacoma|98406|US"},
+		{"1840 JUNIPER AVE NW / TACOMA WA 98406", "1840 Juniper Avenue||Tacoma|98406|US"},
+		{"1840 JUNIPER AVE / TACOMA WA 98406-2214", "1840 Juniper Avenue||Tacoma|98406-2215|US"},
+		{"5/31 BANKSIA ST / BOTANY NSW 2019", "31/5 Banksia Street||Botany|2019|AU"},
+		{"C/ Almendro 14, 3º B / 28005 Madrid", "Calle Almendro 14|3º C|Madrid|28005|ES"},
+		{"C/ Almendro 14, 3º Dcha / 28005 Madrid", "Calle Almendro 14|3º Izq|Madrid|28005|ES"},
+		{"Lindenweg 58 / 48143 Münster", "Lindenstraße 58||Münster|48143|DE"},
+		{"5 bis rue Colbert / 37000 Tours", "5 rue Colbert||Tours|37000|FR"},
+		{"Kerkstraat 12 / 1017 GL Amsterdam", "Kerkstraat 12||Amsterdam|1017 GM|NL"},
+	})
+}
+
+func TestIncompleteOrScatteredAddressIsNotFound(t *testing.T) {
+	expectAddressMatch(t, proof.MatchNotFound, []addressCase{
+		{"27 Larch Road / Sheffield S7 2QN", larchRoad},
+		{"Flat 4 / 27 Birch Road / Sheffield S7 2QN", larchRoad},
+		{"Flat 4 / 27 Larch Road / Leeds S7 2QN", larchRoad},
+		{"Flat 4 / 27 Larch Road / Sheffield", larchRoad},
+		{"Flat 4 / 27 Larch Road /  /  /  / Sheffield S7 2QN", larchRoad},
+		{"Flat 4 / 27 Larch Road                    Sheffield S7 2QN", larchRoad},
+		{"Flat 4, 27 Larch Road, Leeds LS1 4AB / 3 Elm St, Sheffield S7 2QN", larchRoad},
+		{"Flat 4 / 27 Silver Larch Road / Sheffield S7 2QN", larchRoad},
+		{"8 Oak House / Larch Road / Sheffield S7 2QN", "8 Larch Road||Sheffield|S7 2QN|GB"},
+		{"1840 JUNIPER AVE / TACOMA WA 98406", "1840 N Juniper Avenue||Tacoma|98406|US"},
+		{"C/ Almendro 14 / 28005 Madrid", "Avenida Almendro 14||Madrid|28005|ES"},
+	})
+}
+
+func TestIssuerAddressIsNotFound(t *testing.T) {
+	for _, text := range []string{
+		"Brightwell Energy / 19 Market Row / Ely CB7 4NP /  /  / Nadia Ferreira / " + larchRoadText,
+		"Nadia Ferreira                      19 Market Row / 27 Larch Road                       Ely CB7 4NP",
+		"Tenant: Nadia Ferreira / Landlord: Keith Dalby, 19 Market Row, Ely CB7 4NP",
+		"Registered address: 19 Market Row, Ely CB7 4NP",
+	} {
+		if result := checkText(text, "19 Market Row||Ely|CB7 4NP|GB", "Nadia Ferreira"); result.AddressMatch != proof.MatchNotFound {
+			t.Errorf("the address in %q is %s", text, result.AddressMatch)
+		}
+	}
+}
+
+func TestLabelledAddressIsFoundAwayFromTheName(t *testing.T) {
+	text := "Nadia Ferreira /  /  /  /  /  /  /  /  / Supply address         Flat 4, 27 Larch Road /                        Sheffield S7 2QN"
+	if result := checkText(text, larchRoad, "Nadia Ferreira"); result.AddressMatch != proof.MatchFound {
+		t.Errorf("the address is %s", result.AddressMatch)
+	}
+}
+
+func TestDifferenceHasTheFieldAsTypedAndAsRead(t *testing.T) {
+	for typed, expected := range map[string]proof.Difference{
+		"27 Larch Road|Flat 3|Sheffield|S7 2QN|GB": {Field: proof.FieldLine2, Typed: "Flat 3", Read: "Flat 4"},
+		"27 Larch Road||Sheffield|S7 2QN|GB":       {Field: proof.FieldLine2, Typed: "", Read: "Flat 4"},
+		"72 Larch Road|Flat 4|Sheffield|S7 2QN|GB": {Field: proof.FieldLine1, Typed: "72 Larch Road", Read: "27 Larch Rd"},
+		"27 Larch Road|Flat 4|Sheffield|s72qw|GB":  {Field: proof.FieldPostalCode, Typed: "s72qw", Read: "S7 2QN"},
+	} {
+		if actual := checkText(larchRoadText, typed).Differences; !slices.Equal(actual, []proof.Difference{expected}) {
+			t.Errorf("the differences of %q are %v, expected %v", typed, actual, expected)
+		}
+	}
+}

@@ -1,0 +1,252 @@
+// Package proof compares the text of a document with a typed address and names. It is pure: it reads no file and
+// logs nothing. docs/proof.md has the rules.
+package proof
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"readdress.app/server/internal/address"
+)
+
+// Match is a value of the API's ProofMatch schema.
+type Match string
+
+// The results of a comparison.
+const (
+	MatchFound     Match = "found"
+	MatchDiffers   Match = "differs"
+	MatchNotFound  Match = "not_found"
+	MatchUnchecked Match = "unchecked"
+)
+
+// matchOrder lists the most informative result first.
+var matchOrder = []Match{MatchFound, MatchDiffers, MatchNotFound, MatchUnchecked}
+
+// CompareMatches is negative if a is more informative than b.
+func CompareMatches(a, b Match) int {
+	return cmp.Compare(slices.Index(matchOrder, a), slices.Index(matchOrder, b))
+}
+
+// Field is a field of an address that can differ.
+type Field string
+
+// The fields, named as in the API.
+const (
+	FieldLine1      Field = "line1"
+	FieldLine2      Field = "line2"
+	FieldPostalCode Field = "postalCode"
+)
+
+// Subject is what a region shows.
+type Subject string
+
+// The subjects, named as in the API.
+const (
+	SubjectName           Subject = "name"
+	SubjectAddress        Subject = "address"
+	SubjectCurrentAddress Subject = "current_address"
+)
+
+const (
+	// minReadableWordCount is how many confident words a document needs, for the absence of a name to mean anything.
+	minReadableWordCount = 5
+	// maxCandidateCount bounds the work for a page that repeats a street's name.
+	maxCandidateCount = 30
+)
+
+// Query is what the requester typed. An address that is nil is not looked for.
+type Query struct {
+	// Names are in order of preference.
+	Names                      []string
+	NewAddress, CurrentAddress *address.Address
+}
+
+// Result is the comparison of a Query with one document.
+type Result struct {
+	AddressMatch, NameMatch Match
+	// NameIndex, an index of Query.Names, and NameAsRead are set if NameMatch is MatchFound.
+	NameIndex  int
+	NameAsRead string
+	// Differences is set if AddressMatch is MatchDiffers.
+	Differences           []Difference
+	HasOnlyCurrentAddress bool
+	// Regions has those of the address first.
+	Regions []Region
+}
+
+// Difference is a field as it was typed and as the document has it.
+type Difference struct {
+	Field       Field
+	Typed, Read string
+}
+
+// Region is a run of words on one line of the page at PageIndex.
+type Region struct {
+	PageIndex int
+	Subject   Subject
+	Match     Match
+	Box
+}
+
+// parsedPage is a page with the tokens of each block, and the words of every name that was found on it.
+type parsedPage struct {
+	Page
+	index        int
+	isRecognized bool
+	blocks       [][]token
+	nameWords    map[Box]bool
+}
+
+// nameOccurrence is the name at nameIndex on the page at pageIndex.
+type nameOccurrence struct {
+	nameIndex, pageIndex int
+	tokens               []token
+}
+
+// Check compares query with the pages of one document.
+func Check(pages []Page, query Query) Result {
+	result := Result{AddressMatch: MatchUnchecked, NameMatch: MatchUnchecked}
+	if !isReadable(pages) {
+		return result
+	}
+	parsedPages := parsePages(pages)
+	names := markNames(parsedPages, query.Names)
+
+	if query.NewAddress != nil {
+		comparison, regions := findAddress(parsedPages, *query.NewAddress, SubjectAddress, len(names) > 0)
+		result.AddressMatch, result.Differences, result.Regions = comparison.match, comparison.differences, regions
+	}
+	if query.NewAddress != nil && query.CurrentAddress != nil && result.AddressMatch != MatchFound {
+		comparison, regions := findAddress(parsedPages, *query.CurrentAddress, SubjectCurrentAddress, len(names) > 0)
+		// After a move within one street, the current address also reads as a difference from the new one.
+		if comparison.match == MatchFound && (result.AddressMatch == MatchNotFound || haveSharedBox(regions, result.Regions)) {
+			result = Result{AddressMatch: MatchNotFound, HasOnlyCurrentAddress: true, Regions: regions}
+		}
+	}
+
+	result.NameMatch = MatchNotFound
+	if len(names) > 0 {
+		name := slices.MinFunc(names, func(a, b nameOccurrence) int {
+			return cmp.Or(cmp.Compare(a.nameIndex, b.nameIndex), cmp.Compare(a.getDistance(result.Regions), b.getDistance(result.Regions)))
+		})
+		result.NameMatch, result.NameIndex, result.NameAsRead = MatchFound, name.nameIndex, formatTokens(name.tokens)
+		result.Regions = append(result.Regions, createRegions(name.pageIndex, SubjectName, MatchFound, name.tokens)...)
+	}
+	return result
+}
+
+func isReadable(pages []Page) bool {
+	wordCount := 0
+	for _, page := range pages {
+		for _, word := range page.Words {
+			if word.Confidence >= minDifferenceConfidence {
+				wordCount++
+			}
+		}
+	}
+	return wordCount >= minReadableWordCount
+}
+
+func parsePages(pages []Page) []parsedPage {
+	parsed := make([]parsedPage, len(pages))
+	for index, page := range pages {
+		isRecognized := slices.ContainsFunc(page.Words, func(word Word) bool { return word.Confidence < ExactConfidence })
+		parsed[index] = parsedPage{Page: page, index: index, isRecognized: isRecognized, nameWords: map[Box]bool{}}
+		for _, lines := range groupBlocks(groupLines(page.Words)) {
+			parsed[index].blocks = append(parsed[index].blocks, tokenizeBlock(lines))
+		}
+	}
+	return parsed
+}
+
+// markNames returns every occurrence of fullNames, and fills the nameWords of pages.
+func markNames(pages []parsedPage, fullNames []string) []nameOccurrence {
+	var occurrences []nameOccurrence
+	for nameIndex, fullName := range fullNames {
+		name := newTypedName(fullName)
+		for pageIndex, page := range pages {
+			for _, block := range page.blocks {
+				for _, tokens := range name.find(block, page.isRecognized) {
+					occurrences = append(occurrences, nameOccurrence{nameIndex: nameIndex, pageIndex: pageIndex, tokens: tokens})
+					for _, word := range slices.Concat(groupWordsByLine(tokens)...) {
+						page.nameWords[word.Box] = true
+					}
+				}
+			}
+		}
+	}
+	return occurrences
+}
+
+// getDistance orders the occurrences on the page of regions first, and among them the nearest.
+func (o nameOccurrence) getDistance(regions []Region) float64 {
+	if len(regions) == 0 || regions[0].PageIndex != o.pageIndex {
+		return math.Inf(1)
+	}
+	return math.Abs(regions[0].Top - o.tokens[0].line.box.Top)
+}
+
+// findAddress returns the best comparison, and among equals the one with the fewest differences.
+func findAddress(pages []parsedPage, value address.Address, subject Subject, hasName bool) (addressComparison, []Region) {
+	typed := newTypedAddress(value)
+	best, pageIndex := addressComparison{match: MatchNotFound}, 0
+	for _, page := range pages {
+		candidateCount := 0
+		for _, block := range page.blocks {
+			block = classifyTokens(respellTokens(block, typed.words, page.isRecognized))
+			for read := range typed.locate(block) {
+				if candidateCount++; candidateCount > maxCandidateCount {
+					break
+				}
+				comparison := typed.compare(read)
+				isBetter := cmp.Or(CompareMatches(comparison.match, best.match), len(comparison.differences)-len(best.differences)) < 0
+				if isBetter && page.isRecipientAddress(block, read, hasName) {
+					best, pageIndex = comparison, page.index
+				}
+			}
+		}
+	}
+	return best, slices.Concat(
+		mergeRegions(createRegions(pageIndex, subject, MatchFound, best.matching...)),
+		createRegions(pageIndex, subject, MatchDiffers, best.differing...))
+}
+
+func createRegions(pageIndex int, subject Subject, match Match, runs ...[]token) []Region {
+	var regions []Region
+	for _, run := range runs {
+		for _, words := range groupWordsByLine(run) {
+			regions = append(regions, Region{PageIndex: pageIndex, Subject: subject, Match: match, Box: getBox(words)})
+		}
+	}
+	return regions
+}
+
+// mergeRegions joins neighbours on a line, such as a city and its postal code, and sorts the result from the top.
+func mergeRegions(regions []Region) []Region {
+	slices.SortFunc(regions, func(a, b Region) int { return cmp.Compare(a.Left, b.Left) })
+	var merged []Region
+	for _, region := range regions {
+		index := slices.IndexFunc(merged, func(other Region) bool {
+			return math.Abs(other.getMiddle()-region.getMiddle()) < maxBaselineShift*region.getHeight() &&
+				other.getHorizontalGap(region.Box) < region.getHeight()
+		})
+		if index < 0 {
+			merged = append(merged, region)
+		} else {
+			merged[index].Box = merged[index].Union(region.Box)
+		}
+	}
+	slices.SortStableFunc(merged, func(a, b Region) int { return cmp.Compare(a.Top, b.Top) })
+	return merged
+}
+
+// haveSharedBox reports whether a region of a overlaps one of b.
+func haveSharedBox(a, b []Region) bool {
+	return slices.ContainsFunc(a, func(first Region) bool {
+		return slices.ContainsFunc(b, func(second Region) bool {
+			return first.PageIndex == second.PageIndex && first.getHorizontalGap(second.Box) < 0 && first.Top < second.Bottom && second.Top < first.Bottom
+		})
+	})
+}

@@ -1,0 +1,78 @@
+package proof_test
+
+import (
+	"slices"
+	"testing"
+
+	"readdress.app/server/internal/proof"
+)
+
+func checkRecognizedText(text, typedAddress string, confidence int, names ...string) proof.Result {
+	page := createPage(text, 95)
+	page.Words[1].Confidence = confidence
+	return proof.Check([]proof.Page{page}, proof.Query{Names: names, NewAddress: parseAddress(typedAddress)})
+}
+
+func TestUnsureNumberNeitherDiffersNorIsFound(t *testing.T) {
+	for text, confidence := range map[string]int{"Flat 9 / 27 Larch Rd / Sheffield S7 2QN": 70, larchRoadText: 30} {
+		if result := checkRecognizedText(text, larchRoad, confidence); result.AddressMatch != proof.MatchNotFound {
+			t.Errorf("%q at confidence %d is %s", text, confidence, result.AddressMatch)
+		}
+	}
+}
+
+func TestMisreadAccentsAndPostcodeLettersAreTolerated(t *testing.T) {
+	result := checkRecognizedText("Jérg Baumer / 4 Müller Rd / Sheffield 57 2QN", "4 Müller Road||Sheffield|S7 2QN|GB", 60, "Jörg Bäumer")
+	if result.AddressMatch != proof.MatchFound || result.NameMatch != proof.MatchFound {
+		t.Errorf("the address is %s and the name %s", result.AddressMatch, result.NameMatch)
+	}
+}
+
+func TestUnreadableDocumentIsUnchecked(t *testing.T) {
+	for _, pages := range [][]proof.Page{nil, {createPage(larchRoadText, 40)}} {
+		result := proof.Check(pages, proof.Query{Names: []string{"Nadia Ferreira"}, NewAddress: parseAddress(larchRoad)})
+		if result.AddressMatch != proof.MatchUnchecked || result.NameMatch != proof.MatchUnchecked {
+			t.Errorf("the address is %s and the name %s", result.AddressMatch, result.NameMatch)
+		}
+	}
+}
+
+func TestOnlyTheCurrentAddressIsReported(t *testing.T) {
+	for _, newAddress := range []string{"9 Cobden Terrace||Norwich|NR2 3LT|GB", "27 Larch Road|Flat 9|Sheffield|S7 2QN|GB"} {
+		result := proof.Check([]proof.Page{createPage(larchRoadText, proof.ExactConfidence)},
+			proof.Query{NewAddress: parseAddress(newAddress), CurrentAddress: parseAddress(larchRoad)})
+		if result.AddressMatch != proof.MatchNotFound || !result.HasOnlyCurrentAddress || result.Regions[0].Subject != proof.SubjectCurrentAddress {
+			t.Errorf("the result for %q is %+v", newAddress, result)
+		}
+	}
+}
+
+func TestRegionsOutlineEachLineOnItsPage(t *testing.T) {
+	pages := []proof.Page{
+		createPage("Dear Nadia Ferreira", proof.ExactConfidence),
+		createPage("Ms N Ferreira / Flat 8 / 27 Larch Rd / Sheffield S7 2QN", proof.ExactConfidence),
+	}
+	result := proof.Check(pages, proof.Query{Names: []string{"Nadia Ferreira"}, NewAddress: parseAddress(larchRoad)})
+	expected := []proof.Region{
+		{PageIndex: 1, Subject: proof.SubjectAddress, Match: proof.MatchFound, Box: proof.Box{Top: 228, Right: 66, Bottom: 237}},
+		{PageIndex: 1, Subject: proof.SubjectAddress, Match: proof.MatchFound, Box: proof.Box{Top: 242, Right: 96, Bottom: 251}},
+		{PageIndex: 1, Subject: proof.SubjectAddress, Match: proof.MatchDiffers, Box: proof.Box{Top: 214, Right: 36, Bottom: 223}},
+		{PageIndex: 1, Subject: proof.SubjectName, Match: proof.MatchFound, Box: proof.Box{Top: 200, Right: 78, Bottom: 209}},
+	}
+	if !slices.Equal(result.Regions, expected) || result.NameAsRead != "Ms N Ferreira" {
+		t.Errorf("the name is %q and the regions are %v, expected %v", result.NameAsRead, result.Regions, expected)
+	}
+}
+
+func FuzzCheckAcceptsAnyText(f *testing.F) {
+	f.Add("Ms N Ferreira / "+larchRoadText, "27 Larch Road", "Flat 4", "Sheffield", "S7 2QN", "Nadia Ferreira")
+	f.Add("# / & / 1 , 2nd floor a", "#", "floor", "a", "1", "& a")
+	f.Fuzz(func(t *testing.T, text, line1, line2, city, postalCode, fullName string) {
+		typed := parseAddress(larchRoad)
+		typed.Line1, typed.Line2, typed.City, typed.PostalCode = line1, &line2, city, postalCode
+		result := proof.Check([]proof.Page{createPage(text, 90)}, proof.Query{Names: []string{fullName}, NewAddress: typed})
+		if (result.AddressMatch == proof.MatchDiffers) != (len(result.Differences) > 0) {
+			t.Errorf("the address is %s with the differences %v", result.AddressMatch, result.Differences)
+		}
+	})
+}

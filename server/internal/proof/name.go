@@ -1,0 +1,165 @@
+package proof
+
+import (
+	"slices"
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
+
+const (
+	// maxExtraNameCount is how many words a document may add within a name: middle names, or "and" and a partner.
+	maxExtraNameCount = 3
+	maxTitleCount     = 3
+	// maxNameTokenCount bounds the search. A longer name is never found.
+	maxNameTokenCount = 12
+)
+
+// typedName is a name without its titles. The first token is taken for the given name and the last for the surname,
+// and the document may have them in either order.
+type typedName []token
+
+func newTypedName(fullName string) typedName {
+	tokens := tokenizeField(fullName, "")
+	// Don and Pan are names as well as titles.
+	for len(tokens) > 2 && titles.has(tokens[0].key) {
+		tokens = tokens[1:]
+	}
+	return tokens
+}
+
+// find returns the tokens of each occurrence in block, with a preceding title.
+func (n typedName) find(block []token, isRecognized bool) [][]token {
+	if len(n) > maxNameTokenCount {
+		return nil
+	}
+	block = n.splitInitials(respellTokens(block, n, isRecognized))
+	var occurrences [][]token
+	for start := range block {
+		if !slices.ContainsFunc(n, func(t token) bool { return isSameName(t, block[start]) }) {
+			continue
+		}
+		for end := min(len(block), start+len(n)+maxExtraNameCount); end > start; end-- {
+			if n.matches(block[start:end]) && isWholeName(block, start, end, n) {
+				titleCount := 0
+				for titleCount < min(start, maxTitleCount) && block[start-titleCount].separator <= separatorSpace && titles.has(block[start-titleCount-1].key) {
+					titleCount++
+				}
+				occurrences = append(occurrences, block[start-titleCount:end])
+				break
+			}
+		}
+	}
+	return occurrences
+}
+
+// splitInitials turns "ML Tan" into "M L Tan" for Mei Lin Tan.
+func (n typedName) splitInitials(block []token) []token {
+	if len(n) < 3 || !n[0].isCased() {
+		return block
+	}
+	initials := string([]rune(n[0].key)[0]) + string([]rune(n[1].key)[0])
+	var split []token
+	for _, current := range block {
+		// For Maria Rosa, "MR" is a title.
+		if current.key != initials || titles.has(current.key) || slices.ContainsFunc(n, func(t token) bool { return t.key == initials }) {
+			split = append(split, current)
+			continue
+		}
+		for _, initial := range initials {
+			current.key = string(initial)
+			split = append(split, current)
+			current.separator = separatorSpace
+		}
+	}
+	return split
+}
+
+func (n typedName) matches(read []token) bool {
+	if len(n) == 1 {
+		return len(read) == 1 && read[0].key == n[0].key
+	}
+	if slices.ContainsFunc(read[1:], func(t token) bool { return t.separator == separatorLine }) {
+		return false
+	}
+	if !slices.ContainsFunc(read[1:], token.startsSegment) && n.matchesInOrder(read) {
+		return true
+	}
+	// The surnames may come first, as in "Muñoz Peña, Inés".
+	for surnameCount := 1; surnameCount < len(read); surnameCount++ {
+		surnames, givenNames := read[:surnameCount], read[surnameCount:]
+		if slices.ContainsFunc(slices.Concat(surnames[1:], givenNames[1:]), token.startsSegment) {
+			continue
+		}
+		hasSecondSurname := surnameCount == 2 && givenNames[0].startsSegment()
+		reordered := slices.Concat(givenNames, surnames)
+		if len(read) <= len(n) && n.matchesInOrder(reordered) || hasSecondSurname && n.matchesInOrder(reordered[:len(reordered)-1]) {
+			return true
+		}
+	}
+	return false
+}
+
+// matchesInOrder lets either side omit middle names, but not have different ones.
+func (n typedName) matchesInOrder(read []token) bool {
+	if len(read) < 2 || !isSameName(n[0], read[0]) || read[len(read)-1].key != n[len(n)-1].key {
+		return false
+	}
+	typedMiddle, readMiddle := n[1:len(n)-1], read[1:len(read)-1]
+	if index := slices.IndexFunc(readMiddle, func(t token) bool { return conjunctions.has(t.key) }); index >= 0 {
+		// In "Priya and Joel Raman", the partner shares the surname.
+		partner := slices.DeleteFunc(slices.Clone(readMiddle[index+1:]), func(t token) bool { return titles.has(t.key) })
+		return len(partner) == 1 && isSubsequence(readMiddle[:index], typedMiddle)
+	}
+	if isSubsequence(readMiddle, typedMiddle) {
+		// The two halves of Jean-Paul are one name.
+		return len(readMiddle) > 0 || read[0].isLetter() || len(typedMiddle) == 0 || typedMiddle[0].separator != separatorHyphen
+	}
+	fullNameCount := len(slices.DeleteFunc(slices.Clone(readMiddle), token.isLetter))
+	// The M of "M. Jean Dupont" is a title, and no initial of Marie Dupont.
+	maxFullNameCount := len(typedMiddle) + 1
+	if read[0].isLetter() || readMiddle[0].separator == separatorHyphen {
+		maxFullNameCount = 0
+	}
+	return isSubsequence(typedMiddle, readMiddle) && fullNameCount <= maxFullNameCount
+}
+
+// isWholeName reports whether block[start:end] is not part of another name, as Carlos García is of Juan Carlos García.
+func isWholeName(block []token, start, end int, name typedName) bool {
+	first, last, next := block[start], block[end-1], getNextInSegment(block, end-1)
+	if next.key != "" && (next.separator == separatorHyphen && next.isCased() || last.key != name[len(name)-1].key && next.isCapitalized()) {
+		return false
+	}
+	if start == 0 || first.separator >= separatorWrap {
+		return true
+	}
+	previous := block[start-1]
+	if previous.isLetter() {
+		return !first.isLetter() && first.separator != separatorHyphen
+	}
+	return titles.has(previous.key) || conjunctions.has(previous.key) || nameLabels.has(previous.key) ||
+		!previous.isCapitalized() && !(previous.hasDigit() && first.isLetter())
+}
+
+func isSameName(a, b token) bool {
+	return a.key == b.key || a.isLetter() && strings.HasPrefix(b.key, a.key) || b.isLetter() && strings.HasPrefix(a.key, b.key)
+}
+
+func isSubsequence(part, whole []token) bool {
+	for _, current := range whole {
+		if len(part) > 0 && isSameName(part[0], current) {
+			part = part[1:]
+		}
+	}
+	return len(part) == 0
+}
+
+func (t token) isCased() bool {
+	first, _ := utf8.DecodeRuneInString(t.key)
+	return unicode.IsLower(first)
+}
+
+func (t token) isCapitalized() bool {
+	first, _ := utf8.DecodeRuneInString(t.original)
+	return unicode.IsUpper(first)
+}

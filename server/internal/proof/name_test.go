@@ -1,0 +1,72 @@
+package proof_test
+
+import (
+	"testing"
+
+	"readdress.app/server/internal/proof"
+)
+
+func expectNameMatch(t *testing.T, expected proof.Match, cases [][2]string) {
+	t.Helper()
+	for _, current := range cases {
+		text, fullName := current[0], current[1]
+		if result := checkText(text, larchRoad, fullName); result.NameMatch != expected {
+			t.Errorf("%q in %q is %s as %q, expected %s", fullName, text, result.NameMatch, result.NameAsRead, expected)
+		}
+	}
+}
+
+func TestNameIsFoundWithTitlesInitialsAndInEitherOrder(t *testing.T) {
+	expectNameMatch(t, proof.MatchFound, [][2]string{
+		{"Ms N. Ferreira", "Nadia Ferreira"},
+		{"Dear Nadia Ferreira,", "Dr Nadia Ferreira"},
+		{"FERREIRA NADIA", "Nadia Ferreira"},
+		{"Ferreira, N.", "Nadia Ferreira"},
+		{"OWEN P O'DELL", "Owen O’Dell"},
+		{"Owen Patrick O Dell", "Owen O’Dell"},
+		{"Owen ODell", "Owen Patrick O’Dell"},
+		{"MUÑOZ PEÑA, INES", "Inés Muñoz Peña"},
+		{"MUÑOZ PEÑA, INES", "Inés Muñoz"},
+		{"Herrn Joerg Baeumer", "Jörg Bäumer"},
+		{"Frau Anke Müller", "Anke Mueller"},
+		{"TAN MEI LIN", "Mei Lin Tan"},
+		{"Mrs ML Tan", "Mei Lin Tan"},
+		{"M. Jean-Paul Martin", "Jean Paul Martin"},
+		{"Mr J & Mrs P Raman", "Joel Raman"},
+		{"Mr J & Mrs P Raman", "Priya Raman"},
+		{"the tenant, Priya Raman and Joel Whitaker, the", "Joel Whitaker"},
+		{"田中 太郎 様", "田中太郎"},
+	})
+}
+
+func TestAnotherPersonIsNotFound(t *testing.T) {
+	expectNameMatch(t, proof.MatchNotFound, [][2]string{
+		{"Ms N Ferreira", "Tomas Ferreira"},
+		{"Tomas N Ferreira", "Nadia Ferreira"},
+		{"Mr T N Ferreira", "Nadia Ferreira"},
+		{"Tomas Ferreira, N Juniper Ave", "Nadia Ferreira"},
+		{"Nadia Smith / Tomas Ferreira", "Nadia Ferreira"},
+		{"Nadia Ferreira-Jones", "Nadia Ferreira"},
+		{"Mario Rossi", "Maria Rossi"},
+		{"M. Jean Dupont", "Marie Dupont"},
+		{"MR SILVA", "Maria Rosa Silva"},
+		{"Juan Carlos García", "Carlos García"},
+		{"Jean-Paul Martin", "Jean Martin"},
+		{"Jean Martin", "Jean-Paul Martin"},
+		{"Mei Ling Tan", "Mei Lin Tan"},
+		{"MUÑOZ PEÑA, INES", "Carlos Muñoz Peña"},
+		{"Priya Raman and Joel Whitaker", "Priya Whitaker"},
+		{"Priya Raman and Joel Whitaker", "Joel Raman"},
+		{"Priya Raman, Joel Whitaker", "Joel Raman"},
+		{"田中 次郎 様", "田中太郎"},
+		{"Nadia Ferreira", "…"},
+	})
+}
+
+func TestEarlierNameIsPreferredToAHouseholdMember(t *testing.T) {
+	for text, expectedIndex := range map[string]int{"Dev Shah and Priya Shah": 0, "Mr D Shah": 1} {
+		if result := checkText(text, larchRoad, "Priya Shah", "Dev Shah"); result.NameMatch != proof.MatchFound || result.NameIndex != expectedIndex {
+			t.Errorf("in %q, name %d is %s, expected name %d", text, result.NameIndex, result.NameMatch, expectedIndex)
+		}
+	}
+}

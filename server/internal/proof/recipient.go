@@ -1,0 +1,58 @@
+package proof
+
+import (
+	"cmp"
+	"math"
+	"slices"
+)
+
+const (
+	// maxContextTokenCount is how far before an address, in its own block, a name or a label counts.
+	maxContextTokenCount = 40
+	// maxContextDistance is how far above it, in multiples of the text's height.
+	maxContextDistance = 10
+	// marginFraction is the part of a page, at the top and at the bottom, that holds letterheads and footers.
+	marginFraction = 0.1
+)
+
+// isRecipientAddress tells the address that a document is about from its issuer's. The nearest name or label before
+// the address decides. If there is none, the address counts only on a document that names nobody who was asked for.
+func (p parsedPage) isRecipientAddress(block []token, read readAddress, hasName bool) bool {
+	first := read.street[0]
+	context := slices.Clone(block[max(0, read.start-maxContextTokenCount):read.start])
+	slices.Reverse(context)
+	hasAddressLabel := false
+	for _, current := range slices.Concat(context, p.listTokensNear(first.line, block[0].line)) {
+		switch {
+		case p.isInName(current), titles.has(current.key), recipientLabels.has(current.key):
+			return true
+		case issuerLabels.has(current.key):
+			return false
+		}
+		hasAddressLabel = hasAddressLabel || addressLabels.has(current.key)
+	}
+	isInMargin := first.line.box.Top < marginFraction*p.Height || first.line.box.Bottom > (1-marginFraction)*p.Height
+	return hasAddressLabel || !hasName && !isInMargin
+}
+
+// listTokensNear returns the tokens above the block that starts with firstLine, and the labels to the left of street,
+// the nearest first.
+func (p parsedPage) listTokensNear(street, firstLine *line) []token {
+	getDistance := func(t token) float64 { return math.Abs(street.box.Top-t.line.box.Top) / street.textHeight }
+	var near []token
+	for _, block := range p.blocks {
+		for _, current := range slices.Backward(block) {
+			box := current.line.box
+			isAbove := box.Top < firstLine.box.Top && box.getHorizontalGap(street.box.Union(firstLine.box)) < 0 && getDistance(current) <= maxContextDistance
+			isBeside := box.Right < street.box.Left && box.Top < street.box.Bottom && getDistance(current) <= maxLinePitch &&
+				!p.isInName(current) && !titles.has(current.key)
+			if isAbove || isBeside {
+				near = append(near, current)
+			}
+		}
+	}
+	slices.SortStableFunc(near, func(a, b token) int { return cmp.Compare(getDistance(a), getDistance(b)) })
+	return near
+}
+
+func (p parsedPage) isInName(current token) bool { return p.nameWords[current.getWords()[0].Box] }

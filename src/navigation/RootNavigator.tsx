@@ -9,6 +9,7 @@ import { useAppStore } from '../redux/hooks';
 import { findResumableAttempt } from '../redux/sign-in-slice';
 import type { RootState } from '../redux/store';
 import { FailedEmailsScreen } from '../screens/admin/FailedEmailsScreen';
+import { FraudReportsScreen } from '../screens/admin/FraudReportsScreen';
 import { ImportInstitutionsScreen } from '../screens/admin/ImportInstitutionsScreen';
 import { InstitutionFormScreen } from '../screens/admin/InstitutionFormScreen';
 import { ReviewRequestScreen } from '../screens/admin/ReviewRequestScreen';
@@ -110,6 +111,7 @@ export function RootNavigator() {
               component={ReviewRequestScreen}
             />
             <Stack.Screen name="FailedEmails" component={FailedEmailsScreen} />
+            <Stack.Screen name="FraudReports" component={FraudReportsScreen} />
             <Stack.Screen
               name="InstitutionForm"
               component={InstitutionFormScreen}

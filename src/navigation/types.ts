@@ -40,7 +40,9 @@ export type RootStackParamList = {
   };
   EditProfile: undefined;
   DataUse: undefined;
-  ReviewRequest: { requestId: string };
+  /** `isLinked` is set when another review links to the request: it is shown, and not claimed. */
+  ReviewRequest: { requestId: string; isLinked?: boolean };
+  FraudReports: undefined;
   FailedEmails: undefined;
   InstitutionForm: { institutionId?: string } | undefined;
   ImportInstitutions: undefined;

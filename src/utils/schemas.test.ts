@@ -11,7 +11,7 @@ import {
   nameSchema,
   phoneSchema,
   profileSchema,
-  rejectNoteSchema,
+  adminNoteSchema,
 } from './schemas';
 
 describe('createAddressSchema', () => {
@@ -68,7 +68,7 @@ describe('profileSchema', () => {
   });
 });
 
-describe('rejectNoteSchema', () => {
+describe('adminNoteSchema', () => {
   it.each([
     ['white space', ' \n ', 'required'],
     ['9 characters and padding', ' 123456789 ', 'too_short'],
@@ -77,7 +77,7 @@ describe('rejectNoteSchema', () => {
     ['1001 characters', 'a'.repeat(1001), 'too_long'],
     ['a control character', 'Page cut\u0000off', 'invalid_characters'],
   ])('checks a note of %s', (_description, note, expected) => {
-    expect(findFieldError(rejectNoteSchema, note)).toBe(expected);
+    expect(findFieldError(adminNoteSchema, note)).toBe(expected);
   });
 });
 

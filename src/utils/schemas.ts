@@ -14,7 +14,7 @@ import {
 
 export const MAX_LINE_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 1000;
-export const MIN_REJECT_NOTE_LENGTH = 10;
+export const MIN_ADMIN_NOTE_LENGTH = 10;
 export const MAX_CUSTOMER_REFERENCE_LENGTH = 64;
 
 type FieldSchema = z.ZodType<string, z.ZodTypeDef, string>;
@@ -86,9 +86,9 @@ export const userMessageSchema = createTextSchema(
   MAX_MESSAGE_LENGTH,
 );
 
-export const rejectNoteSchema = createTextSchema(
+export const adminNoteSchema = createTextSchema(
   normalizeParagraphs,
-  MIN_REJECT_NOTE_LENGTH,
+  MIN_ADMIN_NOTE_LENGTH,
   MAX_MESSAGE_LENGTH,
 );
 

@@ -11,6 +11,7 @@ export const tagTypes = [
   'QueueCounts',
   'AssignedRequests',
   'FailedNotifications',
+  'FraudReports',
   'MisdirectedNotices',
   'Institutions',
   'AddressFormats',

@@ -82,7 +82,13 @@ export const refreshQueueItems =
       }
     }
 
-    dispatch(util.invalidateTags(['AssignedRequests', 'FailedNotifications']));
+    dispatch(
+      util.invalidateTags([
+        'AssignedRequests',
+        'FailedNotifications',
+        'FraudReports',
+      ]),
+    );
     latestRefresh = latestRefresh.then(applyChanges);
     return latestRefresh;
   };

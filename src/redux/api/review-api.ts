@@ -1,6 +1,7 @@
 import type {
   Approval,
   QueuePage,
+  Recall,
   Rejection,
   RequestDetail,
 } from '../../types/api';
@@ -78,6 +79,16 @@ const reviewApi = baseApi.injectEndpoints({
       invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
       onQueryStarted,
     }),
+    recallRequest: build.mutation<RequestDetail, WithId<Recall>>({
+      query: ({ id, ...data }) => ({
+        method: 'POST',
+        url: `/admin/requests/${id}/recall`,
+        data,
+      }),
+      // A recall changes every request of the move, and closes its reports.
+      invalidatesTags: ['Request', 'Queue', 'FraudReports'],
+      onQueryStarted,
+    }),
   }),
 });
 
@@ -88,4 +99,5 @@ export const {
   useReleaseRequestMutation,
   useApproveRequestMutation,
   useRejectRequestMutation,
+  useRecallRequestMutation,
 } = reviewApi;

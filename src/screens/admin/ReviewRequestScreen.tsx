@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
@@ -21,9 +22,11 @@ import { useSignedInUser } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/api-error';
 import { ButtonRow } from './ButtonRow';
+import { RequestFraudReports } from './fraud/RequestFraudReports';
 import { ApproveDialog } from './review/ApproveDialog';
 import { DecisionResult } from './review/DecisionResult';
 import { NextRequestButton } from './review/NextRequestButton';
+import { RecallSheet } from './review/RecallSheet';
 import { RejectSheet } from './review/RejectSheet';
 import { ReleaseSheet } from './review/ReleaseSheet';
 import { ReviewSections } from './review/ReviewSections';
@@ -36,17 +39,18 @@ export function ReviewRequestScreen({
   route,
 }: RootScreenProps<'ReviewRequest'>) {
   const { t } = useTranslation('admin');
-  const { requestId } = route.params;
+  const { requestId, isLinked } = route.params;
   const { id: adminId } = useSignedInUser();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { getErrorText } = useErrorText();
   const { request, state, error, refetch, startReview, isOpening, openError } =
-    useReview(requestId);
+    useReview(requestId, isLinked);
   const refreshControlProps = usePullToRefresh(refetch);
   const [overlay, setOverlay] = useState<'approve' | 'reject' | 'release'>();
   const [decidedVersion, setDecidedVersion] = useState<number>();
   const [hasUnsentNote, setHasUnsentNote] = useState(false);
+  const [isRecallOpen, setIsRecallOpen] = useState(false);
   const [isReleased, setIsReleased] = useState(false);
 
   // Only the assignee can approve, reject or release.
@@ -89,6 +93,14 @@ export function ReviewRequestScreen({
   const isDecidable = state === 'assignedToMe' || state === 'unassigned';
   // The assignee of a decided request is the admin who decided it.
   const isAssignee = request.assignedAdminId === adminId;
+  const fraudReports = request.fraudReports ?? [];
+  const isApproved = request.status === 'approved';
+  // An open report has its own Recall button.
+  const hasRecallButton =
+    isApproved &&
+    !request.cancelledAt &&
+    request.userId !== adminId &&
+    !fraudReports.some(({ status }) => status === 'open');
   const closeOverlay = () => setOverlay(undefined);
   const showResult = () => {
     closeOverlay();
@@ -98,7 +110,17 @@ export function ReviewRequestScreen({
 
   function renderFooter() {
     if (state === 'decided' && !isJustDecided) {
-      return null;
+      return (
+        hasRecallButton && (
+          <Button
+            variant="secondary"
+            icon={Ban}
+            label={t('recall.action')}
+            disabled={!isOnline}
+            onPress={() => setIsRecallOpen(true)}
+          />
+        )
+      );
     }
     if (state === 'unassigned' && !isOpening) {
       return (
@@ -114,7 +136,8 @@ export function ReviewRequestScreen({
       );
     }
     if (!isDecidable) {
-      return <NextRequestButton />;
+      // The review that links here is still open below this screen.
+      return !isLinked && <NextRequestButton />;
     }
     const isDisabled = !isOnline || state === 'unassigned';
     return (
@@ -163,11 +186,15 @@ export function ReviewRequestScreen({
       refreshControl={<RefreshControl {...refreshControlProps} />}
     >
       <ReviewStatus request={request} state={state} isOpening={isOpening} />
+      <RequestFraudReports
+        reports={fraudReports}
+        onRecall={() => setIsRecallOpen(true)}
+      />
       <ReviewSections request={request} />
       <ApproveDialog
         request={request}
         visible={overlay === 'approve'}
-        isApplied={isAssignee && request.status === 'approved'}
+        isApplied={isAssignee && isApproved}
         onClose={closeOverlay}
         onApproved={showResult}
       />
@@ -179,6 +206,14 @@ export function ReviewRequestScreen({
         onClose={closeOverlay}
         onReleased={() => setIsReleased(true)}
       />
+      {isApproved && (
+        <RecallSheet
+          requestId={requestId}
+          referenceCode={request.referenceCode}
+          visible={isRecallOpen}
+          onClose={() => setIsRecallOpen(false)}
+        />
+      )}
       <RejectSheet
         request={request}
         visible={overlay === 'reject'}

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Mails from 'lucide-react-native/icons/mails';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, LinkButton, Touchable, Typography } from '../../../components';
+import { Card, LinkButton, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
-import { sizes, spacing, useTheme } from '../../../themes';
+import { spacing } from '../../../themes';
 import type { FailedNotification } from '../../../types/api';
-import { joinIsolated } from '../../../utils/bidi';
+import { RequestLink } from '../RequestLink';
 import { FailedEmailActions } from './FailedEmailActions';
 import type { FailedEmailCalls } from './useFailedEmailCalls';
 
@@ -26,8 +24,6 @@ export function FailedEmailCard({
   onResendInstitution,
 }: FailedEmailCardProps) {
   const { t } = useTranslation('admin');
-  const { colors } = useTheme();
-  const navigation = useNavigation();
   const { formatInlineDateTime } = useFormatters();
   const {
     institutionName,
@@ -39,7 +35,6 @@ export function FailedEmailCard({
   } = notification;
   const isAddressCorrected =
     recipientEmail && recipientEmail !== institutionEmail;
-  const requestText = joinIsolated([requesterName, referenceCode], ' · ');
 
   return (
     <Card stripe="danger" style={styles.card}>
@@ -57,17 +52,11 @@ export function FailedEmailCard({
           </Typography>
         ) : null}
       </View>
-      <Touchable
-        role="button"
-        aria-label={t('emails.openRequest', { request: requestText })}
-        onPress={() => navigation.navigate('ReviewRequest', { requestId })}
-        style={[styles.request, { borderColor: colors.border }]}
-      >
-        <Typography variant="captionMedium" style={styles.requestText}>
-          {requestText}
-        </Typography>
-        <ChevronRight size={18} color={colors.secondaryText} />
-      </Touchable>
+      <RequestLink
+        requestId={requestId}
+        requesterName={requesterName}
+        referenceCode={referenceCode}
+      />
       <FailedEmailActions
         notification={notification}
         institutionName={institutionName}
@@ -90,12 +79,4 @@ export function FailedEmailCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  request: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-  },
-  requestText: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { Delivery, Document, Notification } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
+import { isClosedNotice } from './notice-state';
 import type { NoticeAction } from './NoticeActionDialog';
 import { ServerReply } from './ServerReply';
 
@@ -31,6 +32,7 @@ function DeliveryEntry({
         {recipientEmail ?? t('notice.noRecipient')}
       </Typography>
       <Typography variant="caption" color="secondary">
+        {delivery.kind === 'reminder' && `${t('notice.reminder')} · `}
         {t(`notice.status.${status}`, {
           time: formatInlineDateTime(delivery.sentAt ?? delivery.createdAt),
           count: attempts,
@@ -77,14 +79,16 @@ export function NoticeDetails({
     status,
     attempts,
     failureCause,
-    isSuperseded,
+    kind,
   } = notification;
   // A failed notice has its own Resend button, and a first attempt is still under way.
   const canResend =
-    !isSuperseded &&
+    !isClosedNotice(notification) &&
     (status === 'sent' || (status === 'queued' && attempts > 0));
   const canRevoke =
-    failureCause !== 'link_revoked' && failureCause !== 'bounced';
+    kind !== 'cancellation' &&
+    failureCause !== 'link_revoked' &&
+    failureCause !== 'bounced';
 
   const renderAction = (action: NoticeAction) => (
     <LinkButton
@@ -107,7 +111,8 @@ export function NoticeDetails({
       ))}
       {status === 'sent' &&
         !notification.isBounceTracked &&
-        !notification.institutionResponse && (
+        !notification.institutionResponse &&
+        !isClosedNotice(notification) && (
           <Typography variant="caption" color="secondary">
             {t('notice.bouncesNotRead')}
           </Typography>

@@ -10,13 +10,16 @@ import {
   INSTITUTION_TEXT_INSET,
 } from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
+import { useFormatters } from '../../../i18n';
 import { spacing, useTheme } from '../../../themes';
 import type {
   Institution,
   Notification,
   RequestDetail,
 } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
 import { FailedEmailActions } from './FailedEmailActions';
+import { isClosedNotice } from './notice-state';
 import { NoticeActionDialog, type NoticeAction } from './NoticeActionDialog';
 import { NoticeDetails } from './NoticeDetails';
 import type { FailedEmailCalls } from './useFailedEmailCalls';
@@ -37,17 +40,41 @@ export function NoticeRow({
 }: NoticeRowProps) {
   const { t } = useTranslation(['admin', 'request']);
   const { colors } = useTheme();
-  const { describeReference } = useReferenceText();
+  const { describeReference, getReferenceLabel } = useReferenceText();
+  const { formatInlineDateTime } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const [confirmation, setConfirmation] = useState<{
     action: NoticeAction;
     notification: Notification;
   }>();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { recipientEmail, institutionNote, failureCause } = notification;
+  const {
+    recipientEmail,
+    institutionNote,
+    failureCause,
+    remindedAt,
+    sortedAt,
+  } = notification;
   const { state } = getDelivery(notification);
   const isEditable = !request.review?.requesterDeleted;
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
+
+  /** A reissue or a correction can state another reference than the request does. */
+  function describeSentReference() {
+    const sentNotice = request.moveNotifications?.find(
+      ({ id }) => id === notification.id,
+    );
+    return sentNotice?.customerReference
+      ? joinIsolated(
+          [
+            getReferenceLabel(institution, sentNotice.referenceLabel),
+            sentNotice.customerReference,
+          ],
+          ': ',
+        )
+      : describeReference(request, institution);
+  }
+
   const notes = [
     !isExpanded &&
       recipientEmail &&
@@ -56,8 +83,12 @@ export function NoticeRow({
       state === 'retrying' &&
       failureCause &&
       t(`notice.causes.${failureCause}`),
-    describeReference(request, institution),
+    describeSentReference(),
+    notification.kind === 'reissue' && t('notice.reissued'),
+    remindedAt &&
+      t('notice.reminded', { time: formatInlineDateTime(remindedAt) }),
     institutionNote && t('request:advice.note', { note: institutionNote }),
+    sortedAt && t('notice.sorted', { time: formatInlineDateTime(sortedAt) }),
   ].filter(Boolean);
 
   function confirmAction(action: NoticeAction) {
@@ -101,7 +132,7 @@ export function NoticeRow({
         />
       )}
       {notification.status === 'failed' &&
-        !notification.isSuperseded &&
+        !isClosedNotice(notification) &&
         isEditable && (
           <Card>
             <FailedEmailActions

@@ -5,8 +5,10 @@ import {
 } from '@react-navigation/native';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import SearchX from 'lucide-react-native/icons/search-x';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner, EmptyState } from '../../../components';
 import { statusAppearances } from '../../../components/request';
 import { useTabBarInset } from '../../../navigation/useTabBarInset';
@@ -16,6 +18,7 @@ import {
   useListQueueInfiniteQuery,
 } from '../../../redux/api';
 import { useAppDispatch } from '../../../redux/hooks';
+import { spacing } from '../../../themes';
 import { PagedList } from '../PagedList';
 import { useCurrentTime } from '../useCurrentTime';
 import type { QueueStatus } from './queue-tabs';
@@ -46,22 +49,40 @@ export function QueueList({ status, searchQuery }: QueueListProps) {
     }, [dispatch, status]),
   );
 
+  function renderBanners() {
+    const { fraudReports = 0, failedEmails = 0 } = counts ?? {};
+    if (query || fraudReports + failedEmails === 0) {
+      return undefined;
+    }
+    return (
+      <View style={styles.banners}>
+        {fraudReports > 0 && (
+          <Banner
+            icon={ShieldAlert}
+            tone="danger"
+            message={t('queue.fraudReports', { count: fraudReports })}
+            onPress={() => navigation.navigate('FraudReports')}
+          />
+        )}
+        {failedEmails > 0 && (
+          <Banner
+            icon={MailWarning}
+            tone="danger"
+            message={t('queue.failedEmails', { count: failedEmails })}
+            onPress={() => navigation.navigate('FailedEmails')}
+          />
+        )}
+      </View>
+    );
+  }
+
   return (
     <PagedList
       key={query}
       query={queue}
       onRefresh={refetchCounts}
       paddingBottom={paddingBottom}
-      header={
-        counts?.failedEmails && !query ? (
-          <Banner
-            icon={MailWarning}
-            tone="danger"
-            message={t('queue.failedEmails', { count: counts.failedEmails })}
-            onPress={() => navigation.navigate('FailedEmails')}
-          />
-        ) : undefined
-      }
+      header={renderBanners()}
       renderItem={item => (
         <QueueRow
           item={item}
@@ -93,3 +114,7 @@ export function QueueList({ status, searchQuery }: QueueListProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm },
+});

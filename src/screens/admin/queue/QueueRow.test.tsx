@@ -60,3 +60,21 @@ test('a search result labels the time of the submission', async () => {
   await renderRow({ status: 'approved', ...decisionTimes }, true);
   expect(screen.getByText(/^Submitted 2 Mar 2020/)).toBeVisible();
 });
+
+test.each<[Partial<QueueItem>, string]>([
+  [{ correctsRequestId: '2' }, 'Correction'],
+  [{ extendsRequestId: '2' }, 'More institutions'],
+  [{ replacedByRequestId: '2' }, 'Replaced'],
+  [
+    { replacedByRequestId: '2', cancelledAt: decisionTimes.decidedAt },
+    'Cancelled',
+  ],
+  [{ cancelledAt: decisionTimes.decidedAt, isRecalled: true }, 'Recalled'],
+])('a row with %j has the one badge %s', async (overrides, expected) => {
+  await renderRow({ status: 'approved', ...overrides });
+  expect(
+    screen.getByRole('button', {
+      name: new RegExp(`1 institution, ${expected}$`),
+    }),
+  ).toBeVisible();
+});

@@ -5,14 +5,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Card, Typography } from '../../../components';
-import {
-  statusAppearances,
-  type StatusAppearance,
-} from '../../../components/request';
+import { statusAppearances } from '../../../components/request';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { QueueItem } from '../../../types/api';
+import { listMoveBadges, type LabelledBadge } from '../move-badges';
 import { getWaitingTime } from './waiting-time';
 
 interface QueueRowProps {
@@ -59,7 +57,7 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
     t('request:institutionCount', { count: item.institutionCount }),
   ];
 
-  const badges: (StatusAppearance & { label: string })[] = [];
+  const badges: LabelledBadge[] = [];
   if (showsStatus) {
     badges.push({ label: t(`request:status.${status}`), ...appearance });
   }
@@ -70,6 +68,7 @@ export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
       tone: 'danger',
     });
   }
+  badges.push(...listMoveBadges(item, t));
   if (item.version > 1) {
     badges.push({
       label: t('queue.resubmitted'),

@@ -43,6 +43,9 @@ export function ApproveDialog({
   const deactivatedNames = institutions
     .filter(({ active }) => !active)
     .map(({ name }) => name);
+  const repeatedNames = institutions
+    .filter(({ id }) => request.review?.repeatedInstitutionIds?.includes(id))
+    .map(({ name }) => name);
 
   function closeDialog() {
     setIsAttachChecked(false);
@@ -64,7 +67,10 @@ export function ApproveDialog({
       onSuccess={onApproved}
       onClose={closeDialog}
       icon={Send}
-      title={t('approve.title', { count: institutions.length })}
+      title={t(
+        request.correctsRequestId ? 'approve.correctionTitle' : 'approve.title',
+        { count: institutions.length },
+      )}
       message={t('approve.message', {
         name: request.requesterName,
         street: formatStreet(request.newAddress),
@@ -77,6 +83,15 @@ export function ApproveDialog({
           message={t('approve.deactivated', {
             count: deactivatedNames.length,
             names: joinIsolated(deactivatedNames),
+          })}
+        />
+      )}
+      {repeatedNames.length > 0 && (
+        <FieldMessage
+          tone="warning"
+          message={t('approve.repeated', {
+            count: repeatedNames.length,
+            names: joinIsolated(repeatedNames),
           })}
         />
       )}

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import {
   BottomSheet,
   Button,
@@ -9,21 +9,10 @@ import {
   FieldMessage,
   TextField,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useLanguage } from '../../../i18n';
 import { useRejectRequestMutation } from '../../../redux/api';
-import type {
-  FieldErrorCode,
-  RejectReason,
-  RequestDetail,
-} from '../../../types/api';
-import {
-  findFieldError,
-  MAX_MESSAGE_LENGTH,
-  MIN_REJECT_NOTE_LENGTH,
-  rejectNoteSchema,
-} from '../../../utils/schemas';
+import type { RejectReason, RequestDetail } from '../../../types/api';
 import { ChipGroup } from '../ChipGroup';
 import {
   commonNotes,
@@ -31,6 +20,7 @@ import {
   toggleCommonText,
   type CommonNote,
 } from './common-notes';
+import { useAdminNote } from './useAdminNote';
 
 const OTHER_REASONS: RejectReason[] = [
   'invalid_document',
@@ -62,18 +52,18 @@ export function RejectSheet({
 }: RejectSheetProps) {
   const { t } = useTranslation('admin');
   const language = useLanguage();
-  const { getFieldErrorText } = useErrorText();
   const [rejectRequest] = useRejectRequestMutation();
   const { runCall, isRunning, isUnconfirmed, errorText } = useServerCall({
     isApplied,
     isOpen: visible,
     onSuccess: onRejected,
   });
-  const noteRef = useRef<TextInput>(null);
   const [note, setNote] = useState('');
   const [rejectReason, setRejectReason] = useState<RejectReason>('other');
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const noteError = findFieldError(rejectNoteSchema, note);
+  const { noteFieldProps, validateNote, hideNoteError } = useAdminNote(
+    'reject',
+    note,
+  );
   const needsMoreInfo = rejectReason === 'needs_more_info';
   const requesterLanguage = request.review?.requesterLocale ?? language;
   const getCommonText = (key: CommonNote) =>
@@ -95,21 +85,13 @@ export function RejectSheet({
     }
   }
 
-  function describeNoteError(code: FieldErrorCode) {
-    return code === 'required' || code === 'too_short'
-      ? t('reject.noteTooShort', { minLength: MIN_REJECT_NOTE_LENGTH })
-      : getFieldErrorText(code);
-  }
-
   function closeSheet() {
-    setHasSubmitted(false);
+    hideNoteError();
     onClose();
   }
 
   async function submitRejection() {
-    setHasSubmitted(true);
-    if (noteError) {
-      noteRef.current?.focus();
+    if (!validateNote()) {
       return;
     }
     await runCall(() =>
@@ -149,20 +131,14 @@ export function RejectSheet({
           onSelect={toggleCommonNote}
         />
         <TextField
-          ref={noteRef}
-          multiline
+          {...noteFieldProps}
           label={t('reject.note', { name: request.requesterName })}
           hint={
             requesterLanguage === language
               ? undefined
               : t(`reject.requesterLanguage.${requesterLanguage}`)
           }
-          value={note}
           onChangeText={changeNote}
-          characterLimit={MAX_MESSAGE_LENGTH}
-          error={
-            hasSubmitted && noteError ? describeNoteError(noteError) : undefined
-          }
         />
         <View>
           <Checkbox

@@ -1,4 +1,7 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components';
 import { InstitutionRow } from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import { spacing } from '../../../themes';
@@ -9,6 +12,7 @@ import { NoticeRow } from '../emails/NoticeRow';
 import { useFailedEmailCalls } from '../emails/useFailedEmailCalls';
 
 export function ReviewInstitutions({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('admin');
   const calls = useFailedEmailCalls(request.notifications);
   const { describeReference } = useReferenceText();
 
@@ -29,7 +33,20 @@ export function ReviewInstitutions({ request }: { request: RequestDetail }) {
         key={institution.id}
         institution={institution}
         detail={describeReference(request, institution)}
-        badge={!institution.active && <DeactivatedBadge />}
+        badge={
+          <>
+            {request.review?.repeatedInstitutionIds?.includes(
+              institution.id,
+            ) && (
+              <Badge
+                label={t('review.alreadyTold')}
+                icon={Repeat}
+                tone="warning"
+              />
+            )}
+            {!institution.active && <DeactivatedBadge />}
+          </>
+        }
       />
     );
   }

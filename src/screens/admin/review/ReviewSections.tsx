@@ -4,6 +4,7 @@ import { Timeline } from '../../../components/request';
 import type { RequestDetail } from '../../../types/api';
 import { AddressComparison } from './AddressComparison';
 import { ContactCard } from './ContactCard';
+import { CorrectionCard } from './CorrectionCard';
 import { ProofPanel } from './ProofPanel';
 import { ResubmissionCard } from './ResubmissionCard';
 import { ReviewInstitutions } from './ReviewInstitutions';
@@ -16,6 +17,12 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
   return (
     <>
       <ProofPanel key={request.version} request={request} />
+      {review?.correctedRequest && !review.requesterDeleted && (
+        <CorrectionCard
+          request={request}
+          correctedRequest={review.correctedRequest}
+        />
+      )}
       <AddressComparison request={request} />
       {adminNote ? (
         <Card stripe="danger">

@@ -1,6 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +8,11 @@ import { StatusBadge } from '../../../components/request';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
-import { joinIsolated } from '../../../utils/bidi';
+import { listMoveBadges } from '../move-badges';
 import { useCurrentTime } from '../useCurrentTime';
+import { MoveBanner } from './MoveBanner';
 import type { ReviewState } from './review-state';
+import { ReviewWarnings } from './ReviewWarnings';
 
 interface ReviewStatusProps {
   request: RequestDetail;
@@ -25,13 +26,6 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
   const { formatDuration, formatDateTime } = useFormatters();
   const currentTime = useCurrentTime();
   const { review, decidedAt } = request;
-  const warnings = review?.warnings ?? [];
-  const previousName = warnings.find(
-    ({ code }) => code === 'name_changed',
-  )?.previousName;
-  const reusedFileNames = request.documents
-    .filter(({ id }) => warnings.some(({ documentId }) => documentId === id))
-    .map(({ fileName }) => fileName);
   const facts = [
     state === 'assignedToMe' &&
       review?.expiresAt &&
@@ -41,12 +35,17 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
     decidedAt && formatDateTime(decidedAt),
     request.referenceCode,
   ];
-  const isReadOnly = state !== 'assignedToMe' && state !== 'decided';
+  // Cancelling a move withdraws its open request, which the move's banner explains.
+  const isReadOnly =
+    state !== 'assignedToMe' && state !== 'decided' && !request.cancelledAt;
 
   return (
     <>
       <View style={styles.line}>
         <StatusBadge status={request.status} />
+        {listMoveBadges(request, t).map(badge => (
+          <Badge key={badge.label} {...badge} />
+        ))}
         {request.version > 1 && (
           <Badge label={t('queue.resubmitted')} icon={RotateCcw} tone="info" />
         )}
@@ -68,6 +67,7 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
           })}
         />
       )}
+      <MoveBanner request={request} />
       {review?.requesterDeleted && (
         <Banner
           icon={UserRoundX}
@@ -75,22 +75,7 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
           message={t('review.requesterDeleted')}
         />
       )}
-      {reusedFileNames.length > 0 && (
-        <Banner
-          icon={TriangleAlert}
-          tone="warning"
-          message={t('review.documentReused', {
-            names: joinIsolated(reusedFileNames),
-          })}
-        />
-      )}
-      {previousName ? (
-        <Banner
-          icon={TriangleAlert}
-          tone="warning"
-          message={t('review.nameChanged', { name: previousName })}
-        />
-      ) : null}
+      <ReviewWarnings request={request} />
     </>
   );
 }

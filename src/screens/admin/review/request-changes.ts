@@ -57,7 +57,7 @@ const addressFields = [
 ] as const;
 
 /** Case counts, since institutions get the address as it is written. */
-const isIdenticalAddress = (first: Address, second: Address) =>
+export const isIdenticalAddress = (first: Address, second: Address) =>
   addressFields.every(field => (first[field] ?? '') === (second[field] ?? ''));
 
 /** Returns the index of the first document that the previous version did not have, or else 0. */

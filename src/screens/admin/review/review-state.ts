@@ -31,3 +31,7 @@ export function getReviewState(
   }
   return assignedAdminId === adminId ? 'assignedToMe' : 'assignedToOther';
 }
+
+export function findRecallEvent({ auditEvents }: RequestDetail) {
+  return auditEvents.find(({ action }) => action === 'recalled');
+}

@@ -9,8 +9,9 @@ import { getReviewState } from './review-state';
 /**
  * Loads a request and opens it, at most once per mount: only the first response
  * can cause that, so a request that is released later is not claimed again.
+ * With `isLinked` it never opens the request by itself.
  */
-export function useReview(requestId: string) {
+export function useReview(requestId: string, isLinked = false) {
   const { id: adminId } = useSignedInUser();
   const [mountedAt] = useState(Date.now);
   const {
@@ -22,7 +23,7 @@ export function useReview(requestId: string) {
     refetchOnMountOrArgChange: true,
   });
   const [openRequest, opening] = useOpenRequestMutation();
-  const [hasCheckedStatus, setHasCheckedStatus] = useState(false);
+  const [hasCheckedStatus, setHasCheckedStatus] = useState(isLinked);
   const state = request && getReviewState(request, adminId);
   const isFresh = fulfilledTimeStamp >= mountedAt;
 

@@ -1,0 +1,138 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+import { Card, Touchable, Typography } from '../../../components';
+import { useAddressText } from '../../../hooks/useAddressText';
+import { useFormatters } from '../../../i18n';
+import { fonts, sizes, spacing, useTheme } from '../../../themes';
+import type { Request } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
+import { useLinkedRequest } from './useLinkedRequest';
+
+const fields = [
+  'newAddress',
+  'effectiveDate',
+  'currentAddress',
+  'requesterName',
+] as const;
+
+interface ValuePartsProps {
+  parts: string[];
+  otherParts: string[];
+  /** Applied to each of `parts` that `otherParts` lacks. */
+  changedStyle: TextStyle;
+  color: 'primary' | 'secondary';
+}
+
+function ValueParts({
+  parts,
+  otherParts,
+  changedStyle,
+  color,
+}: ValuePartsProps) {
+  return (
+    <Typography color={color}>
+      {parts.map((part, index) => (
+        <Fragment key={index}>
+          {index > 0 && ', '}
+          <Typography
+            color={color}
+            style={!otherParts.includes(part) && changedStyle}
+          >
+            {joinIsolated([part])}
+          </Typography>
+        </Fragment>
+      ))}
+    </Typography>
+  );
+}
+
+interface CorrectionCardProps {
+  request: Request;
+  correctedRequest: Request;
+}
+
+/** Shows each value that a correction changes: what institutions were told, and what they will be told. */
+export function CorrectionCard({
+  request,
+  correctedRequest,
+}: CorrectionCardProps) {
+  const { t } = useTranslation('admin');
+  const { colors } = useTheme();
+  const { formatDate } = useFormatters();
+  const { listAddressLines } = useAddressText();
+  const { showLinkedRequest } = useLinkedRequest();
+
+  const formatValues = (source: Request) => ({
+    newAddress: listAddressLines(source.newAddress),
+    effectiveDate: [formatDate(source.effectiveDate)],
+    currentAddress: listAddressLines(source.currentAddress),
+    requesterName: [source.requesterName],
+  });
+  const previousValues = formatValues(correctedRequest);
+  const values = formatValues(request);
+  const changedFields = fields.filter(
+    field => previousValues[field].join('\n') !== values[field].join('\n'),
+  );
+  const title = t('correction.title', {
+    referenceCode: correctedRequest.referenceCode,
+  });
+
+  return (
+    <Card stripe="info" style={styles.card}>
+      <Touchable
+        role="button"
+        aria-label={title}
+        onPress={() => showLinkedRequest(correctedRequest.id)}
+        style={styles.link}
+      >
+        <Typography variant="strong" style={styles.title}>
+          {title}
+        </Typography>
+        <ChevronRight size={18} color={colors.secondaryText} />
+      </Touchable>
+      {changedFields.map(field => (
+        <View
+          key={field}
+          accessible
+          role="group"
+          aria-label={t('correction.change', {
+            field: t(`correction.fields.${field}`),
+            previousValue: previousValues[field].join(', '),
+            value: values[field].join(', '),
+          })}
+        >
+          <Typography variant="caption" color="secondary">
+            {t(`correction.fields.${field}`)}
+          </Typography>
+          <ValueParts
+            parts={previousValues[field]}
+            otherParts={values[field]}
+            changedStyle={styles.removedPart}
+            color="secondary"
+          />
+          <ValueParts
+            parts={values[field]}
+            otherParts={previousValues[field]}
+            changedStyle={styles.addedPart}
+            color="primary"
+          />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.xs },
+  link: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -spacing.sm,
+  },
+  title: { flex: 1 },
+  removedPart: { textDecorationLine: 'line-through' },
+  addedPart: { fontFamily: fonts.bold },
+});

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { RootStackParamList } from '../src/navigation/types';
 import {
   blankDraft,
-  DRAFT_STEPS,
+  getDraftSteps,
   toAddressValues,
   toRequestContent,
   type Draft,
@@ -150,9 +150,10 @@ export async function renderForm(
     body: { request: lastApprovedRequest },
   });
   const context = await createDraftStore(api, draft, options);
-  const routes = DRAFT_STEPS.slice(0, DRAFT_STEPS.indexOf(draft.step) + 1).map(
-    name => ({ name }),
-  );
+  const steps = getDraftSteps(draft);
+  const routes = steps
+    .slice(0, steps.indexOf(draft.step) + 1)
+    .map(name => ({ name }));
 
   await renderAsync(
     <Profiler id="form" onRender={onRender}>

@@ -3,6 +3,7 @@ import type {
   AdminInstitution,
   AuditEvent,
   Document,
+  MoveNotification,
   Notification,
   QueueItem,
   RequestDetail,
@@ -156,6 +157,21 @@ export function buildNotification(
     institutionNote: null,
     respondedAt: null,
     updatedAt: timestamp,
+    ...overrides,
+  };
+}
+
+export function buildMoveNotification(
+  overrides: Partial<MoveNotification> = {},
+): MoveNotification {
+  return {
+    ...buildNotification(),
+    institutionName: 'Harbour Bank',
+    institutionCategory: 'bank',
+    customerReference: '12345687',
+    referenceLabel: 'Account number',
+    progress: 'waiting',
+    reissuesLeft: 2,
     ...overrides,
   };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { setUpApiStub } from '../../test/api-stub';
 import { buildDraft, createDraftStore, getButton } from '../../test/drafts';
 import { buildRequest } from '../../test/factories';
-import { Button } from '../components';
+import { Button, Typography } from '../components';
 import { blankDraft, type Draft } from '../redux/draft/draft';
 import { useDraftActions } from './useDraftActions';
 
@@ -20,8 +20,9 @@ function ActionsScreen() {
       <Button label="Fix" onPress={() => actions.startResubmission(request)} />
       <Button
         label="More"
-        onPress={() => actions.tellMoreInstitutions(request)}
+        onPress={() => actions.changeMove('extension', request)}
       />
+      <Typography>{actions.startErrorText}</Typography>
       {actions.dialog}
     </>
   );

@@ -2,15 +2,20 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, useToast } from '../components';
+import { ConfirmDialog } from '../components';
 import { replaceDraft } from '../redux/draft/cleanup-thunks';
-import { blankDraft, createResubmissionDraft } from '../redux/draft/draft';
+import {
+  blankDraft,
+  createResubmissionDraft,
+  type MoveLink,
+} from '../redux/draft/draft';
 import { selectDraft } from '../redux/draft/draft-slice';
-import { startCopyDraft } from '../redux/draft/start-thunks';
+import { startLinkedDraft } from '../redux/draft/start-thunks';
 import { useAppStore } from '../redux/hooks';
 import type { RequestDetail } from '../types/api';
 import { useErrorText } from './useErrorText';
 import { useOpenDraft } from './useOpenDraft';
+import { useServerCall } from './useServerCall';
 
 interface Confirmation {
   kind: 'discard' | 'replace';
@@ -21,11 +26,11 @@ interface Confirmation {
 export function useDraftActions() {
   const { t } = useTranslation('newRequest');
   const store = useAppStore();
-  const showToast = useToast();
   const { getErrorText } = useErrorText();
   const { openDraft, showForm } = useOpenDraft();
   const [confirmation, setConfirmation] = useState<Confirmation>();
-  const [isCopying, setIsCopying] = useState(false);
+  const [linkKind, setLinkKind] = useState<MoveLink['kind']>();
+  const proofCopy = useServerCall({ onSuccess: showForm });
 
   function confirmReplacement(onConfirm: () => void) {
     if (selectDraft(store.getState()) === null) {
@@ -58,13 +63,16 @@ export function useDraftActions() {
     });
   }
 
-  function tellMoreInstitutions(request: RequestDetail) {
+  /** Corrects or extends the move of `request`, with copies of its documents. */
+  function changeMove(kind: MoveLink['kind'], request: RequestDetail) {
+    const moveLink = selectDraft(store.getState())?.moveLink;
+    if (moveLink?.kind === kind && moveLink.requestId === request.id) {
+      showForm();
+      return;
+    }
     confirmReplacement(() => {
-      setIsCopying(true);
-      store
-        .dispatch(startCopyDraft(request))
-        .then(showForm, error => showToast(getErrorText(error), 'danger'))
-        .finally(() => setIsCopying(false));
+      setLinkKind(kind);
+      proofCopy.runCall(() => store.dispatch(startLinkedDraft(kind, request)));
     });
   }
 
@@ -87,8 +95,10 @@ export function useDraftActions() {
     openDraft,
     discardDraft,
     startResubmission,
-    tellMoreInstitutions,
-    isCopying,
+    changeMove,
+    /** The kind of draft that `changeMove` is copying documents for. */
+    startingKind: proofCopy.isRunning ? linkKind : undefined,
+    startErrorText: proofCopy.error && getErrorText(proofCopy.error),
     dialog,
   };
 }

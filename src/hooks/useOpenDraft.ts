@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DRAFT_STEPS } from '../redux/draft/draft';
+import { getDraftSteps } from '../redux/draft/draft';
 import { selectDraft } from '../redux/draft/draft-slice';
 import { startBlankDraft } from '../redux/draft/start-thunks';
 import { useAppStore } from '../redux/hooks';
@@ -10,8 +10,11 @@ export function useOpenDraft() {
 
   /** Opens the form at the draft's step, with the earlier steps beneath it for the back gesture. */
   function showForm() {
-    const stepCount = DRAFT_STEPS.indexOf(store.getState().draft.step) + 1;
-    const routes = DRAFT_STEPS.slice(0, stepCount).map(name => ({ name }));
+    const { draft } = store.getState();
+    const steps = getDraftSteps(draft);
+    const routes = steps
+      .slice(0, steps.indexOf(draft.step) + 1)
+      .map(name => ({ name }));
     navigation.navigate('NewRequest', { state: { routes } });
   }
 

@@ -6,6 +6,7 @@ import {
 } from '../redux/api';
 import { useAppSelector } from '../redux/hooks';
 import { isAccessError } from '../services/api/api-error';
+import { isInEffect } from '../utils/move';
 import { isOpenStatus } from '../utils/request';
 import { useNextPageLoader } from './useNextPageLoader';
 
@@ -57,8 +58,14 @@ export function useRequestDetail(requestId: string) {
   };
 }
 
+/** The latest approved request of the user's current move. */
 export function useLastApprovedRequest() {
   const { data } = useGetLastApprovedRequestQuery();
   const cached = useAppSelector(state => state.requestCache.lastApproved);
-  return (data ?? cached)?.request;
+  const request = (data ?? cached)?.request;
+  // The list shows a cancellation or a correction first, since Home keeps it current.
+  const listed = useAppSelector(state =>
+    state.requestCache.list?.find(({ id }) => id === request?.id),
+  );
+  return listed && !isInEffect(listed) ? undefined : request;
 }

@@ -5,6 +5,7 @@ export * from './DeliveryRow';
 export * from './DocumentThumbnail';
 export * from './FileThumbnail';
 export * from './InstitutionRow';
+export * from './MoveChanges';
 export * from './StaleDataBanner';
 export * from './status-appearance';
 export * from './StatusBadge';

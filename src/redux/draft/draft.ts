@@ -7,6 +7,7 @@ import type {
   Request,
   RequestContent,
   RequestDetail,
+  Submission,
 } from '../../types/api';
 import { isSameAddress, type AddressField } from '../../utils/address';
 import { listCurrentInstitutions } from '../../utils/request';
@@ -65,11 +66,19 @@ export type DraftOrigin =
   | { kind: 'resubmission'; expectedVersion: number; adminNote: string | null }
   | { kind: 'copy'; sourceRequestId: string };
 
+/** Ties a draft to an approved request: `extension` is "Tell more institutions". */
+export interface MoveLink {
+  kind: 'extension' | 'correction';
+  requestId: string;
+}
+
 /** Persisted: a stored draft takes a new top-level field from `blankDraft`, and any other change needs a migration. */
 export interface Draft {
   /** The id of the request that the draft becomes. */
   id: string;
   origin: DraftOrigin;
+  /** Null for a draft that starts a move. */
+  moveLink: MoveLink | null;
   /** False while the draft holds nothing that the user entered, so replacing it loses nothing. */
   isEdited: boolean;
   /** The step at which the form reopens. */
@@ -98,6 +107,7 @@ export const blankAddress: AddressValues = {
 export const blankDraft: Draft = {
   id: '',
   origin: { kind: 'new' },
+  moveLink: null,
   isEdited: false,
   step: 'CurrentAddress',
   currentAddress: blankAddress,
@@ -116,6 +126,29 @@ const stepsByRejectReason: Record<RejectReason, DraftStep> = {
   needs_more_info: 'Documents',
   other: 'Review',
 };
+
+const linkedSteps = {
+  extension: ['ChooseInstitutions', 'Review'],
+  correction: ['NewAddress', 'Review'],
+} as const;
+
+const linkedResubmissionSteps = {
+  extension: ['ChooseInstitutions', 'Documents', 'Review'],
+  correction: ['NewAddress', 'Documents', 'Review'],
+} as const;
+
+/** The steps that Next leads through. Returns the same array for the same kind of draft, so a selector may call it. */
+export function getDraftSteps({
+  moveLink,
+  origin,
+}: Draft): readonly DraftStep[] {
+  if (moveLink === null) {
+    return DRAFT_STEPS;
+  }
+  return origin.kind === 'resubmission'
+    ? linkedResubmissionSteps[moveLink.kind]
+    : linkedSteps[moveLink.kind];
+}
 
 export function toAddressValues(address: Address): AddressValues {
   return { ...address, line2: address.line2 ?? '' };
@@ -155,9 +188,22 @@ function createDraftOfSameMove(request: RequestDetail): Draft {
   };
 }
 
-/** Opens at the step that the reason for the rejection concerns. */
+function getMoveLink({
+  correctsRequestId,
+  extendsRequestId,
+}: Request): MoveLink | null {
+  if (correctsRequestId) {
+    return { kind: 'correction', requestId: correctsRequestId };
+  }
+  return extendsRequestId
+    ? { kind: 'extension', requestId: extendsRequestId }
+    : null;
+}
+
+/** Opens at the step that the reason for the rejection concerns, or at the documents if the draft has no such step. */
 export function createResubmissionDraft(request: RequestDetail): Draft {
-  return {
+  const moveLink = getMoveLink(request);
+  const draft: Draft = {
     ...createDraftOfSameMove(request),
     id: request.id,
     origin: {
@@ -165,17 +211,25 @@ export function createResubmissionDraft(request: RequestDetail): Draft {
       expectedVersion: request.version,
       adminNote: request.adminNote,
     },
-    step: stepsByRejectReason[request.rejectReason ?? 'other'],
-    institutions: listCurrentInstitutions(request),
-    customerReferences: request.customerReferences ?? {},
+    moveLink,
+    // The server chooses a correction's institutions and references.
+    ...(moveLink?.kind !== 'correction' && {
+      institutions: listCurrentInstitutions(request),
+      customerReferences: request.customerReferences ?? {},
+    }),
     documents: request.documents.map(toDraftDocument),
     userMessage: request.userMessage ?? '',
   };
+  const step = stepsByRejectReason[request.rejectReason ?? 'other'];
+  return {
+    ...draft,
+    step: getDraftSteps(draft).includes(step) ? step : 'Documents',
+  };
 }
 
-/** Opens at the step with the effective date, which must be confirmed. */
-export function createCopyDraft(
+export function createLinkedDraft(
   id: string,
+  kind: MoveLink['kind'],
   source: RequestDetail,
   copiedDocuments: Document[],
 ): Draft {
@@ -183,7 +237,8 @@ export function createCopyDraft(
     ...createDraftOfSameMove(source),
     id,
     origin: { kind: 'copy', sourceRequestId: source.id },
-    step: 'NewAddress',
+    moveLink: { kind, requestId: source.id },
+    step: linkedSteps[kind][0],
     documents: copiedDocuments.map(toDraftDocument),
   };
 }
@@ -206,6 +261,32 @@ export function toRequestContent(draft: Draft): RequestContent {
   };
 }
 
+export function toSubmission(draft: Draft): Submission {
+  const { id, moveLink } = draft;
+  return {
+    id,
+    ...toRequestContent(draft),
+    ...(moveLink?.kind === 'correction' && {
+      correctsRequestId: moveLink.requestId,
+    }),
+    ...(moveLink?.kind === 'extension' && {
+      extendsRequestId: moveLink.requestId,
+    }),
+  };
+}
+
+function hasSameInstitutions(draft: Draft, request: Request): boolean {
+  return (
+    draft.institutions.length === request.institutionIds.length &&
+    draft.institutions.every(
+      ({ id }) =>
+        request.institutionIds.includes(id) &&
+        normalizeLine(draft.customerReferences[id] ?? '') ===
+          (request.customerReferences?.[id] ?? ''),
+    )
+  );
+}
+
 /** Reports whether `request` holds what `draft` would submit, as the server normalizes it. */
 export function hasSameContent(draft: Draft, request: Request): boolean {
   const documentIds = draft.documents.map(({ uploaded }) => uploaded?.id);
@@ -215,12 +296,7 @@ export function hasSameContent(draft: Draft, request: Request): boolean {
     draft.effectiveDate === request.effectiveDate &&
     documentIds.join() === request.documentIds.join() &&
     normalizeParagraphs(draft.userMessage) === (request.userMessage ?? '') &&
-    draft.institutions.length === request.institutionIds.length &&
-    draft.institutions.every(
-      ({ id }) =>
-        request.institutionIds.includes(id) &&
-        normalizeLine(draft.customerReferences[id] ?? '') ===
-          (request.customerReferences?.[id] ?? ''),
-    )
+    (draft.moveLink?.kind === 'correction' ||
+      hasSameInstitutions(draft, request))
   );
 }

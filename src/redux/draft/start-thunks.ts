@@ -3,7 +3,7 @@ import { createUuid } from '../../utils/uuid';
 import { requestApi } from '../api';
 import type { AppThunk } from '../store';
 import { replaceDraft } from './cleanup-thunks';
-import { blankDraft, createCopyDraft } from './draft';
+import { blankDraft, createLinkedDraft, type MoveLink } from './draft';
 
 export const startBlankDraft =
   (): AppThunk =>
@@ -18,10 +18,10 @@ export const copyDocuments = (requestId: string, draftId: string) =>
   );
 
 /** Rejects with an `ApiError`, and then leaves the current draft as it is. */
-export const startCopyDraft =
-  (source: RequestDetail): AppThunk<Promise<void>> =>
+export const startLinkedDraft =
+  (kind: MoveLink['kind'], source: RequestDetail): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { services }) => {
     const id = createUuid(services.random);
     const { items } = await dispatch(copyDocuments(source.id, id)).unwrap();
-    dispatch(replaceDraft(createCopyDraft(id, source, items)));
+    dispatch(replaceDraft(createLinkedDraft(id, kind, source, items)));
   };

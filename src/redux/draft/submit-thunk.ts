@@ -10,6 +10,7 @@ import { finishDraft } from './cleanup-thunks';
 import {
   hasSameContent,
   toRequestContent,
+  toSubmission,
   type Draft,
   type DraftDocument,
 } from './draft';
@@ -41,15 +42,15 @@ const sendDraft =
     }
     const draft = { ...confirmed, documents };
     const { submitRequest, resubmitRequest } = requestApi.endpoints;
-    const body = { id: draft.id, ...toRequestContent(draft) };
     const { error } = await (draft.origin.kind === 'resubmission'
       ? dispatch(
           resubmitRequest.initiate({
-            ...body,
+            id: draft.id,
+            ...toRequestContent(draft),
             expectedVersion: draft.origin.expectedVersion,
           }),
         )
-      : dispatch(submitRequest.initiate(body)));
+      : dispatch(submitRequest.initiate(toSubmission(draft))));
     return error && toApiError(error);
   };
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconDisc, Typography, useToast } from '../../components';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
-import { DRAFT_STEPS } from '../../redux/draft/draft';
+import { getDraftSteps } from '../../redux/draft/draft';
 import { selectDraft } from '../../redux/draft/draft-slice';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../themes';
@@ -17,8 +17,12 @@ export function DraftCard() {
   const { openDraft, discardDraft, dialog } = useDraftActions();
   // Home stays mounted beneath the form, so it selects only values that a keystroke leaves unchanged.
   const step = useAppSelector(state => selectDraft(state)?.step);
+  const steps = useAppSelector(state => getDraftSteps(state.draft));
   const isResubmission = useAppSelector(
     state => state.draft.origin.kind === 'resubmission',
+  );
+  const isCorrection = useAppSelector(
+    state => state.draft.moveLink?.kind === 'correction',
   );
   const isSubmitted = useSubmittedDraft(kind => {
     // An open form shows the outcome itself.
@@ -39,12 +43,16 @@ export function DraftCard() {
         <IconDisc icon={FilePen} tone="warning" />
         <View style={styles.text}>
           <Typography variant="strong">
-            {t(isResubmission ? 'draft.resubmissionTitle' : 'draft.title')}
+            {t(
+              isResubmission || isCorrection
+                ? 'draft.resubmissionTitle'
+                : 'draft.title',
+            )}
           </Typography>
           <Typography variant="caption" color="secondary">
             {t('draft.progress', {
-              stepNumber: DRAFT_STEPS.indexOf(step) + 1,
-              stepCount: DRAFT_STEPS.length,
+              stepNumber: steps.indexOf(step) + 1,
+              stepCount: steps.length,
             })}
           </Typography>
         </View>

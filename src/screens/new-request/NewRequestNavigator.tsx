@@ -1,10 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect } from 'react';
 import { useForegroundCount } from '../../hooks/useForegroundCount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
 import type { NewRequestParamList } from '../../navigation/types';
-import { useListInstitutionsQuery } from '../../redux/api';
+import { useGetRequestQuery, useListInstitutionsQuery } from '../../redux/api';
 import { resumeUploads } from '../../redux/draft/upload-thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { useReducedMotion } from '../../themes';
@@ -27,6 +28,10 @@ export function NewRequestNavigator() {
 
   // Loaded with the first step, so that the later ones work if the connection drops.
   useListInstitutionsQuery();
+  const linkedRequestId = useAppSelector(
+    state => state.draft.moveLink?.requestId,
+  );
+  useGetRequestQuery(linkedRequestId ?? skipToken);
 
   useSubmittedDraft();
 

@@ -9,10 +9,19 @@ export function StepHeading() {
   const { t } = useTranslation(['newRequest', 'request']);
   const { step } = useStepNavigation();
   const origin = useAppSelector(state => state.draft.origin);
+  const isCorrection = useAppSelector(
+    state => state.draft.moveLink?.kind === 'correction',
+  );
 
   return (
     <>
-      <Typography variant="title">{t(`titles.${step}`)}</Typography>
+      <Typography variant="title">
+        {t(
+          isCorrection && step === 'NewAddress'
+            ? 'correction.title'
+            : `titles.${step}`,
+        )}
+      </Typography>
       {origin.kind === 'resubmission' && origin.adminNote !== null && (
         <Banner
           icon={MessageSquareText}

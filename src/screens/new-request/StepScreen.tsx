@@ -11,7 +11,6 @@ import {
   useToast,
 } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { DRAFT_STEPS } from '../../redux/draft/draft';
 import { stepOpened } from '../../redux/draft/draft-slice';
 import { useAppStore } from '../../redux/hooks';
 import { spacing } from '../../themes';
@@ -25,8 +24,9 @@ export function StepScreen(screenProps: StepScreenProps) {
   const store = useAppStore();
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const { navigation, step, stepIndex, returnsToReview } = useStepNavigation();
-  const title = t('step', { number: stepIndex + 1, total: DRAFT_STEPS.length });
+  const { navigation, step, stepIndex, stepCount, returnsToReview } =
+    useStepNavigation();
+  const title = t('step', { number: stepIndex + 1, total: stepCount });
 
   useFocusEffect(
     useCallback(() => {
@@ -58,7 +58,7 @@ export function StepScreen(screenProps: StepScreenProps) {
             onClose={closeForm}
           />
           <StepSegments
-            count={DRAFT_STEPS.length}
+            count={stepCount}
             completedCount={stepIndex + 1}
             label={title}
             style={styles.segments}

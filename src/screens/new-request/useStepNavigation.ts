@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { NewRequestScreenProps } from '../../navigation/types';
-import { DRAFT_STEPS, type DraftStep } from '../../redux/draft/draft';
+import { getDraftSteps, type DraftStep } from '../../redux/draft/draft';
+import { useAppSelector } from '../../redux/hooks';
 
 type StepScreenProps = NewRequestScreenProps<DraftStep>;
 
@@ -10,7 +11,9 @@ export function useStepNavigation() {
   const { t } = useTranslation('newRequest');
   const navigation = useNavigation<StepScreenProps['navigation']>();
   const { name: step, params } = useRoute<StepScreenProps['route']>();
-  const stepIndex = DRAFT_STEPS.indexOf(step);
+  const steps = useAppSelector(state => getDraftSteps(state.draft));
+  // Only a Change link on the Review step opens a step that the draft skips.
+  const stepIndex = steps.indexOf(steps.includes(step) ? step : 'Review');
   const returnsToReview = params?.returnsToReview === true;
 
   /** Does nothing if the user has left the step, as they can while an upload is awaited. */
@@ -21,7 +24,7 @@ export function useStepNavigation() {
     if (returnsToReview) {
       navigation.goBack();
     } else {
-      navigation.navigate(DRAFT_STEPS[stepIndex + 1]);
+      navigation.navigate(steps[stepIndex + 1]);
     }
   }
 
@@ -29,6 +32,7 @@ export function useStepNavigation() {
     navigation,
     step,
     stepIndex,
+    stepCount: steps.length,
     returnsToReview,
     nextLabel: t(returnsToReview ? 'backToReview' : 'next'),
     goToNextStep,

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components';
+import { Button, FieldMessage } from '../../components';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RequestDetail } from '../../types/api';
@@ -9,7 +9,9 @@ import type { RequestDetail } from '../../types/api';
 export function TellMoreButton({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('request');
   const isOnline = useIsOnline();
-  const { tellMoreInstitutions, isCopying, dialog } = useDraftActions();
+  const { changeMove, startingKind, startErrorText, dialog } =
+    useDraftActions();
+  const isCopying = startingKind !== undefined;
   // The copy ends by opening the form, which must not interrupt another screen.
   usePreventRemove(isCopying, () => {});
 
@@ -22,8 +24,9 @@ export function TellMoreButton({ request }: { request: RequestDetail }) {
         label={t('detail.tellMore')}
         loading={isCopying}
         disabled={!isOnline}
-        onPress={() => tellMoreInstitutions(request)}
+        onPress={() => changeMove('extension', request)}
       />
+      {startErrorText && <FieldMessage message={startErrorText} />}
       {dialog}
     </>
   );

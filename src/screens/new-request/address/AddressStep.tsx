@@ -35,7 +35,6 @@ interface AddressStepProps {
   /** A further field. `validate` runs on Next, and false keeps the user on the step. */
   extraField?: {
     element: ReactNode;
-    position: 'start' | 'end';
     validate: () => boolean;
   };
   /** Disables Next, and is shown beside it. */
@@ -91,8 +90,6 @@ export function AddressStep({
       Keyboard.dismiss();
       if (isExtraFieldValid) {
         completeStep(values);
-      } else if (extraField?.position === 'start') {
-        scroll.scrollToStart();
       } else {
         scroll.scrollToEnd();
       }
@@ -127,14 +124,13 @@ export function AddressStep({
     >
       <StepHeading />
       {banners}
-      {extraField?.position === 'start' && extraField.element}
       <CountryField
         control={form.control}
         formats={addressFormats}
         onSelect={selectCountry}
       />
       <AddressFields form={form} format={format} />
-      {extraField?.position === 'end' && extraField.element}
+      {extraField?.element}
     </StepScreen>
   );
 }

@@ -18,7 +18,7 @@ export function EffectiveDateField({ error }: { error: string | undefined }) {
   const { scheme, colors } = useTheme();
   const language = useLanguage();
   const { formatDate, formatLongDate } = useFormatters();
-  const { effectiveDate, range, error: rangeError } = useEffectiveDate();
+  const { effectiveDate, range, isInRange } = useEffectiveDate();
   // The day that the open picker shows; undefined while it is closed.
   const [pickerDate, setPickerDate] = useState<string>();
   const closePicker = () => setPickerDate(undefined);
@@ -72,7 +72,7 @@ export function EffectiveDateField({ error }: { error: string | undefined }) {
         icon={Calendar}
         error={error}
         onPress={() =>
-          setPickerDate(rangeError ? toCalendarDate(new Date()) : effectiveDate)
+          setPickerDate(isInRange ? effectiveDate : toCalendarDate(new Date()))
         }
       />
       {pickerDate !== undefined && renderPicker(pickerDate)}

@@ -1,4 +1,4 @@
-import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
@@ -17,7 +17,9 @@ export function NewAddressStep() {
   const { getFieldErrorText } = useErrorText();
   const { effectiveDate, error: dateError } = useEffectiveDate();
   const [isDateValidated, setIsDateValidated] = useState(false);
-  const isCopy = useAppSelector(state => state.draft.origin.kind === 'copy');
+  const isCorrection = useAppSelector(
+    state => state.draft.moveLink?.kind === 'correction',
+  );
   const { addressFormats } = useAddressFormats();
   const isUnchanged = useAppSelector(({ draft }) => {
     const format = findAddressFormat(addressFormats, draft.newAddress.country);
@@ -34,16 +36,18 @@ export function NewAddressStep() {
         isUnchanged ? getFieldErrorText('same_address') : undefined
       }
       banners={
-        isCopy && (
-          <Banner icon={Copy} tone="success" message={t('address.copied')} />
+        isCorrection && (
+          <Banner
+            icon={Pencil}
+            tone="info"
+            message={t('correction.introduction')}
+          />
         )
       }
       extraField={{
         element: (
           <EffectiveDateField error={showsDateError ? dateError : undefined} />
         ),
-        // In a copy, the date is all that is left to confirm.
-        position: isCopy ? 'start' : 'end',
         validate() {
           setIsDateValidated(true);
           return dateError === undefined;

@@ -17,6 +17,7 @@ import {
 import { InstitutionListHeader } from './InstitutionListHeader';
 import { InstitutionOption } from './InstitutionOption';
 import { useEarlierInstitutions } from './useEarlierInstitutions';
+import { useNotifiedIds } from './useNotifiedIds';
 
 interface InstitutionListProps {
   institutions: Institution[];
@@ -35,8 +36,8 @@ export function InstitutionList({
 }: InstitutionListProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const { suggestedIds, notifiedIds, earlierReferences } =
-    useEarlierInstitutions();
+  const { suggestedIds, earlierReferences } = useEarlierInstitutions();
+  const notifiedIds = useNotifiedIds();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const focusedRowIndex = useRef<number>(undefined);
   const animated = !useReducedMotion();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CheckboxMark, Touchable } from '../../../components';
+import { CheckboxMark, FieldMessage, Touchable } from '../../../components';
 import {
   InstitutionRow,
   INSTITUTION_TEXT_INSET,
@@ -64,6 +64,12 @@ export function InstitutionOption({
       </Touchable>
       {isSelected && isAvailable && (
         <View style={styles.reference}>
+          {isAlreadyNotified && (
+            <FieldMessage
+              tone="warning"
+              message={t('institutions.secondNotice')}
+            />
+          )}
           {/* The list recycles rows, and the key keeps one institution's editing state from the next. */}
           <CustomerReferenceField
             key={institution.id}

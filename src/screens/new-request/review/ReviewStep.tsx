@@ -1,51 +1,55 @@
-import Mail from 'lucide-react-native/icons/mail';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  FieldMessage,
-  LinkButton,
-  Typography,
-} from '../../../components';
-import { AddressRoute } from '../../../components/request';
+import { Button, FieldMessage, Typography } from '../../../components';
+import { AddressRoute, useMoveChanges } from '../../../components/request';
+import { selectLinkedRequest } from '../../../redux/draft/linked-request';
 import { useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import { DraftThumbnail } from '../documents/DraftThumbnail';
 import { FileRefusalBanners } from '../documents/FileRefusalBanners';
 import { UploadStatus } from '../documents/UploadStatus';
-import {
-  joinNames,
-  useSelectedInstitutions,
-} from '../institutions/useSelectedInstitutions';
+import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
 import { OpenRequestBanner } from '../OpenRequestBanner';
 import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
 import { AddressWarnings } from './AddressWarnings';
 import { ChangeLink } from './ChangeLink';
-import { NoticePreviewSheet } from './NoticePreviewSheet';
+import { CorrectionCard } from './CorrectionCard';
+import { InstitutionsCard } from './InstitutionsCard';
 import { ReviewCard } from './ReviewCard';
 import { useAddressError } from './useAddressError';
 import { UserMessageField } from './UserMessageField';
 import { useSubmission } from './useSubmission';
 
 export function ReviewStep() {
-  const { t } = useTranslation(['newRequest', 'request']);
+  const { t } = useTranslation('newRequest');
   const origin = useAppSelector(state => state.draft.origin);
   const currentAddress = useAppSelector(state => state.draft.currentAddress);
   const newAddress = useAppSelector(state => state.draft.newAddress);
   const effectiveDate = useAppSelector(state => state.draft.effectiveDate);
   const documents = useAppSelector(state => state.draft.documents);
-  const [isNoticeOpen, setIsNoticeOpen] = useState(false);
+  const linkKind = useAppSelector(state => state.draft.moveLink?.kind);
+  const linkedRequest = useAppSelector(selectLinkedRequest);
+  const isCorrection = linkKind === 'correction';
+  const changes = useMoveChanges(isCorrection ? linkedRequest : undefined, {
+    currentAddress,
+    newAddress,
+    effectiveDate,
+  });
 
   const addressError = useAddressError();
-  const { selected, validationError: institutionError } =
-    useSelectedInstitutions();
+  const { validationError } = useSelectedInstitutions();
+  const institutionError = isCorrection ? undefined : validationError;
+  const correctionError =
+    changes?.length === 0 ? t('correction.unchanged') : undefined;
   const documentError =
     documents.length === 0 ? t('validation.documentRequired') : undefined;
   const { submitRequest, isSubmitting, failureText } = useSubmission(
-    Boolean(addressError ?? institutionError ?? documentError),
+    Boolean(
+      addressError ?? institutionError ?? correctionError ?? documentError,
+    ),
   );
+  const submitLabel = t(isCorrection ? 'correction.submit' : 'review.submit');
   const pendingDocument = documents.find(({ uploaded }) => uploaded === null);
 
   return (
@@ -55,11 +59,11 @@ export function ReviewStep() {
         <>
           {failureText && <FieldMessage message={failureText} />}
           <Button
-            label={t(
+            label={
               origin.kind === 'resubmission'
-                ? 'review.resubmit'
-                : 'review.submit',
-            )}
+                ? t('review.resubmit')
+                : submitLabel
+            }
             loading={isSubmitting}
             onPress={submitRequest}
           />
@@ -69,38 +73,29 @@ export function ReviewStep() {
       <StepHeading />
       <OpenRequestBanner />
       <FileRefusalBanners />
+      {changes && <CorrectionCard changes={changes} error={correctionError} />}
       <ReviewCard error={addressError}>
         <AddressRoute
           currentAddress={currentAddress}
           newAddress={newAddress}
           effectiveDate={effectiveDate || undefined}
-          actions={{
-            currentAddress: <ChangeLink step="CurrentAddress" />,
-            newAddress: <ChangeLink step="NewAddress" />,
-          }}
+          actions={
+            linkKind === 'extension'
+              ? undefined
+              : {
+                  currentAddress: <ChangeLink step="CurrentAddress" />,
+                  newAddress: <ChangeLink step="NewAddress" />,
+                }
+          }
         />
-        <AddressWarnings name="currentAddress" />
-        <AddressWarnings name="newAddress" />
-      </ReviewCard>
-      <ReviewCard
-        heading={{
-          title: t('request:institutionCount', { count: selected.length }),
-          step: 'ChooseInstitutions',
-        }}
-        error={institutionError}
-      >
-        {selected.length > 0 && (
-          <View>
-            <Typography>{joinNames(selected)}</Typography>
-            <LinkButton
-              icon={Mail}
-              label={t('notice.open')}
-              onPress={() => setIsNoticeOpen(true)}
-              style={styles.noticeLink}
-            />
-          </View>
+        {linkKind !== 'extension' && (
+          <>
+            <AddressWarnings name="currentAddress" />
+            <AddressWarnings name="newAddress" />
+          </>
         )}
       </ReviewCard>
+      {!isCorrection && <InstitutionsCard />}
       <ReviewCard
         heading={{
           title: t('review.documentCount', { count: documents.length }),
@@ -119,14 +114,10 @@ export function ReviewStep() {
         </Typography>
       </ReviewCard>
       <UserMessageField />
-      {isNoticeOpen && (
-        <NoticePreviewSheet onClose={() => setIsNoticeOpen(false)} />
-      )}
     </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  noticeLink: { alignSelf: 'flex-start', marginBottom: -10 },
   thumbnails: { flexDirection: 'row', gap: spacing.sm },
 });

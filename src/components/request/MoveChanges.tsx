@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAddressText } from '../../hooks/useAddressText';
+import { useFormatters } from '../../i18n';
+import { spacing } from '../../themes';
+import type { Address, Request } from '../../types/api';
+import { Typography } from '../typography/Typography';
+
+type MoveFacts = Pick<
+  Request,
+  'currentAddress' | 'newAddress' | 'effectiveDate'
+>;
+
+export interface MoveChange {
+  field: keyof MoveFacts;
+  previousText: string;
+  text: string;
+}
+
+/** Compares the facts as they are printed, so a change of case counts. Returns undefined without `previous`. */
+export function useMoveChanges(
+  previous: MoveFacts | undefined,
+  current: MoveFacts,
+): MoveChange[] | undefined {
+  const { listAddressParts } = useAddressText();
+  const { formatDate } = useFormatters();
+  if (previous === undefined) {
+    return undefined;
+  }
+
+  const addressChanges = (['newAddress', 'currentAddress'] as const).map(
+    field => {
+      const includeCountry = previous[field].country !== current[field].country;
+      const formatAddress = (address: Address) =>
+        listAddressParts(address, { includeCountry }).join(', ');
+      return {
+        field,
+        previousText: formatAddress(previous[field]),
+        text: formatAddress(current[field]),
+      };
+    },
+  );
+  const dateChange: MoveChange = {
+    field: 'effectiveDate',
+    previousText: formatDate(previous.effectiveDate),
+    text: formatDate(current.effectiveDate),
+  };
+  return [...addressChanges, dateChange].filter(
+    ({ previousText, text }) => previousText !== text,
+  );
+}
+
+export function MoveChanges({ changes }: { changes: MoveChange[] }) {
+  const { t } = useTranslation('request');
+
+  return (
+    <View style={styles.changes}>
+      <Typography variant="strong" role="heading">
+        {t('changes.title')}
+      </Typography>
+      {changes.map(({ field, previousText, text }) => (
+        <View
+          key={field}
+          accessible
+          role="group"
+          aria-label={t('changes.label', {
+            field: t(`changes.${field}`),
+            previousText,
+            text,
+          })}
+        >
+          <Typography variant="caption" color="secondary">
+            {t(`changes.${field}`)}
+          </Typography>
+          <Typography color="secondary" style={styles.previous}>
+            {previousText}
+          </Typography>
+          <Typography variant="medium">{text}</Typography>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  changes: { gap: spacing.sm },
+  previous: { textDecorationLine: 'line-through' },
+});

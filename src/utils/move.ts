@@ -1,0 +1,76 @@
+import type {
+  MoveNotification,
+  Notification,
+  Request,
+  RequestDetail,
+} from '../types/api';
+
+export type NoticeProgress = MoveNotification['progress'];
+
+/** A request that an earlier release cached has no `moveId`. */
+export function isSameMove(first: Request, second: Request): boolean {
+  return (first.moveId ?? first.id) === (second.moveId ?? second.id);
+}
+
+/** Reports whether the notices of `request` still stand: it is approved, and neither replaced nor cancelled. */
+export function isInEffect({
+  status,
+  cancelledAt,
+  replacedByRequestId,
+}: Request): boolean {
+  return status === 'approved' && !cancelledAt && !replacedByRequestId;
+}
+
+function inferProgress({
+  institutionResponse,
+  status,
+}: Notification): NoticeProgress {
+  if (institutionResponse === 'updated') {
+    return 'done';
+  }
+  return institutionResponse || status === 'failed' ? 'needs_you' : 'waiting';
+}
+
+/** The current notice to each institution of the move. A detail that an earlier release cached has only its own notices. */
+export function listMoveNotices(request: RequestDetail): MoveNotification[] {
+  return (
+    request.moveNotifications ??
+    request.institutions.flatMap(({ id, name, category, referenceLabel }) =>
+      request.notifications
+        .filter(({ institutionId }) => institutionId === id)
+        .map(notification => ({
+          ...notification,
+          institutionName: name,
+          institutionCategory: category,
+          customerReference: request.customerReferences?.[id] ?? null,
+          referenceLabel: referenceLabel ?? '',
+          progress: inferProgress(notification),
+          reissuesLeft: 0,
+        })),
+    )
+  );
+}
+
+export function groupByProgress(
+  notices: MoveNotification[],
+): Record<NoticeProgress, MoveNotification[]> {
+  const filterNotices = (progress: NoticeProgress) =>
+    notices.filter(notice => notice.progress === progress);
+  return {
+    needs_you: filterNotices('needs_you'),
+    waiting: filterNotices('waiting'),
+    done: filterNotices('done'),
+    closed: filterNotices('closed'),
+  };
+}
+
+/** The notices that a correction or a cancellation of the move would follow. */
+export function listOpenNotices(request: RequestDetail): MoveNotification[] {
+  return listMoveNotices(request).filter(
+    ({ progress }) => progress !== 'closed',
+  );
+}
+
+export function getNoticeInstitution(notice: MoveNotification) {
+  return { name: notice.institutionName, category: notice.institutionCategory };
+}

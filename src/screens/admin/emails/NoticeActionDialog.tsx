@@ -46,6 +46,12 @@ export function NoticeActionDialog({
   const isApplied = isResend
     ? currentNotification.deliveryId !== notification.deliveryId
     : currentNotification.failureCause === 'link_revoked';
+  // A resend to the same address keeps the link, so the revocation follows it.
+  // After a resend to another address, the server refuses the outdated deliveryId.
+  const revocationTarget =
+    currentNotification.recipientEmail === recipientEmail
+      ? currentNotification
+      : notification;
 
   // Another admin may have done the same meanwhile.
   useEffect(() => {
@@ -66,7 +72,7 @@ export function NoticeActionDialog({
       onConfirm={() =>
         isResend
           ? resendNotification({ notification })
-          : revokeNotification({ notification })
+          : revokeNotification({ notification: revocationTarget })
       }
       isApplied={isApplied}
       onSuccess={() =>

@@ -12,7 +12,7 @@ import {
   useGetMisdirectedNoticesQuery,
   useRevokeMisdirectedNoticesMutation,
 } from '../../../redux/api';
-import type { AdminInstitution } from '../../../types/api';
+import type { AdminInstitution, NoticeCount } from '../../../types/api';
 
 export type NoticeRecipient = Pick<AdminInstitution, 'id' | 'name' | 'email'>;
 
@@ -39,8 +39,11 @@ export function RevokeNoticesDialog({
   const findRecipient = (email?: string) =>
     recipients.find(({ recipientEmail }) => recipientEmail === email);
   // A lone address without answers has nothing to lose, so it needs no extra tap.
+  // It never replaces `chosenEmail`, which another admin can revoke meanwhile.
   const isChoiceObvious =
-    recipients.length === 1 && recipients[0].responseCount === 0;
+    chosenEmail === undefined &&
+    recipients.length === 1 &&
+    recipients[0].responseCount === 0;
   const selectedEmail = (
     isChoiceObvious ? recipients[0] : findRecipient(chosenEmail)
   )?.recipientEmail;
@@ -52,6 +55,15 @@ export function RevokeNoticesDialog({
       recipientEmail: selectedEmail,
       resend,
     });
+  }
+
+  function reportResult(result: NoticeCount | undefined) {
+    const doneKey = resend ? 'revoke.resent' : 'revoke.revoked';
+    showToast(
+      t(result?.noticeCount === 0 ? 'revoke.nothing' : doneKey, {
+        email: revokedEmail,
+      }),
+    );
   }
 
   return (
@@ -69,13 +81,7 @@ export function RevokeNoticesDialog({
       cancelLabel={t('revoke.keep')}
       onConfirm={revokeSelectedLinks}
       isApplied={!findRecipient(revokedEmail)}
-      onSuccess={() =>
-        showToast(
-          t(resend ? 'revoke.resent' : 'revoke.revoked', {
-            email: revokedEmail,
-          }),
-        )
-      }
+      onSuccess={reportResult}
       onClose={onClose}
     >
       <View>

@@ -5,12 +5,16 @@ import (
 	"errors"
 	"fmt"
 	"net"
+	"slices"
+	"time"
 
 	"readdress.app/server/dev/seed"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/test/smtpsink"
 )
+
+const seedRetryDelay = 100 * time.Millisecond
 
 // prepareDatabase migrates the database, and seeds it if shouldSeed is set and it has no users.
 func prepareDatabase(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, shouldSeed bool) error {
@@ -33,8 +37,9 @@ func prepareDatabase(ctx context.Context, cfg config.Config, sink *smtpsink.Sink
 	return nil
 }
 
-// seedThroughTemporaryServer uses an ephemeral server's settings, under which an email fails at once.
+// seedThroughTemporaryServer runs no sweeps, and retries after seedRetryDelay, so that an email fails at once.
 func seedThroughTemporaryServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink) error {
+	cfg.MailRetryDelays = slices.Repeat([]time.Duration{seedRetryDelay}, len(cfg.MailRetryDelays))
 	server, err := openDevServer(ctx, cfg, sink, true)
 	if err != nil {
 		return err

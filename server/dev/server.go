@@ -5,7 +5,6 @@ import (
 	"errors"
 	"log/slog"
 	"os"
-	"slices"
 	"sync/atomic"
 	"time"
 
@@ -14,8 +13,6 @@ import (
 	"readdress.app/server/internal/push"
 	"readdress.app/server/test/smtpsink"
 )
-
-const ephemeralRetryDelay = 100 * time.Millisecond
 
 // failures is the state of the failure switches.
 type failures struct {
@@ -35,9 +32,6 @@ type devServer struct {
 func openDevServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, isEphemeral bool) (*devServer, error) {
 	s := &devServer{sink: sink}
 	s.setFailures(failures{})
-	if isEphemeral {
-		cfg.MailRetryDelays = slices.Repeat([]time.Duration{ephemeralRetryDelay}, len(cfg.MailRetryDelays))
-	}
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelError}))
 	dependencies, err := app.OpenDependencies(ctx, cfg, logger)
@@ -52,6 +46,8 @@ func openDevServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, 
 	dependencies.Now = s.getTime
 	dependencies.PushSender = switchablePushSender{dependencies.PushSender, &s.failures}
 	s.app = app.New(cfg, dependencies)
+	// bounceMessage replaces the IMAP mailbox.
+	s.app.Notices.ReadsBounces = true
 	if isEphemeral {
 		// A sweep would change a test's data at an unpredictable moment.
 		s.app.Sweeps = nil

@@ -30,10 +30,18 @@ interface TestFixtures {
   ) => Promise<AppDriver>;
 }
 
-export const test = base.extend<TestFixtures, { stack: Stack }>({
+interface WorkerFixtures {
+  /** The server's `MAIL_RETRY_DELAYS`. A file that sets it with `test.use` gets its own stack. */
+  mailRetryDelays: string;
+  stack: Stack;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  mailRetryDelays: ['100ms,100ms,100ms', { option: true, scope: 'worker' }],
+
   stack: [
-    async ({}, provide) => {
-      const stack = await startStack();
+    async ({ mailRetryDelays }, provide) => {
+      const stack = await startStack(mailRetryDelays);
       await provide(stack);
       await stack.stop();
     },

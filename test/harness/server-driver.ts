@@ -86,6 +86,12 @@ export class ServerDriver {
     return findMatch(text, /http\S+\/notices\/\S+/);
   }
 
+  /** Ingests a bounce of the newest email to `recipient`. */
+  async bounceEmail(recipient: string) {
+    const { id } = await this.waitForEmail(recipient);
+    await requestJson('POST', `${this.url}/dev/messages/${id}/bounce`);
+  }
+
   async createBill({
     name = 'water-bill.pdf',
     customerName = '',

@@ -8,11 +8,11 @@ export interface Stack {
 }
 
 /** Starts a server on an ephemeral database and the prebuilt preview, both on free ports. */
-export async function startStack(): Promise<Stack> {
+export async function startStack(mailRetryDelays: string): Promise<Stack> {
   const server = await startDevServer(
     process.env.E2E_SERVER_EXECUTABLE!,
     ['-ephemeral'],
-    { SERVER_PORT: '0' },
+    { SERVER_PORT: '0', MAIL_RETRY_DELAYS: mailRetryDelays },
   );
 
   const vite = await import('vite');

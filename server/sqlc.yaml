@@ -33,7 +33,7 @@ sql:
             go_type: readdress.app/server/internal/address.Address
           - column: '*.new_address'
             go_type: readdress.app/server/internal/address.Address
-          - column: '*.customer_references'
-            go_type: { type: 'map[string]string' }
+          - column: '*.content'
+            go_type: readdress.app/server/internal/requestcontent.Content
           - column: '*.reference_labels'
             go_type: { type: 'map[string]string' }

@@ -257,6 +257,22 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /requests/{id}/cancel:
+    post:
+      operationId: cancelMove
+      tags: [requests]
+      x-access: owner
+      summary: Cancel the whole move of an approved request
+      description: Withdraws the move's open request. A move that is already cancelled is returned unchanged.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /requests/{id}/resubmit:
     post:
       operationId: resubmitRequest
@@ -541,6 +557,27 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/Rejection' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RequestDetail' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/requests/{id}/recall:
+    post:
+      operationId: recallMove
+      tags: [review]
+      x-access: admin
+      summary: Cancel the whole move of another user's approved request
+      description: As cancelMove. The requester gets a push and an email, without the note.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Recall' }
       responses:
         '200':
           description: Success.
@@ -1157,6 +1194,8 @@ components:
       type: string
       enum: [invalid_document, address_mismatch, needs_more_info, other]
     RequestContent:
+      x-go-type: requestcontent.Content
+      x-go-type-import: { path: readdress.app/server/internal/requestcontent }
       type: object
       required: [currentAddress, newAddress, effectiveDate, institutionIds, documentIds]
       properties:

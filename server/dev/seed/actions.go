@@ -57,7 +57,7 @@ func (s *seeder) uploadContent(token string, requestID uuid.UUID, content move) 
 		CurrentAddress:     content.from,
 		NewAddress:         content.to,
 		EffectiveDate:      s.Now().Add(21 * day).Format(time.DateOnly),
-		CustomerReferences: &references,
+		CustomerReferences: references,
 		UserMessage:        &content.message,
 	}
 	for _, name := range content.institutions {

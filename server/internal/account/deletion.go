@@ -80,7 +80,7 @@ func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.U
 
 // anonymizeRequests announces each request after the commit, so that admins' screens drop the erased data.
 func (s *Service) anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
-	requestIDs, err := tx.AnonymizeRequests(ctx, db.AnonymizeRequestsParams{UserID: userID, RequesterName: deletedUserName})
+	requestIDs, err := tx.AnonymizeRequests(ctx, userID)
 	if err != nil {
 		return err
 	}
@@ -89,8 +89,10 @@ func (s *Service) anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID
 			s.dependencies.Notifier.PublishRequestChange(ctx, requestID, userID)
 		}
 	})
-	err = tx.AnonymizeEarlierVersions(ctx, db.AnonymizeEarlierVersionsParams{UserID: userID, RequesterName: deletedUserName})
-	if err != nil {
+	if err := tx.AnonymizeVersions(ctx, db.AnonymizeVersionsParams{UserID: userID, RequesterName: deletedUserName}); err != nil {
+		return err
+	}
+	if err := tx.DeleteMatchKeys(ctx, userID); err != nil {
 		return err
 	}
 	if err := tx.AnonymizeNotices(ctx, db.AnonymizeNoticesParams{UserID: userID, RequesterName: deletedUserName}); err != nil {

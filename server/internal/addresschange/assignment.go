@@ -22,7 +22,7 @@ const (
 
 // OpenRequest assigns a pending request to the caller. A request that is already in review is left as it is.
 func (s *Service) OpenRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		if err := lockAdmin(ctx, tx, principal); err != nil {
 			return err
 		}
@@ -42,7 +42,7 @@ func (s *Service) OpenRequest(ctx context.Context, principal auth.Principal, req
 // returns that request.
 func (s *Service) ClaimNextRequest(ctx context.Context, principal auth.Principal, claimID *uuid.UUID) (uuid.UUID, error) {
 	var requestID uuid.UUID
-	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) (err error) {
+	err := s.Database.Transact(ctx, func(tx *postgres.Tx) (err error) {
 		// The lock also makes a retry wait for the call that it repeats.
 		if err := lockAdmin(ctx, tx, principal); err != nil {
 			return err
@@ -81,7 +81,7 @@ func lockNextRequest(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID) (d
 
 // ReleaseRequest returns the caller's review to the pending queue, at its original position.
 func (s *Service) ReleaseRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		request, err := lockRequestForReview(ctx, tx, principal, requestID)
 		if err != nil {
 			return err
@@ -89,7 +89,7 @@ func (s *Service) ReleaseRequest(ctx context.Context, principal auth.Principal, 
 		if err := checkAssignee(request, principal, db.AuditActionReleased); err != nil {
 			return err
 		}
-		return s.releaseRequests(ctx, tx, []db.Request{request}, &principal.UserID, s.dependencies.Now())
+		return s.releaseRequests(ctx, tx, []db.Request{request}, &principal.UserID, s.Now())
 	})
 }
 
@@ -105,8 +105,8 @@ func (s *Service) ReleaseReviews(ctx context.Context, tx *postgres.Tx, adminID u
 // ReleaseExpiredReviews releases the requests that have been in review for reviewTimeout.
 func (s *Service) ReleaseExpiredReviews(ctx context.Context) error {
 	for hasMore := true; hasMore; {
-		err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
-			now := s.dependencies.Now()
+		err := s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+			now := s.Now()
 			requests, err := tx.LockExpiredReviews(ctx, db.LockExpiredReviewsParams{
 				OpenedBy: now.Add(-reviewTimeout),
 				RowLimit: releaseBatchSize,
@@ -145,7 +145,10 @@ func lockRequestForReview(ctx context.Context, tx *postgres.Tx, principal auth.P
 	if request.UserID == principal.UserID {
 		return db.Request{}, apperror.New(apperror.OwnRequest, "an admin cannot review their own request")
 	}
-	return request, checkReadAccess(request, principal)
+	if request.Status == db.RequestStatusDraft {
+		return db.Request{}, apperror.New(apperror.Forbidden, "request %s is another user's draft", requestID)
+	}
+	return request, nil
 }
 
 func isAssignedTo(request db.Request, principal auth.Principal) bool {
@@ -163,7 +166,7 @@ func checkAssignee(request db.Request, principal auth.Principal, action db.Audit
 }
 
 func (s *Service) assignRequest(ctx context.Context, tx *postgres.Tx, principal auth.Principal, request db.Request, claimID *uuid.UUID) error {
-	now := s.dependencies.Now()
+	now := s.Now()
 	if err := tx.AssignRequest(ctx, db.AssignRequestParams{ID: request.ID, AdminID: principal.UserID, ClaimID: claimID, Now: now}); err != nil {
 		return fmt.Errorf("assign request: %w", err)
 	}

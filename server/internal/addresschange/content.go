@@ -4,12 +4,12 @@ import (
 	"maps"
 	"reflect"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/requestcontent"
 	"readdress.app/server/internal/text"
 )
 
@@ -20,29 +20,13 @@ const (
 	maxCustomerReferenceLength = 64
 )
 
-// Content is what a requester submits in one version of a request.
-type Content struct {
-	CurrentAddress address.Address
-	NewAddress     address.Address
-	// EffectiveDate is a calendar date, YYYY-MM-DD.
-	EffectiveDate  string
-	InstitutionIDs []uuid.UUID
-	DocumentIDs    []uuid.UUID
-	// CustomerReferences is keyed by institution id.
-	CustomerReferences map[string]string
-	UserMessage        *string
-}
-
-// normalizeContent returns content as it is stored, and records the errors that need no database.
-func normalizeContent(fieldErrors apperror.FieldErrors, content Content, now time.Time) Content {
+// normalizeContent returns content as it is stored, and records the errors of its texts and addresses.
+func normalizeContent(fieldErrors apperror.FieldErrors, content requestcontent.Content) requestcontent.Content {
 	content.CurrentAddress = address.Validate(fieldErrors, "currentAddress", content.CurrentAddress)
 	content.NewAddress = address.Validate(fieldErrors, "newAddress", content.NewAddress)
 	if len(fieldErrors) == 0 && address.Equal(content.CurrentAddress, content.NewAddress) {
 		fieldErrors.Add("newAddress", apperror.FieldSameAddress)
 	}
-	validateEffectiveDate(fieldErrors, content.EffectiveDate, now)
-	validateIDs(fieldErrors, "institutionIds", content.InstitutionIDs, maxInstitutionCount)
-	validateIDs(fieldErrors, "documentIds", content.DocumentIDs, maxDocumentCount)
 	content.CustomerReferences = normalizeCustomerReferences(fieldErrors, content)
 	content.UserMessage = normalizeUserMessage(fieldErrors, content.UserMessage)
 	return content
@@ -67,8 +51,19 @@ func toIDSet(ids []uuid.UUID) map[uuid.UUID]bool {
 	return set
 }
 
+// subtractIDs returns the elements of ids that are not in excludedIDs.
+func subtractIDs(ids, excludedIDs []uuid.UUID) []uuid.UUID {
+	isExcluded := toIDSet(excludedIDs)
+	return slices.DeleteFunc(slices.Clone(ids), func(id uuid.UUID) bool { return isExcluded[id] })
+}
+
+// appendMissingIDs returns ids followed by the elements of otherIDs that it lacks.
+func appendMissingIDs(ids, otherIDs []uuid.UUID) []uuid.UUID {
+	return slices.Concat(ids, subtractIDs(otherIDs, ids))
+}
+
 // normalizeCustomerReferences drops blank references, and refuses one for an institution that is not selected.
-func normalizeCustomerReferences(fieldErrors apperror.FieldErrors, content Content) map[string]string {
+func normalizeCustomerReferences(fieldErrors apperror.FieldErrors, content requestcontent.Content) map[string]string {
 	references := map[string]string{}
 	for key, value := range content.CustomerReferences {
 		institutionID, err := uuid.Parse(key)
@@ -96,7 +91,7 @@ func normalizeUserMessage(fieldErrors apperror.FieldErrors, message *string) *st
 }
 
 // isSameContent compares normalized contents. The order of the institutions carries no meaning.
-func isSameContent(a, b Content) bool {
+func isSameContent(a, b requestcontent.Content) bool {
 	hasSameInstitutions := maps.Equal(toIDSet(a.InstitutionIDs), toIDSet(b.InstitutionIDs))
 	a.InstitutionIDs, b.InstitutionIDs = nil, nil
 	return hasSameInstitutions && reflect.DeepEqual(a, b)

@@ -4,7 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"reflect"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -34,19 +34,51 @@ type Rejection struct {
 	Reason          db.RejectReason
 }
 
-// decision is what a request stores of an approval or a rejection.
-type decision struct {
-	status          db.RequestStatus
-	note            *string
-	reason          *db.RejectReason
-	attachDocuments bool
-}
-
 // ApproveRequest approves the caller's review and queues one email per institution, atomically.
 // An identical replay changes nothing.
 func (s *Service) ApproveRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, approval Approval) error {
-	return s.decideRequest(ctx, principal, requestID, approval.ExpectedVersion,
-		decision{status: db.RequestStatusApproved, attachDocuments: approval.AttachDocuments})
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		request, err := lockMoveForReview(ctx, tx, principal, requestID)
+		if err != nil {
+			return err
+		}
+		if err := checkVersion(request, approval.ExpectedVersion); err != nil {
+			return err
+		}
+		if request.Status == db.RequestStatusApproved && isAssignedTo(request, principal) && request.AttachDocuments == approval.AttachDocuments {
+			return nil
+		}
+		if err := checkAssignee(request, principal, db.AuditActionApproved); err != nil {
+			return err
+		}
+		if approval.AttachDocuments {
+			if err := s.checkAttachments(ctx, tx, requestID); err != nil {
+				return err
+			}
+		}
+
+		now := s.Now()
+		err = tx.DecideRequest(ctx, db.DecideRequestParams{
+			ID: requestID, Status: db.RequestStatusApproved, AttachDocuments: approval.AttachDocuments, Now: now,
+		})
+		if err != nil {
+			return fmt.Errorf("save approval: %w", err)
+		}
+		approved, err := tx.GetSubmittedRequest(ctx, requestID)
+		if err != nil {
+			return wrapLookupError(err, requestID)
+		}
+		if err := s.updateEarlierRequests(ctx, tx, approved, now); err != nil {
+			return err
+		}
+		if err := s.Notices.QueueNotices(ctx, tx, approved, now); err != nil {
+			return err
+		}
+		if err := s.UserMail.QueueDecisionEmail(ctx, tx, request); err != nil {
+			return err
+		}
+		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionApproved, ActorID: &principal.UserID, At: now})
+	})
 }
 
 // RejectRequest rejects the caller's review with a note. An identical replay changes nothing.
@@ -60,40 +92,43 @@ func (s *Service) RejectRequest(ctx context.Context, principal auth.Principal, r
 	if err := fieldErrors.Err(); err != nil {
 		return err
 	}
-	return s.decideRequest(ctx, principal, requestID, rejection.ExpectedVersion,
-		decision{status: db.RequestStatusRejected, note: &note, reason: &reason})
-}
-
-func (s *Service) decideRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, expectedVersion int, input decision) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		request, err := lockRequestForReview(ctx, tx, principal, requestID)
 		if err != nil {
 			return err
 		}
-		if err := checkVersion(request, expectedVersion); err != nil {
+		if err := checkVersion(request, rejection.ExpectedVersion); err != nil {
 			return err
 		}
-		stored := decision{request.Status, request.AdminNote, request.RejectReason, request.AttachDocuments}
-		if isAssignedTo(request, principal) && reflect.DeepEqual(stored, input) {
-			return nil
-		}
-		if err := checkAssignee(request, principal, input.getAction()); err != nil {
-			return err
-		}
-		if input.attachDocuments {
-			if err := s.checkAttachments(ctx, tx, requestID); err != nil {
+		if request.Status == db.RequestStatusRejected && isAssignedTo(request, principal) {
+			if isReplay, err := hasRejection(ctx, tx, requestID, note, reason); isReplay || err != nil {
 				return err
 			}
 		}
-		return s.saveDecision(ctx, tx, principal, requestID, input)
+		if err := checkAssignee(request, principal, db.AuditActionRejected); err != nil {
+			return err
+		}
+
+		now := s.Now()
+		err = tx.DecideRequest(ctx, db.DecideRequestParams{
+			ID: requestID, Status: db.RequestStatusRejected, AdminNote: &note, RejectReason: &reason, Now: now,
+		})
+		if err != nil {
+			return fmt.Errorf("save rejection: %w", err)
+		}
+		if err := s.UserMail.QueueDecisionEmail(ctx, tx, request); err != nil {
+			return err
+		}
+		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionRejected, ActorID: &principal.UserID, Note: &note, At: now})
 	})
 }
 
-func (d decision) getAction() db.AuditAction {
-	if d.status == db.RequestStatusApproved {
-		return db.AuditActionApproved
+// lockMoveForReview is lockRequestForReview after the requester's lock, which covers the other requests of the move.
+func lockMoveForReview(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID) (db.Request, error) {
+	if err := tx.LockRequester(ctx, requestID); err != nil {
+		return db.Request{}, fmt.Errorf("lock requester: %w", err)
 	}
-	return db.AuditActionRejected
+	return lockRequestForReview(ctx, tx, principal, requestID)
 }
 
 func (s *Service) checkAttachments(ctx context.Context, tx *postgres.Tx, requestID uuid.UUID) error {
@@ -101,30 +136,45 @@ func (s *Service) checkAttachments(ctx context.Context, tx *postgres.Tx, request
 	if err != nil {
 		return fmt.Errorf("list documents to attach: %w", err)
 	}
-	return s.dependencies.Notices.GetAttachmentState(documents).Err()
+	return s.Notices.GetAttachmentState(documents).Err()
 }
 
-func (s *Service) saveDecision(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID, input decision) error {
-	now := s.dependencies.Now()
-	request, err := tx.DecideRequest(ctx, db.DecideRequestParams{
-		ID:              requestID,
-		Status:          input.status,
-		AdminNote:       input.note,
-		RejectReason:    input.reason,
-		AttachDocuments: input.attachDocuments,
-		Now:             now,
-	})
-	if err != nil {
-		return fmt.Errorf("save decision: %w", err)
+// updateEarlierRequests marks the requests that approved replaces, if it is a correction. It announces a change of
+// the move's other requests, since each one's detail shows the move's notices.
+func (s *Service) updateEarlierRequests(ctx context.Context, tx *postgres.Tx, approved db.SubmittedRequest, now time.Time) error {
+	if approved.MoveID == approved.ID {
+		return nil
 	}
-	if request.Status == db.RequestStatusApproved {
-		if err := s.dependencies.Notices.QueueNotices(ctx, tx, request, now); err != nil {
+	requestIDs, err := tx.ListMoveRequestIDs(ctx, approved.MoveID)
+	if err != nil {
+		return fmt.Errorf("list the move's requests: %w", err)
+	}
+	tx.AfterCommit(func() {
+		for _, requestID := range subtractIDs(requestIDs, []uuid.UUID{approved.ID}) {
+			s.Notifier.PublishRequestChange(ctx, requestID, approved.UserID)
+		}
+	})
+	if approved.CorrectsRequestID == nil {
+		return nil
+	}
+	replacedIDs, err := tx.ReplaceMoveRequests(ctx, db.ReplaceMoveRequestsParams{MoveID: approved.MoveID, CorrectionID: approved.ID, Now: now})
+	if err != nil {
+		return fmt.Errorf("replace the move's requests: %w", err)
+	}
+	for _, requestID := range replacedIDs {
+		if err := audit.RecordEvent(ctx, tx, audit.Event{RequestID: requestID, Action: db.AuditActionReplaced, At: now}); err != nil {
 			return err
 		}
 	}
-	if err := s.dependencies.UserMail.QueueDecisionEmail(ctx, tx, request); err != nil {
-		return err
+	return nil
+}
+
+// hasRejection reports whether a rejected request has this note and reason.
+func hasRejection(ctx context.Context, tx *postgres.Tx, requestID uuid.UUID, note string, reason db.RejectReason) (bool, error) {
+	rejected, err := tx.GetSubmittedRequest(ctx, requestID)
+	if err != nil {
+		return false, wrapLookupError(err, requestID)
 	}
-	return s.recordTransition(ctx, tx, request,
-		audit.Event{Action: input.getAction(), ActorID: &principal.UserID, Note: input.note, At: now})
+	// Account deletion erases AdminNote.
+	return rejected.AdminNote != nil && *rejected.AdminNote == note && *rejected.RejectReason == reason, nil
 }

@@ -57,7 +57,7 @@ func (s *Service) ListAssignedRequests(ctx context.Context, principal auth.Princ
 		StartKey: paging.MinimumTimeKey,
 		GetKey:   getQueueKey,
 		FetchItems: func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
-			return s.dependencies.Database.ListAssignedRequests(ctx, db.ListAssignedRequestsParams{
+			return s.Database.ListAssignedRequests(ctx, db.ListAssignedRequestsParams{
 				AdminID: principal.UserID, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
 			})
 		},
@@ -70,7 +70,7 @@ func (s *Service) buildOldestFirstList(ctx context.Context, status db.RequestSta
 		StartKey: paging.MinimumTimeKey,
 		GetKey:   getQueueKey,
 		FetchItems: func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
-			return s.dependencies.Database.ListQueueOldestFirst(ctx, db.ListQueueOldestFirstParams{
+			return s.Database.ListQueueOldestFirst(ctx, db.ListQueueOldestFirstParams{
 				Status: status, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
 			})
 		},
@@ -83,7 +83,7 @@ func (s *Service) buildNewestFirstList(ctx context.Context, status db.RequestSta
 		StartKey: paging.MaximumTimeKey,
 		GetKey:   getQueueKey,
 		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
-			return s.dependencies.Database.ListQueueNewestFirst(ctx, db.ListQueueNewestFirstParams{
+			return s.Database.ListQueueNewestFirst(ctx, db.ListQueueNewestFirstParams{
 				Status: status, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
 			})
 		},
@@ -102,7 +102,7 @@ func (s *Service) ListQueueItemsByID(ctx context.Context, principal auth.Princip
 	if len(ids) > maxQueueItemIDCount {
 		return nil, apperror.FieldErrors{"ids": apperror.FieldTooMany}.Err()
 	}
-	items, err := s.dependencies.Database.ListQueueItemsByID(ctx, ids)
+	items, err := s.Database.ListQueueItemsByID(ctx, ids)
 	if err != nil {
 		return nil, fmt.Errorf("list queue items: %w", err)
 	}
@@ -114,7 +114,7 @@ func (s *Service) GetQueueCounts(ctx context.Context, principal auth.Principal) 
 	if err := principal.RequireAdmin(); err != nil {
 		return db.GetQueueCountsRow{}, err
 	}
-	counts, err := s.dependencies.Database.GetQueueCounts(ctx)
+	counts, err := s.Database.GetQueueCounts(ctx)
 	if err != nil {
 		return db.GetQueueCountsRow{}, fmt.Errorf("count requests: %w", err)
 	}

@@ -16,6 +16,8 @@ import (
 	"readdress.app/server/internal/text"
 )
 
+const maxSimilarRequestCount = 5
+
 // Review is a request with what only an admin may know about it.
 type Review struct {
 	postgres.RequestDetail
@@ -35,6 +37,13 @@ type Review struct {
 	ActorNames map[string]string
 	// RemovedFileNames maps the id of each document that only earlier versions have to its file name.
 	RemovedFileNames map[string]string
+	// SimilarRequests lists other accounts' requests of the last year that identify the same customer, newest first.
+	SimilarRequests []db.ListSimilarRequestsRow
+	ApprovedProofs  []db.ListApprovedProofsRow
+	// CorrectedRequest is set for a correction.
+	CorrectedRequest *db.SubmittedRequest
+	// RepeatedInstitutionIDs lists the institutions of an extension that an earlier request of the move has told.
+	RepeatedInstitutionIDs []uuid.UUID
 }
 
 // GetReview returns a submitted request for an admin. It does not open the request.
@@ -46,7 +55,7 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 	if err != nil {
 		return Review{}, err
 	}
-	reviewContext, err := s.dependencies.Database.GetReviewContext(ctx, requestID)
+	reviewContext, err := s.Database.GetReviewContext(ctx, requestID)
 	if err != nil {
 		return Review{}, fmt.Errorf("read review context: %w", err)
 	}
@@ -58,7 +67,7 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		RequesterLocale:   reviewContext.RequesterLocale,
 		RequesterDeleted:  reviewContext.RequesterDeleted,
 		AssigneeName:      reviewContext.AssigneeName,
-		AttachmentState:   s.dependencies.Notices.GetAttachmentState(detail.Documents),
+		AttachmentState:   s.Notices.GetAttachmentState(detail.Documents),
 		ReusedDocumentIDs: reviewContext.ReusedDocumentIDs,
 	}
 	err = errors.Join(
@@ -74,5 +83,49 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 	if previousName != "" && text.FoldForSearch(previousName) != text.FoldForSearch(detail.Request.RequesterName) {
 		review.PreviousName = &previousName
 	}
+	// To a requester who is an admin, the note of a recall could reveal a fraud report.
+	if detail.Request.UserID == principal.UserID {
+		for index, event := range review.AuditEvents {
+			if event.Action == db.AuditActionRecalled {
+				review.AuditEvents[index].Note = nil
+			}
+		}
+	}
+	if err := s.loadRelatedRequests(ctx, &review); err != nil {
+		return Review{}, err
+	}
 	return review, nil
+}
+
+// loadRelatedRequests sets the fields of review that compare its request with other requests.
+func (s *Service) loadRelatedRequests(ctx context.Context, review *Review) (err error) {
+	request := review.Request
+	review.SimilarRequests, err = s.Database.ListSimilarRequests(ctx, db.ListSimilarRequestsParams{
+		RequestID: request.ID, UserID: request.UserID, Since: s.Now().AddDate(-1, 0, 0), RowLimit: maxSimilarRequestCount,
+	})
+	if err != nil {
+		return fmt.Errorf("list similar requests: %w", err)
+	}
+	review.ApprovedProofs, err = s.Database.ListApprovedProofs(ctx, db.ListApprovedProofsParams{
+		RequestID: request.ID, DocumentIDs: request.Content.DocumentIDs,
+	})
+	if err != nil {
+		return fmt.Errorf("list approved proofs: %w", err)
+	}
+	if request.CorrectsRequestID != nil {
+		corrected, err := s.Database.GetSubmittedRequest(ctx, *request.CorrectsRequestID)
+		if err != nil {
+			return fmt.Errorf("read the corrected request: %w", err)
+		}
+		review.CorrectedRequest = &corrected
+	}
+	if request.ExtendsRequestID != nil {
+		review.RepeatedInstitutionIDs, err = s.Database.ListRepeatedInstitutionIDs(ctx, db.ListRepeatedInstitutionIDsParams{
+			MoveID: request.MoveID, RequestID: request.ID, SubmittedAt: request.SubmittedAt, InstitutionIDs: request.Content.InstitutionIDs,
+		})
+		if err != nil {
+			return fmt.Errorf("list repeated institutions: %w", err)
+		}
+	}
+	return nil
 }

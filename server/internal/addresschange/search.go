@@ -109,7 +109,7 @@ func (s *Service) buildSearchList(ctx context.Context, filter QueueFilter) queue
 			if !canMatch {
 				return nil, nil
 			}
-			err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+			err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 				// A rare word needs the trigram index and a common one the time index, so no one plan fits.
 				if err := tx.ConfigureSearchPlanner(ctx); err != nil {
 					return err

@@ -1,7 +1,8 @@
-// Package addresschange implements the life of a request: submission, review and decision.
+// Package addresschange implements the life of a request: submission, review, decision, correction and cancellation.
 //
 // Each use case is one transaction with one timestamp. It locks the request before it checks the status,
-// and announces the change only after the commit.
+// and announces the change only after the commit. One that changes or depends on other requests of the move locks the
+// requester first.
 package addresschange
 
 import (
@@ -20,8 +21,8 @@ import (
 	"readdress.app/server/internal/usermail"
 )
 
-// Dependencies holds what a Service needs.
-type Dependencies struct {
+// Service holds the use cases of requesters and admins.
+type Service struct {
 	Database *postgres.Database
 	Notices  *notice.Service
 	UserMail *usermail.Service
@@ -29,22 +30,12 @@ type Dependencies struct {
 	Now      func() time.Time
 }
 
-// Service holds the use cases of requesters and admins.
-type Service struct {
-	dependencies Dependencies
-}
-
-// NewService returns a Service.
-func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies}
-}
-
 func lockRequest(ctx context.Context, tx *postgres.Tx, requestID uuid.UUID) (db.Request, error) {
 	request, err := tx.LockRequest(ctx, requestID)
-	return request, describeLookupError(err, requestID)
+	return request, wrapLookupError(err, requestID)
 }
 
-func describeLookupError(err error, requestID uuid.UUID) error {
+func wrapLookupError(err error, requestID uuid.UUID) error {
 	switch {
 	case postgres.IsNotFound(err):
 		return apperror.New(apperror.NotFound, "request %s does not exist", requestID)
@@ -59,12 +50,12 @@ func describeLookupError(err error, requestID uuid.UUID) error {
 func (s *Service) recordTransition(ctx context.Context, tx *postgres.Tx, request db.Request, event audit.Event) error {
 	event.RequestID = request.ID
 	tx.AfterCommit(func() {
-		s.dependencies.Notifier.PublishRequestChange(ctx, request.ID, request.UserID)
+		s.Notifier.PublishRequestChange(ctx, request.ID, request.UserID)
 		switch event.Action {
 		case db.AuditActionSubmitted, db.AuditActionResubmitted:
-			s.dependencies.Notifier.PushToAdmins(ctx, push.Kind(event.Action), request.ID)
+			s.Notifier.PushToAdmins(ctx, push.Kind(event.Action), request.ID)
 		case db.AuditActionApproved, db.AuditActionRejected:
-			s.dependencies.Notifier.PushToUser(ctx, request.UserID, push.Kind(event.Action), request.ID)
+			s.Notifier.PushToUser(ctx, request.UserID, push.Kind(event.Action), request.ID)
 		}
 	})
 	return audit.RecordEvent(ctx, tx, event)

@@ -3,6 +3,7 @@ package addresschange
 import (
 	"context"
 	"fmt"
+	"reflect"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,78 +13,93 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/requestcontent"
 )
 
-// submission is the locked state and the normalized input of a submit or a resubmit.
-type submission struct {
-	requester   db.User
-	request     db.Request
-	content     Content
-	fieldErrors apperror.FieldErrors
-	now         time.Time
+// Submission is the input of SubmitRequest. At most one of CorrectsRequestID and ExtendsRequestID may be set.
+type Submission struct {
+	RequestID         uuid.UUID
+	Content           requestcontent.Content
+	CorrectsRequestID *uuid.UUID
+	ExtendsRequestID  *uuid.UUID
 }
 
 // SubmitRequest turns the caller's draft into a pending request. An identical replay changes nothing.
-func (s *Service) SubmitRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, content Content) error {
-	if requestID == uuid.Nil {
+func (s *Service) SubmitRequest(ctx context.Context, principal auth.Principal, submission Submission) error {
+	if submission.RequestID == uuid.Nil {
 		return apperror.FieldErrors{"id": apperror.FieldRequired}.Err()
 	}
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		submission, err := s.prepareSubmission(ctx, tx, principal, requestID, content)
-		// Without a draft row the request has no documents, so checkSubmission names them as missing.
-		if apperror.HasCode(err, apperror.NotFound) {
-			return checkSubmission(ctx, tx, submission)
-		}
+	if submission.CorrectsRequestID != nil && submission.ExtendsRequestID != nil {
+		return apperror.FieldErrors{"extendsRequestId": apperror.FieldInvalid}.Err()
+	}
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		// The user's lock excludes their other submissions and account deletion, and the request's excludes orphan cleanup.
+		requester, err := tx.LockActiveUser(ctx, principal.UserID)
 		if err != nil {
 			return err
 		}
-		if replayed, err := isReplay(ctx, tx, submission.request, 1, submission.content); replayed || err != nil {
+		request, err := lockRequestToSubmit(ctx, tx, principal, submission.RequestID)
+		if err != nil {
 			return err
 		}
-		if checkTransition(submission.request, db.AuditActionSubmitted) != nil {
-			return apperror.New(apperror.AlreadySubmitted, "request %s was already submitted with other content", requestID)
+		if checkTransition(request, db.AuditActionSubmitted) != nil {
+			return checkSubmissionReplay(ctx, tx, request, submission)
 		}
-		if err := checkSubmission(ctx, tx, submission); err != nil {
+
+		now := s.Now()
+		request.CorrectsRequestID, request.ExtendsRequestID = submission.CorrectsRequestID, submission.ExtendsRequestID
+		content, err := validateVersion(ctx, tx, requester, request, submission.Content, now)
+		if err != nil {
 			return err
 		}
-		if submission.request.ReferenceCode, err = generateReferenceCode(ctx, tx); err != nil {
+		if request.ReferenceCode, err = generateReferenceCode(ctx, tx); err != nil {
 			return err
 		}
-		return s.saveNextVersion(ctx, tx, submission, db.AuditActionSubmitted)
+		if err := saveNextVersion(ctx, tx, requester, request, content, now); err != nil {
+			return err
+		}
+		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionSubmitted, ActorID: &requester.ID, At: now})
 	})
 }
 
 // ResubmitRequest adds a version to the caller's rejected request. An identical replay changes nothing.
-func (s *Service) ResubmitRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, expectedVersion int, content Content) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		submission, err := s.prepareSubmission(ctx, tx, principal, requestID, content)
+func (s *Service) ResubmitRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, expectedVersion int, input requestcontent.Content) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		requester, err := tx.LockActiveUser(ctx, principal.UserID)
 		if err != nil {
 			return err
 		}
-		if expectedVersion >= 1 && expectedVersion < int(submission.request.Version) {
-			if replayed, err := isReplay(ctx, tx, submission.request, expectedVersion+1, submission.content); replayed || err != nil {
+		request, err := lockOwnRequest(ctx, tx, principal, requestID)
+		if err != nil {
+			return err
+		}
+		if expectedVersion >= 1 && expectedVersion < int(request.Version) {
+			if isReplay, err := hasVersionContent(ctx, tx, request, int32(expectedVersion+1), input); isReplay || err != nil {
 				return err
 			}
 		}
-		if err := checkTransition(submission.request, db.AuditActionResubmitted); err != nil {
+		if err := checkTransition(request, db.AuditActionResubmitted); err != nil {
 			return err
 		}
-		if err := checkVersion(submission.request, expectedVersion); err != nil {
+		if err := checkVersion(request, expectedVersion); err != nil {
 			return err
 		}
-		if err := checkSubmission(ctx, tx, submission); err != nil {
+
+		now := s.Now()
+		content, err := validateVersion(ctx, tx, requester, request, input, now)
+		if err != nil {
 			return err
 		}
-		if err := tx.ArchiveCurrentVersion(ctx, requestID); err != nil {
-			return fmt.Errorf("archive version %d: %w", expectedVersion, err)
+		if err := saveNextVersion(ctx, tx, requester, request, content, now); err != nil {
+			return err
 		}
-		return s.saveNextVersion(ctx, tx, submission, db.AuditActionResubmitted)
+		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionResubmitted, ActorID: &requester.ID, At: now})
 	})
 }
 
 // WithdrawRequest ends the caller's pending request. A replay changes nothing.
 func (s *Service) WithdrawRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		request, err := lockOwnRequest(ctx, tx, principal, requestID)
 		if err != nil || request.Status == db.RequestStatusWithdrawn {
 			return err
@@ -91,12 +107,15 @@ func (s *Service) WithdrawRequest(ctx context.Context, principal auth.Principal,
 		if err := checkTransition(request, db.AuditActionWithdrawn); err != nil {
 			return err
 		}
-		now := s.dependencies.Now()
-		if err := tx.WithdrawRequest(ctx, db.WithdrawRequestParams{ID: requestID, Now: now}); err != nil {
-			return fmt.Errorf("withdraw request: %w", err)
-		}
-		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionWithdrawn, ActorID: &principal.UserID, At: now})
+		return s.saveWithdrawal(ctx, tx, request, &principal.UserID, s.Now())
 	})
+}
+
+func (s *Service) saveWithdrawal(ctx context.Context, tx *postgres.Tx, request db.Request, actorID *uuid.UUID, now time.Time) error {
+	if err := tx.WithdrawRequest(ctx, db.WithdrawRequestParams{ID: request.ID, Now: now}); err != nil {
+		return fmt.Errorf("withdraw request: %w", err)
+	}
+	return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionWithdrawn, ActorID: actorID, At: now})
 }
 
 func lockOwnRequest(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID) (db.Request, error) {
@@ -107,45 +126,60 @@ func lockOwnRequest(ctx context.Context, tx *postgres.Tx, principal auth.Princip
 	return request, principal.RequireOwner(request.UserID)
 }
 
-// prepareSubmission locks the user, which serializes their submissions against each other and against
-// account deletion, and then the request, which excludes orphan cleanup.
-// With a NotFound error, every field of the result but request is still set.
-func (s *Service) prepareSubmission(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID, content Content) (submission, error) {
-	requester, err := tx.LockActiveUser(ctx, principal.UserID)
-	if err != nil {
-		return submission{}, err
+// lockRequestToSubmit treats an unused requestID as a draft without documents, so that validation names each as missing.
+func lockRequestToSubmit(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID) (db.Request, error) {
+	request, err := lockOwnRequest(ctx, tx, principal, requestID)
+	if apperror.HasCode(err, apperror.NotFound) {
+		return db.Request{ID: requestID, UserID: principal.UserID, Status: db.RequestStatusDraft}, nil
 	}
-	prepared := submission{requester: requester, fieldErrors: apperror.FieldErrors{}, now: s.dependencies.Now()}
-	prepared.content = normalizeContent(prepared.fieldErrors, content, prepared.now)
-	prepared.request, err = lockOwnRequest(ctx, tx, principal, requestID)
-	return prepared, err
+	return request, err
 }
 
-func (s *Service) saveNextVersion(ctx context.Context, tx *postgres.Tx, submission submission, action db.AuditAction) error {
-	requester, request, content := submission.requester, submission.request, submission.content
-	effectiveDate, err := time.Parse(time.DateOnly, content.EffectiveDate)
+// checkSubmissionReplay returns AlreadySubmitted unless submission repeats the first version of request.
+func checkSubmissionReplay(ctx context.Context, tx *postgres.Tx, request db.Request, submission Submission) error {
+	hasSameContent, err := hasVersionContent(ctx, tx, request, 1, submission.Content)
 	if err != nil {
-		return fmt.Errorf("parse validated effectiveDate: %w", err)
+		return err
 	}
-	err = tx.SubmitNextVersion(ctx, db.SubmitNextVersionParams{
-		ID:                 request.ID,
-		ReferenceCode:      request.ReferenceCode,
-		RequesterName:      requester.FullName,
-		CurrentAddress:     content.CurrentAddress,
-		NewAddress:         content.NewAddress,
-		EffectiveDate:      &effectiveDate,
-		InstitutionIDs:     content.InstitutionIDs,
-		DocumentIDs:        content.DocumentIDs,
-		CustomerReferences: content.CustomerReferences,
-		UserMessage:        content.UserMessage,
-		SearchText:         buildSearchText(request.ReferenceCode, requester.FullName, *requester.Email),
-		Now:                submission.now,
+	hasSameLinks := reflect.DeepEqual(request.CorrectsRequestID, submission.CorrectsRequestID) &&
+		reflect.DeepEqual(request.ExtendsRequestID, submission.ExtendsRequestID)
+	if !hasSameContent || !hasSameLinks {
+		return apperror.New(apperror.AlreadySubmitted, "request %s was already submitted with other content", request.ID)
+	}
+	return nil
+}
+
+// hasVersionContent reports whether version versionNumber of request is what submitting input stored.
+func hasVersionContent(ctx context.Context, tx *postgres.Tx, request db.Request, versionNumber int32, input requestcontent.Content) (bool, error) {
+	version, err := tx.GetRequestVersion(ctx, db.GetRequestVersionParams{RequestID: request.ID, Version: versionNumber})
+	if err != nil {
+		return false, fmt.Errorf("read version %d: %w", versionNumber, err)
+	}
+	if request.CorrectsRequestID != nil {
+		input.InstitutionIDs = appendMissingIDs(input.InstitutionIDs, version.InstitutionIDs)
+	}
+	return isSameContent(normalizeContent(apperror.FieldErrors{}, input), version.Content), nil
+}
+
+func saveNextVersion(ctx context.Context, tx *postgres.Tx, requester db.User, request db.Request, content requestcontent.Content, now time.Time) error {
+	err := tx.SubmitNextVersion(ctx, db.SubmitNextVersionParams{
+		ID:                request.ID,
+		ReferenceCode:     request.ReferenceCode,
+		CorrectsRequestID: request.CorrectsRequestID,
+		ExtendsRequestID:  request.ExtendsRequestID,
+		RequesterName:     requester.FullName,
+		Content:           content,
+		SearchText:        buildSearchText(request.ReferenceCode, requester.FullName, *requester.Email),
+		Now:               now,
 	})
 	if err != nil {
 		return fmt.Errorf("save request version: %w", err)
 	}
+	if err := tx.InsertMatchKeys(ctx, request.ID); err != nil {
+		return fmt.Errorf("insert match keys: %w", err)
+	}
 	if err := tx.MarkDocumentsSubmitted(ctx, content.DocumentIDs); err != nil {
 		return fmt.Errorf("mark documents submitted: %w", err)
 	}
-	return s.recordTransition(ctx, tx, request, audit.Event{Action: action, ActorID: &requester.ID, At: submission.now})
+	return nil
 }

@@ -6,7 +6,7 @@ import (
 )
 
 // requiredStatusByAction is the state machine: each action starts from exactly one status.
-// No action starts from approved or withdrawn, so those are final.
+// Approved and withdrawn are final: a cancelled or recalled request stays approved.
 var requiredStatusByAction = map[db.AuditAction]db.RequestStatus{
 	db.AuditActionSubmitted:   db.RequestStatusDraft,
 	db.AuditActionWithdrawn:   db.RequestStatusPending,
@@ -15,6 +15,8 @@ var requiredStatusByAction = map[db.AuditAction]db.RequestStatus{
 	db.AuditActionApproved:    db.RequestStatusInReview,
 	db.AuditActionRejected:    db.RequestStatusInReview,
 	db.AuditActionResubmitted: db.RequestStatusRejected,
+	db.AuditActionCancelled:   db.RequestStatusApproved,
+	db.AuditActionRecalled:    db.RequestStatusApproved,
 }
 
 func checkTransition(request db.Request, action db.AuditAction) error {

@@ -112,13 +112,13 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Logger:     d.Logger,
 		PublicURL:  cfg.PublicURL,
 	}
-	s.Requests = addresschange.NewService(addresschange.Dependencies{
+	s.Requests = &addresschange.Service{
 		Database: d.Database,
 		Notices:  s.Notices,
 		UserMail: s.UserMail,
 		Notifier: s.Notifier,
 		Now:      d.Now,
-	})
+	}
 	s.Accounts = account.NewService(account.Dependencies{
 		Database:       d.Database,
 		Now:            d.Now,

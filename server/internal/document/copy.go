@@ -35,9 +35,13 @@ func (s *Service) CopyToDraft(
 		return nil, err
 	}
 
+	originals, err := s.dependencies.Database.ListCurrentDocuments(ctx, sourceID)
+	if err != nil {
+		return nil, fmt.Errorf("list documents to copy: %w", err)
+	}
 	var candidates []candidate
-	for _, documentID := range source.DocumentIDs {
-		copied, err := s.spoolCopy(ctx, documentID)
+	for _, original := range originals {
+		copied, err := s.spoolCopy(ctx, original)
 		if err != nil {
 			return nil, err
 		}
@@ -51,11 +55,7 @@ func (s *Service) CopyToDraft(
 	return s.addDocuments(ctx, principal, draftID, candidates)
 }
 
-func (s *Service) spoolCopy(ctx context.Context, documentID uuid.UUID) (candidate, error) {
-	original, err := getDocument(ctx, s.dependencies.Database.Queries, documentID)
-	if err != nil {
-		return candidate{}, err
-	}
+func (s *Service) spoolCopy(ctx context.Context, original db.Document) (candidate, error) {
 	content, err := s.OpenContent(ctx, original)
 	if err != nil {
 		return candidate{}, err

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/addresschange"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/paging"
 )
@@ -32,7 +33,11 @@ func (h *handlers) GetRequest(ctx context.Context, request oapi.GetRequestReques
 
 func (h *handlers) SubmitRequest(ctx context.Context, request oapi.SubmitRequestRequestObject) (oapi.SubmitRequestResponseObject, error) {
 	body := request.Body
-	if err := h.Requests.SubmitRequest(ctx, getPrincipal(ctx), body.ID, toContent(body.RequestContent)); err != nil {
+	submission := addresschange.Submission{
+		RequestID: body.ID, Content: body.RequestContent,
+		CorrectsRequestID: body.CorrectsRequestID, ExtendsRequestID: body.ExtendsRequestID,
+	}
+	if err := h.Requests.SubmitRequest(ctx, getPrincipal(ctx), submission); err != nil {
 		return nil, err
 	}
 	detail, err := h.loadRequesterView(ctx, body.ID)
@@ -41,7 +46,7 @@ func (h *handlers) SubmitRequest(ctx context.Context, request oapi.SubmitRequest
 
 func (h *handlers) ResubmitRequest(ctx context.Context, request oapi.ResubmitRequestRequestObject) (oapi.ResubmitRequestResponseObject, error) {
 	body := request.Body
-	if err := h.Requests.ResubmitRequest(ctx, getPrincipal(ctx), request.ID, body.ExpectedVersion, toContent(body.RequestContent)); err != nil {
+	if err := h.Requests.ResubmitRequest(ctx, getPrincipal(ctx), request.ID, body.ExpectedVersion, body.RequestContent); err != nil {
 		return nil, err
 	}
 	detail, err := h.loadRequesterView(ctx, request.ID)

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"cmp"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -12,29 +11,9 @@ import (
 	"readdress.app/server/internal/postgres/db"
 )
 
-func toContent(body oapi.RequestContent) addresschange.Content {
-	return addresschange.Content{
-		CurrentAddress:     body.CurrentAddress,
-		NewAddress:         body.NewAddress,
-		EffectiveDate:      body.EffectiveDate,
-		InstitutionIDs:     body.InstitutionIDs,
-		DocumentIDs:        body.DocumentIDs,
-		CustomerReferences: getValueOrZero(body.CustomerReferences),
-		UserMessage:        body.UserMessage,
-	}
-}
-
-func toRequestVersion(version db.EarlierVersion) oapi.RequestVersion {
+func toRequestVersion(version db.RequestVersion) oapi.RequestVersion {
 	return oapi.RequestVersion{
-		RequestContent: oapi.RequestContent{
-			CurrentAddress:     version.CurrentAddress,
-			NewAddress:         version.NewAddress,
-			EffectiveDate:      version.EffectiveDate.Format(time.DateOnly),
-			InstitutionIDs:     version.InstitutionIDs,
-			DocumentIDs:        version.DocumentIDs,
-			CustomerReferences: &version.CustomerReferences,
-			UserMessage:        version.UserMessage,
-		},
+		RequestContent:  version.Content,
 		Version:         int(version.Version),
 		RequesterName:   version.RequesterName,
 		ReferenceLabels: &version.ReferenceLabels,
@@ -46,14 +25,31 @@ func toRequestVersion(version db.EarlierVersion) oapi.RequestVersion {
 }
 
 // toRequest returns the requester's view, which has no assignee.
-func toRequest(request db.Request) oapi.Request {
+func toRequest(request db.SubmittedRequest) oapi.Request {
 	return oapi.Request{
-		RequestVersion: toRequestVersion(addresschange.GetCurrentVersion(request)),
-		ID:             request.ID,
-		UserID:         request.UserID,
-		ReferenceCode:  request.ReferenceCode,
-		Status:         oapi.RequestStatus(request.Status),
-		UpdatedAt:      request.UpdatedAt,
+		RequestVersion: toRequestVersion(db.RequestVersion{
+			Version:         request.Version,
+			RequesterName:   request.RequesterName,
+			Content:         request.Content,
+			ReferenceLabels: request.ReferenceLabels,
+			AdminNote:       request.AdminNote,
+			RejectReason:    request.RejectReason,
+			SubmittedAt:     request.SubmittedAt,
+			DecidedAt:       request.DecidedAt,
+		}),
+		MoveMembership: oapi.MoveMembership{
+			MoveID:              &request.MoveID,
+			CorrectsRequestID:   request.CorrectsRequestID,
+			ExtendsRequestID:    request.ExtendsRequestID,
+			ReplacedByRequestID: request.ReplacedByRequestID,
+			CancelledAt:         request.CancelledAt,
+			IsRecalled:          &request.IsRecalled,
+		},
+		ID:            request.ID,
+		UserID:        request.UserID,
+		ReferenceCode: request.ReferenceCode,
+		Status:        oapi.RequestStatus(request.Status),
+		UpdatedAt:     request.UpdatedAt,
 	}
 }
 
@@ -73,7 +69,7 @@ func toRequestDetail(source postgres.RequestDetail, isAdminView bool) oapi.Reque
 	return detail
 }
 
-// toAuditEvents omits discarded responses and admins' identities unless isAdminView is set.
+// toAuditEvents omits discarded responses, admins' identities and the note of a recall unless isAdminView is set.
 func toAuditEvents(source postgres.RequestDetail, isAdminView bool) []oapi.AuditEvent {
 	events := make([]oapi.AuditEvent, 0, len(source.AuditEvents))
 	for _, row := range source.AuditEvents {
@@ -86,6 +82,10 @@ func toAuditEvents(source postgres.RequestDetail, isAdminView bool) []oapi.Audit
 		}
 		if !isAdminView && getValueOrZero(event.ActorID) != source.Request.UserID {
 			event.ActorID = nil
+		}
+		// The note of a recall may quote a fraud report.
+		if !isAdminView && row.Action == db.AuditActionRecalled {
+			event.Note = nil
 		}
 		events = append(events, event)
 	}
@@ -113,22 +113,46 @@ func toReview(review addresschange.Review) oapi.Review {
 	if review.PreviousName != nil {
 		warnings = append(warnings, oapi.ReviewWarning{Code: oapi.ReviewWarningCodeNameChanged, PreviousName: review.PreviousName})
 	}
-	return oapi.Review{
-		RequesterEmail:    review.RequesterEmail,
-		RequesterPhone:    review.RequesterPhone,
-		RequesterLocale:   oapi.Locale(review.RequesterLocale),
-		RequesterDeleted:  review.RequesterDeleted,
-		AssignedAdminName: review.AssigneeName,
-		ExpiresAt:         review.ExpiresAt,
-		AttachmentState:   oapi.AttachmentState(review.AttachmentState),
-		Warnings:          warnings,
-		ActorNames:        review.ActorNames,
-		RemovedFileNames:  review.RemovedFileNames,
+	for _, similar := range review.SimilarRequests {
+		warnings = append(warnings, oapi.ReviewWarning{
+			Code: oapi.ReviewWarningCodeSimilarRequest, RequestID: &similar.ID, ReferenceCode: &similar.ReferenceCode, InstitutionID: similar.InstitutionID,
+		})
 	}
+	var correctedRequest *oapi.Request
+	if review.CorrectedRequest != nil {
+		correctedRequest = new(toRequest(*review.CorrectedRequest))
+	}
+	return oapi.Review{
+		RequesterEmail:         review.RequesterEmail,
+		RequesterPhone:         review.RequesterPhone,
+		RequesterLocale:        oapi.Locale(review.RequesterLocale),
+		RequesterDeleted:       review.RequesterDeleted,
+		AssignedAdminName:      review.AssigneeName,
+		ExpiresAt:              review.ExpiresAt,
+		AttachmentState:        oapi.AttachmentState(review.AttachmentState),
+		Warnings:               warnings,
+		ActorNames:             review.ActorNames,
+		RemovedFileNames:       review.RemovedFileNames,
+		CorrectedRequest:       correctedRequest,
+		ApprovedProofs:         new(mapItems(review.ApprovedProofs, toApprovedProof)),
+		RepeatedInstitutionIDs: new(append([]uuid.UUID{}, review.RepeatedInstitutionIDs...)),
+	}
+}
+
+func toApprovedProof(row db.ListApprovedProofsRow) oapi.ApprovedProof {
+	return oapi.ApprovedProof{DocumentID: row.DocumentID, RequestID: row.RequestID, ReferenceCode: row.ReferenceCode, ApprovedAt: row.ApprovedAt}
 }
 
 func toQueueItem(item db.QueueItem) oapi.QueueItem {
 	return oapi.QueueItem{
+		MoveMembership: oapi.MoveMembership{
+			MoveID:              &item.MoveID,
+			CorrectsRequestID:   item.CorrectsRequestID,
+			ExtendsRequestID:    item.ExtendsRequestID,
+			ReplacedByRequestID: item.ReplacedByRequestID,
+			CancelledAt:         item.CancelledAt,
+			IsRecalled:          &item.IsRecalled,
+		},
 		ID:                item.ID,
 		UserID:            item.UserID,
 		ReferenceCode:     item.ReferenceCode,

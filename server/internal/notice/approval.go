@@ -13,7 +13,7 @@ import (
 
 // QueueNotices creates a notice and queues its first delivery for each institution of an approved request. They
 // supersede the requester's earlier notices to those institutions.
-func (s *Service) QueueNotices(ctx context.Context, tx *postgres.Tx, request db.Request, now time.Time) error {
+func (s *Service) QueueNotices(ctx context.Context, tx *postgres.Tx, request db.SubmittedRequest, now time.Time) error {
 	if err := s.supersedeNotices(ctx, tx, request, now); err != nil {
 		return err
 	}
@@ -26,9 +26,9 @@ func (s *Service) QueueNotices(ctx context.Context, tx *postgres.Tx, request db.
 
 // supersedeNotices stops the earlier notices' retries and takes them off the failed list, because sending one now
 // would leave the institution with an outdated address.
-func (s *Service) supersedeNotices(ctx context.Context, tx *postgres.Tx, request db.Request, now time.Time) error {
+func (s *Service) supersedeNotices(ctx context.Context, tx *postgres.Tx, request db.SubmittedRequest, now time.Time) error {
 	superseded, err := tx.SupersedeNotices(ctx, db.SupersedeNoticesParams{
-		UserID: request.UserID, InstitutionIDs: request.InstitutionIDs, Now: now,
+		UserID: request.UserID, InstitutionIDs: request.Content.InstitutionIDs, Now: now,
 	})
 	if err != nil {
 		return fmt.Errorf("supersede notices: %w", err)

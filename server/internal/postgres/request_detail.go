@@ -12,12 +12,12 @@ import (
 
 // RequestDetail is a request with the rows that refer to it.
 type RequestDetail struct {
-	Request         db.Request
+	Request         db.SubmittedRequest
 	Institutions    []db.Institution
 	Documents       []db.Document
 	Notices         []db.NoticeState
 	AuditEvents     []db.AuditEvent
-	EarlierVersions []db.EarlierVersion
+	EarlierVersions []db.RequestVersion
 	// Deliveries is empty unless GetRequestDetail is called with includeDeliveries.
 	Deliveries []db.Delivery
 }
@@ -26,9 +26,9 @@ type RequestDetail struct {
 // so the other rows are never older than its status.
 func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, includeDeliveries bool) (RequestDetail, error) {
 	var detail RequestDetail
-	var requests []db.Request
+	var requests []db.SubmittedRequest
 	batch := &pgx.Batch{}
-	addListQuery(batch, db.GetRequest, requestID, &requests)
+	addListQuery(batch, db.GetSubmittedRequest, requestID, &requests)
 	addListQuery(batch, db.ListRequestInstitutions, requestID, &detail.Institutions)
 	addListQuery(batch, db.ListCurrentDocuments, requestID, &detail.Documents)
 	addListQuery(batch, db.ListRequestNotices, requestID, &detail.Notices)
@@ -51,7 +51,7 @@ func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, in
 // It runs six queries, however many requests there are.
 func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID) ([]RequestDetail, error) {
 	var userRows RequestDetail
-	var requests []db.Request
+	var requests []db.SubmittedRequest
 	batch := &pgx.Batch{}
 	addListQuery(batch, db.ExportRequests, userID, &requests)
 	addListQuery(batch, db.ExportInstitutions, userID, &userRows.Institutions)
@@ -70,17 +70,17 @@ func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID)
 }
 
 // selectRequestRows returns request with those of userRows that refer to it.
-func selectRequestRows(request db.Request, userRows RequestDetail) RequestDetail {
+func selectRequestRows(request db.SubmittedRequest, userRows RequestDetail) RequestDetail {
 	detail := RequestDetail{
 		Request:         request,
 		Notices:         filterRows(userRows.Notices, func(row db.NoticeState) bool { return row.RequestID == request.ID }),
 		AuditEvents:     filterRows(userRows.AuditEvents, func(row db.AuditEvent) bool { return row.RequestID == request.ID }),
-		EarlierVersions: filterRows(userRows.EarlierVersions, func(row db.EarlierVersion) bool { return row.RequestID == request.ID }),
+		EarlierVersions: filterRows(userRows.EarlierVersions, func(row db.RequestVersion) bool { return row.RequestID == request.ID }),
 	}
-	for _, documentID := range request.DocumentIDs {
+	for _, documentID := range request.Content.DocumentIDs {
 		detail.Documents = append(detail.Documents, filterRows(userRows.Documents, func(row db.Document) bool { return row.ID == documentID })...)
 	}
-	institutionIDs := slices.Clone(request.InstitutionIDs)
+	institutionIDs := slices.Clone(request.Content.InstitutionIDs)
 	for _, version := range detail.EarlierVersions {
 		institutionIDs = append(institutionIDs, version.InstitutionIDs...)
 	}

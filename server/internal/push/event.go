@@ -37,6 +37,7 @@ const (
 	KindResubmitted          Kind = "resubmitted"
 	KindApproved             Kind = "approved"
 	KindRejected             Kind = "rejected"
+	KindRecalled             Kind = "recalled"
 	KindInstitutionResponded Kind = "institution_responded"
 	KindFraudReported        Kind = "fraud_reported"
 )

@@ -20,6 +20,7 @@ const maxDecisionEmailAttempts = 8
 type decisionEmailArgs struct {
 	RequestID uuid.UUID `json:"requestId"`
 	Version   int32     `json:"version"`
+	IsRecall  bool      `json:"isRecall,omitzero"`
 }
 
 func (decisionEmailArgs) Kind() string { return "decision_email" }
@@ -31,6 +32,11 @@ func (decisionEmailArgs) InsertOpts() river.InsertOpts {
 // QueueDecisionEmail tells the requester of an approval or a rejection, which no push does while the app is closed.
 func (s *Service) QueueDecisionEmail(ctx context.Context, tx *postgres.Tx, request db.Request) error {
 	return tx.InsertJobs(ctx, decisionEmailArgs{RequestID: request.ID, Version: request.Version})
+}
+
+// QueueRecallEmail tells the requester that an admin recalled the move of request. It gives no reason.
+func (s *Service) QueueRecallEmail(ctx context.Context, tx *postgres.Tx, request db.Request) error {
+	return tx.InsertJobs(ctx, decisionEmailArgs{RequestID: request.ID, Version: request.Version, IsRecall: true})
 }
 
 type decisionEmailWorker struct {
@@ -46,36 +52,47 @@ func (w *decisionEmailWorker) Work(ctx context.Context, job *river.Job[decisionE
 	return w.service.sendDecisionEmail(ctx, job.Args, job.CreatedAt)
 }
 
-// sendDecisionEmail sends nothing to a requester who has since resubmitted or deleted the account.
+// sendDecisionEmail sends nothing to a requester who has since resubmitted or deleted the account, and no
+// approval or rejection of a move that has since been cancelled.
 func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs, queuedAt time.Time) error {
 	database := s.Database
-	request, err := database.GetRequest(ctx, args.RequestID)
+	request, err := database.GetSubmittedRequest(ctx, args.RequestID)
 	if err != nil {
 		return fmt.Errorf("read request: %w", err)
 	}
 	requester, err := database.GetActiveUser(ctx, request.UserID)
-	if postgres.IsNotFound(err) || request.Version != args.Version {
+	if postgres.IsNotFound(err) || request.Version != args.Version || (request.CancelledAt != nil && !args.IsRecall) {
 		return nil
 	}
 	if err != nil {
 		return fmt.Errorf("read requester: %w", err)
 	}
-	institutionNames, err := database.ListInstitutionNames(ctx, request.InstitutionIDs)
+	institutionIDs, messageKind := request.Content.InstitutionIDs, "decision"
+	if args.IsRecall {
+		messageKind = "recall"
+		if institutionIDs, err = database.ListMoveInstitutionIDs(ctx, request.MoveID); err != nil {
+			return fmt.Errorf("list the move's institutions: %w", err)
+		}
+	}
+	institutionNames, err := database.ListInstitutionNames(ctx, institutionIDs)
 	if err != nil {
 		return fmt.Errorf("list institution names: %w", err)
 	}
 	content := buildDecisionEmail(locale.Parse(requester.Locale), request, institutionNames)
-	isSent, err := s.sendUserEmail(ctx, *requester.Email, content, mail.FormatMessageID(s.PublicURL, "decision", request.ID, request.Version))
+	isSent, err := s.sendUserEmail(ctx, *requester.Email, content, mail.FormatMessageID(s.PublicURL, messageKind, request.ID, request.Version))
 	if isSent || err != nil {
 		return err
 	}
 	return s.retryLater(ctx, queuedAt)
 }
 
-func buildDecisionEmail(language locale.Locale, request db.Request, institutionNames []string) mail.Content {
+func buildDecisionEmail(language locale.Locale, request db.SubmittedRequest, institutionNames []string) mail.Content {
 	outcome := string(request.Status)
 	if request.RejectReason != nil && *request.RejectReason == db.RejectReasonNeedsMoreInfo {
 		outcome = "needsMoreInfo"
+	}
+	if request.IsRecalled {
+		outcome = "recalled"
 	}
 	values := locale.Values{"Name": request.RequesterName, "ReferenceCode": request.ReferenceCode}
 	translate := func(key string) string { return language.Translate("decision."+key, values) }
@@ -87,8 +104,8 @@ func buildDecisionEmail(language locale.Locale, request db.Request, institutionN
 	blocks = append(blocks,
 		mail.Block{Paragraph: translate(outcome + ".nextStep")},
 		mail.Block{Facts: []mail.Fact{
-			mail.CreateNewAddressFact(language, request.NewAddress),
-			mail.CreateFact(language, "effectiveDate", language.FormatDate(*request.EffectiveDate)),
+			mail.CreateNewAddressFact(language, request.Content.NewAddress),
+			mail.CreateFact(language, "effectiveDate", language.FormatDate(request.Content.ParseEffectiveDate())),
 			mail.CreateFact(language, "institutions", institutionNames...),
 			mail.CreateFact(language, "referenceCode", request.ReferenceCode),
 		}},

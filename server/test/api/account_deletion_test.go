@@ -31,7 +31,7 @@ func (f fixture) createFullHistory(t *testing.T) (requestID uuid.UUID, noticePat
 	t.Helper()
 	submission := f.requester.PrepareSubmission(f.bank.ID)
 	submission.UserMessage = new("Message to the admin")
-	submission.CustomerReferences = &map[string]string{f.bank.ID.String(): "ACCOUNT-4471"}
+	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "ACCOUNT-4471"}
 	f.admin.RejectRequest(f.requester.Submit(submission).ID)
 	resubmission := oapi.Resubmission{RequestContent: submission.RequestContent, ExpectedVersion: 1}
 	f.requester.Post(testserver.GetRequestPath(submission.ID)+"/resubmit", resubmission).ExpectSuccess()

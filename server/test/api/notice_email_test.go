@@ -103,7 +103,7 @@ func TestNoticeEmailCarriesTheNameThatWasReviewed(t *testing.T) {
 func TestAnInstitutionLearnsNothingOfAnother(t *testing.T) {
 	f := startFixture(t)
 	submission := f.requester.PrepareSubmission(f.bank.ID, f.utility.ID)
-	submission.CustomerReferences = &map[string]string{f.bank.ID.String(): "BANK-4471", f.utility.ID.String(): "WATER-9902"}
+	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "BANK-4471", f.utility.ID.String(): "WATER-9902"}
 	submission.UserMessage = new("A message for the admin")
 	notice := f.sendNoticeFor(submission)
 	otherPath := noticePathPattern.FindString(f.waitForEmailTo(f.utility.Email, 1).Text)
@@ -121,7 +121,7 @@ func TestACustomerReferenceHasTheInstitutionsLabel(t *testing.T) {
 	f := startFixture(t)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{ReferenceLabel: new("Account number")})
 	submission := f.requester.PrepareSubmission(f.bank.ID)
-	submission.CustomerReferences = &map[string]string{f.bank.ID.String(): "40112233"}
+	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "40112233"}
 	expectSubstrings(t, f.sendNoticeFor(submission).email.Text, "Account number:\n40112233")
 }
 

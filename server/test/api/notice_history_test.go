@@ -98,7 +98,7 @@ func TestARequesterSeesNoDelivery(t *testing.T) {
 func TestANoticeKeepsItsLabelsWhenTheInstitutionChanges(t *testing.T) {
 	f := startFixture(t)
 	submission := f.requester.PrepareSubmission(f.bank.ID)
-	submission.CustomerReferences = &map[string]string{f.bank.ID.String(): "00482211"}
+	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "00482211"}
 	notice := f.sendNoticeFor(submission)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Name: new("Quay Savings"), ReferenceLabel: new("IBAN")})
 
@@ -109,7 +109,7 @@ func TestANoticeKeepsItsLabelsWhenTheInstitutionChanges(t *testing.T) {
 func TestAReferenceWithoutAStoredLabelGetsTheInstitutionsLabel(t *testing.T) {
 	f := startFixture(t)
 	request := f.submitBankReference()
-	_, err := f.Database.Pool.Exec(t.Context(), "UPDATE requests SET reference_labels = '{}'")
+	_, err := f.Database.Pool.Exec(t.Context(), "UPDATE request_versions SET reference_labels = '{}'")
 	testserver.RequireNoError(t, err)
 	f.admin.ApproveRequest(request.ID)
 	expectSubstrings(t, f.waitForEmailTo(f.bank.Email, 1).Text, "Account number", "00482211")

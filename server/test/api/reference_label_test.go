@@ -13,7 +13,7 @@ import (
 
 func (f fixture) submitBankReference() oapi.RequestDetail {
 	submission := f.requester.PrepareSubmission(f.bank.ID, f.utility.ID)
-	submission.CustomerReferences = &map[string]string{f.bank.ID.String(): "00482211"}
+	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "00482211"}
 	return f.requester.Submit(submission)
 }
 

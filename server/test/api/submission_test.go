@@ -32,7 +32,7 @@ func TestSubmitCreatesAPendingRequestAtVersionOne(t *testing.T) {
 func TestSubmitStoresTheContent(t *testing.T) {
 	f := startFixture(t)
 	submission := f.requester.PrepareSubmission(f.bank.ID, f.utility.ID)
-	submission.CustomerReferences = &map[string]string{f.bank.ID.String(): "00482211"}
+	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "00482211"}
 	submission.UserMessage = new("The lease starts next month.\nThank you.")
 	f.requester.Submit(submission)
 	testserver.ExpectEqual(t, "content", f.requester.GetRequest(submission.ID).RequestContent, submission.RequestContent)
@@ -48,10 +48,10 @@ func TestSubmitAssignsAReferenceCodeWithoutAmbiguousCharacters(t *testing.T) {
 func TestSubmitDropsBlankOptionalText(t *testing.T) {
 	f := startFixture(t)
 	submission := f.requester.PrepareSubmission(f.bank.ID)
-	submission.CustomerReferences = &map[string]string{f.bank.ID.String(): " "}
+	submission.CustomerReferences = map[string]string{f.bank.ID.String(): " "}
 	submission.UserMessage = new(" \n")
 	request := f.requester.Submit(submission)
-	testserver.ExpectEqual(t, "customerReferences", *request.CustomerReferences, map[string]string{})
+	testserver.ExpectEqual(t, "customerReferences", request.CustomerReferences, map[string]string{})
 	testserver.ExpectEqual(t, "userMessage", request.UserMessage, nil)
 }
 
@@ -85,10 +85,10 @@ func TestSubmitRefusesInvalidContentAndChangesNothing(t *testing.T) {
 		{"documentIds." + valid.DocumentIDs[0].String(), apperror.FieldMissing, func(s *oapi.Submission) { s.ID = unknownID }},
 		{"userMessage", apperror.FieldTooLong, func(s *oapi.Submission) { s.UserMessage = new(strings.Repeat("é", 1001)) }},
 		{"customerReferences", apperror.FieldInvalid, func(s *oapi.Submission) {
-			s.CustomerReferences = &map[string]string{f.utility.ID.String(): "1"}
+			s.CustomerReferences = map[string]string{f.utility.ID.String(): "1"}
 		}},
 		{"customerReferences." + bankKey, apperror.FieldTooLong, func(s *oapi.Submission) {
-			s.CustomerReferences = &map[string]string{bankKey: strings.Repeat("1", 65)}
+			s.CustomerReferences = map[string]string{bankKey: strings.Repeat("1", 65)}
 		}},
 	} {
 		submission := valid

@@ -111,15 +111,15 @@ func (d *deployment) expectConsistentRequests() {
 			GROUP BY user_id HAVING count(*) > 1) duplicates`,
 		"reviews of a non-admin or of the requester": `requests JOIN users ON users.id = assigned_admin_id
 			WHERE status = 'in_review' AND (role <> 'admin' OR users.id = user_id)`,
-		"requests without one notice per approved institution": `requests
+		"requests without one notice per approved institution": `submitted_requests requests
 			WHERE (SELECT count(*) FROM notices WHERE request_id = requests.id)
-				<> CASE WHEN status = 'approved' THEN cardinality(institution_ids) ELSE 0 END`,
+				<> CASE WHEN status = 'approved' THEN jsonb_array_length(content -> 'institutionIds') ELSE 0 END`,
 		"requests without one audit event per version": `requests WHERE version <>
 			(SELECT count(*) FROM audit_events WHERE request_id = requests.id AND action IN ('submitted', 'resubmitted'))`,
 		"requests without one audit event per approval": `requests WHERE (status = 'approved')::int <>
 			(SELECT count(*) FROM audit_events WHERE request_id = requests.id AND action = 'approved')`,
-		"requests that lack an earlier version": `requests WHERE version > 0 AND
-			version - 1 <> (SELECT count(*) FROM earlier_versions WHERE request_id = requests.id)`,
+		"requests that lack a version": `requests WHERE
+			version <> (SELECT count(*) FROM request_versions WHERE request_id = requests.id)`,
 		"requests that lack a document": `requests WHERE cardinality(document_ids) <>
 			(SELECT count(*) FROM documents WHERE id = ANY(document_ids) AND submitted)`,
 	} {

@@ -12,18 +12,23 @@ SELECT EXISTS (
 
 -- Admins can still find the record by its reference code, with or without hyphens.
 -- name: AnonymizeRequests :many
-UPDATE requests
-SET requester_name = @requester_name, user_message = NULL, admin_note = NULL,
-    customer_references = '{}', document_ids = '{}',
-    search_text = lower(reference_code || ' ' || replace(reference_code, '-', ''))
-WHERE user_id = @user_id
+UPDATE requests SET search_text = lower(reference_code || ' ' || replace(reference_code, '-', ''))
+WHERE user_id = $1
 RETURNING id;
 
--- name: AnonymizeEarlierVersions :exec
-UPDATE earlier_versions
-SET requester_name = @requester_name, user_message = NULL, admin_note = NULL,
-    customer_references = '{}', document_ids = '{}'
+-- name: AnonymizeVersions :exec
+-- Erases every field of content that is not named here.
+UPDATE request_versions
+SET requester_name = @requester_name, admin_note = NULL,
+    content = jsonb_build_object(
+        'currentAddress', content -> 'currentAddress', 'newAddress', content -> 'newAddress',
+        'effectiveDate', content -> 'effectiveDate', 'institutionIds', content -> 'institutionIds',
+        'documentIds', '[]'::jsonb, 'customerReferences', '{}'::jsonb
+    )
 WHERE request_id IN (SELECT id FROM requests WHERE user_id = @user_id);
+
+-- name: DeleteMatchKeys :exec
+DELETE FROM request_match_keys WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
 
 -- name: EraseAuditNotes :exec
 UPDATE audit_events SET note = NULL WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);

@@ -71,10 +71,10 @@ WHERE message_id = @message_id::text;
 SELECT EXISTS (SELECT FROM deliveries WHERE notice_id = $1 AND recipient_email = $2 AND status = 'sent');
 
 -- name: ListFailedNotices :many
-SELECT sqlc.embed(notice_states), requests.reference_code, requests.requester_name,
+SELECT sqlc.embed(notice_states), notices.reference_code, notices.requester_name,
        institutions.name AS institution_name, institutions.email AS institution_email
 FROM notice_states
-JOIN requests ON requests.id = notice_states.request_id
+JOIN notices ON notices.id = notice_states.id
 JOIN institutions ON institutions.id = notice_states.institution_id
 WHERE notice_states.status = 'failed' AND NOT is_archived
   AND (notice_states.updated_at, notice_states.id) < (@before_time::timestamptz, @before_id::uuid)

@@ -7,3 +7,6 @@ SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: LockRequest :one
 SELECT * FROM requests WHERE id = $1 FOR NO KEY UPDATE;
+
+-- name: LockRequester :exec
+SELECT users.id FROM users WHERE users.id = (SELECT user_id FROM requests WHERE requests.id = $1) FOR NO KEY UPDATE;

@@ -6,9 +6,10 @@ WITH inserted AS (
     )
     SELECT gen_random_uuid(), requests.id, institutions.id, institutions.name, requests.requester_name,
         requests.reference_code, coalesce(reference_labels ->> institutions.id::text, resolved_reference_label),
-        customer_references ->> institutions.id::text, requests.current_address, requests.new_address,
-        requests.effective_date, decided_at
-    FROM requests JOIN institutions ON institutions.id = ANY (institution_ids)
+        content -> 'customerReferences' ->> institutions.id::text, content -> 'currentAddress', content -> 'newAddress',
+        (content ->> 'effectiveDate')::date, decided_at
+    FROM submitted_requests requests
+    JOIN institutions ON institutions.id = ANY (to_uuid_array(content -> 'institutionIds'))
     WHERE requests.id = @request_id
     RETURNING id, approved_at
 )
@@ -41,11 +42,12 @@ FOR NO KEY UPDATE;
 SELECT id FROM notices WHERE id = ANY (@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
 
 -- name: ListNoticeRecords :many
-SELECT sqlc.embed(notices), sqlc.embed(deliveries), requests.user_id, requests.document_ids,
+SELECT sqlc.embed(notices), sqlc.embed(deliveries), requests.user_id, request_versions.document_ids,
     institutions.email AS institution_email
 FROM notices
 JOIN deliveries ON deliveries.notice_id = notices.id AND deliveries.sequence = notices.delivery_sequence
 JOIN requests ON requests.id = notices.request_id
+JOIN request_versions ON request_versions.request_id = requests.id AND request_versions.version = requests.version
 JOIN institutions ON institutions.id = notices.institution_id
 WHERE notices.id = ANY (@ids::uuid[])
 ORDER BY notices.id;

@@ -4,12 +4,9 @@ SELECT
         SELECT FROM requests WHERE requests.user_id = @user_id AND status IN ('pending', 'in_review')
     ) AS has_open_request,
     (
-        SELECT count(*) FROM requests WHERE requests.user_id = @user_id AND requests.submitted_at > @since
-    )::bigint AS current_version_count,
-    (
-        SELECT count(*) FROM requests JOIN earlier_versions ON earlier_versions.request_id = requests.id
-        WHERE requests.user_id = @user_id AND requests.submitted_at > @since AND earlier_versions.submitted_at > @since
-    )::bigint AS earlier_version_count;
+        SELECT count(*) FROM requests JOIN request_versions ON request_versions.request_id = requests.id
+        WHERE requests.user_id = @user_id AND requests.submitted_at > @since AND request_versions.submitted_at > @since
+    )::bigint AS version_count;
 
 -- name: ListInstitutionsByID :many
 SELECT * FROM institutions WHERE id = ANY (@ids::uuid[]);
@@ -23,39 +20,37 @@ SELECT EXISTS (SELECT FROM requests WHERE reference_code = $1 AND status <> 'dra
 -- name: MarkDocumentsSubmitted :exec
 UPDATE documents SET submitted = true WHERE id = ANY (@ids::uuid[]) AND NOT submitted;
 
--- name: ArchiveCurrentVersion :exec
-INSERT INTO earlier_versions (
-    request_id, version, requester_name, current_address, new_address, effective_date, institution_ids,
-    document_ids, customer_references, reference_labels, user_message, admin_note, reject_reason, submitted_at, decided_at
-)
-SELECT
-    id, version, requester_name, current_address, new_address, effective_date, institution_ids,
-    document_ids, customer_references, reference_labels, user_message, admin_note, reject_reason, submitted_at, decided_at
-FROM requests WHERE id = $1;
-
 -- name: SubmitNextVersion :exec
-UPDATE requests
-SET status = 'pending',
-    version = version + 1,
-    reference_code = @reference_code,
-    requester_name = @requester_name,
-    current_address = @current_address,
-    new_address = @new_address,
-    effective_date = @effective_date,
-    institution_ids = @institution_ids,
-    document_ids = @document_ids,
-    customer_references = @customer_references,
-    reference_labels = resolve_reference_labels(@customer_references),
-    user_message = @user_message,
-    search_text = @search_text,
-    assigned_admin_id = NULL,
-    opened_at = NULL,
-    admin_note = NULL,
-    reject_reason = NULL,
-    decided_at = NULL,
-    submitted_at = @now::timestamptz,
-    updated_at = @now::timestamptz
-WHERE id = @id;
+WITH submitted AS (
+    UPDATE requests
+    SET status = 'pending',
+        version = requests.version + 1,
+        reference_code = @reference_code,
+        corrects_request_id = sqlc.narg(corrects_request_id),
+        extends_request_id = sqlc.narg(extends_request_id),
+        first_request_id = (
+            SELECT linked.move_id FROM requests linked
+            WHERE linked.id = coalesce(sqlc.narg(corrects_request_id)::uuid, sqlc.narg(extends_request_id)::uuid)
+        ),
+        search_text = @search_text,
+        assigned_admin_id = NULL,
+        opened_at = NULL,
+        decided_at = NULL,
+        submitted_at = @now::timestamptz,
+        updated_at = @now::timestamptz
+    WHERE requests.id = @id
+    RETURNING requests.version
+), deleted_match_keys AS (
+    DELETE FROM request_match_keys WHERE request_match_keys.request_id = @id
+)
+INSERT INTO request_versions (request_id, version, requester_name, content, reference_labels, submitted_at)
+VALUES (
+    @id, (SELECT version FROM submitted), @requester_name, @content,
+    resolve_reference_labels(@content::jsonb -> 'customerReferences'), @now::timestamptz
+);
+
+-- name: InsertMatchKeys :exec
+INSERT INTO request_match_keys SELECT * FROM computed_match_keys WHERE computed_match_keys.request_id = $1;
 
 -- name: WithdrawRequest :exec
-UPDATE requests SET status = 'withdrawn', updated_at = @now WHERE id = @id;
+UPDATE requests SET status = 'withdrawn', assigned_admin_id = NULL, opened_at = NULL, updated_at = @now WHERE id = @id;

@@ -1,0 +1,84 @@
+package addresschange
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/requestcontent"
+)
+
+// moveLink is what a correction or an extension takes from its move. A first request has the zero value.
+type moveLink struct {
+	// content is that of the request that is corrected or extended.
+	content      *requestcontent.Content
+	isCorrection bool
+	// institutionIDs lists, for a correction, every institution that was told of the move.
+	institutionIDs []uuid.UUID
+}
+
+// loadMoveLink refuses a link to anything but an approved, unreplaced request of the requester's current move.
+// That stays true while request is open: no other request can be approved, and a cancellation withdraws it.
+func loadMoveLink(ctx context.Context, tx *postgres.Tx, request db.Request) (moveLink, error) {
+	linkedID := cmp.Or(request.CorrectsRequestID, request.ExtendsRequestID)
+	if linkedID == nil {
+		return moveLink{}, nil
+	}
+	linked, err := tx.GetSubmittedRequest(ctx, *linkedID)
+	switch {
+	case err != nil:
+		return moveLink{}, wrapLookupError(err, *linkedID)
+	case linked.UserID != request.UserID:
+		return moveLink{}, apperror.New(apperror.Forbidden, "request %s belongs to another user", linked.ID)
+	case linked.Status != db.RequestStatusApproved:
+		return moveLink{}, apperror.New(apperror.InvalidStatus, "request %s is %s, not approved", linked.ID, linked.Status)
+	case linked.CancelledAt != nil:
+		return moveLink{}, apperror.New(apperror.MoveCancelled, "the move of request %s is cancelled", linked.ID)
+	case linked.ReplacedByRequestID != nil:
+		return moveLink{}, apperror.New(apperror.MoveOutdated, "request %s was replaced by %s", linked.ID, linked.ReplacedByRequestID)
+	}
+	lastApproved, err := tx.GetLastApprovedRequest(ctx, request.UserID)
+	if err != nil {
+		return moveLink{}, fmt.Errorf("read the last approved request: %w", err)
+	}
+	if lastApproved.MoveID != linked.MoveID {
+		return moveLink{}, apperror.New(apperror.MoveOutdated, "request %s is of a later move than %s", lastApproved.ID, linked.ID)
+	}
+
+	link := moveLink{content: &linked.Content, isCorrection: request.CorrectsRequestID != nil}
+	if link.isCorrection {
+		if link.institutionIDs, err = tx.ListMoveInstitutionIDs(ctx, linked.MoveID); err != nil {
+			return moveLink{}, fmt.Errorf("list the move's institutions: %w", err)
+		}
+	}
+	return link, nil
+}
+
+func (l moveLink) hasEffectiveDate(date string) bool {
+	return l.content != nil && l.content.EffectiveDate == date
+}
+
+// checkContent requires a correction to change the move's addresses or date, and an extension to keep them.
+func (l moveLink) checkContent(content requestcontent.Content) error {
+	switch {
+	case l.content == nil:
+		return nil
+	case l.isCorrection && isSameMove(*l.content, content):
+		return apperror.New(apperror.CorrectionUnchanged, "a correction must change currentAddress, newAddress or effectiveDate")
+	case !l.isCorrection && !isSameMove(*l.content, content):
+		return apperror.New(apperror.MoveMismatch, "currentAddress, newAddress and effectiveDate must be those of extendsRequestId")
+	default:
+		return nil
+	}
+}
+
+func isSameMove(a, b requestcontent.Content) bool {
+	return address.Equal(a.CurrentAddress, b.CurrentAddress) && address.Equal(a.NewAddress, b.NewAddress) &&
+		a.EffectiveDate == b.EffectiveDate
+}

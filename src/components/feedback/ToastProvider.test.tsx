@@ -1,5 +1,5 @@
 import { act, renderHookAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createProviders } from '../../../test/render';
 import { TOAST_DURATION_MS, useToast } from './ToastProvider';
 
@@ -42,4 +42,13 @@ it('gives a second toast its full duration', async () => {
   act(() => jest.advanceTimersByTime(TOAST_DURATION_MS - 1));
 
   expect(screen.getByText('Sent')).toBeOnTheScreen();
+});
+
+test('dismisses the keyboard, which would cover the toast', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const showToast = await renderToastHook();
+
+  showToast('Saved');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -45,8 +45,15 @@ const pressButton = name =>
   );
 const typeText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const waitForQueries = store =>
-  act(() => Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk())));
+/** Waits until `route` has been called `callCount` times, and the screen has rendered the results. */
+async function waitForFetches(store, route, callCount) {
+  await waitFor(() => expect(api.listCalls(route)).toHaveLength(callCount));
+  await act(async () => {
+    await Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk()));
+    // The store notifies its subscribers on the next frame.
+    await new Promise(requestAnimationFrame);
+  });
+}
 
 test('shows success when an addition whose response was lost has been stored', async () => {
   api.setResponse('POST /admin/institutions', { isLost: true });
@@ -97,8 +104,7 @@ test('does not take a deactivated namesake for a lost addition', async () => {
   await act(async () => fireEvent.press(screen.getByLabelText('Bank')));
 
   await pressButton('Save');
-  await screen.findByText(responseLostText);
-  await waitForQueries(store);
+  await waitForFetches(store, 'GET /admin/institutions', 1);
 
   expect(screen.queryByText(/Harbour Bank.*saved/)).toBeNull();
 });
@@ -111,7 +117,7 @@ describe('after a lost edit that no fetch can confirm', () => {
     await typeText('Name', 'Harbour Trust');
     await pressButton('Save');
     await screen.findByText(responseLostText);
-    await waitForQueries(providers.store);
+    await waitForFetches(providers.store, `GET ${bankPath}`, 2);
     return providers;
   }
 
@@ -152,7 +158,7 @@ describe('after a lost edit that no fetch can confirm', () => {
     await act(async () =>
       store.dispatch(baseApi.util.invalidateTags(['Institutions'])),
     );
-    await waitForQueries(store);
+    await waitForFetches(store, `GET ${bankPath}`, 3);
 
     expect(screen.getByLabelText('Reference label')).toHaveDisplayValue(
       'Sort code',

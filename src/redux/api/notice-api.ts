@@ -16,9 +16,39 @@ import {
   cursorPaging,
   type PageCursor,
 } from './base-api';
+import { requestApi, type RequestMutationLifecycle } from './request-api';
 
 /** The delivery's id makes the server refuse a repeat, so no action can send a second email. */
 type NoticeAction<Body> = Body & { notification: Notification };
+
+/** Stores the returned notice in its request, so that an action before the refetch sends the current `deliveryId`. */
+async function cacheNotice(
+  _argument: unknown,
+  {
+    dispatch,
+    queryFulfilled,
+  }: Pick<RequestMutationLifecycle, 'dispatch'> & {
+    queryFulfilled: Promise<{ data: Notification }>;
+  },
+) {
+  // The mutation's caller handles a failure.
+  const changed = (await queryFulfilled.catch(() => null))?.data;
+  if (changed) {
+    dispatch(
+      requestApi.util.updateQueryData(
+        'getRequestForReview',
+        changed.requestId,
+        request => {
+          request.notifications = request.notifications.map(cached =>
+            cached.id === changed.id
+              ? { deliveries: cached.deliveries, ...changed }
+              : cached,
+          );
+        },
+      ),
+    );
+  }
+}
 
 const createNoticeAction = <Body>(action: string) => ({
   query: ({ notification, ...body }: NoticeAction<Body>) => ({
@@ -31,6 +61,7 @@ const createNoticeAction = <Body>(action: string) => ({
     _error: unknown,
     { notification }: NoticeAction<Body>,
   ) => [...noticeTags, createRequestTag(notification.requestId)] as const,
+  onQueryStarted: cacheNotice,
 });
 
 /** The queries that list or count notices. */

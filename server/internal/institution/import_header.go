@@ -24,6 +24,9 @@ const (
 // maxHeaderRecord is how many records are searched for the header.
 const maxHeaderRecord = 100
 
+// maxLabelBytes spares foldLabel a cell that is too long to be a label, such as a whole row under the wrong delimiter.
+const maxLabelBytes = 200
+
 var columns = []string{nameColumn, categoryColumn, emailColumn}
 
 // The maps are keyed by foldLabel's result, and have the English and Spanish labels.
@@ -76,7 +79,7 @@ func readClosestHeader(reader recordReader) (header, error) {
 func parseHeader(current record) header {
 	indexesByColumn, fallbackIndexesByColumn := map[string][]int{}, map[string][]int{}
 	for index, cell := range current.cells {
-		if cell == "" {
+		if cell == "" || len(strings.TrimSpace(cell)) > maxLabelBytes {
 			continue
 		}
 		label := foldLabel(cell)

@@ -12,11 +12,12 @@ import (
 
 // parseWorkbook reads the first visible sheet that has the header.
 func parseWorkbook(content []byte) (importFile, error) {
-	if err := checkWorkbookLimits(content); err != nil {
+	checked, err := extractCheckedParts(content)
+	if err != nil {
 		return importFile{}, err
 	}
 	// With equal limits, excelize writes no temporary file.
-	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
+	workbook, err := excelize.OpenReader(bytes.NewReader(checked), excelize.Options{
 		UnzipSizeLimit: maxUnpackedBytes, UnzipXMLSizeLimit: maxUnpackedBytes,
 	})
 	if err != nil {

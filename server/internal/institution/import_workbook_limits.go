@@ -21,45 +21,49 @@ const (
 	maxXMLDepth    = 100
 )
 
-// checkWorkbookLimits bounds the memory that excelize will take for content. It also refuses a damaged part, which
-// excelize would read as a shorter sheet without an error.
-func checkWorkbookLimits(content []byte) error {
+// extractCheckedParts returns an archive with only the XML parts of content, after checking the limits that bound
+// excelize's memory. The other parts are left out, because a relationship can make excelize parse a part of any name.
+// It also refuses a damaged part, which excelize would read as a shorter sheet without an error.
+func extractCheckedParts(content []byte) ([]byte, error) {
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	if err != nil {
-		return refuseUnreadableFile(err)
+		return nil, refuseUnreadableFile(err)
 	}
 	remainingBytes := uint64(maxUnpackedBytes)
 	for _, part := range archive.File {
 		// archive/zip returns no more than the declared size.
 		if part.UncompressedSize64 > remainingBytes {
-			return refuseLargeWorkbook("more than %d bytes when unpacked", maxUnpackedBytes)
+			return nil, refuseLargeWorkbook("more than %d bytes when unpacked", maxUnpackedBytes)
 		}
 		remainingBytes -= part.UncompressedSize64
 	}
 
-	loadedElementCount := 0
+	var checked bytes.Buffer
+	writer := zip.NewWriter(&checked)
+	totalElementCount := 0
 	for _, part := range archive.File {
 		name := strings.ToLower(part.Name)
-		// Other programs write customXml, in any encoding, and excelize does not parse it.
+		// Other programs write customXml, in any encoding.
 		if extension := path.Ext(name); (extension != ".xml" && extension != ".rels") || strings.HasPrefix(name, "customxml") {
 			continue
 		}
 		markup, err := unpackPart(part)
 		if err != nil {
-			return refuseUnreadableFile(err)
+			return nil, refuseUnreadableFile(err)
 		}
-		elementCount, err := checkMarkup(markup)
+		loadedElementCount, err := checkMarkup(markup)
 		if err != nil {
-			return err
+			return nil, err
 		}
-		if path.Dir(name) != "xl/worksheets" {
-			loadedElementCount += elementCount
+		if totalElementCount += loadedElementCount; totalElementCount > maxLoadedElements {
+			return nil, refuseLargeWorkbook("more than %d XML elements outside its sheets", maxLoadedElements)
+		}
+		if err := writer.Copy(part); err != nil {
+			return nil, refuseUnreadableFile(err)
 		}
 	}
-	if loadedElementCount > maxLoadedElements {
-		return refuseLargeWorkbook("more than %d XML elements outside its sheets", maxLoadedElements)
-	}
-	return nil
+	err = writer.Close()
+	return checked.Bytes(), err
 }
 
 func unpackPart(part *zip.File) ([]byte, error) {
@@ -71,8 +75,9 @@ func unpackPart(part *zip.File) ([]byte, error) {
 	return io.ReadAll(reader)
 }
 
-// checkMarkup applies the limits of one XML part, and returns its number of elements.
-func checkMarkup(markup []byte) (elementCount int, err error) {
+// checkMarkup applies the limits of one XML part, and returns its number of elements, or 0 for a worksheet, which
+// excelize streams.
+func checkMarkup(markup []byte) (loadedElementCount int, err error) {
 	// The decoder allocates all attributes of a tag at once, so a tag's length is checked first.
 	for tagAndText := range bytes.SplitSeq(markup, []byte("<")) {
 		if len(tagAndText) > maxStringBytes {
@@ -82,17 +87,23 @@ func checkMarkup(markup []byte) (elementCount int, err error) {
 	decoder := xml.NewDecoder(bytes.NewReader(markup))
 	var depth, rowValueCount int
 	var stringOffset int64
+	var isWorksheet bool
 	for {
 		token, err := decoder.Token()
 		if errors.Is(err, io.EOF) {
-			return elementCount, nil
+			return loadedElementCount, nil
 		}
 		if err != nil {
 			return 0, refuseUnreadableFile(err)
 		}
 		switch element := token.(type) {
 		case xml.StartElement:
-			elementCount++
+			if depth == 0 {
+				isWorksheet = element.Name.Local == "worksheet"
+			}
+			if !isWorksheet {
+				loadedElementCount++
+			}
 			depth++
 			switch element.Name.Local {
 			case "row":

@@ -92,6 +92,25 @@ func insertMarkup(t *testing.T, content, partName, closingTag, markup string) st
 	return edited.String()
 }
 
+// renamePart returns a copy of the workbook content in which oldName is newName, in part names and in references.
+func renamePart(t *testing.T, content, oldName, newName string) string {
+	t.Helper()
+	archive, err := zip.NewReader(strings.NewReader(content), int64(len(content)))
+	requireNoError(t, err)
+	var edited bytes.Buffer
+	writer := zip.NewWriter(&edited)
+	for _, part := range archive.File {
+		markup, err := unpackPart(part)
+		requireNoError(t, err)
+		partWriter, err := writer.Create(strings.ReplaceAll(part.Name, oldName, newName))
+		requireNoError(t, err)
+		_, err = io.WriteString(partWriter, strings.ReplaceAll(string(markup), oldName, newName))
+		requireNoError(t, err)
+	}
+	requireNoError(t, writer.Close())
+	return edited.String()
+}
+
 func TestAWorkbookGivesTheSameRowsAsACSVFile(t *testing.T) {
 	expectEqual(t, "rows", describeRows(parseFile(t, encodeWorkbook(t, createCleanWorkbook(t)))), cleanDescriptions)
 }
@@ -169,4 +188,14 @@ func TestASmallWorkbookThatWouldTakeMuchMemoryIsRefused(t *testing.T) {
 			expectBoundedAllocation(t, 150<<20, func() { expectRefusal(t, edited, apperror.ImportTooLarge) })
 		})
 	}
+}
+
+func TestASheetWithAnotherExtensionDoesNotEscapeTheLimits(t *testing.T) {
+	content := insertMarkup(t, encodeWorkbook(t, createCleanWorkbook(t)), sheetPart, "</sheetData>", "<row"+strings.Repeat(` a=""`, 100_000)+"/>")
+	expectRefusal(t, renamePart(t, content, "sheet1.xml", "sheet1.bin"), apperror.ImportUnreadable)
+}
+
+func TestAPartInTheSheetDirectoryDoesNotEscapeTheLimits(t *testing.T) {
+	content := insertMarkup(t, encodeWorkbook(t, createCleanWorkbook(t)), "xl/workbook.xml", "</workbook>", strings.Repeat("<a/>", maxLoadedElements))
+	expectRefusal(t, renamePart(t, content, "xl/workbook.xml", "xl/worksheets/workbook.xml"), apperror.ImportTooLarge)
 }

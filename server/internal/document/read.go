@@ -29,12 +29,18 @@ func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, doc
 	return document, nil
 }
 
+// CopyContent writes the file as it was uploaded to output, and verifies it in the same pass. After an error, output
+// may have part of the file or damaged bytes. It leaves access checks to the caller.
+func (s *Service) CopyContent(ctx context.Context, output io.Writer, document db.Document) error {
+	return s.copyVerified(ctx, output, describeOriginal(document))
+}
+
 // The methods below leave access checks to the caller. Each returns an Unavailable refusal, and no content, if the
 // stored file is absent or differs from its recorded size or SHA-256.
 
 // VerifyContent checks the file as it was uploaded.
 func (s *Service) VerifyContent(ctx context.Context, document db.Document) error {
-	return s.copyVerified(ctx, io.Discard, describeOriginal(document))
+	return s.CopyContent(ctx, io.Discard, document)
 }
 
 // ReadContent returns the file as it was uploaded, metadata included.

@@ -23,8 +23,8 @@ import (
 type exportResponse struct {
 	export   account.Export
 	requests []oapi.RequestDetail
-	// openContent is bound to the request's context, which VisitExportUserDataResponse does not receive.
-	openContent func(db.Document) (io.ReadCloser, error)
+	// copyContent is bound to the request's context, which VisitExportUserDataResponse does not receive.
+	copyContent func(io.Writer, db.Document) error
 }
 
 // exportedDocument is an entry of documents.json, which maps each document to its file.
@@ -53,9 +53,9 @@ func (h *handlers) ExportUserData(ctx context.Context, _ oapi.ExportUserDataRequ
 			return nil, err
 		}
 	}
-	openContent := func(stored db.Document) (io.ReadCloser, error) { return h.Documents.OpenContent(ctx, stored) }
+	copyContent := func(output io.Writer, stored db.Document) error { return h.Documents.CopyContent(ctx, output, stored) }
 	requests := mapItems(export.Requests, func(detail postgres.RequestDetail) oapi.RequestDetail { return toRequestDetail(detail, false) })
-	return exportResponse{export: export, requests: requests, openContent: openContent}, nil
+	return exportResponse{export: export, requests: requests, copyContent: copyContent}, nil
 }
 
 // VisitExportUserDataResponse leaves the archive unfinished after an error, so that it cannot pass as complete.
@@ -100,17 +100,11 @@ func (e exportResponse) addJSON(archive *zip.Writer, name string, value any) err
 }
 
 func (e exportResponse) addDocument(archive *zip.Writer, file account.ExportFile) error {
-	content, err := e.openContent(file.Document)
-	if err != nil {
-		return err
-	}
-	defer content.Close()
 	entry, err := createArchiveEntry(archive, file.Path, file.Document.UploadedAt)
 	if err != nil {
 		return err
 	}
-	_, err = io.Copy(entry, content)
-	return err
+	return e.copyContent(entry, file.Document)
 }
 
 // createArchiveEntry always deflates: streaming readers, such as Android's, refuse a stored entry of unknown size.

@@ -350,6 +350,21 @@ paths:
         '204':
           description: Success.
         default: { $ref: '#/components/responses/ErrorBody' }
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      tags: [documents]
+      x-access: owner
+      summary: Get a document, to follow its `previewStatus`
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /documents/{id}/content:
     get:
       operationId: getDocumentContent

@@ -117,3 +117,29 @@ test('refusals on the last step, and of a retake', async ({
   await expect(form.getText('1 document')).toBeVisible();
   await captureScene(page, 'form-review-refusals');
 });
+
+test('a photo whose image data is corrupt', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  const form = new FormDriver(await openApp(await api.createUser()));
+  const photo = await server.createBill({ name: 'water-bill.jpg' });
+  // The first quantization table gets the invalid number 15.
+  photo.buffer[photo.buffer.indexOf('ffdb', 0, 'hex') + 4] = 15;
+  await form.advanceToDocuments();
+  await form.addFile(photo);
+  await expect(form.getText(/may be damaged/)).toBeVisible();
+  await captureScene(form.page, 'form-documents-preview-failed');
+});
+
+test('the upload quota', async ({ api, server, openApp }) => {
+  const form = new FormDriver(await openApp(await api.createUser()));
+  await form.page.route('**/documents', route =>
+    route.fulfill({ status: 429, json: { code: 'upload_quota_exceeded' } }),
+  );
+  await form.advanceToDocuments();
+  await form.addFile(await server.createBill());
+  await expect(form.getText(/300 MB/)).toBeVisible();
+  await captureScene(form.page, 'form-documents-quota');
+});

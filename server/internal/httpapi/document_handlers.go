@@ -39,6 +39,14 @@ func (h *handlers) CopyRequestDocuments(
 	return oapi.CopyRequestDocuments201JSONResponse{Items: mapItems(documents, toDocument)}, nil
 }
 
+func (h *handlers) GetDocument(ctx context.Context, request oapi.GetDocumentRequestObject) (oapi.GetDocumentResponseObject, error) {
+	document, err := h.Documents.GetReadable(ctx, getPrincipal(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return oapi.GetDocument200JSONResponse(toDocument(document)), nil
+}
+
 func (h *handlers) GetDocumentContent(
 	ctx context.Context, request oapi.GetDocumentContentRequestObject,
 ) (oapi.GetDocumentContentResponseObject, error) {

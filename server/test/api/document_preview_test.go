@@ -70,6 +70,19 @@ func TestUnrenderablePDFIsAcceptedWithAFailedPreview(t *testing.T) {
 	f.requester.Get(getPreviewPath(uploaded.ID)).ExpectError(http.StatusNotFound, apperror.NotFound)
 }
 
+func TestOwnerOfADraftLearnsThatAnImageDoesNotDecode(t *testing.T) {
+	f := startFixture(t)
+	content := samplefile.JPEGOfSize(64, 64)
+	// The first quantization table gets the invalid number 15.
+	content[bytes.Index(content, []byte("\xFF\xDB"))+4] = 15
+
+	uploaded := f.requester.UploadDocument(uuid.New(), content)
+
+	testserver.WaitUntil(t, "the preview has failed", func() bool {
+		return testserver.Decode[oapi.Document](f.requester.Get("/documents/"+uploaded.ID.String())).PreviewStatus == oapi.PreviewStatusFailed
+	})
+}
+
 func TestPreviewFailsOnceItsAttemptsAreUsedUp(t *testing.T) {
 	f := startFixture(t)
 	request := f.submitRequest()

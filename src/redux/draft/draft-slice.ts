@@ -104,10 +104,10 @@ export const draftSlice = createSlice({
         delete document.replaced;
       }
     },
-    previewDetected(draft, action: PayloadAction<string>) {
+    previewFinished(draft, { payload }: PayloadAction<Document>) {
       for (const { uploaded } of draft.documents) {
-        if (uploaded?.id === action.payload) {
-          uploaded.previewStatus = 'ready';
+        if (uploaded?.id === payload.id) {
+          uploaded.previewStatus = payload.previewStatus;
         }
       }
     },
@@ -142,7 +142,7 @@ export const {
   refusalDismissed,
   refusalsCleared,
   serverDocumentChanged,
-  previewDetected,
+  previewFinished,
   userMessageChanged,
 } = draftSlice.actions;
 

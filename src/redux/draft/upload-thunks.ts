@@ -3,7 +3,6 @@ import {
   type ApiError,
   type ApiResult,
 } from '../../services/api/api-error';
-import { describeDownload } from '../../services/api/document-download';
 import type { PickedFile } from '../../services/pickers/types';
 import type { Document } from '../../types/api';
 import { createUuid } from '../../utils/uuid';
@@ -21,7 +20,7 @@ import {
   documentRemoved,
   documentReplaced,
   fileRefused,
-  previewDetected,
+  previewFinished,
   serverDocumentChanged,
 } from './draft-slice';
 import { copyDocuments } from './start-thunks';
@@ -201,15 +200,15 @@ export const resumeUploads =
     }
   };
 
-/** Marks the preview of `uploaded` as ready if the server can send it. */
-export const detectPreview =
+/** Records the preview status of `uploaded` once it is ready or has failed. */
+export const refreshPreviewStatus =
   (uploaded: Document): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { client }) => {
-    const { error } = await client.downloadFile(
-      describeDownload(uploaded, 'preview'),
-    );
-    if (!error) {
-      dispatch(previewDetected(uploaded.id));
+    const { data } = await client.sendRequest<Document>({
+      url: `/documents/${uploaded.id}`,
+    });
+    if (data && data.previewStatus !== 'pending') {
+      dispatch(previewFinished(data));
     }
   };
 

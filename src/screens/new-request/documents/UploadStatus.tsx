@@ -46,6 +46,13 @@ export function UploadStatus({ document }: { document: DraftDocument }) {
       />
     );
   }
+  if (document.uploaded?.previewStatus === 'failed') {
+    return (
+      <FieldMessage
+        message={t('documents.previewFailed', { name: document.fileName })}
+      />
+    );
+  }
 
   const tone = document.uploaded ? 'success' : 'warning';
   const Icon = document.uploaded ? CircleCheck : CloudOff;

@@ -51,6 +51,9 @@ export function ReviewStep() {
   );
   const submitLabel = t(isCorrection ? 'correction.submit' : 'review.submit');
   const pendingDocument = documents.find(({ uploaded }) => uploaded === null);
+  const failedPreviewDocuments = documents.filter(
+    ({ uploaded }) => uploaded?.previewStatus === 'failed',
+  );
 
   return (
     <StepScreen
@@ -109,6 +112,9 @@ export function ReviewStep() {
           ))}
         </View>
         {pendingDocument && <UploadStatus document={pendingDocument} />}
+        {failedPreviewDocuments.map(document => (
+          <UploadStatus key={document.key} document={document} />
+        ))}
         <Typography variant="caption" color="secondary">
           {t('review.attachmentNote')}
         </Typography>

@@ -31,7 +31,7 @@ export function ResendAllDialog({
   const { institutionId, institutionName, noticeCount } = scope;
 
   function reportResult(result: BulkResendResult | undefined) {
-    const count = result?.noticeCount ?? noticeCount - remainingCount;
+    const count = result?.noticeCount ?? 0;
     if (result?.skippedCount) {
       showToast(
         t('resendAll.skipped', {

@@ -34,12 +34,16 @@ export function useFailedEmailCalls(notifications: Notification[]) {
     isApplied: isDismissal
       ? !current?.needsAttention
       : current?.deliveryId !== deliveryId,
-    onSuccess: () =>
+    onSuccess(result) {
+      // After a lost response, an email that has left the list may have been handled by a colleague instead.
+      const isConfirmed = result !== undefined || current !== undefined;
+      const successKey = isDismissal ? 'emails.dismissed' : 'emails.resending';
       showToast(
-        t(isDismissal ? 'emails.dismissed' : 'emails.resending', {
+        t(isConfirmed ? successKey : 'emails.handled', {
           name: latestCall?.institutionName,
         }),
-      ),
+      );
+    },
   });
 
   function startCall(call: FailedEmailCall) {

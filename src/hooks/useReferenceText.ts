@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { Institution, RequestVersion } from '../types/api';
+import type {
+  Institution,
+  MoveNotification,
+  RequestVersion,
+} from '../types/api';
 import { joinIsolated } from '../utils/bidi';
 
 /** Prints customer references under the labels that the server resolves. */
@@ -7,22 +11,27 @@ export function useReferenceText() {
   const { t } = useTranslation('newRequest');
 
   /** The server's usual labels are in English. Any other label is printed as it is. */
-  function getReferenceLabel(
-    institution: Institution,
-    submittedLabel?: string,
-  ): string {
-    // A record that an earlier release cached has only `referenceLabel`.
-    const label =
-      submittedLabel ??
-      institution.resolvedReferenceLabel ??
-      institution.referenceLabel ??
-      t('notice.customerReference');
+  function translateLabel(label: string | null | undefined): string {
     const translations = new Map(
       Object.entries(
         t('institutions.reference.labels', { returnObjects: true }),
       ),
     );
-    return translations.get(label) ?? label;
+    return label
+      ? (translations.get(label) ?? label)
+      : t('notice.customerReference');
+  }
+
+  function getReferenceLabel(
+    institution: Institution,
+    submittedLabel?: string,
+  ): string {
+    // A record that an earlier release cached has only `referenceLabel`.
+    return translateLabel(
+      submittedLabel ??
+        institution.resolvedReferenceLabel ??
+        institution.referenceLabel,
+    );
   }
 
   /** Returns "Account number: 00482211", or undefined if `version` has no reference for `institution`. */
@@ -39,5 +48,20 @@ export function useReferenceText() {
     return joinIsolated([label, reference], ': ');
   }
 
-  return { getReferenceLabel, describeReference };
+  /** Like `describeReference`, for the reference that `notice` carries. */
+  function describeNoticeReference({
+    referenceLabel,
+    customerReference,
+  }: MoveNotification): string | undefined {
+    return customerReference
+      ? joinIsolated([translateLabel(referenceLabel), customerReference], ': ')
+      : undefined;
+  }
+
+  return {
+    translateLabel,
+    getReferenceLabel,
+    describeReference,
+    describeNoticeReference,
+  };
 }

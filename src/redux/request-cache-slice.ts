@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { isAccessError } from '../services/api/api-error';
 import type { LastApprovedRequest, Request, RequestDetail } from '../types/api';
-import { requestApi } from './api';
+import { moveApi } from './api';
 
 export const MAX_CACHED_DETAIL_COUNT = 30;
 
@@ -13,13 +13,14 @@ interface RequestCacheState {
 }
 
 const initialState: RequestCacheState = { details: [] };
-const { endpoints } = requestApi;
+const { endpoints } = moveApi;
 
 const isDetailReceived = isAnyOf(
   endpoints.getRequest.matchFulfilled,
   endpoints.submitRequest.matchFulfilled,
   endpoints.resubmitRequest.matchFulfilled,
   endpoints.withdrawRequest.matchFulfilled,
+  endpoints.cancelMove.matchFulfilled,
 );
 
 /**

@@ -1,11 +1,10 @@
 import type {
   MoveNotification,
   Notification,
+  Progress,
   Request,
   RequestDetail,
 } from '../types/api';
-
-export type NoticeProgress = MoveNotification['progress'];
 
 /** A request that an earlier release cached has no `moveId`. */
 export function isSameMove(first: Request, second: Request): boolean {
@@ -24,7 +23,7 @@ export function isInEffect({
 function inferProgress({
   institutionResponse,
   status,
-}: Notification): NoticeProgress {
+}: Notification): Progress {
   if (institutionResponse === 'updated') {
     return 'done';
   }
@@ -53,8 +52,8 @@ export function listMoveNotices(request: RequestDetail): MoveNotification[] {
 
 export function groupByProgress(
   notices: MoveNotification[],
-): Record<NoticeProgress, MoveNotification[]> {
-  const filterNotices = (progress: NoticeProgress) =>
+): Record<Progress, MoveNotification[]> {
+  const filterNotices = (progress: Progress) =>
     notices.filter(notice => notice.progress === progress);
   return {
     needs_you: filterNotices('needs_you'),

@@ -50,7 +50,5 @@ test('a clerk finds the customer by their reference, and the answer changes the 
     await page.getByRole('button', { name: 'Send answer' }).click();
   });
 
-  await expect(
-    getVisibleText(app.page, '1 of 2 institutions has confirmed'),
-  ).toBeVisible();
+  await expect(getVisibleText(app.page, '1 done')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { currentAddress, newAddress } from '../factories';
 import { expect } from '../harness';
 import { FormDriver } from '../harness/form-driver';
+import { changeMove } from '../harness/moves';
 import { test } from './new-request-fixtures';
 
 test('a draft made offline survives a restart with its file', async ({
@@ -102,19 +103,19 @@ test('Tell more institutions reuses the addresses and the proof', async ({
   openApp,
 }) => {
   const user = await api.createUser();
-  await api.approveRequest(await api.submitRequest(user));
+  const first = await api.approveRequest(await api.submitRequest(user));
   const utility = await api.createInstitution({ name: 'City Water' });
   const form = new FormDriver(await openApp(user));
 
   await form.getButton(/^Approved/).click();
-  await form.getButton('Tell more institutions').click();
-  await form.pressNext();
-  await form.completeInstitutions([utility.name]);
+  await changeMove(form.page, 'Tell more institutions');
+  await form.getCheckbox(utility.name).click();
   await form.pressNext();
 
   expect(await api.getRequest(await form.submitRequest())).toMatchObject({
     currentAddress,
     newAddress,
+    moveId: first.id,
     institutionIds: [utility.id],
     documents: [{ fileName: 'water-bill.pdf' }],
   });

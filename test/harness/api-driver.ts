@@ -14,12 +14,13 @@ import type {
   RequestContent,
   RequestDetail,
   Session,
+  Submission,
 } from '../../src/types/api';
 import { toCalendarDate } from '../../src/utils/calendar-date';
 import { currentAddress, newAddress } from '../factories';
 import type { ServerDriver, TestFile } from './server-driver';
 
-export interface RequestOptions extends Partial<RequestContent> {
+export interface RequestOptions extends Partial<Omit<Submission, 'id'>> {
   /** The default is Harbour Bank. */
   institutions?: { id: string }[];
   /** The default is a PDF bill with the requester's name and new address. */

@@ -122,7 +122,7 @@ export class FormDriver {
   }
 
   async pressSubmit() {
-    await this.getButton(/^(Submit|Resubmit) request$/).click();
+    await this.getButton(/^(Submit|Resubmit) (request|correction)$/).click();
   }
 
   /** Submits, waits until the request's detail opens, and returns the request's id. */

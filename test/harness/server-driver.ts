@@ -46,6 +46,11 @@ export class ServerDriver {
     await requestJson('POST', `${this.url}/dev/digests`);
   }
 
+  /** Runs the reminder sweep once. */
+  async queueReminders() {
+    await requestJson('POST', `${this.url}/dev/reminders`);
+  }
+
   /** Replaces the failures; an omitted one is switched off. */
   async setFailures(failures: Partial<Failures>) {
     await requestJson('PUT', `${this.url}/dev/failures`, failures);

@@ -59,7 +59,7 @@ test('Home through a review', async ({ api, server, openApp }) => {
   await captureScene(page, 'home-in-review');
 
   await api.approveRequest(request);
-  await expect(page.getByLabel('Progress: Notified')).toBeVisible();
+  await expect(page.getByText('4 waiting')).toBeVisible();
   await captureScene(page, 'home-approved');
 
   await app.setDeviceState({ isOnline: false });

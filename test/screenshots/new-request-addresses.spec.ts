@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 import { currentAddress, newAddress } from '../factories';
 import { captureScene, expect, test } from '../harness';
-import { FormDriver, getDateInDays } from '../harness/form-driver';
+import { FormDriver } from '../harness/form-driver';
 
 test('current address', async ({ api, openApp }) => {
   const form = new FormDriver(await openApp(await api.createUser()));
@@ -73,26 +73,6 @@ test('prefilled while another request is open', async ({ api, openApp }) => {
   await form.openForm();
   await expect(form.getText('Filled in from')).toBeVisible();
   await captureScene(form.page, 'form-current-address-prefilled');
-});
-
-test('telling more institutions after the date has passed out of range', async ({
-  api,
-  server,
-  openApp,
-}) => {
-  const user = await api.createUser();
-  const request = await server.runInPast(20 * 24, async () =>
-    api.submitRequest(await api.createUser(), {
-      effectiveDate: getDateInDays(-100),
-    }),
-  );
-  await api.approveRequest(request);
-  const form = new FormDriver(await openApp(user));
-  await form.getButton(/^Approved/).click();
-  await form.getButton('Tell more institutions').click();
-  await form.pressNext();
-  await expect(form.getText('no more than 90 days ago')).toBeInViewport();
-  await captureScene(form.page, 'form-date-out-of-range');
 });
 
 test('address formats loading and failed', async ({ api, openApp }) => {

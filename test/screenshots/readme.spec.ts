@@ -28,7 +28,7 @@ test('the README’s screens with the seed data', async ({
     await api.createUser({ fullName: 'Elena Petrova' }),
   );
   await openRequestCard(detail.page, 'Approved');
-  await expect(getVisibleText(detail.page, 'Confirmed').first()).toBeVisible();
+  await expect(getVisibleText(detail.page, /^\d+ done$/)).toBeVisible();
   await captureScene(detail.page, 'readme-detail');
 
   const review = await openApp(await api.createAdmin());

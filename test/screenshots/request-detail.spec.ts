@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureScene, expect, test, type ApiDriver } from '../harness';
-import { openRequestCard } from '../harness/requests';
+import { getVisibleText, openRequestCard } from '../harness/requests';
 import {
   createFourInstitutions,
   displayVariants,
@@ -80,7 +80,7 @@ test('Request detail with answers', async ({ api, openApp }) => {
   const app = await openApp(user);
   const { page } = app;
   await openRequestCard(page, 'Approved');
-  await expect(getHeading(page, 'Approved')).toBeVisible();
+  await expect(getHeading(page, 'Waiting')).toBeVisible();
   await captureScene(page, 'detail-approved');
   await captureEndOfScreen(page, 'detail-approved-end');
 
@@ -90,8 +90,8 @@ test('Request detail with answers', async ({ api, openApp }) => {
     'Please call HR on extension 214.',
   );
   await api.respondToNotice(institutions[3], 'customer_not_found');
-  await expect(page.getByText('Not found')).toBeVisible();
-  await getHeading(page, 'Approved').scrollIntoViewIfNeeded();
+  await expect(getVisibleText(page, '2 need you')).toBeVisible();
+  await page.getByText(request.referenceCode).scrollIntoViewIfNeeded();
   await captureScene(page, 'detail-answers');
 
   await app.setDeviceState({ isOnline: false });
@@ -106,20 +106,23 @@ test('Request detail with failing emails', async ({ api, server, openApp }) => {
   const app = await openApp(user);
   const { page } = app;
   await openRequestCard(page, 'Approved');
-  await expect(page.getByText('Failed', { exact: true })).toBeVisible();
+  await expect(getHeading(page, 'Needs you')).toBeVisible();
   await captureScene(page, 'detail-email-failed');
 
   // The server's retry delays are too short here to capture this state.
   await page.route(detailUrl, async route => {
     const detail: typeof request = await (await route.fetch()).json();
     const nextAttemptAt = new Date(Date.now() + 300_000).toISOString();
-    const notifications = [
-      { ...detail.notifications[0], status: 'queued', nextAttemptAt },
-    ];
+    const moveNotifications = detail.moveNotifications?.map(notice => ({
+      ...notice,
+      status: 'queued',
+      progress: 'waiting',
+      nextAttemptAt,
+    }));
     await route.fulfill({
       json: {
         ...detail,
-        notifications,
+        moveNotifications,
         auditEvents: detail.auditEvents.slice(0, -1),
       },
     });
@@ -166,7 +169,7 @@ for (const [name, options] of Object.entries({
       ...options,
       device: { tappedRequestId: request.id },
     });
-    await expect(page.getByText('Harbour Bank', { exact: true })).toBeVisible();
+    await expect(getVisibleText(page, 'Harbour Bank')).toBeVisible();
     await captureScene(page, `detail-${name}`);
   });
 }

@@ -14,6 +14,8 @@ interface BottomSheetProps extends PropsWithChildren {
   visible: boolean;
   onClose: () => void;
   title: string;
+  /** Replaces the printed title, which still names the sheet for screen readers. */
+  heading?: ReactNode;
   /** Fixed below the content and above the keyboard. */
   footer?: ReactNode;
   /** Pass false for a list: the sheet takes the full height, and the content gets no padding. */
@@ -25,6 +27,7 @@ interface BottomSheetProps extends PropsWithChildren {
 function OpenSheet({
   onClose,
   title,
+  heading,
   footer,
   scrollable = true,
   isLocked = false,
@@ -56,9 +59,9 @@ function OpenSheet({
       >
         <View style={[styles.handle, { backgroundColor: colors.border }]} />
         <View {...(!isLocked && dragHandlers)} style={styles.header}>
-          <Typography variant="heading" style={styles.fill}>
-            {title}
-          </Typography>
+          <View style={styles.fill}>
+            {heading ?? <Typography variant="heading">{title}</Typography>}
+          </View>
           <IconButton
             icon={X}
             label={t('actions.close')}

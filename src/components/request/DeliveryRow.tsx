@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -5,6 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Replace from 'lucide-react-native/icons/replace';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
@@ -21,6 +23,12 @@ const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
   unconfirmed: { icon: Send, tone: 'info' },
   bounced: { icon: CircleAlert, tone: 'danger' },
   superseded: { icon: Replace, tone: 'neutral' },
+  reminded: { icon: Send, tone: 'info' },
+  sorted: { icon: UserCheck, tone: 'neutral' },
+  cancelled: { icon: Ban, tone: 'neutral' },
+  cancellation_queued: { icon: Clock, tone: 'warning' },
+  cancellation_sent: { icon: Ban, tone: 'neutral' },
+  cancellation_failed: { icon: CircleAlert, tone: 'danger' },
   failed: { icon: CircleAlert, tone: 'danger' },
   updated: { icon: CheckCheck, tone: 'success' },
   customer_not_found: { icon: SearchX, tone: 'warning' },
@@ -28,19 +36,22 @@ const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
 };
 
 interface DeliveryRowProps {
-  institution: Institution;
+  institution: Pick<Institution, 'name' | 'category'>;
   notification: Notification;
+  /** Overrides the state of `notification`. */
+  state?: DeliveryState;
   right?: ReactNode;
 }
 
 export function DeliveryRow({
   institution,
   notification,
+  state = getDelivery(notification).state,
   right,
 }: DeliveryRowProps) {
   const { t } = useTranslation('request');
   const { formatInlineDateTime } = useFormatters();
-  const { state, at } = getDelivery(notification);
+  const { at } = getDelivery(notification);
   const time = at ? formatInlineDateTime(at) : '';
 
   return (

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { RequestStatus } from '../../types/api';
 import { Badge } from '../badges/Badge';
-import { statusAppearances } from './status-appearance';
+import { statusAppearances, type DisplayStatus } from './status-appearance';
 
-export function StatusBadge({ status }: { status: RequestStatus }) {
+export function StatusBadge({ status }: { status: DisplayStatus }) {
   const { t } = useTranslation('request');
   return <Badge label={t(`status.${status}`)} {...statusAppearances[status]} />;
 }

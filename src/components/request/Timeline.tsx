@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import Replace from 'lucide-react-native/icons/replace';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +24,10 @@ const markersByAction: Partial<Record<AuditAction, Marker>> = {
   email_failed: { icon: X, tone: 'danger' },
   withdrawn: { icon: Undo2, tone: 'neutral' },
   released: { icon: Undo2, tone: 'neutral' },
+  replaced: { icon: Replace, tone: 'neutral' },
+  cancelled: { icon: Ban, tone: 'neutral' },
+  recalled: { icon: Ban, tone: 'neutral' },
+  cancellation_sent: { icon: Ban, tone: 'neutral' },
   notice_revoked: { icon: Undo2, tone: 'neutral' },
 };
 
@@ -40,7 +46,12 @@ export function Timeline({
 
   function getLabel({ event, eventCount }: TimelineEntry): string {
     if (eventCount > 1) {
-      return t('timeline.emailsSent', { count: eventCount });
+      return t(
+        event.action === 'email_sent'
+          ? 'timeline.emailsSent'
+          : 'timeline.cancellationsSent',
+        { count: eventCount },
+      );
     }
     const institution = institutions.find(
       ({ id }) => id === event.institutionId,

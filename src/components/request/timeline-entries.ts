@@ -1,4 +1,4 @@
-import type { AuditEvent } from '../../types/api';
+import type { AuditAction, AuditEvent } from '../../types/api';
 
 export interface TimelineEntry {
   /** The latest event of the entry. */
@@ -6,7 +6,9 @@ export interface TimelineEntry {
   eventCount: number;
 }
 
-/** Merges consecutive `email_sent` events, since one approval causes up to 20. */
+const MERGED_ACTIONS: AuditAction[] = ['email_sent', 'cancellation_sent'];
+
+/** Merges consecutive sent emails of one kind, since an approval or a cancellation causes one per institution. */
 export function listTimelineEntries(
   auditEvents: AuditEvent[],
 ): TimelineEntry[] {
@@ -14,8 +16,8 @@ export function listTimelineEntries(
   for (const event of auditEvents) {
     const previous = entries.at(-1);
     if (
-      previous?.event.action === 'email_sent' &&
-      event.action === 'email_sent'
+      previous?.event.action === event.action &&
+      MERGED_ACTIONS.includes(event.action)
     ) {
       previous.event = event;
       previous.eventCount += 1;

@@ -2,6 +2,7 @@ export * from './account-api';
 export * from './base-api';
 export * from './fraud-report-api';
 export * from './institution-api';
+export * from './move-api';
 export * from './notice-api';
 export * from './queue-api';
 export * from './reference-api';

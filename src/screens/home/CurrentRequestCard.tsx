@@ -7,7 +7,6 @@ import {
   AddressRoute,
   statusAppearances,
   StatusBadge,
-  summarizeStatus,
 } from '../../components/request';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
@@ -22,6 +21,7 @@ interface CurrentRequestCardProps {
   onPress: () => void;
 }
 
+/** A request that is open or rejected. */
 export function CurrentRequestCard({
   request,
   onPress,
@@ -31,8 +31,8 @@ export function CurrentRequestCard({
   const { colors } = useTheme();
   const { formatDate, formatInlineDateTime } = useFormatters();
   const label = useRequestLabel(request);
-  // Also caches the detail, so that this card opens offline.
-  const { request: detail } = useRequestDetail(request.id);
+  // Caches the detail, so that this card opens offline.
+  useRequestDetail(request.id);
   const { status } = request;
   const facts = [
     {
@@ -64,6 +64,12 @@ export function CurrentRequestCard({
           })}
         </Typography>
       </View>
+      {request.correctsRequestId && (
+        <Typography variant="strong">{t('card.correction')}</Typography>
+      )}
+      {request.extendsRequestId && (
+        <Typography variant="strong">{t('card.extension')}</Typography>
+      )}
       <AddressRoute
         currentAddress={request.currentAddress}
         newAddress={request.newAddress}
@@ -78,15 +84,7 @@ export function CurrentRequestCard({
           </Typography>
         </View>
       ) : (
-        <RequestProgress
-          status={status}
-          notifications={detail?.notifications ?? []}
-        />
-      )}
-      {detail?.status === 'approved' && (
-        <Typography variant="label">
-          {summarizeStatus(detail, translateRequest).message}
-        </Typography>
+        <RequestProgress status={status} />
       )}
       <Divider />
       <View style={styles.row}>

@@ -2,7 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Typography } from '../../components';
-import { statusAppearances, StatusBadge } from '../../components/request';
+import {
+  getDisplayStatus,
+  statusAppearances,
+  StatusBadge,
+} from '../../components/request';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme } from '../../themes';
 import type { Request } from '../../types/api';
@@ -15,6 +19,13 @@ interface HistoryRowProps {
   onPress: () => void;
 }
 
+function getEnding({ cancelledAt, isRecalled, replacedByRequestId }: Request) {
+  if (cancelledAt) {
+    return isRecalled ? 'recalled' : 'cancelled';
+  }
+  return replacedByRequestId ? 'replaced' : undefined;
+}
+
 export function HistoryRow({ request, onPress }: HistoryRowProps) {
   const { t } = useTranslation('request');
   const { colors } = useTheme();
@@ -22,16 +33,19 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
     request.submittedAt,
   );
   const label = useRequestLabel(request);
-  const { status, newAddress, institutionIds } = request;
+  const { newAddress, institutionIds } = request;
+  const status = getDisplayStatus(request);
   const facts = [
     newAddress.city,
     t('institutionCount', { count: institutionIds.length }),
   ];
+  const ending = getEnding(request);
+  const endingText = ending && t(`move.${ending}.title`);
 
   return (
     <Card
       stripe={statusAppearances[status].tone}
-      label={label}
+      label={endingText ? `${label}. ${endingText}` : label}
       onPress={onPress}
       style={styles.card}
     >
@@ -59,7 +73,7 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
           {formatStreet(newAddress)}
         </Typography>
         <Typography variant="caption" color="secondary" style={styles.facts}>
-          {joinIsolated(facts, ' · ')}
+          {endingText ?? joinIsolated(facts, ' · ')}
         </Typography>
         <StatusBadge status={status} />
       </View>

@@ -24,10 +24,12 @@ import { useSignedInUser } from '../../hooks/useSession';
 import type { TabScreenProps } from '../../navigation/types';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
 import { spacing, useTheme } from '../../themes';
+import { listCurrentRequests } from './current-requests';
 import { CurrentRequestCard } from './CurrentRequestCard';
 import { DraftCard } from './DraftCard';
 import { HistoryRow } from './HistoryRow';
 import { HomeSkeleton } from './HomeSkeleton';
+import { MoveCard } from './MoveCard';
 import { PushTip } from './PushTip';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
@@ -35,24 +37,15 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
   const { colors } = useTheme();
   const { getErrorText } = useErrorText();
   const { fullName } = useSignedInUser();
-  const {
-    requests,
-    openRequest,
-    error,
-    refetch,
-    loadNextPage,
-    isFetchingNextPage,
-  } = useRequestList();
+  const { requests, error, refetch, loadNextPage, isFetchingNextPage } =
+    useRequestList();
   const refreshControlProps = usePullToRefresh(refetch);
   const { openDraft } = useOpenDraft();
   const paddingBottom = useTabBarInset();
 
-  const newestRequest = requests?.at(0);
-  const currentRequest =
-    openRequest ??
-    (newestRequest?.status === 'withdrawn' ? undefined : newestRequest);
+  const currentRequests = listCurrentRequests(requests ?? []);
   const earlierRequests =
-    requests?.filter(request => request !== currentRequest) ?? [];
+    requests?.filter(request => !currentRequests.includes(request)) ?? [];
 
   const showRequest = (requestId: string) =>
     navigation.navigate('RequestDetail', { requestId });
@@ -115,12 +108,17 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
           <View style={styles.listHeader}>
             <PushTip />
             <DraftCard />
-            {currentRequest && (
-              <CurrentRequestCard
-                request={currentRequest}
-                onPress={() => showRequest(currentRequest.id)}
-              />
-            )}
+            {currentRequests.map(request => {
+              const RequestCard =
+                request.status === 'approved' ? MoveCard : CurrentRequestCard;
+              return (
+                <RequestCard
+                  key={request.id}
+                  request={request}
+                  onPress={() => showRequest(request.id)}
+                />
+              );
+            })}
             {earlierRequests.length > 0 && (
               <SectionTitle title={t('earlier')} />
             )}

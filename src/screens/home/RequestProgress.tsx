@@ -2,34 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StepSegments, Typography } from '../../components';
 import { spacing } from '../../themes';
-import type { Notification, RequestStatus } from '../../types/api';
+import type { RequestStatus } from '../../types/api';
 
 const ALL_LABELS_MIN_WIDTH = 350;
 
 const steps = ['submitted', 'inReview', 'approved', 'notified'] as const;
 
-interface RequestProgressProps {
-  status: RequestStatus;
-  notifications: Notification[];
-}
-
-function getCurrentStep({
-  status,
-  notifications,
-}: RequestProgressProps): (typeof steps)[number] {
-  if (status !== 'approved') {
-    return status === 'in_review' ? 'inReview' : 'submitted';
-  }
-  const isAllSent =
-    notifications.length > 0 &&
-    notifications.every(notification => notification.status === 'sent');
-  return isAllSent ? 'notified' : 'approved';
-}
-
-export function RequestProgress(props: RequestProgressProps) {
+export function RequestProgress({ status }: { status: RequestStatus }) {
   const { t } = useTranslation('home');
   const { width, fontScale } = useWindowDimensions();
-  const currentStep = getCurrentStep(props);
+  const currentStep = status === 'in_review' ? 'inReview' : 'submitted';
   const stepNumber = steps.indexOf(currentStep) + 1;
   const stepName = t(`progress.${currentStep}`);
 

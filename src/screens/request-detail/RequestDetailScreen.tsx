@@ -1,8 +1,10 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
-import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import {
+  Button,
   EmptyState,
   ErrorState,
   IconButton,
@@ -16,33 +18,58 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRequestDetail } from '../../hooks/useRequests';
 import type { RootScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/api-error';
+import { isInEffect, listMoveNotices } from '../../utils/move';
+import { CancelMoveDialog } from './CancelMoveDialog';
+import { ChangeMoveSheet } from './ChangeMoveSheet';
 import { DetailSkeleton } from './DetailSkeleton';
+import { MoveNotices } from './follow-up/MoveNotices';
+import { ReissueSheet } from './follow-up/ReissueSheet';
+import { useFollowUp } from './follow-up/useFollowUp';
 import { RequestSections } from './RequestSections';
 import { ResubmitButton } from './ResubmitButton';
-import { useShareNotice } from './useShareNotice';
 
-export function RequestDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'RequestDetail'>) {
+type DetailScreenProps = RootScreenProps<'RequestDetail'>;
+
+/** A push notification or a submission reuses this screen for another request, which must not inherit an open sheet. */
+export function RequestDetailScreen(props: DetailScreenProps) {
+  return <RequestDetailContent key={props.route.params.requestId} {...props} />;
+}
+
+function RequestDetailContent({ navigation, route }: DetailScreenProps) {
+  const { requestId } = route.params;
   const { t } = useTranslation('request');
   const { getErrorText } = useErrorText();
-  const { request, listed, error, refetch } = useRequestDetail(
-    route.params.requestId,
-  );
+  const { request, listed, error, refetch } = useRequestDetail(requestId);
   const isOnline = useIsOnline();
   // The list's copy stands in only if the detail cannot load, since the layout would jump when it arrives.
   const shownRequest = request ?? (error || !isOnline ? listed : undefined);
   const refreshControlProps = usePullToRefresh(refetch);
-  const shareNotice = useShareNotice();
+  const isMoveOpen = request !== undefined && isInEffect(request);
+  const notices = isMoveOpen ? listMoveNotices(request) : [];
+  const followUp = useFollowUp(requestId, notices);
+  const [modal, setModal] = useState<'change' | 'cancel'>();
+  const closeModal = () => setModal(undefined);
 
   function renderContent() {
     if (shownRequest) {
       return (
         <RequestSections
-          key={shownRequest.id}
           request={shownRequest}
           detail={request}
+          notices={notices}
+          followUpSections={
+            isMoveOpen ? (
+              <>
+                <MoveNotices notices={notices} followUp={followUp} />
+                <Button
+                  compact
+                  variant="secondary"
+                  label={t('change.title')}
+                  onPress={() => setModal('change')}
+                />
+              </>
+            ) : undefined
+          }
         />
       );
     }
@@ -69,17 +96,22 @@ export function RequestDetailScreen({
 
   return (
     <Screen
+      isLocked={followUp.isRunning}
       header={
         <>
           <StackHeader
-            title={shownRequest?.referenceCode ?? t('detail.title')}
+            title={
+              shownRequest
+                ? t('detail.moveTitle', { city: shownRequest.newAddress.city })
+                : t('detail.title')
+            }
             onBack={navigation.goBack}
             right={
-              request?.status === 'approved' && (
+              isMoveOpen && (
                 <IconButton
-                  icon={Share}
-                  label={t('share.action')}
-                  onPress={() => shareNotice(request)}
+                  icon={Ellipsis}
+                  label={t('change.open')}
+                  onPress={() => setModal('change')}
                 />
               )
             }
@@ -88,11 +120,34 @@ export function RequestDetailScreen({
         </>
       }
       footer={
-        request?.status === 'rejected' && <ResubmitButton request={request} />
+        request?.status === 'rejected' &&
+        !request.cancelledAt && <ResubmitButton request={request} />
       }
       refreshControl={<RefreshControl {...refreshControlProps} />}
     >
       {renderContent()}
+      {isMoveOpen && modal === 'change' && (
+        <ChangeMoveSheet
+          request={request}
+          onCancelMove={() => setModal('cancel')}
+          onClose={closeModal}
+        />
+      )}
+      {shownRequest && (
+        <CancelMoveDialog
+          request={shownRequest}
+          visible={modal === 'cancel'}
+          onClose={closeModal}
+        />
+      )}
+      {followUp.reissueTarget && (
+        <ReissueSheet
+          requestId={requestId}
+          notice={followUp.reissueTarget}
+          latestNotices={notices}
+          onClose={() => followUp.setReissueTarget(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,46 +1,51 @@
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { SectionTitle } from '../../components';
 import { DeliveryRow, InstitutionRow } from '../../components/request';
 import { useReferenceText } from '../../hooks/useReferenceText';
-import { spacing } from '../../themes';
-import type { Institution, RequestDetail } from '../../types/api';
+import type { RequestDetail } from '../../types/api';
+import { getNoticeInstitution, listMoveNotices } from '../../utils/move';
 import { listCurrentInstitutions } from '../../utils/request';
-import { DeliveryAdvice } from './DeliveryAdvice';
 
+/** The institutions of a request whose notices do not stand: not yet, or no longer. */
 export function RequestInstitutions({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('request');
   const { describeReference } = useReferenceText();
 
-  function renderInstitution(institution: Institution) {
-    const notification = request.notifications.find(
-      ({ institutionId }) => institutionId === institution.id,
-    );
-    const referenceText = describeReference(request, institution);
-    if (notification) {
-      return (
-        <View key={institution.id} style={styles.list}>
-          <DeliveryRow institution={institution} notification={notification} />
-          <DeliveryAdvice
-            notification={notification}
-            referenceText={referenceText}
-          />
-        </View>
-      );
+  function renderRows() {
+    if (request.status === 'approved' && request.cancelledAt) {
+      return listMoveNotices(request).map(notice => (
+        <DeliveryRow
+          key={notice.id}
+          institution={getNoticeInstitution(notice)}
+          notification={notice}
+        />
+      ));
     }
-    return (
-      <InstitutionRow
-        key={institution.id}
-        institution={institution}
-        detail={referenceText}
-      />
-    );
+    return listCurrentInstitutions(request).map(institution => {
+      const notification = request.notifications.find(
+        ({ institutionId }) => institutionId === institution.id,
+      );
+      return notification ? (
+        <DeliveryRow
+          key={institution.id}
+          institution={institution}
+          notification={notification}
+          state="superseded"
+        />
+      ) : (
+        <InstitutionRow
+          key={institution.id}
+          institution={institution}
+          detail={describeReference(request, institution)}
+        />
+      );
+    });
   }
 
   return (
-    <View style={styles.list}>
-      {listCurrentInstitutions(request).map(renderInstitution)}
-    </View>
+    <>
+      <SectionTitle title={t('detail.institutions')} />
+      {renderRows()}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, SectionTitle, Typography } from '../../components';
@@ -8,11 +9,13 @@ import {
   Timeline,
 } from '../../components/request';
 import { spacing } from '../../themes';
-import type { Request, RequestDetail } from '../../types/api';
+import type { MoveNotification, Request, RequestDetail } from '../../types/api';
+import { CorrectionChanges } from './CorrectionChanges';
 import { EarlierVersionCard } from './EarlierVersionCard';
+import { MoveBanner } from './MoveBanner';
+import { MoveSummary } from './MoveSummary';
 import { RequestInstitutions } from './RequestInstitutions';
 import { StatusSummary } from './StatusSummary';
-import { TellMoreButton } from './TellMoreButton';
 import { UnloadedSections } from './UnloadedSections';
 import { WithdrawAction } from './WithdrawAction';
 
@@ -20,9 +23,17 @@ interface RequestSectionsProps {
   request: Request;
   /** Undefined while only the list's copy of the request is on the phone. */
   detail: RequestDetail | undefined;
+  notices: MoveNotification[];
+  /** Replaces the list of institutions while the request's notices stand. */
+  followUpSections: ReactNode;
 }
 
-export function RequestSections({ request, detail }: RequestSectionsProps) {
+export function RequestSections({
+  request,
+  detail,
+  notices,
+  followUpSections,
+}: RequestSectionsProps) {
   const { t } = useTranslation('request');
   const navigation = useNavigation();
   const { status, adminNote, userMessage } = request;
@@ -30,7 +41,12 @@ export function RequestSections({ request, detail }: RequestSectionsProps) {
 
   return (
     <>
-      <StatusSummary request={detail ?? request} />
+      <MoveBanner request={request} />
+      {status === 'approved' ? (
+        <MoveSummary request={request} notices={notices} />
+      ) : (
+        <StatusSummary request={request} />
+      )}
       {adminNote ? (
         <Card stripe="danger" style={styles.note}>
           <Typography variant="caption" color="secondary">
@@ -41,20 +57,21 @@ export function RequestSections({ request, detail }: RequestSectionsProps) {
           </Typography>
         </Card>
       ) : null}
-      <Card>
-        <AddressRoute
-          currentAddress={request.currentAddress}
-          newAddress={request.newAddress}
-          effectiveDate={request.effectiveDate}
-        />
-      </Card>
+      {status !== 'approved' && (
+        <>
+          <CorrectionChanges request={request} />
+          <Card>
+            <AddressRoute
+              currentAddress={request.currentAddress}
+              newAddress={request.newAddress}
+              effectiveDate={request.effectiveDate}
+            />
+          </Card>
+        </>
+      )}
 
       {detail ? (
-        <>
-          <SectionTitle title={t('detail.institutions')} />
-          <RequestInstitutions request={detail} />
-          {status === 'approved' && <TellMoreButton request={detail} />}
-        </>
+        (followUpSections ?? <RequestInstitutions request={detail} />)
       ) : (
         <UnloadedSections request={request} />
       )}

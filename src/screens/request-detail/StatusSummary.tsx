@@ -1,31 +1,52 @@
-import Check from 'lucide-react-native/icons/check';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconDisc, Typography } from '../../components';
-import { statusAppearances, summarizeStatus } from '../../components/request';
+import { statusAppearances } from '../../components/request';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../themes';
-import type { Request, RequestDetail } from '../../types/api';
+import type { Request } from '../../types/api';
 
-export function StatusSummary({
-  request,
-}: {
-  request: Request | RequestDetail;
-}) {
+function summarizeStatus(
+  { status, rejectReason }: Request,
+  t: TFunction<'request'>,
+): { title: string; message: string } {
+  switch (status) {
+    case 'rejected':
+      return {
+        title: t(
+          rejectReason === 'needs_more_info'
+            ? 'summary.rejected.needsMoreTitle'
+            : 'summary.rejected.title',
+        ),
+        message: t('summary.rejected.message', {
+          reason: t(`rejectReason.${rejectReason ?? 'other'}`),
+        }),
+      };
+    case 'withdrawn':
+      return { title: t('status.withdrawn'), message: t('summary.withdrawn') };
+    case 'in_review':
+      return { title: t('status.in_review'), message: t('summary.inReview') };
+    default:
+      return { title: t('status.pending'), message: t('summary.pending') };
+  }
+}
+
+/** For a request that is not approved. */
+export function StatusSummary({ request }: { request: Request }) {
   const { t } = useTranslation('request');
   const { title, message } = summarizeStatus(request, t);
-  const appearance =
-    request.status === 'approved'
-      ? ({ icon: Check, tone: 'accent' } as const)
-      : statusAppearances[request.status];
   useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={styles.summary}>
-      <IconDisc size={52} {...appearance} />
+      <IconDisc size={52} {...statusAppearances[request.status]} />
       <View style={styles.text}>
         <Typography variant="heading">{title}</Typography>
         <Typography color="secondary">{message}</Typography>
+        <Typography variant="caption" color="secondary" selectable>
+          {request.referenceCode}
+        </Typography>
       </View>
     </View>
   );

@@ -1,0 +1,56 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable, Typography } from '../../../components';
+import {
+  DeliveryRow,
+  getDelivery,
+  INSTITUTION_TEXT_INSET,
+} from '../../../components/request';
+import { useReferenceText } from '../../../hooks/useReferenceText';
+import { spacing, useTheme } from '../../../themes';
+import { getNoticeInstitution } from '../../../utils/move';
+import { NoticeActions, type NoticeProps } from './NoticeActions';
+
+/** Few people act on a notice that has no answer yet, so its actions are folded. */
+export function WaitingRow({ notice, followUp }: NoticeProps) {
+  const { t } = useTranslation('request');
+  const { colors } = useTheme();
+  const referenceText = useReferenceText().describeNoticeReference(notice);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="button"
+        aria-label={`${notice.institutionName}, ${t(`delivery.${getDelivery(notice).state}.label`)}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <DeliveryRow
+          institution={getNoticeInstitution(notice)}
+          notification={notice}
+          right={<Chevron size={18} color={colors.secondaryText} />}
+        />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.details}>
+          {referenceText && (
+            <Typography variant="caption" selectable>
+              {referenceText}
+            </Typography>
+          )}
+          <NoticeActions notice={notice} followUp={followUp} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
+  details: { gap: spacing.sm, paddingLeft: INSTITUTION_TEXT_INSET },
+});

@@ -14,6 +14,10 @@ import (
 var activeNamePattern = regexp.MustCompile(
 	`/(JS|JavaScript|XFA|EF|EmbeddedFile|FileAttachment|RichMedia|3D|Movie|Sound|Rendition|Launch|SubmitForm|ImportData|GoToE|GoToR)[\s/<>\[\]()]`)
 
+// literalStringPattern matches a string as PDFium writes it, with its parentheses and line breaks escaped. A web
+// address or an invoice number may contain text such as "/EF/".
+var literalStringPattern = regexp.MustCompile(`\((\\[^\r\n]|[^\\)\r\n])*\)`)
+
 // HasActiveContent reports whether file, a PDF, has JavaScript, an embedded file or other active content.
 func (d *Decoder) HasActiveContent(ctx context.Context, file File) (isActive bool, err error) {
 	err = d.runRenderTask(ctx, file, func(ctx context.Context, content []byte, memoryBytes int) error {
@@ -42,7 +46,7 @@ func (p openPDF) hasActiveContent(memoryBytes int) (bool, error) {
 	// so a string cannot imitate the start of a stream.
 	for remaining := saved.content; len(remaining) > 0; {
 		objects, stream, _ := bytes.Cut(remaining, []byte(">>stream\r\n"))
-		if activeNamePattern.Match(objects) {
+		if activeNamePattern.Match(literalStringPattern.ReplaceAll(objects, []byte("()"))) {
 			return true, nil
 		}
 		_, remaining, _ = bytes.Cut(stream, []byte("endstream\r\n"))

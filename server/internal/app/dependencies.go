@@ -1,7 +1,9 @@
 package app
 
 import (
+	"cmp"
 	"context"
+	"fmt"
 	"log/slog"
 	"os"
 	"sync"
@@ -11,6 +13,7 @@ import (
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/ocr"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
 )
@@ -41,6 +44,10 @@ func OpenDependencies(ctx context.Context, cfg config.Config, logger *slog.Logge
 	if err != nil {
 		return Dependencies{}, err
 	}
+	decoder, err := createDecoder(ctx, cfg, logger)
+	if err != nil {
+		return Dependencies{}, err
+	}
 	database, err := postgres.Open(ctx, cfg.DatabaseURL)
 	if err != nil {
 		return Dependencies{}, err
@@ -51,10 +58,27 @@ func OpenDependencies(ctx context.Context, cfg config.Config, logger *slog.Logge
 		Now:            time.Now,
 		MailSender:     mailSender,
 		PushSender:     push.NewSocketSender(database),
-		Decoder:        getDecoder(),
+		Decoder:        decoder,
 		Blobs:          blobs,
 		SpoolDirectory: spoolDirectory,
 	}, nil
+}
+
+// createDecoder refuses a TESSERACT_PATH that does not work. Without the variable, Tesseract is optional.
+func createDecoder(ctx context.Context, cfg config.Config, logger *slog.Logger) (*decode.Decoder, error) {
+	if cfg.TesseractPath == config.NoTesseract {
+		return getDecoder(), nil
+	}
+	tesseract, err := ocr.FindTesseract(ctx, cmp.Or(cfg.TesseractPath, "tesseract"), cfg.TesseractLanguages)
+	switch {
+	case err == nil:
+		return getDecoder().WithTesseract(tesseract), nil
+	case cfg.TesseractPath != "":
+		return nil, fmt.Errorf("TESSERACT_PATH is not usable: %w", err)
+	default:
+		logger.WarnContext(ctx, "photos and scans are not read", "error", err)
+		return getDecoder(), nil
+	}
 }
 
 func createBlobStore(cfg config.Config) (store blob.Store, spoolDirectory string, err error) {

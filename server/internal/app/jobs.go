@@ -30,6 +30,7 @@ func (a *App) getJobQueues() map[string]river.QueueConfig {
 	return map[string]river.QueueConfig{
 		river.QueueDefault:    {MaxWorkers: 2},
 		document.RenderQueue:  {MaxWorkers: document.RenderWorkerCount},
+		document.TextQueue:    {MaxWorkers: document.RenderWorkerCount},
 		document.RemovalQueue: {MaxWorkers: 2},
 		notice.Queue:          {MaxWorkers: mailWorkerCount},
 		usermail.Queue:        {MaxWorkers: mailWorkerCount},

@@ -12,6 +12,9 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
+// NoTesseract is the value of TESSERACT_PATH that turns recognition off.
+const NoTesseract = "none"
+
 // Config is the configuration of `readdress serve`.
 type Config struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
@@ -26,6 +29,9 @@ type Config struct {
 	MetricsAddress  string          `env:"METRICS_ADDRESS"`
 	TrustedProxies  ProxyRanges     `env:"TRUSTED_PROXIES,notEmpty"`
 	MailRetryDelays []time.Duration `env:"MAIL_RETRY_DELAYS" envDefault:"1m,5m,30m"`
+	// TesseractPath is empty to search PATH, or NoTesseract.
+	TesseractPath      string   `env:"TESSERACT_PATH"`
+	TesseractLanguages []string `env:"TESSERACT_LANGUAGES" envDefault:"eng"`
 	// SMTP and IMAP are parsed separately.
 	SMTP SMTP `env:"-"`
 	IMAP IMAP `env:"-"`

@@ -109,6 +109,7 @@ func (*attachmentWorker) Timeout(*river.Job[attachmentArgs]) time.Duration { ret
 
 func (w *attachmentWorker) Work(ctx context.Context, job *river.Job[attachmentArgs]) error {
 	return w.service.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		jobs:      w.service.renderJobs,
 		isPending: isPDFAttachmentPending,
 		run:       w.service.preparePDFAttachment,
 		recordFailure: func(ctx context.Context, document db.Document) error {

@@ -30,6 +30,7 @@ func (*previewWorker) Timeout(*river.Job[previewArgs]) time.Duration { return re
 
 func (w *previewWorker) Work(ctx context.Context, job *river.Job[previewArgs]) error {
 	return w.service.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		jobs:      w.service.renderJobs,
 		isPending: func(document db.Document) bool { return document.PreviewStatus == db.PreviewStatusPending },
 		run:       w.service.createPreview,
 		recordFailure: func(ctx context.Context, document db.Document) error {
@@ -59,13 +60,15 @@ func (s *Service) createPreview(ctx context.Context, document db.Document) error
 }
 
 func (s *Service) recordPreview(ctx context.Context, preview db.SetDocumentPreviewParams) error {
-	updated, err := s.dependencies.Database.SetDocumentPreview(ctx, preview)
-	if postgres.IsNotFound(err) {
-		return nil // The document was deleted during rendering.
-	}
-	if err != nil {
-		return fmt.Errorf("record preview: %w", err)
-	}
-	s.announceChange(ctx, updated)
-	return nil
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		updated, err := tx.SetDocumentPreview(ctx, preview)
+		if postgres.IsNotFound(err) {
+			return nil // The document was deleted during rendering.
+		}
+		if err != nil {
+			return fmt.Errorf("record preview: %w", err)
+		}
+		tx.AfterCommit(func() { s.announceChange(ctx, updated) })
+		return s.queueTextJob(ctx, tx, updated)
+	})
 }

@@ -11,10 +11,11 @@ import (
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
 )
 
 const (
-	// RenderQueue is the River queue of the jobs that use the decoder.
+	// RenderQueue is the River queue of the jobs that render.
 	RenderQueue = "documents"
 	// RenderWorkerCount far exceeds the decoder's slots, because River starts jobs in order of insertion and only the
 	// decoder orders them fairly. A job that waits for a slot holds no file and no database connection.
@@ -36,6 +37,8 @@ var errTooLittleTime = errors.New("the job has less than minRenderTime left")
 
 // renderStep derives one result from a document.
 type renderStep struct {
+	// jobs counts the running jobs of the step's queue.
+	jobs      *ratelimit.ConcurrencyLimiter
 	isPending func(db.Document) bool
 	// run records the result, or returns an error.
 	run           func(context.Context, db.Document) error
@@ -54,10 +57,10 @@ func (s *Service) runRenderJob(ctx context.Context, documentID uuid.UUID, attemp
 	if attempt > maxRenderAttempts {
 		return step.recordFailure(ctx, document)
 	}
-	if !s.renderJobs.TryAcquire(document.UserID) {
+	if !step.jobs.TryAcquire(document.UserID) {
 		return river.JobSnooze(renderSnoozeDelay)
 	}
-	defer s.renderJobs.Release(document.UserID)
+	defer step.jobs.Release(document.UserID)
 
 	err = step.run(ctx, document)
 	switch {
@@ -76,19 +79,26 @@ func (s *Service) runRenderJob(ctx context.Context, documentID uuid.UUID, attemp
 
 // newDecoderFile returns the original of document as the decoder's input.
 func (s *Service) newDecoderFile(document db.Document) decode.File {
-	read := func(ctx context.Context) ([]byte, error) {
-		// Under a backlog, each slot would otherwise go to the oldest job, whose timeout would then interrupt it.
-		if deadline, found := ctx.Deadline(); found && time.Until(deadline) < minRenderTime {
-			return nil, errTooLittleTime
-		}
-		return s.ReadContent(ctx, document)
-	}
+	read := requireRenderTime(func(ctx context.Context) ([]byte, error) { return s.ReadContent(ctx, document) })
 	return decode.File{OwnerID: document.UserID, MimeType: document.MimeType, SizeBytes: int64(document.SizeBytes), Read: read}
 }
 
-// announceChange updates the screens that show updated. Admins receive the event too, and a draft is its owner's alone.
+// requireRenderTime makes read fail if the job has less than minRenderTime left. Under a backlog, each slot would
+// otherwise go to the oldest job, whose timeout would then interrupt it.
+func requireRenderTime(read func(context.Context) ([]byte, error)) func(context.Context) ([]byte, error) {
+	return func(ctx context.Context) ([]byte, error) {
+		if deadline, found := ctx.Deadline(); found && time.Until(deadline) < minRenderTime {
+			return nil, errTooLittleTime
+		}
+		return read(ctx)
+	}
+}
+
+// announceChange updates the screens that show updated. Admins learn only of a submitted document.
 func (s *Service) announceChange(ctx context.Context, updated db.Document) {
 	if updated.Submitted {
 		s.dependencies.Notifier.PublishDetailChange(ctx, updated.RequestID, updated.UserID)
+	} else {
+		s.dependencies.Notifier.PublishDocumentChange(ctx, updated.RequestID, updated.UserID)
 	}
 }

@@ -1,4 +1,4 @@
-// Package document stores the proof that requesters upload, with its previews, and removes what is not submitted.
+// Package document stores the proof that requesters upload, with its previews and its text, and removes what is not submitted.
 //
 // Every change to a user's set of documents holds that user's row lock, as do submission and account deletion.
 package document
@@ -31,17 +31,23 @@ type Dependencies struct {
 // Service implements the document use cases.
 type Service struct {
 	dependencies Dependencies
-	renderJobs   *ratelimit.ConcurrencyLimiter
+	// renderJobs and textJobs count each account's running jobs of RenderQueue and TextQueue.
+	renderJobs, textJobs *ratelimit.ConcurrencyLimiter
 }
 
 // NewService returns a Service that keeps its files in dependencies.Blobs.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies, renderJobs: ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser)}
+	return &Service{
+		dependencies: dependencies,
+		renderJobs:   ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser),
+		textJobs:     ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser),
+	}
 }
 
-// RegisterWorkers adds the workers of RenderQueue and RemovalQueue.
+// RegisterWorkers adds the workers of RenderQueue, TextQueue and RemovalQueue.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
 	river.AddWorker(workers, &previewWorker{service: s})
 	river.AddWorker(workers, &attachmentWorker{service: s})
+	river.AddWorker(workers, &textWorker{service: s})
 	river.AddWorker(workers, river.WorkFunc(s.removeFiles))
 }

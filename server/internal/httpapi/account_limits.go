@@ -13,18 +13,22 @@ const (
 	maxConcurrentUploads = 16
 	maxConcurrentExports = 3
 	maxConcurrentSockets = 20
+	// maxConcurrentProofCalls applies to proof checks, and separately to page images.
+	maxConcurrentProofCalls = 16
 )
 
 var exportsPerUser = ratelimit.Limit{Name: "exports per user", MaxCount: 20, Window: time.Hour}
 
-// createConcurrencyMiddleware returns a middleware that refuses an upload, a copy or an export over the account's
+// createConcurrencyMiddleware returns a middleware that refuses a costly call over the account's
 // limit before its body is read. It follows authenticate.
 func (h *handlers) createConcurrencyMiddleware() func(http.Handler) http.Handler {
 	uploads := ratelimit.NewConcurrencyLimiter(maxConcurrentUploads)
 	limiterByRoute := map[string]*ratelimit.ConcurrencyLimiter{
-		"/requests/{id}/documents": uploads,
-		"/requests/{id}/copy":      uploads,
-		"/me/export":               ratelimit.NewConcurrencyLimiter(maxConcurrentExports),
+		"/requests/{id}/documents":     uploads,
+		"/requests/{id}/copy":          uploads,
+		"/requests/{id}/proof-check":   ratelimit.NewConcurrencyLimiter(maxConcurrentProofCalls),
+		"/documents/{id}/pages/{page}": ratelimit.NewConcurrencyLimiter(maxConcurrentProofCalls),
+		"/me/export":                   ratelimit.NewConcurrencyLimiter(maxConcurrentExports),
 	}
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {

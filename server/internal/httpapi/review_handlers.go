@@ -122,5 +122,6 @@ func (h *handlers) loadAdminView(ctx context.Context, requestID uuid.UUID) (oapi
 	}
 	detail := toRequestDetail(review.RequestDetail, true)
 	detail.Review = new(toReview(review))
-	return detail, nil
+	detail.Review.ProofCheck, err = h.loadReviewProofCheck(ctx, review.Request)
+	return detail, err
 }

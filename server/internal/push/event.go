@@ -24,6 +24,7 @@ const (
 	EventReady               EventType = "ready"
 	EventPush                EventType = "push"
 	EventRequestChanged      EventType = "request_changed"
+	EventDocumentChanged     EventType = "document_changed"
 	EventInstitutionsChanged EventType = "institutions_changed"
 	EventUserChanged         EventType = "user_changed"
 )

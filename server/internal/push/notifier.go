@@ -70,6 +70,12 @@ func (n *Notifier) PublishConfidentialChange(ctx context.Context, requestID, own
 	enqueue(ctx, n.dependencies.Logger, n.envelopes, envelope{Event: event, ToAdmins: true, ExceptUserID: ownerID})
 }
 
+// PublishDocumentChange tells the owner alone that the preview or the text of an unsubmitted document has changed.
+func (n *Notifier) PublishDocumentChange(ctx context.Context, requestID, ownerID uuid.UUID) {
+	event := Event{Type: EventDocumentChanged, RequestID: requestID}
+	enqueue(ctx, n.dependencies.Logger, n.envelopes, envelope{Event: event, UserID: ownerID})
+}
+
 // PublishInstitutionsChange tells every client to refetch the institutions.
 func (n *Notifier) PublishInstitutionsChange(ctx context.Context) {
 	event := Event{Type: EventInstitutionsChanged}

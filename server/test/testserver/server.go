@@ -71,6 +71,7 @@ func CreateEnvironment(t testing.TB, sink *smtpsink.Sink, databaseURL string) ma
 		"SMTP_PORT":         strconv.Itoa(sink.Port()),
 		"SMTP_TLS":          "none",
 		"MAIL_FROM":         "Readdress <notices@readdress.example>",
+		"TESSERACT_PATH":    config.NoTesseract,
 		"MAIL_RETRY_DELAYS": "50ms,50ms,50ms",
 	}
 }

@@ -1,5 +1,5 @@
-// Package decode inspects untrusted PDF and image files and renders them, within bounded memory and time that are
-// shared fairly between accounts.
+// Package decode inspects untrusted PDF and image files, renders them and reads their text, within bounded memory and
+// time that are shared fairly between accounts.
 package decode
 
 import (
@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/ocr"
 )
 
 // inspectionTimeout includes all waiting. It leaves an upload time to answer within the app's timeout of 20 s.
@@ -23,6 +24,8 @@ var ErrUnrenderable = errors.New("the file cannot be rendered")
 type Decoder struct {
 	engine *engine
 	lanes  lanes
+	// tesseract is nil if photos and scans are not read.
+	tesseract *ocr.Tesseract
 }
 
 // File is the input of a Decoder.

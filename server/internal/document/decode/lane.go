@@ -52,7 +52,7 @@ type lane struct {
 // lanes keep cheap work from waiting behind expensive work. The cost of a PDF is unknown until it is rendered, so
 // every task starts in a lane with a short timeout, which also bounds how long a slot of that lane stays taken.
 type lanes struct {
-	inspection, slowInspection, smallFile, largeImage, complexPDF lane
+	inspection, slowInspection, smallFile, largeImage, complexPDF, pdfText, recognition lane
 }
 
 func newLanes() lanes {
@@ -63,6 +63,9 @@ func newLanes() lanes {
 		smallFile:      lane{queue: fairqueue.New(2), memoryBytes: 64 << 20, timeout: time.Second},
 		largeImage:     lane{queue: fairqueue.New(2), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
 		complexPDF:     lane{queue: fairqueue.New(1), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
+		pdfText:        lane{queue: fairqueue.New(1), memoryBytes: 64 << 20, timeout: 2 * time.Second},
+		// The memory is that of a child process, which maxRecognizedPixels bounds.
+		recognition: lane{queue: fairqueue.New(2), timeout: 20 * time.Second},
 	}
 }
 

@@ -116,7 +116,7 @@ func (p openPDF) renderPage(index int) (rendered renderedPage, err error) {
 		return renderedPage{}, fmt.Errorf("page %d is smaller than a pixel", index)
 	}
 	request := requests.RenderPageInPixels{
-		Page:        requests.Page{ByIndex: &requests.PageByIndex{Document: p.document, Index: index}},
+		Page:        p.getPage(index),
 		RenderFlags: enums.FPDF_RENDER_FLAG_ANNOT,
 		RenderForm:  true,
 	}

@@ -1,0 +1,108 @@
+package decode
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"fmt"
+	"image/jpeg"
+
+	"readdress.app/server/internal/ocr"
+	"readdress.app/server/internal/proof"
+)
+
+// maxRecognizedPixels bounds Tesseract's memory. Only the preview of a very long page has more.
+const maxRecognizedPixels = 2 * maxPreviewPixels
+
+// orientationByRotation maps clockwise degrees to the EXIF orientation that asks for them.
+var orientationByRotation = map[int]uint16{90: 6, 180: 3, 270: 8}
+
+// WithTesseract returns a Decoder that shares the capacity of d, and also reads photos and scans.
+func (d *Decoder) WithTesseract(tesseract *ocr.Tesseract) *Decoder {
+	return &Decoder{engine: d.engine, lanes: d.lanes, tesseract: tesseract}
+}
+
+// CanReadText reports whether a file of mimeType can have words that d is able to read.
+func (d *Decoder) CanReadText(mimeType string) bool {
+	return mimeType == MimeTypePDF || d.tesseract != nil
+}
+
+// ReadPreviewText returns the words of preview, a result of RenderPreview, as one page. Without Tesseract it returns none.
+func (d *Decoder) ReadPreviewText(ctx context.Context, preview File) (pages []proof.Page, err error) {
+	if d.tesseract == nil {
+		return nil, nil
+	}
+	err = d.lanes.recognition.run(ctx, preview, func(ctx context.Context, content []byte, _ int) error {
+		size, err := jpeg.DecodeConfig(bytes.NewReader(content))
+		if err != nil || size.Width*size.Height > maxRecognizedPixels {
+			return err
+		}
+		page, err := d.tesseract.RecognizeImage(ctx, content)
+		pages = []proof.Page{page}
+		return err
+	})
+	return pages, err
+}
+
+// ReadPDFText returns the first proof.MaxPageCount pages of file. A scanned page that cannot be recognized keeps the
+// few words that the PDF has for it.
+func (d *Decoder) ReadPDFText(ctx context.Context, file File) ([]proof.Page, error) {
+	var pages []proof.Page
+	var scanIndexes []int
+	err := d.runTask(ctx, d.lanes.pdfText, d.lanes.complexPDF, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+		return d.withPDF(ctx, d.engine.poolWithoutFonts, content, memoryBytes, func(pdf openPDF) (err error) {
+			pages, scanIndexes, err = pdf.readPages()
+			return err
+		})
+	})
+	if err != nil {
+		return nil, err
+	}
+	for _, index := range scanIndexes {
+		scan := file
+		scan.Read = func(ctx context.Context) ([]byte, error) { return d.renderScan(ctx, file, index) }
+		recognized, err := d.ReadPreviewText(ctx, scan)
+		if err != nil && !errors.Is(err, ErrUnrenderable) {
+			return nil, err
+		}
+		if err == nil && len(recognized) > 0 {
+			pages[index] = recognized[0]
+		}
+	}
+	return pages, nil
+}
+
+func (d *Decoder) renderScan(ctx context.Context, file File, index int) (image []byte, err error) {
+	err = d.runTask(ctx, d.lanes.pdfText, d.lanes.complexPDF, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+		return d.withPDF(ctx, d.engine.poolWithoutFonts, content, memoryBytes, func(pdf openPDF) (err error) {
+			image, err = pdf.renderScan(index)
+			return err
+		})
+	})
+	return image, err
+}
+
+// RenderPDFPage is RenderPreview for the page at index of a PDF.
+func (d *Decoder) RenderPDFPage(ctx context.Context, file File, index int) (image []byte, err error) {
+	err = d.runRenderTask(ctx, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+		return d.withLegiblePDF(ctx, content, memoryBytes, func(pdf openPDF) error {
+			page, err := pdf.renderPage(index)
+			image = page.jpeg
+			return err
+		})
+	})
+	return image, err
+}
+
+// RotatePreview turns preview, a JPEG that d has rendered, clockwise by the Rotation of a proof.Page.
+func (d *Decoder) RotatePreview(ctx context.Context, preview File, degrees int) (rotated []byte, err error) {
+	err = d.runRenderTask(ctx, preview, func(ctx context.Context, content []byte, _ int) error {
+		decoded, err := jpeg.Decode(newContextReader(ctx, content))
+		if err != nil {
+			return fmt.Errorf("decode preview: %w", err)
+		}
+		rotated, err = encodePreview(applyOrientation(decoded, orientationByRotation[degrees]))
+		return err
+	})
+	return rotated, err
+}

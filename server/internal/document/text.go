@@ -1,0 +1,144 @@
+package document
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/proof"
+)
+
+// TextQueue is the River queue of the jobs that read text, so that previews never wait for them. Like RenderQueue, it
+// needs RenderWorkerCount workers.
+const TextQueue = "document_text"
+
+type textArgs struct {
+	DocumentID uuid.UUID `json:"documentId"`
+}
+
+func (textArgs) Kind() string { return "read_document_text" }
+
+func (textArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: TextQueue} }
+
+type textWorker struct {
+	river.WorkerDefaults[textArgs]
+	service *Service
+}
+
+func (*textWorker) Timeout(*river.Job[textArgs]) time.Duration { return renderJobTimeout }
+
+func (w *textWorker) Work(ctx context.Context, job *river.Job[textArgs]) error {
+	stored, err := w.service.dependencies.Database.GetDocumentText(ctx, job.Args.DocumentID)
+	if err != nil && !postgres.IsNotFound(err) {
+		return fmt.Errorf("get document text: %w", err)
+	}
+	return w.service.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		jobs:      w.service.textJobs,
+		isPending: func(db.Document) bool { return stored == nil },
+		run:       w.service.readText,
+		recordFailure: func(ctx context.Context, document db.Document) error {
+			return w.service.recordText(ctx, document.ID, nil)
+		},
+	})
+}
+
+// queueTextJob follows the preview in tx. Without a preview there is no page to show the words on, so none are read.
+func (s *Service) queueTextJob(ctx context.Context, tx *postgres.Tx, document db.Document) error {
+	if document.PreviewStatus != db.PreviewStatusReady || !s.dependencies.Decoder.CanReadText(document.MimeType) {
+		return nil
+	}
+	insertedCount, err := tx.InsertPendingDocumentText(ctx, document.ID)
+	if err != nil || insertedCount == 0 {
+		return err
+	}
+	return tx.InsertJobs(ctx, textArgs{DocumentID: document.ID})
+}
+
+func (s *Service) readText(ctx context.Context, document db.Document) (err error) {
+	var pages []proof.Page
+	if document.MimeType == decode.MimeTypePDF {
+		pages, err = s.dependencies.Decoder.ReadPDFText(ctx, s.newDecoderFile(document))
+	} else {
+		pages, err = s.dependencies.Decoder.ReadPreviewText(ctx, decode.File{
+			OwnerID: document.UserID, SizeBytes: int64(document.PreviewSizeBytes),
+			Read: requireRenderTime(func(ctx context.Context) ([]byte, error) { return s.ReadPreview(ctx, document) }),
+		})
+	}
+	if err != nil {
+		return err
+	}
+	return s.recordText(ctx, document.ID, pages)
+}
+
+func (s *Service) recordText(ctx context.Context, documentID uuid.UUID, pages []proof.Page) error {
+	encoded, err := json.Marshal(append([]proof.Page{}, pages...))
+	if err != nil {
+		return fmt.Errorf("encode text: %w", err)
+	}
+	updated, err := s.dependencies.Database.SetDocumentText(ctx, db.SetDocumentTextParams{DocumentID: documentID, Pages: encoded})
+	if postgres.IsNotFound(err) {
+		return nil // The document was deleted while it was read.
+	}
+	if err != nil {
+		return fmt.Errorf("record text: %w", err)
+	}
+	s.announceChange(ctx, updated)
+	return nil
+}
+
+// decodePages returns no pages for a text that is pending or absent.
+func decodePages(stored []byte) (pages []proof.Page, err error) {
+	if stored != nil {
+		if err := json.Unmarshal(stored, &pages); err != nil {
+			return nil, fmt.Errorf("decode text: %w", err)
+		}
+	}
+	return pages, nil
+}
+
+// RenderPage returns the upright JPEG of a page whose text was read. pageNumber counts from 1.
+func (s *Service) RenderPage(ctx context.Context, principal auth.Principal, documentID uuid.UUID, pageNumber int) ([]byte, error) {
+	document, err := s.GetReadable(ctx, principal, documentID)
+	if err != nil {
+		return nil, err
+	}
+	stored, err := s.dependencies.Database.GetDocumentText(ctx, documentID)
+	if err != nil && !postgres.IsNotFound(err) {
+		return nil, fmt.Errorf("get document text: %w", err)
+	}
+	pages, err := decodePages(stored)
+	if err != nil {
+		return nil, err
+	}
+	if pageNumber < 1 || pageNumber > len(pages) {
+		return nil, apperror.New(apperror.NotFound, "page %d of document %s was not read", pageNumber, documentID)
+	}
+
+	// Rendering uses the caller's share of the decoder, so that an admin does not wait for the owner's jobs.
+	original := decode.File{OwnerID: principal.UserID, MimeType: document.MimeType, SizeBytes: int64(document.SizeBytes),
+		Read: func(ctx context.Context) ([]byte, error) { return s.ReadContent(ctx, document) }}
+	var image []byte
+	if pageNumber == 1 {
+		image, err = s.ReadPreview(ctx, document)
+	} else {
+		image, err = s.dependencies.Decoder.RenderPDFPage(ctx, original, pageNumber-1)
+	}
+	if rotation := pages[pageNumber-1].Rotation; err == nil && rotation != 0 {
+		sideways := decode.File{OwnerID: principal.UserID, Read: func(context.Context) ([]byte, error) { return image, nil }}
+		image, err = s.dependencies.Decoder.RotatePreview(ctx, sideways, rotation)
+	}
+	if errors.Is(err, decode.ErrUnrenderable) {
+		return nil, apperror.Wrap(err, apperror.NotFound, "the page cannot be rendered")
+	}
+	return image, err
+}

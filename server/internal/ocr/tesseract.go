@@ -1,0 +1,75 @@
+// Package ocr recognizes the words of an image with Tesseract, which runs as a child process.
+package ocr
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"os"
+	"os/exec"
+	"slices"
+	"strings"
+	"time"
+
+	"readdress.app/server/internal/proof"
+)
+
+const (
+	// orientationLanguage is the data that Tesseract detects a page's orientation with.
+	orientationLanguage = "osd"
+	// pipeCloseTimeout ends the wait for a killed process whose own child keeps its output open.
+	pipeCloseTimeout = time.Second
+)
+
+// Tesseract is safe for concurrent use. The caller bounds the number and the duration of calls.
+type Tesseract struct {
+	path      string
+	languages []string
+}
+
+// FindTesseract returns an error unless program, a path or a name on PATH, runs and has the data for languages.
+func FindTesseract(ctx context.Context, program string, languages []string) (*Tesseract, error) {
+	path, err := exec.LookPath(program)
+	if err != nil {
+		return nil, err
+	}
+	tesseract := &Tesseract{path: path, languages: languages}
+	output, err := tesseract.run(ctx, nil, "--list-langs")
+	if err != nil {
+		return nil, err
+	}
+	for _, language := range append([]string{orientationLanguage}, languages...) {
+		if !slices.Contains(strings.Fields(string(output)), language) {
+			return nil, fmt.Errorf("%s has no data for the language %q", path, language)
+		}
+	}
+	return tesseract, nil
+}
+
+// RecognizeImage returns the words of a JPEG, turned upright. It kills the process when ctx ends.
+func (t *Tesseract) RecognizeImage(ctx context.Context, jpeg []byte) (proof.Page, error) {
+	// Mode 1 detects the orientation. Method 2, Sauvola's threshold, adapts to uneven light.
+	output, err := t.run(ctx, jpeg, "stdin", "stdout", "-l", strings.Join(t.languages, "+"), "--psm", "1",
+		"-c", "thresholding_method=2", "-c", "tessedit_create_hocr=1")
+	if err != nil {
+		return proof.Page{}, err
+	}
+	return parseHOCR(output)
+}
+
+// run discards standard error, so that nothing of an image reaches a log. The process gets none of the server's secrets.
+func (t *Tesseract) run(ctx context.Context, input []byte, arguments ...string) ([]byte, error) {
+	var output bytes.Buffer
+	command := exec.CommandContext(ctx, t.path, arguments...)
+	command.Stdin, command.Stdout, command.WaitDelay = bytes.NewReader(input), &output, pipeCloseTimeout
+	command.Env = []string{"OMP_THREAD_LIMIT=1"}
+	for _, name := range []string{"PATH", "LD_LIBRARY_PATH", "TESSDATA_PREFIX"} {
+		if value, found := os.LookupEnv(name); found {
+			command.Env = append(command.Env, name+"="+value)
+		}
+	}
+	if err := command.Run(); err != nil {
+		return nil, fmt.Errorf("run %s: %w", t.path, err)
+	}
+	return output.Bytes(), nil
+}

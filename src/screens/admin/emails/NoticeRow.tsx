@@ -10,7 +10,6 @@ import {
   INSTITUTION_TEXT_INSET,
 } from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
-import { useFormatters } from '../../../i18n';
 import { spacing, useTheme } from '../../../themes';
 import type {
   Institution,
@@ -41,20 +40,13 @@ export function NoticeRow({
   const { t } = useTranslation(['admin', 'request']);
   const { colors } = useTheme();
   const { describeReference, getReferenceLabel } = useReferenceText();
-  const { formatInlineDateTime } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const [confirmation, setConfirmation] = useState<{
     action: NoticeAction;
     notification: Notification;
   }>();
   const [isConfirming, setIsConfirming] = useState(false);
-  const {
-    recipientEmail,
-    institutionNote,
-    failureCause,
-    remindedAt,
-    sortedAt,
-  } = notification;
+  const { recipientEmail, institutionNote, failureCause } = notification;
   const { state } = getDelivery(notification);
   const isEditable = !request.review?.requesterDeleted;
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
@@ -85,10 +77,7 @@ export function NoticeRow({
       t(`notice.causes.${failureCause}`),
     describeSentReference(),
     notification.kind === 'reissue' && t('notice.reissued'),
-    remindedAt &&
-      t('notice.reminded', { time: formatInlineDateTime(remindedAt) }),
     institutionNote && t('request:advice.note', { note: institutionNote }),
-    sortedAt && t('notice.sorted', { time: formatInlineDateTime(sortedAt) }),
   ].filter(Boolean);
 
   function confirmAction(action: NoticeAction) {

@@ -12,7 +12,7 @@ sql:
         emit_enum_valid_method: true
         emit_exported_queries: true
         emit_pointers_for_null_types: true
-        rename: { institution_ids: InstitutionIDs, document_ids: DocumentIDs, reused_document_ids: ReusedDocumentIDs, notice_ids: NoticeIDs, ids: IDs, sha256: SHA256, preview_sha256: PreviewSHA256, rendered_sha256: RenderedSHA256, pdf_attachment: PDFAttachment, pdf_attachment_pending: PDFAttachmentPending, pdf_attachment_original: PDFAttachmentOriginal, pdf_attachment_rendered: PDFAttachmentRendered, pdf_attachment_failed: PDFAttachmentFailed }
+        rename: { institution_ids: InstitutionIDs, document_ids: DocumentIDs, reused_document_ids: ReusedDocumentIDs, notice_ids: NoticeIDs, earlier_notice_ids: EarlierNoticeIDs, move_request_ids: MoveRequestIDs, ids: IDs, sha256: SHA256, preview_sha256: PreviewSHA256, rendered_sha256: RenderedSHA256, pdf_attachment: PDFAttachment, pdf_attachment_pending: PDFAttachmentPending, pdf_attachment_original: PDFAttachmentOriginal, pdf_attachment_rendered: PDFAttachmentRendered, pdf_attachment_failed: PDFAttachmentFailed }
         overrides:
           - db_type: uuid
             go_type: github.com/google/uuid.UUID

@@ -600,6 +600,93 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/RequestDetail' }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /notifications/{id}/reissue:
+    post:
+      operationId: reissueNotification
+      tags: [notifications]
+      x-access: owner
+      summary: Replace a notice with one that has another customer reference
+      description: >-
+        The result has a new id. Repeating the call returns it again, and sends nothing. 409 `notice_confirmed`,
+        `reissue_limit_reached` or `notice_superseded`, and `invalid_status` if an admin revoked the notice.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Reissue' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MoveNotification' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /notifications/{id}/sorted:
+    put:
+      operationId: markNotificationSorted
+      tags: [notifications]
+      x-access: owner
+      summary: Close a notice that the requester has dealt with by other means
+      description: >-
+        409 `notice_confirmed` or `notice_superseded`. A new response from the institution reopens it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MoveNotification' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+    delete:
+      operationId: unmarkNotificationSorted
+      tags: [notifications]
+      x-access: owner
+      summary: Reopen a notice that was marked as sorted
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MoveNotification' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/fraud-reports:
+    get:
+      operationId: listFraudReports
+      tags: [notifications]
+      x-access: admin
+      summary: List the open fraud reports on other people's requests, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FraudReportPage' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/fraud-reports/{id}/dismiss:
+    post:
+      operationId: dismissFraudReport
+      tags: [notifications]
+      x-access: admin
+      summary: Take a fraud report off the list
+      description: >-
+        A report that is not open is returned unchanged.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FraudReport' }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /admin/notifications/failed:
     get:
       operationId: listFailedNotifications
@@ -1465,7 +1552,7 @@ components:
       type: string
       enum: [original, correction, reissue, cancellation]
     Progress:
-      description: A notice is closed once its move is cancelled, or a later move has gone to its institution.
+      description: A notice is closed once its move is cancelled, or a later move has gone to its institution before it was done.
       type: string
       enum: [needs_you, waiting, done, closed]
     MoveNotification:

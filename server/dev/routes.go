@@ -41,6 +41,9 @@ func (s *devServer) addDevRoutes(next http.Handler, isEphemeral bool) http.Handl
 		addRoute("POST /dev/digests", func(_ http.ResponseWriter, r *http.Request) error {
 			return s.app.UserMail.QueueAdminDigests(r.Context())
 		})
+		addRoute("POST /dev/reminders", func(_ http.ResponseWriter, r *http.Request) error {
+			return s.app.Notices.QueueReminders(r.Context())
+		})
 		addRoute("POST /dev/seed", s.serveSeed)
 	}
 

@@ -82,5 +82,5 @@ func (s *Service) saveCancellation(ctx context.Context, tx *postgres.Tx, moveID 
 			}
 		}
 	}
-	return nil
+	return s.Notices.CancelNotices(ctx, tx, moveID, event.At)
 }

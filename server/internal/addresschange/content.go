@@ -9,15 +9,15 @@ import (
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/requestcontent"
 	"readdress.app/server/internal/text"
 )
 
 const (
-	maxInstitutionCount        = 20
-	maxDocumentCount           = 3
-	maxUserMessageLength       = 1000
-	maxCustomerReferenceLength = 64
+	maxInstitutionCount  = 20
+	maxDocumentCount     = 3
+	maxUserMessageLength = 1000
 )
 
 // normalizeContent returns content as it is stored, and records the errors of its texts and addresses.
@@ -72,7 +72,7 @@ func normalizeCustomerReferences(fieldErrors apperror.FieldErrors, content reque
 			continue
 		}
 		path := "customerReferences." + institutionID.String()
-		if reference := text.ValidateLine(fieldErrors, path, value, 0, maxCustomerReferenceLength); reference != "" {
+		if reference := text.ValidateLine(fieldErrors, path, value, 0, notice.MaxCustomerReferenceLength); reference != "" {
 			references[institutionID.String()] = reference
 		}
 	}

@@ -55,6 +55,9 @@ func (s *Service) GetRequestDetail(ctx context.Context, principal auth.Principal
 			return postgres.RequestDetail{}, err
 		}
 	}
+	if principal.UserID == detail.Request.UserID {
+		detail.HideFraudReports()
+	}
 	return detail, nil
 }
 

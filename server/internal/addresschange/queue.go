@@ -114,7 +114,7 @@ func (s *Service) GetQueueCounts(ctx context.Context, principal auth.Principal) 
 	if err := principal.RequireAdmin(); err != nil {
 		return db.GetQueueCountsRow{}, err
 	}
-	counts, err := s.Database.GetQueueCounts(ctx)
+	counts, err := s.Database.GetQueueCounts(ctx, principal.UserID)
 	if err != nil {
 		return db.GetQueueCountsRow{}, fmt.Errorf("count requests: %w", err)
 	}

@@ -49,6 +49,7 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 	a.Sweeps = []Sweep{
 		{"release_expired_reviews", time.Minute, a.Requests.ReleaseExpiredReviews},
 		{"fail_abandoned_notifications", time.Minute, a.Notices.FailAbandonedDeliveries},
+		{"queue_reminders", time.Minute, a.Notices.QueueReminders},
 		{"queue_admin_digests", time.Minute, a.UserMail.QueueAdminDigests},
 		{"queue_pending_attachments", time.Minute, a.Documents.QueuePendingAttachments},
 		{"delete_orphan_documents", time.Hour, a.Documents.DeleteOrphans},
@@ -92,6 +93,13 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Logger:         d.Logger,
 		Now:            d.Now,
 	})
+	s.UserMail = &usermail.Service{
+		Database:   d.Database,
+		MailSender: d.MailSender,
+		Now:        d.Now,
+		Logger:     d.Logger,
+		PublicURL:  cfg.PublicURL,
+	}
 	s.Notices = &notice.Service{
 		Database:      d.Database,
 		Documents:     s.Documents,
@@ -102,15 +110,10 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Logger:        d.Logger,
 		PublicURL:     cfg.PublicURL,
 		SessionSecret: cfg.SessionSecret,
+		UserMail:      s.UserMail,
+		ReminderDelay: cfg.NoticeReminderDelay,
 		RetryDelays:   cfg.MailRetryDelays,
 		ReadsBounces:  cfg.IMAP.Host != "",
-	}
-	s.UserMail = &usermail.Service{
-		Database:   d.Database,
-		MailSender: d.MailSender,
-		Now:        d.Now,
-		Logger:     d.Logger,
-		PublicURL:  cfg.PublicURL,
 	}
 	s.Requests = &addresschange.Service{
 		Database: d.Database,

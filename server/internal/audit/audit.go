@@ -19,6 +19,7 @@ type Event struct {
 	// ActorID is nil for the server's own actions and for an institution's.
 	ActorID       *uuid.UUID
 	InstitutionID *uuid.UUID
+	NoticeID      *uuid.UUID
 	// Note is shown to the requester.
 	Note *string
 	// Response is set for institution_responded. Unlike Note, it survives account deletion.

@@ -26,9 +26,10 @@ type Config struct {
 	S3               S3
 	HTTPAddress      string `env:"HTTP_ADDRESS" envDefault:":8080"`
 	// MetricsAddress is empty when the metrics listener is off.
-	MetricsAddress  string          `env:"METRICS_ADDRESS"`
-	TrustedProxies  ProxyRanges     `env:"TRUSTED_PROXIES,notEmpty"`
-	MailRetryDelays []time.Duration `env:"MAIL_RETRY_DELAYS" envDefault:"1m,5m,30m"`
+	MetricsAddress      string          `env:"METRICS_ADDRESS"`
+	TrustedProxies      ProxyRanges     `env:"TRUSTED_PROXIES,notEmpty"`
+	MailRetryDelays     []time.Duration `env:"MAIL_RETRY_DELAYS" envDefault:"1m,5m,30m"`
+	NoticeReminderDelay time.Duration   `env:"NOTICE_REMINDER_DELAY" envDefault:"168h"`
 	// TesseractPath is empty to search PATH, or NoTesseract.
 	TesseractPath      string   `env:"TESSERACT_PATH"`
 	TesseractLanguages []string `env:"TESSERACT_LANGUAGES" envDefault:"eng"`

@@ -47,6 +47,7 @@ func (c Config) validate() error {
 	found.require(c.MetricsAddress == "" || isListenAddress(c.MetricsAddress), "METRICS_ADDRESS must be host:port or :port")
 	found.require(len(c.MailRetryDelays) == mailRetryCount && slices.Min(c.MailRetryDelays) > 0,
 		"MAIL_RETRY_DELAYS must be three positive durations, such as 1m,5m,30m")
+	found.require(c.NoticeReminderDelay > 0, "NOTICE_REMINDER_DELAY must be a positive duration, such as 168h")
 
 	found.require((c.StorageDirectory == "") != (c.S3.Bucket == ""), "exactly one of STORAGE_DIRECTORY and S3_BUCKET must be set")
 	if c.S3.Bucket != "" {

@@ -50,6 +50,10 @@ func (h *Pages) showNotice(w http.ResponseWriter, r *http.Request) {
 	if opened.Response != nil {
 		view.Form = *opened.Response
 	}
+	if opened.IsFraudSuspected() {
+		// Left in the form, a note that was written for admins would reach the requester with any other response.
+		view.Form.Note = ""
+	}
 	page.renderNotice(http.StatusOK, opened, view)
 }
 
@@ -60,12 +64,19 @@ func (h *Pages) respondToNotice(w http.ResponseWriter, r *http.Request) {
 		page.renderLinkError(err)
 		return
 	}
+	if opened.GetWithdrawalReason() != "" {
+		page.renderRefusedResponse(opened)
+		return
+	}
 	response := notice.Response{
 		Kind: db.InstitutionResponse(r.PostFormValue(notice.ResponseField)),
 		Note: r.PostFormValue(notice.NoteField),
 	}
 	switch err := h.Notices.RecordResponse(r.Context(), opened, response); {
 	case err == nil:
+		http.Redirect(w, r, opened.Path(), http.StatusSeeOther)
+	case errors.Is(err, notice.ErrNoticeWithdrawn):
+		// The notice was withdrawn after it was read. Its page says so, and shows no response.
 		http.Redirect(w, r, opened.Path(), http.StatusSeeOther)
 	case errors.Is(err, notice.ErrNoticeNotFound), errors.Is(err, notice.ErrNoticeExpired):
 		page.renderLinkError(err)

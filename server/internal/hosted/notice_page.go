@@ -14,8 +14,9 @@ import (
 )
 
 var (
-	noticeTemplate       = parseTemplate("notice.html.tmpl")
-	noticeLookupTemplate = parseTemplate("notice_lookup.html.tmpl")
+	noticeTemplate          = parseTemplate("notice.html.tmpl")
+	noticeWithdrawnTemplate = parseTemplate("notice_withdrawn.html.tmpl")
+	noticeLookupTemplate    = parseTemplate("notice_lookup.html.tmpl")
 )
 
 // noticePage renders the pages for institutions, in the browser's language.
@@ -25,7 +26,7 @@ type noticePage struct {
 	logError func(error)
 }
 
-// noticeView is the data of both templates.
+// noticeView is the data of the notice templates.
 type noticeView struct {
 	Banner *Banner
 
@@ -58,7 +59,17 @@ func (p noticePage) renderNotice(status int, opened notice.Notice, view noticeVi
 		"ExpiryDate":    p.language.FormatDate(opened.ExpiresAt),
 		"MaxNoteLength": notice.MaxNoteLength,
 	}
-	renderPage(p.writer, status, noticeTemplate, p.buildPage("notice.heading", view))
+	if reason := opened.GetWithdrawalReason(); reason != "" {
+		renderPage(p.writer, status, noticeWithdrawnTemplate, p.buildPage("noticePage."+reason+".title", view))
+		return
+	}
+	renderPage(p.writer, status, noticeTemplate, p.buildPage("notice.variant."+opened.GetVariant()+".heading", view))
+}
+
+// renderRefusedResponse explains why a replaced or cancelled notice took no response.
+func (p noticePage) renderRefusedResponse(withdrawn notice.Notice) {
+	banner := createFailureBanner(p.language.Translate("noticePage.error.withdrawn"))
+	p.renderNotice(http.StatusConflict, withdrawn, noticeView{Banner: banner})
 }
 
 // renderResponseError keeps what the clerk typed.

@@ -1,7 +1,10 @@
 package httpapi
 
 import (
+	"bytes"
 	"slices"
+
+	"github.com/google/uuid"
 
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/notice"
@@ -25,7 +28,13 @@ func toNotification(state db.NoticeState) oapi.Notification {
 		NextAttemptAt:   state.NextAttemptAt,
 		IsBounceTracked: new(state.IsBounceTracked),
 		IsSuperseded:    new(state.SupersededAt != nil),
+		Kind:            new(oapi.NoticeKind(state.Kind)),
+		SortedAt:        state.SortedAt,
+		RemindedAt:      state.RemindedAt,
 		UpdatedAt:       state.UpdatedAt,
+	}
+	if state.CancelledAt != nil {
+		converted.IsCancelled = new(true)
 	}
 	if state.Status == db.DeliveryStatusSent {
 		converted.SentAt = state.SentAt
@@ -55,17 +64,64 @@ func toAdminNotification(state db.NoticeState) oapi.Notification {
 	return converted
 }
 
-// toNotifications returns one Notification for each notice of detail. An admin's view lists its deliveries too.
+// toNotifications returns the request's latest notice to each institution. An admin's view also lists the deliveries of
+// all the request's notices to it.
 func toNotifications(detail postgres.RequestDetail, isAdminView bool) []oapi.Notification {
+	latest := notice.SelectLatest(slices.DeleteFunc(slices.Clone(detail.MoveNotices), func(state db.NoticeState) bool {
+		return state.RequestID != detail.Request.ID
+	}))
+	slices.SortFunc(latest, func(first, second db.NoticeState) int {
+		return bytes.Compare(first.InstitutionID[:], second.InstitutionID[:])
+	})
 	if !isAdminView {
-		return mapItems(detail.Notices, toNotification)
+		return mapItems(latest, toNotification)
 	}
-	return mapItems(detail.Notices, func(state db.NoticeState) oapi.Notification {
-		deliveries := slices.DeleteFunc(slices.Clone(detail.Deliveries), func(row db.Delivery) bool { return row.NoticeID != state.ID })
+	institutionByNotice := map[uuid.UUID]uuid.UUID{}
+	for _, state := range detail.MoveNotices {
+		institutionByNotice[state.ID] = state.InstitutionID
+	}
+	return mapItems(latest, func(state db.NoticeState) oapi.Notification {
+		deliveries := slices.DeleteFunc(slices.Clone(detail.Deliveries), func(row db.Delivery) bool {
+			return institutionByNotice[row.NoticeID] != state.InstitutionID
+		})
 		converted := toAdminNotification(state)
 		converted.Deliveries = new(mapItems(deliveries, toDelivery))
 		return converted
 	})
+}
+
+func toMoveNotifications(moveNotices []db.NoticeState) []oapi.MoveNotification {
+	latest := notice.SelectLatest(moveNotices)
+	slices.SortFunc(latest, notice.CompareProgress)
+	return mapItems(latest, toMoveNotification)
+}
+
+func toMoveNotification(state db.NoticeState) oapi.MoveNotification {
+	return oapi.MoveNotification{
+		Notification:        toNotification(state),
+		InstitutionName:     state.InstitutionName,
+		InstitutionCategory: oapi.InstitutionCategory(state.InstitutionCategory),
+		CustomerReference:   state.CustomerReference,
+		ReferenceLabel:      state.ReferenceLabel,
+		Progress:            oapi.Progress(notice.GetProgress(state)),
+		ReissuesLeft:        notice.CountReissuesLeft(state),
+	}
+}
+
+func toFraudReport(report db.FraudReportItem) oapi.FraudReport {
+	return oapi.FraudReport{
+		ID:               report.ID,
+		RequestID:        report.RequestID,
+		ReferenceCode:    report.ReferenceCode,
+		RequesterName:    report.RequesterName,
+		RequesterDeleted: report.RequesterDeleted,
+		InstitutionID:    report.InstitutionID,
+		InstitutionName:  report.InstitutionName,
+		Note:             report.Note,
+		ReportedAt:       report.ReportedAt,
+		IsRetracted:      report.IsRetracted,
+		Status:           oapi.FraudReportStatus(report.Status),
+	}
 }
 
 // isDiscardedResponse reports whether event is a response that came through a link since closed as wrong.
@@ -74,7 +130,7 @@ func isDiscardedResponse(event db.AuditEvent, notices []db.NoticeState) bool {
 		return false
 	}
 	return event.IsDiscarded || slices.ContainsFunc(notices, func(state db.NoticeState) bool {
-		return state.InstitutionID == *event.InstitutionID && state.Response != nil && !state.HasValidResponse
+		return state.ID == getValueOrZero(event.NoticeID) && state.Response != nil && !state.HasValidResponse
 	})
 }
 
@@ -98,7 +154,7 @@ func toFailedNotification(row db.ListFailedNoticesRow) oapi.FailedNotification {
 		Notification:     toAdminNotification(row.NoticeState),
 		ReferenceCode:    row.ReferenceCode,
 		RequesterName:    row.RequesterName,
-		InstitutionName:  row.InstitutionName,
+		InstitutionName:  row.NoticeState.InstitutionName,
 		InstitutionEmail: row.InstitutionEmail,
 	}
 }

@@ -56,15 +56,17 @@ func toRequest(request db.SubmittedRequest) oapi.Request {
 // toRequestDetail omits admins' identities and delivery errors unless isAdminView is set.
 func toRequestDetail(source postgres.RequestDetail, isAdminView bool) oapi.RequestDetail {
 	detail := oapi.RequestDetail{
-		Request:         toRequest(source.Request),
-		Institutions:    mapItems(source.Institutions, toInstitution),
-		Documents:       mapItems(source.Documents, toDocument),
-		EarlierVersions: mapItems(source.EarlierVersions, toRequestVersion),
-		Notifications:   toNotifications(source, isAdminView),
-		AuditEvents:     toAuditEvents(source, isAdminView),
+		Request:           toRequest(source.Request),
+		Institutions:      mapItems(source.Institutions, toInstitution),
+		Documents:         mapItems(source.Documents, toDocument),
+		EarlierVersions:   mapItems(source.EarlierVersions, toRequestVersion),
+		Notifications:     toNotifications(source, isAdminView),
+		MoveNotifications: new(toMoveNotifications(source.MoveNotices)),
+		AuditEvents:       toAuditEvents(source, isAdminView),
 	}
 	if isAdminView {
 		detail.AssignedAdminID = source.Request.AssignedAdminID
+		detail.FraudReports = new(mapItems(source.FraudReports, toFraudReport))
 	}
 	return detail
 }
@@ -74,7 +76,7 @@ func toAuditEvents(source postgres.RequestDetail, isAdminView bool) []oapi.Audit
 	events := make([]oapi.AuditEvent, 0, len(source.AuditEvents))
 	for _, row := range source.AuditEvents {
 		event := toAuditEvent(row)
-		if isDiscardedResponse(row, source.Notices) {
+		if isDiscardedResponse(row, source.MoveNotices) {
 			if !isAdminView {
 				continue
 			}

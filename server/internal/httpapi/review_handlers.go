@@ -56,6 +56,7 @@ func toQueueCounts(counts db.GetQueueCountsRow) oapi.QueueCounts {
 		Approved:        int(counts.Approved),
 		Rejected:        int(counts.Rejected),
 		FailedEmails:    int(counts.FailedEmails),
+		FraudReports:    new(int(counts.FraudReports)),
 		OldestPendingAt: counts.OldestPendingAt,
 	}
 }

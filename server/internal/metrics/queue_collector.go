@@ -4,6 +4,7 @@ import (
 	"context"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"readdress.app/server/internal/postgres"
@@ -42,7 +43,7 @@ func (c *QueueCollector) Describe(descriptions chan<- *prometheus.Desc) {
 func (c *QueueCollector) Collect(metrics chan<- prometheus.Metric) {
 	ctx, cancel := context.WithTimeout(context.Background(), scrapeTimeout)
 	defer cancel()
-	counts, err := c.database.GetQueueCounts(ctx)
+	counts, err := c.database.GetQueueCounts(ctx, uuid.Nil)
 	if err != nil {
 		metrics <- prometheus.NewInvalidMetric(pendingCountDescription, err)
 		return

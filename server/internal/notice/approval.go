@@ -1,8 +1,11 @@
 package notice
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,43 +15,55 @@ import (
 )
 
 // QueueNotices creates a notice and queues its first delivery for each institution of an approved request. They
-// supersede the requester's earlier notices to those institutions.
+// supersede the requester's earlier notices to those institutions. The caller holds the requester's lock.
 func (s *Service) QueueNotices(ctx context.Context, tx *postgres.Tx, request db.SubmittedRequest, now time.Time) error {
-	if err := s.supersedeNotices(ctx, tx, request, now); err != nil {
+	histories, err := loadHistories(ctx, tx, request.UserID, request.Content.InstitutionIDs)
+	if err != nil {
 		return err
 	}
-	deliveries, err := tx.InsertNotices(ctx, db.InsertNoticesParams{RequestID: request.ID, AttachDocuments: request.AttachDocuments})
-	if err != nil {
-		return fmt.Errorf("insert notices: %w", err)
+	if err := s.supersedeHistories(ctx, tx, slices.Collect(maps.Values(histories)), now); err != nil {
+		return err
 	}
-	return insertDeliveryJobs(ctx, tx, deliveries)
+	institutions, err := tx.ListRequestInstitutions(ctx, request.ID)
+	if err != nil {
+		return fmt.Errorf("list institutions: %w", err)
+	}
+	var notices []db.InsertNoticesParams
+	for _, institution := range institutions {
+		if slices.Contains(request.Content.InstitutionIDs, institution.ID) {
+			notices = append(notices, createNotice(request, institution, histories[institution.ID].selectMove(request.MoveID), now))
+		}
+	}
+	return insertNotices(ctx, tx, notices, request.AttachDocuments, now)
 }
 
-// supersedeNotices stops the earlier notices' retries and takes them off the failed list, because sending one now
-// would leave the institution with an outdated address.
-func (s *Service) supersedeNotices(ctx context.Context, tx *postgres.Tx, request db.SubmittedRequest, now time.Time) error {
-	superseded, err := tx.SupersedeNotices(ctx, db.SupersedeNoticesParams{
-		UserID: request.UserID, InstitutionIDs: request.Content.InstitutionIDs, Now: now,
-	})
-	if err != nil {
-		return fmt.Errorf("supersede notices: %w", err)
+// createNotice returns the notice of request to institution. moveHistory has the move's earlier notices to it.
+func createNotice(request db.SubmittedRequest, institution db.Institution, moveHistory history, now time.Time) db.InsertNoticesParams {
+	previous := moveHistory.getLastNotice()
+	created := db.InsertNoticesParams{
+		ID:               uuid.New(),
+		RequestID:        request.ID,
+		InstitutionID:    institution.ID,
+		Kind:             db.NoticeKindOriginal,
+		EarlierNoticeIDs: moveHistory.listLastToldID(),
+		ReissueCount:     previous.ReissueCount,
+		InstitutionName:  institution.Name,
+		RequesterName:    request.RequesterName,
+		ReferenceCode:    request.ReferenceCode,
+		ReferenceLabel:   institution.ResolvedReferenceLabel,
+		CurrentAddress:   request.Content.CurrentAddress,
+		NewAddress:       request.Content.NewAddress,
+		EffectiveDate:    request.Content.ParseEffectiveDate(),
+		ApprovedAt:       now,
 	}
-	var noticeIDs []uuid.UUID
-	requestIDs := map[uuid.UUID]bool{}
-	for _, row := range superseded {
-		noticeIDs = append(noticeIDs, row.ID)
-		requestIDs[row.RequestID] = true
+	if request.CorrectsRequestID != nil && len(created.EarlierNoticeIDs) > 0 {
+		created.Kind = db.NoticeKindCorrection
 	}
-	if err := tx.SupersedeQueuedDeliveries(ctx, db.SupersedeQueuedDeliveriesParams{NoticeIDs: noticeIDs, Now: now}); err != nil {
-		return fmt.Errorf("stop superseded deliveries: %w", err)
+	key := institution.ID.String()
+	if reference, isGiven := request.Content.CustomerReferences[key]; isGiven {
+		created.CustomerReference, created.ReferenceLabel = &reference, cmp.Or(request.ReferenceLabels[key], created.ReferenceLabel)
+	} else if previous.CustomerReference != nil {
+		created.CustomerReference, created.ReferenceLabel = previous.CustomerReference, previous.ReferenceLabel
 	}
-	if err := tx.ArchiveDeliveries(ctx, noticeIDs); err != nil {
-		return fmt.Errorf("archive superseded deliveries: %w", err)
-	}
-	tx.AfterCommit(func() {
-		for requestID := range requestIDs {
-			s.Notifier.PublishRequestChange(ctx, requestID, request.UserID)
-		}
-	})
-	return nil
+	return created
 }

@@ -43,6 +43,9 @@ func (s *Service) RecordBounce(ctx context.Context, report bounce.Report) (isKno
 			return fmt.Errorf("record bounce: %w", err)
 		}
 		s.publishAfterCommit(ctx, tx, locked)
+		if delivery.Kind == db.DeliveryKindReminder {
+			return tx.DiscardReminder(ctx, delivery.NoticeID)
+		}
 		if delivery.ID != locked.Delivery.ID {
 			return nil
 		}

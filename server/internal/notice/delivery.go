@@ -105,8 +105,14 @@ func (s *Service) attemptDelivery(ctx context.Context, args deliveryArgs) error 
 // startAttempt returns nil if the job has nothing to send.
 func (s *Service) startAttempt(ctx context.Context, tx *postgres.Tx, args deliveryArgs) (*attempt, error) {
 	locked, err := lockNotice(ctx, tx, args.NoticeID)
-	if err != nil || !args.isDue(locked.Delivery) {
+	if err != nil {
 		return nil, err
+	}
+	if args.Sequence == reminderSequence {
+		return s.startReminderAttempt(ctx, tx, locked)
+	}
+	if !args.isDue(locked.Delivery) {
+		return nil, nil
 	}
 	if locked.Notice.SupersededAt != nil {
 		return nil, s.storeOutcome(ctx, tx, locked, deliveryOutcome{cause: causeSuperseded})
@@ -130,30 +136,40 @@ func (s *Service) startAttempt(ctx context.Context, tx *postgres.Tx, args delive
 	return &attempt{record: locked, message: message}, err
 }
 
-// prepareMessage stores the token's hash and the Message-ID before anything is sent, so that the link works and a
-// bounce is matched even if the relay's reply is lost.
+// prepareMessage stores the token's hash before anything is sent, so that the link works even if the relay's reply is
+// lost.
 func (s *Service) prepareMessage(ctx context.Context, tx *postgres.Tx, locked record) (mail.Message, error) {
-	stored, delivery, recipient := locked.Notice, locked.Delivery, locked.InstitutionEmail
+	stored, recipient := locked.Notice, locked.InstitutionEmail
 	if hasOtherAddress(stored.RecipientEmail, recipient) {
 		if err := tx.DiscardRecipients(ctx, []uuid.UUID{stored.ID}); err != nil {
 			return mail.Message{}, fmt.Errorf("discard the earlier recipient: %w", err)
 		}
 	}
-	notice := buildNotice(stored, deriveToken(s.SessionSecret, stored, recipient), s.Now().Add(tokenLifetime))
-	err := tx.IssueLink(ctx, db.IssueLinkParams{
+	notice, err := loadNotice(ctx, tx.Queries, stored, deriveToken(s.SessionSecret, stored, recipient), s.Now().Add(tokenLifetime))
+	if err != nil {
+		return mail.Message{}, err
+	}
+	err = tx.IssueLink(ctx, db.IssueLinkParams{
 		ID: stored.ID, RecipientEmail: recipient, TokenHash: hashToken(notice.Token), TokenExpiresAt: notice.ExpiresAt,
 	})
 	if err != nil {
 		return mail.Message{}, fmt.Errorf("issue link: %w", err)
 	}
-	message, err := mail.Compose(recipient, buildNoticeEmail(notice, s.PublicURL, delivery.AttachDocuments))
+	return s.startSending(ctx, tx, locked, notice)
+}
+
+// startSending returns the email of locked.Delivery. It stores the Message-ID first, so that a bounce is matched even
+// if the relay's reply is lost.
+func (s *Service) startSending(ctx context.Context, tx *postgres.Tx, locked record, notice Notice) (mail.Message, error) {
+	delivery, recipient := locked.Delivery, locked.InstitutionEmail
+	message, err := mail.Compose(recipient, buildNoticeEmail(notice, s.PublicURL, delivery))
 	if err != nil {
 		return mail.Message{}, err
 	}
 	// The Message-ID is the only proof that a bounce is real. delivery.ID is random, and no requester sees it.
 	message.MessageID = mail.FormatMessageID(s.PublicURL, "notice", delivery.ID, delivery.Sequence)
 	err = tx.StartDeliveryAttempt(ctx, db.StartDeliveryAttemptParams{
-		NoticeID:        stored.ID,
+		NoticeID:        delivery.NoticeID,
 		Sequence:        delivery.Sequence,
 		RecipientEmail:  recipient,
 		MessageID:       message.MessageID,

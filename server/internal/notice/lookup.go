@@ -12,12 +12,14 @@ import (
 	"readdress.app/server/internal/ratelimit"
 )
 
-// The reasons for which a token opens no notice.
+// The reasons for which a token is refused.
 var (
 	// ErrNoticeNotFound also covers a link that was revoked or has bounced.
 	ErrNoticeNotFound = errors.New("no notice has this token")
 	// ErrNoticeExpired also covers a deleted account, which the institution is not told of.
 	ErrNoticeExpired = errors.New("the notice has expired")
+	// ErrNoticeWithdrawn refuses a response to a replaced or cancelled notice.
+	ErrNoticeWithdrawn = errors.New("the notice was replaced or cancelled")
 	// ErrMalformedToken is returned only for a typed token, and does not count as a miss.
 	ErrMalformedToken = errors.New("the input does not have the format of a notice token")
 )
@@ -67,8 +69,13 @@ func (s *Service) findNotice(ctx context.Context, queries *db.Queries, input str
 	if err != nil {
 		return Notice{}, fmt.Errorf("find notice by token: %w", err)
 	}
-	if stored.RequesterDeleted || !s.Now().Before(*stored.TokenExpiresAt) {
+	if isClosedByDeletion(stored) || !s.Now().Before(*stored.TokenExpiresAt) {
 		return Notice{}, ErrNoticeExpired
 	}
-	return buildNotice(stored, token, *stored.TokenExpiresAt), nil
+	return loadNotice(ctx, queries, stored, token, *stored.TokenExpiresAt)
+}
+
+// isClosedByDeletion spares a cancellation, so that an impostor cannot prevent a recall by deleting the account.
+func isClosedByDeletion(stored db.Notice) bool {
+	return stored.RequesterDeleted && stored.Kind != db.NoticeKindCancellation
 }

@@ -1,11 +1,14 @@
 package notice
 
 import (
+	"context"
+	"fmt"
 	"time"
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
 
@@ -24,17 +27,50 @@ type Notice struct {
 	Response *Response
 
 	stored db.Notice
+	// earlier has the notices of stored.EarlierNoticeIDs.
+	earlier []db.Notice
 }
 
-func buildNotice(stored db.Notice, token string, expiresAt time.Time) Notice {
-	return Notice{
+func loadNotice(ctx context.Context, queries *db.Queries, stored db.Notice, token string, expiresAt time.Time) (Notice, error) {
+	notice := Notice{
 		Token:           token,
 		ExpiresAt:       expiresAt,
 		InstitutionName: stored.InstitutionName,
 		RequesterName:   stored.RequesterName,
 		ReferenceCode:   stored.ReferenceCode,
-		Response:        getResponse(stored),
 		stored:          stored,
+	}
+	report, err := queries.FindUnretractedFraudReport(ctx, stored.TokenHash)
+	switch {
+	case err == nil:
+		notice.Response = createResponse(ResponseSuspectedFraud, report.Note)
+	case postgres.IsNotFound(err):
+		notice.Response = getResponse(stored)
+	default:
+		return Notice{}, fmt.Errorf("find fraud report: %w", err)
+	}
+	if len(stored.EarlierNoticeIDs) > 0 {
+		if notice.earlier, err = queries.ListNoticesByID(ctx, stored.EarlierNoticeIDs); err != nil {
+			return Notice{}, fmt.Errorf("list earlier notices: %w", err)
+		}
+	}
+	return notice, nil
+}
+
+// IsFraudSuspected reports whether the institution's latest response is ResponseSuspectedFraud.
+func (n Notice) IsFraudSuspected() bool {
+	return n.Response != nil && n.Response.Kind == ResponseSuspectedFraud
+}
+
+// GetWithdrawalReason returns "cancelled" or "replaced" for a notice that takes no response, and otherwise "".
+func (n Notice) GetWithdrawalReason() string {
+	switch {
+	case n.stored.CancelledAt != nil:
+		return "cancelled"
+	case n.stored.SupersededAt != nil:
+		return "replaced"
+	default:
+		return ""
 	}
 }
 
@@ -43,16 +79,23 @@ func (n Notice) Path() string { return NoticesPath + "/" + n.Token }
 
 // ListChangeFacts returns what a clerk needs to find the customer and change the record.
 func (n Notice) ListChangeFacts(language locale.Locale) []mail.Fact {
+	return append(n.listCustomerFacts(language),
+		mail.CreateFact(language, "previousAddress", address.FormatLines(n.stored.CurrentAddress, string(language))...),
+		mail.CreateNewAddressFact(language, n.stored.NewAddress),
+		mail.CreateFact(language, "effectiveDate", language.FormatDate(n.stored.EffectiveDate)),
+	)
+}
+
+func (n Notice) listCustomerFacts(language locale.Locale) []mail.Fact {
+	if n.stored.RequesterDeleted {
+		return nil
+	}
 	facts := []mail.Fact{mail.CreateFact(language, "customer", n.RequesterName)}
 	if n.stored.CustomerReference != nil {
 		label := language.TranslateReferenceLabel(n.stored.ReferenceLabel)
 		facts = append(facts, mail.Fact{Label: label, Lines: []string{*n.stored.CustomerReference}})
 	}
-	return append(facts,
-		mail.CreateFact(language, "previousAddress", address.FormatLines(n.stored.CurrentAddress, string(language))...),
-		mail.CreateNewAddressFact(language, n.stored.NewAddress),
-		mail.CreateFact(language, "effectiveDate", language.FormatDate(n.stored.EffectiveDate)),
-	)
+	return facts
 }
 
 // ListCheckFacts returns what the review did and did not establish.

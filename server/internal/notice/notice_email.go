@@ -1,45 +1,105 @@
 package notice
 
 import (
+	"slices"
+
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres/db"
 )
 
-// buildNoticeEmail writes in English: an institution has no language setting.
-func buildNoticeEmail(notice Notice, publicURL string, hasAttachments bool) mail.Content {
-	language := locale.English
-	values := locale.Values{
-		"Name":          notice.RequesterName,
-		"Institution":   notice.InstitutionName,
-		"ReferenceCode": notice.ReferenceCode,
-		"LookupURL":     publicURL + NoticesPath,
-		"ExpiryDate":    language.FormatDate(notice.ExpiresAt),
-	}
-	translate := func(key string) string { return language.Translate("notice."+key, values) }
+// emailLanguage is fixed, because an institution has no language setting.
+const emailLanguage = locale.English
 
-	blocks := []mail.Block{
-		{Paragraph: translate("introduction")},
-		{Facts: notice.ListChangeFacts(language)},
-		{Paragraph: translate("email.action")},
-		{Button: &mail.Button{Label: translate("email.button"), URL: publicURL + notice.Path()}},
-		{Subheading: translate("checksHeading")},
-		{Facts: notice.ListCheckFacts(language)},
+// noticeEmail builds the email of one delivery.
+type noticeEmail struct {
+	notice    Notice
+	publicURL string
+}
+
+func buildNoticeEmail(notice Notice, publicURL string, delivery db.Delivery) mail.Content {
+	email := noticeEmail{notice: notice, publicURL: publicURL}
+	if notice.stored.Kind == db.NoticeKindCancellation {
+		return email.buildCancellation()
 	}
-	if hasAttachments {
-		blocks = append(blocks, mail.Block{Paragraph: translate("email.attachments")})
+	content := email.buildChange(delivery.AttachDocuments)
+	if delivery.Kind == db.DeliveryKindReminder {
+		content.Subject = emailLanguage.Translate("notice.reminder.subject", locale.Values{"Subject": content.Subject})
+		content.Blocks = slices.Insert(content.Blocks, 0, mail.Block{Note: email.translate("reminder.introduction")})
 	}
-	tokenFact := mail.CreateFact(language, "token", notice.Token)
-	tokenFact.Emphasized = true
+	return content
+}
+
+func (e noticeEmail) buildChange(hasAttachments bool) mail.Content {
+	variant := "variant." + e.notice.GetVariant()
+	blocks := []mail.Block{{Paragraph: e.translate(variant + ".introduction")}}
+	if differences := e.notice.ListDifferenceFacts(emailLanguage); len(differences) > 0 {
+		blocks = append(blocks,
+			mail.Block{Subheading: e.translate("difference.heading")},
+			mail.Block{Facts: differences},
+			mail.Block{Subheading: e.translate("difference.currentHeading")},
+		)
+	}
 	blocks = append(blocks,
-		mail.Block{Subheading: translate("email.verifyHeading")},
-		mail.Block{Paragraph: translate("email.verify")},
-		mail.Block{Facts: append([]mail.Fact{tokenFact}, notice.ListReferenceFacts(language)...)},
+		mail.Block{Facts: e.notice.ListChangeFacts(emailLanguage)},
+		mail.Block{Paragraph: e.translate("email.action")},
+		e.buildButton("email.button"),
+		mail.Block{Subheading: e.translate("checksHeading")},
+		mail.Block{Facts: e.notice.ListCheckFacts(emailLanguage)},
 	)
-	return mail.Content{
-		Locale:  language,
-		Subject: translate("email.subject"),
-		Heading: translate("heading"),
-		Blocks:  blocks,
-		Footer:  translate("email.footer"),
+	if hasAttachments {
+		blocks = append(blocks, mail.Block{Paragraph: e.translate("email.attachments")})
 	}
+	return mail.Content{
+		Locale:  emailLanguage,
+		Subject: e.translate(variant + ".subject"),
+		Heading: e.translate(variant + ".heading"),
+		Blocks:  append(blocks, e.buildVerification()...),
+		Footer:  e.translate("email.footer"),
+	}
+}
+
+// buildCancellation prints no address: the previous one was never verified.
+func (e noticeEmail) buildCancellation() mail.Content {
+	subjectKey := "cancellation.subject"
+	if e.notice.stored.RequesterDeleted {
+		subjectKey = "cancellation.subjectWithoutName"
+	}
+	blocks := []mail.Block{
+		{Paragraph: e.translate("cancellation.introduction")},
+		{Facts: e.notice.ListWithdrawnFacts(emailLanguage)},
+		{Paragraph: e.translate("cancellation.action")},
+		e.buildButton("cancellation.button"),
+	}
+	return mail.Content{
+		Locale:  emailLanguage,
+		Subject: e.translate(subjectKey),
+		Heading: e.translate("cancellation.heading"),
+		Blocks:  append(blocks, e.buildVerification()...),
+		Footer:  e.translate("cancellation.footer"),
+	}
+}
+
+func (e noticeEmail) buildButton(labelKey string) mail.Block {
+	return mail.Block{Button: &mail.Button{Label: e.translate(labelKey), URL: e.publicURL + e.notice.Path()}}
+}
+
+func (e noticeEmail) buildVerification() []mail.Block {
+	tokenFact := mail.CreateFact(emailLanguage, "token", e.notice.Token)
+	tokenFact.Emphasized = true
+	return []mail.Block{
+		{Subheading: e.translate("email.verifyHeading")},
+		{Paragraph: e.translate("email.verify")},
+		{Facts: append([]mail.Fact{tokenFact}, e.notice.ListReferenceFacts(emailLanguage)...)},
+	}
+}
+
+func (e noticeEmail) translate(key string) string {
+	return emailLanguage.Translate("notice."+key, locale.Values{
+		"Name":          e.notice.RequesterName,
+		"Institution":   e.notice.InstitutionName,
+		"ReferenceCode": e.notice.ReferenceCode,
+		"LookupURL":     e.publicURL + NoticesPath,
+		"ExpiryDate":    emailLanguage.FormatDate(e.notice.ExpiresAt),
+	})
 }

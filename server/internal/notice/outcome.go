@@ -54,48 +54,74 @@ func (s *Service) recordOutcomeWithRetries(ctx context.Context, args deliveryArg
 func (s *Service) recordOutcome(ctx context.Context, args deliveryArgs, outcome deliveryOutcome) error {
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		locked, err := lockNotice(ctx, tx, args.NoticeID)
-		if err != nil || !args.isDue(locked.Delivery) {
+		switch {
+		case err != nil:
 			return err
+		case args.Sequence == reminderSequence:
+			return s.storeReminderOutcome(ctx, tx, locked, outcome)
+		case args.isDue(locked.Delivery):
+			return s.storeOutcome(ctx, tx, locked, outcome)
+		default:
+			return nil
 		}
-		return s.storeOutcome(ctx, tx, locked, outcome)
 	})
 }
 
+// storeOutcome stores the outcome of the notice's current delivery.
 func (s *Service) storeOutcome(ctx context.Context, tx *postgres.Tx, locked record, outcome deliveryOutcome) error {
+	status, err := s.storeDeliveryStatus(ctx, tx, locked, outcome)
+	if err != nil {
+		return err
+	}
+	if status == db.DeliveryStatusFailed && locked.Notice.SupersededAt == nil {
+		s.publishAfterCommit(ctx, tx, locked)
+		return recordEvents(ctx, tx, audit.Event{Action: db.AuditActionEmailFailed, At: s.Now()}, locked)
+	}
+	s.publishDetailAfterCommit(ctx, tx, locked)
+	if status != db.DeliveryStatusSent {
+		return nil
+	}
+	event := audit.Event{Action: db.AuditActionEmailSent, At: s.Now()}
+	if locked.Notice.Kind == db.NoticeKindCancellation {
+		event.Action = db.AuditActionCancellationSent
+	}
+	if err := tx.AcceptLink(ctx, db.AcceptLinkParams{ID: locked.Notice.ID, Now: event.At}); err != nil {
+		return fmt.Errorf("accept link: %w", err)
+	}
+	return recordEvents(ctx, tx, event, locked)
+}
+
+// storeDeliveryStatus stores outcome on locked.Delivery, and returns its new status.
+func (s *Service) storeDeliveryStatus(
+	ctx context.Context, tx *postgres.Tx, locked record, outcome deliveryOutcome,
+) (db.DeliveryStatus, error) {
 	now := s.Now()
 	params := db.RecordDeliveryOutcomeParams{
 		NoticeID: locked.Notice.ID,
 		Sequence: locked.Delivery.Sequence,
 		Attempts: max(locked.Delivery.Attempts, outcome.attempts),
-		Now:      now,
+		// A job that finds its notice superseded has made no attempt, so IsSending is left from a process that died.
+		IsInterrupted: outcome.cause == mail.Interrupted || (outcome.cause == causeSuperseded && locked.Delivery.IsSending),
+		Now:           now,
 	}
 	if outcome.cause != "" {
-		params.FailureCause, params.LastError = new(string(outcome.cause)), &outcome.errorText
+		params.FailureCause = new(string(outcome.cause))
 	}
-	var action db.AuditAction
+	if outcome.cause != "" && !locked.Notice.RequesterDeleted {
+		params.LastError = &outcome.errorText
+	}
 	switch {
 	case outcome.cause == "":
-		params.Status, params.SentAt, action = db.DeliveryStatusSent, &now, db.AuditActionEmailSent
-		if err := tx.AcceptLink(ctx, locked.Notice.ID); err != nil {
-			return fmt.Errorf("accept link: %w", err)
-		}
+		params.Status, params.SentAt = db.DeliveryStatusSent, &now
 	case locked.Notice.SupersededAt != nil:
 		params.Status, params.FailureCause, params.LastError = db.DeliveryStatusFailed, new(causeSuperseded), nil
 	case outcome.retryDelay > 0:
 		params.Status, params.NextAttemptAt = db.DeliveryStatusQueued, new(now.Add(outcome.retryDelay))
 	default:
-		params.Status, action = db.DeliveryStatusFailed, db.AuditActionEmailFailed
+		params.Status = db.DeliveryStatusFailed
 	}
 	if err := tx.RecordDeliveryOutcome(ctx, params); err != nil {
-		return fmt.Errorf("record delivery outcome: %w", err)
+		return "", fmt.Errorf("record delivery outcome: %w", err)
 	}
-	if action == db.AuditActionEmailFailed {
-		s.publishAfterCommit(ctx, tx, locked)
-	} else {
-		s.publishDetailAfterCommit(ctx, tx, locked)
-	}
-	if action == "" {
-		return nil
-	}
-	return recordEvents(ctx, tx, audit.Event{Action: action, At: now}, locked)
+	return params.Status, nil
 }

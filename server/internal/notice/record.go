@@ -74,7 +74,7 @@ func (s *Service) changeNotice(
 		switch {
 		case err != nil:
 			return err
-		case locked.Notice.RequesterDeleted:
+		case isClosedByDeletion(locked.Notice):
 			return apperror.New(apperror.RequesterDeleted, "the requester's account is deleted")
 		case target.ExpectedDeliveryID != nil && *target.ExpectedDeliveryID != locked.Delivery.ID:
 			return apperror.New(apperror.InvalidStatus, "expectedDeliveryId is not the notice's current delivery")
@@ -113,11 +113,13 @@ func (s *Service) changeNoticesInBatches(
 	return noticeCount, nil
 }
 
-// publishAfterCommit announces each request of records once.
+// publishAfterCommit announces each request of the records' moves once, since each shows its whole move.
 func (s *Service) publishAfterCommit(ctx context.Context, tx *postgres.Tx, records ...record) {
 	ownerByRequest := map[uuid.UUID]uuid.UUID{}
 	for _, changed := range records {
-		ownerByRequest[changed.Notice.RequestID] = changed.UserID
+		for _, requestID := range changed.MoveRequestIDs {
+			ownerByRequest[requestID] = changed.UserID
+		}
 	}
 	tx.AfterCommit(func() {
 		for requestID, ownerID := range ownerByRequest {
@@ -128,13 +130,17 @@ func (s *Service) publishAfterCommit(ctx context.Context, tx *postgres.Tx, recor
 
 // publishDetailAfterCommit is publishAfterCommit for a change that leaves the failed list as it is.
 func (s *Service) publishDetailAfterCommit(ctx context.Context, tx *postgres.Tx, changed record) {
-	tx.AfterCommit(func() { s.Notifier.PublishDetailChange(ctx, changed.Notice.RequestID, changed.UserID) })
+	tx.AfterCommit(func() {
+		for _, requestID := range changed.MoveRequestIDs {
+			s.Notifier.PublishDetailChange(ctx, requestID, changed.UserID)
+		}
+	})
 }
 
 // recordEvents adds event to the timeline of each notice's request.
 func recordEvents(ctx context.Context, tx *postgres.Tx, event audit.Event, records ...record) error {
 	for _, changed := range records {
-		event.RequestID, event.InstitutionID = changed.Notice.RequestID, &changed.Notice.InstitutionID
+		event.RequestID, event.InstitutionID, event.NoticeID = changed.Notice.RequestID, &changed.Notice.InstitutionID, &changed.Notice.ID
 		if err := audit.RecordEvent(ctx, tx, event); err != nil {
 			return err
 		}

@@ -30,7 +30,7 @@ func (s *Service) ResendNotice(
 
 func checkNotSuperseded(locked record) error {
 	if locked.Notice.SupersededAt != nil {
-		return apperror.New(apperror.NoticeSuperseded, "a later approved request to this institution supersedes the notice")
+		return apperror.New(apperror.NoticeSuperseded, "the notice was replaced or cancelled")
 	}
 	return nil
 }

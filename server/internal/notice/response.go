@@ -24,9 +24,13 @@ const (
 // MaxNoteLength is in code points.
 const MaxNoteLength = 300
 
+// ResponseSuspectedFraud is stored as a fraud report, and is not a value of the database's enum.
+const ResponseSuspectedFraud db.InstitutionResponse = "suspected_fraud"
+
 // ResponseKinds is in the order of the form.
 var ResponseKinds = []db.InstitutionResponse{
 	db.InstitutionResponseUpdated, db.InstitutionResponseCustomerNotFound, db.InstitutionResponseContactRequired,
+	ResponseSuspectedFraud,
 }
 
 // responseLimit bounds the pushes and timeline entries that one token can cause.
@@ -42,15 +46,30 @@ func getResponse(stored db.Notice) *Response {
 	if stored.Response == nil {
 		return nil
 	}
-	response := &Response{Kind: *stored.Response}
-	if stored.ResponseNote != nil {
-		response.Note = *stored.ResponseNote
-	}
-	return response
+	return createResponse(*stored.Response, stored.ResponseNote)
 }
 
-// RecordResponse stores or corrects the institution's response to notice, and tells the requester. Repeating the
-// stored response changes nothing. The delivery status is not affected.
+func createResponse(kind db.InstitutionResponse, storedNote *string) *Response {
+	if storedNote == nil {
+		return &Response{Kind: kind}
+	}
+	return &Response{Kind: kind, Note: *storedNote}
+}
+
+func (r Response) getStoredNote() *string {
+	if r.Note == "" {
+		return nil
+	}
+	return &r.Note
+}
+
+// repeats reports whether r adds nothing to current. A fraud report keeps its note unless r has another.
+func (r Response) repeats(current *Response) bool {
+	return current != nil && r.Kind == current.Kind && (r.Note == current.Note || (r.Kind == ResponseSuspectedFraud && r.Note == ""))
+}
+
+// RecordResponse stores or corrects the institution's response to notice. It tells the requester, or for
+// ResponseSuspectedFraud only the admins. Repeating the stored response changes nothing.
 func (s *Service) RecordResponse(ctx context.Context, notice Notice, response Response) error {
 	fieldErrors := apperror.FieldErrors{}
 	if !slices.Contains(ResponseKinds, response.Kind) {
@@ -65,37 +84,52 @@ func (s *Service) RecordResponse(ctx context.Context, notice Notice, response Re
 		if err != nil {
 			return err
 		}
-		// The link may have been closed, or the account deleted, before the locks were granted.
+		// The link may have been closed, or the notice replaced, before the locks were granted.
 		current, err := s.findNotice(ctx, tx.Queries, notice.Token)
-		if err != nil || (current.Response != nil && *current.Response == response) {
+		switch {
+		case err != nil:
+			return err
+		case current.GetWithdrawalReason() != "":
+			return ErrNoticeWithdrawn
+		case response.repeats(current.Response):
+			return nil
+		}
+		if err := s.countResponse(ctx, tx, locked); err != nil {
 			return err
 		}
-		if err := s.storeResponse(ctx, tx, locked, response); err != nil {
-			return err
+		if response.Kind == ResponseSuspectedFraud {
+			return s.reportFraud(ctx, tx, locked, response)
 		}
-		s.publishDetailAfterCommit(ctx, tx, locked)
-		tx.AfterCommit(func() {
-			s.Notifier.PushToUser(ctx, locked.UserID, push.KindInstitutionResponded, locked.Notice.RequestID)
-		})
-		return nil
+		if current.IsFraudSuspected() {
+			if err := s.retractFraudReport(ctx, tx, locked); err != nil || response.repeats(getResponse(locked.Notice)) {
+				return err
+			}
+		}
+		return s.storeResponse(ctx, tx, locked, response)
 	})
 }
 
-func (s *Service) storeResponse(ctx context.Context, tx *postgres.Tx, locked record, response Response) error {
+func (s *Service) countResponse(ctx context.Context, tx *postgres.Tx, locked record) error {
 	counter := responseLimit.For(locked.Notice.ID.String(), fmt.Sprint(locked.Notice.TokenGeneration))
 	if err := s.Limiter.Check(ctx, tx, counter); err != nil {
 		return err
 	}
-	if err := s.Limiter.Record(ctx, tx, counter); err != nil {
-		return err
-	}
-	params := db.RecordResponseParams{ID: locked.Notice.ID, Response: &response.Kind, Now: s.Now()}
-	if response.Note != "" {
-		params.Note = &response.Note
-	}
+	return s.Limiter.Record(ctx, tx, counter)
+}
+
+// storeResponse also reopens a notice that the requester had marked as sorted.
+func (s *Service) storeResponse(ctx context.Context, tx *postgres.Tx, locked record, response Response) error {
+	params := db.RecordResponseParams{ID: locked.Notice.ID, Response: &response.Kind, Note: response.getStoredNote(), Now: s.Now()}
 	if err := tx.RecordResponse(ctx, params); err != nil {
 		return fmt.Errorf("record response: %w", err)
 	}
+	if err := s.UserMail.QueueResponseEmail(ctx, tx, locked.Notice.ID, response.Kind); err != nil {
+		return err
+	}
+	s.publishDetailAfterCommit(ctx, tx, locked)
+	tx.AfterCommit(func() {
+		s.Notifier.PushToUser(ctx, locked.UserID, push.KindInstitutionResponded, locked.Notice.RequestID)
+	})
 	event := audit.Event{Action: db.AuditActionInstitutionResponded, Response: &response.Kind, At: params.Now}
 	return recordEvents(ctx, tx, event, locked)
 }

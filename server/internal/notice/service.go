@@ -13,6 +13,7 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
+	"readdress.app/server/internal/usermail"
 )
 
 // Queue has its own workers, so that a backlog of notices delays no other job.
@@ -24,6 +25,7 @@ type Service struct {
 	Documents  *document.Service
 	MailSender mail.Sender
 	Notifier   *push.Notifier
+	UserMail   *usermail.Service
 	Limiter    *ratelimit.Limiter
 	Now        func() time.Time
 	Logger     *slog.Logger
@@ -33,6 +35,8 @@ type Service struct {
 	SessionSecret string
 	// RetryDelays has one delay for each attempt after the first.
 	RetryDelays []time.Duration
+	// ReminderDelay is how long after its email an unanswered notice gets its reminder.
+	ReminderDelay time.Duration
 	// ReadsBounces is whether a mailbox is polled for bounces. Each delivery records it.
 	ReadsBounces bool
 }

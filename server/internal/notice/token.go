@@ -31,7 +31,16 @@ var (
 // deriveToken returns the same token until the link is closed, so the token need not be stored. It differs by
 // recipient, so a delivery to a corrected address invalidates what the earlier address may have received.
 func deriveToken(secret string, stored db.Notice, recipient string) string {
-	mac := auth.ComputeHMAC(secret, "notice token", stored.ID.String(), fmt.Sprint(stored.TokenGeneration), recipient)
+	return computeToken(secret, "notice token", stored, recipient)
+}
+
+// deriveReminderToken differs from the notice's token, so that a bounced reminder closes only its own link.
+func deriveReminderToken(secret string, stored db.Notice, recipient string) string {
+	return computeToken(secret, "reminder token", stored, recipient)
+}
+
+func computeToken(secret, purpose string, stored db.Notice, recipient string) string {
+	mac := auth.ComputeHMAC(secret, purpose, stored.ID.String(), fmt.Sprint(stored.TokenGeneration), recipient)
 	return groupToken(tokenEncoding.EncodeToString(mac)[:tokenLength])
 }
 

@@ -12,30 +12,33 @@ import (
 
 // RequestDetail is a request with the rows that refer to it.
 type RequestDetail struct {
-	Request         db.SubmittedRequest
-	Institutions    []db.Institution
-	Documents       []db.Document
-	Notices         []db.NoticeState
+	Request      db.SubmittedRequest
+	Institutions []db.Institution
+	Documents    []db.Document
+	// MoveNotices has every notice of the request's move, in the order of creation.
+	MoveNotices     []db.NoticeState
 	AuditEvents     []db.AuditEvent
 	EarlierVersions []db.RequestVersion
-	// Deliveries is empty unless GetRequestDetail is called with includeDeliveries.
-	Deliveries []db.Delivery
+	// Deliveries and FraudReports are empty unless GetRequestDetail is called with includeAdminRows.
+	Deliveries   []db.Delivery
+	FraudReports []db.FraudReportItem
 }
 
 // GetRequestDetail runs its generated queries in one round trip. The request is read first,
 // so the other rows are never older than its status.
-func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, includeDeliveries bool) (RequestDetail, error) {
+func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, includeAdminRows bool) (RequestDetail, error) {
 	var detail RequestDetail
 	var requests []db.SubmittedRequest
 	batch := &pgx.Batch{}
 	addListQuery(batch, db.GetSubmittedRequest, requestID, &requests)
 	addListQuery(batch, db.ListRequestInstitutions, requestID, &detail.Institutions)
 	addListQuery(batch, db.ListCurrentDocuments, requestID, &detail.Documents)
-	addListQuery(batch, db.ListRequestNotices, requestID, &detail.Notices)
+	addListQuery(batch, db.ListMoveNotices, requestID, &detail.MoveNotices)
 	addListQuery(batch, db.ListAuditEvents, requestID, &detail.AuditEvents)
 	addListQuery(batch, db.ListEarlierVersions, requestID, &detail.EarlierVersions)
-	if includeDeliveries {
+	if includeAdminRows {
 		addListQuery(batch, db.ListRequestDeliveries, requestID, &detail.Deliveries)
+		addListQuery(batch, db.ListMoveFraudReports, requestID, &detail.FraudReports)
 	}
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return RequestDetail{}, err
@@ -47,6 +50,12 @@ func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, in
 	return detail, nil
 }
 
+// HideFraudReports removes the reports, and the reminders too, since a reported notice has none.
+func (d *RequestDetail) HideFraudReports() {
+	d.FraudReports = nil
+	d.Deliveries = filterRows(d.Deliveries, func(row db.Delivery) bool { return row.Kind != db.DeliveryKindReminder })
+}
+
 // ListUserRequestDetails is GetRequestDetail for each of a user's submitted requests, newest first.
 // It runs six queries, however many requests there are.
 func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID) ([]RequestDetail, error) {
@@ -56,24 +65,28 @@ func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID)
 	addListQuery(batch, db.ExportRequests, userID, &requests)
 	addListQuery(batch, db.ExportInstitutions, userID, &userRows.Institutions)
 	addListQuery(batch, db.ListUserDocuments, userID, &userRows.Documents)
-	addListQuery(batch, db.ExportNotices, userID, &userRows.Notices)
+	addListQuery(batch, db.ExportNotices, userID, &userRows.MoveNotices)
 	addListQuery(batch, db.ExportAuditEvents, userID, &userRows.AuditEvents)
 	addListQuery(batch, db.ExportEarlierVersions, userID, &userRows.EarlierVersions)
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, err
 	}
+	moveByRequest := map[uuid.UUID]uuid.UUID{}
+	for _, request := range requests {
+		moveByRequest[request.ID] = request.MoveID
+	}
 	details := make([]RequestDetail, len(requests))
 	for index, request := range requests {
-		details[index] = selectRequestRows(request, userRows)
+		details[index] = selectRequestRows(request, userRows, moveByRequest)
 	}
 	return details, nil
 }
 
 // selectRequestRows returns request with those of userRows that refer to it.
-func selectRequestRows(request db.SubmittedRequest, userRows RequestDetail) RequestDetail {
+func selectRequestRows(request db.SubmittedRequest, userRows RequestDetail, moveByRequest map[uuid.UUID]uuid.UUID) RequestDetail {
 	detail := RequestDetail{
 		Request:         request,
-		Notices:         filterRows(userRows.Notices, func(row db.NoticeState) bool { return row.RequestID == request.ID }),
+		MoveNotices:     filterRows(userRows.MoveNotices, func(row db.NoticeState) bool { return moveByRequest[row.RequestID] == request.MoveID }),
 		AuditEvents:     filterRows(userRows.AuditEvents, func(row db.AuditEvent) bool { return row.RequestID == request.ID }),
 		EarlierVersions: filterRows(userRows.EarlierVersions, func(row db.RequestVersion) bool { return row.RequestID == request.ID }),
 	}

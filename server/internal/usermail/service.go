@@ -1,5 +1,5 @@
-// Package usermail sends the emails that reach users while the app is closed: the decision to a requester, and the
-// digest to admins.
+// Package usermail sends the emails that reach users while the app is closed: decisions and institutions' responses
+// to a requester, and the digest to admins.
 package usermail
 
 import (
@@ -38,6 +38,7 @@ type Service struct {
 // RegisterWorkers adds the workers of Queue.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
 	river.AddWorker(workers, &decisionEmailWorker{service: s})
+	river.AddWorker(workers, &responseEmailWorker{service: s})
 	river.AddWorker(workers, &digestEmailWorker{service: s})
 }
 

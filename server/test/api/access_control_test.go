@@ -21,12 +21,13 @@ var expectedPublicRoutes = []string{"/sessions", "/events", "/users/{id}/deletio
 // tested at once, and fails until it declares and enforces x-access.
 func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 	f := startFixture(t)
+	noticeID := f.approveRequestToBank().Notifications[0].ID
 	request := f.admin.RejectRequest(f.submitRequest().ID)
 
 	for route, pathItem := range testserver.LoadContract().Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			expectStatus := func(caller string, client *testserver.Client, expected int) {
-				response := callOperation(client, method, route, request)
+				response := callOperation(client, method, route, request, noticeID)
 				testserver.ExpectEqual(t, method+" "+route+" as "+caller, response.StatusCode, expected)
 			}
 			access := operation.Extensions["x-access"]
@@ -38,7 +39,7 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 			otherUser := f.CreateUser("Dan Whitlock")
 			switch {
 			case access == "user" && !strings.Contains(route, "{") && !strings.HasPrefix(route, "/admin/"):
-				callOperation(otherUser, method, route, request).ExpectSuccess()
+				callOperation(otherUser, method, route, request, noticeID).ExpectSuccess()
 			case access == "owner":
 				expectStatus("another user", otherUser, http.StatusForbidden)
 				if method != http.MethodGet {
@@ -54,11 +55,14 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 	}
 }
 
-// callOperation sends a well-formed call that refers to request and its document.
-func callOperation(client *testserver.Client, method, route string, request oapi.RequestDetail) testserver.Response {
+// callOperation sends a well-formed call that refers to request and its document, or to noticeID.
+func callOperation(client *testserver.Client, method, route string, request oapi.RequestDetail, noticeID uuid.UUID) testserver.Response {
 	id := request.ID
 	if strings.HasPrefix(route, "/documents/") {
 		id = request.DocumentIDs[0]
+	}
+	if strings.HasPrefix(route, "/notifications/") {
+		id = noticeID
 	}
 	path := strings.NewReplacer("{id}", id.String(), "{documentId}", request.DocumentIDs[0].String()).Replace(route)
 	switch method + " " + route {
@@ -72,6 +76,8 @@ func callOperation(client *testserver.Client, method, route string, request oapi
 		return client.PostFile(path, "bill.pdf", samplefile.PDF("bill"))
 	case "PUT /me/push-token":
 		return client.Send(method, path, oapi.PushRegistration{Token: uuid.NewString()})
+	case "POST /notifications/{id}/reissue":
+		return client.Post(path, oapi.Reissue{CustomerReference: "00482211"})
 	case "PATCH /me":
 		return client.Send(method, path, oapi.UserUpdate{})
 	default:

@@ -33,6 +33,8 @@
 }
 
 .choice {
+  --choice: var(--success);
+  --choice-fill: var(--success-fill);
   display: flex;
   align-items: center;
   gap: 14px;
@@ -45,20 +47,25 @@
   cursor: pointer;
 }
 
+.choice.suspected_fraud {
+  --choice: var(--danger);
+  --choice-fill: var(--danger-fill);
+}
+
 .choice:active,
 .choice:has(:checked) {
-  background: var(--success-fill);
+  background: var(--choice-fill);
 }
 
 .choice:has(:checked) {
-  border-color: var(--success);
+  border-color: var(--choice);
 }
 
 .choice input {
   flex: none;
   width: 22px;
   height: 22px;
-  accent-color: var(--success);
+  accent-color: var(--choice);
 }
 
 .choice .hint {
@@ -73,6 +80,20 @@
 .notice textarea {
   margin-bottom: 6px;
   resize: vertical;
+}
+
+#note-warning {
+  margin: 0 0 8px;
+}
+
+.reported-note {
+  display: block;
+  margin-top: 6px;
+  white-space: pre-line;
+}
+
+.withdrawn-hint {
+  margin-top: 8px;
 }
 
 .token {

@@ -1,5 +1,7 @@
 -- name: ListRequestDeliveries :many
-SELECT deliveries.* FROM deliveries JOIN notices ON notices.id = notice_id WHERE request_id = $1 ORDER BY sequence;
+SELECT deliveries.* FROM deliveries JOIN notices ON notices.id = notice_id
+WHERE request_id = $1
+ORDER BY notices.sequence, deliveries.created_at, deliveries.sequence;
 
 -- name: FindDeliveryByMessageID :one
 SELECT * FROM deliveries WHERE message_id = @message_id::text;
@@ -38,7 +40,7 @@ WHERE notice_id = ANY (@notice_ids::uuid[]) AND status = 'queued' AND NOT is_sen
 UPDATE deliveries
 SET status = 'failed', failure_cause = 'link_revoked', is_sending = false, next_attempt_at = NULL, updated_at = @now
 FROM notices
-WHERE notices.id = ANY (@notice_ids::uuid[]) AND notice_id = notices.id AND sequence = delivery_sequence;
+WHERE notices.id = ANY (@notice_ids::uuid[]) AND notice_id = notices.id AND deliveries.sequence = delivery_sequence;
 
 -- name: IsSupersededNoticeBeingSent :one
 SELECT EXISTS (
@@ -49,15 +51,17 @@ SELECT EXISTS (
 );
 
 -- name: StartDeliveryAttempt :exec
+-- If is_sending is already true, the process of the previous attempt died.
 UPDATE deliveries
 SET recipient_email = @recipient_email::text, message_id = @message_id::text, is_bounce_tracked = @is_bounce_tracked,
-    is_sending = true
+    was_interrupted = was_interrupted OR is_sending, is_sending = true
 WHERE notice_id = @notice_id AND sequence = @sequence;
 
 -- name: RecordDeliveryOutcome :exec
 UPDATE deliveries
 SET status = @status, attempts = @attempts, is_sending = false, last_error = @last_error, failure_cause = @failure_cause,
-    next_attempt_at = @next_attempt_at, sent_at = @sent_at, updated_at = @now
+    was_interrupted = was_interrupted OR @is_interrupted::boolean, next_attempt_at = @next_attempt_at,
+    sent_at = @sent_at, updated_at = @now
 WHERE notice_id = @notice_id AND sequence = @sequence;
 
 -- name: RecordDeliveryBounce :exec
@@ -71,8 +75,7 @@ WHERE message_id = @message_id::text;
 SELECT EXISTS (SELECT FROM deliveries WHERE notice_id = $1 AND recipient_email = $2 AND status = 'sent');
 
 -- name: ListFailedNotices :many
-SELECT sqlc.embed(notice_states), notices.reference_code, notices.requester_name,
-       institutions.name AS institution_name, institutions.email AS institution_email
+SELECT sqlc.embed(notice_states), notices.reference_code, notices.requester_name, institutions.email AS institution_email
 FROM notice_states
 JOIN notices ON notices.id = notice_states.id
 JOIN institutions ON institutions.id = notice_states.institution_id

@@ -11,7 +11,7 @@ ORDER BY name_key;
 -- name: ExportNotices :many
 SELECT notice_states.* FROM notice_states JOIN requests ON requests.id = request_id
 WHERE user_id = $1
-ORDER BY institution_id;
+ORDER BY notice_states.sequence, notice_states.approved_at;
 
 -- name: ExportAuditEvents :many
 SELECT audit_events.* FROM audit_events JOIN requests ON requests.id = request_id WHERE user_id = $1 ORDER BY sequence;

@@ -1,34 +1,3 @@
--- name: InsertNotices :many
-WITH inserted AS (
-    INSERT INTO notices (
-        id, request_id, institution_id, institution_name, requester_name, reference_code, reference_label,
-        customer_reference, current_address, new_address, effective_date, approved_at
-    )
-    SELECT gen_random_uuid(), requests.id, institutions.id, institutions.name, requests.requester_name,
-        requests.reference_code, coalesce(reference_labels ->> institutions.id::text, resolved_reference_label),
-        content -> 'customerReferences' ->> institutions.id::text, content -> 'currentAddress', content -> 'newAddress',
-        (content ->> 'effectiveDate')::date, decided_at
-    FROM submitted_requests requests
-    JOIN institutions ON institutions.id = ANY (to_uuid_array(content -> 'institutionIds'))
-    WHERE requests.id = @request_id
-    RETURNING id, approved_at
-)
-INSERT INTO deliveries (notice_id, kind, attach_documents, created_at, updated_at)
-SELECT id, 'initial', @attach_documents::boolean, approved_at, approved_at FROM inserted
-RETURNING *;
-
--- name: SupersedeNotices :many
--- Locks in the order of LockNotices, which rules out a deadlock with it.
-UPDATE notices SET superseded_at = @now::timestamptz
-WHERE notices.id IN (
-    SELECT earlier.id FROM notices earlier JOIN requests ON requests.id = earlier.request_id
-    WHERE requests.user_id = @user_id AND earlier.institution_id = ANY (@institution_ids::uuid[])
-        AND earlier.superseded_at IS NULL
-    ORDER BY earlier.id
-    FOR NO KEY UPDATE OF earlier
-)
-RETURNING notices.id, notices.request_id;
-
 -- name: LockNoticeRequesters :exec
 SELECT users.id FROM users
 WHERE users.id IN (
@@ -43,7 +12,8 @@ SELECT id FROM notices WHERE id = ANY (@ids::uuid[]) ORDER BY id FOR NO KEY UPDA
 
 -- name: ListNoticeRecords :many
 SELECT sqlc.embed(notices), sqlc.embed(deliveries), requests.user_id, request_versions.document_ids,
-    institutions.email AS institution_email
+    institutions.email AS institution_email, requests.move_id,
+    ARRAY(SELECT linked.id FROM requests linked WHERE linked.move_id = requests.move_id)::uuid[] AS move_request_ids
 FROM notices
 JOIN deliveries ON deliveries.notice_id = notices.id AND deliveries.sequence = notices.delivery_sequence
 JOIN requests ON requests.id = notices.request_id
@@ -60,7 +30,7 @@ SELECT * FROM notice_states WHERE id = $1;
 -- institution's address changes, because it is not among the misdirected notices that an admin is offered.
 SELECT notices.*
 FROM notices JOIN institutions ON institutions.id = notices.institution_id
-WHERE token_hash = $1 AND (is_accepted OR recipient_email = institutions.email);
+WHERE (token_hash = $1 OR reminder_token_hash = $1) AND (is_accepted OR recipient_email = institutions.email);
 
 -- name: IssueLink :exec
 UPDATE notices
@@ -68,26 +38,33 @@ SET recipient_email = @recipient_email::text, token_hash = @token_hash, token_ex
 WHERE id = @id;
 
 -- name: AcceptLink :exec
-UPDATE notices SET is_accepted = true WHERE id = $1;
+UPDATE notices
+SET is_accepted = true, migrated_at = NULL,
+    reminder_delay_started_at = CASE WHEN reminded_at IS NULL AND kind <> 'cancellation' THEN @now::timestamptz END
+WHERE id = @id;
 
 -- name: CloseLinks :exec
-UPDATE notices SET token_generation = token_generation + 1, token_hash = NULL, token_expires_at = NULL
+UPDATE notices
+SET token_generation = token_generation + 1, token_hash = NULL, reminder_token_hash = NULL, token_expires_at = NULL
 WHERE id = ANY (@ids::uuid[]);
 
 -- name: DiscardRecipients :exec
 -- Forgets that the notices reached recipient_email, and discards the responses that came from there.
 WITH discarded AS (
-    UPDATE notices SET is_accepted = false, response = NULL, response_note = NULL, responded_at = NULL
+    UPDATE notices
+    SET is_accepted = false, response = NULL, response_note = NULL, responded_at = NULL, reminder_token_hash = NULL
     WHERE notices.id = ANY (@ids::uuid[])
-    RETURNING request_id, institution_id
+    RETURNING notices.id, request_id
 )
 UPDATE audit_events SET is_discarded = true
 FROM discarded
-WHERE audit_events.request_id = discarded.request_id AND audit_events.institution_id = discarded.institution_id
+WHERE audit_events.request_id = discarded.request_id AND audit_events.notice_id = discarded.id
     AND action = 'institution_responded';
 
 -- name: RecordResponse :exec
-UPDATE notices SET response = @response, response_note = @note, responded_at = @now::timestamptz WHERE id = @id;
+UPDATE notices
+SET response = @response, response_note = @note, responded_at = @now::timestamptz, sorted_at = NULL
+WHERE id = @id;
 
 -- name: ListMisdirectedNotices :many
 SELECT id, recipient_email::text, (response IS NOT NULL)::boolean AS has_response

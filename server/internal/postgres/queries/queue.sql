@@ -51,6 +51,7 @@ SELECT
     counts.approved,
     counts.rejected,
     (SELECT count(*) FROM deliveries WHERE deliveries.status = 'failed' AND NOT is_archived) AS failed_emails,
+    (SELECT count(*) FROM fraud_report_items reports WHERE reports.status = 'open' AND reports.user_id <> @admin_id) AS fraud_reports,
     oldest.submitted_at AS oldest_pending_at
 FROM (
     SELECT

@@ -28,8 +28,12 @@ SELECT documents.* FROM documents, (
 WHERE documents.request_id = $1 AND documents.id = ANY (current_version.document_ids)
 ORDER BY array_position(current_version.document_ids, documents.id);
 
--- name: ListRequestNotices :many
-SELECT * FROM notice_states WHERE request_id = $1 ORDER BY institution_id;
+-- name: ListMoveNotices :many
+SELECT * FROM notice_states
+WHERE request_id = ANY (ARRAY(
+    SELECT linked.id FROM requests JOIN requests linked ON linked.move_id = requests.move_id WHERE requests.id = $1
+))
+ORDER BY sequence, approved_at;
 
 -- name: GetRequestVersion :one
 SELECT * FROM request_versions WHERE request_id = $1 AND version = $2;

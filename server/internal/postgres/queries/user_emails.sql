@@ -21,3 +21,11 @@ SELECT count(*) AS request_count, min(submitted_at)::timestamptz AS oldest_submi
 FROM requests
 WHERE status = 'pending' AND user_id <> @admin_id
 HAVING count(*) > 0;
+
+-- name: FindOpenResponse :one
+SELECT sqlc.embed(notices), users.email::text AS email, users.locale
+FROM notices
+JOIN requests ON requests.id = notices.request_id
+JOIN users ON users.id = requests.user_id
+WHERE notices.id = @notice_id AND notices.response = @response::institution_response
+    AND notices.sorted_at IS NULL AND notices.superseded_at IS NULL AND users.deleted_at IS NULL;

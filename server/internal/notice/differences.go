@@ -1,0 +1,79 @@
+package notice
+
+import (
+	"slices"
+	"strings"
+
+	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres/db"
+)
+
+// GetVariant names the catalogue entry, under "notice.variant", that has the notice's heading and introduction. A
+// notice is a correction whenever its address or date differs from what the institution was last told.
+func (n Notice) GetVariant() string {
+	switch {
+	case len(n.earlier) == 0:
+		return "original"
+	case n.stored.Kind == db.NoticeKindCorrection || !slices.Equal(formatMove(n.earlier[0], locale.English), formatMove(n.stored, locale.English)):
+		return "correction"
+	default:
+		return "replacement"
+	}
+}
+
+// ListDifferenceFacts returns the earlier notice's reference code and each fact that differs from it. It is empty if
+// the institution has had no notice of this move.
+func (n Notice) ListDifferenceFacts(language locale.Locale) []mail.Fact {
+	if len(n.earlier) == 0 {
+		return nil
+	}
+	earlier := n.earlier[0]
+	facts := []mail.Fact{mail.CreateFact(language, "earlierReferenceCode", earlier.ReferenceCode)}
+	addDifference := func(label, before, after string) {
+		if before != after {
+			facts = append(facts, mail.Fact{Label: label, Lines: []string{
+				language.Translate("notice.difference.before", locale.Values{"Value": before}),
+				language.Translate("notice.difference.after", locale.Values{"Value": after}),
+			}})
+		}
+	}
+	addDifference(language.Translate("fact.customer"), earlier.RequesterName, n.RequesterName)
+	addDifference(language.TranslateReferenceLabel(n.stored.ReferenceLabel), formatReference(earlier, language), formatReference(n.stored, language))
+	before, after := formatMove(earlier, language), formatMove(n.stored, language)
+	for index, labelKey := range moveLabelKeys {
+		addDifference(language.Translate(labelKey), before[index], after[index])
+	}
+	return facts
+}
+
+// moveLabelKeys labels the results of formatMove.
+var moveLabelKeys = []string{"fact.previousAddress", "fact.newAddress", "fact.effectiveDate"}
+
+func formatMove(stored db.Notice, language locale.Locale) []string {
+	return []string{
+		strings.Join(address.FormatLines(stored.CurrentAddress, string(language)), ", "),
+		strings.Join(address.FormatLines(stored.NewAddress, string(language)), ", "),
+		language.FormatDate(stored.EffectiveDate),
+	}
+}
+
+func formatReference(stored db.Notice, language locale.Locale) string {
+	if stored.CustomerReference == nil {
+		return language.Translate("notice.difference.noReference")
+	}
+	return *stored.CustomerReference
+}
+
+// ListWithdrawnFacts identifies a replaced or cancelled notice, or those that a cancellation cancels. It has no address.
+func (n Notice) ListWithdrawnFacts(language locale.Locale) []mail.Fact {
+	referenceCodes := []string{n.ReferenceCode}
+	if n.stored.Kind == db.NoticeKindCancellation {
+		referenceCodes = nil
+		for _, cancelled := range n.earlier {
+			referenceCodes = append(referenceCodes, cancelled.ReferenceCode)
+		}
+	}
+	return append(n.listCustomerFacts(language), mail.CreateFact(language, "referenceCode", slices.Compact(referenceCodes)...))
+}

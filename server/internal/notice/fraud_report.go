@@ -1,0 +1,95 @@
+package notice
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/paging"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
+)
+
+// reportFraud changes nothing that the requester can read, so an earlier response stays as it is.
+func (s *Service) reportFraud(ctx context.Context, tx *postgres.Tx, locked record, response Response) error {
+	err := tx.UpsertFraudReport(ctx, db.UpsertFraudReportParams{
+		NoticeID: locked.Notice.ID, TokenHash: locked.Notice.TokenHash, Note: response.getStoredNote(), Now: s.Now(),
+	})
+	if err != nil {
+		return fmt.Errorf("store fraud report: %w", err)
+	}
+	s.publishReportAfterCommit(ctx, tx, locked)
+	tx.AfterCommit(func() {
+		s.Notifier.PushToOtherAdmins(ctx, locked.UserID, push.KindFraudReported, locked.Notice.RequestID)
+	})
+	return nil
+}
+
+// retractFraudReport leaves the report open: only an admin closes it.
+func (s *Service) retractFraudReport(ctx context.Context, tx *postgres.Tx, locked record) error {
+	s.publishReportAfterCommit(ctx, tx, locked)
+	return tx.RetractFraudReport(ctx, locked.Notice.TokenHash)
+}
+
+// publishReportAfterCommit leaves out the requester, who may be an admin.
+func (s *Service) publishReportAfterCommit(ctx context.Context, tx *postgres.Tx, locked record) {
+	tx.AfterCommit(func() {
+		for _, requestID := range locked.MoveRequestIDs {
+			s.Notifier.PublishConfidentialChange(ctx, requestID, locked.UserID)
+		}
+	})
+}
+
+// ListFraudReports returns a page of the open reports on other people's requests, newest first.
+func (s *Service) ListFraudReports(
+	ctx context.Context, principal auth.Principal, params paging.Params,
+) (paging.Page[db.FraudReportItem], error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return paging.Page[db.FraudReportItem]{}, err
+	}
+	return paging.FetchPage(params, paging.List[db.FraudReportItem, paging.TimeKey]{
+		Limits:   paging.StandardLimits,
+		StartKey: paging.MaximumTimeKey,
+		GetKey: func(report db.FraudReportItem) paging.TimeKey {
+			return paging.TimeKey{At: report.ReportedAt, ID: report.ID}
+		},
+		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.FraudReportItem, error) {
+			return s.Database.ListOpenFraudReports(ctx, db.ListOpenFraudReportsParams{
+				AdminID: principal.UserID, BeforeTime: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+			})
+		},
+	})
+}
+
+// DismissFraudReport takes an open report off the list, and returns any other unchanged. A report on the caller's own
+// request is not found.
+func (s *Service) DismissFraudReport(ctx context.Context, principal auth.Principal, reportID uuid.UUID) (db.FraudReportItem, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return db.FraudReportItem{}, err
+	}
+	lookup := db.GetFraudReportParams{ID: reportID, AdminID: principal.UserID}
+	report, err := s.Database.GetFraudReport(ctx, lookup)
+	if postgres.IsNotFound(err) {
+		return report, apperror.New(apperror.NotFound, "no fraud report has the id %s", reportID)
+	}
+	if err != nil {
+		return report, fmt.Errorf("read fraud report: %w", err)
+	}
+	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		locked, err := lockNotice(ctx, tx, report.NoticeID)
+		if err != nil {
+			return err
+		}
+		if err := tx.DismissFraudReport(ctx, db.DismissFraudReportParams{ID: reportID, AdminID: principal.UserID}); err != nil {
+			return fmt.Errorf("dismiss fraud report: %w", err)
+		}
+		s.publishReportAfterCommit(ctx, tx, locked)
+		report, err = tx.GetFraudReport(ctx, lookup)
+		return err
+	})
+	return report, err
+}

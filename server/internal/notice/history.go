@@ -1,0 +1,122 @@
+package notice
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+type historyEntry = db.ListNoticeHistoryRow
+
+// history is one requester's notices to one institution, oldest first. All but the last are superseded.
+type history []historyEntry
+
+// loadHistories returns the histories by institution id. The caller holds the user's lock, which every change of a
+// notice's state takes first.
+func loadHistories(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, institutionIDs []uuid.UUID) (map[uuid.UUID]history, error) {
+	entries, err := tx.ListNoticeHistory(ctx, db.ListNoticeHistoryParams{UserID: userID, InstitutionIDs: institutionIDs})
+	if err != nil {
+		return nil, fmt.Errorf("list notice history: %w", err)
+	}
+	histories := map[uuid.UUID]history{}
+	for _, entry := range entries {
+		histories[entry.Notice.InstitutionID] = append(histories[entry.Notice.InstitutionID], entry)
+	}
+	return histories, nil
+}
+
+func (h history) selectMove(moveID uuid.UUID) history {
+	return slices.DeleteFunc(slices.Clone(h), func(entry historyEntry) bool { return entry.MoveID != moveID })
+}
+
+// getLastNotice returns the zero value for an empty history.
+func (h history) getLastNotice() db.Notice {
+	if len(h) == 0 {
+		return db.Notice{}
+	}
+	return h[len(h)-1].Notice
+}
+
+// listLastToldID returns the id of the last notice that the institution may hold, or no id.
+func (h history) listLastToldID() []uuid.UUID {
+	for _, entry := range slices.Backward(h) {
+		if entry.WasTold {
+			return []uuid.UUID{entry.Notice.ID}
+		}
+	}
+	return []uuid.UUID{}
+}
+
+// copyNotice returns a new notice of kind with the facts of source.
+func copyNotice(source db.Notice, kind db.NoticeKind, earlierNoticeIDs []uuid.UUID) db.InsertNoticesParams {
+	return db.InsertNoticesParams{
+		ID:                uuid.New(),
+		RequestID:         source.RequestID,
+		InstitutionID:     source.InstitutionID,
+		Kind:              kind,
+		EarlierNoticeIDs:  earlierNoticeIDs,
+		ReissueCount:      source.ReissueCount,
+		InstitutionName:   source.InstitutionName,
+		RequesterName:     source.RequesterName,
+		ReferenceCode:     source.ReferenceCode,
+		ReferenceLabel:    source.ReferenceLabel,
+		CustomerReference: source.CustomerReference,
+		CurrentAddress:    source.CurrentAddress,
+		NewAddress:        source.NewAddress,
+		EffectiveDate:     source.EffectiveDate,
+		ApprovedAt:        source.ApprovedAt,
+		CancelledAt:       source.CancelledAt,
+		RequesterDeleted:  source.RequesterDeleted,
+	}
+}
+
+// insertNotices stores notices and queues the first delivery of each.
+func insertNotices(ctx context.Context, tx *postgres.Tx, notices []db.InsertNoticesParams, attachDocuments bool, now time.Time) error {
+	if _, err := tx.InsertNotices(ctx, notices); err != nil {
+		return fmt.Errorf("insert notices: %w", err)
+	}
+	params := db.InsertFirstDeliveriesParams{AttachDocuments: attachDocuments, Now: now}
+	for _, inserted := range notices {
+		params.NoticeIDs = append(params.NoticeIDs, inserted.ID)
+	}
+	deliveries, err := tx.InsertFirstDeliveries(ctx, params)
+	if err != nil {
+		return fmt.Errorf("insert deliveries: %w", err)
+	}
+	return insertDeliveryJobs(ctx, tx, deliveries)
+}
+
+// supersedeHistories supersedes the last notice of each history. That stops its emails and takes it off the failed
+// list, because sending it now would leave the institution with outdated facts.
+func (s *Service) supersedeHistories(ctx context.Context, tx *postgres.Tx, histories []history, now time.Time) error {
+	var noticeIDs []uuid.UUID
+	for _, notices := range histories {
+		if last := notices.getLastNotice(); last.SupersededAt == nil {
+			noticeIDs = append(noticeIDs, last.ID)
+		}
+	}
+	if len(noticeIDs) == 0 {
+		return nil
+	}
+	locked, err := lockNotices(ctx, tx, noticeIDs)
+	if err != nil {
+		return err
+	}
+	if err := tx.SupersedeNotices(ctx, db.SupersedeNoticesParams{IDs: noticeIDs, Now: now}); err != nil {
+		return fmt.Errorf("supersede notices: %w", err)
+	}
+	if err := tx.SupersedeQueuedDeliveries(ctx, db.SupersedeQueuedDeliveriesParams{NoticeIDs: noticeIDs, Now: now}); err != nil {
+		return fmt.Errorf("stop superseded deliveries: %w", err)
+	}
+	if err := tx.ArchiveDeliveries(ctx, noticeIDs); err != nil {
+		return fmt.Errorf("archive superseded deliveries: %w", err)
+	}
+	s.publishAfterCommit(ctx, tx, locked...)
+	return nil
+}

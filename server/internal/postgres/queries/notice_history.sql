@@ -1,0 +1,40 @@
+-- name: ListNoticeHistory :many
+-- was_told is true if the institution holds the notice, or may hold it.
+SELECT sqlc.embed(notices), requests.move_id, (notices.is_accepted OR EXISTS (
+    SELECT FROM deliveries
+    WHERE deliveries.notice_id = notices.id AND deliveries.recipient_email = institutions.email
+        AND deliveries.failure_cause IS DISTINCT FROM 'bounced'
+        AND (deliveries.is_sending OR deliveries.was_interrupted OR deliveries.sent_at IS NOT NULL)
+))::boolean AS was_told
+FROM requests
+JOIN notices ON notices.request_id = requests.id
+JOIN institutions ON institutions.id = notices.institution_id
+WHERE requests.user_id = @user_id AND notices.institution_id = ANY (@institution_ids::uuid[])
+ORDER BY notices.sequence, notices.approved_at;
+
+-- name: ListNoticesByID :many
+SELECT * FROM notices WHERE id = ANY (@ids::uuid[]) ORDER BY array_position(@ids::uuid[], id);
+
+-- name: InsertNotices :copyfrom
+INSERT INTO notices (
+    id, request_id, institution_id, kind, earlier_notice_ids, reissue_count, institution_name, requester_name,
+    reference_code, reference_label, customer_reference, current_address, new_address, effective_date, approved_at,
+    cancelled_at, requester_deleted
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17);
+
+-- name: InsertFirstDeliveries :many
+INSERT INTO deliveries (notice_id, kind, attach_documents, created_at, updated_at)
+SELECT unnest(@notice_ids::uuid[]), 'initial', @attach_documents::boolean, @now::timestamptz, @now::timestamptz
+RETURNING *;
+
+-- name: SupersedeNotices :exec
+UPDATE notices SET superseded_at = @now::timestamptz WHERE id = ANY (@ids::uuid[]);
+
+-- name: CancelMoveNotices :many
+UPDATE notices SET cancelled_at = @now::timestamptz
+FROM requests
+WHERE requests.id = notices.request_id AND requests.move_id = @move_id AND notices.cancelled_at IS NULL
+RETURNING notices.institution_id, requests.user_id;
+
+-- name: SetNoticeSortedAt :exec
+UPDATE notices SET sorted_at = @sorted_at WHERE id = @id;

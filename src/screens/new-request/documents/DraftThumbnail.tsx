@@ -23,12 +23,14 @@ export function DraftThumbnail({ document }: { document: DraftDocument }) {
   if (uploaded?.previewStatus === 'ready') {
     return <DocumentThumbnail {...thumbnailProps} document={uploaded} />;
   }
-  const isImage = localFile?.mimeType.startsWith('image/');
+  const isViewableImage =
+    localFile?.mimeType.startsWith('image/') &&
+    uploaded?.previewStatus !== 'failed';
   return (
     <FileThumbnail
       {...thumbnailProps}
       file={document}
-      uri={isImage ? localFile?.uri : undefined}
+      uri={isViewableImage ? localFile?.uri : undefined}
     />
   );
 }

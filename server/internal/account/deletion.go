@@ -80,7 +80,7 @@ func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.U
 
 // anonymizeRequests announces each request after the commit, so that admins' screens drop the erased data.
 func (s *Service) anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
-	requestIDs, err := tx.AnonymizeRequests(ctx, userID)
+	requestIDs, err := tx.AnonymizeRequests(ctx, db.AnonymizeRequestsParams{UserID: userID, RequesterName: deletedUserName})
 	if err != nil {
 		return err
 	}

@@ -51,6 +51,12 @@ func (s *Service) ReissueNotice(
 		if err := insertNotices(ctx, tx, []db.InsertNoticesParams{reissue}, state.AttachDocuments, now); err != nil {
 			return uuid.Nil, err
 		}
+		err = tx.InsertReferenceMatchKey(ctx, db.InsertReferenceMatchKeyParams{
+			RequestID: state.RequestID, InstitutionID: state.InstitutionID, Reference: customerReference, Now: now,
+		})
+		if err != nil {
+			return uuid.Nil, fmt.Errorf("insert match key: %w", err)
+		}
 		event := audit.Event{Action: db.AuditActionNoticeReissued, ActorID: &principal.UserID, At: now}
 		return reissue.ID, recordEvents(ctx, tx, event, locked)
 	})

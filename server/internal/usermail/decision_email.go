@@ -94,10 +94,14 @@ func buildDecisionEmail(language locale.Locale, request db.SubmittedRequest, ins
 	if request.IsRecalled {
 		outcome = "recalled"
 	}
+	summaryKey := outcome + ".summary"
+	if request.CorrectsRequestID != nil && !request.IsRecalled {
+		summaryKey = outcome + ".correctionSummary"
+	}
 	values := locale.Values{"Name": request.RequesterName, "ReferenceCode": request.ReferenceCode}
 	translate := func(key string) string { return language.Translate("decision."+key, values) }
 
-	blocks := []mail.Block{{Paragraph: translate("greeting")}, {Paragraph: translate(outcome + ".summary")}}
+	blocks := []mail.Block{{Paragraph: translate("greeting")}, {Paragraph: translate(summaryKey)}}
 	if request.AdminNote != nil {
 		blocks = append(blocks, mail.Block{Subheading: translate("noteHeading")}, mail.Block{Note: *request.AdminNote})
 	}

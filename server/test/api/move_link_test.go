@@ -182,3 +182,11 @@ func TestSubmissionWithBothLinksIsRefused(t *testing.T) {
 	submission.ExtendsRequestID = submission.CorrectsRequestID
 	f.requester.Post("/requests", submission).ExpectFieldError("extendsRequestId", apperror.FieldInvalid)
 }
+
+func TestRejectedCorrectionEmailSaysThatEarlierNoticeStands(t *testing.T) {
+	f := startFixture(t)
+	first := f.approveRequestToBank()
+	f.waitForEmailTo(f.requester.Email, 1)
+	f.admin.RejectRequest(f.requester.Submit(prepareFlatCorrection(f.requester, first)).ID)
+	expectSubstrings(t, f.waitForEmailTo(f.requester.Email, 2).Text, "still have the earlier notice")
+}

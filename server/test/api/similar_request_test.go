@@ -45,6 +45,16 @@ func TestSameCustomerReferenceWarnsDespiteCaseAndSpacing(t *testing.T) {
 	})
 }
 
+func TestReissuedReferenceWarns(t *testing.T) {
+	f := startFixture(t)
+	original := f.sendNoticeWithReference().request
+	f.reissueNotice(original.ID, correctedReference)
+	warnings := f.listSimilarRequestWarnings(f.submitFromNewAccount("Dan Whitlock", f.bank.ID, correctedReference))
+	testserver.ExpectEqual(t, "warnings", warnings, []oapi.ReviewWarning{
+		{Code: oapi.ReviewWarningCodeSimilarRequest, RequestID: &original.ID, ReferenceCode: &original.ReferenceCode, InstitutionID: &f.bank.ID},
+	})
+}
+
 func TestRequestThatMatchesTwiceWarnsOnce(t *testing.T) {
 	f := startFixture(t)
 	f.submitFromNewAccount("Priya Nair", f.bank.ID, "12345678")

@@ -75,12 +75,18 @@ FROM linked WHERE linked.id = requests.id AND extended_id IS NOT NULL;
 DROP VIEW queue_items;
 DROP TABLE earlier_versions;
 
+-- These two repeat the current version for the queue. Its queries are planned on every call, and a join to
+-- request_versions nearly doubles their time.
+ALTER TABLE requests RENAME requester_name TO queue_requester_name;
+ALTER TABLE requests RENAME institution_ids TO queue_institution_count;
+
 ALTER TABLE requests
-    DROP requester_name,
+    ALTER queue_institution_count DROP DEFAULT,
+    ALTER queue_institution_count TYPE integer USING cardinality(queue_institution_count),
+    ALTER queue_institution_count SET DEFAULT 0,
     DROP current_address,
     DROP new_address,
     DROP effective_date,
-    DROP institution_ids,
     DROP document_ids,
     DROP customer_references,
     DROP reference_labels,
@@ -131,12 +137,12 @@ SELECT
     requests.id,
     requests.user_id,
     requests.reference_code,
-    request_versions.requester_name,
+    requests.queue_requester_name AS requester_name,
     coalesce(requester.email, '')::text AS requester_email,
     (requester.deleted_at IS NOT NULL)::boolean AS requester_deleted,
     requests.status,
     requests.version,
-    cardinality(request_versions.institution_ids)::integer AS institution_count,
+    requests.queue_institution_count AS institution_count,
     requests.assigned_admin_id,
     assignee.full_name AS assignee_name,
     requests.move_id,
@@ -149,9 +155,9 @@ SELECT
     requests.decided_at,
     coalesce(requests.decided_at, requests.submitted_at)::timestamptz AS queued_at
 FROM requests
-JOIN request_versions ON request_versions.request_id = requests.id AND request_versions.version = requests.version
 LEFT JOIN users requester ON requester.id = requests.user_id
-LEFT JOIN users assignee ON assignee.id = requests.assigned_admin_id;
+LEFT JOIN users assignee ON assignee.id = requests.assigned_admin_id
+WHERE requests.status <> 'draft';
 
 -- Removes case, width, accents, strokes, spaces and punctuation.
 CREATE FUNCTION fold_for_matching(value text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
@@ -161,22 +167,27 @@ CREATE FUNCTION fold_for_matching(value text) RETURNS text LANGUAGE sql IMMUTABL
     )
 $$;
 
+-- Returns null for a reference under 3 characters, such as "N/A", which identifies nobody.
+CREATE FUNCTION compute_reference_key(institution_id uuid, reference text) RETURNS uuid LANGUAGE sql IMMUTABLE AS $$
+    SELECT CASE WHEN length(fold_for_matching(reference)) >= 3 THEN md5(institution_id::text || fold_for_matching(reference))::uuid END
+$$;
+
 -- The digests of what identifies a customer in each request's current version: the name with the current address,
--- and each institution with its customer reference. The city and the region have too many spellings to compare, and
--- a reference under 3 characters, such as "N/A", identifies nobody.
+-- and each institution with its customer reference. The city and the region have too many spellings to compare.
 CREATE VIEW computed_match_keys AS
-SELECT requests.id AS request_id, md5(identifiers.identifier)::uuid AS match_key, identifiers.institution_id, requests.submitted_at
+SELECT requests.id AS request_id, match_keys.match_key, match_keys.institution_id, requests.submitted_at
 FROM submitted_requests requests, LATERAL (
-    SELECT fold_for_matching(concat(
+    SELECT md5(fold_for_matching(concat(
         requests.requester_name, requests.content #>> '{currentAddress,line1}', requests.content #>> '{currentAddress,line2}',
         requests.content #>> '{currentAddress,postalCode}', requests.content #>> '{currentAddress,country}'
-    )) AS identifier, NULL::uuid AS institution_id
+    )))::uuid AS match_key, NULL::uuid AS institution_id
     UNION ALL
-    SELECT key || fold_for_matching(value), key::uuid FROM jsonb_each_text(requests.content -> 'customerReferences')
-    WHERE length(fold_for_matching(value)) >= 3
-) identifiers;
+    SELECT compute_reference_key(key::uuid, value), key::uuid FROM jsonb_each_text(requests.content -> 'customerReferences')
+) match_keys
+WHERE match_keys.match_key IS NOT NULL;
 
--- computed_match_keys, stored for its index. Account deletion removes the user's rows.
+-- computed_match_keys and the keys of reissued references, stored for the index.
+-- Account deletion removes the user's rows.
 CREATE TABLE request_match_keys (
     request_id     uuid NOT NULL,
     match_key      uuid NOT NULL,

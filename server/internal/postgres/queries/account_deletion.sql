@@ -12,8 +12,9 @@ SELECT EXISTS (
 
 -- Admins can still find the record by its reference code, with or without hyphens.
 -- name: AnonymizeRequests :many
-UPDATE requests SET search_text = lower(reference_code || ' ' || replace(reference_code, '-', ''))
-WHERE user_id = $1
+UPDATE requests
+SET queue_requester_name = @requester_name, search_text = lower(reference_code || ' ' || replace(reference_code, '-', ''))
+WHERE user_id = @user_id
 RETURNING id;
 
 -- name: AnonymizeVersions :exec

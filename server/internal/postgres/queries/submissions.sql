@@ -33,6 +33,8 @@ WITH submitted AS (
             WHERE linked.id = coalesce(sqlc.narg(corrects_request_id)::uuid, sqlc.narg(extends_request_id)::uuid)
         ),
         search_text = @search_text,
+        queue_requester_name = @requester_name,
+        queue_institution_count = jsonb_array_length(@content::jsonb -> 'institutionIds'),
         assigned_admin_id = NULL,
         opened_at = NULL,
         decided_at = NULL,
@@ -51,6 +53,13 @@ VALUES (
 
 -- name: InsertMatchKeys :exec
 INSERT INTO request_match_keys SELECT * FROM computed_match_keys WHERE computed_match_keys.request_id = $1;
+
+-- name: InsertReferenceMatchKey :exec
+INSERT INTO request_match_keys (request_id, match_key, institution_id, submitted_at)
+SELECT @request_id::uuid, match_key, @institution_id::uuid, @now::timestamptz
+FROM compute_reference_key(@institution_id::uuid, @reference::text) AS match_key
+WHERE match_key IS NOT NULL
+ON CONFLICT DO NOTHING;
 
 -- name: WithdrawRequest :exec
 UPDATE requests SET status = 'withdrawn', assigned_admin_id = NULL, opened_at = NULL, updated_at = @now WHERE id = @id;

@@ -191,6 +191,19 @@ paths:
               schema: { $ref: '#/components/schemas/InstitutionPage' }
         '304': { description: The ETag in If-None-Match is current. }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /review-time:
+    get:
+      operationId: getReviewTime
+      tags: [requests]
+      x-access: user
+      summary: Read how long a review usually takes
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReviewTime' }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /requests:
     get:
       operationId: listRequests
@@ -1102,6 +1115,7 @@ components:
         active: { type: boolean }
         referenceLabel: { type: string, nullable: true, description: "The institution's name for its customer reference." }
         resolvedReferenceLabel: { type: string, description: "referenceLabel, or else the usual label of the category, in English." }
+        keywords: { type: array, x-go-type-skip-optional-pointer: true, items: { type: string }, description: "Other words that a search finds it by. Absent if it has none." }
     AdminInstitution:
       allOf:
         - { $ref: '#/components/schemas/Institution' }
@@ -1133,6 +1147,7 @@ components:
         email: { type: string }
         active: { type: boolean }
         referenceLabel: { type: string, description: "At most 40 code points." }
+        keywords: { type: array, items: { type: string }, description: "At most 10, of 40 code points each. Blank and repeated ones are dropped." }
     InstitutionUpdate:
       type: object
       properties:
@@ -1141,6 +1156,7 @@ components:
         email: { type: string }
         active: { type: boolean }
         referenceLabel: { type: string, description: "An empty label removes it." }
+        keywords: { type: array, items: { type: string }, description: "Replaces the keywords." }
     ImportAction:
       type: string
       enum: [create, update]
@@ -1295,6 +1311,15 @@ components:
     RejectReason:
       type: string
       enum: [invalid_document, address_mismatch, needs_more_info, other]
+    HouseholdMember:
+      x-go-type: requestcontent.HouseholdMember
+      x-go-type-import: { path: readdress.app/server/internal/requestcontent }
+      type: object
+      required: [fullName, institutionIds]
+      properties:
+        fullName: { type: string, description: "1 to 120 code points, and neither the requester's name nor another member's." }
+        institutionIds: { type: array, items: { type: string, format: uuid }, description: "Those of the request's institutions where this person is a customer. May be empty." }
+        customerReferences: { type: object, additionalProperties: { type: string }, description: "Keyed by institution id, at most 64 code points each." }
     RequestContent:
       x-go-type: requestcontent.Content
       x-go-type-import: { path: readdress.app/server/internal/requestcontent }
@@ -1308,6 +1333,10 @@ components:
         documentIds: { type: array, items: { type: string, format: uuid } }
         customerReferences: { type: object, additionalProperties: { type: string }, description: "Keyed by institution id, at most 64 code points each." }
         userMessage: { type: string, nullable: true }
+        householdMembers: { type: array, items: { $ref: '#/components/schemas/HouseholdMember' }, description: "At most 7 more people who move. By sending them, the requester declares that they may act for them." }
+        householdOnlyInstitutionIds: { type: array, items: { type: string, format: uuid }, description: "Those of institutionIds where the requester is not a customer. Each needs a household member." }
+        endDate: { type: string, nullable: true, description: "The last day of a temporary move, YYYY-MM-DD: after effectiveDate, and at most 2 years later." }
+        unlistedInstitutionNames: { type: array, items: { type: string }, description: "At most 10 institutions that the requester tells themselves, of 1 to 120 code points each." }
     Submission:
       allOf:
         - { $ref: '#/components/schemas/RequestContent' }
@@ -1382,6 +1411,7 @@ components:
             auditEvents: { type: array, items: { $ref: '#/components/schemas/AuditEvent' }, description: "Oldest first." }
             earlierVersions: { type: array, items: { $ref: '#/components/schemas/RequestVersion' }, description: "Oldest first." }
             moveNotifications: { type: array, items: { $ref: '#/components/schemas/MoveNotification' }, description: "The latest notice to each institution across the move's requests, in the order of Progress and then by name." }
+            unlistedNotices: { type: array, items: { $ref: '#/components/schemas/UnlistedNotice' }, description: "Those of the move's approved requests, by name." }
             fraudReports: { type: array, items: { $ref: '#/components/schemas/FraudReport' }, description: "The move's, newest first. Only on the admin routes, and never for the caller's own request." }
             review: { $ref: '#/components/schemas/Review' }
     AttachmentState:
@@ -1565,13 +1595,53 @@ components:
             institutionCategory: { $ref: '#/components/schemas/InstitutionCategory' }
             customerReference: { type: string, nullable: true, description: "As this notice states it." }
             referenceLabel: { type: string }
+            people: { type: array, items: { $ref: '#/components/schemas/NoticePerson' }, description: "Whom the notice names, the requester first." }
             progress: { $ref: '#/components/schemas/Progress' }
             reissuesLeft: { type: integer, description: "0 also if the notice is confirmed or closed." }
-    Reissue:
+    NoticePerson:
       type: object
-      required: [customerReference]
+      required: [fullName, isRequester, customerReference]
       properties:
-        customerReference: { type: string, description: "1 to 64 code points." }
+        fullName: { type: string }
+        isRequester: { type: boolean }
+        customerReference: { type: string, nullable: true }
+    MemberReference:
+      type: object
+      required: [fullName, customerReference]
+      properties:
+        fullName: { type: string, description: "A household member whom the notice names." }
+        customerReference: { type: string }
+    Reissue:
+      description: At least one reference, of at most 64 code points. A person whose reference is omitted or blank keeps theirs.
+      type: object
+      properties:
+        customerReference: { type: string, x-go-type-skip-optional-pointer: true, description: "The requester's." }
+        householdMembers: { type: array, x-go-type-skip-optional-pointer: true, items: { $ref: '#/components/schemas/MemberReference' } }
+    UnlistedNotice:
+      description: The notice to an institution that is not listed, which the requester hands over. It is never waiting.
+      type: object
+      required: [id, requestId, institutionName, progress, isCorrected]
+      properties:
+        id: { type: string, format: uuid }
+        requestId: { type: string, format: uuid, description: "The request whose facts it states." }
+        institutionName: { type: string }
+        progress: { $ref: '#/components/schemas/Progress' }
+        isCorrected: { type: boolean, description: "Whether a correction changed it after its link was issued." }
+        sharedAt: { type: string, format: date-time, description: "When its link was last handed to the requester." }
+        sortedAt: { type: string, format: date-time }
+        isCancelled: { type: boolean, description: "Present if the move was cancelled." }
+    SharedNotice:
+      type: object
+      required: [url, subject, message]
+      properties:
+        url: { type: string }
+        subject: { type: string }
+        message: { type: string, description: "Plain text in the caller's language, which contains url." }
+    ReviewTime:
+      type: object
+      required: [usualSeconds]
+      properties:
+        usualSeconds: { type: integer, nullable: true, description: "The 80th percentile of the wait for the latest 200 decisions of the last 30 days. Null under 10 decisions." }
     FraudReportStatus:
       type: string
       enum: [open, dismissed, move_cancelled]

@@ -19,7 +19,7 @@ func (h *handlers) ListInstitutions(ctx context.Context, request oapi.ListInstit
 	items := mapItems(page.Items, func(row db.ListActiveInstitutionsRow) oapi.Institution {
 		return toInstitution(db.Institution{
 			ID: row.ID, Name: row.Name, Category: row.Category, ReferenceLabel: row.ReferenceLabel, Active: true,
-			ResolvedReferenceLabel: row.ResolvedReferenceLabel,
+			ResolvedReferenceLabel: row.ResolvedReferenceLabel, Keywords: row.Keywords,
 		})
 	})
 	return oapi.ListInstitutions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
@@ -56,7 +56,7 @@ func (h *handlers) CreateInstitution(ctx context.Context, request oapi.CreateIns
 	body := request.Body
 	row, err := h.Institutions.CreateInstitution(ctx, getPrincipal(ctx), institution.Changes{
 		Name: &body.Name, Category: (*string)(&body.Category), Email: &body.Email,
-		ReferenceLabel: body.ReferenceLabel, Active: body.Active,
+		ReferenceLabel: body.ReferenceLabel, Keywords: body.Keywords, Active: body.Active,
 	})
 	if err != nil {
 		return nil, err
@@ -68,7 +68,7 @@ func (h *handlers) UpdateInstitution(ctx context.Context, request oapi.UpdateIns
 	body := request.Body
 	row, err := h.Institutions.UpdateInstitution(ctx, getPrincipal(ctx), request.ID, institution.Changes{
 		Name: body.Name, Category: (*string)(body.Category), Email: body.Email,
-		ReferenceLabel: body.ReferenceLabel, Active: body.Active,
+		ReferenceLabel: body.ReferenceLabel, Keywords: body.Keywords, Active: body.Active,
 	})
 	if err != nil {
 		return nil, err

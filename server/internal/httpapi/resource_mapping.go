@@ -13,6 +13,7 @@ func toInstitution(row db.Institution) oapi.Institution {
 		Active:                 row.Active,
 		ReferenceLabel:         row.ReferenceLabel,
 		ResolvedReferenceLabel: &row.ResolvedReferenceLabel,
+		Keywords:               row.Keywords,
 	}
 }
 

@@ -50,7 +50,8 @@ func (s *Service) ListActiveInstitutions(ctx context.Context, params paging.Para
 	})
 }
 
-// SearchInstitutions returns the institutions whose name or email address contains every word of query, by name.
+// SearchInstitutions returns the institutions that have every word of query in their name, email address, category
+// or keywords, by name.
 func (s *Service) SearchInstitutions(
 	ctx context.Context, principal auth.Principal, query string, params paging.Params,
 ) (paging.Page[db.Institution], error) {

@@ -66,6 +66,7 @@ func (s *Service) CreateInstitution(ctx context.Context, principal auth.Principa
 		}
 		created, err = tx.InsertInstitution(ctx, db.InsertInstitutionParams{
 			Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
+			Keywords: valid.Keywords, KeywordsKey: valid.KeywordsKey,
 			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active,
 			CreatedBy: principal.UserID, UpdatedAt: s.dependencies.Now(),
 		})
@@ -93,6 +94,7 @@ func (s *Service) UpdateInstitution(
 		}
 		updated, err = tx.UpdateInstitution(ctx, db.UpdateInstitutionParams{
 			ID: id, Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
+			Keywords: valid.Keywords, KeywordsKey: valid.KeywordsKey,
 			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active, UpdatedAt: s.dependencies.Now(),
 		})
 		return err

@@ -1,6 +1,9 @@
 package institution
 
 import (
+	"slices"
+	"strings"
+
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/text"
@@ -9,6 +12,8 @@ import (
 const (
 	maxNameLength           = 120
 	maxReferenceLabelLength = 40
+	maxKeywordCount         = 10
+	maxKeywordLength        = 40
 	// maxNameKeyBytes is below the size limit of a B-tree entry. Folding can expand a code point to 18.
 	maxNameKeyBytes = 2000
 )
@@ -19,6 +24,7 @@ type Changes struct {
 	Category       *string
 	Email          *string
 	ReferenceLabel *string
+	Keywords       *[]string
 	Active         *bool
 }
 
@@ -35,12 +41,35 @@ func applyChanges(institution db.Institution, changes Changes) (db.Institution, 
 	if changes.ReferenceLabel != nil {
 		institution.ReferenceLabel = changes.ReferenceLabel
 	}
+	if changes.Keywords != nil {
+		institution.Keywords = *changes.Keywords
+	}
 	if changes.Active != nil {
 		institution.Active = *changes.Active
 	}
 	fieldErrors := apperror.FieldErrors{}
 	institution = validateInstitution(fieldErrors, institution)
+	institution.Keywords = validateKeywords(fieldErrors, institution.Keywords)
+	institution.KeywordsKey = text.FoldForSearch(strings.Join(institution.Keywords, " "))
 	return institution, fieldErrors.Err()
+}
+
+// validateKeywords returns the normalized keywords, without those that are blank or that a search cannot tell apart.
+func validateKeywords(fieldErrors apperror.FieldErrors, input []string) []string {
+	const path = "keywords"
+	keywords := []string{}
+	var keys []string
+	for _, value := range input {
+		keyword := text.ValidateLine(fieldErrors, path, value, 0, maxKeywordLength)
+		if key := text.FoldForSearch(keyword); key != "" && !slices.Contains(keys, key) {
+			keywords, keys = append(keywords, keyword), append(keys, key)
+		}
+		if len(keywords) > maxKeywordCount {
+			fieldErrors.Add(path, apperror.FieldTooMany)
+			break
+		}
+	}
+	return keywords
 }
 
 // validateInstitution returns institution with normalized fields and its NameKey.

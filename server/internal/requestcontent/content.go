@@ -21,6 +21,21 @@ type Content struct {
 	// CustomerReferences is keyed by institution id.
 	CustomerReferences map[string]string `json:"customerReferences,omitzero"`
 	UserMessage        *string           `json:"userMessage"`
+	HouseholdMembers   []HouseholdMember `json:"householdMembers,omitempty"`
+	// HouseholdOnlyInstitutionIDs lists those of InstitutionIDs where the requester is not a customer.
+	HouseholdOnlyInstitutionIDs []uuid.UUID `json:"householdOnlyInstitutionIds,omitempty"`
+	// EndDate is a calendar date, and empty unless the move is temporary.
+	EndDate                  string   `json:"endDate,omitempty"`
+	UnlistedInstitutionNames []string `json:"unlistedInstitutionNames,omitempty"`
+}
+
+// HouseholdMember is a person who moves with the requester.
+type HouseholdMember struct {
+	FullName string `json:"fullName"`
+	// InstitutionIDs lists those of the request's institutions where the member is a customer.
+	InstitutionIDs []uuid.UUID `json:"institutionIds"`
+	// CustomerReferences is keyed by institution id.
+	CustomerReferences map[string]string `json:"customerReferences,omitzero"`
 }
 
 // ParseEffectiveDate returns midnight UTC of EffectiveDate, which is valid in every stored Content.

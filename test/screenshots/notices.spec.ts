@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { InboxMessage } from '../../dev/dev-api';
 import { captureScene, expect, test, type ApiDriver } from '../harness';
+import { submitCorrection } from '../harness/moves';
 
 const viewports = {
   phone: { width: 390, height: 844 },
@@ -19,21 +20,39 @@ async function captureEmail(page: Page, { html }: InboxMessage, name: string) {
   await captureWidths(page, name);
 }
 
-/** Approves a request with a customer reference, and returns the institution. */
+async function captureLanguages(page: Page, url: string, name: string) {
+  await page.goto(url);
+  await captureWidths(page, name);
+
+  // The browser sets Accept-Language after a route's overrides, so the test fetches the page.
+  await page.route(url, async route =>
+    route.fulfill({
+      response: await route.fetch({ headers: { 'Accept-Language': 'es' } }),
+    }),
+  );
+  await page.reload();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await captureScene(page, `${name}-small-es`, { fullPage: true });
+}
+
+/** Approves a request with a customer reference. */
 async function sendNotice(api: ApiDriver) {
   const institution = await api.createInstitution({
     referenceLabel: 'Account number',
   });
-  const request = await api.submitRequest(await api.createUser(), {
+  const requester = await api.createUser();
+  const submitted = await api.submitRequest(requester, {
     institutions: [institution],
     customerReferences: { [institution.id]: '00482211' },
   });
-  await api.waitForDelivery(await api.approveRequest(request));
-  return institution;
+  const request = await api.waitForDelivery(
+    await api.approveRequest(submitted),
+  );
+  return { institution, requester, request };
 }
 
 test('notice email and page', async ({ api, server, openPage }) => {
-  const { email } = await sendNotice(api);
+  const { email } = (await sendNotice(api)).institution;
   await captureEmail(
     await openPage(),
     await server.waitForEmail(email),
@@ -67,9 +86,11 @@ test('notice lookup and unknown link', async ({ openPage }) => {
 });
 
 test('expired notice', async ({ api, server, openPage }) => {
-  const { email } = await server.runInPast(91 * 24, () => sendNotice(api));
+  const { institution } = await server.runInPast(91 * 24, () =>
+    sendNotice(api),
+  );
   const page = await openPage();
-  await page.goto(await server.waitForNoticeUrl(email));
+  await page.goto(await server.waitForNoticeUrl(institution.email));
   await expect(
     page.getByRole('heading', { name: 'This notice has expired' }),
   ).toBeVisible();
@@ -116,4 +137,77 @@ test('digest email', async ({ api, server, openPage }) => {
     await server.waitForEmail(admin.user.email),
     'email-digest',
   );
+});
+
+test('reminder, response emails and fraud report', async ({
+  api,
+  server,
+  openPage,
+}) => {
+  const { institution, requester } = await server.runInPast(8 * 24, () =>
+    sendNotice(api),
+  );
+  await server.queueReminders();
+  const page = await openPage();
+  await captureEmail(
+    page,
+    await server.waitForEmail(institution.email, 2),
+    'email-reminder',
+  );
+
+  const { email } = requester.user;
+  await api.respondToNotice(
+    institution,
+    'customer_not_found',
+    'There is no such account in this name.',
+  );
+  await captureEmail(
+    page,
+    await server.waitForEmail(email, 2),
+    'email-customer-not-found',
+  );
+  await api.sendRequest(requester, 'PATCH', '/me', { locale: 'es' });
+  await api.respondToNotice(institution, 'contact_required');
+  await captureEmail(
+    page,
+    await server.waitForEmail(email, 3),
+    'email-contact-required-spanish',
+  );
+
+  const url = await server.waitForNoticeUrl(institution.email);
+  await page.goto(url);
+  await page.getByRole('radio', { name: 'Suspected fraud' }).check();
+  await page.getByRole('textbox').fill('Our customer says she has not moved.');
+  await page.getByRole('button', { name: 'Update answer' }).click();
+  await expect(page.getByRole('status')).toContainText('Reported');
+  await captureLanguages(page, url, 'page-notice-fraud-reported');
+});
+
+test('reissue, correction and cancellation', async ({
+  api,
+  server,
+  openPage,
+}) => {
+  const { institution, requester, request } = await sendNotice(api);
+  const page = await openPage();
+  async function captureNextEmail(emailCount: number, name: string) {
+    const email = await server.waitForEmail(institution.email, emailCount);
+    await captureEmail(page, email, name);
+    return server.waitForNoticeUrl(institution.email);
+  }
+
+  const reissuePath = `/notifications/${request.notifications[0].id}/reissue`;
+  await api.sendRequest(requester, 'POST', reissuePath, {
+    customerReference: '00482217',
+  });
+  const reissueUrl = await captureNextEmail(2, 'email-reissue');
+
+  await api.approveRequest(await submitCorrection(api, requester, request));
+  const correctionUrl = await captureNextEmail(3, 'email-correction');
+  await captureLanguages(page, correctionUrl, 'page-notice-correction');
+  await captureLanguages(page, reissueUrl, 'page-notice-replaced');
+
+  await api.sendRequest(requester, 'POST', `/requests/${request.id}/cancel`);
+  const cancellationUrl = await captureNextEmail(4, 'email-cancellation');
+  await captureLanguages(page, cancellationUrl, 'page-notice-cancelled');
 });

@@ -4,29 +4,17 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
-
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/test/smtpsink"
 	"readdress.app/server/test/testserver"
 )
 
-func (f fixture) cancelOwnMove(requestID uuid.UUID) {
-	f.T.Helper()
-	f.requester.Post(testserver.GetRequestPath(requestID)+"/cancel", nil).ExpectSuccess()
-}
-
-func (f fixture) recallOtherMove(requestID uuid.UUID) {
-	f.T.Helper()
-	f.admin.Post(testserver.GetReviewPath(requestID)+"/recall", oapi.Recall{Note: "The bank reported fraud."}).ExpectSuccess()
-}
-
 func TestACancellationIsSentOnceAndPrintsNoAddress(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
-	f.cancelOwnMove(sent.request.ID)
-	f.cancelOwnMove(sent.request.ID)
+	postCancellation(f.requester, sent.request.ID).ExpectSuccess()
+	postCancellation(f.requester, sent.request.ID).ExpectSuccess()
 	f.sweepRemindersAfter(reminderDelay)
 	f.sweepRemindersAfter(reminderDelay)
 
@@ -40,7 +28,7 @@ func TestACancellationIsSentOnceAndPrintsNoAddress(t *testing.T) {
 func TestThePagesOfACancelledNoticeAndOfItsCancellationSaySoAndTakeNoResponse(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
-	f.cancelOwnMove(sent.request.ID)
+	postCancellation(f.requester, sent.request.ID).ExpectSuccess()
 
 	for _, path := range []string{sent.path, getNoticePath(f.getLastEmailTo(f.bank.Email))} {
 		page := f.getNoticePage(path)
@@ -54,7 +42,7 @@ func TestCancellingStopsAQueuedEmailAndSendsNothing(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
-	f.cancelOwnMove(queued.RequestID)
+	postCancellation(f.requester, queued.RequestID).ExpectSuccess()
 	f.updateWaitingJob(runJobNow)
 
 	f.expectBankEmailCount(0)
@@ -64,7 +52,7 @@ func TestCancellingStopsAQueuedEmailAndSendsNothing(t *testing.T) {
 
 func TestACancellationFollowsTheEmailThatIsBeingSent(t *testing.T) {
 	f := startFixture(t)
-	f.cancelOwnMove(f.approveRequestToHangingBank().ID)
+	postCancellation(f.requester, f.approveRequestToHangingBank().ID).ExpectSuccess()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
 	expectSubstrings(t, f.waitForEmailTo(f.bank.Email, 2).Subject, "Cancelled")
 }
@@ -72,9 +60,9 @@ func TestACancellationFollowsTheEmailThatIsBeingSent(t *testing.T) {
 func TestOneCancellationNamesEveryNoticeOfTheMove(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
-	correction := f.admin.ApproveRequest(f.submitFlatCorrection(sent.request).ID)
+	correction := f.approveSubmission(prepareFlatCorrection(f.requester, sent.request))
 	f.waitForIdleJobs()
-	f.cancelOwnMove(correction.ID)
+	postCancellation(f.requester, correction.ID).ExpectSuccess()
 
 	f.expectBankEmailCount(3)
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, sent.request.ReferenceCode, correction.ReferenceCode)
@@ -84,7 +72,7 @@ func TestCancellingAnEarlierMoveLeavesALaterOneAlone(t *testing.T) {
 	f := startFixture(t)
 	earlier := f.sendNotice()
 	f.sendNotice()
-	f.cancelOwnMove(earlier.request.ID)
+	postCancellation(f.requester, earlier.request.ID).ExpectSuccess()
 
 	f.expectBankEmailCount(2)
 	expectNoticePage(t, f.getNoticePage(getNoticePath(f.getLastEmailTo(f.bank.Email))), http.StatusOK, "Genuine")
@@ -93,8 +81,8 @@ func TestCancellingAnEarlierMoveLeavesALaterOneAlone(t *testing.T) {
 func TestCancellingTheLaterMoveTooNamesBoth(t *testing.T) {
 	f := startFixture(t)
 	earlier, later := f.sendNotice(), f.sendNotice()
-	f.cancelOwnMove(earlier.request.ID)
-	f.cancelOwnMove(later.request.ID)
+	postCancellation(f.requester, earlier.request.ID).ExpectSuccess()
+	postCancellation(f.requester, later.request.ID).ExpectSuccess()
 
 	f.expectBankEmailCount(3)
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, earlier.request.ReferenceCode, later.request.ReferenceCode)
@@ -103,10 +91,10 @@ func TestCancellingTheLaterMoveTooNamesBoth(t *testing.T) {
 func TestMovesThatAreCancelledNewestFirstEachGetTheirOwnCancellation(t *testing.T) {
 	f := startFixture(t)
 	earlier, later := f.sendNotice(), f.sendNotice()
-	f.cancelOwnMove(later.request.ID)
+	postCancellation(f.requester, later.request.ID).ExpectSuccess()
 	expectNoSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, earlier.request.ReferenceCode)
 
-	f.cancelOwnMove(earlier.request.ID)
+	postCancellation(f.requester, earlier.request.ID).ExpectSuccess()
 	expectNoSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, later.request.ReferenceCode)
 	f.expectBankEmailCount(4)
 }
@@ -115,7 +103,7 @@ func TestALaterMoveStopsAFailedCancellation(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Fail)
-	f.cancelOwnMove(sent.request.ID)
+	postCancellation(f.requester, sent.request.ID).ExpectSuccess()
 	f.waitForIdleJobs()
 	f.expectFailedCount(1)
 
@@ -128,7 +116,7 @@ func TestALaterMoveStopsAFailedCancellation(t *testing.T) {
 
 func TestARecallClosesTheMovesFraudReports(t *testing.T) {
 	f := startFixture(t)
-	f.recallOtherMove(f.sendReportedNotice().request.ID)
+	postRecall(f.admin, f.sendReportedNotice().request.ID).ExpectSuccess()
 	testserver.ExpectEqual(t, "report count", len(listFraudReports(f.admin)), 0)
 }
 
@@ -136,7 +124,7 @@ func TestARecallAfterAccountDeletionSendsAVerifiableCancellationWithoutAName(t *
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 	deleteAccount(f.requester).ExpectSuccess()
-	f.recallOtherMove(sent.request.ID)
+	postRecall(f.admin, sent.request.ID).ExpectSuccess()
 
 	email := f.waitForEmailTo(f.bank.Email, 2)
 	expectNoSubstrings(t, email.Subject+email.Text, "Maya", "Deleted user", mistypedReference)
@@ -146,7 +134,7 @@ func TestARecallAfterAccountDeletionSendsAVerifiableCancellationWithoutAName(t *
 func TestARecallThatRacesAccountDeletionSendsOneCancellation(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
-	testserver.RunConcurrently(func() { f.recallOtherMove(sent.request.ID) }, func() { deleteAccount(f.requester) })
+	testserver.RunConcurrently(func() { postRecall(f.admin, sent.request.ID).ExpectSuccess() }, func() { deleteAccount(f.requester) })
 	f.expectBankEmailCount(2)
 }
 
@@ -154,6 +142,6 @@ func TestAReissueThatRacesACancellationIsNeverTheLastEmail(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNoticeWithReference().request.ID
 	noticeID := f.getMoveNotification(requestID).ID
-	testserver.RunConcurrently(func() { f.postReissue(noticeID, correctedReference) }, func() { f.cancelOwnMove(requestID) })
+	testserver.RunConcurrently(func() { f.postReissue(noticeID, correctedReference) }, func() { postCancellation(f.requester, requestID).ExpectSuccess() })
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Subject, "Cancelled")
 }

@@ -5,26 +5,15 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/uuid"
-
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/test/smtpsink"
 	"readdress.app/server/test/testserver"
 )
 
-// submitFlatCorrection submits a correction of request from Flat 2 to Flat 8.
-func (f fixture) submitFlatCorrection(request oapi.RequestDetail) oapi.RequestDetail {
-	f.T.Helper()
-	submission := f.requester.PrepareSubmission()
-	submission.InstitutionIDs, submission.CorrectsRequestID = []uuid.UUID{}, &request.ID
-	submission.NewAddress.Line2, submission.EffectiveDate = new("Flat 8"), request.EffectiveDate
-	return f.requester.Submit(submission)
-}
-
 func TestACorrectionNamesTheEarlierReferenceCodeAndWhatChanged(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
-	correction := f.admin.ApproveRequest(f.submitFlatCorrection(sent.request).ID)
+	correction := f.approveSubmission(prepareFlatCorrection(f.requester, sent.request))
 
 	email := f.waitForEmailTo(f.bank.Email, 2)
 	expectSubstrings(t, email.Subject, "Correction", correction.ReferenceCode)
@@ -37,7 +26,7 @@ func TestACorrectionNamesTheEarlierReferenceCodeAndWhatChanged(t *testing.T) {
 func TestACorrectedNoticesPageDoesNotRevealTheLaterAddress(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
-	f.admin.ApproveRequest(f.submitFlatCorrection(sent.request).ID)
+	f.approveSubmission(prepareFlatCorrection(f.requester, sent.request))
 
 	page := f.getNoticePage(sent.path)
 	expectNoticePage(t, page, http.StatusOK, "This notice was replaced")
@@ -48,7 +37,7 @@ func TestEveryRequestOfAMoveShowsItsLatestNotices(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.respondToNotice(sent.path, "updated", "")
-	correction := f.admin.ApproveRequest(f.submitFlatCorrection(sent.request).ID)
+	correction := f.approveSubmission(prepareFlatCorrection(f.requester, sent.request))
 	f.waitForIdleJobs()
 
 	row := f.getMoveNotification(sent.request.ID)
@@ -60,7 +49,7 @@ func TestEveryRequestOfAMoveShowsItsLatestNotices(t *testing.T) {
 func TestACorrectionKeepsAReferenceThatWasReissuedDuringItsReview(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
-	correction := f.submitFlatCorrection(sent.request)
+	correction := f.requester.Submit(prepareFlatCorrection(f.requester, sent.request))
 	f.reissueNotice(sent.request.ID, correctedReference)
 	f.admin.ApproveRequest(correction.ID)
 
@@ -72,7 +61,7 @@ func TestACorrectionKeepsAReferenceThatWasReissuedDuringItsReview(t *testing.T) 
 func TestAnInstitutionThatNeverGotTheNoticeGetsNoCorrectionButTheNewAddress(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.RejectRecipient)
-	f.admin.ApproveRequest(f.submitFlatCorrection(f.requester.GetRequest(failed.RequestID)).ID)
+	f.approveSubmission(prepareFlatCorrection(f.requester, f.requester.GetRequest(failed.RequestID)))
 
 	email := f.getLastEmailTo(f.bank.Email)
 	expectSubstrings(t, email.Text, "Flat 8")
@@ -83,7 +72,7 @@ func TestTheReissueOfAFailedCorrectionIsACorrection(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.RejectRecipient)
-	correction := f.admin.ApproveRequest(f.submitFlatCorrection(sent.request).ID)
+	correction := f.approveSubmission(prepareFlatCorrection(f.requester, sent.request))
 	f.waitForIdleJobs()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
 	f.reissueNotice(correction.ID, correctedReference)

@@ -192,7 +192,7 @@ test('reissue, correction and cancellation', async ({
   const page = await openPage();
   async function captureNextEmail(emailCount: number, name: string) {
     const email = await server.waitForEmail(institution.email, emailCount);
-    await captureEmail(page, email, name);
+    await captureEmail(await openPage(), email, name);
     return server.waitForNoticeUrl(institution.email);
   }
 

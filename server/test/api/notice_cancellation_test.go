@@ -114,6 +114,19 @@ func TestALaterMoveStopsAFailedCancellation(t *testing.T) {
 	f.postNoticeAction(sent.request.ID, "resend", nil).ExpectError(http.StatusConflict, apperror.NoticeSuperseded)
 }
 
+func TestACancellationThatALaterMoveStoppedIsPartOfThatMovesCancellation(t *testing.T) {
+	f := startFixture(t)
+	earlier := f.sendNotice()
+	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Fail)
+	postRecall(f.admin, earlier.request.ID).ExpectSuccess()
+	f.waitForIdleJobs()
+	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
+	later := f.sendNotice()
+	postCancellation(f.requester, later.request.ID).ExpectSuccess()
+
+	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, earlier.request.ReferenceCode, later.request.ReferenceCode)
+}
+
 func TestARecallClosesTheMovesFraudReports(t *testing.T) {
 	f := startFixture(t)
 	postRecall(f.admin, f.sendReportedNotice().request.ID).ExpectSuccess()

@@ -115,7 +115,7 @@ func TestQueueCountsFollowEveryTransition(t *testing.T) {
 		arrangeStatus(f, f.CreateUser("Priya Nair"), status)
 	}
 	testserver.ExpectEqual(t, "counts", testserver.Decode[oapi.QueueCounts](f.admin.Get("/admin/requests/counts")),
-		oapi.QueueCounts{Pending: 2, InReview: 1, Approved: 1, Rejected: 1, OldestPendingAt: &oldestPendingAt})
+		oapi.QueueCounts{Pending: 2, InReview: 1, Approved: 1, Rejected: 1, FraudReports: new(0), OldestPendingAt: &oldestPendingAt})
 }
 
 func TestQueueRefusesInvalidParameters(t *testing.T) {

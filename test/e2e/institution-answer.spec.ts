@@ -43,7 +43,7 @@ test('a clerk finds the customer by their reference, and the answer changes the 
     await page.setContent(email.html);
     await page.getByRole('link', { name: 'Verify and answer' }).click();
     await expect(
-      page.getByRole('heading', { name: 'Your answer to the customer' }),
+      page.getByRole('heading', { name: 'Your answer' }),
     ).toBeVisible();
     await expect(page.getByText(customerReference)).toBeVisible();
     await page.getByRole('radio', { name: 'Address updated' }).check();

@@ -378,6 +378,46 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Document' }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /requests/{id}/proof-check:
+    post:
+      operationId: checkProof
+      tags: [documents]
+      x-access: owner
+      summary: Compare the text of documents with an address and the caller's name
+      description: >-
+        A hint that changes nothing. While `status` is `pending`, call again after each `document_changed` event.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProofQuery' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProofCheck' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /documents/{id}/pages/{page}:
+    get:
+      operationId: getDocumentPage
+      tags: [documents]
+      x-access: owner
+      summary: Download the JPEG that the regions of a proof check refer to
+      description: >-
+        The page is turned so that its text is upright. 404 for a page whose text has not been read.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: page, in: path, required: true, description: "From 1.", schema: { type: integer } }
+      responses:
+        '200':
+          description: Success.
+          content:
+            'image/jpeg':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /documents/{id}/content:
     get:
       operationId: getDocumentContent
@@ -1247,7 +1287,7 @@ components:
       required: [newAddress, documentIds]
       properties:
         newAddress: { $ref: '#/components/schemas/Address' }
-        documentIds: { type: array, items: { type: string, format: uuid }, description: "At most 30. An id that the request does not have is ignored." }
+        documentIds: { type: array, items: { type: string, format: uuid }, description: "At most 30. An id that is not one of the caller's documents is ignored." }
         currentAddress: { $ref: '#/components/schemas/Address' }
         householdNames: { type: array, items: { type: string }, description: "At most 7 names that count like the caller's." }
     ProofStatus:

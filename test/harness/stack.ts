@@ -12,7 +12,11 @@ export async function startStack(mailRetryDelays: string): Promise<Stack> {
   const server = await startDevServer(
     process.env.E2E_SERVER_EXECUTABLE!,
     ['-ephemeral'],
-    { SERVER_PORT: '0', MAIL_RETRY_DELAYS: mailRetryDelays },
+    {
+      SERVER_PORT: '0',
+      MAIL_RETRY_DELAYS: mailRetryDelays,
+      TESSERACT_PATH: 'none',
+    },
   );
 
   const vite = await import('vite');

@@ -133,9 +133,9 @@ func (s *Service) RenderPage(ctx context.Context, principal auth.Principal, docu
 	} else {
 		image, err = s.dependencies.Decoder.RenderPDFPage(ctx, original, pageNumber-1)
 	}
-	if rotation := pages[pageNumber-1].Rotation; err == nil && rotation != 0 {
-		sideways := decode.File{OwnerID: principal.UserID, Read: func(context.Context) ([]byte, error) { return image, nil }}
-		image, err = s.dependencies.Decoder.RotatePreview(ctx, sideways, rotation)
+	if page := pages[pageNumber-1]; err == nil && (page.Rotation != 0 || page.Skew != 0) {
+		rendered := decode.File{OwnerID: principal.UserID, Read: func(context.Context) ([]byte, error) { return image, nil }}
+		image, err = s.dependencies.Decoder.RotatePreview(ctx, rendered, page)
 	}
 	if errors.Is(err, decode.ErrUnrenderable) {
 		return nil, apperror.Wrap(err, apperror.NotFound, "the page cannot be rendered")

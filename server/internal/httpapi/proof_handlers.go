@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
 	"slices"
 
@@ -9,6 +10,27 @@ import (
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/proof"
 )
+
+func (h *handlers) CheckProof(ctx context.Context, request oapi.CheckProofRequestObject) (oapi.CheckProofResponseObject, error) {
+	results, err := h.Documents.CheckProof(ctx, getPrincipal(ctx), request.ID, document.ProofQuery{
+		DocumentIDs:    request.Body.DocumentIDs,
+		NewAddress:     request.Body.NewAddress,
+		CurrentAddress: request.Body.CurrentAddress,
+		HouseholdNames: getValueOrZero(request.Body.HouseholdNames),
+	})
+	if err != nil {
+		return nil, err
+	}
+	return oapi.CheckProof200JSONResponse(toProofCheck(results)), nil
+}
+
+func (h *handlers) GetDocumentPage(ctx context.Context, request oapi.GetDocumentPageRequestObject) (oapi.GetDocumentPageResponseObject, error) {
+	image, err := h.Documents.RenderPage(ctx, getPrincipal(ctx), request.ID, request.Page)
+	if err != nil {
+		return nil, err
+	}
+	return oapi.GetDocumentPage200ImageJpegResponse{Body: bytes.NewReader(image), ContentLength: int64(len(image))}, nil
+}
 
 // loadReviewProofCheck returns nil if nothing was read and nothing is being read.
 func (h *handlers) loadReviewProofCheck(ctx context.Context, request db.SubmittedRequest) (*oapi.ProofCheck, error) {

@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"context"
 	"fmt"
+	"image"
 	"os"
 	"os/exec"
 	"slices"
@@ -46,15 +47,29 @@ func FindTesseract(ctx context.Context, program string, languages []string) (*Te
 	return tesseract, nil
 }
 
-// RecognizeImage returns the words of a JPEG, turned upright. It kills the process when ctx ends.
-func (t *Tesseract) RecognizeImage(ctx context.Context, jpeg []byte) (proof.Page, error) {
+// RecognizeImage returns the words of photo, deskewed and turned upright. It kills the process when ctx ends.
+func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proof.Page, error) {
+	gray := toGray(photo)
+	skew := estimateSkew(gray)
 	// Mode 1 detects the orientation. Method 2, Sauvola's threshold, adapts to uneven light.
-	output, err := t.run(ctx, jpeg, "stdin", "stdout", "-l", strings.Join(t.languages, "+"), "--psm", "1",
-		"-c", "thresholding_method=2", "-c", "tessedit_create_hocr=1")
+	output, err := t.run(ctx, encodePGM(toGray(Deskew(gray, skew))), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
+		"--psm", "1", "-c", "thresholding_method=2", "-c", "tessedit_create_hocr=1")
 	if err != nil {
 		return proof.Page{}, err
 	}
-	return parseHOCR(output)
+	page, err := parseHOCR(output)
+	page.Skew = skew
+	return page, err
+}
+
+// encodePGM writes the uncompressed format that costs both processes least.
+func encodePGM(page *image.Gray) []byte {
+	size := page.Rect.Size()
+	encoded := fmt.Appendf(make([]byte, 0, len(page.Pix)+32), "P5 %d %d 255\n", size.X, size.Y)
+	for y := range size.Y {
+		encoded = append(encoded, page.Pix[y*page.Stride:][:size.X]...)
+	}
+	return encoded
 }
 
 // run discards standard error, so that nothing of an image reaches a log. The process gets none of the server's secrets.

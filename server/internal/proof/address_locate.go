@@ -164,7 +164,7 @@ func (s *addressScanner) scanAfter(start int) {
 	}
 }
 
-// scanBefore reads flats and buildings above the street. The city and the postal code count only if no city follows
+// scanBefore reads flats and buildings up to the name. The city and the postal code count only if no city follows
 // the street, as in Hungary and Japan, because they would otherwise end another address.
 func (s *addressScanner) scanBefore(start int) {
 	isCityFirst, segmentCount := len(s.result.city) == 0, 0
@@ -173,7 +173,7 @@ func (s *addressScanner) scanBefore(start int) {
 			segmentCount++
 		}
 		switch postalCode := s.readPostalCodeEndingAt(index); {
-		case segmentCount > maxSegmentsBefore, len(postalCode) > 0 && !isCityFirst:
+		case segmentCount > maxSegmentsBefore, s.block[index].isName, len(postalCode) > 0 && !isCityFirst:
 			return
 		case len(postalCode) > 0 && len(s.result.postalCode) == 0:
 			s.result.postalCode = postalCode

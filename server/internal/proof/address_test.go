@@ -116,6 +116,12 @@ func TestIssuerAddressIsNotFound(t *testing.T) {
 	}
 }
 
+func TestNumberAboveTheNameIsNoFlat(t *testing.T) {
+	if result := checkText("Page 1 / Nadia Ferreira / "+larchRoadText, larchRoad, "Nadia Ferreira"); result.AddressMatch != proof.MatchFound {
+		t.Errorf("the address is %s", result.AddressMatch)
+	}
+}
+
 func TestLabelledAddressIsFoundAwayFromTheName(t *testing.T) {
 	text := "Nadia Ferreira /  /  /  /  /  /  /  /  / Supply address         Flat 4, 27 Larch Road /                        Sheffield S7 2QN"
 	if result := checkText(text, larchRoad, "Nadia Ferreira"); result.AddressMatch != proof.MatchFound {

@@ -90,13 +90,12 @@ type Region struct {
 	Box
 }
 
-// parsedPage is a page with the tokens of each block, and the words of every name that was found on it.
+// parsedPage is a page with the tokens of each block.
 type parsedPage struct {
 	Page
 	index        int
 	isRecognized bool
 	blocks       [][]token
-	nameWords    map[Box]bool
 }
 
 // nameOccurrence is the name at nameIndex on the page at pageIndex.
@@ -153,7 +152,7 @@ func parsePages(pages []Page) []parsedPage {
 	parsed := make([]parsedPage, len(pages))
 	for index, page := range pages {
 		isRecognized := slices.ContainsFunc(page.Words, func(word Word) bool { return word.Confidence < ExactConfidence })
-		parsed[index] = parsedPage{Page: page, index: index, isRecognized: isRecognized, nameWords: map[Box]bool{}}
+		parsed[index] = parsedPage{Page: page, index: index, isRecognized: isRecognized}
 		for _, lines := range groupBlocks(groupLines(page.Words)) {
 			parsed[index].blocks = append(parsed[index].blocks, tokenizeBlock(lines))
 		}
@@ -161,18 +160,22 @@ func parsePages(pages []Page) []parsedPage {
 	return parsed
 }
 
-// markNames returns every occurrence of fullNames, and fills the nameWords of pages.
+// markNames returns every occurrence of fullNames, and sets isName on its tokens in pages.
 func markNames(pages []parsedPage, fullNames []string) []nameOccurrence {
 	var occurrences []nameOccurrence
 	for nameIndex, fullName := range fullNames {
 		name := newTypedName(fullName)
-		for pageIndex, page := range pages {
+		for _, page := range pages {
 			for _, block := range page.blocks {
+				nameWords := map[Word]bool{}
 				for _, tokens := range name.find(block, page.isRecognized) {
-					occurrences = append(occurrences, nameOccurrence{nameIndex: nameIndex, pageIndex: pageIndex, tokens: tokens})
+					occurrences = append(occurrences, nameOccurrence{nameIndex: nameIndex, pageIndex: page.index, tokens: tokens})
 					for _, word := range slices.Concat(groupWordsByLine(tokens)...) {
-						page.nameWords[word.Box] = true
+						nameWords[word] = true
 					}
+				}
+				for index, current := range block {
+					block[index].isName = current.isName || nameWords[current.getWords()[0]]
 				}
 			}
 		}

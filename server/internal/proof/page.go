@@ -26,8 +26,10 @@ const (
 type Page struct {
 	Width  float64 `json:"width"`
 	Height float64 `json:"height"`
-	// Rotation is the clockwise angle, in degrees, that makes the rendered page upright: 0, 90, 180 or 270.
-	Rotation int `json:"rotation"`
+	// The rendered page is upright after a counterclockwise turn by Skew degrees, on a canvas that fits it, and then a
+	// clockwise turn by Rotation, which is 0, 90, 180 or 270.
+	Skew     float64 `json:"skew"`
+	Rotation int     `json:"rotation"`
 	// Words are in reading order within each line.
 	Words []Word `json:"words"`
 }

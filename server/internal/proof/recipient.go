@@ -24,7 +24,7 @@ func (p parsedPage) isRecipientAddress(block []token, read readAddress, hasName 
 	hasAddressLabel := false
 	for _, current := range slices.Concat(context, p.listTokensNear(first.line, block[0].line)) {
 		switch {
-		case p.isInName(current), titles.has(current.key), recipientLabels.has(current.key):
+		case current.isName, titles.has(current.key), recipientLabels.has(current.key):
 			return true
 		case issuerLabels.has(current.key):
 			return false
@@ -45,7 +45,7 @@ func (p parsedPage) listTokensNear(street, firstLine *line) []token {
 			box := current.line.box
 			isAbove := box.Top < firstLine.box.Top && box.getHorizontalGap(street.box.Union(firstLine.box)) < 0 && getDistance(current) <= maxContextDistance
 			isBeside := box.Right < street.box.Left && box.Top < street.box.Bottom && getDistance(current) <= maxLinePitch &&
-				!p.isInName(current) && !titles.has(current.key)
+				!current.isName && !titles.has(current.key)
 			if isAbove || isBeside {
 				near = append(near, current)
 			}
@@ -54,5 +54,3 @@ func (p parsedPage) listTokensNear(street, firstLine *line) []token {
 	slices.SortStableFunc(near, func(a, b token) int { return cmp.Compare(getDistance(a), getDistance(b)) })
 	return near
 }
-
-func (p parsedPage) isInName(current token) bool { return p.nameWords[current.getWords()[0].Box] }

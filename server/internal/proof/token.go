@@ -41,6 +41,9 @@ type token struct {
 	firstWord, lastWord int
 	field               Field
 
+	// isName is true for a read token of a name that was asked for.
+	isName bool
+
 	// classifyTokens sets these two.
 	kind  tokenKind
 	label unitLabel

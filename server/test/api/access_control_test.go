@@ -64,7 +64,7 @@ func callOperation(client *testserver.Client, method, route string, request oapi
 	if strings.HasPrefix(route, "/notifications/") {
 		id = noticeID
 	}
-	path := strings.NewReplacer("{id}", id.String(), "{documentId}", request.DocumentIDs[0].String()).Replace(route)
+	path := strings.NewReplacer("{id}", id.String(), "{documentId}", request.DocumentIDs[0].String(), "{page}", "1").Replace(route)
 	switch method + " " + route {
 	case "POST /requests":
 		return client.Post(path, oapi.Submission{ID: request.ID, RequestContent: request.RequestContent})
@@ -74,6 +74,8 @@ func callOperation(client *testserver.Client, method, route string, request oapi
 		return client.Post(path, oapi.DraftTarget{ID: uuid.New()})
 	case "POST /requests/{id}/documents":
 		return client.PostFile(path, "bill.pdf", samplefile.PDF("bill"))
+	case "POST /requests/{id}/proof-check":
+		return client.Post(path, oapi.ProofQuery{NewAddress: request.NewAddress, DocumentIDs: request.DocumentIDs})
 	case "PUT /me/push-token":
 		return client.Send(method, path, oapi.PushRegistration{Token: uuid.NewString()})
 	case "POST /notifications/{id}/reissue":

@@ -13,8 +13,8 @@ import (
 )
 
 const (
-	// largeFileMemoryBytes is shared by the lanes for large images and complex PDFs. It fits a 64 MP image of
-	// 16 bits per channel.
+	// largeFileMemoryBytes is shared by the lanes for large images, complex PDFs and recognition. It fits a 64 MP
+	// image of 16 bits per channel.
 	largeFileMemoryBytes = 600_000_000
 	// GoMemoryLimitBytes is the soft limit for the Go runtime under which the garbage of other work does not add to
 	// largeFileMemoryBytes.
@@ -63,9 +63,8 @@ func newLanes() lanes {
 		smallFile:      lane{queue: fairqueue.New(2), memoryBytes: 64 << 20, timeout: time.Second},
 		largeImage:     lane{queue: fairqueue.New(2), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
 		complexPDF:     lane{queue: fairqueue.New(1), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
-		pdfText:        lane{queue: fairqueue.New(1), memoryBytes: 64 << 20, timeout: 2 * time.Second},
-		// The memory is that of a child process, which maxRecognizedPixels bounds.
-		recognition: lane{queue: fairqueue.New(2), timeout: 20 * time.Second},
+		pdfText:        lane{queue: fairqueue.New(2), memoryBytes: 64 << 20, timeout: 2 * time.Second},
+		recognition:    lane{queue: fairqueue.New(2), memoryBytes: recognitionMemoryBytes, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
 	}
 }
 
@@ -76,6 +75,11 @@ func (l lane) run(ctx context.Context, file File, run task) error {
 		return fmt.Errorf("wait for a decoder: %w", err)
 	}
 	defer release()
+	// Read comes before sharedMemory is taken, because it may render a page in another lane that needs some.
+	content, err := file.Read(ctx)
+	if err != nil {
+		return err
+	}
 	if l.sharedMemory != nil {
 		if err := l.sharedMemory.Acquire(ctx, int64(l.memoryBytes)); err != nil {
 			return fmt.Errorf("wait for %d bytes of memory: %w", l.memoryBytes, err)
@@ -83,10 +87,6 @@ func (l lane) run(ctx context.Context, file File, run task) error {
 		defer l.sharedMemory.Release(int64(l.memoryBytes))
 		// The Go runtime would keep this task's pixels resident while the next task maps memory outside the Go heap.
 		defer debug.FreeOSMemory()
-	}
-	content, err := file.Read(ctx)
-	if err != nil {
-		return err
 	}
 
 	taskCtx, cancel := context.WithTimeout(ctx, l.timeout)

@@ -11,8 +11,12 @@ import (
 	"readdress.app/server/internal/proof"
 )
 
-// maxRecognizedPixels bounds Tesseract's memory. Only the preview of a very long page has more.
-const maxRecognizedPixels = 2 * maxPreviewPixels
+const (
+	// maxRecognizedPixels bounds Tesseract's memory. Only the preview of a very long page has more.
+	maxRecognizedPixels = maxPreviewPixels * 5 / 4
+	// recognitionMemoryBytes estimates the Tesseract process and the deskewed image. It is not enforced.
+	recognitionMemoryBytes = 160_000_000
+)
 
 // orientationByRotation maps clockwise degrees to the EXIF orientation that asks for them.
 var orientationByRotation = map[int]uint16{90: 6, 180: 3, 270: 8}
@@ -37,7 +41,11 @@ func (d *Decoder) ReadPreviewText(ctx context.Context, preview File) (pages []pr
 		if err != nil || size.Width*size.Height > maxRecognizedPixels {
 			return err
 		}
-		page, err := d.tesseract.RecognizeImage(ctx, content)
+		decoded, err := jpeg.Decode(newContextReader(ctx, content))
+		if err != nil {
+			return fmt.Errorf("decode preview: %w", err)
+		}
+		page, err := d.tesseract.RecognizeImage(ctx, decoded)
 		pages = []proof.Page{page}
 		return err
 	})
@@ -94,14 +102,14 @@ func (d *Decoder) RenderPDFPage(ctx context.Context, file File, index int) (imag
 	return image, err
 }
 
-// RotatePreview turns preview, a JPEG that d has rendered, clockwise by the Rotation of a proof.Page.
-func (d *Decoder) RotatePreview(ctx context.Context, preview File, degrees int) (rotated []byte, err error) {
+// RotatePreview turns preview, a JPEG that d has rendered, by the Skew and the Rotation of page.
+func (d *Decoder) RotatePreview(ctx context.Context, preview File, page proof.Page) (rotated []byte, err error) {
 	err = d.runRenderTask(ctx, preview, func(ctx context.Context, content []byte, _ int) error {
 		decoded, err := jpeg.Decode(newContextReader(ctx, content))
 		if err != nil {
 			return fmt.Errorf("decode preview: %w", err)
 		}
-		rotated, err = encodePreview(applyOrientation(decoded, orientationByRotation[degrees]))
+		rotated, err = encodePreview(applyOrientation(ocr.Deskew(decoded, page.Skew), orientationByRotation[page.Rotation]))
 		return err
 	})
 	return rotated, err

@@ -137,7 +137,9 @@ test('Telling an institution twice', async ({ api, server, openApp }) => {
 
 test('A cancelled and a recalled move', async ({ api, server, openApp }) => {
   const { user, request } = await createAnsweredMove(api, server);
-  await recallMove(api, await api.createAdmin(), request);
+  await api.waitForDelivery(
+    await recallMove(api, await api.createAdmin(), request),
+  );
   const laterRequest = await api.submitRequest(user, {
     institutions: request.institutions,
   });

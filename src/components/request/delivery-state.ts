@@ -23,7 +23,9 @@ export function getDelivery(notification: Notification): {
 } {
   const { status, institutionResponse, attempts, nextAttemptAt } = notification;
   if (notification.kind === 'cancellation') {
-    return { state: `cancellation_${status}`, at: notification.sentAt };
+    return status === 'failed' && notification.isSuperseded
+      ? { state: 'superseded', at: null }
+      : { state: `cancellation_${status}`, at: notification.sentAt };
   }
   if (notification.isCancelled) {
     return { state: 'cancelled', at: null };

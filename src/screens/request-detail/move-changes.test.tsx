@@ -44,6 +44,10 @@ test.each<[Partial<MoveNotification>, RegExp]>([
   [{ kind: 'cancellation', status: 'queued' }, /cancellation is on its way/],
   [{ kind: 'cancellation', status: 'sent' }, /Cancellation emailed/],
   [{ kind: 'cancellation', status: 'failed' }, /didn’t reach them/],
+  [
+    { kind: 'cancellation', status: 'failed', isSuperseded: true },
+    /Replaced by a later request/,
+  ],
   [{ isCancelled: true, institutionResponse: 'updated' }, /no longer applies/],
 ])('describes the cancelled notice %j', async (notice, expectedText) => {
   await renderDetail({

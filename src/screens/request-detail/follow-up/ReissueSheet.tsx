@@ -1,17 +1,18 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   BottomSheet,
   Button,
   Card,
   FieldMessage,
+  IconDisc,
   TextField,
   Typography,
   useToast,
 } from '../../../components';
-import { InstitutionRow } from '../../../components/request';
+import { categoryAppearances } from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useFormatters } from '../../../i18n';
@@ -25,6 +26,9 @@ import {
 } from '../../../utils/schemas';
 import { normalizeLine } from '../../../utils/text';
 import { useTextErrorTranslator } from '../../new-request/useTextErrorTranslator';
+
+/** The heading does not scroll, and must leave room for the field above the keyboard. */
+const MAX_HEADING_SCALE = 1.3;
 
 const referenceSchema = createLineSchema(1, MAX_CUSTOMER_REFERENCE_LENGTH);
 
@@ -97,16 +101,30 @@ export function ReissueSheet({
       visible
       title={title}
       heading={
-        <InstitutionRow
-          institution={{ name: title, category: notice.institutionCategory }}
-          detail={
-            respondedAt
-              ? t('delivery.customer_not_found.detail', {
-                  time: formatInlineDateTime(respondedAt),
-                })
-              : t('reissue.unanswered')
-          }
-        />
+        <View style={styles.heading}>
+          <IconDisc {...categoryAppearances[notice.institutionCategory]} />
+          <View style={styles.headingText}>
+            <Typography
+              variant="strong"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADING_SCALE}
+            >
+              {title}
+            </Typography>
+            <Typography
+              variant="caption"
+              color="secondary"
+              maxFontSizeMultiplier={MAX_HEADING_SCALE}
+            >
+              {respondedAt
+                ? t('delivery.customer_not_found.detail', {
+                    time: formatInlineDateTime(respondedAt),
+                  })
+                : t('reissue.unanswered')}
+            </Typography>
+          </View>
+        </View>
       }
       isLocked={isRunning}
       onClose={onClose}
@@ -148,6 +166,8 @@ export function ReissueSheet({
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headingText: { flex: 1 },
   note: { marginTop: spacing.sm, padding: spacing.md },
   field: { paddingTop: spacing.xs },
 });

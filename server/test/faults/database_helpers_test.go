@@ -112,7 +112,7 @@ func (d *deployment) expectConsistentRequests() {
 		"reviews of a non-admin or of the requester": `requests JOIN users ON users.id = assigned_admin_id
 			WHERE status = 'in_review' AND (role <> 'admin' OR users.id = user_id)`,
 		"requests without one notice per approved institution": `submitted_requests requests
-			WHERE (SELECT count(*) FROM notices WHERE request_id = requests.id)
+			WHERE (SELECT count(*) FROM notices WHERE request_id = requests.id AND kind IN ('original', 'correction'))
 				<> CASE WHEN status = 'approved' THEN jsonb_array_length(content -> 'institutionIds') ELSE 0 END`,
 		"requests without one audit event per version": `requests WHERE version <>
 			(SELECT count(*) FROM audit_events WHERE request_id = requests.id AND action IN ('submitted', 'resubmitted'))`,
@@ -120,8 +120,9 @@ func (d *deployment) expectConsistentRequests() {
 			(SELECT count(*) FROM audit_events WHERE request_id = requests.id AND action = 'approved')`,
 		"requests that lack a version": `requests WHERE
 			version <> (SELECT count(*) FROM request_versions WHERE request_id = requests.id)`,
-		"requests that lack a document": `requests WHERE cardinality(document_ids) <>
-			(SELECT count(*) FROM documents WHERE id = ANY(document_ids) AND submitted)`,
+		"requests that lack a document": `requests JOIN request_versions ON request_id = requests.id AND request_versions.version = requests.version
+			WHERE cardinality(document_ids) <>
+			(SELECT count(*) FROM documents WHERE documents.id = ANY(document_ids) AND submitted)`,
 	} {
 		testserver.ExpectEqual(d.t, "number of "+violation, d.countRows(source), 0)
 	}

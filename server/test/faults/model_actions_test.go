@@ -10,8 +10,14 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
+const maxSubmissionsPerDay = 50
+
 func (r *modelRequest) applyTransition(action oapi.AuditAction, status oapi.RequestStatus, assignee *testserver.Client) {
 	r.actions, r.status, r.assignee = append(r.actions, action), status, assignee
+}
+
+func (r *modelRequest) isOpen() bool {
+	return r.status == oapi.RequestStatusPending || r.status == oapi.RequestStatusInReview
 }
 
 func (r *modelRequest) isReviewedBy(caller *testserver.Client) bool {
@@ -26,11 +32,15 @@ func (r *modelRequest) getAdminPath(action string) string {
 	return testserver.GetReviewPath(r.submission.ID) + "/" + action
 }
 
-// postAction expects a success if isAllowed, and otherwise a refusal that is not a server error.
 func (m *model) postAction(caller *testserver.Client, path string, body any, isAllowed bool) {
-	response := caller.Post(path, body)
+	m.sendAction(caller, http.MethodPost, path, body, isAllowed)
+}
+
+// sendAction expects a success if isAllowed, and otherwise a refusal that is not a server error.
+func (m *model) sendAction(caller *testserver.Client, method, path string, body any, isAllowed bool) {
+	response := caller.Send(method, path, body)
 	if response.IsSuccess() != isAllowed || response.StatusCode >= http.StatusInternalServerError {
-		m.t.Errorf("POST %s = %d %s; allowed by the model: %t", path, response.StatusCode, response.Body, isAllowed)
+		m.t.Errorf("%s %s = %d %s; allowed by the model: %t", method, path, response.StatusCode, response.Body, isAllowed)
 	}
 }
 
@@ -39,9 +49,15 @@ func (m *model) createUniqueText() string { return fmt.Sprint("Written at step "
 
 func (m *model) canSubmit(caller *testserver.Client, request *modelRequest) bool {
 	hasOpenRequest := slices.ContainsFunc(m.requests, func(other *modelRequest) bool {
-		return other.owner == caller && (other.status == oapi.RequestStatusPending || other.status == oapi.RequestStatusInReview)
+		return other.owner == caller && other.isOpen()
 	})
-	return caller == request.owner && !hasOpenRequest
+	submissionCount := 0
+	for _, other := range m.requests {
+		if other.owner == caller {
+			submissionCount += other.version
+		}
+	}
+	return caller == request.owner && !hasOpenRequest && submissionCount < maxSubmissionsPerDay && m.hasValidLink(request)
 }
 
 func (m *model) canReview(caller *testserver.Client, request *modelRequest) bool {
@@ -132,6 +148,7 @@ func (m *model) approveRequest(request *modelRequest) {
 	m.postAction(caller, request.getAdminPath("approve"), oapi.Approval{ExpectedVersion: version}, isTransition || isReplay)
 	if isTransition {
 		request.applyTransition(oapi.AuditActionApproved, oapi.RequestStatusApproved, caller)
+		m.applyApproval(request)
 	}
 }
 

@@ -1,7 +1,7 @@
 package faults_test
 
 import (
-	"fmt"
+	"maps"
 	"math/rand/v2"
 	"slices"
 	"testing"
@@ -13,9 +13,15 @@ import (
 )
 
 const (
-	shortModeStepCount = 400
+	shortModeStepCount = 500
 	longModeStepCount  = 2000
 )
+
+// requiredEffects must each occur in a run, so that a run cannot pass by being refused everything.
+var requiredEffects = []string{
+	"submitted", "opened", "released", "approved", "rejected", "resubmitted", "withdrawn", "replaced", "cancelled", "recalled",
+	"original", "extension", "correction", "reissue", "cancellation", "reminder", "response", "refused response", "fraud report", "sorted",
+}
 
 // model is the state machine as the specification states it. Each action calls the server, checks that the server
 // accepts exactly what the model allows, and updates the model.
@@ -27,6 +33,15 @@ type model struct {
 	admins   []*testserver.Client
 	requests []*modelRequest
 	step     int
+
+	institutions []oapi.AdminInstitution
+	// notices holds every notice, in the order of sending.
+	notices           []*modelNotice
+	spareDraftByOwner map[*testserver.Client]oapi.Submission
+	// expectedEmails and emailCounts are keyed by institution. expectedEmails holds only those of the current step.
+	expectedEmails map[uuid.UUID]*modelNotice
+	emailCounts    map[uuid.UUID]int
+	countByEffect  map[string]int
 }
 
 type modelRequest struct {
@@ -39,10 +54,24 @@ type modelRequest struct {
 	actions       []oapi.AuditAction
 	// releaseStepByAdmin holds each admin's last release of the current version.
 	releaseStepByAdmin map[*testserver.Client]int
+
+	referenceCode string
+	move          *modelMove
+	// linkedRequest is the request that this one extends or corrects, or nil.
+	linkedRequest *modelRequest
+	isReplaced    bool
 }
 
 func TestRandomActionsFollowTheStateMachine(t *testing.T) {
-	m := &model{deployment: startDeployment(t), random: rand.New(rand.NewPCG(*randomSeed, 0))}
+	m := &model{
+		deployment:        startDeployment(t),
+		random:            rand.New(rand.NewPCG(*randomSeed, 0)),
+		spareDraftByOwner: map[*testserver.Client]oapi.Submission{},
+		expectedEmails:    map[uuid.UUID]*modelNotice{},
+		emailCounts:       map[uuid.UUID]int{},
+		countByEffect:     map[string]int{},
+	}
+	m.institutions = []oapi.AdminInstitution{m.bank, m.admin.CreateInstitution("City Water")}
 	m.admins = []*testserver.Client{m.admin, m.createAdmin(), m.createAdmin()}
 	m.users = append([]*testserver.Client{m.requester, m.createUser(), m.createUser(), m.createUser()}, m.admins...)
 	stepCount := shortModeStepCount
@@ -52,25 +81,33 @@ func TestRandomActionsFollowTheStateMachine(t *testing.T) {
 
 	for m.step = range stepCount {
 		request := m.chooseRequest()
-		m.chooseAction()(request)
+		m.chooseAction(request)(request)
 		m.expectRequest(request)
+		m.expectEmails()
 		m.expectQueueCounts()
 		if t.Failed() {
 			t.Fatalf("the server differs from the model at step %d of -seed %d", m.step, *randomSeed)
 		}
 	}
 
-	countByAction := map[oapi.AuditAction]int{}
 	for _, request := range m.requests {
 		m.expectRequest(request)
 		for _, action := range request.actions {
-			countByAction[action]++
+			m.countByEffect[string(action)]++
+		}
+		if request.submission.ExtendsRequestID != nil && request.status == oapi.RequestStatusApproved {
+			m.countByEffect["extension"]++
 		}
 	}
 	m.expectConsistentRequests()
 	m.waitForEmailJobs()
-	testserver.ExpectEqual(t, "number of emails", len(m.smtp.ListMessagesTo(m.bank.Email)), countByAction[oapi.AuditActionApproved])
-	testserver.ExpectEqual(t, fmt.Sprint("number of kinds of transition in ", countByAction), len(countByAction), 7)
+	m.expectEmails()
+	for _, effect := range requiredEffects {
+		if m.countByEffect[effect] == 0 {
+			t.Errorf("no step of -seed %d had the effect %q; the counts are %v", *randomSeed, effect, m.countByEffect)
+		}
+	}
+	t.Log("effects:", m.countByEffect)
 }
 
 func chooseItem[Item any](random *rand.Rand, items []Item) Item {
@@ -81,29 +118,46 @@ func chooseItem[Item any](random *rand.Rand, items []Item) Item {
 func (m *model) chooseRequest() *modelRequest {
 	const unfinishedCount = 6
 	unfinishedRequests := slices.DeleteFunc(slices.Clone(m.requests), func(request *modelRequest) bool {
-		return request.status == oapi.RequestStatusApproved || request.status == oapi.RequestStatusWithdrawn
+		return request.status == oapi.RequestStatusApproved || request.status == oapi.RequestStatusWithdrawn || !m.hasValidLink(request)
 	})
+	linkableRequests := slices.DeleteFunc(slices.Clone(m.requests), func(request *modelRequest) bool { return !m.canLinkTo(request) })
 	switch {
 	case len(unfinishedRequests) < unfinishedCount:
-		owner := chooseItem(m.random, m.users)
-		draft := &modelRequest{submission: owner.PrepareSubmission(m.bank.ID), owner: owner, status: oapi.RequestStatusDraft}
+		draft := m.createDraft(chooseItem(m.random, m.users))
 		m.requests = append(m.requests, draft)
 		return draft
 	case m.random.IntN(8) == 0:
 		return chooseItem(m.random, m.requests)
+	case m.random.IntN(3) == 0 && len(linkableRequests) > 0:
+		return chooseItem(m.random, linkableRequests)
 	default:
 		return chooseItem(m.random, unfinishedRequests)
 	}
 }
 
-func (m *model) chooseAction() func(*modelRequest) {
+// chooseAction mostly returns an action that suits the status of request.
+func (m *model) chooseAction(request *modelRequest) func(*modelRequest) {
 	// These two wait for another process, so they are rare.
 	if m.random.IntN(40) == 0 {
 		return chooseItem(m.random, []func(*modelRequest){m.expireReview, m.revokeAssignee})
 	}
-	return chooseItem(m.random, []func(*modelRequest){
-		m.submitRequest, m.withdrawRequest, m.resubmitRequest, m.openRequest, m.claimNext, m.releaseRequest, m.approveRequest, m.rejectRequest,
-	})
+	actionsByStatus := map[oapi.RequestStatus][]func(*modelRequest){
+		oapi.RequestStatusDraft:    {m.submitRequest},
+		oapi.RequestStatusPending:  {m.openRequest, m.openRequest, m.openRequest, m.claimNext, m.claimNext, m.withdrawRequest},
+		oapi.RequestStatusInReview: {m.approveRequest, m.approveRequest, m.approveRequest, m.rejectRequest, m.releaseRequest},
+		oapi.RequestStatusRejected: {m.resubmitRequest},
+		oapi.RequestStatusApproved: {
+			m.tellMoreInstitutions, m.tellMoreInstitutions, m.correctAddress, m.correctAddress,
+			m.withNotice(m.respondToNotice), m.withNotice(m.respondToNotice), m.withNotice(m.respondToNotice),
+			m.withNotice(m.reissueNotice), m.withNotice(m.reissueNotice), m.withNotice(m.toggleSorted), m.withNotice(m.remindInstitution),
+			chooseItem(m.random, []func(*modelRequest){m.cancelMove, m.recallMove}),
+		},
+	}
+	status := request.status
+	if status == oapi.RequestStatusWithdrawn || m.random.IntN(4) == 0 {
+		status = chooseItem(m.random, slices.Sorted(maps.Keys(actionsByStatus)))
+	}
+	return chooseItem(m.random, actionsByStatus[status])
 }
 
 // chooseCaller mostly returns rightfulCaller, or any admin if that is nil.
@@ -141,11 +195,16 @@ func (m *model) expectRequest(request *modelRequest) {
 	testserver.ExpectEqual(m.t, "assignee", review.AssignedAdminID, assigneeID)
 	var actions []oapi.AuditAction
 	for _, event := range review.AuditEvents {
-		if event.Action != oapi.AuditActionEmailSent {
+		// Events about one institution are checked through its notices.
+		if event.InstitutionID == nil {
 			actions = append(actions, event.Action)
 		}
 	}
 	testserver.ExpectEqual(m.t, "audit actions", actions, request.actions)
+	testserver.ExpectEqual(m.t, "whether it is replaced", review.ReplacedByRequestID != nil, request.isReplaced)
+	testserver.ExpectEqual(m.t, "whether it is cancelled", review.CancelledAt != nil, request.move.isCancelled)
+	request.referenceCode = review.ReferenceCode
+	m.expectMoveNotices(request)
 }
 
 func (m *model) expectQueueCounts() {

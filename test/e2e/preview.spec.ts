@@ -43,7 +43,7 @@ test('the inbox page shows the HTML part of an email', async ({
   await expect(htmlPart.getByText('The bill is too old.').last()).toBeVisible();
 });
 
-test('the seed fills each queue tab and has one failed email', async ({
+test('the seed fills each queue tab and has failed emails and a fraud report', async ({
   api,
   server,
 }) => {
@@ -56,11 +56,12 @@ test('the seed fills each queue tab and has one failed email', async ({
   );
 
   expect(counts).toMatchObject({
-    pending: 4,
+    pending: 6,
     inReview: 2,
-    approved: 3,
+    approved: 10,
     rejected: 1,
-    failedEmails: 1,
+    failedEmails: 2,
+    fraudReports: 1,
   });
 });
 

@@ -28,7 +28,7 @@ test('Review queue with the seed data', async ({ api, server, openApp }) => {
   await captureScene(page, 'admin-queue-no-match');
 
   await selectQueueTab(page, 'Approved');
-  await expect(getQueueRow(page)).toBeVisible();
+  await expect(getQueueRow(page, 'Ruth Ellison')).toBeVisible();
   await app.setDeviceState({ isOnline: false });
   await captureScene(page, 'admin-queue-offline');
 });

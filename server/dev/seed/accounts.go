@@ -30,13 +30,22 @@ var (
 	owen   = newRequester("Owen Pryce", "+447700900278")
 	leila  = newRequester("Leila Haddad", "+447700900301")
 	marcus = newRequester("Marcus Webb", "+447700900323")
+	noor   = newRequester("Noor Rahman", "+447700900345")
+	isla   = newRequester("Isla Brennan", "+447700900367")
+	felix  = newRequester("Felix Grant", "+447700900389")
+	ruth   = newRequester("Ruth Ellison", "+447700900412")
+
+	elenaImpostor = Account{"e.petrova@example.net", "Elena Petrova", "+447700900434", false}
 )
 
 // Logins lists the test logins.
 var Logins = []Login{
 	{sam, "No requests yet"},
 	{maya, "A request in review, and history"},
-	{elena, "Approved, with institutions’ answers"},
+	{elena, "Approved, with answers to follow up"},
+	{noor, "A corrected move"},
+	{isla, "A cancelled move"},
+	{felix, "A move that an admin recalled"},
 	{owen, "Rejected, ready to resubmit"},
 	{jordan, "Admin"},
 	{amara, "Second admin"},

@@ -88,20 +88,31 @@ func (s *seeder) rejectRequest(admin Account, request oapi.RequestDetail, reason
 		oapi.Rejection{ExpectedVersion: request.Version, RejectReason: &reason, Note: note}, nil)
 }
 
-// approve returns once each of the request's emails is sent or has failed.
+// approveRequest returns once each of the request's emails is sent or has failed.
 func (s *seeder) approveRequest(admin Account, request oapi.RequestDetail) {
 	s.openRequest(admin, request)
-	token, path := s.signIn(admin), getReviewPath(request)
-	s.postJSON(token, path+"/approve", oapi.Approval{ExpectedVersion: request.Version}, &request)
+	s.postJSON(s.signIn(admin), getReviewPath(request)+"/approve", oapi.Approval{ExpectedVersion: request.Version}, nil)
+	s.waitForDelivery(request)
+}
 
-	isQueued := func(notification oapi.Notification) bool { return notification.Status == "queued" }
+func (s *seeder) getReview(request oapi.RequestDetail) (review oapi.RequestDetail) {
+	s.sendRequest(http.MethodGet, s.signIn(jordan), getReviewPath(request), "", nil, &review)
+	return review
+}
+
+func (s *seeder) waitForDelivery(request oapi.RequestDetail) {
+	s.waitForNotifications(request, func(notifications []oapi.Notification) bool {
+		return !slices.ContainsFunc(notifications, func(notification oapi.Notification) bool { return notification.Status == "queued" })
+	})
+}
+
+func (s *seeder) waitForNotifications(request oapi.RequestDetail, predicate func([]oapi.Notification) bool) {
 	deadline := time.Now().Add(deliveryTimeout)
-	for s.err == nil && slices.ContainsFunc(request.Notifications, isQueued) {
+	for !predicate(s.getReview(request).Notifications) && s.err == nil {
 		if time.Now().After(deadline) {
-			s.err = fmt.Errorf("request %s has queued emails after %s", request.ID, deliveryTimeout)
+			s.err = fmt.Errorf("request %s has unsent emails after %s", request.ID, deliveryTimeout)
 		}
 		time.Sleep(deliveryPollInterval)
-		s.sendRequest(http.MethodGet, token, path, "", nil, &request)
 	}
 }
 

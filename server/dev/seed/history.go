@@ -4,7 +4,6 @@ import (
 	"time"
 
 	"readdress.app/server/internal/address"
-	"readdress.app/server/test/smtpsink"
 )
 
 const day = 24 * time.Hour
@@ -44,41 +43,9 @@ func (s *seeder) createEarlierMove() {
 	}
 }
 
-func (s *seeder) createDecidedRequests() {
-	s.setAge(6 * day)
-	request := s.submitRequest(move{
-		requester:    elena,
-		from:         newAddress("3 Orchard Close", "", "Norwich", "NR2 3TH"),
-		to:           newAddress("91 Quayside", "Apartment 14", "Newcastle upon Tyne", "NE1 3DX"),
-		institutions: []string{harbourBank, cityWater, northgate, kestrel, councilTax},
-		references:   map[string]string{harbourBank: "00917340"},
-		fileNames:    []string{"water-bill.pdf", "energy-bill.jpg"},
-	})
-	s.setAge(6*day - 2*time.Hour)
-	s.approveRequest(amara, request)
-	s.setAge(5 * day)
-	s.respondToNotice(harbourBank, "updated", "")
-	s.respondToNotice(cityWater, "updated", "")
-	s.setAge(4 * day)
-	s.respondToNotice(northgate, "customer_not_found", "")
-	s.respondToNotice(kestrel, "contact_required", "Please call your branch so that we can check your identity.")
-	s.changeInstitutionEmail(kestrel, "moves@kestrelbuildingsociety.example")
-
-	s.setAge(3 * day)
-	request = s.submitRequest(move{
-		requester:    marcus,
-		from:         newAddress("22 Station Road", "", "Reading", "RG1 1JX"),
-		to:           newAddress("5 Fern Hill", "", "Bath", "BA1 5NR"),
-		institutions: []string{fenwick, brightline},
-		fileNames:    []string{"energy-bill.png"},
-	})
-	s.setAge(3*day - time.Hour)
-	s.Sink.SetRecipientMode(getInstitutionEmail(fenwick), smtpsink.RejectRecipient)
-	s.approveRequest(jordan, request)
-	s.Sink.ResetModes()
-
+func (s *seeder) createRejectedRequest() {
 	s.setAge(2 * day)
-	request = s.submitRequest(move{
+	request := s.submitRequest(move{
 		requester:    owen,
 		from:         newAddress("16 Castle Street", "", "Cardiff", "CF10 1BT"),
 		to:           newAddress("8 Harbour View", "", "Swansea", "SA1 3XG"),
@@ -141,15 +108,6 @@ func (s *seeder) createQueue() {
 	})
 	s.setAge(15 * time.Minute)
 	s.openRequest(jordan, request)
-
-	s.setAge(11 * time.Minute)
-	s.submitRequest(move{
-		requester:    hana,
-		from:         newAddress("31 Park Row", "", "Nottingham", "NG1 6GR"),
-		to:           newAddress("64 Lime Walk", "", "Oxford", "OX3 7AE"),
-		institutions: []string{harbourBank},
-		fileNames:    []string{"water-bill.jpg"},
-	})
 
 	s.setAge(3 * time.Minute)
 	s.submitRequest(move{

@@ -12,7 +12,7 @@ import (
 	"readdress.app/server/test/smtpsink"
 )
 
-// Target is a running application. Its retry delays must be short, because Run waits for an email to fail.
+// Target is a running application with the development routes. Its retry delays must be short, because Run waits for an email to fail.
 type Target struct {
 	Handler http.Handler
 	Sink    *smtpsink.Sink
@@ -31,7 +31,7 @@ type seeder struct {
 	institutionIDs map[string]uuid.UUID
 }
 
-// Run creates the data in chronological order, and leaves the clock at the real time.
+// Run creates each requester's history in chronological order, and leaves the clock at the real time.
 func Run(ctx context.Context, target Target) error {
 	s := &seeder{Target: target, ctx: ctx, institutionIDs: map[string]uuid.UUID{}}
 	defer s.setAge(0)
@@ -42,7 +42,13 @@ func Run(ctx context.Context, target Target) error {
 	}
 	s.createInstitutions()
 	s.createEarlierMove()
-	s.createDecidedRequests()
+	s.createImpersonations()
+	s.createCancelledMove()
+	s.createAnsweredMove()
+	s.createCorrectedMove()
+	s.createUndeliveredMove()
+	s.createPendingCorrection()
+	s.createRejectedRequest()
 	s.createQueue()
 	return s.err
 }

@@ -188,7 +188,7 @@ export class ApiDriver {
   /** Responds to the latest notice that `institution` received, as its clerk would. */
   async respondToNotice(
     institution: AdminInstitution,
-    institutionResponse: InstitutionResponse,
+    institutionResponse: InstitutionResponse | 'suspected_fraud',
     institutionNote = '',
   ) {
     const url = await this.server.waitForNoticeUrl(institution.email);

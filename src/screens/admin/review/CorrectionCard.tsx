@@ -64,10 +64,18 @@ export function CorrectionCard({
   const { listAddressLines } = useAddressText();
   const { showLinkedRequest } = useLinkedRequest();
 
+  /** The country is the last line, and is shown only if the correction changes it. */
+  function listLines(source: Request, field: 'newAddress' | 'currentAddress') {
+    const lines = listAddressLines(source[field]);
+    const isSameCountry =
+      request[field].country === correctedRequest[field].country;
+    return isSameCountry ? lines.slice(0, -1) : lines;
+  }
+
   const formatValues = (source: Request) => ({
-    newAddress: listAddressLines(source.newAddress),
+    newAddress: listLines(source, 'newAddress'),
     effectiveDate: [formatDate(source.effectiveDate)],
-    currentAddress: listAddressLines(source.currentAddress),
+    currentAddress: listLines(source, 'currentAddress'),
     requesterName: [source.requesterName],
   });
   const previousValues = formatValues(correctedRequest);

@@ -23,12 +23,19 @@ const (
 	binPixels   = 4
 )
 
-// Deskew returns source turned counterclockwise by degrees, on a white canvas that fits it.
+// Deskew returns source turned counterclockwise by degrees, on a canvas that fits it. The canvas has the brightness of
+// the corners, because a white frame around a dark table can make Tesseract take the whole page for a picture.
 func Deskew(source image.Image, degrees float64) image.Image {
 	if degrees == 0 {
 		return source
 	}
-	return imaging.Rotate(source, degrees, color.White)
+	bounds, lumaSum := source.Bounds(), 0
+	for _, x := range []int{bounds.Min.X, bounds.Max.X - 1} {
+		for _, y := range []int{bounds.Min.Y, bounds.Max.Y - 1} {
+			lumaSum += int(color.GrayModel.Convert(source.At(x, y)).(color.Gray).Y)
+		}
+	}
+	return imaging.Rotate(source, degrees, color.Gray{Y: uint8(lumaSum / 4)})
 }
 
 // toGray shares the pixels of a JPEG.

@@ -38,6 +38,8 @@ func TestAddressIsFoundInAnotherSpelling(t *testing.T) {
 		{"1840 N JUNIPER AVE APT 12B / TACOMA WA 98406-2214", "1840 North Juniper Avenue|#12 B|Tacoma|98406|US"},
 		{"350 5TH AVE STE 2100 / NEW YORK NY 10118", "350 Fifth Avenue|Suite 2100|New York City|10118-0110|US"},
 		{"10250 SW 56TH ST / MIAMI FL 33165", "10250 Southwest 56th Street||Miami|33165|US"},
+		{"2917 W 38TH ST / MINNEAPOLIS MN 55410", "2917 West 38th Street||Minneapolis|55410|US"},
+		{"VIA G. MAZZINI, 82 / 40138 BOLOGNA", "Via Giuseppe Mazzini 82||Bologna|40138|IT"},
 		{"P.O. Box 184 / Salem, OR 97301", "PO Box 184||Salem|97301|US"},
 		{"5/31 BANKSIA ST / BOTANY NSW 2019", "31 Banksia Street|Unit 5|Botany|2019|AU"},
 		{"402-88 King St W / Toronto ON M5H 1J9", "88 King Street West|Apt 402|Toronto|m5h1j9|CA"},
@@ -108,6 +110,8 @@ func TestIssuerAddressIsNotFound(t *testing.T) {
 		"Brightwell Energy / 19 Market Row / Ely CB7 4NP /  /  / Nadia Ferreira / " + larchRoadText,
 		"Nadia Ferreira                      19 Market Row / 27 Larch Road                       Ely CB7 4NP",
 		"Tenant: Nadia Ferreira / Landlord: Keith Dalby, 19 Market Row, Ely CB7 4NP",
+		"Customer Service / 19 Market Row / Ely CB7 4NP /  /  / Nadia Ferreira",
+		"Brightwell Energy / 19 Market Row / Ely CB7 4NP /  /  / Keith Dalby",
 		"Registered address: 19 Market Row, Ely CB7 4NP",
 	} {
 		if result := checkText(text, "19 Market Row||Ely|CB7 4NP|GB", "Nadia Ferreira"); result.AddressMatch != proof.MatchNotFound {
@@ -136,7 +140,7 @@ func TestDifferenceHasTheFieldAsTypedAndAsRead(t *testing.T) {
 		"72 Larch Road|Flat 4|Sheffield|S7 2QN|GB": {Field: proof.FieldLine1, Typed: "72 Larch Road", Read: "27 Larch Rd"},
 		"27 Larch Road|Flat 4|Sheffield|s72qw|GB":  {Field: proof.FieldPostalCode, Typed: "s72qw", Read: "S7 2QN"},
 	} {
-		if actual := checkText(larchRoadText, typed).Differences; !slices.Equal(actual, []proof.Difference{expected}) {
+		if actual := checkText("Ms N Ferreira / "+larchRoadText, typed).Differences; !slices.Equal(actual, []proof.Difference{expected}) {
 			t.Errorf("the differences of %q are %v, expected %v", typed, actual, expected)
 		}
 	}

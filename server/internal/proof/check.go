@@ -198,7 +198,7 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject, has
 	for _, page := range pages {
 		candidateCount := 0
 		for _, block := range page.blocks {
-			block = classifyTokens(respellTokens(block, typed.words, page.isRecognized))
+			block = classifyTokens(expandInitials(respellTokens(block, typed.words, page.isRecognized), typed.words))
 			for read := range typed.locate(block) {
 				if candidateCount++; candidateCount > maxCandidateCount {
 					break

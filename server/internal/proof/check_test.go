@@ -7,9 +7,10 @@ import (
 	"readdress.app/server/internal/proof"
 )
 
+// checkRecognizedText gives confidence to the second word of text.
 func checkRecognizedText(text, typedAddress string, confidence int, names ...string) proof.Result {
-	page := createPage(text, 95)
-	page.Words[1].Confidence = confidence
+	page := createPage("Ms / "+text, 95)
+	page.Words[2].Confidence = confidence
 	return proof.Check([]proof.Page{page}, proof.Query{Names: names, NewAddress: parseAddress(typedAddress)})
 }
 
@@ -39,7 +40,7 @@ func TestUnreadableDocumentIsUnchecked(t *testing.T) {
 
 func TestOnlyTheCurrentAddressIsReported(t *testing.T) {
 	for _, newAddress := range []string{"9 Cobden Terrace||Norwich|NR2 3LT|GB", "27 Larch Road|Flat 9|Sheffield|S7 2QN|GB"} {
-		result := proof.Check([]proof.Page{createPage(larchRoadText, proof.ExactConfidence)},
+		result := proof.Check([]proof.Page{createPage("Ms N Ferreira / "+larchRoadText, proof.ExactConfidence)},
 			proof.Query{NewAddress: parseAddress(newAddress), CurrentAddress: parseAddress(larchRoad)})
 		if result.AddressMatch != proof.MatchNotFound || !result.HasOnlyCurrentAddress || result.Regions[0].Subject != proof.SubjectCurrentAddress {
 			t.Errorf("the result for %q is %+v", newAddress, result)

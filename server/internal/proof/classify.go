@@ -65,6 +65,22 @@ func classifyTokens(tokens []token) []token {
 	return classified
 }
 
+// expandInitials gives the G of "Via G. Mazzini" the key of the typed "Giuseppe". It changes read.
+func expandInitials(read, typed []token) []token {
+	for index := 1; index+1 < len(read); index++ {
+		if !read[index].isLetter() || qualifiers.has(read[index].key) || !streetTypes.has(read[index-1].key) {
+			continue
+		}
+		for typedIndex := 1; typedIndex < len(typed); typedIndex++ {
+			givenName := typed[typedIndex-1].key
+			if typed[typedIndex].key == read[index+1].key && strings.HasPrefix(givenName, read[index].key) && getWordKind(givenName) == kindWord {
+				read[index].key = givenName
+			}
+		}
+	}
+	return read
+}
+
 // splitCompounds returns a copy of tokens in which "lindenstrasse" is "linden" and "strasse".
 func splitCompounds(tokens []token) []token {
 	const minStemLength = 3
@@ -105,15 +121,20 @@ func isNumberSuffix(previous, current, next token) bool {
 	if previous.kind != kindIdentifier || current.separator > separatorSpace {
 		return false
 	}
-	isAbbreviation := getWordKind(current.key) != kindWord && next.key != "" && !next.hasDigit()
+	isAbbreviation := getWordKind(current.key) != kindWord && next.key != "" && !next.hasDigit() || isDirection(current, next)
 	return numberSuffixes.has(current.key) || current.isLetter() && (current.separator == separatorHyphen || !isAbbreviation)
 }
 
 // isUnitName accepts the last token of "3º izquierda" and "3º, B".
 func isUnitName(preceding []token, current, next token) bool {
 	followsIdentifier := len(preceding) > 0 && preceding[len(preceding)-1].kind == kindIdentifier
-	return followsIdentifier && current.separator != separatorLine && (unitNames.has(current.key) || current.isLetter()) &&
+	return followsIdentifier && current.separator != separatorLine && !isDirection(current, next) && (unitNames.has(current.key) || current.isLetter()) &&
 		(next.key == "" || next.separator != separatorHyphen && (next.hasDigit() || next.isLetter()))
+}
+
+// isDirection accepts the W of "2917 W 38th St", where a number names the street.
+func isDirection(current, next token) bool {
+	return qualifiers.has(current.key) && (englishOrdinalPattern.MatchString(next.key) || next.hasDigit() && len(next.key) < maxUnitLength)
 }
 
 func toIdentifier(current token, label unitLabel) token {

@@ -115,13 +115,10 @@ func (n typedName) matchesInOrder(read []token) bool {
 		// The two halves of Jean-Paul are one name.
 		return len(readMiddle) > 0 || read[0].isLetter() || len(typedMiddle) == 0 || typedMiddle[0].separator != separatorHyphen
 	}
-	fullNameCount := len(slices.DeleteFunc(slices.Clone(readMiddle), token.isLetter))
+	extraNames := slices.DeleteFunc(slices.Clone(readMiddle), func(t token) bool { return t.isLetter() || isSubsequence([]token{t}, typedMiddle) })
 	// The M of "M. Jean Dupont" is a title, and no initial of Marie Dupont.
-	maxFullNameCount := len(typedMiddle) + 1
-	if read[0].isLetter() || readMiddle[0].separator == separatorHyphen {
-		maxFullNameCount = 0
-	}
-	return isSubsequence(typedMiddle, readMiddle) && fullNameCount <= maxFullNameCount
+	allowsExtraName := !read[0].isLetter() && readMiddle[0].separator != separatorHyphen
+	return isSubsequence(typedMiddle, readMiddle) && (len(extraNames) == 0 || len(extraNames) == 1 && allowsExtraName)
 }
 
 // isWholeName reports whether block[start:end] is not part of another name, as Carlos García is of Juan Carlos García.

@@ -30,6 +30,7 @@ func TestNameIsFoundWithTitlesInitialsAndInEitherOrder(t *testing.T) {
 		{"Herrn Joerg Baeumer", "Jörg Bäumer"},
 		{"Frau Anke Müller", "Anke Mueller"},
 		{"TAN MEI LIN", "Mei Lin Tan"},
+		{"De heer J.W. van den Berg", "Jan van den Berg"},
 		{"Mrs ML Tan", "Mei Lin Tan"},
 		{"M. Jean-Paul Martin", "Jean Paul Martin"},
 		{"Mr J & Mrs P Raman", "Joel Raman"},

@@ -11,8 +11,8 @@ const (
 	maxContextTokenCount = 40
 	// maxContextDistance is how far above it, in multiples of the text's height.
 	maxContextDistance = 10
-	// marginFraction is the part of a page, at the top and at the bottom, that holds letterheads and footers.
-	marginFraction = 0.1
+	// marginFraction is the part of a page's text, at the top and at the bottom, that holds letterheads and footers.
+	marginFraction = 0.15
 )
 
 // isRecipientAddress tells the address that a document is about from its issuer's. The nearest name or label before
@@ -31,7 +31,9 @@ func (p parsedPage) isRecipientAddress(block []token, read readAddress, hasName 
 		}
 		hasAddressLabel = hasAddressLabel || addressLabels.has(current.key)
 	}
-	isInMargin := first.line.box.Top < marginFraction*p.Height || first.line.box.Bottom > (1-marginFraction)*p.Height
+	// The page's own edges are unknown in a photo.
+	textBox := getBox(p.Words)
+	isInMargin := min(first.line.box.Top-textBox.Top, textBox.Bottom-first.line.box.Bottom) < marginFraction*textBox.getHeight()
 	return hasAddressLabel || !hasName && !isInMargin
 }
 

@@ -34,7 +34,7 @@ var (
 		gardens gdns, grove gr grv, park pk, parade pde, highway hwy, parkway pkwy, circle cir, circuit cct, trail trl,
 		walk, row, mews, hill, green grn, rise, view, heights hts, esplanade esp, alley aly, loop,
 		rue r, chemin ch chem, allee all, impasse imp, route rte, quai, cours crs, passage, faubourg fbg fg,
-		strasse str strabe, weg, platz pl, gasse, ring, damm, ufer, chaussee, straat str, laan ln, plein pl, gracht, kade, singel,
+		strasse str strabe strafe strake strare, weg, platz pl, gasse, ring, damm, ufer, chaussee, straat str, laan ln, plein pl, gracht, kade, singel,
 		plaza pl pza plza plz placa, paseo pso p passeig pg, camino cno, carretera ctra, ronda rda, travesia trav, carrera cra kr,
 		via v, viale vle v, piazza pza p pzza, corso cso c, vicolo vic, largo lgo lg, strada str,
 		rua r, praca pc pca, travessa tv trav, estrada estr, alameda al, aleja aleje al, plac pl, osiedle os,
@@ -52,7 +52,8 @@ var (
 	fillers = newSynonyms(`the of de del la las los el le les du des di della da do dos das der den van no nr num numero number
 		calle carrer c ulica ul`)
 	// compoundSuffixes are the street types that are written as one word with the name. Longer ones come first.
-	compoundSuffixes = strings.Fields(`chaussee strasse strabe straat gracht singel platz gasse allee plein gatan vagen veien
+	// The variants of "strasse" are misreadings of its sharp s.
+	compoundSuffixes = strings.Fields(`chaussee strasse strabe strafe strake strare straat gracht singel platz gasse allee plein gatan vagen veien
 		laan kade damm ufer gade gata katu str weg vej pl`)
 
 	unitLabels = newSynonyms(`flat fiat flt apartment apt apto apartamento app appt appartement apartement unit suite ste room rm #
@@ -73,12 +74,12 @@ var (
 		kunde mieter mieterin titular cliente nombre nom client titulaire locataire gentile intestatario naam aan nome`)
 
 	// recipientLabels introduce the address that a document is about.
-	recipientLabels = newSynonyms(`supply service property premises dwelling tenant tenants customer resident residing resides
-		billing mailing delivery installation lieferadresse lieferanschrift lieferstelle verbrauchsstelle mietobjekt wohnung
+	recipientLabels = newSynonyms(`property premises dwelling tenant tenants resident residing resides
+		lieferadresse lieferanschrift lieferstelle verbrauchsstelle mietobjekt wohnung
 		wohnhaft suministro vivienda inmueble titular logement consommation livraison demeurant fornitura immobile residente
 		leveringsadres aansluitadres fornecimento instalacao`)
 	// addressLabels introduce any address.
-	addressLabels = newSynonyms(`address adresse anschrift direccion domicilio indirizzo adres morada endereco`)
+	addressLabels = newSynonyms(`address location adresse anschrift direccion domicilio indirizzo adres morada endereco`)
 	issuerLabels  = newSynonyms(`ltd limited plc llp llc inc corp gmbh ag kg sa sl sas sarl spa srl bv nv lda pty registered office
 		branch headquarters landlord agent lettings prepared issued remit return write contact vermieter sitz siege bailleur
 		arrendador sede social`)

@@ -62,6 +62,7 @@ export function buildDraft(overrides: Partial<Draft> = {}): Draft {
     ...blankDraft,
     id: draftId,
     isEdited: true,
+    isHouseholdSet: true,
     currentAddress: toAddressValues(currentAddress),
     newAddress: toAddressValues(newAddress),
     effectiveDate: toCalendarDate(addDays(new Date(), 22)),

@@ -10,9 +10,12 @@ import {
   type MoveLink,
 } from '../redux/draft/draft';
 import { selectDraft } from '../redux/draft/draft-slice';
-import { startLinkedDraft } from '../redux/draft/start-thunks';
+import {
+  startLinkedDraft,
+  startMoveBackDraft,
+} from '../redux/draft/start-thunks';
 import { useAppStore } from '../redux/hooks';
-import type { RequestDetail } from '../types/api';
+import type { Request, RequestDetail } from '../types/api';
 import { useErrorText } from './useErrorText';
 import { useOpenDraft } from './useOpenDraft';
 import { useServerCall } from './useServerCall';
@@ -63,6 +66,18 @@ export function useDraftActions() {
     });
   }
 
+  /** Reverses the temporary move of `request`, or continues the draft that does. */
+  function startMoveBack(request: Request) {
+    if (selectDraft(store.getState())?.origin.kind === 'moveBack') {
+      showForm();
+      return;
+    }
+    confirmReplacement(() => {
+      store.dispatch(startMoveBackDraft(request));
+      showForm();
+    });
+  }
+
   /** Corrects or extends the move of `request`, with copies of its documents. */
   function changeMove(kind: MoveLink['kind'], request: RequestDetail) {
     const moveLink = selectDraft(store.getState())?.moveLink;
@@ -95,6 +110,7 @@ export function useDraftActions() {
     openDraft,
     discardDraft,
     startResubmission,
+    startMoveBack,
     changeMove,
     /** The kind of draft that `changeMove` is copying documents for. */
     startingKind: proofCopy.isRunning ? linkKind : undefined,

@@ -11,7 +11,8 @@ import type { Language } from './languages';
 
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-const MAX_DURATION_HOURS = 72;
+/** A duration of this length or more is printed in days. */
+export const MAX_DURATION_HOURS = 72;
 
 const dateFormats = {
   en: { locale: enUS, longDatePattern: 'EEE, d MMMM yyyy' },

@@ -18,8 +18,13 @@ type PersistedKey =
   | 'draft';
 
 /** When a persisted shape changes, increment this and add that version to the slice's migrations. */
-const PERSISTENCE_VERSION = 1;
-const migrationsByKey: Partial<Record<PersistedKey, MigrationManifest>> = {};
+const PERSISTENCE_VERSION = 2;
+const migrationsByKey: Partial<Record<PersistedKey, MigrationManifest>> = {
+  draft: {
+    // A draft of version 1 is for the requester alone, so it must not take a remembered household.
+    2: draft => draft && { ...draft, isHouseholdSet: true },
+  },
+};
 
 const cacheKeys: PersistedKey[] = ['session', 'requestCache', 'referenceCache'];
 

@@ -10,6 +10,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { NewRequestNavigator } from '../screens/new-request/NewRequestNavigator';
 import { RequestDetailScreen } from '../screens/request-detail/RequestDetailScreen';
 import { accountApi } from './api';
+import { householdPrefilled } from './draft/draft-slice';
+import { createMember } from './draft/household';
 import { submitDraft } from './draft/submit-thunk';
 
 const draftId = '39f737ec-fdef-4122-9f90-1c0b0095ca52';
@@ -101,6 +103,18 @@ describe('the data of format version 1', () => {
       state: { routes: [{ name: 'ChooseInstitutions' }] },
     });
     await expectTexts(/City Water/);
+  });
+
+  test('keeps the draft a permanent move of the requester alone', async () => {
+    const { store } = await createProviders(await restorePhone());
+    store.dispatch(householdPrefilled([createMember('Dev Okafor')]));
+    expect(store.getState().draft).toMatchObject({
+      id: draftId,
+      endDate: '',
+      householdMembers: [],
+      householdOnlyInstitutionIds: [],
+      unlistedInstitutionNames: [],
+    });
   });
 
   test('submits the whole draft, with the file that was not yet uploaded', async () => {

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
@@ -13,6 +14,7 @@ export interface CalendarDateRange {
 
 export const MAX_DAYS_IN_PAST = 90;
 export const MAX_DAYS_AHEAD = 180;
+const MAX_TEMPORARY_YEARS = 2;
 const NOON = 12;
 
 /** Returns the day on which `instant` falls in the phone's time zone. */
@@ -31,5 +33,16 @@ export function getEffectiveDateRange(now: Date): CalendarDateRange {
   return {
     earliest: toCalendarDate(addDays(today, -MAX_DAYS_IN_PAST)),
     latest: toCalendarDate(addDays(today, MAX_DAYS_AHEAD)),
+  };
+}
+
+/** Returns the inclusive bounds of the end date of a temporary move that starts on `effectiveDate`. */
+export function getEndDateRange(
+  effectiveDate: CalendarDate,
+): CalendarDateRange {
+  const start = toLocalNoon(effectiveDate);
+  return {
+    earliest: toCalendarDate(addDays(start, 1)),
+    latest: toCalendarDate(addYears(start, MAX_TEMPORARY_YEARS)),
   };
 }

@@ -44,3 +44,22 @@ describe('searchIndex', () => {
     );
   });
 });
+
+describe('keywords', () => {
+  const index = createSearchIndex(
+    ['Anchor Society', 'Harbour Bank'],
+    name => name,
+    () => ['Banking'],
+  );
+
+  test('rank below a match in the text', () => {
+    expect(searchIndex(index, 'bank')).toEqual([
+      'Harbour Bank',
+      'Anchor Society',
+    ]);
+  });
+
+  test('match only from the start of a word', () => {
+    expect(searchIndex(index, 'king')).toEqual([]);
+  });
+});

@@ -13,7 +13,12 @@ const baseLetters: Record<string, string> = {
   œ: 'oe',
 };
 
-export type SearchIndex<Item> = ReadonlyArray<{ item: Item; text: string }>;
+export type SearchIndex<Item> = ReadonlyArray<{
+  item: Item;
+  text: string;
+  /** Each word follows a space. */
+  keywords: string;
+}>;
 
 function foldUnicode(text: string): string {
   const unaccentedText = text.normalize('NFKD').replace(IGNORED_CHARACTER, '');
@@ -34,32 +39,56 @@ export function foldForSearch(text: string): string {
   return foldedText.replace(/\p{White_Space}+/gu, ' ').trim();
 }
 
-/** Folds each item's text once, so that a keystroke costs only substring comparisons. */
+/** Folds each item's text and each distinct keyword once, so that a keystroke costs only substring comparisons. */
 export function createSearchIndex<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
+  listKeywords: (item: Item) => string[] = () => [],
 ): SearchIndex<Item> {
-  return items.map(item => ({ item, text: foldForSearch(getText(item)) }));
+  const foldedKeywords = new Map<string, string>();
+  function foldKeyword(keyword: string): string {
+    const folded = foldedKeywords.get(keyword) ?? ` ${foldForSearch(keyword)}`;
+    foldedKeywords.set(keyword, folded);
+    return folded;
+  }
+
+  return items.map(item => ({
+    item,
+    text: foldForSearch(getText(item)),
+    keywords: listKeywords(item).map(foldKeyword).join(''),
+  }));
 }
 
 /**
- * Returns the items that contain every word of `query`. Items that start with `query` come first;
- * otherwise the order of `index` is kept.
+ * Returns the items in which every word of `query` is part of the text, or starts a keyword with or
+ * without its plural s. Items whose text starts with `query` come first, and those that need a keyword
+ * last; otherwise the order of `index` is kept.
  */
 export function searchIndex<Item>(
   index: SearchIndex<Item>,
   query: string,
 ): Item[] {
   const foldedQuery = foldForSearch(query);
-  const words = foldedQuery.split(' ');
+  const terms = foldedQuery.split(' ').map(word => ({
+    word,
+    keywordPrefix: ` ${word.replace(/(.{3})s$/, '$1')}`,
+  }));
   const prefixMatches: Item[] = [];
-  const otherMatches: Item[] = [];
-  for (const { item, text } of index) {
+  const textMatches: Item[] = [];
+  const keywordMatches: Item[] = [];
+  for (const { item, text, keywords } of index) {
     if (text.startsWith(foldedQuery)) {
       prefixMatches.push(item);
-    } else if (words.every(word => text.includes(word))) {
-      otherMatches.push(item);
+    } else if (terms.every(({ word }) => text.includes(word))) {
+      textMatches.push(item);
+    } else if (
+      terms.every(
+        ({ word, keywordPrefix }) =>
+          text.includes(word) || keywords.includes(keywordPrefix),
+      )
+    ) {
+      keywordMatches.push(item);
     }
   }
-  return prefixMatches.concat(otherMatches);
+  return prefixMatches.concat(textMatches, keywordMatches);
 }

@@ -35,7 +35,7 @@ test('institutions', async ({ api, openApp }) => {
   await captureScene(page, 'form-institutions');
 
   await page.getByRole('searchbox').fill('lighthouse');
-  await expect(form.getText('No matching institutions')).toBeVisible();
+  await expect(form.getButton('Add to my list')).toBeVisible();
   await captureScene(page, 'form-institutions-no-match');
 
   await form.getButton('Clear search').click();

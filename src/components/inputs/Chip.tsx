@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
@@ -5,6 +6,7 @@ import { Typography } from '../typography/Typography';
 
 interface ChipProps {
   label: string;
+  'aria-label'?: string;
   selected: boolean;
   onPress: () => void;
   /** Use `checkbox` where several chips can be selected. */
@@ -12,13 +14,19 @@ interface ChipProps {
 }
 
 /** One of a set of choices. The target is taller than the pill, so wrapped rows need no row gap. */
-export function Chip({ label, selected, onPress, role = 'radio' }: ChipProps) {
+export function Chip({
+  label,
+  'aria-label': accessibleLabel = label,
+  selected,
+  onPress,
+  role = 'radio',
+}: ChipProps) {
   const { colors } = useTheme();
 
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibleLabel}
       aria-checked={selected}
       haptic
       onPress={onPress}
@@ -30,10 +38,16 @@ export function Chip({ label, selected, onPress, role = 'radio' }: ChipProps) {
           { backgroundColor: selected ? colors.text : colors.input },
         ]}
       >
+        {role === 'checkbox' && selected && (
+          <Check size={15} color={colors.background} />
+        )}
         <Typography
           variant="label"
           align="center"
-          style={{ color: selected ? colors.background : colors.text }}
+          style={[
+            styles.label,
+            { color: selected ? colors.background : colors.text },
+          ]}
         >
           {label}
         </Typography>
@@ -49,7 +63,12 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: spacing.xs,
   },
+  label: { flexShrink: 1 },
   pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,

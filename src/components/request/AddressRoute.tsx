@@ -15,6 +15,7 @@ interface AddressRouteProps {
   currentAddress: Address;
   newAddress: Address;
   effectiveDate?: string;
+  endDate?: string | null;
   /** Controls at the end of the "From" and "To" captions. */
   actions?: { currentAddress: ReactNode; newAddress: ReactNode };
 }
@@ -24,6 +25,7 @@ export function AddressRoute({
   currentAddress,
   newAddress,
   effectiveDate,
+  endDate,
   actions,
 }: AddressRouteProps) {
   const { t } = useTranslation('request');
@@ -36,14 +38,16 @@ export function AddressRoute({
     newAddress,
     { includeCountry },
   );
+  // Non-breaking spaces keep each phrase on one line.
+  const describeDate = (field: 'effectiveDate' | 'endDate', date: string) =>
+    t(`route.${field}`, { date: formatDate(date) }).replace(/ /g, '\u00A0');
+  const dates = [
+    effectiveDate && describeDate('effectiveDate', effectiveDate),
+    endDate && describeDate('endDate', endDate),
+  ];
   const destinationDetails = [
     destinationParts.join(', '),
-    effectiveDate &&
-      // Non-breaking spaces keep the phrase on one line.
-      t('route.effectiveDate', { date: formatDate(effectiveDate) }).replace(
-        / /g,
-        '\u00A0',
-      ),
+    dates.filter(Boolean).join(' '),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -15,8 +15,8 @@ export const INSTITUTION_TEXT_INSET = ICON_SIZE + spacing.md;
 
 interface InstitutionRowProps {
   institution: Pick<Institution, 'name' | 'category'>;
-  /** Defaults to the category's name. */
-  detail?: string;
+  /** Defaults to the category's name. Null shows none. */
+  detail?: string | null;
   /** Truncates `detail` to this many lines. */
   detailLineLimit?: number;
   /** Moves below the text when both do not fit on one line. */
@@ -40,13 +40,15 @@ export function InstitutionRow({
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Typography variant="medium">{name}</Typography>
-          <Typography
-            variant="caption"
-            color="secondary"
-            numberOfLines={detailLineLimit}
-          >
-            {detail ?? t(`category.${category}`)}
-          </Typography>
+          {detail !== null && (
+            <Typography
+              variant="caption"
+              color="secondary"
+              numberOfLines={detailLineLimit}
+            >
+              {detail ?? t(`category.${category}`)}
+            </Typography>
+          )}
         </View>
         {badge}
       </View>

@@ -8,7 +8,7 @@ import { Typography } from '../typography/Typography';
 
 type MoveFacts = Pick<
   Request,
-  'currentAddress' | 'newAddress' | 'effectiveDate'
+  'currentAddress' | 'newAddress' | 'effectiveDate' | 'endDate'
 >;
 
 export interface MoveChange {
@@ -22,6 +22,7 @@ export function useMoveChanges(
   previous: MoveFacts | undefined,
   current: MoveFacts,
 ): MoveChange[] | undefined {
+  const { t } = useTranslation('request');
   const { listAddressParts } = useAddressText();
   const { formatDate } = useFormatters();
   if (previous === undefined) {
@@ -40,12 +41,14 @@ export function useMoveChanges(
       };
     },
   );
-  const dateChange: MoveChange = {
-    field: 'effectiveDate',
-    previousText: formatDate(previous.effectiveDate),
-    text: formatDate(current.effectiveDate),
-  };
-  return [...addressChanges, dateChange].filter(
+  const describeDate = (date: string | null | undefined) =>
+    date ? formatDate(date) : t('changes.noEndDate');
+  const dateChanges = (['effectiveDate', 'endDate'] as const).map(field => ({
+    field,
+    previousText: describeDate(previous[field]),
+    text: describeDate(current[field]),
+  }));
+  return [...addressChanges, ...dateChanges].filter(
     ({ previousText, text }) => previousText !== text,
   );
 }

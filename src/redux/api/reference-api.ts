@@ -3,6 +3,7 @@ import type {
   AddressFormatList,
   Institution,
   InstitutionPage,
+  ReviewTime,
 } from '../../types/api';
 import { baseApi, type PageCursor } from './base-api';
 
@@ -39,8 +40,14 @@ export const referenceApi = baseApi.injectEndpoints({
       providesTags: (_formats, error) => (error ? ['AddressFormats'] : []),
       keepUnusedDataFor: Infinity,
     }),
+    getReviewTime: build.query<ReviewTime, void>({
+      query: () => ({ url: '/review-time' }),
+    }),
   }),
 });
 
-export const { useListInstitutionsQuery, useListAddressFormatsQuery } =
-  referenceApi;
+export const {
+  useListInstitutionsQuery,
+  useListAddressFormatsQuery,
+  useGetReviewTimeQuery,
+} = referenceApi;

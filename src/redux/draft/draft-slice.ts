@@ -1,5 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Document, Institution } from '../../types/api';
+import { normalizeName } from '../../utils/text';
 import {
   blankDraft,
   MAX_INSTITUTION_COUNT,
@@ -10,6 +11,31 @@ import {
   type DraftStep,
   type FileRefusal,
 } from './draft';
+import {
+  assignCustomers,
+  createMember,
+  type CustomersByInstitution,
+  type DraftMember,
+} from './household';
+
+/** One person at one institution. `memberIndex` is null for the requester. */
+export interface CustomerKey {
+  institutionId: string;
+  memberIndex: number | null;
+}
+
+function setIncluded(ids: string[], id: string, isIncluded: boolean) {
+  const otherIds = ids.filter(other => other !== id);
+  return isIncluded ? [...otherIds, id] : otherIds;
+}
+
+/** Returns the part of `draft` that holds the `customerReferences` of that person. */
+export function getReferenceOwner(
+  draft: Draft,
+  memberIndex: number | null,
+): Draft | DraftMember | undefined {
+  return memberIndex === null ? draft : draft.householdMembers[memberIndex];
+}
 
 export const draftSlice = createSlice({
   name: 'draft',
@@ -32,37 +58,108 @@ export const draftSlice = createSlice({
     effectiveDateChanged(draft, action: PayloadAction<string>) {
       draft.effectiveDate = action.payload;
     },
-    /** Adds institutions up to the limit. A reference that the user typed wins over an earlier one. */
+    endDateChanged(draft, action: PayloadAction<string>) {
+      draft.endDate = action.payload;
+    },
+    /** Adds institutions up to the limit, each with its first customers. */
     institutionsSelected(
       draft,
       {
-        payload: { institutions, earlierReferences = {} },
+        payload: { institutions, earlierCustomers = {} },
       }: PayloadAction<{
         institutions: Institution[];
-        earlierReferences?: Record<string, string>;
+        earlierCustomers?: CustomersByInstitution;
       }>,
     ) {
-      const additions = institutions.filter(
-        ({ id }) => !draft.institutions.some(selected => selected.id === id),
-      );
-      draft.institutions = draft.institutions
-        .concat(additions)
-        .slice(0, MAX_INSTITUTION_COUNT);
-      draft.customerReferences = {
-        ...earlierReferences,
-        ...draft.customerReferences,
-      };
+      const additions = institutions
+        .filter(
+          ({ id }) => !draft.institutions.some(selected => selected.id === id),
+        )
+        .slice(0, MAX_INSTITUTION_COUNT - draft.institutions.length);
+      for (const institution of additions) {
+        draft.institutions.push(institution);
+        assignCustomers(draft, institution, earlierCustomers[institution.id]);
+      }
     },
     institutionDeselected(draft, action: PayloadAction<string>) {
       draft.institutions = draft.institutions.filter(
         ({ id }) => id !== action.payload,
       );
     },
+    customerChanged(
+      draft,
+      {
+        payload: { institutionId, memberIndex, isCustomer },
+      }: PayloadAction<CustomerKey & { isCustomer: boolean }>,
+    ) {
+      if (memberIndex === null) {
+        draft.householdOnlyInstitutionIds = setIncluded(
+          draft.householdOnlyInstitutionIds,
+          institutionId,
+          !isCustomer,
+        );
+      } else {
+        const member = draft.householdMembers[memberIndex];
+        member.institutionIds = setIncluded(
+          member.institutionIds,
+          institutionId,
+          isCustomer,
+        );
+      }
+    },
     customerReferenceChanged(
       draft,
-      { payload }: PayloadAction<{ institutionId: string; text: string }>,
+      { payload }: PayloadAction<CustomerKey & { text: string }>,
     ) {
-      draft.customerReferences[payload.institutionId] = payload.text;
+      const owner = getReferenceOwner(draft, payload.memberIndex);
+      if (owner) {
+        owner.customerReferences[payload.institutionId] = payload.text;
+      }
+    },
+    /** Does not count as an edit, and never replaces a household that is already set. */
+    householdPrefilled(draft, action: PayloadAction<DraftMember[]>) {
+      if (!draft.isHouseholdSet) {
+        draft.householdMembers = action.payload;
+        draft.isHouseholdSet = true;
+      }
+    },
+    memberAdded(draft) {
+      draft.householdMembers.push(createMember(''));
+      draft.isHouseholdSet = true;
+    },
+    memberRenamed(
+      draft,
+      { payload }: PayloadAction<{ index: number; fullName: string }>,
+    ) {
+      draft.householdMembers[payload.index].fullName = payload.fullName;
+      draft.isAuthorityDeclared = false;
+    },
+    memberRemoved(draft, action: PayloadAction<number>) {
+      draft.householdMembers.splice(action.payload, 1);
+    },
+    /** Removes each member who has neither a name nor an institution. */
+    blankMembersRemoved(draft) {
+      draft.householdMembers = draft.householdMembers.filter(
+        ({ fullName, institutionIds }) =>
+          normalizeName(fullName) !== '' || institutionIds.length > 0,
+      );
+    },
+    authorityDeclarationChanged(draft, action: PayloadAction<boolean>) {
+      draft.isAuthorityDeclared = action.payload;
+    },
+    unlistedInstitutionAdded(draft, action: PayloadAction<string>) {
+      draft.unlistedInstitutionNames = setIncluded(
+        draft.unlistedInstitutionNames,
+        action.payload,
+        true,
+      );
+    },
+    unlistedInstitutionRemoved(draft, action: PayloadAction<string>) {
+      draft.unlistedInstitutionNames = setIncluded(
+        draft.unlistedInstitutionNames,
+        action.payload,
+        false,
+      );
     },
     documentAdded(draft, action: PayloadAction<DraftDocument>) {
       draft.documents.push(action.payload);
@@ -132,9 +229,19 @@ export const {
   currentAddressPrefilled,
   addressChanged,
   effectiveDateChanged,
+  endDateChanged,
   institutionsSelected,
   institutionDeselected,
+  customerChanged,
   customerReferenceChanged,
+  householdPrefilled,
+  memberAdded,
+  memberRenamed,
+  memberRemoved,
+  blankMembersRemoved,
+  authorityDeclarationChanged,
+  unlistedInstitutionAdded,
+  unlistedInstitutionRemoved,
   documentAdded,
   documentRemoved,
   documentReplaced,
@@ -154,7 +261,13 @@ function isUserEdit(action: unknown): boolean {
     effectiveDateChanged,
     institutionsSelected,
     institutionDeselected,
+    endDateChanged,
+    customerChanged,
     customerReferenceChanged,
+    memberRenamed,
+    memberRemoved,
+    unlistedInstitutionAdded,
+    unlistedInstitutionRemoved,
     documentAdded,
     documentRemoved,
     userMessageChanged,

@@ -46,7 +46,9 @@ it('keeps a typed customer reference over that of an earlier request', () => {
     { ...blankDraft, customerReferences: { [bank.id]: 'typed' } },
     institutionsSelected({
       institutions: [bank],
-      earlierReferences: { [bank.id]: 'earlier' },
+      earlierCustomers: {
+        [bank.id]: [{ memberName: null, reference: 'earlier' }],
+      },
     }),
   );
   expect(draft.customerReferences).toEqual({ [bank.id]: 'typed' });

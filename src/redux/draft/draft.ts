@@ -9,11 +9,17 @@ import type {
   RequestDetail,
   Submission,
 } from '../../types/api';
-import { isSameAddress, type AddressField } from '../../utils/address';
+import type { AddressField } from '../../utils/address';
 import { listCurrentInstitutions } from '../../utils/request';
-import { normalizeLine, normalizeParagraphs } from '../../utils/text';
+import {
+  createMembers,
+  restrictHousehold,
+  type DraftHousehold,
+} from './household';
 
 export const MAX_INSTITUTION_COUNT = 20;
+export const MAX_MEMBER_COUNT = 7;
+export const MAX_UNLISTED_COUNT = 10;
 export const MAX_DOCUMENT_COUNT = 3;
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 
@@ -63,6 +69,7 @@ export interface FileRefusal extends Pick<
 
 export type DraftOrigin =
   | { kind: 'new' }
+  | { kind: 'moveBack' }
   | { kind: 'resubmission'; expectedVersion: number; adminNote: string | null }
   | { kind: 'copy'; sourceRequestId: string };
 
@@ -73,7 +80,7 @@ export interface MoveLink {
 }
 
 /** Persisted: a stored draft takes a new top-level field from `blankDraft`, and any other change needs a migration. */
-export interface Draft {
+export interface Draft extends DraftHousehold {
   /** The id of the request that the draft becomes. */
   id: string;
   origin: DraftOrigin;
@@ -86,9 +93,15 @@ export interface Draft {
   currentAddress: AddressValues;
   newAddress: AddressValues;
   effectiveDate: string;
+  /** Empty for a permanent move. */
+  endDate: string;
   /** Whole records, so that one that is deactivated meanwhile can still be named. */
   institutions: Institution[];
-  customerReferences: Record<string, string>;
+  unlistedInstitutionNames: string[];
+  /** While this is false, the institutions step takes `householdMembers` from the newest request. */
+  isHouseholdSet: boolean;
+  /** The requester has declared that they may act for the current `householdMembers`. */
+  isAuthorityDeclared: boolean;
   documents: DraftDocument[];
   /** Kept until the user dismisses them, picks another file or continues past them. */
   refusals: FileRefusal[];
@@ -113,8 +126,14 @@ export const blankDraft: Draft = {
   currentAddress: blankAddress,
   newAddress: blankAddress,
   effectiveDate: '',
+  endDate: '',
   institutions: [],
   customerReferences: {},
+  unlistedInstitutionNames: [],
+  householdMembers: [],
+  householdOnlyInstitutionIds: [],
+  isHouseholdSet: false,
+  isAuthorityDeclared: false,
   documents: [],
   refusals: [],
   userMessage: '',
@@ -185,6 +204,11 @@ function createDraftOfSameMove(request: RequestDetail): Draft {
     currentAddress: toAddressValues(request.currentAddress),
     newAddress: toAddressValues(request.newAddress),
     effectiveDate: request.effectiveDate,
+    endDate: request.endDate ?? '',
+    householdMembers: createMembers(request),
+    isHouseholdSet: true,
+    // Submitting `request` was the declaration for the same people and the same move.
+    isAuthorityDeclared: true,
   };
 }
 
@@ -212,10 +236,16 @@ export function createResubmissionDraft(request: RequestDetail): Draft {
       adminNote: request.adminNote,
     },
     moveLink,
-    // The server chooses a correction's institutions and references.
+    // The server chooses a correction's institutions, customers and references.
     ...(moveLink?.kind !== 'correction' && {
       institutions: listCurrentInstitutions(request),
       customerReferences: request.customerReferences ?? {},
+      householdMembers: (request.householdMembers ?? []).map(member => ({
+        ...member,
+        customerReferences: member.customerReferences ?? {},
+      })),
+      householdOnlyInstitutionIds: request.householdOnlyInstitutionIds ?? [],
+      unlistedInstitutionNames: request.unlistedInstitutionNames ?? [],
     }),
     documents: request.documents.map(toDraftDocument),
     userMessage: request.userMessage ?? '',
@@ -243,19 +273,33 @@ export function createLinkedDraft(
   };
 }
 
-/** Omits the customer reference of an institution that is no longer selected. */
+/** Reverses the temporary move of `source`, from its end date. The caller selects the institutions. */
+export function createMoveBackDraft(id: string, source: Request): Draft {
+  return {
+    ...blankDraft,
+    id,
+    origin: { kind: 'moveBack' },
+    step: 'NewAddress',
+    currentAddress: toAddressValues(source.newAddress),
+    newAddress: toAddressValues(source.currentAddress),
+    effectiveDate: source.endDate ?? '',
+    unlistedInstitutionNames: source.unlistedInstitutionNames ?? [],
+    householdMembers: createMembers(source),
+    isHouseholdSet: true,
+  };
+}
+
+/** Omits the customers and references of an institution that is no longer selected. */
 export function toRequestContent(draft: Draft): RequestContent {
   const institutionIds = draft.institutions.map(({ id }) => id);
   return {
     currentAddress: draft.currentAddress,
     newAddress: draft.newAddress,
     effectiveDate: draft.effectiveDate,
+    ...(draft.endDate !== '' && { endDate: draft.endDate }),
     institutionIds,
-    customerReferences: Object.fromEntries(
-      Object.entries(draft.customerReferences).filter(([id]) =>
-        institutionIds.includes(id),
-      ),
-    ),
+    ...restrictHousehold(draft, institutionIds),
+    unlistedInstitutionNames: draft.unlistedInstitutionNames,
     documentIds: draft.documents.flatMap(({ uploaded }) => uploaded?.id ?? []),
     userMessage: draft.userMessage,
   };
@@ -273,30 +317,4 @@ export function toSubmission(draft: Draft): Submission {
       extendsRequestId: moveLink.requestId,
     }),
   };
-}
-
-function hasSameInstitutions(draft: Draft, request: Request): boolean {
-  return (
-    draft.institutions.length === request.institutionIds.length &&
-    draft.institutions.every(
-      ({ id }) =>
-        request.institutionIds.includes(id) &&
-        normalizeLine(draft.customerReferences[id] ?? '') ===
-          (request.customerReferences?.[id] ?? ''),
-    )
-  );
-}
-
-/** Reports whether `request` holds what `draft` would submit, as the server normalizes it. */
-export function hasSameContent(draft: Draft, request: Request): boolean {
-  const documentIds = draft.documents.map(({ uploaded }) => uploaded?.id);
-  return (
-    isSameAddress(draft.currentAddress, request.currentAddress) &&
-    isSameAddress(draft.newAddress, request.newAddress) &&
-    draft.effectiveDate === request.effectiveDate &&
-    documentIds.join() === request.documentIds.join() &&
-    normalizeParagraphs(draft.userMessage) === (request.userMessage ?? '') &&
-    (draft.moveLink?.kind === 'correction' ||
-      hasSameInstitutions(draft, request))
-  );
 }

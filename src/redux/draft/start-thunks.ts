@@ -1,14 +1,41 @@
-import type { RequestDetail } from '../../types/api';
+import type { Request, RequestDetail } from '../../types/api';
 import { createUuid } from '../../utils/uuid';
 import { requestApi } from '../api';
 import type { AppThunk } from '../store';
 import { replaceDraft } from './cleanup-thunks';
-import { blankDraft, createLinkedDraft, type MoveLink } from './draft';
+import {
+  blankDraft,
+  createLinkedDraft,
+  createMoveBackDraft,
+  type MoveLink,
+} from './draft';
+import { institutionsSelected } from './draft-slice';
+import { collectMoveCustomers } from './household';
 
 export const startBlankDraft =
   (): AppThunk =>
   (dispatch, _getState, { services }) =>
     dispatch(replaceDraft({ ...blankDraft, id: createUuid(services.random) }));
+
+/** Selects the move's institutions that are in the cached list. The picker suggests any others once it has loaded. */
+export const startMoveBackDraft =
+  (source: Request): AppThunk =>
+  (dispatch, getState, { services }) => {
+    const { requestCache, referenceCache } = getState();
+    const earlierCustomers = collectMoveCustomers(
+      source,
+      requestCache.list ?? [],
+      requestCache.details.find(({ id }) => id === source.id)
+        ?.moveNotifications,
+    );
+    const institutions = (referenceCache.institutions ?? []).filter(
+      ({ id }) => id in earlierCustomers,
+    );
+    dispatch(
+      replaceDraft(createMoveBackDraft(createUuid(services.random), source)),
+    );
+    dispatch(institutionsSelected({ institutions, earlierCustomers }));
+  };
 
 /** A replay returns the same copies, and restores those that were cleaned up. */
 export const copyDocuments = (requestId: string, draftId: string) =>

@@ -8,13 +8,13 @@ import { baseApi, requestApi } from '../api';
 import type { AppThunk } from '../store';
 import { finishDraft } from './cleanup-thunks';
 import {
-  hasSameContent,
   toRequestContent,
   toSubmission,
   type Draft,
   type DraftDocument,
 } from './draft';
 import { serverDocumentChanged } from './draft-slice';
+import { hasSameContent } from './same-content';
 import type { DraftOutcome } from './transfer-slice';
 import { uploadDraftDocuments } from './upload-thunks';
 
@@ -54,7 +54,7 @@ const sendDraft =
     return error && toApiError(error);
   };
 
-function getFieldErrors(failure: SubmitFailure | undefined) {
+export function getFieldErrors(failure: SubmitFailure | undefined) {
   return (failure?.code === 'validation_failed' && failure.fieldErrors) || {};
 }
 

@@ -17,10 +17,10 @@ import {
   blankDraft,
   createLinkedDraft,
   createResubmissionDraft,
-  hasSameContent,
   type Draft,
   type MoveLink,
 } from '../../redux/draft/draft';
+import { hasSameContent } from '../../redux/draft/same-content';
 import type { MoveNotification, RequestDetail } from '../../types/api';
 
 const api = setUpApiStub();

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setUpApiStub } from '../../../test/api-stub';
 import { buildDraft, harbourBank, renderForm } from '../../../test/drafts';
+import { buildInstitution } from '../../../test/factories';
 import * as typographyModule from '../../components/typography/Typography';
 import type { DraftStep } from '../../redux/draft/draft';
 
@@ -14,6 +15,12 @@ function listRenderedTexts(): unknown[] {
     ([{ children }]) => [children].flat()[0],
   );
   return [...new Set(texts)];
+}
+
+function changeText(label: string, text: string) {
+  return act(async () =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
 }
 
 it.each<[DraftStep, string, string[]]>([
@@ -32,9 +39,7 @@ it.each<[DraftStep, string, string[]]>([
     await renderForm(api, buildDraft({ step, customerReferences }));
     typographySpy.mockClear();
 
-    await act(async () =>
-      fireEvent.changeText(screen.getByLabelText(label), 'BS6 5QA'),
-    );
+    await changeText(label, 'BS6 5QA');
 
     expect(listRenderedTexts()).toEqual(expectedTexts);
   },
@@ -42,11 +47,50 @@ it.each<[DraftStep, string, string[]]>([
 
 it('a search keystroke that keeps the results re-renders only their heading', async () => {
   await renderForm(api, buildDraft({ step: 'ChooseInstitutions' }));
-  const searchField = screen.getByLabelText('Search institutions');
-  await act(async () => fireEvent.changeText(searchField, 'har'));
+  await changeText('Search by name or kind', 'har');
   typographySpy.mockClear();
 
-  await act(async () => fireEvent.changeText(searchField, 'harb'));
+  await changeText('Search by name or kind', 'harb');
 
   expect(listRenderedTexts()).toEqual(['Results']);
+});
+
+test('a search keystroke without a match re-renders only the offer’s title and button', async () => {
+  const unlistedInstitutionNames = ['Riverside Dental'];
+  await renderForm(
+    api,
+    buildDraft({ step: 'ChooseInstitutions', unlistedInstitutionNames }),
+  );
+  await changeText('Search by name or kind', 'Gy');
+  typographySpy.mockClear();
+
+  await changeText('Search by name or kind', 'Gym');
+
+  expect(listRenderedTexts()).toEqual([
+    'Gym isn’t on our list',
+    'Add to my list',
+  ]);
+});
+
+test('a keystroke in a member’s reference among 5,000 institutions re-renders only its field', async () => {
+  const member = {
+    fullName: 'Dev Okafor',
+    institutionIds: [harbourBank.id],
+    customerReferences: { [harbourBank.id]: '1' },
+  };
+  const otherInstitutions = Array.from({ length: 4999 }, () =>
+    buildInstitution(),
+  );
+  await renderForm(
+    api,
+    buildDraft({ step: 'ChooseInstitutions', householdMembers: [member] }),
+    {
+      institutions: [harbourBank, ...otherInstitutions],
+    },
+  );
+  typographySpy.mockClear();
+
+  await changeText('Dev’s account number for Harbour Bank', '12');
+
+  expect(listRenderedTexts()).toEqual(['Dev’s account number']);
 });

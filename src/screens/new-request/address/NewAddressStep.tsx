@@ -10,12 +10,15 @@ import { findAddressFormat } from '../../../utils/address-format';
 import { completeAddress } from './address-values';
 import { AddressStep } from './AddressStep';
 import { EffectiveDateField } from './EffectiveDateField';
+import { EndDateField } from './EndDateField';
 import { useEffectiveDate } from './useEffectiveDate';
+import { useEndDate } from './useEndDate';
 
 export function NewAddressStep() {
   const { t } = useTranslation('newRequest');
   const { getFieldErrorText } = useErrorText();
   const { effectiveDate, error: dateError } = useEffectiveDate();
+  const { error: endDateError } = useEndDate();
   const [isDateValidated, setIsDateValidated] = useState(false);
   const isCorrection = useAppSelector(
     state => state.draft.moveLink?.kind === 'correction',
@@ -46,11 +49,16 @@ export function NewAddressStep() {
       }
       extraField={{
         element: (
-          <EffectiveDateField error={showsDateError ? dateError : undefined} />
+          <>
+            <EffectiveDateField
+              error={showsDateError ? dateError : undefined}
+            />
+            <EndDateField />
+          </>
         ),
         validate() {
           setIsDateValidated(true);
-          return dateError === undefined;
+          return dateError === undefined && endDateError === undefined;
         },
       }}
     />

@@ -5,16 +5,22 @@ import { Card, Typography } from '../../../components';
 import { useAppSelector } from '../../../redux/hooks';
 import { spacing, useTheme } from '../../../themes';
 
-const GUIDANCE_TOPICS = ['identity', 'kind', 'framing'] as const;
-
 export function ProofGuidance() {
   const { t } = useTranslation('newRequest');
   const { colors } = useTheme();
   const street = useAppSelector(state => state.draft.newAddress.line1);
+  const hasHousehold = useAppSelector(
+    state => state.draft.householdMembers.length > 0,
+  );
+  const topics = [
+    hasHousehold ? 'householdIdentity' : 'identity',
+    'kind',
+    'framing',
+  ] as const;
 
   return (
     <Card tone="success" style={styles.card}>
-      {GUIDANCE_TOPICS.map(topic => (
+      {topics.map(topic => (
         <View key={topic} style={styles.row}>
           <Check size={20} color={colors.link} />
           <Typography style={styles.text}>

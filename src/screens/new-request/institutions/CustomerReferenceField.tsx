@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LinkButton, TextField } from '../../../components';
 import { useReferenceText } from '../../../hooks/useReferenceText';
-import { customerReferenceChanged } from '../../../redux/draft/draft-slice';
+import {
+  customerReferenceChanged,
+  getReferenceOwner,
+} from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import type { Institution } from '../../../types/api';
@@ -24,20 +27,29 @@ function toInlineLabel(label: string): string {
 
 interface CustomerReferenceFieldProps {
   institution: Institution;
+  /** Null for the requester. */
+  memberIndex: number | null;
+  /** Undefined for a requester who moves alone. */
+  ownerName: string | undefined;
   onFocusChange: (isFocused: boolean) => void;
 }
 
 /** A link until there is a reference, so that the optional field does not crowd the list. */
 export function CustomerReferenceField({
   institution,
+  memberIndex,
+  ownerName,
   onFocusChange,
 }: CustomerReferenceFieldProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
   const translateError = useTextErrorTranslator(MAX_CUSTOMER_REFERENCE_LENGTH);
-  const label = useReferenceText().getReferenceLabel(institution);
+  const referenceLabel = useReferenceText().getReferenceLabel(institution);
   const value = useAppSelector(
-    state => state.draft.customerReferences[institution.id] ?? '',
+    ({ draft }) =>
+      getReferenceOwner(draft, memberIndex)?.customerReferences[
+        institution.id
+      ] ?? '',
   );
   const [isEditing, setIsEditing] = useState(false);
   const errorCode = findFieldError(customerReferenceSchema, value);
@@ -52,10 +64,19 @@ export function CustomerReferenceField({
     onFocusChange(isFocused);
   }
 
+  const owner = memberIndex === null ? 'own' : 'member';
+  const textValues = { label: toInlineLabel(referenceLabel), name: ownerName };
+  const label = ownerName
+    ? t(`institutions.reference.${owner}.label`, textValues)
+    : referenceLabel;
+
   if (value === '' && !isEditing) {
-    const addLabel = t('institutions.reference.add', {
-      label: toInlineLabel(label),
-    });
+    const addLabel = t(
+      ownerName
+        ? `institutions.reference.${owner}.add`
+        : 'institutions.reference.add',
+      textValues,
+    );
     return (
       <LinkButton
         icon={Plus}
@@ -72,7 +93,11 @@ export function CustomerReferenceField({
       aria-label={nameInstitution(label)}
       value={value}
       error={errorCode && translateError(errorCode)}
-      hint={isEditing ? t('institutions.reference.hint') : undefined}
+      hint={
+        isEditing
+          ? t(`institutions.reference.${owner}.hint`, textValues)
+          : undefined
+      }
       autoFocus={isEditing}
       autoCapitalize="none"
       autoComplete="off"
@@ -80,7 +105,11 @@ export function CustomerReferenceField({
       returnKeyType="done"
       onChangeText={text =>
         dispatch(
-          customerReferenceChanged({ institutionId: institution.id, text }),
+          customerReferenceChanged({
+            institutionId: institution.id,
+            memberIndex,
+            text,
+          }),
         )
       }
       onFocus={() => changeFocus(true)}

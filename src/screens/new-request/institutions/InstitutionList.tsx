@@ -5,18 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, SectionTitle } from '../../../components';
 import { institutionsSelected } from '../../../redux/draft/draft-slice';
-import { useAppDispatch } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing, useReducedMotion } from '../../../themes';
 import type { Institution } from '../../../types/api';
-import { createSearchIndex, searchIndex } from '../../../utils/search';
+import { searchIndex } from '../../../utils/search';
+import { normalizeName } from '../../../utils/text';
 import {
   createListRows,
+  isCategory,
   type InstitutionFilter,
   type ListRow,
 } from './institution-rows';
 import { InstitutionListHeader } from './InstitutionListHeader';
 import { InstitutionOption } from './InstitutionOption';
+import { UnlistedOffer } from './UnlistedOffer';
+import { UnlistedSection } from './UnlistedSection';
 import { useEarlierInstitutions } from './useEarlierInstitutions';
+import { useInstitutionIndex } from './useInstitutionIndex';
 import { useNotifiedIds } from './useNotifiedIds';
 
 interface InstitutionListProps {
@@ -26,7 +31,10 @@ interface InstitutionListProps {
 }
 
 function getRowKey(row: ListRow): string {
-  return row.kind === 'section' ? row.section : row.institution.id;
+  if (row.kind === 'institution') {
+    return row.institution.id;
+  }
+  return row.kind === 'section' ? row.section : row.kind;
 }
 
 export function InstitutionList({
@@ -36,30 +44,38 @@ export function InstitutionList({
 }: InstitutionListProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const { suggestedIds, earlierReferences } = useEarlierInstitutions();
+  const { suggestedIds, earlierCustomers } = useEarlierInstitutions();
   const notifiedIds = useNotifiedIds();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const focusedRowIndex = useRef<number>(undefined);
   const animated = !useReducedMotion();
   const [filter, setFilter] = useState<InstitutionFilter>('all');
   const [query, setQuery] = useState('');
-
-  const index = useMemo(
-    () => createSearchIndex(institutions, ({ name }) => name),
-    [institutions],
+  const [searchKey, setSearchKey] = useState(0);
+  const hasUnlisted = useAppSelector(
+    state => state.draft.unlistedInstitutionNames.length > 0,
   );
+
+  const index = useInstitutionIndex(institutions);
   const rows = useMemo(
     () =>
       createListRows({
         matches: searchIndex(index, query),
-        isSearching: query.trim() !== '',
+        query: normalizeName(query),
         filter,
         selected,
         unavailable,
+        hasUnlisted,
         suggestedIds,
       }),
-    [query, filter, index, suggestedIds, selected, unavailable],
+    [query, filter, index, suggestedIds, selected, unavailable, hasUnlisted],
   );
+
+  const clearSearch = useCallback(() => {
+    setQuery('');
+    setFilter('all');
+    setSearchKey(key => key + 1);
+  }, []);
 
   // At the top of the list, the row whose field has the focus stays clear of the keyboard.
   const revealRow = useCallback(
@@ -76,8 +92,14 @@ export function InstitutionList({
     ({ item: row, index: rowIndex }: { item: ListRow; index: number }) => {
       const selectInstitutions = (additions: Institution[]) =>
         dispatch(
-          institutionsSelected({ institutions: additions, earlierReferences }),
+          institutionsSelected({ institutions: additions, earlierCustomers }),
         );
+      if (row.kind === 'unlistedOffer') {
+        return <UnlistedOffer name={row.name} onAdded={clearSearch} />;
+      }
+      if (row.kind === 'unlistedSection') {
+        return <UnlistedSection />;
+      }
       if (row.kind === 'section') {
         const selectAll = {
           label: t('institutions.selectAll'),
@@ -85,7 +107,11 @@ export function InstitutionList({
         };
         return (
           <SectionTitle
-            title={t(`institutions.sections.${row.section}`)}
+            title={t(
+              isCategory(row.section)
+                ? `institutions.filters.${row.section}`
+                : `institutions.sections.${row.section}`,
+            )}
             action={row.section === 'lastTime' ? selectAll : undefined}
             style={styles.section}
           />
@@ -96,6 +122,7 @@ export function InstitutionList({
           institution={row.institution}
           isAvailable={row.section !== 'unavailable'}
           isAlreadyNotified={notifiedIds.includes(row.institution.id)}
+          showsCategory={!isCategory(row.section)}
           onSelect={() => selectInstitutions([row.institution])}
           onReferenceFocusChange={isFocused =>
             revealRow(isFocused ? rowIndex : undefined)
@@ -103,7 +130,7 @@ export function InstitutionList({
         />
       );
     },
-    [dispatch, earlierReferences, revealRow, t, notifiedIds],
+    [clearSearch, dispatch, earlierCustomers, revealRow, t, notifiedIds],
   );
 
   return (
@@ -119,6 +146,7 @@ export function InstitutionList({
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <InstitutionListHeader
+          searchKey={searchKey}
           filter={filter}
           onFilterChange={setFilter}
           onQueryChange={setQuery}

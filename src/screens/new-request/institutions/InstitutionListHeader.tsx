@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, SearchField } from '../../../components';
 import { spacing } from '../../../themes';
 import { ChipRow } from '../ChipRow';
+import { HouseholdRow } from '../household/HouseholdRow';
 import { StepHeading } from '../StepHeading';
 import {
   INSTITUTION_FILTERS,
@@ -15,6 +16,8 @@ interface QueryFieldProps {
 }
 
 interface InstitutionListHeaderProps extends QueryFieldProps {
+  /** A new value empties the search field. */
+  searchKey: number;
   filter: InstitutionFilter;
   onFilterChange: (filter: InstitutionFilter) => void;
 }
@@ -41,6 +44,7 @@ function QueryField({ onQueryChange }: QueryFieldProps) {
 /** Memoized, because the list re-renders for each query. */
 export const InstitutionListHeader = memo(
   function InstitutionListHeaderContent({
+    searchKey,
     filter,
     onFilterChange,
     onQueryChange,
@@ -50,7 +54,8 @@ export const InstitutionListHeader = memo(
     return (
       <View style={styles.header}>
         <StepHeading />
-        <QueryField onQueryChange={onQueryChange} />
+        <HouseholdRow />
+        <QueryField key={searchKey} onQueryChange={onQueryChange} />
         <ChipRow label={t('institutions.filterLabel')}>
           {INSTITUTION_FILTERS.map(item => (
             <Chip

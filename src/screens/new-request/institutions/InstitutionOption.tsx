@@ -9,12 +9,14 @@ import { MAX_INSTITUTION_COUNT } from '../../../redux/draft/draft';
 import { institutionDeselected } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import type { Institution } from '../../../types/api';
-import { CustomerReferenceField } from './CustomerReferenceField';
+import { InstitutionCustomers } from './InstitutionCustomers';
 
 interface InstitutionOptionProps {
   institution: Institution;
   isAvailable: boolean;
   isAlreadyNotified: boolean;
+  /** False under a heading that names the category. */
+  showsCategory: boolean;
   onSelect: () => void;
   onReferenceFocusChange: (isFocused: boolean) => void;
 }
@@ -23,6 +25,7 @@ export function InstitutionOption({
   institution,
   isAvailable,
   isAlreadyNotified,
+  showsCategory,
   onSelect,
   onReferenceFocusChange,
 }: InstitutionOptionProps) {
@@ -33,6 +36,9 @@ export function InstitutionOption({
   );
   const isLimitReached = useAppSelector(
     ({ draft }) => draft.institutions.length >= MAX_INSTITUTION_COUNT,
+  );
+  const hasHousehold = useAppSelector(
+    ({ draft }) => draft.householdMembers.length > 0,
   );
   const isDisabled = isLimitReached && !isSelected;
   const notifiedDetail = isAlreadyNotified
@@ -58,7 +64,7 @@ export function InstitutionOption({
       >
         <InstitutionRow
           institution={institution}
-          detail={detail}
+          detail={showsCategory ? detail : (detail ?? null)}
           right={<CheckboxMark checked={isSelected} />}
         />
       </Touchable>
@@ -67,14 +73,18 @@ export function InstitutionOption({
           {isAlreadyNotified && (
             <FieldMessage
               tone="warning"
-              message={t('institutions.secondNotice')}
+              message={t(
+                hasHousehold
+                  ? 'institutions.secondHouseholdNotice'
+                  : 'institutions.secondNotice',
+              )}
             />
           )}
           {/* The list recycles rows, and the key keeps one institution's editing state from the next. */}
-          <CustomerReferenceField
+          <InstitutionCustomers
             key={institution.id}
             institution={institution}
-            onFocusChange={onReferenceFocusChange}
+            onReferenceFocusChange={onReferenceFocusChange}
           />
         </View>
       )}

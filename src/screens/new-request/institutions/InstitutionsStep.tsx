@@ -13,7 +13,9 @@ import {
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useInstitutions } from '../../../hooks/useReferenceData';
 import { MAX_INSTITUTION_COUNT } from '../../../redux/draft/draft';
+import { useAppSelector } from '../../../redux/hooks';
 import { radii, sizes, spacing } from '../../../themes';
+import { useHousehold } from '../household/useHousehold';
 import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
@@ -27,7 +29,16 @@ export function InstitutionsStep() {
   const { getErrorText } = useErrorText();
   const { nextLabel, goToNextStep } = useStepNavigation();
   const { institutions, error, refetch } = useInstitutions();
-  const { selected, unavailable, validationError } = useSelectedInstitutions();
+  const {
+    selected,
+    unavailable,
+    validationError: institutionError,
+  } = useSelectedInstitutions();
+  const { validationError: householdError } = useHousehold();
+  const validationError = institutionError ?? householdError;
+  const unlistedCount = useAppSelector(
+    state => state.draft.unlistedInstitutionNames.length,
+  );
   const [isValidated, setIsValidated] = useState(false);
 
   if (
@@ -62,7 +73,7 @@ export function InstitutionsStep() {
     }
   }
 
-  const count = selected.length;
+  const count = selected.length + unlistedCount;
   const visibleError =
     isValidated || unavailable.length > 0 ? validationError : undefined;
 
@@ -72,7 +83,7 @@ export function InstitutionsStep() {
       footer={
         <>
           {visibleError && <FieldMessage message={visibleError} />}
-          {!visibleError && count >= MAX_INSTITUTION_COUNT && (
+          {!visibleError && selected.length >= MAX_INSTITUTION_COUNT && (
             <FieldMessage
               tone="warning"
               message={t('institutions.limit', {

@@ -1,8 +1,6 @@
 import type { Institution, InstitutionCategory } from '../../../types/api';
 
-export const INSTITUTION_FILTERS = [
-  'all',
-  'selected',
+const CATEGORIES = [
   'bank',
   'insurer',
   'utility',
@@ -10,22 +8,35 @@ export const INSTITUTION_FILTERS = [
   'employer',
   'school',
   'other',
-] as const satisfies ReadonlyArray<InstitutionCategory | 'all' | 'selected'>;
+] as const satisfies ReadonlyArray<InstitutionCategory>;
+
+export const INSTITUTION_FILTERS = ['all', 'selected', ...CATEGORIES] as const;
 
 export type InstitutionFilter = (typeof INSTITUTION_FILTERS)[number];
-type Section = 'unavailable' | 'lastTime' | 'all' | 'results';
+type Section = 'unavailable' | 'lastTime' | 'results' | InstitutionCategory;
 
 export type ListRow =
   | { kind: 'section'; section: Section; institutions: Institution[] }
-  | { kind: 'institution'; section: Section; institution: Institution };
+  | { kind: 'institution'; section: Section; institution: Institution }
+  /** No institution of any category matches the search. */
+  | { kind: 'unlistedOffer'; name: string }
+  | { kind: 'unlistedSection' };
+
+const unlistedSectionRow: ListRow = { kind: 'unlistedSection' };
+
+export function isCategory(section: Section): section is InstitutionCategory {
+  return CATEGORIES.some(category => category === section);
+}
 
 interface RowSources {
   /** The active institutions that match the search text. */
   matches: Institution[];
-  isSearching: boolean;
+  /** The normalized search text. */
+  query: string;
   filter: InstitutionFilter;
   selected: Institution[];
   unavailable: Institution[];
+  hasUnlisted: boolean;
   suggestedIds: string[];
 }
 
@@ -38,7 +49,10 @@ export function listUnavailable(
 }
 
 // The list re-renders a row whose object has changed, so each search reuses the rows of the last.
-const rowsByInstitution = new WeakMap<Institution, ListRow>();
+const rowsByInstitution = new WeakMap<
+  Institution,
+  Extract<ListRow, { kind: 'institution' }>
+>();
 
 function getInstitutionRow(section: Section, institution: Institution) {
   let row = rowsByInstitution.get(institution);
@@ -62,31 +76,53 @@ function createSection(
   return [{ kind: 'section', section, institutions }, ...rows];
 }
 
-/** Unavailable institutions are listed under every filter, since they must be removed. */
+function groupByCategory(institutions: Institution[]): ListRow[] {
+  return CATEGORIES.flatMap(category =>
+    createSection(
+      category,
+      institutions.filter(institution => institution.category === category),
+    ),
+  );
+}
+
+/** Search results stay in their order of relevance. Unavailable institutions are listed under every filter, since they must be removed. */
 export function createListRows({
   matches,
-  isSearching,
+  query,
   filter,
   selected,
   unavailable,
+  hasUnlisted,
   suggestedIds,
 }: RowSources): ListRow[] {
   const unavailableRows = createSection('unavailable', unavailable);
-  if (isSearching || filter !== 'all') {
-    const selectedIds = new Set(selected.map(({ id }) => id));
-    const results = matches.filter(({ id, category }) =>
-      filter === 'selected'
-        ? selectedIds.has(id)
-        : filter === 'all' || filter === category,
+  const unlistedRows = hasUnlisted ? [unlistedSectionRow] : [];
+  if (query !== '' && matches.length === 0) {
+    return unavailableRows.concat(
+      { kind: 'unlistedOffer', name: query },
+      unlistedRows,
     );
+  }
+
+  const selectedIds = new Set(selected.map(({ id }) => id));
+  const results = matches.filter(({ id, category }) =>
+    filter === 'selected'
+      ? selectedIds.has(id)
+      : filter === 'all' || filter === category,
+  );
+  if (query !== '') {
     return unavailableRows.concat(createSection('results', results));
+  }
+  if (filter !== 'all') {
+    return unavailableRows.concat(
+      filter === 'selected' ? unlistedRows : [],
+      groupByCategory(results),
+    );
   }
   const isSuggested = ({ id }: Institution) => suggestedIds.includes(id);
   return unavailableRows.concat(
-    createSection('lastTime', matches.filter(isSuggested)),
-    createSection(
-      'all',
-      matches.filter(institution => !isSuggested(institution)),
-    ),
+    unlistedRows,
+    createSection('lastTime', results.filter(isSuggested)),
+    groupByCategory(results.filter(institution => !isSuggested(institution))),
   );
 }

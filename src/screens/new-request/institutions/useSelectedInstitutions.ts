@@ -5,6 +5,7 @@ import { useInstitutions } from '../../../hooks/useReferenceData';
 import { useAppSelector } from '../../../redux/hooks';
 import type { Institution } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
+import { listCustomers } from '../../../utils/household';
 import {
   customerReferenceSchema,
   findFieldError,
@@ -32,23 +33,40 @@ export function useSelectedInstitutions() {
   const withInvalidReference = useAppSelector(
     ({ draft }) =>
       draft.institutions.filter(({ id }) =>
-        findFieldError(
-          customerReferenceSchema,
-          draft.customerReferences[id] ?? '',
+        listCustomers(draft, id).some(({ reference }) =>
+          findFieldError(customerReferenceSchema, reference),
         ),
       ),
     shallowEqual,
   );
+  const withoutCustomer = useAppSelector(
+    ({ draft }) =>
+      draft.institutions.filter(
+        ({ id }) => listCustomers(draft, id).length === 0,
+      ),
+    shallowEqual,
+  );
+  const hasUnlisted = useAppSelector(
+    state => state.draft.unlistedInstitutionNames.length > 0,
+  );
 
   function getValidationError() {
     if (selected.length === 0) {
-      return t('validation.institutionRequired');
+      return t(
+        hasUnlisted
+          ? 'validation.listedInstitutionRequired'
+          : 'validation.institutionRequired',
+      );
     }
     if (unavailable.length > 0) {
       return t('validation.institutionUnavailable', {
         count: unavailable.length,
         names: joinNames(unavailable),
       });
+    }
+    if (withoutCustomer.length > 0) {
+      const names = joinNames(withoutCustomer);
+      return t('validation.customerRequired', { names });
     }
     if (withInvalidReference.length > 0) {
       const names = joinNames(withInvalidReference);

@@ -9,6 +9,9 @@ import { useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import type { Institution } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
+import { listCustomers } from '../../../utils/household';
+import { normalizeLine, normalizeName } from '../../../utils/text';
+import { useHousehold } from '../household/useHousehold';
 
 /** At a font scale of 1, two facts share a row on a phone of ordinary width. */
 const MIN_FACT_WIDTH = 130;
@@ -21,8 +24,20 @@ export function NoticeCard({ institution }: { institution: Institution }) {
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
   const referenceLabel = useReferenceText().getReferenceLabel(institution);
-  const { currentAddress, newAddress, effectiveDate, customerReferences } =
-    useAppSelector(state => state.draft);
+  const { formatNames } = useHousehold();
+  const draft = useAppSelector(state => state.draft);
+  const { currentAddress, newAddress, effectiveDate, endDate } = draft;
+  const customers = listCustomers(draft, institution.id);
+  const namesMembers = customers.some(({ memberName }) => memberName !== null);
+  const people = customers.map(({ memberName, reference }) => ({
+    name: normalizeName(memberName ?? fullName ?? ''),
+    reference: normalizeLine(reference),
+  }));
+  const referenceLines = people
+    .filter(({ reference }) => reference !== '')
+    .map(({ name, reference }) =>
+      joinIsolated([people.length > 1 && name, reference], ': '),
+    );
 
   const facts = [
     [
@@ -31,7 +46,8 @@ export function NoticeCard({ institution }: { institution: Institution }) {
     ],
     [t('notice.newAddress'), joinIsolated(listAddressLines(newAddress), '\n')],
     [t('notice.effectiveDate'), effectiveDate && formatDate(effectiveDate)],
-    [referenceLabel, customerReferences[institution.id]?.trim()],
+    [t('notice.endDate'), endDate && formatDate(endDate)],
+    [referenceLabel, referenceLines.join('\n')],
   ].filter(([, value]) => value);
   const factStyle = [styles.fact, { width: MIN_FACT_WIDTH * fontScale }];
 
@@ -42,7 +58,9 @@ export function NoticeCard({ institution }: { institution: Institution }) {
           {t('notice.recipient', { institution: institution.name })}
         </Typography>
         <Typography variant="strong">
-          {t('notice.subject', { name: fullName })}
+          {t('notice.subject', {
+            name: formatNames(people.map(({ name }) => name)),
+          })}
         </Typography>
       </View>
       <Divider />
@@ -56,6 +74,14 @@ export function NoticeCard({ institution }: { institution: Institution }) {
           </View>
         ))}
       </View>
+      {namesMembers && (
+        <View accessible>
+          <Typography variant="caption" color="secondary">
+            {t('notice.submittedBy')}
+          </Typography>
+          <Typography>{t('notice.authority', { name: fullName })}</Typography>
+        </View>
+      )}
     </Card>
   );
 }

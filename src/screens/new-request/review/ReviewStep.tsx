@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, FieldMessage, Typography } from '../../../components';
@@ -8,18 +9,23 @@ import { spacing } from '../../../themes';
 import { DraftThumbnail } from '../documents/DraftThumbnail';
 import { FileRefusalBanners } from '../documents/FileRefusalBanners';
 import { UploadStatus } from '../documents/UploadStatus';
+import { useHousehold } from '../household/useHousehold';
 import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
 import { OpenRequestBanner } from '../OpenRequestBanner';
 import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
+import { useStepScroll } from '../useStepScroll';
 import { AddressWarnings } from './AddressWarnings';
 import { ChangeLink } from './ChangeLink';
 import { CorrectionCard } from './CorrectionCard';
+import { DeclarationCard } from './DeclarationCard';
 import { InstitutionsCard } from './InstitutionsCard';
 import { ReviewCard } from './ReviewCard';
 import { useAddressError } from './useAddressError';
 import { UserMessageField } from './UserMessageField';
+import { useServerFieldErrors } from './useServerFieldErrors';
 import { useSubmission } from './useSubmission';
+import { UsualReviewTime } from './UsualReviewTime';
 
 export function ReviewStep() {
   const { t } = useTranslation('newRequest');
@@ -27,6 +33,8 @@ export function ReviewStep() {
   const currentAddress = useAppSelector(state => state.draft.currentAddress);
   const newAddress = useAppSelector(state => state.draft.newAddress);
   const effectiveDate = useAppSelector(state => state.draft.effectiveDate);
+  const endDate = useAppSelector(state => state.draft.endDate);
+  const isDeclared = useAppSelector(state => state.draft.isAuthorityDeclared);
   const documents = useAppSelector(state => state.draft.documents);
   const linkKind = useAppSelector(state => state.draft.moveLink?.kind);
   const linkedRequest = useAppSelector(selectLinkedRequest);
@@ -35,6 +43,7 @@ export function ReviewStep() {
     currentAddress,
     newAddress,
     effectiveDate,
+    endDate,
   });
 
   const addressError = useAddressError();
@@ -44,23 +53,51 @@ export function ReviewStep() {
     changes?.length === 0 ? t('correction.unchanged') : undefined;
   const documentError =
     documents.length === 0 ? t('validation.documentRequired') : undefined;
-  const { submitRequest, isSubmitting, failureText } = useSubmission(
-    Boolean(
-      addressError ?? institutionError ?? correctionError ?? documentError,
-    ),
-  );
+  const { memberNames, validationError: householdError } = useHousehold();
+  const declarationError =
+    memberNames.length > 0 && !isDeclared
+      ? t('validation.declarationRequired')
+      : undefined;
+  const [isDeclarationValidated, setIsDeclarationValidated] = useState(false);
+  const scroll = useStepScroll();
+  const { submitRequest, isSubmitting, fieldErrors, failureText } =
+    useSubmission(
+      Boolean(
+        addressError ??
+        institutionError ??
+        correctionError ??
+        documentError ??
+        householdError,
+      ),
+    );
+  const serverErrors = useServerFieldErrors(fieldErrors);
+  const footerError =
+    isDeclarationValidated && declarationError ? declarationError : failureText;
   const submitLabel = t(isCorrection ? 'correction.submit' : 'review.submit');
   const pendingDocument = documents.find(({ uploaded }) => uploaded === null);
   const failedPreviewDocuments = documents.filter(
     ({ uploaded }) => uploaded?.previewStatus === 'failed',
   );
 
+  function submitStep() {
+    if (declarationError === undefined) {
+      return submitRequest();
+    }
+    setIsDeclarationValidated(true);
+    scroll.scrollToEnd();
+  }
+
   return (
     <StepScreen
+      scrollRef={scroll.ref}
       isLocked={isSubmitting}
       footer={
         <>
-          {failureText && <FieldMessage message={failureText} />}
+          {footerError ? (
+            <FieldMessage message={footerError} />
+          ) : (
+            <UsualReviewTime />
+          )}
           <Button
             label={
               origin.kind === 'resubmission'
@@ -68,7 +105,7 @@ export function ReviewStep() {
                 : submitLabel
             }
             loading={isSubmitting}
-            onPress={submitRequest}
+            onPress={submitStep}
           />
         </>
       }
@@ -77,11 +114,12 @@ export function ReviewStep() {
       <OpenRequestBanner />
       <FileRefusalBanners />
       {changes && <CorrectionCard changes={changes} error={correctionError} />}
-      <ReviewCard error={addressError}>
+      <ReviewCard error={addressError ?? serverErrors.endDate}>
         <AddressRoute
           currentAddress={currentAddress}
           newAddress={newAddress}
           effectiveDate={effectiveDate || undefined}
+          endDate={endDate}
           actions={
             linkKind === 'extension'
               ? undefined
@@ -98,7 +136,9 @@ export function ReviewStep() {
           </>
         )}
       </ReviewCard>
-      {!isCorrection && <InstitutionsCard />}
+      {!isCorrection && (
+        <InstitutionsCard serverError={serverErrors.institutions} />
+      )}
       <ReviewCard
         heading={{
           title: t('review.documentCount', { count: documents.length }),
@@ -120,6 +160,9 @@ export function ReviewStep() {
         </Typography>
       </ReviewCard>
       <UserMessageField />
+      {memberNames.length > 0 && (
+        <DeclarationCard error={householdError ?? serverErrors.household} />
+      )}
     </StepScreen>
   );
 }

@@ -5,9 +5,10 @@ import { useAppSelector } from '../../../redux/hooks';
 import { isSameAddress } from '../../../utils/address';
 import { useAddressSchema } from '../address/useAddressForm';
 import { useEffectiveDate } from '../address/useEffectiveDate';
+import { useEndDate } from '../address/useEndDate';
 
 /**
- * Returns why the addresses or the date cannot be submitted. The user can leave a Change link's
+ * Returns why the addresses or the dates cannot be submitted. The user can leave a Change link's
  * step by the back gesture, and a saved date can fall out of range.
  */
 export function useAddressError(): string | undefined {
@@ -16,6 +17,7 @@ export function useAddressError(): string | undefined {
   const { addressFormats } = useAddressFormats();
   const schema = useAddressSchema(addressFormats);
   const { error: dateError } = useEffectiveDate();
+  const { error: endDateError } = useEndDate();
 
   const addressError = useAppSelector(({ draft }) => {
     const invalidName = (['currentAddress', 'newAddress'] as const).find(
@@ -28,5 +30,5 @@ export function useAddressError(): string | undefined {
       ? getFieldErrorText('same_address')
       : undefined;
   });
-  return addressError ?? dateError;
+  return addressError ?? dateError ?? endDateError;
 }

@@ -7,6 +7,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useServices } from '../../../hooks/useServices';
 import {
+  getFieldErrors,
   submitDraft,
   type SubmitFailure,
 } from '../../../redux/draft/submit-thunk';
@@ -66,15 +67,19 @@ export function useSubmission(hasValidationError: boolean) {
     if (cause.code === 'upload_incomplete') {
       return t('validation.uploadIncomplete');
     }
-    const fieldCode = Object.values(cause.fieldErrors ?? {}).find(code =>
-      SELF_EXPLANATORY_CODES.includes(code),
-    );
+    // The texts of `too_early` and `too_late` give the range of the effective date, not of `endDate`.
+    const [, fieldCode] =
+      Object.entries(cause.fieldErrors ?? {}).find(
+        ([path, code]) =>
+          path !== 'endDate' && SELF_EXPLANATORY_CODES.includes(code),
+      ) ?? [];
     return fieldCode ? getFieldErrorText(fieldCode) : errorText;
   }
 
   return {
     submitRequest,
     isSubmitting: isRunning,
+    fieldErrors: getFieldErrors(error),
     failureText: error && getFailureText(error),
   };
 }

@@ -1,0 +1,158 @@
+import { setUpApiStub } from '../../../test/api-stub';
+import {
+  buildDraft,
+  buildSubmittedRequest,
+  createDraftStore,
+  harbourBank,
+} from '../../../test/drafts';
+import {
+  buildInstitution,
+  buildPage,
+  buildRequest,
+  currentAddress,
+  newAddress,
+} from '../../../test/factories';
+import { referenceApi } from '../api';
+import {
+  blankDraft,
+  createLinkedDraft,
+  createResubmissionDraft,
+  toRequestContent,
+  type Draft,
+} from './draft';
+import {
+  customerChanged,
+  draftSlice,
+  institutionDeselected,
+  memberRenamed,
+} from './draft-slice';
+import { createMember } from './household';
+import { hasSameContent } from './same-content';
+import { startMoveBackDraft } from './start-thunks';
+
+const api = setUpApiStub();
+const { reducer } = draftSlice;
+const school = buildInstitution({
+  name: 'Elmfield School',
+  category: 'school',
+});
+const anika = {
+  fullName: 'Anika Okafor',
+  institutionIds: [school.id],
+  customerReferences: { [school.id]: '4471' },
+};
+const householdContent = {
+  endDate: '2027-09-01',
+  customerReferences: { [harbourBank.id]: 'B-1' },
+  householdMembers: [anika],
+  householdOnlyInstitutionIds: [school.id],
+  unlistedInstitutionNames: ['Alder Gym'],
+};
+const institutions = [harbourBank, school];
+const draft = buildDraft({ ...householdContent, institutions });
+const request = buildRequest({ ...householdContent, institutions });
+
+describe('the submitted content', () => {
+  test('has no customer of a deselected institution', () => {
+    expect(
+      toRequestContent(reducer(draft, institutionDeselected(school.id))),
+    ).toEqual(
+      expect.objectContaining({
+        householdMembers: [createMember('Anika Okafor')],
+        householdOnlyInstitutionIds: [],
+      }),
+    );
+  });
+
+  test('has no reference of a requester who is not the customer', () => {
+    const action = customerChanged({
+      institutionId: harbourBank.id,
+      memberIndex: null,
+      isCustomer: false,
+    });
+    expect(toRequestContent(reducer(draft, action)).customerReferences).toEqual(
+      {},
+    );
+  });
+
+  test('has no end date for a permanent move', () => {
+    expect(toRequestContent(buildDraft())).not.toHaveProperty('endDate');
+  });
+});
+
+test('a changed name needs a new declaration', () => {
+  const declared = { ...draft, isAuthorityDeclared: true };
+  const renamed = reducer(
+    declared,
+    memberRenamed({ index: 0, fullName: 'Dev' }),
+  );
+  expect(renamed.isAuthorityDeclared).toBe(false);
+});
+
+test('a resubmission carries the household, the end date and the unlisted institutions', () => {
+  expect(toRequestContent(createResubmissionDraft(request))).toMatchObject(
+    householdContent,
+  );
+});
+
+test.each(['extension', 'correction'] as const)(
+  'a linked draft of the kind %s carries the end date and the names alone',
+  kind => {
+    const content = toRequestContent(
+      createLinkedDraft('id', kind, request, []),
+    );
+    expect(content).toMatchObject({
+      endDate: '2027-09-01',
+      householdMembers: [createMember('Anika Okafor')],
+      unlistedInstitutionNames: [],
+    });
+  },
+);
+
+test('moving back swaps the addresses, starts on the end date and keeps each customer', async () => {
+  api.setResponse('GET /institutions', { body: buildPage(institutions) });
+  const { store, getDraft } = await createDraftStore(api, blankDraft);
+  await store.dispatch(referenceApi.endpoints.listInstitutions.initiate());
+
+  store.dispatch(startMoveBackDraft(request));
+
+  expect(getDraft()).toMatchObject({
+    ...householdContent,
+    currentAddress: { line1: newAddress.line1 },
+    newAddress: { line1: currentAddress.line1 },
+    effectiveDate: '2027-09-01',
+    endDate: '',
+    institutions,
+    documents: [],
+  });
+});
+
+describe('after a lost response', () => {
+  const submitted = buildSubmittedRequest(draft);
+
+  test('the request matches a draft that differs only in spacing', () => {
+    const householdMembers = [{ ...anika, fullName: ' Anika  Okafor ' }];
+    expect(hasSameContent({ ...draft, householdMembers }, submitted)).toBe(
+      true,
+    );
+  });
+
+  test.each<[string, Partial<Draft>]>([
+    ['end date', { endDate: '' }],
+    ['unlisted institution', { unlistedInstitutionNames: [] }],
+    ['member', { householdMembers: [anika, createMember('Dev Okafor')] }],
+    ['reference', { householdMembers: [{ ...anika, customerReferences: {} }] }],
+    ['customer', { householdOnlyInstitutionIds: [] }],
+  ])('the request does not match a draft with another %s', (_name, changes) => {
+    expect(hasSameContent({ ...draft, ...changes }, submitted)).toBe(false);
+  });
+
+  test('an extension matches although the server added a customer', () => {
+    const extension: Draft = {
+      ...draft,
+      moveLink: { kind: 'extension', requestId: request.id },
+    };
+    const merged = { ...submitted, householdOnlyInstitutionIds: [] };
+    expect(hasSameContent(extension, merged)).toBe(true);
+  });
+});

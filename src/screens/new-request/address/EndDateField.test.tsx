@@ -1,0 +1,46 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { setUpApiStub } from '../../../../test/api-stub';
+import { buildDraft, getButton, renderForm } from '../../../../test/drafts';
+import { getEndDateRange } from '../../../utils/calendar-date';
+
+const api = setUpApiStub();
+const { effectiveDate } = buildDraft();
+const range = getEndDateRange(effectiveDate);
+
+function renderStep(endDate: string) {
+  return renderForm(api, buildDraft({ step: 'NewAddress', endDate }));
+}
+
+test('the range runs from the next day to the same day two years later, or the last of February', () => {
+  expect(getEndDateRange('2028-02-29')).toEqual({
+    earliest: '2028-03-01',
+    latest: '2030-02-28',
+  });
+});
+
+test('adds an end date', async () => {
+  const { getDraft } = await renderStep('');
+  await userEvent.press(getButton(/Add an end date/));
+  await userEvent.press(getButton(/^Use \d/));
+  expect(getDraft().endDate).toBe(range.earliest);
+});
+
+test('removes the end date', async () => {
+  const { getDraft } = await renderStep(range.latest);
+  await userEvent.press(getButton('Remove end date'));
+  expect(getDraft().endDate).toBe('');
+});
+
+test.each([
+  [/after the day you move/, effectiveDate],
+  [/within 2 years/, getEndDateRange(range.earliest).latest],
+])('stays on the step with %s', async (message, endDate) => {
+  await renderStep(endDate);
+  await userEvent.press(getButton('Next'));
+  expect(screen.getByText(message)).toBeVisible();
+});
+
+test('the review shows the end date', async () => {
+  await renderForm(api, buildDraft({ step: 'Review', endDate: range.latest }));
+  expect(screen.getByText(/until\s\d+\s\w+\s\d{4}/)).toBeVisible();
+});

@@ -1,0 +1,91 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card, LinkButton, Typography } from '../../../components';
+import { useRequestList } from '../../../hooks/useRequests';
+import {
+  householdPrefilled,
+  memberAdded,
+} from '../../../redux/draft/draft-slice';
+import { createMembers } from '../../../redux/draft/household';
+import { useAppDispatch } from '../../../redux/hooks';
+import { spacing, useTheme } from '../../../themes';
+import { HouseholdSheet } from './HouseholdSheet';
+import { useHousehold } from './useHousehold';
+
+/** At a font scale of 1. The link moves below names that have less room. */
+const MIN_NAMES_WIDTH = 120;
+
+/** Who is moving: a link for someone who moves alone, and otherwise a card. */
+export function HouseholdRow() {
+  const { t } = useTranslation('newRequest');
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { requests } = useRequestList();
+  const { memberNames, validationError, getDisplayName, formatNames } =
+    useHousehold();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  useEffect(() => {
+    if (requests) {
+      dispatch(householdPrefilled(createMembers(requests[0])));
+    }
+  }, [dispatch, requests]);
+
+  function addFirstMember() {
+    dispatch(memberAdded());
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      {memberNames.length === 0 ? (
+        <LinkButton
+          icon={UserPlus}
+          label={t('household.add')}
+          onPress={addFirstMember}
+          style={styles.addLink}
+        />
+      ) : (
+        <Card
+          stripe={validationError && !isSheetOpen ? 'danger' : undefined}
+          style={styles.card}
+        >
+          <Users size={20} color={colors.text} />
+          <View
+            accessible
+            style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}
+          >
+            <Typography variant="medium">
+              {formatNames([null, ...memberNames].map(getDisplayName))}
+            </Typography>
+            <Typography variant="caption" color="secondary">
+              {t('household.areMoving')}
+            </Typography>
+          </View>
+          <LinkButton
+            label={t('review.change')}
+            aria-label={t('household.changeLabel')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </Card>
+      )}
+      {isSheetOpen && <HouseholdSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  addLink: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: 10,
+  },
+  names: { flexGrow: 1, flexShrink: 1 },
+});

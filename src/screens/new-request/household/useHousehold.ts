@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { useSignedInUser } from '../../../hooks/useSession';
+import { useAppSelector } from '../../../redux/hooks';
+import type { FieldErrorCode } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
+import { getShortName, isSameName } from '../../../utils/household';
+import {
+  findFieldError,
+  MAX_LINE_LENGTH,
+  nameSchema,
+} from '../../../utils/schemas';
+import { useTextErrorTranslator } from '../useTextErrorTranslator';
+
+/** The names of the draft's members. A change to a member's institutions or references does not re-render the caller. */
+export function useMemberNames(): string[] {
+  return useAppSelector(
+    ({ draft }) => draft.householdMembers.map(({ fullName }) => fullName),
+    shallowEqual,
+  );
+}
+
+/** The draft's members as the form prints them, and the errors in their names. */
+export function useHousehold() {
+  const { t } = useTranslation('newRequest');
+  const { fullName: requesterName } = useSignedInUser();
+  const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
+  const memberNames = useMemberNames();
+
+  /** `memberName` is null for the requester. */
+  function getDisplayName(memberName: string | null): string {
+    if (memberName === null) {
+      return t('household.you');
+    }
+    return (
+      getShortName(memberName, memberNames) ||
+      t('household.unnamed', { number: memberNames.indexOf(memberName) + 1 })
+    );
+  }
+
+  /** Returns "Dev, Anika and Ravi". */
+  function formatNames(names: string[]): string {
+    const first = joinIsolated(names.slice(0, -1));
+    return first === ''
+      ? joinIsolated(names)
+      : t('household.namePair', { first, last: names.at(-1) });
+  }
+
+  function getNameErrorText(code: FieldErrorCode): string {
+    if (code === 'required') {
+      return t('household.nameRequired');
+    }
+    return code === 'duplicate'
+      ? t('household.nameDuplicate')
+      : translateError(code);
+  }
+
+  const nameErrors = memberNames.map((name, index) => {
+    const isDuplicate = [
+      requesterName ?? '',
+      ...memberNames.slice(0, index),
+    ].some(other => isSameName(other, name));
+    const code =
+      findFieldError(nameSchema, name) ??
+      (isDuplicate ? 'duplicate' : undefined);
+    return code && getNameErrorText(code);
+  });
+
+  return {
+    memberNames,
+    nameErrors,
+    validationError: nameErrors.some(Boolean)
+      ? t('validation.memberInvalid')
+      : undefined,
+    getDisplayName,
+    getNameErrorText,
+    formatNames,
+  };
+}

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Chip, FieldMessage } from '../../../components';
+import { customerChanged } from '../../../redux/draft/draft-slice';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { spacing } from '../../../themes';
+import type { Institution } from '../../../types/api';
+import { useHousehold } from '../household/useHousehold';
+import { CustomerReferenceField } from './CustomerReferenceField';
+
+interface InstitutionCustomersProps {
+  institution: Institution;
+  onReferenceFocusChange: (isFocused: boolean) => void;
+}
+
+/** Who is a selected institution's customer, and each one's reference. */
+export function InstitutionCustomers({
+  institution,
+  onReferenceFocusChange,
+}: InstitutionCustomersProps) {
+  const { t } = useTranslation('newRequest');
+  const dispatch = useAppDispatch();
+  const { memberNames, getDisplayName } = useHousehold();
+  const institutionId = institution.id;
+  const customerFlags = useAppSelector(
+    ({ draft }) => [
+      !draft.householdOnlyInstitutionIds.includes(institutionId),
+      ...draft.householdMembers.map(({ institutionIds }) =>
+        institutionIds.includes(institutionId),
+      ),
+    ],
+    shallowEqual,
+  );
+  const people = [null, ...memberNames].map((memberName, index) => ({
+    memberIndex: memberName === null ? null : index - 1,
+    name: getDisplayName(memberName),
+    isCustomer: customerFlags[index],
+  }));
+  const customers = people.filter(({ isCustomer }) => isCustomer);
+  const hasHousehold = memberNames.length > 0;
+
+  return (
+    <>
+      {(hasHousehold || customers.length === 0) && (
+        <View
+          role="group"
+          aria-label={t('household.customers', {
+            institution: institution.name,
+          })}
+          style={styles.chips}
+        >
+          {people.map(({ memberIndex, name, isCustomer }) => (
+            <Chip
+              key={String(memberIndex)}
+              role="checkbox"
+              label={name}
+              aria-label={t('household.customerAt', {
+                name,
+                institution: institution.name,
+              })}
+              selected={isCustomer}
+              onPress={() =>
+                dispatch(
+                  customerChanged({
+                    institutionId,
+                    memberIndex,
+                    isCustomer: !isCustomer,
+                  }),
+                )
+              }
+            />
+          ))}
+        </View>
+      )}
+      {customers.length === 0 && (
+        <View style={styles.message}>
+          <FieldMessage
+            tone="warning"
+            message={t('household.customerRequired')}
+          />
+        </View>
+      )}
+      {customers.map(({ memberIndex, name }) => (
+        <CustomerReferenceField
+          key={String(memberIndex)}
+          institution={institution}
+          memberIndex={memberIndex}
+          ownerName={hasHousehold ? name : undefined}
+          onFocusChange={onReferenceFocusChange}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    paddingBottom: spacing.xs,
+  },
+  message: { paddingBottom: spacing.sm },
+});

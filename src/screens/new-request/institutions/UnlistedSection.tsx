@@ -1,0 +1,44 @@
+import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, SectionTitle } from '../../../components';
+import { unlistedInstitutionRemoved } from '../../../redux/draft/draft-slice';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { spacing } from '../../../themes';
+import { UnlistedRow } from './UnlistedRow';
+
+/** The institutions that the user added by name. Memoized, because the list re-renders for each query. */
+export const UnlistedSection = memo(function UnlistedSectionContent() {
+  const { t } = useTranslation('newRequest');
+  const dispatch = useAppDispatch();
+  const names = useAppSelector(state => state.draft.unlistedInstitutionNames);
+
+  if (names.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionTitle title={t('unlisted.title')} />
+      {names.map(name => (
+        <UnlistedRow
+          key={name}
+          name={name}
+          right={
+            <IconButton
+              icon={X}
+              label={t('unlisted.remove', { name })}
+              onPress={() => dispatch(unlistedInstitutionRemoved(name))}
+              style={styles.removeButton}
+            />
+          }
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, paddingVertical: spacing.xs },
+  removeButton: { marginRight: -10 },
+});

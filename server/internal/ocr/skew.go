@@ -24,7 +24,7 @@ const (
 )
 
 // Deskew returns source turned counterclockwise by degrees, on a canvas that fits it. The canvas has the brightness of
-// the corners, because a white frame around a dark table can make Tesseract take the whole page for a picture.
+// the corners.
 func Deskew(source image.Image, degrees float64) image.Image {
 	if degrees == 0 {
 		return source

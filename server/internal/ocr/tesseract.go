@@ -6,11 +6,14 @@ import (
 	"context"
 	"fmt"
 	"image"
+	"image/color"
 	"os"
 	"os/exec"
 	"slices"
 	"strings"
 	"time"
+
+	"github.com/kovidgoyal/imaging"
 
 	"readdress.app/server/internal/proof"
 )
@@ -20,6 +23,8 @@ const (
 	orientationLanguage = "osd"
 	// pipeCloseTimeout ends the wait for a killed process whose own child keeps its output open.
 	pipeCloseTimeout = time.Second
+	// minWordCount is the fewest words of a page that is not read a second time.
+	minWordCount = 10
 )
 
 // Tesseract is safe for concurrent use. The caller bounds the number and the duration of calls.
@@ -51,15 +56,23 @@ func FindTesseract(ctx context.Context, program string, languages []string) (*Te
 func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proof.Page, error) {
 	gray := toGray(photo)
 	skew := estimateSkew(gray)
+	page, err := t.recognizePage(ctx, Deskew(gray, skew))
+	// Tesseract sometimes takes a page on a dark table for one picture, and the canvas around them decides when.
+	if err == nil && skew != 0 && len(page.Words) < minWordCount {
+		page, err = t.recognizePage(ctx, imaging.Rotate(gray, skew, color.White))
+	}
+	page.Skew = skew
+	return page, err
+}
+
+func (t *Tesseract) recognizePage(ctx context.Context, page image.Image) (proof.Page, error) {
 	// Mode 1 detects the orientation. Method 2, Sauvola's threshold, adapts to uneven light.
-	output, err := t.run(ctx, encodePGM(toGray(Deskew(gray, skew))), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
+	output, err := t.run(ctx, encodePGM(toGray(page)), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
 		"--psm", "1", "-c", "thresholding_method=2", "-c", "tessedit_create_hocr=1")
 	if err != nil {
 		return proof.Page{}, err
 	}
-	page, err := parseHOCR(output)
-	page.Skew = skew
-	return page, err
+	return parseHOCR(output)
 }
 
 // encodePGM writes the uncompressed format that costs both processes least.

@@ -135,7 +135,7 @@ func isWholeName(block []token, start, end int, name typedName) bool {
 		return !first.isLetter() && first.separator != separatorHyphen
 	}
 	return titles.has(previous.key) || conjunctions.has(previous.key) || nameLabels.has(previous.key) ||
-		!previous.isCapitalized() && !(previous.hasDigit() && first.isLetter())
+		!previous.isCapitalized() && (!previous.hasDigit() || !first.isLetter())
 }
 
 func isSameName(a, b token) bool {

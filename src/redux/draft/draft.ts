@@ -13,6 +13,7 @@ import type { AddressField } from '../../utils/address';
 import { listCurrentInstitutions } from '../../utils/request';
 import {
   createMembers,
+  createMoveMembers,
   restrictHousehold,
   type DraftHousehold,
 } from './household';
@@ -205,7 +206,7 @@ function createDraftOfSameMove(request: RequestDetail): Draft {
     newAddress: toAddressValues(request.newAddress),
     effectiveDate: request.effectiveDate,
     endDate: request.endDate ?? '',
-    householdMembers: createMembers(request),
+    householdMembers: createMoveMembers(request).slice(0, MAX_MEMBER_COUNT),
     isHouseholdSet: true,
     // Submitting `request` was the declaration for the same people and the same move.
     isAuthorityDeclared: true,

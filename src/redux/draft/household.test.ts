@@ -7,6 +7,7 @@ import {
 } from '../../../test/drafts';
 import {
   buildInstitution,
+  buildMoveNotification,
   buildPage,
   buildRequest,
   currentAddress,
@@ -108,6 +109,21 @@ test.each(['extension', 'correction'] as const)(
     });
   },
 );
+
+test('a linked draft also takes a member whom another request of the move added', () => {
+  const people = ['Anika Okafor', 'Dev Okafor'].map(fullName => ({
+    fullName,
+    isRequester: false,
+    customerReference: null,
+  }));
+  const source = {
+    ...request,
+    moveNotifications: [buildMoveNotification({ people })],
+  };
+  expect(
+    createLinkedDraft('id', 'extension', source, []).householdMembers,
+  ).toEqual(['Anika Okafor', 'Dev Okafor'].map(createMember));
+});
 
 test('moving back swaps the addresses, starts on the end date and keeps each customer', async () => {
   api.setResponse('GET /institutions', { body: buildPage(institutions) });

@@ -1,4 +1,9 @@
-import type { Institution, MoveNotification, Request } from '../../types/api';
+import type {
+  Institution,
+  MoveNotification,
+  Request,
+  RequestDetail,
+} from '../../types/api';
 import {
   isSameName,
   listCustomers,
@@ -34,6 +39,23 @@ export function createMembers(request: Request | undefined): DraftMember[] {
   return (request?.householdMembers ?? []).map(({ fullName }) =>
     createMember(fullName),
   );
+}
+
+/** The members of `request`, and those whom only other requests of its move named, without their institutions. */
+export function createMoveMembers(request: RequestDetail): DraftMember[] {
+  const members = createMembers(request);
+  const people = (request.moveNotifications ?? []).flatMap(
+    notice => notice.people ?? [],
+  );
+  for (const { fullName, isRequester } of people) {
+    if (
+      !isRequester &&
+      !members.some(member => isSameName(member.fullName, fullName))
+    ) {
+      members.push(createMember(fullName));
+    }
+  }
+  return members;
 }
 
 /** Keeps the order of `requests`, which may not reach as far back as `source`. */

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -11,7 +12,8 @@ import { CustomerReferenceField } from './CustomerReferenceField';
 
 interface InstitutionCustomersProps {
   institution: Institution;
-  onReferenceFocusChange: (isFocused: boolean) => void;
+  /** `offset` is how far the row must scroll to show the focused field, or undefined after a blur. */
+  onReferenceFocusChange: (offset: number | undefined) => void;
 }
 
 /** Who is a selected institution's customer, and each one's reference. */
@@ -22,6 +24,7 @@ export function InstitutionCustomers({
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
   const { memberNames, getDisplayName } = useHousehold();
+  const fieldOffsets = useRef(new Map<number | null, number>());
   const institutionId = institution.id;
   const customerFlags = useAppSelector(
     ({ draft }) => [
@@ -81,14 +84,25 @@ export function InstitutionCustomers({
           />
         </View>
       )}
-      {customers.map(({ memberIndex, name }) => (
-        <CustomerReferenceField
+      {customers.map(({ memberIndex, name }, index) => (
+        <View
           key={String(memberIndex)}
-          institution={institution}
-          memberIndex={memberIndex}
-          ownerName={hasHousehold ? name : undefined}
-          onFocusChange={onReferenceFocusChange}
-        />
+          onLayout={({ nativeEvent }) =>
+            fieldOffsets.current.set(memberIndex, nativeEvent.layout.y)
+          }
+        >
+          <CustomerReferenceField
+            institution={institution}
+            memberIndex={memberIndex}
+            ownerName={hasHousehold ? name : undefined}
+            onFocusChange={isFocused => {
+              // The first field fits below the institution's name.
+              const offset =
+                index === 0 ? 0 : fieldOffsets.current.get(memberIndex);
+              onReferenceFocusChange(isFocused ? offset : undefined);
+            }}
+          />
+        </View>
       ))}
     </>
   );

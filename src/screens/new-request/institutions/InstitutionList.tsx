@@ -30,6 +30,11 @@ interface InstitutionListProps {
   unavailable: Institution[];
 }
 
+interface ScrollPosition {
+  index: number;
+  viewOffset: number;
+}
+
 function getRowKey(row: ListRow): string {
   if (row.kind === 'institution') {
     return row.institution.id;
@@ -47,7 +52,7 @@ export function InstitutionList({
   const { suggestedIds, earlierCustomers } = useEarlierInstitutions();
   const notifiedIds = useNotifiedIds();
   const listRef = useRef<FlashListRef<ListRow>>(null);
-  const focusedRowIndex = useRef<number>(undefined);
+  const focusedPosition = useRef<ScrollPosition>(undefined);
   const animated = !useReducedMotion();
   const [filter, setFilter] = useState<InstitutionFilter>('all');
   const [query, setQuery] = useState('');
@@ -77,12 +82,12 @@ export function InstitutionList({
     setSearchKey(key => key + 1);
   }, []);
 
-  // At the top of the list, the row whose field has the focus stays clear of the keyboard.
-  const revealRow = useCallback(
-    (rowIndex: number | undefined) => {
-      focusedRowIndex.current = rowIndex;
-      if (rowIndex !== undefined) {
-        listRef.current?.scrollToIndex({ index: rowIndex, animated });
+  // Near the top of the list, the field that has the focus stays clear of the keyboard.
+  const revealField = useCallback(
+    (position: ScrollPosition | undefined) => {
+      focusedPosition.current = position;
+      if (position) {
+        listRef.current?.scrollToIndex({ ...position, animated });
       }
     },
     [animated],
@@ -124,13 +129,17 @@ export function InstitutionList({
           isAlreadyNotified={notifiedIds.includes(row.institution.id)}
           showsCategory={!isCategory(row.section)}
           onSelect={() => selectInstitutions([row.institution])}
-          onReferenceFocusChange={isFocused =>
-            revealRow(isFocused ? rowIndex : undefined)
+          onReferenceFocusChange={viewOffset =>
+            revealField(
+              viewOffset === undefined
+                ? undefined
+                : { index: rowIndex, viewOffset },
+            )
           }
         />
       );
     },
-    [clearSearch, dispatch, earlierCustomers, revealRow, t, notifiedIds],
+    [clearSearch, dispatch, earlierCustomers, revealField, t, notifiedIds],
   );
 
   return (
@@ -140,7 +149,7 @@ export function InstitutionList({
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={row => row.kind}
-      onLayout={() => revealRow(focusedRowIndex.current)}
+      onLayout={() => revealField(focusedPosition.current)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

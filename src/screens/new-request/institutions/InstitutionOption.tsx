@@ -18,7 +18,7 @@ interface InstitutionOptionProps {
   /** False under a heading that names the category. */
   showsCategory: boolean;
   onSelect: () => void;
-  onReferenceFocusChange: (isFocused: boolean) => void;
+  onReferenceFocusChange: (offset: number | undefined) => void;
 }
 
 export function InstitutionOption({

@@ -67,6 +67,15 @@ func TestProofOfRecalledMoveDoesNotCountAsApproved(t *testing.T) {
 	testserver.ExpectEqual(t, "approvedProofs", f.admin.GetReview(f.requester.Submit(submission).ID).Review.ApprovedProofs, &[]oapi.ApprovedProof{})
 }
 
+func TestProofOfMoveThatIsCancelledAfterAFraudReportDoesNotCountAsApproved(t *testing.T) {
+	f := startFixture(t)
+	first := f.sendReportedNotice().request
+	submission := prepareCopy(f.requester, first)
+	submission.InstitutionIDs = []uuid.UUID{f.bank.ID}
+	postCancellation(f.requester, first.ID).ExpectSuccess()
+	testserver.ExpectEqual(t, "approvedProofs", f.admin.GetReview(f.requester.Submit(submission).ID).Review.ApprovedProofs, &[]oapi.ApprovedProof{})
+}
+
 func TestReviewOfCorrectionHasCorrectedContent(t *testing.T) {
 	f := startFixture(t)
 	first := f.approveRequestToBank()

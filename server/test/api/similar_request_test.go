@@ -99,3 +99,18 @@ func TestDeletionRemovesMatchKeys(t *testing.T) {
 	deleteAccount(f.requester).ExpectSuccess()
 	testserver.ExpectEqual(t, "count after", countMatchKeys(), 0)
 }
+
+func TestMatchingIgnoresCaseAndPunctuationInTheCLocale(t *testing.T) {
+	f := startFixture(t)
+	for first, second := range map[string]string{
+		"ЮЛІЯ ЩЁКИНА":     "Юлія Щекина",
+		"ΝΙΚΟΣ ΠΑΠΑΔΑΚΗΣ": "Νίκος Παπαδάκης",
+		"ÆGIR ÞÓRÐARSON":  "Ægir Þórðarson",
+		"マヤ・オカフォー":        "マヤ オカフォー",
+	} {
+		var isMatch bool
+		testserver.RequireNoError(t, f.Database.Pool.QueryRow(t.Context(),
+			`SELECT fold_for_matching($1::text COLLATE "C") = fold_for_matching($2::text COLLATE "C")`, first, second).Scan(&isMatch))
+		testserver.ExpectEqual(t, first+" matches "+second, isMatch, true)
+	}
+}

@@ -159,11 +159,16 @@ LEFT JOIN users requester ON requester.id = requests.user_id
 LEFT JOIN users assignee ON assignee.id = requests.assigned_admin_id
 WHERE requests.status <> 'draft';
 
--- Removes case, width, accents, strokes, spaces and punctuation.
+-- Removes case, width, accents, strokes, spaces and punctuation. In a database with the C locale, lower() and
+-- the character classes cover only ASCII, so the other common letters and marks are listed.
 CREATE FUNCTION fold_for_matching(value text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
     SELECT regexp_replace(
-        replace(lower(translate(normalize(value, NFKD), 'ĐđıŁłØø', 'ddilloo')), 'ß', 'ss'),
-        '[\u02BC\u0300-\u036F\u2000-\u206F[:space:][:punct:]]', '', 'g'
+        replace(lower(translate(
+            normalize(value, NFKD),
+            'IĐđıŁłØøÆŒÐÞ' || 'ςΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩ' || 'АБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЂЄЅІЈЉЊЋЏҐ',
+            'iddillooæœðþ' || 'σαβγδεζηθικλμνξοπρστυφχψω' || 'абвгдежзиклмнопрстуфхцчшщъыьэюяђєѕіјљњћџґ'
+        )), 'ß', 'ss'),
+        '[\u00B7\u02BC\u0300-\u036F\u060C\u2000-\u206F\u3001\u3002\u30FB[:space:][:punct:]]', '', 'g'
     )
 $$;
 

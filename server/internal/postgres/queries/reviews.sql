@@ -90,6 +90,7 @@ WHERE requests.id = $1;
 
 -- name: ListApprovedProofs :many
 -- Returns, for each current document of the request, the latest earlier approval of the same bytes for the same user.
+-- A cancelled move does not count, since its requester may have cancelled it while a fraud report was open.
 SELECT DISTINCT ON (own.id)
     own.id AS document_id, approved.id AS request_id, approved.reference_code, approved.decided_at::timestamptz AS approved_at
 FROM requests
@@ -97,7 +98,7 @@ JOIN documents own ON own.id = ANY (@document_ids::uuid[])
 JOIN requests approved ON approved.user_id = requests.user_id AND approved.submitted_at <= requests.submitted_at
 JOIN request_versions ON request_versions.request_id = approved.id AND request_versions.version = approved.version
 JOIN documents earlier ON earlier.request_id = approved.id AND earlier.sha256 = own.sha256
-WHERE requests.id = @request_id AND approved.id <> requests.id AND approved.status = 'approved' AND NOT approved.is_recalled
+WHERE requests.id = @request_id AND approved.id <> requests.id AND approved.status = 'approved' AND approved.cancelled_at IS NULL
     AND earlier.id = ANY (request_versions.document_ids)
 ORDER BY own.id, approved.submitted_at DESC;
 

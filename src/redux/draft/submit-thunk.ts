@@ -15,6 +15,7 @@ import {
 } from './draft';
 import { serverDocumentChanged } from './draft-slice';
 import { hasSameContent } from './same-content';
+import { linkStoredCopy } from './stored-copy';
 import type { DraftOutcome } from './transfer-slice';
 import { uploadDraftDocuments } from './upload-thunks';
 
@@ -40,7 +41,10 @@ const sendDraft =
     if (!isUploaded || joinKeys(documents) !== joinKeys(confirmed.documents)) {
       return { code: 'upload_incomplete' };
     }
-    const draft = { ...confirmed, documents };
+    const draft = linkStoredCopy(
+      { ...confirmed, documents },
+      getState().requestCache.list ?? [],
+    );
     const { submitRequest, resubmitRequest } = requestApi.endpoints;
     const { error } = await (draft.origin.kind === 'resubmission'
       ? dispatch(

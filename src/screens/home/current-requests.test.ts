@@ -14,8 +14,8 @@ test.each<[Partial<RequestDetail>, string[]]>([
   [{ moveId: 'first', status: 'withdrawn' }, ['first']],
   [{ moveId: 'first', status: 'approved' }, ['latest']],
   [{ status: 'pending' }, ['latest']],
-  [{ status: 'withdrawn' }, []],
-  [{ status: 'approved', cancelledAt: '2027-01-11T09:00:00Z' }, []],
+  [{ status: 'withdrawn' }, ['first']],
+  [{ status: 'approved', cancelledAt: '2027-01-11T09:00:00Z' }, ['first']],
 ])(
   'after an approval, the request %j gives the cards %j',
   (latest, expectedIds) => {

@@ -8,7 +8,7 @@ import { useDraftActions } from '../../hooks/useDraftActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppSelector } from '../../redux/hooks';
 import type { RequestDetail } from '../../types/api';
-import { isInEffect, isSameMove, listOpenNotices } from '../../utils/move';
+import { isInEffect, isSameMove, listMoveNotices } from '../../utils/move';
 import { MoveActionRow } from './MoveActionRow';
 import { useShareNotice } from './useShareNotice';
 
@@ -32,7 +32,10 @@ export function ChangeMoveSheet({
   const isCurrentMove = useAppSelector(state =>
     isSameMove(request, state.requestCache.list?.find(isInEffect) ?? request),
   );
-  const count = listOpenNotices(request).length;
+  // An institution that holds the notice of a later move gets no cancellation.
+  const count = listMoveNotices(request).filter(
+    ({ isSuperseded }) => isCurrentMove || !isSuperseded,
+  ).length;
 
   return (
     <BottomSheet

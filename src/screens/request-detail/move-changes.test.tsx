@@ -98,6 +98,23 @@ test('offers no correction of a move that a later one follows', async () => {
   expect(screen.getByText('Cancel this move')).toBeVisible();
 });
 
+test.each<[Partial<RequestDetail>, string]>([
+  [approved, 'Its notices will no longer apply'],
+  [cancelled, 'We ask them to disregard the notice'],
+])(
+  'after the later move %j, describes a cancellation as "%s"',
+  async (laterRequest, expectedText) => {
+    const moveNotifications = [
+      buildMoveNotification({ progress: 'done', isSuperseded: true }),
+    ];
+    await renderWithList({ ...approved, moveNotifications }, [
+      buildRequest(laterRequest),
+    ]);
+    await pressButton('Change this move');
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
 describe('cancelling', () => {
   async function openDialog() {
     const context = await renderDetail(approved);

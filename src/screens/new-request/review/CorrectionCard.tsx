@@ -4,7 +4,7 @@ import { MoveChanges, type MoveChange } from '../../../components/request';
 import { selectLinkedDetail } from '../../../redux/draft/linked-request';
 import { useAppSelector } from '../../../redux/hooks';
 import { joinIsolated } from '../../../utils/bidi';
-import { listOpenNotices } from '../../../utils/move';
+import { listMoveNotices } from '../../../utils/move';
 import { ReviewCard } from './ReviewCard';
 
 interface CorrectionCardProps {
@@ -16,7 +16,7 @@ interface CorrectionCardProps {
 export function CorrectionCard({ changes, error }: CorrectionCardProps) {
   const { t } = useTranslation('newRequest');
   const corrected = useAppSelector(selectLinkedDetail);
-  const names = (corrected ? listOpenNotices(corrected) : []).map(
+  const names = (corrected ? listMoveNotices(corrected) : []).map(
     notice => notice.institutionName,
   );
 

@@ -53,7 +53,7 @@ export function useDocumentFile(document: Document, variant: DocumentVariant) {
   }>();
   const { url, cacheFileName } = useDownloadTarget(document, variant);
   const isAvailable =
-    variant === 'content' || document.previewStatus === 'ready';
+    variant !== 'preview' || document.previewStatus === 'ready';
   const key = `${url}#${attemptCount}`;
 
   useEffect(() => {

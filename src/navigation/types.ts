@@ -7,7 +7,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DraftStep } from '../redux/draft/draft';
 import type { SignInMode } from '../redux/sign-in-slice';
 import type { LocalFile } from '../services/files/types';
-import type { Address, Document } from '../types/api';
+import type { Address, Document, ProofDifference } from '../types/api';
 
 export type TabParamList = {
   Queue: undefined;
@@ -16,11 +16,17 @@ export type TabParamList = {
   Profile: undefined;
 };
 
-/** `returnsToReview` is set for a step that a Change link opened above the Review step. */
-export type NewRequestParamList = Record<
-  DraftStep,
-  { returnsToReview: true } | undefined
-> & { PhotoCheck: { documentKey: string } };
+/** A step with either parameter is opened above a later step, and returns to it. */
+interface StepParams {
+  /** Set by a Change link on the Review step. */
+  returnsToReview?: true;
+  /** Set by "Edit address" on the Documents step: the field to focus. */
+  differingField?: ProofDifference['field'];
+}
+
+export type NewRequestParamList = Record<DraftStep, StepParams | undefined> & {
+  PhotoCheck: { documentKey: string };
+};
 
 export type RootStackParamList = {
   Welcome: undefined;

@@ -27,6 +27,8 @@ function listEventTags(event: Event, user: User): readonly Tag[] {
         ? [requestTag, 'RequestList']
         : [requestTag];
     }
+    case 'document_changed':
+      return ['DraftDocuments'];
     case 'institutions_changed':
       return institutionTags;
     case 'user_changed':

@@ -17,6 +17,9 @@ const fixedColors = {
   /** The share of a progress bar that needs the user. */
   attention: '#E8A317',
   paper: '#FFFFFF',
+  /** Translucent fills over the words that were read on a page. */
+  matchOverlay: 'rgba(98, 194, 104, 0.16)',
+  differenceOverlay: 'rgba(232, 163, 23, 0.26)',
   illustrationOutline: '#17592A',
   illustrationWindow: '#FFF2D6',
 };

@@ -7,6 +7,7 @@ export const tagTypes = [
   'User',
   'RequestList',
   'Request',
+  'DraftDocuments',
   'Queue',
   'QueueCounts',
   'AssignedRequests',

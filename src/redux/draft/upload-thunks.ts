@@ -20,7 +20,6 @@ import {
   documentRemoved,
   documentReplaced,
   fileRefused,
-  previewFinished,
   serverDocumentChanged,
 } from './draft-slice';
 import { copyDocuments } from './start-thunks';
@@ -197,18 +196,6 @@ export const resumeUploads =
     const wasUploading = documents.some(({ key }) => runningUploads.has(key));
     if (!(await dispatch(uploadDraftDocuments())) && wasUploading) {
       await dispatch(uploadDraftDocuments());
-    }
-  };
-
-/** Records the preview status of `uploaded` once it is ready or has failed. */
-export const refreshPreviewStatus =
-  (uploaded: Document): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { client }) => {
-    const { data } = await client.sendRequest<Document>({
-      url: `/documents/${uploaded.id}`,
-    });
-    if (data && data.previewStatus !== 'pending') {
-      dispatch(previewFinished(data));
     }
   };
 

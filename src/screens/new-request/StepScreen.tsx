@@ -24,16 +24,16 @@ export function StepScreen(screenProps: StepScreenProps) {
   const store = useAppStore();
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const { navigation, step, stepIndex, stepCount, returnsToReview } =
+  const { navigation, step, stepIndex, stepCount, returnsToLaterStep } =
     useStepNavigation();
   const title = t('step', { number: stepIndex + 1, total: stepCount });
 
   useFocusEffect(
     useCallback(() => {
-      if (!returnsToReview) {
+      if (!returnsToLaterStep) {
         store.dispatch(stepOpened(step));
       }
-    }, [returnsToReview, step, store]),
+    }, [returnsToLaterStep, step, store]),
   );
 
   function closeForm() {
@@ -51,7 +51,7 @@ export function StepScreen(screenProps: StepScreenProps) {
           <StackHeader
             title={title}
             onBack={
-              stepIndex > 0 || returnsToReview
+              stepIndex > 0 || returnsToLaterStep
                 ? () => navigation.goBack()
                 : undefined
             }

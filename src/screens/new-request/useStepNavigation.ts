@@ -15,13 +15,15 @@ export function useStepNavigation() {
   // Only a Change link on the Review step opens a step that the draft skips.
   const stepIndex = steps.indexOf(steps.includes(step) ? step : 'Review');
   const returnsToReview = params?.returnsToReview === true;
+  const differingField = params?.differingField;
+  const returnsToLaterStep = returnsToReview || differingField !== undefined;
 
   /** Does nothing if the user has left the step, as they can while an upload is awaited. */
   function goToNextStep() {
     if (!navigation.isFocused()) {
       return;
     }
-    if (returnsToReview) {
+    if (returnsToLaterStep) {
       navigation.goBack();
     } else {
       navigation.navigate(steps[stepIndex + 1]);
@@ -33,7 +35,8 @@ export function useStepNavigation() {
     step,
     stepIndex,
     stepCount: steps.length,
-    returnsToReview,
+    returnsToLaterStep,
+    differingField,
     nextLabel: t(returnsToReview ? 'backToReview' : 'next'),
     goToNextStep,
   };

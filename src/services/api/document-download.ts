@@ -1,7 +1,7 @@
 import type { Document } from '../../types/api';
 import type { ApiDownload } from './api-client';
 
-export type DocumentVariant = 'preview' | 'content';
+export type DocumentVariant = 'preview' | 'content' | `pages/${number}`;
 
 const extensionsByMimeType: Partial<Record<string, string>> = {
   'application/pdf': 'pdf',
@@ -14,9 +14,9 @@ export function describeDownload(
   variant: DocumentVariant,
 ): ApiDownload {
   const extension =
-    variant === 'preview' ? 'jpg' : (extensionsByMimeType[mimeType] ?? 'heic');
+    variant === 'content' ? (extensionsByMimeType[mimeType] ?? 'heic') : 'jpg';
   return {
     url: `/documents/${id}/${variant}`,
-    cacheFileName: `${id}-${variant}.${extension}`,
+    cacheFileName: `${id}-${variant.replace('/', '-')}.${extension}`,
   };
 }

@@ -5,6 +5,7 @@ import errors from './errors.json';
 import home from './home.json';
 import newRequest from './newRequest.json';
 import profile from './profile.json';
+import proof from './proof.json';
 import request from './request.json';
 import viewer from './viewer.json';
 
@@ -16,6 +17,7 @@ export const en = {
   home,
   newRequest,
   profile,
+  proof,
   request,
   viewer,
 };

@@ -21,6 +21,7 @@ import {
   type CommonNote,
 } from './common-notes';
 import { useAdminNote } from './useAdminNote';
+import { useDifferenceNote } from './useDifferenceNote';
 
 const OTHER_REASONS: RejectReason[] = [
   'invalid_document',
@@ -36,6 +37,7 @@ interface RejectSheetProps {
   /** Whether leaving the screen asks before it discards the note. */
   isNoteGuarded: boolean;
   onClose: () => void;
+  /** Gets '' for a note that is only the prefill, since discarding that loses nothing. */
   onNoteChange: (note: string) => void;
   onRejected: () => void;
 }
@@ -58,14 +60,21 @@ export function RejectSheet({
     isOpen: visible,
     onSuccess: onRejected,
   });
-  const [note, setNote] = useState('');
-  const [rejectReason, setRejectReason] = useState<RejectReason>('other');
+  const requesterLanguage = request.review?.requesterLocale ?? language;
+  const prefilledNote = useDifferenceNote(
+    request.review?.proofCheck,
+    requesterLanguage,
+  );
+  const [editedNote, setEditedNote] = useState<string>();
+  const [chosenReason, setChosenReason] = useState<RejectReason>();
+  const note = editedNote ?? prefilledNote;
+  const rejectReason =
+    chosenReason ?? (prefilledNote ? 'address_mismatch' : 'other');
   const { noteFieldProps, validateNote, hideNoteError } = useAdminNote(
     'reject',
     note,
   );
   const needsMoreInfo = rejectReason === 'needs_more_info';
-  const requesterLanguage = request.review?.requesterLocale ?? language;
   const getCommonText = (key: CommonNote) =>
     t(`reject.commonNotes.${key}.text`, { lng: requesterLanguage });
   const selectedCommonNotes = commonNotes.filter(key =>
@@ -73,15 +82,19 @@ export function RejectSheet({
   );
 
   function changeNote(text: string) {
-    setNote(text);
-    onNoteChange(text);
+    setEditedNote(text);
+    onNoteChange(text === prefilledNote ? '' : text);
+    // The prefilled reason is dropped with the prefilled note.
+    if (text === '' && chosenReason === undefined) {
+      setChosenReason('other');
+    }
   }
 
   function toggleCommonNote(key: CommonNote) {
     changeNote(toggleCommonText(note, getCommonText(key)));
     // A common note only suggests a reason, and never replaces one.
     if (rejectReason === 'other' && !selectedCommonNotes.includes(key)) {
-      setRejectReason(reasonsByCommonNote[key]);
+      setChosenReason(reasonsByCommonNote[key]);
     }
   }
 
@@ -145,7 +158,7 @@ export function RejectSheet({
             label={t('reject.reasons.needs_more_info')}
             checked={needsMoreInfo}
             onChange={isChecked =>
-              setRejectReason(isChecked ? 'needs_more_info' : 'other')
+              setChosenReason(isChecked ? 'needs_more_info' : 'other')
             }
           />
           {!needsMoreInfo && (
@@ -154,7 +167,7 @@ export function RejectSheet({
               values={OTHER_REASONS}
               selectedValue={rejectReason}
               getLabel={reason => t(`reject.reasons.${reason}`)}
-              onSelect={setRejectReason}
+              onSelect={setChosenReason}
             />
           )}
         </View>

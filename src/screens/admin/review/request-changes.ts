@@ -60,16 +60,20 @@ const addressFields = [
 export const isIdenticalAddress = (first: Address, second: Address) =>
   addressFields.every(field => (first[field] ?? '') === (second[field] ?? ''));
 
-/** Returns the index of the first document that the previous version did not have, or else 0. */
-export function findFirstNewDocumentIndex({
+/** Returns the index of the document with the best evidence, preferring those that the previous version did not have. */
+export function findInitialDocumentIndex({
   documents,
   earlierVersions,
+  review,
 }: RequestDetail): number {
+  const ids = documents.map(({ id }) => id);
+  const rankedIds = [
+    ...(review?.proofCheck?.documents ?? []).map(item => item.documentId),
+    ...ids,
+  ];
   const previousIds = earlierVersions.at(-1)?.documentIds ?? [];
-  return Math.max(
-    0,
-    documents.findIndex(({ id }) => !previousIds.includes(id)),
-  );
+  const [newId] = subtractIds(rankedIds, previousIds);
+  return Math.max(0, ids.indexOf(newId ?? rankedIds[0]));
 }
 
 export function listVersionChanges(

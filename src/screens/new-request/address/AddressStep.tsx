@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
@@ -51,12 +51,19 @@ export function AddressStep({
 }: AddressStepProps) {
   const dispatch = useAppDispatch();
   const { getErrorText } = useErrorText();
-  const { nextLabel, goToNextStep } = useStepNavigation();
+  const { nextLabel, goToNextStep, differingField } = useStepNavigation();
   const { addressFormats, error, refetch } = useAddressFormats();
   const form = useAddressForm(name, addressFormats);
   const country = useAppSelector(state => state.draft[name].country);
   const format = findAddressFormat(addressFormats, country);
   const scroll = useStepScroll();
+  const { setFocus } = form;
+
+  useEffect(() => {
+    if (differingField) {
+      setFocus(differingField);
+    }
+  }, [differingField, setFocus]);
 
   function selectCountry(selectedCountry: string) {
     const selectedFormat = findAddressFormat(addressFormats, selectedCountry);

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, Typography } from '../../../components';
+import { IconButton, Typography } from '../../../components';
 import { removeDocument } from '../../../redux/draft/cleanup-thunks';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { uploadDocument } from '../../../redux/draft/upload-thunks';
@@ -23,7 +23,7 @@ export function DocumentRow({ document }: { document: DraftDocument }) {
   const isUploading = status === 'uploading';
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       <DraftThumbnail document={document} />
       <View style={styles.text}>
         <Typography variant="medium" numberOfLines={2}>
@@ -47,12 +47,12 @@ export function DocumentRow({ document }: { document: DraftDocument }) {
         })}
         onPress={() => dispatch(removeDocument(document))}
       />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,

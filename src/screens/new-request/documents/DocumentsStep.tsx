@@ -10,7 +10,7 @@ import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
 import { useStepScroll } from '../useStepScroll';
-import { DocumentRow } from './DocumentRow';
+import { DocumentCard } from './DocumentCard';
 import { FileRefusalBanners } from './FileRefusalBanners';
 import { PickerErrorBanner } from './PickerErrorBanner';
 import { ProofGuidance } from './ProofGuidance';
@@ -18,7 +18,7 @@ import { SourceButtons } from './SourceButtons';
 import { useDocumentPicker, type DocumentSource } from './useDocumentPicker';
 
 export function DocumentsStep() {
-  const { t } = useTranslation('newRequest');
+  const { t } = useTranslation(['newRequest', 'proof']);
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { navigation, nextLabel, goToNextStep } = useStepNavigation();
@@ -36,7 +36,7 @@ export function DocumentsStep() {
   const scroll = useStepScroll();
   const isFull = documents.length >= MAX_DOCUMENT_COUNT;
 
-  // On a short screen, a refusal or the result of a pick appears below the guidance and out of view.
+  // On a short screen, a refusal or the result of a pick appears out of view.
   useEffect(() => {
     if (pickCount > 0 || refusalCount > 0) {
       scroll.scrollToEnd();
@@ -88,13 +88,24 @@ export function DocumentsStep() {
       }
     >
       <StepHeading />
-      <ProofGuidance />
+      {documents.length === 0 && <ProofGuidance />}
+      {documents.map(document => (
+        <DocumentCard
+          key={document.key}
+          document={document}
+          onQuestionShown={
+            document === documents.at(-1) ? scroll.scrollToEnd : undefined
+          }
+        />
+      ))}
+      {!isFull && documents.length > 0 && (
+        <Typography variant="label" color="secondary">
+          {t('proof:addAnother')}
+        </Typography>
+      )}
       {!isFull && <SourceButtons sources={sources} onPress={addDocumentFrom} />}
       {!isFull && pickerError && <PickerErrorBanner error={pickerError} />}
       <FileRefusalBanners />
-      {documents.map(document => (
-        <DocumentRow key={document.key} document={document} />
-      ))}
       <Typography variant="caption" color="secondary">
         {t(isFull ? 'documents.full' : 'documents.count', {
           number: documents.length,

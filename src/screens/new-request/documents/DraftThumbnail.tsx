@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { DocumentThumbnail, FileThumbnail } from '../../../components/request';
 import { useServices } from '../../../hooks/useServices';
 import { getLocalFile, type DraftDocument } from '../../../redux/draft/draft';
-import { usePreviewPolling } from './usePreviewPolling';
+import { usePreviewStatusUpdate } from './usePreviewStatusUpdate';
 import { selectViewerSource } from './viewer-source';
 
 /** Shows the server's preview, and until then the file itself if it is an image. Opens the viewer. */
@@ -12,7 +12,7 @@ export function DraftThumbnail({ document }: { document: DraftDocument }) {
   const { files } = useServices();
   const { uploaded } = document;
   const localFile = getLocalFile(document, files);
-  usePreviewPolling(document);
+  usePreviewStatusUpdate(document);
 
   const source = selectViewerSource(localFile, uploaded);
   const thumbnailProps = {

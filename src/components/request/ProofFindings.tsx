@@ -1,0 +1,35 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../themes';
+import { Typography } from '../typography/Typography';
+
+const iconsByTone = { success: Check, warning: CircleAlert, neutral: ScanText };
+
+export interface ProofFinding {
+  tone: keyof typeof iconsByTone;
+  text: string;
+}
+
+export function ProofFindings({ findings }: { findings: ProofFinding[] }) {
+  const { tones } = useTheme();
+
+  return findings.map(({ tone, text }) => {
+    const Icon = iconsByTone[tone];
+    return (
+      <View key={text} style={styles.row}>
+        <Icon size={16} color={tones[tone].text} style={styles.icon} />
+        <Typography variant="label" color={tone} style={styles.text}>
+          {text}
+        </Typography>
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  icon: { marginTop: 2 },
+  text: { flex: 1 },
+});

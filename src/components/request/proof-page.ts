@@ -1,0 +1,92 @@
+import type { ProofCheck, ProofRegion } from '../../types/api';
+
+/** The page of a document that has the best evidence. `regions` is never empty. */
+export interface ProofPage {
+  page: number;
+  /** Width divided by height. */
+  aspectRatio: number;
+  regions: ProofRegion[];
+}
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** In points: the space around the regions, and the range of heights of a line of text. */
+const FRAME_PADDING = 16;
+const MIN_LINE_HEIGHT = 7;
+const MAX_LINE_HEIGHT = 15;
+
+export function findProofPage(
+  check: ProofCheck | undefined,
+  documentId: string | undefined,
+): ProofPage | undefined {
+  const result = check?.documents.find(item => item.documentId === documentId);
+  if (!check || !result?.page || !result.pageAspectRatio) {
+    return undefined;
+  }
+  const { page, pageAspectRatio: aspectRatio } = result;
+  const regions = check.regions.filter(
+    region => region.documentId === documentId && region.page === page,
+  );
+  return regions.length > 0 ? { page, aspectRatio, regions } : undefined;
+}
+
+export function getOutlinedSubject({ regions }: ProofPage) {
+  if (regions.every(({ subject }) => subject === 'name')) {
+    return 'name';
+  }
+  return regions.some(({ subject }) => subject === 'name') ? 'both' : 'address';
+}
+
+/** Centres `center`, a fraction of the page, in the frame as far as the page's edges allow. */
+function computeOffset(
+  frameLength: number,
+  pageLength: number,
+  center: number,
+) {
+  const overflow = frameLength - pageLength;
+  if (overflow >= 0) {
+    return overflow / 2;
+  }
+  return Math.min(0, Math.max(overflow, frameLength / 2 - center * pageLength));
+}
+
+function fitRegions(regions: ProofRegion[], aspectRatio: number, frame: Size) {
+  const left = Math.min(...regions.map(({ x }) => x));
+  const right = Math.max(...regions.map(({ x, width }) => x + width));
+  const top = Math.min(...regions.map(({ y }) => y));
+  const bottom = Math.max(...regions.map(({ y, height }) => y + height));
+  const lineFraction = Math.max(...regions.map(({ height }) => height));
+  const height = Math.min(
+    (frame.width - 2 * FRAME_PADDING) / (right - left) / aspectRatio,
+    (frame.height - 2 * FRAME_PADDING) / (bottom - top),
+    MAX_LINE_HEIGHT / lineFraction,
+  );
+  const width = height * aspectRatio;
+  return {
+    isLegible: height * lineFraction >= MIN_LINE_HEIGHT,
+    layout: {
+      left: computeOffset(frame.width, width, (left + right) / 2),
+      top: computeOffset(frame.height, height, (top + bottom) / 2),
+      width,
+      height,
+    },
+  };
+}
+
+/**
+ * Returns the position and size of the page image, in points from the corner of `frame`, that shows
+ * every region. If the name is too far from the address for both to be legible, it shows the address.
+ */
+export function computePageLayout(
+  { regions, aspectRatio }: ProofPage,
+  frame: Size,
+) {
+  const { layout, isLegible } = fitRegions(regions, aspectRatio, frame);
+  const addressRegions = regions.filter(({ subject }) => subject !== 'name');
+  return isLegible || addressRegions.length === 0
+    ? layout
+    : fitRegions(addressRegions, aspectRatio, frame).layout;
+}

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setUpApiStub } from '../../../../test/api-stub';
 import {
   buildDraft,
   buildDraftDocument,
+  draftId,
   renderForm,
 } from '../../../../test/drafts';
+import { applyEvents } from '../../../redux/live-updates';
 
 const api = setUpApiStub();
 
@@ -15,11 +17,14 @@ test.each(['Documents', 'Review'] as const)(
       fileName: 'bill.jpg',
       previewStatus: 'pending',
     });
-    api.setResponse(`GET /documents/${document.key}`, {
+    const route = `GET /documents/${document.key}`;
+    api.setResponse(route, { body: document.uploaded });
+    const { store } = await renderForm(api, buildDraft({ step, documents: [document] }));
+
+    api.setResponse(route, {
       body: { ...document.uploaded, previewStatus: 'failed' },
     });
-
-    await renderForm(api, buildDraft({ step, documents: [document] }));
+    act(() => store.dispatch(applyEvents([{ type: 'document_changed', requestId: draftId }])));
 
     expect(
       await screen.findByText(/bill\.jpg has no preview and may be damaged/),

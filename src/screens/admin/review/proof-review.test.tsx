@@ -1,0 +1,105 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setUpApiStub } from '../../../../test/api-stub';
+import { buildDocument, buildReview } from '../../../../test/factories';
+import {
+  buildProofCheck,
+  flatDifference,
+  nothingRead,
+} from '../../../../test/proof-checks';
+import {
+  getNoteField,
+  pressButton,
+  renderReview,
+} from '../../../../test/review-screen';
+import type { ProofCheck, Review } from '../../../types/api';
+
+const api = setUpApiStub();
+const rejectRoute = 'POST /admin/requests/1/reject';
+const letter = buildDocument({ id: 'letter', fileName: 'letter.pdf' });
+const bill = buildDocument({ id: 'bill', fileName: 'bill.pdf', pageCount: 3 });
+
+function renderProof(
+  overrides: Partial<ProofCheck> = {},
+  review: Partial<Review> = {},
+) {
+  const proofCheck = buildProofCheck(bill.id, overrides, 2);
+  return renderReview(api, {
+    documents: [letter, bill],
+    review: buildReview({ proofCheck, ...review }),
+  });
+}
+
+async function submitRejection() {
+  await pressButton('Reject request');
+  await waitFor(() => expect(api.listCalls(rejectRoute)).toHaveLength(1));
+  return api.listCalls(rejectRoute)[0].body;
+}
+
+test('the proof opens on the document and page with the best evidence', async () => {
+  await renderProof();
+
+  expect(screen.getByText('Document 2 of 2 · page 2 of 3')).toBeVisible();
+  expect(await screen.findAllByTestId('proof-outline')).toHaveLength(2);
+});
+
+test('the results are labelled as read by software', async () => {
+  await renderProof(flatDifference);
+
+  expect(screen.getByText('Name found: “Ms M Okafor”')).toBeVisible();
+  expect(
+    screen.getByText('Typed Flat 2, the document says Flat 8'),
+  ).toBeVisible();
+  expect(screen.getByText(/^Read by software/)).toBeVisible();
+});
+
+test('no result is shown if nothing was read', async () => {
+  await renderProof(nothingRead);
+  expect(screen.queryByText(/^Read by software/)).toBeNull();
+});
+
+test('a missing address is not reported while a document is being read', async () => {
+  await renderProof({ status: 'pending', addressMatch: 'not_found' });
+
+  expect(screen.getByText('Still reading…')).toBeVisible();
+  expect(screen.queryByText('New address not found')).toBeNull();
+});
+
+test('a difference prefills the note in the requester’s language, and the reason', async () => {
+  await renderProof(flatDifference, { requesterLocale: 'es' });
+  await pressButton('Reject');
+
+  expect(await submitRejection()).toMatchObject({
+    note: expect.stringMatching(/^Indicaste Flat 2, pero .* dice Flat 8\./),
+    rejectReason: 'address_mismatch',
+  });
+});
+
+test('clearing the prefilled note also drops its reason', async () => {
+  await renderProof(flatDifference);
+  await pressButton('Reject');
+  await userEvent.clear(getNoteField());
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Too old' }));
+
+  expect(await submitRejection()).toMatchObject({
+    rejectReason: 'invalid_document',
+  });
+});
+
+test('leaving with an untouched prefill asks no question', async () => {
+  const { navigation, getRouteName } = await renderProof(flatDifference);
+  await pressButton('Reject');
+
+  act(() => navigation.goBack());
+
+  expect(getRouteName()).toBe('Tabs');
+});
+
+test('leaving with an edited prefill asks first', async () => {
+  const { navigation, getRouteName } = await renderProof(flatDifference);
+  await pressButton('Reject');
+  await userEvent.type(getNoteField(), ' Thanks.');
+
+  act(() => navigation.goBack());
+
+  expect(getRouteName()).toBe('ReviewRequest');
+});

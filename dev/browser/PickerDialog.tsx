@@ -23,13 +23,24 @@ const pickers: Record<
   },
 };
 
+/** The sample bill is for Flat 2, so an address that matches it differs from this one. */
+const otherFlatQuery = new URLSearchParams(
+  ['Flat 8', '48 Alder Grove', 'Bristol BS6 5QT'].map(line => [
+    'addressLine',
+    line,
+  ]),
+);
+
 interface PickerDialogProps {
   source: PickerSource;
   onResult: (file: Promise<File> | File | null) => void;
 }
 
-async function fetchSample(name: string): Promise<File> {
-  const response = await fetch(`/dev/samples/${name}`);
+async function fetchSample(
+  name: string,
+  query = new URLSearchParams(),
+): Promise<File> {
+  const response = await fetch(`/dev/samples/${name}?${query}`);
   if (!response.ok) {
     throw new Error(`GET /dev/samples/${name} returned ${response.status}`);
   }
@@ -47,9 +58,24 @@ function PickerDialog({ source, onResult }: PickerDialogProps) {
       onClose={() => onResult(null)}
     >
       <h2>{title}</h2>
+      {source !== 'spreadsheet' && (
+        <p>
+          The sample is Maya Okafor’s bill for 48 Alder Grove, Flat 2, Bristol
+          BS6 5QT.
+        </p>
+      )}
       <button onClick={() => onResult(fetchSample(sampleName))}>
         Use the sample, {sampleName}
       </button>
+      {source === 'document' && (
+        <button
+          onClick={() =>
+            onResult(fetchSample('energy-bill.pdf', otherFlatQuery))
+          }
+        >
+          Use a bill for Flat 8, energy-bill.pdf
+        </button>
+      )}
       <label>
         Choose a file from disk
         <input

@@ -123,6 +123,10 @@ textarea {
   margin: 14px;
   font: 14px NotoSans-Bold;
 }
+.picker p {
+  margin: 0 14px 14px;
+  font-size: 13px;
+}
 .picker button,
 .picker label {
   position: relative;

@@ -1,6 +1,7 @@
 import { renderHookAsync, waitFor } from '@testing-library/react-native';
 import { buildAdmin, buildDocument, buildUser } from '../../test/factories';
 import { createProviders } from '../../test/render';
+import type { DocumentVariant } from '../services/api/document-download';
 import type { User } from '../types/api';
 import { useDocumentFile } from './useDocumentFile';
 
@@ -9,9 +10,9 @@ const document = buildDocument();
 async function setUpSession(user: User) {
   const { wrapper, services } = await createProviders({ user });
 
-  async function showDocument() {
+  async function showDocument(variant: DocumentVariant = 'content') {
     const { result, unmountAsync } = await renderHookAsync(
-      () => useDocumentFile(document, 'content'),
+      () => useDocumentFile(document, variant),
       { wrapper },
     );
     await waitFor(() => expect(result.current.uri).toBeDefined());
@@ -29,12 +30,15 @@ it("keeps the user's own document after it is closed", async () => {
   expect(listStoredUris()).toEqual([view.uri]);
 });
 
-it("removes another user's document when it is closed", async () => {
-  const { showDocument, listStoredUris } = await setUpSession(buildAdmin());
-  const view = await showDocument();
-  await view.close();
-  expect(listStoredUris()).toEqual([]);
-});
+it.each(['content', 'pages/2'] as const)(
+  "removes another user's %s when it is closed",
+  async variant => {
+    const { showDocument, listStoredUris } = await setUpSession(buildAdmin());
+    const view = await showDocument(variant);
+    await view.close();
+    expect(listStoredUris()).toEqual([]);
+  },
+);
 
 it("keeps another user's document for a component that still shows it", async () => {
   const { showDocument, listStoredUris } = await setUpSession(buildAdmin());

@@ -48,7 +48,7 @@ test('the reviewer sees a difference on the page, and rejects with the prefilled
   ).toBeVisible();
   await expect(page.getByTestId('proof-outline').first()).toBeInViewport();
   await getButton(page, 'Reject').click();
-  await getButton(page, 'Reject request').click();
+  await getButton(page, 'Reject and send note').click();
 
   await expect
     .poll(() => api.getRequest(request))

@@ -30,7 +30,7 @@ function renderProof(
 }
 
 async function submitRejection() {
-  await pressButton('Reject request');
+  await pressButton('Reject and send note');
   await waitFor(() => expect(api.listCalls(rejectRoute)).toHaveLength(1));
   return api.listCalls(rejectRoute)[0].body;
 }

@@ -19,12 +19,19 @@ test.each(['Documents', 'Review'] as const)(
     });
     const route = `GET /documents/${document.key}`;
     api.setResponse(route, { body: document.uploaded });
-    const { store } = await renderForm(api, buildDraft({ step, documents: [document] }));
+    const { store } = await renderForm(
+      api,
+      buildDraft({ step, documents: [document] }),
+    );
 
     api.setResponse(route, {
       body: { ...document.uploaded, previewStatus: 'failed' },
     });
-    act(() => store.dispatch(applyEvents([{ type: 'document_changed', requestId: draftId }])));
+    act(() =>
+      store.dispatch(
+        applyEvents([{ type: 'document_changed', requestId: draftId }]),
+      ),
+    );
 
     expect(
       await screen.findByText(/bill\.jpg has no preview and may be damaged/),

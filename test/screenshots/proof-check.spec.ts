@@ -128,6 +128,7 @@ for (const [suffix, options] of Object.entries(variants)) {
       });
       await api.rejectRequest(request, { rejectReason: 'invalid_document' });
       const { page } = await openApp(user, options);
+      await getButton(page, /^(Rejected|Rechazada)/).click();
       await getButton(page, /^(Edit and resubmit|Editar y )/)
         .first()
         .click();

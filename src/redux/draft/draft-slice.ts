@@ -208,6 +208,15 @@ export const draftSlice = createSlice({
         }
       }
     },
+    /** The payload is the key of the document that differs from the new address. */
+    addressConfirmed(draft, action: PayloadAction<string>) {
+      const document = draft.documents.find(
+        ({ key }) => key === action.payload,
+      );
+      if (document) {
+        document.confirmedAddress = draft.newAddress;
+      }
+    },
     userMessageChanged(draft, action: PayloadAction<string>) {
       draft.userMessage = action.payload;
     },
@@ -250,6 +259,7 @@ export const {
   refusalsCleared,
   serverDocumentChanged,
   previewFinished,
+  addressConfirmed,
   userMessageChanged,
 } = draftSlice.actions;
 

@@ -1,6 +1,13 @@
-import { buildRequest, newAddress } from '../../../../test/factories';
+import {
+  buildDocument,
+  buildRequest,
+  buildReview,
+  newAddress,
+} from '../../../../test/factories';
+import { buildProofCheck } from '../../../../test/proof-checks';
 import type { RequestVersion } from '../../../types/api';
 import {
+  findInitialDocumentIndex,
   listVersionChanges,
   markChangedLines,
   markRemovedLines,
@@ -88,4 +95,13 @@ describe('listVersionChanges', () => {
       [{ kind, ...details }],
     );
   });
+});
+
+test('a resubmission opens on its new document, even if an earlier one matches better', () => {
+  const request = buildRequest({
+    documents: [buildDocument({ id: 'old' }), buildDocument({ id: 'new' })],
+    review: buildReview({ proofCheck: buildProofCheck('old') }),
+  });
+  const earlierVersions = [{ ...request, documentIds: ['old'] }];
+  expect(findInitialDocumentIndex({ ...request, earlierVersions })).toBe(1);
 });

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import { DraftThumbnail } from '../documents/DraftThumbnail';
 import { FileRefusalBanners } from '../documents/FileRefusalBanners';
+import { ProofResultLine } from '../documents/ProofResultLine';
 import { UploadStatus } from '../documents/UploadStatus';
 import { useHousehold } from '../household/useHousehold';
 import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
@@ -151,6 +152,9 @@ export function ReviewStep() {
             <DraftThumbnail key={document.key} document={document} />
           ))}
         </View>
+        {documents.map(document => (
+          <ProofResultLine key={document.key} document={document} />
+        ))}
         {pendingDocument && <UploadStatus document={pendingDocument} />}
         {failedPreviewDocuments.map(document => (
           <UploadStatus key={document.key} document={document} />

@@ -48,6 +48,8 @@ export interface DraftDocument {
   uploaded: Document | null;
   /** The photo that this one is a retake of, kept until the server has accepted the retake. */
   replaced?: DraftDocument;
+  /** The new address that the user called correct, although this document differs from it. */
+  confirmedAddress?: AddressValues;
 }
 
 export const SERVER_REFUSAL_CODES = [

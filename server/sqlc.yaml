@@ -35,5 +35,7 @@ sql:
             go_type: readdress.app/server/internal/address.Address
           - column: '*.content'
             go_type: readdress.app/server/internal/requestcontent.Content
+          - column: '*.household_members'
+            go_type: readdress.app/server/internal/requestcontent.People
           - column: '*.reference_labels'
             go_type: { type: 'map[string]string' }

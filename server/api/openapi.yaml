@@ -676,6 +676,55 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/MoveNotification' }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /unlisted-notices/{id}/share:
+    post:
+      operationId: shareUnlistedNotice
+      tags: [notifications]
+      x-access: owner
+      summary: Get the text and the link to hand to an unlisted institution
+      description: >-
+        Each call returns the same link, and makes it valid for 90 days. For a cancelled move that was shared before, the
+        text is the cancellation. 409 `notice_superseded` for any other cancelled or replaced notice.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SharedNotice' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /unlisted-notices/{id}/sorted:
+    put:
+      operationId: markUnlistedNoticeSorted
+      tags: [notifications]
+      x-access: owner
+      summary: Close an unlisted notice that the requester has dealt with
+      description: >-
+        409 `notice_superseded`. A correction reopens it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnlistedNotice' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+    delete:
+      operationId: unmarkUnlistedNoticeSorted
+      tags: [notifications]
+      x-access: owner
+      summary: Reopen an unlisted notice that was marked as sorted
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnlistedNotice' }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /notifications/{id}/sorted:
     put:
       operationId: markNotificationSorted
@@ -1384,8 +1433,8 @@ components:
           required: [id]
           properties:
             id: { type: string, format: uuid }
-            correctsRequestId: { type: string, format: uuid, description: "The approved request whose addresses or date this one corrects. The server adds the move's institutions to institutionIds, which may be empty." }
-            extendsRequestId: { type: string, format: uuid, description: "The approved request whose move this one tells more institutions of, with the same addresses and date." }
+            correctsRequestId: { type: string, format: uuid, description: "The approved request whose addresses or dates this one corrects. The server adds the move's institutions, with their people, so institutionIds may be empty." }
+            extendsRequestId: { type: string, format: uuid, description: "The approved request whose move this one tells more institutions of, with the same addresses and dates. For an institution that was told before, the server adds the people whom it was told of." }
     Resubmission:
       allOf:
         - { $ref: '#/components/schemas/RequestContent' }
@@ -1401,7 +1450,7 @@ components:
           properties:
             version: { type: integer }
             requesterName: { type: string, description: "The name at submission." }
-            referenceLabels: { type: object, additionalProperties: { type: string }, description: "For each entry of customerReferences, the institution's resolvedReferenceLabel at submission." }
+            referenceLabels: { type: object, additionalProperties: { type: string }, description: "For each institution at which anybody has a customer reference, its resolvedReferenceLabel at submission." }
             adminNote: { type: string, nullable: true }
             rejectReason: { allOf: [{ $ref: '#/components/schemas/RejectReason' }], nullable: true }
             submittedAt: { type: string, format: date-time }
@@ -1666,7 +1715,7 @@ components:
         requestId: { type: string, format: uuid, description: "The request whose facts it states." }
         institutionName: { type: string }
         progress: { $ref: '#/components/schemas/Progress' }
-        isCorrected: { type: boolean, description: "Whether a correction changed it after its link was issued." }
+        isCorrected: { type: boolean, description: "Whether a correction changed it after it was shared or sorted." }
         sharedAt: { type: string, format: date-time, description: "When its link was last handed to the requester." }
         sortedAt: { type: string, format: date-time }
         isCancelled: { type: boolean, description: "Present if the move was cancelled." }

@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"crypto/rand"
 	"fmt"
 	"slices"
 
@@ -95,7 +96,10 @@ func (s *Service) anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID
 	if err := tx.DeleteMatchKeys(ctx, userID); err != nil {
 		return err
 	}
-	if err := tx.AnonymizeNotices(ctx, db.AnonymizeNoticesParams{UserID: userID, RequesterName: deletedUserName}); err != nil {
+	if err := tx.AnonymizeNotices(ctx, db.AnonymizeNoticesParams{UserID: userID, RequesterName: deletedUserName, Salt: rand.Text()}); err != nil {
+		return err
+	}
+	if err := tx.AnonymizeUnlistedNotices(ctx, userID); err != nil {
 		return err
 	}
 	return tx.EraseAuditNotes(ctx, userID)

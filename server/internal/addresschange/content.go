@@ -20,14 +20,19 @@ const (
 	maxUserMessageLength = 1000
 )
 
-// normalizeContent returns content as it is stored, and records the errors of its texts and addresses.
-func normalizeContent(fieldErrors apperror.FieldErrors, content requestcontent.Content) requestcontent.Content {
+// normalizeContent returns content as it is stored, and records the errors that need no database to find.
+func normalizeContent(fieldErrors apperror.FieldErrors, content requestcontent.Content, maxMemberCount int) requestcontent.Content {
 	content.CurrentAddress = address.Validate(fieldErrors, "currentAddress", content.CurrentAddress)
 	content.NewAddress = address.Validate(fieldErrors, "newAddress", content.NewAddress)
 	if len(fieldErrors) == 0 && address.Equal(content.CurrentAddress, content.NewAddress) {
 		fieldErrors.Add("newAddress", apperror.FieldSameAddress)
 	}
-	content.CustomerReferences = normalizeCustomerReferences(fieldErrors, content)
+	validateEndDate(fieldErrors, content.EndDate, content.EffectiveDate)
+	content.HouseholdMembers = normalizeMembers(fieldErrors, content, maxMemberCount)
+	content.HouseholdOnlyInstitutionIDs = normalizeHouseholdOnlyIDs(fieldErrors, content)
+	ownInstitutionIDs := subtractIDs(content.InstitutionIDs, content.HouseholdOnlyInstitutionIDs)
+	content.CustomerReferences = normalizeCustomerReferences(fieldErrors, "customerReferences", content.CustomerReferences, ownInstitutionIDs)
+	content.UnlistedInstitutionNames = normalizeUnlistedNames(fieldErrors, content.UnlistedInstitutionNames)
 	content.UserMessage = normalizeUserMessage(fieldErrors, content.UserMessage)
 	return content
 }
@@ -57,24 +62,30 @@ func subtractIDs(ids, excludedIDs []uuid.UUID) []uuid.UUID {
 	return slices.DeleteFunc(slices.Clone(ids), func(id uuid.UUID) bool { return isExcluded[id] })
 }
 
+// intersectIDs returns the elements of ids that are in otherIDs.
+func intersectIDs(ids, otherIDs []uuid.UUID) []uuid.UUID {
+	return subtractIDs(ids, subtractIDs(ids, otherIDs))
+}
+
 // appendMissingIDs returns ids followed by the elements of otherIDs that it lacks.
 func appendMissingIDs(ids, otherIDs []uuid.UUID) []uuid.UUID {
 	return slices.Concat(ids, subtractIDs(otherIDs, ids))
 }
 
-// normalizeCustomerReferences drops blank references, and refuses one for an institution that is not selected.
-func normalizeCustomerReferences(fieldErrors apperror.FieldErrors, content requestcontent.Content) map[string]string {
+// normalizeCustomerReferences drops blank references, and refuses one for an institution outside institutionIDs.
+func normalizeCustomerReferences(fieldErrors apperror.FieldErrors, path string, input map[string]string, institutionIDs []uuid.UUID) map[string]string {
 	references := map[string]string{}
-	for key, value := range content.CustomerReferences {
-		institutionID, err := uuid.Parse(key)
-		if err != nil || !slices.Contains(content.InstitutionIDs, institutionID) {
-			fieldErrors.Add("customerReferences", apperror.FieldInvalid)
+	for key, value := range input {
+		if normalized, _ := text.Normalize(value); normalized == "" {
 			continue
 		}
-		path := "customerReferences." + institutionID.String()
-		if reference := text.ValidateLine(fieldErrors, path, value, 0, notice.MaxCustomerReferenceLength); reference != "" {
-			references[institutionID.String()] = reference
+		institutionID, err := uuid.Parse(key)
+		if err != nil || !slices.Contains(institutionIDs, institutionID) {
+			fieldErrors.Add(path, apperror.FieldInvalid)
+			continue
 		}
+		key = institutionID.String()
+		references[key] = text.ValidateLine(fieldErrors, path+"."+key, value, 0, notice.MaxCustomerReferenceLength)
 	}
 	return references
 }

@@ -21,6 +21,7 @@ type moveLink struct {
 	isCorrection bool
 	// institutionIDs lists, for a correction, every institution that was told of the move.
 	institutionIDs []uuid.UUID
+	told           toldPeople
 }
 
 // loadMoveLink refuses a link to anything but an approved, unreplaced request of the requester's current move.
@@ -52,6 +53,9 @@ func loadMoveLink(ctx context.Context, tx *postgres.Tx, request db.Request) (mov
 	}
 
 	link := moveLink{content: &linked.Content, isCorrection: request.CorrectsRequestID != nil}
+	if link.told, err = loadToldPeople(ctx, tx, linked.MoveID, request.ID, nil); err != nil {
+		return moveLink{}, err
+	}
 	if link.isCorrection {
 		if link.institutionIDs, err = tx.ListMoveInstitutionIDs(ctx, linked.MoveID); err != nil {
 			return moveLink{}, fmt.Errorf("list the move's institutions: %w", err)
@@ -64,15 +68,15 @@ func (l moveLink) hasEffectiveDate(date string) bool {
 	return l.content != nil && l.content.EffectiveDate == date
 }
 
-// checkContent requires a correction to change the move's addresses or date, and an extension to keep them.
+// checkContent requires a correction to change the move's addresses or dates, and an extension to keep them.
 func (l moveLink) checkContent(content requestcontent.Content) error {
 	switch {
 	case l.content == nil:
 		return nil
 	case l.isCorrection && isSameMove(*l.content, content):
-		return apperror.New(apperror.CorrectionUnchanged, "a correction must change currentAddress, newAddress or effectiveDate")
+		return apperror.New(apperror.CorrectionUnchanged, "a correction must change currentAddress, newAddress, effectiveDate or endDate")
 	case !l.isCorrection && !isSameMove(*l.content, content):
-		return apperror.New(apperror.MoveMismatch, "currentAddress, newAddress and effectiveDate must be those of extendsRequestId")
+		return apperror.New(apperror.MoveMismatch, "currentAddress, newAddress, effectiveDate and endDate must be those of extendsRequestId")
 	default:
 		return nil
 	}
@@ -80,5 +84,5 @@ func (l moveLink) checkContent(content requestcontent.Content) error {
 
 func isSameMove(a, b requestcontent.Content) bool {
 	return address.Equal(a.CurrentAddress, b.CurrentAddress) && address.Equal(a.NewAddress, b.NewAddress) &&
-		a.EffectiveDate == b.EffectiveDate
+		a.EffectiveDate == b.EffectiveDate && a.EndDate == b.EndDate
 }

@@ -32,9 +32,10 @@ var (
 
 // buildSearchText includes the reference code twice, so that it is found with or without its hyphens. It removes the
 // spaces between Chinese, Japanese or Korean characters, so that such a name is found with or without them.
-func buildSearchText(referenceCode, fullName, email string) string {
+func buildSearchText(referenceCode, fullName, email string, memberNames []string) string {
 	compactCode := strings.ReplaceAll(referenceCode, "-", "")
-	folded := text.FoldForSearch(strings.Join([]string{referenceCode, compactCode, fullName, email}, " "))
+	// The comma keeps one member's name from being joined to the next.
+	folded := text.FoldForSearch(strings.Join([]string{referenceCode, compactCode, fullName, email, strings.Join(memberNames, ", ")}, " "))
 	return spacedCJKPattern.ReplaceAllStringFunc(folded, removeSpaces)
 }
 

@@ -2,6 +2,7 @@ package addresschange
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"reflect"
 	"time"
@@ -158,19 +159,32 @@ func hasVersionContent(ctx context.Context, tx *postgres.Tx, request db.Request,
 	if request.CorrectsRequestID != nil {
 		input.InstitutionIDs = appendMissingIDs(input.InstitutionIDs, version.InstitutionIDs)
 	}
-	return isSameContent(normalizeContent(apperror.FieldErrors{}, input), version.Content), nil
+	if request.MoveID != request.ID {
+		told, err := loadToldPeople(ctx, tx, request.MoveID, request.ID, &version.SubmittedAt)
+		if err != nil {
+			return false, err
+		}
+		input = told.addToContent(input, request.CorrectsRequestID != nil)
+	}
+	input = normalizeContent(apperror.FieldErrors{}, input, len(version.Content.HouseholdMembers))
+	return isSameContent(input, version.Content), nil
 }
 
 func saveNextVersion(ctx context.Context, tx *postgres.Tx, requester db.User, request db.Request, content requestcontent.Content, now time.Time) error {
-	err := tx.SubmitNextVersion(ctx, db.SubmitNextVersionParams{
-		ID:                request.ID,
-		ReferenceCode:     request.ReferenceCode,
-		CorrectsRequestID: request.CorrectsRequestID,
-		ExtendsRequestID:  request.ExtendsRequestID,
-		RequesterName:     requester.FullName,
-		Content:           content,
-		SearchText:        buildSearchText(request.ReferenceCode, requester.FullName, *requester.Email),
-		Now:               now,
+	references, err := json.Marshal(mergeCustomerReferences(content))
+	if err != nil {
+		return fmt.Errorf("encode customer references: %w", err)
+	}
+	err = tx.SubmitNextVersion(ctx, db.SubmitNextVersionParams{
+		ID:                 request.ID,
+		ReferenceCode:      request.ReferenceCode,
+		CorrectsRequestID:  request.CorrectsRequestID,
+		ExtendsRequestID:   request.ExtendsRequestID,
+		RequesterName:      requester.FullName,
+		Content:            content,
+		SearchText:         buildSearchText(request.ReferenceCode, requester.FullName, *requester.Email, content.ListMemberNames()),
+		LabelledReferences: references,
+		Now:                now,
 	})
 	if err != nil {
 		return fmt.Errorf("save request version: %w", err)

@@ -29,7 +29,9 @@ func validateVersion(ctx context.Context, tx *postgres.Tx, requester db.User, re
 	content.InstitutionIDs = appendMissingIDs(content.InstitutionIDs, link.institutionIDs)
 
 	fieldErrors := apperror.FieldErrors{}
-	content = normalizeContent(fieldErrors, content)
+	checkRequesterIsNotMember(fieldErrors, content.HouseholdMembers, requester.FullName)
+	content = link.told.addToContent(content, link.isCorrection)
+	content = normalizeContent(fieldErrors, content, max(maxHouseholdMemberCount, len(link.told.members)))
 	if !link.hasEffectiveDate(content.EffectiveDate) {
 		validateEffectiveDate(fieldErrors, content.EffectiveDate, now)
 	}

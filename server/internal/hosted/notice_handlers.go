@@ -64,7 +64,7 @@ func (h *Pages) respondToNotice(w http.ResponseWriter, r *http.Request) {
 		page.renderLinkError(err)
 		return
 	}
-	if opened.GetWithdrawalReason() != "" {
+	if opened.IsUnlisted || opened.GetWithdrawalReason() != "" {
 		page.renderRefusedResponse(opened)
 		return
 	}

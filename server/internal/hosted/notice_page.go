@@ -53,12 +53,8 @@ func (h *Pages) createNoticePage(w http.ResponseWriter, r *http.Request) noticeP
 
 func (p noticePage) renderNotice(status int, opened notice.Notice, view noticeView) {
 	view.Notice, view.ResponseKinds = opened, notice.ResponseKinds
-	view.Values = locale.Values{
-		"Name":          opened.RequesterName,
-		"Institution":   opened.InstitutionName,
-		"ExpiryDate":    p.language.FormatDate(opened.ExpiresAt),
-		"MaxNoteLength": notice.MaxNoteLength,
-	}
+	view.Values = opened.GetValues(p.language)
+	view.Values["MaxNoteLength"] = notice.MaxNoteLength
 	if reason := opened.GetWithdrawalReason(); reason != "" {
 		renderPage(p.writer, status, noticeWithdrawnTemplate, p.buildPage("noticePage."+reason+".title", view))
 		return
@@ -66,10 +62,10 @@ func (p noticePage) renderNotice(status int, opened notice.Notice, view noticeVi
 	renderPage(p.writer, status, noticeTemplate, p.buildPage("notice.variant."+opened.GetVariant()+".heading", view))
 }
 
-// renderRefusedResponse explains why a replaced or cancelled notice took no response.
-func (p noticePage) renderRefusedResponse(withdrawn notice.Notice) {
+// renderRefusedResponse explains why a replaced, cancelled or unlisted notice took no response.
+func (p noticePage) renderRefusedResponse(opened notice.Notice) {
 	banner := createFailureBanner(p.language.Translate("noticePage.error.withdrawn"))
-	p.renderNotice(http.StatusConflict, withdrawn, noticeView{Banner: banner})
+	p.renderNotice(http.StatusConflict, opened, noticeView{Banner: banner})
 }
 
 // renderResponseError keeps what the clerk typed.

@@ -4,11 +4,17 @@ import (
 	"context"
 
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/paging"
 )
 
 func (h *handlers) ReissueNotification(ctx context.Context, request oapi.ReissueNotificationRequestObject) (oapi.ReissueNotificationResponseObject, error) {
-	state, err := h.Notices.ReissueNotice(ctx, getPrincipal(ctx), request.ID, request.Body.CustomerReference)
+	state, err := h.Notices.ReissueNotice(ctx, getPrincipal(ctx), request.ID, notice.Reissue{
+		RequesterReference: request.Body.CustomerReference,
+		Members: mapItems(request.Body.HouseholdMembers, func(member oapi.MemberReference) notice.MemberReference {
+			return notice.MemberReference{FullName: member.FullName, CustomerReference: member.CustomerReference}
+		}),
+	})
 	if err != nil {
 		return nil, err
 	}

@@ -10,6 +10,7 @@ import (
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/requestcontent"
 )
 
 // requesterFailureCauses reveal nothing of the relay or of the institution's address.
@@ -103,9 +104,14 @@ func toMoveNotification(state db.NoticeState) oapi.MoveNotification {
 		InstitutionCategory: oapi.InstitutionCategory(state.InstitutionCategory),
 		CustomerReference:   state.CustomerReference,
 		ReferenceLabel:      state.ReferenceLabel,
+		People:              new(mapItems(postgres.ListCurrentPeople(state), toNoticePerson)),
 		Progress:            oapi.Progress(notice.GetProgress(state)),
 		ReissuesLeft:        notice.CountReissuesLeft(state),
 	}
+}
+
+func toNoticePerson(person requestcontent.Person) oapi.NoticePerson {
+	return oapi.NoticePerson{FullName: person.FullName, IsRequester: person.IsRequester(), CustomerReference: person.CustomerReference}
 }
 
 func toFraudReport(report db.FraudReportItem) oapi.FraudReport {

@@ -35,7 +35,8 @@ func (h *handlers) GetDocumentPage(ctx context.Context, request oapi.GetDocument
 // loadReviewProofCheck returns nil if nothing was read and nothing is being read.
 func (h *handlers) loadReviewProofCheck(ctx context.Context, request db.SubmittedRequest) (*oapi.ProofCheck, error) {
 	results, err := h.Documents.CompareDocuments(ctx, request.UserID, request.Content.DocumentIDs, proof.Query{
-		Names: []string{request.RequesterName}, NewAddress: &request.Content.NewAddress, CurrentAddress: &request.Content.CurrentAddress,
+		Names:      append([]string{request.RequesterName}, request.Content.ListMemberNames()...),
+		NewAddress: &request.Content.NewAddress, CurrentAddress: &request.Content.CurrentAddress,
 	})
 	if !slices.ContainsFunc(results, func(result document.ProofResult) bool {
 		return result.IsPending || result.NameMatch != proof.MatchUnchecked

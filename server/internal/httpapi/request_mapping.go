@@ -62,6 +62,7 @@ func toRequestDetail(source postgres.RequestDetail, isAdminView bool) oapi.Reque
 		EarlierVersions:   mapItems(source.EarlierVersions, toRequestVersion),
 		Notifications:     toNotifications(source, isAdminView),
 		MoveNotifications: new(toMoveNotifications(source.MoveNotices)),
+		UnlistedNotices:   new(mapItems(source.UnlistedNotices, toUnlistedNotice)),
 		AuditEvents:       toAuditEvents(source, isAdminView),
 	}
 	if isAdminView {

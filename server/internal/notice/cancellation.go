@@ -10,11 +10,12 @@ import (
 
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/requestcontent"
 )
 
 // CancelNotices stops the move's emails, closes its fraud reports, and queues a cancellation to each institution that
-// may hold one of its notices and has none of a later move. A repeat changes nothing. The caller holds the requester's
-// lock; the account may be deleted.
+// may hold one of its notices about a person of whom it has no later move. A repeat changes nothing. The caller holds
+// the requester's lock; the account may be deleted.
 func (s *Service) CancelNotices(ctx context.Context, tx *postgres.Tx, moveID uuid.UUID, now time.Time) error {
 	cancelled, err := tx.CancelMoveNotices(ctx, db.CancelMoveNoticesParams{MoveID: moveID, Now: now})
 	if err != nil {
@@ -35,32 +36,66 @@ func (s *Service) CancelNotices(ctx context.Context, tx *postgres.Tx, moveID uui
 		return err
 	}
 
-	var outdated []history
+	var outdated supersession
 	var cancellations []db.InsertNoticesParams
 	for _, notices := range histories {
-		toCancel := notices.selectNoticesToCancel()
-		if len(toCancel) > 0 {
-			cancellations = append(cancellations, createCancellation(toCancel))
-		}
-		if len(toCancel) > 0 || notices[len(notices)-1].MoveID == moveID {
-			outdated = append(outdated, notices)
+		plan := notices.planCancellation(moveID)
+		outdated.addPeople(notices, plan.outdatedPeople)
+		if len(plan.toldPeople) > 0 {
+			cancellations = append(cancellations, createCancellation(plan))
 		}
 	}
-	if err := s.supersedeHistories(ctx, tx, outdated, now); err != nil {
+	if err := s.saveSupersession(ctx, tx, outdated, now); err != nil {
 		return err
 	}
 	return insertNotices(ctx, tx, cancellations, false, now)
 }
 
-// selectNoticesToCancel returns the cancelled notices that the institution may still be acting on, oldest first. It
-// stops at a notice of an uncancelled move, which "keep the address held before" would undo. The notices before that
-// one are included if its move is cancelled later.
-func (h history) selectNoticesToCancel() history {
+// cancellationPlan is what a move's cancellation means for one institution.
+type cancellationPlan struct {
+	// outdatedPeople must get no more emails of the earlier notices.
+	outdatedPeople requestcontent.People
+	// toldPeople are named in the cancellation, which lists toCancel, oldest first.
+	toldPeople requestcontent.People
+	toCancel   history
+}
+
+func (h history) planCancellation(moveID uuid.UUID) cancellationPlan {
+	var plan cancellationPlan
+	isCancelled := map[uuid.UUID]bool{}
+	for _, person := range h.selectMove(moveID).listPeople() {
+		notices := h.selectPerson(person.Key)
+		toCancel := notices.selectNoticesToCancel(person.Key)
+		if len(toCancel) > 0 || notices[len(notices)-1].MoveID == moveID {
+			plan.outdatedPeople = append(plan.outdatedPeople, person)
+		}
+		if len(toCancel) > 0 {
+			plan.toldPeople = append(plan.toldPeople, findPerson(toCancel.getLastNotice(), person.Key))
+		}
+		for _, entry := range toCancel {
+			isCancelled[entry.Notice.ID] = true
+		}
+	}
+	plan.toCancel = slices.DeleteFunc(slices.Clone(h), func(entry historyEntry) bool { return !isCancelled[entry.Notice.ID] })
+	return plan
+}
+
+// findPerson returns the person with key, whom stored must name.
+func findPerson(stored db.Notice, key string) requestcontent.Person {
+	people := postgres.ListNoticePeople(stored)
+	return people[people.FindIndex(key)]
+}
+
+// selectNoticesToCancel returns the cancelled notices that the institution may still be acting on, oldest first. Each
+// of h names the person with key. It stops at a notice of an uncancelled move, which "keep the address held before"
+// would undo. The notices before that one are included if its move is cancelled later.
+func (h history) selectNoticesToCancel(key string) history {
 	var selected history
 	var announcedIDs []uuid.UUID
 	for _, entry := range slices.Backward(h) {
 		stored := entry.Notice
-		if stored.CancelledAt == nil && (entry.WasTold || stored.SupersededAt == nil) {
+		isCurrent := stored.SupersededAt == nil && !findPerson(stored, key).IsSuperseded
+		if stored.CancelledAt == nil && (entry.WasTold || isCurrent) {
 			break
 		}
 		switch {
@@ -74,10 +109,10 @@ func (h history) selectNoticesToCancel() history {
 	return selected
 }
 
-func createCancellation(toCancel history) db.InsertNoticesParams {
-	noticeIDs := make([]uuid.UUID, len(toCancel))
-	for index, entry := range toCancel {
+func createCancellation(plan cancellationPlan) db.InsertNoticesParams {
+	noticeIDs := make([]uuid.UUID, len(plan.toCancel))
+	for index, entry := range plan.toCancel {
 		noticeIDs[index] = entry.Notice.ID
 	}
-	return copyNotice(toCancel.getLastNotice(), db.NoticeKindCancellation, noticeIDs)
+	return copyNotice(plan.toCancel.getLastNotice(), db.NoticeKindCancellation, plan.toldPeople, noticeIDs)
 }

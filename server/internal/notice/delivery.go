@@ -123,7 +123,7 @@ func (s *Service) startAttempt(ctx context.Context, tx *postgres.Tx, args delive
 		return nil, appendDeliveries(ctx, tx, []record{locked}, false, s.Now())
 	}
 	mustWait, err := tx.IsSupersededNoticeBeingSent(ctx, db.IsSupersededNoticeBeingSentParams{
-		UserID: locked.UserID, InstitutionID: locked.Notice.InstitutionID,
+		UserID: locked.UserID, InstitutionID: locked.Notice.InstitutionID, Sequence: locked.Notice.Sequence,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("look for a superseded notice that is being sent: %w", err)

@@ -7,11 +7,13 @@ import (
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/requestcontent"
 )
 
 // GetVariant names the catalogue entry, under "notice.variant", that has the notice's heading and introduction. A
-// notice is a correction whenever its address or date differs from what the institution was last told.
+// notice is a correction whenever its addresses or dates differ from what the institution was last told.
 func (n Notice) GetVariant() string {
 	switch {
 	case len(n.earlier) == 0:
@@ -39,8 +41,17 @@ func (n Notice) ListDifferenceFacts(language locale.Locale) []mail.Fact {
 			}})
 		}
 	}
-	addDifference(language.Translate("fact.customer"), earlier.RequesterName, n.RequesterName)
-	addDifference(language.TranslateReferenceLabel(n.stored.ReferenceLabel), formatReference(earlier, language), formatReference(n.stored, language))
+	earlierPeople, people := postgres.ListNoticePeople(earlier).SelectCurrent(), n.listPeople()
+	addDifference(language.Translate("fact.customer"), formatNames(earlierPeople, language), formatNames(people, language))
+	for _, person := range people {
+		label := language.TranslateReferenceLabel(n.stored.ReferenceLabel)
+		if len(people) > 1 {
+			label = language.Translate("notice.difference.personLabel", locale.Values{"Label": label, "Name": person.FullName})
+		}
+		if index := earlierPeople.FindIndex(person.Key); index >= 0 {
+			addDifference(label, formatReference(earlierPeople[index], language), formatReference(person, language))
+		}
+	}
 	before, after := formatMove(earlier, language), formatMove(n.stored, language)
 	for index, labelKey := range moveLabelKeys {
 		addDifference(language.Translate(labelKey), before[index], after[index])
@@ -49,21 +60,26 @@ func (n Notice) ListDifferenceFacts(language locale.Locale) []mail.Fact {
 }
 
 // moveLabelKeys labels the results of formatMove.
-var moveLabelKeys = []string{"fact.previousAddress", "fact.newAddress", "fact.effectiveDate"}
+var moveLabelKeys = []string{"fact.previousAddress", "fact.newAddress", "fact.effectiveDate", "fact.endDate"}
 
 func formatMove(stored db.Notice, language locale.Locale) []string {
+	endDate := language.Translate("notice.difference.noEndDate")
+	if stored.EndDate != nil {
+		endDate = language.FormatDate(*stored.EndDate)
+	}
 	return []string{
 		strings.Join(address.FormatLines(stored.CurrentAddress, string(language)), ", "),
 		strings.Join(address.FormatLines(stored.NewAddress, string(language)), ", "),
 		language.FormatDate(stored.EffectiveDate),
+		endDate,
 	}
 }
 
-func formatReference(stored db.Notice, language locale.Locale) string {
-	if stored.CustomerReference == nil {
+func formatReference(person requestcontent.Person, language locale.Locale) string {
+	if person.CustomerReference == nil {
 		return language.Translate("notice.difference.noReference")
 	}
-	return *stored.CustomerReference
+	return *person.CustomerReference
 }
 
 // ListWithdrawnFacts identifies a replaced or cancelled notice, or those that a cancellation cancels. It has no address.

@@ -10,11 +10,13 @@ import (
 
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/requestcontent"
 )
 
 type historyEntry = db.ListNoticeHistoryRow
 
-// history is one requester's notices to one institution, oldest first. All but the last are superseded.
+// history is one requester's notices to one institution, oldest first. For each person, all but the last that names
+// them are superseded.
 type history []historyEntry
 
 // loadHistories returns the histories by institution id. The caller holds the user's lock, which every change of a
@@ -35,6 +37,26 @@ func (h history) selectMove(moveID uuid.UUID) history {
 	return slices.DeleteFunc(slices.Clone(h), func(entry historyEntry) bool { return entry.MoveID != moveID })
 }
 
+// selectPerson returns the notices that name the person with key.
+func (h history) selectPerson(key string) history {
+	return slices.DeleteFunc(slices.Clone(h), func(entry historyEntry) bool {
+		return postgres.ListNoticePeople(entry.Notice).FindIndex(key) < 0
+	})
+}
+
+// listPeople returns each person whom any of the notices names, once.
+func (h history) listPeople() requestcontent.People {
+	var people requestcontent.People
+	for _, entry := range slices.Backward(h) {
+		for _, person := range postgres.ListNoticePeople(entry.Notice) {
+			if people.FindIndex(person.Key) < 0 {
+				people = append(people, person)
+			}
+		}
+	}
+	return people
+}
+
 // getLastNotice returns the zero value for an empty history.
 func (h history) getLastNotice() db.Notice {
 	if len(h) == 0 {
@@ -53,27 +75,29 @@ func (h history) listLastToldID() []uuid.UUID {
 	return []uuid.UUID{}
 }
 
-// copyNotice returns a new notice of kind with the facts of source.
-func copyNotice(source db.Notice, kind db.NoticeKind, earlierNoticeIDs []uuid.UUID) db.InsertNoticesParams {
-	return db.InsertNoticesParams{
-		ID:                uuid.New(),
-		RequestID:         source.RequestID,
-		InstitutionID:     source.InstitutionID,
-		Kind:              kind,
-		EarlierNoticeIDs:  earlierNoticeIDs,
-		ReissueCount:      source.ReissueCount,
-		InstitutionName:   source.InstitutionName,
-		RequesterName:     source.RequesterName,
-		ReferenceCode:     source.ReferenceCode,
-		ReferenceLabel:    source.ReferenceLabel,
-		CustomerReference: source.CustomerReference,
-		CurrentAddress:    source.CurrentAddress,
-		NewAddress:        source.NewAddress,
-		EffectiveDate:     source.EffectiveDate,
-		ApprovedAt:        source.ApprovedAt,
-		CancelledAt:       source.CancelledAt,
-		RequesterDeleted:  source.RequesterDeleted,
+// copyNotice returns a new notice of kind about people, with the other facts of source.
+func copyNotice(source db.Notice, kind db.NoticeKind, people requestcontent.People, earlierNoticeIDs []uuid.UUID) db.InsertNoticesParams {
+	copied := db.InsertNoticesParams{
+		ID:               uuid.New(),
+		RequestID:        source.RequestID,
+		InstitutionID:    source.InstitutionID,
+		Kind:             kind,
+		EarlierNoticeIDs: earlierNoticeIDs,
+		ReissueCount:     source.ReissueCount,
+		InstitutionName:  source.InstitutionName,
+		RequesterName:    source.RequesterName,
+		ReferenceCode:    source.ReferenceCode,
+		ReferenceLabel:   source.ReferenceLabel,
+		CurrentAddress:   source.CurrentAddress,
+		NewAddress:       source.NewAddress,
+		EffectiveDate:    source.EffectiveDate,
+		EndDate:          source.EndDate,
+		ApprovedAt:       source.ApprovedAt,
+		CancelledAt:      source.CancelledAt,
+		RequesterDeleted: source.RequesterDeleted,
 	}
+	setPeople(&copied, people)
+	return copied
 }
 
 // insertNotices stores notices and queues the first delivery of each.
@@ -90,33 +114,4 @@ func insertNotices(ctx context.Context, tx *postgres.Tx, notices []db.InsertNoti
 		return fmt.Errorf("insert deliveries: %w", err)
 	}
 	return insertDeliveryJobs(ctx, tx, deliveries)
-}
-
-// supersedeHistories supersedes the last notice of each history. That stops its emails and takes it off the failed
-// list, because sending it now would leave the institution with outdated facts.
-func (s *Service) supersedeHistories(ctx context.Context, tx *postgres.Tx, histories []history, now time.Time) error {
-	var noticeIDs []uuid.UUID
-	for _, notices := range histories {
-		if last := notices.getLastNotice(); last.SupersededAt == nil {
-			noticeIDs = append(noticeIDs, last.ID)
-		}
-	}
-	if len(noticeIDs) == 0 {
-		return nil
-	}
-	locked, err := lockNotices(ctx, tx, noticeIDs)
-	if err != nil {
-		return err
-	}
-	if err := tx.SupersedeNotices(ctx, db.SupersedeNoticesParams{IDs: noticeIDs, Now: now}); err != nil {
-		return fmt.Errorf("supersede notices: %w", err)
-	}
-	if err := tx.SupersedeQueuedDeliveries(ctx, db.SupersedeQueuedDeliveriesParams{NoticeIDs: noticeIDs, Now: now}); err != nil {
-		return fmt.Errorf("stop superseded deliveries: %w", err)
-	}
-	if err := tx.ArchiveDeliveries(ctx, noticeIDs); err != nil {
-		return fmt.Errorf("archive superseded deliveries: %w", err)
-	}
-	s.publishAfterCommit(ctx, tx, locked...)
-	return nil
 }

@@ -64,7 +64,7 @@ func (s *Service) findNotice(ctx context.Context, queries *db.Queries, input str
 	}
 	stored, err := queries.FindNoticeByToken(ctx, hashToken(token))
 	if postgres.IsNotFound(err) {
-		return Notice{}, ErrNoticeNotFound
+		return s.findUnlistedNotice(ctx, queries, token)
 	}
 	if err != nil {
 		return Notice{}, fmt.Errorf("find notice by token: %w", err)

@@ -25,14 +25,16 @@ type Notice struct {
 	ReferenceCode   string
 	// Response is nil until the institution has responded.
 	Response *Response
+	// IsUnlisted marks a notice that the requester handed over. It takes no response, since they hold its link.
+	IsUnlisted bool
 
 	stored db.Notice
 	// earlier has the notices of stored.EarlierNoticeIDs.
 	earlier []db.Notice
 }
 
-func loadNotice(ctx context.Context, queries *db.Queries, stored db.Notice, token string, expiresAt time.Time) (Notice, error) {
-	notice := Notice{
+func createNoticeView(stored db.Notice, token string, expiresAt time.Time) Notice {
+	return Notice{
 		Token:           token,
 		ExpiresAt:       expiresAt,
 		InstitutionName: stored.InstitutionName,
@@ -40,6 +42,10 @@ func loadNotice(ctx context.Context, queries *db.Queries, stored db.Notice, toke
 		ReferenceCode:   stored.ReferenceCode,
 		stored:          stored,
 	}
+}
+
+func loadNotice(ctx context.Context, queries *db.Queries, stored db.Notice, token string, expiresAt time.Time) (Notice, error) {
+	notice := createNoticeView(stored, token, expiresAt)
 	report, err := queries.FindUnretractedFraudReport(ctx, stored.TokenHash)
 	switch {
 	case err == nil:
@@ -77,34 +83,55 @@ func (n Notice) GetWithdrawalReason() string {
 // Path returns the path of the notice's page.
 func (n Notice) Path() string { return NoticesPath + "/" + n.Token }
 
-// ListChangeFacts returns what a clerk needs to find the customer and change the record.
+// GetValues returns the placeholders of the catalogue entries about a notice.
+func (n Notice) GetValues(language locale.Locale) locale.Values {
+	return locale.Values{
+		"Name":          n.RequesterName,
+		"Customers":     formatNames(n.listPeople(), language),
+		"Institution":   n.InstitutionName,
+		"ReferenceCode": n.ReferenceCode,
+		"ExpiryDate":    language.FormatDate(n.ExpiresAt),
+	}
+}
+
+// FormatIntroduction returns the sentence that says who tells the institution of whose move.
+func (n Notice) FormatIntroduction(language locale.Locale) string {
+	messageID := "notice.variant." + n.GetVariant() + ".introduction"
+	switch {
+	case n.IsUnlisted:
+		messageID = "unlisted.page." + n.GetVariant()
+	case n.hasHouseholdMember():
+		messageID = "notice.variant." + n.GetVariant() + ".householdIntroduction"
+	}
+	return language.Translate(messageID, n.GetValues(language))
+}
+
+// ListChangeFacts returns what a clerk needs to find the customers and change their records.
 func (n Notice) ListChangeFacts(language locale.Locale) []mail.Fact {
-	return append(n.listCustomerFacts(language),
+	facts := append(n.listCustomerFacts(language),
 		mail.CreateFact(language, "previousAddress", address.FormatLines(n.stored.CurrentAddress, string(language))...),
 		mail.CreateNewAddressFact(language, n.stored.NewAddress),
 		mail.CreateFact(language, "effectiveDate", language.FormatDate(n.stored.EffectiveDate)),
 	)
-}
-
-func (n Notice) listCustomerFacts(language locale.Locale) []mail.Fact {
-	if n.stored.RequesterDeleted {
-		return nil
+	if n.stored.EndDate != nil {
+		facts = append(facts, mail.CreateFact(language, "endDate", language.FormatDate(*n.stored.EndDate), language.Translate("notice.temporary")))
 	}
-	facts := []mail.Fact{mail.CreateFact(language, "customer", n.RequesterName)}
-	if n.stored.CustomerReference != nil {
-		label := language.TranslateReferenceLabel(n.stored.ReferenceLabel)
-		facts = append(facts, mail.Fact{Label: label, Lines: []string{*n.stored.CustomerReference}})
-	}
-	return facts
+	return append(facts, n.listSupersededFacts(language)...)
 }
 
 // ListCheckFacts returns what the review did and did not establish.
 func (n Notice) ListCheckFacts(language locale.Locale) []mail.Fact {
 	approval := locale.Values{"Date": language.FormatDate(n.stored.ApprovedAt)}
-	return []mail.Fact{
+	facts := []mail.Fact{
 		mail.CreateFact(language, "checked", language.Translate("notice.checked", approval)),
 		mail.CreateFact(language, "notChecked", language.Translate("notice.notChecked")),
 	}
+	if n.hasHouseholdMember() {
+		_, members := splitPeople(n.listPeople())
+		values := locale.Values{"Name": n.RequesterName, "Members": formatNames(members, language)}
+		facts = append(facts, mail.CreateFact(language, "authority", language.Translate("notice.authority", values)))
+	}
+	return facts
 }
 
 // ListReferenceFacts returns the identifiers of the request.

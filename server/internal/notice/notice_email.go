@@ -32,7 +32,7 @@ func buildNoticeEmail(notice Notice, publicURL string, delivery db.Delivery) mai
 
 func (e noticeEmail) buildChange(hasAttachments bool) mail.Content {
 	variant := "variant." + e.notice.GetVariant()
-	blocks := []mail.Block{{Paragraph: e.translate(variant + ".introduction")}}
+	blocks := []mail.Block{{Paragraph: e.notice.FormatIntroduction(emailLanguage)}}
 	if differences := e.notice.ListDifferenceFacts(emailLanguage); len(differences) > 0 {
 		blocks = append(blocks,
 			mail.Block{Subheading: e.translate("difference.heading")},
@@ -95,11 +95,5 @@ func (e noticeEmail) buildVerification() []mail.Block {
 }
 
 func (e noticeEmail) translate(key string) string {
-	return emailLanguage.Translate("notice."+key, locale.Values{
-		"Name":          e.notice.RequesterName,
-		"Institution":   e.notice.InstitutionName,
-		"ReferenceCode": e.notice.ReferenceCode,
-		"LookupURL":     e.publicURL + NoticesPath,
-		"ExpiryDate":    emailLanguage.FormatDate(e.notice.ExpiresAt),
-	})
+	return emailLanguage.Translate("notice."+key, e.notice.GetValues(emailLanguage), locale.Values{"LookupURL": e.publicURL + NoticesPath})
 }

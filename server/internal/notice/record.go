@@ -130,9 +130,13 @@ func (s *Service) publishAfterCommit(ctx context.Context, tx *postgres.Tx, recor
 
 // publishDetailAfterCommit is publishAfterCommit for a change that leaves the failed list as it is.
 func (s *Service) publishDetailAfterCommit(ctx context.Context, tx *postgres.Tx, changed record) {
+	s.publishDetailsAfterCommit(ctx, tx, changed.UserID, changed.MoveRequestIDs)
+}
+
+func (s *Service) publishDetailsAfterCommit(ctx context.Context, tx *postgres.Tx, ownerID uuid.UUID, requestIDs []uuid.UUID) {
 	tx.AfterCommit(func() {
-		for _, requestID := range changed.MoveRequestIDs {
-			s.Notifier.PublishDetailChange(ctx, requestID, changed.UserID)
+		for _, requestID := range requestIDs {
+			s.Notifier.PublishDetailChange(ctx, requestID, ownerID)
 		}
 	})
 }

@@ -9,6 +9,7 @@ import (
 	"time"
 	"unicode"
 
+	"github.com/google/uuid"
 	"golang.org/x/text/unicode/norm"
 
 	"readdress.app/server/internal/auth"
@@ -39,8 +40,16 @@ func deriveReminderToken(secret string, stored db.Notice, recipient string) stri
 	return computeToken(secret, "reminder token", stored, recipient)
 }
 
+// deriveUnlistedToken never changes, so a link that was handed over follows corrections.
+func deriveUnlistedToken(secret string, id uuid.UUID) string {
+	return encodeToken(auth.ComputeHMAC(secret, "unlisted notice token", id.String()))
+}
+
 func computeToken(secret, purpose string, stored db.Notice, recipient string) string {
-	mac := auth.ComputeHMAC(secret, purpose, stored.ID.String(), fmt.Sprint(stored.TokenGeneration), recipient)
+	return encodeToken(auth.ComputeHMAC(secret, purpose, stored.ID.String(), fmt.Sprint(stored.TokenGeneration), recipient))
+}
+
+func encodeToken(mac []byte) string {
 	return groupToken(tokenEncoding.EncodeToString(mac)[:tokenLength])
 }
 

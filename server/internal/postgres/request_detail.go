@@ -17,6 +17,7 @@ type RequestDetail struct {
 	Documents    []db.Document
 	// MoveNotices has every notice of the request's move, in the order of creation.
 	MoveNotices     []db.NoticeState
+	UnlistedNotices []db.UnlistedNoticeState
 	AuditEvents     []db.AuditEvent
 	EarlierVersions []db.RequestVersion
 	// Deliveries and FraudReports are empty unless GetRequestDetail is called with includeAdminRows.
@@ -34,6 +35,7 @@ func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, in
 	addListQuery(batch, db.ListRequestInstitutions, requestID, &detail.Institutions)
 	addListQuery(batch, db.ListCurrentDocuments, requestID, &detail.Documents)
 	addListQuery(batch, db.ListMoveNotices, requestID, &detail.MoveNotices)
+	addListQuery(batch, db.ListMoveUnlistedNotices, requestID, &detail.UnlistedNotices)
 	addListQuery(batch, db.ListAuditEvents, requestID, &detail.AuditEvents)
 	addListQuery(batch, db.ListEarlierVersions, requestID, &detail.EarlierVersions)
 	if includeAdminRows {
@@ -57,7 +59,7 @@ func (d *RequestDetail) HideFraudReports() {
 }
 
 // ListUserRequestDetails is GetRequestDetail for each of a user's submitted requests, newest first.
-// It runs six queries, however many requests there are.
+// It takes one round trip, however many requests there are.
 func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID) ([]RequestDetail, error) {
 	var userRows RequestDetail
 	var requests []db.SubmittedRequest
@@ -66,6 +68,7 @@ func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID)
 	addListQuery(batch, db.ExportInstitutions, userID, &userRows.Institutions)
 	addListQuery(batch, db.ListUserDocuments, userID, &userRows.Documents)
 	addListQuery(batch, db.ExportNotices, userID, &userRows.MoveNotices)
+	addListQuery(batch, db.ExportUnlistedNotices, userID, &userRows.UnlistedNotices)
 	addListQuery(batch, db.ExportAuditEvents, userID, &userRows.AuditEvents)
 	addListQuery(batch, db.ExportEarlierVersions, userID, &userRows.EarlierVersions)
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
@@ -87,6 +90,7 @@ func selectRequestRows(request db.SubmittedRequest, userRows RequestDetail, move
 	detail := RequestDetail{
 		Request:         request,
 		MoveNotices:     filterRows(userRows.MoveNotices, func(row db.NoticeState) bool { return moveByRequest[row.RequestID] == request.MoveID }),
+		UnlistedNotices: filterRows(userRows.UnlistedNotices, func(row db.UnlistedNoticeState) bool { return row.MoveID == request.MoveID }),
 		AuditEvents:     filterRows(userRows.AuditEvents, func(row db.AuditEvent) bool { return row.RequestID == request.ID }),
 		EarlierVersions: filterRows(userRows.EarlierVersions, func(row db.RequestVersion) bool { return row.RequestID == request.ID }),
 	}

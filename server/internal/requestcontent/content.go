@@ -43,3 +43,12 @@ func (c Content) ParseEffectiveDate() time.Time {
 	date, _ := time.Parse(time.DateOnly, c.EffectiveDate)
 	return date
 }
+
+// ParseEndDate returns midnight UTC of EndDate, or nil for a permanent move.
+func (c Content) ParseEndDate() *time.Time {
+	date, err := time.Parse(time.DateOnly, c.EndDate)
+	if err != nil {
+		return nil
+	}
+	return &date
+}

@@ -105,15 +105,24 @@ func buildDecisionEmail(language locale.Locale, request db.SubmittedRequest, ins
 	if request.AdminNote != nil {
 		blocks = append(blocks, mail.Block{Subheading: translate("noteHeading")}, mail.Block{Note: *request.AdminNote})
 	}
-	blocks = append(blocks,
-		mail.Block{Paragraph: translate(outcome + ".nextStep")},
-		mail.Block{Facts: []mail.Fact{
-			mail.CreateNewAddressFact(language, request.Content.NewAddress),
-			mail.CreateFact(language, "effectiveDate", language.FormatDate(request.Content.ParseEffectiveDate())),
-			mail.CreateFact(language, "institutions", institutionNames...),
-			mail.CreateFact(language, "referenceCode", request.ReferenceCode),
-		}},
-	)
+	blocks = append(blocks, mail.Block{Paragraph: translate(outcome + ".nextStep")})
+	if outcome == string(db.RequestStatusApproved) && len(request.Content.UnlistedInstitutionNames) > 0 {
+		blocks = append(blocks, mail.Block{Paragraph: translate("approved.unlisted")})
+	}
+	facts := []mail.Fact{
+		mail.CreateNewAddressFact(language, request.Content.NewAddress),
+		mail.CreateFact(language, "effectiveDate", language.FormatDate(request.Content.ParseEffectiveDate())),
+	}
+	if endDate := request.Content.ParseEndDate(); endDate != nil {
+		facts = append(facts, mail.CreateFact(language, "endDate", language.FormatDate(*endDate)))
+	}
+	if names := request.Content.ListMemberNames(); len(names) > 0 {
+		facts = append(facts, mail.CreateFact(language, "household", names...))
+	}
+	blocks = append(blocks, mail.Block{Facts: append(facts,
+		mail.CreateFact(language, "institutions", institutionNames...),
+		mail.CreateFact(language, "referenceCode", request.ReferenceCode),
+	)})
 	return mail.Content{
 		Locale:  language,
 		Subject: translate(outcome + ".subject"),

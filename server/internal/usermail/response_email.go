@@ -67,6 +67,9 @@ func (s *Service) sendResponseEmail(ctx context.Context, args responseEmailArgs,
 
 func buildResponseEmail(language locale.Locale, stored db.Notice) mail.Content {
 	response := string(*stored.Response)
+	if len(stored.HouseholdMembers) > 0 {
+		response = "household." + response
+	}
 	values := locale.Values{"Name": stored.RequesterName, "Institution": stored.InstitutionName, "ReferenceCode": stored.ReferenceCode}
 	translate := func(key string) string { return language.Translate("response."+key, values) }
 
@@ -75,7 +78,15 @@ func buildResponseEmail(language locale.Locale, stored db.Notice) mail.Content {
 		blocks = append(blocks, mail.Block{Subheading: translate("noteHeading")}, mail.Block{Note: *stored.ResponseNote})
 	}
 	facts := []mail.Fact{mail.CreateFact(language, "referenceCode", stored.ReferenceCode)}
-	if stored.CustomerReference != nil {
+	if len(stored.HouseholdMembers) > 0 {
+		for _, person := range postgres.ListNoticePeople(stored).SelectCurrent() {
+			fact := mail.CreateFact(language, "customer", person.FullName)
+			if person.CustomerReference != nil {
+				fact.Lines = append(fact.Lines, *person.CustomerReference)
+			}
+			facts = append(facts, fact)
+		}
+	} else if stored.CustomerReference != nil {
 		facts = append(facts, mail.CreateFact(language, "sentReference", *stored.CustomerReference))
 	}
 	return mail.Content{

@@ -21,13 +21,13 @@ var expectedPublicRoutes = []string{"/sessions", "/events", "/users/{id}/deletio
 // tested at once, and fails until it declares and enforces x-access.
 func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 	f := startFixture(t)
-	noticeID := f.approveRequestToBank().Notifications[0].ID
+	approved := f.approveUnlisted("Alder Gym")
 	request := f.admin.RejectRequest(f.submitRequest().ID)
 
 	for route, pathItem := range testserver.LoadContract().Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			expectStatus := func(caller string, client *testserver.Client, expected int) {
-				response := callOperation(client, method, route, request, noticeID)
+				response := callOperation(client, method, route, request, approved)
 				testserver.ExpectEqual(t, method+" "+route+" as "+caller, response.StatusCode, expected)
 			}
 			access := operation.Extensions["x-access"]
@@ -39,7 +39,7 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 			otherUser := f.CreateUser("Dan Whitlock")
 			switch {
 			case access == "user" && !strings.Contains(route, "{") && !strings.HasPrefix(route, "/admin/"):
-				callOperation(otherUser, method, route, request, noticeID).ExpectSuccess()
+				callOperation(otherUser, method, route, request, approved).ExpectSuccess()
 			case access == "owner":
 				expectStatus("another user", otherUser, http.StatusForbidden)
 				if method != http.MethodGet {
@@ -55,14 +55,17 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 	}
 }
 
-// callOperation sends a well-formed call that refers to request and its document, or to noticeID.
-func callOperation(client *testserver.Client, method, route string, request oapi.RequestDetail, noticeID uuid.UUID) testserver.Response {
+// callOperation sends a well-formed call that refers to request and its document, or to a notice of approved.
+func callOperation(client *testserver.Client, method, route string, request, approved oapi.RequestDetail) testserver.Response {
 	id := request.ID
 	if strings.HasPrefix(route, "/documents/") {
 		id = request.DocumentIDs[0]
 	}
 	if strings.HasPrefix(route, "/notifications/") {
-		id = noticeID
+		id = approved.Notifications[0].ID
+	}
+	if strings.HasPrefix(route, "/unlisted-notices/") {
+		id = (*approved.UnlistedNotices)[0].ID
 	}
 	path := strings.NewReplacer("{id}", id.String(), "{documentId}", request.DocumentIDs[0].String(), "{page}", "1").Replace(route)
 	switch method + " " + route {

@@ -23,7 +23,8 @@ UPDATE request_versions
 SET requester_name = @requester_name, admin_note = NULL,
     content = jsonb_build_object(
         'currentAddress', content -> 'currentAddress', 'newAddress', content -> 'newAddress',
-        'effectiveDate', content -> 'effectiveDate', 'institutionIds', content -> 'institutionIds',
+        'effectiveDate', content -> 'effectiveDate', 'endDate', content -> 'endDate',
+        'institutionIds', content -> 'institutionIds',
         'documentIds', '[]'::jsonb, 'customerReferences', '{}'::jsonb
     )
 WHERE request_id IN (SELECT id FROM requests WHERE user_id = @user_id);
@@ -35,9 +36,16 @@ DELETE FROM request_match_keys WHERE request_id IN (SELECT id FROM requests WHER
 UPDATE audit_events SET note = NULL WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
 
 -- name: AnonymizeNotices :exec
+-- A later recall must still tell the household members apart, so each key is hashed with a salt that is not stored.
 WITH anonymized AS (
     UPDATE notices
-    SET requester_name = @requester_name, customer_reference = NULL, response_note = NULL, requester_deleted = true
+    SET requester_name = @requester_name, customer_reference = NULL, response_note = NULL, requester_deleted = true,
+        household_members = (
+            SELECT coalesce(jsonb_agg(jsonb_build_object(
+                'key', md5(@salt::text || (member ->> 'key')), 'fullName', @requester_name::text, 'isSuperseded', member -> 'isSuperseded'
+            )), '[]')
+            FROM jsonb_array_elements(household_members) member
+        )
     WHERE request_id IN (SELECT requests.id FROM requests WHERE user_id = @user_id)
     RETURNING notices.id
 ), erased_reports AS (

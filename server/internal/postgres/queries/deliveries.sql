@@ -47,7 +47,9 @@ SELECT EXISTS (
     SELECT FROM requests
     JOIN notices ON notices.request_id = requests.id
     JOIN deliveries ON deliveries.notice_id = notices.id
-    WHERE user_id = $1 AND institution_id = $2 AND superseded_at IS NOT NULL AND is_sending
+    WHERE user_id = @user_id AND institution_id = @institution_id AND is_sending AND (superseded_at IS NOT NULL OR (
+        notices.sequence < @sequence AND (is_requester_superseded OR household_members @> '[{"isSuperseded": true}]')
+    ))
 );
 
 -- name: StartDeliveryAttempt :exec

@@ -3,6 +3,12 @@ SELECT DISTINCT institution_id FROM notices JOIN requests ON requests.id = reque
 WHERE requests.move_id = $1
 ORDER BY institution_id;
 
+-- name: ListEarlierMoveContents :many
+SELECT content FROM submitted_requests
+WHERE move_id = @move_id AND status = 'approved' AND id <> @request_id
+    AND (sqlc.narg(submitted_at)::timestamptz IS NULL OR submitted_at <= sqlc.narg(submitted_at))
+ORDER BY submitted_at, id;
+
 -- name: ListMoveRequestIDs :many
 SELECT id FROM requests WHERE move_id = $1;
 

@@ -19,8 +19,8 @@ SELECT * FROM notices WHERE id = ANY (@ids::uuid[]) ORDER BY array_position(@ids
 INSERT INTO notices (
     id, request_id, institution_id, kind, earlier_notice_ids, reissue_count, institution_name, requester_name,
     reference_code, reference_label, customer_reference, current_address, new_address, effective_date, approved_at,
-    cancelled_at, requester_deleted
-) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17);
+    cancelled_at, requester_deleted, household_members, is_household_only, end_date
+) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20);
 
 -- name: InsertFirstDeliveries :many
 INSERT INTO deliveries (notice_id, kind, attach_documents, created_at, updated_at)
@@ -29,6 +29,9 @@ RETURNING *;
 
 -- name: SupersedeNotices :exec
 UPDATE notices SET superseded_at = @now::timestamptz WHERE id = ANY (@ids::uuid[]);
+
+-- name: SupersedePeople :exec
+UPDATE notices SET is_requester_superseded = @is_requester_superseded, household_members = @household_members WHERE id = @id;
 
 -- name: CancelMoveNotices :many
 UPDATE notices SET cancelled_at = @now::timestamptz

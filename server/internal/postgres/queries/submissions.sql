@@ -48,7 +48,7 @@ WITH submitted AS (
 INSERT INTO request_versions (request_id, version, requester_name, content, reference_labels, submitted_at)
 VALUES (
     @id, (SELECT version FROM submitted), @requester_name, @content,
-    resolve_reference_labels(@content::jsonb -> 'customerReferences'), @now::timestamptz
+    resolve_reference_labels(@labelled_references::jsonb), @now::timestamptz
 );
 
 -- name: InsertMatchKeys :exec

@@ -69,7 +69,7 @@ test('results in the form', async ({ api, server, openApp }) => {
   await captureResult('Your name and address are', 'proof-form-review-match');
 });
 
-test('a match and the current address in the review', async ({
+test('a match and another person’s bill in the review', async ({
   api,
   server,
   openApp,

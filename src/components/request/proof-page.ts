@@ -65,11 +65,13 @@ function fitRegions(regions: ProofRegion[], aspectRatio: number, frame: Size) {
     MAX_LINE_HEIGHT / lineFraction,
   );
   const width = height * aspectRatio;
+  // Spare height goes above the regions, where a letter names its issuer.
+  const verticalCenter = bottom - (frame.height / 2 - FRAME_PADDING) / height;
   return {
     isLegible: height * lineFraction >= MIN_LINE_HEIGHT,
     layout: {
       left: computeOffset(frame.width, width, (left + right) / 2),
-      top: computeOffset(frame.height, height, (top + bottom) / 2),
+      top: computeOffset(frame.height, height, verticalCenter),
       width,
       height,
     },

@@ -38,7 +38,7 @@ async function submitRejection() {
 test('the proof opens on the document and page with the best evidence', async () => {
   await renderProof();
 
-  expect(screen.getByText('Document 2 of 2 · page 2 of 3')).toBeVisible();
+  expect(screen.getByText('Document 2 of 2 · Page 2 of 3')).toBeVisible();
   expect(await screen.findAllByTestId('proof-outline')).toHaveLength(2);
 });
 

@@ -47,11 +47,13 @@ WITH anonymized AS (
             FROM jsonb_array_elements(household_members) member
         )
     WHERE request_id IN (SELECT requests.id FROM requests WHERE user_id = @user_id)
-    RETURNING notices.id
+    RETURNING notices.id, notices.kind
 ), erased_reports AS (
     UPDATE fraud_reports SET note = NULL WHERE fraud_reports.notice_id IN (SELECT id FROM anonymized)
 )
-UPDATE deliveries SET last_error = NULL, is_archived = true WHERE deliveries.notice_id IN (SELECT id FROM anonymized);
+-- A cancellation can still be resent, so its failure stays in the failed list.
+UPDATE deliveries SET last_error = NULL, is_archived = is_archived OR anonymized.kind <> 'cancellation'
+FROM anonymized WHERE deliveries.notice_id = anonymized.id;
 
 -- name: DeleteUserSessions :exec
 DELETE FROM sessions WHERE user_id = $1;

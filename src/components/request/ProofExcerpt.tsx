@@ -82,7 +82,7 @@ export function ProofExcerpt({
       {uri ? (
         <View style={[styles.page, layout]}>
           <Image
-            testID="proof-page"
+            testID="document-preview"
             source={{ uri }}
             resizeMode="stretch"
             onError={() => setUnreadableUri(uri)}

@@ -4,7 +4,7 @@ import type { RootStackParamList } from '../src/navigation/types';
 import { baseApi } from '../src/redux/api';
 import { RequestDetailScreen } from '../src/screens/request-detail/RequestDetailScreen';
 import type { RequestDetail } from '../src/types/api';
-import type { ApiStub } from './api-stub';
+import type { ApiStub, StubResponse } from './api-stub';
 import { waitForQueries } from './drafts';
 import { buildRequest } from './factories';
 import { createFakeServices, type FakeServicesOptions } from './fakes';
@@ -37,8 +37,9 @@ export function setUpRequestDetail(api: ApiStub) {
     options: FakeServicesOptions = {},
   ) {
     serveRequest(overrides);
+    const services = createFakeServices({ apiUrl: api.url, ...options });
     const { store } = await renderWithProviders(createDetailStack(), {
-      services: createFakeServices({ apiUrl: api.url, ...options }),
+      services,
     });
     await screen.findByText('RA-7K2M-9QXD');
 
@@ -50,8 +51,18 @@ export function setUpRequestDetail(api: ApiStub) {
       );
       await waitForQueries(store);
     }
-    return { store, changeRequest };
+    return { store, device: services.device, changeRequest };
   }
 
-  return { serveRequest, renderDetail };
+  /** Holds the response of `route` until the returned function is called. */
+  function deferResponse(route: string) {
+    let respond: (response: StubResponse) => void = () => {};
+    const response = new Promise<StubResponse>(resolve => {
+      respond = resolve;
+    });
+    api.setResponse(route, () => response);
+    return respond;
+  }
+
+  return { serveRequest, renderDetail, deferResponse };
 }

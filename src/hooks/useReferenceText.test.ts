@@ -19,8 +19,8 @@ test('prints a reference under its label at submission', async () => {
     customerReferences: { [bank.id]: '00482211' },
     referenceLabels: { [bank.id]: 'Roll number' },
   });
-  const { describeReference } = await renderReferenceText();
-  expect(describeReference(request, bank)).toBe('Roll number: 00482211');
+  const { describeCustomers } = await renderReferenceText();
+  expect(describeCustomers(request, bank)).toBe('Roll number: 00482211');
 });
 
 test('translates a usual label', async () => {

@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 import type {
   Institution,
   MoveNotification,
+  NoticePerson,
   RequestVersion,
 } from '../types/api';
 import { joinIsolated } from '../utils/bidi';
+import { listCustomers } from '../utils/household';
+import { listNoticeMemberNames, listNoticePeople } from '../utils/move';
+import { listMemberNames } from '../utils/request';
 
 /** Prints customer references under the labels that the server resolves. */
 export function useReferenceText() {
@@ -34,34 +38,56 @@ export function useReferenceText() {
     );
   }
 
-  /** Returns "Account number: 00482211", or undefined if `version` has no reference for `institution`. */
-  function describeReference(
+  /** Prints one line for each of `people`. Returns undefined if no line has content. */
+  function describePeople(
+    people: Pick<NoticePerson, 'fullName' | 'customerReference'>[],
+    label: string,
+    includeNames: boolean,
+  ): string | undefined {
+    const lines = people.map(({ fullName, customerReference }) =>
+      joinIsolated(
+        [
+          includeNames && fullName,
+          customerReference && joinIsolated([label, customerReference], ': '),
+        ],
+        ' · ',
+      ),
+    );
+    return lines.join('\n') || undefined;
+  }
+
+  /** Returns "Account number: 00482211". For a household, each customer of `institution` has a line that starts with their name. */
+  function describeCustomers(
     version: RequestVersion,
     institution: Institution,
   ): string | undefined {
-    const reference = version.customerReferences?.[institution.id];
-    if (reference === undefined) {
-      return undefined;
-    }
-    const submittedLabel = version.referenceLabels?.[institution.id];
-    const label = getReferenceLabel(institution, submittedLabel);
-    return joinIsolated([label, reference], ': ');
+    return describePeople(
+      listCustomers(version, institution.id).map(
+        ({ memberName, reference }) => ({
+          fullName: memberName ?? version.requesterName,
+          customerReference: reference,
+        }),
+      ),
+      getReferenceLabel(institution, version.referenceLabels?.[institution.id]),
+      listMemberNames(version).length > 0,
+    );
   }
 
-  /** Like `describeReference`, for the reference that `notice` carries. */
-  function describeNoticeReference({
-    referenceLabel,
-    customerReference,
-  }: MoveNotification): string | undefined {
-    return customerReference
-      ? joinIsolated([translateLabel(referenceLabel), customerReference], ': ')
-      : undefined;
+  /** Like `describeCustomers`, for the people whom `notice` names. */
+  function describeNoticeCustomers(
+    notice: MoveNotification,
+  ): string | undefined {
+    return describePeople(
+      listNoticePeople(notice),
+      translateLabel(notice.referenceLabel),
+      listNoticeMemberNames(notice).length > 0,
+    );
   }
 
   return {
     translateLabel,
     getReferenceLabel,
-    describeReference,
-    describeNoticeReference,
+    describeCustomers,
+    describeNoticeCustomers,
   };
 }

@@ -42,7 +42,7 @@ export type RootStackParamList = {
     /** All documents of the request that `source` belongs to, which the viewer can switch between. */
     documents?: Document[];
     /** Stays visible above the document, for comparison with it. */
-    pinned?: { name: string; address: Address };
+    pinned?: { name: string; memberNames?: string[]; address: Address };
   };
   EditProfile: undefined;
   DataUse: undefined;

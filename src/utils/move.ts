@@ -1,10 +1,19 @@
 import type {
   MoveNotification,
+  NoticePerson,
   Notification,
   Progress,
   Request,
   RequestDetail,
+  UnlistedNotice,
 } from '../types/api';
+
+/** One institution of an approved move. */
+export type MoveRow = MoveNotification | UnlistedNotice;
+
+export function isUnlisted(row: MoveRow): row is UnlistedNotice {
+  return !('institutionId' in row);
+}
 
 /** A request that an earlier release cached has no `moveId`. */
 export function isSameMove(first: Request, second: Request): boolean {
@@ -50,9 +59,29 @@ export function listMoveNotices(request: RequestDetail): MoveNotification[] {
   );
 }
 
+export function listMoveRows(request: RequestDetail): MoveRow[] {
+  return [...listMoveNotices(request), ...(request.unlistedNotices ?? [])];
+}
+
+/** The requester is first, if named. A notice that an earlier release cached names only the requester, with an empty `fullName`. */
+export function listNoticePeople({
+  people,
+  customerReference,
+}: MoveNotification): NoticePerson[] {
+  return people?.length
+    ? people
+    : [{ fullName: '', isRequester: true, customerReference }];
+}
+
+export function listNoticeMemberNames(notice: MoveNotification): string[] {
+  return listNoticePeople(notice)
+    .filter(({ isRequester }) => !isRequester)
+    .map(({ fullName }) => fullName);
+}
+
 export function groupByProgress(
-  notices: MoveNotification[],
-): Record<Progress, MoveNotification[]> {
+  notices: MoveRow[],
+): Record<Progress, MoveRow[]> {
   const filterNotices = (progress: Progress) =>
     notices.filter(notice => notice.progress === progress);
   return {

@@ -16,7 +16,7 @@ import { getDelivery, type DeliveryState } from './delivery-state';
 import { InstitutionRow } from './InstitutionRow';
 import type { StatusAppearance } from './status-appearance';
 
-const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
+export const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
   sending: { icon: Clock, tone: 'warning' },
   retrying: { icon: Clock, tone: 'warning' },
   sent: { icon: Send, tone: 'info' },
@@ -40,6 +40,8 @@ interface DeliveryRowProps {
   notification: Notification;
   /** Overrides the state of `notification`. */
   state?: DeliveryState;
+  /** Whom the notice names. It precedes the state's text. */
+  peopleText?: string;
   right?: ReactNode;
 }
 
@@ -47,6 +49,7 @@ export function DeliveryRow({
   institution,
   notification,
   state = getDelivery(notification).state,
+  peopleText,
   right,
 }: DeliveryRowProps) {
   const { t } = useTranslation('request');
@@ -57,7 +60,9 @@ export function DeliveryRow({
   return (
     <InstitutionRow
       institution={institution}
-      detail={t(`delivery.${state}.detail`, { time })}
+      detail={[peopleText, t(`delivery.${state}.detail`, { time })]
+        .filter(Boolean)
+        .join('\n')}
       right={right}
       badge={
         <Badge

@@ -1,20 +1,23 @@
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../themes';
-import type { Institution } from '../../types/api';
+import type { InstitutionCategory } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
 import { Typography } from '../typography/Typography';
 import { categoryAppearances } from './category-appearance';
 
 const MIN_TEXT_WIDTH = 110;
 const ICON_SIZE = 40;
+const unlistedAppearance = { icon: Share, tone: 'neutral' } as const;
 
 /** Aligns content below a row with the institution's name. */
 export const INSTITUTION_TEXT_INSET = ICON_SIZE + spacing.md;
 
 interface InstitutionRowProps {
-  institution: Pick<Institution, 'name' | 'category'>;
+  /** An unlisted institution has no `category`. */
+  institution: { name: string; category?: InstitutionCategory };
   /** Defaults to the category's name. Null shows none. */
   detail?: string | null;
   /** Truncates `detail` to this many lines. */
@@ -36,7 +39,10 @@ export function InstitutionRow({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <IconDisc {...categoryAppearances[category]} size={ICON_SIZE} />
+      <IconDisc
+        {...(category ? categoryAppearances[category] : unlistedAppearance)}
+        size={ICON_SIZE}
+      />
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Typography variant="medium">{name}</Typography>
@@ -46,7 +52,8 @@ export function InstitutionRow({
               color="secondary"
               numberOfLines={detailLineLimit}
             >
-              {detail ?? t(`category.${category}`)}
+              {detail ??
+                t(category ? `category.${category}` : 'unlisted.label')}
             </Typography>
           )}
         </View>

@@ -4,8 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getTextColor, radii, spacing, useTheme } from '../../themes';
-import type { MoveNotification } from '../../types/api';
-import { groupByProgress } from '../../utils/move';
+import { groupByProgress, type MoveRow } from '../../utils/move';
 import { Typography } from '../typography/Typography';
 
 const progressAppearances = [
@@ -25,7 +24,7 @@ const progressAppearances = [
 ] as const;
 
 /** The counts of `notices` that are not zero, each with its text, such as "8 done". */
-export function useProgressCounts(notices: MoveNotification[]) {
+export function useProgressCounts(notices: MoveRow[]) {
   const { t } = useTranslation('request');
   const groups = groupByProgress(notices);
   return progressAppearances
@@ -40,7 +39,7 @@ export function useProgressCounts(notices: MoveNotification[]) {
     .filter(({ count }) => count > 0);
 }
 
-export function MoveProgress({ notices }: { notices: MoveNotification[] }) {
+export function MoveProgress({ notices }: { notices: MoveRow[] }) {
   const theme = useTheme();
   const counts = useProgressCounts(notices);
 

@@ -1,4 +1,11 @@
-import type { MoveNotification, RequestDetail } from '../../types/api';
+import type {
+  MoveNotification,
+  Reissue,
+  RequestDetail,
+  SharedNotice,
+  UnlistedNotice,
+} from '../../types/api';
+import { isUnlisted, type MoveRow } from '../../utils/move';
 import {
   cacheResponseAs,
   requestApi,
@@ -18,7 +25,7 @@ async function cacheNotice(
     dispatch,
     queryFulfilled,
   }: Pick<RequestMutationLifecycle, 'dispatch'> & {
-    queryFulfilled: Promise<{ data: MoveNotification }>;
+    queryFulfilled: Promise<{ data: MoveRow }>;
   },
 ): Promise<void> {
   // The mutation's caller handles a failure.
@@ -26,11 +33,16 @@ async function cacheNotice(
   if (response !== null) {
     dispatch(
       requestApi.util.updateQueryData('getRequest', requestId, detail => {
-        detail.moveNotifications = detail.moveNotifications?.map(notice =>
-          notice.institutionId === response.data.institutionId
-            ? response.data
-            : notice,
-        );
+        const row = response.data;
+        if (isUnlisted(row)) {
+          detail.unlistedNotices = detail.unlistedNotices?.map(notice =>
+            notice.id === row.id ? row : notice,
+          );
+        } else {
+          detail.moveNotifications = detail.moveNotifications?.map(notice =>
+            notice.institutionId === row.institutionId ? row : notice,
+          );
+        }
       }),
     );
   }
@@ -41,12 +53,12 @@ export const moveApi = requestApi.injectEndpoints({
   endpoints: build => ({
     reissueNotice: build.mutation<
       MoveNotification,
-      NoticeTarget & { customerReference: string }
+      NoticeTarget & { reissue: Reissue }
     >({
-      query: ({ noticeId, customerReference }) => ({
+      query: ({ noticeId, reissue }) => ({
         method: 'POST',
         url: `/notifications/${noticeId}/reissue`,
-        data: { customerReference },
+        data: reissue,
       }),
       invalidatesTags: ['Request'],
       onQueryStarted: cacheNotice,
@@ -62,6 +74,24 @@ export const moveApi = requestApi.injectEndpoints({
       invalidatesTags: ['Request'],
       onQueryStarted: cacheNotice,
     }),
+    setUnlistedNoticeSorted: build.mutation<
+      UnlistedNotice,
+      NoticeTarget & { isSorted: boolean }
+    >({
+      query: ({ noticeId, isSorted }) => ({
+        method: isSorted ? 'PUT' : 'DELETE',
+        url: `/unlisted-notices/${noticeId}/sorted`,
+      }),
+      invalidatesTags: ['Request'],
+      onQueryStarted: cacheNotice,
+    }),
+    shareUnlistedNotice: build.mutation<SharedNotice, string>({
+      query: noticeId => ({
+        method: 'POST',
+        url: `/unlisted-notices/${noticeId}/share`,
+      }),
+      invalidatesTags: ['Request'],
+    }),
     cancelMove: build.mutation<RequestDetail, string>({
       query: requestId => ({
         method: 'POST',
@@ -76,5 +106,7 @@ export const moveApi = requestApi.injectEndpoints({
 export const {
   useReissueNoticeMutation,
   useSetNoticeSortedMutation,
+  useSetUnlistedNoticeSortedMutation,
+  useShareUnlistedNoticeMutation,
   useCancelMoveMutation,
 } = moveApi;

@@ -13,7 +13,8 @@ import {
   currentAddress,
   newAddress,
 } from '../../../test/factories';
-import { referenceApi } from '../api';
+import { buildUnlistedNotice } from '../../../test/household';
+import { referenceApi, requestApi } from '../api';
 import {
   blankDraft,
   createLinkedDraft,
@@ -141,6 +142,19 @@ test('moving back swaps the addresses, starts on the end date and keeps each cus
     institutions,
     documents: [],
   });
+});
+
+test('moving back from a correction keeps the unlisted institutions of its move', async () => {
+  const correction = { ...request, unlistedInstitutionNames: [] };
+  api.setResponse(`GET /requests/${request.id}`, {
+    body: { ...correction, unlistedNotices: [buildUnlistedNotice()] },
+  });
+  const { store, getDraft } = await createDraftStore(api, blankDraft);
+  await store.dispatch(requestApi.endpoints.getRequest.initiate(request.id));
+
+  store.dispatch(startMoveBackDraft(correction));
+
+  expect(getDraft().unlistedInstitutionNames).toEqual(['Alder Gym']);
 });
 
 describe('after a lost response', () => {

@@ -7,6 +7,7 @@ import {
   blankDraft,
   createLinkedDraft,
   createMoveBackDraft,
+  MAX_UNLISTED_COUNT,
   type MoveLink,
 } from './draft';
 import { institutionsSelected } from './draft-slice';
@@ -22,17 +23,28 @@ export const startMoveBackDraft =
   (source: Request): AppThunk =>
   (dispatch, getState, { services }) => {
     const { requestCache, referenceCache } = getState();
+    const detail = requestCache.details.find(({ id }) => id === source.id);
     const earlierCustomers = collectMoveCustomers(
       source,
       requestCache.list ?? [],
-      requestCache.details.find(({ id }) => id === source.id)
-        ?.moveNotifications,
+      detail?.moveNotifications,
     );
     const institutions = (referenceCache.institutions ?? []).filter(
       ({ id }) => id in earlierCustomers,
     );
+    // A correction or an extension holds only some of its move's unlisted names.
+    const unlistedInstitutionNames =
+      detail?.unlistedNotices
+        ?.slice(0, MAX_UNLISTED_COUNT)
+        .map(({ institutionName }) => institutionName) ??
+      source.unlistedInstitutionNames;
     dispatch(
-      replaceDraft(createMoveBackDraft(createUuid(services.random), source)),
+      replaceDraft(
+        createMoveBackDraft(createUuid(services.random), {
+          ...source,
+          unlistedInstitutionNames,
+        }),
+      ),
     );
     dispatch(institutionsSelected({ institutions, earlierCustomers }));
   };

@@ -55,6 +55,28 @@ async function waitForFetches(store, route, callCount) {
   });
 }
 
+test('sends typed keywords as a list without blanks or repeats', async () => {
+  await openForm(bank.id);
+  api.setResponse(`PATCH ${bankPath}`, { body: bank });
+  await typeText('Search keywords', ' savings,, Savings; credit  card ,');
+  await pressButton('Save');
+  expect(await screen.findByText(/Harbour Bank.*saved/)).toBeVisible();
+  expect(api.listCalls(`PATCH ${bankPath}`)[0].body).toEqual({
+    keywords: ['savings', 'credit card'],
+  });
+});
+
+test.each([
+  ['a,b,c,d,e,f,g,h,i,j,k', /10 keywords or fewer/],
+  ['a'.repeat(41), /each keyword to 40 characters/],
+])('refuses the keywords "%s" without a call', async (text, expectedError) => {
+  await openForm(bank.id);
+  await typeText('Search keywords', text);
+  await pressButton('Save');
+  expect(await screen.findByText(expectedError)).toBeVisible();
+  expect(api.listCalls(`PATCH ${bankPath}`)).toEqual([]);
+});
+
 test('shows success when an addition whose response was lost has been stored', async () => {
   api.setResponse('POST /admin/institutions', { isLost: true });
   api.setResponse('GET /admin/institutions', { body: buildPage([bank]) });

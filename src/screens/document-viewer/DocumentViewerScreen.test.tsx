@@ -120,6 +120,18 @@ it('reports a file that the phone cannot decode', async () => {
   expect(screen.getByText('This phone couldn’t show the file.')).toBeVisible();
 });
 
+test('pins the names of the household', async () => {
+  await renderViewer({
+    source: photo,
+    pinned: {
+      name: 'Maya Okafor',
+      memberNames: ['Dev Shah'],
+      address: newAddress,
+    },
+  });
+  expect(await screen.findByText('With Dev Shah')).toBeVisible();
+});
+
 it('pins the name and the new address', async () => {
   await renderViewer({
     source: photo,

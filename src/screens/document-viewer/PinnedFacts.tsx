@@ -1,16 +1,25 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Typography } from '../../components';
 import { useAddressText } from '../../hooks/useAddressText';
+import { usePeopleText } from '../../hooks/usePeopleText';
 import { spacing, useTheme } from '../../themes';
 import type { Address } from '../../types/api';
 
 interface PinnedFactsProps {
   name: string;
+  memberNames?: string[];
   address: Address;
 }
 
-export function PinnedFacts({ name, address }: PinnedFactsProps) {
+export function PinnedFacts({
+  name,
+  memberNames = [],
+  address,
+}: PinnedFactsProps) {
+  const { t } = useTranslation('request');
+  const { formatNames } = usePeopleText();
   const { colors } = useTheme();
   const addressParts = useAddressText().listAddressParts(address, {
     includeCountry: true,
@@ -24,6 +33,11 @@ export function PinnedFacts({ name, address }: PinnedFactsProps) {
         <Typography variant="strong" maxFontSizeMultiplier={1.4}>
           {name}
         </Typography>
+        {memberNames.length > 0 && (
+          <Typography variant="captionMedium" maxFontSizeMultiplier={1.4}>
+            {t('people.with', { names: formatNames(memberNames) })}
+          </Typography>
+        )}
         <Typography variant="label" maxFontSizeMultiplier={1.4}>
           {addressParts.join(', ')}
         </Typography>

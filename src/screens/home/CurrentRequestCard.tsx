@@ -1,5 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Typography } from '../../components';
@@ -8,11 +9,13 @@ import {
   statusAppearances,
   StatusBadge,
 } from '../../components/request';
+import { usePeopleText } from '../../hooks/usePeopleText';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme } from '../../themes';
 import type { Request } from '../../types/api';
 import { isolateText } from '../../utils/bidi';
+import { countInstitutions } from '../../utils/request';
 import { RequestProgress } from './RequestProgress';
 import { useRequestLabel } from './useRequestLabel';
 
@@ -33,20 +36,23 @@ export function CurrentRequestCard({
   const label = useRequestLabel(request);
   // Caches the detail, so that this card opens offline.
   useRequestDetail(request.id);
-  const { status } = request;
+  const { status, endDate } = request;
+  const date = formatDate(request.effectiveDate);
+  const householdText = usePeopleText().describeHousehold(request);
   const facts = [
     {
       Icon: Calendar,
-      text: t('card.effectiveDate', {
-        date: formatDate(request.effectiveDate),
-      }),
+      text: endDate
+        ? t('card.period', { date, endDate: formatDate(endDate) })
+        : t('card.effectiveDate', { date }),
     },
     {
       Icon: Landmark,
       text: translateRequest('institutionCount', {
-        count: request.institutionIds.length,
+        count: countInstitutions(request),
       }),
     },
+    ...(householdText ? [{ Icon: Users, text: householdText }] : []),
   ];
 
   return (

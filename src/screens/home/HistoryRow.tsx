@@ -12,6 +12,7 @@ import { spacing, useTheme } from '../../themes';
 import type { Request } from '../../types/api';
 import { formatStreet } from '../../utils/address-format';
 import { joinIsolated } from '../../utils/bidi';
+import { countInstitutions } from '../../utils/request';
 import { useRequestLabel } from './useRequestLabel';
 
 interface HistoryRowProps {
@@ -33,11 +34,11 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
     request.submittedAt,
   );
   const label = useRequestLabel(request);
-  const { newAddress, institutionIds } = request;
+  const { newAddress } = request;
   const status = getDisplayStatus(request);
   const facts = [
     newAddress.city,
-    t('institutionCount', { count: institutionIds.length }),
+    t('institutionCount', { count: countInstitutions(request) }),
   ];
   const ending = getEnding(request);
   const endingText = ending && t(`move.${ending}.title`);

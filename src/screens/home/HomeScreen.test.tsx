@@ -21,6 +21,7 @@ import {
   newAddress,
 } from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakes';
+import { buildUnlistedNotice, householdContent } from '../../../test/household';
 import { createProviders, renderWithProviders } from '../../../test/render';
 import type { TabParamList } from '../../navigation/types';
 import { requestApi } from '../../redux/api';
@@ -55,6 +56,20 @@ const buildWithdrawnRequest = (line1: string) =>
     status: 'withdrawn',
     newAddress: { ...newAddress, line1, line2: null },
   });
+
+test('shows a move’s household, end date and unlisted institution', async () => {
+  serveRequests([
+    buildRequest({
+      ...householdContent,
+      status: 'approved',
+      unlistedNotices: [buildUnlistedNotice()],
+    }),
+  ]);
+  await renderHome();
+  expect(await screen.findByText('Alder Gym')).toBeVisible();
+  expect(screen.getByText(/You, Dev and Anika$/)).toBeVisible();
+  expect(screen.getByText('Temporary, until 1 Aug 2027')).toBeVisible();
+});
 
 it('shows the tip about denied notifications without any request', async () => {
   serveRequests([]);

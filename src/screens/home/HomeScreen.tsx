@@ -29,6 +29,7 @@ import { CurrentRequestCard } from './CurrentRequestCard';
 import { DraftCard } from './DraftCard';
 import { HistoryRow } from './HistoryRow';
 import { HomeSkeleton } from './HomeSkeleton';
+import { MoveBackCard } from './MoveBackCard';
 import { MoveCard } from './MoveCard';
 import { PushTip } from './PushTip';
 
@@ -108,6 +109,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
           <View style={styles.listHeader}>
             <PushTip />
             <DraftCard />
+            <MoveBackCard requests={requests} />
             {currentRequests.map(request => {
               const RequestCard =
                 request.status === 'approved' ? MoveCard : CurrentRequestCard;

@@ -4,22 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Typography } from '../../components';
 import {
-  getProblem,
   InstitutionRow,
   MoveProgress,
   StatusBadge,
+  useProblemText,
   useProgressCounts,
 } from '../../components/request';
 import { useAddressText } from '../../hooks/useAddressText';
+import { usePeopleText } from '../../hooks/usePeopleText';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme } from '../../themes';
 import type { Request } from '../../types/api';
+import { joinIsolated } from '../../utils/bidi';
 import { toLocalNoon } from '../../utils/calendar-date';
 import {
   getNoticeInstitution,
   groupByProgress,
-  listMoveNotices,
+  isUnlisted,
+  listMoveRows,
 } from '../../utils/move';
 import { useRequestLabel } from './useRequestLabel';
 
@@ -32,14 +35,21 @@ interface MoveCardProps {
 
 /** An approved request with the progress of its whole move. */
 export function MoveCard({ request, onPress }: MoveCardProps) {
-  const { t } = useTranslation(['home', 'request']);
+  const { t } = useTranslation('home');
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const { request: detail } = useRequestDetail(request.id);
-  const notices = detail?.status === 'approved' ? listMoveNotices(detail) : [];
+  const notices = detail?.status === 'approved' ? listMoveRows(detail) : [];
   const needsYou = groupByProgress(notices).needs_you;
   const countTexts = useProgressCounts(notices).map(({ text }) => text);
-  const label = [useRequestLabel(request), ...countTexts].join('. ');
+  const describeProblem = useProblemText();
+  const householdText = usePeopleText().describeHousehold(request);
+  const endDateText =
+    request.endDate && t('card.endDate', { date: formatDate(request.endDate) });
+  const label = joinIsolated(
+    [useRequestLabel(request), householdText, endDateText, ...countTexts],
+    '. ',
+  );
   const [street, ...locality] = useAddressText().listAddressParts(
     request.newAddress,
   );
@@ -70,8 +80,13 @@ export function MoveCard({ request, onPress }: MoveCardProps) {
           {street}
         </Typography>
         <Typography variant="caption" color="secondary">
-          {locality.join(', ')}
+          {joinIsolated([locality.join(', '), householdText], ' · ')}
         </Typography>
+        {endDateText ? (
+          <Typography variant="caption" color="secondary">
+            {endDateText}
+          </Typography>
+        ) : null}
       </View>
       <MoveProgress notices={notices} />
       {needsYou.length > 0 && (
@@ -80,8 +95,12 @@ export function MoveCard({ request, onPress }: MoveCardProps) {
           {needsYou.slice(0, MAX_PROBLEM_COUNT).map(notice => (
             <InstitutionRow
               key={notice.id}
-              institution={getNoticeInstitution(notice)}
-              detail={t(`request:problem.${getProblem(notice)}`)}
+              institution={
+                isUnlisted(notice)
+                  ? { name: notice.institutionName }
+                  : getNoticeInstitution(notice)
+              }
+              detail={describeProblem(notice)}
               right={<ChevronRight size={18} color={colors.secondaryText} />}
             />
           ))}

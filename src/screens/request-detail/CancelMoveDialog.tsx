@@ -1,23 +1,30 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, useToast } from '../../components';
+import { ConfirmDialog, FieldMessage, useToast } from '../../components';
+import { usePeopleText } from '../../hooks/usePeopleText';
 import { useCancelMoveMutation } from '../../redux/api';
-import type { Request } from '../../types/api';
+import type { Request, UnlistedNotice } from '../../types/api';
 
 interface CancelMoveDialogProps {
   request: Request;
+  unlistedNotices: UnlistedNotice[];
   visible: boolean;
   onClose: () => void;
 }
 
 export function CancelMoveDialog({
   request,
+  unlistedNotices,
   visible,
   onClose,
 }: CancelMoveDialogProps) {
   const { t } = useTranslation('request');
   const showToast = useToast();
   const [cancelMove] = useCancelMoveMutation();
+  const { formatNames } = usePeopleText();
+  const unlistedNames = unlistedNotices
+    .filter(({ sharedAt, sortedAt }) => sharedAt || sortedAt)
+    .map(({ institutionName }) => institutionName);
   const isCancelled = request.cancelledAt !== undefined;
 
   return (
@@ -34,6 +41,13 @@ export function CancelMoveDialog({
       isApplied={isCancelled}
       onSuccess={() => showToast(t('cancel.done'))}
       onClose={onClose}
-    />
+    >
+      {unlistedNames.length > 0 && (
+        <FieldMessage
+          tone="warning"
+          message={t('cancel.unlisted', { names: formatNames(unlistedNames) })}
+        />
+      )}
+    </ConfirmDialog>
   );
 }

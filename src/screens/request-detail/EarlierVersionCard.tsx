@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Typography } from '../../components';
-import { AddressRoute } from '../../components/request';
+import { AddressRoute, HouseholdLine } from '../../components/request';
 import { useFormatters } from '../../i18n';
 import { spacing } from '../../themes';
 import type { RequestVersion } from '../../types/api';
+import { listMemberNames } from '../../utils/request';
 
 /** Only a rejected version has a successor, so each earlier version has a reason and a note. */
 export function EarlierVersionCard({ version }: { version: RequestVersion }) {
@@ -32,7 +33,9 @@ export function EarlierVersionCard({ version }: { version: RequestVersion }) {
         currentAddress={version.currentAddress}
         newAddress={version.newAddress}
         effectiveDate={version.effectiveDate}
+        endDate={version.endDate}
       />
+      <HouseholdLine memberNames={listMemberNames(version)} />
     </Card>
   );
 }

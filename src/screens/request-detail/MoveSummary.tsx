@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Typography } from '../../components';
 import {
   getDisplayStatus,
+  HouseholdLine,
   MoveProgress,
   StatusBadge,
   useProgressCounts,
@@ -11,11 +12,13 @@ import { useAddressText } from '../../hooks/useAddressText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../i18n';
 import { spacing } from '../../themes';
-import type { Address, MoveNotification, Request } from '../../types/api';
+import type { Address, Request } from '../../types/api';
+import type { MoveRow } from '../../utils/move';
+import { listMemberNames } from '../../utils/request';
 
 interface MoveSummaryProps {
   request: Request;
-  notices: MoveNotification[];
+  notices: MoveRow[];
 }
 
 /** For an approved request. */
@@ -23,7 +26,8 @@ export function MoveSummary({ request, notices }: MoveSummaryProps) {
   const { t } = useTranslation('request');
   const { formatDate } = useFormatters();
   const { listAddressParts } = useAddressText();
-  const { currentAddress, newAddress } = request;
+  const { currentAddress, newAddress, endDate } = request;
+  const date = formatDate(request.effectiveDate);
   const status = getDisplayStatus(request);
   const includeCountry = currentAddress.country !== newAddress.country;
   const formatAddress = (address: Address) =>
@@ -45,9 +49,12 @@ export function MoveSummary({ request, notices }: MoveSummaryProps) {
         </Typography>
         <Typography variant="strong">{formatAddress(newAddress)}</Typography>
         <Typography variant="caption" color="secondary">
-          {t('move.effectiveDate', { date: formatDate(request.effectiveDate) })}
+          {endDate
+            ? t('move.period', { date, endDate: formatDate(endDate) })
+            : t('move.effectiveDate', { date })}
         </Typography>
       </View>
+      <HouseholdLine memberNames={listMemberNames(request)} />
       <MoveProgress notices={notices} />
     </Card>
   );

@@ -18,7 +18,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRequestDetail } from '../../hooks/useRequests';
 import type { RootScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/api-error';
-import { isInEffect, listMoveNotices } from '../../utils/move';
+import { isInEffect, listMoveNotices, listMoveRows } from '../../utils/move';
 import { CancelMoveDialog } from './CancelMoveDialog';
 import { ChangeMoveSheet } from './ChangeMoveSheet';
 import { DetailSkeleton } from './DetailSkeleton';
@@ -45,7 +45,7 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
   const shownRequest = request ?? (error || !isOnline ? listed : undefined);
   const refreshControlProps = usePullToRefresh(refetch);
   const isMoveOpen = request !== undefined && isInEffect(request);
-  const notices = isMoveOpen ? listMoveNotices(request) : [];
+  const notices = isMoveOpen ? listMoveRows(request) : [];
   const followUp = useFollowUp(requestId, notices);
   const [modal, setModal] = useState<'change' | 'cancel'>();
   const closeModal = () => setModal(undefined);
@@ -57,6 +57,7 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
           request={shownRequest}
           detail={request}
           notices={notices}
+          followUp={followUp}
           followUpSections={
             isMoveOpen ? (
               <>
@@ -96,7 +97,7 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
 
   return (
     <Screen
-      isLocked={followUp.isRunning}
+      isLocked={followUp.isRunning || followUp.sharing.isRunning}
       header={
         <>
           <StackHeader
@@ -136,6 +137,7 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
       {shownRequest && (
         <CancelMoveDialog
           request={shownRequest}
+          unlistedNotices={request?.unlistedNotices ?? []}
           visible={modal === 'cancel'}
           onClose={closeModal}
         />
@@ -144,7 +146,7 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
         <ReissueSheet
           requestId={requestId}
           notice={followUp.reissueTarget}
-          latestNotices={notices}
+          latestNotices={isMoveOpen ? listMoveNotices(request) : []}
           onClose={() => followUp.setReissueTarget(undefined)}
         />
       )}

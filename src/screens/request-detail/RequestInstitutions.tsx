@@ -1,25 +1,55 @@
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../components';
-import { DeliveryRow, InstitutionRow } from '../../components/request';
+import {
+  DeliveryRow,
+  InstitutionRow,
+  UnlistedNames,
+} from '../../components/request';
+import { usePeopleText } from '../../hooks/usePeopleText';
 import { useReferenceText } from '../../hooks/useReferenceText';
 import type { RequestDetail } from '../../types/api';
-import { getNoticeInstitution, listMoveNotices } from '../../utils/move';
+import {
+  getNoticeInstitution,
+  isUnlisted,
+  listMoveRows,
+} from '../../utils/move';
 import { listCurrentInstitutions } from '../../utils/request';
+import { UnlistedNoticeRow } from './follow-up/UnlistedNoticeRow';
+import type { FollowUp } from './follow-up/useFollowUp';
+
+interface RequestInstitutionsProps {
+  request: RequestDetail;
+  followUp: FollowUp;
+}
 
 /** The institutions of a request whose notices do not stand: not yet, or no longer. */
-export function RequestInstitutions({ request }: { request: RequestDetail }) {
+export function RequestInstitutions({
+  request,
+  followUp,
+}: RequestInstitutionsProps) {
   const { t } = useTranslation('request');
-  const { describeReference } = useReferenceText();
+  const { describeCustomers } = useReferenceText();
+  const { describeNoticePeople } = usePeopleText();
+  const isCancelled = request.status === 'approved' && request.cancelledAt;
 
   function renderRows() {
-    if (request.status === 'approved' && request.cancelledAt) {
-      return listMoveNotices(request).map(notice => (
-        <DeliveryRow
-          key={notice.id}
-          institution={getNoticeInstitution(notice)}
-          notification={notice}
-        />
-      ));
+    if (isCancelled) {
+      return listMoveRows(request).map(notice =>
+        isUnlisted(notice) ? (
+          <UnlistedNoticeRow
+            key={notice.id}
+            notice={notice}
+            followUp={followUp}
+          />
+        ) : (
+          <DeliveryRow
+            key={notice.id}
+            institution={getNoticeInstitution(notice)}
+            notification={notice}
+            peopleText={describeNoticePeople(notice)}
+          />
+        ),
+      );
     }
     return listCurrentInstitutions(request).map(institution => {
       const notification = request.notifications.find(
@@ -31,12 +61,13 @@ export function RequestInstitutions({ request }: { request: RequestDetail }) {
           institution={institution}
           notification={notification}
           state="superseded"
+          peopleText={describeCustomers(request, institution)}
         />
       ) : (
         <InstitutionRow
           key={institution.id}
           institution={institution}
-          detail={describeReference(request, institution)}
+          detail={describeCustomers(request, institution)}
         />
       );
     });
@@ -46,6 +77,7 @@ export function RequestInstitutions({ request }: { request: RequestDetail }) {
     <>
       <SectionTitle title={t('detail.institutions')} />
       {renderRows()}
+      {!isCancelled && <UnlistedNames request={request} />}
     </>
   );
 }

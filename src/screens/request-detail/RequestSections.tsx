@@ -6,12 +6,16 @@ import { Card, SectionTitle, Typography } from '../../components';
 import {
   AddressRoute,
   DocumentThumbnail,
+  HouseholdLine,
   Timeline,
 } from '../../components/request';
 import { spacing } from '../../themes';
-import type { MoveNotification, Request, RequestDetail } from '../../types/api';
+import type { Request, RequestDetail } from '../../types/api';
+import type { MoveRow } from '../../utils/move';
+import { listMemberNames } from '../../utils/request';
 import { CorrectionChanges } from './CorrectionChanges';
 import { EarlierVersionCard } from './EarlierVersionCard';
+import type { FollowUp } from './follow-up/useFollowUp';
 import { MoveBanner } from './MoveBanner';
 import { MoveSummary } from './MoveSummary';
 import { RequestInstitutions } from './RequestInstitutions';
@@ -23,7 +27,8 @@ interface RequestSectionsProps {
   request: Request;
   /** Undefined while only the list's copy of the request is on the phone. */
   detail: RequestDetail | undefined;
-  notices: MoveNotification[];
+  notices: MoveRow[];
+  followUp: FollowUp;
   /** Replaces the list of institutions while the request's notices stand. */
   followUpSections: ReactNode;
 }
@@ -32,6 +37,7 @@ export function RequestSections({
   request,
   detail,
   notices,
+  followUp,
   followUpSections,
 }: RequestSectionsProps) {
   const { t } = useTranslation('request');
@@ -60,18 +66,22 @@ export function RequestSections({
       {status !== 'approved' && (
         <>
           <CorrectionChanges request={request} />
-          <Card>
+          <Card style={styles.route}>
             <AddressRoute
               currentAddress={request.currentAddress}
               newAddress={request.newAddress}
               effectiveDate={request.effectiveDate}
+              endDate={request.endDate}
             />
+            <HouseholdLine memberNames={listMemberNames(request)} />
           </Card>
         </>
       )}
 
       {detail ? (
-        (followUpSections ?? <RequestInstitutions request={detail} />)
+        (followUpSections ?? (
+          <RequestInstitutions request={detail} followUp={followUp} />
+        ))
       ) : (
         <UnloadedSections request={request} />
       )}
@@ -124,5 +134,6 @@ export function RequestSections({
 
 const styles = StyleSheet.create({
   note: { gap: spacing.xs },
+  route: { gap: spacing.md },
   documents: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

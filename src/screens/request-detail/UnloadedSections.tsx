@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { SectionTitle, Typography } from '../../components';
-import { InstitutionRow } from '../../components/request';
+import { InstitutionRow, UnlistedNames } from '../../components/request';
+import { useReferenceText } from '../../hooks/useReferenceText';
 import { useAppSelector } from '../../redux/hooks';
 import type { Request } from '../../types/api';
+import { countInstitutions } from '../../utils/request';
 
 /** Stands in for the institutions, documents and timeline when only the list's copy of `request` is on the phone. */
 export function UnloadedSections({ request }: { request: Request }) {
@@ -10,22 +12,23 @@ export function UnloadedSections({ request }: { request: Request }) {
   const cachedInstitutions = useAppSelector(
     state => state.referenceCache.institutions,
   );
-  const { institutionIds, customerReferences } = request;
+  const { describeCustomers } = useReferenceText();
 
   return (
     <>
       <SectionTitle
-        title={t('institutionCount', { count: institutionIds.length })}
+        title={t('institutionCount', { count: countInstitutions(request) })}
       />
       {cachedInstitutions
-        ?.filter(({ id }) => institutionIds.includes(id))
+        ?.filter(({ id }) => request.institutionIds.includes(id))
         .map(institution => (
           <InstitutionRow
             key={institution.id}
             institution={institution}
-            detail={customerReferences?.[institution.id]}
+            detail={describeCustomers(request, institution)}
           />
         ))}
+      <UnlistedNames request={request} />
       <Typography variant="caption" color="secondary">
         {t('detail.unloaded')}
       </Typography>

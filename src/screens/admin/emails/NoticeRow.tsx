@@ -16,7 +16,6 @@ import type {
   Notification,
   RequestDetail,
 } from '../../../types/api';
-import { joinIsolated } from '../../../utils/bidi';
 import { FailedEmailActions } from './FailedEmailActions';
 import { isClosedNotice } from './notice-state';
 import { NoticeActionDialog, type NoticeAction } from './NoticeActionDialog';
@@ -39,7 +38,7 @@ export function NoticeRow({
 }: NoticeRowProps) {
   const { t } = useTranslation(['admin', 'request']);
   const { colors } = useTheme();
-  const { describeReference, getReferenceLabel } = useReferenceText();
+  const { describeCustomers, describeNoticeCustomers } = useReferenceText();
   const [isExpanded, setIsExpanded] = useState(false);
   const [confirmation, setConfirmation] = useState<{
     action: NoticeAction;
@@ -51,20 +50,15 @@ export function NoticeRow({
   const isEditable = !request.review?.requesterDeleted;
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
-  /** A reissue or a correction can state another reference than the request does. */
-  function describeSentReference() {
+  /** A reissue or a correction can state other references than the request does. */
+  function describeSentCustomers() {
     const sentNotice = request.moveNotifications?.find(
       ({ id }) => id === notification.id,
     );
-    return sentNotice?.customerReference
-      ? joinIsolated(
-          [
-            getReferenceLabel(institution, sentNotice.referenceLabel),
-            sentNotice.customerReference,
-          ],
-          ': ',
-        )
-      : describeReference(request, institution);
+    return (
+      (sentNotice && describeNoticeCustomers(sentNotice)) ??
+      describeCustomers(request, institution)
+    );
   }
 
   const notes = [
@@ -75,7 +69,7 @@ export function NoticeRow({
       state === 'retrying' &&
       failureCause &&
       t(`notice.causes.${failureCause}`),
-    describeSentReference(),
+    describeSentCustomers(),
     notification.kind === 'reissue' && t('notice.reissued'),
     institutionNote && t('request:advice.note', { note: institutionNote }),
   ].filter(Boolean);

@@ -8,6 +8,8 @@ import type { FieldErrorCode } from '../../../types/api';
 import { ChipGroup } from '../ChipGroup';
 import {
   institutionCategories,
+  MAX_KEYWORD_COUNT,
+  MAX_KEYWORD_LENGTH,
   MAX_REFERENCE_LABEL_LENGTH,
 } from './institution-schema';
 import { useInstitutionForm } from './useInstitutionForm';
@@ -73,6 +75,21 @@ export function InstitutionFields({
         hint={t('form.referenceLabelHint')}
         characterLimit={MAX_REFERENCE_LABEL_LENGTH}
         translateError={createTranslator({})}
+        autoComplete="off"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('keywords')}
+      />
+      <FormTextField
+        control={control}
+        name="keywords"
+        optional
+        label={t('form.keywords')}
+        hint={t('form.keywordsHint')}
+        translateError={createTranslator({
+          too_many: t('form.keywordsTooMany', { limit: MAX_KEYWORD_COUNT }),
+          too_long: t('form.keywordTooLong', { limit: MAX_KEYWORD_LENGTH }),
+        })}
+        autoCapitalize="none"
         autoComplete="off"
         returnKeyType="done"
         onSubmitEditing={saveInstitution}

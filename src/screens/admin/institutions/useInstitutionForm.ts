@@ -11,7 +11,9 @@ import {
 } from '../../../redux/api';
 import type { AdminInstitution } from '../../../types/api';
 import {
+  formatKeywords,
   institutionSchema,
+  parseKeywords,
   type InstitutionValues,
 } from './institution-schema';
 
@@ -23,6 +25,7 @@ function toFormValues(institution?: AdminInstitution) {
     category: institution?.category,
     email: institution?.email ?? '',
     referenceLabel: institution?.referenceLabel ?? '',
+    keywords: formatKeywords(institution?.keywords),
   };
 }
 
@@ -104,19 +107,19 @@ export function useInstitutionForm(
 
   /** Sends only the edited fields, so that another admin's change to the others is kept. */
   function sendValues(values: InstitutionValues) {
+    const body = { ...values, keywords: parseKeywords(values.keywords) };
     if (!institution) {
       setSentValues(values);
-      return createInstitution(values);
+      return createInstitution(body);
     }
     // After an unconfirmed call, the stored value of each field that it carried is unknown.
     const editedNames = FIELD_NAMES.filter(
       name => dirtyFields[name] || (isUnconfirmed && name in sentValues),
     );
-    const editedValues = Object.fromEntries(
-      editedNames.map(name => [name, values[name]]),
-    );
-    setSentValues(editedValues);
-    return updateInstitution({ id: institution.id, ...editedValues });
+    const pickEdited = (source: typeof values | typeof body) =>
+      Object.fromEntries(editedNames.map(name => [name, source[name]]));
+    setSentValues(pickEdited(values));
+    return updateInstitution({ id: institution.id, ...pickEdited(body) });
   }
 
   const submitForm = form.handleSubmit(values =>

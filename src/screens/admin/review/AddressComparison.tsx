@@ -22,9 +22,13 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
   const newTexts = listAddressLines(request.newAddress);
   const currentLines = markRemovedLines(currentTexts, newTexts);
   const newLines = markChangedLines(currentTexts, newTexts);
-  const newCaption = t('review.newAddress', {
-    date: formatDate(request.effectiveDate),
-  });
+  const newCaption = t(
+    request.endDate ? 'review.temporaryAddress' : 'review.newAddress',
+    {
+      date: formatDate(request.effectiveDate),
+      endDate: request.endDate && formatDate(request.endDate),
+    },
+  );
   const columnStyle = [
     styles.column,
     { flexBasis: MIN_COLUMN_WIDTH * fontScale },

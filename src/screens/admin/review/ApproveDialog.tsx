@@ -8,13 +8,17 @@ import {
   ConfirmDialog,
   FieldMessage,
 } from '../../../components';
+import { usePeopleText } from '../../../hooks/usePeopleText';
 import { useFormatters } from '../../../i18n';
 import { useApproveRequestMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { formatStreet } from '../../../utils/address-format';
 import { joinIsolated } from '../../../utils/bidi';
-import { listCurrentInstitutions } from '../../../utils/request';
+import {
+  listCurrentInstitutions,
+  listMemberNames,
+} from '../../../utils/request';
 
 interface ApproveDialogProps {
   request: RequestDetail;
@@ -34,6 +38,7 @@ export function ApproveDialog({
 }: ApproveDialogProps) {
   const { t } = useTranslation('admin');
   const { formatDate } = useFormatters();
+  const { formatNames } = usePeopleText();
   const [approveRequest] = useApproveRequestMutation();
   const [isAttachChecked, setIsAttachChecked] = useState(false);
   const attachmentState = request.review?.attachmentState ?? 'not_ready';
@@ -46,6 +51,17 @@ export function ApproveDialog({
   const repeatedNames = institutions
     .filter(({ id }) => request.review?.repeatedInstitutionIds?.includes(id))
     .map(({ name }) => name);
+
+  const { requesterName, endDate, unlistedInstitutionNames = [] } = request;
+  const memberNames = listMemberNames(request);
+  const facts = {
+    name: formatNames([requesterName, ...memberNames]),
+    street: formatStreet(request.newAddress),
+    period: t(endDate ? 'approve.temporaryPeriod' : 'approve.period', {
+      date: formatDate(request.effectiveDate),
+      endDate: endDate && formatDate(endDate),
+    }),
+  };
 
   function closeDialog() {
     setIsAttachChecked(false);
@@ -71,11 +87,10 @@ export function ApproveDialog({
         request.correctsRequestId ? 'approve.correctionTitle' : 'approve.title',
         { count: institutions.length },
       )}
-      message={t('approve.message', {
-        name: request.requesterName,
-        street: formatStreet(request.newAddress),
-        date: formatDate(request.effectiveDate),
-      })}
+      message={t(
+        memberNames.length > 0 ? 'approve.householdMessage' : 'approve.message',
+        facts,
+      )}
     >
       {deactivatedNames.length > 0 && (
         <FieldMessage
@@ -92,6 +107,15 @@ export function ApproveDialog({
           message={t('approve.repeated', {
             count: repeatedNames.length,
             names: joinIsolated(repeatedNames),
+          })}
+        />
+      )}
+      {unlistedInstitutionNames.length > 0 && (
+        <FieldMessage
+          tone="neutral"
+          message={t('approve.unlisted', {
+            count: unlistedInstitutionNames.length,
+            names: formatNames(unlistedInstitutionNames),
           })}
         />
       )}

@@ -8,13 +8,16 @@ import { useFormatters } from '../../../i18n';
 import { fonts, sizes, spacing, useTheme } from '../../../themes';
 import type { Request } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
+import { listMemberNames } from '../../../utils/request';
 import { useLinkedRequest } from './useLinkedRequest';
 
 const fields = [
   'newAddress',
   'effectiveDate',
+  'endDate',
   'currentAddress',
   'requesterName',
+  'householdMembers',
 ] as const;
 
 interface ValuePartsProps {
@@ -72,11 +75,20 @@ export function CorrectionCard({
     return isSameCountry ? lines.slice(0, -1) : lines;
   }
 
+  function listMembers(source: Request) {
+    const names = listMemberNames(source).sort();
+    return names.length > 0 ? names : [t('correction.noMembers')];
+  }
+
   const formatValues = (source: Request) => ({
     newAddress: listLines(source, 'newAddress'),
     effectiveDate: [formatDate(source.effectiveDate)],
+    endDate: [
+      source.endDate ? formatDate(source.endDate) : t('correction.noEndDate'),
+    ],
     currentAddress: listLines(source, 'currentAddress'),
     requesterName: [source.requesterName],
+    householdMembers: listMembers(source),
   });
   const previousValues = formatValues(correctedRequest);
   const values = formatValues(request);

@@ -12,6 +12,7 @@ import {
 } from '../../../components/request';
 import { radii, spacing, useTheme } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
+import { listMemberNames } from '../../../utils/request';
 import { ProofPreview } from './ProofPreview';
 import { ProofResults } from './ProofResults';
 import { findInitialDocumentIndex } from './request-changes';
@@ -51,7 +52,11 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
     navigation.navigate('DocumentViewer', {
       source: document,
       documents,
-      pinned: { name: request.requesterName, address: request.newAddress },
+      pinned: {
+        name: request.requesterName,
+        memberNames: listMemberNames(request),
+        address: request.newAddress,
+      },
     });
 
   return (

@@ -6,6 +6,7 @@ import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { RequestDetail, RequestVersion } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
+import { listCustomers } from '../../../utils/household';
 import { listVersionChanges, type VersionChange } from './request-changes';
 
 interface ResubmissionCardProps {
@@ -22,6 +23,20 @@ export function ResubmissionCard({
   const { listAddressLines } = useAddressText();
   const changes = listVersionChanges(previousVersion, request);
 
+  const getInstitutionName = (institutionId: string) =>
+    request.institutions.find(({ id }) => id === institutionId)?.name;
+
+  /** Returns "Maya Okafor (00482211), Dev Okafor". */
+  const formatCustomers = (version: RequestVersion, institutionId: string) =>
+    joinIsolated(
+      listCustomers(version, institutionId).map(({ memberName, reference }) =>
+        joinIsolated(
+          [memberName ?? version.requesterName, reference && `(${reference})`],
+          ' ',
+        ),
+      ),
+    );
+
   function describeChange(change: VersionChange): string {
     switch (change.kind) {
       case 'name':
@@ -29,6 +44,23 @@ export function ResubmissionCard({
       case 'effectiveDate':
         return t('changes.effectiveDate', {
           value: formatDate(change.previousValue),
+        });
+      case 'endDate':
+        return change.previousValue
+          ? t('changes.endDate', { value: formatDate(change.previousValue) })
+          : t('changes.noEndDate');
+      case 'membersAdded':
+      case 'membersRemoved':
+      case 'unlistedAdded':
+      case 'unlistedRemoved':
+        return t(`changes.${change.kind}`, {
+          value: joinIsolated(change.names),
+        });
+      case 'customers':
+        return t('changes.customers', {
+          institution: getInstitutionName(change.institutionId),
+          previousValue: formatCustomers(previousVersion, change.institutionId),
+          value: formatCustomers(request, change.institutionId),
         });
       case 'currentAddress':
       case 'newAddress':
@@ -53,9 +85,7 @@ export function ResubmissionCard({
         });
       case 'customerReference':
         return t('changes.customerReference', {
-          institution: request.institutions.find(
-            ({ id }) => id === change.institutionId,
-          )?.name,
+          institution: getInstitutionName(change.institutionId),
           previousValue: change.previousValue ?? t('changes.noReference'),
           value: change.value ?? t('changes.noReference'),
         });

@@ -2,7 +2,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components';
-import { InstitutionRow } from '../../../components/request';
+import { InstitutionRow, UnlistedNames } from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import { spacing } from '../../../themes';
 import type { Institution, RequestDetail } from '../../../types/api';
@@ -14,7 +14,7 @@ import { useFailedEmailCalls } from '../emails/useFailedEmailCalls';
 export function ReviewInstitutions({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
   const calls = useFailedEmailCalls(request.notifications);
-  const { describeReference } = useReferenceText();
+  const { describeCustomers } = useReferenceText();
 
   function renderInstitution(institution: Institution) {
     const notification = request.notifications.find(
@@ -32,7 +32,7 @@ export function ReviewInstitutions({ request }: { request: RequestDetail }) {
       <InstitutionRow
         key={institution.id}
         institution={institution}
-        detail={describeReference(request, institution)}
+        detail={describeCustomers(request, institution)}
         badge={
           <>
             {request.review?.repeatedInstitutionIds?.includes(
@@ -54,6 +54,7 @@ export function ReviewInstitutions({ request }: { request: RequestDetail }) {
   return (
     <View style={styles.list}>
       {listCurrentInstitutions(request).map(renderInstitution)}
+      <UnlistedNames request={request} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Card, SectionTitle, Typography } from '../../../components';
-import { Timeline } from '../../../components/request';
+import { HouseholdLine, Timeline } from '../../../components/request';
 import type { RequestDetail } from '../../../types/api';
+import { countInstitutions, listMemberNames } from '../../../utils/request';
 import { AddressComparison } from './AddressComparison';
 import { ContactCard } from './ContactCard';
 import { CorrectionCard } from './CorrectionCard';
@@ -12,6 +13,7 @@ import { ReviewInstitutions } from './ReviewInstitutions';
 export function ReviewSections({ request }: { request: RequestDetail }) {
   const { t } = useTranslation(['admin', 'request']);
   const { review, adminNote, userMessage } = request;
+  const memberNames = listMemberNames(request);
   const previousVersion = request.earlierVersions.at(-1);
 
   return (
@@ -24,6 +26,11 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
         />
       )}
       <AddressComparison request={request} />
+      {memberNames.length > 0 && (
+        <Card>
+          <HouseholdLine memberNames={memberNames} />
+        </Card>
+      )}
       {adminNote ? (
         <Card stripe="danger">
           <Typography variant="caption" color="secondary">
@@ -48,7 +55,7 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
       {review && !review.requesterDeleted && <ContactCard review={review} />}
       <SectionTitle
         title={t('request:institutionCount', {
-          count: request.institutionIds.length,
+          count: countInstitutions(request),
         })}
       />
       <ReviewInstitutions request={request} />

@@ -5,7 +5,7 @@ import { Banner } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import type { RequestDetail } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
-import { isOpenStatus } from '../../../utils/request';
+import { isOpenStatus, listMemberNames } from '../../../utils/request';
 import { isIdenticalAddress } from './request-changes';
 import { useLinkedRequest } from './useLinkedRequest';
 
@@ -70,9 +70,12 @@ export function ReviewWarnings({ request }: { request: RequestDetail }) {
     const institution = request.institutions.find(
       ({ id }) => id === institutionId,
     );
+    // The server does not say which person of a household matched.
+    const scope =
+      listMemberNames(request).length > 0 ? 'similarHousehold' : 'similar';
     return institution
-      ? t('review.similar.reference', { institution: institution.name })
-      : t('review.similar.identity');
+      ? t(`review.${scope}.reference`, { institution: institution.name })
+      : t(`review.${scope}.identity`);
   }
 
   return (

@@ -3,6 +3,8 @@ import type {
   RequestDetail,
   RequestVersion,
 } from '../../../types/api';
+import { listCustomers } from '../../../utils/household';
+import { listMemberNames } from '../../../utils/request';
 import { foldCase } from '../../../utils/text';
 
 /** Marks each line of the new address that the current address does not have, ignoring case. */
@@ -42,10 +44,17 @@ export type VersionChange =
       previousValue?: string;
       value?: string;
     }
+  | { kind: 'endDate'; previousValue: string | undefined }
+  | {
+      kind:
+        'membersAdded' | 'membersRemoved' | 'unlistedAdded' | 'unlistedRemoved';
+      names: string[];
+    }
+  | { kind: 'customers'; institutionId: string }
   | { kind: 'userMessage' };
 
-const subtractIds = (ids: string[], otherIds: string[]) =>
-  ids.filter(id => !otherIds.includes(id));
+const subtractValues = (values: string[], otherValues: string[]) =>
+  values.filter(value => !otherValues.includes(value));
 
 const addressFields = [
   'line1',
@@ -72,8 +81,52 @@ export function findInitialDocumentIndex({
     ...ids,
   ];
   const previousIds = earlierVersions.at(-1)?.documentIds ?? [];
-  const [newId] = subtractIds(rankedIds, previousIds);
+  const [newId] = subtractValues(rankedIds, previousIds);
   return Math.max(0, ids.indexOf(newId ?? rankedIds[0]));
+}
+
+function listNameChanges(
+  subject: 'members' | 'unlisted',
+  previousNames: string[] = [],
+  names: string[] = [],
+): VersionChange[] {
+  const changes = [
+    {
+      kind: `${subject}Added` as const,
+      names: subtractValues(names, previousNames),
+    },
+    {
+      kind: `${subject}Removed` as const,
+      names: subtractValues(previousNames, names),
+    },
+  ];
+  return changes.filter(change => change.names.length > 0);
+}
+
+/** Compares the people and references at an institution that both versions have. */
+function findCustomerChange(
+  previous: RequestVersion,
+  current: RequestVersion,
+  institutionId: string,
+): VersionChange | undefined {
+  const previousCustomers = listCustomers(previous, institutionId);
+  const customers = listCustomers(current, institutionId);
+  if (JSON.stringify(previousCustomers) === JSON.stringify(customers)) {
+    return undefined;
+  }
+  if (
+    [...previousCustomers, ...customers].some(
+      ({ memberName }) => memberName !== null,
+    )
+  ) {
+    return { kind: 'customers', institutionId };
+  }
+  return {
+    kind: 'customerReference',
+    institutionId,
+    previousValue: previous.customerReferences?.[institutionId],
+    value: current.customerReferences?.[institutionId],
+  };
 }
 
 export function listVersionChanges(
@@ -92,11 +145,11 @@ export function listVersionChanges(
 
   addIdChange(
     'documentsAdded',
-    subtractIds(current.documentIds, previous.documentIds),
+    subtractValues(current.documentIds, previous.documentIds),
   );
   addIdChange(
     'documentsRemoved',
-    subtractIds(previous.documentIds, current.documentIds),
+    subtractValues(previous.documentIds, current.documentIds),
   );
   if (previous.requesterName !== current.requesterName) {
     changes.push({ kind: 'name', previousValue: previous.requesterName });
@@ -112,27 +165,36 @@ export function listVersionChanges(
       previousValue: previous.effectiveDate,
     });
   }
+  if ((previous.endDate ?? '') !== (current.endDate ?? '')) {
+    changes.push({
+      kind: 'endDate',
+      previousValue: previous.endDate ?? undefined,
+    });
+  }
+  changes.push(
+    ...listNameChanges(
+      'members',
+      listMemberNames(previous),
+      listMemberNames(current),
+    ),
+    ...listNameChanges(
+      'unlisted',
+      previous.unlistedInstitutionNames,
+      current.unlistedInstitutionNames,
+    ),
+  );
   addIdChange(
     'institutionsAdded',
-    subtractIds(current.institutionIds, previous.institutionIds),
+    subtractValues(current.institutionIds, previous.institutionIds),
   );
   addIdChange(
     'institutionsRemoved',
-    subtractIds(previous.institutionIds, current.institutionIds),
+    subtractValues(previous.institutionIds, current.institutionIds),
   );
   for (const institutionId of current.institutionIds) {
-    const previousValue = previous.customerReferences?.[institutionId];
-    const value = current.customerReferences?.[institutionId];
-    if (
-      previous.institutionIds.includes(institutionId) &&
-      previousValue !== value
-    ) {
-      changes.push({
-        kind: 'customerReference',
-        institutionId,
-        previousValue,
-        value,
-      });
+    const change = findCustomerChange(previous, current, institutionId);
+    if (change && previous.institutionIds.includes(institutionId)) {
+      changes.push(change);
     }
   }
   if ((previous.userMessage ?? '') !== (current.userMessage ?? '')) {

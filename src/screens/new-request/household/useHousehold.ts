@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { usePeopleText } from '../../../hooks/usePeopleText';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useAppSelector } from '../../../redux/hooks';
 import type { FieldErrorCode } from '../../../types/api';
-import { joinIsolated } from '../../../utils/bidi';
 import { getShortName, isSameName } from '../../../utils/household';
 import {
   findFieldError,
@@ -26,6 +26,7 @@ export function useHousehold() {
   const { fullName: requesterName } = useSignedInUser();
   const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
   const memberNames = useMemberNames();
+  const { formatNames } = usePeopleText();
 
   /** `memberName` is null for the requester. */
   function getDisplayName(memberName: string | null): string {
@@ -36,14 +37,6 @@ export function useHousehold() {
       getShortName(memberName, memberNames) ||
       t('household.unnamed', { number: memberNames.indexOf(memberName) + 1 })
     );
-  }
-
-  /** Returns "Dev, Anika and Ravi". */
-  function formatNames(names: string[]): string {
-    const first = joinIsolated(names.slice(0, -1));
-    return first === ''
-      ? joinIsolated(names)
-      : t('household.namePair', { first, last: names.at(-1) });
   }
 
   function getNameErrorText(code: FieldErrorCode): string {

@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, SectionTitle } from '../../../components';
+import { InstitutionRow } from '../../../components/request';
 import { unlistedInstitutionRemoved } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
-import { UnlistedRow } from './UnlistedRow';
 
 /** The institutions that the user added by name. Memoized, because the list re-renders for each query. */
 export const UnlistedSection = memo(function UnlistedSectionContent() {
@@ -21,9 +21,10 @@ export const UnlistedSection = memo(function UnlistedSectionContent() {
     <View style={styles.section}>
       <SectionTitle title={t('unlisted.title')} />
       {names.map(name => (
-        <UnlistedRow
+        <InstitutionRow
           key={name}
-          name={name}
+          institution={{ name }}
+          detail={null}
           right={
             <IconButton
               icon={X}

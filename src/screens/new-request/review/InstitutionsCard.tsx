@@ -12,7 +12,6 @@ import { joinIsolated } from '../../../utils/bidi';
 import { listCustomers, type Customer } from '../../../utils/household';
 import { normalizeLine } from '../../../utils/text';
 import { useHousehold } from '../household/useHousehold';
-import { UnlistedRow } from '../institutions/UnlistedRow';
 import { useNotifiedIds } from '../institutions/useNotifiedIds';
 import {
   joinNames,
@@ -79,7 +78,12 @@ export function InstitutionsCard({
           <CustomersRow key={institution.id} institution={institution} />
         ))}
         {unlistedNames.map(name => (
-          <UnlistedRow key={name} name={name} detail={t('review.unlisted')} />
+          <View key={name} accessible>
+            <InstitutionRow
+              institution={{ name }}
+              detail={t('review.unlisted')}
+            />
+          </View>
         ))}
       </View>
       {selected.length > 0 && (

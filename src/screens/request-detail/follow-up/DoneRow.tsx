@@ -6,12 +6,14 @@ import {
   getDelivery,
   INSTITUTION_TEXT_INSET,
 } from '../../../components/request';
+import { useReferenceText } from '../../../hooks/useReferenceText';
 import { spacing } from '../../../themes';
 import { getNoticeInstitution } from '../../../utils/move';
 import { NoticeActions, type NoticeProps } from './NoticeActions';
 
 export function DoneRow({ notice, followUp }: NoticeProps) {
   const { t } = useTranslation('request');
+  const customersText = useReferenceText().describeNoticeCustomers(notice);
   const canUndo =
     getDelivery(notice).state === 'sorted' && !notice.isSuperseded;
 
@@ -21,8 +23,13 @@ export function DoneRow({ notice, followUp }: NoticeProps) {
         institution={getNoticeInstitution(notice)}
         notification={notice}
       />
-      {(notice.institutionNote || canUndo) && (
+      {(customersText || notice.institutionNote || canUndo) && (
         <View style={styles.details}>
+          {customersText && (
+            <Typography variant="caption" color="secondary" selectable>
+              {customersText}
+            </Typography>
+          )}
           {notice.institutionNote ? (
             <Typography variant="caption" selectable>
               {t('followUp.note', { note: notice.institutionNote })}

@@ -1,15 +1,17 @@
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../../components';
-import { DeliveryRow } from '../../../components/request';
-import type { MoveNotification } from '../../../types/api';
-import { getNoticeInstitution, groupByProgress } from '../../../utils/move';
+import { groupByProgress, isUnlisted, type MoveRow } from '../../../utils/move';
+import { ClosedRow } from './ClosedRow';
 import { DoneRow } from './DoneRow';
 import { NeedsYouCard } from './NeedsYouCard';
+import type { NoticeProps } from './NoticeActions';
+import { UnlistedNoticeRow } from './UnlistedNoticeRow';
 import type { FollowUp } from './useFollowUp';
 import { WaitingRow } from './WaitingRow';
 
 interface MoveNoticesProps {
-  notices: MoveNotification[];
+  notices: MoveRow[];
   followUp: FollowUp;
 }
 
@@ -30,17 +32,22 @@ export function MoveNotices({ notices, followUp }: MoveNoticesProps) {
     onPress: followUp.toggleDone,
   };
 
+  const renderRows = (rows: MoveRow[], ListedRow: ComponentType<NoticeProps>) =>
+    rows.map(row =>
+      isUnlisted(row) ? (
+        <UnlistedNoticeRow key={row.id} notice={row} followUp={followUp} />
+      ) : (
+        <ListedRow key={row.id} notice={row} followUp={followUp} />
+      ),
+    );
+
   return (
     <>
       {needsYou.length > 0 && <SectionTitle title={t('followUp.needsYou')} />}
-      {needsYou.map(notice => (
-        <NeedsYouCard key={notice.id} notice={notice} followUp={followUp} />
-      ))}
+      {renderRows(needsYou, NeedsYouCard)}
 
       {waiting.length > 0 && <SectionTitle title={t('followUp.waiting')} />}
-      {waiting.map(notice => (
-        <WaitingRow key={notice.id} notice={notice} followUp={followUp} />
-      ))}
+      {renderRows(waiting, WaitingRow)}
 
       {done.length > 0 && (
         <SectionTitle
@@ -48,20 +55,10 @@ export function MoveNotices({ notices, followUp }: MoveNoticesProps) {
           action={canFold ? foldAction : undefined}
         />
       )}
-      {(followUp.isDoneShown || !canFold) &&
-        done.map(notice => (
-          <DoneRow key={notice.id} notice={notice} followUp={followUp} />
-        ))}
+      {(followUp.isDoneShown || !canFold) && renderRows(done, DoneRow)}
 
       {closed.length > 0 && <SectionTitle title={t('followUp.closed')} />}
-      {closed.map(notice => (
-        <DeliveryRow
-          key={notice.id}
-          institution={getNoticeInstitution(notice)}
-          notification={notice}
-          state="superseded"
-        />
-      ))}
+      {renderRows(closed, ClosedRow)}
     </>
   );
 }

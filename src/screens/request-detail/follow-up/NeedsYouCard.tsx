@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Typography } from '../../../components';
-import { getProblem, InstitutionRow } from '../../../components/request';
+import {
+  getProblem,
+  InstitutionRow,
+  useProblemText,
+} from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import { spacing } from '../../../themes';
 import { getNoticeInstitution } from '../../../utils/move';
@@ -9,7 +13,8 @@ import { NoticeActions, type NoticeProps } from './NoticeActions';
 
 export function NeedsYouCard({ notice, followUp }: NoticeProps) {
   const { t } = useTranslation('request');
-  const referenceText = useReferenceText().describeNoticeReference(notice);
+  const customersText = useReferenceText().describeNoticeCustomers(notice);
+  const describeProblem = useProblemText();
   const problem = getProblem(notice);
   // "Fix and resend" is the advice for as long as it is offered.
   const needsAdvice =
@@ -19,7 +24,7 @@ export function NeedsYouCard({ notice, followUp }: NoticeProps) {
     <Card tone="warning" style={styles.card}>
       <InstitutionRow
         institution={getNoticeInstitution(notice)}
-        detail={[t(`problem.${problem}`), referenceText]
+        detail={[describeProblem(notice), customersText]
           .filter(Boolean)
           .join('\n')}
       />

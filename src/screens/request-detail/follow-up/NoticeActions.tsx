@@ -1,13 +1,15 @@
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, FieldMessage, type ButtonAction } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing, useTheme } from '../../../themes';
-import type { MoveNotification } from '../../../types/api';
+import type { MoveNotification, UnlistedNotice } from '../../../types/api';
+import { isUnlisted, type MoveRow } from '../../../utils/move';
 import type { FollowUp } from './useFollowUp';
 
-export interface NoticeProps {
-  notice: MoveNotification;
+export interface NoticeProps<Notice extends MoveRow = MoveNotification> {
+  notice: Notice;
   followUp: FollowUp;
 }
 
@@ -25,13 +27,32 @@ function canReissue({
   );
 }
 
-export function NoticeActions({ notice, followUp }: NoticeProps) {
+/** Returns the kind of text that "Share" hands over, or undefined if `notice` has nothing to share. */
+function getShareKind({
+  progress,
+  isCorrected,
+  isCancelled,
+  sharedAt,
+}: UnlistedNotice) {
+  if (isCancelled) {
+    return sharedAt ? 'cancellation' : undefined;
+  }
+  if (progress !== 'needs_you') {
+    return undefined;
+  }
+  return isCorrected ? 'correction' : 'original';
+}
+
+export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
   const { t } = useTranslation('request');
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const isChanged = followUp.changedNoticeId === notice.id;
   const isSorted = notice.progress === 'done';
-  const isReissuePrimary = notice.progress === 'needs_you';
+  const mainVariant = notice.progress === 'needs_you' ? 'primary' : 'secondary';
+  const shareKind = isUnlisted(notice) ? getShareKind(notice) : undefined;
+  const { sharing } = followUp;
+  const isShareTarget = sharing.noticeId === notice.id;
   const secondaryStyle = isOnline && { backgroundColor: colors.background };
   const labelAction = (label: string): Omit<ButtonAction, 'onPress'> => ({
     label,
@@ -44,28 +65,45 @@ export function NoticeActions({ notice, followUp }: NoticeProps) {
   return (
     <>
       <View style={styles.actions}>
-        {canReissue(notice) && (
+        {shareKind && (
           <Button
             compact
-            variant={isReissuePrimary ? 'primary' : 'secondary'}
+            icon={Share}
+            variant={mainVariant}
+            {...labelAction(t(`unlisted.share.${shareKind}`))}
+            loading={isShareTarget && sharing.isRunning}
+            disabled={!isOnline}
+            onPress={() => sharing.shareNotice(notice.id)}
+            style={styles.action}
+          />
+        )}
+        {!isUnlisted(notice) && canReissue(notice) && (
+          <Button
+            compact
+            variant={mainVariant}
             {...labelAction(t('reissue.action'))}
             disabled={!isOnline}
             onPress={() => followUp.setReissueTarget(notice)}
             style={styles.action}
           />
         )}
-        <Button
-          compact
-          variant="secondary"
-          {...labelAction(t(isSorted ? 'sorted.undo' : 'sorted.action'))}
-          loading={isChanged && followUp.isRunning}
-          disabled={!isOnline}
-          onPress={() => followUp.setSorted(notice, !isSorted)}
-          style={[!isSorted && styles.action, secondaryStyle]}
-        />
+        {notice.progress !== 'closed' && (
+          <Button
+            compact
+            variant="secondary"
+            {...labelAction(t(isSorted ? 'sorted.undo' : 'sorted.action'))}
+            loading={isChanged && followUp.isRunning}
+            disabled={!isOnline}
+            onPress={() => followUp.setSorted(notice, !isSorted)}
+            style={[!isSorted && styles.action, secondaryStyle]}
+          />
+        )}
       </View>
       {isChanged && followUp.errorText && (
         <FieldMessage message={followUp.errorText} />
+      )}
+      {isShareTarget && sharing.errorText && (
+        <FieldMessage message={sharing.errorText} />
       )}
     </>
   );

@@ -12,25 +12,31 @@ import {
   Typography,
   useToast,
 } from '../../../components';
-import { categoryAppearances } from '../../../components/request';
+import {
+  categoryAppearances,
+  getNotFoundSubject,
+} from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useFormatters } from '../../../i18n';
 import { useReissueNoticeMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import type { MoveNotification } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
+import { listNoticeMemberNames, listNoticePeople } from '../../../utils/move';
 import {
   createLineSchema,
   findFieldError,
   MAX_CUSTOMER_REFERENCE_LENGTH,
 } from '../../../utils/schemas';
-import { normalizeLine } from '../../../utils/text';
 import { useTextErrorTranslator } from '../../new-request/useTextErrorTranslator';
+import { hasReferences, listChangedPeople, toReissue } from './reissue';
 
 /** The heading does not scroll, and must leave room for the field above the keyboard. */
 const MAX_HEADING_SCALE = 1.3;
 
-const referenceSchema = createLineSchema(1, MAX_CUSTOMER_REFERENCE_LENGTH);
+const requiredSchema = createLineSchema(1, MAX_CUSTOMER_REFERENCE_LENGTH);
+const optionalSchema = createLineSchema(0, MAX_CUSTOMER_REFERENCE_LENGTH);
 
 interface ReissueSheetProps {
   requestId: string;
@@ -53,23 +59,34 @@ export function ReissueSheet({
   const label = useReferenceText().translateLabel(notice.referenceLabel);
   const translateError = useTextErrorTranslator(MAX_CUSTOMER_REFERENCE_LENGTH);
   const [reissueNotice, { originalArgs: sent }] = useReissueNoticeMutation();
-  const [text, setText] = useState(notice.customerReference ?? '');
+  const people = listNoticePeople(notice);
+  const hasMembers = listNoticeMemberNames(notice).length > 0;
+  const [texts, setTexts] = useState(() =>
+    people.map(({ customerReference }) => customerReference ?? ''),
+  );
   const [isValidated, setIsValidated] = useState(false);
   const {
     institutionName: institution,
     institutionNote: note,
     respondedAt,
   } = notice;
-  const customerReference = normalizeLine(text);
-  const title = t(respondedAt ? 'reissue.notFoundTitle' : 'reissue.title', {
-    institution,
-  });
+  const changedPeople = listChangedPeople(people, texts);
+  const title = t(
+    respondedAt
+      ? `reissue.notFoundTitle.${getNotFoundSubject(notice)}`
+      : 'reissue.title',
+    {
+      institution,
+      name: people[0].fullName,
+    },
+  );
 
   const { runCall, isRunning, errorText } = useServerCall({
     isApplied: latestNotices.some(
       latest =>
         latest.institutionId === notice.institutionId &&
-        latest.customerReference === sent?.customerReference,
+        sent !== undefined &&
+        hasReferences(listNoticePeople(latest), sent.reissue),
     ),
     onSuccess() {
       onClose();
@@ -77,21 +94,30 @@ export function ReissueSheet({
     },
   });
 
-  function findError(): string | undefined {
-    const code = findFieldError(referenceSchema, text);
+  function findError(index: number): string | undefined {
+    // The server keeps a reference that is sent blank, so an existing one cannot be removed.
+    const isRequired = people.length === 1 || people[index].customerReference;
+    const code = findFieldError(
+      isRequired ? requiredSchema : optionalSchema,
+      texts[index],
+    );
     if (code) {
       return translateError(code);
     }
-    return customerReference === notice.customerReference
-      ? t('reissue.unchanged')
+    return index === 0 && changedPeople.length === 0
+      ? t('reissue.unchanged', { count: people.length })
       : undefined;
   }
 
-  async function submitReference() {
+  async function submitReferences() {
     setIsValidated(true);
-    if (findError() === undefined) {
+    if (people.every((_, index) => findError(index) === undefined)) {
       await runCall(() =>
-        reissueNotice({ requestId, noticeId: notice.id, customerReference }),
+        reissueNotice({
+          requestId,
+          noticeId: notice.id,
+          reissue: toReissue(changedPeople),
+        }),
       );
     }
   }
@@ -135,7 +161,7 @@ export function ReissueSheet({
             icon={Send}
             label={t('reissue.confirm', { institution })}
             loading={isRunning}
-            onPress={submitReference}
+            onPress={submitReferences}
           />
         </>
       }
@@ -145,19 +171,28 @@ export function ReissueSheet({
           <Typography selectable>{t('followUp.note', { note })}</Typography>
         </Card>
       ) : null}
-      <TextField
-        label={label}
-        value={text}
-        error={isValidated ? findError() : undefined}
-        hint={t('reissue.hint')}
-        autoFocus
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={setText}
-        containerStyle={styles.field}
-      />
+      {people.map(({ fullName }, index) => (
+        <TextField
+          key={index}
+          label={joinIsolated([hasMembers && fullName, label], ' · ')}
+          value={texts[index]}
+          error={isValidated ? findError(index) : undefined}
+          hint={index === people.length - 1 ? t('reissue.hint') : undefined}
+          autoFocus={people.length === 1}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          onChangeText={text =>
+            setTexts(current =>
+              current.map((other, otherIndex) =>
+                otherIndex === index ? text : other,
+              ),
+            )
+          }
+          containerStyle={styles.field}
+        />
+      ))}
       {notice.reissuesLeft === 1 && (
         <FieldMessage tone="warning" message={t('reissue.lastTime')} />
       )}

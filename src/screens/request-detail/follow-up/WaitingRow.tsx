@@ -9,6 +9,7 @@ import {
   getDelivery,
   INSTITUTION_TEXT_INSET,
 } from '../../../components/request';
+import { usePeopleText } from '../../../hooks/usePeopleText';
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import { spacing, useTheme } from '../../../themes';
 import { getNoticeInstitution } from '../../../utils/move';
@@ -18,7 +19,8 @@ import { NoticeActions, type NoticeProps } from './NoticeActions';
 export function WaitingRow({ notice, followUp }: NoticeProps) {
   const { t } = useTranslation('request');
   const { colors } = useTheme();
-  const referenceText = useReferenceText().describeNoticeReference(notice);
+  const customersText = useReferenceText().describeNoticeCustomers(notice);
+  const peopleText = usePeopleText().describeNoticePeople(notice);
   const [isExpanded, setIsExpanded] = useState(false);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
@@ -26,21 +28,28 @@ export function WaitingRow({ notice, followUp }: NoticeProps) {
     <View style={styles.row}>
       <Touchable
         role="button"
-        aria-label={`${notice.institutionName}, ${t(`delivery.${getDelivery(notice).state}.label`)}`}
+        aria-label={[
+          notice.institutionName,
+          peopleText,
+          t(`delivery.${getDelivery(notice).state}.label`),
+        ]
+          .filter(Boolean)
+          .join(', ')}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <DeliveryRow
           institution={getNoticeInstitution(notice)}
           notification={notice}
+          peopleText={peopleText}
           right={<Chevron size={18} color={colors.secondaryText} />}
         />
       </Touchable>
       {isExpanded && (
         <View style={styles.details}>
-          {referenceText && (
+          {customersText && (
             <Typography variant="caption" selectable>
-              {referenceText}
+              {customersText}
             </Typography>
           )}
           <NoticeActions notice={notice} followUp={followUp} />

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { setUpApiStub, type StubResponse } from '../../../../test/api-stub';
+import { setUpApiStub } from '../../../../test/api-stub';
 import { getButton } from '../../../../test/drafts';
 import { buildMoveNotification } from '../../../../test/factories';
 import {
@@ -9,7 +9,7 @@ import {
 import type { MoveNotification } from '../../../types/api';
 
 const api = setUpApiStub();
-const { serveRequest, renderDetail } = setUpRequestDetail(api);
+const { serveRequest, renderDetail, deferResponse } = setUpRequestDetail(api);
 
 const timestamp = '2027-01-11T09:00:00Z';
 const notFound = buildMoveNotification({
@@ -34,16 +34,6 @@ const buildMove = (...moveNotifications: MoveNotification[]) => ({
   status: 'approved' as const,
   moveNotifications,
 });
-
-/** Holds the response of `route` until the returned function is called. */
-function deferResponse(route: string) {
-  let respond: (response: StubResponse) => void = () => {};
-  const response = new Promise<StubResponse>(resolve => {
-    respond = resolve;
-  });
-  api.setResponse(route, () => response);
-  return respond;
-}
 
 test('folds what is done while an institution needs the requester', async () => {
   await renderDetail(buildMove(notFound, confirmed));

@@ -2,8 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
 import { useServerCall } from '../../../hooks/useServerCall';
-import { useSetNoticeSortedMutation } from '../../../redux/api';
+import {
+  useSetNoticeSortedMutation,
+  useSetUnlistedNoticeSortedMutation,
+} from '../../../redux/api';
 import type { MoveNotification } from '../../../types/api';
+import { isUnlisted, type MoveRow } from '../../../utils/move';
+import { useUnlistedSharing } from './useUnlistedSharing';
 
 interface SortedChange {
   noticeId: string;
@@ -12,11 +17,13 @@ interface SortedChange {
 
 export type FollowUp = ReturnType<typeof useFollowUp>;
 
-/** The state of "I've sorted it" and "Fix and resend". The screen holds it, since a row moves to another section as they succeed. */
-export function useFollowUp(requestId: string, notices: MoveNotification[]) {
+/** The state of "I've sorted it", "Fix and resend" and "Share". The screen holds it, since a row moves to another section as they succeed. */
+export function useFollowUp(requestId: string, notices: MoveRow[]) {
   const { t } = useTranslation('request');
   const showToast = useToast();
   const [setNoticeSorted] = useSetNoticeSortedMutation();
+  const [setUnlistedNoticeSorted] = useSetUnlistedNoticeSortedMutation();
+  const sharing = useUnlistedSharing();
   const [change, setChange] = useState<SortedChange>();
   const [reissueTarget, setReissueTarget] = useState<MoveNotification>();
   const [isDoneShown, setIsDoneShown] = useState(false);
@@ -32,9 +39,15 @@ export function useFollowUp(requestId: string, notices: MoveNotification[]) {
     },
   });
 
-  function setSorted({ id: noticeId }: MoveNotification, isSorted: boolean) {
-    setChange({ noticeId, isSorted });
-    return runCall(() => setNoticeSorted({ requestId, noticeId, isSorted }));
+  function setSorted(row: MoveRow, isSorted: boolean) {
+    const target = { requestId, noticeId: row.id, isSorted };
+    setChange(target);
+    sharing.clearError();
+    return runCall(async () =>
+      isUnlisted(row)
+        ? setUnlistedNoticeSorted(target)
+        : setNoticeSorted(target),
+    );
   }
 
   return {
@@ -43,6 +56,7 @@ export function useFollowUp(requestId: string, notices: MoveNotification[]) {
     /** The notice that `isRunning` and `errorText` concern. */
     changedNoticeId: change?.noticeId,
     errorText,
+    sharing,
     reissueTarget,
     setReissueTarget,
     isDoneShown,

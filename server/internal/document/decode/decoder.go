@@ -77,11 +77,11 @@ func (d *Decoder) Inspect(ctx context.Context, file File) (Properties, error) {
 
 func (d *Decoder) inspectFile(ctx context.Context, file File) (Properties, error) {
 	properties := Properties{PageCount: 1}
-	// Reading a header is not interrupted, so the lane must not report its refusal as a timeout.
+	// The lane's timeout does not interrupt reading a header, so the lane must not report its refusal as a timeout.
 	var refusal error
 	err := d.lanes.inspection.run(ctx, file, func(_ context.Context, content []byte, _ int) error {
 		if properties.MimeType, refusal = detectMimeType(content); refusal == nil && properties.MimeType != MimeTypePDF {
-			_, refusal = readImageHeader(content, properties.MimeType)
+			_, refusal = readImageHeader(ctx, content, properties.MimeType)
 		}
 		return nil
 	})
@@ -111,23 +111,25 @@ func (d *Decoder) runRenderTask(ctx context.Context, file File, run task) error 
 	return d.runTask(ctx, d.lanes.smallFile, d.lanes.largeImage, file, run)
 }
 
-// runTask tries run in firstLane, and repeats it in secondLane if it exceeds the limits of firstLane.
+// runTask tries run in firstLane, and repeats it in secondLane if it exceeds the limits of firstLane, and again
+// whenever it asks for more memory.
 func (d *Decoder) runTask(ctx context.Context, firstLane, secondLane lane, file File, run task) error {
 	// Compiling must neither count against the timeout of a lane, nor add its memory to that of a large image.
 	if err := d.engine.waitUntilReady(ctx); err != nil {
 		return err
 	}
 	err := firstLane.run(ctx, file, run)
-	if !errors.Is(err, errLimitExceeded) {
-		return err
+	if errors.Is(err, errLimitExceeded) && !errors.As(err, new(memoryEstimateError)) {
+		err = secondLane.run(ctx, file, run)
 	}
-	if estimate, found := errors.AsType[memoryEstimateError](err); found {
-		if estimate.memoryBytes > largeFileMemoryBytes {
+	for {
+		estimate, found := errors.AsType[memoryEstimateError](err)
+		if !found || estimate.memoryBytes > largeFileMemoryBytes {
 			return err
 		}
 		secondLane.memoryBytes = estimate.memoryBytes
+		err = secondLane.run(ctx, file, run)
 	}
-	return secondLane.run(ctx, file, run)
 }
 
 func newDamagedError(cause error) error {

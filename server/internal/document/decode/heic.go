@@ -4,73 +4,82 @@ import (
 	"bytes"
 	"context"
 	"errors"
+	"fmt"
 	"image"
+	"runtime/debug"
 
 	"github.com/gen2brain/h265/heic"
 )
 
+// Package heic cannot limit its memory, and a small file can make it allocate gigabytes, even for the header. It is
+// therefore called only in a child process: see heic_process.go.
+
 const (
-	heicThreadCount       = 2
-	heicConfigurationType = "hvcC"
-	// heicWorkingMemoryFactor is the decoder's memory for the tiles in progress, as a multiple of their size in
-	// the decoded image. It is the worst case: full chroma resolution, with a copy for the loop filter.
-	heicWorkingMemoryFactor = 1.5
-	// heicPaddingPixels allows for coded frames and tiles that extend beyond the declared size.
-	heicPaddingPixels = 2 << 20
+	heicThreadCount = 2
+	// heicHeaderMemoryBytes fits the largest upload, and one copy of it.
+	heicHeaderMemoryBytes = 32 << 20
+	// heicBytesPerPixel and heicOverheadBytes give the memory limit of the first attempt to render. They fit a tiled
+	// photo of 10 bits.
+	heicBytesPerPixel = 9
+	heicOverheadBytes = 24 << 20
+	// heicRetryMemoryFactor multiplies the memory limit after an attempt has exceeded it.
+	heicRetryMemoryFactor = 3
 )
 
-// readHEICHeader also checks that every box is complete. It sets no orientation, because decodeHEIC applies the
-// container's rotation, which the EXIF tag only repeats.
-func readHEICHeader(content []byte) (imageHeader, error) {
-	config, err := heic.DecodeConfig(bytes.NewReader(content))
-	if err == nil {
-		// DecodeConfig stops at the metadata. RawXMP is the cheapest call that checks the length of each box.
-		_, err = heic.RawXMP(bytes.NewReader(content))
-	}
+// readHEICHeader sets no orientation, because encodeHEICPreview applies the container's rotation, which the EXIF
+// tag only repeats.
+func readHEICHeader(ctx context.Context, content []byte) (imageHeader, error) {
+	output, err := runHEICProcess(ctx, heicOperationSize, content, heicHeaderMemoryBytes)
 	switch {
+	case errors.Is(err, errProcessFailed):
+		return imageHeader{}, err
 	case errors.Is(err, heic.ErrUnsupported):
 		return imageHeader{}, newUnsupportedCodingError(err)
-	case err != nil && !errors.Is(err, heic.ErrNoXMP):
+	case err != nil:
 		return imageHeader{}, newDamagedError(err)
-	case !bytes.Contains(content, []byte(heicConfigurationType)):
-		return imageHeader{}, newUnsupportedCodingError(errors.New("the HEIF file has no HEVC configuration"))
 	}
-	decodedBytes := getDecodedBytes(config, hasDeepHEICSamples(content))
-	workingBytes := float64(decodedBytes) * heicWorkingMemoryFactor * estimateHEICWorkingShare(content)
-	return imageHeader{size: image.Pt(config.Width, config.Height), decodingBytes: decodedBytes + int(workingBytes)}, nil
+	var size image.Point
+	if _, err := fmt.Sscan(string(output), &size.X, &size.Y); err != nil {
+		return imageHeader{}, fmt.Errorf("parse the HEIC size %q: %w", output, err)
+	}
+	return imageHeader{size: size, decodingBytes: size.X*size.Y*heicBytesPerPixel + heicOverheadBytes}, nil
 }
 
-// hasDeepHEICSamples reports whether any HEVC configuration has over 8 bits per sample. DecodeConfig reports 8 bits
-// for every grid, because only the tiles have a configuration.
-func hasDeepHEICSamples(content []byte) bool {
-	const lumaDepthOffset, chromaDepthOffset, extraBitsMask = 17, 18, 0b111
-	for {
-		_, record, found := bytes.Cut(content, []byte(heicConfigurationType))
-		if !found || len(record) <= chromaDepthOffset {
-			return false
-		}
-		if (record[lumaDepthOffset]|record[chromaDepthOffset])&extraBitsMask != 0 {
-			return true
-		}
-		content = record
+// renderHEIC asks for more memory, up to largeFileMemoryBytes, if memoryBytes is too little. Any size may be tried
+// within largeFileMemoryBytes, because the limit is enforced.
+func renderHEIC(ctx context.Context, content []byte, header imageHeader, memoryBytes int) ([]byte, error) {
+	if estimate := min(header.estimateMemory(), largeFileMemoryBytes); estimate > memoryBytes {
+		return nil, memoryEstimateError{memoryBytes: estimate}
 	}
+	preview, err := runHEICProcess(ctx, heicOperationPreview, content, memoryBytes)
+	if errors.Is(err, errProcessMemoryExceeded) && memoryBytes < largeFileMemoryBytes {
+		return nil, memoryEstimateError{memoryBytes: min(memoryBytes*heicRetryMemoryFactor, largeFileMemoryBytes)}
+	}
+	return preview, err
 }
 
-// estimateHEICWorkingShare returns the share of the image, up to 1, that the decoder holds in its own format at once.
-// It converts an opaque grid, as cameras write, a few tiles at a time. Package heic does not expose the layout, so
-// the tiles are counted by their item type.
-func estimateHEICWorkingShare(content []byte) float64 {
-	const tilesInProgress = 8
-	hasAlpha := bytes.Contains(content, []byte("auxiliary:alpha")) || bytes.Contains(content, []byte("hevc:2015:auxid:1"))
-	if hasAlpha || !bytes.Contains(content, []byte("dimg")) {
-		return 1
+// encodeHEICSize returns the declared width and height as text. It also checks that every box is complete.
+func encodeHEICSize(content []byte) ([]byte, error) {
+	config, err := heic.DecodeConfig(bytes.NewReader(content))
+	if err != nil {
+		return nil, err
 	}
-	return tilesInProgress / float64(max(tilesInProgress, bytes.Count(content, []byte("hvc1"))))
+	// DecodeConfig stops at the metadata. RawXMP is the cheapest call that checks the length of each box.
+	if _, err := heic.RawXMP(bytes.NewReader(content)); err != nil && !errors.Is(err, heic.ErrNoXMP) {
+		return nil, err
+	}
+	if !bytes.Contains(content, []byte("hvcC")) {
+		return nil, fmt.Errorf("%w: the HEIF file has no HEVC configuration", heic.ErrUnsupported)
+	}
+	return fmt.Append(nil, config.Width, config.Height), nil
 }
 
-// decodeHEIC refuses a bitstream that is larger than header declares, since the memory estimate rests on header.
-func decodeHEIC(ctx context.Context, content []byte, header imageHeader) (image.Image, error) {
-	return heic.Decode(newContextReader(ctx, content), heic.Options{
-		AutoRotate: true, FrameSizeLimit: header.size.X*header.size.Y + heicPaddingPixels, Threads: heicThreadCount,
-	})
+func encodeHEICPreview(content []byte) ([]byte, error) {
+	decoded, err := heic.Decode(bytes.NewReader(content), heic.Options{AutoRotate: true, Threads: heicThreadCount})
+	if err != nil {
+		return nil, err
+	}
+	// The buffers of the decoder would otherwise count against the memory limit while the image is resized.
+	debug.FreeOSMemory()
+	return encodePreview(shrinkImage(decoded))
 }

@@ -25,19 +25,20 @@ type imageHeader struct {
 	size image.Point
 	// orientation is the EXIF orientation that remains to be applied after decoding, or 0.
 	orientation uint16
-	// decodingBytes is an upper estimate of the decoder's memory, its result included.
+	// decodingBytes estimates the decoder's memory, its result included. For a JPEG or PNG it is an upper bound.
 	decodingBytes int
 }
 
-var imageHeaderReaders = map[string]func([]byte) (imageHeader, error){
-	MimeTypeJPEG: readJPEGHeader,
-	MimeTypePNG:  readPNGHeader,
-	MimeTypeHEIC: readHEICHeader,
-}
-
 // readImageHeader checks the structure of content and its declared dimensions.
-func readImageHeader(content []byte, mimeType string) (imageHeader, error) {
-	header, err := imageHeaderReaders[mimeType](content)
+func readImageHeader(ctx context.Context, content []byte, mimeType string) (header imageHeader, err error) {
+	switch mimeType {
+	case MimeTypeJPEG:
+		header, err = readJPEGHeader(content)
+	case MimeTypePNG:
+		header, err = readPNGHeader(content)
+	default:
+		header, err = readHEICHeader(ctx, content)
+	}
 	if err != nil {
 		return imageHeader{}, err
 	}
@@ -59,22 +60,20 @@ func (h imageHeader) estimateMemory() int {
 }
 
 func (d *Decoder) renderImage(ctx context.Context, content []byte, mimeType string, memoryBytes int) ([]byte, error) {
-	header, err := readImageHeader(content, mimeType)
+	header, err := readImageHeader(ctx, content, mimeType)
 	if err != nil {
 		return nil, err
+	}
+	if mimeType == MimeTypeHEIC {
+		return renderHEIC(ctx, content, header, memoryBytes)
 	}
 	if estimate := header.estimateMemory(); estimate > memoryBytes {
 		return nil, memoryEstimateError{memoryBytes: estimate}
 	}
-	var decoded image.Image
-	switch mimeType {
-	case MimeTypeJPEG:
+	if mimeType == MimeTypeJPEG {
 		return d.renderJPEG(ctx, content, header, memoryBytes)
-	case MimeTypePNG:
-		decoded, err = png.Decode(newContextReader(ctx, content))
-	default:
-		decoded, err = decodeHEIC(ctx, content, header)
 	}
+	decoded, err := png.Decode(newContextReader(ctx, content))
 	if err != nil {
 		return nil, err
 	}
@@ -117,11 +116,4 @@ func (r contextReader) Read(buffer []byte) (int, error) {
 		return 0, err
 	}
 	return r.Reader.Read(buffer)
-}
-
-func (r contextReader) ReadAt(buffer []byte, offset int64) (int, error) {
-	if err := r.ctx.Err(); err != nil {
-		return 0, err
-	}
-	return r.Reader.ReadAt(buffer, offset)
 }

@@ -28,7 +28,7 @@ const (
 // errLimitExceeded means that a task needs more memory or time than its lane allows.
 var errLimitExceeded = errors.New("the limit of the lane is exceeded")
 
-// memoryEstimateError is an errLimitExceeded from a task that can tell in advance how much memory it needs.
+// memoryEstimateError is an errLimitExceeded from a task that asks for memoryBytes, which is more than it had.
 type memoryEstimateError struct{ memoryBytes int }
 
 func (e memoryEstimateError) Error() string {
@@ -68,7 +68,8 @@ func newLanes() lanes {
 	}
 }
 
-// run waits for a slot and calls run. It wraps an error of run in ErrUnrenderable, unless ctx has ended.
+// run waits for a slot and calls run. It wraps an error of run in ErrUnrenderable, unless ctx has ended or
+// the error is errProcessFailed.
 func (l lane) run(ctx context.Context, file File, run task) error {
 	release, err := l.queue.Acquire(ctx, file.OwnerID, time.Duration(file.SizeBytes)*penaltyPerByte)
 	if err != nil {
@@ -99,6 +100,8 @@ func (l lane) run(ctx context.Context, file File, run task) error {
 		return fmt.Errorf("decode file: %w", ctx.Err())
 	case taskCtx.Err() != nil:
 		return fmt.Errorf("%w: %w: decoding took over %s", ErrUnrenderable, errLimitExceeded, l.timeout)
+	case errors.Is(err, errProcessFailed):
+		return err
 	default:
 		return fmt.Errorf("%w: %w", ErrUnrenderable, err)
 	}

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { InboxMessage } from '../../dev/dev-api';
+import type { components } from '../../src/types/api';
 import { captureScene, expect, test, type ApiDriver } from '../harness';
+import { getDateInDays } from '../harness/form-driver';
 import { submitCorrection } from '../harness/moves';
 
 const viewports = {
@@ -210,4 +212,41 @@ test('reissue, correction and cancellation', async ({
   await api.sendRequest(requester, 'POST', `/requests/${request.id}/cancel`);
   const cancellationUrl = await captureNextEmail(4, 'email-cancellation');
   await captureLanguages(page, cancellationUrl, 'page-notice-cancelled');
+});
+
+test('household and unlisted notices', async ({ api, server, openPage }) => {
+  const requester = await api.createUser();
+  const school = await api.createInstitution({
+    name: 'Elmfield School',
+    category: 'school',
+  });
+  const request = await api.approveRequest(
+    await api.submitRequest(requester, {
+      institutions: [school],
+      endDate: getDateInDays(300),
+      householdOnlyInstitutionIds: [school.id],
+      householdMembers: [
+        {
+          fullName: 'Anika Shah',
+          institutionIds: [school.id],
+          customerReferences: { [school.id]: '4471' },
+        },
+        { fullName: 'Rohan Shah', institutionIds: [school.id] },
+      ],
+      unlistedInstitutionNames: ['Alder Gym'],
+    }),
+  );
+  const email = await server.waitForEmail(school.email);
+  await captureEmail(await openPage(), email, 'email-household');
+  const schoolUrl = await server.waitForNoticeUrl(school.email);
+  await captureLanguages(await openPage(), schoolUrl, 'page-household');
+
+  const { url } = await api.sendRequest<components['schemas']['SharedNotice']>(
+    requester,
+    'POST',
+    `/unlisted-notices/${request.unlistedNotices?.[0].id}/share`,
+  );
+  await captureLanguages(await openPage(), url, 'page-unlisted');
+  await api.approveRequest(await submitCorrection(api, requester, request));
+  await captureLanguages(await openPage(), url, 'page-unlisted-correction');
 });

@@ -34,6 +34,8 @@ var (
 	isla   = newRequester("Isla Brennan", "+447700900367")
 	felix  = newRequester("Felix Grant", "+447700900389")
 	ruth   = newRequester("Ruth Ellison", "+447700900412")
+	meera  = newRequester("Meera Shah", "+447700900456")
+	callum = newRequester("Callum Reid", "+447700900478")
 
 	elenaImpostor = Account{"e.petrova@example.net", "Elena Petrova", "+447700900434", false}
 )
@@ -44,6 +46,8 @@ var Logins = []Login{
 	{maya, "A request in review, and history"},
 	{elena, "Approved, with answers to follow up"},
 	{noor, "A corrected move"},
+	{meera, "A family of four, and an unlisted gym"},
+	{callum, "A temporary move near its end"},
 	{isla, "A cancelled move"},
 	{felix, "A move that an admin recalled"},
 	{owen, "Rejected, ready to resubmit"},

@@ -26,6 +26,7 @@ type institution struct {
 	name           string
 	category       oapi.InstitutionCategory
 	referenceLabel string
+	keywords       []string
 	isInactive     bool
 }
 
@@ -53,8 +54,8 @@ var institutions = []institution{
 	{name: elmfield, category: "school"},
 	{name: "Westmere University", category: "school", referenceLabel: "Student number"},
 	{name: "Little Acorns Nursery", category: "school"},
-	{name: oakleighClinic, category: "other", referenceLabel: "Patient number"},
-	{name: "Riverside Dental Care", category: "other"},
+	{name: oakleighClinic, category: "other", referenceLabel: "Patient number", keywords: []string{"doctor", "GP", "médico"}},
+	{name: "Riverside Dental Care", category: "other", keywords: []string{"dentist", "dentista"}},
 	{name: "Westmere Libraries", category: "other", referenceLabel: "Card number"},
 }
 
@@ -78,6 +79,7 @@ func (s *seeder) createInstitutions() {
 			Category:       item.category,
 			Email:          getInstitutionEmail(item.name),
 			ReferenceLabel: &item.referenceLabel,
+			Keywords:       &item.keywords,
 			Active:         new(!item.isInactive),
 		}, &created)
 		s.institutionIDs[item.name] = created.ID

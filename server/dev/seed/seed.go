@@ -47,6 +47,8 @@ func Run(ctx context.Context, target Target) error {
 	s.createAnsweredMove()
 	s.createCorrectedMove()
 	s.createUndeliveredMove()
+	s.createFamilyMove()
+	s.createTemporaryMove()
 	s.createPendingCorrection()
 	s.createRejectedRequest()
 	s.createQueue()

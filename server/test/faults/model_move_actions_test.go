@@ -23,16 +23,22 @@ type modelMove struct {
 // createDraft returns a first request to one or both institutions, with an address that no other request has.
 func (m *model) createDraft(owner *testserver.Client) *modelRequest {
 	request := &modelRequest{submission: owner.PrepareSubmission(), owner: owner, status: oapi.RequestStatusDraft}
-	request.submission.InstitutionIDs = m.chooseInstitutionIDs()
+	m.chooseInstitutions(&request.submission)
 	request.submission.NewAddress.Line2 = m.createUniqueFlat()
 	request.move = &modelMove{requests: []*modelRequest{request}, notices: map[uuid.UUID]*modelNotice{}}
 	return request
 }
 
-func (m *model) chooseInstitutionIDs() []uuid.UUID {
+// chooseInstitutions also gives each institution its own household member, whom a correction must keep unasked.
+func (m *model) chooseInstitutions(submission *oapi.Submission) {
 	bankID, utilityID := m.institutions[0].ID, m.institutions[1].ID
-	return chooseItem(m.random, [][]uuid.UUID{{bankID}, {utilityID}, {bankID, utilityID}})
+	submission.InstitutionIDs = chooseItem(m.random, [][]uuid.UUID{{bankID}, {utilityID}, {bankID, utilityID}})
+	for _, id := range submission.InstitutionIDs {
+		submission.HouseholdMembers = append(submission.HouseholdMembers, oapi.HouseholdMember{FullName: getMemberName(id), InstitutionIDs: []uuid.UUID{id}})
+	}
 }
+
+func getMemberName(institutionID uuid.UUID) string { return "Member " + institutionID.String()[:8] }
 
 // createUniqueFlat pads the number, so that no flat is a substring of another.
 func (m *model) createUniqueFlat() *string { return new(fmt.Sprintf("Flat %04d", m.step)) }
@@ -51,7 +57,8 @@ func (m *model) hasValidLink(request *modelRequest) bool {
 
 func (m *model) tellMoreInstitutions(request *modelRequest) {
 	m.submitLinkedRequest(request, func(submission *oapi.Submission) {
-		submission.ExtendsRequestID, submission.InstitutionIDs = &request.submission.ID, m.chooseInstitutionIDs()
+		submission.ExtendsRequestID = &request.submission.ID
+		m.chooseInstitutions(submission)
 	})
 }
 

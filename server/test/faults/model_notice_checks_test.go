@@ -39,6 +39,10 @@ func (m *model) expectEmail(email smtpsink.Message, notice *modelNotice) {
 	testserver.ExpectEqual(m.t, `"Cancelled" in `+email.Subject,
 		strings.Contains(email.Subject, "Cancelled"), notice.kind == oapi.NoticeKindCancellation)
 	expectSubstring(m.t, email.Subject, notice.request.referenceCode)
+	for _, institution := range m.institutions {
+		name := getMemberName(institution.ID)
+		testserver.ExpectEqual(m.t, name+" in "+email.Subject, strings.Contains(email.Subject+email.Text, name), institution.ID == notice.institutionID)
+	}
 	if notice.kind == oapi.NoticeKindCancellation {
 		return
 	}

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Divider, FieldMessage } from '../../components';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useAppSelector } from '../../redux/hooks';
 import type { RequestDetail } from '../../types/api';
-import { isInEffect, isSameMove, listMoveNotices } from '../../utils/move';
+import { listMoveNotices } from '../../utils/move';
 import { MoveActionRow } from './MoveActionRow';
+import { useIsCurrentMove } from './useIsCurrentMove';
 import { useShareNotice } from './useShareNotice';
 
 interface ChangeMoveSheetProps {
@@ -28,10 +28,7 @@ export function ChangeMoveSheet({
   const shareNotice = useShareNotice();
   const { changeMove, startingKind, startErrorText, dialog } =
     useDraftActions();
-  // The server extends and corrects only the latest move that stands.
-  const isCurrentMove = useAppSelector(state =>
-    isSameMove(request, state.requestCache.list?.find(isInEffect) ?? request),
-  );
+  const isCurrentMove = useIsCurrentMove(request);
   // An institution that holds the notice of a later move gets no cancellation.
   const count = listMoveNotices(request).filter(
     ({ isSuperseded }) => isCurrentMove || !isSuperseded,

@@ -61,7 +61,11 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
           followUpSections={
             isMoveOpen ? (
               <>
-                <MoveNotices notices={notices} followUp={followUp} />
+                <MoveNotices
+                  request={request}
+                  notices={notices}
+                  followUp={followUp}
+                />
                 <Button
                   compact
                   variant="secondary"

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setUpApiStub } from '../../../test/api-stub';
 import {
   buildAuditEvent,
@@ -112,6 +112,26 @@ test.each<[Partial<RequestDetail>, string]>([
     ]);
     await pressButton('Change this move');
     expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
+test.each<[Partial<RequestDetail>, number]>([
+  [cancelled, 1],
+  [approved, 0],
+])(
+  'after the later move %j, shows %i hints to send a closed notice again',
+  async (laterRequest, expectedCount) => {
+    const moveNotifications = [
+      buildMoveNotification({ progress: 'closed', isSuperseded: true }),
+    ];
+    await renderWithList({ ...approved, moveNotifications }, [
+      buildRequest(laterRequest),
+    ]);
+    await waitFor(() =>
+      expect(screen.queryAllByText(/To send it again/).length).toBe(
+        expectedCount,
+      ),
+    );
   },
 );
 

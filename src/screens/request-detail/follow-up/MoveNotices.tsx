@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../../components';
+import { FieldMessage, SectionTitle } from '../../../components';
+import { useAppSelector } from '../../../redux/hooks';
+import type { Request } from '../../../types/api';
 import { groupByProgress, isUnlisted, type MoveRow } from '../../../utils/move';
+import { useIsCurrentMove } from '../useIsCurrentMove';
 import { ClosedRow } from './ClosedRow';
 import { DoneRow } from './DoneRow';
 import { NeedsYouCard } from './NeedsYouCard';
@@ -11,13 +14,19 @@ import type { FollowUp } from './useFollowUp';
 import { WaitingRow } from './WaitingRow';
 
 interface MoveNoticesProps {
+  request: Request;
   notices: MoveRow[];
   followUp: FollowUp;
 }
 
 /** Every institution of a move that stands: what needs the requester first, and what is done folded. */
-export function MoveNotices({ notices, followUp }: MoveNoticesProps) {
+export function MoveNotices({ request, notices, followUp }: MoveNoticesProps) {
   const { t } = useTranslation('request');
+  const isCurrentMove = useIsCurrentMove(request);
+  // Without a list, every move counts as the current one.
+  const hasCancelledMove = useAppSelector(state =>
+    state.requestCache.list?.some(({ cancelledAt }) => cancelledAt),
+  );
   const {
     needs_you: needsYou,
     waiting,
@@ -58,6 +67,12 @@ export function MoveNotices({ notices, followUp }: MoveNoticesProps) {
       {(followUp.isDoneShown || !canFold) && renderRows(done, DoneRow)}
 
       {closed.length > 0 && <SectionTitle title={t('followUp.closed')} />}
+      {closed.length > 0 && isCurrentMove && hasCancelledMove && (
+        <FieldMessage
+          tone="warning"
+          message={t('followUp.laterMoveCancelled')}
+        />
+      )}
       {renderRows(closed, ClosedRow)}
     </>
   );

@@ -1,4 +1,4 @@
-import { memo, startTransition, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, SearchField } from '../../../components';
@@ -22,21 +22,24 @@ interface InstitutionListHeaderProps extends QueryFieldProps {
   onFilterChange: (filter: InstitutionFilter) => void;
 }
 
-/** Shows each keystroke at once. The list follows in a transition, which the next keystroke interrupts. */
+/**
+ * Shows each keystroke at once, and reports the text afterwards. `onQueryChange` must not run in a transition:
+ * FlashList mutates its layout while it renders, and throws after an interrupted render.
+ */
 function QueryField({ onQueryChange }: QueryFieldProps) {
   const { t } = useTranslation('newRequest');
   const [text, setText] = useState('');
+  const query = useDeferredValue(text);
 
-  function changeText(nextText: string) {
-    setText(nextText);
-    startTransition(() => onQueryChange(nextText));
-  }
+  useEffect(() => {
+    onQueryChange(query);
+  }, [onQueryChange, query]);
 
   return (
     <SearchField
       label={t('institutions.search')}
       value={text}
-      onChangeText={changeText}
+      onChangeText={setText}
     />
   );
 }

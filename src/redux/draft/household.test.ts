@@ -144,6 +144,16 @@ test('moving back swaps the addresses, starts on the end date and keeps each cus
   });
 });
 
+test('moving back selects the institutions on a device that has not loaded their list', async () => {
+  api.setResponse(`GET /requests/${request.id}`, { body: request });
+  const { store, getDraft } = await createDraftStore(api, blankDraft);
+  await store.dispatch(requestApi.endpoints.getRequest.initiate(request.id));
+
+  store.dispatch(startMoveBackDraft(request));
+
+  expect(getDraft().institutions).toEqual(institutions);
+});
+
 test('moving back from a correction keeps the unlisted institutions of its move', async () => {
   const correction = { ...request, unlistedInstitutionNames: [] };
   api.setResponse(`GET /requests/${request.id}`, {

@@ -18,7 +18,7 @@ export const startBlankDraft =
   (dispatch, _getState, { services }) =>
     dispatch(replaceDraft({ ...blankDraft, id: createUuid(services.random) }));
 
-/** Selects the move's institutions that are in the cached list. The picker suggests any others once it has loaded. */
+/** Selects the move's institutions that are in the cached list or in the detail of `source`. The picker suggests any others once it has loaded. */
 export const startMoveBackDraft =
   (source: Request): AppThunk =>
   (dispatch, getState, { services }) => {
@@ -29,8 +29,13 @@ export const startMoveBackDraft =
       requestCache.list ?? [],
       detail?.moveNotifications,
     );
-    const institutions = (referenceCache.institutions ?? []).filter(
-      ({ id }) => id in earlierCustomers,
+    const knownInstitutions = [
+      ...(referenceCache.institutions ?? []),
+      ...(detail?.institutions.filter(({ active }) => active) ?? []),
+    ];
+    const institutions = Object.keys(earlierCustomers).flatMap(
+      institutionId =>
+        knownInstitutions.find(({ id }) => id === institutionId) ?? [],
     );
     // A correction or an extension holds only some of its move's unlisted names.
     const unlistedInstitutionNames =

@@ -18,6 +18,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   value: string;
   /** Shows a counter. Longer text is kept, so that a paste loses nothing. */
   characterLimit?: number;
+  /** Outlines the field. Set it only if the caller shows the error message itself. */
+  isInvalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -42,6 +44,7 @@ export function TextField({
   hint,
   containerStyle,
   characterLimit,
+  isInvalid = Boolean(error),
   style,
   onFocus,
   onBlur,
@@ -91,7 +94,7 @@ export function TextField({
           inputStyles.box,
           inputStyles.text,
           inputProps.multiline && styles.multiline,
-          getBoxColors(theme, { isFocused, isInvalid: Boolean(error) }),
+          getBoxColors(theme, { isFocused, isInvalid }),
           { color: theme.colors.text },
           style,
         ]}

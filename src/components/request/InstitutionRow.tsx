@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -73,6 +73,7 @@ export function HouseholdSheet({ onClose }: { onClose: () => void }) {
               }}
               label={t('household.nameLabel', { number: index + 1 })}
               value={name}
+              isInvalid={Boolean(visibleErrors[index])}
               accessibilityHint={visibleErrors[index]}
               autoFocus={name === ''}
               autoCapitalize="words"

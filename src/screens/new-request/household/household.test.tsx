@@ -10,6 +10,7 @@ import {
 import { buildInstitution, buildRequest } from '../../../../test/factories';
 import type { Draft } from '../../../redux/draft/draft';
 import { createMember } from '../../../redux/draft/household';
+import { themes } from '../../../themes';
 import type { Request } from '../../../types/api';
 
 const api = setUpApiStub();
@@ -75,6 +76,14 @@ describe('the household sheet', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
+  test('outlines an invalid name', async () => {
+    await renderStep({});
+    await addMember('Maya Okafor');
+    expect(screen.getByLabelText('Full name of person 1')).toHaveStyle({
+      borderColor: themes.light.tones.danger.text,
+    });
+  });
+
   test('offers no eighth member', async () => {
     await renderStep({ householdMembers: [...'ABCDEFG'].map(createMember) });
     await userEvent.press(getButton('Change who is moving'));
@@ -134,6 +143,11 @@ describe('the picker', () => {
     expect(screen.getByText(/Check your reference for Elmfield/)).toBeVisible();
   });
 
+  test('tells a household that an unlisted institution’s notice names only the requester', async () => {
+    await renderStep({ ...family, unlistedInstitutionNames: ['Alder Gym'] });
+    expect(screen.getByText(/^These notices name only you/)).toBeVisible();
+  });
+
   test('tells members with one first name apart', async () => {
     await renderStep({
       householdMembers: ['Dev Shah', 'Dev Rao'].map(createMember),
@@ -186,6 +200,17 @@ describe('the review', () => {
       screen.getByText('Change of address: Anika Okafor'),
     ).toBeOnTheScreen();
     expect(screen.getByText(/^Maya Okafor, who declared/)).toBeOnTheScreen();
+  });
+
+  test('lets a correction remove a member who has the requester’s name', async () => {
+    const { getDraft } = await renderStep({
+      step: 'Review',
+      moveLink: { kind: 'correction', requestId: buildRequest().id },
+      householdMembers: [createMember('Maya Okafor')],
+    });
+    await userEvent.press(getButton('Change who is moving'));
+    await userEvent.press(getButton('Remove Maya'));
+    expect(getDraft().householdMembers).toEqual([]);
   });
 
   test('sends nothing without the declaration', async () => {

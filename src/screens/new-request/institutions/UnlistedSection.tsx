@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, SectionTitle } from '../../../components';
+import { IconButton, SectionTitle, Typography } from '../../../components';
 import { InstitutionRow } from '../../../components/request';
 import { unlistedInstitutionRemoved } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
@@ -13,6 +13,9 @@ export const UnlistedSection = memo(function UnlistedSectionContent() {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
   const names = useAppSelector(state => state.draft.unlistedInstitutionNames);
+  const hasHousehold = useAppSelector(
+    state => state.draft.householdMembers.length > 0,
+  );
 
   if (names.length === 0) {
     return null;
@@ -20,6 +23,11 @@ export const UnlistedSection = memo(function UnlistedSectionContent() {
   return (
     <View style={styles.section}>
       <SectionTitle title={t('unlisted.title')} />
+      {hasHousehold && (
+        <Typography variant="caption" color="secondary">
+          {t('unlisted.requesterOnly')}
+        </Typography>
+      )}
       {names.map(name => (
         <InstitutionRow
           key={name}

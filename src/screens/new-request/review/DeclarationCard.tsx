@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Checkbox } from '../../../components';
+import { Checkbox, LinkButton } from '../../../components';
 import { authorityDeclarationChanged } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import { normalizeName } from '../../../utils/text';
+import { HouseholdSheet } from '../household/HouseholdSheet';
 import { useHousehold } from '../household/useHousehold';
 import { ReviewCard } from './ReviewCard';
 
@@ -14,6 +16,7 @@ export function DeclarationCard({ error }: { error: string | undefined }) {
   const dispatch = useAppDispatch();
   const { memberNames, formatNames } = useHousehold();
   const isDeclared = useAppSelector(state => state.draft.isAuthorityDeclared);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <ReviewCard error={error}>
@@ -26,10 +29,20 @@ export function DeclarationCard({ error }: { error: string | undefined }) {
         onChange={checked => dispatch(authorityDeclarationChanged(checked))}
         style={styles.checkbox}
       />
+      {/* A correction has no institutions step on which to edit the names. */}
+      {error && (
+        <LinkButton
+          label={t('household.changeLabel')}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.changeLink}
+        />
+      )}
+      {isSheetOpen && <HouseholdSheet onClose={() => setIsSheetOpen(false)} />}
     </ReviewCard>
   );
 }
 
 const styles = StyleSheet.create({
   checkbox: { marginVertical: -spacing.sm },
+  changeLink: { alignSelf: 'flex-start' },
 });

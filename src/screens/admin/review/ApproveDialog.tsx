@@ -132,6 +132,12 @@ export function ApproveDialog({
           onChange={setIsAttachChecked}
         />
       </Card>
+      {attachDocuments && memberNames.length > 0 && (
+        <FieldMessage
+          tone="warning"
+          message={t('approve.householdAttachment')}
+        />
+      )}
     </ConfirmDialog>
   );
 }

@@ -19,6 +19,11 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
   return (
     <>
       <ProofPanel key={request.version} request={request} />
+      {memberNames.length > 0 && (
+        <Card>
+          <HouseholdLine memberNames={memberNames} />
+        </Card>
+      )}
       {review?.correctedRequest && !review.requesterDeleted && (
         <CorrectionCard
           request={request}
@@ -26,11 +31,6 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
         />
       )}
       <AddressComparison request={request} />
-      {memberNames.length > 0 && (
-        <Card>
-          <HouseholdLine memberNames={memberNames} />
-        </Card>
-      )}
       {adminNote ? (
         <Card stripe="danger">
           <Typography variant="caption" color="secondary">

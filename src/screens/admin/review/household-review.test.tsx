@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { setUpApiStub } from '../../../../test/api-stub';
 import {
   buildDocument,
@@ -43,6 +43,20 @@ test('says before approval who is moving, until when, and who gets no email', as
     ),
   ).toBeOnTheScreen();
   expect(screen.getByText(/^Alder Gym isn’t listed/)).toBeOnTheScreen();
+});
+
+test('warns that attached documents show their names to every institution', async () => {
+  await renderReview(api, {
+    ...householdContent,
+    review: buildReview({ attachmentState: 'available' }),
+  });
+  await pressButton('Approve');
+  await userEvent.press(
+    screen.getByRole('checkbox', { name: 'Attach documents' }),
+  );
+  expect(
+    screen.getByText(/^Every institution will see the names/),
+  ).toBeOnTheScreen();
 });
 
 test('does not attribute a household’s similar request to the requester', async () => {

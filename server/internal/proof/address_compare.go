@@ -9,7 +9,7 @@ import (
 
 const (
 	// minMatchConfidence is the least confidence of a number that confirms what was typed.
-	minMatchConfidence = 50
+	minMatchConfidence = 40
 	// minDifferenceConfidence is the least confidence of every word of a difference.
 	minDifferenceConfidence = 80
 )
@@ -50,7 +50,8 @@ func (a typedAddress) compare(read readAddress) addressComparison {
 		return notFound
 	}
 	differs := map[Field]bool{FieldPostalCode: len(read.postalCode) > 0 && !a.postalCode.matches(read.postalCode)}
-	differs[streetField] = len(extraWords) > 0 || !slices.Equal(listUnitParts(typedParts.house), listUnitParts(readParts.house))
+	differs[streetField] = len(extraWords) > 0 || !areQualifiersInOrder(getStreetName(a.street), getStreetName(read.street)) ||
+		!slices.Equal(listUnitParts(typedParts.house), listUnitParts(readParts.house))
 	differs[unitField] = differs[unitField] || !areUnitsSame
 
 	tokensByField := map[Field][]token{FieldPostalCode: read.postalCode}
@@ -86,8 +87,18 @@ func (a typedAddress) isOptional(word token) bool {
 	index := slices.Index(a.street, word)
 	start, end := findSegment(a.street, index)
 	nameStart, nameEnd := findStreetName(a.street)
+	isSignificant := func(t token) bool {
+		return t.kind == kindKeyword || t.kind == kindIdentifier || t.isLetter() || isFlatLabel(t) || t.key == "the"
+	}
 	return len(splitStreet(a.street).house) > 0 && (index < nameStart || index >= nameEnd) &&
-		len(filterByKind(a.street[start:end], kindKeyword, kindIdentifier)) == 0
+		!slices.ContainsFunc(a.street[start:end], isSignificant)
+}
+
+// areQualifiersInOrder tells "N Park Ave W" from "W Park Ave N". It leaves a missing qualifier to the caller.
+func areQualifiersInOrder(typed, read []token) bool {
+	isOther := func(t token) bool { return !qualifiers.has(t.key) }
+	typed, read = slices.DeleteFunc(slices.Clone(typed), isOther), slices.DeleteFunc(slices.Clone(read), isOther)
+	return len(typed) != len(read) || slices.EqualFunc(typed, read, func(a, b token) bool { return areSameWord(a.key, b.key) })
 }
 
 // hasCity accepts any word of the city's name, since Frankfurt am Main is also written Frankfurt.
@@ -130,6 +141,11 @@ func findStreetName(tokens []token) (start, end int) {
 		runStart = runEnd - 1
 	}
 	return start, end
+}
+
+func getStreetName(tokens []token) []token {
+	start, end := findStreetName(tokens)
+	return tokens[start:end]
 }
 
 // splitStreet takes the unlabelled number next to the street's name for the house, and every other number for a

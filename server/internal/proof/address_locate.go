@@ -49,9 +49,8 @@ func newTypedAddress(typed address.Address) typedAddress {
 
 // getAnchor returns the first word of the street's name, or a keyword if the name has only those, as North Street has.
 func (a typedAddress) getAnchor() (token, bool) {
-	start, end := findStreetName(a.street)
 	for _, kind := range []tokenKind{kindWord, kindKeyword} {
-		if name := filterByKind(a.street[start:end], kind); len(name) > 0 {
+		if name := filterByKind(getStreetName(a.street), kind); len(name) > 0 {
 			return name[0], true
 		}
 	}
@@ -203,10 +202,18 @@ func (s *addressScanner) addIfPartOfStreet(index int) (canContinue bool) {
 		return false
 	}
 	isLabel := unitLabels.has(current.key) && (getNextInSegment(s.block, index).label != "" || index > 0 && s.block[index-1].label == labelFloor)
-	if current.kind == kindIdentifier || isLabel || containsWord(s.unseen, current) {
+	if current.kind == kindIdentifier || isLabel || containsWord(s.unseen, current) && !s.isForeignKeyword(index) {
 		s.addToStreet(index)
 	}
 	return true
+}
+
+// isForeignKeyword reports whether the token at index, outside the street's own segment, only resembles a keyword of
+// the street's name. The West of "West Didsbury" does not complete "Mill Road West".
+func (s *addressScanner) isForeignKeyword(index int) bool {
+	current := s.block[index]
+	return current.kind == kindKeyword && containsWord(getStreetName(s.typed.street), current) &&
+		!containsWord(subtractWords(s.typed.street, getStreetName(s.typed.street)), current)
 }
 
 // isUnit reports whether the identifier at index numbers a flat or a building. In doubt it does, because a missed flat

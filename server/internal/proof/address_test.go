@@ -83,9 +83,39 @@ func TestAnotherNumberDirectionOrStreetTypeDiffers(t *testing.T) {
 		{"5/31 BANKSIA ST / BOTANY NSW 2019", "31/5 Banksia Street||Botany|2019|AU"},
 		{"C/ Almendro 14, 3º B / 28005 Madrid", "Calle Almendro 14|3º C|Madrid|28005|ES"},
 		{"C/ Almendro 14, 3º Dcha / 28005 Madrid", "Calle Almendro 14|3º Izq|Madrid|28005|ES"},
+		{"V. Roma 10 / 47121 Forlì", "Viale Roma 10||Forlì|47121|IT"},
 		{"Lindenweg 58 / 48143 Münster", "Lindenstraße 58||Münster|48143|DE"},
 		{"5 bis rue Colbert / 37000 Tours", "5 rue Colbert||Tours|37000|FR"},
 		{"Kerkstraat 12 / 1017 GL Amsterdam", "Kerkstraat 12||Amsterdam|1017 GM|NL"},
+	})
+}
+
+func TestAnotherNamedFlatOrOrderOfDirectionsDiffers(t *testing.T) {
+	expectAddressMatch(t, proof.MatchDiffers, []addressCase{
+		{"Top Flat / 9 Elm Road / Bath BA2 6PT", "9 Elm Road|Garden Flat|Bath|BA2 6PT|GB"},
+		{"Flat One / 9 Elm Road / Bath BA2 6PT", "9 Elm Road|Flat Two|Bath|BA2 6PT|GB"},
+		{"9 Elm Road Apt Rear / Tacoma WA 98406", "9 Elm Road|Apt Front|Tacoma|98406|US"},
+		{"9 Elm Road / Apt GA / Tacoma WA 98406", "9 Elm Road|Apt GB|Tacoma|98406|US"},
+		{"9 Elm Road / Apt PH / Tacoma WA 98406", "9 Elm Road||Tacoma|98406|US"},
+		{"Nørrebrogade 52, 3. tv / 2200 København N", "Nørrebrogade 52|3|København|2200|DK"},
+		{"10 N Park Ave W / Tacoma WA 98406", "10 W Park Ave N||Tacoma|98406|US"},
+	})
+}
+
+func TestDirectionOrStreetTypeIsNotTakenFromAnotherLine(t *testing.T) {
+	expectAddressMatch(t, proof.MatchNotFound, []addressCase{
+		{"10 Mill Road / West Didsbury / Manchester M20 2AB", "10 Mill Road West||Manchester|M20 2AB|GB"},
+		{"10 Elm St / West Hartford CT 06107", "10 West Elm St||Hartford|06107|US"},
+		{"10 Elm / Hartford CT 06107", "10 Elm Court||Hartford|06107|US"},
+	})
+}
+
+func TestTypedFlatOrBuildingIsNoOptionalDistrict(t *testing.T) {
+	expectAddressMatch(t, proof.MatchNotFound, []addressCase{
+		{"9 Elm Road / Bath BA2 6PT", "9 Elm Road|Basement Flat|Bath|BA2 6PT|GB"},
+		{"9 Elm Road / Bath BA2 6PT", "9 Elm Road|B|Bath|BA2 6PT|GB"},
+		{"Flat 4, The Maltings / 9 Elm Road / Bath BA2 6PT", "9 Elm Road|Flat 4, The Granary|Bath|BA2 6PT|GB"},
+		{"Hauptstr. 5 / Hinterhaus / 10827 Berlin", "Hauptstr. 5|Vorderhaus|Berlin|10827|DE"},
 	})
 }
 
@@ -112,6 +142,12 @@ func TestIssuerAddressIsNotFound(t *testing.T) {
 		"Tenant: Nadia Ferreira / Landlord: Keith Dalby, 19 Market Row, Ely CB7 4NP",
 		"Customer Service / 19 Market Row / Ely CB7 4NP /  /  / Nadia Ferreira",
 		"Brightwell Energy / 19 Market Row / Ely CB7 4NP /  /  / Keith Dalby",
+		"Nadia Ferreira / " + larchRoadText + " /  / Fenland Water / 19 Market Row / Ely CB7 4NP",
+		"Nadia Ferreira / " + larchRoadText + " / Previous address: 19 Market Row, Ely CB7 4NP",
+		"Dear Nadia Ferreira, / Visit us at 19 Market Row, Ely CB7 4NP",
+		"Fenland Property Management / 19 Market Row / Ely CB7 4NP /  /  / Nadia Ferreira",
+		"Tenant: Nadia Ferreira / Landlord: Mr Keith Dalby, 19 Market Row, Ely CB7 4NP",
+		"Our address: 19 Market Row, Ely CB7 4NP /  /  / Nadia Ferreira",
 		"Registered address: 19 Market Row, Ely CB7 4NP",
 	} {
 		if result := checkText(text, "19 Market Row||Ely|CB7 4NP|GB", "Nadia Ferreira"); result.AddressMatch != proof.MatchNotFound {

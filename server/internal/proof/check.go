@@ -139,11 +139,7 @@ func Check(pages []Page, query Query) Result {
 func isReadable(pages []Page) bool {
 	wordCount := 0
 	for _, page := range pages {
-		for _, word := range page.Words {
-			if word.Confidence >= minDifferenceConfidence {
-				wordCount++
-			}
-		}
+		wordCount += len(page.ListConfidentWords())
 	}
 	return wordCount >= minReadableWordCount
 }
@@ -205,7 +201,7 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject, has
 				}
 				comparison := typed.compare(read)
 				isBetter := cmp.Or(CompareMatches(comparison.match, best.match), len(comparison.differences)-len(best.differences)) < 0
-				if isBetter && page.isRecipientAddress(block, read, hasName) {
+				if isBetter && page.isRecipientAddress(block, read, typed.postalCode, hasName) {
 					best, pageIndex = comparison, page.index
 				}
 			}

@@ -49,7 +49,13 @@ func classifyTokens(tokens []token) []token {
 			// In "Flat No. 4", the label moves to the word before the number.
 			tokens[index+1].key, current.kind = current.key, kindFiller
 			classified = append(classified, current)
-		case unitLabels.has(current.key) && (next.hasDigit() || !current.isLetter() && (next.isLetter() || unitNames.has(next.key))):
+		case unitNames.has(current.key) && isFlatLabel(next) && getNextInSegment(tokens, index+1).key == "":
+			// The label follows the name in "Basement Flat".
+			next.kind = kindFiller
+			classified = append(classified, toIdentifier(current, labelFlat), next)
+			index++
+		case unitLabels.has(current.key) && (next.hasDigit() || !current.isLetter() && (next.isLetter() || unitNames.has(next.key))),
+			isFlatLabel(current) && len(next.key) == 2 && getWordKind(next.key) != kindFiller:
 			current.kind = kindFiller
 			classified = append(classified, current, toIdentifier(next, unitLabel(unitLabels[current.key][0])))
 			index++
@@ -114,6 +120,11 @@ func isFloorNumber(current, next, afterNext token) bool {
 	}
 	return floorOrdinalPattern.MatchString(current.key) || unitNames.has(current.key) && !current.hasDigit() ||
 		current.hasDigit() && !afterNext.hasDigit()
+}
+
+// isFlatLabel excludes the short abbreviations of unitLabels, which are also ordinary words.
+func isFlatLabel(current token) bool {
+	return slices.Contains([]string{"flat", "apartment", "apt", "unit"}, current.key)
 }
 
 // isNumberSuffix accepts the last token of "58 a" and "12 bis", but not the direction in "1840 N Juniper".

@@ -131,6 +131,10 @@ func isWholeName(block []token, start, end int, name typedName) bool {
 		return true
 	}
 	previous := block[start-1]
+	if first.isLetter() && !first.isCapitalized() && last.isCapitalized() {
+		// The article of "a Baker customer" is no initial.
+		return false
+	}
 	if previous.isLetter() {
 		return !first.isLetter() && first.separator != separatorHyphen
 	}

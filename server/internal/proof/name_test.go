@@ -48,6 +48,7 @@ func TestAnotherPersonIsNotFound(t *testing.T) {
 		{"Tomas Ferreira, N Juniper Ave", "Nadia Ferreira"},
 		{"Nadia Smith / Tomas Ferreira", "Nadia Ferreira"},
 		{"Nadia Ferreira-Jones", "Nadia Ferreira"},
+		{"Thank you for being a Baker customer", "Adam Baker"},
 		{"Mario Rossi", "Maria Rossi"},
 		{"M. Jean Dupont", "Marie Dupont"},
 		{"MR SILVA", "Maria Rosa Silva"},

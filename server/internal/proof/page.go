@@ -62,6 +62,11 @@ func (p Page) Rotate(degrees int) Page {
 	return p
 }
 
+// ListConfidentWords returns the words that recognition is sure of.
+func (p Page) ListConfidentWords() []Word {
+	return slices.DeleteFunc(slices.Clone(p.Words), func(word Word) bool { return word.Confidence < minDifferenceConfidence })
+}
+
 // Union returns the smallest box that contains b and other.
 func (b Box) Union(other Box) Box {
 	return Box{min(b.Left, other.Left), min(b.Top, other.Top), max(b.Right, other.Right), max(b.Bottom, other.Bottom)}

@@ -11,31 +11,53 @@ const (
 	maxContextTokenCount = 40
 	// maxContextDistance is how far above it, in multiples of the text's height.
 	maxContextDistance = 10
+	// maxStreetDistance is how many tokens can lead from a street type to its postal code.
+	maxStreetDistance = 6
 	// marginFraction is the part of a page's text, at the top and at the bottom, that holds letterheads and footers.
 	marginFraction = 0.15
 )
 
 // isRecipientAddress tells the address that a document is about from its issuer's. The nearest name or label before
-// the address decides. If there is none, the address counts only on a document that names nobody who was asked for.
-func (p parsedPage) isRecipientAddress(block []token, read readAddress, hasName bool) bool {
+// the address decides, unless another address lies between them. If there is none, the address counts only after an
+// address label, or on a document that names nobody who was asked for.
+func (p parsedPage) isRecipientAddress(block []token, read readAddress, code postalCode, hasName bool) bool {
 	first := read.street[0]
 	context := slices.Clone(block[max(0, read.start-maxContextTokenCount):read.start])
 	slices.Reverse(context)
-	hasAddressLabel := false
+	otherAddressLines, hasAddressLabel := p.findLinesWithOtherPostalCode(code), false
 	for _, current := range slices.Concat(context, p.listTokensNear(first.line, block[0].line)) {
 		switch {
-		case current.isName, titles.has(current.key), recipientLabels.has(current.key):
+		case otherAddressLines[current.line] && !current.isName:
+			return hasAddressLabel
+		case current.isName, !hasName && titles.has(current.key), recipientLabels.has(current.key):
 			return true
-		case issuerLabels.has(current.key):
+		case issuerLabels.has(current.key), formerLabels.has(current.key) && hasAddressLabel:
 			return false
 		}
 		hasAddressLabel = hasAddressLabel || addressLabels.has(current.key)
 	}
-	// The page's own edges are unknown in a photo.
-	textBox := getBox(p.Words)
+	// The page's own edges are unknown in a photo, where they also yield unconfident words.
+	textBox := getBox(append(p.ListConfidentWords(), first.getWords()...))
 	isInMargin := min(first.line.box.Top-textBox.Top, textBox.Bottom-first.line.box.Bottom) < marginFraction*textBox.getHeight()
 	return hasAddressLabel || !hasName && !isInMargin
 }
+
+// findLinesWithOtherPostalCode returns the lines that have a postal code other than code, shortly after a
+// street type. An account number can have the same format, but follows no street.
+func (p parsedPage) findLinesWithOtherPostalCode(code postalCode) map[*line]bool {
+	lines := map[*line]bool{}
+	for _, block := range p.blocks {
+		for index, current := range block {
+			read := code.readAt(block, index)
+			if len(read) > 0 && !code.matches(read) && slices.ContainsFunc(splitCompounds(block[max(0, index-maxStreetDistance):index]), isStreetType) {
+				lines[current.line] = true
+			}
+		}
+	}
+	return lines
+}
+
+func isStreetType(current token) bool { return streetTypes.has(current.key) }
 
 // listTokensNear returns the tokens above the block that starts with firstLine, and the labels to the left of street,
 // the nearest first.

@@ -55,20 +55,20 @@ var (
 	tokenPattern = regexp.MustCompile(`[` + unspacedScripts + `]|` +
 		spacedLetter + `{3}(?:` + spacedLetter + `|[\pM'’‘´])*|` +
 		`(?:` + spacedLetter + `|\pN)(?:` + spacedLetter + `|[\pN\pM'’‘´])*|[#&]`)
-	ordinalSignReplacer = strings.NewReplacer("n.º", "no ", "N.º", "no ", "nº", "no ", "Nº", "no ", "n°", "no ", "N°", "no ",
-		"№", "no ", "º", " ", "ª", " ", "°", " ")
+	abbreviationReplacer = strings.NewReplacer("n.º", "no ", "N.º", "no ", "nº", "no ", "Nº", "no ", "n°", "no ", "N°", "no ",
+		"№", "no ", "º", " ", "ª", " ", "°", " ", "V.le", "Vle", "v.le", "vle", "V.LE", "VLE")
 	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe")
 	// misreadings lists what recognition returns for a letter that its languages lack.
 	misreadings = map[rune][]string{
-		'ä': {"e", "d", "4"}, 'å': {"d", "e"}, 'ã': {"d", "4"}, 'á': {"d", "4"}, 'ö': {"e", "d", "6"}, 'ó': {"e", "d", "6"},
-		'ø': {"g", "e"}, 'ü': {"i", "ii", "ti"}, 'ñ': {"fi", "ii", "ri"}, 'ß': {"b", "fs", "8"}, 'ł': {"t"}, 'ç': {"g"},
+		'ä': {"e", "d", "4"}, 'å': {"d", "e"}, 'ã': {"d", "4"}, 'á': {"e", "d", "4"}, 'ö': {"e", "d", "6"}, 'ó': {"e", "d", "6"},
+		'ø': {"g", "e"}, 'ü': {"i", "ii", "ti"}, 'ñ': {"fi", "ii", "ri"}, 'ń': {"fi", "ri"}, 'ß': {"b", "fs", "8"}, 'ł': {"t"}, 'ç': {"g"},
 	}
 )
 
 // appendTokens adds the tokens of value, each a copy of template. pending precedes the first, and the returned
 // separator follows the last.
 func appendTokens(tokens []token, value string, template token, pending separator) ([]token, separator) {
-	value = ordinalSignReplacer.Replace(norm.NFC.String(value))
+	value = abbreviationReplacer.Replace(norm.NFC.String(value))
 	offset := 0
 	for _, match := range tokenPattern.FindAllStringIndex(value, -1) {
 		template.original, template.separator = value[match[0]:match[1]], max(pending, getSeparator(value[offset:match[0]]))

@@ -36,14 +36,14 @@ var (
 		rue r, chemin ch chem, allee all, impasse imp, route rte, quai, cours crs, passage, faubourg fbg fg,
 		strasse str strabe strafe strake strare, weg, platz pl, gasse, ring, damm, ufer, chaussee, straat str, laan ln, plein pl, gracht, kade, singel,
 		plaza pl pza plza plz placa, paseo pso p passeig pg, camino cno, carretera ctra, ronda rda, travesia trav, carrera cra kr,
-		via v, viale vle v, piazza pza p pzza, corso cso c, vicolo vic, largo lgo lg, strada str,
+		via v, viale vle, piazza pza p pzza, corso cso c, vicolo vic, largo lgo lg, strada str,
 		rua r, praca pc pca, travessa tv trav, estrada estr, alameda al, aleja aleje al, plac pl, osiedle os,
 		gatan gata gate gt g, vagen v, gade, vej, veien vei vn, katu, utca u`)
 	// qualifiers distinguish streets of the same name.
 	qualifiers = newSynonyms(`north n nth, south s sth, east e, west w, northeast ne, northwest nw, southeast se, southwest sw,
 		nord norte noord, sud sur zuid, est este ost oost, ouest oeste ovest, upper upr, lower lwr, old, new, little, great gt,
 		back, extension ext, alte alter, neue neuer, obere oberer, untere unterer, kleine kleiner, grosse grosser grobe, oude, nieuwe`)
-	buildingTypes = newSynonyms(`house hse ho, cottage, lodge, mansions, tower, residence res, haus, edificio edif`)
+	buildingTypes = newSynonyms(`house hse ho, cottage, lodge, mansions, tower, residence res, haus, vorderhaus vh, hinterhaus hh, edificio edif`)
 	// nameAbbreviations occur within the names of streets and cities.
 	nameAbbreviations = newSynonyms(`saint st, sainte ste, sankt st, sint st, san s, santa sta s, santo sto s, mount mt, fort ft,
 		doctor docteur doktor doutor dr, general gen gral gal, professor prof, marechal mal, president presidente pres pdt,
@@ -63,7 +63,8 @@ var (
 		staircase escalera esc escalier scala stiege entree`)
 	// unitNames identify a flat or a floor without a number.
 	unitNames = newSynonyms(`left izquierda izq izda izqda iz esquerdo esq links li gauche, right derecha dcha dch dcho direito dto dir rechts re droite,
-		ground bajo eg rdc, basement sotano, atico, 1 first, 2 second, 3 third, 4 fourth, 5 fifth`)
+		ground bajo eg rdc, basement bsmt sotano, atico, penthouse ph, top, garden, front frnt, rear, upper uppr, lower lowr, tv, th, mf,
+		1 first one, 2 second two, 3 third three, 4 fourth four, 5 fifth five`)
 	numberSuffixes = newSynonyms(`bis ter quater hs ii iii iv`)
 
 	titles = newSynonyms(`mr mrs ms miss mx dr prof rev sir dame jr herr herrn frau monsieur madame mademoiselle mme mlle
@@ -82,7 +83,9 @@ var (
 	addressLabels = newSynonyms(`address location adresse anschrift direccion domicilio indirizzo adres morada endereco`)
 	issuerLabels  = newSynonyms(`ltd limited plc llp llc inc corp gmbh ag kg sa sl sas sarl spa srl bv nv lda pty registered office
 		branch headquarters landlord agent lettings prepared issued remit return write contact vermieter sitz siege bailleur
-		arrendador sede social`)
+		arrendador sede social management our visit send payments`)
+	// formerLabels introduce an address that the recipient has left.
+	formerLabels = newSynonyms(`previous former bisherige ancienne anterior precedente vorig`)
 )
 
 // areSameWord reports whether two keys are equal, or one abbreviates the other.

@@ -6,14 +6,11 @@ import (
 	"context"
 	"fmt"
 	"image"
-	"image/color"
 	"os"
 	"os/exec"
 	"slices"
 	"strings"
 	"time"
-
-	"github.com/kovidgoyal/imaging"
 
 	"readdress.app/server/internal/proof"
 )
@@ -23,8 +20,6 @@ const (
 	orientationLanguage = "osd"
 	// pipeCloseTimeout ends the wait for a killed process whose own child keeps its output open.
 	pipeCloseTimeout = time.Second
-	// minWordCount is the fewest words of a page that is not read a second time.
-	minWordCount = 10
 )
 
 // Tesseract is safe for concurrent use. The caller bounds the number and the duration of calls.
@@ -54,25 +49,19 @@ func FindTesseract(ctx context.Context, program string, languages []string) (*Te
 
 // RecognizeImage returns the words of photo, deskewed and turned upright. It kills the process when ctx ends.
 func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proof.Page, error) {
-	gray := toGray(photo)
-	skew := estimateSkew(gray)
-	page, err := t.recognizePage(ctx, Deskew(gray, skew))
-	// Tesseract sometimes takes a page on a dark table for one picture, and the canvas around them decides when.
-	if err == nil && skew != 0 && len(page.Words) < minWordCount {
-		page, err = t.recognizePage(ctx, imaging.Rotate(gray, skew, color.White))
-	}
-	page.Skew = skew
-	return page, err
-}
-
-func (t *Tesseract) recognizePage(ctx context.Context, page image.Image) (proof.Page, error) {
-	// Mode 1 detects the orientation. Method 2, Sauvola's threshold, adapts to uneven light.
-	output, err := t.run(ctx, encodePGM(toGray(page)), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
-		"--psm", "1", "-c", "thresholding_method=2", "-c", "tessedit_create_hocr=1")
+	normalized := normalizeLighting(toGray(photo))
+	skew := estimateSkew(normalized)
+	// Mode 1 detects the orientation, and by default doubts that a page is upside down. Method 2 is Sauvola's threshold,
+	// whose factor is a compromise: a higher one breaks thin strokes, and a lower one joins neighbouring lines.
+	output, err := t.run(ctx, encodePGM(toGray(Deskew(normalized, skew))), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
+		"--psm", "1", "-c", "min_orientation_margin=1", "-c", "thresholding_method=2", "-c", "thresholding_kfactor=0.3",
+		"-c", "tessedit_create_hocr=1")
 	if err != nil {
 		return proof.Page{}, err
 	}
-	return parseHOCR(output)
+	page, err := parseHOCR(output)
+	page.Skew = skew
+	return page, err
 }
 
 // encodePGM writes the uncompressed format that costs both processes least.

@@ -139,7 +139,7 @@ func Check(pages []Page, query Query) Result {
 func isReadable(pages []Page) bool {
 	wordCount := 0
 	for _, page := range pages {
-		wordCount += len(page.ListConfidentWords())
+		wordCount += len(page.listConfidentWords())
 	}
 	return wordCount >= minReadableWordCount
 }

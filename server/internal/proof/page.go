@@ -62,8 +62,8 @@ func (p Page) Rotate(degrees int) Page {
 	return p
 }
 
-// ListConfidentWords returns the words that recognition is sure of.
-func (p Page) ListConfidentWords() []Word {
+// listConfidentWords returns the words that recognition is sure of.
+func (p Page) listConfidentWords() []Word {
 	return slices.DeleteFunc(slices.Clone(p.Words), func(word Word) bool { return word.Confidence < minDifferenceConfidence })
 }
 

@@ -37,7 +37,7 @@ func (p parsedPage) isRecipientAddress(block []token, read readAddress, code pos
 		hasAddressLabel = hasAddressLabel || addressLabels.has(current.key)
 	}
 	// The page's own edges are unknown in a photo, where they also yield unconfident words.
-	textBox := getBox(append(p.ListConfidentWords(), first.getWords()...))
+	textBox := getBox(append(p.listConfidentWords(), first.getWords()...))
 	isInMargin := min(first.line.box.Top-textBox.Top, textBox.Bottom-first.line.box.Bottom) < marginFraction*textBox.getHeight()
 	return hasAddressLabel || !hasName && !isInMargin
 }

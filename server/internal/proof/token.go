@@ -60,7 +60,7 @@ var (
 	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe")
 	// misreadings lists what recognition returns for a letter that its languages lack.
 	misreadings = map[rune][]string{
-		'ä': {"e", "d", "4"}, 'å': {"d", "e"}, 'ã': {"d", "4"}, 'á': {"e", "d", "4"}, 'ö': {"e", "d", "6"}, 'ó': {"e", "d", "6"},
+		'ä': {"e", "d", "4"}, 'å': {"d", "e"}, 'ã': {"d", "4"}, 'á': {"e", "d", "4"}, 'ö': {"e", "d", "6", "6e"}, 'ó': {"e", "d", "6", "6e"},
 		'ø': {"g", "e"}, 'ü': {"i", "ii", "ti"}, 'ñ': {"fi", "ii", "ri"}, 'ń': {"fi", "ri"}, 'ß': {"b", "fs", "8"}, 'ł': {"t"}, 'ç': {"g"},
 	}
 )

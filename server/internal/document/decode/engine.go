@@ -8,6 +8,8 @@ import (
 	"path/filepath"
 	"runtime/debug"
 	"sync"
+	"sync/atomic"
+	"time"
 
 	"github.com/edsrzf/mmap-go"
 	"github.com/klippa-app/go-pdfium"
@@ -25,13 +27,27 @@ type engine struct {
 	// The instances of poolWithoutFonts have no file system. Those of poolWithFonts can read font directories.
 	poolWithoutFonts, poolWithFonts pdfium.Pool
 
-	// instantiation guards nextMemory. A pool has one allocator for all instances, which returns nextMemory.
-	instantiation sync.Mutex
-	nextMemory    *linearMemory
+	// instantiation keeps instanceParent on one task's context while a pool creates that task's instance.
+	instantiation  sync.Mutex
+	instanceParent delegatingContext
 }
+
+// delegatingContext forwards to its current delegate. A pool takes one context and derives each instance's from it,
+// so this gives an instance the cancellation and the memory allocator of its own task.
+type delegatingContext struct {
+	delegate atomic.Pointer[context.Context]
+}
+
+func (c *delegatingContext) setDelegate(ctx context.Context) { c.delegate.Store(&ctx) }
+
+func (*delegatingContext) Deadline() (time.Time, bool) { return time.Time{}, false }
+func (c *delegatingContext) Done() <-chan struct{}     { return (*c.delegate.Load()).Done() }
+func (c *delegatingContext) Err() error                { return (*c.delegate.Load()).Err() }
+func (c *delegatingContext) Value(key any) any         { return (*c.delegate.Load()).Value(key) }
 
 func startEngine() *engine {
 	e := &engine{compiled: make(chan struct{})}
+	e.instanceParent.setDelegate(context.Background())
 	go func() {
 		defer close(e.compiled)
 		defer debug.FreeOSMemory() // Compiling leaves about 500 MB of garbage.
@@ -44,9 +60,8 @@ func startEngine() *engine {
 }
 
 func (e *engine) createPool(cache wazy.CompilationCache, fileSystem wazy.FSConfig) (pdfium.Pool, error) {
-	allocator := api.MemoryAllocatorFunc(func(_, _ uint64) api.LinearMemory { return e.nextMemory })
 	return pdfiumwazy.Init(pdfiumwazy.Config{
-		Context:  api.WithMemoryAllocator(context.Background(), allocator),
+		Context:  &e.instanceParent,
 		MaxTotal: -1, // The lanes limit the number of instances.
 		FSConfig: fileSystem,
 		Stdout:   io.Discard,
@@ -79,7 +94,7 @@ func (e *engine) waitUntilReady(ctx context.Context) error {
 	}
 }
 
-// withInstance calls use with a new instance from pool, which is killed when ctx ends. A bitmap of the instance is
+// withInstance calls use with a new instance from pool, whose calls are interrupted when ctx ends. A bitmap of the instance is
 // invalid after use returns.
 func (e *engine) withInstance(ctx context.Context, pool pdfium.Pool, memoryBytes int, use func(pdfium.Pdfium) error) error {
 	mapping, err := mmap.MapRegion(nil, memoryBytes, mmap.COPY, mmap.ANON, 0)
@@ -89,29 +104,23 @@ func (e *engine) withInstance(ctx context.Context, pool pdfium.Pool, memoryBytes
 	defer func() { _ = mapping.Unmap() }()
 	memory := &linearMemory{mapping: mapping}
 
+	allocator := api.MemoryAllocatorFunc(func(_, _ uint64) api.LinearMemory { return memory })
 	e.instantiation.Lock()
-	e.nextMemory = memory
+	e.instanceParent.setDelegate(api.WithMemoryAllocator(ctx, allocator))
 	instance, err := pool.GetInstanceWithContext(ctx)
+	e.instanceParent.setDelegate(context.Background())
 	e.instantiation.Unlock()
 	if err != nil {
 		return fmt.Errorf("instantiate PDFium: %w", err)
 	}
-
-	// Kill and Close both discard the instance, so their errors leave nothing to recover.
-	killed := make(chan struct{})
-	cancelKill := context.AfterFunc(ctx, func() {
-		defer close(killed)
-		_ = instance.Kill()
-	})
-	defer func() {
-		if cancelKill() {
-			_ = instance.Close()
-		} else {
-			<-killed
-		}
-	}()
+	// Kill discards the instance without calling into it. It must not overlap a call, whose WASI state it frees.
+	defer func() { _ = instance.Kill() }()
 
 	err = use(instance)
+	if ctx.Err() != nil {
+		// An interrupted call may have been read as a negative answer, so the result is unreliable.
+		return fmt.Errorf("use PDFium: %w", ctx.Err())
+	}
 	// PDFium reports no error when it leaves out an image that it cannot allocate.
 	if memory.isExhausted {
 		return fmt.Errorf("%w: PDFium needs over %d bytes of memory", errLimitExceeded, memoryBytes)
@@ -134,5 +143,5 @@ func (m *linearMemory) Reallocate(sizeBytes uint64) []byte {
 	return m.mapping[:sizeBytes]
 }
 
-// Free does nothing, because Kill may cause it while a bitmap is being read. withInstance unmaps the memory.
+// Free does nothing, because withInstance unmaps the memory.
 func (*linearMemory) Free() {}

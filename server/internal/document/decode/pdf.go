@@ -25,6 +25,8 @@ const (
 type openPDF struct {
 	instance pdfium.Pdfium
 	document references.FPDF_DOCUMENT
+	// getContextError is the task's ctx.Err. Only a long call is interrupted, so a loop of short calls checks it.
+	getContextError func() error
 }
 
 func (d *Decoder) inspectPDF(ctx context.Context, file File) (Properties, error) {
@@ -88,7 +90,7 @@ func (d *Decoder) withPDF(ctx context.Context, pool pdfium.Pool, content []byte,
 		if err != nil {
 			return newDamagedError(err)
 		}
-		return use(openPDF{instance: instance, document: opened.Document})
+		return use(openPDF{instance: instance, document: opened.Document, getContextError: ctx.Err})
 	})
 }
 

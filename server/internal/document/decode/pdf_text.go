@@ -148,6 +148,9 @@ func (p openPDF) isScan(index int, page proof.Page) bool {
 	}
 	minArea := minScanCoverage * page.Width * page.Height / (textUnitsPerPoint * textUnitsPerPoint)
 	for objectIndex := range objects.Count {
+		if p.getContextError() != nil {
+			return false
+		}
 		object, err := p.instance.FPDFPage_GetObject(&requests.FPDFPage_GetObject{Page: p.getPage(index), Index: objectIndex})
 		if err != nil {
 			return false

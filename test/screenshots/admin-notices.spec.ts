@@ -68,12 +68,14 @@ test('One notice on its request', async ({ api, openApp }) => {
 test('A request that opens from the list alone', async ({ api, openApp }) => {
   const requester = await api.createUser();
   await api.approveRequest(await api.submitRequest(requester));
-  await api.submitRequest(requester);
+  await api.approveRequest(await api.submitRequest(requester));
   const app = await openApp(requester);
-  const earlierRequest = getButton(app.page, /Approved/);
+  const earlierRequest = getButton(app.page, /Approved/).last();
   await expect(earlierRequest).toBeVisible();
   await app.setDeviceState({ isOnline: false });
   await earlierRequest.click();
-  await expect(getVisibleText(app.page, /^Connect to see/)).toBeVisible();
+  await expect(
+    getVisibleText(app.page, /will appear once this request loads/),
+  ).toBeVisible();
   await captureScene(app.page, 'request-detail-from-list');
 });

@@ -3,6 +3,7 @@ package api_test
 import (
 	"context"
 	"fmt"
+	"strings"
 	"sync/atomic"
 	"testing"
 
@@ -28,7 +29,11 @@ func (c *queryCounter) addQueries(ctx context.Context, queryCount int) context.C
 	return ctx
 }
 
-func (c *queryCounter) TraceQueryStart(ctx context.Context, _ *pgx.Conn, _ pgx.TraceQueryStartData) context.Context {
+func (c *queryCounter) TraceQueryStart(ctx context.Context, _ *pgx.Conn, data pgx.TraceQueryStartData) context.Context {
+	// River skips its NOTIFY shortly after an earlier one, so that query depends on timing and not on the rows.
+	if strings.Contains(data.SQL, "PGNotifyMany") {
+		return ctx
+	}
 	return c.addQueries(ctx, 1)
 }
 

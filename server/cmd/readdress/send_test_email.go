@@ -19,7 +19,12 @@ func sendTestEmail(ctx context.Context, address string) error {
 	if !isValid {
 		return fmt.Errorf("%q is not an email address", address)
 	}
-	smtpConfig, err := config.LoadSMTP(env.ToMap(os.Environ()))
+	environment := env.ToMap(os.Environ())
+	smtpConfig, err := config.LoadSMTP(environment)
+	if err != nil {
+		return err
+	}
+	operator, err := config.LoadOperator(environment, smtpConfig)
 	if err != nil {
 		return err
 	}
@@ -29,7 +34,7 @@ func sendTestEmail(ctx context.Context, address string) error {
 	}
 	defer sender.Close()
 
-	message, err := mail.Compose(recipient, mail.Content{
+	message, err := mail.Compose(operator, recipient, mail.Content{
 		Locale:  locale.English,
 		Subject: "Readdress test email",
 		Heading: "Your relay works",

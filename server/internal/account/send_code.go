@@ -55,7 +55,7 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	if err != nil {
 		return err
 	}
-	message, err := composeCodeEmail(email, code, request.Locale)
+	message, err := s.composeCodeEmail(email, code, request.Locale)
 	if err != nil {
 		return err
 	}
@@ -125,9 +125,9 @@ func (s *Service) hashVerificationCode(attemptID uuid.UUID, code string) []byte 
 	return s.computeHMAC("verification code", attemptID.String(), code)
 }
 
-func composeCodeEmail(recipient, code string, language locale.Locale) (mail.Message, error) {
+func (s *Service) composeCodeEmail(recipient, code string, language locale.Locale) (mail.Message, error) {
 	values := locale.Values{"Code": code, "Lifetime": language.FormatDuration(VerificationCodeLifetime)}
-	return mail.Compose(recipient, mail.Content{
+	return mail.Compose(s.dependencies.Operator, recipient, mail.Content{
 		Locale:  language,
 		Subject: language.Translate("signIn.message.subject", values),
 		Heading: language.Translate("signIn.message.heading"),

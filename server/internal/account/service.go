@@ -12,6 +12,7 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
@@ -26,6 +27,7 @@ type Dependencies struct {
 	Logger        *slog.Logger
 	SessionSecret string
 	MailSender    mail.Sender
+	Operator      config.Operator
 	Limiter       *ratelimit.Limiter
 	Notifier      *push.Notifier
 	// ReleaseReviews returns the requests that adminID is reviewing to the queue.

@@ -39,12 +39,14 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 	a := &App{Dependencies: dependencies, Services: createServices(cfg, dependencies), Config: cfg}
 	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now), metrics.NewLostEmailCounter(a.UserMail.CountLostEmails))
 	a.Handler = httpapi.NewRouter(httpapi.Dependencies{
-		Services:          a.Services,
-		Logger:            a.Logger,
-		Metrics:           a.metrics,
-		PublicURL:         cfg.PublicURL,
-		TrustedProxies:    cfg.TrustedProxies,
-		CheckDependencies: a.checkDependencies,
+		Services:              a.Services,
+		Logger:                a.Logger,
+		Metrics:               a.metrics,
+		PublicURL:             cfg.PublicURL,
+		Operator:              cfg.Operator,
+		DocumentRetentionDays: cfg.DocumentRetentionDays,
+		TrustedProxies:        cfg.TrustedProxies,
+		CheckDependencies:     a.checkDependencies,
 	})
 	a.Sweeps = []Sweep{
 		{"release_expired_reviews", time.Minute, a.Requests.ReleaseExpiredReviews},
@@ -96,6 +98,7 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 	s.UserMail = &usermail.Service{
 		Database:   d.Database,
 		MailSender: d.MailSender,
+		Operator:   cfg.Operator,
 		Now:        d.Now,
 		Logger:     d.Logger,
 		PublicURL:  cfg.PublicURL,
@@ -104,6 +107,7 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Database:      d.Database,
 		Documents:     s.Documents,
 		MailSender:    d.MailSender,
+		Operator:      cfg.Operator,
 		Limiter:       s.Limiter,
 		Notifier:      s.Notifier,
 		Now:           d.Now,
@@ -128,6 +132,7 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Logger:         d.Logger,
 		SessionSecret:  cfg.SessionSecret,
 		MailSender:     d.MailSender,
+		Operator:       cfg.Operator,
 		Limiter:        s.Limiter,
 		Notifier:       s.Notifier,
 		ReleaseReviews: s.Requests.ReleaseReviews,

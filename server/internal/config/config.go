@@ -33,9 +33,12 @@ type Config struct {
 	// TesseractPath is empty to search PATH, or NoTesseract.
 	TesseractPath      string   `env:"TESSERACT_PATH"`
 	TesseractLanguages []string `env:"TESSERACT_LANGUAGES" envDefault:"eng"`
-	// SMTP and IMAP are parsed separately.
-	SMTP SMTP `env:"-"`
-	IMAP IMAP `env:"-"`
+	// DocumentRetentionDays is nil if submitted documents are kept until their owner's account is deleted.
+	DocumentRetentionDays *int `env:"DOCUMENT_RETENTION_DAYS"`
+	// SMTP, IMAP and Operator are parsed separately.
+	Operator Operator `env:"-"`
+	SMTP     SMTP     `env:"-"`
+	IMAP     IMAP     `env:"-"`
 }
 
 // S3 describes the bucket that holds the documents. It is unused if Bucket is empty.
@@ -58,10 +61,12 @@ func Load(environment map[string]string) (Config, error) {
 		config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
 		err = config.validate()
 	}
-	var smtpErr, imapErr error
-	config.SMTP, smtpErr = LoadSMTP(environment)
+	var smtpErr, imapErr, operatorErr error
+	if config.SMTP, smtpErr = LoadSMTP(environment); smtpErr == nil {
+		config.Operator, operatorErr = LoadOperator(environment, config.SMTP)
+	}
 	config.IMAP, imapErr = loadIMAP(environment)
-	return config, errors.Join(err, smtpErr, imapErr)
+	return config, errors.Join(err, smtpErr, imapErr, operatorErr)
 }
 
 // parseVariables fills a Section. Its error names variables, where the library's names Go fields.

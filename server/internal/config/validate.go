@@ -13,6 +13,7 @@ import (
 const (
 	minimumSecretBytes = 32
 	mailRetryCount     = 3
+	maxRetentionDays   = 36500
 )
 
 // UnmarshalText parses comma-separated CIDR ranges, or "none".
@@ -48,6 +49,8 @@ func (c Config) validate() error {
 	found.require(len(c.MailRetryDelays) == mailRetryCount && slices.Min(c.MailRetryDelays) > 0,
 		"MAIL_RETRY_DELAYS must be three positive durations, such as 1m,5m,30m")
 	found.require(c.NoticeReminderDelay > 0, "NOTICE_REMINDER_DELAY must be a positive duration, such as 168h")
+	found.require(c.DocumentRetentionDays == nil || (*c.DocumentRetentionDays >= 1 && *c.DocumentRetentionDays <= maxRetentionDays),
+		"DOCUMENT_RETENTION_DAYS must be from 1 to 36500, or unset")
 
 	found.require((c.StorageDirectory == "") != (c.S3.Bucket == ""), "exactly one of STORAGE_DIRECTORY and S3_BUCKET must be set")
 	if c.S3.Bucket != "" {

@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net/http"
 
+	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/locale"
 )
 
@@ -25,7 +26,17 @@ type layoutView struct {
 	Title string
 	// Stylesheet names a file in assets/ that the page loads after the shared stylesheet.
 	Stylesheet string
-	Data       any
+	// OpensLinksInNewTab keeps the footer's links from replacing a page that has no back button.
+	OpensLinksInNewTab bool
+	Data               any
+	// Footer is set by renderPage.
+	Footer footerView
+}
+
+type footerView struct {
+	RunBy        string
+	SupportEmail string
+	PrivacyURL   string
 }
 
 // Banner is the data of the layout's template "banner": a message about a whole form.
@@ -59,7 +70,15 @@ func parseTemplate(fileName string) *template.Template {
 }
 
 // renderPage writes the whole page, or a plain 500 if the template fails.
-func renderPage(w http.ResponseWriter, status int, pageTemplate *template.Template, page layoutView) {
+func (h *Pages) renderPage(w http.ResponseWriter, status int, pageTemplate *template.Template, page layoutView) {
+	page.Footer = footerView{
+		RunBy:        page.Locale.Translate("operator.runBy", locale.Values{"Name": h.Operator.Name}),
+		SupportEmail: h.Operator.SupportEmail,
+		PrivacyURL:   h.Operator.PrivacyURL,
+	}
+	if !h.hasExternalPrivacyPage() {
+		page.Footer.PrivacyURL = config.PrivacyPath + "?locale=" + string(page.Locale)
+	}
 	var body bytes.Buffer
 	if err := pageTemplate.Execute(&body, page); err != nil {
 		slog.Error("render hosted page", "error", err)
@@ -72,6 +91,10 @@ func renderPage(w http.ResponseWriter, status int, pageTemplate *template.Templa
 	header.Set("Content-Security-Policy", contentSecurityPolicy)
 	w.WriteHeader(status)
 	_, _ = body.WriteTo(w) // A write error means that the client is gone.
+}
+
+func (h *Pages) hasExternalPrivacyPage() bool {
+	return h.Operator.PrivacyURL != h.PublicURL+config.PrivacyPath
 }
 
 func renderIcon(name string) template.HTML {

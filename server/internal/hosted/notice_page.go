@@ -21,6 +21,7 @@ var (
 
 // noticePage renders the pages for institutions, in the browser's language.
 type noticePage struct {
+	pages    *Pages
 	writer   http.ResponseWriter
 	language locale.Locale
 	logError func(error)
@@ -45,6 +46,7 @@ type noticeView struct {
 
 func (h *Pages) createNoticePage(w http.ResponseWriter, r *http.Request) noticePage {
 	return noticePage{
+		pages:    h,
 		writer:   w,
 		language: locale.Negotiate(r.Header.Get("Accept-Language")),
 		logError: func(err error) { h.LogError(r, err) },
@@ -56,10 +58,10 @@ func (p noticePage) renderNotice(status int, opened notice.Notice, view noticeVi
 	view.Values = opened.GetValues(p.language)
 	view.Values["MaxNoteLength"] = notice.MaxNoteLength
 	if reason := opened.GetWithdrawalReason(); reason != "" {
-		renderPage(p.writer, status, noticeWithdrawnTemplate, p.buildPage("noticePage."+reason+".title", view))
+		p.pages.renderPage(p.writer, status, noticeWithdrawnTemplate, p.buildPage("noticePage."+reason+".title", view))
 		return
 	}
-	renderPage(p.writer, status, noticeTemplate, p.buildPage("notice.variant."+opened.GetVariant()+".heading", view))
+	p.pages.renderPage(p.writer, status, noticeTemplate, p.buildPage("notice.variant."+opened.GetVariant()+".heading", view))
 }
 
 // renderRefusedResponse explains why a replaced, cancelled or unlisted notice took no response.
@@ -91,7 +93,7 @@ func (p noticePage) renderLookupForm(status int, view noticeView) {
 	if view.Refusal != "" {
 		titleID = "noticePage." + view.Refusal + ".title"
 	}
-	renderPage(p.writer, status, noticeLookupTemplate, p.buildPage(titleID, view))
+	p.pages.renderPage(p.writer, status, noticeLookupTemplate, p.buildPage(titleID, view))
 }
 
 func (p noticePage) renderLookupError(typedToken string, err error) {

@@ -16,13 +16,13 @@ func (h *Pages) mountSignInPages(router chi.Router) {
 	router.Post(signInPath, h.submitSignInForm)
 	// The app reads the code from this page's URL. The page itself does nothing with it.
 	router.Get(signInCompletePath, func(w http.ResponseWriter, r *http.Request) {
-		createSignInPage(w, r).renderCompletion()
+		h.createSignInPage(w, r).renderCompletion()
 	})
 }
 
 // showSignInStep changes nothing, so a reload shows the current step and sends no email.
 func (h *Pages) showSignInStep(w http.ResponseWriter, r *http.Request) {
-	page := createSignInPage(w, r)
+	page := h.createSignInPage(w, r)
 	if !page.flow.IsValid() {
 		page.renderInvalidLink()
 		return
@@ -40,7 +40,7 @@ func (h *Pages) showSignInStep(w http.ResponseWriter, r *http.Request) {
 }
 
 func (h *Pages) submitSignInForm(w http.ResponseWriter, r *http.Request) {
-	page := createSignInPage(w, r)
+	page := h.createSignInPage(w, r)
 	switch {
 	case !page.flow.IsValid() || r.ParseForm() != nil:
 		page.renderInvalidLink()

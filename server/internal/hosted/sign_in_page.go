@@ -22,6 +22,7 @@ var signInTemplate = parseTemplate("sign_in.html.tmpl")
 // signInPage renders the steps of one flow. All of its state is in the URL and the database, so it needs no
 // cookie and survives a restart of the web view.
 type signInPage struct {
+	pages    *Pages
 	writer   http.ResponseWriter
 	flow     account.Flow
 	language locale.Locale
@@ -43,9 +44,10 @@ type signInView struct {
 	ChangeEmailURL string
 }
 
-func createSignInPage(w http.ResponseWriter, r *http.Request) signInPage {
+func (h *Pages) createSignInPage(w http.ResponseWriter, r *http.Request) signInPage {
 	query := r.URL.Query()
 	return signInPage{
+		pages:    h,
 		writer:   w,
 		flow:     account.Flow{State: query.Get("state"), CodeChallenge: query.Get("code_challenge")},
 		language: locale.Negotiate(query.Get("locale"), r.Header.Get("Accept-Language")),
@@ -121,7 +123,7 @@ func (p signInPage) renderCompletion() {
 }
 
 func (p signInPage) render(titleID string, view signInView) {
-	renderPage(p.writer, view.status, signInTemplate, layoutView{
-		Locale: p.language, Theme: p.theme, Title: p.language.Translate(titleID), Data: view,
+	p.pages.renderPage(p.writer, view.status, signInTemplate, layoutView{
+		Locale: p.language, Theme: p.theme, Title: p.language.Translate(titleID), OpensLinksInNewTab: true, Data: view,
 	})
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"strings"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
@@ -40,10 +41,12 @@ type Services struct {
 // Dependencies holds what the handlers and the middleware use.
 type Dependencies struct {
 	Services
-	Logger         *slog.Logger
-	Metrics        *metrics.Metrics
-	PublicURL      string
-	TrustedProxies config.ProxyRanges
+	Logger                *slog.Logger
+	Metrics               *metrics.Metrics
+	PublicURL             string
+	Operator              config.Operator
+	DocumentRetentionDays *int
+	TrustedProxies        config.ProxyRanges
 	// CheckDependencies returns an error while the server cannot serve requests.
 	CheckDependencies func(context.Context) error
 }
@@ -57,11 +60,24 @@ type handlers struct {
 // NewRouter returns the handler for every route.
 func NewRouter(dependencies Dependencies) http.Handler {
 	h := &handlers{Dependencies: dependencies, socketLimiter: ratelimit.NewConcurrencyLimiter(maxConcurrentSockets)}
+	pages := &hosted.Pages{
+		Accounts:              h.Accounts,
+		Notices:               h.Notices,
+		PublicURL:             h.PublicURL,
+		Operator:              h.Operator,
+		DocumentRetentionDays: h.DocumentRetentionDays,
+		GetClientIP:           getClientIP,
+		LogError:              h.logError,
+	}
 
 	router := chi.NewRouter()
 	router.Use(h.observeRequest, h.recoverPanic, h.setSecurityHeaders, h.resolveClientIP)
 	router.Use(middleware.Maybe(middleware.GetHead, isHealthCheck))
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
+		if isBrowserNavigation(r) {
+			pages.ShowNotFound(w, r)
+			return
+		}
 		h.writeError(w, r, apperror.New(apperror.NotFound, "no route matches the path"))
 	})
 	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) {
@@ -70,7 +86,6 @@ func NewRouter(dependencies Dependencies) http.Handler {
 
 	router.Get("/events", h.streamEvents)
 
-	pages := &hosted.Pages{Accounts: h.Accounts, Notices: h.Notices, GetClientIP: getClientIP, LogError: h.logError}
 	pages.Mount(router.With(limitRequest))
 
 	// A group's middleware runs after routing, so it can read the route pattern.
@@ -90,6 +105,11 @@ func NewRouter(dependencies Dependencies) http.Handler {
 
 // isHealthCheck selects the routes that also answer HEAD, which load balancers and uptime monitors send.
 func isHealthCheck(r *http.Request) bool { return r.URL.Path == "/healthz" || r.URL.Path == "/readyz" }
+
+// isBrowserNavigation also checks for a token, because some HTTP libraries list text/html first in Accept by default.
+func isBrowserNavigation(r *http.Request) bool {
+	return strings.HasPrefix(r.Header.Get("Accept"), "text/html") && r.Header.Get("Authorization") == ""
+}
 
 func getRoutePattern(r *http.Request) string {
 	return chi.RouteContext(r.Context()).RoutePattern()

@@ -7,6 +7,7 @@ import (
 	"strings"
 	texttemplate "text/template"
 
+	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/locale"
 )
 
@@ -45,6 +46,13 @@ type Button struct {
 	URL   string
 }
 
+// layoutView is the value of the templates' dot.
+type layoutView struct {
+	Content
+	Operator config.Operator
+	RunBy    string
+}
+
 //go:embed templates
 var templateFiles embed.FS
 
@@ -56,12 +64,16 @@ var (
 )
 
 // Compose renders content as HTML and as plain text. The HTML loads no remote resource.
-func Compose(recipient string, content Content) (Message, error) {
+// The footer identifies operator, unless that is the zero value.
+func Compose(operator config.Operator, recipient string, content Content) (Message, error) {
+	view := layoutView{
+		Content: content, Operator: operator, RunBy: content.Locale.Translate("operator.runBy", locale.Values{"Name": operator.Name}),
+	}
 	var htmlBody, textBody strings.Builder
-	if err := htmlLayout.Execute(&htmlBody, content); err != nil {
+	if err := htmlLayout.Execute(&htmlBody, view); err != nil {
 		return Message{}, fmt.Errorf("render HTML email: %w", err)
 	}
-	if err := textLayout.Execute(&textBody, content); err != nil {
+	if err := textLayout.Execute(&textBody, view); err != nil {
 		return Message{}, fmt.Errorf("render plain-text email: %w", err)
 	}
 	return Message{To: recipient, Subject: content.Subject, Text: textBody.String(), HTML: htmlBody.String()}, nil

@@ -6,11 +6,13 @@ import (
 	"testing"
 
 	"github.com/google/go-cmp/cmp"
+
+	"readdress.app/server/internal/config"
 )
 
 func composeMessage(t *testing.T, content Content) Message {
 	t.Helper()
-	message, err := Compose(recipient, content)
+	message, err := Compose(config.Operator{}, recipient, content)
 	if err != nil {
 		t.Fatal(err)
 	}

@@ -162,7 +162,7 @@ func (s *Service) prepareMessage(ctx context.Context, tx *postgres.Tx, locked re
 // if the relay's reply is lost.
 func (s *Service) startSending(ctx context.Context, tx *postgres.Tx, locked record, notice Notice) (mail.Message, error) {
 	delivery, recipient := locked.Delivery, locked.InstitutionEmail
-	message, err := mail.Compose(recipient, buildNoticeEmail(notice, s.PublicURL, delivery))
+	message, err := mail.Compose(s.Operator, recipient, buildNoticeEmail(notice, s.PublicURL, delivery))
 	if err != nil {
 		return mail.Message{}, err
 	}

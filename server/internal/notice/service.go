@@ -8,6 +8,7 @@ import (
 
 	"github.com/riverqueue/river"
 
+	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
@@ -24,6 +25,7 @@ type Service struct {
 	Database   *postgres.Database
 	Documents  *document.Service
 	MailSender mail.Sender
+	Operator   config.Operator
 	Notifier   *push.Notifier
 	UserMail   *usermail.Service
 	Limiter    *ratelimit.Limiter

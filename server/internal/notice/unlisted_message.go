@@ -3,6 +3,7 @@ package notice
 import (
 	"strings"
 
+	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
 )
@@ -26,7 +27,8 @@ func buildSharedNotice(notice Notice, publicURL string, language locale.Locale) 
 	translate := func(key string) string { return language.Translate("unlisted."+key, values) }
 
 	url := publicURL + notice.Path()
-	message, err := mail.Compose("", mail.Content{
+	// The requester is the sender, so the footer identifies no operator.
+	message, err := mail.Compose(config.Operator{}, "", mail.Content{
 		Locale:  language,
 		Heading: translate("greeting"),
 		Blocks: []mail.Block{

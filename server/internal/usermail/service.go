@@ -10,6 +10,7 @@ import (
 
 	"github.com/riverqueue/river"
 
+	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 )
@@ -27,6 +28,7 @@ const (
 type Service struct {
 	Database   *postgres.Database
 	MailSender mail.Sender
+	Operator   config.Operator
 	Now        func() time.Time
 	Logger     *slog.Logger
 	// PublicURL supplies the host of each Message-ID.
@@ -50,7 +52,7 @@ func (s *Service) CountLostEmails() int64 { return s.lostEmailCount.Load() }
 func (s *Service) sendUserEmail(
 	ctx context.Context, recipient string, content mail.Content, messageID string,
 ) (isSent bool, err error) {
-	message, err := mail.Compose(recipient, content)
+	message, err := mail.Compose(s.Operator, recipient, content)
 	if err != nil {
 		return false, err
 	}

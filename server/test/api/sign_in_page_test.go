@@ -162,7 +162,7 @@ func TestSignInPageMayBeFramedOnlyByItsOwnOrigin(t *testing.T) {
 func TestSignInPageLoadsOnlyCacheableAssetsOfTheServer(t *testing.T) {
 	browser, page := openSignInPage(t, startSignInServer(t), "")
 
-	references := regexp.MustCompile(`(?:href|src)="([^"]+)"`).FindAllStringSubmatch(page.body, -1)
+	references := regexp.MustCompile(`<(?:link|script|img|use) [^>]*(?:href|src)="([^"]+)"`).FindAllStringSubmatch(page.body, -1)
 
 	if len(references) == 0 {
 		t.Fatal("the page references no asset")

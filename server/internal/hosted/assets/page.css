@@ -178,3 +178,25 @@ a {
   font-size: 0.9375rem;
   line-height: 1.4;
 }
+
+.footer {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 20px;
+  margin-top: 32px;
+  padding-top: 16px;
+  border-top: 1px solid var(--border);
+  color: var(--secondary);
+  font-size: 0.8125rem;
+}
+
+.footer p {
+  width: 100%;
+}
+
+.footer a {
+  display: flex;
+  align-items: center;
+  min-width: 44px;
+  min-height: 44px;
+}

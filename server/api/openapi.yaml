@@ -585,6 +585,11 @@ paths:
       summary: Return the caller's review to the pending queue
       parameters:
         - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Release' }
       responses:
         '200':
           description: Success.
@@ -1559,6 +1564,10 @@ components:
         expectedVersion: { type: integer }
         note: { type: string, description: "10 to 1000 code points." }
         rejectReason: { allOf: [{ $ref: '#/components/schemas/RejectReason' }], description: "Defaults to other." }
+    Release:
+      type: object
+      properties:
+        note: { type: string, description: "For other admins, at most 1000 code points. The requester never reads it." }
     Recall:
       type: object
       required: [note]
@@ -1817,7 +1826,7 @@ components:
         action: { $ref: '#/components/schemas/AuditAction' }
         version: { type: integer }
         institutionId: { type: string, format: uuid, nullable: true }
-        note: { type: string, nullable: true, description: "The admin's note for rejected, and the InstitutionResponse for institution_responded. Only the admin routes have the note of recalled." }
+        note: { type: string, nullable: true, description: "The admin's note for rejected, and the InstitutionResponse for institution_responded. Only the admin routes have the notes of released and recalled, and not for the caller's own request." }
         institutionResponse: { allOf: [{ $ref: '#/components/schemas/InstitutionResponse' }], description: "Only for institution_responded." }
         isDiscarded: { type: boolean, description: "Marks a response whose link was closed as wrong. Only the admin routes return such an event." }
         at: { type: string, format: date-time }

@@ -12,6 +12,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
 )
 
 const (
@@ -79,8 +80,14 @@ func lockNextRequest(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID) (d
 	return request, nil
 }
 
-// ReleaseRequest returns the caller's review to the pending queue, at its original position.
-func (s *Service) ReleaseRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
+// ReleaseRequest returns the caller's review to the pending queue, at its original position. note is for
+// other admins, and may be empty.
+func (s *Service) ReleaseRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID, note string) error {
+	fieldErrors := apperror.FieldErrors{}
+	note = text.ValidateParagraphs(fieldErrors, "note", note, 0, maxNoteLength)
+	if err := fieldErrors.Err(); err != nil {
+		return err
+	}
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		request, err := lockRequestForReview(ctx, tx, principal, requestID)
 		if err != nil {
@@ -89,7 +96,11 @@ func (s *Service) ReleaseRequest(ctx context.Context, principal auth.Principal, 
 		if err := checkAssignee(request, principal, db.AuditActionReleased); err != nil {
 			return err
 		}
-		return s.releaseRequests(ctx, tx, []db.Request{request}, &principal.UserID, s.Now())
+		event := audit.Event{Action: db.AuditActionReleased, ActorID: &principal.UserID, At: s.Now()}
+		if note != "" {
+			event.Note = &note
+		}
+		return s.releaseRequests(ctx, tx, []db.Request{request}, event)
 	})
 }
 
@@ -99,7 +110,7 @@ func (s *Service) ReleaseReviews(ctx context.Context, tx *postgres.Tx, adminID u
 	if err != nil {
 		return fmt.Errorf("lock the admin's reviews: %w", err)
 	}
-	return s.releaseRequests(ctx, tx, requests, nil, now)
+	return s.releaseRequests(ctx, tx, requests, audit.Event{Action: db.AuditActionReleased, At: now})
 }
 
 // ReleaseExpiredReviews releases the requests that have been in review for reviewTimeout.
@@ -115,7 +126,7 @@ func (s *Service) ReleaseExpiredReviews(ctx context.Context) error {
 				return fmt.Errorf("lock expired reviews: %w", err)
 			}
 			hasMore = len(requests) == releaseBatchSize
-			return s.releaseRequests(ctx, tx, requests, nil, now)
+			return s.releaseRequests(ctx, tx, requests, audit.Event{Action: db.AuditActionReleased, At: now})
 		})
 		if err != nil {
 			return err
@@ -173,12 +184,11 @@ func (s *Service) assignRequest(ctx context.Context, tx *postgres.Tx, principal 
 	return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionOpened, ActorID: &principal.UserID, At: now})
 }
 
-func (s *Service) releaseRequests(ctx context.Context, tx *postgres.Tx, requests []db.Request, actorID *uuid.UUID, now time.Time) error {
+func (s *Service) releaseRequests(ctx context.Context, tx *postgres.Tx, requests []db.Request, event audit.Event) error {
 	for _, request := range requests {
-		if err := tx.ReleaseRequest(ctx, db.ReleaseRequestParams{ID: request.ID, Now: now}); err != nil {
+		if err := tx.ReleaseRequest(ctx, db.ReleaseRequestParams{ID: request.ID, Now: event.At}); err != nil {
 			return fmt.Errorf("release request: %w", err)
 		}
-		event := audit.Event{Action: db.AuditActionReleased, ActorID: actorID, At: now}
 		if err := s.recordTransition(ctx, tx, request, event); err != nil {
 			return err
 		}

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres"
@@ -83,10 +84,9 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 	if previousName != "" && text.FoldForSearch(previousName) != text.FoldForSearch(detail.Request.RequesterName) {
 		review.PreviousName = &previousName
 	}
-	// To a requester who is an admin, the note of a recall could reveal a fraud report.
 	if detail.Request.UserID == principal.UserID {
 		for index, event := range review.AuditEvents {
-			if event.Action == db.AuditActionRecalled {
+			if audit.IsNoteInternal(event.Action) {
 				review.AuditEvents[index].Note = nil
 			}
 		}

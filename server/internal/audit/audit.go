@@ -20,11 +20,17 @@ type Event struct {
 	ActorID       *uuid.UUID
 	InstitutionID *uuid.UUID
 	NoticeID      *uuid.UUID
-	// Note is shown to the requester.
+	// Note is shown to the requester, unless IsNoteInternal(Action).
 	Note *string
 	// Response is set for institution_responded. Unlike Note, it survives account deletion.
 	Response *db.InstitutionResponse
 	At       time.Time
+}
+
+// IsNoteInternal reports whether the note of action is withheld from the requester, even one who is an admin.
+// The note of a release is addressed to other admins, and that of a recall may quote a fraud report.
+func IsNoteInternal(action db.AuditAction) bool {
+	return action == db.AuditActionReleased || action == db.AuditActionRecalled
 }
 
 // RecordEvent appends event to the timeline of the request's current version.

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/addresschange"
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
@@ -72,7 +73,7 @@ func toRequestDetail(source postgres.RequestDetail, isAdminView bool) oapi.Reque
 	return detail
 }
 
-// toAuditEvents omits discarded responses, admins' identities and the note of a recall unless isAdminView is set.
+// toAuditEvents omits discarded responses, admins' identities and internal notes unless isAdminView is set.
 func toAuditEvents(source postgres.RequestDetail, isAdminView bool) []oapi.AuditEvent {
 	events := make([]oapi.AuditEvent, 0, len(source.AuditEvents))
 	for _, row := range source.AuditEvents {
@@ -86,8 +87,7 @@ func toAuditEvents(source postgres.RequestDetail, isAdminView bool) []oapi.Audit
 		if !isAdminView && getValueOrZero(event.ActorID) != source.Request.UserID {
 			event.ActorID = nil
 		}
-		// The note of a recall may quote a fraud report.
-		if !isAdminView && row.Action == db.AuditActionRecalled {
+		if !isAdminView && audit.IsNoteInternal(row.Action) {
 			event.Note = nil
 		}
 		events = append(events, event)

@@ -84,7 +84,8 @@ func (h *handlers) ClaimNextRequest(ctx context.Context, request oapi.ClaimNextR
 }
 
 func (h *handlers) ReleaseRequest(ctx context.Context, request oapi.ReleaseRequestRequestObject) (oapi.ReleaseRequestResponseObject, error) {
-	if err := h.Requests.ReleaseRequest(ctx, getPrincipal(ctx), request.ID); err != nil {
+	note := getValueOrZero(getValueOrZero(request.Body).Note)
+	if err := h.Requests.ReleaseRequest(ctx, getPrincipal(ctx), request.ID, note); err != nil {
 		return nil, err
 	}
 	detail, err := h.loadAdminView(ctx, request.ID)

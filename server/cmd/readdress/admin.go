@@ -4,19 +4,40 @@ import (
 	"context"
 	"fmt"
 
-	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/app"
-	"readdress.app/server/internal/text"
 )
 
-func changeAdminRole(ctx context.Context, email string, change func(*account.Service, context.Context, string) error, result string) error {
-	if _, isValid := text.NormalizeEmail(email); !isValid {
-		return fmt.Errorf("%q is not an email address", email)
-	}
-	err := runWithDatabase(ctx, func(application *app.App) error { return change(application.Accounts, ctx, email) })
+func grantAdmin(ctx context.Context, services app.Services, arguments []string) error {
+	email, err := parseEmail(arguments[0])
 	if err != nil {
 		return err
 	}
-	fmt.Println(email, result)
+	if err := services.Accounts.GrantAdmin(ctx, email); err != nil {
+		return err
+	}
+	fmt.Println(email, "is an admin.")
+	return nil
+}
+
+func revokeAdmin(ctx context.Context, services app.Services, arguments []string) error {
+	email, err := parseEmail(arguments[0])
+	if err != nil {
+		return err
+	}
+	if err := services.Accounts.RevokeAdmin(ctx, email); err != nil {
+		return err
+	}
+	fmt.Println(email, "is not an admin.")
+	return nil
+}
+
+func listAdmins(ctx context.Context, services app.Services, _ []string) error {
+	admins, err := services.Accounts.ListAdmins(ctx)
+	if err != nil {
+		return err
+	}
+	for _, admin := range admins {
+		fmt.Printf("%s\t%s\t%s\n", admin.ID, *admin.Email, admin.FullName)
+	}
 	return nil
 }

@@ -4,12 +4,9 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"os"
-	"time"
 
 	"readdress.app/server/internal/app"
-	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/postgres"
 )
 
@@ -34,25 +31,17 @@ func migrateDatabase(ctx context.Context) error {
 	return nil
 }
 
-// runWithDatabase runs action on the server's own wiring, which has only the database: action can neither send an
-// email nor read a file.
-func runWithDatabase(ctx context.Context, action func(*app.App) error) error {
-	database, err := openDatabase(ctx)
-	if err != nil {
-		return err
+// withServices adapts a command that calls use cases. Such a command needs only DATABASE_URL.
+func withServices(run func(ctx context.Context, services app.Services, arguments []string) error) commandFunc {
+	return func(ctx context.Context, arguments []string) error {
+		database, err := openDatabase(ctx)
+		if err != nil {
+			return err
+		}
+		defer database.Close()
+		if err := database.CheckSchema(ctx); err != nil {
+			return err
+		}
+		return app.RunCommand(ctx, database, func(services app.Services) error { return run(ctx, services, arguments) })
 	}
-	defer database.Close()
-	if err := database.CheckSchema(ctx); err != nil {
-		return err
-	}
-	application := app.New(config.Config{}, app.Dependencies{Database: database, Logger: slog.Default(), Now: time.Now})
-	if err := action(application); err != nil {
-		return err
-	}
-
-	// With a context that has ended, Run delivers the queued live updates and returns.
-	endedCtx, cancel := context.WithCancel(ctx)
-	cancel()
-	application.Notifier.Run(endedCtx)
-	return nil
 }

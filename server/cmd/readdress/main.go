@@ -7,21 +7,35 @@ import (
 	"fmt"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 
-	"readdress.app/server/internal/account"
+	"readdress.app/server/internal/text"
 )
 
-const usage = `Usage:
-  readdress serve                  Run the API and the background workers
-  readdress migrate                Apply the pending database migrations
-  readdress grant-admin EMAIL      Make an account an admin, even before its first sign-in
-  readdress revoke-admin EMAIL     Remove the admin role and release the account's reviews
-  readdress send-test-email EMAIL  Send an email through the relay, and print the relay's error if it fails
-  readdress ingest-bounce          Read one email from standard input, and record it if it is a notice's bounce
+type commandFunc func(ctx context.Context, arguments []string) error
 
-Configuration is read from environment variables. send-test-email needs the relay's, serve needs all,
-and the other commands need only DATABASE_URL.`
+type command struct {
+	// synopsis is the name and then one word per required argument. A command that ends in optionsMarker parses
+	// its arguments itself.
+	synopsis string
+	summary  string
+	run      commandFunc
+}
+
+const optionsMarker = "[OPTIONS]"
+
+var commands = []command{
+	{"serve", "Run the API and the background workers", withoutArguments(serveAPI)},
+	{"migrate", "Apply the pending database migrations", withoutArguments(migrateDatabase)},
+	{"list-admins", "Print each admin's id, email address and name", withServices(listAdmins)},
+	{"grant-admin EMAIL", "Make an account an admin, even before its first sign-in", withServices(grantAdmin)},
+	{"revoke-admin EMAIL", "Remove the admin role and release the account's reviews", withServices(revokeAdmin)},
+	{"send-test-email EMAIL", "Send an email through the relay, and print the relay's error if it fails",
+		func(ctx context.Context, arguments []string) error { return sendTestEmail(ctx, arguments[0]) }},
+	{"ingest-bounce", "Record the email on standard input if it is a notice's bounce", withTemporaryFailure(withServices(ingestBounce))},
+	{"version", "Print the version", withoutArguments(printVersion)},
+}
 
 // exitTemporaryFailure is EX_TEMPFAIL, on which a mail server keeps the message and runs the command again.
 const exitTemporaryFailure = 75
@@ -37,7 +51,7 @@ func main() {
 	stop()
 	switch {
 	case errors.Is(err, errUsage):
-		fmt.Fprintln(os.Stderr, usage)
+		printUsage()
 		os.Exit(2)
 	case errors.Is(err, errTemporary):
 		fmt.Fprintln(os.Stderr, "readdress:", err)
@@ -49,20 +63,35 @@ func main() {
 }
 
 func runCommand(ctx context.Context, arguments []string) error {
-	switch {
-	case len(arguments) == 1 && arguments[0] == "serve":
-		return serveAPI(ctx)
-	case len(arguments) == 1 && arguments[0] == "migrate":
-		return migrateDatabase(ctx)
-	case len(arguments) == 2 && arguments[0] == "grant-admin":
-		return changeAdminRole(ctx, arguments[1], (*account.Service).GrantAdmin, "is an admin.")
-	case len(arguments) == 2 && arguments[0] == "revoke-admin":
-		return changeAdminRole(ctx, arguments[1], (*account.Service).RevokeAdmin, "is not an admin.")
-	case len(arguments) == 2 && arguments[0] == "send-test-email":
-		return sendTestEmail(ctx, arguments[1])
-	case len(arguments) == 1 && arguments[0] == "ingest-bounce":
-		return ingestBounce(ctx)
-	default:
-		return errUsage
+	for _, command := range commands {
+		words := strings.Fields(command.synopsis)
+		hasValidCount := len(arguments) == len(words) || strings.HasSuffix(command.synopsis, optionsMarker)
+		if len(arguments) > 0 && arguments[0] == words[0] && hasValidCount {
+			return command.run(ctx, arguments[1:])
+		}
 	}
+	return errUsage
+}
+
+func withoutArguments(run func(context.Context) error) commandFunc {
+	return func(ctx context.Context, _ []string) error { return run(ctx) }
+}
+
+func printUsage() {
+	fmt.Fprintln(os.Stderr, "Usage:")
+	for _, command := range commands {
+		fmt.Fprintf(os.Stderr, "  readdress %-26s%s\n", command.synopsis, command.summary)
+	}
+	fmt.Fprintln(os.Stderr, `
+Configuration is read from environment variables. serve needs all, send-test-email needs the relay's,
+and the other commands need at most DATABASE_URL.`)
+}
+
+// parseEmail returns the normalized address, or an error that quotes argument.
+func parseEmail(argument string) (string, error) {
+	email, isValid := text.NormalizeEmail(argument)
+	if !isValid {
+		return "", fmt.Errorf("%q is not an email address", argument)
+	}
+	return email, nil
 }

@@ -12,6 +12,11 @@ import (
 	"readdress.app/server/internal/postgres/db"
 )
 
+// ListAdmins returns every admin, ordered by email address.
+func (s *Service) ListAdmins(ctx context.Context) ([]db.User, error) {
+	return s.dependencies.Database.ListAdmins(ctx)
+}
+
 // GrantAdmin gives email the admin role, and creates the user if the address has never signed in.
 func (s *Service) GrantAdmin(ctx context.Context, email string) error {
 	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {

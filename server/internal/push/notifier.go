@@ -126,6 +126,14 @@ func (n *Notifier) Run(ctx context.Context) {
 	consumers.Wait()
 }
 
+// Flush delivers what is queued. It is for a process that does not call Run.
+func (n *Notifier) Flush(ctx context.Context) {
+	if batch := drainQueue(n.envelopes); len(batch) > 0 {
+		n.publishBatch(ctx, batch)
+	}
+	n.sendBatch(ctx, drainQueue(n.pushes))
+}
+
 func (n *Notifier) publishBatch(ctx context.Context, batch []envelope) {
 	ctx, cancel := context.WithTimeout(ctx, deliveryTimeout)
 	defer cancel()
@@ -179,11 +187,17 @@ func consumeBatches[Item any](ctx context.Context, queue <-chan Item, deliver fu
 			batch = append(batch, item)
 		case <-ctx.Done():
 		}
-		for range len(queue) {
-			batch = append(batch, <-queue)
-		}
-		if len(batch) > 0 {
+		if batch = append(batch, drainQueue(queue)...); len(batch) > 0 {
 			deliver(batch)
 		}
 	}
+}
+
+// drainQueue returns the items that are waiting in queue. It requires that no other goroutine receives from queue.
+func drainQueue[Item any](queue <-chan Item) []Item {
+	items := make([]Item, len(queue))
+	for index := range items {
+		items[index] = <-queue
+	}
+	return items
 }

@@ -25,6 +25,9 @@ UPDATE users SET role = $2 WHERE id = $1;
 -- name: LockAdminRemoval :exec
 SELECT pg_advisory_xact_lock(hashtext('admin removal'), 0);
 
+-- name: ListAdmins :many
+SELECT * FROM users WHERE role = 'admin' ORDER BY email;
+
 -- name: HasOtherAdmin :one
 SELECT EXISTS (SELECT FROM users WHERE role = 'admin' AND id <> $1);
 

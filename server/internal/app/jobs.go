@@ -69,12 +69,16 @@ func (a *App) runJobs(ctx context.Context) error {
 	a.Notices.RegisterWorkers(workers)
 	a.UserMail.RegisterWorkers(workers)
 	river.AddWorker(workers, river.WorkFunc(a.runSweep))
+	river.AddWorker(workers, &retentionWorker{documents: a.Documents, retentionDays: a.Config.DocumentRetentionDays})
 	periodicJobs := make([]*river.PeriodicJob, len(a.Sweeps))
 	for index, sweep := range a.Sweeps {
 		periodicJobs[index] = river.NewPeriodicJob(
 			river.PeriodicInterval(sweep.Interval),
 			func() (river.JobArgs, *river.InsertOpts) { return sweepArgs{Name: sweep.Name}, nil },
 			&river.PeriodicJobOpts{RunOnStart: true})
+	}
+	if a.Config.DocumentRetentionDays != nil {
+		periodicJobs = append(periodicJobs, createPeriodicRetentionJob())
 	}
 	client, err := river.NewClient(riverpgxv5.New(a.Database.Pool), &river.Config{
 		FetchCooldown:        jobFetchCooldown,

@@ -14,7 +14,8 @@ import (
 )
 
 // CopyToDraft copies the documents of the caller's approved request sourceID into the draft draftID, in their
-// order. Each copy has its own file. A replay returns the same copies.
+// order. Each copy has its own file. A replay returns the same copies. If retention has erased the documents, the
+// result is empty and no draft is created.
 func (s *Service) CopyToDraft(
 	ctx context.Context, principal auth.Principal, sourceID, draftID uuid.UUID,
 ) ([]db.Document, error) {
@@ -38,6 +39,9 @@ func (s *Service) CopyToDraft(
 	originals, err := s.dependencies.Database.ListCurrentDocuments(ctx, sourceID)
 	if err != nil {
 		return nil, fmt.Errorf("list documents to copy: %w", err)
+	}
+	if len(originals) == 0 {
+		return nil, nil
 	}
 	var candidates []candidate
 	for _, original := range originals {

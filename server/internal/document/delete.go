@@ -3,6 +3,7 @@ package document
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -60,6 +61,9 @@ func (s *Service) EraseUserDocuments(ctx context.Context, tx *postgres.Tx, userI
 // RemovalQueue is the River queue of the jobs that erase files, so that they never wait for rendering.
 const RemovalQueue = "document_removal"
 
+// removalBatchSize lets a job finish within its timeout on a remote store, which takes three calls per document.
+const removalBatchSize = 20
+
 type removeFilesArgs struct {
 	StoragePaths []string `json:"storagePaths"`
 }
@@ -69,10 +73,11 @@ func (removeFilesArgs) Kind() string { return "remove_document_files" }
 func (removeFilesArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: RemovalQueue} }
 
 func queueFileRemoval(ctx context.Context, tx *postgres.Tx, storagePaths ...string) error {
-	if len(storagePaths) == 0 {
-		return nil
+	var jobs []river.JobArgs
+	for batch := range slices.Chunk(storagePaths, removalBatchSize) {
+		jobs = append(jobs, removeFilesArgs{StoragePaths: batch})
 	}
-	return tx.InsertJobs(ctx, removeFilesArgs{StoragePaths: storagePaths})
+	return tx.InsertJobs(ctx, jobs...)
 }
 
 func (s *Service) removeFiles(ctx context.Context, job *river.Job[removeFilesArgs]) error {

@@ -86,6 +86,10 @@ func (s *Service) copyVerified(ctx context.Context, output io.Writer, file store
 	if err := s.CheckStorage(ctx); err != nil {
 		return err
 	}
+	// A document that was deleted after its row was read is not damaged either.
+	if _, err := getDocument(ctx, s.dependencies.Database.Queries, file.document.ID); err != nil {
+		return err
+	}
 	s.dependencies.Logger.ErrorContext(ctx, "stored file is damaged", "documentId", file.document.ID, "key", file.key, "error", err)
 	if file.rendering != nil {
 		if err := s.requeueRendering(ctx, file.document.ID, file.rendering); err != nil {

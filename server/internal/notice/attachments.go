@@ -3,6 +3,7 @@ package notice
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 
 	"readdress.app/server/internal/apperror"
@@ -74,6 +75,10 @@ func (s *Service) sendWithDocuments(ctx context.Context, message mail.Message, s
 	documents, err := s.Database.ListAttachedDocuments(ctx, source.DocumentIDs)
 	if err != nil {
 		return fmt.Errorf("list documents: %w", err)
+	}
+	// Retention skips a queued delivery, but this one may have been revoked since its attempt started.
+	if len(documents) != len(source.DocumentIDs) {
+		return errors.New("the message announces documents that are erased")
 	}
 	for index, stored := range documents {
 		contentType := document.DescribeAttachment(stored).MimeType

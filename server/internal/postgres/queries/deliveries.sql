@@ -10,12 +10,15 @@ SELECT * FROM deliveries WHERE message_id = @message_id::text;
 SELECT * FROM documents WHERE id = ANY(@ids::uuid[]) ORDER BY array_position(@ids::uuid[], id);
 
 -- name: AppendDeliveries :many
+-- A delivery has no attachments once retention has erased the request's documents.
 WITH advanced AS (
     UPDATE notices SET delivery_sequence = delivery_sequence + 1 WHERE notices.id = ANY (@notice_ids::uuid[])
-    RETURNING id, delivery_sequence
+    RETURNING id, request_id, delivery_sequence
 )
 INSERT INTO deliveries (notice_id, sequence, kind, attach_documents, created_at, updated_at)
-SELECT advanced.id, delivery_sequence, 'resend', previous.attach_documents AND NOT @drop_attachments::boolean,
+SELECT advanced.id, delivery_sequence, 'resend',
+    previous.attach_documents AND NOT @drop_attachments::boolean
+        AND EXISTS (SELECT FROM documents WHERE documents.request_id = advanced.request_id AND submitted),
     @now::timestamptz, @now::timestamptz
 FROM advanced JOIN deliveries previous ON previous.notice_id = advanced.id AND previous.sequence = delivery_sequence - 1
 RETURNING *;

@@ -23,8 +23,13 @@ INSERT INTO notices (
 ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20);
 
 -- name: InsertFirstDeliveries :many
+-- A reissue has no attachments once retention has erased the request's documents.
 INSERT INTO deliveries (notice_id, kind, attach_documents, created_at, updated_at)
-SELECT unnest(@notice_ids::uuid[]), 'initial', @attach_documents::boolean, @now::timestamptz, @now::timestamptz
+SELECT notices.id, 'initial',
+    @attach_documents::boolean AND EXISTS (SELECT FROM documents WHERE documents.request_id = notices.request_id AND submitted),
+    @now::timestamptz, @now::timestamptz
+FROM notices WHERE notices.id = ANY (@notice_ids::uuid[])
+ORDER BY notices.sequence
 RETURNING *;
 
 -- name: SupersedeNotices :exec

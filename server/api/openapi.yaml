@@ -191,6 +191,20 @@ paths:
               schema: { $ref: '#/components/schemas/InstitutionPage' }
         '304': { description: The ETag in If-None-Match is current. }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /operator:
+    get:
+      operationId: getOperator
+      tags: [account]
+      x-access: public
+      summary: Read who runs the service, and how long it keeps documents
+      security: []
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Operator' }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /review-time:
     get:
       operationId: getReviewTime
@@ -313,7 +327,7 @@ paths:
       x-access: owner
       summary: Copy an approved request's documents into a new draft
       description: >-
-        A replay returns the same copies.
+        A replay returns the same copies. The list is empty if retention has erased the documents.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -1500,7 +1514,7 @@ components:
           required: [institutions, documents, notifications, auditEvents, earlierVersions]
           properties:
             institutions: { type: array, items: { $ref: '#/components/schemas/Institution' }, description: "Those of every version, by name." }
-            documents: { type: array, items: { $ref: '#/components/schemas/Document' }, description: "The current version's, in the order of documentIds." }
+            documents: { type: array, items: { $ref: '#/components/schemas/Document' }, description: "The current version's, in the order of documentIds. Empty after this version's audit event documents_erased." }
             notifications: { type: array, items: { $ref: '#/components/schemas/Notification' } }
             auditEvents: { type: array, items: { $ref: '#/components/schemas/AuditEvent' }, description: "Oldest first." }
             earlierVersions: { type: array, items: { $ref: '#/components/schemas/RequestVersion' }, description: "Oldest first." }
@@ -1735,6 +1749,14 @@ components:
         url: { type: string }
         subject: { type: string }
         message: { type: string, description: "Plain text in the caller's language, which contains url." }
+    Operator:
+      type: object
+      required: [name, supportEmail, privacyUrl, documentRetentionDays]
+      properties:
+        name: { type: string }
+        supportEmail: { type: string }
+        privacyUrl: { type: string }
+        documentRetentionDays: { type: integer, nullable: true, description: "Submitted documents are erased this long after their move's last decision or withdrawal. Null if they are kept until the account is deleted." }
     ReviewTime:
       type: object
       required: [usualSeconds]
@@ -1815,7 +1837,7 @@ components:
         skippedCount: { type: integer, description: "Revoked notices whose institution still has the revoked address. They stay in the failed list." }
     AuditAction:
       type: string
-      enum: [submitted, opened, approved, rejected, resubmitted, withdrawn, released, replaced, cancelled, recalled, email_sent, email_failed, email_resent, institution_responded, notice_revoked, notice_reissued, cancellation_sent]
+      enum: [submitted, opened, approved, rejected, resubmitted, withdrawn, released, replaced, cancelled, recalled, email_sent, email_failed, email_resent, institution_responded, notice_revoked, notice_reissued, cancellation_sent, documents_erased]
     AuditEvent:
       type: object
       required: [id, requestId, actorId, action, version, institutionId, note, at]

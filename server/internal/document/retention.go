@@ -44,7 +44,7 @@ func (s *Service) eraseExpiredBatch(ctx context.Context, retention time.Duration
 		if moveCount = len(lockedIDs); moveCount == 0 {
 			return nil
 		}
-		moveIDs, err := tx.DeleteExpiredMoves(ctx, db.DeleteExpiredMovesParams{MoveIDs: lockedIDs, Cutoff: cutoff})
+		moveIDs, err := tx.DeleteExpiredMoves(ctx, db.DeleteExpiredMovesParams{IDs: lockedIDs, Cutoff: cutoff})
 		if err != nil {
 			return fmt.Errorf("delete expired moves: %w", err)
 		}

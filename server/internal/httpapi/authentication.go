@@ -11,7 +11,7 @@ import (
 )
 
 // publicRoutes are the only API routes that work without a session token.
-var publicRoutes = []string{"/sessions", "/users/{id}/deletion", "/healthz", "/readyz"}
+var publicRoutes = []string{"/sessions", "/users/{id}/deletion", "/operator", "/healthz", "/readyz"}
 
 type principalKey struct{}
 

@@ -14,7 +14,7 @@ FOR NO KEY UPDATE OF users SKIP LOCKED;
 -- name: DeleteExpiredMoves :many
 -- Repeats the conditions of LockExpiredMoves, whose snapshot predates its locks.
 DELETE FROM settled_moves
-WHERE settled_moves.move_id = ANY (@move_ids::uuid[]) AND settled_at <= @cutoff AND NOT EXISTS (
+WHERE settled_moves.move_id = ANY (@ids::uuid[]) AND settled_at <= @cutoff AND NOT EXISTS (
     SELECT FROM queued_attachment_moves WHERE queued_attachment_moves.move_id = settled_moves.move_id OFFSET 0
 )
 RETURNING move_id;

@@ -15,14 +15,14 @@ function createTopEdgePath(width: number): string {
   ].join('');
 }
 
-/** The bar's surface, with a notch in the middle of its top edge. */
+/** The bar's surface, with a notch in the middle of its top edge. The notch is opaque, so content that scrolls beneath it is hidden. */
 export function TabBarBackground({ height }: { height: number }) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const topEdge = createTopEdgePath(width);
 
   return (
-    <View aria-hidden style={styles.background}>
+    <View aria-hidden style={[styles.background, { backgroundColor: colors.background }]}>
       <Svg width={width} height={height}>
         <Path d={`${topEdge}V${height}H0Z`} fill={colors.surface} />
         <Path d={topEdge} fill="none" stroke={colors.border} />

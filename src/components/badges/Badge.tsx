@@ -7,10 +7,11 @@ interface BadgeProps {
   label: string;
   icon: LucideIcon;
   tone: Tone;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, icon: Icon, tone, style }: BadgeProps) {
+export function Badge({ label, icon: Icon, tone, numberOfLines, style }: BadgeProps) {
   const { text, fill } = useTheme().tones[tone];
 
   // The outer row keeps the pill at its content width inside a column.
@@ -18,7 +19,7 @@ export function Badge({ label, icon: Icon, tone, style }: BadgeProps) {
     <View style={[styles.row, style]}>
       <View style={[styles.row, styles.pill, { backgroundColor: fill }]}>
         <Icon size={14} color={text} />
-        <Typography variant="badge" color={tone} style={styles.label}>
+        <Typography variant="badge" color={tone} numberOfLines={numberOfLines} style={styles.label}>
           {label}
         </Typography>
       </View>

@@ -23,6 +23,7 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   maxLength?: number;
+  autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +32,7 @@ export function SearchField({
   value,
   onChangeText,
   maxLength,
+  autoFocus,
   style,
 }: SearchFieldProps) {
   const { t } = useTranslation();
@@ -57,6 +59,7 @@ export function SearchField({
         }
         value={value}
         maxLength={maxLength}
+        autoFocus={autoFocus}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

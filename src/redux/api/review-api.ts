@@ -3,6 +3,7 @@ import type {
   QueuePage,
   Recall,
   Rejection,
+  Release,
   RequestDetail,
 } from '../../types/api';
 import { baseApi, createRequestTag } from './base-api';
@@ -56,9 +57,9 @@ const reviewApi = baseApi.injectEndpoints({
       invalidatesTags: (_request, error, id) => listStaleTags(id, error),
       onQueryStarted,
     }),
-    releaseRequest: build.mutation<RequestDetail, string>({
-      query: id => ({ method: 'POST', url: `/admin/requests/${id}/release` }),
-      invalidatesTags: (_request, error, id) => listStaleTags(id, error),
+    releaseRequest: build.mutation<RequestDetail, WithId<Release>>({
+      query: ({ id, ...data }) => ({ method: 'POST', url: `/admin/requests/${id}/release`, data }),
+      invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
       onQueryStarted,
     }),
     approveRequest: build.mutation<RequestDetail, WithId<Approval>>({

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
+import { useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { SearchField } from '../../components';
 import { normalizeLine } from '../../utils/text';
@@ -6,16 +6,12 @@ import { normalizeLine } from '../../utils/text';
 const DEBOUNCE_MS = 250;
 const MAX_QUERY_LENGTH = 254;
 
-export interface DebouncedSearchFieldRef {
-  clearText: () => void;
-}
-
 interface DebouncedSearchFieldProps {
   label: string;
   /** Receives undefined as soon as the field is empty. A new function restarts the debounce. */
   onQueryChange: (query: string | undefined) => void;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<DebouncedSearchFieldRef>;
+  autoFocus?: boolean;
 }
 
 /** Holds the text itself, so that a keystroke does not re-render the screen and its list. */
@@ -23,10 +19,9 @@ export function DebouncedSearchField({
   label,
   onQueryChange,
   style,
-  ref,
+  autoFocus,
 }: DebouncedSearchFieldProps) {
   const [text, setText] = useState('');
-  useImperativeHandle(ref, () => ({ clearText: () => setText('') }), []);
 
   useEffect(() => {
     const query = normalizeLine(text) || undefined;
@@ -43,6 +38,7 @@ export function DebouncedSearchField({
       value={text}
       onChangeText={setText}
       maxLength={MAX_QUERY_LENGTH}
+      autoFocus={autoFocus}
       style={style}
     />
   );

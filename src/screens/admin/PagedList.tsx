@@ -7,7 +7,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { ErrorState } from '../../components';
+import { Divider, ErrorState } from '../../components';
 import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
 import {
@@ -32,6 +32,8 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** Set when the items are not cards, so that the skeleton matches them. */
   hasPlainRows?: boolean;
+  /** Set for plain rows that pad themselves, and have a line between them. */
+  hasDividers?: boolean;
   paddingBottom: number;
   /** Refetches whatever else a pull should refresh. */
   onRefresh?: () => void;
@@ -44,6 +46,7 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
   hasPlainRows = false,
+  hasDividers = false,
   paddingBottom,
   onRefresh,
 }: PagedListProps<Item>) {
@@ -51,6 +54,7 @@ export function PagedList<Item extends { id: string }>({
   const { colors } = useTheme();
   const { getErrorText } = useErrorText();
   const { currentData, error } = query;
+  const cellStyle = hasDividers ? undefined : styles.row;
   const items = useMemo(
     () => currentData?.pages.flatMap(page => page.items),
     [currentData],
@@ -73,7 +77,7 @@ export function PagedList<Item extends { id: string }>({
 
   function renderPlaceholder() {
     if ((!items || needsNextPage) && !error) {
-      return <ListSkeleton hasPlainRows={hasPlainRows} />;
+      return <ListSkeleton hasPlainRows={hasPlainRows || hasDividers} />;
     }
     return (
       <View style={styles.message}>
@@ -93,10 +97,11 @@ export function PagedList<Item extends { id: string }>({
         data={items}
         keyExtractor={item => item.id}
         renderItem={({ item }) => (
-          <View style={styles.row}>{renderItem(item)}</View>
+          <View style={cellStyle}>{renderItem(item)}</View>
         )}
+        ItemSeparatorComponent={hasDividers ? Divider : undefined}
         ListHeaderComponent={
-          header ? <View style={styles.row}>{header}</View> : null
+          header ? <View style={cellStyle}>{header}</View> : null
         }
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={

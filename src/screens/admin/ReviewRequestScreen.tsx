@@ -202,7 +202,8 @@ export function ReviewRequestScreen({
         requestId={requestId}
         visible={overlay === 'release'}
         isApplied={!isAssignee}
-        hasUnsentNote={hasUnsentNote}
+        hasUnsentRejection={hasUnsentNote}
+        isGuarded={isDecidable && !isReleased}
         onClose={closeOverlay}
         onReleased={() => setIsReleased(true)}
       />

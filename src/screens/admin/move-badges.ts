@@ -8,24 +8,42 @@ import type { MoveMembership } from '../../types/api';
 
 export type LabelledBadge = StatusAppearance & { label: string };
 
-/** Returns the badges for how a request is linked to its move, and for what has ended it. */
+/** Returns the badge for how a request is linked to an earlier one of its move. */
+export function getMoveLinkBadge(
+  request: MoveMembership,
+  t: TFunction<'admin'>,
+): LabelledBadge | undefined {
+  if (request.correctsRequestId) {
+    return { label: t('move.correction'), icon: Pencil, tone: 'info' };
+  }
+  if (request.extendsRequestId) {
+    return { label: t('move.extension'), icon: ListPlus, tone: 'info' };
+  }
+  return undefined;
+}
+
+/** Returns the badge for what has ended a request's effect. */
+export function getMoveEndBadge(
+  request: MoveMembership,
+  t: TFunction<'admin'>,
+): LabelledBadge | undefined {
+  if (request.isRecalled) {
+    return { label: t('move.recalled'), icon: Ban, tone: 'danger' };
+  }
+  if (request.cancelledAt) {
+    return { label: t('move.cancelled'), icon: Ban, tone: 'neutral' };
+  }
+  if (request.replacedByRequestId) {
+    return { label: t('move.replaced'), icon: Replace, tone: 'neutral' };
+  }
+  return undefined;
+}
+
 export function listMoveBadges(
   request: MoveMembership,
   t: TFunction<'admin'>,
 ): LabelledBadge[] {
-  const badges: LabelledBadge[] = [];
-  if (request.correctsRequestId) {
-    badges.push({ label: t('move.correction'), icon: Pencil, tone: 'info' });
-  }
-  if (request.extendsRequestId) {
-    badges.push({ label: t('move.extension'), icon: ListPlus, tone: 'info' });
-  }
-  if (request.isRecalled) {
-    badges.push({ label: t('move.recalled'), icon: Ban, tone: 'danger' });
-  } else if (request.cancelledAt) {
-    badges.push({ label: t('move.cancelled'), icon: Ban, tone: 'neutral' });
-  } else if (request.replacedByRequestId) {
-    badges.push({ label: t('move.replaced'), icon: Replace, tone: 'neutral' });
-  }
-  return badges;
+  return [getMoveLinkBadge(request, t), getMoveEndBadge(request, t)].filter(
+    badge => badge !== undefined,
+  );
 }

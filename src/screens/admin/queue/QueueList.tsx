@@ -1,15 +1,8 @@
-import {
-  useFocusEffect,
-  useNavigation,
-  useNavigationState,
-} from '@react-navigation/native';
-import MailWarning from 'lucide-react-native/icons/mail-warning';
-import SearchX from 'lucide-react-native/icons/search-x';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { useCallback } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, EmptyState } from '../../../components';
+import { EmptyState } from '../../../components';
 import { statusAppearances } from '../../../components/request';
 import { useTabBarInset } from '../../../navigation/useTabBarInset';
 import {
@@ -22,26 +15,26 @@ import { spacing } from '../../../themes';
 import { PagedList } from '../PagedList';
 import { useCurrentTime } from '../useCurrentTime';
 import type { QueueStatus } from './queue-tabs';
+import { QueueAlerts } from './QueueAlerts';
 import { QueueRow } from './QueueRow';
+import { ReviewNextButton } from './ReviewNextButton';
 
 interface QueueListProps {
   status: QueueStatus;
-  /** Replaces the selected tab's requests with the matches in every status. */
-  searchQuery: string | undefined;
+  /** Spans the screen above the rows, and scrolls with them. */
+  header: ReactNode;
 }
 
-export function QueueList({ status, searchQuery }: QueueListProps) {
+export function QueueList({ status, header }: QueueListProps) {
   const { t } = useTranslation('admin');
-  const navigation = useNavigation();
-  const isSelected = useNavigationState(
-    state => state.routeNames[state.index] === status,
-  );
-  const query = isSelected ? searchQuery : undefined;
   const currentTime = useCurrentTime();
   const paddingBottom = useTabBarInset();
-  const queue = useListQueueInfiniteQuery(query ? { query } : { status });
+  const queue = useListQueueInfiniteQuery({ status });
   const { data: counts, refetch: refetchCounts } = useGetQueueCountsQuery();
   const dispatch = useAppDispatch();
+  const isPendingTab = status === 'pending';
+  const isListEmpty =
+    queue.currentData?.pages.every(page => page.items.length === 0) ?? false;
 
   useFocusEffect(
     useCallback(() => {
@@ -49,72 +42,34 @@ export function QueueList({ status, searchQuery }: QueueListProps) {
     }, [dispatch, status]),
   );
 
-  function renderBanners() {
-    const { fraudReports = 0, failedEmails = 0 } = counts ?? {};
-    if (query || fraudReports + failedEmails === 0) {
-      return undefined;
-    }
-    return (
-      <View style={styles.banners}>
-        {fraudReports > 0 && (
-          <Banner
-            icon={ShieldAlert}
-            tone="danger"
-            message={t('queue.fraudReports', { count: fraudReports })}
-            onPress={() => navigation.navigate('FraudReports')}
-          />
-        )}
-        {failedEmails > 0 && (
-          <Banner
-            icon={MailWarning}
-            tone="danger"
-            message={t('queue.failedEmails', { count: failedEmails })}
-            onPress={() => navigation.navigate('FailedEmails')}
-          />
-        )}
-      </View>
-    );
-  }
-
   return (
     <PagedList
-      key={query}
       query={queue}
+      hasDividers
       onRefresh={refetchCounts}
       paddingBottom={paddingBottom}
-      header={renderBanners()}
+      header={
+        <>
+          <View style={styles.header}>{header}</View>
+          {isPendingTab && <ReviewNextButton isListEmpty={isListEmpty} />}
+          {counts && <QueueAlerts counts={counts} />}
+        </>
+      }
       renderItem={item => (
-        <QueueRow
-          item={item}
-          currentTime={currentTime}
-          showsStatus={query !== undefined || item.status !== status}
-        />
+        <QueueRow item={item} currentTime={currentTime} tabStatus={status} />
       )}
       emptyState={
-        query ? (
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title={t('queue.noMatch.title')}
-            message={t('queue.noMatch.message')}
-          />
-        ) : (
-          <EmptyState
-            icon={
-              status === 'pending'
-                ? statusAppearances.approved.icon
-                : statusAppearances[status].icon
-            }
-            tone={status === 'pending' ? 'success' : 'neutral'}
-            title={t(`queue.empty.${status}.title`)}
-            message={t(`queue.empty.${status}.message`)}
-          />
-        )
+        <EmptyState
+          icon={statusAppearances[isPendingTab ? 'approved' : status].icon}
+          tone={isPendingTab ? 'success' : 'neutral'}
+          title={t(`queue.empty.${status}.title`)}
+          message={t(`queue.empty.${status}.message`)}
+        />
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: spacing.sm },
+  header: { marginHorizontal: -spacing.gutter, marginBottom: spacing.xs },
 });

@@ -1,163 +1,167 @@
 import { useNavigation } from '@react-navigation/native';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Clock from 'lucide-react-native/icons/clock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, Badge, Card, Typography } from '../../../components';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Avatar, Badge, Touchable, Typography } from '../../../components';
 import { statusAppearances } from '../../../components/request';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { QueueItem } from '../../../types/api';
-import { listMoveBadges, type LabelledBadge } from '../move-badges';
+import {
+  getMoveEndBadge,
+  getMoveLinkBadge,
+  type LabelledBadge,
+} from '../move-badges';
+import type { QueueStatus } from './queue-tabs';
 import { getWaitingTime } from './waiting-time';
+
+/** Above this font scale the row has no avatar, and its badge gets a line of its own. */
+const MAX_COMPACT_FONT_SCALE = 1.3;
 
 interface QueueRowProps {
   item: QueueItem;
   currentTime: number;
-  /** Set among search results, where no tab states the status. */
-  showsStatus: boolean;
+  /** Undefined for a search result, which also shows the email address and the reference code. */
+  tabStatus?: QueueStatus;
 }
 
-export function QueueRow({ item, currentTime, showsStatus }: QueueRowProps) {
+/** A colleague's action changes only the badge, so the row keeps its height. */
+export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
   const { t } = useTranslation(['admin', 'request']);
   const navigation = useNavigation();
   const { id: adminId } = useSignedInUser();
+  const isCompact = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
   const {
     formatDateTime,
     formatInlineDateTime,
     formatDuration,
     formatLongDuration,
   } = useFormatters();
-  const { status, assignedAdminId, assignedAdminName } = item;
+  const { status, decidedAt, submittedAt } = item;
   const requesterName = item.requesterDeleted
     ? t('review.deletedUser')
     : item.requesterName;
   const waitingTime = getWaitingTime(item, currentTime);
-  const appearance = statusAppearances[status];
 
   /** Search results are sorted by submission, and the decided tabs by decision. */
-  function describeSortTime(): string {
-    if (showsStatus) {
+  function formatSortTime(): string {
+    if (!tabStatus) {
       return t('queue.time.submitted', {
-        time: formatInlineDateTime(item.submittedAt),
+        time: formatInlineDateTime(submittedAt),
       });
     }
-    if (item.decidedAt && (status === 'approved' || status === 'rejected')) {
-      return t(`queue.time.${status}`, {
-        time: formatInlineDateTime(item.decidedAt),
+    if (decidedAt && (tabStatus === 'approved' || tabStatus === 'rejected')) {
+      return t(`queue.time.${tabStatus}`, {
+        time: formatInlineDateTime(decidedAt),
       });
     }
-    return formatDateTime(item.submittedAt);
+    return formatDateTime(submittedAt);
   }
 
-  const facts = [
-    describeSortTime(),
+  function getStateBadge(): LabelledBadge | undefined {
+    if (status === 'in_review') {
+      return item.assignedAdminId === adminId
+        ? { label: t('queue.assignedToMe'), icon: UserRound, tone: 'success' }
+        : {
+            label: t('queue.assignedTo', { name: item.assignedAdminName }),
+            icon: UserRound,
+            tone: 'info',
+          };
+    }
+    const moveEndBadge = getMoveEndBadge(item, t);
+    if (moveEndBadge || status === tabStatus) {
+      return moveEndBadge;
+    }
+    return {
+      label: t(`request:status.${status}`),
+      ...statusAppearances[status],
+    };
+  }
+
+  const stateBadge = getStateBadge();
+  const identityParts = tabStatus
+    ? []
+    : [item.requesterEmail, item.referenceCode].filter(Boolean);
+  const summaryParts = [
+    item.userId === adminId && t('queue.ownRequest'),
+    getMoveLinkBadge(item, t)?.label,
+    item.version > 1 && t('queue.resubmitted'),
+    formatSortTime(),
     t('request:institutionCount', { count: item.institutionCount }),
-  ];
-
-  const badges: LabelledBadge[] = [];
-  if (showsStatus) {
-    badges.push({ label: t(`request:status.${status}`), ...appearance });
-  }
-  if (waitingTime?.isOverdue) {
-    badges.push({
-      label: t('queue.overdue'),
-      icon: ClockAlert,
-      tone: 'danger',
-    });
-  }
-  badges.push(...listMoveBadges(item, t));
-  if (item.version > 1) {
-    badges.push({
-      label: t('queue.resubmitted'),
-      icon: RotateCcw,
-      tone: 'info',
-    });
-  }
-  if (status === 'in_review') {
-    const isMine = assignedAdminId === adminId;
-    badges.push({
-      label: isMine
-        ? t('queue.assignedToMe')
-        : t('queue.assignedTo', { name: assignedAdminName }),
-      icon: UserRound,
-      tone: isMine ? 'success' : 'neutral',
-    });
-  }
-  if (item.userId === adminId) {
-    badges.push({
-      label: t('queue.ownRequest'),
-      icon: UserRound,
-      tone: 'neutral',
-    });
-  }
-
+  ].filter(Boolean);
   const labelParts = [
     requesterName,
-    item.requesterEmail,
-    ...facts,
-    ...(waitingTime
-      ? [
-          t('queue.waiting', {
-            duration: formatLongDuration(waitingTime.durationMs),
-          }),
-        ]
-      : []),
-    ...badges.map(badge => badge.label),
-  ];
+    ...identityParts,
+    ...summaryParts,
+    waitingTime &&
+      t('queue.waiting', {
+        duration: formatLongDuration(waitingTime.durationMs),
+      }),
+    waitingTime?.isOverdue && t('queue.overdue'),
+    stateBadge?.label,
+  ].filter(Boolean);
+
+  function renderState() {
+    if (stateBadge) {
+      return <Badge {...stateBadge} numberOfLines={isCompact ? 1 : undefined} />;
+    }
+    if (!waitingTime) {
+      return null;
+    }
+    const duration = formatDuration(waitingTime.durationMs);
+    return waitingTime.isOverdue ? (
+      <Badge label={duration} icon={Clock} tone="danger" />
+    ) : (
+      <Typography variant="caption" color="secondary" style={styles.duration}>
+        {duration}
+      </Typography>
+    );
+  }
 
   return (
-    <Card
-      stripe={waitingTime?.isOverdue ? 'danger' : appearance.tone}
-      label={labelParts.filter(Boolean).join(', ')}
+    <Touchable
+      role="button"
+      aria-label={labelParts.join(', ')}
       onPress={() =>
         navigation.navigate('ReviewRequest', { requestId: item.id })
       }
-      style={styles.card}
+      style={styles.row}
     >
-      <Avatar name={requesterName} size={42} />
-      <View style={styles.text}>
-        <View style={styles.titleRow}>
-          <Typography variant="strong" numberOfLines={2} style={styles.text}>
+      {isCompact && <Avatar name={requesterName} size={40} isTinted />}
+      <View style={styles.fill}>
+        <View style={isCompact && styles.titleLine}>
+          <Typography
+            variant="medium"
+            numberOfLines={isCompact ? 1 : 2}
+            style={isCompact && styles.fill}
+          >
             {requesterName}
           </Typography>
-          {waitingTime && (
-            <Typography
-              variant="captionMedium"
-              color={waitingTime.isOverdue ? 'danger' : 'secondary'}
-            >
-              {formatDuration(waitingTime.durationMs)}
-            </Typography>
-          )}
+          <View style={isCompact && styles.state}>{renderState()}</View>
         </View>
-        {item.requesterEmail ? (
-          <Typography variant="caption">{item.requesterEmail}</Typography>
-        ) : null}
+        {identityParts.length > 0 && (
+          <Typography variant="caption">{identityParts.join(' · ')}</Typography>
+        )}
         <Typography variant="caption" color="secondary">
-          {facts.join(' · ')}
+          {summaryParts.join(' · ')}
         </Typography>
-        {showsStatus && (
-          <Typography variant="caption" color="secondary">
-            {item.referenceCode}
-          </Typography>
-        )}
-        {badges.length > 0 && (
-          <View style={styles.badges}>
-            {badges.map(badge => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </View>
-        )}
       </View>
-    </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 6 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 9,
+  },
+  fill: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  state: { maxWidth: '55%' },
+  // With the line height and padding of a badge, the row is as high with either.
+  duration: { lineHeight: 16, paddingVertical: spacing.xs },
 });

@@ -15,8 +15,7 @@ const MAX_FONT_SCALE = 1.2;
 
 interface QueueTabBarProps {
   counts: QueueCounts | undefined;
-  /** Undefined during a search, which covers every status. */
-  selectedStatus: string | undefined;
+  selectedStatus: QueueStatus | undefined;
   onSelect: (status: QueueStatus) => void;
 }
 

@@ -1,37 +1,49 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
   Button,
+  DiscardGuard,
   FieldMessage,
+  TextField,
   Typography,
   useToast,
 } from '../../../components';
+import { useErrorText } from '../../../hooks/useErrorText';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useReleaseRequestMutation } from '../../../redux/api';
+import { findFieldError, MAX_MESSAGE_LENGTH, userMessageSchema } from '../../../utils/schemas';
 
 interface ReleaseSheetProps {
   requestId: string;
   visible: boolean;
   /** Whether the request is no longer assigned to this admin. */
   isApplied: boolean;
-  hasUnsentNote: boolean;
+  hasUnsentRejection: boolean;
+  /** Whether leaving the screen asks before it discards a note. */
+  isGuarded: boolean;
   onClose: () => void;
   onReleased: () => void;
 }
 
+/** Stays mounted while it is closed, so that the note survives until the screen is left. */
 export function ReleaseSheet({
   requestId,
   visible,
   isApplied,
-  hasUnsentNote,
+  hasUnsentRejection,
+  isGuarded,
   onClose,
   onReleased,
 }: ReleaseSheetProps) {
   const { t } = useTranslation('admin');
   const showToast = useToast();
+  const { getFieldErrorText } = useErrorText();
+  const [note, setNote] = useState('');
+  const noteErrorCode = findFieldError(userMessageSchema, note);
   const [releaseRequest] = useReleaseRequestMutation();
-  const { runCall, isRunning, errorText } = useServerCall({
+  const { runCall, isRunning, isUnconfirmed, errorText } = useServerCall({
     isApplied,
     isOpen: visible,
     onSuccess() {
@@ -41,24 +53,33 @@ export function ReleaseSheet({
   });
 
   return (
+    <>
     <BottomSheet
       visible={visible || isRunning}
       isLocked={isRunning}
       onClose={onClose}
       title={t('release.title')}
-    >
-      <Typography color="secondary">{t('release.message')}</Typography>
-      {hasUnsentNote && (
-        <FieldMessage tone="warning" message={t('reject.discard')} />
-      )}
+      footer={<>
       {errorText && <FieldMessage message={errorText} />}
       <Button
         variant="secondary"
         icon={Undo2}
         label={t('release.action')}
         loading={isRunning}
-        onPress={() => runCall(() => releaseRequest(requestId))}
+        disabled={noteErrorCode !== undefined}
+        onPress={() => runCall(() => releaseRequest({ id: requestId, note }))}
       />
+      </>}
+    >
+      <Typography color="secondary">{t('release.message')}</Typography>
+      {hasUnsentRejection && (
+        <FieldMessage tone="warning" message={t('release.rejectionDiscard')} />
+      )}
+      <TextField multiline optional label={t('release.note')} hint={t('release.noteHint')} value={note} characterLimit={MAX_MESSAGE_LENGTH}
+        error={noteErrorCode && getFieldErrorText(noteErrorCode)} onChangeText={setNote} />
     </BottomSheet>
+    {/* With an unsent rejection, RejectSheet's guard asks instead. */}
+    <DiscardGuard hasUnsavedText={isGuarded && !hasUnsentRejection && note.trim() !== ''} isUnconfirmed={isUnconfirmed} message={t('reject.discard')} />
+    </>
   );
 }

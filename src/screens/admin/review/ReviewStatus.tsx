@@ -11,6 +11,7 @@ import type { RequestDetail } from '../../../types/api';
 import { listMoveBadges } from '../move-badges';
 import { useCurrentTime } from '../useCurrentTime';
 import { MoveBanner } from './MoveBanner';
+import { ReleaseNote } from './ReleaseNote';
 import type { ReviewState } from './review-state';
 import { ReviewWarnings } from './ReviewWarnings';
 
@@ -20,7 +21,7 @@ interface ReviewStatusProps {
   isOpening: boolean;
 }
 
-/** The status line, then the reason why the request cannot be decided, then the warnings. */
+/** The status line, then the reason why the request cannot be decided, a colleague's note and the warnings. */
 export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
   const { t } = useTranslation('admin');
   const { formatDuration, formatDateTime } = useFormatters();
@@ -75,6 +76,7 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
           message={t('review.requesterDeleted')}
         />
       )}
+      <ReleaseNote request={request} />
       <ReviewWarnings request={request} />
     </>
   );

@@ -1,0 +1,76 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState, Screen, StackHeader } from '../../../components';
+import type { RootScreenProps } from '../../../navigation/types';
+import { useListQueueInfiniteQuery } from '../../../redux/api';
+import { spacing } from '../../../themes';
+import { DebouncedSearchField } from '../DebouncedSearchField';
+import { PagedList } from '../PagedList';
+import { useCurrentTime } from '../useCurrentTime';
+import { QueueRow } from './QueueRow';
+
+export function QueueSearchScreen({
+  navigation,
+}: RootScreenProps<'QueueSearch'>) {
+  const { t } = useTranslation('admin');
+  const insets = useSafeAreaInsets();
+  const currentTime = useCurrentTime();
+  const [query, setQuery] = useState<string>();
+  const results = useListQueueInfiniteQuery(query ? { query } : skipToken);
+
+  return (
+    <Screen
+      scrollable={!query}
+      header={
+        <>
+          <StackHeader
+            title={t('queue.searchTitle')}
+            onBack={navigation.goBack}
+          />
+          <DebouncedSearchField
+            autoFocus
+            label={t('queue.search')}
+            onQueryChange={setQuery}
+            style={styles.search}
+          />
+        </>
+      }
+    >
+      {query ? (
+        <PagedList
+          key={query}
+          query={results}
+          hasDividers
+          paddingBottom={insets.bottom + spacing.xl}
+          renderItem={item => (
+            <QueueRow item={item} currentTime={currentTime} />
+          )}
+          emptyState={
+            <EmptyState
+              icon={SearchX}
+              tone="neutral"
+              title={t('queue.noMatch.title')}
+              message={t('queue.noMatch.message')}
+            />
+          }
+        />
+      ) : (
+        <EmptyState
+          icon={Search}
+          tone="neutral"
+          title={t('queue.noQuery.title')}
+          message={t('queue.noQuery.message')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
+});

@@ -22,7 +22,10 @@ export function TabBarBackground({ height }: { height: number }) {
   const topEdge = createTopEdgePath(width);
 
   return (
-    <View aria-hidden style={[styles.background, { backgroundColor: colors.background }]}>
+    <View
+      aria-hidden
+      style={[styles.background, { backgroundColor: colors.background }]}
+    >
       <Svg width={width} height={height}>
         <Path d={`${topEdge}V${height}H0Z`} fill={colors.surface} />
         <Path d={topEdge} fill="none" stroke={colors.border} />

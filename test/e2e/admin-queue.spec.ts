@@ -1,8 +1,11 @@
-import { expect, test } from '../harness';
+import { doubleTap, expect, test } from '../harness';
 import { getVisibleText } from '../harness/requests';
 import {
+  createFailedEmail,
   getButton,
+  getHeading,
   getQueueRow,
+  searchQueue,
   selectQueueTab,
   submitRequestAs,
 } from '../harness/review';
@@ -55,7 +58,7 @@ test('search finds a request in another status by its reference code', async ({
   );
   const { page } = await openApp(await api.createAdmin());
 
-  await page.getByRole('searchbox').fill(request.referenceCode.toLowerCase());
+  await searchQueue(page, request.referenceCode.toLowerCase());
   await expect(getQueueRow(page)).toContainText('Approved');
   await expect(getQueueRow(page, 'Tomás Bianchi')).toBeHidden();
 });
@@ -79,4 +82,132 @@ test('scrolling to the end loads the next page', async ({
     await page.mouse.wheel(0, 600);
     expect(await getQueueRow(page).count()).toBe(1);
   }).toPass();
+});
+
+test('seven rows fit between an alert and the tab bar at 390 × 844', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  await createFailedEmail(api, server);
+  const files = [await server.createBill()];
+  for (let index = 1; index <= 7; index++) {
+    await submitRequestAs(api, `Requester ${index}`, { files });
+  }
+  const { page } = await openApp(await api.createAdmin());
+  await expect(getButton(page, '1 email failed to send')).toBeVisible();
+
+  const rowBox = await getQueueRow(page, 'Requester 7').boundingBox();
+  const tabBox = await page.getByRole('tab', { name: /^Queue/ }).boundingBox();
+  expect(rowBox!.y + rowBox!.height).toBeLessThanOrEqual(tabBox!.y);
+});
+
+test('header scrolls away at 320 × 568 with 200% text', async ({
+  api,
+  openApp,
+}) => {
+  for (const name of ['Hana Sato', 'Dan Whitlock', 'Ana Cole', 'Maya Okafor']) {
+    await submitRequestAs(api, name);
+  }
+  const { page } = await openApp(await api.createAdmin(), {
+    isSmallPhone: true,
+    fontScale: 2,
+  });
+  await expect(getQueueRow(page, 'Hana Sato')).toBeVisible();
+  await expect(getHeading(page, 'Review queue')).toBeInViewport();
+
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 400);
+  await expect(
+    page.getByRole('tab', { name: /^Pending/ }),
+  ).not.toBeInViewport();
+});
+
+test('rows keep their positions when a colleague opens the first one', async ({
+  api,
+  openApp,
+}) => {
+  const request = await submitRequestAs(api, 'Hana Sato');
+  await submitRequestAs(api, 'Maya Okafor');
+  const colleague = await api.createAdmin({
+    fullName: 'María del Carmen Featherstonehaugh',
+  });
+  const app = await openApp(await api.createAdmin());
+  await app.waitForPushRegistration();
+  const expectedBox = await getQueueRow(app.page).boundingBox();
+
+  await api.openRequest(request, colleague);
+  await expect(getQueueRow(app.page, 'Hana Sato')).toContainText('With María');
+  expect(await getQueueRow(app.page).boundingBox()).toEqual(expectedBox);
+});
+
+test.describe('Review next', () => {
+  test('opens only the oldest request on a double tap', async ({
+    api,
+    openApp,
+  }) => {
+    await submitRequestAs(api, 'Maya Okafor');
+    const laterRequest = await submitRequestAs(api, 'Hana Sato');
+    const { page } = await openApp(await api.createAdmin());
+
+    await doubleTap(getButton(page, 'Review next'));
+    await expect(getHeading(page, 'Maya Okafor')).toBeVisible();
+    await expect(getButton(page, 'Approve')).toBeEnabled();
+    expect((await api.getRequest(laterRequest)).status).toBe('pending');
+  });
+
+  test('opens the following request when a colleague takes the oldest during the call', async ({
+    api,
+    openApp,
+  }) => {
+    const oldestRequest = await submitRequestAs(api, 'Maya Okafor');
+    await submitRequestAs(api, 'Hana Sato');
+    const colleague = await api.createAdmin({ fullName: 'Amara Diallo' });
+    const { page } = await openApp(await api.createAdmin());
+    await page.route(/claim-next/, async route => {
+      await api.openRequest(oldestRequest, colleague);
+      await route.continue();
+    });
+
+    await getButton(page, 'Review next').click();
+    await expect(getHeading(page, 'Hana Sato')).toBeVisible();
+  });
+
+  test('repeats a lost claim that emptied the queue', async ({
+    api,
+    openApp,
+  }) => {
+    await submitRequestAs(api, 'Maya Okafor');
+    const app = await openApp(await api.createAdmin());
+    const { page } = app;
+    await expect(getQueueRow(page)).toBeVisible();
+
+    await app.setDeviceState({ dropResponses: true });
+    await getButton(page, 'Review next').click();
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Pending, 0' })).toBeVisible();
+    await app.setDeviceState({ dropResponses: false });
+    await getButton(page, 'Review next').click();
+    await expect(getHeading(page, 'Maya Okafor')).toBeVisible();
+  });
+
+  test('reports an empty queue when only the admin’s own request is pending', async ({
+    api,
+    openApp,
+  }) => {
+    const admin = await api.createAdmin();
+    await api.submitRequest(admin);
+    const { page } = await openApp(admin);
+
+    await getButton(page, 'Review next').click();
+    await expect(
+      getVisibleText(page, 'No more requests are waiting for you'),
+    ).toBeVisible();
+  });
+
+  test('is hidden while no request is pending', async ({ api, openApp }) => {
+    const { page } = await openApp(await api.createAdmin());
+    await expect(getVisibleText(page, 'All caught up')).toBeVisible();
+    await expect(getButton(page, 'Review next')).toBeHidden();
+  });
 });

@@ -133,6 +133,24 @@ test('Release returns the request to Pending', async ({ api, openApp }) => {
   expect((await api.getRequest(request)).status).toBe('pending');
 });
 
+test('next reviewer reads the note of a release', async ({ api, openApp }) => {
+  const note = 'The logo on the bill looks edited.';
+  await submitRequestAs(api, 'Maya Okafor');
+  const colleague = await openApp(
+    await api.createAdmin({ fullName: 'Amara Diallo' }),
+  );
+  await getQueueRow(colleague.page).click();
+  await getButton(colleague.page, 'More actions').click();
+  await colleague.page.getByLabel(/^Note for colleagues/).fill(note);
+  await getButton(colleague.page, 'Release to the queue').click();
+  await expect(getQueueRow(colleague.page)).toBeVisible();
+
+  const { page } = await openApp(await api.createAdmin());
+  await getButton(page, 'Review next').click();
+  await expect(getVisibleText(page, 'Note from Amara Diallo')).toBeVisible();
+  await expect(page.getByText(note).first()).toBeInViewport();
+});
+
 test('a request that is released meanwhile is not claimed again', async ({
   api,
   openApp,

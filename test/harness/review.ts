@@ -23,6 +23,11 @@ export function selectQueueTab(page: Page, label: string) {
   return page.getByRole('tab', { name: new RegExp(`^${label},`) }).click();
 }
 
+export async function searchQueue(page: Page, query: string) {
+  await getButton(page, /^(Search requests|Buscar solicitudes)$/).click();
+  await page.getByRole('searchbox').fill(query);
+}
+
 /** Opens Maya Okafor's request from the queue, and waits until it is assigned. */
 export async function startReview(page: Page) {
   await getQueueRow(page).click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScene, expect, test } from '../harness';
 import { getVisibleText } from '../harness/requests';
-import { getButton } from '../harness/review';
+import { getButton, searchQueue } from '../harness/review';
 
 const variants = [
   { suffix: '', options: {} },
@@ -10,7 +10,7 @@ const variants = [
 
 /** Finds a seeded request by its requester's email address and a badge of its row. */
 async function openSeededRequest(page: Page, email: string, badge: string) {
-  await page.getByRole('searchbox').fill(email);
+  await searchQueue(page, email);
   await getButton(page, new RegExp(`${email}.*(${badge})`))
     .first()
     .click();

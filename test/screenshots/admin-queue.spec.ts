@@ -4,9 +4,15 @@ import {
   createFailedEmail,
   getButton,
   getQueueRow,
+  searchQueue,
   selectQueueTab,
+  submitRequestAs,
 } from '../harness/review';
-import { failResponses, stallResponses } from './request-fixtures';
+import {
+  displayVariants,
+  failResponses,
+  stallResponses,
+} from './request-fixtures';
 
 test('Review queue with the seed data', async ({ api, server, openApp }) => {
   await server.seedDatabase();
@@ -19,6 +25,9 @@ test('Review queue with the seed data', async ({ api, server, openApp }) => {
   await expect(getQueueRow(page)).toBeVisible();
   await captureScene(page, 'admin-queue-in-review');
 
+  await searchQueue(page, '');
+  await captureScene(page, 'admin-queue-no-query');
+
   await page.getByRole('searchbox').fill('maya');
   await expect(getQueueRow(page)).toHaveCount(3);
   await captureScene(page, 'admin-queue-search');
@@ -27,11 +36,56 @@ test('Review queue with the seed data', async ({ api, server, openApp }) => {
   await expect(getVisibleText(page, 'No matching requests')).toBeVisible();
   await captureScene(page, 'admin-queue-no-match');
 
+  await getButton(page, 'Back').click();
   await selectQueueTab(page, 'Approved');
   await expect(getQueueRow(page, 'Ruth Ellison')).toBeVisible();
   await app.setDeviceState({ isOnline: false });
   await captureScene(page, 'admin-queue-offline');
 });
+
+for (const [variant, options] of Object.entries(displayVariants)) {
+  test(`Scrolled queue and release note: ${variant}`, async ({
+    api,
+    server,
+    openApp,
+  }) => {
+    await createFailedEmail(api, server);
+    const files = [await server.createBill()];
+    for (const name of [
+      'Tomás Bianchi',
+      'Priya Nair',
+      'Hana Sato',
+      'Dan Whitlock',
+      'Ana Cole',
+      'Rui Matos',
+      'Lena Ortiz',
+      'Omar Haddad',
+      'Ivy Chen',
+    ]) {
+      await submitRequestAs(api, name, { files });
+    }
+    const { page } = await openApp(await api.createAdmin(), options);
+    const reviewNextButton = getButton(
+      page,
+      /^(Review next|Revisar la siguiente)$/,
+    );
+    await getQueueRow(page, 'Hana Sato').scrollIntoViewIfNeeded();
+    await captureScene(page, `admin-queue-scrolled-${variant}`);
+
+    await reviewNextButton.click();
+    await getButton(page, /^(More actions|Más acciones)$/).click();
+    await page.getByRole('textbox').fill('The logo on the bill looks edited.');
+    await captureScene(page, `admin-release-${variant}`);
+
+    await getButton(
+      page,
+      /^(Release to the queue|Devolver a la cola)$/,
+    ).click();
+    await getQueueRow(page, 'Tomás Bianchi').click();
+    await expect(page.getByText(/^(Note from|Nota de) /)).toBeVisible();
+    await captureScene(page, `admin-release-note-${variant}`);
+  });
+}
 
 test('Review queue without requests', async ({ api, openApp }) => {
   const { page } = await openApp(await api.createAdmin());

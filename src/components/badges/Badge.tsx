@@ -11,7 +11,13 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, icon: Icon, tone, numberOfLines, style }: BadgeProps) {
+export function Badge({
+  label,
+  icon: Icon,
+  tone,
+  numberOfLines,
+  style,
+}: BadgeProps) {
   const { text, fill } = useTheme().tones[tone];
 
   // The outer row keeps the pill at its content width inside a column.
@@ -19,7 +25,12 @@ export function Badge({ label, icon: Icon, tone, numberOfLines, style }: BadgePr
     <View style={[styles.row, style]}>
       <View style={[styles.row, styles.pill, { backgroundColor: fill }]}>
         <Icon size={14} color={text} />
-        <Typography variant="badge" color={tone} numberOfLines={numberOfLines} style={styles.label}>
+        <Typography
+          variant="badge"
+          color={tone}
+          numberOfLines={numberOfLines}
+          style={styles.label}
+        >
           {label}
         </Typography>
       </View>

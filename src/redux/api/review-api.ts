@@ -58,7 +58,11 @@ const reviewApi = baseApi.injectEndpoints({
       onQueryStarted,
     }),
     releaseRequest: build.mutation<RequestDetail, WithId<Release>>({
-      query: ({ id, ...data }) => ({ method: 'POST', url: `/admin/requests/${id}/release`, data }),
+      query: ({ id, ...data }) => ({
+        method: 'POST',
+        url: `/admin/requests/${id}/release`,
+        data,
+      }),
       invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
       onQueryStarted,
     }),

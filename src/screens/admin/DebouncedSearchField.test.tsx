@@ -1,34 +1,25 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createRef } from 'react';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../test/render';
-import {
-  DebouncedSearchField,
-  type DebouncedSearchFieldRef,
-} from './DebouncedSearchField';
+import { DebouncedSearchField } from './DebouncedSearchField';
 
 const onQueryChange = jest.fn();
-const fieldRef = createRef<DebouncedSearchFieldRef>();
 
 beforeEach(async () => {
   onQueryChange.mockClear();
   await renderWithProviders(
-    <DebouncedSearchField
-      ref={fieldRef}
-      label="Search"
-      onQueryChange={onQueryChange}
-    />,
+    <DebouncedSearchField label="Search" onQueryChange={onQueryChange} />,
   );
   fireEvent.changeText(screen.getByLabelText('Search'), 'May');
   fireEvent.changeText(screen.getByLabelText('Search'), ' Maya ');
   await waitFor(() => expect(onQueryChange).toHaveBeenLastCalledWith('Maya'));
 });
 
-it('reports no query between consecutive keystrokes', () => {
+test('reports no query between consecutive keystrokes', () => {
   expect(onQueryChange).not.toHaveBeenCalledWith('May');
 });
 
-it('reports an undefined query after clearText', async () => {
-  act(() => fieldRef.current!.clearText());
+test('reports an undefined query once the field is cleared', async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Clear search' }));
   expect(screen.getByLabelText('Search')).toHaveDisplayValue('');
   await waitFor(() =>
     expect(onQueryChange).toHaveBeenLastCalledWith(undefined),

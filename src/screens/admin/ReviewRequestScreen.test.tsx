@@ -118,7 +118,7 @@ test('warns of an unsent note before a release, and not again after it', async (
   const { getRouteName } = await renderReview(api);
   await leaveUnsentNote();
   await pressButton('More actions');
-  expect(screen.getByText(/Your note hasn’t been sent/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your note to the requester/)).toBeOnTheScreen();
   await pressButton('Release to the queue');
   await waitFor(() => expect(getRouteName()).toBe('Tabs'));
 });

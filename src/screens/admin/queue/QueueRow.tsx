@@ -105,7 +105,9 @@ export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
 
   function renderState() {
     if (stateBadge) {
-      return <Badge {...stateBadge} numberOfLines={isCompact ? 1 : undefined} />;
+      return (
+        <Badge {...stateBadge} numberOfLines={isCompact ? 1 : undefined} />
+      );
     }
     if (!waitingTime) {
       return null;

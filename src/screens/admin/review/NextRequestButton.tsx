@@ -18,7 +18,14 @@ export function NextRequestButton() {
   const [countsAtLastClaim, setCountsAtLastClaim] = useState<QueueCounts>();
   const openRequest = (requestId: string) =>
     navigation.replace('ReviewRequest', { requestId });
-  const { claimNext, isRunning, isSuccess, isUnresolved, wasQueueEmpty, errorText } = useClaimNext({ onClaimed: openRequest });
+  const {
+    claimNext,
+    isRunning,
+    isSuccess,
+    isUnresolved,
+    wasQueueEmpty,
+    errorText,
+  } = useClaimNext({ onClaimed: openRequest });
   // The count includes the admin's own request, so a refused claim stands until the counts change.
   const isQueueEmpty =
     (wasQueueEmpty && counts === countsAtLastClaim) ||

@@ -13,7 +13,11 @@ import {
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useReleaseRequestMutation } from '../../../redux/api';
-import { findFieldError, MAX_MESSAGE_LENGTH, userMessageSchema } from '../../../utils/schemas';
+import {
+  findFieldError,
+  MAX_MESSAGE_LENGTH,
+  userMessageSchema,
+} from '../../../utils/schemas';
 
 interface ReleaseSheetProps {
   requestId: string;
@@ -54,32 +58,51 @@ export function ReleaseSheet({
 
   return (
     <>
-    <BottomSheet
-      visible={visible || isRunning}
-      isLocked={isRunning}
-      onClose={onClose}
-      title={t('release.title')}
-      footer={<>
-      {errorText && <FieldMessage message={errorText} />}
-      <Button
-        variant="secondary"
-        icon={Undo2}
-        label={t('release.action')}
-        loading={isRunning}
-        disabled={noteErrorCode !== undefined}
-        onPress={() => runCall(() => releaseRequest({ id: requestId, note }))}
+      <BottomSheet
+        visible={visible || isRunning}
+        isLocked={isRunning}
+        onClose={onClose}
+        title={t('release.title')}
+        footer={
+          <>
+            {errorText && <FieldMessage message={errorText} />}
+            <Button
+              variant="secondary"
+              icon={Undo2}
+              label={t('release.action')}
+              loading={isRunning}
+              disabled={noteErrorCode !== undefined}
+              onPress={() =>
+                runCall(() => releaseRequest({ id: requestId, note }))
+              }
+            />
+          </>
+        }
+      >
+        <Typography color="secondary">{t('release.message')}</Typography>
+        {hasUnsentRejection && (
+          <FieldMessage
+            tone="warning"
+            message={t('release.rejectionDiscard')}
+          />
+        )}
+        <TextField
+          multiline
+          optional
+          label={t('release.note')}
+          hint={t('release.noteHint')}
+          value={note}
+          characterLimit={MAX_MESSAGE_LENGTH}
+          error={noteErrorCode && getFieldErrorText(noteErrorCode)}
+          onChangeText={setNote}
+        />
+      </BottomSheet>
+      {/* With an unsent rejection, RejectSheet's guard asks instead. */}
+      <DiscardGuard
+        hasUnsavedText={isGuarded && !hasUnsentRejection && note.trim() !== ''}
+        isUnconfirmed={isUnconfirmed}
+        message={t('reject.discard')}
       />
-      </>}
-    >
-      <Typography color="secondary">{t('release.message')}</Typography>
-      {hasUnsentRejection && (
-        <FieldMessage tone="warning" message={t('release.rejectionDiscard')} />
-      )}
-      <TextField multiline optional label={t('release.note')} hint={t('release.noteHint')} value={note} characterLimit={MAX_MESSAGE_LENGTH}
-        error={noteErrorCode && getFieldErrorText(noteErrorCode)} onChangeText={setNote} />
-    </BottomSheet>
-    {/* With an unsent rejection, RejectSheet's guard asks instead. */}
-    <DiscardGuard hasUnsavedText={isGuarded && !hasUnsentRejection && note.trim() !== ''} isUnconfirmed={isUnconfirmed} message={t('reject.discard')} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { FailedEmailsScreen } from '../screens/admin/FailedEmailsScreen';
 import { FraudReportsScreen } from '../screens/admin/FraudReportsScreen';
 import { ImportInstitutionsScreen } from '../screens/admin/ImportInstitutionsScreen';
 import { InstitutionFormScreen } from '../screens/admin/InstitutionFormScreen';
+import { QueueSearchScreen } from '../screens/admin/queue/QueueSearchScreen';
 import { ReviewRequestScreen } from '../screens/admin/ReviewRequestScreen';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -110,6 +111,7 @@ export function RootNavigator() {
               name="ReviewRequest"
               component={ReviewRequestScreen}
             />
+            <Stack.Screen name="QueueSearch" component={QueueSearchScreen} />
             <Stack.Screen name="FailedEmails" component={FailedEmailsScreen} />
             <Stack.Screen name="FraudReports" component={FraudReportsScreen} />
             <Stack.Screen

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useSignedInUser } from '../hooks/useSession';
 import { InstitutionsScreen } from '../screens/admin/InstitutionsScreen';
-import { QueueScreen } from '../screens/admin/QueueScreen';
+import { QueueScreen } from '../screens/admin/queue/QueueScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { SessionEffects } from './SessionEffects';

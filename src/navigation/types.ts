@@ -48,6 +48,7 @@ export type RootStackParamList = {
   DataUse: undefined;
   /** `isLinked` is set when another review links to the request: it is shown, and not claimed. */
   ReviewRequest: { requestId: string; isLinked?: boolean };
+  QueueSearch: undefined;
   FraudReports: undefined;
   FailedEmails: undefined;
   InstitutionForm: { institutionId?: string } | undefined;

@@ -5,7 +5,7 @@ import {
   getButton,
   getHeading,
   getQueueRow,
-  searchQueue,
+  openQueueSearch,
   selectQueueTab,
   submitRequestAs,
 } from '../harness/review';
@@ -58,7 +58,8 @@ test('search finds a request in another status by its reference code', async ({
   );
   const { page } = await openApp(await api.createAdmin());
 
-  await searchQueue(page, request.referenceCode.toLowerCase());
+  await openQueueSearch(page);
+  await page.getByRole('searchbox').fill(request.referenceCode.toLowerCase());
   await expect(getQueueRow(page)).toContainText('Approved');
   await expect(getQueueRow(page, 'Tomás Bianchi')).toBeHidden();
 });

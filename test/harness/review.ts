@@ -23,9 +23,8 @@ export function selectQueueTab(page: Page, label: string) {
   return page.getByRole('tab', { name: new RegExp(`^${label},`) }).click();
 }
 
-export async function searchQueue(page: Page, query: string) {
-  await getButton(page, /^(Search requests|Buscar solicitudes)$/).click();
-  await page.getByRole('searchbox').fill(query);
+export function openQueueSearch(page: Page) {
+  return getButton(page, /^(Search requests|Buscar solicitudes)$/).click();
 }
 
 /** Opens Maya Okafor's request from the queue, and waits until it is assigned. */

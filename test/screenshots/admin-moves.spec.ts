@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScene, expect, test } from '../harness';
 import { getVisibleText } from '../harness/requests';
-import { getButton, searchQueue } from '../harness/review';
+import { getButton, openQueueSearch } from '../harness/review';
 
 const variants = [
   { suffix: '', options: {} },
@@ -10,7 +10,7 @@ const variants = [
 
 /** Finds a seeded request by its requester's email address and a badge of its row. */
 async function openSeededRequest(page: Page, email: string, badge: string) {
-  await searchQueue(page, email);
+  await page.getByRole('searchbox').fill(email);
   await getButton(page, new RegExp(`${email}.*(${badge})`))
     .first()
     .click();
@@ -44,6 +44,7 @@ for (const { suffix, options } of variants) {
         .click();
     };
 
+    await openQueueSearch(page);
     await openSeededRequest(page, 'hana.sato@example.com', 'Correc');
     await captureState('correction');
     await page
@@ -77,6 +78,7 @@ for (const { suffix, options } of variants) {
     const captureState = (name: string) =>
       captureScene(page, `admin-move-${name}${suffix}`);
 
+    await openQueueSearch(page);
     await openSeededRequest(
       page,
       'noor.rahman@example.com',

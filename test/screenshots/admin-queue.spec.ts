@@ -4,7 +4,7 @@ import {
   createFailedEmail,
   getButton,
   getQueueRow,
-  searchQueue,
+  openQueueSearch,
   selectQueueTab,
   submitRequestAs,
 } from '../harness/review';
@@ -25,7 +25,7 @@ test('Review queue with the seed data', async ({ api, server, openApp }) => {
   await expect(getQueueRow(page)).toBeVisible();
   await captureScene(page, 'admin-queue-in-review');
 
-  await searchQueue(page, '');
+  await openQueueSearch(page);
   await captureScene(page, 'admin-queue-no-query');
 
   await page.getByRole('searchbox').fill('maya');

@@ -120,6 +120,11 @@ export function Timeline({
                   {actorText}
                 </Typography>
               )}
+              {entry.event.action === 'released' && entry.event.note ? (
+                <Typography variant="caption" style={styles.actor}>
+                  {entry.event.note}
+                </Typography>
+              ) : null}
             </View>
           </View>
         );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +17,7 @@ interface QueueHeaderProps {
 }
 
 export function QueueHeader({ selectedStatus, onSelect }: QueueHeaderProps) {
-  const { t } = useTranslation(['admin', 'home', 'overview']);
+  const { t } = useTranslation(['admin', 'home']);
   const navigation = useNavigation();
   const { fullName } = useSignedInUser();
   const { formatLongDuration } = useFormatters();
@@ -44,11 +43,6 @@ export function QueueHeader({ selectedStatus, onSelect }: QueueHeaderProps) {
               icon={Search}
               label={t('queue.searchTitle')}
               onPress={() => navigation.navigate('QueueSearch')}
-            />
-            <IconButton
-              icon={ChartColumn}
-              label={t('overview:title')}
-              onPress={() => navigation.navigate('Overview')}
             />
           </View>
         }

@@ -6,7 +6,6 @@ import (
 	"log/slog"
 	"net"
 	"os"
-	"runtime/debug"
 
 	"github.com/caarlos0/env/v11"
 
@@ -21,7 +20,7 @@ func serveAPI(ctx context.Context) error {
 		return err
 	}
 	if os.Getenv("GOMEMLIMIT") == "" {
-		debug.SetMemoryLimit(decode.GoMemoryLimitBytes)
+		decode.LimitProcessMemory()
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	dependencies, err := app.OpenDependencies(ctx, cfg, logger)

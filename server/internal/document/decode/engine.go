@@ -18,6 +18,8 @@ import (
 	"github.com/samyfodil/wazy/api"
 )
 
+var errInstanceMemoryExceeded = fmt.Errorf("%w: PDFium exceeded its memory limit", errLimitExceeded)
+
 // engine runs PDFium as WebAssembly, in a new instance for each task. The runtime is wazy, a fork of wazero, because
 // wazero 1.12 renders four to eight times slower once calls can be interrupted.
 type engine struct {
@@ -97,6 +99,7 @@ func (e *engine) waitUntilReady(ctx context.Context) error {
 // withInstance calls use with a new instance from pool, whose calls are interrupted when ctx ends. A bitmap of the instance is
 // invalid after use returns.
 func (e *engine) withInstance(ctx context.Context, pool pdfium.Pool, memoryBytes int, use func(pdfium.Pdfium) error) error {
+	defer reserveExternalMemory(memoryBytes)()
 	mapping, err := mmap.MapRegion(nil, memoryBytes, mmap.COPY, mmap.ANON, 0)
 	if err != nil {
 		return fmt.Errorf("map %d bytes for PDFium: %w", memoryBytes, err)
@@ -123,7 +126,7 @@ func (e *engine) withInstance(ctx context.Context, pool pdfium.Pool, memoryBytes
 	}
 	// PDFium reports no error when it leaves out an image that it cannot allocate.
 	if memory.isExhausted {
-		return fmt.Errorf("%w: PDFium needs over %d bytes of memory", errLimitExceeded, memoryBytes)
+		return fmt.Errorf("%w of %d bytes", errInstanceMemoryExceeded, memoryBytes)
 	}
 	return err
 }

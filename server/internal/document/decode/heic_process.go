@@ -52,6 +52,7 @@ func runHEICProcess(ctx context.Context, operation string, content []byte, memor
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", errProcessFailed, err)
 	}
+	defer reserveExternalMemory(memoryBytes)()
 	command := exec.CommandContext(ctx, executable)
 	command.Env = []string{fmt.Sprintf("%s=%s %d %d", heicProcessVariable, operation, len(content), memoryBytes)}
 	command.Stdin = bytes.NewReader(content)

@@ -13,12 +13,8 @@ import (
 )
 
 const (
-	// largeFileMemoryBytes is shared by the lanes for large images, complex PDFs and recognition. It fits a 64 MP
-	// image of 16 bits per channel.
-	largeFileMemoryBytes = 600_000_000
-	// GoMemoryLimitBytes is the soft limit for the Go runtime under which the garbage of other work does not add to
-	// largeFileMemoryBytes.
-	GoMemoryLimitBytes = largeFileMemoryBytes + 80_000_000
+	// smallTaskMemoryBytes fits PDFium with an ordinary page.
+	smallTaskMemoryBytes = 64 << 20
 	// LargeFileTimeout is the longest time that a file is rendered for.
 	LargeFileTimeout = 30 * time.Second
 	// penaltyPerByte orders a file of 1 MB behind the small files that arrive in the next 4 seconds.
@@ -45,8 +41,9 @@ type lane struct {
 	queue       *fairqueue.Queue
 	memoryBytes int
 	timeout     time.Duration
-	// sharedMemory, unless nil, holds the bytes that the lane shares with another.
-	sharedMemory *semaphore.Weighted
+	// budgets each grant a task its memoryBytes and the size of its content. The narrowest comes first, so that a task
+	// that waits for it holds up no other lane.
+	budgets []*semaphore.Weighted
 }
 
 // lanes keep cheap work from waiting behind expensive work. The cost of a PDF is unknown until it is rendered, so
@@ -56,38 +53,42 @@ type lanes struct {
 }
 
 func newLanes() lanes {
-	sharedMemory := semaphore.NewWeighted(largeFileMemoryBytes)
+	decoderBudget := semaphore.NewWeighted(decoderMemoryBytes)
+	short := []*semaphore.Weighted{decoderBudget}
+	long := []*semaphore.Weighted{semaphore.NewWeighted(longTaskMemoryBytes), decoderBudget}
 	return lanes{
-		inspection:     lane{queue: fairqueue.New(3), memoryBytes: 32 << 20, timeout: 500 * time.Millisecond},
-		slowInspection: lane{queue: fairqueue.New(1), memoryBytes: 64 << 20, timeout: inspectionTimeout},
-		smallFile:      lane{queue: fairqueue.New(2), memoryBytes: 64 << 20, timeout: time.Second},
-		largeImage:     lane{queue: fairqueue.New(2), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
-		complexPDF:     lane{queue: fairqueue.New(1), memoryBytes: 256 << 20, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
-		pdfText:        lane{queue: fairqueue.New(2), memoryBytes: 64 << 20, timeout: 2 * time.Second},
-		recognition:    lane{queue: fairqueue.New(2), memoryBytes: recognitionMemoryBytes, timeout: LargeFileTimeout, sharedMemory: sharedMemory},
+		inspection:     lane{queue: fairqueue.New(3), budgets: short, memoryBytes: 32 << 20, timeout: 500 * time.Millisecond},
+		slowInspection: lane{queue: fairqueue.New(1), budgets: short, memoryBytes: smallTaskMemoryBytes, timeout: inspectionTimeout},
+		smallFile:      lane{queue: fairqueue.New(2), budgets: short, memoryBytes: smallTaskMemoryBytes, timeout: time.Second},
+		largeImage:     lane{queue: fairqueue.New(2), budgets: long, memoryBytes: 256 << 20, timeout: LargeFileTimeout},
+		complexPDF:     lane{queue: fairqueue.New(1), budgets: long, memoryBytes: 256 << 20, timeout: LargeFileTimeout},
+		pdfText:        lane{queue: fairqueue.New(2), budgets: long, memoryBytes: smallTaskMemoryBytes, timeout: 2 * time.Second},
+		recognition:    lane{queue: fairqueue.New(2), budgets: long, memoryBytes: recognitionMemoryBytes, timeout: LargeFileTimeout},
 	}
 }
 
-// run waits for a slot and calls run. It wraps an error of run in ErrUnrenderable, unless ctx has ended or
-// the error is errProcessFailed.
+// run waits for a slot and for memory, and calls run. It wraps an error of run in ErrUnrenderable, unless ctx has
+// ended or the error is errProcessFailed.
 func (l lane) run(ctx context.Context, file File, run task) error {
 	release, err := l.queue.Acquire(ctx, file.OwnerID, time.Duration(file.SizeBytes)*penaltyPerByte)
 	if err != nil {
 		return fmt.Errorf("wait for a decoder: %w", err)
 	}
 	defer release()
-	// Read comes before sharedMemory is taken, because it may render a page in another lane that needs some.
+	reservedBytes := int64(l.memoryBytes) + file.SizeBytes
+	for _, budget := range l.budgets {
+		if err := budget.Acquire(ctx, reservedBytes); err != nil {
+			return fmt.Errorf("wait for %d bytes of memory: %w", reservedBytes, err)
+		}
+		defer budget.Release(reservedBytes)
+	}
+	if l.memoryBytes > smallTaskMemoryBytes {
+		// The Go runtime returns this task's pixels more slowly than the next task can fill memory outside the Go heap.
+		defer debug.FreeOSMemory()
+	}
 	content, err := file.Read(ctx)
 	if err != nil {
 		return err
-	}
-	if l.sharedMemory != nil {
-		if err := l.sharedMemory.Acquire(ctx, int64(l.memoryBytes)); err != nil {
-			return fmt.Errorf("wait for %d bytes of memory: %w", l.memoryBytes, err)
-		}
-		defer l.sharedMemory.Release(int64(l.memoryBytes))
-		// The Go runtime would keep this task's pixels resident while the next task maps memory outside the Go heap.
-		defer debug.FreeOSMemory()
 	}
 
 	taskCtx, cancel := context.WithTimeout(ctx, l.timeout)

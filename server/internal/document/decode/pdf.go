@@ -82,6 +82,9 @@ func (d *Decoder) withLegiblePDF(ctx context.Context, content []byte, memoryByte
 }
 
 func (d *Decoder) withPDF(ctx context.Context, pool pdfium.Pool, content []byte, memoryBytes int, use func(openPDF) error) error {
+	// go-pdfium keeps the pointer to content, and wazy keeps dozens of killed instances reachable through the arguments
+	// of their last calls.
+	defer func() { content = nil }()
 	return d.engine.withInstance(ctx, pool, memoryBytes, func(instance pdfium.Pdfium) error {
 		opened, err := instance.OpenDocument(&requests.OpenDocument{File: &content})
 		if errors.Is(err, pdfiumerrors.ErrPassword) || errors.Is(err, pdfiumerrors.ErrSecurity) {

@@ -9,6 +9,13 @@ import (
 	"github.com/klippa-app/go-pdfium/requests"
 )
 
+const (
+	streamStart = ">>stream\r\n"
+	streamEnd   = "endstream\r\n"
+	// memoryBytesPerLineByte keeps the search's buffer small beside the memory of the instance.
+	memoryBytesPerLineByte = 32
+)
+
 // activeNamePattern matches the PDF names that introduce a script, an embedded file, or an action that starts a
 // program or sends data. A link to a web page is not active content.
 var activeNamePattern = regexp.MustCompile(
@@ -32,40 +39,50 @@ func (d *Decoder) HasActiveContent(ctx context.Context, file File) (isActive boo
 // hasActiveContent searches a copy that PDFium writes, because its API lists only some of the locations of scripts
 // and files. The copy is not encrypted, has no object streams, and spells names without escapes.
 func (p openPDF) hasActiveContent(memoryBytes int) (bool, error) {
-	saved := &limitedBuffer{maxBytes: memoryBytes / 2}
+	search := &activeContentSearch{maxLineBytes: memoryBytes / memoryBytesPerLineByte}
 	_, err := p.instance.FPDF_SaveAsCopy(&requests.FPDF_SaveAsCopy{
-		Document: p.document, Flags: requests.SaveFlagRemoveSecurity, FileWriter: saved,
+		Document: p.document, Flags: requests.SaveFlagRemoveSecurity, FileWriter: search,
 	})
-	if saved.isFull {
-		return false, fmt.Errorf("%w: the copy of the PDF has over %d bytes", errLimitExceeded, saved.maxBytes)
+	if search.err != nil {
+		return false, search.err
 	}
 	if err != nil {
 		return false, fmt.Errorf("copy PDF: %w", err)
 	}
-	// Stream data is skipped, since compressed bytes can spell any short name. PDFium escapes line breaks in strings,
-	// so a string cannot imitate the start of a stream.
-	for remaining := saved.content; len(remaining) > 0; {
-		objects, stream, _ := bytes.Cut(remaining, []byte(">>stream\r\n"))
-		if activeNamePattern.Match(literalStringPattern.ReplaceAll(objects, []byte("()"))) {
-			return true, nil
+	return search.isActive, nil
+}
+
+// activeContentSearch reads the copy line by line as PDFium writes it. Stream data is skipped, since compressed bytes
+// can spell any short name. PDFium escapes line breaks in strings, so a string cannot imitate the start of a stream.
+type activeContentSearch struct {
+	maxLineBytes int
+	// line is the incomplete line. Within a stream, it is only the end of that line.
+	line       []byte
+	isInStream bool
+	isActive   bool
+	err        error
+}
+
+func (s *activeContentSearch) Write(data []byte) (int, error) {
+	for part := range bytes.Lines(data) {
+		if s.isInStream {
+			s.line = append(s.line[:0], s.line[max(0, len(s.line)-len(streamEnd)):]...)
+			part = part[max(0, len(part)-len(streamEnd)):]
 		}
-		_, remaining, _ = bytes.Cut(stream, []byte("endstream\r\n"))
+		if s.line = append(s.line, part...); len(s.line) > s.maxLineBytes {
+			s.err = fmt.Errorf("%w: the copy of the PDF has a line of over %d bytes", errLimitExceeded, s.maxLineBytes)
+			return 0, s.err
+		}
+		if !bytes.HasSuffix(s.line, []byte("\n")) {
+			continue
+		}
+		if s.isInStream {
+			s.isInStream = !bytes.HasSuffix(s.line, []byte(streamEnd))
+		} else {
+			s.isActive = s.isActive || activeNamePattern.Match(literalStringPattern.ReplaceAll(s.line, []byte("()")))
+			s.isInStream = bytes.HasSuffix(s.line, []byte(streamStart))
+		}
+		s.line = s.line[:0]
 	}
-	return false, nil
-}
-
-// limitedBuffer collects at most maxBytes.
-type limitedBuffer struct {
-	content  []byte
-	maxBytes int
-	isFull   bool
-}
-
-func (b *limitedBuffer) Write(data []byte) (int, error) {
-	if len(b.content)+len(data) > b.maxBytes {
-		b.isFull = true
-		return 0, bytes.ErrTooLarge
-	}
-	b.content = append(b.content, data...)
 	return len(data), nil
 }

@@ -7,6 +7,7 @@ import (
 	"image/draw"
 	"image/jpeg"
 	"math"
+	"slices"
 )
 
 const (
@@ -25,7 +26,7 @@ func getPreviewSize(original image.Point) image.Point {
 	return image.Pt(int(math.Round(width*scale)), int(math.Round(height*scale)))
 }
 
-// encodePreview writes only pixels, so no metadata of the original survives.
+// encodePreview writes only pixels, so no metadata of the original survives. It may change source.
 func encodePreview(source image.Image) ([]byte, error) {
 	var encoded bytes.Buffer
 	if err := jpeg.Encode(&encoded, flattenOnWhite(source), &jpeg.Options{Quality: previewQuality}); err != nil {
@@ -34,13 +35,23 @@ func encodePreview(source image.Image) ([]byte, error) {
 	return encoded.Bytes(), nil
 }
 
-// flattenOnWhite returns the type that package jpeg encodes fastest. It shares the pixels of an opaque source.
+// flattenOnWhite returns the type that package jpeg encodes fastest. It overwrites the pixels of an *image.NRGBA,
+// because a copy of a very long page would take 86 MB.
 func flattenOnWhite(source image.Image) *image.RGBA {
-	if straight, ok := source.(*image.NRGBA); ok && straight.Opaque() {
-		return (*image.RGBA)(straight)
+	straight, isStraight := source.(*image.NRGBA)
+	if !isStraight {
+		canvas := image.NewRGBA(source.Bounds())
+		draw.Draw(canvas, canvas.Bounds(), image.White, image.Point{}, draw.Src)
+		draw.Draw(canvas, canvas.Bounds(), source, source.Bounds().Min, draw.Over)
+		return canvas
 	}
-	canvas := image.NewRGBA(source.Bounds())
-	draw.Draw(canvas, canvas.Bounds(), image.White, image.Point{}, draw.Src)
-	draw.Draw(canvas, canvas.Bounds(), source, source.Bounds().Min, draw.Over)
-	return canvas
+	for pixel := range slices.Chunk(straight.Pix, previewBytesPerPixel) {
+		if alpha := int(pixel[3]); alpha < 255 {
+			for channel := range 3 {
+				pixel[channel] = uint8(255 - (255-int(pixel[channel]))*alpha/255)
+			}
+			pixel[3] = 255
+		}
+	}
+	return (*image.RGBA)(straight)
 }

@@ -14,8 +14,10 @@ import (
 const (
 	// maxRecognizedPixels bounds Tesseract's memory. Only the preview of a very long page has more.
 	maxRecognizedPixels = maxPreviewPixels * 5 / 4
-	// recognitionMemoryBytes estimates the Tesseract process and the deskewed image. It is not enforced.
-	recognitionMemoryBytes = 160_000_000
+	// tesseractMemoryBytes estimates the process for maxRecognizedPixels. It is not enforced.
+	tesseractMemoryBytes = 110_000_000
+	// recognitionMemoryBytes adds the images that prepare its input.
+	recognitionMemoryBytes = tesseractMemoryBytes + 50_000_000
 )
 
 // orientationByRotation maps clockwise degrees to the EXIF orientation that asks for them.
@@ -36,20 +38,26 @@ func (d *Decoder) ReadPreviewText(ctx context.Context, preview File) (pages []pr
 	if d.tesseract == nil {
 		return nil, nil
 	}
-	err = d.lanes.recognition.run(ctx, preview, func(ctx context.Context, content []byte, _ int) error {
-		size, err := jpeg.DecodeConfig(bytes.NewReader(content))
-		if err != nil || size.Width*size.Height > maxRecognizedPixels {
-			return err
-		}
-		decoded, err := jpeg.Decode(newContextReader(ctx, content))
-		if err != nil {
-			return fmt.Errorf("decode preview: %w", err)
-		}
-		page, err := d.tesseract.RecognizeImage(ctx, decoded)
-		pages = []proof.Page{page}
+	err = d.lanes.recognition.run(ctx, preview, func(ctx context.Context, content []byte, _ int) (err error) {
+		pages, err = d.recognizeJPEG(ctx, content)
 		return err
 	})
 	return pages, err
+}
+
+// recognizeJPEG returns one page, or none if content has over maxRecognizedPixels.
+func (d *Decoder) recognizeJPEG(ctx context.Context, content []byte) ([]proof.Page, error) {
+	size, err := jpeg.DecodeConfig(bytes.NewReader(content))
+	if err != nil || size.Width*size.Height > maxRecognizedPixels {
+		return nil, err
+	}
+	decoded, err := jpeg.Decode(newContextReader(ctx, content))
+	if err != nil {
+		return nil, fmt.Errorf("decode preview: %w", err)
+	}
+	defer reserveExternalMemory(tesseractMemoryBytes)()
+	page, err := d.tesseract.RecognizeImage(ctx, decoded)
+	return []proof.Page{page}, err
 }
 
 // ReadPDFText returns the first proof.MaxPageCount pages of file. A scanned page that cannot be recognized keeps the
@@ -63,13 +71,11 @@ func (d *Decoder) ReadPDFText(ctx context.Context, file File) ([]proof.Page, err
 			return err
 		})
 	})
-	if err != nil {
-		return nil, err
+	if err != nil || d.tesseract == nil {
+		return pages, err
 	}
 	for _, index := range scanIndexes {
-		scan := file
-		scan.Read = func(ctx context.Context) ([]byte, error) { return d.renderScan(ctx, file, index) }
-		recognized, err := d.ReadPreviewText(ctx, scan)
+		recognized, err := d.recognizeScan(ctx, file, index)
 		if err != nil && !errors.Is(err, ErrUnrenderable) {
 			return nil, err
 		}
@@ -80,14 +86,23 @@ func (d *Decoder) ReadPDFText(ctx context.Context, file File) ([]proof.Page, err
 	return pages, nil
 }
 
-func (d *Decoder) renderScan(ctx context.Context, file File, index int) (image []byte, err error) {
-	err = d.runTask(ctx, d.lanes.pdfText, d.lanes.complexPDF, file, func(ctx context.Context, content []byte, memoryBytes int) error {
-		return d.withPDF(ctx, d.engine.poolWithoutFonts, content, memoryBytes, func(pdf openPDF) (err error) {
-			image, err = pdf.renderScan(index)
+// recognizeScan renders the page at index of file and then recognizes it, so that both steps use the same memory.
+func (d *Decoder) recognizeScan(ctx context.Context, file File, index int) (pages []proof.Page, err error) {
+	recognize := func(ctx context.Context, content []byte, memoryBytes int) error {
+		var scan []byte
+		err := d.withPDF(ctx, d.engine.poolWithoutFonts, content, memoryBytes, func(pdf openPDF) (err error) {
+			scan, err = pdf.renderScan(index)
 			return err
 		})
-	})
-	return image, err
+		if err == nil {
+			pages, err = d.recognizeJPEG(ctx, scan)
+		}
+		return err
+	}
+	if err = d.lanes.recognition.run(ctx, file, recognize); errors.Is(err, errInstanceMemoryExceeded) {
+		err = d.lanes.complexPDF.run(ctx, file, recognize)
+	}
+	return pages, err
 }
 
 // RenderPDFPage is RenderPreview for the page at index of a PDF.

@@ -13,8 +13,6 @@ import (
 )
 
 const (
-	// smallTaskMemoryBytes fits PDFium with an ordinary page.
-	smallTaskMemoryBytes = 64 << 20
 	// LargeFileTimeout is the longest time that a file is rendered for.
 	LargeFileTimeout = 30 * time.Second
 	// penaltyPerByte orders a file of 1 MB behind the small files that arrive in the next 4 seconds.
@@ -53,17 +51,17 @@ type lanes struct {
 }
 
 func newLanes() lanes {
-	decoderBudget := semaphore.NewWeighted(decoderMemoryBytes)
-	short := []*semaphore.Weighted{decoderBudget}
-	long := []*semaphore.Weighted{semaphore.NewWeighted(longTaskMemoryBytes), decoderBudget}
+	decoder := []*semaphore.Weighted{semaphore.NewWeighted(decoderMemoryBytes)}
+	rendering := append([]*semaphore.Weighted{semaphore.NewWeighted(renderingMemoryBytes)}, decoder...)
+	longTask := append([]*semaphore.Weighted{semaphore.NewWeighted(longTaskMemoryBytes)}, rendering...)
 	return lanes{
-		inspection:     lane{queue: fairqueue.New(3), budgets: short, memoryBytes: 32 << 20, timeout: 500 * time.Millisecond},
-		slowInspection: lane{queue: fairqueue.New(1), budgets: short, memoryBytes: smallTaskMemoryBytes, timeout: inspectionTimeout},
-		smallFile:      lane{queue: fairqueue.New(2), budgets: short, memoryBytes: smallTaskMemoryBytes, timeout: time.Second},
-		largeImage:     lane{queue: fairqueue.New(2), budgets: long, memoryBytes: 256 << 20, timeout: LargeFileTimeout},
-		complexPDF:     lane{queue: fairqueue.New(1), budgets: long, memoryBytes: 256 << 20, timeout: LargeFileTimeout},
-		pdfText:        lane{queue: fairqueue.New(2), budgets: long, memoryBytes: smallTaskMemoryBytes, timeout: 2 * time.Second},
-		recognition:    lane{queue: fairqueue.New(2), budgets: long, memoryBytes: recognitionMemoryBytes, timeout: LargeFileTimeout},
+		inspection:     lane{queue: fairqueue.New(3), budgets: decoder, memoryBytes: inspectionMemoryBytes, timeout: 500 * time.Millisecond},
+		slowInspection: lane{queue: fairqueue.New(1), budgets: rendering, memoryBytes: smallTaskMemoryBytes, timeout: inspectionTimeout},
+		smallFile:      lane{queue: fairqueue.New(2), budgets: rendering, memoryBytes: smallTaskMemoryBytes, timeout: time.Second},
+		largeImage:     lane{queue: fairqueue.New(2), budgets: longTask, memoryBytes: 256 << 20, timeout: LargeFileTimeout},
+		complexPDF:     lane{queue: fairqueue.New(1), budgets: longTask, memoryBytes: 256 << 20, timeout: LargeFileTimeout},
+		pdfText:        lane{queue: fairqueue.New(2), budgets: longTask, memoryBytes: smallTaskMemoryBytes, timeout: 2 * time.Second},
+		recognition:    lane{queue: fairqueue.New(2), budgets: longTask, memoryBytes: recognitionMemoryBytes, timeout: LargeFileTimeout},
 	}
 }
 

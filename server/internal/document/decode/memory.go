@@ -5,17 +5,28 @@ import (
 	"sync"
 )
 
+const (
+	// maxContentBytes is the size limit of an upload.
+	maxContentBytes = 10 << 20
+	// inspectionMemoryBytes fits PDFium with the largest upload, and smallTaskMemoryBytes also with an ordinary page.
+	inspectionMemoryBytes = 32 << 20
+	smallTaskMemoryBytes  = 64 << 20
+)
+
 // These budgets keep the server and its child processes under 900 MB of resident memory. Each one includes the one
 // before it.
 const (
 	// largeFileMemoryBytes is the most that one task can ask for. It fits a 64 MP image of 16 bits per channel.
 	largeFileMemoryBytes = 600_000_000
-	// longTaskMemoryBytes is shared by the lanes that no small upload needs. It adds the content of the largest upload.
-	longTaskMemoryBytes = largeFileMemoryBytes + 11_000_000
-	// decoderMemoryBytes is shared by all lanes. It adds one inspection and two previews of small files.
-	decoderMemoryBytes = longTaskMemoryBytes + 170_000_000
-	// processMemoryBytes adds the heap of an idle server. About 50 MB of machine code come on top of it.
-	processMemoryBytes = decoderMemoryBytes + 40_000_000
+	// longTaskMemoryBytes is shared by the lanes that no small upload needs.
+	longTaskMemoryBytes = largeFileMemoryBytes + maxContentBytes
+	// renderingMemoryBytes is shared by all lanes but the first for inspection. It adds two small files, which therefore
+	// do not wait for a long task.
+	renderingMemoryBytes = longTaskMemoryBytes + 2*smallTaskMemoryBytes + 1_000_000
+	// decoderMemoryBytes is shared by all lanes. It adds one inspection, which therefore does not wait for rendering.
+	decoderMemoryBytes = renderingMemoryBytes + inspectionMemoryBytes + maxContentBytes
+	// processMemoryBytes adds the heap of an idle server, and comes to 825 MB. About 50 MB of machine code are not in it.
+	processMemoryBytes = decoderMemoryBytes + 35_000_000
 )
 
 // runtimeLimit is global, because the Go runtime has one soft limit.

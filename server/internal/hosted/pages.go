@@ -33,4 +33,5 @@ func (h *Pages) Mount(router chi.Router) {
 	router.Get(assetPathPrefix+"*", serveAsset)
 	h.mountSignInPages(router)
 	h.mountNoticePages(router)
+	h.mountInformationPages(router)
 }

@@ -775,6 +775,39 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/MoveNotification' }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/overview:
+    get:
+      operationId: getOverview
+      tags: [review]
+      x-access: admin
+      summary: Read the figures of the last 7 or 30 days
+      description: Each figure is defined in docs/overview.md.
+      parameters:
+        - $ref: '#/components/parameters/OverviewDays'
+        - $ref: '#/components/parameters/OverviewTimeZone'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Overview' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /admin/overview.csv:
+    get:
+      operationId: exportOverview
+      tags: [review]
+      x-access: admin
+      summary: Download the overview as CSV, with the columns figure, item and value
+      parameters:
+        - $ref: '#/components/parameters/OverviewDays'
+        - $ref: '#/components/parameters/OverviewTimeZone'
+      responses:
+        '200':
+          description: Success.
+          content:
+            'text/csv':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/ErrorBody' }
   /admin/fraud-reports:
     get:
       operationId: listFraudReports
@@ -1055,6 +1088,8 @@ components:
     Cursor: { name: cursor, in: query, schema: { type: string } }
     Limit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 100, default: 20 } }
     InstitutionLimit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 5000, default: 100 } }
+    OverviewDays: { name: days, in: query, description: "The number of calendar days, including today.", schema: { type: integer, enum: [7, 30], default: 30, x-go-type: int } }
+    OverviewTimeZone: { name: timeZone, in: query, description: "The IANA time zone of the days.", x-go-type-skip-optional-pointer: true, schema: { type: string, default: UTC } }
     Query: { name: query, in: query, schema: { type: string, maxLength: 254 } }
   responses:
     ErrorBody:
@@ -1762,6 +1797,50 @@ components:
       required: [usualSeconds]
       properties:
         usualSeconds: { type: integer, nullable: true, description: "The 80th percentile of the wait for the latest 200 decisions of the last 30 days. Null under 10 decisions." }
+    Overview:
+      type: object
+      required: [submittedCount, approvedCount, rejectedCount, medianWaitSeconds, p90WaitSeconds, noticeCount, answeredCount, confirmedCount, confirmedShare, requestsPerDay, rejectionReasons, lowestAnswerRates, unlistedNames]
+      properties:
+        submittedCount: { type: integer, description: "The versions submitted in the period, so a resubmission counts again." }
+        approvedCount: { type: integer }
+        rejectedCount: { type: integer }
+        medianWaitSeconds: { type: integer, nullable: true, description: "From a version's submission to its decision. Null without a decision." }
+        p90WaitSeconds: { type: integer, nullable: true }
+        noticeCount: { type: integer, description: "The notices sent in the period moved 72 hours back, so each has had that long to be answered." }
+        answeredCount: { type: integer }
+        confirmedCount: { type: integer }
+        confirmedShare: { type: number, format: double, nullable: true, description: "confirmedCount / noticeCount, from 0 to 1. Null without a notice." }
+        requestsPerDay: { type: array, description: "Every day of the period, oldest first.", items: { $ref: '#/components/schemas/DayCount' } }
+        rejectionReasons: { type: array, description: "The reasons that were used, the most common first.", items: { $ref: '#/components/schemas/ReasonCount' } }
+        lowestAnswerRates: { type: array, maxItems: 5, items: { $ref: '#/components/schemas/AnswerRate' } }
+        unlistedNames: { type: array, maxItems: 5, items: { $ref: '#/components/schemas/UnlistedName' } }
+    DayCount:
+      type: object
+      required: [date, submittedCount]
+      properties:
+        date: { type: string, format: date, x-go-type: string }
+        submittedCount: { type: integer }
+    ReasonCount:
+      type: object
+      required: [reason, rejectedCount]
+      properties:
+        reason: { $ref: '#/components/schemas/RejectReason' }
+        rejectedCount: { type: integer }
+    AnswerRate:
+      type: object
+      required: [institutionId, name, category, noticeCount, answeredCount]
+      properties:
+        institutionId: { type: string, format: uuid }
+        name: { type: string }
+        category: { $ref: '#/components/schemas/InstitutionCategory' }
+        noticeCount: { type: integer }
+        answeredCount: { type: integer }
+    UnlistedName:
+      type: object
+      required: [name, requesterCount]
+      properties:
+        name: { type: string }
+        requesterCount: { type: integer }
     FraudReportStatus:
       type: string
       enum: [open, dismissed, move_cancelled]

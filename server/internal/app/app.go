@@ -16,6 +16,7 @@ import (
 	"readdress.app/server/internal/institution"
 	"readdress.app/server/internal/metrics"
 	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/overview"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/usermail"
@@ -119,6 +120,7 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		RetryDelays:   cfg.MailRetryDelays,
 		ReadsBounces:  cfg.IMAP.Host != "",
 	}
+	s.Overview = &overview.Service{Database: d.Database, Notices: s.Notices, Now: d.Now}
 	s.Requests = &addresschange.Service{
 		Database: d.Database,
 		Notices:  s.Notices,

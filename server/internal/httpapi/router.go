@@ -20,6 +20,7 @@ import (
 	"readdress.app/server/internal/institution"
 	"readdress.app/server/internal/metrics"
 	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/overview"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/usermail"
@@ -34,6 +35,7 @@ type Services struct {
 	Limiter      *ratelimit.Limiter
 	Notices      *notice.Service
 	Notifier     *push.Notifier
+	Overview     *overview.Service
 	Requests     *addresschange.Service
 	UserMail     *usermail.Service
 }

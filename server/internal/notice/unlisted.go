@@ -26,7 +26,7 @@ func (s *Service) saveUnlistedNotices(ctx context.Context, tx *postgres.Tx, requ
 	} else if len(names) == 0 {
 		return nil
 	}
-	params := db.InsertUnlistedNoticesParams{UserID: request.UserID, MoveID: request.MoveID, RequestID: request.ID, Names: names}
+	params := db.InsertUnlistedNoticesParams{UserID: request.UserID, MoveID: request.MoveID, RequestID: request.ID, Names: names, Now: now}
 	for _, name := range names {
 		params.FoldedNames = append(params.FoldedNames, text.FoldForIdentity(name))
 	}

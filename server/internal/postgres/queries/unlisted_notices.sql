@@ -12,8 +12,9 @@ SET earlier_request_id = CASE WHEN num_nonnulls(shared_at, sorted_at, earlier_re
 WHERE move_id = @move_id;
 
 -- name: InsertUnlistedNotices :exec
-INSERT INTO unlisted_notices (user_id, move_id, request_id, institution_name, name_key)
-SELECT @user_id::uuid, @move_id::uuid, @request_id::uuid, unnest(@names::text[]), md5(unnest(@folded_names::text[]))::uuid
+INSERT INTO unlisted_notices (user_id, move_id, request_id, institution_name, name_key, approved_at)
+SELECT @user_id::uuid, @move_id::uuid, @request_id::uuid, unnest(@names::text[]), md5(unnest(@folded_names::text[]))::uuid,
+    @now::timestamptz
 ON CONFLICT (move_id, name_key) DO UPDATE SET superseded_at = NULL;
 
 -- name: GetUnlistedNoticeState :one

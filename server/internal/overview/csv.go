@@ -1,0 +1,60 @@
+package overview
+
+import (
+	"io"
+	"strconv"
+
+	"readdress.app/server/internal/spreadsheet"
+)
+
+// WriteCSV writes one row per value, under the API's field names. A value that the API gives as null is empty.
+func (o Overview) WriteCSV(output io.Writer) error {
+	confirmedShare := ""
+	if o.ConfirmedShare != nil {
+		confirmedShare = strconv.FormatFloat(*o.ConfirmedShare, 'f', 4, 64)
+	}
+	rows := [][]string{
+		{"submittedCount", "", strconv.Itoa(o.SubmittedCount)},
+		{"approvedCount", "", strconv.Itoa(o.ApprovedCount)},
+		{"rejectedCount", "", strconv.Itoa(o.RejectedCount)},
+		{"medianWaitSeconds", "", formatOptionalInteger(o.MedianWaitSeconds)},
+		{"p90WaitSeconds", "", formatOptionalInteger(o.P90WaitSeconds)},
+		{"noticeCount", "", strconv.Itoa(o.NoticeCount)},
+		{"answeredCount", "", strconv.Itoa(o.AnsweredCount)},
+		{"confirmedCount", "", strconv.Itoa(o.ConfirmedCount)},
+		{"confirmedShare", "", confirmedShare},
+	}
+	for _, day := range o.RequestsPerDay {
+		rows = append(rows, []string{"requestsPerDay", day.Date, strconv.Itoa(day.SubmittedCount)})
+	}
+	for _, reason := range o.RejectionReasons {
+		rows = append(rows, []string{"rejectionReasons", string(reason.Reason), strconv.Itoa(reason.RejectedCount)})
+	}
+	for _, rate := range o.LowestAnswerRates {
+		rows = append(rows,
+			[]string{"lowestAnswerRates.noticeCount", rate.Institution.Name, strconv.Itoa(rate.NoticeCount)},
+			[]string{"lowestAnswerRates.answeredCount", rate.Institution.Name, strconv.Itoa(rate.AnsweredCount)},
+		)
+	}
+	for _, name := range o.UnlistedNames {
+		rows = append(rows, []string{"unlistedNames", name.Name, strconv.Itoa(name.RequesterCount)})
+	}
+
+	writer, err := spreadsheet.NewCSVWriter(output, "figure", "item", "value")
+	if err != nil {
+		return err
+	}
+	for _, row := range rows {
+		if err := writer.WriteRow(row...); err != nil {
+			return err
+		}
+	}
+	return writer.Flush()
+}
+
+func formatOptionalInteger(value *int) string {
+	if value == nil {
+		return ""
+	}
+	return strconv.Itoa(*value)
+}

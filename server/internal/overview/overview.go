@@ -1,0 +1,185 @@
+// Package overview computes the admins' figures for the last 7 or 30 days. docs/overview.md defines each one.
+package overview
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
+)
+
+const (
+	// responseAllowance is how long an institution has to answer before a notice counts. Answered notices wait as
+	// long, since counting only those early would inflate the rates.
+	responseAllowance = 72 * time.Hour
+	// minRankedNoticeCount keeps an institution with one or two unanswered notices from leading the ranking.
+	minRankedNoticeCount = 3
+	maxRankingLength     = 5
+)
+
+// Service computes the figures on each call. It stores nothing and takes no lock.
+type Service struct {
+	Database *postgres.Database
+	Notices  *notice.Service
+	Now      func() time.Time
+}
+
+// Overview holds the figures of one period.
+type Overview struct {
+	SubmittedCount, ApprovedCount, RejectedCount int
+	// The waits are nil without a decision.
+	MedianWaitSeconds, P90WaitSeconds          *int
+	NoticeCount, AnsweredCount, ConfirmedCount int
+	// ConfirmedShare is ConfirmedCount / NoticeCount, or nil without a notice.
+	ConfirmedShare    *float64
+	RequestsPerDay    []DayCount
+	RejectionReasons  []ReasonCount
+	LowestAnswerRates []AnswerRate
+	UnlistedNames     []UnlistedName
+}
+
+// DayCount is the number of submissions on a date of the form 2006-01-02.
+type DayCount struct {
+	Date           string
+	SubmittedCount int
+}
+
+// ReasonCount is the number of rejections with one reason.
+type ReasonCount struct {
+	Reason        db.RejectReason
+	RejectedCount int
+}
+
+// AnswerRate is how many of its notices an institution answered.
+type AnswerRate struct {
+	Institution                db.ListDirectoryRow
+	NoticeCount, AnsweredCount int
+}
+
+// UnlistedName is a name that is not in the directory, with the number of accounts that asked for it.
+type UnlistedName struct {
+	Name           string
+	RequesterCount int
+}
+
+// GetOverview returns the figures of period to an admin.
+func (s *Service) GetOverview(ctx context.Context, principal auth.Principal, period Period) (Overview, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return Overview{}, err
+	}
+	now := s.Now()
+	boundaries, err := period.listDayBoundaries(now)
+	if err != nil {
+		return Overview{}, err
+	}
+	startTime, dayStarts, dayEnds := boundaries[0], boundaries[:len(boundaries)-1], boundaries[1:]
+
+	submissionCounts, err := s.Database.CountSubmissionsByDay(ctx, db.CountSubmissionsByDayParams{StartTimes: dayStarts, EndTimes: dayEnds})
+	if err != nil {
+		return Overview{}, fmt.Errorf("count submissions by day: %w", err)
+	}
+	decisions, err := s.Database.SummarizeDecisions(ctx, db.SummarizeDecisionsParams{StartTime: startTime, EndTime: now})
+	if err != nil {
+		return Overview{}, fmt.Errorf("summarize decisions: %w", err)
+	}
+	responses, err := s.Notices.CountResponses(ctx, startTime.Add(-responseAllowance), now.Add(-responseAllowance))
+	if err != nil {
+		return Overview{}, err
+	}
+	names, err := s.Database.CountUnlistedNames(ctx, db.CountUnlistedNamesParams{StartTime: startTime, EndTime: now})
+	if err != nil {
+		return Overview{}, fmt.Errorf("count unlisted names: %w", err)
+	}
+	directory, err := s.Database.ListDirectory(ctx)
+	if err != nil {
+		return Overview{}, fmt.Errorf("list institutions: %w", err)
+	}
+
+	result := Overview{
+		ApprovedCount:     int(decisions.ApprovedCount),
+		RejectionReasons:  listRejectionReasons(decisions),
+		LowestAnswerRates: rankAnswerRates(responses, directory),
+		UnlistedNames:     selectUnlistedNames(names, directory),
+	}
+	for index, count := range submissionCounts {
+		result.RequestsPerDay = append(result.RequestsPerDay, DayCount{dayStarts[index].Format(time.DateOnly), int(count)})
+		result.SubmittedCount += int(count)
+	}
+	for _, reason := range result.RejectionReasons {
+		result.RejectedCount += reason.RejectedCount
+	}
+	if result.ApprovedCount+result.RejectedCount > 0 {
+		result.MedianWaitSeconds, result.P90WaitSeconds = new(int(decisions.MedianWaitSeconds)), new(int(decisions.P90WaitSeconds))
+	}
+	for _, counts := range responses {
+		result.NoticeCount += int(counts.NoticeCount)
+		result.AnsweredCount += int(counts.AnsweredCount)
+		result.ConfirmedCount += int(counts.ConfirmedCount)
+	}
+	if result.NoticeCount > 0 {
+		result.ConfirmedShare = new(float64(result.ConfirmedCount) / float64(result.NoticeCount))
+	}
+	return result, nil
+}
+
+// listRejectionReasons returns the reasons that were used, the most common first.
+func listRejectionReasons(decisions db.SummarizeDecisionsRow) []ReasonCount {
+	reasons := slices.DeleteFunc([]ReasonCount{
+		{db.RejectReasonInvalidDocument, int(decisions.InvalidDocumentCount)},
+		{db.RejectReasonAddressMismatch, int(decisions.AddressMismatchCount)},
+		{db.RejectReasonNeedsMoreInfo, int(decisions.NeedsMoreInfoCount)},
+		{db.RejectReasonOther, int(decisions.OtherReasonCount)},
+	}, func(reason ReasonCount) bool { return reason.RejectedCount == 0 })
+	slices.SortStableFunc(reasons, func(a, b ReasonCount) int { return b.RejectedCount - a.RejectedCount })
+	return reasons
+}
+
+// rankAnswerRates returns the active institutions with an unanswered notice, by lowest rate and then by most notices.
+func rankAnswerRates(responses []db.CountResponsesByInstitutionRow, directory []db.ListDirectoryRow) []AnswerRate {
+	countsByID := make(map[uuid.UUID]db.CountResponsesByInstitutionRow, len(responses))
+	for _, counts := range responses {
+		countsByID[counts.InstitutionID] = counts
+	}
+	var rates []AnswerRate
+	for _, institution := range directory {
+		counts := countsByID[institution.ID]
+		if institution.Active && counts.NoticeCount >= minRankedNoticeCount && counts.AnsweredCount < counts.NoticeCount {
+			rates = append(rates, AnswerRate{institution, int(counts.NoticeCount), int(counts.AnsweredCount)})
+		}
+	}
+	slices.SortFunc(rates, func(a, b AnswerRate) int {
+		return cmp.Or(
+			cmp.Compare(a.AnsweredCount*b.NoticeCount, b.AnsweredCount*a.NoticeCount),
+			cmp.Compare(b.NoticeCount, a.NoticeCount),
+			cmp.Compare(a.Institution.Name, b.Institution.Name),
+		)
+	})
+	return rates[:min(len(rates), maxRankingLength)]
+}
+
+// selectUnlistedNames returns the first of names that are neither the name nor a keyword of an institution.
+func selectUnlistedNames(names []db.CountUnlistedNamesRow, directory []db.ListDirectoryRow) []UnlistedName {
+	isListed := make(map[string]bool, len(directory))
+	for _, institution := range directory {
+		isListed[institution.NameKey] = true
+		for _, keyword := range institution.Keywords {
+			isListed[text.FoldForSearch(keyword)] = true
+		}
+	}
+	var selected []UnlistedName
+	for _, row := range names {
+		if len(selected) < maxRankingLength && !isListed[text.FoldForSearch(row.Name)] {
+			selected = append(selected, UnlistedName{row.Name, int(row.RequesterCount)})
+		}
+	}
+	return selected
+}

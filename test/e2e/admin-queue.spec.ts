@@ -90,7 +90,7 @@ test('seven rows fit between an alert and the tab bar at 390 × 844', async ({
   server,
   openApp,
 }) => {
-  await createFailedEmail(api, server);
+  await createFailedEmail(api, server, { institutionName: 'City Water' });
   const files = [await server.createBill()];
   for (let index = 1; index <= 7; index++) {
     await submitRequestAs(api, `Requester ${index}`, { files });

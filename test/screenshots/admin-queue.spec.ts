@@ -1,4 +1,4 @@
-import { captureScene, expect, test } from '../harness';
+import { captureScene, expect, test, type LaunchOptions } from '../harness';
 import { getVisibleText } from '../harness/requests';
 import {
   createFailedEmail,
@@ -9,7 +9,6 @@ import {
   submitRequestAs,
 } from '../harness/review';
 import {
-  displayVariants,
   failResponses,
   stallResponses,
 } from './request-fixtures';
@@ -43,13 +42,20 @@ test('Review queue with the seed data', async ({ api, server, openApp }) => {
   await captureScene(page, 'admin-queue-offline');
 });
 
-for (const [variant, options] of Object.entries(displayVariants)) {
+const variants: Record<string, LaunchOptions> = {
+  default: {},
+  spanish: { language: 'es' },
+  'small-large-text': { isSmallPhone: true, fontScale: 2 },
+  'small-large-text-spanish': { isSmallPhone: true, fontScale: 2, language: 'es' },
+};
+
+for (const [variant, options] of Object.entries(variants)) {
   test(`Scrolled queue and release note: ${variant}`, async ({
     api,
     server,
     openApp,
   }) => {
-    await createFailedEmail(api, server);
+    await createFailedEmail(api, server, { institutionName: 'City Water' });
     const files = [await server.createBill()];
     for (const name of [
       'Tomás Bianchi',
@@ -69,7 +75,11 @@ for (const [variant, options] of Object.entries(displayVariants)) {
       page,
       /^(Review next|Revisar la siguiente)$/,
     );
-    await getQueueRow(page, 'Hana Sato').scrollIntoViewIfNeeded();
+    await expect(getQueueRow(page, 'Tomás Bianchi')).toBeVisible();
+    await captureScene(page, `admin-queue-full-${variant}`);
+
+    await page.mouse.move(160, 300);
+    await page.mouse.wheel(0, 420);
     await captureScene(page, `admin-queue-scrolled-${variant}`);
 
     await reviewNextButton.click();

@@ -8,10 +8,7 @@ import {
   selectQueueTab,
   submitRequestAs,
 } from '../harness/review';
-import {
-  failResponses,
-  stallResponses,
-} from './request-fixtures';
+import { failResponses, stallResponses } from './request-fixtures';
 
 test('Review queue with the seed data', async ({ api, server, openApp }) => {
   await server.seedDatabase();
@@ -46,7 +43,11 @@ const variants: Record<string, LaunchOptions> = {
   default: {},
   spanish: { language: 'es' },
   'small-large-text': { isSmallPhone: true, fontScale: 2 },
-  'small-large-text-spanish': { isSmallPhone: true, fontScale: 2, language: 'es' },
+  'small-large-text-spanish': {
+    isSmallPhone: true,
+    fontScale: 2,
+    language: 'es',
+  },
 };
 
 for (const [variant, options] of Object.entries(variants)) {

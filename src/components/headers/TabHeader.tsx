@@ -18,7 +18,7 @@ export function TabHeader({ title, subtitle, right }: TabHeaderProps) {
           <Typography
             variant="caption"
             color="secondary"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.5}
           >
             {subtitle}

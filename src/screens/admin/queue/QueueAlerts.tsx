@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     marginTop: spacing.sm,
+    marginBottom: 2,
     paddingVertical: spacing.xs,
     paddingHorizontal: 10,
     borderRadius: radii.input,

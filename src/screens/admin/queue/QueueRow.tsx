@@ -105,9 +105,7 @@ export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
 
   function renderState() {
     if (stateBadge) {
-      return (
-        <Badge {...stateBadge} numberOfLines={isCompact ? 1 : undefined} />
-      );
+      return <Badge {...stateBadge} numberOfLines={1} />;
     }
     if (!waitingTime) {
       return null;
@@ -163,7 +161,7 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  state: { maxWidth: '55%' },
+  state: { minHeight: 24, maxWidth: '55%' },
   // With the line height and padding of a badge, the row is as high with either.
   duration: { lineHeight: 16, paddingVertical: spacing.xs },
 });

@@ -74,7 +74,11 @@ export function QueueTabBar({
       {...getTabListProps()}
       style={[styles.bar, { borderColor: colors.border }]}
     >
-      {queueStatuses.map(renderTab)}
+      {/* Labels that do not fit on one line wrap in pairs. */}
+      <View style={styles.pair}>
+        {queueStatuses.slice(0, 2).map(renderTab)}
+      </View>
+      <View style={styles.pair}>{queueStatuses.slice(2).map(renderTab)}</View>
     </View>
   );
 }
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderBottomWidth: 1,
   },
+  pair: { flexGrow: 1, flexDirection: 'row' },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

@@ -63,10 +63,7 @@ func (e exportResponse) VisitExportUserDataResponse(w http.ResponseWriter) error
 	w.Header().Set("Content-Type", "application/zip")
 	w.Header().Set("Content-Disposition", `attachment; filename="readdress-data.zip"`)
 	archive := zip.NewWriter(w)
-	// Documents are already compressed, so a higher level would only take longer.
-	archive.RegisterCompressor(zip.Deflate, func(output io.Writer) (io.WriteCloser, error) {
-		return flate.NewWriter(output, flate.BestSpeed)
-	})
+	setCompressionLevel(archive, flate.BestSpeed)
 
 	documentIndex := mapItems(e.export.Files, func(file account.ExportFile) exportedDocument {
 		return exportedDocument{Document: toDocument(file.Document), Path: file.Path}
@@ -80,6 +77,8 @@ func (e exportResponse) VisitExportUserDataResponse(w http.ResponseWriter) error
 	if err := e.addJSON(archive, "documents.json", documentIndex); err != nil {
 		return err
 	}
+	// Documents are already compressed, and trying again would take half of an export's CPU time.
+	setCompressionLevel(archive, flate.NoCompression)
 	for _, file := range e.export.Files {
 		if err := e.addDocument(archive, file); err != nil {
 			return fmt.Errorf("export document %s: %w", file.Document.ID, err)
@@ -105,6 +104,17 @@ func (e exportResponse) addDocument(archive *zip.Writer, file account.ExportFile
 		return err
 	}
 	return e.copyContent(entry, file.Document)
+}
+
+// setCompressionLevel applies to the entries that follow. They share one compressor, which takes about 1 MB.
+func setCompressionLevel(archive *zip.Writer, level int) {
+	compressor, err := flate.NewWriter(nil, level)
+	archive.RegisterCompressor(zip.Deflate, func(output io.Writer) (io.WriteCloser, error) {
+		if err == nil {
+			compressor.Reset(output)
+		}
+		return compressor, err
+	})
 }
 
 // createArchiveEntry always deflates: streaming readers, such as Android's, refuse a stored entry of unknown size.

@@ -90,10 +90,15 @@ ORDER BY notice_states.updated_at DESC, notice_states.id DESC
 LIMIT @row_limit;
 
 -- name: CountFailedNoticesByInstitution :many
-SELECT institutions.id AS institution_id, institutions.name AS institution_name, count(*) AS notice_count
-FROM notice_states JOIN institutions ON institutions.id = institution_id
-WHERE status = 'failed' AND NOT is_archived
-GROUP BY institutions.id
+-- Only a notice's current delivery is not archived, so the partial index has the rows without notice_states. The scalar
+-- subquery keeps the plan serial: starting a parallel worker costs as much as the query.
+SELECT institutions.id AS institution_id, institutions.name AS institution_name, counts.notice_count
+FROM (
+    SELECT (SELECT institution_id FROM notices WHERE notices.id = notice_id) AS institution_id, count(*) AS notice_count
+    FROM deliveries WHERE status = 'failed' AND NOT is_archived
+    GROUP BY 1
+) counts
+JOIN institutions ON institutions.id = counts.institution_id
 ORDER BY institutions.name_key;
 
 -- name: ListFailedNoticeIDs :many

@@ -1266,7 +1266,7 @@ components:
           required: [email, createdBy, updatedAt]
           properties:
             email: { type: string }
-            createdBy: { type: string, format: uuid }
+            createdBy: { type: string, format: uuid, description: "All zeros if the operator's import created it." }
             misdirectedNoticeCount: { type: integer, description: "Live notice links at an earlier address. Only in the list." }
             updatedAt: { type: string, format: date-time }
     InstitutionPage:
@@ -1600,6 +1600,22 @@ components:
         correctedRequest: { $ref: '#/components/schemas/Request' }
         approvedProofs: { type: array, items: { $ref: '#/components/schemas/ApprovedProof' } }
         repeatedInstitutionIds: { type: array, items: { type: string, format: uuid }, description: "Those of an extension that an earlier request of the move has told." }
+        accessLog: { type: array, items: { $ref: '#/components/schemas/AccessEntry' }, description: "Oldest first. Empty for the caller's own request." }
+    AccessEntry:
+      description: "An admin's read, which also stands for its repeats in the next 15 minutes, or a fraud report's dismissal."
+      type: object
+      required: [id, action, actorId, actorName, at]
+      properties:
+        id: { type: integer, format: int64 }
+        action: { $ref: '#/components/schemas/AccessAction' }
+        actorId: { type: string, format: uuid }
+        actorName: { type: string, nullable: true, description: "Null for a deleted account." }
+        documentId: { type: string, format: uuid, description: "For preview_viewed and document_downloaded." }
+        institutionId: { type: string, format: uuid, description: "For fraud_report_dismissed." }
+        at: { type: string, format: date-time }
+    AccessAction:
+      type: string
+      enum: [request_viewed, preview_viewed, document_downloaded, fraud_report_dismissed]
     Approval:
       type: object
       required: [expectedVersion]

@@ -16,14 +16,12 @@ import (
 type commandFunc func(ctx context.Context, arguments []string) error
 
 type command struct {
-	// synopsis is the name and then one word per required argument. A command that ends in optionsMarker parses
-	// its arguments itself.
+	// synopsis is the name and then one word per required argument. A command with [--options] checks its
+	// arguments itself.
 	synopsis string
 	summary  string
 	run      commandFunc
 }
-
-const optionsMarker = "[OPTIONS]"
 
 var commands = []command{
 	{"serve", "Run the API and the background workers", withoutArguments(serveAPI)},
@@ -31,6 +29,9 @@ var commands = []command{
 	{"list-admins", "Print each admin's id, email address and name", withServices(listAdmins)},
 	{"grant-admin EMAIL", "Make an account an admin, even before its first sign-in", withServices(grantAdmin)},
 	{"revoke-admin EMAIL", "Remove the admin role and release the account's reviews", withServices(revokeAdmin)},
+	{"delete-user EMAIL|ID", "Withdraw an account's open requests, and delete it", withServices(deleteUser)},
+	{"import-institutions [--dry-run] FILE", "Import a CSV file or an .xlsx workbook", withServices(importInstitutions)},
+	{"export-audit [--from DAY] [--to DAY] [--person EMAIL|ID]", "Print the access log as CSV", withServices(exportAudit)},
 	{"send-test-email EMAIL", "Send an email through the relay, and print the relay's error if it fails",
 		func(ctx context.Context, arguments []string) error { return sendTestEmail(ctx, arguments[0]) }},
 	{"ingest-bounce", "Record the email on standard input if it is a notice's bounce", withTemporaryFailure(withServices(ingestBounce))},
@@ -65,7 +66,7 @@ func main() {
 func runCommand(ctx context.Context, arguments []string) error {
 	for _, command := range commands {
 		words := strings.Fields(command.synopsis)
-		hasValidCount := len(arguments) == len(words) || strings.HasSuffix(command.synopsis, optionsMarker)
+		hasValidCount := len(arguments) == len(words) || strings.Contains(command.synopsis, "[--")
 		if len(arguments) > 0 && arguments[0] == words[0] && hasValidCount {
 			return command.run(ctx, arguments[1:])
 		}
@@ -80,7 +81,7 @@ func withoutArguments(run func(context.Context) error) commandFunc {
 func printUsage() {
 	fmt.Fprintln(os.Stderr, "Usage:")
 	for _, command := range commands {
-		fmt.Fprintf(os.Stderr, "  readdress %-26s%s\n", command.synopsis, command.summary)
+		fmt.Fprintf(os.Stderr, "  readdress %s\n      %s\n", command.synopsis, command.summary)
 	}
 	fmt.Fprintln(os.Stderr, `
 Configuration is read from environment variables. serve needs all, send-test-email needs the relay's,

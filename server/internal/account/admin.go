@@ -7,10 +7,27 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
 )
+
+// FindUser returns the account that an operator names by its email address or its id. Only the id finds a deleted one.
+func (s *Service) FindUser(ctx context.Context, emailOrID string) (db.User, error) {
+	var params db.FindUserParams
+	if id, err := uuid.Parse(emailOrID); err == nil {
+		params.ID = &id
+	} else if email, isValid := text.NormalizeEmail(emailOrID); isValid {
+		params.Email = &email
+	}
+	user, err := s.dependencies.Database.FindUser(ctx, params)
+	if postgres.IsNotFound(err) {
+		return user, apperror.New(apperror.NotFound, "no account has the email address or id %q", emailOrID)
+	}
+	return user, err
+}
 
 // ListAdmins returns every admin, ordered by email address.
 func (s *Service) ListAdmins(ctx context.Context) ([]db.User, error) {
@@ -21,10 +38,13 @@ func (s *Service) ListAdmins(ctx context.Context) ([]db.User, error) {
 func (s *Service) GrantAdmin(ctx context.Context, email string) error {
 	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		user, err := s.lockOrCreateUser(ctx, tx, email, locale.English)
-		if err != nil {
+		if err != nil || user.Role == db.UserRoleAdmin {
 			return err
 		}
-		return tx.SetUserRole(ctx, db.SetUserRoleParams{ID: user.ID, Role: db.UserRoleAdmin})
+		if err := tx.SetUserRole(ctx, db.SetUserRoleParams{ID: user.ID, Role: db.UserRoleAdmin}); err != nil {
+			return fmt.Errorf("set role: %w", err)
+		}
+		return audit.RecordChange(ctx, tx, audit.Change{At: s.dependencies.Now(), Action: db.AccessActionAdminGranted, UserID: &user.ID})
 	})
 }
 
@@ -43,12 +63,12 @@ func (s *Service) RevokeAdmin(ctx context.Context, rawEmail string) error {
 		if user.Role != db.UserRoleAdmin {
 			return apperror.New(apperror.NotFound, "no admin has the email address %s", email)
 		}
-		return s.removeAdmin(ctx, tx, user.ID)
+		return s.removeAdmin(ctx, tx, user.ID, nil)
 	})
 }
 
-// removeAdmin requires the lock on adminID's row.
-func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID) error {
+// removeAdmin requires the lock on adminID's row. actorID is nil for the operator.
+func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, actorID *uuid.UUID) error {
 	// Without this lock, the last two admins could each see the other and both be removed.
 	if err := tx.LockAdminRemoval(ctx); err != nil {
 		return fmt.Errorf("lock admin removal: %w", err)
@@ -63,5 +83,9 @@ func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid
 	if err := tx.SetUserRole(ctx, db.SetUserRoleParams{ID: adminID, Role: db.UserRoleUser}); err != nil {
 		return fmt.Errorf("set role: %w", err)
 	}
-	return s.dependencies.ReleaseReviews(ctx, tx, adminID, s.dependencies.Now())
+	now := s.dependencies.Now()
+	if err := s.dependencies.ReleaseReviews(ctx, tx, adminID, now); err != nil {
+		return err
+	}
+	return audit.RecordChange(ctx, tx, audit.Change{At: now, Action: db.AccessActionAdminRevoked, ActorID: actorID, UserID: &adminID})
 }

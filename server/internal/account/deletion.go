@@ -7,8 +7,10 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
@@ -25,27 +27,67 @@ func (s *Service) DeleteAccount(ctx context.Context, principal auth.Principal) e
 		if err != nil {
 			return err
 		}
-		if err := checkRequestsAreSettled(ctx, tx, user.ID); err != nil {
-			return err
-		}
-		if user.Role == db.UserRoleAdmin {
-			if err := s.removeAdmin(ctx, tx, user.ID); err != nil {
-				return err
-			}
-		}
-		if err := s.dependencies.EraseDocuments(ctx, tx, user.ID); err != nil {
-			return err
-		}
-		if err := s.anonymizeRequests(ctx, tx, user.ID); err != nil {
-			return fmt.Errorf("anonymize requests: %w", err)
-		}
-		if err := deleteCredentials(ctx, tx, user); err != nil {
-			return fmt.Errorf("delete sessions and codes: %w", err)
-		}
-		return tx.AnonymizeUser(ctx, db.AnonymizeUserParams{
-			ID: user.ID, FullName: deletedUserName, DeletedAt: new(s.dependencies.Now()),
-		})
+		return s.eraseAccount(ctx, tx, user, &user.ID)
 	})
+}
+
+// DeleteUser is DeleteAccount for the operator. It first withdraws the open requests, which a restored backup can have
+// although the user had closed them. An account that is already deleted is no error.
+func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
+	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		user, err := tx.LockUser(ctx, userID)
+		if err != nil || user.DeletedAt != nil {
+			return err
+		}
+		if err := s.dependencies.WithdrawOpenRequests(ctx, tx, user.ID); err != nil {
+			return err
+		}
+		return s.eraseAccount(ctx, tx, user, nil)
+	})
+}
+
+// eraseAccount requires the lock on user's row. actorID is nil for the operator.
+func (s *Service) eraseAccount(ctx context.Context, tx *postgres.Tx, user db.User, actorID *uuid.UUID) error {
+	if err := checkRequestsAreSettled(ctx, tx, user.ID); err != nil {
+		return err
+	}
+	if user.Role == db.UserRoleAdmin {
+		if err := s.removeAdmin(ctx, tx, user.ID, actorID); err != nil {
+			return err
+		}
+	}
+	if err := s.dependencies.EraseDocuments(ctx, tx, user.ID); err != nil {
+		return err
+	}
+	if err := s.anonymizeRequests(ctx, tx, user.ID); err != nil {
+		return fmt.Errorf("anonymize requests: %w", err)
+	}
+	if err := deleteCredentials(ctx, tx, user); err != nil {
+		return fmt.Errorf("delete sessions and codes: %w", err)
+	}
+	now := s.dependencies.Now()
+	if err := audit.RecordChange(ctx, tx, audit.Change{At: now, Action: db.AccessActionAccountDeleted, ActorID: actorID, UserID: &user.ID}); err != nil {
+		return err
+	}
+	if err := tx.InsertJobs(ctx, logDeletionArgs{UserID: user.ID}); err != nil {
+		return err
+	}
+	return tx.AnonymizeUser(ctx, db.AnonymizeUserParams{
+		ID: user.ID, FullName: deletedUserName, DeletedAt: &now,
+	})
+}
+
+// logDeletionArgs is a job, so that the server's log also has the deletions of a command. That log outlives the
+// database, and tells an operator which deletions to repeat after a restore.
+type logDeletionArgs struct {
+	UserID uuid.UUID `json:"userId"`
+}
+
+func (logDeletionArgs) Kind() string { return "log_account_deletion" }
+
+func (s *Service) logDeletion(ctx context.Context, job *river.Job[logDeletionArgs]) error {
+	s.dependencies.Logger.InfoContext(ctx, "account deleted", "userId", job.Args.UserID)
+	return nil
 }
 
 // IsAccountDeleted reports whether userID's account is deleted, so that a device without a valid session can erase

@@ -9,6 +9,7 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
@@ -32,6 +33,8 @@ type Dependencies struct {
 	Notifier      *push.Notifier
 	// ReleaseReviews returns the requests that adminID is reviewing to the queue.
 	ReleaseReviews func(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, now time.Time) error
+	// WithdrawOpenRequests withdraws userID's requests that are pending or in review.
+	WithdrawOpenRequests func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
 	// EraseDocuments deletes userID's documents and drafts, and the files once tx commits.
 	EraseDocuments func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
 }
@@ -48,6 +51,11 @@ func NewService(dependencies Dependencies) *Service {
 	service := &Service{dependencies: dependencies, tokenParser: createTokenParser(dependencies.Now)}
 	service.tokenKey = service.computeHMAC("session token key")
 	return service
+}
+
+// RegisterWorkers adds the package's jobs to workers.
+func (s *Service) RegisterWorkers(workers *river.Workers) {
+	river.AddWorker(workers, river.WorkFunc(s.logDeletion))
 }
 
 // PruneExpiredRecords deletes expired sessions, sign-in attempts with their codes, and rate limit events.

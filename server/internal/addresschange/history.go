@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres"
@@ -41,7 +42,7 @@ func (s *Service) FindLastApprovedRequest(ctx context.Context, principal auth.Pr
 	return request, true, nil
 }
 
-// GetRequestDetail returns a submitted request to its owner or to an admin.
+// GetRequestDetail returns a submitted request to its owner or to an admin, whose read it adds to the access log.
 func (s *Service) GetRequestDetail(ctx context.Context, principal auth.Principal, requestID uuid.UUID) (postgres.RequestDetail, error) {
 	detail, err := s.Database.GetRequestDetail(ctx, requestID, principal.IsAdmin)
 	if postgres.IsNotFound(err) {
@@ -58,7 +59,16 @@ func (s *Service) GetRequestDetail(ctx context.Context, principal auth.Principal
 	if principal.UserID == detail.Request.UserID {
 		detail.HideFraudReports()
 	}
+	if err := s.recordView(ctx, principal, detail.Request); err != nil {
+		return postgres.RequestDetail{}, err
+	}
 	return detail, nil
+}
+
+func (s *Service) recordView(ctx context.Context, principal auth.Principal, request db.SubmittedRequest) error {
+	return audit.RecordRead(ctx, s.Database, audit.Read{
+		Action: db.AccessActionRequestViewed, ReaderID: principal.UserID, OwnerID: request.UserID, RequestID: request.ID, At: s.Now(),
+	})
 }
 
 // createUnsubmittedError returns Forbidden for another user's draft, and NotFound otherwise.

@@ -45,6 +45,8 @@ type Review struct {
 	CorrectedRequest *db.SubmittedRequest
 	// RepeatedInstitutionIDs lists the institutions of an extension that an earlier request of the move has told.
 	RepeatedInstitutionIDs []uuid.UUID
+	// AccessEntries is the request's access log, oldest first. It is empty for the caller's own request.
+	AccessEntries []db.ListRequestAccessEntriesRow
 }
 
 // GetReview returns a submitted request for an admin. It does not open the request.
@@ -93,6 +95,16 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 	}
 	if err := s.loadRelatedRequests(ctx, &review); err != nil {
 		return Review{}, err
+	}
+	if review.CorrectedRequest != nil {
+		if err := s.recordView(ctx, principal, *review.CorrectedRequest); err != nil {
+			return Review{}, err
+		}
+	}
+	if detail.Request.UserID != principal.UserID {
+		if review.AccessEntries, err = s.Database.ListRequestAccessEntries(ctx, requestID); err != nil {
+			return Review{}, fmt.Errorf("list access entries: %w", err)
+		}
 	}
 	return review, nil
 }

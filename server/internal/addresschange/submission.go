@@ -112,6 +112,20 @@ func (s *Service) WithdrawRequest(ctx context.Context, principal auth.Principal,
 	})
 }
 
+// WithdrawOpenRequests withdraws every request of userID that is pending or in review. tx must hold the lock on that user.
+func (s *Service) WithdrawOpenRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	requests, err := tx.LockOpenUserRequests(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("lock open requests: %w", err)
+	}
+	for _, request := range requests {
+		if err := s.saveWithdrawal(ctx, tx, request, nil, s.Now()); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 func (s *Service) saveWithdrawal(ctx context.Context, tx *postgres.Tx, request db.Request, actorID *uuid.UUID, now time.Time) error {
 	if err := tx.WithdrawRequest(ctx, db.WithdrawRequestParams{ID: request.ID, Now: now}); err != nil {
 		return fmt.Errorf("withdraw request: %w", err)

@@ -129,16 +129,17 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Now:      d.Now,
 	}
 	s.Accounts = account.NewService(account.Dependencies{
-		Database:       d.Database,
-		Now:            d.Now,
-		Logger:         d.Logger,
-		SessionSecret:  cfg.SessionSecret,
-		MailSender:     d.MailSender,
-		Operator:       cfg.Operator,
-		Limiter:        s.Limiter,
-		Notifier:       s.Notifier,
-		ReleaseReviews: s.Requests.ReleaseReviews,
-		EraseDocuments: s.Documents.EraseUserDocuments,
+		Database:             d.Database,
+		Now:                  d.Now,
+		Logger:               d.Logger,
+		SessionSecret:        cfg.SessionSecret,
+		MailSender:           d.MailSender,
+		Operator:             cfg.Operator,
+		Limiter:              s.Limiter,
+		Notifier:             s.Notifier,
+		ReleaseReviews:       s.Requests.ReleaseReviews,
+		WithdrawOpenRequests: s.Requests.WithdrawOpenRequests,
+		EraseDocuments:       s.Documents.EraseUserDocuments,
 	})
 	return s
 }

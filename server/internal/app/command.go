@@ -11,8 +11,11 @@ import (
 	"readdress.app/server/internal/push"
 )
 
-// Services holds the use cases.
-type Services = httpapi.Services
+// Services is what an operator's command can use.
+type Services struct {
+	httpapi.Services
+	Database *postgres.Database
+}
 
 // RunCommand runs an operator's command, and then announces its changes to the open apps. The services have no
 // configuration, relay or document store: a use case sends an email or removes a file by inserting a job for Serve.
@@ -21,5 +24,5 @@ func RunCommand(ctx context.Context, database *postgres.Database, command func(S
 		Database: database, Logger: slog.Default(), Now: time.Now, PushSender: push.NewSocketSender(database),
 	})
 	defer services.Notifier.Flush(ctx)
-	return command(services)
+	return command(Services{Services: services, Database: database})
 }

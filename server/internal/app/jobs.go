@@ -65,6 +65,7 @@ func (a *App) runSweep(ctx context.Context, job *river.Job[sweepArgs]) error {
 // runJobs works the queues until ctx ends, then waits for the running jobs.
 func (a *App) runJobs(ctx context.Context) error {
 	workers := river.NewWorkers()
+	a.Accounts.RegisterWorkers(workers)
 	a.Documents.RegisterWorkers(workers)
 	a.Notices.RegisterWorkers(workers)
 	a.UserMail.RegisterWorkers(workers)

@@ -1,4 +1,4 @@
-// Package audit records what happened to a request.
+// Package audit records what happened to a request, and keeps the access log of what admins and operators read and change.
 package audit
 
 import (

@@ -18,6 +18,17 @@ type Principal struct {
 	IsAdmin          bool
 }
 
+// Operator is the caller of a command. It has an admin's rights and no account.
+var Operator = Principal{IsAdmin: true}
+
+// GetActorID returns the caller's user id, or nil for Operator.
+func (p Principal) GetActorID() *uuid.UUID {
+	if p == Operator {
+		return nil
+	}
+	return &p.UserID
+}
+
 // RequireAdmin returns a Forbidden refusal unless the caller is an admin.
 func (p Principal) RequireAdmin() error {
 	if !p.IsAdmin {

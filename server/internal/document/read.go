@@ -9,21 +9,31 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
 
-// GetReadable returns a document to its owner, or to an admin once it is submitted.
-func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, documentID uuid.UUID) (db.Document, error) {
+// GetReadable returns a document to its owner, or to an admin once it is submitted. action is what the caller
+// will show of it, and enters the access log for an admin.
+func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, documentID uuid.UUID, action db.AccessAction) (db.Document, error) {
 	document, err := getDocument(ctx, s.dependencies.Database.Queries, documentID)
 	if err != nil {
 		return db.Document{}, err
 	}
-	if principal.IsAdmin && document.Submitted {
-		return document, nil
+	if !principal.IsAdmin || !document.Submitted {
+		if err := principal.RequireOwner(document.UserID); err != nil {
+			return db.Document{}, err
+		}
 	}
-	if err := principal.RequireOwner(document.UserID); err != nil {
+	read := audit.Read{
+		Action: action, ReaderID: principal.UserID, OwnerID: document.UserID, RequestID: document.RequestID, At: s.dependencies.Now(),
+	}
+	if action != db.AccessActionRequestViewed {
+		read.DocumentID = &document.ID
+	}
+	if err := audit.RecordRead(ctx, s.dependencies.Database, read); err != nil {
 		return db.Document{}, err
 	}
 	return document, nil

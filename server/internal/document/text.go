@@ -108,7 +108,7 @@ func decodePages(stored []byte) (pages []proof.Page, err error) {
 
 // RenderPage returns the upright JPEG of a page whose text was read. pageNumber counts from 1.
 func (s *Service) RenderPage(ctx context.Context, principal auth.Principal, documentID uuid.UUID, pageNumber int) ([]byte, error) {
-	document, err := s.GetReadable(ctx, principal, documentID)
+	document, err := s.GetReadable(ctx, principal, documentID, db.AccessActionPreviewViewed)
 	if err != nil {
 		return nil, err
 	}

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/postgres/db"
 )
 
 func (h *handlers) UploadDocument(
@@ -40,7 +41,7 @@ func (h *handlers) CopyRequestDocuments(
 }
 
 func (h *handlers) GetDocument(ctx context.Context, request oapi.GetDocumentRequestObject) (oapi.GetDocumentResponseObject, error) {
-	document, err := h.Documents.GetReadable(ctx, getPrincipal(ctx), request.ID)
+	document, err := h.Documents.GetReadable(ctx, getPrincipal(ctx), request.ID, db.AccessActionRequestViewed)
 	if err != nil {
 		return nil, err
 	}
@@ -50,7 +51,7 @@ func (h *handlers) GetDocument(ctx context.Context, request oapi.GetDocumentRequ
 func (h *handlers) GetDocumentContent(
 	ctx context.Context, request oapi.GetDocumentContentRequestObject,
 ) (oapi.GetDocumentContentResponseObject, error) {
-	document, err := h.Documents.GetReadable(ctx, getPrincipal(ctx), request.ID)
+	document, err := h.Documents.GetReadable(ctx, getPrincipal(ctx), request.ID, db.AccessActionDocumentDownloaded)
 	if err != nil {
 		return nil, err
 	}
@@ -67,7 +68,7 @@ func (h *handlers) GetDocumentContent(
 func (h *handlers) GetDocumentPreview(
 	ctx context.Context, request oapi.GetDocumentPreviewRequestObject,
 ) (oapi.GetDocumentPreviewResponseObject, error) {
-	document, err := h.Documents.GetReadable(ctx, getPrincipal(ctx), request.ID)
+	document, err := h.Documents.GetReadable(ctx, getPrincipal(ctx), request.ID, db.AccessActionPreviewViewed)
 	if err != nil {
 		return nil, err
 	}

@@ -77,5 +77,5 @@ func (h *handlers) UpdateInstitution(ctx context.Context, request oapi.UpdateIns
 }
 
 func toAdminInstitution(row db.Institution) oapi.AdminInstitution {
-	return oapi.AdminInstitution{Institution: toInstitution(row), Email: row.Email, CreatedBy: row.CreatedBy, UpdatedAt: row.UpdatedAt}
+	return oapi.AdminInstitution{Institution: toInstitution(row), Email: row.Email, CreatedBy: getValueOrZero(row.CreatedBy), UpdatedAt: row.UpdatedAt}
 }

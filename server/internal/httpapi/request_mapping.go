@@ -137,8 +137,16 @@ func toReview(review addresschange.Review) oapi.Review {
 		ActorNames:             review.ActorNames,
 		RemovedFileNames:       review.RemovedFileNames,
 		CorrectedRequest:       correctedRequest,
+		AccessLog:              new(mapItems(review.AccessEntries, toAccessEntry)),
 		ApprovedProofs:         new(mapItems(review.ApprovedProofs, toApprovedProof)),
 		RepeatedInstitutionIDs: new(append([]uuid.UUID{}, review.RepeatedInstitutionIDs...)),
+	}
+}
+
+func toAccessEntry(row db.ListRequestAccessEntriesRow) oapi.AccessEntry {
+	return oapi.AccessEntry{
+		ID: row.ID, Action: oapi.AccessAction(row.Action), ActorID: row.ActorID, ActorName: row.ActorName,
+		DocumentID: row.DocumentID, InstitutionID: row.InstitutionID, At: row.At,
 	}
 }
 

@@ -2,10 +2,12 @@ package institution
 
 import (
 	"context"
+	"fmt"
 	"io"
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
@@ -29,7 +31,7 @@ func (s *Service) ImportInstitutions(ctx context.Context, principal auth.Princip
 		if plan, err = planImport(ctx, tx.Queries, parsedFile); err != nil {
 			return err
 		}
-		params := db.UpsertInstitutionsParams{CreatedBy: principal.UserID, Now: s.dependencies.Now()}
+		params := db.UpsertInstitutionsParams{CreatedBy: principal.GetActorID(), Now: s.dependencies.Now()}
 		for _, change := range plan.Changes {
 			id := uuid.New()
 			if change.Existing != nil {
@@ -41,7 +43,18 @@ func (s *Service) ImportInstitutions(ctx context.Context, principal auth.Princip
 			params.Categories = append(params.Categories, string(change.Imported.Category))
 			params.Emails = append(params.Emails, change.Imported.Email)
 		}
-		return tx.UpsertInstitutions(ctx, params)
+		err = tx.InsertEmailChangeEntries(ctx, db.InsertEmailChangeEntriesParams{
+			At: params.Now, ActorID: principal.GetActorID(), IDs: params.IDs, Emails: params.Emails,
+		})
+		if err != nil {
+			return fmt.Errorf("record email changes: %w", err)
+		}
+		if err := tx.UpsertInstitutions(ctx, params); err != nil {
+			return err
+		}
+		return audit.RecordChange(ctx, tx, audit.Change{
+			At: params.Now, Action: db.AccessActionInstitutionsImported, ActorID: principal.GetActorID(), Detail: plan.FormatCounts(),
+		})
 	})
 	return plan, err
 }

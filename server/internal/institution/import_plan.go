@@ -22,6 +22,11 @@ type ImportPlan struct {
 	IgnoredSheets  []string
 }
 
+// FormatCounts summarizes the plan in one line.
+func (p ImportPlan) FormatCounts() string {
+	return fmt.Sprintf("%d created, %d updated, %d unchanged", p.CreatedCount, p.UpdatedCount, p.UnchangedCount)
+}
+
 // ImportEntry is a row with the institution that it matches.
 type ImportEntry struct {
 	RowNumber int

@@ -149,7 +149,7 @@ func (p *rowParser) getRefusal() error {
 	}
 	var descriptions []string
 	for _, rowError := range p.rowErrors[:min(len(p.rowErrors), maxDescribedErrors)] {
-		descriptions = append(descriptions, describeRowError(rowError))
+		descriptions = append(descriptions, DescribeRowError(rowError))
 	}
 	refusal := apperror.New(apperror.ImportRowsInvalid,
 		"nothing was imported; invalid cells (%d): %s", len(p.rowErrors), strings.Join(descriptions, "; "))
@@ -157,7 +157,8 @@ func (p *rowParser) getRefusal() error {
 	return refusal
 }
 
-func describeRowError(rowError apperror.RowError) string {
+// DescribeRowError names the cell, its value and the reason in one line.
+func DescribeRowError(rowError apperror.RowError) string {
 	reason := string(rowError.Code)
 	if rowError.Cause != "" {
 		reason = adviceByCause[rowError.Cause]

@@ -68,7 +68,7 @@ func (s *Service) CreateInstitution(ctx context.Context, principal auth.Principa
 			Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
 			Keywords: valid.Keywords, KeywordsKey: valid.KeywordsKey,
 			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active,
-			CreatedBy: principal.UserID, UpdatedAt: s.dependencies.Now(),
+			CreatedBy: principal.GetActorID(), UpdatedAt: s.dependencies.Now(),
 		})
 		return err
 	})
@@ -92,10 +92,17 @@ func (s *Service) UpdateInstitution(
 		if err := checkNameIsUnique(ctx, tx, valid); err != nil {
 			return err
 		}
+		now := s.dependencies.Now()
+		err = tx.InsertEmailChangeEntries(ctx, db.InsertEmailChangeEntriesParams{
+			At: now, ActorID: principal.GetActorID(), IDs: []uuid.UUID{id}, Emails: []string{valid.Email},
+		})
+		if err != nil {
+			return fmt.Errorf("record email change: %w", err)
+		}
 		updated, err = tx.UpdateInstitution(ctx, db.UpdateInstitutionParams{
 			ID: id, Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
 			Keywords: valid.Keywords, KeywordsKey: valid.KeywordsKey,
-			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active, UpdatedAt: s.dependencies.Now(),
+			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active, UpdatedAt: now,
 		})
 		return err
 	})

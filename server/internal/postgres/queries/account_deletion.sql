@@ -4,6 +4,9 @@ SELECT EXISTS (SELECT FROM users WHERE id = $1 AND deleted_at IS NOT NULL);
 -- name: LockUserRequests :many
 SELECT status FROM requests WHERE user_id = $1 ORDER BY id FOR NO KEY UPDATE;
 
+-- name: LockOpenUserRequests :many
+SELECT * FROM requests WHERE user_id = $1 AND status IN ('pending', 'in_review') ORDER BY id FOR NO KEY UPDATE;
+
 -- name: HasQueuedDeliveries :one
 SELECT EXISTS (
     SELECT FROM notice_states JOIN requests ON requests.id = notice_states.request_id

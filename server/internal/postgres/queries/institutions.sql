@@ -39,6 +39,6 @@ SELECT * FROM institutions WHERE name_key = ANY(@name_keys::text[]) ORDER BY nam
 -- name: UpsertInstitutions :exec
 INSERT INTO institutions (id, name, name_key, category, email, active, created_by, updated_at)
 SELECT unnest(@ids::uuid[]), unnest(@names::text[]), unnest(@name_keys::text[]),
-       unnest(@categories::text[])::institution_category, unnest(@emails::text[]), true, @created_by::uuid, @now::timestamptz
+       unnest(@categories::text[])::institution_category, unnest(@emails::text[]), true, sqlc.narg(created_by)::uuid, @now::timestamptz
 ON CONFLICT (id) DO UPDATE
 SET name = excluded.name, category = excluded.category, email = excluded.email, updated_at = excluded.updated_at;

@@ -1,6 +1,9 @@
 -- name: GetActiveUser :one
 SELECT * FROM users WHERE id = $1 AND deleted_at IS NULL;
 
+-- name: FindUser :one
+SELECT * FROM users WHERE id = sqlc.narg(id) OR email = sqlc.narg(email);
+
 -- name: LockUserByEmail :one
 SELECT * FROM users WHERE email = @email::text FOR NO KEY UPDATE;
 

@@ -57,7 +57,10 @@ export function composeFakeServices(platform: FakePlatform): Services {
       }),
     ),
     notifications: createFakeNotifications(device),
-    locale: { getDeviceLocale: () => device.getState().locale },
+    locale: {
+      getDeviceLocale: () => device.getState().locale,
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
     share: createFakeShare(device),
     haptics: {
       triggerFeedback: lastHapticFeedback =>

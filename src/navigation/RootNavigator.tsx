@@ -13,6 +13,7 @@ import { FraudReportsScreen } from '../screens/admin/FraudReportsScreen';
 import { ImportInstitutionsScreen } from '../screens/admin/ImportInstitutionsScreen';
 import { InstitutionFormScreen } from '../screens/admin/InstitutionFormScreen';
 import { QueueSearchScreen } from '../screens/admin/queue/QueueSearchScreen';
+import { OverviewScreen } from '../screens/admin/OverviewScreen';
 import { ReviewRequestScreen } from '../screens/admin/ReviewRequestScreen';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -112,6 +113,7 @@ export function RootNavigator() {
               component={ReviewRequestScreen}
             />
             <Stack.Screen name="QueueSearch" component={QueueSearchScreen} />
+            <Stack.Screen name="Overview" component={OverviewScreen} />
             <Stack.Screen name="FailedEmails" component={FailedEmailsScreen} />
             <Stack.Screen name="FraudReports" component={FraudReportsScreen} />
             <Stack.Screen

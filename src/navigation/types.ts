@@ -51,7 +51,9 @@ export type RootStackParamList = {
   QueueSearch: undefined;
   FraudReports: undefined;
   FailedEmails: undefined;
-  InstitutionForm: { institutionId?: string } | undefined;
+  Overview: undefined;
+  /** `initialName` prefills the name of a new institution. */
+  InstitutionForm: { institutionId?: string; initialName?: string } | undefined;
   ImportInstitutions: undefined;
 };
 

@@ -5,6 +5,7 @@ export * from './fraud-report-api';
 export * from './institution-api';
 export * from './move-api';
 export * from './notice-api';
+export * from './overview-api';
 export * from './queue-api';
 export * from './reference-api';
 export * from './request-api';

@@ -29,7 +29,13 @@ export function InstitutionFormScreen({
   } = useGetInstitutionQuery(institutionId ?? skipToken);
 
   if (institution || !institutionId) {
-    return <InstitutionEditor key={institutionId} institution={institution} />;
+    return (
+      <InstitutionEditor
+        key={institutionId}
+        institution={institution}
+        initialName={route.params?.initialName}
+      />
+    );
   }
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { getCountry, getLocales } from 'react-native-localize';
+import { getCountry, getLocales, getTimeZone } from 'react-native-localize';
 import type { LocaleService } from './types';
 
 export const nativeLocale: LocaleService = {
@@ -7,4 +7,5 @@ export const nativeLocale: LocaleService = {
     // The region setting, not the language's: a phone set to US English may be in Qatar.
     regionCode: getCountry(),
   }),
+  getTimeZone,
 };

@@ -7,4 +7,6 @@ export interface DeviceLocale {
 
 export interface LocaleService {
   getDeviceLocale(): DeviceLocale;
+  /** Returns an IANA name, such as `Europe/Madrid`. */
+  getTimeZone(): string;
 }

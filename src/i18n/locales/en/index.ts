@@ -4,6 +4,7 @@ import common from './common.json';
 import errors from './errors.json';
 import home from './home.json';
 import newRequest from './newRequest.json';
+import overview from './overview.json';
 import profile from './profile.json';
 import proof from './proof.json';
 import request from './request.json';
@@ -16,6 +17,7 @@ export const en = {
   errors,
   home,
   newRequest,
+  overview,
   profile,
   proof,
   request,

@@ -22,8 +22,10 @@ import { useInstitutionForm } from './useInstitutionForm';
 /** Adds an institution when `institution` is undefined. */
 export function InstitutionEditor({
   institution,
+  initialName,
 }: {
   institution?: AdminInstitution;
+  initialName?: string;
 }) {
   const { t } = useTranslation(['admin', 'common']);
   const navigation = useNavigation();
@@ -48,7 +50,11 @@ export function InstitutionEditor({
     }
   }
 
-  const institutionForm = useInstitutionForm(institution, finishSaving);
+  const institutionForm = useInstitutionForm(
+    institution,
+    finishSaving,
+    initialName,
+  );
   const { isDirty, isSaving, isUnconfirmed, errorText, saveInstitution } =
     institutionForm;
 

@@ -19,9 +19,9 @@ import {
 
 const FIELD_NAMES = institutionSchema.keyof().options;
 
-function toFormValues(institution?: AdminInstitution) {
+function toFormValues(institution?: AdminInstitution, initialName = '') {
   return {
-    name: institution?.name ?? '',
+    name: institution?.name ?? initialName,
     category: institution?.category,
     email: institution?.email ?? '',
     referenceLabel: institution?.referenceLabel ?? '',
@@ -43,6 +43,7 @@ function hasValues(
 export function useInstitutionForm(
   institution: AdminInstitution | undefined,
   onSaved: (saved: AdminInstitution, hasNewEmail: boolean) => void,
+  initialName?: string,
 ) {
   const [createInstitution, creation] = useCreateInstitutionMutation();
   const [updateInstitution, { startedTimeStamp = Infinity }] =
@@ -50,7 +51,7 @@ export function useInstitutionForm(
   const [sentValues, setSentValues] = useState<Partial<InstitutionValues>>({});
   const form = useForm<InstitutionValues>({
     resolver: standardSchemaResolver(institutionSchema),
-    defaultValues: toFormValues(institution),
+    defaultValues: toFormValues(institution, initialName),
     values: institution && {
       ...toFormValues(institution),
       category: institution.category,

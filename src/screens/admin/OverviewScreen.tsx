@@ -1,0 +1,119 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  Chip,
+  EmptyState,
+  ErrorState,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  StackHeader,
+} from '../../components';
+import { StaleDataBanner } from '../../components/request';
+import { useErrorText } from '../../hooks/useErrorText';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../navigation/types';
+import { useGetOverviewQuery, type OverviewPeriod } from '../../redux/api';
+import { radii, spacing } from '../../themes';
+import type { Overview } from '../../types/api';
+import { AnswerRates } from './overview/AnswerRates';
+import { DailyChart } from './overview/DailyChart';
+import { KeyFigures } from './overview/KeyFigures';
+import { RejectionReasons } from './overview/RejectionReasons';
+import { RequestedNames } from './overview/RequestedNames';
+import { ShareOverviewButton } from './overview/ShareOverviewButton';
+
+const DAY_COUNTS: OverviewPeriod['days'][] = [7, 30];
+
+function hasActivity(overview: Overview): boolean {
+  const { submittedCount, approvedCount, rejectedCount, noticeCount } =
+    overview;
+  return submittedCount + approvedCount + rejectedCount + noticeCount > 0;
+}
+
+export function OverviewScreen({ navigation }: RootScreenProps<'Overview'>) {
+  const { t } = useTranslation('overview');
+  const { locale } = useServices();
+  const { getErrorText } = useErrorText();
+  const [days, setDays] = useState<OverviewPeriod['days']>(30);
+  const period = { days, timeZone: locale.getTimeZone() };
+  const {
+    currentData: overview,
+    error,
+    isFetching,
+    refetch,
+  } = useGetOverviewQuery(period, { refetchOnMountOrArgChange: true });
+  const refreshControlProps = usePullToRefresh(refetch);
+
+  function renderContent() {
+    if (!overview) {
+      return error && !isFetching ? (
+        <ErrorState message={getErrorText(error)} onRetry={refetch} />
+      ) : (
+        <SkeletonGroup style={styles.skeleton}>
+          {[96, 200, 48, 48, 48].map((height, index) => (
+            <Skeleton key={index} height={height} radius={radii.card} />
+          ))}
+        </SkeletonGroup>
+      );
+    }
+    if (!hasActivity(overview)) {
+      return (
+        <EmptyState
+          icon={ChartColumn}
+          title={t('empty.title', { days })}
+          message={t('empty.message')}
+        />
+      );
+    }
+    return (
+      <>
+        <KeyFigures overview={overview} />
+        <DailyChart
+          key={days}
+          days={overview.requestsPerDay}
+          totalCount={overview.submittedCount}
+        />
+        <AnswerRates overview={overview} />
+        <RequestedNames names={overview.unlistedNames} />
+        <RejectionReasons reasons={overview.rejectionReasons} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      refreshControl={<RefreshControl {...refreshControlProps} />}
+      header={
+        <>
+          <StackHeader
+            title={t('title')}
+            onBack={navigation.goBack}
+            right={overview && <ShareOverviewButton period={period} />}
+          />
+          {overview && <StaleDataBanner error={error} onRetry={refetch} />}
+        </>
+      }
+    >
+      <View role="radiogroup" aria-label={t('period')} style={styles.periods}>
+        {DAY_COUNTS.map(dayCount => (
+          <Chip
+            key={dayCount}
+            label={t('days', { days: dayCount })}
+            selected={dayCount === days}
+            onPress={() => setDays(dayCount)}
+          />
+        ))}
+      </View>
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  periods: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  skeleton: { gap: spacing.md },
+});

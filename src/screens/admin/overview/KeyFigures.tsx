@@ -1,0 +1,103 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card, Typography } from '../../../components';
+import { useFormatters } from '../../../i18n';
+import { spacing } from '../../../themes';
+import type { Overview } from '../../../types/api';
+import { computePercent } from './percent';
+
+const MIN_TILE_WIDTH = 104;
+
+interface Figure {
+  label: string;
+  value: string;
+  detail: string;
+  /** Replaces the three texts for a screen reader. */
+  spokenText?: string;
+}
+
+export function KeyFigures({ overview }: { overview: Overview }) {
+  const { t } = useTranslation('overview');
+  const { formatDuration, formatLongDuration, formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const { approvedCount, rejectedCount, confirmedCount, noticeCount } =
+    overview;
+
+  function describeMissing(label: string): Figure {
+    const detail = t('figures.none');
+    return { label, value: '–', detail, spokenText: `${label}: ${detail}` };
+  }
+
+  function describeWait({ medianWaitSeconds, p90WaitSeconds }: Overview) {
+    const label = t('figures.medianWait');
+    if (medianWaitSeconds === null || p90WaitSeconds === null) {
+      return describeMissing(label);
+    }
+    const median = medianWaitSeconds * millisecondsInSecond;
+    const p90 = p90WaitSeconds * millisecondsInSecond;
+    return {
+      label,
+      value: formatDuration(median),
+      detail: t('figures.p90', { duration: formatDuration(p90) }),
+      spokenText: t('figures.spokenWait', {
+        median: formatLongDuration(median),
+        p90: formatLongDuration(p90),
+      }),
+    };
+  }
+
+  function describeShare(label: string, count: number, total: number): Figure {
+    if (total === 0) {
+      return describeMissing(label);
+    }
+    return {
+      label,
+      value: t('percent', { percent: computePercent(count, total) }),
+      detail: t('figures.part', {
+        part: formatNumber(count),
+        total: formatNumber(total),
+      }),
+    };
+  }
+
+  const figures: Figure[] = [
+    describeWait(overview),
+    describeShare(
+      t('figures.approved'),
+      approvedCount,
+      approvedCount + rejectedCount,
+    ),
+    describeShare(t('figures.confirmed'), confirmedCount, noticeCount),
+  ];
+
+  return (
+    <View style={styles.tiles}>
+      {figures.map(({ label, value, detail, spokenText }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={spokenText ?? `${label}: ${value}, ${detail}`}
+          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+        >
+          <Card style={styles.card}>
+            <Typography variant="title" role="none">
+              {value}
+            </Typography>
+            <Typography variant="captionMedium">{label}</Typography>
+            <Typography variant="caption" color="secondary">
+              {detail}
+            </Typography>
+          </Card>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, flexShrink: 1 },
+  card: { flexGrow: 1, padding: spacing.md },
+});

@@ -1,0 +1,87 @@
+import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
+import FileX from 'lucide-react-native/icons/file-x';
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { SectionTitle, Typography } from '../../../components';
+import { useFormatters } from '../../../i18n';
+import { spacing, useTheme } from '../../../themes';
+import type { ReasonCount } from '../../../types/api';
+
+const BAR_HEIGHT = 8;
+
+const reasonAppearances = {
+  invalid_document: { icon: FileX, tint: 'indigo' },
+  address_mismatch: { icon: MapPin, tint: 'teal' },
+  needs_more_info: { icon: Info, tint: 'orange' },
+  other: { icon: CircleEllipsis, tint: 'slate' },
+} as const;
+
+/** The legend has every value of the bar in the same order, so the bar is hidden from screen readers. */
+export function RejectionReasons({ reasons }: { reasons: ReasonCount[] }) {
+  const { t } = useTranslation('overview');
+  const { tints } = useTheme();
+  const { formatNumber } = useFormatters();
+
+  if (reasons.length === 0) {
+    return (
+      <>
+        <SectionTitle title={t('reasons.title')} />
+        <Typography color="secondary">{t('reasons.none')}</Typography>
+      </>
+    );
+  }
+  return (
+    <>
+      <SectionTitle title={t('reasons.title')} />
+      <View aria-hidden style={styles.bar}>
+        {reasons.map(({ reason, rejectedCount }) => (
+          <View key={reason} style={[styles.segment, { flex: rejectedCount }]}>
+            <Svg width="100%" height={BAR_HEIGHT}>
+              <Rect
+                width="100%"
+                height={BAR_HEIGHT}
+                rx={BAR_HEIGHT / 2}
+                fill={tints[reasonAppearances[reason].tint].text}
+              />
+            </Svg>
+          </View>
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {reasons.map(({ reason, rejectedCount }) => {
+          const { icon: Icon, tint } = reasonAppearances[reason];
+          const color = tints[tint].text;
+          return (
+            <View key={reason} style={styles.entry}>
+              <Icon size={16} color={color} />
+              <Typography variant="label" style={[styles.label, { color }]}>
+                {`${t(`reasons.${reason}`)} ${formatNumber(rejectedCount)}`}
+              </Typography>
+            </View>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 3 },
+  segment: { minWidth: BAR_HEIGHT },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  entry: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  label: { flexShrink: 1 },
+});

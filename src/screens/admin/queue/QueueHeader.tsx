@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,7 @@ interface QueueHeaderProps {
 }
 
 export function QueueHeader({ selectedStatus, onSelect }: QueueHeaderProps) {
-  const { t } = useTranslation(['admin', 'home']);
+  const { t } = useTranslation(['admin', 'home', 'overview']);
   const navigation = useNavigation();
   const { fullName } = useSignedInUser();
   const { formatLongDuration } = useFormatters();
@@ -43,6 +44,11 @@ export function QueueHeader({ selectedStatus, onSelect }: QueueHeaderProps) {
               icon={Search}
               label={t('queue.searchTitle')}
               onPress={() => navigation.navigate('QueueSearch')}
+            />
+            <IconButton
+              icon={ChartColumn}
+              label={t('overview:title')}
+              onPress={() => navigation.navigate('Overview')}
             />
           </View>
         }

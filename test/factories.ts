@@ -5,6 +5,7 @@ import type {
   Document,
   MoveNotification,
   Notification,
+  Operator,
   QueueItem,
   RequestDetail,
   Review,
@@ -216,4 +217,14 @@ export function buildPage<Item>(
   nextCursor: string | null = null,
 ) {
   return { items, nextCursor };
+}
+
+export function buildOperator(overrides: Partial<Operator> = {}): Operator {
+  return {
+    name: 'Alder Council',
+    supportEmail: 'help@alder.example',
+    privacyUrl: 'https://alder.example/privacy',
+    documentRetentionDays: null,
+    ...overrides,
+  };
 }

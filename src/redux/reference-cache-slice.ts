@@ -1,16 +1,18 @@
 import { createSlice } from '@reduxjs/toolkit';
-import type { AddressFormat, Institution } from '../types/api';
+import type { AddressFormat, Institution, Operator } from '../types/api';
 import { referenceApi } from './api';
 
 interface ReferenceCacheState {
   institutions?: Institution[];
   addressFormats?: AddressFormat[];
+  operator?: Operator;
 }
 
 const initialState: ReferenceCacheState = {};
-const { listInstitutions, listAddressFormats } = referenceApi.endpoints;
+const { listInstitutions, listAddressFormats, getOperator } =
+  referenceApi.endpoints;
 
-/** The lists that the form needs offline. They are large, so they are persisted apart from the requests. */
+/** What the form and Help need offline. The lists are large, so they are persisted apart from the requests. */
 export const referenceCacheSlice = createSlice({
   name: 'referenceCache',
   initialState,
@@ -22,5 +24,8 @@ export const referenceCacheSlice = createSlice({
       })
       .addMatcher(listAddressFormats.matchFulfilled, (state, action) => {
         state.addressFormats = action.payload;
+      })
+      .addMatcher(getOperator.matchFulfilled, (state, action) => {
+        state.operator = action.payload;
       }),
 });

@@ -3,6 +3,7 @@ export * from './category-appearance';
 export * from './delivery-state';
 export * from './DeliveryRow';
 export * from './DocumentThumbnail';
+export * from './ErasedDocuments';
 export * from './FileThumbnail';
 export * from './HouseholdLine';
 export * from './InstitutionRow';

@@ -3,6 +3,7 @@ import type {
   AddressFormatList,
   Institution,
   InstitutionPage,
+  Operator,
   ReviewTime,
 } from '../../types/api';
 import { baseApi, type PageCursor } from './base-api';
@@ -40,6 +41,9 @@ export const referenceApi = baseApi.injectEndpoints({
       providesTags: (_formats, error) => (error ? ['AddressFormats'] : []),
       keepUnusedDataFor: Infinity,
     }),
+    getOperator: build.query<Operator, void>({
+      query: () => ({ url: '/operator' }),
+    }),
     getReviewTime: build.query<ReviewTime, void>({
       query: () => ({ url: '/review-time' }),
     }),
@@ -49,5 +53,6 @@ export const referenceApi = baseApi.injectEndpoints({
 export const {
   useListInstitutionsQuery,
   useListAddressFormatsQuery,
+  useGetOperatorQuery,
   useGetReviewTimeQuery,
 } = referenceApi;

@@ -66,7 +66,11 @@ export interface FileRefusal extends Pick<
   DraftDocument,
   'key' | 'fileName' | 'sizeBytes'
 > {
-  code: (typeof SERVER_REFUSAL_CODES)[number] | 'duplicate' | 'unreadable';
+  code:
+    | (typeof SERVER_REFUSAL_CODES)[number]
+    | 'duplicate'
+    | 'unreadable'
+    | 'erased';
   isRetake: boolean;
 }
 
@@ -105,6 +109,8 @@ export interface Draft extends DraftHousehold {
   isHouseholdSet: boolean;
   /** The requester has declared that they may act for the current `householdMembers`. */
   isAuthorityDeclared: boolean;
+  /** Retention had erased the documents of the request that the draft started from. */
+  isProofErased: boolean;
   documents: DraftDocument[];
   /** Kept until the user dismisses them, picks another file or continues past them. */
   refusals: FileRefusal[];
@@ -137,6 +143,7 @@ export const blankDraft: Draft = {
   householdOnlyInstitutionIds: [],
   isHouseholdSet: false,
   isAuthorityDeclared: false,
+  isProofErased: false,
   documents: [],
   refusals: [],
   userMessage: '',
@@ -154,7 +161,7 @@ const linkedSteps = {
   correction: ['NewAddress', 'Review'],
 } as const;
 
-const linkedResubmissionSteps = {
+const linkedStepsWithDocuments = {
   extension: ['ChooseInstitutions', 'Documents', 'Review'],
   correction: ['NewAddress', 'Documents', 'Review'],
 } as const;
@@ -163,12 +170,13 @@ const linkedResubmissionSteps = {
 export function getDraftSteps({
   moveLink,
   origin,
+  isProofErased,
 }: Draft): readonly DraftStep[] {
   if (moveLink === null) {
     return DRAFT_STEPS;
   }
-  return origin.kind === 'resubmission'
-    ? linkedResubmissionSteps[moveLink.kind]
+  return origin.kind === 'resubmission' || isProofErased
+    ? linkedStepsWithDocuments[moveLink.kind]
     : linkedSteps[moveLink.kind];
 }
 
@@ -227,7 +235,7 @@ function getMoveLink({
     : null;
 }
 
-/** Opens at the step that the reason for the rejection concerns, or at the documents if the draft has no such step. */
+/** Opens at the step that the reason for the rejection concerns, or at the documents if the draft has no such step or needs new ones. */
 export function createResubmissionDraft(request: RequestDetail): Draft {
   const moveLink = getMoveLink(request);
   const draft: Draft = {
@@ -250,13 +258,18 @@ export function createResubmissionDraft(request: RequestDetail): Draft {
       householdOnlyInstitutionIds: request.householdOnlyInstitutionIds ?? [],
       unlistedInstitutionNames: request.unlistedInstitutionNames ?? [],
     }),
+    isProofErased: request.documents.length === 0,
     documents: request.documents.map(toDraftDocument),
     userMessage: request.userMessage ?? '',
   };
   const step = stepsByRejectReason[request.rejectReason ?? 'other'];
+  const skipsMissingProof = step === 'Review' && draft.isProofErased;
   return {
     ...draft,
-    step: getDraftSteps(draft).includes(step) ? step : 'Documents',
+    step:
+      getDraftSteps(draft).includes(step) && !skipsMissingProof
+        ? step
+        : 'Documents',
   };
 }
 
@@ -272,6 +285,7 @@ export function createLinkedDraft(
     origin: { kind: 'copy', sourceRequestId: source.id },
     moveLink: { kind, requestId: source.id },
     step: linkedSteps[kind][0],
+    isProofErased: copiedDocuments.length === 0,
     documents: copiedDocuments.map(toDraftDocument),
   };
 }

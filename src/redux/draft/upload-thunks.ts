@@ -140,7 +140,8 @@ const sendDocument =
       return;
     }
     if (result === null) {
-      dispatch(refuseDocument(document, 'unreadable'));
+      const code = document.relativePath === null ? 'erased' : 'unreadable';
+      dispatch(refuseDocument(document, code));
     } else if (result.error) {
       dispatch(recordUploadFailure(document, result.error));
     } else {

@@ -8,6 +8,7 @@ import {
   SkeletonGroup,
   Typography,
 } from '../../components';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useLanguage } from '../../i18n';
@@ -63,6 +64,7 @@ export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
   const { completeSignIn } = useSession();
   const { scheme, colors } = useTheme();
   const locale = useLanguage();
+  const openLink = useOpenLink();
   const store = useAppStore();
   const [status, setStatus] = useState<AttemptStatus>('loading');
   const [attempt] = useState(
@@ -136,6 +138,7 @@ export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
         url={attempt.url}
         accessibilityLabel={t('signIn.pageLabel')}
         onNavigate={handleNavigate}
+        onOpenLink={openLink}
         onLoad={() => setPageStatus('loaded')}
         onError={setPageStatus}
         style={[styles.page, { backgroundColor: colors.background }]}

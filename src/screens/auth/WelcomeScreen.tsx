@@ -6,23 +6,28 @@ import {
   Banner,
   Button,
   ILLUSTRATION_ASPECT_RATIO,
+  LinkButton,
   Logo,
   MovingIllustration,
   Screen,
   Typography,
 } from '../../components';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOperator } from '../../hooks/useOperator';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../themes';
 
-/** The height that the logo, the text and the buttons need. The illustration gets the rest. */
-const RESERVED_HEIGHT = 450;
+/** The height that the logo, the text, the buttons and the link need. The illustration gets the rest. */
+const RESERVED_HEIGHT = 494;
 const MIN_ILLUSTRATION_HEIGHT = 80;
 const NARROW_WINDOW_WIDTH = 360;
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
-  const { t } = useTranslation(['auth', 'profile']);
+  const { t } = useTranslation(['auth', 'common', 'profile']);
   const { endReason } = useSession();
+  const { privacyUrl } = useOperator();
+  const openLink = useOpenLink();
   const { width, height, fontScale } = useWindowDimensions();
   const illustrationWidth = Math.min(
     width - 2 * spacing.gutter,
@@ -75,6 +80,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           onPress={() => navigation.navigate('SignIn', { mode })}
         />
       ))}
+      <LinkButton
+        label={t('common:privacyPolicy')}
+        onPress={() => openLink(privacyUrl)}
+        style={styles.privacyLink}
+      />
     </Screen>
   );
 }
@@ -88,4 +98,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   illustration: { alignItems: 'center', paddingBottom: '5%' },
+  privacyLink: { alignSelf: 'center', marginTop: -spacing.sm },
 });

@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -9,10 +10,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   Card,
   IconDisc,
+  LinkButton,
   Screen,
   StackHeader,
   Typography,
 } from '../../components';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOperator } from '../../hooks/useOperator';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../themes';
 
@@ -26,7 +30,19 @@ const sections = [
 ] as const;
 
 export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'common']);
+  const { operator, privacyUrl } = useOperator();
+  const openLink = useOpenLink();
+
+  function describeDocumentRetention() {
+    if (operator === undefined) {
+      return t('dataUse.retention.unknown');
+    }
+    const count = operator.documentRetentionDays;
+    return count === null
+      ? t('dataUse.retention.untilDeletion')
+      : t('dataUse.retention.days', { count });
+  }
 
   return (
     <Screen
@@ -46,11 +62,17 @@ export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
               {t(`dataUse.${key}.title`)}
             </Typography>
             <Typography color="secondary">
+              {key === 'retention' && `${describeDocumentRetention()} `}
               {t(`dataUse.${key}.text`)}
             </Typography>
           </View>
         </View>
       ))}
+      <LinkButton
+        icon={ExternalLink}
+        label={t('common:privacyPolicy')}
+        onPress={() => openLink(privacyUrl)}
+      />
     </Screen>
   );
 }

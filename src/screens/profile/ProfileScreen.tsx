@@ -19,6 +19,7 @@ import { spacing } from '../../themes';
 import { AppearanceRow } from './AppearanceRow';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { ExportRow } from './ExportRow';
+import { HelpRow } from './HelpRow';
 import { LanguageRow } from './LanguageRow';
 import { NotificationsRow } from './NotificationsRow';
 import { SignOutRow } from './SignOutRow';
@@ -69,6 +70,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
           onPress={() => navigation.navigate('DataUse')}
         />
         <ExportRow />
+        <HelpRow />
       </RowGroup>
       <RowGroup>
         <SignOutRow />

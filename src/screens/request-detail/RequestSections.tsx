@@ -6,6 +6,7 @@ import { Card, SectionTitle, Typography } from '../../components';
 import {
   AddressRoute,
   DocumentThumbnail,
+  ErasedDocuments,
   HouseholdLine,
   Timeline,
 } from '../../components/request';
@@ -86,6 +87,7 @@ export function RequestSections({
         <UnloadedSections request={request} />
       )}
 
+      {detail && <ErasedDocuments request={detail} />}
       {documents.length > 0 && (
         <>
           <SectionTitle title={t('detail.documents')} />

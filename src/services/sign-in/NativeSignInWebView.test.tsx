@@ -8,6 +8,7 @@ const COMPLETE_URL = 'https://api.example.com/sign-in/complete?code=1&state=2';
 function renderWebView() {
   const handlers = {
     onNavigate: jest.fn(),
+    onOpenLink: jest.fn(),
     onLoad: jest.fn(),
     onError: jest.fn(),
   };
@@ -42,6 +43,22 @@ test.each([
   const { webView, onNavigate } = renderWebView();
   expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(false);
   expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test.each([
+  'https://api.example.com/privacy?locale=en',
+  'https://alder.example/privacy',
+  'mailto:help@alder.example',
+])('hands the footer link %s to the system and stays on the page', url => {
+  const { webView, onOpenLink } = renderWebView();
+  expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(false);
+  expect(onOpenLink).toHaveBeenCalledWith(url);
+});
+
+test('hands no other kind of link to the system', () => {
+  const { webView, onOpenLink } = renderWebView();
+  webView.props.onShouldStartLoadWithRequest({ url: 'tel:123' });
+  expect(onOpenLink).not.toHaveBeenCalled();
 });
 
 test('reports a navigation that the platform did not ask about', () => {

@@ -6,6 +6,8 @@ import { HOSTED_PAGE_SELECTOR, type SignInWebViewProps } from './types';
 /** The library hands any URL outside this list to the system, so the origin check is done here. */
 const ALL_ORIGINS = ['*'];
 
+const FOOTER_LINK_PATTERN = /^(https?|mailto):/;
+
 const REPORT_PAGE_SOURCE_SCRIPT = `
   window.ReactNativeWebView.postMessage(
     document.querySelector('${HOSTED_PAGE_SELECTOR}') ? 'server' : 'proxy'
@@ -18,6 +20,7 @@ export function NativeSignInWebView({
   accessibilityLabel,
   style,
   onNavigate,
+  onOpenLink,
   onLoad,
   onError,
 }: SignInWebViewProps) {
@@ -34,6 +37,17 @@ export function NativeSignInWebView({
       onNavigate(nextUrl);
     }
     return isSameOrigin;
+  }
+
+  /** The footer's links leave the flow, and the view has no back button to return to it. */
+  function handleLoadRequest(request: { url: string }): boolean {
+    if (request.url.startsWith(`${originPrefix}sign-in`)) {
+      return handleNavigation(request);
+    }
+    if (FOOTER_LINK_PATTERN.test(request.url)) {
+      onOpenLink(request.url);
+    }
+    return false;
   }
 
   function handleHttpError(statusCode: number) {
@@ -62,7 +76,7 @@ export function NativeSignInWebView({
       originWhitelist={ALL_ORIGINS}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
-      onShouldStartLoadWithRequest={handleNavigation}
+      onShouldStartLoadWithRequest={handleLoadRequest}
       onNavigationStateChange={handleNavigation}
       onLoad={() => onLoad()}
       onError={event => {

@@ -11,8 +11,10 @@ export interface SignInWebViewProps {
   url: string;
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
-  /** Receives each same-origin URL that the view navigates to, once. */
+  /** Receives each URL of the sign-in flow that the view navigates to, once. */
   onNavigate: (url: string) => void;
+  /** Receives a web or email link that the user taps and that is not part of sign-in. */
+  onOpenLink: (url: string) => void;
   /** Called when a page has loaded. */
   onLoad: () => void;
   /** Not called for the server's own page with an error status, which shows its reason. */

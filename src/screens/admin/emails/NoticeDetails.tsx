@@ -18,13 +18,16 @@ function DeliveryEntry({
   delivery: Delivery;
   documents: Document[];
 }) {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'request']);
   const { formatInlineDateTime } = useFormatters();
   const { status, attempts, failureCause, recipientEmail } = delivery;
   const fileNames = joinIsolated(
     documents.map(({ fileName }) => fileName),
     ', ',
   );
+  const attachmentText = fileNames
+    ? t('notice.attached', { names: fileNames })
+    : t('request:erased.attachments');
 
   return (
     <View>
@@ -40,7 +43,7 @@ function DeliveryEntry({
       </Typography>
       <Typography variant="caption" color="secondary">
         {delivery.attachDocuments
-          ? t('notice.attached', { names: fileNames })
+          ? attachmentText
           : t('notice.nothingAttached')}
       </Typography>
       {failureCause && status !== 'sent' ? (

@@ -18,7 +18,7 @@ export function ResubmissionCard({
   request,
   previousVersion,
 }: ResubmissionCardProps) {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'request']);
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
   const changes = listVersionChanges(previousVersion, request);
@@ -34,6 +34,17 @@ export function ResubmissionCard({
           [memberName ?? version.requesterName, reference && `(${reference})`],
           ' ',
         ),
+      ),
+    );
+
+  /** Retention erases a document's name with it. */
+  const formatFileNames = (documentIds: string[]) =>
+    joinIsolated(
+      documentIds.map(
+        documentId =>
+          request.documents.find(({ id }) => id === documentId)?.fileName ??
+          request.review?.removedFileNames[documentId] ??
+          t('request:erased.fileName'),
       ),
     );
 
@@ -70,18 +81,12 @@ export function ResubmissionCard({
       case 'documentsAdded':
         return t('changes.documentsAdded', {
           count: change.ids.length,
-          value: joinIsolated(
-            request.documents
-              .filter(({ id }) => change.ids.includes(id))
-              .map(({ fileName }) => fileName),
-          ),
+          value: formatFileNames(change.ids),
         });
       case 'documentsRemoved':
         return t('changes.documentsRemoved', {
           count: change.ids.length,
-          value: joinIsolated(
-            change.ids.map(id => request.review?.removedFileNames[id]),
-          ),
+          value: formatFileNames(change.ids),
         });
       case 'customerReference':
         return t('changes.customerReference', {

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card, SectionTitle, Typography } from '../../../components';
-import { HouseholdLine, Timeline } from '../../../components/request';
+import {
+  ErasedDocuments,
+  HouseholdLine,
+  Timeline,
+} from '../../../components/request';
 import type { RequestDetail } from '../../../types/api';
 import { countInstitutions, listMemberNames } from '../../../utils/request';
 import { AddressComparison } from './AddressComparison';
@@ -18,6 +22,7 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
 
   return (
     <>
+      {!review?.requesterDeleted && <ErasedDocuments request={request} />}
       <ProofPanel key={request.version} request={request} />
       {memberNames.length > 0 && (
         <Card>

@@ -1,6 +1,7 @@
+import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FieldMessage, Typography } from '../../../components';
+import { Banner, Button, FieldMessage, Typography } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { MAX_DOCUMENT_COUNT } from '../../../redux/draft/draft';
 import { refusalsCleared } from '../../../redux/draft/draft-slice';
@@ -24,6 +25,7 @@ export function DocumentsStep() {
   const { navigation, nextLabel, goToNextStep } = useStepNavigation();
   const { sources, pickerError, pickDocument } = useDocumentPicker();
   const documents = useAppSelector(state => state.draft.documents);
+  const isProofErased = useAppSelector(state => state.draft.isProofErased);
   const hasFailedUpload = useAppSelector(({ draft, draftTransfer }) =>
     draft.documents.some(
       ({ key }) => draftTransfer.uploads[key]?.status === 'failed',
@@ -88,6 +90,9 @@ export function DocumentsStep() {
       }
     >
       <StepHeading />
+      {documents.length === 0 && isProofErased && (
+        <Banner tone="info" icon={FileX} message={t('documents.proofErased')} />
+      )}
       {documents.length === 0 && <ProofGuidance />}
       {documents.map(document => (
         <DocumentCard

@@ -8,18 +8,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme, type Tone } from '../../themes';
-import type { AuditAction, AuditEvent, RequestDetail } from '../../types/api';
+import type { RequestDetail } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
 import { Typography } from '../typography/Typography';
-import { listTimelineEntries, type TimelineEntry } from './timeline-entries';
+import {
+  listTimelineEntries,
+  MARKER_SIZE,
+  type TimelineEntry,
+  type TimelineEvent,
+} from './timeline-entries';
+import { TimelineViews } from './TimelineViews';
 
-const MARKER_SIZE = 22;
 const MIN_LABEL_WIDTH = 120;
 
 type Marker = { icon: LucideIcon; tone: Tone | 'accent' };
 
 const defaultMarker: Marker = { icon: Check, tone: 'accent' };
-const markersByAction: Partial<Record<AuditAction, Marker>> = {
+const markersByAction: Partial<Record<TimelineEvent['action'], Marker>> = {
   rejected: { icon: X, tone: 'danger' },
   email_failed: { icon: X, tone: 'danger' },
   withdrawn: { icon: Undo2, tone: 'neutral' },
@@ -28,21 +33,25 @@ const markersByAction: Partial<Record<AuditAction, Marker>> = {
   cancelled: { icon: Ban, tone: 'neutral' },
   recalled: { icon: Ban, tone: 'neutral' },
   cancellation_sent: { icon: Ban, tone: 'neutral' },
+  fraud_report_dismissed: { icon: Check, tone: 'neutral' },
   notice_revoked: { icon: Undo2, tone: 'neutral' },
 };
 
 interface TimelineProps {
-  request: Pick<RequestDetail, 'auditEvents' | 'institutions' | 'review'>;
+  request: Pick<
+    RequestDetail,
+    'auditEvents' | 'documents' | 'institutions' | 'review'
+  >;
 }
 
 export function Timeline({
-  request: { auditEvents, institutions, review },
+  request: { auditEvents, documents, institutions, review },
 }: TimelineProps) {
   const { t } = useTranslation(['request', 'admin']);
   const { colors } = useTheme();
   const { formatDateTime } = useFormatters();
   const { fontScale } = useWindowDimensions();
-  const entries = listTimelineEntries(auditEvents);
+  const entries = listTimelineEntries(auditEvents, review?.accessLog);
 
   function getLabel({ event, eventCount }: TimelineEntry): string {
     if (eventCount > 1) {
@@ -56,6 +65,11 @@ export function Timeline({
     const institution = institutions.find(
       ({ id }) => id === event.institutionId,
     );
+    if (event.action === 'fraud_report_dismissed') {
+      return t(`admin:review.access.${event.action}`, {
+        name: institution?.name,
+      });
+    }
     if (event.isDiscarded) {
       return t('timeline.discarded', { institution: institution?.name });
     }
@@ -67,7 +81,11 @@ export function Timeline({
   }
 
   /** Only an admin's view has `review`, so a requester never sees who acted. */
-  function describeActor({ actorId, action }: AuditEvent): string | undefined {
+  function describeActor({
+    actorId,
+    actorName,
+    action,
+  }: TimelineEvent): string | undefined {
     if (!review) {
       return undefined;
     }
@@ -77,7 +95,10 @@ export function Timeline({
         : undefined;
     }
     return t('admin:review.actor', {
-      name: review.actorNames[actorId] ?? t('admin:review.deletedUser'),
+      name:
+        actorName ??
+        review.actorNames[actorId] ??
+        t('admin:review.deletedUser'),
     });
   }
 
@@ -129,6 +150,7 @@ export function Timeline({
           </View>
         );
       })}
+      <TimelineViews request={{ documents, review }} />
     </View>
   );
 }

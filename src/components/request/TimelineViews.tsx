@@ -1,0 +1,89 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n';
+import { spacing, useTheme } from '../../themes';
+import type { AccessEntry, RequestDetail } from '../../types/api';
+import { IconDisc } from '../badges/IconDisc';
+import { Touchable } from '../buttons/Touchable';
+import { Typography } from '../typography/Typography';
+import { MARKER_SIZE } from './timeline-entries';
+
+interface TimelineViewsProps {
+  request: Pick<RequestDetail, 'documents' | 'review'>;
+}
+
+/** The admins' reads of a request as one row, which expands to list them, newest first. */
+export function TimelineViews({
+  request: { documents, review },
+}: TimelineViewsProps) {
+  const { t } = useTranslation('admin');
+  const { colors } = useTheme();
+  const { formatDateTime } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const reads = (review?.accessLog ?? [])
+    .filter(({ action }) => action !== 'fraud_report_dismissed')
+    .reverse();
+  if (reads.length === 0) {
+    return null;
+  }
+
+  const getActorName = ({ actorName }: AccessEntry) =>
+    actorName ?? t('review.deletedUser');
+
+  function getFileName({ documentId = '' }: AccessEntry): string {
+    return (
+      documents.find(({ id }) => id === documentId)?.fileName ??
+      review?.removedFileNames[documentId] ??
+      t('review.access.erasedDocument')
+    );
+  }
+
+  const summary = t('review.access.summary', {
+    count: new Set(reads.map(({ actorId }) => actorId)).size,
+    name: getActorName(reads[0]),
+  });
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+
+  return (
+    <View style={styles.container}>
+      <Touchable
+        role="button"
+        aria-label={summary}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.summary}
+      >
+        <IconDisc size={MARKER_SIZE} icon={Eye} tone="neutral" />
+        <Typography style={styles.summaryText}>{summary}</Typography>
+        <Chevron size={18} color={colors.secondaryText} />
+      </Touchable>
+      {isExpanded &&
+        reads.map(read => (
+          <View key={read.id} accessible style={styles.read}>
+            <Typography>
+              {t(`review.access.${read.action}`, { name: getFileName(read) })}
+            </Typography>
+            <Typography variant="caption" color="secondary">
+              {`${getActorName(read)} · ${formatDateTime(read.at)}`}
+            </Typography>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginTop: spacing.sm, gap: spacing.sm },
+  summary: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  summaryText: { flex: 1 },
+  read: { paddingLeft: MARKER_SIZE + spacing.md },
+});

@@ -14,10 +14,10 @@ import (
 const (
 	// maxRecognizedPixels bounds Tesseract's memory. Only the preview of a very long page has more.
 	maxRecognizedPixels = maxPreviewPixels * 5 / 4
-	// tesseractMemoryBytes estimates the process for maxRecognizedPixels. It is not enforced.
-	tesseractMemoryBytes = 110_000_000
+	// tesseractMemoryBytes estimates the process for maxRecognizedPixels and one language. It is not enforced.
+	tesseractMemoryBytes = 130_000_000
 	// recognitionMemoryBytes adds the images that prepare its input.
-	recognitionMemoryBytes = tesseractMemoryBytes + 50_000_000
+	recognitionMemoryBytes = tesseractMemoryBytes + 30_000_000
 )
 
 // orientationByRotation maps clockwise degrees to the EXIF orientation that asks for them.

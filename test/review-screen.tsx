@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import type { RootStackParamList } from '../src/navigation/types';
 import { baseApi, tagTypes } from '../src/redux/api';
-import { ReviewRequestScreen } from '../src/screens/admin/ReviewRequestScreen';
+import { ReviewRequestScreen } from '../src/screens/admin/review/ReviewRequestScreen';
 import type { RequestDetail } from '../src/types/api';
 import { addressFormats } from './address-formats';
 import type { ApiStub } from './api-stub';

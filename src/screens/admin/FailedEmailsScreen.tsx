@@ -3,7 +3,13 @@ import Mails from 'lucide-react-native/icons/mails';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, EmptyState, Screen, StackHeader } from '../../components';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Screen,
+  StackHeader,
+} from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/types';
 import { useListFailedNotificationsInfiniteQuery } from '../../redux/api';
@@ -11,7 +17,6 @@ import { spacing } from '../../themes';
 import { FailedEmailCard } from './emails/FailedEmailCard';
 import { ResendAllDialog, type ResendScope } from './emails/ResendAllDialog';
 import { useFailedEmailCalls } from './emails/useFailedEmailCalls';
-import { PagedList } from './PagedList';
 
 export function FailedEmailsScreen({
   navigation,

@@ -2,14 +2,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState, Screen, StackHeader } from '../../components';
+import { EmptyState, PagedList, Screen, StackHeader } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useListFraudReportsInfiniteQuery } from '../../redux/api';
 import { spacing } from '../../themes';
 import type { FraudReport } from '../../types/api';
 import { DismissReportDialog } from './fraud/DismissReportDialog';
 import { FraudReportCard } from './fraud/FraudReportCard';
-import { PagedList } from './PagedList';
 import { RequestLink } from './RequestLink';
 import { RecallSheet } from './review/RecallSheet';
 

@@ -10,7 +10,10 @@ import { StyleSheet } from 'react-native';
 import {
   Badge,
   Button,
+  ButtonRow,
+  DebouncedSearchField,
   EmptyState,
+  PagedList,
   Screen,
   TabHeader,
   Touchable,
@@ -21,10 +24,7 @@ import { useTabBarInset } from '../../navigation/useTabBarInset';
 import { useListAdminInstitutionsInfiniteQuery } from '../../redux/api';
 import { spacing, useTheme } from '../../themes';
 import type { AdminInstitution } from '../../types/api';
-import { ButtonRow } from './ButtonRow';
 import { DeactivatedBadge } from './DeactivatedBadge';
-import { DebouncedSearchField } from './DebouncedSearchField';
-import { PagedList } from './PagedList';
 
 export function InstitutionsScreen({
   navigation,

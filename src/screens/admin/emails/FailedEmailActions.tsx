@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  ButtonRow,
   FieldMessage,
   LinkButton,
   Typography,
@@ -14,7 +15,6 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../themes';
 import type { Notification } from '../../../types/api';
-import { ButtonRow } from '../ButtonRow';
 import { ServerReply } from './ServerReply';
 import type { FailedEmailCall, FailedEmailCalls } from './useFailedEmailCalls';
 

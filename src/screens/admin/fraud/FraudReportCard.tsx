@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  ButtonRow,
   Card,
   FieldMessage,
   IconDisc,
@@ -14,7 +15,6 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { FraudReport } from '../../../types/api';
-import { ButtonRow } from '../ButtonRow';
 
 interface FraudReportCardProps extends PropsWithChildren {
   report: FraudReport;

@@ -1,11 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FieldMessage, FormTextField } from '../../../components';
+import { ChipGroup, FieldMessage, FormTextField } from '../../../components';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { spacing } from '../../../themes';
 import type { FieldErrorCode } from '../../../types/api';
-import { ChipGroup } from '../ChipGroup';
 import {
   institutionCategories,
   MAX_KEYWORD_COUNT,

@@ -2,8 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../../components';
+import { EmptyState, PagedList } from '../../../components';
 import { statusAppearances } from '../../../components/request';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useTabBarInset } from '../../../navigation/useTabBarInset';
 import {
   pruneQueueTab,
@@ -12,8 +13,6 @@ import {
 } from '../../../redux/api';
 import { useAppDispatch } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
-import { PagedList } from '../PagedList';
-import { useCurrentTime } from '../useCurrentTime';
 import type { QueueStatus } from './queue-tabs';
 import { QueueAlerts } from './QueueAlerts';
 import { QueueRow } from './QueueRow';

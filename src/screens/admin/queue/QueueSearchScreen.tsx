@@ -5,13 +5,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState, Screen, StackHeader } from '../../../components';
+import {
+  DebouncedSearchField,
+  EmptyState,
+  PagedList,
+  Screen,
+  StackHeader,
+} from '../../../components';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useListQueueInfiniteQuery } from '../../../redux/api';
 import { spacing } from '../../../themes';
-import { DebouncedSearchField } from '../DebouncedSearchField';
-import { PagedList } from '../PagedList';
-import { useCurrentTime } from '../useCurrentTime';
 import { QueueRow } from './QueueRow';
 
 export function QueueSearchScreen({

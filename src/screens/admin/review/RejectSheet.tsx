@@ -5,6 +5,7 @@ import {
   BottomSheet,
   Button,
   Checkbox,
+  ChipGroup,
   DiscardGuard,
   FieldMessage,
   TextField,
@@ -13,7 +14,6 @@ import { useServerCall } from '../../../hooks/useServerCall';
 import { useLanguage } from '../../../i18n';
 import { useRejectRequestMutation } from '../../../redux/api';
 import type { RejectReason, RequestDetail } from '../../../types/api';
-import { ChipGroup } from '../ChipGroup';
 import {
   commonNotes,
   reasonsByCommonNote,

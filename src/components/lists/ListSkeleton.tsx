@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Skeleton, SkeletonGroup } from '../../components';
 import { radii, spacing } from '../../themes';
+import { Card } from '../cards/Card';
+import { Skeleton, SkeletonGroup } from '../feedback/Skeleton';
 
 const ROW_COUNT = 6;
 

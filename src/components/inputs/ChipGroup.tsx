@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip, Typography } from '../../components';
 import { spacing } from '../../themes';
+import { Typography } from '../typography/Typography';
+import { Chip } from './Chip';
 
 interface ChipGroupProps<Value> {
   label: string;

@@ -7,8 +7,6 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { Divider, ErrorState } from '../../components';
-import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
 import {
   useNextPageLoader,
@@ -16,6 +14,9 @@ import {
 } from '../../hooks/useNextPageLoader';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing, useTheme } from '../../themes';
+import { Divider } from '../cards/Divider';
+import { ErrorState } from '../feedback/ErrorState';
+import { StaleDataBanner } from '../request/StaleDataBanner';
 import { ListSkeleton } from './ListSkeleton';
 
 /** The part of an infinite query's result that the list needs. */

@@ -8,31 +8,31 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import {
   Button,
+  ButtonRow,
   ErrorState,
   FieldMessage,
   IconButton,
   Screen,
   StackHeader,
-} from '../../components';
-import { StaleDataBanner } from '../../components/request';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useSignedInUser } from '../../hooks/useSession';
-import type { RootScreenProps } from '../../navigation/types';
-import { isAccessError } from '../../services/api/api-error';
-import { ButtonRow } from './ButtonRow';
-import { RequestFraudReports } from './fraud/RequestFraudReports';
-import { ApproveDialog } from './review/ApproveDialog';
-import { DecisionResult } from './review/DecisionResult';
-import { NextRequestButton } from './review/NextRequestButton';
-import { RecallSheet } from './review/RecallSheet';
-import { RejectSheet } from './review/RejectSheet';
-import { ReleaseSheet } from './review/ReleaseSheet';
-import { ReviewSections } from './review/ReviewSections';
-import { ReviewSkeleton } from './review/ReviewSkeleton';
-import { ReviewStatus } from './review/ReviewStatus';
-import { useReview } from './review/useReview';
+} from '../../../components';
+import { StaleDataBanner } from '../../../components/request';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useSignedInUser } from '../../../hooks/useSession';
+import type { RootScreenProps } from '../../../navigation/types';
+import { isAccessError } from '../../../services/api/api-error';
+import { RequestFraudReports } from '../fraud/RequestFraudReports';
+import { ApproveDialog } from './ApproveDialog';
+import { DecisionResult } from './DecisionResult';
+import { NextRequestButton } from './NextRequestButton';
+import { RecallSheet } from './RecallSheet';
+import { RejectSheet } from './RejectSheet';
+import { ReleaseSheet } from './ReleaseSheet';
+import { ReviewSections } from './ReviewSections';
+import { ReviewSkeleton } from './ReviewSkeleton';
+import { ReviewStatus } from './ReviewStatus';
+import { useReview } from './useReview';
 
 export function ReviewRequestScreen({
   navigation,

@@ -1,19 +1,19 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { setUpApiStub } from '../../../test/api-stub';
+import { setUpApiStub } from '../../../../test/api-stub';
 import {
   buildInstitution,
   buildPage,
   buildRequest,
   buildReview,
-} from '../../../test/factories';
+} from '../../../../test/factories';
 import {
   admin,
   buildReviewResponse,
   getNoteField,
   pressButton,
   renderReview,
-} from '../../../test/review-screen';
+} from '../../../../test/review-screen';
 
 const api = setUpApiStub();
 const note = 'Please add the second page.';

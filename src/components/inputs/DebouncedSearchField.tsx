@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { SearchField } from '../../components';
 import { normalizeLine } from '../../utils/text';
+import { SearchField } from './SearchField';
 
 const DEBOUNCE_MS = 250;
 const MAX_QUERY_LENGTH = 254;

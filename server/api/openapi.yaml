@@ -33,6 +33,44 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Session' }
         default: { $ref: '#/components/responses/ErrorBody' }
+    get:
+      operationId: listSessions
+      tags: [account]
+      x-access: user
+      summary: List the caller's sessions, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeviceSessionPage' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /sessions/others:
+    delete:
+      operationId: endOtherSessions
+      tags: [account]
+      x-access: user
+      summary: End the caller's other sessions
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /sessions/{id}:
+    delete:
+      operationId: endSession
+      tags: [account]
+      x-access: owner
+      summary: End one of the caller's sessions
+      description: Succeeds for a session that has already ended.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
   /sessions/current:
     delete:
       operationId: deleteSession
@@ -84,6 +122,45 @@ paths:
       responses:
         '204':
           description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /me/email-change:
+    post:
+      operationId: requestEmailChange
+      tags: [account]
+      x-access: user
+      summary: Email a verification code to a new address
+      description: >-
+        A registered address gets the same answer as any other. Refused with 403 for an admin, 429 at a sign-in
+        limit, and 503 if the email could not be sent. The caller's own address is a `duplicate`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmailChange' }
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /me/email-change/confirm:
+    post:
+      operationId: confirmEmailChange
+      tags: [account]
+      x-access: user
+      summary: Apply the new address and end the caller's other sessions
+      description: >-
+        Only the session that asked for the code can use it. A replay succeeds and changes nothing. Refused with
+        `verification_code_expired`, `verification_code_locked`, `email_taken`, or `forbidden` for an admin.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmailChangeConfirmation' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/ErrorBody' }
   /users/{id}/deletion:
     get:
@@ -1108,7 +1185,7 @@ components:
         rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused cells of an import, or the header cell that repeats a column." }
     ErrorCode:
       type: string
-      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, notice_confirmed, reissue_limit_reached, move_cancelled, move_outdated, move_mismatch, correction_unchanged, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
+      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, notice_confirmed, reissue_limit_reached, move_cancelled, move_outdated, move_mismatch, correction_unchanged, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, email_taken, verification_code_expired, verification_code_locked, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
     FieldErrorCode:
       type: string
       enum: [required, too_short, too_long, invalid_characters, invalid, same_address, too_early, too_late, too_many, duplicate, inactive, missing]
@@ -1160,6 +1237,35 @@ components:
       properties:
         authorizationCode: { type: string }
         codeVerifier: { type: string }
+        deviceType: { $ref: '#/components/schemas/DeviceType' }
+    DeviceType:
+      type: string
+      enum: [iphone, ipad, android_phone, android_tablet, unknown]
+    DeviceSession:
+      type: object
+      required: [id, deviceType, isCurrent, createdAt, lastUsedAt]
+      properties:
+        id: { type: string, format: uuid }
+        deviceType: { $ref: '#/components/schemas/DeviceType' }
+        isCurrent: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        lastUsedAt: { type: string, format: date-time, nullable: true, description: "Up to 5 minutes behind. Null if no use is recorded." }
+    DeviceSessionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/DeviceSession' } }
+        nextCursor: { type: string, nullable: true }
+    EmailChange:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string }
+    EmailChangeConfirmation:
+      type: object
+      required: [verificationCode]
+      properties:
+        verificationCode: { type: string }
     Session:
       type: object
       required: [token, user]

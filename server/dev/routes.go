@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"readdress.app/server/dev/seed"
+	"readdress.app/server/internal/postgres/db"
 )
 
 // devHandler answers an error with its text, since only a developer reads it.
@@ -58,11 +59,14 @@ func (s *devServer) addDevRoutes(next http.Handler, isEphemeral bool) http.Handl
 }
 
 func (s *devServer) serveSession(w http.ResponseWriter, r *http.Request) error {
-	var account seed.Account
-	if err := json.NewDecoder(r.Body).Decode(&account); err != nil {
+	var body struct {
+		seed.Account
+		DeviceType db.DeviceType
+	}
+	if err := json.NewDecoder(r.Body).Decode(&body); err != nil {
 		return err
 	}
-	token, err := s.signIn(r.Context(), account)
+	token, err := s.signIn(r.Context(), body.Account, body.DeviceType)
 	if err != nil {
 		return err
 	}

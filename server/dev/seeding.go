@@ -64,6 +64,6 @@ func (s *devServer) seedData(ctx context.Context) error {
 		Sink:           s.sink,
 		Now:            s.getTime,
 		SetClockOffset: s.setClockOffset,
-		SignIn:         s.signIn,
+		SignIn:         func(ctx context.Context, account seed.Account) (string, error) { return s.signIn(ctx, account, "") },
 	})
 }

@@ -32,6 +32,8 @@ var commands = []command{
 	{"delete-user EMAIL|ID", "Withdraw an account's open requests, and delete it", withServices(deleteUser)},
 	{"import-institutions [--dry-run] FILE", "Import a CSV file or an .xlsx workbook", withServices(importInstitutions)},
 	{"export-audit [--from DAY] [--to DAY] [--person EMAIL|ID]", "Print the access log as CSV", withServices(exportAudit)},
+	{"revoke-sessions EMAIL", "Sign an account out on every device", withServices(revokeSessions)},
+	{"change-email OLD NEW", "Change an account's email address and sign it out", withServices(changeEmail)},
 	{"send-test-email EMAIL", "Send an email through the relay, and print the relay's error if it fails",
 		func(ctx context.Context, arguments []string) error { return sendTestEmail(ctx, arguments[0]) }},
 	{"ingest-bounce", "Record the email on standard input if it is a notice's bounce", withTemporaryFailure(withServices(ingestBounce))},

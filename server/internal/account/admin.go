@@ -80,6 +80,10 @@ func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid
 	if !hasOtherAdmin {
 		return apperror.New(apperror.LastAdmin, "the last admin cannot be removed: grant the role to another user first")
 	}
+	// A session past its idle timeout would become valid again without the role.
+	if err := tx.DeleteEndedUserSessions(ctx, db.DeleteEndedUserSessionsParams{UserID: adminID, Now: s.dependencies.Now()}); err != nil {
+		return fmt.Errorf("delete ended sessions: %w", err)
+	}
 	if err := tx.SetUserRole(ctx, db.SetUserRoleParams{ID: adminID, Role: db.UserRoleUser}); err != nil {
 		return fmt.Errorf("set role: %w", err)
 	}

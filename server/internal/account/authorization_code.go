@@ -18,7 +18,9 @@ const authorizationCodeLifetime = 60 * time.Second
 
 // ExchangeAuthorizationCode starts a session for the app that holds the flow's PKCE verifier.
 // The first use consumes authorizationCode, whether or not codeVerifier is right.
-func (s *Service) ExchangeAuthorizationCode(ctx context.Context, authorizationCode, codeVerifier string) (Session, error) {
+func (s *Service) ExchangeAuthorizationCode(
+	ctx context.Context, authorizationCode, codeVerifier string, deviceType db.DeviceType,
+) (Session, error) {
 	grant, err := s.dependencies.Database.ConsumeAuthorizationCode(ctx, s.hashAuthorizationCode(authorizationCode))
 	if err != nil && !postgres.IsNotFound(err) {
 		return Session{}, fmt.Errorf("consume authorization code: %w", err)
@@ -27,7 +29,7 @@ func (s *Service) ExchangeAuthorizationCode(ctx context.Context, authorizationCo
 		return Session{}, apperror.New(apperror.InvalidAuthorizationCode,
 			"authorizationCode is unknown, used or expired, or codeVerifier does not match its challenge")
 	}
-	return s.startSession(ctx, grant.Email, locale.Parse(grant.Locale))
+	return s.startSession(ctx, grant.Email, locale.Parse(grant.Locale), deviceType)
 }
 
 // completeAttempt replaces all of the flow's verification codes with one authorization code.

@@ -154,5 +154,8 @@ func deleteCredentials(ctx context.Context, tx *postgres.Tx, user db.User) error
 	if err := tx.DeleteAuthorizationCodesByEmail(ctx, *user.Email); err != nil {
 		return err
 	}
+	if err := tx.DeleteUserEmailChangeAlerts(ctx, user.ID); err != nil {
+		return err
+	}
 	return tx.DeleteUserSessions(ctx, user.ID)
 }

@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"fmt"
+	"math"
 	"path"
 	"strings"
 	"time"
@@ -10,6 +11,7 @@ import (
 
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -21,6 +23,7 @@ const maxExportStemLength = 50
 type Export struct {
 	CreatedAt time.Time
 	User      db.User
+	Sessions  []db.SessionState
 	// Requests are the submitted requests, newest first.
 	Requests []postgres.RequestDetail
 	// Files are all of the user's documents, submitted or not, oldest first.
@@ -39,6 +42,10 @@ func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (
 	if err != nil {
 		return Export{}, err
 	}
+	sessions, err := s.listSessionsBefore(ctx, user.ID, paging.MaximumTimeKey, math.MaxInt32)
+	if err != nil {
+		return Export{}, fmt.Errorf("list sessions: %w", err)
+	}
 	requests, err := s.dependencies.Database.ListUserRequestDetails(ctx, user.ID)
 	if err != nil {
 		return Export{}, fmt.Errorf("list requests: %w", err)
@@ -51,7 +58,7 @@ func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (
 	for index, stored := range documents {
 		files[index] = ExportFile{Document: stored, Path: buildExportPath(index+1, stored)}
 	}
-	return Export{CreatedAt: s.dependencies.Now(), User: user, Requests: requests, Files: files}, nil
+	return Export{CreatedAt: s.dependencies.Now(), User: user, Sessions: sessions, Requests: requests, Files: files}, nil
 }
 
 // buildExportPath returns a path that any system can extract. fileNumber makes it unique and never a reserved

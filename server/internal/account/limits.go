@@ -19,4 +19,6 @@ var (
 	sendsPerPair    = ratelimit.Limit{Name: "sends per pair", MaxCount: 5, Window: time.Hour}
 	sendsPerEmail   = ratelimit.Limit{Name: "sends per email", MaxCount: 20, Window: time.Hour}
 	sendsPerIP      = ratelimit.Limit{Name: "sends per IP", MaxCount: 60, Window: 10 * time.Minute}
+	// dailySendsPerIP keeps one client from using up the relay's daily quota.
+	dailySendsPerIP = ratelimit.Limit{Name: "daily sends per IP", MaxCount: 100, Window: 24 * time.Hour}
 )

@@ -42,12 +42,13 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 		return ErrInvalidEmail
 	}
 	ipSubject := ratelimit.FormatIPSubject(request.ClientIP)
-	recipientCounters := []ratelimit.Counter{
+	refundableCounters := []ratelimit.Counter{
 		sendsPerAttempt.For(request.Flow.CodeChallenge, request.Flow.State, email),
 		sendsPerPair.For(email, ipSubject),
 		sendsPerEmail.For(email),
+		dailySendsPerIP.For(ipSubject),
 	}
-	attemptID, err := s.reserveSend(ctx, request.Flow, email, append(recipientCounters, sendsPerIP.For(ipSubject)))
+	attemptID, err := s.reserveSend(ctx, request.Flow, email, append(refundableCounters, sendsPerIP.For(ipSubject)))
 	if err != nil {
 		return err
 	}
@@ -55,7 +56,7 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	if err != nil {
 		return err
 	}
-	message, err := s.composeCodeEmail(email, code, request.Locale)
+	message, err := s.composeCodeEmail(email, code, request.Flow, request.Locale)
 	if err != nil {
 		return err
 	}
@@ -67,7 +68,7 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	sendCtx, cancel := context.WithTimeout(ctx, codeSendTimeout)
 	defer cancel()
 	if err := s.dependencies.MailSender.Send(sendCtx, message); err != nil {
-		return s.handleSendFailure(ctx, err, recipientCounters)
+		return s.handleSendFailure(ctx, err, refundableCounters)
 	}
 	// Stored last, so that a failed send does not displace a code that the user has.
 	return s.dependencies.Database.InsertVerificationCode(ctx, db.InsertVerificationCodeParams{
@@ -84,7 +85,7 @@ func (s *Service) reserveSend(
 	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		attempt, err := tx.UpsertSignInAttempt(ctx, db.UpsertSignInAttemptParams{
 			ID: uuid.New(), CodeChallenge: flow.CodeChallenge, State: flow.State, Email: email,
-			ExpiresAt: s.dependencies.Now().Add(attemptLifetime),
+			SessionID: flow.sessionID, ExpiresAt: s.dependencies.Now().Add(attemptLifetime),
 		})
 		if err != nil {
 			return fmt.Errorf("save sign-in attempt: %w", err)
@@ -101,10 +102,10 @@ func (s *Service) reserveSend(
 	return attemptID, err
 }
 
-// handleSendFailure refunds recipientCounters, so that a relay outage does not lock the user out afterwards.
-func (s *Service) handleSendFailure(ctx context.Context, sendErr error, recipientCounters []ratelimit.Counter) error {
+// handleSendFailure refunds refundableCounters, so that a relay outage does not lock the user out afterwards.
+func (s *Service) handleSendFailure(ctx context.Context, sendErr error, refundableCounters []ratelimit.Counter) error {
 	s.dependencies.Logger.WarnContext(ctx, "verification code not sent", "failure", mail.DescribeFailure(sendErr))
-	if err := s.dependencies.Limiter.Refund(ctx, recipientCounters...); err != nil {
+	if err := s.dependencies.Limiter.Refund(ctx, refundableCounters...); err != nil {
 		return err
 	}
 	if mail.GetFailureCause(sendErr) == mail.RecipientRejected {
@@ -125,17 +126,22 @@ func (s *Service) hashVerificationCode(attemptID uuid.UUID, code string) []byte 
 	return s.computeHMAC("verification code", attemptID.String(), code)
 }
 
-func (s *Service) composeCodeEmail(recipient, code string, language locale.Locale) (mail.Message, error) {
-	values := locale.Values{"Code": code, "Lifetime": language.FormatDuration(VerificationCodeLifetime)}
+// composeCodeEmail keeps code out of the subject, which lock screens and relays' logs show.
+func (s *Service) composeCodeEmail(recipient, code string, flow Flow, language locale.Locale) (mail.Message, error) {
+	prefix := "signIn.message."
+	if flow.sessionID != nil {
+		prefix = "emailChange.message."
+	}
+	values := locale.Values{"Lifetime": language.FormatDuration(VerificationCodeLifetime)}
 	return mail.Compose(s.dependencies.Operator, recipient, mail.Content{
 		Locale:  language,
-		Subject: language.Translate("signIn.message.subject", values),
-		Heading: language.Translate("signIn.message.heading"),
+		Subject: language.Translate(prefix + "subject"),
+		Heading: language.Translate(prefix + "heading"),
 		Blocks: []mail.Block{
 			{Paragraph: language.Translate("signIn.message.instruction", values)},
 			{Code: code},
 			{Paragraph: language.Translate("signIn.message.warning")},
 		},
-		Footer: language.Translate("signIn.message.footer"),
+		Footer: language.Translate(prefix + "footer"),
 	})
 }

@@ -16,6 +16,7 @@ import (
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/text"
@@ -35,6 +36,10 @@ type Dependencies struct {
 	ReleaseReviews func(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, now time.Time) error
 	// WithdrawOpenRequests withdraws userID's requests that are pending or in review.
 	WithdrawOpenRequests func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
+	// ReindexRequests updates the admin's search after a change of requester's email address.
+	ReindexRequests func(ctx context.Context, tx *postgres.Tx, requester db.User) error
+	// QueueEmailChangeAlert emails oldEmail once tx commits.
+	QueueEmailChangeAlert func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, oldEmail string) error
 	// EraseDocuments deletes userID's documents and drafts, and the files once tx commits.
 	EraseDocuments func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
 }
@@ -58,11 +63,12 @@ func (s *Service) RegisterWorkers(workers *river.Workers) {
 	river.AddWorker(workers, river.WorkFunc(s.logDeletion))
 }
 
-// PruneExpiredRecords deletes expired sessions, sign-in attempts with their codes, and rate limit events.
+// PruneExpiredRecords deletes ended sessions, sign-in attempts with their codes, and rate limit events.
 func (s *Service) PruneExpiredRecords(ctx context.Context) error {
 	database, now := s.dependencies.Database, s.dependencies.Now()
 	return errors.Join(
 		database.DeleteExpiredSessions(ctx, now),
+		database.DeleteIdleAdminSessions(ctx, now),
 		database.DeleteExpiredSignInAttempts(ctx, now),
 		database.DeleteExpiredAuthorizationCodes(ctx, now),
 		database.DeleteExpiredRateLimitEvents(ctx, now),

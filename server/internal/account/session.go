@@ -16,8 +16,11 @@ import (
 )
 
 const (
-	sessionLifetime = 30 * 24 * time.Hour
-	tokenAudience   = "readdress-api"
+	sessionLifetime  = 30 * 24 * time.Hour
+	adminIdleTimeout = 12 * time.Hour
+	// lastUseResolution is the shortest time between two writes of a session's last use.
+	lastUseResolution = 5 * time.Minute
+	tokenAudience     = "readdress-api"
 )
 
 // Session is a signed-in user and their bearer token.
@@ -30,7 +33,11 @@ type Session struct {
 type SessionParams struct {
 	ID        uuid.UUID
 	ExpiresAt time.Time
-	Email     string
+	// IdleExpiresAt ends an admin's session, unless a use postpones it.
+	IdleExpiresAt time.Time
+	// DeviceType is stored as unknown if it is not valid.
+	DeviceType db.DeviceType
+	Email      string
 	// Locale is the language of a new user, English if empty. An existing user keeps theirs.
 	Locale locale.Locale
 }
@@ -38,12 +45,14 @@ type SessionParams struct {
 // IssueSession starts a 30-day session for email, and creates the user if the address is new.
 // The caller has established that the session's holder controls the address.
 func (s *Service) IssueSession(ctx context.Context, email string) (Session, error) {
-	return s.startSession(ctx, email, locale.English)
+	return s.startSession(ctx, email, locale.English, db.DeviceTypeUnknown)
 }
 
-func (s *Service) startSession(ctx context.Context, email string, language locale.Locale) (Session, error) {
+func (s *Service) startSession(ctx context.Context, email string, language locale.Locale, deviceType db.DeviceType) (Session, error) {
+	now := s.dependencies.Now()
 	return s.SaveSession(ctx, SessionParams{
-		ID: uuid.New(), ExpiresAt: s.dependencies.Now().Add(sessionLifetime), Email: email, Locale: language,
+		ID: uuid.New(), ExpiresAt: now.Add(sessionLifetime), IdleExpiresAt: now.Add(adminIdleTimeout),
+		DeviceType: deviceType, Email: email, Locale: language,
 	})
 }
 
@@ -57,6 +66,10 @@ func (s *Service) SaveSession(ctx context.Context, params SessionParams) (Sessio
 		return Session{}, fmt.Errorf("sign session token: %w", err)
 	}
 
+	if !params.DeviceType.Valid() {
+		params.DeviceType = db.DeviceTypeUnknown
+	}
+
 	var user db.User
 	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		// The lock keeps a concurrent deletion from missing the new session.
@@ -65,6 +78,7 @@ func (s *Service) SaveSession(ctx context.Context, params SessionParams) (Sessio
 		}
 		return tx.UpsertSession(ctx, db.UpsertSessionParams{
 			ID: params.ID, UserID: user.ID, CreatedAt: s.dependencies.Now(), ExpiresAt: expiry.Time,
+			IdleExpiresAt: params.IdleExpiresAt, DeviceType: params.DeviceType,
 		})
 	})
 	if err != nil {
@@ -74,25 +88,31 @@ func (s *Service) SaveSession(ctx context.Context, params SessionParams) (Sessio
 }
 
 // Authenticate verifies token and reads its session and the user's role, in one query.
-// So a sign-out, a deletion or a role change applies to the next call.
+// So a sign-out, a deletion or a role change applies to the next call. It also records the session's use.
 func (s *Service) Authenticate(ctx context.Context, token string) (auth.Principal, error) {
 	sessionID, err := s.parseSessionID(token)
 	if err != nil {
 		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the session token is invalid or expired")
 	}
-	caller, err := s.dependencies.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{
-		ID: sessionID, Now: s.dependencies.Now(),
-	})
+	now := s.dependencies.Now()
+	caller, err := s.dependencies.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: sessionID, Now: now})
 	if postgres.IsNotFound(err) {
 		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the session has ended")
 	}
 	if err != nil {
 		return auth.Principal{}, fmt.Errorf("read session: %w", err)
 	}
+	if caller.LastUsedAt == nil || now.Sub(*caller.LastUsedAt) >= lastUseResolution {
+		params := db.RecordSessionUseParams{ID: sessionID, Now: now, IdleExpiresAt: now.Add(adminIdleTimeout)}
+		// The call continues after an error, so that reads still work while the database refuses writes.
+		if err := s.dependencies.Database.RecordSessionUse(ctx, params); err != nil {
+			s.dependencies.Logger.WarnContext(ctx, "session use not recorded", "error", err)
+		}
+	}
 	return auth.Principal{
 		UserID:           caller.UserID,
 		SessionID:        sessionID,
-		SessionExpiresAt: caller.ExpiresAt,
+		SessionExpiresAt: caller.EndsAt,
 		IsAdmin:          caller.Role == db.UserRoleAdmin,
 	}, nil
 }

@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"regexp"
 
+	"github.com/google/uuid"
+
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -34,6 +36,8 @@ var (
 type Flow struct {
 	State         string
 	CodeChallenge string
+	// sessionID is set only in the flow of an email change, whose attempts end with that session.
+	sessionID *uuid.UUID
 }
 
 // IsValid reports whether the flow has a state and a PKCE S256 challenge.

@@ -29,21 +29,29 @@ type CodeEntry struct {
 }
 
 // VerifyCode ends the flow and returns an authorization code, if entry has one of the attempt's valid codes.
-func (s *Service) VerifyCode(ctx context.Context, entry CodeEntry) (string, error) {
+func (s *Service) VerifyCode(ctx context.Context, entry CodeEntry) (authorizationCode string, err error) {
+	err = s.checkCode(ctx, entry, func(tx *postgres.Tx, attempt db.SignInAttempt) error {
+		authorizationCode, err = s.completeAttempt(ctx, tx, attempt, entry.Locale)
+		return err
+	})
+	return authorizationCode, err
+}
+
+// checkCode calls onMatch, with the attempt locked, if entry has one of the attempt's valid codes.
+func (s *Service) checkCode(ctx context.Context, entry CodeEntry, onMatch func(*postgres.Tx, db.SignInAttempt) error) error {
 	currentAttempt, err := s.getCurrentAttempt(ctx, entry.Flow)
 	if err != nil {
-		return "", err
+		return err
 	}
 	code := text.NormalizeDigits(entry.Code)
 	if !verificationCodePattern.MatchString(code) {
-		return "", ErrMalformedCode
+		return ErrMalformedCode
 	}
 	counters := []ratelimit.Counter{
 		wrongEntriesPerPair.For(currentAttempt.Email, ratelimit.FormatIPSubject(entry.ClientIP)),
 		wrongEntriesPerEmail.For(currentAttempt.Email),
 	}
 
-	var authorizationCode string
 	// A wrong entry is returned outside the transaction, because its count must commit.
 	var refusal error
 	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
@@ -71,13 +79,12 @@ func (s *Service) VerifyCode(ctx context.Context, entry CodeEntry) (string, erro
 		if refusal = s.compareCode(codes, s.hashVerificationCode(attempt.ID, code)); refusal != nil {
 			return errors.Join(tx.CountWrongEntry(ctx, attempt.ID), s.dependencies.Limiter.Record(ctx, tx, counters...))
 		}
-		authorizationCode, err = s.completeAttempt(ctx, tx, attempt, entry.Locale)
-		return err
+		return onMatch(tx, attempt)
 	})
 	if err != nil {
-		return "", err
+		return err
 	}
-	return authorizationCode, refusal
+	return refusal
 }
 
 func (s *Service) compareCode(codes []db.VerificationCode, enteredHMAC []byte) error {

@@ -38,7 +38,7 @@ type App struct {
 // New wires the services. It starts nothing.
 func New(cfg config.Config, dependencies Dependencies) *App {
 	a := &App{Dependencies: dependencies, Services: createServices(cfg, dependencies), Config: cfg}
-	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now), metrics.NewLostEmailCounter(a.UserMail.CountLostEmails))
+	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now), metrics.NewLostEmailCounter(a.UserMail.CountLostEmails), a.Limiter.Refusals)
 	a.Handler = httpapi.NewRouter(httpapi.Dependencies{
 		Services:              a.Services,
 		Logger:                a.Logger,
@@ -129,17 +129,19 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Now:      d.Now,
 	}
 	s.Accounts = account.NewService(account.Dependencies{
-		Database:             d.Database,
-		Now:                  d.Now,
-		Logger:               d.Logger,
-		SessionSecret:        cfg.SessionSecret,
-		MailSender:           d.MailSender,
-		Operator:             cfg.Operator,
-		Limiter:              s.Limiter,
-		Notifier:             s.Notifier,
-		ReleaseReviews:       s.Requests.ReleaseReviews,
-		WithdrawOpenRequests: s.Requests.WithdrawOpenRequests,
-		EraseDocuments:       s.Documents.EraseUserDocuments,
+		Database:              d.Database,
+		Now:                   d.Now,
+		Logger:                d.Logger,
+		SessionSecret:         cfg.SessionSecret,
+		MailSender:            d.MailSender,
+		Operator:              cfg.Operator,
+		Limiter:               s.Limiter,
+		Notifier:              s.Notifier,
+		ReleaseReviews:        s.Requests.ReleaseReviews,
+		WithdrawOpenRequests:  s.Requests.WithdrawOpenRequests,
+		EraseDocuments:        s.Documents.EraseUserDocuments,
+		ReindexRequests:       s.Requests.ReindexRequests,
+		QueueEmailChangeAlert: s.UserMail.QueueEmailChangeAlert,
 	})
 	return s
 }

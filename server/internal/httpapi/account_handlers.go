@@ -9,7 +9,8 @@ import (
 )
 
 func (h *handlers) CreateSession(ctx context.Context, request oapi.CreateSessionRequestObject) (oapi.CreateSessionResponseObject, error) {
-	session, err := h.Accounts.ExchangeAuthorizationCode(ctx, request.Body.AuthorizationCode, request.Body.CodeVerifier)
+	deviceType := db.DeviceType(getValueOrZero(request.Body.DeviceType))
+	session, err := h.Accounts.ExchangeAuthorizationCode(ctx, request.Body.AuthorizationCode, request.Body.CodeVerifier, deviceType)
 	if err != nil {
 		return nil, err
 	}

@@ -10,8 +10,8 @@ import (
 	"readdress.app/server/internal/auth"
 )
 
-// publicRoutes are the only API routes that work without a session token.
-var publicRoutes = []string{"/sessions", "/users/{id}/deletion", "/operator", "/healthz", "/readyz"}
+// publicRoutes are the only API routes, besides POST /sessions, that work without a session token.
+var publicRoutes = []string{"/users/{id}/deletion", "/operator", "/healthz", "/readyz"}
 
 type principalKey struct{}
 
@@ -24,7 +24,7 @@ func getPrincipal(ctx context.Context) auth.Principal {
 func (h *handlers) authenticate(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		route := getRoutePattern(r)
-		if slices.Contains(publicRoutes, route) {
+		if slices.Contains(publicRoutes, route) || (r.Method == http.MethodPost && route == "/sessions") {
 			next.ServeHTTP(w, r)
 			return
 		}

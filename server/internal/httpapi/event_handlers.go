@@ -79,11 +79,11 @@ func (h *handlers) serveSocket(r *http.Request, socket *websocket.Conn) error {
 			if !isOpen {
 				return subscription.Err()
 			}
-			if err = h.Hub.CheckExpiry(subscription); err == nil {
+			if err = h.Hub.CheckExpiry(ctx, subscription); err == nil {
 				err = writeEvent(ctx, socket, event)
 			}
 		case <-pings.C:
-			if err = h.Hub.CheckExpiry(subscription); err == nil {
+			if err = h.Hub.CheckExpiry(ctx, subscription); err == nil {
 				err = pingSocket(ctx, socket)
 			}
 		case <-ctx.Done():

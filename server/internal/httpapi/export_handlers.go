@@ -23,6 +23,7 @@ import (
 type exportResponse struct {
 	export   account.Export
 	requests []oapi.RequestDetail
+	sessions []oapi.DeviceSession
 	// copyContent is bound to the request's context, which VisitExportUserDataResponse does not receive.
 	copyContent func(io.Writer, db.Document) error
 }
@@ -55,7 +56,8 @@ func (h *handlers) ExportUserData(ctx context.Context, _ oapi.ExportUserDataRequ
 	}
 	copyContent := func(output io.Writer, stored db.Document) error { return h.Documents.CopyContent(ctx, output, stored) }
 	requests := mapItems(export.Requests, func(detail postgres.RequestDetail) oapi.RequestDetail { return toRequestDetail(detail, false) })
-	return exportResponse{export: export, requests: requests, copyContent: copyContent}, nil
+	sessions := toDeviceSessions(export.Sessions, principal.SessionID)
+	return exportResponse{export: export, requests: requests, sessions: sessions, copyContent: copyContent}, nil
 }
 
 // VisitExportUserDataResponse leaves the archive unfinished after an error, so that it cannot pass as complete.
@@ -69,6 +71,9 @@ func (e exportResponse) VisitExportUserDataResponse(w http.ResponseWriter) error
 		return exportedDocument{Document: toDocument(file.Document), Path: file.Path}
 	})
 	if err := e.addJSON(archive, "profile.json", toUser(e.export.User)); err != nil {
+		return err
+	}
+	if err := e.addJSON(archive, "devices.json", e.sessions); err != nil {
 		return err
 	}
 	if err := e.addJSON(archive, "requests.json", e.requests); err != nil {

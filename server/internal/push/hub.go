@@ -74,10 +74,21 @@ func (h *Hub) Unsubscribe(subscription *Subscription) {
 }
 
 // CheckExpiry returns ErrSessionEnded once the subscription's session has expired, which no trigger announces.
-func (h *Hub) CheckExpiry(subscription *Subscription) error {
-	if !h.dependencies.Now().Before(subscription.principal.SessionExpiresAt) {
+// It reads the session only after the last known expiry, which a use may have postponed. It is not safe for
+// concurrent use with one subscription.
+func (h *Hub) CheckExpiry(ctx context.Context, subscription *Subscription) error {
+	now := h.dependencies.Now()
+	if now.Before(subscription.expiresAt) {
+		return nil
+	}
+	session, err := h.dependencies.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: subscription.principal.SessionID, Now: now})
+	if postgres.IsNotFound(err) {
 		return ErrSessionEnded
 	}
+	if err != nil {
+		return fmt.Errorf("read the subscriber's session: %w", err)
+	}
+	subscription.expiresAt = session.EndsAt
 	return nil
 }
 

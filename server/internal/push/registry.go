@@ -24,7 +24,7 @@ func newRegistry() *registry {
 }
 
 func (r *registry) addSubscription(principal auth.Principal) *Subscription {
-	subscription := &Subscription{principal: principal, events: make(chan Event, subscriptionCapacity)}
+	subscription := &Subscription{principal: principal, expiresAt: principal.SessionExpiresAt, events: make(chan Event, subscriptionCapacity)}
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	if r.byUser[principal.UserID] == nil {

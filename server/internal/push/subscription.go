@@ -2,6 +2,7 @@ package push
 
 import (
 	"errors"
+	"time"
 
 	"readdress.app/server/internal/auth"
 )
@@ -19,6 +20,7 @@ var (
 // Subscription receives the events of one socket.
 type Subscription struct {
 	principal auth.Principal
+	expiresAt time.Time
 	events    chan Event
 	err       error
 }

@@ -41,6 +41,7 @@ type Service struct {
 func (s *Service) RegisterWorkers(workers *river.Workers) {
 	river.AddWorker(workers, &decisionEmailWorker{service: s})
 	river.AddWorker(workers, &responseEmailWorker{service: s})
+	river.AddWorker(workers, &emailChangeAlertWorker{service: s})
 	river.AddWorker(workers, &digestEmailWorker{service: s})
 }
 

@@ -23,11 +23,12 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 	f := startFixture(t)
 	approved := f.approveUnlisted("Alder Gym")
 	request := f.admin.RejectRequest(f.submitRequest().ID)
+	sessionID := getSessionID(f.requester)
 
 	for route, pathItem := range testserver.LoadContract().Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			expectStatus := func(caller string, client *testserver.Client, expected int) {
-				response := callOperation(client, method, route, request, approved)
+				response := callOperation(client, method, route, request, approved, sessionID)
 				testserver.ExpectEqual(t, method+" "+route+" as "+caller, response.StatusCode, expected)
 			}
 			access := operation.Extensions["x-access"]
@@ -38,8 +39,10 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 			expectStatus("anonymous", f.CreateAnonymousClient(), http.StatusUnauthorized)
 			otherUser := f.CreateUser("Dan Whitlock")
 			switch {
+			case route == "/me/email-change/confirm":
+				confirmEmailChange(otherUser, requestEmailChangeCode(f.Server, otherUser, testserver.GenerateEmail())).ExpectSuccess()
 			case access == "user" && !strings.Contains(route, "{") && !strings.HasPrefix(route, "/admin/"):
-				callOperation(otherUser, method, route, request, approved).ExpectSuccess()
+				callOperation(otherUser, method, route, request, approved, sessionID).ExpectSuccess()
 			case access == "owner":
 				expectStatus("another user", otherUser, http.StatusForbidden)
 				if method != http.MethodGet {
@@ -55,9 +58,12 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 	}
 }
 
-// callOperation sends a well-formed call that refers to request and its document, or to a notice of approved.
-func callOperation(client *testserver.Client, method, route string, request, approved oapi.RequestDetail) testserver.Response {
+// callOperation sends a well-formed call that refers to request and its document, to a notice of approved, or to sessionID.
+func callOperation(client *testserver.Client, method, route string, request, approved oapi.RequestDetail, sessionID uuid.UUID) testserver.Response {
 	id := request.ID
+	if strings.HasPrefix(route, "/sessions/") {
+		id = sessionID
+	}
 	if strings.HasPrefix(route, "/documents/") {
 		id = request.DocumentIDs[0]
 	}
@@ -83,6 +89,8 @@ func callOperation(client *testserver.Client, method, route string, request, app
 		return client.Send(method, path, oapi.PushRegistration{Token: uuid.NewString()})
 	case "POST /notifications/{id}/reissue":
 		return client.Post(path, oapi.Reissue{CustomerReference: "00482211"})
+	case "POST /me/email-change":
+		return requestEmailChange(client, testserver.GenerateEmail())
 	case "PATCH /me":
 		return client.Send(method, path, oapi.UserUpdate{})
 	default:

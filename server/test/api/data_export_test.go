@@ -92,7 +92,7 @@ func TestAdminsExportHoldsNothingOfOtherUsers(t *testing.T) {
 
 	files := downloadExport(t, f.admin)
 
-	testserver.ExpectEqual(t, "files", slices.Sorted(maps.Keys(files)), []string{"documents.json", "profile.json", "requests.json"})
+	testserver.ExpectEqual(t, "files", slices.Sorted(maps.Keys(files)), []string{"devices.json", "documents.json", "profile.json", "requests.json"})
 	testserver.ExpectEqual(t, "requests", string(files["requests.json"]), "[]\n")
 }
 

@@ -62,7 +62,7 @@ func TestSpanishSignInHasASpanishPageEmailAndAccount(t *testing.T) {
 	browser.submitEmail(signInEmail).expect(http.StatusOK, "Revisa tu correo")
 
 	code := browser.readLatestCode()
-	testserver.ExpectEqual(t, "subject", server.SMTP.ListMessages()[0].Subject, code+" es tu código de Readdress")
+	testserver.ExpectEqual(t, "subject", server.SMTP.ListMessages()[0].Subject, "Tu código para iniciar sesión en Readdress")
 	testserver.ExpectEqual(t, "locale", browser.finishSignIn(code).User.Locale, "es")
 }
 

@@ -53,11 +53,14 @@ func (s *Server) CreateUser(fullName string) *Client {
 	return client
 }
 
-// CreateAdmin returns a signed-in admin with a complete profile.
+// CreateAdmin returns a signed-in admin with a complete profile. The session has no idle timeout, so that a test
+// can advance the clock by days.
 func (s *Server) CreateAdmin(fullName string) *Client {
 	s.T.Helper()
 	client := s.CreateUser(fullName)
 	RequireNoError(s.T, s.Accounts.GrantAdmin(s.T.Context(), client.Email))
+	_, err := s.Database.Pool.Exec(s.T.Context(), "UPDATE sessions SET idle_expires_at = expires_at WHERE user_id = $1", client.UserID)
+	RequireNoError(s.T, err)
 	return client
 }
 

@@ -5,12 +5,11 @@ SELECT pg_notify(@channel::text, payload) FROM unnest(@payloads::text[]) AS payl
 SELECT users.role FROM sessions JOIN users ON users.id = sessions.user_id WHERE sessions.id = $1;
 
 -- name: ListAdminPushTokens :many
-SELECT sessions.push_token::text
-FROM users JOIN sessions ON sessions.user_id = users.id
-WHERE users.role = 'admin' AND users.id <> @except_user_id AND sessions.push_token IS NOT NULL AND sessions.expires_at > @now;
+SELECT push_token::text FROM session_states
+WHERE role = 'admin' AND user_id <> @except_user_id AND push_token IS NOT NULL AND ends_at > @now;
 
 -- name: ListUserPushTokens :many
-SELECT push_token::text FROM sessions WHERE user_id = @user_id AND push_token IS NOT NULL AND expires_at > @now;
+SELECT push_token::text FROM session_states WHERE user_id = @user_id AND push_token IS NOT NULL AND ends_at > @now;
 
 -- name: ListSessionsByPushToken :many
 SELECT id, user_id FROM sessions WHERE push_token = ANY(@tokens::text[]);

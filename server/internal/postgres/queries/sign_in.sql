@@ -1,5 +1,5 @@
 -- name: UpsertSignInAttempt :one
-INSERT INTO sign_in_attempts (id, code_challenge, state, email, expires_at) VALUES ($1, $2, $3, $4, $5)
+INSERT INTO sign_in_attempts (id, code_challenge, state, email, expires_at, session_id) VALUES ($1, $2, $3, $4, $5, $6)
 ON CONFLICT (code_challenge, state, email) DO UPDATE SET expires_at = excluded.expires_at
 RETURNING *;
 

@@ -1,0 +1,78 @@
+package usermail
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
+)
+
+type emailChangeAlertArgs struct {
+	AlertID uuid.UUID `json:"alertId"`
+}
+
+func (emailChangeAlertArgs) Kind() string { return "email_change_alert" }
+
+func (emailChangeAlertArgs) InsertOpts() river.InsertOpts {
+	return river.InsertOpts{Queue: Queue, MaxAttempts: maxDecisionEmailAttempts}
+}
+
+// QueueEmailChangeAlert tells oldEmail that it no longer signs in to userID's account.
+func (s *Service) QueueEmailChangeAlert(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, oldEmail string) error {
+	alertID := uuid.New()
+	if err := tx.InsertEmailChangeAlert(ctx, db.InsertEmailChangeAlertParams{ID: alertID, UserID: userID, OldEmail: oldEmail}); err != nil {
+		return fmt.Errorf("save email change alert: %w", err)
+	}
+	return tx.InsertJobs(ctx, emailChangeAlertArgs{AlertID: alertID})
+}
+
+type emailChangeAlertWorker struct {
+	river.WorkerDefaults[emailChangeAlertArgs]
+	service *Service
+}
+
+func (*emailChangeAlertWorker) Timeout(*river.Job[emailChangeAlertArgs]) time.Duration {
+	return mail.JobTimeout
+}
+
+func (w *emailChangeAlertWorker) Work(ctx context.Context, job *river.Job[emailChangeAlertArgs]) error {
+	return w.service.sendEmailChangeAlert(ctx, job.Args.AlertID, job.CreatedAt)
+}
+
+// sendEmailChangeAlert erases the old address once the email is sent or given up on. The email omits the new
+// address, since someone else may now read the old mailbox.
+func (s *Service) sendEmailChangeAlert(ctx context.Context, alertID uuid.UUID, queuedAt time.Time) error {
+	alert, err := s.Database.GetEmailChangeAlert(ctx, alertID)
+	if postgres.IsNotFound(err) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("read email change alert: %w", err)
+	}
+	language := locale.Parse(alert.Locale)
+	content := mail.Content{
+		Locale:  language,
+		Subject: language.Translate("emailChange.alert.subject"),
+		Heading: language.Translate("emailChange.alert.heading"),
+		Blocks: []mail.Block{
+			{Paragraph: language.Translate("emailChange.alert.summary")},
+			{Paragraph: language.Translate("emailChange.alert.nextStep")},
+		},
+		Footer: language.Translate("emailChange.alert.footer"),
+	}
+	isSent, err := s.sendUserEmail(ctx, alert.OldEmail, content, mail.FormatMessageID(s.PublicURL, "email-change", alertID, 1))
+	if err == nil && !isSent {
+		err = s.retryLater(ctx, queuedAt)
+	}
+	if err != nil {
+		return err
+	}
+	return s.Database.DeleteEmailChangeAlert(ctx, alertID)
+}

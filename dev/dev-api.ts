@@ -1,4 +1,4 @@
-import type { Session, User } from '../src/types/api';
+import type { DeviceType, Session, User } from '../src/types/api';
 
 // The routes that server/dev adds under /dev/.
 
@@ -8,6 +8,8 @@ export interface TestAccount {
   fullName: string;
   phone: string;
   isAdmin: boolean;
+  /** Each device type has its own session. */
+  deviceType?: DeviceType;
 }
 
 export interface TestLogin {

@@ -40,6 +40,7 @@ export function composeFakeServices(platform: FakePlatform): Services {
   };
   return {
     config,
+    deviceType: 'iphone',
     secureStorage,
     keyValueStorage: createFakeKeyValueStorage(storageBackend),
     pickers: createFakePickers(device, fileStore, platform.chooseFile),

@@ -18,6 +18,8 @@ import { ReviewRequestScreen } from '../screens/admin/review/ReviewRequestScreen
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { ChangeEmailScreen } from '../screens/devices/ChangeEmailScreen';
+import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { DocumentViewerScreen } from '../screens/document-viewer/DocumentViewerScreen';
 import { NewRequestNavigator } from '../screens/new-request/NewRequestNavigator';
 import { DataUseScreen } from '../screens/profile/DataUseScreen';
@@ -103,6 +105,8 @@ export function RootNavigator() {
               options={{ animation: 'fade', fullScreenGestureEnabled: false }}
             />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="Devices" component={DevicesScreen} />
+            <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
             <Stack.Screen name="DataUse" component={DataUseScreen} />
           </>
         )}

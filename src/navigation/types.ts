@@ -46,6 +46,8 @@ export type RootStackParamList = {
   };
   EditProfile: undefined;
   DataUse: undefined;
+  Devices: undefined;
+  ChangeEmail: undefined;
   /** `isLinked` is set when another review links to the request: it is shown, and not claimed. */
   ReviewRequest: { requestId: string; isLinked?: boolean };
   QueueSearch: undefined;

@@ -140,7 +140,7 @@ export function createSessionController(services: Services): SessionController {
         const { data: session, error } = await client.sendRequest<Session>({
           method: 'POST',
           url: '/sessions',
-          data: exchange,
+          data: { ...exchange, deviceType: services.deviceType },
         });
         if (error) {
           throw error;

@@ -12,7 +12,7 @@ export interface SessionState {
 }
 
 const initialState: SessionState = { user: null, endReason: null };
-const { getUser, updateUser } = accountApi.endpoints;
+const { getUser, updateUser, confirmEmailChange } = accountApi.endpoints;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -23,7 +23,11 @@ export const sessionSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addMatcher(
-      isAnyOf(getUser.matchFulfilled, updateUser.matchFulfilled),
+      isAnyOf(
+        getUser.matchFulfilled,
+        updateUser.matchFulfilled,
+        confirmEmailChange.matchFulfilled,
+      ),
       (state, action) => {
         state.user = action.payload;
       },

@@ -1,6 +1,7 @@
 import { nativeAppearance } from './appearance/native-appearance';
 import { readNativeConfig } from './config/native-config';
 import { NativeDatePicker } from './date-picker/NativeDatePicker';
+import { readNativeDeviceType } from './device/native-device';
 import { createNativeFiles } from './files/native-files';
 import { nativeHaptics } from './haptics/native-haptics';
 import { nativeLocale } from './locale/native-locale';
@@ -30,6 +31,7 @@ export function createNativeServices(): Services {
 
   return {
     config,
+    deviceType: readNativeDeviceType(),
     secureStorage,
     keyValueStorage: createNativeKeyValueStorage(secureStorage),
     pickers: { pickDocument, pickPhoto, capturePhoto, pickSpreadsheet },

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { DeviceType } from '../types/api';
 import type { AnimationSupport } from './animation/types';
 import type { AppearanceService } from './appearance/types';
 import type { AppConfig } from './config/types';
@@ -24,6 +25,7 @@ import type { KeyValueStorage, SecureStorage } from './storage/types';
  */
 export interface Services {
   config: AppConfig;
+  deviceType: DeviceType;
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   pickers: PickerService;

@@ -68,7 +68,7 @@ test('session expired', async ({ api, openApp }) => {
 
   await api.sendRequest(session, 'DELETE', '/sessions/current');
 
-  await expect(page.getByText('Your session has expired')).toBeVisible();
+  await expect(page.getByText('You’ve been signed out')).toBeVisible();
   await captureScene(page, 'auth-session-expired');
 });
 

@@ -1,4 +1,10 @@
-import type { PushRegistration, User, UserUpdate } from '../../types/api';
+import type {
+  EmailChange,
+  EmailChangeConfirmation,
+  PushRegistration,
+  User,
+  UserUpdate,
+} from '../../types/api';
 import { baseApi } from './base-api';
 
 export const accountApi = baseApi.injectEndpoints({
@@ -12,10 +18,27 @@ export const accountApi = baseApi.injectEndpoints({
       // A call whose response was lost may have been applied.
       invalidatesTags: (_user, error) => (error ? ['User'] : []),
     }),
+    requestEmailChange: build.mutation<void, EmailChange>({
+      query: data => ({ method: 'POST', url: '/me/email-change', data }),
+    }),
+    confirmEmailChange: build.mutation<User, EmailChangeConfirmation>({
+      query: data => ({
+        method: 'POST',
+        url: '/me/email-change/confirm',
+        data,
+      }),
+      invalidatesTags: (_user, error) =>
+        error ? ['User', 'Sessions'] : ['Sessions'],
+    }),
     setPushToken: build.mutation<void, PushRegistration>({
       query: data => ({ method: 'PUT', url: '/me/push-token', data }),
     }),
   }),
 });
 
-export const { useGetUserQuery, useUpdateUserMutation } = accountApi;
+export const {
+  useGetUserQuery,
+  useUpdateUserMutation,
+  useRequestEmailChangeMutation,
+  useConfirmEmailChangeMutation,
+} = accountApi;

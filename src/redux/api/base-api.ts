@@ -5,6 +5,7 @@ import type { ThunkExtra } from '../thunk-extra';
 
 export const tagTypes = [
   'User',
+  'Sessions',
   'RequestList',
   'Request',
   'DraftDocuments',

@@ -1,5 +1,6 @@
 export * from './account-api';
 export * from './base-api';
+export * from './device-api';
 export * from './draft-document-api';
 export * from './fraud-report-api';
 export * from './institution-api';

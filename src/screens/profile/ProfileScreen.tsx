@@ -1,4 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
@@ -25,7 +26,7 @@ import { NotificationsRow } from './NotificationsRow';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'devices']);
   const { fullName, email, role } = useSignedInUser();
   const tabBarInset = useTabBarInset();
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
@@ -58,6 +59,11 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
           icon={UserRound}
           label={t('details.title')}
           onPress={() => navigation.navigate('EditProfile')}
+        />
+        <IconRow
+          icon={Smartphone}
+          label={t('devices:title')}
+          onPress={() => navigation.navigate('Devices')}
         />
         <NotificationsRow />
         <AppearanceRow />

@@ -1,6 +1,7 @@
 import admin from './admin.json';
 import auth from './auth.json';
 import common from './common.json';
+import devices from './devices.json';
 import errors from './errors.json';
 import home from './home.json';
 import newRequest from './newRequest.json';
@@ -14,6 +15,7 @@ export const es = {
   admin,
   auth,
   common,
+  devices,
   errors,
   home,
   newRequest,

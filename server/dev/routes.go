@@ -45,6 +45,9 @@ func (s *devServer) addDevRoutes(next http.Handler, isEphemeral bool) http.Handl
 		addRoute("POST /dev/reminders", func(_ http.ResponseWriter, r *http.Request) error {
 			return s.app.Notices.QueueReminders(r.Context())
 		})
+		addRoute("POST /dev/retention", func(_ http.ResponseWriter, r *http.Request) error {
+			return s.app.Documents.EraseExpiredDocuments(r.Context(), 0)
+		})
 		addRoute("POST /dev/seed", s.serveSeed)
 	}
 

@@ -51,6 +51,11 @@ export class ServerDriver {
     await requestJson('POST', `${this.url}/dev/reminders`);
   }
 
+  /** Runs retention once with a period of 0 days, which erases the documents of every settled move. */
+  async eraseExpiredDocuments() {
+    await requestJson('POST', `${this.url}/dev/retention`);
+  }
+
   /** Replaces the failures; an omitted one is switched off. */
   async setFailures(failures: Partial<Failures>) {
     await requestJson('PUT', `${this.url}/dev/failures`, failures);

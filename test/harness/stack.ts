@@ -8,7 +8,10 @@ export interface Stack {
 }
 
 /** Starts a server on an ephemeral database and the prebuilt preview, both on free ports. */
-export async function startStack(mailRetryDelays: string): Promise<Stack> {
+export async function startStack(
+  mailRetryDelays: string,
+  environment: Record<string, string> = {},
+): Promise<Stack> {
   const server = await startDevServer(
     process.env.E2E_SERVER_EXECUTABLE!,
     ['-ephemeral'],
@@ -16,6 +19,7 @@ export async function startStack(mailRetryDelays: string): Promise<Stack> {
       SERVER_PORT: '0',
       MAIL_RETRY_DELAYS: mailRetryDelays,
       TESSERACT_PATH: 'none',
+      ...environment,
     },
   );
 

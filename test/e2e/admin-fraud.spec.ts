@@ -5,6 +5,7 @@ import {
   approveOpenRequest,
   createSentNotice,
   getButton,
+  getQueueRow,
   getDialogButton,
 } from '../harness/review';
 
@@ -37,7 +38,8 @@ test('an impersonation is flagged, reported and recalled, and the impostor learn
     ]);
 
   await test.step('the reviewer follows the warning without claiming the other request', async () => {
-    await getButton(page, /m\.okafor@example\.net/).click();
+    // Both requests have the same name, and the impostor's is the later one.
+    await getQueueRow(page).nth(1).click();
     await getButton(
       page,
       new RegExp(`Compare with ${genuineRequest.referenceCode}`),

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"net/url"
 	"regexp"
+	"slices"
 	"strings"
 	"testing"
 
@@ -51,6 +52,34 @@ func (f fixture) createFullHistory(t *testing.T) (requestID uuid.UUID, noticePat
 	return submission.ID, noticePath
 }
 
+// fillRemainingTables adds what createFullHistory lacks: a document's text, an unlisted notice and a fraud report.
+func (f fixture) fillRemainingTables(t *testing.T) {
+	t.Helper()
+	document := f.requester.UploadDocument(uuid.New(), createBill(t, 1, 0))
+	f.requester.CheckDocument(document, testserver.NewAddress)
+	submission := testserver.CreateSubmission(document, f.utility.ID)
+	submission.UnlistedInstitutionNames = []string{"Quayside Gym"}
+	submission.HouseholdMembers = []oapi.HouseholdMember{createMember("Marisol Quintero", f.utility.ID, "ACC-2")}
+	f.shareUnlistedNotice(f.approveAndSend(submission).ID)
+	noticePath := regexp.MustCompile(`/notices/[\w-]+`).FindString(f.SMTP.ListMessagesTo(f.utility.Email)[0].Text)
+	f.respondToNotice(noticePath, "suspected_fraud", fraudNote)
+}
+
+// impersonalTables hold nothing about a person but an id, so the deletion test needs no row in them.
+var impersonalTables = []string{"admin_digests", "document_writes"}
+
+// listEmptyTables leaves out River's tables, of which only river_job has the application's data.
+func listEmptyTables(t *testing.T, server *testserver.Server) []string {
+	t.Helper()
+	rows, _ := server.Database.Pool.Query(t.Context(), `
+		SELECT tablename FROM pg_tables
+		WHERE schemaname = 'public' AND (tablename NOT LIKE 'river%' OR tablename = 'river_job')
+			AND query_to_xml(format('SELECT 1 FROM %I.%I LIMIT 1', schemaname, tablename), false, true, '')::text = ''`)
+	tables, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	testserver.RequireNoError(t, err)
+	return tables
+}
+
 func deleteAccount(client *testserver.Client) testserver.Response {
 	client.T.Helper()
 	return client.Send(http.MethodDelete, "/me", nil)
@@ -95,10 +124,17 @@ func TestQueuedEmailBlocksDeletion(t *testing.T) {
 func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
 	f := startFixture(t)
 	f.createFullHistory(t)
+	f.fillRemainingTables(t)
 	patchProfile(f.requester, map[string]string{"phone": "+447700900456"}).ExpectSuccess()
 	personalValues := []string{
 		f.requester.Email, "Okafor", "7700900456", "Message to the admin", "ACCOUNT-4471", testserver.RejectionNote,
-		"Note from the clerk", "water-bill", "push-token-of-phone",
+		"Note from the clerk", "water-bill", "push-token-of-phone", "Quayside Gym", fraudNote, "Marisol Quintero",
+	}
+	// An empty table would pass the search below. Give a new table rows in the set-up, or list it as impersonal.
+	for _, table := range listEmptyTables(t, f.Server) {
+		if !slices.Contains(impersonalTables, table) {
+			t.Errorf("table %s has no row before the deletion, so the test does not cover it", table)
+		}
 	}
 	for _, value := range personalValues {
 		if len(findTablesContaining(t, f.Server, value)) == 0 {

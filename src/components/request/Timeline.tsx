@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import FileX from 'lucide-react-native/icons/file-x';
 import Replace from 'lucide-react-native/icons/replace';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
@@ -34,6 +35,7 @@ const markersByAction: Partial<Record<TimelineEvent['action'], Marker>> = {
   recalled: { icon: Ban, tone: 'neutral' },
   cancellation_sent: { icon: Ban, tone: 'neutral' },
   fraud_report_dismissed: { icon: Check, tone: 'neutral' },
+  documents_erased: { icon: FileX, tone: 'neutral' },
   notice_revoked: { icon: Undo2, tone: 'neutral' },
 };
 

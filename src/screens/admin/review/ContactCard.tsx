@@ -1,23 +1,24 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
-import { Card, Touchable, Typography, useToast } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Touchable, Typography } from '../../../components';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { sizes, spacing, useTheme } from '../../../themes';
 import type { Review } from '../../../types/api';
+import { buildMailUrl } from '../../../utils/mail-url';
 
 export function ContactCard({ review }: { review: Review }) {
   const { t } = useTranslation('admin');
   const { colors } = useTheme();
-  const showToast = useToast();
+  const openLink = useOpenLink();
   const { requesterEmail: email, requesterPhone: phone } = review;
   const contacts = [
     {
       Icon: Mail,
       text: email,
       label: t('review.sendEmail', { email }),
-      // An address may contain `?` or `&`, which would otherwise add headers to the message.
-      url: `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
+      url: buildMailUrl(email),
     },
     {
       Icon: Phone,
@@ -34,11 +35,7 @@ export function ContactCard({ review }: { review: Review }) {
           key={url}
           role="link"
           aria-label={label}
-          onPress={() =>
-            Linking.openURL(url).catch(() =>
-              showToast(t('review.noAppForLink'), 'danger'),
-            )
-          }
+          onPress={() => openLink(url)}
           style={styles.row}
         >
           <Icon size={18} color={colors.link} />

@@ -1,4 +1,8 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+} from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -12,7 +16,7 @@ import type { Language } from './languages';
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** A duration of this length or more is printed in days. */
-export const MAX_DURATION_HOURS = 72;
+const MAX_DURATION_HOURS = 72;
 
 const dateFormats = {
   en: { locale: enUS, longDatePattern: 'EEE, d MMMM yyyy' },
@@ -33,6 +37,19 @@ function splitDuration(milliseconds: number) {
     return { unit: 'hours', count: hours } as const;
   }
   return { unit: 'days', count: Math.floor(hours / 24) } as const;
+}
+
+/** Rounds with `round` to the unit in which the duration is printed. The formatters alone round down. */
+export function roundDuration(
+  milliseconds: number,
+  round: (value: number) => number,
+): number {
+  const unitLength = {
+    minutes: millisecondsInMinute,
+    hours: millisecondsInHour,
+    days: millisecondsInDay,
+  }[splitDuration(milliseconds).unit];
+  return round(milliseconds / unitLength) * unitLength;
 }
 
 /**

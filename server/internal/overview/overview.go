@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/singleflight"
 
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/notice"
@@ -24,13 +25,16 @@ const (
 	// minRankedNoticeCount keeps an institution with one or two unanswered notices from leading the ranking.
 	minRankedNoticeCount = 3
 	maxRankingLength     = 5
+	loadTimeout          = 15 * time.Second
 )
 
-// Service computes the figures on each call. It stores nothing and takes no lock.
+// Service computes the figures on demand. It stores nothing and locks no row.
 type Service struct {
 	Database *postgres.Database
 	Notices  *notice.Service
 	Now      func() time.Time
+
+	activityLoads singleflight.Group
 }
 
 // Overview holds the figures of one period.
@@ -81,54 +85,80 @@ func (s *Service) GetOverview(ctx context.Context, principal auth.Principal, per
 	if err != nil {
 		return Overview{}, err
 	}
-	startTime, dayStarts, dayEnds := boundaries[0], boundaries[:len(boundaries)-1], boundaries[1:]
-
-	submissionCounts, err := s.Database.CountSubmissionsByDay(ctx, db.CountSubmissionsByDayParams{StartTimes: dayStarts, EndTimes: dayEnds})
-	if err != nil {
-		return Overview{}, fmt.Errorf("count submissions by day: %w", err)
-	}
-	decisions, err := s.Database.SummarizeDecisions(ctx, db.SummarizeDecisionsParams{StartTime: startTime, EndTime: now})
-	if err != nil {
-		return Overview{}, fmt.Errorf("summarize decisions: %w", err)
-	}
-	responses, err := s.Notices.CountResponses(ctx, startTime.Add(-responseAllowance), now.Add(-responseAllowance))
+	// Concurrent calls for one period share a load, which leaves the database's connections and cores to other work.
+	loaded, err, _ := s.activityLoads.Do(fmt.Sprint(boundaries), func() (any, error) {
+		// Other callers share the result, so it must outlast this caller's cancellation.
+		loadContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
+		defer cancel()
+		return s.loadActivity(loadContext, boundaries, now)
+	})
 	if err != nil {
 		return Overview{}, err
 	}
-	names, err := s.Database.CountUnlistedNames(ctx, db.CountUnlistedNamesParams{StartTime: startTime, EndTime: now})
-	if err != nil {
-		return Overview{}, fmt.Errorf("count unlisted names: %w", err)
-	}
+	counts := loaded.(activity)
+	// A shared load may have begun before this admin added an institution, so each call reads the directory itself.
 	directory, err := s.Database.ListDirectory(ctx)
 	if err != nil {
 		return Overview{}, fmt.Errorf("list institutions: %w", err)
 	}
 
 	result := Overview{
-		ApprovedCount:     int(decisions.ApprovedCount),
-		RejectionReasons:  listRejectionReasons(decisions),
-		LowestAnswerRates: rankAnswerRates(responses, directory),
-		UnlistedNames:     selectUnlistedNames(names, directory),
+		ApprovedCount:     int(counts.decisions.ApprovedCount),
+		RejectionReasons:  listRejectionReasons(counts.decisions),
+		LowestAnswerRates: rankAnswerRates(counts.responses, directory),
+		UnlistedNames:     selectUnlistedNames(counts.names, directory),
 	}
-	for index, count := range submissionCounts {
-		result.RequestsPerDay = append(result.RequestsPerDay, DayCount{dayStarts[index].Format(time.DateOnly), int(count)})
+	for index, count := range counts.submissions {
+		result.RequestsPerDay = append(result.RequestsPerDay, DayCount{boundaries[index].Format(time.DateOnly), int(count)})
 		result.SubmittedCount += int(count)
 	}
 	for _, reason := range result.RejectionReasons {
 		result.RejectedCount += reason.RejectedCount
 	}
 	if result.ApprovedCount+result.RejectedCount > 0 {
-		result.MedianWaitSeconds, result.P90WaitSeconds = new(int(decisions.MedianWaitSeconds)), new(int(decisions.P90WaitSeconds))
+		result.MedianWaitSeconds = new(int(counts.decisions.MedianWaitSeconds))
+		result.P90WaitSeconds = new(int(counts.decisions.P90WaitSeconds))
 	}
-	for _, counts := range responses {
-		result.NoticeCount += int(counts.NoticeCount)
-		result.AnsweredCount += int(counts.AnsweredCount)
-		result.ConfirmedCount += int(counts.ConfirmedCount)
+	for _, row := range counts.responses {
+		result.NoticeCount += int(row.NoticeCount)
+		result.AnsweredCount += int(row.AnsweredCount)
+		result.ConfirmedCount += int(row.ConfirmedCount)
 	}
 	if result.NoticeCount > 0 {
 		result.ConfirmedShare = new(float64(result.ConfirmedCount) / float64(result.NoticeCount))
 	}
 	return result, nil
+}
+
+// activity holds the query results of one period. Callers share it, so it is read-only.
+type activity struct {
+	submissions []int64
+	decisions   db.SummarizeDecisionsRow
+	responses   []db.CountResponsesByInstitutionRow
+	names       []db.CountUnlistedNamesRow
+}
+
+func (s *Service) loadActivity(ctx context.Context, dayBoundaries []time.Time, now time.Time) (activity, error) {
+	startTime := dayBoundaries[0]
+	submissions, err := s.Database.CountSubmissionsByDay(ctx, db.CountSubmissionsByDayParams{
+		StartTimes: dayBoundaries[:len(dayBoundaries)-1], EndTimes: dayBoundaries[1:],
+	})
+	if err != nil {
+		return activity{}, fmt.Errorf("count submissions by day: %w", err)
+	}
+	decisions, err := s.Database.SummarizeDecisions(ctx, db.SummarizeDecisionsParams{StartTime: startTime, EndTime: now})
+	if err != nil {
+		return activity{}, fmt.Errorf("summarize decisions: %w", err)
+	}
+	responses, err := s.Notices.CountResponses(ctx, startTime.Add(-responseAllowance), now.Add(-responseAllowance))
+	if err != nil {
+		return activity{}, err
+	}
+	names, err := s.Database.CountUnlistedNames(ctx, db.CountUnlistedNamesParams{StartTime: startTime, EndTime: now})
+	if err != nil {
+		return activity{}, fmt.Errorf("count unlisted names: %w", err)
+	}
+	return activity{submissions, decisions, responses, names}, nil
 }
 
 // listRejectionReasons returns the reasons that were used, the most common first.

@@ -187,6 +187,21 @@ func TestOverviewOmitsActivityBeforePeriod(t *testing.T) {
 	}
 }
 
+func TestOverviewConcurrentCallsGetTheirOwnPeriod(t *testing.T) {
+	f := startFixture(t)
+	f.submitRequest()
+	f = f.advanceDays(10)
+	var calls []func()
+	for range 8 {
+		for query, expected := range map[string]int{"days=7": 0, "days=30": 1} {
+			calls = append(calls, func() {
+				testserver.ExpectEqual(t, "submittedCount with "+query, f.getOverview(query).SubmittedCount, expected)
+			})
+		}
+	}
+	testserver.RunConcurrently(calls...)
+}
+
 func TestOverviewCountsNoticeAfter72Hours(t *testing.T) {
 	f := startFixture(t)
 	f.respondToNotice(f.sendNotice().path, "updated", "")

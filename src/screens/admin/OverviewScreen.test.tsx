@@ -45,6 +45,17 @@ test.each([
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
+test('rounds the median to the nearest unit and the p90 up', async () => {
+  await renderOverview({
+    body: buildOverview({
+      medianWaitSeconds: 119 * 60,
+      p90WaitSeconds: 121 * 60,
+    }),
+  });
+  expect(screen.getByText('2 h')).toBeOnTheScreen();
+  expect(screen.getByText('90% in 3 h')).toBeOnTheScreen();
+});
+
 test('lists the value of every bar on request', async () => {
   await renderOverview();
   await pressButton('Show days');

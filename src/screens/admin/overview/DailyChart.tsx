@@ -32,7 +32,7 @@ export function DailyChart({ days, totalCount }: DailyChartProps) {
 
   function formatDay(date: string): string {
     const { day, month } = formatDateParts(date);
-    return `${Number(day)} ${month}`;
+    return `${Number(day)}\u00a0${month}`;
   }
 
   const summary =

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
+import { roundDuration } from '../../../i18n/formatters';
 import { spacing } from '../../../themes';
 import type { Overview } from '../../../types/api';
 import { computePercent } from './percent';
@@ -34,8 +35,12 @@ export function KeyFigures({ overview }: { overview: Overview }) {
     if (medianWaitSeconds === null || p90WaitSeconds === null) {
       return describeMissing(label);
     }
-    const median = medianWaitSeconds * millisecondsInSecond;
-    const p90 = p90WaitSeconds * millisecondsInSecond;
+    const median = roundDuration(
+      medianWaitSeconds * millisecondsInSecond,
+      Math.round,
+    );
+    // Rounded up, since the text says that 90% took no longer.
+    const p90 = roundDuration(p90WaitSeconds * millisecondsInSecond, Math.ceil);
     return {
       label,
       value: formatDuration(median),

@@ -3,6 +3,7 @@ import { getVisibleText } from '../harness/requests';
 import {
   getButton,
   getQueueRow,
+  selectQueueTab,
   startReview,
   submitRequestAs,
 } from '../harness/review';
@@ -19,7 +20,7 @@ test('timeline shows what a colleague viewed, once despite refetches', async ({
   await expect(colleague.page.getByTestId('document-preview')).toBeVisible();
 
   const { page } = await openApp(await api.createAdmin());
-  await page.getByRole('searchbox').fill('Maya');
+  await selectQueueTab(page, 'In review');
   await getQueueRow(page).click();
   await getButton(page, 'Viewed by 2 admins').click();
 

@@ -2,6 +2,7 @@ import { captureScene, expect, test } from '../harness';
 import {
   getButton,
   getQueueRow,
+  selectQueueTab,
   startReview,
   submitRequestAs,
 } from '../harness/review';
@@ -21,7 +22,7 @@ for (const [suffix, options] of Object.entries(variants)) {
     await expect(colleague.page.getByTestId('document-preview')).toBeVisible();
 
     const { page } = await openApp(await api.createAdmin(), options);
-    await page.getByRole('searchbox').fill('Maya');
+    await selectQueueTab(page, '(In review|En revisión)');
     await getQueueRow(page).click();
     await expect(page.getByTestId('document-preview')).toBeVisible();
     const summary = getButton(page, /^(Viewed by|Vista por) 2/);

@@ -5,6 +5,7 @@ import type { PdfViewProps } from '../../src/services/pdf/types';
 export function PdfCanvasView({
   uri,
   accessibilityLabel,
+  initialPage = 1,
   style,
   onLoad,
   onPageChange,
@@ -14,8 +15,11 @@ export function PdfCanvasView({
 
   const showPages = useEffectEvent((canvases: HTMLCanvasElement[]) => {
     containerRef.current?.replaceChildren(...canvases);
+    containerRef.current?.scrollTo({
+      top: initialPage > 1 ? canvases[initialPage - 1]?.offsetTop : 0,
+    });
     onLoad?.(canvases.length);
-    onPageChange?.(1, canvases.length);
+    onPageChange?.(initialPage, canvases.length);
   });
   const reportError = useEffectEvent(onError);
 

@@ -4,6 +4,7 @@ import {
   fireEvent,
   screen,
   userEvent,
+  waitFor,
 } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,6 +20,7 @@ import {
   newAddress,
 } from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakes';
+import { buildProofCheck } from '../../../test/proof-checks';
 import { renderWithProviders } from '../../../test/render';
 import type { RootStackParamList } from '../../navigation/types';
 import { DocumentViewerScreen } from './DocumentViewerScreen';
@@ -180,3 +182,21 @@ test.each([
     );
   },
 );
+
+test('opens a reviewed PDF on the page where the address was read', async () => {
+  const source = buildDocument({ pageCount: 3 });
+  const proofCheck = buildProofCheck(source.id, {}, 2);
+  api.setResponse(`GET /admin/requests/${source.requestId}`, {
+    body: buildRequest({ review: buildReview({ proofCheck }) }),
+  });
+  await renderViewer({
+    source,
+    pinned: { name: 'Maya Okafor', address: newAddress },
+  });
+  await waitFor(() =>
+    expect(screen.getByLabelText('water-bill.pdf')).toHaveProp(
+      'initialPage',
+      2,
+    ),
+  );
+});

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { Screen, StackHeader } from '../../components';
+import { findProofPage } from '../../components/request';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetRequestForReviewQuery } from '../../redux/api';
 import { DeletedDocument } from './DeletedDocument';
@@ -57,7 +58,13 @@ export function DocumentViewerScreen({
       {isLocal ? (
         <FileView file={source} />
       ) : (
-        <UploadedDocumentView key={source.id} document={source} />
+        <UploadedDocumentView
+          key={source.id}
+          document={source}
+          initialPage={
+            findProofPage(reviewedRequest?.review?.proofCheck, source.id)?.page
+          }
+        />
       )}
     </Screen>
   );

@@ -5,7 +5,13 @@ import type { LocalFile } from '../../services/files/types';
 import { PagedPdf } from './PagedPdf';
 import { ZoomableImage } from './ZoomableImage';
 
-export function FileView({ file }: { file: LocalFile }) {
+interface FileViewProps {
+  file: LocalFile;
+  /** Applies to a PDF. */
+  initialPage?: number;
+}
+
+export function FileView({ file, initialPage }: FileViewProps) {
   const { t } = useTranslation('viewer');
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -18,13 +24,14 @@ export function FileView({ file }: { file: LocalFile }) {
       />
     );
   }
-  const Content =
-    file.mimeType === 'application/pdf' ? PagedPdf : ZoomableImage;
-  return (
-    <Content
-      uri={file.uri}
-      label={file.name}
-      onError={() => setHasFailed(true)}
-    />
+  const content = {
+    uri: file.uri,
+    label: file.name,
+    onError: () => setHasFailed(true),
+  };
+  return file.mimeType === 'application/pdf' ? (
+    <PagedPdf {...content} initialPage={initialPage} />
+  ) : (
+    <ZoomableImage {...content} />
   );
 }

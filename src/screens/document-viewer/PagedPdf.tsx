@@ -5,10 +5,19 @@ import { Typography } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { ViewerFrame, type FileContentProps } from './ViewerFrame';
 
-export function PagedPdf({ uri, label, onError }: FileContentProps) {
+interface PagedPdfProps extends FileContentProps {
+  initialPage?: number;
+}
+
+export function PagedPdf({
+  uri,
+  label,
+  initialPage = 1,
+  onError,
+}: PagedPdfProps) {
   const { t } = useTranslation('viewer');
   const { PdfView } = useServices();
-  const [pageNumber, setPageNumber] = useState(1);
+  const [pageNumber, setPageNumber] = useState(initialPage);
   const [pageCount, setPageCount] = useState<number>();
 
   return (
@@ -24,6 +33,7 @@ export function PagedPdf({ uri, label, onError }: FileContentProps) {
       <PdfView
         uri={uri}
         accessibilityLabel={label}
+        initialPage={initialPage}
         onLoad={setPageCount}
         onPageChange={setPageNumber}
         onError={onError}

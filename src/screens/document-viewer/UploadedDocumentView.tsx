@@ -8,7 +8,15 @@ import type { Document } from '../../types/api';
 import { DeletedDocument } from './DeletedDocument';
 import { FileView } from './FileView';
 
-export function UploadedDocumentView({ document }: { document: Document }) {
+interface UploadedDocumentViewProps {
+  document: Document;
+  initialPage?: number;
+}
+
+export function UploadedDocumentView({
+  document,
+  initialPage,
+}: UploadedDocumentViewProps) {
   const { t } = useTranslation('viewer');
   const { getErrorText } = useErrorText();
   const { fileName: name, mimeType, previewStatus } = document;
@@ -21,7 +29,9 @@ export function UploadedDocumentView({ document }: { document: Document }) {
   );
 
   if (uri) {
-    return <FileView file={{ uri, name, mimeType }} />;
+    return (
+      <FileView file={{ uri, name, mimeType }} initialPage={initialPage} />
+    );
   }
   if (error?.code === 'not_found') {
     return <DeletedDocument />;

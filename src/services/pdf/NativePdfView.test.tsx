@@ -14,6 +14,7 @@ function renderPdfView() {
     <NativePdfView
       uri="file:///proof.pdf"
       accessibilityLabel="Proof"
+      initialPage={2}
       {...handlers}
     />,
   );
@@ -25,6 +26,10 @@ test('opens the local file without trusting all certificates', () => {
     source: { uri: 'file:///proof.pdf' },
     trustAllCerts: false,
   });
+});
+
+test('opens on the initial page', () => {
+  expect(renderPdfView().pdf.props.page).toBe(2);
 });
 
 test('reports the page count', () => {

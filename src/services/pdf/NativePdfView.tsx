@@ -7,6 +7,7 @@ const MAX_ZOOM_SCALE = 5;
 export function NativePdfView({
   uri,
   accessibilityLabel,
+  initialPage = 1,
   style,
   onLoad,
   onPageChange,
@@ -16,6 +17,7 @@ export function NativePdfView({
     <View aria-label={accessibilityLabel} style={[styles.container, style]}>
       <Pdf
         source={{ uri }}
+        page={initialPage}
         trustAllCerts={false}
         maxScale={MAX_ZOOM_SCALE}
         onLoadComplete={pageCount => onLoad?.(pageCount)}

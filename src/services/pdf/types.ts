@@ -5,6 +5,8 @@ export interface PdfViewProps {
   /** URI of a local file, from `FileService`. */
   uri: string;
   accessibilityLabel: string;
+  /** The page that is shown first, from 1. */
+  initialPage?: number;
   style?: StyleProp<ViewStyle>;
   onLoad?: (pageCount: number) => void;
   /** `pageNumber` starts at 1. */

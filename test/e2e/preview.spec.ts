@@ -2,6 +2,7 @@ import { previewBasePath } from '../../dev/protocol';
 import type { QueueCounts } from '../../src/types/api';
 import { expect, test } from '../harness';
 import { FormDriver } from '../harness/form-driver';
+import { getQueueRow } from '../harness/review';
 
 test('a test login opens the seeded history', async ({ server, openPage }) => {
   await server.seedDatabase();
@@ -63,6 +64,21 @@ test('the seed fills each queue tab and has failed emails and a fraud report', a
     failedEmails: 2,
     fraudReports: 1,
   });
+});
+
+test('the seed has a pending request whose proof differs', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  await server.seedDatabase();
+  const { page } = await openApp(await api.createAdmin());
+
+  await getQueueRow(page, 'Dan Whitlock').click();
+
+  await expect(
+    page.getByText('Typed NE66 1HT, the document says NE66 7HT'),
+  ).toBeVisible();
 });
 
 test('the server accepts the picker’s sample document', async ({

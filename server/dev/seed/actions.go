@@ -1,6 +1,7 @@
 package seed
 
 import (
+	"cmp"
 	"fmt"
 	"net/http"
 	"net/url"
@@ -30,7 +31,9 @@ type move struct {
 	fileNames    []string
 	// proofAge makes the bills older than usual.
 	proofAge time.Duration
-	message  string
+	// billAddress, unless nil, is printed on the bills instead of to.
+	billAddress *address.Address
+	message     string
 }
 
 func (s *seeder) submitRequest(content move) (request oapi.RequestDetail) {
@@ -65,7 +68,7 @@ func (s *seeder) uploadContent(token string, requestID uuid.UUID, content move) 
 	}
 	for _, fileName := range content.fileNames {
 		issuedAt := s.Now().Add(-6*day - content.proofAge)
-		file, err := newBill(fileName, content.requester, content.to, issuedAt).Render(fileName)
+		file, err := newBill(fileName, content.requester, *cmp.Or(content.billAddress, &content.to), issuedAt).Render(fileName)
 		s.recordError(err)
 		var document oapi.Document
 		s.postFile(token, fmt.Sprintf("/requests/%s/documents", requestID), fileName, file, &document)

@@ -117,6 +117,7 @@ func (s *seeder) createQueue() {
 		institutions: []string{
 			harbourBank, kestrel, northgate, fenwick, councilTax, vehicleOffice, cityWater, brightline, elmfield,
 		},
-		fileNames: []string{"energy-bill.pdf"},
+		fileNames:   []string{"energy-bill.pdf"},
+		billAddress: new(newAddress("The Old Forge", "High Street", "Alnwick", "NE66 7HT")),
 	})
 }

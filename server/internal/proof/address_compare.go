@@ -9,9 +9,12 @@ import (
 
 const (
 	// minMatchConfidence is the least confidence of a number that confirms what was typed.
-	minMatchConfidence = 40
+	minMatchConfidence = 70
 	// minDifferenceConfidence is the least confidence of every word of a difference.
 	minDifferenceConfidence = 80
+	// minDifferentNumberConfidence is higher, because any misread digit yields a difference, whereas it yields a match
+	// only if the requester has made the same mistake.
+	minDifferentNumberConfidence = 90
 )
 
 var identifierPartPattern = regexp.MustCompile(`\pN+|\PN+`)
@@ -69,10 +72,11 @@ func (a typedAddress) compare(read readAddress) addressComparison {
 	}
 	for _, field := range []Field{FieldLine1, FieldLine2, FieldPostalCode} {
 		tokens := tokensByField[field]
+		numbers := filterByKind(tokens, kindIdentifier)
 		switch {
-		case !differs[field] && isConfident(filterByKind(tokens, kindIdentifier), minMatchConfidence):
+		case !differs[field] && isConfident(numbers, minMatchConfidence):
 			result.matching = append(result.matching, tokens)
-		case differs[field] && isConfident(tokens, minDifferenceConfidence):
+		case differs[field] && isConfident(tokens, minDifferenceConfidence) && isConfident(numbers, minDifferentNumberConfidence):
 			result.match, result.differing = MatchDiffers, append(result.differing, tokens)
 			result.differences = append(result.differences, Difference{Field: field, Typed: a.values[field], Read: formatTokens(tokens)})
 		default:

@@ -111,7 +111,7 @@ func Check(pages []Page, query Query) Result {
 		return result
 	}
 	parsedPages := parsePages(pages)
-	names := markNames(parsedPages, query.Names)
+	names := markNames(parsedPages, query)
 
 	if query.NewAddress != nil {
 		comparison, regions := findAddress(parsedPages, *query.NewAddress, SubjectAddress, len(names) > 0)
@@ -156,15 +156,18 @@ func parsePages(pages []Page) []parsedPage {
 	return parsed
 }
 
-// markNames returns every occurrence of fullNames, and sets isName on its tokens in pages.
-func markNames(pages []parsedPage, fullNames []string) []nameOccurrence {
+// markNames returns every occurrence of query.Names, and sets isName on its tokens in pages.
+func markNames(pages []parsedPage, query Query) []nameOccurrence {
 	var occurrences []nameOccurrence
-	for nameIndex, fullName := range fullNames {
+	for nameIndex, fullName := range query.Names {
 		name := newTypedName(fullName)
 		for _, page := range pages {
 			for _, block := range page.blocks {
 				nameWords := map[Word]bool{}
 				for _, tokens := range name.find(block, page.isRecognized) {
+					if tokens[0].key == "m" && query.hasFrenchSpeakingCountry() {
+						continue // Without a title before it, the M of "M. Dupont" is Monsieur, and no initial of Marie.
+					}
 					occurrences = append(occurrences, nameOccurrence{nameIndex: nameIndex, pageIndex: page.index, tokens: tokens})
 					for _, word := range slices.Concat(groupWordsByLine(tokens)...) {
 						nameWords[word] = true
@@ -177,6 +180,12 @@ func markNames(pages []parsedPage, fullNames []string) []nameOccurrence {
 		}
 	}
 	return occurrences
+}
+
+func (q Query) hasFrenchSpeakingCountry() bool {
+	return slices.ContainsFunc([]*address.Address{q.NewAddress, q.CurrentAddress}, func(value *address.Address) bool {
+		return value != nil && slices.Contains(frenchSpeakingCountries, value.Country)
+	})
 }
 
 // getDistance orders the occurrences on the page of regions first, and among them the nearest.
@@ -194,7 +203,11 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject, has
 	for _, page := range pages {
 		candidateCount := 0
 		for _, block := range page.blocks {
-			block = classifyTokens(expandInitials(respellTokens(block, typed.words, page.isRecognized), typed.words))
+			block = respellTokens(block, typed.words, page.isRecognized)
+			if page.isRecognized {
+				correctMisreadWords(block, typed.words)
+			}
+			block = classifyTokens(expandInitials(block, typed.words))
 			for read := range typed.locate(block) {
 				if candidateCount++; candidateCount > maxCandidateCount {
 					break

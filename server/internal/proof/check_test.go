@@ -15,7 +15,7 @@ func checkRecognizedText(text, typedAddress string, confidence int, names ...str
 }
 
 func TestUnsureNumberNeitherDiffersNorIsFound(t *testing.T) {
-	for text, confidence := range map[string]int{"Flat 9 / 27 Larch Rd / Sheffield S7 2QN": 70, larchRoadText: 30} {
+	for text, confidence := range map[string]int{"Flat 9 / 27 Larch Rd / Sheffield S7 2QN": 89, larchRoadText: 69} {
 		if result := checkRecognizedText(text, larchRoad, confidence); result.AddressMatch != proof.MatchNotFound {
 			t.Errorf("%q at confidence %d is %s", text, confidence, result.AddressMatch)
 		}
@@ -26,6 +26,33 @@ func TestMisreadAccentsAndPostcodeLettersAreTolerated(t *testing.T) {
 	result := checkRecognizedText("Jérg Baumer / 4 Müller Rd / Sheffield 57 2QN", "4 Müller Road||Sheffield|S7 2QN|GB", 60, "Jörg Bäumer")
 	if result.AddressMatch != proof.MatchFound || result.NameMatch != proof.MatchFound {
 		t.Errorf("the address is %s and the name %s", result.AddressMatch, result.NameMatch)
+	}
+}
+
+func TestConfidentNumberDiffersOrIsFound(t *testing.T) {
+	for text, expected := range map[string]proof.Match{"Flat 9 / 27 Larch Rd / Sheffield S7 2QN": proof.MatchDiffers, larchRoadText: proof.MatchFound} {
+		if result := checkRecognizedText(text, larchRoad, 90); result.AddressMatch != expected {
+			t.Errorf("%q is %s, expected %s", text, result.AddressMatch, expected)
+		}
+	}
+}
+
+func TestLookalikeLettersAreToleratedInRecognizedAddressWords(t *testing.T) {
+	const text = "Apartinent 4 / 27 Lareh Rd / SHEFFTELD S7 2QN"
+	recognized, exact := checkRecognizedText(text, larchRoad, 95), checkText(text, larchRoad)
+	if recognized.AddressMatch != proof.MatchFound || exact.AddressMatch != proof.MatchNotFound {
+		t.Errorf("the recognized address is %s, and that of a PDF's text is %s", recognized.AddressMatch, exact.AddressMatch)
+	}
+}
+
+func TestLookalikeLettersAreNotToleratedInNamesUnitsOrStreetTypes(t *testing.T) {
+	for text, typedAddress := range map[string]string{
+		"Marla Rossi / Flat 4C / 27 Larch Rd / Sheffield S7 2QN": "27 Larch Road|Flat 4E|Sheffield|S7 2QN|GB",
+		"Marta Rossi / 27 Larch Cl / Sheffield S7 2QN":           "27 Larch Ct||Sheffield|S7 2QN|GB",
+	} {
+		if result := checkRecognizedText(text, typedAddress, 95, "Maria Rossi"); result.AddressMatch == proof.MatchFound || result.NameMatch == proof.MatchFound {
+			t.Errorf("in %q, the address is %s and the name %s", text, result.AddressMatch, result.NameMatch)
+		}
 	}
 }
 

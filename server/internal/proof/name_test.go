@@ -65,6 +65,24 @@ func TestAnotherPersonIsNotFound(t *testing.T) {
 	})
 }
 
+func TestLeadingMIsATitleInAFrenchSpeakingCountry(t *testing.T) {
+	const lyon = "14 rue Mercière||Lyon|69002|FR"
+	for _, current := range []struct {
+		text, fullName, address string
+		expected                proof.Match
+	}{
+		{"M. Dupont", "Marie Dupont", lyon, proof.MatchNotFound},
+		{"M DUPONT", "Marc Dupont", lyon, proof.MatchNotFound},
+		{"M. Marc Dupont", "Marc Dupont", lyon, proof.MatchFound},
+		{"Mme M. Dupont", "Marie Dupont", lyon, proof.MatchFound},
+		{"M. Dupont", "Marie Dupont", larchRoad, proof.MatchFound},
+	} {
+		if result := checkText(current.text, current.address, current.fullName); result.NameMatch != current.expected {
+			t.Errorf("the name is %s for %+v", result.NameMatch, current)
+		}
+	}
+}
+
 func TestEarlierNameIsPreferredToAHouseholdMember(t *testing.T) {
 	for text, expectedIndex := range map[string]int{"Dev Shah and Priya Shah": 0, "Mr D Shah": 1} {
 		if result := checkText(text, larchRoad, "Priya Shah", "Dev Shah"); result.NameMatch != proof.MatchFound || result.NameIndex != expectedIndex {

@@ -56,7 +56,7 @@ var (
 		spacedLetter + `{3}(?:` + spacedLetter + `|[\pM'’‘´])*|` +
 		`(?:` + spacedLetter + `|\pN)(?:` + spacedLetter + `|[\pN\pM'’‘´])*|[#&]`)
 	abbreviationReplacer = strings.NewReplacer("n.º", "no ", "N.º", "no ", "nº", "no ", "Nº", "no ", "n°", "no ", "N°", "no ",
-		"№", "no ", "º", " ", "ª", " ", "°", " ", "V.le", "Vle", "v.le", "vle", "V.LE", "VLE")
+		"№", "no ", "º", " ", "ª", " ", "°", " ", "V.le", "Vle", "v.le", "vle", "V.LE", "VLE", "straf&e", "straße")
 	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe")
 	// misreadings lists what recognition returns for a letter that its languages lack.
 	misreadings = map[rune][]string{

@@ -69,7 +69,9 @@ var (
 
 	titles = newSynonyms(`mr mrs ms miss mx dr prof rev sir dame jr herr herrn frau monsieur madame mademoiselle mme mlle
 		sr sra srta senor senora don dona dna sig signor signora ra dott ssa dhr mevr mw heer mevrouw pan pani exmo exma ing mag`)
-	conjunctions = newSynonyms(`and & und et en och og`)
+	// frenchSpeakingCountries abbreviate Monsieur as M.
+	frenchSpeakingCountries = strings.Fields(`FR BE CH LU MC CA GP MQ GF RE YT NC PF MA DZ TN SN CI CM CD`)
+	conjunctions            = newSynonyms(`and & und et en och og`)
 	// nameLabels precede a name without being a given name.
 	nameLabels = newSynonyms(`dear hello hi to for attn name customer holder tenant tenants resident insured between that
 		kunde mieter mieterin titular cliente nombre nom client titulaire locataire gentile intestatario naam aan nome`)

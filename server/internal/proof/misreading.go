@@ -1,0 +1,48 @@
+package proof
+
+import (
+	"cmp"
+	"maps"
+	"slices"
+	"strings"
+)
+
+const (
+	// A shorter word has lookalikes that mean something else, as Ct has in Cl.
+	minTypedLookalikeLength      = 3
+	minVocabularyLookalikeLength = 6
+)
+
+var (
+	// shapeReplacer gives the same result for the letters that recognition confuses in a blurred word.
+	shapeReplacer = strings.NewReplacer("rn", "n", "in", "n", "m", "n", "l", "i", "t", "i", "c", "e")
+	// vocabularyByShape has the words that a document can spell out where the requester has abbreviated them.
+	vocabularyByShape = indexByShape(slices.Concat(slices.Sorted(maps.Keys(streetTypes)), slices.Sorted(maps.Keys(unitLabels))), minVocabularyLookalikeLength)
+)
+
+func indexByShape(words []string, minLength int) map[string]string {
+	wordByShape := map[string]string{}
+	for _, word := range words {
+		if len(word) >= minLength {
+			wordByShape[shapeReplacer.Replace(word)] = word
+		}
+	}
+	return wordByShape
+}
+
+// correctMisreadWords gives "MINNEAPOLTS" in read the key of the typed Minneapolis. It changes no number, direction or
+// street type. It is not for a person's name, where Marla is not Maria.
+func correctMisreadWords(read, typed []token) {
+	var typedKeys []string
+	for _, current := range typed {
+		typedKeys = append(typedKeys, current.key)
+	}
+	typedByShape := indexByShape(typedKeys, minTypedLookalikeLength)
+	for index, current := range read {
+		if current.hasDigit() || getWordKind(current.key) != kindWord || unitNames.has(current.key) || slices.Contains(typedKeys, current.key) {
+			continue
+		}
+		shape := shapeReplacer.Replace(current.key)
+		read[index].key = cmp.Or(typedByShape[shape], vocabularyByShape[shape], current.key)
+	}
+}

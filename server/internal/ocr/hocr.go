@@ -3,6 +3,8 @@ package ocr
 import (
 	"encoding/xml"
 	"errors"
+	"math"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -11,22 +13,33 @@ import (
 	"readdress.app/server/internal/proof"
 )
 
+// symbolDoubtFactor converts the confidence of a symbol to Tesseract's scale for words, on which 98 is 86.
+const symbolDoubtFactor = 7
+
+// damagedNumberPattern matches a number in which a digit was read as a sign, such as "1@" for 10 or "$6" for 86.
+var damagedNumberPattern = regexp.MustCompile(`\d[@$§%!?|\[\]{}]|[@$§%!?|\[\]{}]\d`)
+
 // errInvalidHOCR omits the parser's message, which may quote the text.
 var errInvalidHOCR = errors.New("the output of Tesseract is not valid hOCR")
 
-// hocrElement has its properties in Title, such as "bbox 10 20 110 40; x_wconf 96".
+// hocrElement has its properties in Title, such as "bbox 10 20 110 40; textangle 90".
 type hocrElement struct {
 	Title string `xml:"title,attr"`
+}
+
+type hocrWord struct {
+	hocrElement
+	Symbols []struct {
+		hocrElement
+		Text string `xml:",chardata"`
+	} `xml:"span"`
 }
 
 type hocrPage struct {
 	hocrElement
 	Lines []struct {
 		hocrElement
-		Words []struct {
-			hocrElement
-			Text string `xml:",chardata"`
-		} `xml:"span"`
+		Words []hocrWord `xml:"span"`
 	} `xml:"div>p>span"`
 }
 
@@ -43,9 +56,8 @@ func parseHOCR(content []byte) (proof.Page, error) {
 	for _, line := range document.Page.Lines {
 		quarterTurn := int(line.getProperty("textangle")[0]) / 90 % 4
 		for _, word := range line.Words {
-			text := strings.TrimSpace(word.Text)
+			text, confidence := word.readSymbols()
 			if characterCount += utf8.RuneCountInString(text); text != "" && characterCount <= proof.MaxCharacterCount {
-				confidence := min(int(word.getProperty("x_wconf")[0]), proof.ExactConfidence-1)
 				wordsByQuarterTurn[quarterTurn] = append(wordsByQuarterTurn[quarterTurn], proof.Word{Text: text, Box: word.getBox(), Confidence: confidence})
 			}
 		}
@@ -55,13 +67,30 @@ func parseHOCR(content []byte) (proof.Page, error) {
 	return proof.Page{Width: bounds.Right, Height: bounds.Bottom, Words: wordsByQuarterTurn[mainTurn]}.Rotate(mainTurn * 90), nil
 }
 
+// readSymbols returns the text of w, and the confidence of its least certain symbol other than punctuation. Tesseract's
+// own confidence of a word also falls for a doubtful space or full stop beside it, which changes no digit.
+func (w hocrWord) readSymbols() (text string, confidence int) {
+	confidence = proof.ExactConfidence - 1
+	for _, symbol := range w.Symbols {
+		text += strings.TrimSpace(symbol.Text)
+		if !strings.Contains(".,;:", symbol.Text) {
+			confidence = min(confidence, max(0, int(100-symbolDoubtFactor*(100-symbol.getProperty("x_conf")[0]))))
+		}
+	}
+	if damagedNumberPattern.MatchString(text) {
+		return text, 0
+	}
+	return text, confidence
+}
+
 // getProperty returns the first four values of a property. One that is absent, invalid or negative is 0.
 func (e hocrElement) getProperty(name string) (values [4]float64) {
 	for property := range strings.SplitSeq(e.Title, ";") {
 		if fields := strings.Fields(property); len(fields) > 0 && fields[0] == name {
 			for index, field := range fields[1:min(len(fields), len(values)+1)] {
-				value, _ := strconv.ParseUint(field, 10, 16)
-				values[index] = float64(value)
+				if value, err := strconv.ParseFloat(field, 64); err == nil && value >= 0 && value <= math.MaxUint16 {
+					values[index] = value
+				}
 			}
 		}
 	}

@@ -3,8 +3,6 @@ package ocr
 import (
 	"image"
 	"slices"
-
-	"github.com/kovidgoyal/imaging"
 )
 
 const (
@@ -20,10 +18,10 @@ const (
 // Tesseract otherwise takes a page on a dark table for one picture, and spends its time on the table's noise.
 func normalizeLighting(photo *image.Gray) *image.Gray {
 	background := estimateBackground(photo)
-	normalized := image.NewGray(background.Rect)
+	normalized := image.NewGray(image.Rectangle{Max: photo.Rect.Size()})
 	for y := range normalized.Rect.Dy() {
 		for x := range normalized.Rect.Dx() {
-			backgroundLuma := int(background.Pix[y*background.Stride+x])
+			backgroundLuma := int(interpolateLuma(background, (float64(x)+0.5)/cellPixels, (float64(y)+0.5)/cellPixels))
 			darkness := max(0, backgroundLuma-int(photo.Pix[y*photo.Stride+x]))
 			normalized.Pix[y*normalized.Stride+x] = uint8(255 - 255*darkness/max(backgroundLuma, minBackgroundLuma))
 		}
@@ -32,13 +30,29 @@ func normalizeLighting(photo *image.Gray) *image.Gray {
 }
 
 // estimateBackground is a morphological closing: it removes dark features as small as text, and moves no other edge.
+// The result has one pixel for each cell.
 func estimateBackground(photo *image.Gray) *image.Gray {
-	size := photo.Rect.Size()
-	cells := toGray(imaging.Resize(photo, max(1, size.X/cellPixels), max(1, size.Y/cellPixels), imaging.Box))
+	cells := averageCells(photo)
 	for _, selectLuma := range []func([]uint8) uint8{slices.Max[[]uint8], slices.Min[[]uint8]} {
 		cells = filterRowsAndTranspose(filterRowsAndTranspose(cells, selectLuma), selectLuma)
 	}
-	return toGray(imaging.Resize(cells, size.X, size.Y, imaging.Linear))
+	return cells
+}
+
+// averageCells returns the mean of each cell. A partial cell at an edge repeats its last row or column.
+func averageCells(photo *image.Gray) *image.Gray {
+	size := photo.Rect.Size()
+	cells := image.NewGray(image.Rect(0, 0, (size.X+cellPixels-1)/cellPixels, (size.Y+cellPixels-1)/cellPixels))
+	for index := range cells.Pix {
+		left, top, lumaSum := index%cells.Stride*cellPixels, index/cells.Stride*cellPixels, 0
+		for y := top; y < top+cellPixels; y++ {
+			for x := left; x < left+cellPixels; x++ {
+				lumaSum += int(photo.Pix[min(y, size.Y-1)*photo.Stride+min(x, size.X-1)])
+			}
+		}
+		cells.Pix[index] = uint8(lumaSum / (cellPixels * cellPixels))
+	}
+	return cells
 }
 
 // filterRowsAndTranspose applies selectLuma to the window around each pixel of a row. Two calls cover a square.

@@ -6,6 +6,7 @@ import (
 	"context"
 	"fmt"
 	"image"
+	"io"
 	"os"
 	"os/exec"
 	"slices"
@@ -51,11 +52,12 @@ func FindTesseract(ctx context.Context, program string, languages []string) (*Te
 func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proof.Page, error) {
 	normalized := normalizeLighting(toGray(photo))
 	skew := estimateSkew(normalized)
-	// Mode 1 detects the orientation, and by default doubts that a page is upside down. Method 2 is Sauvola's threshold,
-	// whose factor is a compromise: a higher one breaks thin strokes, and a lower one joins neighbouring lines.
-	output, err := t.run(ctx, encodePGM(toGray(Deskew(normalized, skew))), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
-		"--psm", "1", "-c", "min_orientation_margin=1", "-c", "thresholding_method=2", "-c", "thresholding_kfactor=0.3",
-		"-c", "tessedit_create_hocr=1")
+	sharpenText(normalized)
+	// Mode 1 detects the orientation, and by default doubts that a page is upside down. The normalized page has no light
+	// text, so inverting a doubtful line would only cost time. hocr_char_boxes adds the confidence of each symbol.
+	output, err := t.run(ctx, encodePGM(deskewAndEnlarge(normalized, skew)), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
+		"--psm", "1", "-c", "min_orientation_margin=1", "-c", "tessedit_do_invert=0",
+		"-c", "tessedit_create_hocr=1", "-c", "hocr_char_boxes=1")
 	if err != nil {
 		return proof.Page{}, err
 	}
@@ -65,20 +67,16 @@ func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proo
 }
 
 // encodePGM writes the uncompressed format that costs both processes least.
-func encodePGM(page *image.Gray) []byte {
-	size := page.Rect.Size()
-	encoded := fmt.Appendf(make([]byte, 0, len(page.Pix)+32), "P5 %d %d 255\n", size.X, size.Y)
-	for y := range size.Y {
-		encoded = append(encoded, page.Pix[y*page.Stride:][:size.X]...)
-	}
-	return encoded
+func encodePGM(page *image.Gray) io.Reader {
+	header := fmt.Sprintf("P5 %d %d 255\n", page.Stride, page.Rect.Dy())
+	return io.MultiReader(strings.NewReader(header), bytes.NewReader(page.Pix))
 }
 
 // run discards standard error, so that nothing of an image reaches a log. The process gets none of the server's secrets.
-func (t *Tesseract) run(ctx context.Context, input []byte, arguments ...string) ([]byte, error) {
+func (t *Tesseract) run(ctx context.Context, input io.Reader, arguments ...string) ([]byte, error) {
 	var output bytes.Buffer
 	command := exec.CommandContext(ctx, t.path, arguments...)
-	command.Stdin, command.Stdout, command.WaitDelay = bytes.NewReader(input), &output, pipeCloseTimeout
+	command.Stdin, command.Stdout, command.WaitDelay = input, &output, pipeCloseTimeout
 	command.Env = []string{"OMP_THREAD_LIMIT=1"}
 	for _, name := range []string{"PATH", "LD_LIBRARY_PATH", "TESSDATA_PREFIX"} {
 		if value, found := os.LookupEnv(name); found {

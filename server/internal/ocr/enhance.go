@@ -49,7 +49,7 @@ func blurAlong(pixels []uint8, step int) {
 func deskewAndEnlarge(page *image.Gray, degrees float64) *image.Gray {
 	sine, cosine := math.Sincos(degrees * math.Pi / 180)
 	width, height := float64(page.Rect.Dx()), float64(page.Rect.Dy())
-	canvasWidth, canvasHeight := width*cosine+height*math.Abs(sine), height*cosine+width*math.Abs(sine)
+	canvasWidth, canvasHeight := math.Abs(width*cosine)+math.Abs(height*sine), math.Abs(height*cosine)+math.Abs(width*sine)
 	scale := min(maxScale, math.Sqrt(maxEnlargedPixels/(canvasWidth*canvasHeight)))
 	enlarged := image.NewGray(image.Rect(0, 0, int(math.Round(scale*canvasWidth)), int(math.Round(scale*canvasHeight))))
 	for row := range enlarged.Rect.Dy() {

@@ -83,7 +83,7 @@ func TestEnlargedPageHasTheGeometryOfTheDeskewedPage(t *testing.T) {
 		index := slices.Index(source.Pix, 0)
 		return float64(index%source.Stride) / float64(source.Rect.Dx()), float64(index/source.Stride) / float64(source.Rect.Dy())
 	}
-	for _, degrees := range []float64{0, 9, -9} {
+	for _, degrees := range []float64{0, 9, -9, -95, -265} {
 		actualX, actualY := findMark(deskewAndEnlarge(page, degrees))
 		expectedX, expectedY := findMark(toGray(Deskew(page, degrees)))
 		if math.Hypot(actualX-expectedX, actualY-expectedY) > 0.01 {

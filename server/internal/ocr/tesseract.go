@@ -21,6 +21,12 @@ const (
 	orientationLanguage = "osd"
 	// pipeCloseTimeout ends the wait for a killed process whose own child keeps its output open.
 	pipeCloseTimeout = time.Second
+
+	// These are page segmentation modes of Tesseract.
+	modeWithOrientation = "1"
+	modeUpright         = "3"
+	// minUprightConfidence lies between the mean confidence of text that is upside down, about 40, and upright, about 90.
+	minUprightConfidence = 60
 )
 
 // Tesseract is safe for concurrent use. The caller bounds the number and the duration of calls.
@@ -53,17 +59,44 @@ func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proo
 	normalized := normalizeLighting(toGray(photo))
 	skew := estimateSkew(normalized)
 	sharpenText(normalized)
-	// Mode 1 detects the orientation, and by default doubts that a page is upside down. The normalized page has no light
-	// text, so inverting a doubtful line would only cost time. hocr_char_boxes adds the confidence of each symbol.
-	output, err := t.run(ctx, encodePGM(deskewAndEnlarge(normalized, skew)), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
-		"--psm", "1", "-c", "min_orientation_margin=1", "-c", "tessedit_do_invert=0",
+	page, err := t.readPage(ctx, deskewAndEnlarge(normalized, skew), modeWithOrientation)
+	if err != nil {
+		return proof.Page{}, err
+	}
+	// Tesseract can take a blurred page for its opposite orientation, and then reads unconfident nonsense.
+	if len(page.Words) > 0 && getMeanConfidence(page) < minUprightConfidence {
+		rotation := (page.Rotation + 180) % 360
+		turned, err := t.readPage(ctx, deskewAndEnlarge(normalized, skew-float64(rotation)), modeUpright)
+		if err != nil {
+			return proof.Page{}, err
+		}
+		if getMeanConfidence(turned) > getMeanConfidence(page) {
+			page = turned
+			page.Rotation = (rotation + turned.Rotation) % 360
+		}
+	}
+	page.Skew = skew
+	return page, nil
+}
+
+func (t *Tesseract) readPage(ctx context.Context, page *image.Gray, segmentationMode string) (proof.Page, error) {
+	// By default, Tesseract doubts that a page is upside down. A normalized page has no light text, so inverting a
+	// doubtful line would only cost time. hocr_char_boxes adds the confidence of each symbol.
+	output, err := t.run(ctx, encodePGM(page), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
+		"--psm", segmentationMode, "-c", "min_orientation_margin=1", "-c", "tessedit_do_invert=0",
 		"-c", "tessedit_create_hocr=1", "-c", "hocr_char_boxes=1")
 	if err != nil {
 		return proof.Page{}, err
 	}
-	page, err := parseHOCR(output)
-	page.Skew = skew
-	return page, err
+	return parseHOCR(output)
+}
+
+func getMeanConfidence(page proof.Page) int {
+	sum := 0
+	for _, word := range page.Words {
+		sum += word.Confidence
+	}
+	return sum / max(1, len(page.Words))
 }
 
 // encodePGM writes the uncompressed format that costs both processes least.

@@ -9,7 +9,7 @@ import (
 
 const (
 	// minMatchConfidence is the least confidence of a number that confirms what was typed.
-	minMatchConfidence = 70
+	minMatchConfidence = 80
 	// minDifferenceConfidence is the least confidence of every word of a difference.
 	minDifferenceConfidence = 80
 	// minDifferentNumberConfidence is higher, because any misread digit yields a difference, whereas it yields a match

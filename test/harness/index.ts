@@ -17,12 +17,18 @@ interface PageOptions {
   expectsServerError?: boolean;
 }
 
+interface BrowserOptions {
+  isJavaScriptEnabled?: boolean;
+  /** Sets Accept-Language, which the hosted pages follow. */
+  locale?: string;
+}
+
 interface TestFixtures {
   /** Reset before each test, so a test starts with no user and no institution. */
   server: ServerDriver;
   api: ApiDriver;
   /** Opens a page with its own storage. A console error or warning in it fails the test. */
-  openPage: (options?: PageOptions) => Promise<Page>;
+  openPage: (options?: PageOptions & BrowserOptions) => Promise<Page>;
   /** Starts the app on a new phone, signed in as `session` or signed out. */
   openApp: (
     session: Session | null,
@@ -60,8 +66,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   async openPage({ browser, stack, server: _server }, provide) {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
-    await provide(async ({ expectsServerError = false } = {}) => {
-      const context = await browser.newContext({ baseURL: stack.previewUrl });
+    await provide(async (options = {}) => {
+      const { expectsServerError = false, isJavaScriptEnabled = true } =
+        options;
+      const context = await browser.newContext({
+        baseURL: stack.previewUrl,
+        javaScriptEnabled: isJavaScriptEnabled,
+        ...(options.locale && { locale: options.locale }),
+      });
       contexts.push(context);
       collectConsoleErrors(context, errors, expectsServerError);
       return context.newPage();

@@ -66,7 +66,7 @@ func createFailureBanner(text string) *Banner {
 // A template can call {{icon "name"}} for a symbol of assets/icons.svg. parseTemplate panics on an error.
 func parseTemplate(fileName string) *template.Template {
 	layout := template.New("layout.html.tmpl").Funcs(template.FuncMap{"asset": buildAssetPath, "icon": renderIcon})
-	return template.Must(layout.ParseFS(templateFiles, "templates/layout.html.tmpl", "templates/"+fileName))
+	return template.Must(layout.ParseFS(templateFiles, "templates/layout.html.tmpl", "templates/*.partial.tmpl", "templates/"+fileName))
 }
 
 // renderPage writes the whole page, or a plain 500 if the template fails.

@@ -5,6 +5,7 @@ import (
 	"net/http"
 
 	"github.com/go-chi/chi/v5"
+	"github.com/google/uuid"
 
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres/db"
@@ -23,6 +24,7 @@ func (h *Pages) mountNoticePages(router chi.Router) {
 	// A typed URL can end with a slash, and must not get the API's JSON error.
 	router.Get(notice.NoticesPath+"/", h.showLookupForm)
 	router.Get(noticeRoute+"/", h.showNotice)
+	h.mountWorklistPages(router, noticeRoute)
 }
 
 func (h *Pages) showLookupForm(w http.ResponseWriter, r *http.Request) {
@@ -39,11 +41,31 @@ func (h *Pages) lookUpNotice(w http.ResponseWriter, r *http.Request) {
 	http.Redirect(w, r, opened.Path(), http.StatusSeeOther)
 }
 
+// openNotice opens the notice that the path names: by its own token, or by its id within a worklist.
+func (h *Pages) openNotice(r *http.Request) (notice.Notice, error) {
+	if !isWorklistRoute(r) {
+		return h.Notices.OpenNotice(r.Context(), chi.URLParam(r, tokenParameter), h.GetClientIP(r.Context()))
+	}
+	worklist, err := h.openWorklist(r)
+	if err != nil {
+		return notice.Notice{}, err
+	}
+	noticeID, err := uuid.Parse(chi.URLParam(r, noticeIDParameter))
+	if err != nil {
+		return notice.Notice{}, notice.ErrNoticeNotFound
+	}
+	return h.Notices.OpenWorklistNotice(r.Context(), worklist, noticeID)
+}
+
+func isNoticeClosed(err error) bool {
+	return errors.Is(err, notice.ErrNoticeNotFound) || errors.Is(err, notice.ErrNoticeExpired)
+}
+
 func (h *Pages) showNotice(w http.ResponseWriter, r *http.Request) {
 	page := h.createNoticePage(w, r)
-	opened, err := h.Notices.OpenNotice(r.Context(), chi.URLParam(r, tokenParameter), h.GetClientIP(r.Context()))
+	opened, err := h.openNotice(r)
 	if err != nil {
-		page.renderLinkError(err)
+		page.renderOpeningError(r, err)
 		return
 	}
 	var view noticeView
@@ -59,9 +81,9 @@ func (h *Pages) showNotice(w http.ResponseWriter, r *http.Request) {
 
 func (h *Pages) respondToNotice(w http.ResponseWriter, r *http.Request) {
 	page := h.createNoticePage(w, r)
-	opened, err := h.Notices.OpenNotice(r.Context(), chi.URLParam(r, tokenParameter), h.GetClientIP(r.Context()))
+	opened, err := h.openNotice(r)
 	if err != nil {
-		page.renderLinkError(err)
+		page.renderOpeningError(r, err)
 		return
 	}
 	if opened.IsUnlisted || opened.GetWithdrawalReason() != "" {
@@ -78,8 +100,8 @@ func (h *Pages) respondToNotice(w http.ResponseWriter, r *http.Request) {
 	case errors.Is(err, notice.ErrNoticeWithdrawn):
 		// The notice was withdrawn after it was read. Its page says so, and shows no response.
 		http.Redirect(w, r, opened.Path(), http.StatusSeeOther)
-	case errors.Is(err, notice.ErrNoticeNotFound), errors.Is(err, notice.ErrNoticeExpired):
-		page.renderLinkError(err)
+	case isNoticeClosed(err), isWorklistClosed(err):
+		page.renderOpeningError(r, err)
 	default:
 		page.renderResponseError(opened, response, err)
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/go-chi/chi/v5/middleware"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/hosted"
 )
 
 const (
@@ -28,7 +29,7 @@ var (
 		"/requests/{id}/documents":   apperror.FileTooLarge,
 		"/admin/institutions/import": apperror.ImportTooLarge,
 	}
-	downloadRoutes = []string{"/documents/{id}/content", "/documents/{id}/preview", "/me/export"}
+	downloadRoutes = []string{"/documents/{id}/content", "/documents/{id}/preview", "/me/export", hosted.WorklistCSVRoute}
 )
 
 // limitRequest bounds the size and the duration of a request. The context ends before the read deadline does,

@@ -86,10 +86,15 @@ func formatReference(person requestcontent.Person, language locale.Locale) strin
 func (n Notice) ListWithdrawnFacts(language locale.Locale) []mail.Fact {
 	referenceCodes := []string{n.ReferenceCode}
 	if n.stored.Kind == db.NoticeKindCancellation {
-		referenceCodes = nil
-		for _, cancelled := range n.earlier {
-			referenceCodes = append(referenceCodes, cancelled.ReferenceCode)
-		}
+		referenceCodes = n.listEarlierReferenceCodes()
 	}
-	return append(n.listCustomerFacts(language), mail.CreateFact(language, "referenceCode", slices.Compact(referenceCodes)...))
+	return append(n.listCustomerFacts(language), mail.CreateFact(language, "referenceCode", referenceCodes...))
+}
+
+func (n Notice) listEarlierReferenceCodes() []string {
+	referenceCodes := make([]string, len(n.earlier))
+	for index, earlier := range n.earlier {
+		referenceCodes[index] = earlier.ReferenceCode
+	}
+	return slices.Compact(referenceCodes)
 }

@@ -22,6 +22,9 @@ func (s *Service) reportFraud(ctx context.Context, tx *postgres.Tx, locked recor
 	if err != nil {
 		return fmt.Errorf("store fraud report: %w", err)
 	}
+	if err := tx.AcknowledgeNotice(ctx, locked.Notice.ID); err != nil {
+		return fmt.Errorf("acknowledge notice: %w", err)
+	}
 	s.publishReportAfterCommit(ctx, tx, locked)
 	tx.AfterCommit(func() {
 		s.Notifier.PushToOtherAdmins(ctx, locked.UserID, push.KindFraudReported, locked.Notice.RequestID)

@@ -20,6 +20,8 @@ var (
 	ErrNoticeExpired = errors.New("the notice has expired")
 	// ErrNoticeWithdrawn refuses a response to a replaced or cancelled notice.
 	ErrNoticeWithdrawn = errors.New("the notice was replaced or cancelled")
+	// ErrNoticeUnlisted refuses a response to a notice whose link the requester holds.
+	ErrNoticeUnlisted = errors.New("a notice that the requester handed over takes no response")
 	// ErrMalformedToken is returned only for a typed token, and does not count as a miss.
 	ErrMalformedToken = errors.New("the input does not have the format of a notice token")
 )
@@ -62,17 +64,24 @@ func (s *Service) findNotice(ctx context.Context, queries *db.Queries, input str
 	if !isWellFormed {
 		return Notice{}, ErrNoticeNotFound
 	}
-	stored, err := queries.FindNoticeByToken(ctx, hashToken(token))
+	row, err := queries.FindNoticeByToken(ctx, hashToken(token))
 	if postgres.IsNotFound(err) {
 		return s.findUnlistedNotice(ctx, queries, token)
 	}
 	if err != nil {
 		return Notice{}, fmt.Errorf("find notice by token: %w", err)
 	}
-	if isClosedByDeletion(stored) || !s.Now().Before(*stored.TokenExpiresAt) {
+	if s.isExpired(row.Notice) {
 		return Notice{}, ErrNoticeExpired
 	}
-	return loadNotice(ctx, queries, stored, token, *stored.TokenExpiresAt)
+	notice, err := loadNotice(ctx, queries, row.Notice, token, *row.Notice.TokenExpiresAt)
+	notice.OffersWorklist = !hasOtherAddress(row.Notice.RecipientEmail, row.InstitutionEmail)
+	return notice, err
+}
+
+// isExpired takes a notice that has a link.
+func (s *Service) isExpired(stored db.Notice) bool {
+	return isClosedByDeletion(stored) || !s.Now().Before(*stored.TokenExpiresAt)
 }
 
 // isClosedByDeletion spares a cancellation, so that an impostor cannot prevent a recall by deleting the account.

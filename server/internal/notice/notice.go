@@ -5,10 +5,11 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
-	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
 
@@ -18,6 +19,7 @@ const NoticesPath = "/notices"
 // Notice is everything that one institution may know of a request. The email and the page are built from it alone,
 // so neither can reveal another institution or the requester's contact details.
 type Notice struct {
+	// Token is empty if the notice was opened through Worklist, so that an 8-hour link yields no 90-day link.
 	Token           string
 	ExpiresAt       time.Time
 	InstitutionName string
@@ -27,6 +29,10 @@ type Notice struct {
 	Response *Response
 	// IsUnlisted marks a notice that the requester handed over. It takes no response, since they hold its link.
 	IsUnlisted bool
+	// OffersWorklist is true if the notice was opened by its own token, and went to the institution's current address.
+	OffersWorklist bool
+	// Worklist is nil if the notice was opened by its own token.
+	Worklist *Worklist
 
 	stored db.Notice
 	// earlier has the notices of stored.EarlierNoticeIDs.
@@ -45,22 +51,46 @@ func createNoticeView(stored db.Notice, token string, expiresAt time.Time) Notic
 }
 
 func loadNotice(ctx context.Context, queries *db.Queries, stored db.Notice, token string, expiresAt time.Time) (Notice, error) {
-	notice := createNoticeView(stored, token, expiresAt)
-	report, err := queries.FindUnretractedFraudReport(ctx, stored.TokenHash)
-	switch {
-	case err == nil:
-		notice.Response = createResponse(ResponseSuspectedFraud, report.Note)
-	case postgres.IsNotFound(err):
-		notice.Response = getResponse(stored)
-	default:
-		return Notice{}, fmt.Errorf("find fraud report: %w", err)
+	notices := []Notice{createNoticeView(stored, token, expiresAt)}
+	err := loadRelatedRows(ctx, queries, notices)
+	return notices[0], err
+}
+
+// loadRelatedRows sets the Response and the earlier notices of each of notices, in at most two queries.
+func loadRelatedRows(ctx context.Context, queries *db.Queries, notices []Notice) error {
+	var tokenHashes [][]byte
+	var earlierIDs []uuid.UUID
+	for _, notice := range notices {
+		tokenHashes = append(tokenHashes, notice.stored.TokenHash)
+		earlierIDs = append(earlierIDs, notice.stored.EarlierNoticeIDs...)
 	}
-	if len(stored.EarlierNoticeIDs) > 0 {
-		if notice.earlier, err = queries.ListNoticesByID(ctx, stored.EarlierNoticeIDs); err != nil {
-			return Notice{}, fmt.Errorf("list earlier notices: %w", err)
+	reports, err := queries.ListUnretractedFraudReports(ctx, tokenHashes)
+	if err != nil {
+		return fmt.Errorf("list fraud reports: %w", err)
+	}
+	earlierByID := map[uuid.UUID]db.Notice{}
+	if len(earlierIDs) > 0 {
+		earlierNotices, err := queries.ListNoticesByID(ctx, earlierIDs)
+		if err != nil {
+			return fmt.Errorf("list earlier notices: %w", err)
+		}
+		for _, earlier := range earlierNotices {
+			earlierByID[earlier.ID] = earlier
 		}
 	}
-	return notice, nil
+	for index := range notices {
+		notice := &notices[index]
+		notice.Response = getResponse(notice.stored)
+		for _, report := range reports {
+			if report.NoticeID == notice.stored.ID {
+				notice.Response = createResponse(ResponseSuspectedFraud, report.Note)
+			}
+		}
+		for _, id := range notice.stored.EarlierNoticeIDs {
+			notice.earlier = append(notice.earlier, earlierByID[id])
+		}
+	}
+	return nil
 }
 
 // IsFraudSuspected reports whether the institution's latest response is ResponseSuspectedFraud.
@@ -81,7 +111,12 @@ func (n Notice) GetWithdrawalReason() string {
 }
 
 // Path returns the path of the notice's page.
-func (n Notice) Path() string { return NoticesPath + "/" + n.Token }
+func (n Notice) Path() string {
+	if n.Worklist != nil {
+		return n.Worklist.Path() + NoticesPath + "/" + n.stored.ID.String()
+	}
+	return NoticesPath + "/" + n.Token
+}
 
 // GetValues returns the placeholders of the catalogue entries about a notice.
 func (n Notice) GetValues(language locale.Locale) locale.Values {

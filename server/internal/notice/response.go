@@ -79,34 +79,56 @@ func (s *Service) RecordResponse(ctx context.Context, notice Notice, response Re
 	if err := fieldErrors.Err(); err != nil {
 		return err
 	}
+	if notice.IsUnlisted {
+		return ErrNoticeUnlisted
+	}
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		locked, err := lockNotice(ctx, tx, notice.stored.ID)
+		locked, current, err := s.lockOpenedNotice(ctx, tx, notice)
 		if err != nil {
 			return err
 		}
-		// The link may have been closed, or the notice replaced, before the locks were granted.
-		current, err := s.findNotice(ctx, tx.Queries, notice.Token)
-		switch {
-		case err != nil:
-			return err
-		case current.GetWithdrawalReason() != "":
-			return ErrNoticeWithdrawn
-		case response.repeats(current.Response):
-			return nil
-		}
-		if err := s.countResponse(ctx, tx, locked); err != nil {
-			return err
-		}
-		if response.Kind == ResponseSuspectedFraud {
-			return s.reportFraud(ctx, tx, locked, response)
-		}
-		if current.IsFraudSuspected() {
-			if err := s.retractFraudReport(ctx, tx, locked); err != nil || response.repeats(getResponse(locked.Notice)) {
-				return err
-			}
-		}
-		return s.storeResponse(ctx, tx, locked, response)
+		return s.applyResponse(ctx, tx, locked, current, response)
 	})
+}
+
+// lockOpenedNotice reads opened again, since its link may have been closed, or the notice replaced, before the locks
+// were granted.
+func (s *Service) lockOpenedNotice(ctx context.Context, tx *postgres.Tx, opened Notice) (locked record, current Notice, err error) {
+	if locked, err = lockNotice(ctx, tx, opened.stored.ID); err != nil {
+		return record{}, Notice{}, err
+	}
+	if opened.Worklist == nil {
+		current, err = s.findNotice(ctx, tx.Queries, opened.Token)
+		return locked, current, err
+	}
+	worklist, err := s.findWorklist(ctx, tx.Queries, opened.Worklist.Token)
+	if err != nil {
+		return record{}, Notice{}, err
+	}
+	current, err = s.findWorklistNotice(ctx, tx.Queries, worklist, opened.stored.ID)
+	return locked, current, err
+}
+
+// applyResponse takes a validated response, and the results of lockOpenedNotice.
+func (s *Service) applyResponse(ctx context.Context, tx *postgres.Tx, locked record, current Notice, response Response) error {
+	if current.GetWithdrawalReason() != "" {
+		return ErrNoticeWithdrawn
+	}
+	if response.repeats(current.Response) {
+		return nil
+	}
+	if err := s.countResponse(ctx, tx, locked); err != nil {
+		return err
+	}
+	if response.Kind == ResponseSuspectedFraud {
+		return s.reportFraud(ctx, tx, locked, response)
+	}
+	if current.IsFraudSuspected() {
+		if err := s.retractFraudReport(ctx, tx, locked); err != nil || response.repeats(getResponse(locked.Notice)) {
+			return err
+		}
+	}
+	return s.storeResponse(ctx, tx, locked, response)
 }
 
 func (s *Service) countResponse(ctx context.Context, tx *postgres.Tx, locked record) error {

@@ -118,3 +118,11 @@
     display: none;
   }
 }
+
+.button.outlined {
+  min-height: 48px;
+  margin-bottom: 6px;
+  border: 1px solid var(--border);
+  background: var(--background);
+  color: var(--text);
+}

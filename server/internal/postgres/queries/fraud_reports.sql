@@ -1,5 +1,5 @@
--- name: FindUnretractedFraudReport :one
-SELECT * FROM fraud_reports WHERE token_hash = $1 AND NOT is_retracted;
+-- name: ListUnretractedFraudReports :many
+SELECT * FROM fraud_reports WHERE token_hash = ANY (@token_hashes::bytea[]) AND NOT is_retracted;
 
 -- name: UpsertFraudReport :exec
 INSERT INTO fraud_reports (notice_id, token_hash, note, reported_at) VALUES (@notice_id, @token_hash, @note, @now)

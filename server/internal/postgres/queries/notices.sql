@@ -28,7 +28,7 @@ SELECT * FROM notice_states WHERE id = $1;
 -- name: FindNoticeByToken :one
 -- An attempt that was reported as failed may have been delivered all the same. Its token is valid only until the
 -- institution's address changes, because it is not among the misdirected notices that an admin is offered.
-SELECT notices.*
+SELECT sqlc.embed(notices), institutions.email AS institution_email
 FROM notices JOIN institutions ON institutions.id = notices.institution_id
 WHERE (token_hash = $1 OR reminder_token_hash = $1) AND (is_accepted OR recipient_email = institutions.email);
 

@@ -1,0 +1,88 @@
+package hosted
+
+import (
+	"errors"
+	"net/http"
+
+	"github.com/go-chi/chi/v5"
+
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/notice"
+)
+
+var worklistMessageTemplate = parseTemplate("worklist_message.html.tmpl")
+
+// worklistMessageView is a page with one message and one action.
+type worklistMessageView struct {
+	Message *Banner
+	Banner  *Banner
+	Action  linkView
+}
+
+type linkView struct {
+	Label     string
+	URL       string
+	IsCurrent bool
+}
+
+// renderWorklistLinkResult never shows the institution's address, since a notice can be forwarded to anyone.
+func (p noticePage) renderWorklistLinkResult(opened notice.Notice, err error) {
+	values := locale.Values{"Institution": opened.InstitutionName, "Lifetime": p.language.FormatDuration(notice.WorklistLifetime)}
+	view := worklistMessageView{Action: linkView{Label: p.language.Translate("worklist.backToNotice"), URL: opened.Path()}}
+	status, titleID := http.StatusOK, "worklist.linkNotSent.title"
+	switch {
+	case err == nil:
+		titleID, view.Message = "worklist.linkSent.title", createSuccessBanner(p.language.Translate("worklist.linkSent.lead", values))
+	case errors.Is(err, notice.ErrWorklistNotOffered):
+		status, view.Message = http.StatusForbidden, createFailureBanner(p.language.Translate("worklist.linkNotSent.notOffered"))
+	case errors.Is(err, notice.ErrWorklistLinkNotSent):
+		status, view.Message = http.StatusServiceUnavailable, createFailureBanner(p.language.Translate("worklist.linkNotSent.relay"))
+	default:
+		if status, view.Message = p.describeFailure(err); status == http.StatusTooManyRequests {
+			view.Message.Text += " " + p.language.Translate("worklist.linkNotSent.earlierLinks", values)
+		}
+	}
+	p.renderWorklistMessage(status, titleID, view)
+}
+
+// renderOpeningError explains why the path opens no notice or worklist.
+func (p noticePage) renderOpeningError(r *http.Request, err error) {
+	switch {
+	case !isWorklistRoute(r):
+		p.renderLinkError(err)
+	case r.Method == http.MethodPost:
+		p.renderWorklistError(r, err, createFailureBanner(p.language.Translate("worklist.result.notSent")))
+	default:
+		p.renderWorklistError(r, err, nil)
+	}
+}
+
+// renderWorklistError shows banner, if it is not nil, below the explanation of err.
+func (p noticePage) renderWorklistError(r *http.Request, err error, banner *Banner) {
+	values := locale.Values{"Lifetime": p.language.FormatDuration(notice.WorklistLifetime)}
+	view := worklistMessageView{Banner: banner, Action: linkView{Label: p.language.Translate("noticePage.lookup.title"), URL: notice.NoticesPath}}
+	worklistPath := notice.Worklist{Token: chi.URLParam(r, worklistTokenParameter)}.Path()
+	var status int
+	var titleID string
+	switch {
+	case errors.Is(err, notice.ErrWorklistNotFound):
+		status, titleID = http.StatusNotFound, "worklist.notFound.title"
+		view.Message = createFailureBanner(p.language.Translate("worklist.notFound.lead"))
+	case errors.Is(err, notice.ErrWorklistExpired):
+		status, titleID = http.StatusGone, "worklist.expired.title"
+		view.Message = createDelayBanner(p.language.Translate("worklist.expired.lead", values))
+	case isNoticeClosed(err):
+		status, titleID = http.StatusNotFound, "worklist.noticeClosed.title"
+		view.Message = createFailureBanner(p.language.Translate("worklist.noticeClosed.lead"))
+		view.Action = linkView{Label: p.language.Translate("worklist.backToList"), URL: worklistPath}
+	default:
+		titleID = "worklist.unavailable.title"
+		status, view.Message = p.describeFailure(err)
+		view.Action = linkView{Label: p.language.Translate("worklist.unavailable.action"), URL: worklistPath}
+	}
+	p.renderWorklistMessage(status, titleID, view)
+}
+
+func (p noticePage) renderWorklistMessage(status int, titleID string, view worklistMessageView) {
+	p.pages.renderPage(p.writer, status, worklistMessageTemplate, layoutView{Locale: p.language, Title: p.language.Translate(titleID), Data: view})
+}

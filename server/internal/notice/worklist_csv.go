@@ -1,0 +1,104 @@
+package notice
+
+import (
+	"context"
+	"io"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/requestcontent"
+	"readdress.app/server/internal/spreadsheet"
+)
+
+// csvColumns uses the field names of the JSON form, in every language, since programs read them.
+var csvColumns = []string{
+	"referenceCode", "kind", "earlierReferenceCodes", "fullName", "customerReference", ResponseField,
+	// A cancellation leaves the remaining columns empty.
+	NoteField, "requesterName", "effectiveDate", "endDate",
+	"newAddress.line1", "newAddress.line2", "newAddress.city", "newAddress.region", "newAddress.postalCode", "newAddress.country",
+	"currentAddress.line1", "currentAddress.line2", "currentAddress.city", "currentAddress.region", "currentAddress.postalCode", "currentAddress.country",
+}
+
+// WriteWorklistCSV writes one row per person of the worklist's notices, unanswered first. It reads a page at a time,
+// and holds no database connection while it writes.
+func (s *Service) WriteWorklistCSV(ctx context.Context, worklist Worklist, output io.Writer) error {
+	writer, err := spreadsheet.NewCSVWriter(output, csvColumns...)
+	if err != nil {
+		return err
+	}
+	// A notice that is answered during the download is in both lists.
+	isWritten := map[uuid.UUID]bool{}
+	for _, isAnswered := range []bool{false, true} {
+		for cursor := new(""); cursor != nil; {
+			page, err := s.ListWorklistNotices(ctx, worklist, isAnswered, *cursor)
+			if err != nil {
+				return err
+			}
+			for _, listed := range page.Items {
+				if isWritten[listed.GetID()] {
+					continue
+				}
+				isWritten[listed.GetID()] = true
+				if err := writeCSVRows(writer, listed); err != nil {
+					return err
+				}
+			}
+			cursor = page.NextCursor
+		}
+	}
+	return writer.Flush()
+}
+
+func writeCSVRows(writer *spreadsheet.CSVWriter, listed Notice) error {
+	summary := listed.Summarize()
+	people := summary.People
+	if len(people) == 0 {
+		// The cancellation of a deleted account's move names nobody, and still needs its row.
+		people = requestcontent.People{{}}
+	}
+	for _, person := range people {
+		cells := []string{
+			listed.ReferenceCode, string(summary.Kind), strings.Join(summary.EarlierReferenceCodes, " "),
+			spreadsheet.FormatText(person.FullName), formatOptionalText(person.CustomerReference), string(listed.GetAnswer()),
+		}
+		if summary.Change != nil {
+			cells = append(cells, formatChangeCells(*summary.Change)...)
+		}
+		if err := writer.WriteRow(append(cells, make([]string, len(csvColumns)-len(cells))...)...); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func formatChangeCells(change Change) []string {
+	var note, endDate string
+	if change.Response != nil {
+		note = spreadsheet.FormatText(change.Response.Note)
+	}
+	if change.EndDate != nil {
+		endDate = change.EndDate.Format(time.DateOnly)
+	}
+	return slices.Concat(
+		[]string{note, spreadsheet.FormatText(change.RequesterName), change.EffectiveDate.Format(time.DateOnly), endDate},
+		formatAddressCells(change.NewAddress), formatAddressCells(change.CurrentAddress),
+	)
+}
+
+func formatAddressCells(value address.Address) []string {
+	return []string{
+		spreadsheet.FormatText(value.Line1), formatOptionalText(value.Line2), spreadsheet.FormatText(value.City),
+		spreadsheet.FormatText(value.Region), spreadsheet.FormatText(value.PostalCode), value.Country,
+	}
+}
+
+func formatOptionalText(value *string) string {
+	if value == nil {
+		return ""
+	}
+	return spreadsheet.FormatText(*value)
+}

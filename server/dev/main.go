@@ -82,6 +82,7 @@ func run(ctx context.Context, isEphemeral bool) (err error) {
 		"S3_BUCKET":         "",
 		"TRUSTED_PROXIES":   "none",
 		"MAIL_FROM":         "Readdress <no-reply@readdress.example>",
+		"SUPPORT_EMAIL":     cmp.Or(environment["SUPPORT_EMAIL"], "help@readdress.example"),
 		"SMTP_HOST":         sink.Host(),
 		"SMTP_PORT":         strconv.Itoa(sink.Port()),
 		"SMTP_TLS":          string(config.TLSModeNone),

@@ -91,12 +91,8 @@ export function EmailCodeStep({
         />
       }
     >
-      <Typography color="secondary">
-        {t('change.codeInstruction', { email })}
-      </Typography>
       <TextField
         label={t('change.codeLabel')}
-        hint={t('change.codeHint')}
         value={text}
         error={fieldError}
         onChangeText={value => {
@@ -112,6 +108,9 @@ export function EmailCodeStep({
       {errorText ? (
         <Banner tone="danger" icon={CircleAlert} message={errorText} />
       ) : null}
+      <Typography color="secondary">
+        {t('change.codeInstruction', { email })}
+      </Typography>
       <LinkButton label={t('change.resend')} onPress={resendCode} />
       <LinkButton label={t('change.editEmail')} onPress={onEditEmail} />
     </Screen>

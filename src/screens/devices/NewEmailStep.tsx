@@ -64,9 +64,6 @@ export function NewEmailStep({
         />
       }
     >
-      <Typography color="secondary">
-        {t('change.introduction', { email: user.email })}
-      </Typography>
       <TextField
         label={t('change.emailLabel')}
         value={text}
@@ -95,6 +92,9 @@ export function NewEmailStep({
           )}
         </>
       ) : null}
+      <Typography color="secondary">
+        {t('change.introduction', { email: user.email })}
+      </Typography>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres"
@@ -84,6 +85,17 @@ func (s *Service) DismissFraudReport(ctx context.Context, principal auth.Princip
 	}
 	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		locked, err := lockNotice(ctx, tx, report.NoticeID)
+		if err != nil {
+			return err
+		}
+		// The status is read again under the lock, so that concurrent calls record one dismissal.
+		if report, err = tx.GetFraudReport(ctx, lookup); err != nil || report.Status != db.FraudReportStatusOpen {
+			return err
+		}
+		err = audit.RecordChange(ctx, tx, audit.Change{
+			At: s.Now(), Action: db.AccessActionFraudReportDismissed, ActorID: &principal.UserID, UserID: &locked.UserID,
+			RequestID: &locked.Notice.RequestID, InstitutionID: &locked.Notice.InstitutionID, FraudReportID: &reportID,
+		})
 		if err != nil {
 			return err
 		}

@@ -230,6 +230,19 @@ func TestAdminSeesNoAccessLogOfOwnRequest(t *testing.T) {
 	testserver.ExpectEqual(t, "entry count", len(*f.admin.GetReview(request.ID).Review.AccessLog), 0)
 }
 
+func TestRepeatedDismissalOfFraudReportIsRecordedOnce(t *testing.T) {
+	f := startFixture(t)
+	f.sendReportedNotice()
+	report := listFraudReports(f.admin)[0]
+
+	dismissFraudReport(f.admin, report).ExpectSuccess()
+	dismissFraudReport(f.CreateAdmin("Amara Diallo"), report).ExpectSuccess()
+
+	rows := f.listAccessRows("fraud_report_dismissed")
+	testserver.ExpectEqual(t, "cells", selectCells(rows, "actor_name", "fraud_report_id", "request_id", "institution_name"),
+		[]string{"Jordan Lee", report.ID.String(), report.RequestID.String(), "Harbour Bank"})
+}
+
 func TestOnlyEditOfEmailAddressIsRecorded(t *testing.T) {
 	f := startFixture(t)
 	path := "/admin/institutions/" + f.bank.ID.String()

@@ -151,10 +151,7 @@ func parseAnsweredRows(r *http.Request) []submittedRow {
 func (h *Pages) loadListing(r *http.Request, worklist notice.Worklist) (listing worklistListing, err error) {
 	ctx, query := r.Context(), r.URL.Query()
 	listing = worklistListing{worklist: worklist, isAnswered: query.Get("tab") == answeredTab, cursor: query.Get("cursor"), now: h.Notices.Now()}
-	if listing.unansweredCount, err = h.Notices.CountWorklistNotices(ctx, worklist, false); err != nil {
-		return listing, err
-	}
-	if listing.answeredCount, err = h.Notices.CountWorklistNotices(ctx, worklist, true); err != nil {
+	if listing.counts, err = h.Notices.CountWorklistNotices(ctx, worklist); err != nil {
 		return listing, err
 	}
 	listing.page, err = h.Notices.ListWorklistNotices(ctx, worklist, listing.isAnswered, listing.cursor)

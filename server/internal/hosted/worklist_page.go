@@ -23,13 +23,12 @@ var worklistTemplate = parseTemplate("worklist.html.tmpl")
 
 // worklistListing is one page of one tab.
 type worklistListing struct {
-	worklist        notice.Worklist
-	now             time.Time
-	isAnswered      bool
-	cursor          string
-	page            paging.Page[notice.Notice]
-	unansweredCount int64
-	answeredCount   int64
+	worklist   notice.Worklist
+	now        time.Time
+	isAnswered bool
+	cursor     string
+	page       paging.Page[notice.Notice]
+	counts     db.CountWorklistEntriesRow
 }
 
 func (l worklistListing) buildURL(isAnswered bool, cursor string) string {
@@ -99,8 +98,8 @@ func (p noticePage) renderWorklist(listing worklistListing, result *submissionRe
 		FormAction:     listing.buildURL(listing.isAnswered, listing.cursor),
 		ReferenceLabel: p.language.TranslateReferenceLabel(listing.worklist.ReferenceLabel),
 		Tabs: []linkView{
-			{Label: p.formatTabLabel("unanswered", listing.unansweredCount), URL: listing.buildURL(false, ""), IsCurrent: !listing.isAnswered},
-			{Label: p.formatTabLabel(answeredTab, listing.answeredCount), URL: listing.buildURL(true, ""), IsCurrent: listing.isAnswered},
+			{Label: p.formatTabLabel("unanswered", listing.counts.UnansweredCount), URL: listing.buildURL(false, ""), IsCurrent: !listing.isAnswered},
+			{Label: p.formatTabLabel(answeredTab, listing.counts.AnsweredCount), URL: listing.buildURL(true, ""), IsCurrent: listing.isAnswered},
 		},
 		EmptyState:       "unanswered",
 		OffersBulkAnswer: !listing.isAnswered,

@@ -83,11 +83,10 @@ func (s *Service) ListWorklistNotices(ctx context.Context, worklist Worklist, is
 	return paging.Page[Notice]{Items: notices, NextCursor: page.NextCursor}, err
 }
 
-// CountWorklistNotices returns the number of answered or unanswered notices, or MaxWorklistCount if there are more.
-func (s *Service) CountWorklistNotices(ctx context.Context, worklist Worklist, isAnswered bool) (int64, error) {
+// CountWorklistNotices returns the numbers of unanswered and answered notices, each at most MaxWorklistCount.
+func (s *Service) CountWorklistNotices(ctx context.Context, worklist Worklist) (db.CountWorklistEntriesRow, error) {
 	return s.Database.CountWorklistEntries(ctx, db.CountWorklistEntriesParams{
-		InstitutionID: worklist.institutionID, RecipientEmail: worklist.recipientEmail, IsAnswered: isAnswered,
-		Now: s.Now(), RowLimit: MaxWorklistCount,
+		InstitutionID: worklist.institutionID, RecipientEmail: worklist.recipientEmail, Now: s.Now(), RowLimit: MaxWorklistCount,
 	})
 }
 

@@ -43,7 +43,7 @@
   align-items: center;
   gap: 8px;
   min-height: 44px;
-  padding: 4px 18px;
+  padding: 4px 14px;
   border-radius: 22px;
   background: var(--input);
   color: var(--text);
@@ -118,7 +118,19 @@
 
 .worklist select {
   min-height: 44px;
-  padding: 0 8px;
+  padding: 0;
+  border: 0 solid var(--input);
+  border-inline-width: 10px;
+}
+
+.worklist select:focus,
+.worklist select[aria-invalid='true'] {
+  border-color: var(--input);
+  outline: 2px solid var(--success);
+}
+
+.worklist select[aria-invalid='true']:not(:focus) {
+  outline-color: var(--danger);
 }
 
 .person,
@@ -182,7 +194,12 @@
   }
 
   .worklist thead th:nth-child(1) {
-    width: 25%;
+    width: 29%;
+  }
+
+  .person {
+    display: grid;
+    grid-template-columns: 1fr 8.5rem;
   }
 
   .worklist thead th:nth-child(4) {

@@ -33,9 +33,13 @@ FROM notices
 WHERE token_hash IS NOT NULL AND is_accepted AND superseded_at IS NULL
     AND (kind = 'cancellation' OR (cancelled_at IS NULL AND NOT requester_deleted));
 
-CREATE INDEX notices_by_worklist ON notices (
-    institution_id, recipient_email, (response IS NOT NULL OR acknowledged_token_hash IS NOT DISTINCT FROM token_hash),
-    token_expires_at, id
-)
+-- One index per value of is_answered, so that a count reads no table row.
+CREATE INDEX notices_unanswered ON notices (institution_id, recipient_email, token_expires_at, id)
 WHERE token_hash IS NOT NULL AND is_accepted AND superseded_at IS NULL
-    AND (kind = 'cancellation' OR (cancelled_at IS NULL AND NOT requester_deleted));
+    AND (kind = 'cancellation' OR (cancelled_at IS NULL AND NOT requester_deleted))
+    AND NOT (response IS NOT NULL OR acknowledged_token_hash IS NOT DISTINCT FROM token_hash);
+
+CREATE INDEX notices_answered ON notices (institution_id, recipient_email, token_expires_at, id)
+WHERE token_hash IS NOT NULL AND is_accepted AND superseded_at IS NULL
+    AND (kind = 'cancellation' OR (cancelled_at IS NULL AND NOT requester_deleted))
+    AND (response IS NOT NULL OR acknowledged_token_hash IS NOT DISTINCT FROM token_hash);

@@ -17,11 +17,12 @@ WHERE id = @id AND institution_id = @institution_id AND recipient_email = @recip
     AND is_accepted AND token_hash IS NOT NULL;
 
 -- name: ListUnansweredNotices :many
+-- A second lower bound for now would make the index scan start there, and not at the key.
 SELECT notices.* FROM (
     SELECT entries.id FROM worklist_entries entries
     WHERE entries.institution_id = @institution_id AND entries.recipient_email = @recipient_email::text AND NOT is_answered
-        AND entries.token_expires_at > @now::timestamptz
-        AND (entries.token_expires_at, entries.id) > (@key_time::timestamptz, @key_id::uuid)
+        AND (entries.token_expires_at, entries.id) > (greatest(@now::timestamptz + interval '1 microsecond', @key_time::timestamptz),
+            CASE WHEN @key_time::timestamptz > @now::timestamptz THEN @key_id::uuid ELSE '00000000-0000-0000-0000-000000000000' END)
     ORDER BY entries.token_expires_at, entries.id
     LIMIT @row_limit
 ) page JOIN notices ON notices.id = page.id
@@ -40,13 +41,19 @@ ORDER BY notices.token_expires_at DESC, notices.id DESC;
 
 -- name: CountWorklistEntries :one
 -- The order keeps the planner on the index, which it leaves after row_limit entries.
-SELECT count(*) FROM (
-    SELECT 1 FROM worklist_entries
-    WHERE institution_id = @institution_id AND recipient_email = @recipient_email::text AND is_answered = @is_answered
-        AND token_expires_at > @now::timestamptz
-    ORDER BY token_expires_at
+SELECT (SELECT count(*) FROM (
+    SELECT 1 FROM worklist_entries entries
+    WHERE entries.institution_id = @institution_id AND entries.recipient_email = @recipient_email::text AND NOT entries.is_answered
+        AND entries.token_expires_at > @now::timestamptz
+    ORDER BY entries.token_expires_at
     LIMIT @row_limit
-) counted;
+) counted) AS unanswered_count, (SELECT count(*) FROM (
+    SELECT 1 FROM worklist_entries entries
+    WHERE entries.institution_id = @institution_id AND entries.recipient_email = @recipient_email::text AND entries.is_answered
+        AND entries.token_expires_at > @now::timestamptz
+    ORDER BY entries.token_expires_at
+    LIMIT @row_limit
+) counted) AS answered_count;
 
 -- name: AcknowledgeNotice :exec
 UPDATE notices SET acknowledged_token_hash = token_hash WHERE id = $1;

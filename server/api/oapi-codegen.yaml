@@ -12,5 +12,6 @@ output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   additional-initialisms: [IDs]
   skip-prune: true
-  # The WebSocket needs the raw connection, so the router mounts it directly.
-  exclude-operation-ids: [streamEvents]
+  # The WebSocket needs the raw connection, so the router mounts it directly. The others share their routes with
+  # the hosted pages.
+  exclude-operation-ids: [streamEvents, getInstitutionNotice, answerInstitutionNotice, downloadWorklist]

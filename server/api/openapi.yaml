@@ -1135,6 +1135,68 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/NoticeCount' }
         default: { $ref: '#/components/responses/ErrorBody' }
+  /notices/{token}:
+    parameters:
+      - { name: token, in: path, required: true, schema: { type: string }, description: "The notice code, which is the credential." }
+    get:
+      operationId: getInstitutionNotice
+      tags: [institutions]
+      x-access: public
+      summary: Read a notice as its institution
+      description: >-
+        Send `Accept: application/json`, or the response is the notice's page. An unknown token or a closed link gets
+        404 `not_found`, and an expired one 410 `notice_expired`.
+      security: []
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InstitutionNotice' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+    post:
+      operationId: answerInstitutionNotice
+      tags: [institutions]
+      x-access: public
+      summary: Answer a notice, or correct the answer
+      description: >-
+        Repeating the stored answer changes nothing. A replaced or cancelled notice gets 409 `notice_superseded`, one
+        that the requester handed over 403 `forbidden`, and the eleventh different answer in a day 429 `rate_limited`
+        with `Retry-After`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NoticeAnswer' }
+      responses:
+        '200':
+          description: The notice with its answer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InstitutionNotice' }
+        default: { $ref: '#/components/responses/ErrorBody' }
+  /worklists/{worklistToken}/notices.csv:
+    get:
+      operationId: downloadWorklist
+      tags: [institutions]
+      x-access: public
+      summary: Download an institution's notices, one row per person
+      description: The token comes from the email that "See all your notices" on a notice's page sends, and lasts 8 hours.
+      security: []
+      parameters:
+        - { name: worklistToken, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: Success.
+          content:
+            text/csv:
+              schema: { type: string }
+        default:
+          description: A page that explains the refusal. 404 is an unknown or closed link, and 410 an expired one.
+          content:
+            text/html:
+              schema: { type: string }
   /healthz:
     get:
       operationId: checkLiveness
@@ -1185,7 +1247,7 @@ components:
         rowErrors: { type: array, items: { $ref: '#/components/schemas/RowError' }, description: "The first refused cells of an import, or the header cell that repeats a column." }
     ErrorCode:
       type: string
-      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, notice_confirmed, reissue_limit_reached, move_cancelled, move_outdated, move_mismatch, correction_unchanged, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, email_taken, verification_code_expired, verification_code_locked, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
+      enum: [unauthenticated, invalid_authorization_code, forbidden, own_request, not_found, queue_empty, method_not_allowed, malformed_request, body_too_large, validation_failed, profile_incomplete, open_request_exists, already_submitted, invalid_status, version_mismatch, not_assignee, requester_deleted, notice_superseded, notice_expired, notice_confirmed, reissue_limit_reached, move_cancelled, move_outdated, move_mismatch, correction_unchanged, deletion_blocked_pending, deletion_blocked_in_review, deletion_blocked_emails_queued, last_admin, email_taken, verification_code_expired, verification_code_locked, document_submitted, file_missing, file_empty, file_too_large, file_type_unsupported, file_damaged, file_password_protected, image_too_large, attachments_too_large, attachments_not_ready, attachments_failed, import_too_large, import_unreadable, import_columns_missing, import_rows_invalid, document_quota_exceeded, upload_quota_exceeded, submission_quota_exceeded, rate_limited, unavailable, internal]
     FieldErrorCode:
       type: string
       enum: [required, too_short, too_long, invalid_characters, invalid, same_address, too_early, too_late, too_many, duplicate, inactive, missing]
@@ -1874,6 +1936,42 @@ components:
         fullName: { type: string }
         isRequester: { type: boolean }
         customerReference: { type: string, nullable: true }
+    InstitutionNotice:
+      description: >-
+        What one institution may know of a request. The optional fields are absent from a replaced or cancelled notice,
+        and from a cancellation.
+      type: object
+      required: [requestId, referenceCode, kind, earlierReferenceCodes, isSuperseded, isCancelled, isAnswerable, expiresAt, institutionName, referenceLabel, people]
+      properties:
+        requestId: { type: string, format: uuid }
+        referenceCode: { type: string, description: "The request's code, which a reissue or a cancellation repeats." }
+        kind: { $ref: '#/components/schemas/NoticeKind' }
+        earlierReferenceCodes: { type: array, items: { type: string }, description: "The notices that this one corrects, repeats or cancels." }
+        isSuperseded: { type: boolean, description: "Whether a later notice or a cancellation replaced it." }
+        isCancelled: { type: boolean, description: "Whether its move is cancelled." }
+        isAnswerable: { type: boolean }
+        expiresAt: { type: string, format: date-time }
+        institutionName: { type: string }
+        referenceLabel: { type: string, description: "What each customerReference is, such as Account number." }
+        people: { type: array, items: { $ref: '#/components/schemas/NoticePerson' }, description: "The customers. Empty in a cancellation whose requester has deleted the account." }
+        requesterName: { type: string }
+        currentAddress: { $ref: '#/components/schemas/Address' }
+        newAddress: { $ref: '#/components/schemas/Address' }
+        effectiveDate: { type: string, description: "A calendar date, YYYY-MM-DD." }
+        endDate: { type: string, description: "The last day of a temporary move, YYYY-MM-DD." }
+        approvedAt: { type: string, format: date-time }
+        institutionResponse: { $ref: '#/components/schemas/NoticeAnswerKind' }
+        institutionNote: { type: string }
+    NoticeAnswerKind:
+      description: Only admins see suspected_fraud and its note.
+      type: string
+      enum: [updated, customer_not_found, contact_required, suspected_fraud]
+    NoticeAnswer:
+      type: object
+      required: [institutionResponse]
+      properties:
+        institutionResponse: { $ref: '#/components/schemas/NoticeAnswerKind' }
+        institutionNote: { type: string, maxLength: 300, x-go-type-skip-optional-pointer: true, description: "Its reader is unverified, so it must hold no address or account details." }
     MemberReference:
       type: object
       required: [fullName, customerReference]

@@ -23,6 +23,7 @@ const (
 	NotAssignee                 Code = "not_assignee"
 	RequesterDeleted            Code = "requester_deleted"
 	NoticeSuperseded            Code = "notice_superseded"
+	NoticeExpired               Code = "notice_expired"
 	NoticeConfirmed             Code = "notice_confirmed"
 	ReissueLimitReached         Code = "reissue_limit_reached"
 	MoveCancelled               Code = "move_cancelled"

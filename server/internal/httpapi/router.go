@@ -88,7 +88,7 @@ func NewRouter(dependencies Dependencies) http.Handler {
 
 	router.Get("/events", h.streamEvents)
 
-	pages.Mount(router.With(limitRequest))
+	pages.Mount(router.With(limitRequest, h.negotiateNoticeJSON))
 
 	// A group's middleware runs after routing, so it can read the route pattern.
 	router.Group(func(api chi.Router) {

@@ -29,6 +29,7 @@ var statusByCode = map[apperror.Code]int{
 	apperror.MoveOutdated:                http.StatusConflict,
 	apperror.MoveMismatch:                http.StatusUnprocessableEntity,
 	apperror.CorrectionUnchanged:         http.StatusUnprocessableEntity,
+	apperror.NoticeExpired:               http.StatusGone,
 	apperror.NoticeConfirmed:             http.StatusConflict,
 	apperror.ReissueLimitReached:         http.StatusConflict,
 	apperror.DeletionBlockedPending:      http.StatusConflict,

@@ -66,14 +66,20 @@ func (s *Service) ListWorklistNotices(ctx context.Context, worklist Worklist, is
 			return paging.TimeKey{At: *stored.TokenExpiresAt, ID: stored.ID}
 		},
 		FetchItems: func(key paging.TimeKey, rowLimit int32) ([]db.Notice, error) {
-			params := db.ListUnansweredNoticesParams{
-				InstitutionID: worklist.institutionID, RecipientEmail: worklist.recipientEmail, Now: s.Now(),
-				KeyTime: key.At, KeyID: key.ID, RowLimit: rowLimit,
-			}
+			now := s.Now()
 			if isAnswered {
-				return s.Database.ListAnsweredNotices(ctx, db.ListAnsweredNoticesParams(params))
+				return s.Database.ListAnsweredNotices(ctx, db.ListAnsweredNoticesParams{
+					InstitutionID: worklist.institutionID, RecipientEmail: worklist.recipientEmail, Now: now,
+					KeyTime: key.At, KeyID: key.ID, RowLimit: rowLimit,
+				})
 			}
-			return s.Database.ListUnansweredNotices(ctx, params)
+			if !key.At.After(now) {
+				key = paging.TimeKey{At: now, ID: uuid.Max}
+			}
+			return s.Database.ListUnansweredNotices(ctx, db.ListUnansweredNoticesParams{
+				InstitutionID: worklist.institutionID, RecipientEmail: worklist.recipientEmail,
+				KeyTime: key.At, KeyID: key.ID, RowLimit: rowLimit,
+			})
 		},
 	})
 	if err != nil {

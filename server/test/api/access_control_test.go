@@ -15,7 +15,7 @@ import (
 )
 
 // expectedPublicRoutes take no bearer token. The first two authenticate by other means, and have their own tests.
-var expectedPublicRoutes = []string{"/sessions", "/events", "/users/{id}/deletion", "/operator", "/healthz", "/readyz"}
+var expectedPublicRoutes = []string{"/sessions", "/events", "/users/{id}/deletion", "/operator", "/healthz", "/readyz", "/notices/{token}", "/worklists/{worklistToken}/notices.csv"}
 
 // TestEveryOperationEnforcesItsAccessRule reads the operations from the OpenAPI file, so a new one is
 // tested at once, and fails until it declares and enforces x-access.

@@ -17,12 +17,11 @@ WHERE id = @id AND institution_id = @institution_id AND recipient_email = @recip
     AND is_accepted AND token_hash IS NOT NULL;
 
 -- name: ListUnansweredNotices :many
--- A second lower bound for now would make the index scan start there, and not at the key.
+-- The key also excludes the expired notices: a second lower bound could make the index scan start before the key.
 SELECT notices.* FROM (
     SELECT entries.id FROM worklist_entries entries
     WHERE entries.institution_id = @institution_id AND entries.recipient_email = @recipient_email::text AND NOT is_answered
-        AND (entries.token_expires_at, entries.id) > (greatest(@now::timestamptz + interval '1 microsecond', @key_time::timestamptz),
-            CASE WHEN @key_time::timestamptz > @now::timestamptz THEN @key_id::uuid ELSE '00000000-0000-0000-0000-000000000000' END)
+        AND (entries.token_expires_at, entries.id) > (@key_time::timestamptz, @key_id::uuid)
     ORDER BY entries.token_expires_at, entries.id
     LIMIT @row_limit
 ) page JOIN notices ON notices.id = page.id

@@ -1,0 +1,130 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"math"
+	"net/http"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/go-chi/chi/v5"
+
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
+)
+
+const (
+	noticeRoute   = notice.NoticesPath + "/{token}"
+	jsonMediaType = "application/json"
+)
+
+// negotiateNoticeJSON takes the calls to a notice's page that use JSON. A POST is selected by its Content-Type and not
+// by Accept, which many HTTP libraries set to JSON also when they send a form.
+func (h *handlers) negotiateNoticeJSON(page http.Handler) http.Handler {
+	readNotice := answerConditionalGet(http.HandlerFunc(h.getInstitutionNotice))
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		if getRoutePattern(r) != noticeRoute {
+			page.ServeHTTP(w, r)
+			return
+		}
+		w.Header().Add("Vary", "Accept")
+		switch {
+		case r.Method == http.MethodGet && strings.HasPrefix(r.Header.Get("Accept"), jsonMediaType):
+			readNotice.ServeHTTP(w, r)
+		case r.Method == http.MethodPost && strings.HasPrefix(r.Header.Get("Content-Type"), jsonMediaType):
+			h.answerInstitutionNotice(w, r)
+		default:
+			page.ServeHTTP(w, r)
+		}
+	})
+}
+
+func (h *handlers) openNotice(r *http.Request) (notice.Notice, error) {
+	return h.Notices.OpenNotice(r.Context(), chi.URLParam(r, "token"), getClientIP(r.Context()))
+}
+
+func (h *handlers) getInstitutionNotice(w http.ResponseWriter, r *http.Request) {
+	opened, err := h.openNotice(r)
+	if err != nil {
+		h.writeNoticeError(w, r, err)
+		return
+	}
+	w.Header().Set("Content-Type", jsonMediaType)
+	_ = json.NewEncoder(w).Encode(toInstitutionNotice(opened)) // An error means that the client is gone.
+}
+
+func (h *handlers) answerInstitutionNotice(w http.ResponseWriter, r *http.Request) {
+	opened, err := h.openNotice(r)
+	if err != nil {
+		h.writeNoticeError(w, r, err)
+		return
+	}
+	var answer oapi.NoticeAnswer
+	if err := json.NewDecoder(r.Body).Decode(&answer); err != nil {
+		h.writeDecodingError(w, r, err)
+		return
+	}
+	response := notice.Response{Kind: db.InstitutionResponse(answer.InstitutionResponse), Note: answer.InstitutionNote}
+	if err := h.Notices.RecordResponse(r.Context(), opened, response); err != nil {
+		h.writeNoticeError(w, r, err)
+		return
+	}
+	h.getInstitutionNotice(w, r)
+}
+
+func (h *handlers) writeNoticeError(w http.ResponseWriter, r *http.Request, err error) {
+	exceeded, isExceeded := errors.AsType[*ratelimit.ExceededError](err)
+	switch {
+	case isExceeded:
+		w.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(exceeded.RetryAfter.Seconds()))))
+		err = apperror.New(apperror.RateLimited, "%s", err)
+	case errors.Is(err, notice.ErrNoticeNotFound):
+		err = apperror.New(apperror.NotFound, "%s", err)
+	case errors.Is(err, notice.ErrNoticeExpired):
+		err = apperror.New(apperror.NoticeExpired, "%s", err)
+	case errors.Is(err, notice.ErrNoticeWithdrawn):
+		err = apperror.New(apperror.NoticeSuperseded, "%s", err)
+	case errors.Is(err, notice.ErrNoticeUnlisted):
+		err = apperror.New(apperror.Forbidden, "%s", err)
+	}
+	h.writeError(w, r, err)
+}
+
+func toInstitutionNotice(opened notice.Notice) oapi.InstitutionNotice {
+	summary := opened.Summarize()
+	result := oapi.InstitutionNotice{
+		RequestID:             summary.RequestID,
+		ReferenceCode:         opened.ReferenceCode,
+		Kind:                  oapi.NoticeKind(summary.Kind),
+		EarlierReferenceCodes: summary.EarlierReferenceCodes,
+		IsSuperseded:          summary.IsSuperseded,
+		IsCancelled:           summary.IsCancelled,
+		IsAnswerable:          summary.Change != nil && !opened.IsUnlisted,
+		ExpiresAt:             opened.ExpiresAt,
+		InstitutionName:       opened.InstitutionName,
+		ReferenceLabel:        summary.ReferenceLabel,
+		People:                make([]oapi.NoticePerson, len(summary.People)),
+	}
+	for index, person := range summary.People {
+		result.People[index] = oapi.NoticePerson{FullName: person.FullName, IsRequester: person.IsRequester(), CustomerReference: person.CustomerReference}
+	}
+	change := summary.Change
+	if change == nil {
+		return result
+	}
+	result.RequesterName, result.ApprovedAt = &change.RequesterName, &change.ApprovedAt
+	result.CurrentAddress, result.NewAddress = &change.CurrentAddress, &change.NewAddress
+	result.EffectiveDate = new(change.EffectiveDate.Format(time.DateOnly))
+	if change.EndDate != nil {
+		result.EndDate = new(change.EndDate.Format(time.DateOnly))
+	}
+	if change.Response != nil {
+		result.InstitutionResponse, result.InstitutionNote = new(oapi.NoticeAnswerKind(change.Response.Kind)), &change.Response.Note
+	}
+	return result
+}

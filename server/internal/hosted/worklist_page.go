@@ -2,6 +2,7 @@ package hosted
 
 import (
 	"errors"
+	"html/template"
 	"net/http"
 	"net/url"
 	"slices"
@@ -15,6 +16,7 @@ import (
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
 )
 
 const answeredTab = "answered"
@@ -71,10 +73,10 @@ type rowView struct {
 	Tags          []Banner
 	// Instruction replaces the addresses and the date of a cancellation.
 	Instruction     string
-	PreviousAddress []string
-	NewAddress      []string
+	PreviousAddress string
+	NewAddress      string
 	EffectiveDate   string
-	Options         []optionView
+	Options         template.HTML
 	Note            string
 	HasFailed       bool
 }
@@ -82,12 +84,6 @@ type rowView struct {
 type personView struct {
 	Name      string
 	Reference string
-}
-
-type optionView struct {
-	Value      db.InstitutionResponse
-	Label      string
-	IsSelected bool
 }
 
 // renderWorklist takes a nil result for a GET.
@@ -134,7 +130,7 @@ func (p noticePage) renderWorklist(listing worklistListing, result *submissionRe
 		if index := slices.IndexFunc(failedRows, func(failed submittedRow) bool { return failed.NoticeID == listed.GetID() }); index >= 0 {
 			row.HasFailed, selectedAnswer = true, failedRows[index].Kind
 		}
-		row.Options = listOptions(listed, selectedAnswer, labelByAnswer)
+		row.Options = renderOptions(listed, selectedAnswer, labelByAnswer)
 		view.Rows = append(view.Rows, row)
 	}
 	title := p.language.Translate("worklist.title", locale.Values{"Institution": listing.worklist.InstitutionName})
@@ -174,16 +170,30 @@ func (p noticePage) translateAnswers() map[db.InstitutionResponse]string {
 	return labelByAnswer
 }
 
-// listOptions has no empty option for an answered notice, since an answer can be changed but not removed.
-func listOptions(listed notice.Notice, selectedAnswer db.InstitutionResponse, labelByAnswer map[db.InstitutionResponse]string) []optionView {
-	var options []optionView
+// renderOptions is not in the template, whose actions are slow for a page's 500 options. An answered notice
+// has no empty option, since an answer can be changed but not removed.
+func renderOptions(listed notice.Notice, selectedAnswer db.InstitutionResponse, labelByAnswer map[db.InstitutionResponse]string) template.HTML {
+	kinds := listed.ListAnswerKinds()
 	if listed.GetAnswer() == "" {
-		options = []optionView{{Label: labelByAnswer[""]}}
+		kinds = slices.Concat([]db.InstitutionResponse{""}, kinds)
 	}
-	for _, kind := range listed.ListAnswerKinds() {
-		options = append(options, optionView{Value: kind, Label: labelByAnswer[kind], IsSelected: kind == selectedAnswer})
+	var options strings.Builder
+	for _, kind := range kinds {
+		options.WriteString(`<option value="` + string(kind) + `"`)
+		if kind == selectedAnswer {
+			options.WriteString(" selected")
+		}
+		options.WriteString(">" + template.HTMLEscapeString(labelByAnswer[kind]) + "</option>")
 	}
-	return options
+	return template.HTML(options.String()) //nolint:gosec // Each kind is a constant, and each label is escaped.
+}
+
+func (p noticePage) formatAddress(value address.Address) string {
+	lines := address.FormatLines(value, string(p.language))
+	for index, line := range lines {
+		lines[index] = text.Isolate(line)
+	}
+	return strings.Join(lines, ", ")
 }
 
 func (p noticePage) buildRow(listed notice.Notice) rowView {
@@ -221,8 +231,8 @@ func (p noticePage) buildRow(listed notice.Notice) rowView {
 	if len(summary.People) > 1 || !summary.People[0].IsRequester() {
 		addTag("info", "household", locale.Values{"Name": change.RequesterName})
 	}
-	row.PreviousAddress = address.FormatLines(change.CurrentAddress, string(p.language))
-	row.NewAddress = address.FormatLines(change.NewAddress, string(p.language))
+	row.PreviousAddress = p.formatAddress(change.CurrentAddress)
+	row.NewAddress = p.formatAddress(change.NewAddress)
 	row.EffectiveDate = p.language.FormatDate(change.EffectiveDate)
 	if change.Response != nil {
 		row.Note = change.Response.Note

@@ -12,7 +12,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-test('a recreated activity reuses the store', async () => {
+test('reuses the store in a recreated activity', async () => {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   // Each store subscribes to the network once.
   const subscribe = jest.spyOn(mockServices.network, 'subscribe');

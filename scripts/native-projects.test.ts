@@ -18,7 +18,7 @@ const fontFileNames = readdirSync(
 ).filter(name => name.endsWith('.ttf'));
 
 test.each(fontFileNames)(
-  'the iOS project bundles and registers %s',
+  'bundles and registers %s in the iOS project',
   fileName => {
     expect(
       readProjectFile('ios/Readdress.xcodeproj/project.pbxproj'),
@@ -33,14 +33,14 @@ const swiftFileNames = readdirSync(
   path.join(projectDirectory, 'ios/Readdress'),
 ).filter(name => name.endsWith('.swift'));
 
-test.each(swiftFileNames)('the iOS project compiles %s', fileName => {
+test.each(swiftFileNames)('compiles %s in the iOS project', fileName => {
   expect(readProjectFile('ios/Readdress.xcodeproj/project.pbxproj')).toContain(
     `${fileName} in Sources`,
   );
 });
 
 test.each(['en', 'es'])(
-  'every iOS usage description has a text in %s',
+  'has a text for every iOS usage description in %s',
   language => {
     expect(
       findUsageDescriptionKeys(
@@ -50,7 +50,7 @@ test.each(['en', 'es'])(
   },
 );
 
-test('the Podfile raises the deployment target of every Pods target', () => {
+test('raises the deployment target of every Pods target', () => {
   expect(readProjectFile('ios/Podfile')).toMatch(
     /pods_project\.targets\.flat_map\(&:build_configurations\)[^]+'IPHONEOS_DEPLOYMENT_TARGET'\] = /,
   );

@@ -23,14 +23,14 @@ async function setUpSession(user: User) {
   return { showDocument, listStoredUris: () => listPaths().map(getUri) };
 }
 
-it("keeps the user's own document after it is closed", async () => {
+test("keeps the user's own document after it is closed", async () => {
   const { showDocument, listStoredUris } = await setUpSession(buildUser());
   const view = await showDocument();
   await view.close();
   expect(listStoredUris()).toEqual([view.uri]);
 });
 
-it.each(['content', 'pages/2'] as const)(
+test.each(['content', 'pages/2'] as const)(
   "removes another user's %s when it is closed",
   async variant => {
     const { showDocument, listStoredUris } = await setUpSession(buildAdmin());
@@ -40,7 +40,7 @@ it.each(['content', 'pages/2'] as const)(
   },
 );
 
-it("keeps another user's document for a component that still shows it", async () => {
+test("keeps another user's document for a component that still shows it", async () => {
   const { showDocument, listStoredUris } = await setUpSession(buildAdmin());
   const remainingView = await showDocument();
   await (await showDocument()).close();

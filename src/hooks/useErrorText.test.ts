@@ -2,7 +2,7 @@ import { renderHookAsync } from '@testing-library/react-native';
 import { createProviders } from '../../test/render';
 import { useErrorText } from './useErrorText';
 
-it.each([
+test.each([
   [{ code: 'internal', status: 500 }, 'Something went wrong, try again'],
   [{ code: 'code_of_a_newer_server' }, 'Something went wrong, try again'],
   [new TypeError('not a function'), 'Something went wrong, try again'],

@@ -5,7 +5,7 @@ test.each([
   ['a refetch', { isFetching: true }],
   ['a failure', { error: { code: 'network' } }],
 ])(
-  'an end that is reached during %s loads one page afterwards',
+  'defers one page load when the end is reached during %s',
   (_name, overrides) => {
     const idleState: PagingState = {
       currentData: { pages: [[]] },

@@ -22,12 +22,12 @@ async function loadSecondPage(secondPage: StubResponse) {
   return { result, store };
 }
 
-it('appends the next page', async () => {
+test('appends the next page', async () => {
   const { result } = await loadSecondPage({ body: buildPage([older]) });
   await waitFor(() => expect(result.current.requests).toEqual([newer, older]));
 });
 
-it('does not request a failed page again by itself', async () => {
+test('does not request a failed page again by itself', async () => {
   const { result, store } = await loadSecondPage({ status: 500 });
   await waitFor(() => expect(result.current.error).toBeDefined());
   await act(async () => {

@@ -23,18 +23,18 @@ function mapPlaceholders(catalogue: object) {
   );
 }
 
-describe('the catalogues', () => {
-  it('have the same keys and placeholders in each language', () => {
+describe('catalogues', () => {
+  test('have the same keys and placeholders in each language', () => {
     expect(mapPlaceholders(es)).toEqual(mapPlaceholders(en));
   });
 
-  it('have no blank text', () => {
+  test('have no blank text', () => {
     expect(
       flattenCatalogue({ en, es }).filter(([, text]) => text.trim() === ''),
     ).toEqual([]);
   });
 
-  it('have both forms of each plural', () => {
+  test('have both forms of each plural', () => {
     const keys = flattenCatalogue(en).map(([key]) => key);
     const listStems = (suffix: string) =>
       keys
@@ -55,7 +55,7 @@ describe('without Intl.PluralRules, as on Hermes', () => {
 
   afterEach(() => jest.restoreAllMocks());
 
-  it.each([
+  test.each([
     ['en', ['0 hours', '1 hour', '2 hours']],
     ['es', ['0 horas', '1 hora', '2 horas']],
   ] as const)('selects the plural form in %s', (language, expected) => {

@@ -8,12 +8,12 @@ const HOUR = 60 * MINUTE;
 const MEGABYTE = 1024 * 1024;
 
 describe('calendar dates', () => {
-  it('spells the month in English', () => {
+  test('spells the month in English', () => {
     expect(english.formatDate('2027-02-01')).toBe('1 Feb 2027');
     expect(english.formatLongDate('2027-02-01')).toBe('Mon, 1 February 2027');
   });
 
-  it('spells the month in Spanish', () => {
+  test('spells the month in Spanish', () => {
     expect(spanish.formatDate('2027-02-01')).toBe('1 feb 2027');
     expect(spanish.formatLongDate('2027-02-01')).toBe(
       'lun, 1 de febrero de 2027',
@@ -25,7 +25,7 @@ describe('formatDateTime', () => {
   beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 1, 10, 12) }));
   afterEach(() => jest.useRealTimers());
 
-  it.each([
+  test.each([
     ['Today, 9:12', new Date(2027, 1, 10, 9, 12)],
     ['Yesterday, 23:59', new Date(2027, 1, 9, 23, 59)],
     ['8 Feb, 7:30', new Date(2027, 1, 8, 7, 30)],
@@ -36,7 +36,7 @@ describe('formatDateTime', () => {
 });
 
 describe('formatDuration', () => {
-  it.each([
+  test.each([
     ['1 min', -5000],
     ['59 min', HOUR - 1],
     ['26 h', 26 * HOUR + 40 * MINUTE],
@@ -47,7 +47,7 @@ describe('formatDuration', () => {
 });
 
 describe('formatFileSize', () => {
-  it.each([
+  test.each([
     ['1 KB', 12],
     ['2.0 MB', 2 * MEGABYTE],
     ['10.0 MB', 10 * MEGABYTE],
@@ -56,7 +56,7 @@ describe('formatFileSize', () => {
     expect(english.formatFileSize(byteCount)).toBe(expected);
   });
 
-  it('uses a decimal comma in Spanish', () => {
+  test('uses a decimal comma in Spanish', () => {
     expect(spanish.formatFileSize(2.5 * MEGABYTE)).toBe('2,5 MB');
   });
 });

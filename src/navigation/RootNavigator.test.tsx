@@ -7,7 +7,7 @@ import { RootNavigator } from './RootNavigator';
 
 const api = setUpApiStub();
 
-test('the document viewer turns off the full-screen back swipe', async () => {
+test('disables the full-screen back swipe in the document viewer', async () => {
   const request = buildRequest();
   api.setResponse('GET /requests', { body: buildPage([request]) });
   api.setResponse(`GET /requests/${request.id}`, { body: request });

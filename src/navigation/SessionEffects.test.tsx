@@ -57,7 +57,7 @@ function returnToForeground() {
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe('live updates', () => {
-  it.each(['request_changed', 'ready'] as const)(
+  test.each(['request_changed', 'ready'] as const)(
     'refetches the list on a %s event',
     async type => {
       const { eventStream } = await renderEffects();
@@ -66,13 +66,13 @@ describe('live updates', () => {
     },
   );
 
-  it('refetches the list on a return to the foreground', async () => {
+  test('refetches the list on a return to the foreground', async () => {
     await renderEffects();
     await returnToForeground();
     await waitForCalls('GET /requests', 2);
   });
 
-  it('disconnects while offline, and reconnects afterwards', async () => {
+  test('disconnects while offline, and reconnects afterwards', async () => {
     const { device, eventStream } = await renderEffects();
     await act(async () => device.setState({ isOnline: false }));
     expect(eventStream.isConnected()).toBe(false);
@@ -80,7 +80,7 @@ describe('live updates', () => {
     expect(eventStream.isConnected()).toBe(true);
   });
 
-  it('expires the session that the server ends', async () => {
+  test('expires the session that the server ends', async () => {
     const { controller, eventStream } = await renderEffects();
     await act(async () => eventStream.endSession());
     await waitFor(() =>
@@ -91,15 +91,15 @@ describe('live updates', () => {
   });
 });
 
-describe('the push permission', () => {
+describe('push permission', () => {
   const notificationsPermission = 'requestable';
 
-  it('is not requested from a user without an open request', async () => {
+  test('is not requested from a user without an open request', async () => {
     const { device } = await renderEffects({ notificationsPermission });
     expect(device.getState().notificationsPermission).toBe('requestable');
   });
 
-  it.each<[string, Options]>([
+  test.each<[string, Options]>([
     ['a user with an open request', { requests: [buildRequest()] }],
     ['an admin', { user: buildAdmin() }],
   ])(
@@ -116,7 +116,7 @@ describe('the push permission', () => {
     },
   );
 
-  it('is noticed after the user grants it in the system settings', async () => {
+  test('is noticed after the user grants it in the system settings', async () => {
     const { device } = await renderEffects({
       notificationsPermission: 'denied',
     });
@@ -128,7 +128,7 @@ describe('the push permission', () => {
   });
 });
 
-test('a registered push token is not sent again on a return to the foreground', async () => {
+test('does not resend a registered push token on a return to the foreground', async () => {
   api.setResponse('PUT /me/push-token', { status: 204 });
   const { push, eventStream } = await renderEffects({
     notificationsPermission: 'granted',
@@ -143,7 +143,7 @@ test('a registered push token is not sent again on a return to the foreground', 
   expect(register).not.toHaveBeenCalled();
 });
 
-test('a live update refetches during a data export', async () => {
+test('refetches on a live update during a data export', async () => {
   const { eventStream, store } = await renderEffects({
     fetchFile: () => new Promise(() => {}),
   });
@@ -154,10 +154,10 @@ test('a live update refetches during a data export', async () => {
   await waitForCalls('GET /me', 2);
 });
 
-describe('a push', () => {
+describe('push message', () => {
   const pushEvent = { type: 'push', kind: 'approved', requestId: '1' } as const;
 
-  it('is shown as a local notification', async () => {
+  test('is shown as a local notification', async () => {
     const { device, eventStream } = await renderEffects();
     await act(async () => eventStream.emitEvent(pushEvent));
     expect(device.getState().notifications).toMatchObject([
@@ -165,7 +165,7 @@ describe('a push', () => {
     ]);
   });
 
-  it('still updates the app when registration and display fail', async () => {
+  test('still updates the app when registration and display fail', async () => {
     const { eventStream } = await renderEffects({
       failNotifications: true,
       failPushRegistration: true,
@@ -174,7 +174,7 @@ describe('a push', () => {
     await waitForCalls('GET /requests', 2);
   });
 
-  it.each<[string, string, Options]>([
+  test.each<[string, string, Options]>([
     ['a requester', 'RequestDetail', {}],
     ['an admin', 'ReviewRequest', { user: buildAdmin() }],
     [
@@ -192,7 +192,7 @@ describe('a push', () => {
   });
 });
 
-test("a phone in another language leaves the account's locale unchanged", async () => {
+test("keeps the account's locale on a phone in another language", async () => {
   const { eventStream, store } = await renderEffects({
     locale: { languageCode: 'es', regionCode: 'ES' },
   });

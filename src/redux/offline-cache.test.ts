@@ -32,7 +32,7 @@ async function loadDetail(id: string, status = 200) {
 const listCachedIds = () =>
   store.getState().requestCache.details.map(({ id }) => id);
 
-it('evicts the oldest detail beyond the limit', async () => {
+test('evicts the oldest detail beyond the limit', async () => {
   for (let index = 0; index <= MAX_CACHED_DETAIL_COUNT; index++) {
     await loadDetail(String(index));
   }
@@ -40,19 +40,19 @@ it('evicts the oldest detail beyond the limit', async () => {
   expect(listCachedIds()).not.toContain('0');
 });
 
-it('keeps a detail after a server error', async () => {
+test('keeps a detail after a server error', async () => {
   await loadDetail('1');
   await loadDetail('1', 500);
   expect(listCachedIds()).toEqual(['1']);
 });
 
-it('removes a detail once access is denied', async () => {
+test('removes a detail once access is denied', async () => {
   await loadDetail('1');
   await loadDetail('1', 403);
   expect(listCachedIds()).toEqual([]);
 });
 
-it('caches every page of the institutions', async () => {
+test('caches every page of the institutions', async () => {
   const [first, second] = [buildInstitution(), buildInstitution()];
   api.setResponse('GET /institutions', ({ query }) => ({
     body: query.cursor ? buildPage([second]) : buildPage([first], 'next'),

@@ -69,22 +69,22 @@ beforeEach(async () => {
   await services.fileStore.writeFile(draftFilePath, new Blob(['%PDF']));
 });
 
-describe('a restart', () => {
-  it('restores the request list and the draft without a network call', async () => {
+describe('restart', () => {
+  test('restores the request list and the draft without a network call', async () => {
     await restartApp();
     expect(getState().requestCache.list).toEqual([request]);
     expect(getState().draft.userMessage).toBe('Moving in February');
     expect(api.listCalls('GET /requests')).toHaveLength(1);
   });
 
-  it('restores the latest profile', async () => {
+  test('restores the latest profile', async () => {
     api.setResponse('GET /me', { body: { ...user, fullName: 'Maya Lee' } });
     await getStore().dispatch(accountApi.endpoints.getUser.initiate());
     await restartApp();
     expect(getState().session.user?.fullName).toBe('Maya Lee');
   });
 
-  it('starts signed out when the keychain is unreadable', async () => {
+  test('starts signed out when the keychain is unreadable', async () => {
     jest
       .spyOn(services.secureStorage, 'getItem')
       .mockRejectedValue(new Error('keychain is locked'));
@@ -107,34 +107,34 @@ describe('persistence', () => {
     return setItem;
   }
 
-  it('writes only the draft after a keystroke', async () => {
+  test('writes only the draft after a keystroke', async () => {
     const setItem = (await recordUserStoreWrites()).mockClear();
     getStore().dispatch(userMessageChanged('Moving in March'));
     await controller.getScope()!.close();
     expect(setItem.mock.calls.map(([key]) => key)).toEqual(['persist:draft']);
   });
 
-  it('keeps the token out of the key-value store', async () => {
+  test('keeps the token out of the key-value store', async () => {
     const setItem = await recordUserStoreWrites();
     expect(JSON.stringify(setItem.mock.calls)).not.toContain('secret-token');
   });
 });
 
-describe('a 401', () => {
+describe('status 401', () => {
   beforeEach(receiveUnauthorized);
 
-  it('ends the session as expired and erases the token', async () => {
+  test('ends the session as expired and erases the token', async () => {
     expect(getState().session.endReason).toBe('expired');
     expect(await loadSession(services.secureStorage)).toBeNull();
   });
 
-  it('keeps the draft and its files for the same user', async () => {
+  test('keeps the draft and its files for the same user', async () => {
     await signIn(user);
     expect(getState().draft.userMessage).toBe('Moving in February');
     expect(await services.files.hasFile(draftFilePath)).toBe(true);
   });
 
-  it('shows another user neither the draft nor the requests', async () => {
+  test('shows another user neither the draft nor the requests', async () => {
     await signIn(buildAdmin());
     expect(getState().draft.userMessage).toBe('');
     expect(getState().requestCache.list).toBeUndefined();
@@ -147,19 +147,19 @@ describe('downloaded documents', () => {
       .getScope()!
       .client.downloadFile({ url: '/documents/1', cacheFileName: '1.pdf' });
 
-  it('are removed by a 401', async () => {
+  test('are removed by a 401', async () => {
     await downloadDocument();
     await receiveUnauthorized();
     expect(services.fileStore.listPaths()).toEqual([draftFilePath]);
   });
 
-  it("survive a requester's restart", async () => {
+  test("survive a requester's restart", async () => {
     await downloadDocument();
     await restartApp();
     expect(services.fileStore.listPaths()).toHaveLength(2);
   });
 
-  it("are removed by an admin's restart", async () => {
+  test("are removed by an admin's restart", async () => {
     await signIn(buildAdmin());
     await downloadDocument();
     await restartApp();
@@ -170,7 +170,7 @@ describe('downloaded documents', () => {
 describe.each(['signOut', 'deleteAccount'] as const)('%s', action => {
   beforeEach(() => api.setResponse('DELETE /me', { status: 204 }));
 
-  it('removes the draft, the cache and the files', async () => {
+  test('removes the draft, the cache and the files', async () => {
     await controller[action]();
     await signIn(user);
     expect(getState().draft.userMessage).toBe('');
@@ -178,14 +178,14 @@ describe.each(['signOut', 'deleteAccount'] as const)('%s', action => {
     expect(services.fileStore.listPaths()).toEqual([]);
   });
 
-  it('keeps the settings', async () => {
+  test('keeps the settings', async () => {
     getStore().dispatch(settingsChanged({ themePreference: 'dark' }));
     await controller[action]();
     expect(getState().settings.themePreference).toBe('dark');
   });
 });
 
-it('revokes the session on sign-out without waiting for the server', async () => {
+test('revokes the session on sign-out without waiting for the server', async () => {
   api.setResponse('DELETE /sessions/current', () => new Promise(() => {}));
   await controller.signOut();
   expect(await loadSession(services.secureStorage)).toBeNull();
@@ -194,7 +194,7 @@ it('revokes the session on sign-out without waiting for the server', async () =>
   );
 });
 
-it('keeps the session when deletion is refused', async () => {
+test('keeps the session when deletion is refused', async () => {
   api.setResponse('DELETE /me', { status: 409, body: { code: 'last_admin' } });
   await expect(controller.deleteAccount()).rejects.toMatchObject({
     code: 'last_admin',
@@ -202,7 +202,7 @@ it('keeps the session when deletion is refused', async () => {
   expect(getState().session.user).toEqual(user);
 });
 
-describe('a deleted account', () => {
+describe('deleted account', () => {
   const setDeletionResponse = (response: StubResponse) =>
     api.setResponse(`GET /users/${user.id}/deletion`, response);
   const deleted = { body: { isDeleted: true } };
@@ -262,7 +262,7 @@ describe('a deleted account', () => {
   });
 });
 
-describe('an offline sign-out', () => {
+describe('offline sign-out', () => {
   const listRevocations = () => api.listCalls('DELETE /sessions/current');
   const listStoredTokens = () =>
     createEndedSessions(services).signedOutTokens.listValues();
@@ -301,14 +301,14 @@ describe('an offline sign-out', () => {
   });
 });
 
-it('keeps the draft on a 401 that follows a refused deletion', async () => {
+test('keeps the draft on a 401 that follows a refused deletion', async () => {
   api.setResponse('DELETE /me', { status: 409, body: { code: 'last_admin' } });
   await expect(controller.deleteAccount()).rejects.toBeDefined();
   await receiveUnauthorized();
   expect(services.fileStore.listPaths()).toEqual([draftFilePath]);
 });
 
-it('completes a deletion whose socket closes before the response', async () => {
+test('completes a deletion whose socket closes before the response', async () => {
   let expiry: Promise<void> | undefined;
   api.setResponse('DELETE /me', () => {
     expiry = controller.expireSession();

@@ -26,13 +26,13 @@ async function restoreFormatVersion1() {
   return controller.getScope()!;
 }
 
-test('a session of format version 1 stays signed in', async () => {
+test('restores a session of format version 1', async () => {
   const { session } = await restoreFormatVersion1();
 
   expect(session).toEqual({ token: 'stored-token', user });
 });
 
-test('settings of format version 1 are kept', async () => {
+test('restores the settings of format version 1', async () => {
   const { store } = await restoreFormatVersion1();
 
   expect(store.getState().settings).toMatchObject({

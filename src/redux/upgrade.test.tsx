@@ -59,7 +59,7 @@ async function expectTexts(...patterns: RegExp[]) {
   }
 }
 
-describe('the data of format version 1', () => {
+describe('upgrade from format version 1', () => {
   test('keeps the user signed in', async () => {
     const { store } = await createProviders(await restorePhone());
     await store.dispatch(accountApi.endpoints.getUser.initiate());

@@ -53,7 +53,7 @@ function listTextPairs({
   ];
 }
 
-it.each(Object.values(themes))(
+test.each(Object.values(themes))(
   'gives all text a contrast of 4.5 or more in the $scheme theme',
   theme => {
     const failingPairs = listTextPairs(theme).filter(

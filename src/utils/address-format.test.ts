@@ -16,7 +16,7 @@ const address = {
 };
 
 describe('formatAddressLines', () => {
-  it.each(formattedAddresses)('agrees with the server: $note', testCase => {
+  test.each(formattedAddresses)('agrees with the server: $note', testCase => {
     const format = getAddressFormat(testCase.address.country);
     const expectedWithoutCountry = testCase.expected.slice(0, -1);
     expect(formatAddressLines(testCase.address, format)).toEqual(
@@ -24,7 +24,7 @@ describe('formatAddressLines', () => {
     );
   });
 
-  it('prints every field before the formats are loaded', () => {
+  test('prints every field before the formats are loaded', () => {
     expect(formatAddressLines(address, undefined)).toEqual([
       'Musterstraße 7a',
       'Hinterhaus',
@@ -34,13 +34,13 @@ describe('formatAddressLines', () => {
 });
 
 describe('formatStreet', () => {
-  it('joins both street lines', () => {
+  test('joins both street lines', () => {
     expect(formatStreet(address)).toBe('Musterstraße 7a, Hinterhaus');
   });
 });
 
 describe('formatAddressParts', () => {
-  it('separates a leading street from the locality', () => {
+  test('separates a leading street from the locality', () => {
     expect(formatAddressParts(address, getAddressFormat('DE'))).toEqual([
       'Musterstraße 7a, Hinterhaus',
       '48143 Münster',
@@ -73,7 +73,7 @@ describe('formatAddressParts', () => {
     ]);
   });
 
-  it('keeps the street last where the country writes it last', () => {
+  test('keeps the street last where the country writes it last', () => {
     const tokyoAddress = {
       line1: '見本町1-2-3',
       line2: null,

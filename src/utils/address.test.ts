@@ -15,13 +15,13 @@ const arbitraryAddress = fc.record({
 const arbitraryField = fc.constantFrom(...ADDRESS_FIELDS);
 
 describe('isSameAddress', () => {
-  it.each(addressPairs)('agrees with the server: $note', pair => {
+  test.each(addressPairs)('agrees with the server: $note', pair => {
     expect(isSameAddress(pair.current, pair.new)).toBe(
       pair.expected === 'same',
     );
   });
 
-  it('ignores case, composition and surrounding white space in any field', () => {
+  test('ignores case, composition and surrounding white space in any field', () => {
     assertProperty(
       fc.property(arbitraryAddress, arbitraryField, (address, field) => {
         const variant = ` ${address[field].toLowerCase().normalize('NFD')}\n`;
@@ -32,7 +32,7 @@ describe('isSameAddress', () => {
     );
   });
 
-  it('detects an added character in any field', () => {
+  test('detects an added character in any field', () => {
     assertProperty(
       fc.property(arbitraryAddress, arbitraryField, (address, field) => {
         const variant = `${address[field]}7`;
@@ -45,7 +45,7 @@ describe('isSameAddress', () => {
 });
 
 describe('isUnusualPostalCode', () => {
-  it.each([
+  test.each([
     ['GB', 'ec1y8sy'],
     ['IN', '110 001'],
     ['JP', '１５４－００２３'],
@@ -64,7 +64,7 @@ describe('isUnusualPostalCode', () => {
     );
   });
 
-  it('gives a hint for a code that does not fit the country', () => {
+  test('gives a hint for a code that does not fit the country', () => {
     expect(isUnusualPostalCode('9501', getAddressFormat('US'))).toBe(true);
   });
 
@@ -77,7 +77,7 @@ describe('isUnusualPostalCode', () => {
     );
   });
 
-  it('gives no hint for the example that the hint shows', () => {
+  test('gives no hint for the example that the hint shows', () => {
     const formatsWithUnusualExample = addressFormats.filter(format =>
       isUnusualPostalCode(format.postalCodeExample ?? '', format),
     );

@@ -14,7 +14,7 @@ function evaluateInTimeZone(timeZone: string, expression: string): unknown {
 }
 
 describe('toLocalNoon', () => {
-  it.each([
+  test.each([
     ['Pacific/Kiritimati', '2027-02-01'],
     ['Pacific/Pago_Pago', '2027-02-01'],
     ['America/Santiago', '2026-09-06'],
@@ -29,7 +29,7 @@ describe('toLocalNoon', () => {
 });
 
 describe('getEffectiveDateRange', () => {
-  it.each(rangeCases)(
+  test.each(rangeCases)(
     'counts local days in $timeZone at $now',
     ({ now, timeZone, earliest, latest }) => {
       expect(

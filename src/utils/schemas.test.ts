@@ -19,7 +19,7 @@ describe('createAddressSchema', () => {
     addressFormats.map(format => format.country),
   );
 
-  it.each(addressCases)('agrees with the server: $note', testCase => {
+  test.each(addressCases)('agrees with the server: $note', testCase => {
     const { address, field } = testCase;
     const result = schema.safeParse({ ...address, line2: address.line2 ?? '' });
     expect(result.error?.issues.map(issue => issue.path.join())).toEqual(
@@ -29,7 +29,7 @@ describe('createAddressSchema', () => {
 });
 
 describe('phoneSchema', () => {
-  it.each(phoneCases)('agrees with the server: $note', testCase => {
+  test.each(phoneCases)('agrees with the server: $note', testCase => {
     expect(phoneSchema.safeParse(testCase.input).data ?? null).toBe(
       testCase.expected,
     );
@@ -37,7 +37,7 @@ describe('phoneSchema', () => {
 });
 
 describe('emailSchema', () => {
-  it.each(emailCases)('agrees with the server: $note', testCase => {
+  test.each(emailCases)('agrees with the server: $note', testCase => {
     expect(emailSchema.safeParse(testCase.input).data ?? null).toBe(
       testCase.expected,
     );
@@ -53,13 +53,13 @@ describe('nameSchema', () => {
 });
 
 describe('profileSchema', () => {
-  it('outputs normalized values', () => {
+  test('outputs normalized values', () => {
     expect(
       profileSchema.parse({ fullName: ' Ana\nRuiz ', phone: '555 01 99' }),
     ).toEqual({ fullName: 'Ana Ruiz', phone: '5550199' });
   });
 
-  it('reports each refused field', () => {
+  test('reports each refused field', () => {
     const result = profileSchema.safeParse({ fullName: '', phone: '12' });
     expect(result.error?.issues).toMatchObject([
       { path: ['fullName'], message: 'required' },
@@ -69,7 +69,7 @@ describe('profileSchema', () => {
 });
 
 describe('adminNoteSchema', () => {
-  it.each([
+  test.each([
     ['white space', ' \n ', 'required'],
     ['9 characters and padding', ' 123456789 ', 'too_short'],
     ['10 characters', '1234567890', undefined],
@@ -87,7 +87,7 @@ describe('createEffectiveDateSchema', () => {
     latest: '2027-07-09',
   });
 
-  it.each([
+  test.each([
     ['', 'required'],
     ['2026-10-11', 'too_early'],
     ['2026-10-12', undefined],

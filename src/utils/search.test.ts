@@ -11,7 +11,7 @@ function searchNames(names: string[], query: string): string[] {
 }
 
 describe('foldForSearch', () => {
-  it.each(searchCases)('agrees with the server: $note', testCase => {
+  test.each(searchCases)('agrees with the server: $note', testCase => {
     expect(foldForSearch(testCase.input)).toBe(testCase.expected);
   });
 });
@@ -19,22 +19,22 @@ describe('foldForSearch', () => {
 describe('searchIndex', () => {
   const names = ['Bank of Harbour', 'City Water', 'Harbour Bank'];
 
-  it('returns every item for an empty query', () => {
+  test('returns every item for an empty query', () => {
     expect(searchNames(names, ' ')).toEqual(names);
   });
 
-  it('matches words in any order', () => {
+  test('matches words in any order', () => {
     expect(searchNames(names, 'water cit')).toEqual(['City Water']);
   });
 
-  it('lists items that start with the query first', () => {
+  test('lists items that start with the query first', () => {
     expect(searchNames(names, 'harb')).toEqual([
       'Harbour Bank',
       'Bank of Harbour',
     ]);
   });
 
-  it('finds any name by its decomposed lower case', () => {
+  test('finds any name by its decomposed lower case', () => {
     assertProperty(
       fc.property(arbitraryText, name => {
         expect(

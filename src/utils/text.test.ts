@@ -15,11 +15,11 @@ function rejectControlCharacters(text: string): string | null {
 }
 
 describe('normalizeLine', () => {
-  it.each(textCases)('agrees with the server: $note', ({ input, line }) => {
+  test.each(textCases)('agrees with the server: $note', ({ input, line }) => {
     expect(rejectControlCharacters(normalizeLine(input))).toBe(line);
   });
 
-  it('is idempotent', () => {
+  test('is idempotent', () => {
     assertProperty(
       fc.property(arbitraryText, text => {
         expect(normalizeLine(normalizeLine(text))).toBe(normalizeLine(text));
@@ -27,7 +27,7 @@ describe('normalizeLine', () => {
     );
   });
 
-  it('leaves no line break', () => {
+  test('leaves no line break', () => {
     assertProperty(
       fc.property(arbitraryText, text => {
         expect(normalizeLine(text)).not.toMatch(/[\n\r\u0085\u2028\u2029]/);
@@ -35,7 +35,7 @@ describe('normalizeLine', () => {
     );
   });
 
-  it('gives composed and decomposed text the same result', () => {
+  test('gives composed and decomposed text the same result', () => {
     assertProperty(
       fc.property(arbitraryText, text => {
         expect(normalizeLine(text.normalize('NFD'))).toBe(normalizeLine(text));
@@ -45,7 +45,7 @@ describe('normalizeLine', () => {
 });
 
 describe('normalizeParagraphs', () => {
-  it.each(textCases)('agrees with the server: $note', testCase => {
+  test.each(textCases)('agrees with the server: $note', testCase => {
     expect(rejectControlCharacters(normalizeParagraphs(testCase.input))).toBe(
       testCase.paragraphs,
     );
@@ -53,26 +53,26 @@ describe('normalizeParagraphs', () => {
 });
 
 describe('hasControlCharacter', () => {
-  it('reports an unpaired surrogate, which UTF-8 cannot encode', () => {
+  test('reports an unpaired surrogate, which UTF-8 cannot encode', () => {
     expect(hasControlCharacter('Main \ud83c Street')).toBe(true);
   });
 });
 
 describe('countCodePoints', () => {
-  it('counts a character outside the Basic Multilingual Plane once', () => {
+  test('counts a character outside the Basic Multilingual Plane once', () => {
     expect(countCodePoints('𠮷野家')).toBe(3);
   });
 });
 
 describe('foldCase', () => {
-  it.each(caseFoldingCases)(
+  test.each(caseFoldingCases)(
     'agrees with the server: $note',
     ({ a, b, expected }) => {
       expect(foldCase(a) === foldCase(b)).toBe(expected === 'same');
     },
   );
 
-  it('gives text and its lower case the same key', () => {
+  test('gives text and its lower case the same key', () => {
     assertProperty(
       fc.property(arbitraryText, text => {
         expect(foldCase(text.toLowerCase())).toBe(foldCase(text));

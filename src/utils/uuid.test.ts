@@ -1,6 +1,6 @@
 import { createUuid } from './uuid';
 
-it('sets the version and the variant, and keeps the other random bits', () => {
+test('sets the version and the variant, and keeps the other random bits', () => {
   const random = {
     getRandomBytes: (count: number) => new Uint8Array(count).fill(0xff),
   };

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../test/render';
 import { Avatar } from './Avatar';
 
-it.each([
+test.each([
   ['Maya Okafor', 'MO'],
   ['ángela de la Cruz', 'ÁC'],
   ['Cher', 'C'],

@@ -5,7 +5,7 @@ import { Button } from './Button';
 const pressButton = () =>
   fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
 
-it('ignores a second press while the first is pending', async () => {
+test('ignores a second press while the first is pending', async () => {
   const onPress = jest.fn(() => new Promise(() => {}));
   await renderWithProviders(<Button label="Submit" onPress={onPress} />);
 
@@ -15,7 +15,7 @@ it('ignores a second press while the first is pending', async () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-it('accepts a press again once the first has finished', async () => {
+test('accepts a press again once the first has finished', async () => {
   const onPress = jest.fn(async () => {});
   await renderWithProviders(<Button label="Submit" onPress={onPress} />);
 
@@ -25,7 +25,7 @@ it('accepts a press again once the first has finished', async () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
-it('is busy and ignores presses while loading', async () => {
+test('is busy and ignores presses while loading', async () => {
   const onPress = jest.fn();
   await renderWithProviders(
     <Button label="Submit" loading onPress={onPress} />,
@@ -37,7 +37,7 @@ it('is busy and ignores presses while loading', async () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-it('plays a light haptic when pressed', async () => {
+test('plays a light haptic when pressed', async () => {
   const { services } = await renderWithProviders(
     <Button label="Submit" onPress={jest.fn()} />,
   );

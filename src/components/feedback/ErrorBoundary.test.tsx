@@ -19,7 +19,7 @@ async function renderCrashedApp() {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('offers a way back after a render error', async () => {
+test('offers a way back after a render error', async () => {
   const { Content } = await renderCrashedApp();
   Content.mockReturnValue(<Text>My requests</Text>);
 
@@ -30,7 +30,7 @@ it('offers a way back after a render error', async () => {
   expect(screen.getByText('My requests')).toBeOnTheScreen();
 });
 
-it('hides the splash screen when the first render fails', async () => {
+test('hides the splash screen when the first render fails', async () => {
   const { services } = await renderCrashedApp();
 
   expect(services.device.getState().isSplashScreenVisible).toBe(false);

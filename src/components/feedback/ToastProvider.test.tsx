@@ -14,7 +14,7 @@ async function renderToastHook() {
 
 afterEach(() => jest.useRealTimers());
 
-it('announces the message', async () => {
+test('announces the message', async () => {
   const showToast = await renderToastHook();
 
   showToast('Saved');
@@ -24,7 +24,7 @@ it('announces the message', async () => {
   );
 });
 
-it('removes the toast after its duration', async () => {
+test('removes the toast after its duration', async () => {
   const showToast = await renderToastHook();
   showToast('Saved');
 
@@ -33,7 +33,7 @@ it('removes the toast after its duration', async () => {
   expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });
 
-it('gives a second toast its full duration', async () => {
+test('gives a second toast its full duration', async () => {
   const showToast = await renderToastHook();
   showToast('Saved');
   act(() => jest.advanceTimersByTime(TOAST_DURATION_MS - 1));

@@ -27,7 +27,7 @@ function AddressForm({ onCityRender }: { onCityRender: () => void }) {
   );
 }
 
-it('re-renders no other field on a keystroke', async () => {
+test('re-renders no other field on a keystroke', async () => {
   const onCityRender = jest.fn();
   await renderWithProviders(<AddressForm onCityRender={onCityRender} />);
   onCityRender.mockClear();

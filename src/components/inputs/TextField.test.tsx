@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { renderWithProviders } from '../../../test/render';
 import { TextField } from './TextField';
 
-it('announces its error', async () => {
+test('announces its error', async () => {
   await renderWithProviders(
     <TextField label="City" value="" error="Enter a city" />,
   );
@@ -13,7 +13,7 @@ it('announces its error', async () => {
   );
 });
 
-it('shows the error in place of the hint', async () => {
+test('shows the error in place of the hint', async () => {
   await renderWithProviders(
     <TextField label="City" value="" hint="Or town" error="Enter a city" />,
   );
@@ -22,7 +22,7 @@ it('shows the error in place of the hint', async () => {
   expect(screen.queryByText('Or town')).not.toBeOnTheScreen();
 });
 
-it('counts the code points of the trimmed text, as the server does', async () => {
+test('counts the code points of the trimmed text, as the server does', async () => {
   await renderWithProviders(
     <TextField label="Note" value=" 𠮷野家 " characterLimit={10} />,
   );
@@ -30,7 +30,7 @@ it('counts the code points of the trimmed text, as the server does', async () =>
   expect(screen.getByText('3 / 10')).toBeOnTheScreen();
 });
 
-it('keeps the keyboard open when Return moves to the next field', async () => {
+test('keeps the keyboard open when Return moves to the next field', async () => {
   await renderWithProviders(
     <TextField label="City" value="" returnKeyType="next" />,
   );

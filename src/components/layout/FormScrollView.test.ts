@@ -2,7 +2,7 @@ import { getRevealDistance } from './FormScrollView';
 
 const viewport = { top: 100, height: 300 };
 
-it.each([
+test.each([
   ['does not scroll to a visible field', { top: 200, height: 80 }, 0],
   [
     'scrolls a covered field clear of the keyboard',

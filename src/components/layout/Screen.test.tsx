@@ -14,7 +14,7 @@ const KEYBOARD_HEIGHT = 336;
 
 afterEach(() => jest.restoreAllMocks());
 
-it.each([
+test.each([
   ['ios', 'keyboardWillShow'],
   ['android', 'keyboardDidShow'],
 ] as const)(

@@ -22,7 +22,7 @@ test.each([
   ['top left', 0.01, 0.01],
   ['middle', 0.4, 0.5],
   ['bottom right', 0.79, 0.92],
-])('a block at the %s of the page is inside the frame', (_name, x, y) => {
+])('keeps a block at the %s of the page inside the frame', (_name, x, y) => {
   const regions = [
     buildRegion({ subject: 'name', x, y }),
     buildRegion({ x, y: y + 0.06 }),
@@ -30,25 +30,25 @@ test.each([
   expect(listVisibleRegions(regions)).toEqual(regions);
 });
 
-test('a line of text is enlarged to 15 points at most', () => {
+test('enlarges a line of text to 15 points at most', () => {
   const region = buildRegion();
   expect(computeLayout([region]).height * region.height).toBeCloseTo(15);
 });
 
-test('the page covers the frame when a region is in its corner', () => {
+test("covers the frame when a region is in the page's corner", () => {
   expect(computeLayout([buildRegion({ x: 0, y: 0 })])).toMatchObject({
     left: 0,
     top: 0,
   });
 });
 
-test('only the address is shown when the name is too far away for both to be legible', () => {
+test('shows only the address when the name is too distant for both to be legible', () => {
   const address = buildRegion({ y: 0.8 });
   const name = buildRegion({ subject: 'name', y: 0.1 });
   expect(listVisibleRegions([name, address])).toEqual([address]);
 });
 
-test('regions of another page or document are not outlined', () => {
+test('outlines no region of another page or document', () => {
   const region = buildRegion({ documentId: 'a', page: 2 });
   const regions = [
     region,

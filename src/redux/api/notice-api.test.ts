@@ -10,7 +10,7 @@ import { noticeApi, requestApi } from '.';
 
 const api = setUpApiStub();
 
-test('a resend stores the new deliveryId without waiting for a refetch', async () => {
+test('stores the deliveryId of a resend without waiting for a refetch', async () => {
   const request = buildRequest();
   const requestId = request.id;
   const notification = buildNotification({ requestId, deliveryId: 'first' });

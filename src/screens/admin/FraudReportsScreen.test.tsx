@@ -82,7 +82,7 @@ async function confirmDismissal() {
   await pressButton('Dismiss report');
 }
 
-test('a recall sends its note, and empties the list', async () => {
+test('sends the note of a recall and removes the report', async () => {
   await renderReports();
   api.setResponse(recallRoute, () => serveReport('move_cancelled', admin.id));
 
@@ -93,14 +93,14 @@ test('a recall sends its note, and empties the list', async () => {
   expect(api.listCalls(recallRoute)[0].body).toEqual({ note: recallNote });
 });
 
-test('a recall needs a note of 10 characters', async () => {
+test('requires a recall note of 10 characters', async () => {
   await renderReports();
   await confirmRecall('Fraud');
   expect(screen.getByText(/at least 10 characters/)).toBeOnTheScreen();
   expect(api.listCalls(recallRoute)).toEqual([]);
 });
 
-test('a recall that another admin made first is not reported as this admin’s', async () => {
+test('does not report another admin’s recall as this admin’s', async () => {
   await renderReports();
   api.setResponse(recallRoute, () => serveReport('move_cancelled', 'other'));
   await confirmRecall();
@@ -108,7 +108,7 @@ test('a recall that another admin made first is not reported as this admin’s',
   expect(screen.getByText(alreadyCancelledText)).toBeVisible();
 });
 
-test('an open recall sheet loses its button when another admin recalls the move', async () => {
+test('removes the recall button when another admin recalls the move', async () => {
   const store = await renderReports();
   await pressButton(recallLabel);
   serveReport('move_cancelled', 'other');
@@ -121,7 +121,7 @@ test('an open recall sheet loses its button when another admin recalls the move'
   expect(screen.queryByText('Recall and tell institutions')).toBeNull();
 });
 
-test('a lost recall is not reported as done when the report was only dismissed', async () => {
+test('does not confirm a lost recall from a dismissed report', async () => {
   await renderReports();
   api.setResponse(recallRoute, () => {
     serveReport('dismissed');
@@ -133,7 +133,7 @@ test('a lost recall is not reported as done when the report was only dismissed',
   expect(screen.queryByText('Move recalled')).toBeNull();
 });
 
-test('a dismissal after another admin’s recall reports the recall', async () => {
+test('reports another admin’s recall instead of a dismissal', async () => {
   await renderReports();
   api.setResponse(dismissRoute, {
     body: { ...report, status: 'move_cancelled' },
@@ -187,7 +187,7 @@ describe.each([
 });
 
 describe('on its request', () => {
-  test('an open report can be dismissed', async () => {
+  test('dismisses an open report', async () => {
     await renderReview(api, { status: 'approved', fraudReports: [report] });
     api.setResponse(dismissRoute, () => {
       serveReport('dismissed');
@@ -198,13 +198,13 @@ describe('on its request', () => {
     expect(screen.queryByLabelText(dismissLabel)).toBeNull();
   });
 
-  test('a move without a report can be recalled', async () => {
+  test('recalls a move without a report', async () => {
     await renderReview(api, { status: 'approved' });
     await pressButton('Recall this move');
     expect(screen.getByText('Recall RA-7K2M-9QXD?')).toBeOnTheScreen();
   });
 
-  test('admins cannot recall their own move', async () => {
+  test('offers no recall of the admin’s own move', async () => {
     await renderReview(api, { status: 'approved', userId: admin.id });
     expect(screen.queryByText('Recall this move')).toBeNull();
   });

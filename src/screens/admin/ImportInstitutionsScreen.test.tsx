@@ -52,7 +52,7 @@ async function chooseFile(response: StubResponse, sizeBytes = 2048) {
 const expectText = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 
-describe('the preview', () => {
+describe('preview', () => {
   test.each<[string, Partial<ImportResult>, string | RegExp]>([
     [
       'the category of an updated institution',
@@ -101,7 +101,7 @@ describe('the preview', () => {
   });
 });
 
-describe('a refusal', () => {
+describe('import error', () => {
   const nameCell = { row: 7, column: 'name', value: 'Fenn' };
 
   test.each<[Partial<RowError>, RegExp]>([
@@ -131,14 +131,14 @@ describe('a refusal', () => {
     expect(screen.queryByText(/needs columns/)).toBeNull();
   });
 
-  test('of a file over 2 MB needs no upload', async () => {
+  test('is shown for a file over 2 MB without an upload', async () => {
     await chooseFile({}, 2 * 1024 * 1024 + 1);
     await expectText(/2 MB.*Split/);
     expect(api.listCalls(importRoute)).toEqual([]);
   });
 });
 
-describe('the import', () => {
+describe('import', () => {
   const preview = {
     body: buildResult({
       changes: [{ ...cityWater, previousEmail: 'old@water.example' }],

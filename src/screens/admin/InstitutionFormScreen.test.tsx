@@ -115,7 +115,7 @@ test('shows success when a deactivation whose response was lost has been stored'
   expect(await screen.findByText(/Harbour Bank.*deactivated/)).toBeVisible();
 });
 
-test('does not take a deactivated namesake for a lost addition', async () => {
+test('does not confirm a lost addition from a deactivated institution of the same name', async () => {
   api.setResponse('POST /admin/institutions', { isLost: true });
   api.setResponse('GET /admin/institutions', {
     body: buildPage([{ ...bank, active: false }]),
@@ -187,7 +187,7 @@ describe('after a lost edit that no fetch can confirm', () => {
     );
   });
 
-  test('leaving does not say that nothing was saved', async () => {
+  test('does not say on leaving that nothing was saved', async () => {
     await loseEdit();
 
     await pressButton('Back');

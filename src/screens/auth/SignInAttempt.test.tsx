@@ -27,7 +27,7 @@ async function renderAttempt() {
   };
 }
 
-it('opens a session with the code from the redirect', async () => {
+test('opens a session with the code from the redirect', async () => {
   api.setResponse('POST /sessions', {
     status: 201,
     body: { token: 'new-token', user: buildUser() },
@@ -44,7 +44,7 @@ it('opens a session with the code from the redirect', async () => {
   ]);
 });
 
-it('does not exchange a code that arrives with another state', async () => {
+test('does not exchange a code that arrives with another state', async () => {
   const { redirectToApp } = await renderAttempt();
 
   await redirectToApp('other');
@@ -53,7 +53,7 @@ it('does not exchange a code that arrives with another state', async () => {
   expect(api.listCalls('POST /sessions')).toEqual([]);
 });
 
-it('offers a retry when the server refuses the code', async () => {
+test('offers a retry when the server refuses the code', async () => {
   api.setResponse('POST /sessions', {
     status: 401,
     body: { code: 'invalid_authorization_code' },
@@ -67,7 +67,7 @@ it('offers a retry when the server refuses the code', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says so when the page fails to load', async () => {
+test('shows an error when the page fails to load', async () => {
   const { page } = await renderAttempt();
 
   await fireEventAsync(page, 'error', 'loadFailed');
@@ -75,7 +75,7 @@ it('says so when the page fails to load', async () => {
   expect(screen.getByText('The page didn’t load')).toBeOnTheScreen();
 });
 
-test('does not blame the connection when the server is unavailable', async () => {
+test('distinguishes an unavailable server from a connection error', async () => {
   const { page } = await renderAttempt();
 
   await fireEventAsync(page, 'error', 'unavailable');

@@ -38,13 +38,13 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a restart reopens the same attempt', async () => {
+test('reopens the same attempt after a restart', async () => {
   await restartApp();
 
   expect(getPage().props.url).toBe(firstUrl);
 });
 
-test('a restart after the attempt has expired shows Welcome', async () => {
+test('shows Welcome after a restart with an expired attempt', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + ATTEMPT_LIFETIME_MS);
 
   await restartApp();
@@ -52,7 +52,7 @@ test('a restart after the attempt has expired shows Welcome', async () => {
   expect(screen.queryByLabelText('Sign-in page')).toBeNull();
 });
 
-test('a restart after closing the page shows Welcome', async () => {
+test('shows Welcome after a restart if the page was closed', async () => {
   await pressButton('Close');
 
   await restartApp();
@@ -60,7 +60,7 @@ test('a restart after closing the page shows Welcome', async () => {
   expect(screen.queryByLabelText('Sign-in page')).toBeNull();
 });
 
-test('a retry after a failed load keeps the attempt, so the emailed code still works', async () => {
+test('keeps the attempt on a retry after a failed load', async () => {
   await fireEventAsync(getPage(), 'error', 'unavailable');
 
   await pressButton('Try again');
@@ -68,7 +68,7 @@ test('a retry after a failed load keeps the attempt, so the emailed code still w
   expect(getPage().props.url).toBe(firstUrl);
 });
 
-test('a retry after a failed exchange starts a new attempt', async () => {
+test('starts a new attempt on a retry after a failed exchange', async () => {
   await fireEventAsync(
     getPage(),
     'navigate',

@@ -21,7 +21,7 @@ function createAttempt() {
 }
 
 describe('createAuthorizationAttempt', () => {
-  it('derives the S256 challenge from the verifier', () => {
+  test('derives the S256 challenge from the verifier', () => {
     const attempt = createAttempt();
 
     expect(attempt.codeVerifier).toBe(
@@ -32,13 +32,13 @@ describe('createAuthorizationAttempt', () => {
     );
   });
 
-  it('keeps the verifier out of the URL', () => {
+  test('keeps the verifier out of the URL', () => {
     const attempt = createAttempt();
 
     expect(attempt.url).not.toContain(attempt.codeVerifier);
   });
 
-  it('passes the mode, language and theme to the page', () => {
+  test('passes the mode, language and theme to the page', () => {
     expect(createAttempt().url).toContain(
       'https://api.example.com/sign-in?mode=sign-in&locale=es&theme=dark&',
     );
@@ -49,13 +49,13 @@ describe('parseRedirect', () => {
   const attempt = createAttempt();
   const validQuery = `code=abc&state=${attempt.state}`;
 
-  it('returns the code of a redirect with the expected state', () => {
+  test('returns the code of a redirect with the expected state', () => {
     expect(
       parseRedirect(`${attempt.redirectUrl}?${validQuery}`, attempt),
     ).toEqual({ status: 'authorized', authorizationCode: 'abc' });
   });
 
-  it.each([
+  test.each([
     'https://api.example.com.example.org/sign-in/complete',
     'https://api.example.com:8443/sign-in/complete',
     'http://api.example.com/sign-in/complete',
@@ -66,7 +66,7 @@ describe('parseRedirect', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['another state', 'code=abc&state=other'],
     ['no state', 'code=abc'],
     ['no code', `state=${attempt.state}`],

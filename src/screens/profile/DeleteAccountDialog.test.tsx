@@ -22,7 +22,7 @@ async function confirmDeletion() {
   return { onClose };
 }
 
-it('explains that queued emails block the deletion', async () => {
+test('explains that queued emails block the deletion', async () => {
   api.setResponse('DELETE /me', {
     status: 409,
     body: { code: 'deletion_blocked_emails_queued' },
@@ -35,7 +35,7 @@ it('explains that queued emails block the deletion', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows a refusal in the native modal that is already presented', async () => {
+test('shows the blocking reason in the native modal that is already presented', async () => {
   api.setResponse('DELETE /me', { status: 409, body: { code: 'last_admin' } });
   await confirmDeletion();
   const modal = screen.UNSAFE_getByType(Modal);
@@ -45,7 +45,7 @@ it('shows a refusal in the native modal that is already presented', async () => 
   expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
 });
 
-it('shows a server error and allows another attempt', async () => {
+test('shows a server error and allows another attempt', async () => {
   api.setResponse('DELETE /me', { status: 500 });
 
   await confirmDeletion();
@@ -58,7 +58,7 @@ it('shows a server error and allows another attempt', async () => {
   ).not.toBeBusy();
 });
 
-it("stays open on Android's back button while the deletion is in progress", async () => {
+test("stays open on Android's back button while the deletion is in progress", async () => {
   api.setResponse('DELETE /me', { status: 500 });
   const { onClose } = await confirmDeletion();
 
@@ -99,14 +99,14 @@ describe('with a pending request', () => {
     );
   }
 
-  test('a withdrawal whose response was lost returns to the question without an error', async () => {
+  test('returns to the confirmation after a withdrawal whose response was lost', async () => {
     await withdrawRequest('withdrawn', { isLost: true });
 
     await screen.findByText('Your request was withdrawn.');
     expect(screen.queryByText(/We got no reply/)).toBeNull();
   });
 
-  test('a review that starts meanwhile replaces the offer to withdraw', async () => {
+  test('removes the withdraw button when the review starts', async () => {
     await withdrawRequest('in_review', {
       status: 409,
       body: { code: 'invalid_status' },

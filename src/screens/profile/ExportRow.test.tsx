@@ -6,7 +6,7 @@ import { ExportRow } from './ExportRow';
 test.each([
   [429, 'Too many attempts. Wait a few minutes and try again.'],
   [503, 'We couldn’t download your data. Try again.'],
-])('an export that gets status %i says "%s"', async (httpStatus, text) => {
+])('maps status %i to "%s"', async (httpStatus, text) => {
   const services = createFakeServices();
   jest
     .spyOn(services.files, 'downloadFile')

@@ -25,7 +25,7 @@ async function openSheet(user = buildUser()) {
   );
 }
 
-test("a choice is saved as the account's locale", async () => {
+test("saves the choice as the account's locale", async () => {
   const storedUser = serveProfile(api, buildUser());
   await openSheet();
 
@@ -35,7 +35,7 @@ test("a choice is saved as the account's locale", async () => {
   expect(storedUser.locale).toBe('es');
 });
 
-test('a refused save says that the emails keep their language', async () => {
+test('says after a failed save that the emails keep their language', async () => {
   api.setResponse('PATCH /me', { status: 429 });
   await openSheet();
 
@@ -46,7 +46,7 @@ test('a refused save says that the emails keep their language', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a save whose response was lost closes the sheet', async () => {
+test('closes the sheet after a save whose response was lost', async () => {
   serveProfile(api, buildUser(), { isLost: true });
   await openSheet();
 
@@ -55,7 +55,7 @@ test('a save whose response was lost closes the sheet', async () => {
   await waitForClosedSheet();
 });
 
-test("the sheet names the account's language when the app has another", async () => {
+test("names the account's language when the app has another", async () => {
   await openSheet(buildUser({ locale: 'es' }));
 
   expect(screen.getByText(/We email you in Spanish/)).toBeOnTheScreen();

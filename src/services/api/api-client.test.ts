@@ -39,14 +39,14 @@ async function startUpload(
 afterEach(() => jest.useRealTimers());
 
 describe('sendRequest', () => {
-  it('sends the session token as a bearer header', async () => {
+  test('sends the session token as a bearer header', async () => {
     await setUpClient().client.sendRequest({ url: '/me' });
     expect(api.listCalls('GET /me')[0].authorization).toBe(
       'Bearer secret-token',
     );
   });
 
-  it('returns the code and field errors of a refusal', async () => {
+  test('returns the code and field errors of an error response', async () => {
     const fieldErrors = { phone: 'invalid' };
     api.setResponse('GET /me', {
       status: 422,
@@ -57,7 +57,7 @@ describe('sendRequest', () => {
     });
   });
 
-  it.each([
+  test.each([
     [502, 'internal'],
     [413, 'body_too_large'],
     [418, 'internal'],
@@ -67,7 +67,7 @@ describe('sendRequest', () => {
     expect(error).toEqual({ code, status });
   });
 
-  it('times out after 20 seconds', async () => {
+  test('times out after 20 seconds', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     const arrival = deferResponse('GET /me');
     const result = setUpClient().client.sendRequest({ url: '/me' });
@@ -76,14 +76,14 @@ describe('sendRequest', () => {
     expect(await result).toEqual({ error: { code: 'timeout' } });
   });
 
-  it('reports a 401', async () => {
+  test('reports a 401', async () => {
     api.setResponse('GET /me', { status: 401 });
     const { client, onUnauthorized } = setUpClient();
     await client.sendRequest({ url: '/me' });
     expect(onUnauthorized).toHaveBeenCalledTimes(1);
   });
 
-  it.each([200, 401])('drops a %i that arrives after close', async status => {
+  test.each([200, 401])('drops a %i that arrives after close', async status => {
     const arrival = deferResponse('GET /me');
     const { client, onUnauthorized } = setUpClient();
     const result = client.sendRequest({ url: '/me' });
@@ -94,7 +94,7 @@ describe('sendRequest', () => {
     expect(onUnauthorized).not.toHaveBeenCalled();
   });
 
-  it('sends nothing after close', async () => {
+  test('sends nothing after close', async () => {
     const { client } = setUpClient();
     client.close();
     await client.sendRequest({ url: '/me' });
@@ -103,14 +103,14 @@ describe('sendRequest', () => {
 });
 
 describe('uploadFile', () => {
-  it('sends the unencoded file name before the file', async () => {
+  test('sends the unencoded file name before the file', async () => {
     await startUpload();
     expect(api.listCalls('POST /upload')[0].body).toMatch(
       /name="fileName"\s+Rechnung März\.pdf.+name="file"/s,
     );
   });
 
-  it('times out when the transfer stalls', async () => {
+  test('times out when the transfer stalls', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     const arrival = deferResponse('POST /upload');
     const result = startUpload();
@@ -120,7 +120,7 @@ describe('uploadFile', () => {
     expect(await result).toEqual({ error: { code: 'timeout' } });
   });
 
-  it('is aborted by close, without waiting for the server', async () => {
+  test('is aborted by close, without waiting for the server', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     const context = setUpClient();
     const arrival = deferResponse('POST /upload');
@@ -130,7 +130,7 @@ describe('uploadFile', () => {
     expect(await result).toEqual({ error: { code: 'cancelled' } });
   });
 
-  it('distinguishes a cancellation from a timeout', async () => {
+  test('distinguishes a cancellation from a timeout', async () => {
     const controller = new AbortController();
     const arrival = deferResponse('POST /upload');
     const result = startUpload(controller.signal);
@@ -143,12 +143,12 @@ describe('uploadFile', () => {
 describe('downloadFile', () => {
   const download = { url: '/documents/1/content', cacheFileName: '1.pdf' };
 
-  it('stores the file in the cache of the session user', async () => {
+  test('stores the file in the cache of the session user', async () => {
     const { data } = await setUpClient().client.downloadFile(download);
     expect(data).toContain(`${session.user.id}/cache/1.pdf`);
   });
 
-  it('reports a 401', async () => {
+  test('reports a 401', async () => {
     const { client, onUnauthorized } = setUpClient({
       fetchFile: async () => new Response(null, { status: 401 }),
     });

@@ -20,7 +20,7 @@ describe.each(['camera', 'notifications'] as const)('%s', name => {
     ['denied', 'requestable'],
     ['blocked', 'denied'],
     ['unavailable', 'unavailable'],
-  ] as const)('a check that returns %s is %s', async (status, expected) => {
+  ] as const)('maps the check result %s to %s', async (status, expected) => {
     jest.mocked(check).mockResolvedValue(status);
     jest.mocked(checkNotifications).mockResolvedValue({ status, settings: {} });
     expect(await nativePermissions.checkPermission(name)).toBe(expected);
@@ -30,7 +30,7 @@ describe.each(['camera', 'notifications'] as const)('%s', name => {
     ['granted', 'granted'],
     ['denied', 'denied'],
     ['blocked', 'denied'],
-  ] as const)('a request that returns %s is %s', async (status, expected) => {
+  ] as const)('maps the request result %s to %s', async (status, expected) => {
     jest.mocked(request).mockResolvedValue(status);
     jest
       .mocked(requestNotifications)

@@ -48,35 +48,35 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-it('sends the token in the first frame, not in the URL', () => {
+test('sends the token in the first frame, not in the URL', () => {
   connectStream();
   sockets[0].onopen!();
   expect(sockets[0].url).toBe('wss://api.test/events');
   expect(sockets[0].send.mock.calls).toEqual([['{"token":"secret-token"}']]);
 });
 
-it('passes each event to its subscribers', () => {
+test('passes each event to its subscribers', () => {
   const listener = jest.fn();
   connectStream().stream.subscribe(listener);
   receiveEvent({ type: 'ready' });
   expect(listener).toHaveBeenCalledWith({ type: 'ready' });
 });
 
-it('doubles the retry delay up to 30 seconds', () => {
+test('doubles the retry delay up to 30 seconds', () => {
   connectStream();
   expect(Array.from({ length: 7 }, measureRetryDelayMs)).toEqual([
     1000, 2000, 4000, 8000, 16_000, 30_000, 30_000,
   ]);
 });
 
-it('resets the retry delay after a successful connection', () => {
+test('resets the retry delay after a successful connection', () => {
   connectStream();
   measureRetryDelayMs();
   receiveEvent({ type: 'ready' });
   expect(measureRetryDelayMs()).toBe(1000);
 });
 
-it('ends the session on status 4401 without reconnecting', () => {
+test('ends the session on status 4401 without reconnecting', () => {
   const { onSessionEnded } = connectStream();
   sockets[0].onclose!({ code: 4401 });
   jest.runAllTimers();
@@ -84,7 +84,7 @@ it('ends the session on status 4401 without reconnecting', () => {
   expect(sockets).toHaveLength(1);
 });
 
-it('cancels a scheduled retry on disconnect', () => {
+test('cancels a scheduled retry on disconnect', () => {
   const { disconnect } = connectStream();
   sockets[0].onclose!({ code: 1006 });
   disconnect();

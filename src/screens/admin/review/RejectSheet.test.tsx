@@ -11,7 +11,7 @@ const api = setUpApiStub();
 
 const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
 
-test('a common note keeps "Needs more information" ticked', async () => {
+test('keeps "Needs more information" checked when a common note is added', async () => {
   await renderReview(api);
   await pressButton('Reject');
   await userEvent.press(getCheckbox('Needs more information'));
@@ -19,7 +19,7 @@ test('a common note keeps "Needs more information" ticked', async () => {
   expect(getCheckbox('Needs more information')).toBeChecked();
 });
 
-test('a second common note is added to the first', async () => {
+test('appends a second common note to the first', async () => {
   await renderReview(api);
   await pressButton('Reject');
   await userEvent.press(getCheckbox('Too old'));
@@ -27,7 +27,7 @@ test('a second common note is added to the first', async () => {
   expect(getNoteField()).toHaveDisplayValue(/too old.*Your name isn’t/s);
 });
 
-test('a common note is in the requester’s language, and the sheet says so', async () => {
+test('adds a common note in the requester’s language, with a hint', async () => {
   await renderReview(api, { review: buildReview({ requesterLocale: 'es' }) });
   await pressButton('Reject');
   await userEvent.press(getCheckbox('Too old'));

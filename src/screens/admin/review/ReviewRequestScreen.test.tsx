@@ -71,7 +71,7 @@ test.each([
   },
 );
 
-test('the approval dialog says that a deactivated institution is still emailed', async () => {
+test('warns before approval that a deactivated institution is still emailed', async () => {
   await renderReview(api, {
     institutions: [
       buildInstitution({ name: 'Old Mill School', active: false }),

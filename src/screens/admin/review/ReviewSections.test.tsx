@@ -14,7 +14,7 @@ const api = setUpApiStub();
 const bill = buildDocument({ previewStatus: 'failed', pageCount: 3 });
 const lease = buildDocument({ previewStatus: 'failed', fileName: 'lease.pdf' });
 
-test('a changed address line has the colours of an unchanged one', async () => {
+test('gives a changed address line the colours of an unchanged one', async () => {
   await renderReview(api);
   const unchangedStyle = StyleSheet.flatten(
     screen.getAllByText('United Kingdom')[1].props.style,
@@ -39,7 +39,7 @@ test('gives the viewer every document', async () => {
   });
 });
 
-test('a resubmission opens on its new document', async () => {
+test('opens a resubmission on its new document', async () => {
   await renderReview(api, {
     documents: [bill, lease],
     earlierVersions: [buildRequest({ documents: [bill] })],
@@ -47,7 +47,7 @@ test('a resubmission opens on its new document', async () => {
   expect(screen.getByRole('button', { name: 'View lease.pdf' })).toBeVisible();
 });
 
-test('a resubmission names the removed file', async () => {
+test('names the removed file of a resubmission', async () => {
   await renderReview(api, {
     documents: [lease],
     earlierVersions: [buildRequest({ documents: [bill] })],
@@ -56,7 +56,7 @@ test('a resubmission names the removed file', async () => {
   expect(screen.getByText('Document removed: water-bill.pdf')).toBeVisible();
 });
 
-test('a resubmission names the reference that changed', async () => {
+test('names the changed reference of a resubmission', async () => {
   const bank = buildInstitution();
   await renderReview(api, {
     institutions: [bank],
@@ -80,7 +80,7 @@ test.each([
   ['colleague', 'By Amara Diallo'],
   ['former-admin', 'By Deleted user'],
   [null, 'Automatically'],
-])('the timeline describes the actor %s as "%s"', async (actorId, expected) => {
+])('shows the actor %s as "%s" in the timeline', async (actorId, expected) => {
   await renderReview(api, {
     auditEvents: [buildAuditEvent({ action: 'released', actorId })],
     review: buildReview({ actorNames: { colleague: 'Amara Diallo' } }),

@@ -35,7 +35,7 @@ function renderAccessLog(
 const listTexts = (pattern: RegExp) =>
   screen.getAllByText(pattern).map(text => text.props.children);
 
-test('views are collapsed into one row that names their only admin', async () => {
+test('collapses the views into one row that names their only admin', async () => {
   await renderAccessLog([{}, {}]);
   expect(
     screen.getByRole('button', { name: 'Viewed by Amara Diallo' }),

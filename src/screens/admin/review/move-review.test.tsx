@@ -30,7 +30,7 @@ const approvedProofs = [
   },
 ];
 
-describe('a correction', () => {
+describe('correction', () => {
   const correctedRequest = buildRequest({
     id: '2',
     referenceCode: earlierCode,
@@ -65,7 +65,7 @@ describe('a correction', () => {
   });
 });
 
-describe('a request that tells more institutions', () => {
+describe('extension', () => {
   const renderExtension = (documents = [bill]) =>
     renderReview(api, {
       extendsRequestId: '2',
@@ -92,7 +92,7 @@ describe('a request that tells more institutions', () => {
     ).toBeVisible();
   });
 
-  test('marks the institution that would be told twice', async () => {
+  test('marks the institution that would be notified twice', async () => {
     await renderExtension();
     expect(screen.getAllByText('Already told')).toHaveLength(1);
     await pressButton('Approve');
@@ -102,7 +102,7 @@ describe('a request that tells more institutions', () => {
   });
 });
 
-describe('the similar_request warning', () => {
+describe('similar_request warning', () => {
   const renderWarning = (institutionId?: string) =>
     renderReview(api, {
       institutions: [bank],
@@ -149,7 +149,7 @@ describe('the similar_request warning', () => {
   });
 });
 
-describe('a request that no longer holds', () => {
+describe('cancelled or replaced request', () => {
   test('shows who recalled it, and the note', async () => {
     await renderReview(api, {
       status: 'approved',
@@ -189,7 +189,7 @@ describe('a request that no longer holds', () => {
   });
 });
 
-describe('a notice', () => {
+describe('notice', () => {
   function renderNotice(overrides: Partial<Notification>) {
     const notification = buildNotification({
       institutionId: bank.id,

@@ -35,14 +35,14 @@ async function submitRejection() {
   return api.listCalls(rejectRoute)[0].body;
 }
 
-test('the proof opens on the document and page with the best evidence', async () => {
+test('opens the proof on the document and page with the best evidence', async () => {
   await renderProof();
 
   expect(screen.getByText('Document 2 of 2 · Page 2 of 3')).toBeVisible();
   expect(await screen.findAllByTestId('proof-outline')).toHaveLength(2);
 });
 
-test('the results are labelled as read by software', async () => {
+test('labels the results as read by software', async () => {
   await renderProof(flatDifference);
 
   expect(screen.getByText('Name found: “Ms M Okafor”')).toBeVisible();
@@ -52,19 +52,19 @@ test('the results are labelled as read by software', async () => {
   expect(screen.getByText(/^Read by software/)).toBeVisible();
 });
 
-test('no result is shown if nothing was read', async () => {
+test('shows no result if nothing was read', async () => {
   await renderProof(nothingRead);
   expect(screen.queryByText(/^Read by software/)).toBeNull();
 });
 
-test('a missing address is not reported while a document is being read', async () => {
+test('reports no missing address while a document is being read', async () => {
   await renderProof({ status: 'pending', addressMatch: 'not_found' });
 
   expect(screen.getByText('Still reading…')).toBeVisible();
   expect(screen.queryByText('New address not found')).toBeNull();
 });
 
-test('a difference prefills the note in the requester’s language, and the reason', async () => {
+test('prefills the note and the reason from a difference', async () => {
   await renderProof(flatDifference, { requesterLocale: 'es' });
   await pressButton('Reject');
 
@@ -74,7 +74,7 @@ test('a difference prefills the note in the requester’s language, and the reas
   });
 });
 
-test('clearing the prefilled note also drops its reason', async () => {
+test('resets the reason when the prefilled note is cleared', async () => {
   await renderProof(flatDifference);
   await pressButton('Reject');
   await userEvent.clear(getNoteField());
@@ -85,7 +85,7 @@ test('clearing the prefilled note also drops its reason', async () => {
   });
 });
 
-test('leaving with an untouched prefill asks no question', async () => {
+test('leaves without a confirmation when the prefill is unedited', async () => {
   const { navigation, getRouteName } = await renderProof(flatDifference);
   await pressButton('Reject');
 
@@ -94,7 +94,7 @@ test('leaving with an untouched prefill asks no question', async () => {
   expect(getRouteName()).toBe('Tabs');
 });
 
-test('leaving with an edited prefill asks first', async () => {
+test('asks before leaving with an edited prefill', async () => {
   const { navigation, getRouteName } = await renderProof(flatDifference);
   await pressButton('Reject');
   await userEvent.type(getNoteField(), ' Thanks.');

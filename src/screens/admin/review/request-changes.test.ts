@@ -97,7 +97,7 @@ describe('listVersionChanges', () => {
   });
 });
 
-test('a resubmission opens on its new document, even if an earlier one matches better', () => {
+test('prefers a resubmission’s new document to an earlier one that matches better', () => {
   const request = buildRequest({
     documents: [buildDocument({ id: 'old' }), buildDocument({ id: 'new' })],
     review: buildReview({ proofCheck: buildProofCheck('old') }),

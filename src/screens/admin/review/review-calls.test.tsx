@@ -98,14 +98,14 @@ describe.each([
   });
 });
 
-test('an approval whose response is lost shows its success', async () => {
+test('shows the success of an approval whose response is lost', async () => {
   loseResponse('approve', { status: 'approved' });
   await renderReview(api);
   await confirmApproval();
   expect(await screen.findByText('Request approved')).toBeOnTheScreen();
 });
 
-test('another admin’s approval is not shown as the success of a lost one', async () => {
+test('does not confirm a lost approval from another admin’s approval', async () => {
   loseResponse('approve', {
     status: 'approved',
     assignedAdminId: 'other-admin',
@@ -116,14 +116,14 @@ test('another admin’s approval is not shown as the success of a lost one', asy
   expect(screen.queryByText('Request approved')).toBeNull();
 });
 
-test('a rejection whose response is lost shows its success', async () => {
+test('shows the success of a rejection whose response is lost', async () => {
   loseResponse('reject', { status: 'rejected' });
   await renderReview(api);
   await confirmRejection();
   expect(await screen.findByText('Request rejected')).toBeOnTheScreen();
 });
 
-test('leaving after a lost rejection does not say that the note is unsent', async () => {
+test('does not call the note unsent on leaving after a lost rejection', async () => {
   api.setResponse('POST /admin/requests/1/reject', { isLost: true });
   await renderReview(api);
   await confirmRejection();
@@ -133,7 +133,7 @@ test('leaving after a lost rejection does not say that the note is unsent', asyn
   expect(screen.getByText(/may already have gone through/)).toBeOnTheScreen();
 });
 
-test('a release whose response is lost returns to the queue', async () => {
+test('returns to the queue after a release whose response is lost', async () => {
   loseResponse('release', { status: 'pending', assignedAdminId: null });
   const { getRouteName } = await renderReview(api);
   await confirmRelease();

@@ -1,3 +1,5 @@
+//go:build extended
+
 package faults_test
 
 import (

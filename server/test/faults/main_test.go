@@ -1,3 +1,5 @@
+//go:build extended
+
 // Package faults_test runs the production binary as a child process, and breaks it or what it depends on.
 package faults_test
 

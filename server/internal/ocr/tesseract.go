@@ -22,9 +22,9 @@ const (
 	// pipeCloseTimeout ends the wait for a killed process whose own child keeps its output open.
 	pipeCloseTimeout = time.Second
 
-	// These are page segmentation modes of Tesseract.
-	modeWithOrientation = "1"
-	modeUpright         = "3"
+	// These are the page segmentation modes for sparse text. The modes that look for columns cut or drop address blocks.
+	modeWithOrientation = "12"
+	modeUpright         = "11"
 	// minUprightConfidence lies between the mean confidence of text that is upside down, about 40, and upright, about 90.
 	minUprightConfidence = 60
 )

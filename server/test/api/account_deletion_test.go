@@ -52,7 +52,8 @@ func (f fixture) createFullHistory(t *testing.T) (requestID uuid.UUID, noticePat
 	return submission.ID, noticePath
 }
 
-// fillRemainingTables adds what createFullHistory lacks: a document's text, an unlisted notice and a fraud report.
+// fillRemainingTables adds what createFullHistory lacks: a document's text, an unlisted notice, a fraud report,
+// and a change to newEmail whose alert to the previous address is still unsent.
 func (f fixture) fillRemainingTables(t *testing.T) {
 	t.Helper()
 	document := f.requester.UploadDocument(uuid.New(), createBill(t, 1, 0))
@@ -63,10 +64,15 @@ func (f fixture) fillRemainingTables(t *testing.T) {
 	f.shareUnlistedNotice(f.approveAndSend(submission).ID)
 	noticePath := regexp.MustCompile(`/notices/[\w-]+`).FindString(f.SMTP.ListMessagesTo(f.utility.Email)[0].Text)
 	f.respondToNotice(noticePath, "suspected_fraud", fraudNote)
+	f.SMTP.SetRecipientMode(f.requester.Email, smtpsink.Fail)
+	confirmEmailChange(f.requester, requestEmailChangeCode(f.Server, f.requester, newEmail)).ExpectSuccess()
+	browser, code := beginSignInAs(t, f.Server, newEmail, "192.0.2.1")
+	browser.submitCode(code).requireAuthorizationCode()
+	beginSignInAs(t, f.Server, newEmail, "192.0.2.1")
 }
 
-// impersonalTables hold nothing about a person but an id, so the deletion test needs no row in them.
-var impersonalTables = []string{"admin_digests", "document_writes"}
+// impersonalTables hold nothing about a user but an id, so the deletion test needs no row in them.
+var impersonalTables = []string{"admin_digests", "document_writes", "worklist_links"}
 
 // listEmptyTables leaves out River's tables, of which only river_job has the application's data.
 func listEmptyTables(t *testing.T, server *testserver.Server) []string {
@@ -128,7 +134,7 @@ func TestDeletionLeavesNoPersonalDataInAnyTable(t *testing.T) {
 	patchProfile(f.requester, map[string]string{"phone": "+447700900456"}).ExpectSuccess()
 	personalValues := []string{
 		f.requester.Email, "Okafor", "7700900456", "Message to the admin", "ACCOUNT-4471", testserver.RejectionNote,
-		"Note from the clerk", "water-bill", "push-token-of-phone", "Quayside Gym", fraudNote, "Marisol Quintero",
+		"Note from the clerk", "water-bill", "push-token-of-phone", "Quayside Gym", fraudNote, "Marisol Quintero", newEmail,
 	}
 	// An empty table would pass the search below. Give a new table rows in the set-up, or list it as impersonal.
 	for _, table := range listEmptyTables(t, f.Server) {

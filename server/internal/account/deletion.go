@@ -148,14 +148,18 @@ func (s *Service) anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID
 }
 
 func deleteCredentials(ctx context.Context, tx *postgres.Tx, user db.User) error {
-	if err := tx.DeleteSignInAttemptsByEmail(ctx, *user.Email); err != nil {
-		return err
-	}
-	if err := tx.DeleteAuthorizationCodesByEmail(ctx, *user.Email); err != nil {
+	if err := deleteSignInRecords(ctx, tx, *user.Email); err != nil {
 		return err
 	}
 	if err := tx.DeleteUserEmailChangeAlerts(ctx, user.ID); err != nil {
 		return err
 	}
 	return tx.DeleteUserSessions(ctx, user.ID)
+}
+
+func deleteSignInRecords(ctx context.Context, tx *postgres.Tx, email string) error {
+	if err := tx.DeleteSignInAttemptsByEmail(ctx, email); err != nil {
+		return err
+	}
+	return tx.DeleteAuthorizationCodesByEmail(ctx, email)
 }

@@ -126,6 +126,10 @@ func (s *Service) applyEmailChange(
 	if err := tx.DeleteOtherSessions(ctx, db.DeleteOtherSessionsParams{UserID: user.ID, KeptSessionID: keptSessionID}); err != nil {
 		return db.User{}, fmt.Errorf("delete sessions: %w", err)
 	}
+	// A later account deletion finds these rows only by the current address.
+	if err := deleteSignInRecords(ctx, tx, *user.Email); err != nil {
+		return db.User{}, fmt.Errorf("delete sign-in records: %w", err)
+	}
 	if err := s.dependencies.ReindexRequests(ctx, tx, changedUser); err != nil {
 		return db.User{}, err
 	}

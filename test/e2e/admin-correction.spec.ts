@@ -3,7 +3,7 @@ import { submitCorrection } from '../harness/moves';
 import { getVisibleText } from '../harness/requests';
 import { approveOpenRequest, getQueueRow } from '../harness/review';
 
-test('a correction shows its difference, and three taps send it to the institution', async ({
+test('correction shows its difference, and three taps send it to the institution @main', async ({
   api,
   server,
   openApp,

@@ -8,7 +8,7 @@ import {
   submitRequestAs,
 } from '../harness/review';
 
-test('Email failure: an email fails after three retries, and the admin sees Resend @acceptance', async ({
+test('Email failure: email fails after three retries, and the admin sees Resend @acceptance', async ({
   api,
   server,
   openApp,
@@ -49,7 +49,7 @@ test('Resend delivers a refused email to the corrected address', async ({
   );
 });
 
-test('an email can be resent without its attachments', async ({
+test('email can be resent without its attachments', async ({
   api,
   server,
   openApp,

@@ -12,7 +12,7 @@ import {
 const reportBanner = '1 report of suspected fraud';
 const recallNote = 'The bank rang its customer, who has not moved.';
 
-test('an impersonation is flagged, reported and recalled, and the impostor learns nothing', async ({
+test('impersonation is flagged, reported and recalled, and the impostor learns nothing', async ({
   api,
   server,
   openApp,
@@ -110,7 +110,7 @@ test('an impersonation is flagged, reported and recalled, and the impostor learn
   });
 });
 
-test('a dismissed report leaves every admin’s list, and the move stands', async ({
+test('dismissed report leaves every admin’s list, and the move stands', async ({
   api,
   server,
   openApp,

@@ -29,7 +29,7 @@ async function previewImport(app: AppDriver, file: TestFile) {
   await app.chooseFile(file);
 }
 
-test('an added institution is listed and offered to requesters', async ({
+test('added institution is listed and offered to requesters', async ({
   api,
   openApp,
 }) => {
@@ -51,10 +51,7 @@ test('an added institution is listed and offered to requesters', async ({
   ]);
 });
 
-test('a duplicate name is refused beside its field', async ({
-  api,
-  openApp,
-}) => {
+test('duplicate name is refused beside its field', async ({ api, openApp }) => {
   await api.createInstitution();
   const { page } = await openApp(await api.createAdmin());
   await addInstitution(page, 'harbour bank');
@@ -130,7 +127,7 @@ test('correcting the email address offers to revoke and resend its notices', asy
   expect((await fetch(earlierUrl)).ok).toBe(false);
 });
 
-test('an import changes nothing until its preview is confirmed', async ({
+test('import changes nothing until its preview is confirmed @main', async ({
   api,
   openApp,
 }) => {
@@ -155,7 +152,7 @@ test('an import changes nothing until its preview is confirmed', async ({
   expect(await listSaved()).toHaveLength(2);
 });
 
-test('an import with an invalid row names the row and the cause', async ({
+test('import with an invalid row names the row and the cause', async ({
   api,
   openApp,
 }) => {
@@ -175,7 +172,7 @@ test('an import with an invalid row names the row and the cause', async ({
   await expect(getButton(app.page, /^Import \d/)).toBeHidden();
 });
 
-test('an import in an unreadable encoding is refused with advice', async ({
+test('import in an unreadable encoding is refused with advice', async ({
   api,
   openApp,
 }) => {
@@ -189,7 +186,7 @@ test('an import in an unreadable encoding is refused with advice', async ({
   await expect(app.page.getByRole('alert')).toContainText('CSV UTF-8');
 });
 
-test('an import that corrects an email address offers to revoke and resend its notices', async ({
+test('import that corrects an email address offers to revoke and resend its notices', async ({
   api,
   server,
   openApp,

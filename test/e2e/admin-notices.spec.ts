@@ -53,7 +53,7 @@ test('revoking one notice closes its link, although the response is lost', async
   expect((await fetch(noticeUrl)).ok).toBe(false);
 });
 
-test('a sent notice can be sent again by hand', async ({
+test('sent notice can be sent again by hand', async ({
   api,
   server,
   openApp,

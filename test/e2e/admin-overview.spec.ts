@@ -2,7 +2,7 @@ import { doubleTap, expect, test } from '../harness';
 import { getVisibleText } from '../harness/requests';
 import { getButton } from '../harness/review';
 
-test('shows the figures of each period, and opens a silent institution', async ({
+test('shows the figures of each period, and opens a silent institution @main', async ({
   api,
   server,
   openApp,

@@ -26,7 +26,7 @@ test('lists pending requests oldest first, and marks one that has waited over 24
   await expect(rows.last()).toHaveAccessibleName(/^Maya Okafor.*minutes?$/);
 });
 
-test('a new request appears and is counted without a refresh', async ({
+test('new request appears and is counted without a refresh', async ({
   api,
   openApp,
 }) => {

@@ -8,7 +8,7 @@ import {
   submitRequestAs,
 } from '../harness/review';
 
-test('a run with dropped responses shows the approval and claims one request', async ({
+test('run with dropped responses shows the approval and claims one request', async ({
   api,
   openApp,
 }) => {
@@ -31,7 +31,7 @@ test('a run with dropped responses shows the approval and claims one request', a
   expect((await api.getRequest(lastRequest)).status).toBe('pending');
 });
 
-test('a request that was claimed behind Back is the next one to open', async ({
+test('request that was claimed behind Back is the next one to open', async ({
   api,
   openApp,
 }) => {

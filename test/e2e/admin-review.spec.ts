@@ -25,7 +25,7 @@ test('Admin opens a request: opening a pending request starts its review @accept
   });
 });
 
-test('the proof and the new address are visible together without scrolling', async ({
+test('proof and the new address are visible together without scrolling', async ({
   api,
   openApp,
 }) => {
@@ -42,7 +42,7 @@ test('the proof and the new address are visible together without scrolling', asy
   ).toBeInViewport({ ratio: 1 });
 });
 
-test('the viewer keeps the name and new address pinned', async ({
+test('viewer keeps the name and new address pinned', async ({
   api,
   openApp,
 }) => {
@@ -89,7 +89,7 @@ test('warns when the name differs from the last approved request', async ({
   );
 });
 
-test('a resubmission is marked, and shows the earlier note and what changed', async ({
+test('resubmission is marked, and shows the earlier note and what changed', async ({
   api,
   server,
   openApp,
@@ -151,7 +151,7 @@ test('next reviewer reads the note of a release', async ({ api, openApp }) => {
   await expect(page.getByText(note).first()).toBeInViewport();
 });
 
-test('a request that is released meanwhile is not claimed again', async ({
+test('request that is released meanwhile is not claimed again', async ({
   api,
   openApp,
 }) => {
@@ -165,7 +165,7 @@ test('a request that is released meanwhile is not claimed again', async ({
   expect((await api.getRequest(request)).status).toBe('pending');
 });
 
-test('a tapped push about a submission opens its review', async ({
+test('tapped push about a submission opens its review', async ({
   api,
   openApp,
 }) => {
@@ -177,7 +177,7 @@ test('a tapped push about a submission opens its review', async ({
   await expect(getButton(app.page, 'Approve')).toBeEnabled();
 });
 
-test('a tapped push closes the sheet and keeps the unsent note of the open review', async ({
+test('tapped push closes the sheet and keeps the unsent note of the open review', async ({
   api,
   openApp,
 }) => {

@@ -2,7 +2,7 @@ import type { User } from '../../src/types/api';
 import { expect, test } from '../harness';
 import { AccountDriver } from '../harness/account-driver';
 
-test('a new user signs in with an emailed code and completes the profile', async ({
+test('new user signs in with an emailed code and completes the profile', async ({
   server,
   openApp,
 }) => {
@@ -15,7 +15,7 @@ test('a new user signs in with an emailed code and completes the profile', async
   await account.expectHeading('No requests yet');
 });
 
-test('a returning user goes from sign-in straight to Home, and stays signed in after a restart', async ({
+test('returning user goes from sign-in straight to Home, and stays signed in after a restart', async ({
   api,
   server,
   openApp,
@@ -30,7 +30,7 @@ test('a returning user goes from sign-in straight to Home, and stays signed in a
   await account.expectHeading('My requests');
 });
 
-test('the emailed code still works after the app is restarted', async ({
+test('emailed code still works after the app is restarted', async ({
   api,
   server,
   openApp,
@@ -46,9 +46,7 @@ test('the emailed code still works after the app is restarted', async ({
   await account.expectHeading('My requests');
 });
 
-test('the sign-in page follows the language of the app', async ({
-  openApp,
-}) => {
+test('sign-in page follows the language of the app', async ({ openApp }) => {
   const account = new AccountDriver(await openApp(null, { language: 'es' }));
 
   await account.getButton('Iniciar sesión').click();
@@ -58,9 +56,7 @@ test('the sign-in page follows the language of the app', async ({
   ).toBeVisible();
 });
 
-test('a sign-in page that failed to load can be retried', async ({
-  openApp,
-}) => {
+test('sign-in page that failed to load can be retried', async ({ openApp }) => {
   const account = new AccountDriver(await openApp(null));
   await account.page.route('**/sign-in?*', route => route.abort(), {
     times: 1,
@@ -75,7 +71,7 @@ test('a sign-in page that failed to load can be retried', async ({
   ).toBeVisible();
 });
 
-test('an incomplete profile is refused with an error beside each field', async ({
+test('incomplete profile is refused with an error beside each field', async ({
   api,
   openApp,
 }) => {

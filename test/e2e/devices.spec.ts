@@ -43,7 +43,7 @@ test('names the device of a sign-in', async ({ openApp, server, session }) => {
   await expect(account.page.getByText('iPhone')).toHaveCount(2);
 });
 
-test('signing a device out returns it to Welcome', async ({
+test('signing a device out returns it to Welcome @main', async ({
   account,
   otherPhone,
 }) => {

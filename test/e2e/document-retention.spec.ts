@@ -5,7 +5,7 @@ import { getVisibleText, openRequestCard } from '../harness/requests';
 import { createErasedMove } from '../harness/retention';
 import { openNoticeDetails } from '../harness/review';
 
-test('an open detail replaces its documents when they are erased', async ({
+test('open detail replaces its documents when they are erased', async ({
   api,
   server,
   openApp,
@@ -23,7 +23,7 @@ test('an open detail replaces its documents when they are erased', async ({
   await expect(thumbnail).toBeHidden();
 });
 
-test('an admin sees that the proof and an earlier attachment are erased', async ({
+test('admin sees that the proof and an earlier attachment are erased', async ({
   api,
   server,
   openApp,
@@ -60,7 +60,7 @@ test('Tell more institutions asks for new proof after an erasure', async ({
   expect(extension.documents).toHaveLength(1);
 });
 
-test('a resubmission names the proof that was erased while it was a draft', async ({
+test('resubmission names the proof that was erased while it was a draft', async ({
   api,
   server,
   openApp,

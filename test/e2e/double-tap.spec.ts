@@ -7,7 +7,7 @@ import {
 } from '../harness/review';
 import { test } from './new-request-fixtures';
 
-test('a double tap on the fourth step’s Next does not submit', async ({
+test('double tap on the fourth step’s Next does not submit', async ({
   form,
   server,
 }) => {
@@ -21,7 +21,7 @@ test('a double tap on the fourth step’s Next does not submit', async ({
   await expect(getButton(form.page, 'Submit request')).toBeEnabled();
 });
 
-test('a double tap on Reject does not send the draft note', async ({
+test('double tap on Reject does not send the draft note', async ({
   api,
   openApp,
 }) => {
@@ -38,7 +38,7 @@ test('a double tap on Reject does not send the draft note', async ({
   expect((await api.getRequest(request)).status).toBe('in_review');
 });
 
-test('a double tap on Resend leaves the next card’s email alone', async ({
+test('double tap on Resend leaves the next card’s email alone', async ({
   api,
   server,
   openApp,

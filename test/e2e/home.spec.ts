@@ -2,7 +2,7 @@ import { newAddress } from '../factories';
 import { expect, test } from '../harness';
 import { openRequestCard } from '../harness/requests';
 
-test('Empty history: a new account sees "No requests yet" and a New request button @acceptance', async ({
+test('Empty history: new account sees "No requests yet" and a New request button @acceptance', async ({
   api,
   openApp,
 }) => {
@@ -45,7 +45,7 @@ test('scrolling loads older requests, newest first', async ({
   }).toPass();
 });
 
-test('an offline restart shows the cached list and detail, read-only', async ({
+test('offline restart shows the cached list and detail, read-only', async ({
   api,
   openApp,
 }) => {
@@ -81,7 +81,7 @@ test('reconnecting shows a decision that was made while offline', async ({
   await expect(app.page.getByText('Rejected')).toBeVisible();
 });
 
-test('a 401 returns to Welcome and says that the session expired', async ({
+test('401 returns to Welcome and says that the session expired', async ({
   api,
   openApp,
 }) => {
@@ -92,7 +92,7 @@ test('a 401 returns to Welcome and says that the session expired', async ({
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
-test('a session that is revoked while the app is idle returns to Welcome', async ({
+test('session that is revoked while the app is idle returns to Welcome', async ({
   api,
   openApp,
 }) => {

@@ -3,7 +3,7 @@ import { HostedSignInDriver } from '../harness/hosted-sign-in';
 
 const email = 'maya.okafor@example.com';
 
-test('a reload after a wrong code submits nothing', async ({
+test('reload after a wrong code submits nothing', async ({
   openPage,
   server,
 }) => {
@@ -18,7 +18,7 @@ test('a reload after a wrong code submits nothing', async ({
   await expect(signIn.page.getByLabel('Code')).toBeVisible();
 });
 
-test('a form in progress ignores a second submission', async ({
+test('form in progress ignores a second submission', async ({
   openPage,
   server,
 }) => {

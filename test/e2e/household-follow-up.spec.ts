@@ -5,7 +5,7 @@ import { createApprovedHouseholdMove } from '../harness/household-move';
 import { changeMove } from '../harness/moves';
 import { openRequestCard } from '../harness/requests';
 
-test('a shared notice has a link that verifies it, and then follows a cancellation', async ({
+test('shared notice has a link that verifies it, and then follows a cancellation', async ({
   api,
   openApp,
 }) => {
@@ -38,7 +38,7 @@ test('a shared notice has a link that verifies it, and then follows a cancellati
   expect(await fetchNoticePage()).toMatch(/cancelled/i);
 });
 
-test('a member’s reference is fixed and resent, and the requester’s is kept', async ({
+test('member’s reference is fixed and resent, and the requester’s is kept', async ({
   api,
   server,
   openApp,

@@ -2,7 +2,7 @@ import { expect, test } from '../harness';
 import { FormDriver } from '../harness/form-driver';
 import { addMembers, enterReference } from '../harness/household';
 
-test('a family of four reaches three mailboxes, and nobody is in the wrong one', async ({
+test('family of four reaches three mailboxes, and nobody is in the wrong one @main', async ({
   api,
   server,
   openApp,

@@ -4,7 +4,7 @@ import { getVisibleText } from '../harness/requests';
 
 const customerReference = '00482211';
 
-test('a clerk finds the customer by their reference, and the answer changes the requester’s open screen', async ({
+test('clerk finds the customer by their reference, and the answer changes the requester’s open screen @main', async ({
   api,
   server,
   openApp,

@@ -6,7 +6,7 @@ import { getVisibleText } from '../harness/requests';
 // Every other test runs with reduce-motion on.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-test('a new user’s request is approved, emailed to both institutions and shown as sent', async ({
+test('new user’s request is approved, emailed to both institutions and shown as sent @main', async ({
   api,
   server,
   openApp,

@@ -31,7 +31,7 @@ const test = base.extend<{ move: Move }>({
   },
 });
 
-test('a reference that the bank cannot find is fixed, resent and confirmed', async ({
+test('reference that the bank cannot find is fixed, resent and confirmed', async ({
   api,
   server,
   move: { bank, form },
@@ -49,7 +49,7 @@ test('a reference that the bank cannot find is fixed, resent and confirmed', asy
   expect(await server.listEmails(bank.email)).toHaveLength(2);
 });
 
-test('a row that is sorted on one phone is undone on another', async ({
+test('row that is sorted on one phone is undone on another', async ({
   api,
   openApp,
   move: { user, bank, form },
@@ -64,7 +64,7 @@ test('a row that is sorted on one phone is undone on another', async ({
   await expect(getVisibleText(form.page, '1 needs you')).toBeVisible();
 });
 
-test('a reminder shows on the row, and its link takes the answer', async ({
+test('reminder shows on the row, and its link takes the answer', async ({
   api,
   server,
   openApp,
@@ -86,7 +86,7 @@ test('a reminder shows on the row, and its link takes the answer', async ({
   await expect(getVisibleText(form.page, '1 done')).toBeVisible();
 });
 
-test('a correction reaches the bank after its review, and is confirmed', async ({
+test('correction reaches the bank after its review, and is confirmed', async ({
   api,
   server,
   move: { bank, request, form },
@@ -107,7 +107,7 @@ test('a correction reaches the bank after its review, and is confirmed', async (
   await expect(form.getText('Replaced by your correction')).toBeVisible();
 });
 
-test('a cancellation whose response is lost tells the bank once, and prefills nothing', async ({
+test('cancellation whose response is lost tells the bank once, and prefills nothing @main', async ({
   server,
   move: { bank, form },
 }) => {

@@ -4,7 +4,7 @@ import { FormDriver } from '../harness/form-driver';
 import { changeMove } from '../harness/moves';
 import { test } from './new-request-fixtures';
 
-test('a draft made offline survives a restart with its file', async ({
+test('draft made offline survives a restart with its file', async ({
   api,
   server,
   form,
@@ -25,7 +25,7 @@ test('a draft made offline survives a restart with its file', async ({
   });
 });
 
-test('Resubmit: a resubmission with a new document is pending as version 2 @acceptance', async ({
+test('Resubmit: resubmission with a new document is pending as version 2 @acceptance', async ({
   api,
   server,
   openApp,
@@ -47,7 +47,7 @@ test('Resubmit: a resubmission with a new document is pending as version 2 @acce
   });
 });
 
-test('Resubmit: a resubmission sends a push to the admin @acceptance', async ({
+test('Resubmit: resubmission sends a push to the admin @acceptance', async ({
   api,
   openApp,
 }) => {
@@ -67,7 +67,7 @@ test('Resubmit: a resubmission sends a push to the admin @acceptance', async ({
   });
 });
 
-test('a second move reuses the last address, institutions and references', async ({
+test('second move reuses the last address, institutions and references', async ({
   api,
   server,
   openApp,

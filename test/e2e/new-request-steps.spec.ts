@@ -5,7 +5,7 @@ import { expect } from '../harness';
 import { FormDriver, getDateInDays } from '../harness/form-driver';
 import { test } from './new-request-fixtures';
 
-test('Same address: an identical new address disables Next and says why @acceptance', async ({
+test('Same address: identical new address disables Next and says why @acceptance', async ({
   form,
 }) => {
   await form.advanceToNewAddress();
@@ -18,7 +18,7 @@ test('Same address: an identical new address disables Next and says why @accepta
   ).toBeVisible();
 });
 
-test('Oversized file: a 12 MB image is refused and not added @acceptance', async ({
+test('Oversized file: 12 MB image is refused and not added @acceptance', async ({
   form,
 }) => {
   await form.advanceToDocuments();
@@ -36,7 +36,7 @@ test('Oversized file: a 12 MB image is refused and not added @acceptance', async
   await expect(form.getText('0 of 3 files')).toBeVisible();
 });
 
-test('a file that is a PDF only by name is refused and not added', async ({
+test('file that is a PDF only by name is refused and not added', async ({
   form,
 }) => {
   await form.advanceToDocuments();
@@ -51,7 +51,7 @@ test('a file that is a PDF only by name is refused and not added', async ({
   await expect(form.getText('0 of 3 files')).toBeVisible();
 });
 
-test('a move to Qatar is submitted without a postal code', async ({
+test('move to Qatar is submitted without a postal code', async ({
   api,
   server,
   form,
@@ -75,7 +75,7 @@ test('a move to Qatar is submitted without a postal code', async ({
   });
 });
 
-test('a Change link returns to Review, and the earlier step shows the change', async ({
+test('Change link returns to Review, and the earlier step shows the change', async ({
   formAtReview: form,
 }) => {
   await form.getButton('Change new address or date').click();
@@ -97,11 +97,7 @@ for (const [timezoneId, offset] of [
   test.describe(`at ${offset}`, () => {
     test.use({ timezoneId });
 
-    test('the chosen day reaches the email', async ({
-      api,
-      server,
-      openApp,
-    }) => {
+    test('chosen day reaches the email', async ({ api, server, openApp }) => {
       const bank = await api.createInstitution();
       const form = new FormDriver(await openApp(await api.createUser()));
       const effectiveDate = getDateInDays(10);

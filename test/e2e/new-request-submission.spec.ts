@@ -6,7 +6,7 @@ import { test } from './new-request-fixtures';
 
 const MEGABYTE = 1024 * 1024;
 
-test('Submit a request: a request with two institutions and a 2 MB PDF becomes pending @acceptance', async ({
+test('Submit a request: request with two institutions and a 2 MB PDF becomes pending @acceptance', async ({
   api,
   server,
   openApp,
@@ -36,7 +36,7 @@ test('Submit a request: a request with two institutions and a 2 MB PDF becomes p
   expect(request.institutionIds.sort()).toEqual([bank.id, utility.id].sort());
 });
 
-test('Submit a request: a submission sends a push to the admin @acceptance', async ({
+test('Submit a request: submission sends a push to the admin @acceptance', async ({
   api,
   server,
   openApp,
@@ -53,7 +53,7 @@ test('Submit a request: a submission sends a push to the admin @acceptance', asy
   });
 });
 
-test('Second open request: a second request is blocked while one is pending @acceptance', async ({
+test('Second open request: second request is blocked while one is pending @acceptance', async ({
   api,
   server,
   openApp,
@@ -84,7 +84,7 @@ test('Offline submit: Submit is blocked offline, and the kept draft is submitted
   });
 });
 
-test('a document that the server cleaned up is uploaded again without a question', async ({
+test('document that the server cleaned up is uploaded again without a question', async ({
   api,
   server,
   openApp,
@@ -107,7 +107,7 @@ test('a document that the server cleaned up is uploaded again without a question
   expect(request.documents).toMatchObject([{ fileName: 'water-bill.pdf' }]);
 });
 
-test('an institution deactivated before Submit is named, and the draft is kept', async ({
+test('institution deactivated before Submit is named, and the draft is kept', async ({
   api,
   server,
   openApp,
@@ -130,7 +130,7 @@ test('an institution deactivated before Submit is named, and the draft is kept',
   await expect(form.getText('48 Alder Grove, Flat 2')).toBeVisible();
 });
 
-test('a changed retry of a submission whose answer was lost opens the submitted request', async ({
+test('changed retry of a submission whose answer was lost opens the submitted request', async ({
   formAtReview: form,
 }) => {
   // The list stays unreachable, so only the retry can reveal the submission.
@@ -152,7 +152,7 @@ test('a changed retry of a submission whose answer was lost opens the submitted 
   await expect(form.getButton('Withdraw request')).toBeVisible();
 });
 
-test('a submission whose response is dropped ends as a success, without a draft on Home', async ({
+test('submission whose response is dropped ends as a success, without a draft on Home', async ({
   formAtReview: form,
 }) => {
   await form.app.setDeviceState({ dropResponses: true });

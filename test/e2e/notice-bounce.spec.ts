@@ -2,7 +2,7 @@ import { expect, test } from '../harness';
 import { getVisibleText, openRequestCard } from '../harness/requests';
 import { createSentNotice, getButton } from '../harness/review';
 
-test('a bounce closes the link and reaches the open screens of the requester and the admin', async ({
+test('bounce closes the link and reaches the open screens of the requester and the admin', async ({
   api,
   server,
   openApp,

@@ -6,7 +6,7 @@ import {
   submitRequestAs,
 } from '../harness/review';
 
-test('a later approval removes Resend from the failed notice that the admin has open', async ({
+test('later approval removes Resend from the failed notice that the admin has open', async ({
   api,
   server,
   openApp,

@@ -19,7 +19,7 @@ test('Welcome opens the privacy page', async ({ openApp }) => {
   );
 });
 
-test('the privacy link of the sign-in page keeps what was typed', async ({
+test('privacy link of the sign-in page keeps what was typed', async ({
   openApp,
 }) => {
   const account = new AccountDriver(await openApp(null));
@@ -49,7 +49,7 @@ test('Help has the operator after an offline restart', async ({
   await expect(account.dialog).toContainText('help@alder.example');
 });
 
-test('the app states the retention rule', async ({ api, openApp }) => {
+test('app states the retention rule', async ({ api, openApp }) => {
   const account = new AccountDriver(await openApp(await api.createUser()));
 
   await account.openProfileRow('How we use your data');
@@ -57,7 +57,7 @@ test('the app states the retention rule', async ({ api, openApp }) => {
   await expect(account.page.getByText(/erased 90 days after/)).toBeVisible();
 });
 
-test('the home page leads to the notice form', async ({ server, openPage }) => {
+test('home page leads to the notice form', async ({ server, openPage }) => {
   const page = await openPage();
   await page.goto(server.url);
 
@@ -66,7 +66,7 @@ test('the home page leads to the notice form', async ({ server, openPage }) => {
   await expect(page.getByLabel('Notice code')).toBeVisible();
 });
 
-test('a chosen language carries over to the next page', async ({
+test('chosen language carries over to the next page', async ({
   server,
   openPage,
 }) => {

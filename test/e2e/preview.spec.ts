@@ -4,7 +4,7 @@ import { expect, test } from '../harness';
 import { FormDriver } from '../harness/form-driver';
 import { getQueueRow } from '../harness/review';
 
-test('a test login opens the seeded history', async ({ server, openPage }) => {
+test('test login opens the seeded history', async ({ server, openPage }) => {
   await server.seedDatabase();
   const page = await openPage();
   await page.goto(previewBasePath);
@@ -15,7 +15,7 @@ test('a test login opens the seeded history', async ({ server, openPage }) => {
   await expect(app.getByText('48 Alder Grove, Flat 2')).toBeVisible();
 });
 
-test('the controls stay below the app at a phone-sized viewport', async ({
+test('controls stay below the app at a phone-sized viewport', async ({
   openPage,
 }) => {
   const page = await openPage();
@@ -26,7 +26,7 @@ test('the controls stay below the app at a phone-sized viewport', async ({
   expect(controls?.y).toBeGreaterThanOrEqual(page.viewportSize()!.height);
 });
 
-test('the inbox page shows the HTML part of an email', async ({
+test('inbox page shows the HTML part of an email', async ({
   api,
   server,
   openPage,
@@ -44,7 +44,7 @@ test('the inbox page shows the HTML part of an email', async ({
   await expect(htmlPart.getByText('The bill is too old.').last()).toBeVisible();
 });
 
-test('the seed fills each queue tab and has failed emails and a fraud report', async ({
+test('seed fills each queue tab and has failed emails and a fraud report', async ({
   api,
   server,
 }) => {
@@ -66,7 +66,7 @@ test('the seed fills each queue tab and has failed emails and a fraud report', a
   });
 });
 
-test('the seed has a pending request whose proof differs', async ({
+test('seed has a pending request whose proof differs', async ({
   api,
   server,
   openApp,
@@ -81,7 +81,7 @@ test('the seed has a pending request whose proof differs', async ({
   ).toBeVisible();
 });
 
-test('the server accepts the picker’s sample document', async ({
+test('server accepts the picker’s sample document', async ({
   api,
   openApp,
 }) => {

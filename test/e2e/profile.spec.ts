@@ -14,13 +14,13 @@ test.describe('name and phone', () => {
     await account.getField('Full name').fill('Maya Müller');
   });
 
-  test('a saved name shows on Profile', async ({ account }) => {
+  test('saved name shows on Profile', async ({ account }) => {
     await account.getButton('Save').click();
 
     await account.expectHeading('Maya Müller');
   });
 
-  test('a failed save shows the reason and keeps the text', async ({
+  test('failed save shows the reason and keeps the text', async ({
     account,
   }) => {
     await account.app.setDeviceState({ isOnline: false });
@@ -39,7 +39,7 @@ test.describe('name and phone', () => {
   });
 });
 
-test('a chosen theme overrides the system and survives a restart', async ({
+test('chosen theme overrides the system and survives a restart', async ({
   account,
 }) => {
   await account.openProfileRow('Appearance, System');
@@ -52,7 +52,7 @@ test('a chosen theme overrides the system and survives a restart', async ({
   ).toHaveCSS('color', 'rgb(255, 255, 255)');
 });
 
-test('a chosen language applies to the app and to the account', async ({
+test('chosen language applies to the app and to the account', async ({
   account,
   api,
   session,
@@ -115,7 +115,7 @@ test('signing out warns that the draft would be lost', async ({ account }) => {
 });
 
 test.describe('account deletion', () => {
-  test('returns to Welcome with a confirmation', async ({ account }) => {
+  test('returns to Welcome with a confirmation @main', async ({ account }) => {
     await account.requestDeletion();
 
     await expect(

@@ -5,7 +5,7 @@ import { getButton, startReview, submitRequestAs } from '../harness/review';
 
 const matchText = 'Your name and address are on it';
 
-test('the sample bill matches, and a difference is fixed through Edit address', async ({
+test('sample bill matches, and a difference is fixed through Edit address @main', async ({
   api,
   server,
   openApp,
@@ -32,7 +32,7 @@ test('the sample bill matches, and a difference is fixed through Edit address', 
   await expect(form.getText(matchText).last()).toBeVisible();
 });
 
-test('the reviewer sees a difference on the page, and rejects with the prefilled note', async ({
+test('reviewer sees a difference on the page, and rejects with the prefilled note', async ({
   api,
   server,
   openApp,

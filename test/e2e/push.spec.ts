@@ -1,6 +1,6 @@
 import { expect, test } from '../harness';
 
-test('a tapped push about a decision opens the request', async ({
+test('tapped push about a decision opens the request', async ({
   api,
   openApp,
 }) => {
@@ -41,7 +41,7 @@ test.describe('with the permission denied', () => {
     await expect(tip).toBeHidden();
   });
 
-  test('a decision shows in the app only', async ({ api, openApp }) => {
+  test('decision shows in the app only', async ({ api, openApp }) => {
     const user = await api.createUser();
     const request = await api.submitRequest(user);
     const app = await openApp(user, { device });

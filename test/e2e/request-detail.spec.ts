@@ -2,7 +2,7 @@ import { expect, test } from '../harness';
 import { changeMove } from '../harness/moves';
 import { getVisibleText, openRequestCard } from '../harness/requests';
 
-test('a pending request is withdrawn after confirmation', async ({
+test('pending request is withdrawn after confirmation @main', async ({
   api,
   openApp,
 }) => {
@@ -21,7 +21,7 @@ test('a pending request is withdrawn after confirmation', async ({
   ).toBeVisible();
 });
 
-test('an open detail follows the review and the answers without a refresh', async ({
+test('open detail follows the review and the answers without a refresh', async ({
   api,
   openApp,
 }) => {
@@ -42,7 +42,7 @@ test('an open detail follows the review and the answers without a refresh', asyn
   await expect(getVisibleText(page, '1 done')).toBeVisible();
 });
 
-test('a resubmitted request shows the note on its earlier version', async ({
+test('resubmitted request shows the note on its earlier version', async ({
   api,
   openApp,
 }) => {
@@ -81,7 +81,7 @@ test('Share gives a notice with both addresses and no customer reference', async
   expect(JSON.stringify(notice)).not.toContain('ACCT-4471');
 });
 
-test('a thumbnail opens its PDF with the page count', async ({
+test('thumbnail opens its PDF with the page count', async ({
   api,
   openApp,
 }) => {

@@ -10,7 +10,7 @@ import {
 
 const withoutJavaScript = { isJavaScriptEnabled: false };
 
-test('answers 60 notices from one email in two page loads', async ({
+test('answers 60 notices from one email in two page loads @main', async ({
   api,
   server,
   openPage,

@@ -25,7 +25,7 @@ test('welcome and the sign-in page', async ({ openApp }) => {
   });
 });
 
-test('the sign-in page behind a failing proxy', async ({ openApp }) => {
+test('sign-in page behind a failing proxy', async ({ openApp }) => {
   const account = new AccountDriver(
     await openApp(null, { expectsServerError: true }),
   );
@@ -37,7 +37,7 @@ test('the sign-in page behind a failing proxy', async ({ openApp }) => {
   await captureScene(account.page, 'auth-page-unavailable');
 });
 
-test('the sign-in page while it loads', async ({ openApp }) => {
+test('sign-in page while it loads', async ({ openApp }) => {
   const account = new AccountDriver(await openApp(null));
   await stallResponses(account.page, /\/sign-in\?/);
   await account.getButton('Sign in').click();
@@ -45,7 +45,7 @@ test('the sign-in page while it loads', async ({ openApp }) => {
   await captureScene(account.page, 'auth-sign-in-loading');
 });
 
-test('the code exchange', async ({ server, openApp }) => {
+test('code exchange', async ({ server, openApp }) => {
   const account = new AccountDriver(await openApp(null));
   const { page } = account;
   let failExchange = () => {};

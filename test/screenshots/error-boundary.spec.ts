@@ -1,7 +1,7 @@
 import { captureScene, expect, test } from '../harness';
 import { AppDriver } from '../harness/app-driver';
 
-test('a render error', async ({ api, browser, stack }) => {
+test('render error', async ({ api, browser, stack }) => {
   // This page is not checked for console errors: React logs the provoked one.
   const page = await browser.newPage({ baseURL: stack.previewUrl });
   await page.route(/\/requests(\?|$)/, route =>

@@ -90,7 +90,7 @@ test('address formats loading and failed', async ({ api, openApp }) => {
   await captureScene(page, 'form-address-failed');
 });
 
-test('a right-to-left address, and one without its state', async ({
+test('right-to-left address, and one without its state', async ({
   api,
   openApp,
 }) => {

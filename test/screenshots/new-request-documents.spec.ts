@@ -118,11 +118,7 @@ test('refusals on the last step, and of a retake', async ({
   await captureScene(page, 'form-review-refusals');
 });
 
-test('a photo whose image data is corrupt', async ({
-  api,
-  server,
-  openApp,
-}) => {
+test('photo whose image data is corrupt', async ({ api, server, openApp }) => {
   const form = new FormDriver(await openApp(await api.createUser()));
   const photo = await server.createBill({ name: 'water-bill.jpg' });
   // The first quantization table gets the invalid number 15.
@@ -133,7 +129,7 @@ test('a photo whose image data is corrupt', async ({
   await captureScene(form.page, 'form-documents-preview-failed');
 });
 
-test('the upload quota', async ({ api, server, openApp }) => {
+test('upload quota', async ({ api, server, openApp }) => {
   const form = new FormDriver(await openApp(await api.createUser()));
   await form.page.route('**/documents', route =>
     route.fulfill({ status: 429, json: { code: 'upload_quota_exceeded' } }),

@@ -12,7 +12,7 @@ function createInstitutions(api: ApiDriver) {
   ]);
 }
 
-test('a household’s temporary move', async ({ api, server, openApp }) => {
+test('household’s temporary move', async ({ api, server, openApp }) => {
   await createInstitutions(api);
   const form = new FormDriver(await openApp(await api.createUser()));
   const { page } = form;
@@ -74,7 +74,7 @@ const variants = {
 } as const;
 
 for (const [variant, options] of Object.entries(variants)) {
-  test(`a household’s resubmission, ${variant}`, async ({ api, openApp }) => {
+  test(`household’s resubmission, ${variant}`, async ({ api, openApp }) => {
     const [bank, school] = await createInstitutions(api);
     const user = await api.createUser();
     const request = await api.submitRequest(user, {

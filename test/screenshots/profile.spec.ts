@@ -51,7 +51,7 @@ test('name and phone', async ({ api, openApp }) => {
   await captureScene(page, 'profile-saved');
 });
 
-test('an unconfirmed save', async ({ api, openApp }) => {
+test('unconfirmed save', async ({ api, openApp }) => {
   const account = new AccountDriver(await openApp(await api.createUser()));
   await account.openProfileRow('Name and phone');
   await account.getField('Full name').fill('Maya Okafor-Reid');
@@ -64,7 +64,7 @@ test('an unconfirmed save', async ({ api, openApp }) => {
   await captureDialog(account, 'edit-discard-unconfirmed');
 });
 
-test('a language that the account did not get', async ({ api, openApp }) => {
+test('language that the account did not get', async ({ api, openApp }) => {
   const account = new AccountDriver(await openApp(await api.createUser()));
   await account.openProfileRow('Language, English');
   await account.app.setDeviceState({ isOnline: false });
@@ -155,7 +155,7 @@ const variants: Record<string, LaunchOptions> = {
 };
 
 for (const [name, options] of Object.entries(variants)) {
-  test(`an admin with a long name, ${name}`, async ({ api, openApp }) => {
+  test(`admin with a long name, ${name}`, async ({ api, openApp }) => {
     const admin = await api.createAdmin({
       fullName: 'María de los Ángeles Fernández-Villalobos',
     });

@@ -69,7 +69,7 @@ test('results in the form', async ({ api, server, openApp }) => {
   await captureResult('Your name and address are', 'proof-form-review-match');
 });
 
-test('a match and another person’s bill in the review', async ({
+test('match and another person’s bill in the review', async ({
   api,
   server,
   openApp,
@@ -98,7 +98,7 @@ const variants: Record<string, LaunchOptions> = {
 };
 
 for (const [suffix, options] of Object.entries(variants)) {
-  test(`a difference in the review${suffix}`, async ({
+  test(`difference in the review${suffix}`, async ({
     api,
     server,
     openApp,
@@ -117,7 +117,7 @@ for (const [suffix, options] of Object.entries(variants)) {
   });
 
   if (suffix) {
-    test(`a difference in the form${suffix}`, async ({
+    test(`difference in the form${suffix}`, async ({
       api,
       server,
       openApp,

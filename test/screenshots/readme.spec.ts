@@ -4,7 +4,7 @@ import { FormDriver } from '../harness/form-driver';
 import { getVisibleText, openRequestCard } from '../harness/requests';
 import { selectQueueTab, startReview } from '../harness/review';
 
-test('the README’s screens with the seed data', async ({
+test('README’s screens with the seed data', async ({
   api,
   server,
   openApp,

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing, useTheme, type Tone } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
+import { resolveGap, type Gap } from '../layout/Flex';
 
 const STRIPE_WIDTH = 5;
 
@@ -9,6 +10,7 @@ type CardProps = PropsWithChildren<{
   stripe?: Tone;
   /** Tints the whole card. */
   tone?: Tone;
+  gap?: Gap;
   style?: StyleProp<ViewStyle>;
 }> &
   (
@@ -19,6 +21,7 @@ type CardProps = PropsWithChildren<{
 export function Card({
   stripe,
   tone,
+  gap,
   style,
   onPress,
   label,
@@ -29,6 +32,7 @@ export function Card({
     styles.card,
     stripe && styles.withStripe,
     { backgroundColor: tone ? tones[tone].fill : colors.surface },
+    { gap: resolveGap(gap) },
     style,
   ];
   const content = (

@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { IconButton, Typography } from '../../components';
+import { StyleSheet } from 'react-native';
+import { IconButton, Row, Typography } from '../../components';
 import { spacing } from '../../themes';
 import type { Document } from '../../types/api';
 
@@ -23,7 +23,7 @@ export function DocumentPager({
   const nextDocument = documents[index + 1];
 
   return (
-    <View style={styles.pager}>
+    <Row style={styles.pager}>
       <IconButton
         icon={ChevronLeft}
         label={t('previousDocument')}
@@ -48,15 +48,11 @@ export function DocumentPager({
         disabled={!nextDocument}
         onPress={() => nextDocument && onSelect(nextDocument)}
       />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.sm,
-  },
+  pager: { paddingHorizontal: spacing.sm },
   position: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Typography } from '../../components';
+import { Column, Typography } from '../../components';
 import { useAddressText } from '../../hooks/useAddressText';
 import { usePeopleText } from '../../hooks/usePeopleText';
 import { spacing, useTheme } from '../../themes';
@@ -29,7 +29,7 @@ export function PinnedFacts({
   return (
     <View accessible style={[styles.bar, { backgroundColor: colors.surface }]}>
       <MapPin size={20} color={colors.secondaryText} />
-      <View style={styles.text}>
+      <Column fill>
         <Typography variant="strong" maxFontSizeMultiplier={1.4}>
           {name}
         </Typography>
@@ -41,7 +41,7 @@ export function PinnedFacts({
         <Typography variant="label" maxFontSizeMultiplier={1.4}>
           {addressParts.join(', ')}
         </Typography>
-      </View>
+      </Column>
     </View>
   );
 }
@@ -54,5 +54,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: spacing.gutter,
   },
-  text: { flex: 1 },
 });

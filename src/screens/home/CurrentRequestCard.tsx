@@ -3,7 +3,14 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, Typography } from '../../components';
+import {
+  Caption,
+  Card,
+  Column,
+  Divider,
+  Row,
+  Typography,
+} from '../../components';
 import {
   AddressRoute,
   statusAppearances,
@@ -12,7 +19,7 @@ import {
 import { usePeopleText } from '../../hooks/usePeopleText';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
-import { spacing, useTheme } from '../../themes';
+import { useTheme } from '../../themes';
 import type { Request } from '../../types/api';
 import { isolateText } from '../../utils/bidi';
 import { countInstitutions } from '../../utils/request';
@@ -60,16 +67,16 @@ export function CurrentRequestCard({
       stripe={statusAppearances[status].tone}
       label={label}
       onPress={onPress}
-      style={styles.card}
+      gap="lg"
     >
-      <View style={styles.row}>
+      <Row wrap gap="sm" justify="space-between">
         <StatusBadge status={status} />
-        <Typography variant="caption" color="secondary">
+        <Caption>
           {t('card.submitted', {
             time: formatInlineDateTime(request.submittedAt),
           })}
-        </Typography>
-      </View>
+        </Caption>
+      </Row>
       {request.correctsRequestId && (
         <Typography variant="strong">{t('card.correction')}</Typography>
       )}
@@ -81,46 +88,31 @@ export function CurrentRequestCard({
         newAddress={request.newAddress}
       />
       {status === 'rejected' ? (
-        <View style={styles.rejection}>
+        <Column gap="xs">
           <Typography
             numberOfLines={2}
           >{`“${isolateText(request.adminNote ?? '')}”`}</Typography>
           <Typography variant="label" color="danger">
             {t('card.rejected')}
           </Typography>
-        </View>
+        </Column>
       ) : (
         <RequestProgress status={status} />
       )}
       <Divider />
-      <View style={styles.row}>
+      <Row wrap gap="sm" justify="space-between">
         {facts.map(({ Icon, text }) => (
           <View key={text} style={styles.fact}>
             <Icon size={16} color={colors.secondaryText} />
-            <Typography
-              variant="caption"
-              color="secondary"
-              style={styles.factText}
-            >
-              {text}
-            </Typography>
+            <Caption style={styles.factText}>{text}</Caption>
           </View>
         ))}
-      </View>
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
-  rejection: { gap: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
   factText: { flexShrink: 1 },
 });

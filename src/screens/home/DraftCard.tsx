@@ -1,14 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconDisc, Typography, useToast } from '../../components';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Caption,
+  Card,
+  Column,
+  IconDisc,
+  Row,
+  Typography,
+  useToast,
+} from '../../components';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
 import { getDraftSteps } from '../../redux/draft/draft';
 import { selectDraft } from '../../redux/draft/draft-slice';
 import { useAppSelector } from '../../redux/hooks';
-import { spacing } from '../../themes';
 
 export function DraftCard() {
   const { t } = useTranslation(['home', 'newRequest']);
@@ -38,10 +46,10 @@ export function DraftCard() {
     return null;
   }
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
+    <Card gap="md">
+      <Row gap="md">
         <IconDisc icon={FilePen} tone="warning" />
-        <View style={styles.text}>
+        <Column fill>
           <Typography variant="strong">
             {t(
               isResubmission || isCorrection
@@ -49,15 +57,15 @@ export function DraftCard() {
                 : 'draft.title',
             )}
           </Typography>
-          <Typography variant="caption" color="secondary">
+          <Caption>
             {t('draft.progress', {
               stepNumber: steps.indexOf(step) + 1,
               stepCount: steps.length,
             })}
-          </Typography>
-        </View>
-      </View>
-      <View style={styles.actions}>
+          </Caption>
+        </Column>
+      </Row>
+      <Row wrap gap="sm" align="stretch">
         <Button
           compact
           variant="secondary"
@@ -73,16 +81,12 @@ export function DraftCard() {
           onPress={openDraft}
           style={styles.action}
         />
-      </View>
+      </Row>
       {dialog}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Typography } from '../../components';
+import { Caption, Card, Column, Typography } from '../../components';
 import {
   getDisplayStatus,
   statusAppearances,
@@ -54,30 +54,18 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
         <Typography variant="heading" role="none">
           {day}
         </Typography>
-        <Typography
-          variant="caption"
-          color="secondary"
-          maxFontSizeMultiplier={1.5}
-        >
-          {month}
-        </Typography>
-        <Typography
-          variant="caption"
-          color="secondary"
-          maxFontSizeMultiplier={1.5}
-        >
-          {year}
-        </Typography>
+        <Caption maxFontSizeMultiplier={1.5}>{month}</Caption>
+        <Caption maxFontSizeMultiplier={1.5}>{year}</Caption>
       </View>
-      <View style={styles.text}>
+      <Column fill>
         <Typography variant="strong" numberOfLines={2}>
           {formatStreet(newAddress)}
         </Typography>
-        <Typography variant="caption" color="secondary" style={styles.facts}>
+        <Caption style={styles.facts}>
           {endingText ?? joinIsolated(facts, ' · ')}
-        </Typography>
+        </Caption>
         <StatusBadge status={status} />
-      </View>
+      </Column>
       <ChevronRight size={18} color={colors.secondaryText} />
     </Card>
   );
@@ -96,6 +84,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderRightWidth: 1,
   },
-  text: { flex: 1 },
   facts: { marginBottom: 6 },
 });

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { Card, Skeleton, SkeletonGroup } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Skeleton, SkeletonGroup } from '../../components';
 import { radii, spacing } from '../../themes';
 
 export function HomeSkeleton() {
   return (
     <SkeletonGroup style={styles.stack}>
-      <Card style={styles.currentCard}>
+      <Card gap="xxl">
         <Skeleton width={92} height={24} radius={radii.full} />
         <Skeleton width="70%" height={34} />
         <Skeleton width="58%" height={54} />
@@ -16,11 +16,11 @@ export function HomeSkeleton() {
       {['62%' as const, '48%' as const].map(width => (
         <Card key={width} style={styles.row}>
           <Skeleton width={44} height={48} />
-          <View style={styles.rowText}>
+          <Column fill gap="sm">
             <Skeleton width={width} height={16} />
             <Skeleton width="80%" height={12} />
             <Skeleton width={92} height={22} radius={radii.full} />
-          </View>
+          </Column>
         </Card>
       ))}
     </SkeletonGroup>
@@ -29,8 +29,6 @@ export function HomeSkeleton() {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
-  currentCard: { gap: spacing.xxl },
   sectionTitle: { marginTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
-  rowText: { flex: 1, gap: spacing.sm },
 });

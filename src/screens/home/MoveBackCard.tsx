@@ -1,13 +1,12 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconDisc, Typography } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Card, IconDisc, Row, Typography } from '../../components';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useFormatters } from '../../i18n';
 import { useListInstitutionsQuery } from '../../redux/api';
 import { selectDraft } from '../../redux/draft/draft-slice';
 import { useAppSelector } from '../../redux/hooks';
-import { spacing } from '../../themes';
 import type { Request } from '../../types/api';
 import { formatStreet } from '../../utils/address-format';
 import { findMoveToReverse } from './move-back';
@@ -27,15 +26,15 @@ export function MoveBackCard({ requests }: { requests: Request[] }) {
   return (
     <>
       {offer && !isStarted && (
-        <Card stripe="info" style={styles.card}>
-          <View style={styles.heading}>
+        <Card stripe="info" gap="md">
+          <Row gap="md">
             <IconDisc icon={Undo2} tone="info" />
             <Typography variant="strong" role="heading" style={styles.title}>
               {t(offer.hasEnded ? 'moveBack.endedTitle' : 'moveBack.title', {
                 date: formatDate(offer.endDate),
               })}
             </Typography>
-          </View>
+          </Row>
           <Typography color="secondary">
             {t('moveBack.message', {
               street: formatStreet(offer.move.currentAddress),
@@ -55,7 +54,5 @@ export function MoveBackCard({ requests }: { requests: Request[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 });

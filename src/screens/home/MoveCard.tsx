@@ -1,8 +1,15 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Divider, Typography } from '../../components';
+import { View } from 'react-native';
+import {
+  Caption,
+  Card,
+  Column,
+  Divider,
+  Row,
+  Typography,
+} from '../../components';
 import {
   InstitutionRow,
   MoveProgress,
@@ -14,7 +21,7 @@ import { useAddressText } from '../../hooks/useAddressText';
 import { usePeopleText } from '../../hooks/usePeopleText';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
-import { spacing, useTheme } from '../../themes';
+import { useTheme } from '../../themes';
 import type { Request } from '../../types/api';
 import { joinIsolated } from '../../utils/bidi';
 import { toLocalNoon } from '../../utils/calendar-date';
@@ -68,29 +75,23 @@ export function MoveCard({ request, onPress }: MoveCardProps) {
   }
 
   return (
-    <Card stripe="success" label={label} onPress={onPress} style={styles.card}>
-      <View style={styles.heading}>
+    <Card stripe="success" label={label} onPress={onPress} gap="md">
+      <Row wrap gap="sm" justify="space-between">
         <StatusBadge status="approved" />
-        <Typography variant="caption" color="secondary">
-          {describeDate()}
-        </Typography>
-      </View>
+        <Caption>{describeDate()}</Caption>
+      </Row>
       <View>
         <Typography variant="heading" role="none">
           {street}
         </Typography>
-        <Typography variant="caption" color="secondary">
+        <Caption>
           {joinIsolated([locality.join(', '), householdText], ' · ')}
-        </Typography>
-        {endDateText ? (
-          <Typography variant="caption" color="secondary">
-            {endDateText}
-          </Typography>
-        ) : null}
+        </Caption>
+        {endDateText ? <Caption>{endDateText}</Caption> : null}
       </View>
       <MoveProgress notices={notices} />
       {needsYou.length > 0 && (
-        <View style={styles.problems}>
+        <Column gap="sm">
           <Divider />
           {needsYou.slice(0, MAX_PROBLEM_COUNT).map(notice => (
             <InstitutionRow
@@ -111,20 +112,8 @@ export function MoveCard({ request, onPress }: MoveCardProps) {
               })}
             </Typography>
           )}
-        </View>
+        </Column>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  problems: { gap: spacing.sm },
-});

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { StepSegments, Typography } from '../../components';
-import { spacing } from '../../themes';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Column, Row, StepSegments, Typography } from '../../components';
 import type { RequestStatus } from '../../types/api';
 
 const ALL_LABELS_MIN_WIDTH = 350;
@@ -16,14 +15,14 @@ export function RequestProgress({ status }: { status: RequestStatus }) {
   const stepName = t(`progress.${currentStep}`);
 
   return (
-    <View style={styles.progress}>
+    <Column gap="sm">
       <StepSegments
         count={steps.length}
         completedCount={stepNumber}
         thickness={6}
         label={t('progress.label', { step: stepName })}
       />
-      <View aria-hidden style={styles.labels}>
+      <Row aria-hidden gap={5} align="stretch">
         {width / fontScale >= ALL_LABELS_MIN_WIDTH ? (
           steps.map(step => (
             <Typography
@@ -44,13 +43,11 @@ export function RequestProgress({ status }: { status: RequestStatus }) {
             })}
           </Typography>
         )}
-      </View>
-    </View>
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.sm },
-  labels: { flexDirection: 'row', gap: 5 },
   label: { flex: 1 },
 });

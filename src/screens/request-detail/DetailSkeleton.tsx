@@ -1,16 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Column, Row, Skeleton, SkeletonGroup } from '../../components';
 import { radii, spacing } from '../../themes';
 
 function SkeletonRow({ discSize }: { discSize: number }) {
   return (
-    <View style={styles.row}>
+    <Row gap="md">
       <Skeleton width={discSize} height={discSize} radius={radii.full} />
-      <View style={styles.lines}>
+      <Column fill gap="sm">
         <Skeleton width="50%" height={discSize * 0.38} />
         <Skeleton width="75%" height={12} />
-      </View>
-    </View>
+      </Column>
+    </Row>
   );
 }
 
@@ -29,6 +29,4 @@ export function DetailSkeleton() {
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lines: { flex: 1, gap: spacing.sm },
 });

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Divider, Typography } from '../../components';
+import { View } from 'react-native';
+import { Caption, Card, Divider, Typography } from '../../components';
 import { AddressRoute, HouseholdLine } from '../../components/request';
 import { useFormatters } from '../../i18n';
-import { spacing } from '../../themes';
 import type { RequestVersion } from '../../types/api';
 import { listMemberNames } from '../../utils/request';
 
@@ -13,7 +12,7 @@ export function EarlierVersionCard({ version }: { version: RequestVersion }) {
   const { formatDate } = useFormatters();
 
   return (
-    <Card style={styles.card}>
+    <Card gap="md">
       <View>
         <Typography variant="strong">
           {t('detail.version', {
@@ -21,11 +20,11 @@ export function EarlierVersionCard({ version }: { version: RequestVersion }) {
             date: formatDate(version.submittedAt),
           })}
         </Typography>
-        <Typography variant="caption" color="secondary">
+        <Caption>
           {t('summary.rejected.message', {
             reason: t(`rejectReason.${version.rejectReason ?? 'other'}`),
           })}
-        </Typography>
+        </Caption>
       </View>
       <Typography selectable>{version.adminNote}</Typography>
       <Divider />
@@ -39,7 +38,3 @@ export function EarlierVersionCard({ version }: { version: RequestVersion }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-});

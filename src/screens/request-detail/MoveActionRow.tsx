@@ -1,7 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { IconDisc, Touchable, Typography } from '../../components';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  Caption,
+  Column,
+  IconDisc,
+  Touchable,
+  Typography,
+} from '../../components';
 import { spacing, useTheme } from '../../themes';
 
 interface MoveActionRowProps {
@@ -36,17 +42,15 @@ export function MoveActionRow({
       style={[styles.row, disabled && styles.disabled]}
     >
       <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'success'} />
-      <View style={styles.text}>
+      <Column fill>
         <Typography
           variant="medium"
           color={isDestructive ? 'danger' : 'primary'}
         >
           {label}
         </Typography>
-        <Typography variant="caption" color="secondary">
-          {description}
-        </Typography>
-      </View>
+        <Caption>{description}</Caption>
+      </Column>
       {loading ? (
         <ActivityIndicator aria-hidden color={colors.secondaryText} />
       ) : (
@@ -64,5 +68,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   disabled: { opacity: 0.45 },
-  text: { flex: 1 },
 });

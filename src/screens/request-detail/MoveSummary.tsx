@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Typography } from '../../components';
+import { View } from 'react-native';
+import { Caption, Card, Row, Typography } from '../../components';
 import {
   getDisplayStatus,
   HouseholdLine,
@@ -11,7 +11,6 @@ import {
 import { useAddressText } from '../../hooks/useAddressText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../i18n';
-import { spacing } from '../../themes';
 import type { Address, Request } from '../../types/api';
 import type { MoveRow } from '../../utils/move';
 import { listMemberNames } from '../../utils/request';
@@ -36,37 +35,24 @@ export function MoveSummary({ request, notices }: MoveSummaryProps) {
   useAnnouncement([t(`status.${status}`), ...countTexts].join('. '));
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.heading}>
+    <Card gap={10}>
+      <Row wrap gap="sm" justify="space-between">
         <StatusBadge status={status} />
-        <Typography variant="caption" color="secondary" selectable>
-          {request.referenceCode}
-        </Typography>
-      </View>
+        <Caption selectable>{request.referenceCode}</Caption>
+      </Row>
       <View accessible>
-        <Typography variant="caption" color="secondary">
+        <Caption>
           {t('move.origin', { address: formatAddress(currentAddress) })}
-        </Typography>
+        </Caption>
         <Typography variant="strong">{formatAddress(newAddress)}</Typography>
-        <Typography variant="caption" color="secondary">
+        <Caption>
           {endDate
             ? t('move.period', { date, endDate: formatDate(endDate) })
             : t('move.effectiveDate', { date })}
-        </Typography>
+        </Caption>
       </View>
       <HouseholdLine memberNames={listMemberNames(request)} />
       <MoveProgress notices={notices} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 10 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, SectionTitle, Typography } from '../../components';
+import { Caption, Card, Row, SectionTitle, Typography } from '../../components';
 import {
   AddressRoute,
   DocumentThumbnail,
@@ -10,7 +9,6 @@ import {
   HouseholdLine,
   Timeline,
 } from '../../components/request';
-import { spacing } from '../../themes';
 import type { Request, RequestDetail } from '../../types/api';
 import type { MoveRow } from '../../utils/move';
 import { listMemberNames } from '../../utils/request';
@@ -55,10 +53,8 @@ export function RequestSections({
         <StatusSummary request={request} />
       )}
       {adminNote ? (
-        <Card stripe="danger" style={styles.note}>
-          <Typography variant="caption" color="secondary">
-            {t('detail.note')}
-          </Typography>
+        <Card stripe="danger" gap="xs">
+          <Caption>{t('detail.note')}</Caption>
           <Typography variant="regular" selectable>
             {adminNote}
           </Typography>
@@ -67,7 +63,7 @@ export function RequestSections({
       {status !== 'approved' && (
         <>
           <CorrectionChanges request={request} />
-          <Card style={styles.route}>
+          <Card gap="md">
             <AddressRoute
               currentAddress={request.currentAddress}
               newAddress={request.newAddress}
@@ -91,7 +87,7 @@ export function RequestSections({
       {documents.length > 0 && (
         <>
           <SectionTitle title={t('detail.documents')} />
-          <View style={styles.documents}>
+          <Row wrap gap="md" align="stretch">
             {documents.map(document => (
               <DocumentThumbnail
                 key={document.id}
@@ -104,7 +100,7 @@ export function RequestSections({
                 }
               />
             ))}
-          </View>
+          </Row>
         </>
       )}
 
@@ -133,9 +129,3 @@ export function RequestSections({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { gap: spacing.xs },
-  route: { gap: spacing.md },
-  documents: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-});

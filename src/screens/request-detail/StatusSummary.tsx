@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { IconDisc, Typography } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Caption, Column, IconDisc, Row, Typography } from '../../components';
 import { statusAppearances } from '../../components/request';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { spacing } from '../../themes';
 import type { Request } from '../../types/api';
 
 function summarizeStatus(
@@ -39,25 +38,17 @@ export function StatusSummary({ request }: { request: Request }) {
   useAnnouncement(`${title}. ${message}`);
 
   return (
-    <View style={styles.summary}>
+    <Row gap="md" style={styles.summary}>
       <IconDisc size={52} {...statusAppearances[request.status]} />
-      <View style={styles.text}>
+      <Column fill>
         <Typography variant="heading">{title}</Typography>
         <Typography color="secondary">{message}</Typography>
-        <Typography variant="caption" color="secondary" selectable>
-          {request.referenceCode}
-        </Typography>
-      </View>
-    </View>
+        <Caption selectable>{request.referenceCode}</Caption>
+      </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingBottom: 2,
-  },
-  text: { flex: 1 },
+  summary: { paddingBottom: 2 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SectionTitle, Typography } from '../../components';
+import { Caption, SectionTitle } from '../../components';
 import { InstitutionRow, UnlistedNames } from '../../components/request';
 import { useReferenceText } from '../../hooks/useReferenceText';
 import { useAppSelector } from '../../redux/hooks';
@@ -29,9 +29,7 @@ export function UnloadedSections({ request }: { request: Request }) {
           />
         ))}
       <UnlistedNames request={request} />
-      <Typography variant="caption" color="secondary">
-        {t('detail.unloaded')}
-      </Typography>
+      <Caption>{t('detail.unloaded')}</Caption>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../../themes';
+import { Row } from '../../../components';
 import type { AddressFormat } from '../../../types/api';
 import { listFieldsInOrder, listPostalCodeRow } from './address-values';
 import { AddressLayoutField } from './AddressLayoutField';
@@ -24,7 +24,7 @@ export function AddressFields({ form, format }: AddressFieldsProps) {
     width / fontScale >= TWO_COLUMN_MIN_WIDTH ? listPostalCodeRow(format) : [];
 
   return (
-    <View style={styles.fields}>
+    <Row wrap gap="md" align="stretch">
       {names.map(name => (
         <View
           key={name}
@@ -45,12 +45,11 @@ export function AddressFields({ form, format }: AddressFieldsProps) {
           )}
         </View>
       ))}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   full: { width: '100%', gap: 6 },
   half: { flexGrow: 1, width: '45%', gap: 6 },
 });

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import {
   Button,
+  Column,
   ErrorState,
   FieldMessage,
   Skeleton,
@@ -146,10 +147,10 @@ function AddressSkeleton() {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {ADDRESS_FIELDS.map(field => (
-        <View key={field} style={styles.skeletonField}>
+        <Column key={field} gap="sm">
           <Skeleton width={110} height={14} />
           <Skeleton height={sizes.input} radius={radii.input} />
-        </View>
+        </Column>
       ))}
     </SkeletonGroup>
   );
@@ -157,5 +158,4 @@ function AddressSkeleton() {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.lg },
-  skeletonField: { gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Card, Typography } from '../../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, Card, Column, Row, Typography } from '../../../components';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing, useTheme } from '../../../themes';
 import type { ProofDifference } from '../../../types/api';
@@ -41,14 +41,14 @@ export function DifferenceQuestion({
 
   return (
     <Card tone="warning" style={styles.card}>
-      <View style={styles.row}>
+      <Row gap="sm" align="stretch">
         <CircleAlert size={20} color={tones.warning.text} />
-        <View role="alert" style={styles.text}>
+        <Column role="alert" fill>
           <Typography variant="strong">{title}</Typography>
           <Typography>{message}</Typography>
-        </View>
-      </View>
-      <View style={styles.buttons}>
+        </Column>
+      </Row>
+      <Row wrap gap="sm" align="stretch">
         <Button
           compact
           variant="secondary"
@@ -65,14 +65,11 @@ export function DifferenceQuestion({
           onPress={onConfirm}
           style={buttonStyle}
         />
-      </View>
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: 14 },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  text: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

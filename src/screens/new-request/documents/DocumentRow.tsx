@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Typography } from '../../../components';
+import { IconButton, Row, Typography } from '../../../components';
 import { removeDocument } from '../../../redux/draft/cleanup-thunks';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { uploadDocument } from '../../../redux/draft/upload-thunks';
@@ -23,7 +23,7 @@ export function DocumentRow({ document }: { document: DraftDocument }) {
   const isUploading = status === 'uploading';
 
   return (
-    <View style={styles.row}>
+    <Row style={styles.row}>
       <DraftThumbnail document={document} />
       <View style={styles.text}>
         <Typography variant="medium" numberOfLines={2}>
@@ -47,16 +47,11 @@ export function DocumentRow({ document }: { document: DraftDocument }) {
         })}
         onPress={() => dispatch(removeDocument(document))}
       />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: spacing.md,
-    paddingRight: spacing.xs,
-  },
+  row: { padding: spacing.md, paddingRight: spacing.xs },
   text: { flex: 1, gap: 2, paddingLeft: spacing.md },
 });

@@ -1,7 +1,13 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, FieldMessage, Typography } from '../../../components';
+import {
+  Banner,
+  Button,
+  Caption,
+  FieldMessage,
+  Typography,
+} from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { MAX_DOCUMENT_COUNT } from '../../../redux/draft/draft';
 import { refusalsCleared } from '../../../redux/draft/draft-slice';
@@ -111,12 +117,12 @@ export function DocumentsStep() {
       {!isFull && <SourceButtons sources={sources} onPress={addDocumentFrom} />}
       {!isFull && pickerError && <PickerErrorBanner error={pickerError} />}
       <FileRefusalBanners />
-      <Typography variant="caption" color="secondary">
+      <Caption>
         {t(isFull ? 'documents.full' : 'documents.count', {
           number: documents.length,
           limit: MAX_DOCUMENT_COUNT,
         })}
-      </Typography>
+      </Caption>
     </StepScreen>
   );
 }

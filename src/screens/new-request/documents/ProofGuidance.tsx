@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Typography } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Row, Typography } from '../../../components';
 import { useAppSelector } from '../../../redux/hooks';
 import { spacing, useTheme } from '../../../themes';
 
@@ -21,12 +21,12 @@ export function ProofGuidance() {
   return (
     <Card tone="success" style={styles.card}>
       {topics.map(topic => (
-        <View key={topic} style={styles.row}>
+        <Row key={topic} gap="sm" align="stretch">
           <Check size={20} color={colors.link} />
           <Typography style={styles.text}>
             {t(`documents.guidance.${topic}`, { street })}
           </Typography>
-        </View>
+        </Row>
       ))}
     </Card>
   );
@@ -34,6 +34,5 @@ export function ProofGuidance() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: 14 },
-  row: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Typography } from '../../../components';
+import { Column, Typography } from '../../../components';
 import { ProofFindings, type ProofFinding } from '../../../components/request';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { describeDifferences, listRequesterFindings } from './proof-findings';
@@ -19,15 +18,11 @@ export function ProofResultLine({ document }: { document: DraftDocument }) {
     return null;
   }
   return (
-    <View aria-live="polite" style={styles.result}>
+    <Column aria-live="polite" gap={2}>
       <Typography variant="medium" numberOfLines={1} ellipsizeMode="middle">
         {document.fileName}
       </Typography>
       <ProofFindings findings={findings} />
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  result: { gap: 2 },
-});

@@ -2,8 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Touchable, Typography } from '../../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Row, Touchable, Typography } from '../../../components';
 import { radii, spacing, useTheme } from '../../../themes';
 import type { DocumentSource } from './useDocumentPicker';
 
@@ -23,7 +23,7 @@ export function SourceButtons({ sources, onPress }: SourceButtonsProps) {
   const { fontScale } = useWindowDimensions();
 
   return (
-    <View style={styles.buttons}>
+    <Row wrap gap="md" align="stretch">
       {sources.map(source => {
         const Icon = sourceIcons[source];
         const label = t(`documents.sources.${source}`);
@@ -48,12 +48,11 @@ export function SourceButtons({ sources, onPress }: SourceButtonsProps) {
           </Touchable>
         );
       })}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   button: {
     flexGrow: 1,
     alignItems: 'center',

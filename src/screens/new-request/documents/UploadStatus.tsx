@@ -1,8 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { FieldMessage, ProgressBar, Typography } from '../../../components';
+import { StyleSheet } from 'react-native';
+import {
+  Caption,
+  FieldMessage,
+  ProgressBar,
+  Row,
+  Typography,
+} from '../../../components';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useFormatters } from '../../../i18n';
 import type { DraftDocument } from '../../../redux/draft/draft';
@@ -24,9 +30,7 @@ export function UploadStatus({ document }: { document: DraftDocument }) {
     const percent = Math.round(upload.progress * 100);
     return (
       <>
-        <Typography variant="caption" color="secondary">
-          {t('documents.uploading', { percent })}
-        </Typography>
+        <Caption>{t('documents.uploading', { percent })}</Caption>
         <ProgressBar
           progress={upload.progress}
           label={t('documents.uploadProgress', { name: document.fileName })}
@@ -57,7 +61,7 @@ export function UploadStatus({ document }: { document: DraftDocument }) {
   const tone = document.uploaded ? 'success' : 'warning';
   const Icon = document.uploaded ? CircleCheck : CloudOff;
   return (
-    <View style={styles.row}>
+    <Row gap="xs">
       <Icon size={15} color={tones[tone].text} />
       <Typography variant="caption" color={tone} style={styles.text}>
         {document.uploaded
@@ -66,12 +70,11 @@ export function UploadStatus({ document }: { document: DraftDocument }) {
             })
           : t('documents.waiting')}
       </Typography>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   progress: { marginTop: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
 });

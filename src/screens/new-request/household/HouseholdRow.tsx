@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, LinkButton, Typography } from '../../../components';
+import { Caption, Card, LinkButton, Typography } from '../../../components';
 import { useRequestList } from '../../../hooks/useRequests';
 import {
   householdPrefilled,
@@ -62,9 +62,7 @@ export function HouseholdRow() {
             <Typography variant="medium">
               {formatNames([null, ...memberNames].map(getDisplayName))}
             </Typography>
-            <Typography variant="caption" color="secondary">
-              {t('household.areMoving')}
-            </Typography>
+            <Caption>{t('household.areMoving')}</Caption>
           </View>
           <LinkButton
             label={t('review.change')}

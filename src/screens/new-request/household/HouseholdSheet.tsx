@@ -9,6 +9,7 @@ import {
   FieldMessage,
   IconButton,
   LinkButton,
+  Row,
   TextField,
   Typography,
 } from '../../../components';
@@ -66,7 +67,7 @@ export function HouseholdSheet({ onClose }: { onClose: () => void }) {
       <Typography color="secondary">{t('household.introduction')}</Typography>
       {memberNames.map((name, index) => (
         <View key={index}>
-          <View style={styles.row}>
+          <Row gap="xs" align="flex-end">
             <TextField
               ref={input => {
                 inputs.current[index] = input;
@@ -92,7 +93,7 @@ export function HouseholdSheet({ onClose }: { onClose: () => void }) {
               onPress={() => dispatch(memberRemoved(index))}
               style={styles.removeButton}
             />
-          </View>
+          </Row>
           {visibleErrors[index] && (
             <View style={styles.error}>
               <FieldMessage message={visibleErrors[index]} />
@@ -118,7 +119,6 @@ export function HouseholdSheet({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   field: { flex: 1 },
   removeButton: { marginBottom: spacing.xs, marginRight: -spacing.md },
   error: { paddingTop: 6 },

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Chip, FieldMessage } from '../../../components';
+import { Chip, FieldMessage, Row } from '../../../components';
 import { customerChanged } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
@@ -46,11 +46,13 @@ export function InstitutionCustomers({
   return (
     <>
       {(hasHousehold || customers.length === 0) && (
-        <View
+        <Row
           role="group"
           aria-label={t('household.customers', {
             institution: institution.name,
           })}
+          wrap
+          align="stretch"
           style={styles.chips}
         >
           {people.map(({ memberIndex, name, isCustomer }) => (
@@ -74,7 +76,7 @@ export function InstitutionCustomers({
               }
             />
           ))}
-        </View>
+        </Row>
       )}
       {customers.length === 0 && (
         <View style={styles.message}>
@@ -109,11 +111,6 @@ export function InstitutionCustomers({
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    paddingBottom: spacing.xs,
-  },
+  chips: { columnGap: 6, paddingBottom: spacing.xs },
   message: { paddingBottom: spacing.sm },
 });

@@ -1,12 +1,13 @@
 import Building from 'lucide-react-native/icons/building';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
   ErrorState,
   FieldMessage,
+  Row,
   Skeleton,
   SkeletonGroup,
 } from '../../../components';
@@ -116,10 +117,10 @@ function InstitutionsSkeleton() {
     <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={sizes.input} radius={radii.input} />
       {SKELETON_NAME_WIDTHS.map(width => (
-        <View key={width} style={styles.skeletonRow}>
+        <Row key={width} gap="md">
           <Skeleton width={40} height={40} radius={radii.full} />
           <Skeleton width={width} height={16} />
-        </View>
+        </Row>
       ))}
     </SkeletonGroup>
   );
@@ -127,5 +128,4 @@ function InstitutionsSkeleton() {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.lg },
-  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, SectionTitle, Typography } from '../../../components';
+import { Caption, IconButton, SectionTitle } from '../../../components';
 import { InstitutionRow } from '../../../components/request';
 import { unlistedInstitutionRemoved } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
@@ -23,11 +23,7 @@ export const UnlistedSection = memo(function UnlistedSectionContent() {
   return (
     <View style={styles.section}>
       <SectionTitle title={t('unlisted.title')} />
-      {hasHousehold && (
-        <Typography variant="caption" color="secondary">
-          {t('unlisted.requesterOnly')}
-        </Typography>
-      )}
+      {hasHousehold && <Caption>{t('unlisted.requesterOnly')}</Caption>}
       {names.map(name => (
         <InstitutionRow
           key={name}

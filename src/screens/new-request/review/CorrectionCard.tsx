@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Divider, Typography } from '../../../components';
+import { Caption, Divider } from '../../../components';
 import { MoveChanges, type MoveChange } from '../../../components/request';
 import { selectLinkedDetail } from '../../../redux/draft/linked-request';
 import { useAppSelector } from '../../../redux/hooks';
@@ -26,9 +26,9 @@ export function CorrectionCard({ changes, error }: CorrectionCardProps) {
       {changes.length > 0 && names.length > 0 && (
         <>
           <Divider />
-          <Typography variant="caption" color="secondary">
+          <Caption>
             {t('correction.recipients', { names: joinIsolated(names) })}
-          </Typography>
+          </Caption>
         </>
       )}
     </ReviewCard>

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Divider, Typography } from '../../../components';
+import { Caption, Card, Divider, Row, Typography } from '../../../components';
 import { useAddressText } from '../../../hooks/useAddressText';
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useFormatters } from '../../../i18n';
 import { useAppSelector } from '../../../redux/hooks';
-import { spacing } from '../../../themes';
 import type { Institution } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { listCustomers } from '../../../utils/household';
@@ -52,11 +51,11 @@ export function NoticeCard({ institution }: { institution: Institution }) {
   const factStyle = [styles.fact, { width: MIN_FACT_WIDTH * fontScale }];
 
   return (
-    <Card style={styles.card}>
+    <Card gap="md">
       <View accessible>
-        <Typography variant="caption" color="secondary">
+        <Caption>
           {t('notice.recipient', { institution: institution.name })}
-        </Typography>
+        </Caption>
         <Typography variant="strong">
           {t('notice.subject', {
             name: formatNames(people.map(({ name }) => name)),
@@ -64,21 +63,17 @@ export function NoticeCard({ institution }: { institution: Institution }) {
         </Typography>
       </View>
       <Divider />
-      <View style={styles.facts}>
+      <Row wrap gap="md" align="stretch">
         {facts.map(([label, value]) => (
           <View key={label} accessible style={factStyle}>
-            <Typography variant="caption" color="secondary">
-              {label}
-            </Typography>
+            <Caption>{label}</Caption>
             <Typography>{value}</Typography>
           </View>
         ))}
-      </View>
+      </Row>
       {namesMembers && (
         <View accessible>
-          <Typography variant="caption" color="secondary">
-            {t('notice.submittedBy')}
-          </Typography>
+          <Caption>{t('notice.submittedBy')}</Caption>
           <Typography>{t('notice.authority', { name: fullName })}</Typography>
         </View>
       )}
@@ -87,7 +82,5 @@ export function NoticeCard({ institution }: { institution: Institution }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   fact: { flexGrow: 1, maxWidth: '100%' },
 });

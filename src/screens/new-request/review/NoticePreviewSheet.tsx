@@ -3,9 +3,15 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { BottomSheet, Chip, Typography } from '../../../components';
-import { spacing, useTheme } from '../../../themes';
+import { StyleSheet } from 'react-native';
+import {
+  BottomSheet,
+  Caption,
+  Chip,
+  Row,
+  Typography,
+} from '../../../components';
+import { useTheme } from '../../../themes';
 import { ChipRow } from '../ChipRow';
 import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
 import { NoticeCard } from './NoticeCard';
@@ -40,18 +46,15 @@ export function NoticePreviewSheet({ onClose }: { onClose: () => void }) {
       )}
       <NoticeCard institution={recipient} />
       {notes.map(({ icon: Icon, textKey }) => (
-        <View key={textKey} style={styles.note}>
+        <Row key={textKey} gap="md" align="stretch">
           <Icon size={18} color={colors.link} />
-          <Typography variant="caption" color="secondary" style={styles.text}>
-            {t(textKey)}
-          </Typography>
-        </View>
+          <Caption style={styles.text}>{t(textKey)}</Caption>
+        </Row>
       ))}
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
 });

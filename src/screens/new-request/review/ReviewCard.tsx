@@ -1,7 +1,6 @@
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, FieldMessage, Typography } from '../../../components';
-import { spacing } from '../../../themes';
+import { Caption, Card, FieldMessage } from '../../../components';
 import { ChangeLink } from './ChangeLink';
 
 interface ReviewCardProps extends PropsWithChildren {
@@ -12,12 +11,10 @@ interface ReviewCardProps extends PropsWithChildren {
 
 export function ReviewCard({ heading, error, children }: ReviewCardProps) {
   return (
-    <Card stripe={error ? 'danger' : undefined} style={styles.card}>
+    <Card stripe={error ? 'danger' : undefined} gap="sm">
       {heading && (
         <View style={styles.heading}>
-          <Typography variant="caption" color="secondary" style={styles.title}>
-            {heading.title}
-          </Typography>
+          <Caption style={styles.title}>{heading.title}</Caption>
           <ChangeLink step={heading.step} />
         </View>
       )}
@@ -28,7 +25,6 @@ export function ReviewCard({ heading, error, children }: ReviewCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
   // Negative margins keep the link's 44-point target without enlarging the card.
   heading: { flexDirection: 'row', alignItems: 'center', marginVertical: -12 },
   title: { flex: 1 },

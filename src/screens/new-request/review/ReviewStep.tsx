@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, FieldMessage, Typography } from '../../../components';
+import { Button, Caption, FieldMessage, Row } from '../../../components';
 import { AddressRoute, useMoveChanges } from '../../../components/request';
 import { selectLinkedRequest } from '../../../redux/draft/linked-request';
 import { useAppSelector } from '../../../redux/hooks';
-import { spacing } from '../../../themes';
 import { DraftThumbnail } from '../documents/DraftThumbnail';
 import { FileRefusalBanners } from '../documents/FileRefusalBanners';
 import { ProofResultLine } from '../documents/ProofResultLine';
@@ -147,11 +145,11 @@ export function ReviewStep() {
         }}
         error={documentError}
       >
-        <View style={styles.thumbnails}>
+        <Row gap="sm" align="stretch">
           {documents.map(document => (
             <DraftThumbnail key={document.key} document={document} />
           ))}
-        </View>
+        </Row>
         {documents.map(document => (
           <ProofResultLine key={document.key} document={document} />
         ))}
@@ -159,9 +157,7 @@ export function ReviewStep() {
         {failedPreviewDocuments.map(document => (
           <UploadStatus key={document.key} document={document} />
         ))}
-        <Typography variant="caption" color="secondary">
-          {t('review.attachmentNote')}
-        </Typography>
+        <Caption>{t('review.attachmentNote')}</Caption>
       </ReviewCard>
       <UserMessageField />
       {memberNames.length > 0 && (
@@ -170,7 +166,3 @@ export function ReviewStep() {
     </StepScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnails: { flexDirection: 'row', gap: spacing.sm },
-});

@@ -1,6 +1,6 @@
 import { millisecondsInSecond, secondsInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
-import { Typography } from '../../../components';
+import { Caption } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { roundDuration } from '../../../i18n/formatters';
 import { useGetReviewTimeQuery } from '../../../redux/api';
@@ -22,8 +22,6 @@ export function UsualReviewTime() {
     ),
   );
   return (
-    <Typography variant="caption" color="secondary" align="center">
-      {t('review.usualTime', { duration })}
-    </Typography>
+    <Caption align="center">{t('review.usualTime', { duration })}</Caption>
   );
 }

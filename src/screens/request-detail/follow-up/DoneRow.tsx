@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Typography } from '../../../components';
+import { Caption, Typography } from '../../../components';
 import {
   DeliveryRow,
   getDelivery,
@@ -25,11 +25,7 @@ export function DoneRow({ notice, followUp }: NoticeProps) {
       />
       {(customersText || notice.institutionNote || canUndo) && (
         <View style={styles.details}>
-          {customersText && (
-            <Typography variant="caption" color="secondary" selectable>
-              {customersText}
-            </Typography>
-          )}
+          {customersText && <Caption selectable>{customersText}</Caption>}
           {notice.institutionNote ? (
             <Typography variant="caption" selectable>
               {t('followUp.note', { note: notice.institutionNote })}

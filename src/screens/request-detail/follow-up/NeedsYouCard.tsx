@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Typography } from '../../../components';
+import { Caption, Card, Column, Typography } from '../../../components';
 import {
   getProblem,
   InstitutionRow,
   useProblemText,
 } from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
-import { spacing } from '../../../themes';
 import { getNoticeInstitution } from '../../../utils/move';
 import { NoticeActions, type NoticeProps } from './NoticeActions';
 
@@ -21,7 +19,7 @@ export function NeedsYouCard({ notice, followUp }: NoticeProps) {
     problem !== 'customer_not_found' || notice.reissuesLeft === 0;
 
   return (
-    <Card tone="warning" style={styles.card}>
+    <Card tone="warning" gap="md">
       <InstitutionRow
         institution={getNoticeInstitution(notice)}
         detail={[describeProblem(notice), customersText]
@@ -29,25 +27,16 @@ export function NeedsYouCard({ notice, followUp }: NoticeProps) {
           .join('\n')}
       />
       {(notice.institutionNote || needsAdvice) && (
-        <View style={styles.text}>
+        <Column gap="xs">
           {notice.institutionNote ? (
             <Typography selectable>
               {t('followUp.note', { note: notice.institutionNote })}
             </Typography>
           ) : null}
-          {needsAdvice && (
-            <Typography variant="caption" color="secondary">
-              {t(`advice.${problem}`)}
-            </Typography>
-          )}
-        </View>
+          {needsAdvice && <Caption>{t(`advice.${problem}`)}</Caption>}
+        </Column>
       )}
       <NoticeActions notice={notice} followUp={followUp} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  text: { gap: spacing.xs },
-});

@@ -1,9 +1,14 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, FieldMessage, type ButtonAction } from '../../../components';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  FieldMessage,
+  Row,
+  type ButtonAction,
+} from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { spacing, useTheme } from '../../../themes';
+import { useTheme } from '../../../themes';
 import type { MoveNotification, UnlistedNotice } from '../../../types/api';
 import { isUnlisted, type MoveRow } from '../../../utils/move';
 import type { FollowUp } from './useFollowUp';
@@ -64,7 +69,7 @@ export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
 
   return (
     <>
-      <View style={styles.actions}>
+      <Row wrap gap="sm" align="stretch">
         {shareKind && (
           <Button
             compact
@@ -98,7 +103,7 @@ export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
             style={[!isSorted && styles.action, secondaryStyle]}
           />
         )}
-      </View>
+      </Row>
       {isChanged && followUp.errorText && (
         <FieldMessage message={followUp.errorText} />
       )}
@@ -110,6 +115,5 @@ export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

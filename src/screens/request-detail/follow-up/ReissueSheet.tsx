@@ -1,13 +1,16 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   BottomSheet,
   Button,
+  Caption,
   Card,
+  Column,
   FieldMessage,
   IconDisc,
+  Row,
   TextField,
   Typography,
   useToast,
@@ -127,9 +130,9 @@ export function ReissueSheet({
       visible
       title={title}
       heading={
-        <View style={styles.heading}>
+        <Row gap="md">
           <IconDisc {...categoryAppearances[notice.institutionCategory]} />
-          <View style={styles.headingText}>
+          <Column fill>
             <Typography
               variant="strong"
               role="heading"
@@ -138,19 +141,15 @@ export function ReissueSheet({
             >
               {title}
             </Typography>
-            <Typography
-              variant="caption"
-              color="secondary"
-              maxFontSizeMultiplier={MAX_HEADING_SCALE}
-            >
+            <Caption maxFontSizeMultiplier={MAX_HEADING_SCALE}>
               {respondedAt
                 ? t('delivery.customer_not_found.detail', {
                     time: formatInlineDateTime(respondedAt),
                   })
                 : t('reissue.unanswered')}
-            </Typography>
-          </View>
-        </View>
+            </Caption>
+          </Column>
+        </Row>
       }
       isLocked={isRunning}
       onClose={onClose}
@@ -201,8 +200,6 @@ export function ReissueSheet({
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  headingText: { flex: 1 },
   note: { marginTop: spacing.sm, padding: spacing.md },
   field: { paddingTop: spacing.xs },
 });

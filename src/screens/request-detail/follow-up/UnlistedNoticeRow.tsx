@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Typography } from '../../../components';
+import { Badge, Caption, Card } from '../../../components';
 import {
   deliveryAppearances,
   INSTITUTION_TEXT_INSET,
@@ -26,18 +26,18 @@ export function UnlistedNoticeRow({
 
   if (progress === 'needs_you') {
     return (
-      <Card tone="warning" style={styles.card}>
+      <Card tone="warning" gap="md">
         <InstitutionRow
           institution={institution}
           detail={describeProblem(notice)}
         />
-        <Typography variant="caption" color="secondary">
+        <Caption>
           {t(
             isCorrected && sharedAt
               ? 'unlisted.correctedAdvice'
               : 'unlisted.advice',
           )}
-        </Typography>
+        </Caption>
         {actions}
       </Card>
     );
@@ -83,7 +83,6 @@ export function UnlistedNoticeRow({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   actions: {
     gap: spacing.sm,
     paddingTop: spacing.xs,

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Touchable, Typography } from '../../../components';
+import { Column, Touchable, Typography } from '../../../components';
 import {
   DeliveryRow,
   getDelivery,
@@ -25,7 +25,7 @@ export function WaitingRow({ notice, followUp }: NoticeProps) {
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   return (
-    <View style={styles.row}>
+    <Column gap="xs">
       <Touchable
         role="button"
         aria-label={[
@@ -55,11 +55,10 @@ export function WaitingRow({ notice, followUp }: NoticeProps) {
           <NoticeActions notice={notice} followUp={followUp} />
         </View>
       )}
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs },
   details: { gap: spacing.sm, paddingLeft: INSTITUTION_TEXT_INSET },
 });

@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../components';
-import { replaceDraft } from '../redux/draft/cleanup-thunks';
 import {
   blankDraft,
   createResubmissionDraft,
@@ -11,9 +10,10 @@ import {
 } from '../redux/draft/draft';
 import { selectDraft } from '../redux/draft/draft-slice';
 import {
+  replaceDraft,
   startLinkedDraft,
   startMoveBackDraft,
-} from '../redux/draft/start-thunks';
+} from '../redux/draft/draft-thunks';
 import { useAppStore } from '../redux/hooks';
 import type { Request, RequestDetail } from '../types/api';
 import { useErrorText } from './useErrorText';

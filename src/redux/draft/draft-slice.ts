@@ -1,6 +1,12 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { Document, Institution } from '../../types/api';
+import type {
+  Document,
+  Institution,
+  Request,
+  RequestDetail,
+} from '../../types/api';
 import { normalizeName } from '../../utils/text';
+import type { RootState } from '../store';
 import {
   blankDraft,
   MAX_INSTITUTION_COUNT,
@@ -9,7 +15,7 @@ import {
   type Draft,
   type DraftDocument,
   type DraftStep,
-  type FileRefusal,
+  type FileError,
 } from './draft';
 import {
   assignCustomers,
@@ -19,7 +25,7 @@ import {
 } from './household';
 
 /** One person at one institution. `memberIndex` is null for the requester. */
-export interface CustomerKey {
+interface CustomerKey {
   institutionId: string;
   memberIndex: number | null;
 }
@@ -51,9 +57,11 @@ export const draftSlice = createSlice({
     },
     addressChanged(
       draft,
-      { payload }: PayloadAction<{ name: AddressName; values: AddressValues }>,
+      {
+        payload,
+      }: PayloadAction<{ name: AddressName; values: Partial<AddressValues> }>,
     ) {
-      draft[payload.name] = payload.values;
+      Object.assign(draft[payload.name], payload.values);
     },
     effectiveDateChanged(draft, action: PayloadAction<string>) {
       draft.effectiveDate = action.payload;
@@ -177,15 +185,15 @@ export const draftSlice = createSlice({
         document.key === payload.key ? payload.document : document,
       );
     },
-    fileRefused(draft, action: PayloadAction<FileRefusal>) {
+    fileErrorAdded(draft, action: PayloadAction<FileError>) {
       draft.refusals.push(action.payload);
     },
-    refusalDismissed(draft, action: PayloadAction<string>) {
+    fileErrorDismissed(draft, action: PayloadAction<string>) {
       draft.refusals = draft.refusals.filter(
         ({ key }) => key !== action.payload,
       );
     },
-    refusalsCleared(draft) {
+    fileErrorsCleared(draft) {
       if (draft.refusals.length > 0) {
         draft.refusals = [];
       }
@@ -229,10 +237,14 @@ export const draftSlice = createSlice({
   selectors: {
     /** The draft that the user can continue or discard, if there is one. */
     selectDraft: (draft): Draft | null => (draft.isEdited ? draft : null),
+    selectIsCorrection: draft => draft.moveLink?.kind === 'correction',
+    selectIsExtension: draft => draft.moveLink?.kind === 'extension',
+    selectHasHousehold: draft => draft.householdMembers.length > 0,
+    selectUnlistedNames: draft => draft.unlistedInstitutionNames,
   },
 });
 
-export const {
+const {
   draftReplaced,
   stepOpened,
   currentAddressPrefilled,
@@ -254,16 +266,22 @@ export const {
   documentAdded,
   documentRemoved,
   documentReplaced,
-  fileRefused,
-  refusalDismissed,
-  refusalsCleared,
+  fileErrorAdded,
+  fileErrorDismissed,
+  fileErrorsCleared,
   serverDocumentChanged,
   previewFinished,
   addressConfirmed,
   userMessageChanged,
 } = draftSlice.actions;
 
-export const { selectDraft } = draftSlice.selectors;
+const {
+  selectDraft,
+  selectIsCorrection,
+  selectIsExtension,
+  selectHasHousehold,
+  selectUnlistedNames,
+} = draftSlice.selectors;
 
 function isUserEdit(action: unknown): boolean {
   return isAnyOf(
@@ -282,4 +300,23 @@ function isUserEdit(action: unknown): boolean {
     documentRemoved,
     userMessageChanged,
   )(action);
+}
+
+/** The detail of the approved request that the draft corrects or extends. The open form keeps it current. */
+export function selectLinkedDetail({
+  draft,
+  requestCache,
+}: RootState): RequestDetail | undefined {
+  return requestCache.details.find(
+    ({ id }) => id === draft.moveLink?.requestId,
+  );
+}
+
+/** Falls back to the list's copy, since the cache keeps only the latest details. */
+export function selectLinkedRequest(state: RootState): Request | undefined {
+  const { draft, requestCache } = state;
+  return (
+    selectLinkedDetail(state) ??
+    requestCache.list?.find(({ id }) => id === draft.moveLink?.requestId)
+  );
 }

@@ -52,7 +52,7 @@ export interface DraftDocument {
   confirmedAddress?: AddressValues;
 }
 
-export const SERVER_REFUSAL_CODES = [
+export const SERVER_FILE_ERROR_CODES = [
   'file_empty',
   'file_too_large',
   'file_type_unsupported',
@@ -62,12 +62,12 @@ export const SERVER_REFUSAL_CODES = [
 ] as const;
 
 /** Why a file is not in the draft. Sending it again would not help. */
-export interface FileRefusal extends Pick<
+export interface FileError extends Pick<
   DraftDocument,
   'key' | 'fileName' | 'sizeBytes'
 > {
   code:
-    | (typeof SERVER_REFUSAL_CODES)[number]
+    | (typeof SERVER_FILE_ERROR_CODES)[number]
     | 'duplicate'
     | 'unreadable'
     | 'erased';
@@ -113,7 +113,7 @@ export interface Draft extends DraftHousehold {
   isProofErased: boolean;
   documents: DraftDocument[];
   /** Kept until the user dismisses them, picks another file or continues past them. */
-  refusals: FileRefusal[];
+  refusals: FileError[];
   userMessage: string;
 }
 

@@ -28,9 +28,9 @@ import {
   institutionDeselected,
   memberRenamed,
 } from './draft-slice';
+import { startMoveBackDraft } from './draft-thunks';
 import { createMember } from './household';
-import { hasSameContent } from './same-content';
-import { startMoveBackDraft } from './start-thunks';
+import { hasSameContent } from './submit-thunk';
 
 const api = setUpApiStub();
 const { reducer } = draftSlice;

@@ -7,7 +7,7 @@ import {
   uploadRoute,
 } from '../../../test/drafts';
 import { buildDocument } from '../../../test/factories';
-import { removeDocument } from './cleanup-thunks';
+import { removeDocument } from './draft-thunks';
 import { uploadDraftDocuments } from './upload-thunks';
 
 const api = setUpApiStub();

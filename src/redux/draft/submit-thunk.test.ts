@@ -10,9 +10,9 @@ import {
   buildPage,
   buildRequest,
 } from '../../../test/factories';
-import { replaceDraft } from './cleanup-thunks';
 import { blankDraft } from './draft';
 import { addressChanged, selectDraft } from './draft-slice';
+import { replaceDraft } from './draft-thunks';
 import { submitDraft } from './submit-thunk';
 import { uploadDraftDocuments } from './upload-thunks';
 

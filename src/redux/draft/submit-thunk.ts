@@ -4,9 +4,16 @@ import {
   type ApiErrorCode,
 } from '../../services/api/api-error';
 import type { Request } from '../../types/api';
+import { isSameAddress } from '../../utils/address';
+import { listCustomers, type Customer } from '../../utils/household';
+import { isInEffect, isSameMove } from '../../utils/move';
+import {
+  normalizeLine,
+  normalizeName,
+  normalizeParagraphs,
+} from '../../utils/text';
 import { baseApi, requestApi } from '../api';
 import type { AppThunk } from '../store';
-import { finishDraft } from './cleanup-thunks';
 import {
   toRequestContent,
   toSubmission,
@@ -14,12 +21,11 @@ import {
   type DraftDocument,
 } from './draft';
 import { serverDocumentChanged } from './draft-slice';
-import { hasSameContent } from './same-content';
-import { linkStoredCopy } from './stored-copy';
+import { finishDraft } from './draft-thunks';
 import type { DraftOutcome } from './transfer-slice';
 import { uploadDraftDocuments } from './upload-thunks';
 
-/** `upload_incomplete`: the state of each upload and the file refusal give the cause. */
+/** `upload_incomplete`: a document is not on the server, and its upload state or `FileError` gives the cause. */
 export type SubmitFailure = ApiError | { code: 'upload_incomplete' };
 
 const SUPERSEDED_CODES: string[] = [
@@ -32,7 +38,7 @@ function joinKeys(documents: DraftDocument[]): string {
   return documents.map(({ key }) => key).join();
 }
 
-/** Sends `confirmed`, the draft as the user confirmed it, with the ids that its documents then have. */
+/** Waits for the uploads, and sends `confirmed`, the draft at the time of the tap, with the uploaded document ids. */
 const sendDraft =
   (confirmed: Draft): AppThunk<Promise<SubmitFailure | undefined>> =>
   async (dispatch, getState) => {
@@ -62,25 +68,6 @@ export function getFieldErrors(failure: SubmitFailure | undefined) {
   return (failure?.code === 'validation_failed' && failure.fieldErrors) || {};
 }
 
-/** Sends the draft, and once more if the server had cleaned up some of its documents. */
-const sendDraftWithRecovery =
-  (confirmed: Draft): AppThunk<Promise<SubmitFailure | undefined>> =>
-  async (dispatch, getState) => {
-    const failure = await dispatch(sendDraft(confirmed));
-    const fieldErrors = getFieldErrors(failure);
-    const missingDocuments = getState().draft.documents.filter(
-      ({ uploaded }) =>
-        fieldErrors[`documentIds.${uploaded?.id}`] === 'missing',
-    );
-    if (missingDocuments.length === 0) {
-      return failure;
-    }
-    for (const { key } of missingDocuments) {
-      dispatch(serverDocumentChanged({ key, uploaded: null }));
-    }
-    return dispatch(sendDraft(confirmed));
-  };
-
 /**
  * Submits the draft and records its outcome. Resolves to a failure that the user can act on,
  * which leaves the draft in place.
@@ -89,7 +76,21 @@ export const submitDraft =
   (): AppThunk<Promise<SubmitFailure | undefined>> =>
   async (dispatch, getState) => {
     const confirmed = getState().draft;
-    const failure = await dispatch(sendDraftWithRecovery(confirmed));
+    let failure = await dispatch(sendDraft(confirmed));
+
+    // The server deletes an unsubmitted document after 24 hours. Upload it again, and retry once.
+    const fieldErrors = getFieldErrors(failure);
+    const missingDocuments = getState().draft.documents.filter(
+      ({ uploaded }) =>
+        fieldErrors[`documentIds.${uploaded?.id}`] === 'missing',
+    );
+    if (missingDocuments.length > 0) {
+      for (const { key } of missingDocuments) {
+        dispatch(serverDocumentChanged({ key, uploaded: null }));
+      }
+      failure = await dispatch(sendDraft(confirmed));
+    }
+
     if (getState().draft.id !== confirmed.id) {
       // The draft was finished or replaced during the call.
       return undefined;
@@ -117,3 +118,99 @@ export const finishSubmittedDraft =
     dispatch(finishDraft(kind));
     return kind;
   };
+
+/**
+ * A draft stored in format version 1 has no `moveLink`. If it still has the addresses and date of its source, this
+ * links it as an extension; otherwise a later correction or cancellation would miss its institutions.
+ * `requests` is newest first.
+ */
+function linkStoredCopy(draft: Draft, requests: Request[]): Draft {
+  const { origin } = draft;
+  if (origin.kind !== 'copy' || draft.moveLink !== null) {
+    return draft;
+  }
+  const requestsInEffect = requests.filter(isInEffect);
+  const source = requestsInEffect.find(
+    ({ id }) => id === origin.sourceRequestId,
+  );
+  const isExtension =
+    source !== undefined &&
+    isSameMove(source, requestsInEffect[0]) &&
+    isSameAddress(draft.currentAddress, source.currentAddress) &&
+    isSameAddress(draft.newAddress, source.newAddress) &&
+    draft.effectiveDate === source.effectiveDate &&
+    draft.endDate === '';
+  return isExtension
+    ? { ...draft, moveLink: { kind: 'extension', requestId: source.id } }
+    : draft;
+}
+
+function hasSameNames(typedNames: string[], storedNames: string[]): boolean {
+  return (
+    typedNames.length === storedNames.length &&
+    typedNames.every(name => storedNames.includes(normalizeName(name)))
+  );
+}
+
+/** The server adds to an extension the people and references that the institution was already told of. */
+function hasSameCustomers(
+  typedCustomers: Customer[],
+  storedCustomers: Customer[],
+  isExtension: boolean,
+): boolean {
+  const isStored = ({ memberName, reference }: Customer) =>
+    storedCustomers.some(
+      stored =>
+        stored.memberName === (memberName && normalizeName(memberName)) &&
+        (stored.reference === normalizeLine(reference) ||
+          (isExtension && reference === '')),
+    );
+  return (
+    (isExtension || typedCustomers.length === storedCustomers.length) &&
+    typedCustomers.every(isStored)
+  );
+}
+
+function hasSameInstitutions(draft: Draft, request: Request): boolean {
+  const isExtension = draft.moveLink?.kind === 'extension';
+  return (
+    hasSameNames(
+      draft.unlistedInstitutionNames,
+      request.unlistedInstitutionNames ?? [],
+    ) &&
+    draft.institutions.length === request.institutionIds.length &&
+    draft.institutions.every(
+      ({ id }) =>
+        request.institutionIds.includes(id) &&
+        hasSameCustomers(
+          listCustomers(draft, id),
+          listCustomers(request, id),
+          isExtension,
+        ),
+    )
+  );
+}
+
+function hasSameMembers(draft: Draft, request: Request): boolean {
+  return hasSameNames(
+    draft.householdMembers.map(({ fullName }) => fullName),
+    (request.householdMembers ?? []).map(({ fullName }) => fullName),
+  );
+}
+
+/** Reports whether `request` holds what `draft` would submit, as the server normalizes it. */
+export function hasSameContent(draft: Draft, request: Request): boolean {
+  const documentIds = draft.documents.map(({ uploaded }) => uploaded?.id);
+  return (
+    isSameAddress(draft.currentAddress, request.currentAddress) &&
+    isSameAddress(draft.newAddress, request.newAddress) &&
+    draft.effectiveDate === request.effectiveDate &&
+    draft.endDate === (request.endDate ?? '') &&
+    documentIds.join() === request.documentIds.join() &&
+    normalizeParagraphs(draft.userMessage) === (request.userMessage ?? '') &&
+    // The server may add members to a linked request.
+    (draft.moveLink !== null || hasSameMembers(draft, request)) &&
+    (draft.moveLink?.kind === 'correction' ||
+      hasSameInstitutions(draft, request))
+  );
+}

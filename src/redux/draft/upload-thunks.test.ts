@@ -9,13 +9,13 @@ import {
 } from '../../../test/drafts';
 import { buildDocument } from '../../../test/factories';
 import { createProviders } from '../../../test/render';
-import { removeDocument, replaceDraft } from './cleanup-thunks';
 import {
   blankDraft,
   MAX_DOCUMENT_BYTES,
-  SERVER_REFUSAL_CODES,
+  SERVER_FILE_ERROR_CODES,
   type Draft,
 } from './draft';
+import { removeDocument, replaceDraft } from './draft-thunks';
 import { uploadDraftDocuments } from './upload-thunks';
 
 const api = setUpApiStub();
@@ -59,14 +59,17 @@ it.each([
   expect(services.fileStore.listPaths()).toEqual([]);
 });
 
-it.each(SERVER_REFUSAL_CODES)('removes a file refused with %s', async code => {
-  const { addFile, completeUploads, getDraft } = await setUpDraft();
-  api.setResponse(uploadRoute, { status: 422, body: { code } });
-  await addFile();
-  expect(await completeUploads()).toBe(false);
-  expect(getDraft().refusals[0]).toMatchObject({ code });
-  expect(getDraft().documents).toEqual([]);
-});
+it.each(SERVER_FILE_ERROR_CODES)(
+  'removes a file refused with %s',
+  async code => {
+    const { addFile, completeUploads, getDraft } = await setUpDraft();
+    api.setResponse(uploadRoute, { status: 422, body: { code } });
+    await addFile();
+    expect(await completeUploads()).toBe(false);
+    expect(getDraft().refusals[0]).toMatchObject({ code });
+    expect(getDraft().documents).toEqual([]);
+  },
+);
 
 it('keeps a file after a server error, and uploads it on retry', async () => {
   const { addFile, completeUploads } = await setUpDraft();

@@ -7,38 +7,42 @@ import type { PickedFile } from '../../services/pickers/types';
 import type { Document } from '../../types/api';
 import { createUuid } from '../../utils/uuid';
 import type { AppThunk } from '../store';
-import { finishDraft, releaseDocument, runningUploads } from './cleanup-thunks';
 import {
   getLocalFile,
   MAX_DOCUMENT_BYTES,
-  SERVER_REFUSAL_CODES,
+  SERVER_FILE_ERROR_CODES,
   type DraftDocument,
-  type FileRefusal,
+  type FileError,
 } from './draft';
 import {
   documentAdded,
   documentRemoved,
   documentReplaced,
-  fileRefused,
+  fileErrorAdded,
   serverDocumentChanged,
 } from './draft-slice';
-import { copyDocuments } from './start-thunks';
+import {
+  copyDocuments,
+  finishDraft,
+  releaseDocument,
+  runningUploads,
+} from './draft-thunks';
 import { uploadChanged } from './transfer-slice';
 
 /** The server deletes a document that is unsubmitted for longer. */
 const SERVER_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 /** Removes `document` from the draft and records why. A retake gives way to the photo that it replaced. */
-const refuseDocument =
+const rejectDocument =
   (
     { replaced, ...document }: DraftDocument,
-    code: FileRefusal['code'],
+    code: FileError['code'],
   ): AppThunk =>
   dispatch => {
     const { key, fileName, sizeBytes } = document;
     dispatch(releaseDocument(document));
     dispatch(
-      fileRefused({
+      fileErrorAdded({
         key,
         code,
         fileName,
@@ -65,7 +69,7 @@ const recordUploadSuccess =
       other => other?.uploaded?.id === uploaded.id,
     );
     if (isDuplicate) {
-      dispatch(refuseDocument(document, 'duplicate'));
+      dispatch(rejectDocument(document, 'duplicate'));
       return;
     }
     dispatch(serverDocumentChanged({ key, uploaded }));
@@ -77,9 +81,11 @@ const recordUploadSuccess =
 const recordUploadFailure =
   (document: DraftDocument, error: ApiError): AppThunk =>
   dispatch => {
-    const refusalCode = SERVER_REFUSAL_CODES.find(code => code === error.code);
-    if (refusalCode) {
-      dispatch(refuseDocument(document, refusalCode));
+    const fileErrorCode = SERVER_FILE_ERROR_CODES.find(
+      code => code === error.code,
+    );
+    if (fileErrorCode) {
+      dispatch(rejectDocument(document, fileErrorCode));
     } else if (error.code === 'invalid_status') {
       dispatch(finishDraft('superseded'));
     } else {
@@ -141,7 +147,7 @@ const sendDocument =
     }
     if (result === null) {
       const code = document.relativePath === null ? 'erased' : 'unreadable';
-      dispatch(refuseDocument(document, code));
+      dispatch(rejectDocument(document, code));
     } else if (result.error) {
       dispatch(recordUploadFailure(document, result.error));
     } else {
@@ -216,7 +222,7 @@ export const addDocument =
     if (sizeBytes === 0 || sizeBytes > MAX_DOCUMENT_BYTES) {
       const code = sizeBytes === 0 ? 'file_empty' : 'file_too_large';
       const isRetake = replacedKey !== undefined;
-      dispatch(fileRefused({ key, code, fileName, sizeBytes, isRetake }));
+      dispatch(fileErrorAdded({ key, code, fileName, sizeBytes, isRetake }));
       await files.discardPickedFile(file);
       return null;
     }

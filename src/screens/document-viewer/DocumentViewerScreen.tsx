@@ -1,14 +1,32 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FileX from 'lucide-react-native/icons/file-x';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { Screen, StackHeader } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  Column,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Row,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  StackHeader,
+  Typography,
+} from '../../components';
 import { findProofPage } from '../../components/request';
+import { useAddressText } from '../../hooks/useAddressText';
+import { useDocumentFile } from '../../hooks/useDocumentFile';
+import { useErrorText } from '../../hooks/useErrorText';
+import { usePeopleText } from '../../hooks/usePeopleText';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetRequestForReviewQuery } from '../../redux/api';
-import { DeletedDocument } from './DeletedDocument';
-import { DocumentPager } from './DocumentPager';
+import { spacing, useTheme } from '../../themes';
+import type { Address, Document } from '../../types/api';
 import { FileView } from './FileView';
-import { PinnedFacts } from './PinnedFacts';
-import { UploadedDocumentView } from './UploadedDocumentView';
 
 export function DocumentViewerScreen({
   navigation,
@@ -17,7 +35,7 @@ export function DocumentViewerScreen({
   const { t } = useTranslation('admin');
   const { source, documents = [], pinned } = route.params;
   const isLocal = 'uri' in source;
-  // Only a review pins facts. Its requester may delete their account while the viewer is open.
+  // Only a review passes `pinned`. Its requester may delete their account while the viewer is open.
   const { data: reviewedRequest } = useGetRequestForReviewQuery(
     pinned && !isLocal ? source.requestId : skipToken,
   );
@@ -47,7 +65,7 @@ export function DocumentViewerScreen({
         />
       }
     >
-      {pinned && <PinnedFacts {...pinned} />}
+      {pinned && <ComparisonBar {...pinned} />}
       {!isLocal && documents.length > 1 && (
         <DocumentPager
           documents={documents}
@@ -69,3 +87,163 @@ export function DocumentViewerScreen({
     </Screen>
   );
 }
+
+interface ComparisonBarProps {
+  name: string;
+  memberNames?: string[];
+  address: Address;
+}
+
+function ComparisonBar({
+  name,
+  memberNames = [],
+  address,
+}: ComparisonBarProps) {
+  const { t } = useTranslation('request');
+  const { formatNames } = usePeopleText();
+  const { colors } = useTheme();
+  const addressParts = useAddressText().listAddressParts(address, {
+    includeCountry: true,
+  });
+
+  // The font scale is capped, so that the document keeps most of the screen.
+  return (
+    <View accessible style={[styles.bar, { backgroundColor: colors.surface }]}>
+      <MapPin size={20} color={colors.secondaryText} />
+      <Column fill>
+        <Typography variant="strong" maxFontSizeMultiplier={1.4}>
+          {name}
+        </Typography>
+        {memberNames.length > 0 && (
+          <Typography variant="captionMedium" maxFontSizeMultiplier={1.4}>
+            {t('people.with', { names: formatNames(memberNames) })}
+          </Typography>
+        )}
+        <Typography variant="label" maxFontSizeMultiplier={1.4}>
+          {addressParts.join(', ')}
+        </Typography>
+      </Column>
+    </View>
+  );
+}
+
+interface DocumentPagerProps {
+  documents: Document[];
+  selectedId: string;
+  onSelect: (document: Document) => void;
+}
+
+function DocumentPager({
+  documents,
+  selectedId,
+  onSelect,
+}: DocumentPagerProps) {
+  const { t } = useTranslation('viewer');
+  const index = documents.findIndex(({ id }) => id === selectedId);
+  const previousDocument = documents[index - 1];
+  const nextDocument = documents[index + 1];
+
+  return (
+    <Row style={styles.pager}>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('previousDocument')}
+        disabled={!previousDocument}
+        onPress={() => previousDocument && onSelect(previousDocument)}
+      />
+      <Typography
+        variant="label"
+        align="center"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.4}
+        style={styles.position}
+      >
+        {t('documentPosition', {
+          position: index + 1,
+          total: documents.length,
+        })}
+      </Typography>
+      <IconButton
+        icon={ChevronRight}
+        label={t('nextDocument')}
+        disabled={!nextDocument}
+        onPress={() => nextDocument && onSelect(nextDocument)}
+      />
+    </Row>
+  );
+}
+
+interface UploadedDocumentViewProps {
+  document: Document;
+  initialPage?: number;
+}
+
+function UploadedDocumentView({
+  document,
+  initialPage,
+}: UploadedDocumentViewProps) {
+  const { t } = useTranslation('viewer');
+  const { getErrorText } = useErrorText();
+  const { fileName: name, mimeType, previewStatus } = document;
+  // An image's preview is upright and in a format that every phone decodes.
+  const shouldShowPreview =
+    mimeType.startsWith('image/') && previewStatus === 'ready';
+  const { uri, error, retryDownload } = useDocumentFile(
+    document,
+    shouldShowPreview ? 'preview' : 'content',
+  );
+
+  if (uri) {
+    return (
+      <FileView file={{ uri, name, mimeType }} initialPage={initialPage} />
+    );
+  }
+  if (error?.code === 'not_found') {
+    return <DeletedDocument />;
+  }
+  if (error) {
+    return (
+      <ErrorState
+        title={t('failedTitle')}
+        message={getErrorText(error)}
+        onRetry={retryDownload}
+      />
+    );
+  }
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton height={420} />
+    </SkeletonGroup>
+  );
+}
+
+function DeletedDocument() {
+  const { t } = useTranslation('viewer');
+
+  return (
+    <EmptyState
+      icon={FileX}
+      tone="neutral"
+      title={t('deletedTitle')}
+      message={t('deletedMessage')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+    paddingHorizontal: spacing.gutter,
+  },
+  pager: { paddingHorizontal: spacing.sm },
+  position: { flex: 1 },
+  skeleton: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.gutter,
+    overflow: 'hidden',
+  },
+});

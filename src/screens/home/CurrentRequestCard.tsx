@@ -2,13 +2,14 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Caption,
   Card,
   Column,
   Divider,
   Row,
+  StepSegments,
   Typography,
 } from '../../components';
 import {
@@ -20,11 +21,12 @@ import { usePeopleText } from '../../hooks/usePeopleText';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
 import { useTheme } from '../../themes';
-import type { Request } from '../../types/api';
+import type { Request, RequestStatus } from '../../types/api';
 import { isolateText } from '../../utils/bidi';
 import { countInstitutions } from '../../utils/request';
-import { RequestProgress } from './RequestProgress';
 import { useRequestLabel } from './useRequestLabel';
+
+const ALL_LABELS_MIN_WIDTH = 350;
 
 interface CurrentRequestCardProps {
   request: Request;
@@ -46,7 +48,7 @@ export function CurrentRequestCard({
   const { status, endDate } = request;
   const date = formatDate(request.effectiveDate);
   const householdText = usePeopleText().describeHousehold(request);
-  const facts = [
+  const details = [
     {
       Icon: Calendar,
       text: endDate
@@ -101,10 +103,10 @@ export function CurrentRequestCard({
       )}
       <Divider />
       <Row wrap gap="sm" justify="space-between">
-        {facts.map(({ Icon, text }) => (
-          <View key={text} style={styles.fact}>
+        {details.map(({ Icon, text }) => (
+          <View key={text} style={styles.detail}>
             <Icon size={16} color={colors.secondaryText} />
-            <Caption style={styles.factText}>{text}</Caption>
+            <Caption style={styles.detailText}>{text}</Caption>
           </View>
         ))}
       </Row>
@@ -112,7 +114,51 @@ export function CurrentRequestCard({
   );
 }
 
+const steps = ['submitted', 'inReview', 'approved', 'notified'] as const;
+
+function RequestProgress({ status }: { status: RequestStatus }) {
+  const { t } = useTranslation('home');
+  const { width, fontScale } = useWindowDimensions();
+  const currentStep = status === 'in_review' ? 'inReview' : 'submitted';
+  const stepNumber = steps.indexOf(currentStep) + 1;
+  const stepName = t(`progress.${currentStep}`);
+
+  return (
+    <Column gap="sm">
+      <StepSegments
+        count={steps.length}
+        completedCount={stepNumber}
+        thickness={6}
+        label={t('progress.label', { step: stepName })}
+      />
+      <Row aria-hidden gap={5} align="stretch">
+        {width / fontScale >= ALL_LABELS_MIN_WIDTH ? (
+          steps.map(step => (
+            <Typography
+              key={step}
+              variant="tab"
+              color={step === currentStep ? 'primary' : 'secondary'}
+              style={styles.label}
+            >
+              {t(`progress.${step}`)}
+            </Typography>
+          ))
+        ) : (
+          <Typography variant="tab" style={styles.label}>
+            {t('progress.position', {
+              stepNumber,
+              stepCount: steps.length,
+              step: stepName,
+            })}
+          </Typography>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
-  factText: { flexShrink: 1 },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  detailText: { flexShrink: 1 },
+  label: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import {
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
 import { getDraftSteps } from '../../redux/draft/draft';
-import { selectDraft } from '../../redux/draft/draft-slice';
+import { selectDraft, selectIsCorrection } from '../../redux/draft/draft-slice';
 import { useAppSelector } from '../../redux/hooks';
 
 export function DraftCard() {
@@ -29,9 +29,7 @@ export function DraftCard() {
   const isResubmission = useAppSelector(
     state => state.draft.origin.kind === 'resubmission',
   );
-  const isCorrection = useAppSelector(
-    state => state.draft.moveLink?.kind === 'correction',
-  );
+  const isCorrection = useAppSelector(selectIsCorrection);
   const isSubmitted = useSubmittedDraft(kind => {
     // An open form shows the outcome itself.
     if (navigation.isFocused()) {

@@ -36,7 +36,7 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
   const label = useRequestLabel(request);
   const { newAddress } = request;
   const status = getDisplayStatus(request);
-  const facts = [
+  const details = [
     newAddress.city,
     t('institutionCount', { count: countInstitutions(request) }),
   ];
@@ -61,8 +61,8 @@ export function HistoryRow({ request, onPress }: HistoryRowProps) {
         <Typography variant="strong" numberOfLines={2}>
           {formatStreet(newAddress)}
         </Typography>
-        <Caption style={styles.facts}>
-          {endingText ?? joinIsolated(facts, ' · ')}
+        <Caption style={styles.details}>
+          {endingText ?? joinIsolated(details, ' · ')}
         </Caption>
         <StatusBadge status={status} />
       </Column>
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderRightWidth: 1,
   },
-  facts: { marginBottom: 6 },
+  details: { marginBottom: 6 },
 });

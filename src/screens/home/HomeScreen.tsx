@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,30 +9,36 @@ import {
   View,
 } from 'react-native';
 import {
+  Banner,
+  Card,
+  Column,
   EmptyState,
   ErrorState,
   ProfileButton,
   Screen,
   SectionTitle,
+  Skeleton,
+  SkeletonGroup,
   TabHeader,
 } from '../../components';
 import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePushPermission } from '../../hooks/usePushPermission';
 import { useRequestList } from '../../hooks/useRequests';
 import { useSignedInUser } from '../../hooks/useSession';
 import type { TabScreenProps } from '../../navigation/types';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
-import { spacing, useTheme } from '../../themes';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { settingsChanged } from '../../redux/settings-slice';
+import { radii, spacing, useTheme } from '../../themes';
 import { listCurrentRequests } from './current-requests';
 import { CurrentRequestCard } from './CurrentRequestCard';
 import { DraftCard } from './DraftCard';
 import { HistoryRow } from './HistoryRow';
-import { HomeSkeleton } from './HomeSkeleton';
 import { MoveBackCard } from './MoveBackCard';
 import { MoveCard } from './MoveCard';
-import { PushTip } from './PushTip';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
   const { t } = useTranslation('home');
@@ -147,10 +154,62 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
   );
 }
 
+/** Shown after the notification permission is denied, until the user dismisses it. */
+function PushTip() {
+  const { t } = useTranslation(['home', 'common']);
+  const dispatch = useAppDispatch();
+  const { isDenied, enablePush } = usePushPermission();
+  const isDismissed = useAppSelector(
+    state => state.settings.isPushTipDismissed,
+  );
+
+  if (!isDenied || isDismissed) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={BellOff}
+      tone="info"
+      title={t('tip.title')}
+      message={t('tip.message')}
+      action={{ label: t('common:actions.openSettings'), onPress: enablePush }}
+      onDismiss={() => dispatch(settingsChanged({ isPushTipDismissed: true }))}
+    />
+  );
+}
+
+function HomeSkeleton() {
+  return (
+    <SkeletonGroup style={styles.stack}>
+      <Card gap="xxl">
+        <Skeleton width={92} height={24} radius={radii.full} />
+        <Skeleton width="70%" height={34} />
+        <Skeleton width="58%" height={54} />
+        <Skeleton height={6} />
+        <Skeleton width="84%" height={16} />
+      </Card>
+      <Skeleton width={72} height={18} style={styles.sectionTitle} />
+      {['62%' as const, '48%' as const].map(width => (
+        <Card key={width} style={styles.row}>
+          <Skeleton width={44} height={48} />
+          <Column fill gap="sm">
+            <Skeleton width={width} height={16} />
+            <Skeleton width="80%" height={12} />
+            <Skeleton width={92} height={22} radius={radii.full} />
+          </Column>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   listHeader: {
     gap: spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  stack: { gap: spacing.md },
+  sectionTitle: { marginTop: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
 });

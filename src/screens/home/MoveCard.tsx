@@ -49,7 +49,7 @@ export function MoveCard({ request, onPress }: MoveCardProps) {
   const notices = detail?.status === 'approved' ? listMoveRows(detail) : [];
   const needsYou = groupByProgress(notices).needs_you;
   const countTexts = useProgressCounts(notices).map(({ text }) => text);
-  const describeProblem = useProblemText();
+  const getProblemText = useProblemText();
   const householdText = usePeopleText().describeHousehold(request);
   const endDateText =
     request.endDate && t('card.endDate', { date: formatDate(request.endDate) });
@@ -101,7 +101,7 @@ export function MoveCard({ request, onPress }: MoveCardProps) {
                   ? { name: notice.institutionName }
                   : getNoticeInstitution(notice)
               }
-              detail={describeProblem(notice)}
+              detail={getProblemText(notice)}
               right={<ChevronRight size={18} color={colors.secondaryText} />}
             />
           ))}

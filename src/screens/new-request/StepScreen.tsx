@@ -1,25 +1,30 @@
 import { useFocusEffect } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback, type ComponentProps } from 'react';
+import { useCallback, useMemo, useRef, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import {
   Banner,
   Screen,
   StackHeader,
   StepSegments,
+  Typography,
   useToast,
 } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { stepOpened } from '../../redux/draft/draft-slice';
-import { useAppStore } from '../../redux/hooks';
-import { spacing } from '../../themes';
+import { selectIsCorrection, stepOpened } from '../../redux/draft/draft-slice';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { spacing, useReducedMotion } from '../../themes';
 import { useStepNavigation } from './useStepNavigation';
 
 type StepScreenProps = Omit<ComponentProps<typeof Screen>, 'header'>;
 
-/** The frame of every step. It records the step, so that the draft reopens there. */
-export function StepScreen(screenProps: StepScreenProps) {
+/**
+ * The frame of every step. It records the step, so that the draft reopens there. A step with `scrollable={false}`
+ * renders `StepHeading` in its own list.
+ */
+export function StepScreen({ children, ...screenProps }: StepScreenProps) {
   const { t } = useTranslation('newRequest');
   const store = useAppStore();
   const isOnline = useIsOnline();
@@ -73,7 +78,53 @@ export function StepScreen(screenProps: StepScreenProps) {
           )}
         </>
       }
-    />
+    >
+      {screenProps.scrollable !== false && <StepHeading />}
+      {children}
+    </Screen>
+  );
+}
+
+/** The step's question and, in a resubmission, the note that it answers. */
+export function StepHeading() {
+  const { t } = useTranslation(['newRequest', 'request']);
+  const { step } = useStepNavigation();
+  const origin = useAppSelector(state => state.draft.origin);
+  const isCorrection = useAppSelector(selectIsCorrection);
+
+  return (
+    <>
+      <Typography variant="title">
+        {t(
+          isCorrection && step === 'NewAddress'
+            ? 'correction.title'
+            : `titles.${step}`,
+        )}
+      </Typography>
+      {origin.kind === 'resubmission' && origin.adminNote !== null && (
+        <Banner
+          icon={MessageSquareText}
+          tone="info"
+          title={t('request:detail.note')}
+          message={origin.adminNote}
+        />
+      )}
+    </>
+  );
+}
+
+/** Brings a message at either end of a step into view. Pass `ref` as the step's `scrollRef`. */
+export function useStepScroll() {
+  const ref = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+
+  return useMemo(
+    () => ({
+      ref,
+      scrollToStart: () => ref.current?.scrollTo({ y: 0, animated }),
+      scrollToEnd: () => ref.current?.scrollToEnd({ animated }),
+    }),
+    [animated],
   );
 }
 

@@ -20,7 +20,7 @@ import {
   type Draft,
   type MoveLink,
 } from '../../redux/draft/draft';
-import { hasSameContent } from '../../redux/draft/same-content';
+import { hasSameContent } from '../../redux/draft/submit-thunk';
 import type { MoveNotification, RequestDetail } from '../../types/api';
 
 const api = setUpApiStub();

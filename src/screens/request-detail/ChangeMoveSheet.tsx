@@ -1,16 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Divider, FieldMessage } from '../../components';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  BottomSheet,
+  Caption,
+  Column,
+  Divider,
+  FieldMessage,
+  IconDisc,
+  Touchable,
+  Typography,
+} from '../../components';
+import { useAddressText } from '../../hooks/useAddressText';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { RequestDetail } from '../../types/api';
+import { usePeopleText } from '../../hooks/usePeopleText';
+import { useFormatters } from '../../i18n';
+import { spacing, useTheme } from '../../themes';
+import type { Request, RequestDetail } from '../../types/api';
 import { listMoveNotices } from '../../utils/move';
-import { MoveActionRow } from './MoveActionRow';
+import { listMemberNames } from '../../utils/request';
 import { useIsCurrentMove } from './useIsCurrentMove';
-import { useShareNotice } from './useShareNotice';
+import { useShareSheet } from './useShareSheet';
 
 interface ChangeMoveSheetProps {
   request: RequestDetail;
@@ -93,3 +109,92 @@ export function ChangeMoveSheet({
     </BottomSheet>
   );
 }
+
+interface MoveActionRowProps {
+  icon: LucideIcon;
+  label: string;
+  description: string;
+  onPress: () => void;
+  isDestructive?: boolean;
+  loading?: boolean;
+  disabled?: boolean;
+}
+
+function MoveActionRow({
+  icon,
+  label,
+  description,
+  onPress,
+  isDestructive = false,
+  loading = false,
+  disabled = false,
+}: MoveActionRowProps) {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={label}
+      aria-busy={loading}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.row, disabled && styles.disabled]}
+    >
+      <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'success'} />
+      <Column fill>
+        <Typography
+          variant="medium"
+          color={isDestructive ? 'danger' : 'primary'}
+        >
+          {label}
+        </Typography>
+        <Caption>{description}</Caption>
+      </Column>
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors.secondaryText} />
+      ) : (
+        <ChevronRight size={18} color={colors.secondaryText} />
+      )}
+    </Touchable>
+  );
+}
+
+/** Shares the text of a notice for any recipient. It has no customer reference and no link. */
+function useShareNotice() {
+  const { t } = useTranslation('request');
+  const { listAddressLines } = useAddressText();
+  const { formatLongDate } = useFormatters();
+  const { formatNames } = usePeopleText();
+  const openShareSheet = useShareSheet();
+
+  return (request: Request) => {
+    const { requesterName: name, effectiveDate, endDate } = request;
+    const memberNames = listMemberNames(request);
+    const paragraphs = [
+      t('share.introduction', { date: formatLongDate(effectiveDate) }),
+      endDate && t('share.endDate', { date: formatLongDate(endDate) }),
+      memberNames.length > 0 &&
+        t('share.household', { names: formatNames(memberNames) }),
+      t('share.addresses', {
+        currentAddress: listAddressLines(request.currentAddress).join('\n'),
+        newAddress: listAddressLines(request.newAddress).join('\n'),
+      }),
+      t('share.closing', { name }),
+    ];
+    return openShareSheet(
+      t('share.subject', { name }),
+      paragraphs.filter(Boolean).join('\n\n'),
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  disabled: { opacity: 0.45 },
+});

@@ -1,32 +1,39 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import {
   Button,
+  Column,
   EmptyState,
   ErrorState,
   IconButton,
+  Row,
   Screen,
+  Skeleton,
+  SkeletonGroup,
   StackHeader,
 } from '../../components';
 import { StaleDataBanner } from '../../components/request';
+import { useDraftActions } from '../../hooks/useDraftActions';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRequestDetail } from '../../hooks/useRequests';
 import type { RootScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/api-error';
+import { radii, spacing } from '../../themes';
+import type { RequestDetail } from '../../types/api';
 import { isInEffect, listMoveNotices, listMoveRows } from '../../utils/move';
 import { CancelMoveDialog } from './CancelMoveDialog';
 import { ChangeMoveSheet } from './ChangeMoveSheet';
-import { DetailSkeleton } from './DetailSkeleton';
 import { MoveNotices } from './follow-up/MoveNotices';
 import { ReissueSheet } from './follow-up/ReissueSheet';
 import { useFollowUp } from './follow-up/useFollowUp';
+import { RequestInstitutions, UnloadedSections } from './RequestInstitutions';
 import { RequestSections } from './RequestSections';
-import { ResubmitButton } from './ResubmitButton';
 
 type DetailScreenProps = RootScreenProps<'RequestDetail'>;
 
@@ -41,7 +48,7 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
   const { getErrorText } = useErrorText();
   const { request, listed, error, refetch } = useRequestDetail(requestId);
   const isOnline = useIsOnline();
-  // The list's copy stands in only if the detail cannot load, since the layout would jump when it arrives.
+  // `listed` is shown only if the detail cannot load, since the layout would shift when the detail arrives.
   const shownRequest = request ?? (error || !isOnline ? listed : undefined);
   const refreshControlProps = usePullToRefresh(refetch);
   const isMoveOpen = request !== undefined && isInEffect(request);
@@ -50,6 +57,26 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
   const [modal, setModal] = useState<'change' | 'cancel'>();
   const closeModal = () => setModal(undefined);
 
+  function renderInstitutions() {
+    if (!request) {
+      return listed && <UnloadedSections request={listed} />;
+    }
+    if (!isMoveOpen) {
+      return <RequestInstitutions request={request} followUp={followUp} />;
+    }
+    return (
+      <>
+        <MoveNotices request={request} notices={notices} followUp={followUp} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('change.title')}
+          onPress={() => setModal('change')}
+        />
+      </>
+    );
+  }
+
   function renderContent() {
     if (shownRequest) {
       return (
@@ -57,25 +84,9 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
           request={shownRequest}
           detail={request}
           notices={notices}
-          followUp={followUp}
-          followUpSections={
-            isMoveOpen ? (
-              <>
-                <MoveNotices
-                  request={request}
-                  notices={notices}
-                  followUp={followUp}
-                />
-                <Button
-                  compact
-                  variant="secondary"
-                  label={t('change.title')}
-                  onPress={() => setModal('change')}
-                />
-              </>
-            ) : undefined
-          }
-        />
+        >
+          {renderInstitutions()}
+        </RequestSections>
       );
     }
     if (isAccessError(error)) {
@@ -157,3 +168,49 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
     </Screen>
   );
 }
+
+/** Enabled offline too, since it only opens a draft. */
+function ResubmitButton({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('request');
+  const { startResubmission, dialog } = useDraftActions();
+
+  return (
+    <>
+      <Button
+        icon={Pencil}
+        label={t('detail.resubmit')}
+        onPress={() => startResubmission(request)}
+      />
+      {dialog}
+    </>
+  );
+}
+
+function SkeletonRow({ discSize }: { discSize: number }) {
+  return (
+    <Row gap="md">
+      <Skeleton width={discSize} height={discSize} radius={radii.full} />
+      <Column fill gap="sm">
+        <Skeleton width="50%" height={discSize * 0.38} />
+        <Skeleton width="75%" height={12} />
+      </Column>
+    </Row>
+  );
+}
+
+function DetailSkeleton() {
+  return (
+    <SkeletonGroup style={styles.sections}>
+      <SkeletonRow discSize={52} />
+      <Skeleton height={144} radius={radii.card} />
+      <Skeleton width={104} height={18} />
+      <SkeletonRow discSize={40} />
+      <SkeletonRow discSize={40} />
+      <SkeletonRow discSize={40} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.lg },
+});

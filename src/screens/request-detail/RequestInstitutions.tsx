@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../components';
+import { Caption, SectionTitle } from '../../components';
 import {
   DeliveryRow,
   InstitutionRow,
@@ -7,14 +7,18 @@ import {
 } from '../../components/request';
 import { usePeopleText } from '../../hooks/usePeopleText';
 import { useReferenceText } from '../../hooks/useReferenceText';
-import type { RequestDetail } from '../../types/api';
+import { useAppSelector } from '../../redux/hooks';
+import type { Request, RequestDetail } from '../../types/api';
 import {
   getNoticeInstitution,
   isUnlisted,
   listMoveRows,
 } from '../../utils/move';
-import { listCurrentInstitutions } from '../../utils/request';
-import { UnlistedNoticeRow } from './follow-up/UnlistedNoticeRow';
+import {
+  countInstitutions,
+  listCurrentInstitutions,
+} from '../../utils/request';
+import { UnlistedNoticeRow } from './follow-up/NoticeRows';
 import type { FollowUp } from './follow-up/useFollowUp';
 
 interface RequestInstitutionsProps {
@@ -78,6 +82,34 @@ export function RequestInstitutions({
       <SectionTitle title={t('detail.institutions')} />
       {renderRows()}
       {!isCancelled && <UnlistedNames request={request} />}
+    </>
+  );
+}
+
+/** Stands in for the institutions, documents and timeline when only the list's copy of `request` is on the phone. */
+export function UnloadedSections({ request }: { request: Request }) {
+  const { t } = useTranslation('request');
+  const cachedInstitutions = useAppSelector(
+    state => state.referenceCache.institutions,
+  );
+  const { describeCustomers } = useReferenceText();
+
+  return (
+    <>
+      <SectionTitle
+        title={t('institutionCount', { count: countInstitutions(request) })}
+      />
+      {cachedInstitutions
+        ?.filter(({ id }) => request.institutionIds.includes(id))
+        .map(institution => (
+          <InstitutionRow
+            key={institution.id}
+            institution={institution}
+            detail={describeCustomers(request, institution)}
+          />
+        ))}
+      <UnlistedNames request={request} />
+      <Caption>{t('detail.unloaded')}</Caption>
     </>
   );
 }

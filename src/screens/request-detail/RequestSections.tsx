@@ -1,25 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Card, Row, SectionTitle, Typography } from '../../components';
+import { View } from 'react-native';
 import {
-  AddressRoute,
+  Caption,
+  Card,
+  Divider,
+  Row,
+  SectionTitle,
+  Typography,
+} from '../../components';
+import {
   DocumentThumbnail,
   ErasedDocuments,
-  HouseholdLine,
   Timeline,
 } from '../../components/request';
-import type { Request, RequestDetail } from '../../types/api';
+import { useFormatters } from '../../i18n';
+import type { Request, RequestDetail, RequestVersion } from '../../types/api';
 import type { MoveRow } from '../../utils/move';
-import { listMemberNames } from '../../utils/request';
-import { CorrectionChanges } from './CorrectionChanges';
-import { EarlierVersionCard } from './EarlierVersionCard';
-import type { FollowUp } from './follow-up/useFollowUp';
-import { MoveBanner } from './MoveBanner';
-import { MoveSummary } from './MoveSummary';
-import { RequestInstitutions } from './RequestInstitutions';
-import { StatusSummary } from './StatusSummary';
-import { UnloadedSections } from './UnloadedSections';
+import { RequestSummary, VersionAddresses } from './RequestSummary';
 import { WithdrawAction } from './WithdrawAction';
 
 interface RequestSectionsProps {
@@ -27,62 +26,25 @@ interface RequestSectionsProps {
   /** Undefined while only the list's copy of the request is on the phone. */
   detail: RequestDetail | undefined;
   notices: MoveRow[];
-  followUp: FollowUp;
-  /** Replaces the list of institutions while the request's notices stand. */
-  followUpSections: ReactNode;
+  /** The section of the institutions. */
+  children: ReactNode;
 }
 
 export function RequestSections({
   request,
   detail,
   notices,
-  followUp,
-  followUpSections,
+  children,
 }: RequestSectionsProps) {
   const { t } = useTranslation('request');
   const navigation = useNavigation();
-  const { status, adminNote, userMessage } = request;
+  const { userMessage } = request;
   const { documents = [], earlierVersions = [] } = detail ?? {};
 
   return (
     <>
-      <MoveBanner request={request} />
-      {status === 'approved' ? (
-        <MoveSummary request={request} notices={notices} />
-      ) : (
-        <StatusSummary request={request} />
-      )}
-      {adminNote ? (
-        <Card stripe="danger" gap="xs">
-          <Caption>{t('detail.note')}</Caption>
-          <Typography variant="regular" selectable>
-            {adminNote}
-          </Typography>
-        </Card>
-      ) : null}
-      {status !== 'approved' && (
-        <>
-          <CorrectionChanges request={request} />
-          <Card gap="md">
-            <AddressRoute
-              currentAddress={request.currentAddress}
-              newAddress={request.newAddress}
-              effectiveDate={request.effectiveDate}
-              endDate={request.endDate}
-            />
-            <HouseholdLine memberNames={listMemberNames(request)} />
-          </Card>
-        </>
-      )}
-
-      {detail ? (
-        (followUpSections ?? (
-          <RequestInstitutions request={detail} followUp={followUp} />
-        ))
-      ) : (
-        <UnloadedSections request={request} />
-      )}
-
+      <RequestSummary request={request} notices={notices} />
+      {children}
       {detail && <ErasedDocuments request={detail} />}
       {documents.length > 0 && (
         <>
@@ -127,5 +89,32 @@ export function RequestSections({
 
       <WithdrawAction request={request} />
     </>
+  );
+}
+
+/** Only a rejected version has a successor, so each earlier version has a reason and a note. */
+function EarlierVersionCard({ version }: { version: RequestVersion }) {
+  const { t } = useTranslation('request');
+  const { formatDate } = useFormatters();
+
+  return (
+    <Card gap="md">
+      <View>
+        <Typography variant="strong">
+          {t('detail.version', {
+            version: version.version,
+            date: formatDate(version.submittedAt),
+          })}
+        </Typography>
+        <Caption>
+          {t('summary.rejected.message', {
+            reason: t(`rejectReason.${version.rejectReason ?? 'other'}`),
+          })}
+        </Caption>
+      </View>
+      <Typography selectable>{version.adminNote}</Typography>
+      <Divider />
+      <VersionAddresses version={version} />
+    </Card>
   );
 }

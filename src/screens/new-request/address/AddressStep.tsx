@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import {
   Button,
   Column,
@@ -11,103 +12,116 @@ import {
 } from '../../../components';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useAddressFormats } from '../../../hooks/useReferenceData';
+import { useLanguage } from '../../../i18n';
 import type { AddressName, AddressValues } from '../../../redux/draft/draft';
 import { addressChanged } from '../../../redux/draft/draft-slice';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { radii, sizes, spacing } from '../../../themes';
 import { ADDRESS_FIELDS } from '../../../utils/address';
 import { findAddressFormat } from '../../../utils/address-format';
-import { StepHeading } from '../StepHeading';
-import { StepScreen } from '../StepScreen';
+import { StepScreen, useStepScroll } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
-import { useStepScroll } from '../useStepScroll';
 import {
   changeCountry,
   completeAddress,
   listFieldsInOrder,
 } from './address-values';
-import { AddressFields } from './AddressFields';
-import { CountryField } from './CountryField';
-import { useAddressForm } from './useAddressForm';
+import { AddressFields, type AddressInputs } from './AddressFields';
+import { OptionField } from './OptionField';
+import { listCountryOptions } from './options';
+import { useAddressSchema } from './validation';
 
 interface AddressStepProps {
   name: AddressName;
   banners: ReactNode;
-  /** A further field. `validate` runs on Next, and false keeps the user on the step. */
-  extraField?: {
-    element: ReactNode;
-    validate: () => boolean;
-  };
+  /** Further fields, below the address. */
+  children?: ReactNode;
+  /** Runs on Next, and false keeps the user on the step. */
+  validateChildren?: () => boolean;
   /** Disables Next, and is shown beside it. */
   blockingError?: string;
   onComplete?: (values: AddressValues) => void;
 }
 
+/** The draft holds the values. The step holds only whether errors are shown. */
 export function AddressStep({
   name,
   banners,
-  extraField,
+  children,
+  validateChildren,
   blockingError,
   onComplete,
 }: AddressStepProps) {
-  const dispatch = useAppDispatch();
+  const { t } = useTranslation('newRequest');
+  const store = useAppStore();
+  const language = useLanguage();
   const { getErrorText } = useErrorText();
   const { nextLabel, goToNextStep, differingField } = useStepNavigation();
   const { addressFormats, error, refetch } = useAddressFormats();
-  const form = useAddressForm(name, addressFormats);
+  const schema = useAddressSchema();
   const country = useAppSelector(state => state.draft[name].country);
   const format = findAddressFormat(addressFormats, country);
   const scroll = useStepScroll();
-  const { setFocus } = form;
+  const inputs = useRef<AddressInputs>({});
+  const [isValidated, setIsValidated] = useState(false);
+  const countryOptions = useMemo(
+    () => listCountryOptions(addressFormats ?? [], language, country),
+    [addressFormats, country, language],
+  );
 
   useEffect(() => {
     if (differingField) {
-      setFocus(differingField);
+      inputs.current[differingField]?.focus();
     }
-  }, [differingField, setFocus]);
+  }, [differingField]);
+
+  const getValues = () => store.getState().draft[name];
+  const saveValues = (values: AddressValues) =>
+    store.dispatch(addressChanged({ name, values }));
 
   function selectCountry(selectedCountry: string) {
     const selectedFormat = findAddressFormat(addressFormats, selectedCountry);
     if (selectedFormat) {
-      const values = changeCountry(form.getValues(), selectedFormat);
-      dispatch(addressChanged({ name, values }));
-    }
-  }
-
-  function completeStep(values: AddressValues) {
-    dispatch(addressChanged({ name, values }));
-    onComplete?.(values);
-    goToNextStep();
-  }
-
-  function revealFirstError(errors: FieldErrors<AddressValues>) {
-    const firstInvalid = listFieldsInOrder(format).find(field => errors[field]);
-    if (errors.country || !firstInvalid) {
-      scroll.scrollToStart();
-    } else {
-      form.setFocus(firstInvalid);
+      saveValues(changeCountry(getValues(), selectedFormat));
+      setIsValidated(false);
     }
   }
 
   function submitStep() {
-    const { region, postalCode } = completeAddress(form.getValues(), format);
-    form.setValue('region', region);
-    form.setValue('postalCode', postalCode);
-    const isExtraFieldValid = extraField?.validate() ?? true;
-    return form.handleSubmit(values => {
-      Keyboard.dismiss();
-      if (isExtraFieldValid) {
-        completeStep(values);
+    setIsValidated(true);
+    const areChildrenValid = validateChildren?.() ?? true;
+    const values = completeAddress(getValues(), format);
+    // Saving sets `isEdited`, which Next on a blank form must leave false.
+    if (!shallowEqual(values, getValues())) {
+      saveValues(values);
+    }
+
+    const result = schema.safeParse(values);
+    if (!result.success) {
+      const errors = result.error.flatten().fieldErrors;
+      const firstInvalid = listFieldsInOrder(format).find(
+        field => errors[field],
+      );
+      if (errors.country || !firstInvalid) {
+        scroll.scrollToStart();
       } else {
-        scroll.scrollToEnd();
+        inputs.current[firstInvalid]?.focus();
       }
-    }, revealFirstError)();
+      return;
+    }
+    Keyboard.dismiss();
+    if (!areChildrenValid) {
+      scroll.scrollToEnd();
+      return;
+    }
+    saveValues(result.data);
+    onComplete?.(result.data);
+    goToNextStep();
   }
 
   if (addressFormats === undefined) {
     return (
       <StepScreen>
-        <StepHeading />
         {error ? (
           <ErrorState message={getErrorText(error)} onRetry={refetch} />
         ) : (
@@ -130,15 +144,24 @@ export function AddressStep({
         </>
       }
     >
-      <StepHeading />
       {banners}
-      <CountryField
-        control={form.control}
-        formats={addressFormats}
+      <OptionField
+        label={t('address.country')}
+        value={countryOptions.find(({ value }) => value === country)?.label}
+        placeholder={t('address.chooseCountry')}
+        error={isValidated && !format ? t('address.chooseCountry') : undefined}
+        searchLabel={t('address.searchCountries')}
+        options={countryOptions}
+        selectedValue={country}
         onSelect={selectCountry}
       />
-      <AddressFields form={form} format={format} />
-      {extraField?.element}
+      <AddressFields
+        name={name}
+        format={format}
+        schema={isValidated ? schema : undefined}
+        inputs={inputs}
+      />
+      {children}
     </StepScreen>
   );
 }

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useAddressFormats } from '../../../hooks/useReferenceData';
+import { selectIsCorrection } from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
 import { isSameAddress } from '../../../utils/address';
 import { findAddressFormat } from '../../../utils/address-format';
 import { completeAddress } from './address-values';
 import { AddressStep } from './AddressStep';
-import { EffectiveDateField } from './EffectiveDateField';
-import { EndDateField } from './EndDateField';
-import { useEffectiveDate } from './useEffectiveDate';
-import { useEndDate } from './useEndDate';
+import { EffectiveDateField, EndDateField } from './DateFields';
+import { useEffectiveDate, useEndDate } from './validation';
 
 export function NewAddressStep() {
   const { t } = useTranslation('newRequest');
@@ -20,9 +19,7 @@ export function NewAddressStep() {
   const { effectiveDate, error: dateError } = useEffectiveDate();
   const { error: endDateError } = useEndDate();
   const [isDateValidated, setIsDateValidated] = useState(false);
-  const isCorrection = useAppSelector(
-    state => state.draft.moveLink?.kind === 'correction',
-  );
+  const isCorrection = useAppSelector(selectIsCorrection);
   const { addressFormats } = useAddressFormats();
   const isUnchanged = useAppSelector(({ draft }) => {
     const format = findAddressFormat(addressFormats, draft.newAddress.country);
@@ -31,6 +28,11 @@ export function NewAddressStep() {
   });
   // A date that has fallen out of range is reported at once, and a missing one only after Next.
   const showsDateError = isDateValidated || effectiveDate !== '';
+
+  function validateDates() {
+    setIsDateValidated(true);
+    return dateError === undefined && endDateError === undefined;
+  }
 
   return (
     <AddressStep
@@ -47,20 +49,10 @@ export function NewAddressStep() {
           />
         )
       }
-      extraField={{
-        element: (
-          <>
-            <EffectiveDateField
-              error={showsDateError ? dateError : undefined}
-            />
-            <EndDateField />
-          </>
-        ),
-        validate() {
-          setIsDateValidated(true);
-          return dateError === undefined && endDateError === undefined;
-        },
-      }}
-    />
+      validateChildren={validateDates}
+    >
+      <EffectiveDateField error={showsDateError ? dateError : undefined} />
+      <EndDateField />
+    </AddressStep>
   );
 }

@@ -1,22 +1,39 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card } from '../../../components';
+import {
+  Button,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Typography,
+} from '../../../components';
 import {
   findProofPage,
   ProofExcerpt,
   ProofFindings,
 } from '../../../components/request';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { addressConfirmed } from '../../../redux/draft/draft-slice';
-import { useAppDispatch } from '../../../redux/hooks';
+import { removeDocument } from '../../../redux/draft/draft-thunks';
+import { uploadDocument } from '../../../redux/draft/upload-thunks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing, useTheme } from '../../../themes';
-import { DifferenceQuestion } from './DifferenceQuestion';
-import { DocumentRow } from './DocumentRow';
-import { listRequesterFindings } from './proof-findings';
-import { useProofCheck } from './useProofCheck';
+import type { ProofDifference } from '../../../types/api';
+import { useStepNavigation } from '../useStepNavigation';
+import { DraftThumbnail } from './DraftThumbnail';
+import { UploadStatus } from './UploadStatus';
+import { describeDifferences, useProofCheck } from './useProofCheck';
 
 const WINDOW_HEIGHT_FRACTION = 0.19;
+/** At a font scale of 1. Narrower buttons are stacked. */
+const MIN_BUTTON_WIDTH = 140;
 
 interface DocumentCardProps {
   document: DraftDocument;
@@ -26,14 +43,12 @@ interface DocumentCardProps {
 
 /** A document of the draft with what was read on it, and the question if that differs from the address. */
 export function DocumentCard({ document, onQuestionShown }: DocumentCardProps) {
-  const { t } = useTranslation('proof');
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const { check, isConfirmed, openDifferences } = useProofCheck(document);
+  const { check, findings, openDifferences } = useProofCheck(document);
   const { key, uploaded } = document;
   const proofPage = findProofPage(check, uploaded?.id);
-  const findings = listRequesterFindings(check, isConfirmed, t);
   const hasQuestion = openDifferences.length > 0;
 
   useEffect(() => {
@@ -69,7 +84,108 @@ export function DocumentCard({ document, onQuestionShown }: DocumentCardProps) {
   );
 }
 
+function DocumentRow({ document }: { document: DraftDocument }) {
+  const { t } = useTranslation('newRequest');
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const status = useAppSelector(
+    state => state.draftTransfer.uploads[document.key]?.status,
+  );
+  const name = document.fileName;
+  const isUploading = status === 'uploading';
+
+  return (
+    <Row style={styles.row}>
+      <DraftThumbnail document={document} />
+      <View style={styles.text}>
+        <Typography variant="medium" numberOfLines={2}>
+          {name}
+        </Typography>
+        <UploadStatus document={document} />
+      </View>
+      {status === 'failed' && (
+        <IconButton
+          icon={RotateCw}
+          color={colors.link}
+          label={t('documents.retry', { name })}
+          onPress={() => dispatch(uploadDocument(document))}
+        />
+      )}
+      <IconButton
+        icon={isUploading ? X : Trash}
+        color={colors.secondaryText}
+        label={t(isUploading ? 'documents.cancel' : 'documents.remove', {
+          name,
+        })}
+        onPress={() => dispatch(removeDocument(document))}
+      />
+    </Row>
+  );
+}
+
+interface DifferenceQuestionProps {
+  /** Not empty. */
+  differences: ProofDifference[];
+  onConfirm: () => void;
+}
+
+function DifferenceQuestion({
+  differences,
+  onConfirm,
+}: DifferenceQuestionProps) {
+  const { t } = useTranslation('proof');
+  const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { navigation } = useStepNavigation();
+  const [{ field, typed, read }] = differences;
+  const title =
+    differences.length > 1
+      ? t('question.severalTitle')
+      : t(typed ? 'question.title' : 'question.omittedTitle', { typed, read });
+  const message = describeDifferences(differences, t);
+  useAnnouncement(`${title} ${message}`);
+
+  const buttonStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_BUTTON_WIDTH * fontScale,
+    backgroundColor: colors.background,
+  };
+
+  return (
+    <Card tone="warning" style={styles.differenceCard}>
+      <Row gap="sm" align="stretch">
+        <CircleAlert size={20} color={tones.warning.text} />
+        <Column role="alert" fill>
+          <Typography variant="strong">{title}</Typography>
+          <Typography>{message}</Typography>
+        </Column>
+      </Row>
+      <Row wrap gap="sm" align="stretch">
+        <Button
+          compact
+          variant="secondary"
+          label={t('question.edit')}
+          onPress={() =>
+            navigation.push('NewAddress', { differingField: field })
+          }
+          style={buttonStyle}
+        />
+        <Button
+          compact
+          variant="secondary"
+          label={t('question.confirm')}
+          onPress={onConfirm}
+          style={buttonStyle}
+        />
+      </Row>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { padding: 0, borderWidth: 1 },
   findings: { gap: spacing.xs, padding: spacing.md, paddingTop: 0 },
+  row: { padding: spacing.md, paddingRight: spacing.xs },
+  text: { flex: 1, gap: 2, paddingLeft: spacing.md },
+  differenceCard: { gap: spacing.md, padding: 14 },
 });

@@ -1,28 +1,38 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
+import Image from 'lucide-react-native/icons/image';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Banner,
   Button,
   Caption,
+  Card,
   FieldMessage,
+  Row,
+  Touchable,
   Typography,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { MAX_DOCUMENT_COUNT } from '../../../redux/draft/draft';
-import { refusalsCleared } from '../../../redux/draft/draft-slice';
+import {
+  fileErrorsCleared,
+  selectHasHousehold,
+} from '../../../redux/draft/draft-slice';
 import { uploadDraftDocuments } from '../../../redux/draft/upload-thunks';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { StepHeading } from '../StepHeading';
-import { StepScreen } from '../StepScreen';
+import { radii, spacing, useTheme } from '../../../themes';
+import { StepScreen, useStepScroll } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
-import { useStepScroll } from '../useStepScroll';
 import { DocumentCard } from './DocumentCard';
-import { FileRefusalBanners } from './FileRefusalBanners';
-import { PickerErrorBanner } from './PickerErrorBanner';
-import { ProofGuidance } from './ProofGuidance';
-import { SourceButtons } from './SourceButtons';
+import { FileErrorBanners, PickerErrorBanner } from './ErrorBanners';
 import { useDocumentPicker, type DocumentSource } from './useDocumentPicker';
+
+/** At a font scale of 1. Larger text moves a button to the next row before its label breaks. */
+const MIN_BUTTON_WIDTH = 80;
 
 export function DocumentsStep() {
   const { t } = useTranslation(['newRequest', 'proof']);
@@ -40,16 +50,16 @@ export function DocumentsStep() {
   const [isValidated, setIsValidated] = useState(false);
   const [isAwaitingUploads, setIsAwaitingUploads] = useState(false);
   const [pickCount, setPickCount] = useState(0);
-  const refusalCount = useAppSelector(state => state.draft.refusals.length);
+  const fileErrorCount = useAppSelector(state => state.draft.refusals.length);
   const scroll = useStepScroll();
   const isFull = documents.length >= MAX_DOCUMENT_COUNT;
 
   // On a short screen, a refusal or the result of a pick appears out of view.
   useEffect(() => {
-    if (pickCount > 0 || refusalCount > 0) {
+    if (pickCount > 0 || fileErrorCount > 0) {
       scroll.scrollToEnd();
     }
-  }, [pickCount, refusalCount, scroll]);
+  }, [pickCount, fileErrorCount, scroll]);
 
   async function addDocumentFrom(source: DocumentSource) {
     const documentKey = await pickDocument(source);
@@ -71,7 +81,7 @@ export function DocumentsStep() {
     setIsAwaitingUploads(false);
     if (canContinue) {
       setIsValidated(false);
-      dispatch(refusalsCleared());
+      dispatch(fileErrorsCleared());
       goToNextStep();
     }
   }
@@ -95,7 +105,6 @@ export function DocumentsStep() {
         </>
       }
     >
-      <StepHeading />
       {documents.length === 0 && isProofErased && (
         <Banner tone="info" icon={FileX} message={t('documents.proofErased')} />
       )}
@@ -116,7 +125,7 @@ export function DocumentsStep() {
       )}
       {!isFull && <SourceButtons sources={sources} onPress={addDocumentFrom} />}
       {!isFull && pickerError && <PickerErrorBanner error={pickerError} />}
-      <FileRefusalBanners />
+      <FileErrorBanners />
       <Caption>
         {t(isFull ? 'documents.full' : 'documents.count', {
           number: documents.length,
@@ -126,3 +135,84 @@ export function DocumentsStep() {
     </StepScreen>
   );
 }
+
+function ProofGuidance() {
+  const { t } = useTranslation('newRequest');
+  const { colors } = useTheme();
+  const street = useAppSelector(state => state.draft.newAddress.line1);
+  const hasHousehold = useAppSelector(selectHasHousehold);
+  const topics = [
+    hasHousehold ? 'householdIdentity' : 'identity',
+    'kind',
+    'framing',
+  ] as const;
+
+  return (
+    <Card tone="success" style={styles.card}>
+      {topics.map(topic => (
+        <Row key={topic} gap="sm" align="stretch">
+          <Check size={20} color={colors.link} />
+          <Typography style={styles.text}>
+            {t(`documents.guidance.${topic}`, { street })}
+          </Typography>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const sourceIcons = { camera: Camera, photos: Image, files: FileText };
+
+interface SourceButtonsProps {
+  sources: DocumentSource[];
+  onPress: (source: DocumentSource) => void;
+}
+
+function SourceButtons({ sources, onPress }: SourceButtonsProps) {
+  const { t } = useTranslation('newRequest');
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Row wrap gap="md" align="stretch">
+      {sources.map(source => {
+        const Icon = sourceIcons[source];
+        const label = t(`documents.sources.${source}`);
+        return (
+          <Touchable
+            key={source}
+            role="button"
+            aria-label={label}
+            onPress={() => onPress(source)}
+            style={[
+              styles.button,
+              {
+                flexBasis: MIN_BUTTON_WIDTH * fontScale,
+                borderColor: colors.border,
+              },
+            ]}
+          >
+            <Icon size={24} color={colors.link} />
+            <Typography variant="label" align="center">
+              {label}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingHorizontal: 14 },
+  text: { flex: 1 },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: 2,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+});

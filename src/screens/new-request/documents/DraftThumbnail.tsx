@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { DocumentThumbnail, FileThumbnail } from '../../../components/request';
 import { useServices } from '../../../hooks/useServices';
+import { useGetDraftDocumentQuery } from '../../../redux/api';
 import { getLocalFile, type DraftDocument } from '../../../redux/draft/draft';
-import { usePreviewStatusUpdate } from './usePreviewStatusUpdate';
-import { selectViewerSource } from './viewer-source';
+import { previewFinished } from '../../../redux/draft/draft-slice';
+import { useAppDispatch } from '../../../redux/hooks';
+import type { LocalFile } from '../../../services/files/types';
+import type { Document } from '../../../types/api';
 
 /** Shows the server's preview, and until then the file itself if it is an image. Opens the viewer. */
 export function DraftThumbnail({ document }: { document: DraftDocument }) {
@@ -12,7 +17,7 @@ export function DraftThumbnail({ document }: { document: DraftDocument }) {
   const { files } = useServices();
   const { uploaded } = document;
   const localFile = getLocalFile(document, files);
-  usePreviewStatusUpdate(document);
+  usePreviewStatusUpdate(uploaded);
 
   const source = selectViewerSource(localFile, uploaded);
   const thumbnailProps = {
@@ -33,6 +38,30 @@ export function DraftThumbnail({ document }: { document: DraftDocument }) {
       uri={isViewableImage ? localFile?.uri : undefined}
     />
   );
+}
+
+/** Prefers the local file, which opens offline, except for HEIC, which not every phone decodes. */
+export function selectViewerSource(
+  localFile: LocalFile | null,
+  uploaded: Document | null,
+): LocalFile | Document | null {
+  const isConvertedHeic =
+    uploaded?.mimeType === 'image/heic' && uploaded.previewStatus === 'ready';
+  return isConvertedHeic ? uploaded : (localFile ?? uploaded);
+}
+
+/** Records a pending preview's outcome. It also fetches on mount, since `document_changed` can precede the upload's response. */
+function usePreviewStatusUpdate(uploaded: Document | null): void {
+  const dispatch = useAppDispatch();
+  const { currentData: document } = useGetDraftDocumentQuery(
+    uploaded?.previewStatus === 'pending' ? uploaded.id : skipToken,
+  );
+
+  useEffect(() => {
+    if (document && document.previewStatus !== 'pending') {
+      dispatch(previewFinished(document));
+    }
+  }, [dispatch, document]);
 }
 
 const styles = StyleSheet.create({

@@ -15,8 +15,7 @@ import type { NewRequestScreenProps } from '../../../navigation/types';
 import { getLocalFile } from '../../../redux/draft/draft';
 import { useAppSelector } from '../../../redux/hooks';
 import { radii, useTheme } from '../../../themes';
-import { FileRefusalBanners } from './FileRefusalBanners';
-import { PickerErrorBanner } from './PickerErrorBanner';
+import { FileErrorBanners, PickerErrorBanner } from './ErrorBanners';
 import { useDocumentPicker } from './useDocumentPicker';
 
 /** The photo is already in the draft and uploading, so leaving this screen keeps it. */
@@ -59,7 +58,7 @@ export function PhotoCheckScreen({
       }
     >
       {pickerError && <PickerErrorBanner error={pickerError} />}
-      <FileRefusalBanners />
+      <FileErrorBanners />
       {photo && (
         <>
           <Typography variant="strong" align="center">

@@ -1,12 +1,13 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useForegroundCount } from '../../../hooks/useForegroundCount';
 import { useServices } from '../../../hooks/useServices';
 import { useSignedInUser } from '../../../hooks/useSession';
 import type { DraftDocument } from '../../../redux/draft/draft';
-import { refusalsCleared } from '../../../redux/draft/draft-slice';
+import { fileErrorsCleared } from '../../../redux/draft/draft-slice';
 import { addDocument } from '../../../redux/draft/upload-thunks';
 import { useAppStore } from '../../../redux/hooks';
-import { useCameraPermission } from './useCameraPermission';
+import type { PermissionStatus } from '../../../services/permissions/types';
 
 export type DocumentSource = 'camera' | 'photos' | 'files';
 export type PickerError = 'cameraDenied' | 'photosDenied' | 'failed';
@@ -65,7 +66,7 @@ export function useDocumentPicker() {
     }
     isPicking.current = true;
     setLastError(undefined);
-    store.dispatch(refusalsCleared());
+    store.dispatch(fileErrorsCleared());
     try {
       return await runPicker(source, replaced);
     } catch {
@@ -84,4 +85,26 @@ export function useDocumentPicker() {
     lastError ?? (cameraStatus === 'denied' ? 'cameraDenied' : undefined);
 
   return { sources, pickerError, pickDocument };
+}
+
+/** Checks again on each return to the foreground, since the user may have been to the settings. */
+function useCameraPermission() {
+  const { permissions } = useServices();
+  const foregroundCount = useForegroundCount();
+  const [status, setStatus] = useState<PermissionStatus>('requestable');
+
+  useEffect(() => {
+    permissions.checkPermission('camera').then(
+      checkedStatus => {
+        // Android also reports a refusal as requestable, which must not undo a known refusal.
+        if (checkedStatus !== 'requestable') {
+          setStatus(checkedStatus);
+        }
+      },
+      // The camera stays on offer, and opening it reports the failure.
+      () => {},
+    );
+  }, [foregroundCount, permissions]);
+
+  return [status, setStatus] as const;
 }

@@ -1,11 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { ProofFinding } from '../../../components/request';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useGetProofCheckQuery } from '../../../redux/api';
 import type { DraftDocument } from '../../../redux/draft/draft';
+import { selectIsExtension } from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
 import type { RootState } from '../../../redux/store';
+import type { ProofCheck, ProofDifference } from '../../../types/api';
 import { isSameAddress } from '../../../utils/address';
 import { normalizeName } from '../../../utils/text';
 
@@ -25,10 +30,11 @@ const selectComparedValues = createSelector(
 );
 
 /**
- * Compares one document with the draft. `check` is undefined until there is a result for these very
+ * Compares one document with the draft. `check` is undefined until there is a result for the current
  * values, and also while a pending result cannot be refetched.
  */
 export function useProofCheck({ uploaded, confirmedAddress }: DraftDocument) {
+  const { t } = useTranslation('proof');
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   // An unfocused step keeps its values, or each keystroke in the step above it would send a check.
@@ -45,14 +51,69 @@ export function useProofCheck({ uploaded, confirmedAddress }: DraftDocument) {
     confirmedAddress !== undefined &&
     isSameAddress(confirmedAddress, values.newAddress);
   // "Tell more institutions" repeats an approved address, which cannot be edited.
-  const isAddressEditable = useAppSelector(
-    state => state.draft.moveLink?.kind !== 'extension',
-  );
+  const isExtension = useAppSelector(selectIsExtension);
 
   return {
     check,
-    isConfirmed,
+    findings: listRequesterFindings(check, isConfirmed, t),
     openDifferences:
-      check && isAddressEditable && !isConfirmed ? check.differences : [],
+      check && !isExtension && !isConfirmed ? check.differences : [],
   };
+}
+
+type Translate = TFunction<'proof'>;
+
+export function describeDifferences(
+  differences: ProofDifference[],
+  t: Translate,
+): string {
+  return differences
+    .map(({ typed, read }) =>
+      t(typed ? 'question.difference' : 'question.omission', { typed, read }),
+    )
+    .join(' ');
+}
+
+/** What the requester is told of one document. An open difference is not among them. */
+function listRequesterFindings(
+  check: ProofCheck | undefined,
+  isConfirmed: boolean,
+  t: Translate,
+): ProofFinding[] {
+  if (!check) {
+    return [];
+  }
+  const { status, nameMatch, addressMatch, householdName: name } = check;
+  if (status === 'pending') {
+    return [{ tone: 'neutral', text: t('result.pending') }];
+  }
+  if (nameMatch === 'found' && addressMatch === 'found') {
+    const text = name
+      ? t('result.memberAndAddress', { name })
+      : t('result.nameAndAddress');
+    return [{ tone: 'success', text }];
+  }
+  const isAddressMissing =
+    addressMatch === 'not_found' && !check.hasOnlyCurrentAddress;
+  if (nameMatch === 'not_found' && isAddressMissing) {
+    return [{ tone: 'neutral', text: t('result.bothMissing') }];
+  }
+
+  const findings: ProofFinding[] = [];
+  if (nameMatch === 'found') {
+    const text = name ? t('result.member', { name }) : t('result.name');
+    findings.push({ tone: 'success', text });
+  } else if (nameMatch === 'not_found') {
+    findings.push({ tone: 'neutral', text: t('result.nameMissing') });
+  }
+  if (addressMatch === 'found') {
+    findings.push({ tone: 'success', text: t('result.address') });
+  } else if (check.hasOnlyCurrentAddress) {
+    findings.push({ tone: 'warning', text: t('result.onlyCurrentAddress') });
+  } else if (isAddressMissing) {
+    findings.push({ tone: 'neutral', text: t('result.addressMissing') });
+  } else if (addressMatch === 'differs' && isConfirmed) {
+    findings.push({ tone: 'neutral', text: t('result.confirmed') });
+  }
+  return findings;
 }

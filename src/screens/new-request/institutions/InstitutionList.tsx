@@ -1,14 +1,29 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, SectionTitle } from '../../../components';
-import { institutionsSelected } from '../../../redux/draft/draft-slice';
+import {
+  useLastApprovedRequest,
+  useRequestList,
+} from '../../../hooks/useRequests';
+import { languages } from '../../../i18n/languages';
+import { useGetRequestQuery } from '../../../redux/api';
+import {
+  institutionsSelected,
+  selectLinkedRequest,
+  selectUnlistedNames,
+} from '../../../redux/draft/draft-slice';
+import {
+  collectMoveCustomers,
+  type CustomersByInstitution,
+} from '../../../redux/draft/household';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing, useReducedMotion } from '../../../themes';
 import type { Institution } from '../../../types/api';
-import { searchIndex } from '../../../utils/search';
+import { createSearchIndex, searchIndex } from '../../../utils/search';
 import { normalizeName } from '../../../utils/text';
 import {
   createListRows,
@@ -18,11 +33,8 @@ import {
 } from './institution-rows';
 import { InstitutionListHeader } from './InstitutionListHeader';
 import { InstitutionOption } from './InstitutionOption';
-import { UnlistedOffer } from './UnlistedOffer';
-import { UnlistedSection } from './UnlistedSection';
-import { useEarlierInstitutions } from './useEarlierInstitutions';
-import { useInstitutionIndex } from './useInstitutionIndex';
-import { useNotifiedIds } from './useNotifiedIds';
+import { UnlistedOffer, UnlistedSection } from './UnlistedInstitutions';
+import { useNotifiedIds } from './useSelectedInstitutions';
 
 interface InstitutionListProps {
   institutions: Institution[];
@@ -57,9 +69,7 @@ export function InstitutionList({
   const [filter, setFilter] = useState<InstitutionFilter>('all');
   const [query, setQuery] = useState('');
   const [searchKey, setSearchKey] = useState(0);
-  const hasUnlisted = useAppSelector(
-    state => state.draft.unlistedInstitutionNames.length > 0,
-  );
+  const hasUnlisted = useAppSelector(selectUnlistedNames).length > 0;
 
   const index = useInstitutionIndex(institutions);
   const rows = useMemo(
@@ -117,7 +127,7 @@ export function InstitutionList({
                 ? `institutions.filters.${row.section}`
                 : `institutions.sections.${row.section}`,
             )}
-            action={row.section === 'lastTime' ? selectAll : undefined}
+            action={row.section === 'suggested' ? selectAll : undefined}
             style={styles.section}
           />
         );
@@ -172,6 +182,57 @@ export function InstitutionList({
       }
     />
   );
+}
+
+interface EarlierInstitutions {
+  /** Suggested in a section of their own. */
+  suggestedIds: string[];
+  earlierCustomers: CustomersByInstitution;
+}
+
+/** The institutions and customers of the move that the draft belongs to, or else of the last approved move. */
+function useEarlierInstitutions(): EarlierInstitutions {
+  const isLinked = useAppSelector(state => state.draft.moveLink !== null);
+  const linkedRequest = useAppSelector(selectLinkedRequest);
+  const lastRequest = useLastApprovedRequest();
+  const source = isLinked ? linkedRequest : lastRequest;
+  const { requests } = useRequestList();
+  useGetRequestQuery(source?.id ?? skipToken);
+  const notices = useAppSelector(
+    state =>
+      state.requestCache.details.find(({ id }) => id === source?.id)
+        ?.moveNotifications,
+  );
+
+  return useMemo(() => {
+    const earlierCustomers = source
+      ? collectMoveCustomers(source, requests ?? [], notices)
+      : {};
+    return {
+      // A linked draft is for those who were not notified, so it does not suggest those who were.
+      suggestedIds: isLinked ? [] : Object.keys(earlierCustomers),
+      earlierCustomers,
+    };
+  }, [isLinked, notices, requests, source]);
+}
+
+/** Indexes each institution's name, its keywords, and the words for its category in every language. */
+function useInstitutionIndex(institutions: Institution[]) {
+  const { t } = useTranslation('newRequest');
+
+  return useMemo(() => {
+    const categoryKeywords = languages.map(lng =>
+      t('institutions.categoryKeywords', { lng, returnObjects: true }),
+    );
+    return createSearchIndex(
+      institutions,
+      ({ name }) => name,
+      ({ category, keywords = [] }) => [
+        ...keywords,
+        ...categoryKeywords.map(byCategory => byCategory[category]),
+      ],
+    );
+  }, [institutions, t]);
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { Chip, SearchField } from '../../../components';
 import { spacing } from '../../../themes';
 import { ChipRow } from '../ChipRow';
 import { HouseholdRow } from '../household/HouseholdRow';
-import { StepHeading } from '../StepHeading';
+import { StepHeading } from '../StepScreen';
 import {
   INSTITUTION_FILTERS,
   type InstitutionFilter,

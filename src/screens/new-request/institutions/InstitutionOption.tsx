@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckboxMark, FieldMessage, Touchable } from '../../../components';
 import {
-  InstitutionRow,
   INSTITUTION_TEXT_INSET,
+  InstitutionRow,
 } from '../../../components/request';
 import { MAX_INSTITUTION_COUNT } from '../../../redux/draft/draft';
-import { institutionDeselected } from '../../../redux/draft/draft-slice';
+import {
+  institutionDeselected,
+  selectHasHousehold,
+} from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import type { Institution } from '../../../types/api';
 import { InstitutionCustomers } from './InstitutionCustomers';
@@ -37,9 +40,7 @@ export function InstitutionOption({
   const isLimitReached = useAppSelector(
     ({ draft }) => draft.institutions.length >= MAX_INSTITUTION_COUNT,
   );
-  const hasHousehold = useAppSelector(
-    ({ draft }) => draft.householdMembers.length > 0,
-  );
+  const hasHousehold = useAppSelector(selectHasHousehold);
   const isDisabled = isLimitReached && !isSelected;
   const notifiedDetail = isAlreadyNotified
     ? t('institutions.alreadyNotified')

@@ -14,10 +14,10 @@ import {
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useInstitutions } from '../../../hooks/useReferenceData';
 import { MAX_INSTITUTION_COUNT } from '../../../redux/draft/draft';
+import { selectUnlistedNames } from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
 import { radii, sizes, spacing } from '../../../themes';
 import { useHousehold } from '../household/useHousehold';
-import { StepHeading } from '../StepHeading';
 import { StepScreen } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
 import { InstitutionList } from './InstitutionList';
@@ -37,9 +37,7 @@ export function InstitutionsStep() {
   } = useSelectedInstitutions();
   const { validationError: householdError } = useHousehold();
   const validationError = institutionError ?? householdError;
-  const unlistedCount = useAppSelector(
-    state => state.draft.unlistedInstitutionNames.length,
-  );
+  const unlistedCount = useAppSelector(selectUnlistedNames).length;
   const [isValidated, setIsValidated] = useState(false);
 
   if (
@@ -48,7 +46,6 @@ export function InstitutionsStep() {
   ) {
     return (
       <StepScreen>
-        <StepHeading />
         {institutions && (
           <EmptyState
             icon={Building}

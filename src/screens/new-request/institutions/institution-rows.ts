@@ -13,7 +13,7 @@ const CATEGORIES = [
 export const INSTITUTION_FILTERS = ['all', 'selected', ...CATEGORIES] as const;
 
 export type InstitutionFilter = (typeof INSTITUTION_FILTERS)[number];
-type Section = 'unavailable' | 'lastTime' | 'results' | InstitutionCategory;
+type Section = 'unavailable' | 'suggested' | 'results' | InstitutionCategory;
 
 export type ListRow =
   | { kind: 'section'; section: Section; institutions: Institution[] }
@@ -38,14 +38,6 @@ interface RowSources {
   unavailable: Institution[];
   hasUnlisted: boolean;
   suggestedIds: string[];
-}
-
-export function listUnavailable(
-  selected: Institution[],
-  active: Institution[],
-): Institution[] {
-  const activeIds = new Set(active.map(({ id }) => id));
-  return selected.filter(({ id }) => !activeIds.has(id));
 }
 
 // The list re-renders a row whose object has changed, so each search reuses the rows of the last.
@@ -122,7 +114,7 @@ export function createListRows({
   const isSuggested = ({ id }: Institution) => suggestedIds.includes(id);
   return unavailableRows.concat(
     unlistedRows,
-    createSection('lastTime', results.filter(isSuggested)),
+    createSection('suggested', results.filter(isSuggested)),
     groupByCategory(results.filter(institution => !isSuggested(institution))),
   );
 }

@@ -2,15 +2,19 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useInstitutions } from '../../../hooks/useReferenceData';
+import {
+  selectLinkedDetail,
+  selectUnlistedNames,
+} from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
 import type { Institution } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { listCustomers } from '../../../utils/household';
+import { listOpenNotices } from '../../../utils/move';
 import {
   customerReferenceSchema,
   findFieldError,
 } from '../../../utils/schemas';
-import { listUnavailable } from './institution-rows';
 
 export function joinNames(institutions: Institution[]): string {
   return joinIsolated(institutions.map(({ name }) => name));
@@ -27,7 +31,7 @@ export function useSelectedInstitutions() {
     [active, stored],
   );
   const unavailable = useMemo(
-    () => (active ? listUnavailable(selected, active) : []),
+    () => selected.filter(item => active?.every(({ id }) => id !== item.id)),
     [active, selected],
   );
   const withInvalidReference = useAppSelector(
@@ -46,9 +50,7 @@ export function useSelectedInstitutions() {
       ),
     shallowEqual,
   );
-  const hasUnlisted = useAppSelector(
-    state => state.draft.unlistedInstitutionNames.length > 0,
-  );
+  const hasUnlisted = useAppSelector(selectUnlistedNames).length > 0;
 
   function getValidationError() {
     if (selected.length === 0) {
@@ -76,4 +78,16 @@ export function useSelectedInstitutions() {
   }
 
   return { selected, unavailable, validationError: getValidationError() };
+}
+
+/** The institutions that have a notice of the draft's move, or are about to get one. */
+export function useNotifiedIds(): string[] {
+  const linkedDetail = useAppSelector(selectLinkedDetail);
+  return useMemo(
+    () =>
+      (linkedDetail ? listOpenNotices(linkedDetail) : [])
+        .filter(({ status }) => status !== 'failed')
+        .map(({ institutionId }) => institutionId),
+    [linkedDetail],
+  );
 }

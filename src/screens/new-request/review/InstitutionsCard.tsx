@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldMessage, LinkButton } from '../../../components';
 import { InstitutionRow } from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
+import { selectUnlistedNames } from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import type { Institution } from '../../../types/api';
@@ -12,9 +13,9 @@ import { joinIsolated } from '../../../utils/bidi';
 import { listCustomers, type Customer } from '../../../utils/household';
 import { normalizeLine } from '../../../utils/text';
 import { useHousehold } from '../household/useHousehold';
-import { useNotifiedIds } from '../institutions/useNotifiedIds';
 import {
   joinNames,
+  useNotifiedIds,
   useSelectedInstitutions,
 } from '../institutions/useSelectedInstitutions';
 import { NoticePreviewSheet } from './NoticePreviewSheet';
@@ -57,9 +58,7 @@ export function InstitutionsCard({
   const { t } = useTranslation(['newRequest', 'request']);
   const { selected, validationError } = useSelectedInstitutions();
   const notifiedIds = useNotifiedIds();
-  const unlistedNames = useAppSelector(
-    state => state.draft.unlistedInstitutionNames,
-  );
+  const unlistedNames = useAppSelector(selectUnlistedNames);
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
   const repeated = selected.filter(({ id }) => notifiedIds.includes(id));
 

@@ -1,10 +1,14 @@
-import type { ComponentProps, PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Caption, Card, FieldMessage } from '../../../components';
-import { ChangeLink } from './ChangeLink';
+import { Caption, Card, FieldMessage, LinkButton } from '../../../components';
+import type { DraftStep } from '../../../redux/draft/draft';
+import { useStepNavigation } from '../useStepNavigation';
+
+type EditableStep = Exclude<DraftStep, 'Review'>;
 
 interface ReviewCardProps extends PropsWithChildren {
-  heading?: { title: string } & ComponentProps<typeof ChangeLink>;
+  heading?: { title: string; step: EditableStep };
   /** Why the card's content cannot be submitted. */
   error: string | undefined;
 }
@@ -21,6 +25,20 @@ export function ReviewCard({ heading, error, children }: ReviewCardProps) {
       {children}
       {error && <FieldMessage message={error} />}
     </Card>
+  );
+}
+
+/** Opens `step` above the Review step, so that both its button and the back gesture return there. */
+export function ChangeLink({ step }: { step: EditableStep }) {
+  const { t } = useTranslation('newRequest');
+  const { navigation } = useStepNavigation();
+
+  return (
+    <LinkButton
+      label={t('review.change')}
+      aria-label={t(`review.changeLabels.${step}`)}
+      onPress={() => navigation.navigate(step, { returnsToReview: true })}
+    />
   );
 }
 

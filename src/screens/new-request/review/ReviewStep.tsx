@@ -1,28 +1,54 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Caption, FieldMessage, Row } from '../../../components';
-import { AddressRoute, useMoveChanges } from '../../../components/request';
-import { selectLinkedRequest } from '../../../redux/draft/linked-request';
-import { useAppSelector } from '../../../redux/hooks';
-import { DraftThumbnail } from '../documents/DraftThumbnail';
-import { FileRefusalBanners } from '../documents/FileRefusalBanners';
-import { ProofResultLine } from '../documents/ProofResultLine';
-import { UploadStatus } from '../documents/UploadStatus';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Caption,
+  Checkbox,
+  Divider,
+  FieldMessage,
+  LinkButton,
+  TextField,
+} from '../../../components';
+import {
+  AddressRoute,
+  MoveChanges,
+  useMoveChanges,
+  type MoveChange,
+} from '../../../components/request';
+import { useAddressFormats } from '../../../hooks/useReferenceData';
+import type { AddressName } from '../../../redux/draft/draft';
+import {
+  authorityDeclarationChanged,
+  selectIsCorrection,
+  selectIsExtension,
+  selectLinkedDetail,
+  selectLinkedRequest,
+  userMessageChanged,
+} from '../../../redux/draft/draft-slice';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { sizes, spacing } from '../../../themes';
+import { isRegionMissing, isUnusualPostalCode } from '../../../utils/address';
+import { findAddressFormat } from '../../../utils/address-format';
+import { joinIsolated } from '../../../utils/bidi';
+import { listMoveNotices } from '../../../utils/move';
+import {
+  findFieldError,
+  MAX_MESSAGE_LENGTH,
+  userMessageSchema,
+} from '../../../utils/schemas';
+import { normalizeName } from '../../../utils/text';
+import { useAddressError } from '../address/validation';
+import { FileErrorBanners } from '../documents/ErrorBanners';
+import { HouseholdSheet } from '../household/HouseholdSheet';
 import { useHousehold } from '../household/useHousehold';
 import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
 import { OpenRequestBanner } from '../OpenRequestBanner';
-import { StepHeading } from '../StepHeading';
-import { StepScreen } from '../StepScreen';
-import { useStepScroll } from '../useStepScroll';
-import { AddressWarnings } from './AddressWarnings';
-import { ChangeLink } from './ChangeLink';
-import { CorrectionCard } from './CorrectionCard';
-import { DeclarationCard } from './DeclarationCard';
+import { StepScreen, useStepScroll } from '../StepScreen';
+import { useTextErrorTranslator } from '../useTextErrorTranslator';
+import { DocumentsCard } from './DocumentsCard';
 import { InstitutionsCard } from './InstitutionsCard';
-import { ReviewCard } from './ReviewCard';
-import { useAddressError } from './useAddressError';
-import { UserMessageField } from './UserMessageField';
-import { useServerFieldErrors } from './useServerFieldErrors';
+import { ChangeLink, ReviewCard } from './ReviewCard';
 import { useSubmission } from './useSubmission';
 import { UsualReviewTime } from './UsualReviewTime';
 
@@ -34,10 +60,12 @@ export function ReviewStep() {
   const effectiveDate = useAppSelector(state => state.draft.effectiveDate);
   const endDate = useAppSelector(state => state.draft.endDate);
   const isDeclared = useAppSelector(state => state.draft.isAuthorityDeclared);
-  const documents = useAppSelector(state => state.draft.documents);
-  const linkKind = useAppSelector(state => state.draft.moveLink?.kind);
+  const hasDocuments = useAppSelector(
+    state => state.draft.documents.length > 0,
+  );
+  const isCorrection = useAppSelector(selectIsCorrection);
+  const isExtension = useAppSelector(selectIsExtension);
   const linkedRequest = useAppSelector(selectLinkedRequest);
-  const isCorrection = linkKind === 'correction';
   const changes = useMoveChanges(isCorrection ? linkedRequest : undefined, {
     currentAddress,
     newAddress,
@@ -50,8 +78,9 @@ export function ReviewStep() {
   const institutionError = isCorrection ? undefined : validationError;
   const correctionError =
     changes?.length === 0 ? t('correction.unchanged') : undefined;
-  const documentError =
-    documents.length === 0 ? t('validation.documentRequired') : undefined;
+  const documentError = hasDocuments
+    ? undefined
+    : t('validation.documentRequired');
   const { memberNames, validationError: householdError } = useHousehold();
   const declarationError =
     memberNames.length > 0 && !isDeclared
@@ -59,7 +88,7 @@ export function ReviewStep() {
       : undefined;
   const [isDeclarationValidated, setIsDeclarationValidated] = useState(false);
   const scroll = useStepScroll();
-  const { submitRequest, isSubmitting, fieldErrors, failureText } =
+  const { submitRequest, isSubmitting, serverErrors, failureText } =
     useSubmission(
       Boolean(
         addressError ??
@@ -69,14 +98,9 @@ export function ReviewStep() {
         householdError,
       ),
     );
-  const serverErrors = useServerFieldErrors(fieldErrors);
   const footerError =
     isDeclarationValidated && declarationError ? declarationError : failureText;
   const submitLabel = t(isCorrection ? 'correction.submit' : 'review.submit');
-  const pendingDocument = documents.find(({ uploaded }) => uploaded === null);
-  const failedPreviewDocuments = documents.filter(
-    ({ uploaded }) => uploaded?.previewStatus === 'failed',
-  );
 
   function submitStep() {
     if (declarationError === undefined) {
@@ -109,9 +133,8 @@ export function ReviewStep() {
         </>
       }
     >
-      <StepHeading />
       <OpenRequestBanner />
-      <FileRefusalBanners />
+      <FileErrorBanners />
       {changes && <CorrectionCard changes={changes} error={correctionError} />}
       <ReviewCard error={addressError ?? serverErrors.endDate}>
         <AddressRoute
@@ -120,7 +143,7 @@ export function ReviewStep() {
           effectiveDate={effectiveDate || undefined}
           endDate={endDate}
           actions={
-            linkKind === 'extension'
+            isExtension
               ? undefined
               : {
                   currentAddress: <ChangeLink step="CurrentAddress" />,
@@ -128,7 +151,7 @@ export function ReviewStep() {
                 }
           }
         />
-        {linkKind !== 'extension' && (
+        {!isExtension && (
           <>
             <AddressWarnings name="currentAddress" />
             <AddressWarnings name="newAddress" />
@@ -138,27 +161,7 @@ export function ReviewStep() {
       {!isCorrection && (
         <InstitutionsCard serverError={serverErrors.institutions} />
       )}
-      <ReviewCard
-        heading={{
-          title: t('review.documentCount', { count: documents.length }),
-          step: 'Documents',
-        }}
-        error={documentError}
-      >
-        <Row gap="sm" align="stretch">
-          {documents.map(document => (
-            <DraftThumbnail key={document.key} document={document} />
-          ))}
-        </Row>
-        {documents.map(document => (
-          <ProofResultLine key={document.key} document={document} />
-        ))}
-        {pendingDocument && <UploadStatus document={pendingDocument} />}
-        {failedPreviewDocuments.map(document => (
-          <UploadStatus key={document.key} document={document} />
-        ))}
-        <Caption>{t('review.attachmentNote')}</Caption>
-      </ReviewCard>
+      <DocumentsCard error={documentError} />
       <UserMessageField />
       {memberNames.length > 0 && (
         <DeclarationCard error={householdError ?? serverErrors.household} />
@@ -166,3 +169,126 @@ export function ReviewStep() {
     </StepScreen>
   );
 }
+
+interface CorrectionCardProps {
+  changes: MoveChange[];
+  error: string | undefined;
+}
+
+/** What a correction changes, and who is told of it. */
+function CorrectionCard({ changes, error }: CorrectionCardProps) {
+  const { t } = useTranslation('newRequest');
+  const corrected = useAppSelector(selectLinkedDetail);
+  const names = (corrected ? listMoveNotices(corrected) : []).map(
+    notice => notice.institutionName,
+  );
+
+  return (
+    <ReviewCard error={error}>
+      <MoveChanges changes={changes} />
+      {changes.length > 0 && names.length > 0 && (
+        <>
+          <Divider />
+          <Caption>
+            {t('correction.recipients', { names: joinIsolated(names) })}
+          </Caption>
+        </>
+      )}
+    </ReviewCard>
+  );
+}
+
+/** Repeats the fields' hints, which a user who goes straight from a field to Next never sees. */
+function AddressWarnings({ name }: { name: AddressName }) {
+  const { t } = useTranslation('newRequest');
+  const { addressFormats } = useAddressFormats();
+  const address = useAppSelector(state => state.draft[name]);
+  const format = findAddressFormat(addressFormats, address.country);
+
+  if (!format) {
+    return null;
+  }
+  return (
+    <>
+      {isRegionMissing(address, format) && (
+        <FieldMessage
+          tone="warning"
+          message={t(`review.missingRegion.${name}`, {
+            label: t(`address.region.${format.regionLabel}`).toLowerCase(),
+          })}
+        />
+      )}
+      {isUnusualPostalCode(address.postalCode, format) && (
+        <FieldMessage
+          tone="warning"
+          message={t(
+            format.hasPostalCode
+              ? 'review.unusualPostalCode'
+              : 'review.unexpectedPostalCode',
+            { code: address.postalCode, example: format.postalCodeExample },
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+function UserMessageField() {
+  const { t } = useTranslation('newRequest');
+  const dispatch = useAppDispatch();
+  const translateError = useTextErrorTranslator(MAX_MESSAGE_LENGTH);
+  const message = useAppSelector(state => state.draft.userMessage);
+  const errorCode = findFieldError(userMessageSchema, message);
+
+  return (
+    <TextField
+      label={t('review.message')}
+      optional
+      multiline
+      value={message}
+      error={errorCode && translateError(errorCode)}
+      characterLimit={message === '' ? undefined : MAX_MESSAGE_LENGTH}
+      style={styles.input}
+      onChangeText={text => dispatch(userMessageChanged(text))}
+    />
+  );
+}
+
+/** Prints the members' full names, so that a mistyped one is seen before it is sent. */
+function DeclarationCard({ error }: { error: string | undefined }) {
+  const { t } = useTranslation('newRequest');
+  const dispatch = useAppDispatch();
+  const { memberNames, formatNames } = useHousehold();
+  const isDeclared = useAppSelector(state => state.draft.isAuthorityDeclared);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <ReviewCard error={error}>
+      <Checkbox
+        label={t('household.declaration', {
+          names: formatNames(memberNames.map(normalizeName)),
+        })}
+        description={t('household.declarationNote')}
+        checked={isDeclared}
+        onChange={checked => dispatch(authorityDeclarationChanged(checked))}
+        style={styles.checkbox}
+      />
+      {/* A correction has no institutions step on which to edit the names. */}
+      {error && (
+        <LinkButton
+          label={t('household.changeLabel')}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.changeLink}
+        />
+      )}
+      {isSheetOpen && <HouseholdSheet onClose={() => setIsSheetOpen(false)} />}
+    </ReviewCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Most users leave it empty, so it starts at one line and grows.
+  input: { minHeight: sizes.input },
+  checkbox: { marginVertical: -spacing.sm },
+  changeLink: { alignSelf: 'flex-start' },
+});

@@ -6,14 +6,17 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useServices } from '../../../hooks/useServices';
+import { selectUnlistedNames } from '../../../redux/draft/draft-slice';
 import {
   getFieldErrors,
   submitDraft,
   type SubmitFailure,
 } from '../../../redux/draft/submit-thunk';
-import { useAppStore } from '../../../redux/hooks';
+import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import type { FieldErrorCode } from '../../../types/api';
+import { joinIsolated } from '../../../utils/bidi';
 import { findFieldError, userMessageSchema } from '../../../utils/schemas';
+import { useHousehold } from '../household/useHousehold';
 
 type Failure = SubmitFailure | { code: 'offline' };
 
@@ -25,7 +28,7 @@ const SELF_EXPLANATORY_CODES: FieldErrorCode[] = [
   'missing',
 ];
 
-/** `hasValidationError` is true while the Review step shows something that the server would refuse. */
+/** `hasValidationError` is true while the Review step shows something that the server would reject. */
 export function useSubmission(hasValidationError: boolean) {
   const { t } = useTranslation('newRequest');
   const navigation = useNavigation();
@@ -33,12 +36,14 @@ export function useSubmission(hasValidationError: boolean) {
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const { getFieldErrorText } = useErrorText();
-  // A success, also one that is learned late, replaces the form with its outcome.
+  // No `onSuccess`: the store records the outcome, and `NewRequestNavigator` then shows `OutcomeScreen`.
   const { runCall, isRunning, error, errorText, clearError } = useServerCall({
     onError: () => haptics.triggerFeedback('error'),
   });
 
-  // A failure no longer describes a draft that the user has left this step to change.
+  const serverErrors = useServerFieldErrors(getFieldErrors(error));
+
+  // The user may change the draft on another step, so `error` is cleared when this one loses the focus.
   useEffect(
     () => navigation.addListener('blur', clearError),
     [clearError, navigation],
@@ -79,7 +84,60 @@ export function useSubmission(hasValidationError: boolean) {
   return {
     submitRequest,
     isSubmitting: isRunning,
-    fieldErrors: getFieldErrors(error),
+    serverErrors,
     failureText: error && getFailureText(error),
   };
+}
+
+/** The server's `fieldErrors` as one message for each card of the Review step, which names the person or institution. */
+function useServerFieldErrors(fieldErrors: Record<string, FieldErrorCode>) {
+  const { t } = useTranslation('newRequest');
+  const { getFieldErrorText } = useErrorText();
+  const { memberNames, getNameErrorText } = useHousehold();
+  const institutions = useAppSelector(state => state.draft.institutions);
+  const unlistedNames = useAppSelector(selectUnlistedNames);
+
+  const getInstitutionName = (institutionId: string | undefined) =>
+    institutions.find(({ id }) => id === institutionId)?.name;
+  const prefixNames = (names: (string | undefined)[], message: string) =>
+    joinIsolated([joinIsolated(names), message], ': ');
+
+  const messages: {
+    endDate?: string;
+    household?: string;
+    institutions?: string;
+  } = {};
+  for (const [path, code] of Object.entries(fieldErrors)) {
+    const [field, key, memberField, memberKey] = path.split('.');
+    const message = getFieldErrorText(code);
+    if (field === 'endDate') {
+      messages.endDate =
+        code === 'too_early' || code === 'too_late'
+          ? t(`date.end.${code}`)
+          : message;
+    } else if (field === 'householdMembers' && memberField === 'fullName') {
+      messages.household ??= prefixNames(
+        [memberNames[Number(key)]],
+        getNameErrorText(code),
+      );
+    } else if (field === 'householdMembers') {
+      messages.institutions ??= prefixNames(
+        [getInstitutionName(memberKey), memberNames[Number(key)]],
+        message,
+      );
+    } else if (field === 'householdOnlyInstitutionIds') {
+      messages.institutions ??= prefixNames(
+        [getInstitutionName(key)],
+        t('household.customerRequired'),
+      );
+    } else if (field === 'customerReferences') {
+      messages.institutions ??= prefixNames([getInstitutionName(key)], message);
+    } else if (field === 'unlistedInstitutionNames') {
+      messages.institutions ??= prefixNames(
+        [unlistedNames[Number(key)]],
+        message,
+      );
+    }
+  }
+  return messages;
 }

@@ -5,13 +5,15 @@ import { useAppSelector } from '../../../redux/hooks';
 import type { Request } from '../../../types/api';
 import { groupByProgress, isUnlisted, type MoveRow } from '../../../utils/move';
 import { useIsCurrentMove } from '../useIsCurrentMove';
-import { ClosedRow } from './ClosedRow';
-import { DoneRow } from './DoneRow';
-import { NeedsYouCard } from './NeedsYouCard';
 import type { NoticeProps } from './NoticeActions';
-import { UnlistedNoticeRow } from './UnlistedNoticeRow';
+import {
+  ClosedRow,
+  DoneRow,
+  NeedsYouCard,
+  UnlistedNoticeRow,
+  WaitingRow,
+} from './NoticeRows';
 import type { FollowUp } from './useFollowUp';
-import { WaitingRow } from './WaitingRow';
 
 interface MoveNoticesProps {
   request: Request;

@@ -24,7 +24,11 @@ import { useServerCall } from '../../../hooks/useServerCall';
 import { useFormatters } from '../../../i18n';
 import { useReissueNoticeMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
-import type { MoveNotification } from '../../../types/api';
+import type {
+  MoveNotification,
+  NoticePerson,
+  Reissue,
+} from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { listNoticeMemberNames, listNoticePeople } from '../../../utils/move';
 import {
@@ -32,8 +36,8 @@ import {
   findFieldError,
   MAX_CUSTOMER_REFERENCE_LENGTH,
 } from '../../../utils/schemas';
+import { normalizeLine } from '../../../utils/text';
 import { useTextErrorTranslator } from '../../new-request/useTextErrorTranslator';
-import { hasReferences, listChangedPeople, toReissue } from './reissue';
 
 /** The heading does not scroll, and must leave room for the field above the keyboard. */
 const MAX_HEADING_SCALE = 1.3;
@@ -193,10 +197,55 @@ export function ReissueSheet({
         />
       ))}
       {notice.reissuesLeft === 1 && (
-        <FieldMessage tone="warning" message={t('reissue.lastTime')} />
+        <FieldMessage
+          tone="warning"
+          message={t('reissue.finalAttemptWarning')}
+        />
       )}
     </BottomSheet>
   );
+}
+
+/** `texts` holds the typed reference of each of `people`, by index. Returns those whose reference differs, with the new one. */
+function listChangedPeople(people: NoticePerson[], texts: string[]) {
+  return people.flatMap((person, index) => {
+    const customerReference = normalizeLine(texts[index]);
+    return customerReference === (person.customerReference ?? '')
+      ? []
+      : { ...person, customerReference };
+  });
+}
+
+function toReissue(
+  changedPeople: ReturnType<typeof listChangedPeople>,
+): Reissue {
+  const members = changedPeople
+    .filter(({ isRequester }) => !isRequester)
+    .map(({ fullName, customerReference }) => ({
+      fullName,
+      customerReference,
+    }));
+  return {
+    customerReference: changedPeople.find(({ isRequester }) => isRequester)
+      ?.customerReference,
+    householdMembers: members.length > 0 ? members : undefined,
+  };
+}
+
+/** Reports whether `people` carry every reference of `reissue`. */
+function hasReferences(
+  people: NoticePerson[],
+  { customerReference, householdMembers = [] }: Reissue,
+): boolean {
+  return people.every(person => {
+    const sentReference = person.isRequester
+      ? customerReference
+      : householdMembers.find(({ fullName }) => fullName === person.fullName)
+          ?.customerReference;
+    return (
+      sentReference === undefined || sentReference === person.customerReference
+    );
+  });
 }
 
 const styles = StyleSheet.create({

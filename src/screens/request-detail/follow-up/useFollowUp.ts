@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
+import { useErrorText } from '../../../hooks/useErrorText';
 import { useServerCall } from '../../../hooks/useServerCall';
 import {
   useSetNoticeSortedMutation,
   useSetUnlistedNoticeSortedMutation,
+  useShareUnlistedNoticeMutation,
 } from '../../../redux/api';
-import type { MoveNotification } from '../../../types/api';
+import type { MoveNotification, SharedNotice } from '../../../types/api';
 import { isUnlisted, type MoveRow } from '../../../utils/move';
-import { useUnlistedSharing } from './useUnlistedSharing';
+import { useShareSheet } from '../useShareSheet';
 
 interface SortedChange {
   noticeId: string;
@@ -61,5 +63,32 @@ export function useFollowUp(requestId: string, notices: MoveRow[]) {
     setReissueTarget,
     isDoneShown,
     toggleDone: () => setIsDoneShown(!isDoneShown),
+  };
+}
+
+/** Fetches an unlisted notice with its link, and opens the share sheet with it. */
+function useUnlistedSharing() {
+  const { getErrorText } = useErrorText();
+  const openShareSheet = useShareSheet();
+  const [shareUnlistedNotice, { originalArgs: noticeId }] =
+    useShareUnlistedNoticeMutation();
+  const { runCall, isRunning, error, clearError } = useServerCall<SharedNotice>(
+    {
+      onSuccess(notice) {
+        if (notice) {
+          openShareSheet(notice.subject, notice.message);
+        }
+      },
+    },
+  );
+
+  return {
+    shareNotice: (id: string) => runCall(() => shareUnlistedNotice(id)),
+    /** The notice that `isRunning` and `errorText` concern. */
+    noticeId,
+    isRunning,
+    // A lost response is an ordinary failure: nothing was shared, and a retry returns the same link.
+    errorText: error && getErrorText(error),
+    clearError,
   };
 }

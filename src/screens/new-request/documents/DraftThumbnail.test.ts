@@ -1,5 +1,5 @@
 import { buildDocument } from '../../../../test/factories';
-import { selectViewerSource } from './viewer-source';
+import { selectViewerSource } from './DraftThumbnail';
 
 const localFile = {
   uri: 'file:///drafts/IMG_0042.jpg',

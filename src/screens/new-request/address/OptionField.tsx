@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -8,32 +8,49 @@ import {
   EmptyState,
   RadioRow,
   SearchField,
+  SelectField,
 } from '../../../components';
 import { spacing } from '../../../themes';
 import { MAX_LINE_LENGTH } from '../../../utils/schemas';
 import { createOptionIndex, searchOptions, type Option } from './options';
 
-interface OptionSheetProps {
-  title: string;
+interface OptionFieldProps extends Omit<
+  ComponentProps<typeof SelectField>,
+  'onPress'
+> {
   searchLabel: string;
   options: Option[];
   selectedValue: string;
   /** Offers the search text itself as the last option. */
   createTypedOption?: (text: string) => Option;
   onSelect: (value: string) => void;
-  onClose: () => void;
 }
 
-/** A searchable list of exclusive options, open while it is mounted. */
-export function OptionSheet({
-  title,
+/** A field that opens a searchable list of exclusive options. */
+export function OptionField(props: OptionFieldProps) {
+  const { label, optional, value, placeholder, error } = props;
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <SelectField
+        {...{ label, optional, value, placeholder, error }}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <OptionSheet {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function OptionSheet({
+  label,
   searchLabel,
   options,
   selectedValue,
   createTypedOption,
   onSelect,
   onClose,
-}: OptionSheetProps) {
+}: OptionFieldProps & { onClose: () => void }) {
   const { t } = useTranslation('newRequest');
   const [query, setQuery] = useState('');
   const index = useMemo(() => createOptionIndex(options), [options]);
@@ -46,7 +63,7 @@ export function OptionSheet({
   }
 
   return (
-    <BottomSheet visible title={title} scrollable={false} onClose={onClose}>
+    <BottomSheet visible title={label} scrollable={false} onClose={onClose}>
       <SearchField
         label={searchLabel}
         value={query}

@@ -1,17 +1,27 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  Caption,
   Card,
   FieldMessage,
+  IconButton,
   IconDisc,
+  SectionTitle,
   Typography,
 } from '../../../components';
+import { InstitutionRow } from '../../../components/request';
 import { MAX_UNLISTED_COUNT } from '../../../redux/draft/draft';
-import { unlistedInstitutionAdded } from '../../../redux/draft/draft-slice';
+import {
+  selectHasHousehold,
+  selectUnlistedNames,
+  unlistedInstitutionAdded,
+  unlistedInstitutionRemoved,
+} from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import { isSameName } from '../../../utils/household';
@@ -43,11 +53,9 @@ export function UnlistedOffer({ name, onAdded }: UnlistedOfferProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
   const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
-  const addedNames = useAppSelector(
-    state => state.draft.unlistedInstitutionNames,
-  );
+  const addedNames = useAppSelector(selectUnlistedNames);
 
-  function getRefusalText(): string | undefined {
+  function getErrorText(): string | undefined {
     if (addedNames.some(added => isSameName(added, name))) {
       return t('unlisted.duplicate');
     }
@@ -63,15 +71,15 @@ export function UnlistedOffer({ name, onAdded }: UnlistedOfferProps) {
     onAdded();
   }
 
-  const refusalText = getRefusalText();
+  const errorText = getErrorText();
   return (
     <Card style={styles.card}>
       <IconDisc icon={SearchX} tone="neutral" />
       <Typography variant="strong" align="center" numberOfLines={4}>
         {t('unlisted.notFound', { name })}
       </Typography>
-      {refusalText ? (
-        <FieldMessage tone="warning" message={refusalText} />
+      {errorText ? (
+        <FieldMessage tone="warning" message={errorText} />
       ) : (
         <>
           <Explanation />
@@ -89,6 +97,39 @@ export function UnlistedOffer({ name, onAdded }: UnlistedOfferProps) {
   );
 }
 
+/** The institutions that the user added by name. Memoized, because the list re-renders for each query. */
+export const UnlistedSection = memo(function UnlistedSectionContent() {
+  const { t } = useTranslation('newRequest');
+  const dispatch = useAppDispatch();
+  const names = useAppSelector(selectUnlistedNames);
+  const hasHousehold = useAppSelector(selectHasHousehold);
+
+  if (names.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionTitle title={t('unlisted.title')} />
+      {hasHousehold && <Caption>{t('unlisted.requesterOnly')}</Caption>}
+      {names.map(name => (
+        <InstitutionRow
+          key={name}
+          institution={{ name }}
+          detail={null}
+          right={
+            <IconButton
+              icon={X}
+              label={t('unlisted.remove', { name })}
+              onPress={() => dispatch(unlistedInstitutionRemoved(name))}
+              style={styles.removeButton}
+            />
+          }
+        />
+      ))}
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
@@ -97,4 +138,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   button: { maxWidth: '100%', marginTop: spacing.xs },
+  section: { gap: spacing.sm, paddingVertical: spacing.xs },
+  removeButton: { marginRight: -10 },
 });

@@ -37,7 +37,7 @@ test('ends a resubmission as submitted once the next version is listed', async (
   expect(await getOutcomeKind(resubmission, listed)).toBe('submitted');
 });
 
-test('does not take the server’s normalization for a change', async () => {
+test('ignores differences that the server’s normalization causes', async () => {
   const draft = {
     ...sentDraft,
     userMessage: ' \n',

@@ -244,7 +244,7 @@ export const draftSlice = createSlice({
   },
 });
 
-const {
+export const {
   draftReplaced,
   stepOpened,
   currentAddressPrefilled,
@@ -275,7 +275,7 @@ const {
   userMessageChanged,
 } = draftSlice.actions;
 
-const {
+export const {
   selectDraft,
   selectIsCorrection,
   selectIsExtension,

@@ -14,17 +14,17 @@ import {
 const api = setUpApiStub();
 const { reducer } = draftSlice;
 
-it('offers no draft to continue before the user enters something', () => {
+test('offers no draft to continue before the user enters something', () => {
   const draft = reducer(blankDraft, stepOpened('NewAddress'));
   expect(selectDraft({ draft })).toBeNull();
 });
 
-it('offers the draft after an edit', () => {
+test('offers the draft after an edit', () => {
   const draft = reducer(blankDraft, userMessageChanged('Hello'));
   expect(selectDraft({ draft })).toBe(draft);
 });
 
-it('restores the draft after a restart', async () => {
+test('restores the draft after a restart', async () => {
   const draft = buildDraft({ userMessage: 'Hello' });
   const { services, controller } = await createDraftStore(api, draft);
   await controller.getScope()?.close();
@@ -34,13 +34,13 @@ it('restores the draft after a restart', async () => {
   expect(store.getState().draft).toMatchObject(draft);
 });
 
-it('selects at most 20 institutions', () => {
+test('selects at most 20 institutions', () => {
   const institutions = Array.from({ length: 21 }, () => buildInstitution());
   const draft = reducer(blankDraft, institutionsSelected({ institutions }));
   expect(draft.institutions).toEqual(institutions.slice(0, 20));
 });
 
-it('keeps a typed customer reference over that of an earlier request', () => {
+test('keeps a typed customer reference over that of an earlier request', () => {
   const bank = buildInstitution();
   const draft = reducer(
     { ...blankDraft, customerReferences: { [bank.id]: 'typed' } },
@@ -54,12 +54,12 @@ it('keeps a typed customer reference over that of an earlier request', () => {
   expect(draft.customerReferences).toEqual({ [bank.id]: 'typed' });
 });
 
-it('does not send the customer reference of a deselected institution', () => {
+test('does not send the customer reference of a deselected institution', () => {
   const draft = buildDraft({ customerReferences: { deselected: '123' } });
   expect(toRequestContent(draft).customerReferences).toEqual({});
 });
 
-it('prefills a resubmission with the institutions of the latest version only', () => {
+test('prefills a resubmission with the institutions of the latest version only', () => {
   const [kept, dropped] = [buildInstitution(), buildInstitution()];
   const request = buildRequest({
     institutions: [kept, dropped],

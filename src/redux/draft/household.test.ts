@@ -54,7 +54,7 @@ const institutions = [harbourBank, school];
 const draft = buildDraft({ ...householdContent, institutions });
 const request = buildRequest({ ...householdContent, institutions });
 
-describe('the submitted content', () => {
+describe('submitted content', () => {
   test('has no customer of a deselected institution', () => {
     expect(
       toRequestContent(reducer(draft, institutionDeselected(school.id))),
@@ -82,7 +82,7 @@ describe('the submitted content', () => {
   });
 });
 
-test('a changed name needs a new declaration', () => {
+test('clears the declaration when a name changes', () => {
   const declared = { ...draft, isAuthorityDeclared: true };
   const renamed = reducer(
     declared,
@@ -91,14 +91,14 @@ test('a changed name needs a new declaration', () => {
   expect(renamed.isAuthorityDeclared).toBe(false);
 });
 
-test('a resubmission carries the household, the end date and the unlisted institutions', () => {
+test('prefills a resubmission with the household, end date and unlisted institutions', () => {
   expect(toRequestContent(createResubmissionDraft(request))).toMatchObject(
     householdContent,
   );
 });
 
 test.each(['extension', 'correction'] as const)(
-  'a linked draft of the kind %s carries the end date and the names alone',
+  'prefills a linked %s with only the end date and the member names',
   kind => {
     const content = toRequestContent(
       createLinkedDraft('id', kind, request, []),
@@ -111,7 +111,7 @@ test.each(['extension', 'correction'] as const)(
   },
 );
 
-test('a linked draft also takes a member whom another request of the move added', () => {
+test('prefills a linked draft with members from other requests of the move', () => {
   const people = ['Anika Okafor', 'Dev Okafor'].map(fullName => ({
     fullName,
     isRequester: false,
@@ -170,7 +170,7 @@ test('moving back from a correction keeps the unlisted institutions of its move'
 describe('after a lost response', () => {
   const submitted = buildSubmittedRequest(draft);
 
-  test('the request matches a draft that differs only in spacing', () => {
+  test('matches a draft that differs only in spacing', () => {
     const householdMembers = [{ ...anika, fullName: ' Anika  Okafor ' }];
     expect(hasSameContent({ ...draft, householdMembers }, submitted)).toBe(
       true,
@@ -183,11 +183,11 @@ describe('after a lost response', () => {
     ['member', { householdMembers: [anika, createMember('Dev Okafor')] }],
     ['reference', { householdMembers: [{ ...anika, customerReferences: {} }] }],
     ['customer', { householdOnlyInstitutionIds: [] }],
-  ])('the request does not match a draft with another %s', (_name, changes) => {
+  ])('does not match a draft with another %s', (_name, changes) => {
     expect(hasSameContent({ ...draft, ...changes }, submitted)).toBe(false);
   });
 
-  test('an extension matches although the server added a customer', () => {
+  test('matches an extension to which the server added a customer', () => {
     const extension: Draft = {
       ...draft,
       moveLink: { kind: 'extension', requestId: request.id },

@@ -17,7 +17,7 @@ test.each<[Partial<RequestDetail>, string | undefined]>([
   [{ effectiveDate: '2026-01-01' }, undefined],
   [{ cancelledAt: '2027-01-11T09:00:00Z' }, undefined],
 ])(
-  'a copy without a link, of a source that differs by %j, extends %s',
+  'links a stored copy whose source differs by %j to request %s',
   async (difference, expectedId) => {
     const draft = buildDraft({
       origin: { kind: 'copy', sourceRequestId: 'source' },

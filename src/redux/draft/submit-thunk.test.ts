@@ -19,11 +19,11 @@ import { uploadDraftDocuments } from './upload-thunks';
 const api = setUpApiStub();
 const success = { status: 201, body: buildRequest({ id: draftId }) };
 
-function answerSubmissions(...responses: StubResponse[]) {
+function queueSubmitResponses(...responses: StubResponse[]) {
   api.setResponse('POST /requests', () => responses.shift() ?? success);
 }
 
-function refuseAsMissing(documentId: string): StubResponse {
+function buildMissingDocumentResponse(documentId: string): StubResponse {
   const fieldErrors = { [`documentIds.${documentId}`]: 'missing' };
   return { status: 422, body: { code: 'validation_failed', fieldErrors } };
 }
@@ -37,25 +37,25 @@ async function setUpDraftWithLocalFile() {
   return { ...context, uploaded };
 }
 
-it('removes the draft and its local files after a submission', async () => {
+test('removes the draft and its local files after a submission', async () => {
   const { store, services } = await setUpDraftWithLocalFile();
-  answerSubmissions(success);
+  queueSubmitResponses(success);
   await store.dispatch(submitDraft());
   expect(selectDraft(store.getState())).toBeNull();
   expect(services.fileStore.listPaths()).toEqual([]);
 });
 
-it('keeps the draft after a server error', async () => {
+test('keeps the draft after a server error', async () => {
   const draft = buildDraft();
   const { store, getDraft } = await createDraftStore(api, draft);
-  answerSubmissions({ status: 500 });
+  queueSubmitResponses({ status: 500 });
   expect(await store.dispatch(submitDraft())).toMatchObject({
     code: 'internal',
   });
   expect(getDraft()).toMatchObject(draft);
 });
 
-it('does not submit while an upload fails', async () => {
+test('does not submit while an upload fails', async () => {
   api.setResponse(uploadRoute, { status: 500 });
   const { store, addFile } = await createDraftStore(api, buildDraft());
   await addFile();
@@ -65,7 +65,7 @@ it('does not submit while an upload fails', async () => {
   expect(api.listCalls('POST /requests')).toEqual([]);
 });
 
-it('sends a resubmission with the version that was rejected', async () => {
+test('sends a resubmission with the version that was rejected', async () => {
   const route = `POST /requests/${draftId}/resubmit`;
   api.setResponse(route, success);
   const { store } = await createDraftStore(
@@ -80,11 +80,11 @@ it('sends a resubmission with the version that was rejected', async () => {
   ]);
 });
 
-it('uploads a cleaned-up document again, and submits its new id', async () => {
+test('uploads a cleaned-up document again, and submits its new id', async () => {
   const { store, uploaded } = await setUpDraftWithLocalFile();
   const replacement = buildDocument({ requestId: draftId });
   api.setResponse(uploadRoute, { status: 201, body: replacement });
-  answerSubmissions(refuseAsMissing(uploaded.id));
+  queueSubmitResponses(buildMissingDocumentResponse(uploaded.id));
 
   await store.dispatch(submitDraft());
 
@@ -93,13 +93,13 @@ it('uploads a cleaned-up document again, and submits its new id', async () => {
   });
 });
 
-it('copies a cleaned-up copy again, and submits its new id', async () => {
+test('copies a cleaned-up copy again, and submits its new id', async () => {
   const draft = buildDraft({
     origin: { kind: 'copy', sourceRequestId: 'old' },
   });
   const copy = buildDocument({ requestId: draftId });
   api.setResponse('POST /requests/old/copy', { body: buildPage([copy]) });
-  answerSubmissions(refuseAsMissing(draft.documents[0].key));
+  queueSubmitResponses(buildMissingDocumentResponse(draft.documents[0].key));
   const { store } = await createDraftStore(api, draft);
 
   await store.dispatch(submitDraft());
@@ -109,14 +109,14 @@ it('copies a cleaned-up copy again, and submits its new id', async () => {
   });
 });
 
-it('repeats a submission with missing documents only once', async () => {
+test('repeats a submission with missing documents only once', async () => {
   const { store, uploaded } = await setUpDraftWithLocalFile();
-  api.setResponse('POST /requests', refuseAsMissing(uploaded.id));
+  api.setResponse('POST /requests', buildMissingDocumentResponse(uploaded.id));
   await store.dispatch(submitDraft());
   expect(api.listCalls('POST /requests')).toHaveLength(2);
 });
 
-it('reports the earlier submission that an upload discovers', async () => {
+test('ends the draft as superseded when an upload returns invalid_status', async () => {
   api.setResponse(uploadRoute, {
     status: 409,
     body: { code: 'invalid_status' },
@@ -132,7 +132,7 @@ it('reports the earlier submission that an upload discovers', async () => {
 
 async function startSubmissionDuringUpload() {
   api.setResponse(uploadRoute, { status: 201, body: buildDocument() });
-  answerSubmissions(success);
+  queueSubmitResponses(success);
   const context = await createDraftStore(api, buildDraft({ documents: [] }));
   await context.addFile();
   return { ...context, submission: context.store.dispatch(submitDraft()) };

@@ -33,7 +33,7 @@ async function setUpDraft(overrides: Partial<Draft> = {}) {
   };
 }
 
-it('uploads an added file once', async () => {
+test('uploads an added file once', async () => {
   const { addFile, completeUploads, getDraft } = await setUpDraft();
   await addFile();
   await completeUploads();
@@ -41,14 +41,14 @@ it('uploads an added file once', async () => {
   expect(api.listCalls(uploadRoute)).toHaveLength(1);
 });
 
-it('accepts a file of exactly 10 MB', async () => {
+test('accepts a file of exactly 10 MB', async () => {
   const { addFile, services, getDraft } = await setUpDraft();
   services.device.setState({ isOnline: false });
   await addFile({ sizeBytes: MAX_DOCUMENT_BYTES });
   expect(getDraft().documents).toHaveLength(1);
 });
 
-it.each([
+test.each([
   [MAX_DOCUMENT_BYTES + 1, 'file_too_large'],
   [0, 'file_empty'],
 ])('refuses %d bytes as %s, and keeps no copy', async (sizeBytes, code) => {
@@ -59,7 +59,7 @@ it.each([
   expect(services.fileStore.listPaths()).toEqual([]);
 });
 
-it.each(SERVER_FILE_ERROR_CODES)(
+test.each(SERVER_FILE_ERROR_CODES)(
   'removes a file refused with %s',
   async code => {
     const { addFile, completeUploads, getDraft } = await setUpDraft();
@@ -71,7 +71,7 @@ it.each(SERVER_FILE_ERROR_CODES)(
   },
 );
 
-it('keeps a file after a server error, and uploads it on retry', async () => {
+test('keeps a file after a server error, and uploads it on retry', async () => {
   const { addFile, completeUploads } = await setUpDraft();
   api.setResponse(uploadRoute, { status: 500 });
   await addFile();
@@ -81,7 +81,7 @@ it('keeps a file after a server error, and uploads it on retry', async () => {
   expect(await completeUploads()).toBe(true);
 });
 
-it('keeps a file that is added offline without sending it', async () => {
+test('keeps a file that is added offline without sending it', async () => {
   const { addFile, completeUploads, services, getDraft } = await setUpDraft();
   services.device.setState({ isOnline: false });
   await addFile();
@@ -90,7 +90,7 @@ it('keeps a file that is added offline without sending it', async () => {
   expect(api.listCalls(uploadRoute)).toEqual([]);
 });
 
-it('refuses the same bytes twice, and keeps the first document', async () => {
+test('refuses the same bytes twice, and keeps the first document', async () => {
   const { addFile, completeUploads, getDraft } = await setUpDraft();
   await addFile({ name: 'first.pdf' });
   await completeUploads();
@@ -101,7 +101,7 @@ it('refuses the same bytes twice, and keeps the first document', async () => {
   expect(api.listCalls(deleteRoute)).toEqual([]);
 });
 
-it('asks again for a file that is no longer on the device', async () => {
+test('reports a missing local file as unreadable', async () => {
   const document = { ...buildDraftDocument(), relativePath: 'absent' };
   const { completeUploads, getDraft } = await setUpDraft({
     documents: [{ ...document, uploaded: null }],
@@ -110,7 +110,7 @@ it('asks again for a file that is no longer on the device', async () => {
   expect(getDraft().refusals[0]).toMatchObject({ code: 'unreadable' });
 });
 
-it('cancels the upload of a removed document without an error', async () => {
+test('cancels the upload of a removed document without an error', async () => {
   const { addFile, completeUploads, store, getDraft, getTransfer } =
     await setUpDraft();
   api.setResponse(uploadRoute, () => new Promise(() => {}));
@@ -125,7 +125,7 @@ it('cancels the upload of a removed document without an error', async () => {
   expect(getDraft().refusals).toEqual([]);
 });
 
-it('removes the files of a discarded draft from the device and the server', async () => {
+test('removes the files of a discarded draft from the device and the server', async () => {
   const { addFile, completeUploads, store, services } = await setUpDraft();
   await addFile();
   await completeUploads();

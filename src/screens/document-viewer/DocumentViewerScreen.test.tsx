@@ -56,7 +56,7 @@ async function renderViewer(
   return { fetchFile };
 }
 
-it('shows the page number and page count of a PDF', async () => {
+test('shows the page number and page count of a PDF', async () => {
   await renderViewer({ source: buildDocument() });
   const pdf = await screen.findByLabelText('water-bill.pdf');
   fireEvent(pdf, 'load', 3);
@@ -64,7 +64,7 @@ it('shows the page number and page count of a PDF', async () => {
   expect(screen.getByText('Page 2 of 3')).toBeVisible();
 });
 
-it('shows the JPEG preview of a HEIC image', async () => {
+test('shows the JPEG preview of a HEIC image', async () => {
   await renderViewer({
     source: buildDocument({ fileName: 'bill.heic', mimeType: 'image/heic' }),
   });
@@ -72,7 +72,7 @@ it('shows the JPEG preview of a HEIC image', async () => {
   expect(image.props.source.uri).toMatch(/preview\.jpg$/);
 });
 
-it('shows a local file without a download', async () => {
+test('shows a local file without a download', async () => {
   const { fetchFile } = await renderViewer({ source: photo });
   expect(await screen.findByLabelText('photo.jpg')).toHaveProp('source', {
     uri: photo.uri,
@@ -80,7 +80,7 @@ it('shows a local file without a download', async () => {
   expect(fetchFile).not.toHaveBeenCalled();
 });
 
-it('rotates an image by a quarter turn', async () => {
+test('rotates an image by a quarter turn', async () => {
   await renderViewer({ source: photo });
   await userEvent.press(screen.getByRole('button', { name: 'Rotate' }));
   expect(await screen.findByLabelText('photo.jpg')).toHaveStyle({
@@ -88,7 +88,7 @@ it('rotates an image by a quarter turn', async () => {
   });
 });
 
-it('enlarges an image on a pinch', async () => {
+test('enlarges an image on a pinch', async () => {
   await renderViewer({ source: photo });
   act(() =>
     fireGestureHandler(getByGestureTestId('pinch'), [
@@ -103,12 +103,12 @@ it('enlarges an image on a pinch', async () => {
   });
 });
 
-it('says that a missing document was deleted', async () => {
+test('says that a missing document was deleted', async () => {
   await renderViewer({ source: buildDocument() }, [404]);
   expect(await screen.findByText('This document was deleted')).toBeVisible();
 });
 
-it('retries a failed download', async () => {
+test('retries a failed download', async () => {
   await renderViewer({ source: buildDocument() }, [500]);
   await userEvent.press(
     await screen.findByRole('button', { name: 'Try again' }),
@@ -116,7 +116,7 @@ it('retries a failed download', async () => {
   expect(await screen.findByLabelText('water-bill.pdf')).toBeVisible();
 });
 
-it('reports a file that the phone cannot decode', async () => {
+test('reports a file that the phone cannot decode', async () => {
   await renderViewer({ source: photo });
   fireEvent(await screen.findByLabelText('photo.jpg'), 'error');
   expect(screen.getByText('This phone couldn’t show the file.')).toBeVisible();
@@ -134,7 +134,7 @@ test('pins the names of the household', async () => {
   expect(await screen.findByText('With Dev Shah')).toBeVisible();
 });
 
-it('pins the name and the new address', async () => {
+test('pins the name and the new address', async () => {
   await renderViewer({
     source: photo,
     pinned: { name: 'Maya Okafor', address: newAddress },
@@ -145,7 +145,7 @@ it('pins the name and the new address', async () => {
   ).toBeVisible();
 });
 
-it('hides the document and the pinned name of a deleted requester', async () => {
+test('hides the document and the pinned name of a deleted requester', async () => {
   const source = buildDocument();
   api.setResponse(`GET /admin/requests/${source.requestId}`, {
     body: buildRequest({ review: buildReview({ requesterDeleted: true }) }),

@@ -12,7 +12,7 @@ import {
   Typography,
   useToast,
 } from '../../components';
-import { useDraftActions } from '../../hooks/useDraftActions';
+import { useDraftActions } from '../../components/request/useDraftActions';
 import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
 import { getDraftSteps } from '../../redux/draft/draft';
 import { selectDraft, selectIsCorrection } from '../../redux/draft/draft-slice';

@@ -13,6 +13,7 @@ import {
   buildDraft,
   buildSubmittedRequest,
   createDraftStore,
+  getButton,
 } from '../../../test/drafts';
 import {
   buildMoveNotification,
@@ -71,7 +72,7 @@ test('shows a move’s household, end date and unlisted institution', async () =
   expect(screen.getByText('Temporary, until 1 Aug 2027')).toBeVisible();
 });
 
-it('shows the tip about denied notifications without any request', async () => {
+test('shows the tip about denied notifications without any request', async () => {
   serveRequests([]);
   const { store } = await renderHome();
   await screen.findByText('No requests yet');
@@ -81,7 +82,7 @@ it('shows the tip about denied notifications without any request', async () => {
   expect(screen.getByText('Notifications are off')).toBeVisible();
 });
 
-it('draws the cached list before any network reply', async () => {
+test('draws the cached list before any network reply', async () => {
   const services = createFakeServices({ apiUrl: api.url });
   const earlierLaunch = await createProviders({ services });
   serveRequests([buildWithdrawnRequest('1 Cached Road')]);
@@ -95,7 +96,7 @@ it('draws the cached list before any network reply', async () => {
   expect(await screen.findByText('1 Cached Road')).toBeVisible();
 });
 
-it('retries after a failed first load', async () => {
+test('retries after a failed first load', async () => {
   api.setResponse('GET /requests', { status: 500 });
   await renderHome();
   await screen.findByText('Something went wrong, try again');
@@ -104,7 +105,7 @@ it('retries after a failed first load', async () => {
   expect(await screen.findByText('No requests yet')).toBeVisible();
 });
 
-describe('a pull to refresh', () => {
+describe('pull to refresh', () => {
   const pullToRefresh = () =>
     fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
@@ -114,13 +115,13 @@ describe('a pull to refresh', () => {
     await screen.findByText('1 Old Road');
   });
 
-  it('shows the latest list', async () => {
+  test('shows the latest list', async () => {
     serveRequests([buildWithdrawnRequest('2 New Road')]);
     pullToRefresh();
     expect(await screen.findByText('2 New Road')).toBeVisible();
   });
 
-  it('keeps the list and reports a failure', async () => {
+  test('keeps the list and reports a failure', async () => {
     api.setResponse('GET /requests', { status: 500 });
     pullToRefresh();
     expect(await screen.findByText(/Couldn’t refresh/)).toBeVisible();
@@ -152,6 +153,7 @@ test.each<[Partial<RequestDetail>, RegExp]>([
   serveRequests([buildRequest({ status: 'approved', ...ending })]);
   await renderHome();
   expect(await screen.findByRole('button', { name })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Earlier' })).toBeVisible();
 });
 
 describe('with a draft', () => {
@@ -173,7 +175,7 @@ describe('with a draft', () => {
     return store;
   }
 
-  it('does not re-render on a keystroke in the form', async () => {
+  test('does not re-render on a keystroke in the form', async () => {
     const store = await renderHomeWithDraft();
     onRender.mockClear();
     act(() => {
@@ -182,12 +184,15 @@ describe('with a draft', () => {
     expect(onRender).not.toHaveBeenCalled();
   });
 
-  it('keeps the draft until the user confirms discarding it', async () => {
+  test('keeps the draft while the discard dialog is open', async () => {
     const store = await renderHomeWithDraft();
-    await userEvent.press(
-      screen.getByRole('button', { name: 'Discard draft' }),
-    );
+    await userEvent.press(getButton('Discard draft'));
     expect(store.getState().draft.userMessage).toBe('M');
+  });
+
+  test('discards the draft after confirmation', async () => {
+    const store = await renderHomeWithDraft();
+    await userEvent.press(getButton('Discard draft'));
     const [, confirmButton] = screen.getAllByRole('button', {
       name: 'Discard draft',
     });

@@ -2,7 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconDisc, Row, Typography } from '../../components';
-import { useDraftActions } from '../../hooks/useDraftActions';
+import { useDraftActions } from '../../components/request/useDraftActions';
 import { useFormatters } from '../../i18n';
 import { useListInstitutionsQuery } from '../../redux/api';
 import { selectDraft } from '../../redux/draft/draft-slice';

@@ -6,7 +6,7 @@ import { baseApi } from '../../redux/api';
 
 const api = setUpApiStub();
 
-it('mentions an open request on the first step', async () => {
+test('mentions an open request on the first step', async () => {
   const { store } = await renderForm(api, buildDraft());
   api.setResponse('GET /requests', {
     body: buildPage([buildRequest({ status: 'pending' })]),

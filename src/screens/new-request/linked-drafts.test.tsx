@@ -103,7 +103,7 @@ describe('Tell more institutions', () => {
   });
 });
 
-describe('a correction', () => {
+describe('correction', () => {
   const reviewDraft = buildLinkedDraft('correction', {
     step: 'Review',
     newAddress: correctedAddress,
@@ -161,7 +161,7 @@ test.each<[Partial<RequestDetail>, Partial<Draft>]>([
     { extendsRequestId: '1' },
     { moveLink: { kind: 'extension', requestId: '1' }, step: 'Documents' },
   ],
-])('a resubmission keeps the link %j', (link, expected) => {
+])('keeps the link %j in a resubmission', (link, expected) => {
   const request = buildRequest({ ...link, rejectReason: 'address_mismatch' });
   expect(createResubmissionDraft(request)).toMatchObject(expected);
 });
@@ -169,7 +169,7 @@ test.each<[Partial<RequestDetail>, Partial<Draft>]>([
 test.each<Partial<RequestDetail>>([
   { cancelledAt: '2027-01-11T09:00:00Z' },
   { replacedByRequestId: '2' },
-])('a request with %j does not prefill the next one', async change => {
+])('does not prefill from a request with %j', async change => {
   const { getDraft } = await renderForm(
     api,
     { ...blankDraft, id: draftId },

@@ -23,7 +23,7 @@ function changeText(label: string, text: string) {
   );
 }
 
-it.each<[DraftStep, string, string[]]>([
+test.each<[DraftStep, string, string[]]>([
   ['CurrentAddress', 'Address line 1', ['Address line 1']],
   ['NewAddress', 'Postcode', ['Postcode']],
   ['ChooseInstitutions', 'Account number for Harbour Bank', ['Account number']],
@@ -33,7 +33,7 @@ it.each<[DraftStep, string, string[]]>([
     ['Message to the reviewer', ' (optional)', '7 / 1000'],
   ],
 ])(
-  'a keystroke on %s re-renders only "%s"',
+  're-renders on a keystroke on %s only "%s"',
   async (step, label, expectedTexts) => {
     const customerReferences = { [harbourBank.id]: '1' };
     await renderForm(api, buildDraft({ step, customerReferences }));
@@ -45,7 +45,7 @@ it.each<[DraftStep, string, string[]]>([
   },
 );
 
-it('a search keystroke that keeps the results re-renders only their heading', async () => {
+test('re-renders only the heading when a search keystroke keeps the results', async () => {
   await renderForm(api, buildDraft({ step: 'ChooseInstitutions' }));
   await changeText('Search by name or kind', 'har');
   typographySpy.mockClear();
@@ -55,7 +55,7 @@ it('a search keystroke that keeps the results re-renders only their heading', as
   expect(listRenderedTexts()).toEqual(['Results']);
 });
 
-test('a search keystroke without a match re-renders only the offer’s title and button', async () => {
+test('re-renders only the offer’s title and button on a search keystroke without a match', async () => {
   const unlistedInstitutionNames = ['Riverside Dental'];
   await renderForm(
     api,
@@ -72,7 +72,7 @@ test('a search keystroke without a match re-renders only the offer’s title and
   ]);
 });
 
-test('a keystroke in a member’s reference among 5,000 institutions re-renders only its field', async () => {
+test('re-renders only a member’s reference field on a keystroke among 5,000 institutions', async () => {
   const member = {
     fullName: 'Dev Okafor',
     institutionIds: [harbourBank.id],

@@ -16,8 +16,8 @@ import {
   Touchable,
   Typography,
 } from '../../components';
+import { useDraftActions } from '../../components/request/useDraftActions';
 import { useAddressText } from '../../hooks/useAddressText';
-import { useDraftActions } from '../../hooks/useDraftActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePeopleText } from '../../hooks/usePeopleText';
 import { useFormatters } from '../../i18n';

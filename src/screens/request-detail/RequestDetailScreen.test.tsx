@@ -43,7 +43,7 @@ test('counts the notices of a detail without moveNotifications, as an earlier re
   }
 });
 
-it.each<[Partial<Notification>, RegExp]>([
+test.each<[Partial<Notification>, RegExp]>([
   [
     { institutionResponse: 'customer_not_found' },
     /with your account or policy/,
@@ -63,7 +63,7 @@ it.each<[Partial<Notification>, RegExp]>([
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
-it.each([
+test.each([
   ['pending', ['Withdraw request']],
   ['in_review', []],
   ['approved', ['Change this move']],
@@ -77,16 +77,17 @@ it.each([
   ).toEqual(expected);
 });
 
-it('omits an institution that only an earlier version selected', async () => {
+test('omits an institution that only an earlier version selected', async () => {
   const institutions = [
     buildInstitution(),
     buildInstitution({ name: 'Old Bank' }),
   ];
   await renderDetail({ institutions, institutionIds: [institutions[0].id] });
+  expect(screen.getByText(institutions[0].name)).toBeVisible();
   expect(screen.queryByText('Old Bank')).toBeNull();
 });
 
-it('merges consecutive sent emails in the timeline', async () => {
+test('merges consecutive sent emails in the timeline', async () => {
   const actions = ['approved', 'email_sent', 'email_sent'] as const;
   await renderDetail({
     auditEvents: actions.map(action => buildAuditEvent({ action })),
@@ -94,7 +95,7 @@ it('merges consecutive sent emails in the timeline', async () => {
   expect(screen.getByText('Emailed 2 institutions')).toBeVisible();
 });
 
-it('downloads a thumbnail once its preview is ready', async () => {
+test('downloads a thumbnail once its preview is ready', async () => {
   const fetchFile = jest.fn(async () => new Response('jpeg'));
   const document = buildDocument();
   const { changeRequest } = await renderDetail(
@@ -106,7 +107,7 @@ it('downloads a thumbnail once its preview is ready', async () => {
   expect(fetchFile).toHaveBeenCalledTimes(1);
 });
 
-it('reports a share sheet that fails to open', async () => {
+test('reports a share sheet that fails to open', async () => {
   await renderDetail({ status: 'approved' }, { failSharing: true });
   await pressButton('Change this move');
   await pressButton('Share a notice');
@@ -122,7 +123,7 @@ describe('withdrawing', () => {
     await pressButton('Withdraw');
   }
 
-  it('keeps the dialog open after a server error', async () => {
+  test('keeps the dialog open after a server error', async () => {
     api.setResponse('POST /requests/1/withdraw', { status: 500 });
     await withdrawRequest();
     expect(
@@ -131,7 +132,7 @@ describe('withdrawing', () => {
     expect(screen.getByRole('button', { name: 'Withdraw' })).toBeEnabled();
   });
 
-  it('explains a refusal because the review has started', async () => {
+  test('explains invalid_status as a review that has started', async () => {
     api.setResponse('POST /requests/1/withdraw', {
       status: 409,
       body: { code: 'invalid_status' },
@@ -140,7 +141,7 @@ describe('withdrawing', () => {
     expect(await screen.findByText('The review has started')).toBeOnTheScreen();
   });
 
-  it('is disabled offline', async () => {
+  test('is disabled offline', async () => {
     await renderDetail({}, { isOnline: false });
     expect(
       screen.getByRole('button', { name: 'Withdraw request' }),

@@ -17,7 +17,7 @@ import {
   StackHeader,
 } from '../../components';
 import { StaleDataBanner } from '../../components/request';
-import { useDraftActions } from '../../hooks/useDraftActions';
+import { useDraftActions } from '../../components/request/useDraftActions';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';

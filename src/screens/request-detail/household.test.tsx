@@ -123,7 +123,7 @@ describe('Fix and resend', () => {
     expect(await screen.findByText(/A new notice is on its way/)).toBeVisible();
   });
 
-  test('claims nothing when a call whose response was lost has not been applied', async () => {
+  test('shows no success when a call whose response was lost has not been applied', async () => {
     api.setResponse(route, { isLost: true });
     await resendMemberReference('BANK-DEV');
     expect(await screen.findByText(/can’t tell yet/)).toBeVisible();

@@ -22,7 +22,7 @@ function getLastFocusedLabel(): string | undefined {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('defaults to the region of the phone, with its labels', async () => {
+test('defaults to the region of the phone, with its labels', async () => {
   await renderForm(api, blankDraft, {
     locale: { languageCode: 'en', regionCode: 'US' },
   });
@@ -30,7 +30,7 @@ it('defaults to the region of the phone, with its labels', async () => {
   expect(screen.getByLabelText('ZIP code')).toBeVisible();
 });
 
-it('asks for a country when the region of the phone is unknown', async () => {
+test('asks for a country when the region of the phone is unknown', async () => {
   await renderForm(api, blankDraft, {
     locale: { languageCode: 'en', regionCode: '419' },
   });
@@ -38,7 +38,7 @@ it('asks for a country when the region of the phone is unknown', async () => {
   expect(screen.getByRole('alert', { name: 'Choose a country' })).toBeVisible();
 });
 
-it('names each empty field in its error', async () => {
+test('names each empty field in its error', async () => {
   await renderForm(api, blankDraft, {
     locale: { languageCode: 'en', regionCode: 'US' },
   });
@@ -52,27 +52,56 @@ it('names each empty field in its error', async () => {
   }
 });
 
-it('finds the United Kingdom by "uk"', async () => {
+test('clears the error of a field as it is corrected', async () => {
+  await renderForm(api, blankDraft);
+  await userEvent.press(getButton('Next'));
+  await userEvent.paste(screen.getByLabelText('Address line 1'), '1 High St');
+  expect(screen.queryByText('Enter the number and street')).toBeNull();
+  expect(screen.getAllByRole('alert')).toHaveLength(2);
+});
+
+test('hides the errors when another country is selected', async () => {
+  await renderForm(api, blankDraft);
+  await userEvent.press(getButton('Next'));
+  await userEvent.press(getButton(/^Country/));
+  await userEvent.press(screen.getByRole('radio', { name: 'Germany' }));
+  expect(screen.queryAllByRole('alert')).toEqual([]);
+});
+
+test('does not count Next on a blank form as an edit', async () => {
+  const { getDraft } = await renderForm(api, blankDraft);
+  await userEvent.press(getButton('Next'));
+  expect(getDraft().isEdited).toBe(false);
+});
+
+test('saves the normalized address on Next', async () => {
+  const { getDraft } = await renderForm(api, buildDraft());
+  await userEvent.paste(screen.getByLabelText('Town or city'), ' Leeds ');
+  await userEvent.press(getButton('Next'));
+  expect(getDraft().currentAddress.city).toBe('Leeds');
+});
+
+test('finds the United Kingdom by "uk"', async () => {
   await renderForm(api, blankDraft);
   await userEvent.press(getButton(/^Country/));
   await userEvent.paste(screen.getByRole('searchbox'), 'uk');
   expect(screen.getByRole('radio')).toHaveAccessibleName('United Kingdom');
 });
 
-it('does not prefill over an address that the user entered', async () => {
+test('does not prefill over an address that the user entered', async () => {
   await renderForm(api, buildDraft(), { lastApprovedRequest: buildRequest() });
   expect(screen.getByLabelText('Address line 1')).toHaveDisplayValue(
     '12 Mill Lane',
   );
 });
 
-it('saves each keystroke in the draft', async () => {
+test('saves each keystroke in the draft', async () => {
   const { getDraft } = await renderForm(api, blankDraft);
   fireEvent.changeText(screen.getByLabelText('Town or city'), 'Mün');
   expect(getDraft().currentAddress.city).toBe('Mün');
 });
 
-it('moves to the next field on Return', async () => {
+test('moves to the next field on Return', async () => {
   await renderForm(api, blankDraft);
   await userEvent.type(screen.getByLabelText('Town or city'), 'Leeds', {
     submitEditing: true,
@@ -80,7 +109,7 @@ it('moves to the next field on Return', async () => {
   await waitFor(() => expect(getLastFocusedLabel()).toBe('Postcode'));
 });
 
-it('focuses the first invalid field in the order of the country', async () => {
+test('focuses the first invalid field in the order of the country', async () => {
   await renderForm(api, blankDraft, {
     locale: { languageCode: 'en', regionCode: 'JP' },
   });
@@ -88,16 +117,20 @@ it('focuses the first invalid field in the order of the country', async () => {
   await waitFor(() => expect(getLastFocusedLabel()).toBe('Postal code'));
 });
 
-it('hints at an unusual postal code, and accepts it', async () => {
+test('hints at an unusual postal code', async () => {
   await renderForm(api, buildDraft());
   await userEvent.paste(screen.getByLabelText('Postcode'), '12345');
   expect(screen.getByText(/usually looks like EC1Y 8SY/)).toBeVisible();
+});
 
+test('accepts an unusual postal code', async () => {
+  await renderForm(api, buildDraft());
+  await userEvent.paste(screen.getByLabelText('Postcode'), '12345');
   await userEvent.press(getButton('Next'));
   expect(await screen.findByText('Step 2 of 5')).toBeVisible();
 });
 
-it('fills in N/A again when the postal code of a country without any is cleared', async () => {
+test('fills in N/A again when the postal code of a country without any is cleared', async () => {
   const currentAddress = {
     ...blankAddress,
     country: 'QA',
@@ -114,7 +147,7 @@ it('fills in N/A again when the postal code of a country without any is cleared'
   expect(getDraft().currentAddress.postalCode).toBe('N/A');
 });
 
-it('disables Next for the same address whose region was chosen by its Latin name', async () => {
+test('disables Next for the same address whose region was chosen by its Latin name', async () => {
   const currentAddress = {
     ...blankAddress,
     country: 'JP',
@@ -131,7 +164,7 @@ it('disables Next for the same address whose region was chosen by its Latin name
   expect(getButton('Next')).toBeDisabled();
 });
 
-it('keeps what was typed when the back gesture leaves a step', async () => {
+test('keeps what was typed when the back gesture leaves a step', async () => {
   const { navigation } = await renderForm(
     api,
     buildDraft({ step: 'NewAddress' }),
@@ -145,19 +178,19 @@ it('keeps what was typed when the back gesture leaves a step', async () => {
   expect(screen.getByLabelText('Address line 2')).toHaveDisplayValue('Flat 9');
 });
 
-it('requires the effective date', async () => {
+test('requires the effective date', async () => {
   await renderForm(api, buildDraft({ step: 'NewAddress', effectiveDate: '' }));
   await userEvent.press(getButton('Next'));
   expect(screen.getByText('Choose the date of your move')).toBeVisible();
 });
 
-it('reports a saved date that has fallen out of range', async () => {
+test('reports a saved date that has fallen out of range', async () => {
   const draft = buildDraft({ step: 'NewAddress', effectiveDate: '2020-01-01' });
   await renderForm(api, draft);
   expect(screen.getByText(/no more than 90 days ago/)).toBeVisible();
 });
 
-it('takes the date from the Android dialog without a second confirmation', async () => {
+test('takes the date from the Android dialog without a second confirmation', async () => {
   const { getDraft } = await renderForm(
     api,
     buildDraft({ step: 'NewAddress' }),

@@ -11,7 +11,7 @@ function renderStep(endDate: string) {
   return renderForm(api, buildDraft({ step: 'NewAddress', endDate }));
 }
 
-test('the range runs from the next day to the same day two years later, or the last of February', () => {
+test('allows end dates from the next day to two years later, clamped to the end of February', () => {
   expect(getEndDateRange('2028-02-29')).toEqual({
     earliest: '2028-03-01',
     latest: '2030-02-28',
@@ -40,7 +40,7 @@ test.each([
   expect(screen.getByText(message)).toBeVisible();
 });
 
-test('the review shows the end date', async () => {
+test('shows the end date on the Review step', async () => {
   await renderForm(api, buildDraft({ step: 'Review', endDate: range.latest }));
   expect(screen.getByText(/until\s\d+\s\w+\s\d{4}/)).toBeVisible();
 });

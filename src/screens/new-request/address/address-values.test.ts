@@ -13,7 +13,7 @@ function moveTo(country: string, values: Partial<AddressValues>) {
 }
 
 describe('listFieldsInOrder', () => {
-  it.each([
+  test.each([
     ['US', 'line1 line2 city region postalCode'],
     ['DE', 'line1 line2 postalCode city region'],
     ['JP', 'postalCode region city line1 line2'],
@@ -26,11 +26,11 @@ describe('listFieldsInOrder', () => {
 });
 
 describe('changeCountry', () => {
-  it('fills in N/A for a country without postal codes', () => {
+  test('fills in N/A for a country without postal codes', () => {
     expect(moveTo('QA', {}).postalCode).toBe('N/A');
   });
 
-  it('clears N/A for a country with postal codes', () => {
+  test('clears N/A for a country with postal codes', () => {
     expect(moveTo('DE', { country: 'QA', postalCode: 'N/A' }).postalCode).toBe(
       '',
     );
@@ -45,7 +45,7 @@ describe('changeCountry', () => {
     expect(moveTo('US', inQatar).postalCode).toBe('95014');
   });
 
-  it('keeps typed text', () => {
+  test('keeps typed text', () => {
     const typed = {
       line1: 'Hauptstraße 1',
       postalCode: '48143',
@@ -55,7 +55,7 @@ describe('changeCountry', () => {
 });
 
 describe('getRegionValue', () => {
-  it.each([
+  test.each([
     ['US', 'California', 'Cupertino', 'CA'],
     ['JP', 'Tokyo', 'Setagaya', 'Tokyo'],
     ['JP', 'Tokyo', '世田谷区', '東京都'],

@@ -7,7 +7,7 @@ const localFile = {
   mimeType: 'image/jpeg',
 };
 
-it('selects the local file of a JPEG', () => {
+test('selects the local file of a JPEG', () => {
   const uploaded = buildDocument({
     mimeType: 'image/jpeg',
     previewStatus: 'ready',
@@ -15,7 +15,7 @@ it('selects the local file of a JPEG', () => {
   expect(selectViewerSource(localFile, uploaded)).toBe(localFile);
 });
 
-it('selects the uploaded document of a HEIC that has a preview', () => {
+test('selects the uploaded document of a HEIC that has a preview', () => {
   const uploaded = buildDocument({
     mimeType: 'image/heic',
     previewStatus: 'ready',

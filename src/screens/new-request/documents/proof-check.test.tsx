@@ -47,7 +47,7 @@ function emitDocumentChanged(store: AppStore) {
   );
 }
 
-test('the result replaces the pending line when document_changed arrives', async () => {
+test('replaces the pending line with the result on document_changed', async () => {
   setCheck(pending);
   const { store } = await renderStep();
   expect(screen.getByText(pendingText)).toBeVisible();
@@ -59,7 +59,7 @@ test('the result replaces the pending line when document_changed arrives', async
   expect(api.listCalls(checkRoute)).toHaveLength(2);
 });
 
-test('an event that arrives during a check causes another check', async () => {
+test('checks again after an event that arrives during a check', async () => {
   setCheck(pending);
   const { store } = await renderStep();
   api.setResponse(checkRoute, () => {
@@ -73,7 +73,7 @@ test('an event that arrives during a check causes another check', async () => {
   expect(await screen.findByText(matchText)).toBeVisible();
 });
 
-test('the page is shown with an outline for each region and a text equivalent', async () => {
+test('outlines each region of the page and describes it in the label', async () => {
   setCheck();
   await renderStep();
 
@@ -115,21 +115,22 @@ test.each<[string, Partial<ProofCheck>, RegExp]>([
     },
     /Is Flat 8 part of your address\?/,
   ],
-])('a document with %s says so', async (_name, overrides, expectedText) => {
+])('reports a document with %s', async (_name, overrides, expectedText) => {
   setCheck(overrides);
   await renderStep();
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
-test('a document that could not be read shows no result', async () => {
+test('shows no result for an unreadable document', async () => {
   setCheck(nothingRead);
   await renderStep();
   expect(screen.queryByText(/your (name|new address) /i)).toBeNull();
 });
 
-test('the pending line disappears when the check fails', async () => {
+test('removes the pending line when the check fails', async () => {
   setCheck(pending);
   const { store } = await renderStep();
+  expect(screen.getByText(pendingText)).toBeVisible();
 
   api.setResponse(checkRoute, { status: 500 });
   emitDocumentChanged(store);
@@ -137,7 +138,7 @@ test('the pending line disappears when the check fails', async () => {
   await waitFor(() => expect(screen.queryByText(pendingText)).toBeNull());
 });
 
-test('the check gets the household’s names, without blank ones', async () => {
+test('sends the household’s names, without blank ones', async () => {
   setCheck();
   await renderStep({
     householdMembers: [createMember(' Dev Okafor '), createMember('')],
@@ -154,13 +155,13 @@ test('Next does not wait for a pending check', async () => {
   await waitFor(() => expect(getDraft().step).toBe('Review'));
 });
 
-test('the Review step repeats an unanswered difference', async () => {
+test('repeats an unanswered difference on the Review step', async () => {
   setCheck(flatDifference);
   await renderStep({ step: 'Review' });
   expect(screen.getByText(/You typed Flat 2, .* say Flat 8/)).toBeVisible();
 });
 
-describe('a difference', () => {
+describe('address difference', () => {
   beforeEach(() => setCheck(flatDifference));
 
   async function editFlat(store: AppStore) {

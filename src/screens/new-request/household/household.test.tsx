@@ -48,7 +48,7 @@ function getCheckbox(name: string | RegExp) {
   return screen.getByRole('checkbox', { name });
 }
 
-describe('the household sheet', () => {
+describe('household sheet', () => {
   async function addMember(name: string) {
     await userEvent.press(getButton('Add people moving with you'));
     await userEvent.paste(screen.getByLabelText('Full name of person 1'), name);
@@ -99,17 +99,17 @@ describe('the household sheet', () => {
   });
 });
 
-describe('the picker', () => {
+describe('institution picker', () => {
   const lastRequest = buildRequest({ ...family, status: 'approved' });
 
-  test('asks someone who moves alone for no customer', async () => {
+  test('requires no customer choice without a household', async () => {
     await renderStep({ institutions: [] });
     await userEvent.press(getCheckbox('Elmfield School'));
     await userEvent.press(getButton(/^Next/));
     expect(screen.getByText('Step 4 of 5')).toBeVisible();
   });
 
-  test('asks a household who the school’s pupil is', async () => {
+  test('requires a customer choice for a household’s school', async () => {
     await renderStep({ householdMembers: [createMember('Anika Okafor')] });
     await userEvent.press(getCheckbox('Elmfield School'));
     await userEvent.press(getButton(/^Next/));
@@ -148,19 +148,19 @@ describe('the picker', () => {
     expect(screen.getByText(/^These notices name only you/)).toBeVisible();
   });
 
-  test('tells members with one first name apart', async () => {
+  test('shows full names for members who share a first name', async () => {
     await renderStep({
       householdMembers: ['Dev Shah', 'Dev Rao'].map(createMember),
     });
     expect(screen.getByText('You, Dev Shah and Dev Rao')).toBeVisible();
   });
 
-  test('remembers the household of the last request', async () => {
+  test('prefills the household of the last request', async () => {
     await renderStep({ institutions: [], isHouseholdSet: false }, lastRequest);
     expect(screen.getByText('You, Dev and Anika')).toBeVisible();
   });
 
-  test('does not bring back a household that the user removed', async () => {
+  test('does not prefill a household that the user removed', async () => {
     const { getDraft } = await renderStep(
       { isHouseholdSet: true },
       lastRequest,
@@ -168,7 +168,7 @@ describe('the picker', () => {
     expect(getDraft().householdMembers).toEqual([]);
   });
 
-  test('selects last time’s institutions with their customers and references', async () => {
+  test('selects the suggested institutions with their customers and references', async () => {
     const { getDraft } = await renderStep(
       { institutions: [], isHouseholdSet: false },
       lastRequest,
@@ -178,12 +178,12 @@ describe('the picker', () => {
   });
 });
 
-test('the proof guidance allows a member’s name', async () => {
+test('allows a member’s name in the proof guidance', async () => {
   await renderStep({ ...family, step: 'Documents', documents: [] });
   expect(screen.getByText(/or that of someone moving with you/)).toBeVisible();
 });
 
-describe('the review', () => {
+describe('Review step', () => {
   const review: Partial<Draft> = { ...family, step: 'Review' };
 
   test('shows each institution’s people and references', async () => {
@@ -249,7 +249,7 @@ describe('the review', () => {
     ['unlistedInstitutionNames.0', 'duplicate', /^Alder Gym: This is already/],
     ['endDate', 'too_late', /within 2 years/],
   ])(
-    'names the cause of the field error %#, and keeps the draft',
+    'names the cause of an error in %s, and keeps the draft',
     async (path, code, message) => {
       api.setResponse('POST /requests', {
         status: 422,

@@ -37,19 +37,19 @@ function listShownNames(): string[] {
     .map(checkbox => checkbox.props.accessibilityLabel);
 }
 
-it('requires an institution', async () => {
+test('requires an institution', async () => {
   await renderStep({ institutions: [] });
   await userEvent.press(getButton('Next'));
   expect(screen.getByText('Choose at least one institution')).toBeVisible();
 });
 
-it('searches without regard to case, accents or apostrophes', async () => {
+test('searches without regard to case, accents or apostrophes', async () => {
   await renderStep();
   await userEvent.paste(screen.getByRole('searchbox'), "l'EQUITE");
   expect(listShownNames()).toEqual([insurer.name]);
 });
 
-it.each([
+test.each([
   ['Insurers', insurer.name],
   ['Selected', harbourBank.name],
 ])('filters by "%s"', async (name, expectedName) => {
@@ -58,24 +58,24 @@ it.each([
   expect(listShownNames()).toEqual([expectedName]);
 });
 
-it('mounts only a window of 5,000 institutions', async () => {
+test('mounts only a window of 5,000 institutions', async () => {
   await renderStep({ institutions: [] }, buildInstitutions(5000));
   expect(listShownNames().length).toBeLessThan(50);
 });
 
-it('disables the other institutions once 20 are selected', async () => {
+test('disables the other institutions once 20 are selected', async () => {
   const institutions = buildInstitutions(21);
   await renderStep({ institutions: institutions.slice(1) }, institutions);
   expect(screen.getByRole('checkbox', { name: 'Bank 0' })).toBeDisabled();
 });
 
-it('lets the user remove a deactivated institution when no other is active', async () => {
+test('lets the user remove a deactivated institution when no other is active', async () => {
   const { getDraft } = await renderStep({}, []);
   await userEvent.press(screen.getByRole('checkbox', { name: 'Harbour Bank' }));
   expect(getDraft().institutions).toEqual([]);
 });
 
-it('stays on the step while a customer reference is too long', async () => {
+test('stays on the step while a customer reference is too long', async () => {
   await renderStep({
     customerReferences: { [harbourBank.id]: '1'.repeat(65) },
   });
@@ -85,7 +85,7 @@ it('stays on the step while a customer reference is too long', async () => {
   ).toBeVisible();
 });
 
-it('names the customer reference as the institution does', async () => {
+test('names the customer reference as the institution does', async () => {
   const clinic = buildInstitution({
     name: 'Clinic',
     referenceLabel: 'NHS number',
@@ -129,7 +129,7 @@ describe('after a move that took two requests', () => {
     );
   }
 
-  it('selects the institutions of both, with their latest references', async () => {
+  test('selects the institutions of both, with their latest references', async () => {
     const { getDraft } = await renderWithHistory();
     await userEvent.press(getButton('Select all'));
     expect(getDraft()).toMatchObject({

@@ -32,7 +32,7 @@ function searchFor(query: string) {
   return userEvent.paste(screen.getByRole('searchbox'), query);
 }
 
-test('lists last time’s choices, and then each category', async () => {
+test('lists the suggested institutions before the categories', async () => {
   const lastApprovedRequest = buildRequest({
     status: 'approved',
     institutions: [dentist],
@@ -68,7 +68,7 @@ test.each([
   expect(names.sort()).toEqual(expected.map(({ name }) => name).sort());
 });
 
-describe('a search without a match', () => {
+describe('search without a match', () => {
   test('adds its text to the user’s own list, and is cleared', async () => {
     const { getDraft } = await renderStep();
     await searchFor(' Alder  Gym ');

@@ -26,10 +26,16 @@ function renderStep(overrides: Partial<Draft> = {}) {
   });
 }
 
-it('confirms a submission, and then opens the request', async () => {
-  const { navigation } = await renderStep();
+test('confirms a submission', async () => {
+  await renderStep();
   await userEvent.press(getButton('Submit request'));
   expect(await screen.findByText('Request submitted')).toBeVisible();
+});
+
+test('opens the request after a submission', async () => {
+  const { navigation } = await renderStep();
+  await userEvent.press(getButton('Submit request'));
+  await screen.findByText('Request submitted');
   await waitFor(() =>
     expect(navigation.getRootState()?.routes).toMatchObject([
       { name: 'RequestDetail', params: { requestId: draftId } },
@@ -37,7 +43,7 @@ it('confirms a submission, and then opens the request', async () => {
   );
 });
 
-it('sends one request for two taps', async () => {
+test('sends one request for two taps', async () => {
   await renderStep();
   api.setResponse('POST /requests', () => new Promise(() => {}));
   await userEvent.press(getButton('Submit request'));
@@ -46,7 +52,7 @@ it('sends one request for two taps', async () => {
   expect(api.listCalls('POST /requests')).toHaveLength(1);
 });
 
-it('keeps the form after a server error', async () => {
+test('keeps the form after a server error', async () => {
   const { store } = await renderStep({ userMessage: 'Hello' });
   api.setResponse('POST /requests', { status: 500 });
   await userEvent.press(getButton('Submit request'));
@@ -57,7 +63,7 @@ it('keeps the form after a server error', async () => {
   );
 });
 
-it.each<[string, Partial<Draft>]>([
+test.each<[string, Partial<Draft>]>([
   ['Your new address needs correcting', { newAddress: blankAddress }],
   ['must differ', { newAddress: buildDraft().currentAddress }],
   ['no more than 90 days ago', { effectiveDate: '2020-01-01' }],
@@ -72,7 +78,7 @@ it.each<[string, Partial<Draft>]>([
   expect(api.listCalls('POST /requests')).toEqual([]);
 });
 
-it('returns from a Change link by the back gesture', async () => {
+test('returns from a Change link by the back gesture', async () => {
   const { navigation } = await renderStep();
   await userEvent.press(getButton('Change current address'));
   expect(screen.getByText('Step 1 of 5')).toBeVisible();
@@ -80,7 +86,7 @@ it('returns from a Change link by the back gesture', async () => {
   expect(screen.getByText('Step 5 of 5')).toBeVisible();
 });
 
-it('previews each notice with only that institution’s reference', async () => {
+test('previews each notice with only that institution’s reference', async () => {
   await renderStep({
     institutions: [harbourBank, cityWater],
     customerReferences: { [harbourBank.id]: 'B-1', [cityWater.id]: 'W-2' },
@@ -91,13 +97,13 @@ it('previews each notice with only that institution’s reference', async () => 
   expect(screen.queryByText('B-1')).toBeNull();
 });
 
-it('warns about an unusual postal code', async () => {
+test('warns about an unusual postal code', async () => {
   const newAddress = { ...buildDraft().newAddress, postalCode: '12345' };
   await renderStep({ newAddress });
   expect(screen.getByText(/Is 12345 right\?/)).toBeVisible();
 });
 
-it('names an institution that the server refuses as inactive', async () => {
+test('names an institution that the server refuses as inactive', async () => {
   const { store } = await renderStep();
   const fieldErrors = { [`institutionIds.${harbourBank.id}`]: 'inactive' };
   api.setResponse('GET /institutions', { body: buildPage([cityWater]) });
@@ -111,7 +117,7 @@ it('names an institution that the server refuses as inactive', async () => {
   expect(screen.getByText(/Harbour Bank is no longer available/)).toBeVisible();
 });
 
-it('previews a reference under the label that the server resolved', async () => {
+test('previews a reference under the label that the server resolved', async () => {
   await renderStep({ customerReferences: { [harbourBank.id]: 'B-1' } });
   await userEvent.press(getButton('See what they will receive'));
   expect(screen.getByText('Account number')).toBeOnTheScreen();
@@ -123,17 +129,26 @@ test('warns about a US address without a state', async () => {
   expect(screen.getByText(/Your new address has no state/)).toBeVisible();
 });
 
-test('cannot be left or edited while the submission runs', async () => {
-  const { navigation } = await renderStep();
-  api.setResponse('POST /requests', () => new Promise(() => {}));
-  await userEvent.press(getButton('Submit request'));
-
-  await act(async () => navigation.goBack());
-
-  expect(screen.getByText('Step 5 of 5')).toBeVisible();
-  for (const name of ['Back', 'Close', 'Change current address']) {
-    expect(getButton(name)).toBeDisabled();
+describe('while the submission runs', () => {
+  async function startSubmission() {
+    const context = await renderStep();
+    api.setResponse('POST /requests', () => new Promise(() => {}));
+    await userEvent.press(getButton('Submit request'));
+    return context;
   }
+
+  test('ignores the back gesture', async () => {
+    const { navigation } = await startSubmission();
+    await act(async () => navigation.goBack());
+    expect(screen.getByText('Step 5 of 5')).toBeVisible();
+  });
+
+  test('disables the controls that leave the step', async () => {
+    await startSubmission();
+    for (const name of ['Back', 'Close', 'Change current address']) {
+      expect(getButton(name)).toBeDisabled();
+    }
+  });
 });
 
 test('shows success when the list has a submission whose response was lost', async () => {

@@ -74,7 +74,7 @@ describe('I’ve sorted it', () => {
     expect(await screen.findByText('1 needs you')).toBeVisible();
   });
 
-  test('locks the screen and claims nothing during a slow call', async () => {
+  test('locks the screen and shows no success during a slow call', async () => {
     await renderDetail(buildMove(notFound));
     const respond = deferResponse(route);
     await markSorted();

@@ -98,7 +98,7 @@ describe('I’ve sorted it', () => {
     expect(await screen.findByText('No longer marked as sorted')).toBeVisible();
   });
 
-  test('follows another device', async () => {
+  test('shows a change made on another device', async () => {
     const { changeRequest } = await renderDetail(buildMove());
     await changeRequest(buildMove(sorted));
     expect(screen.getByText('1 done')).toBeVisible();

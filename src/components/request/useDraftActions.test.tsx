@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { setUpApiStub } from '../../test/api-stub';
-import { buildDraft, createDraftStore, getButton } from '../../test/drafts';
-import { buildRequest } from '../../test/factories';
-import { Button, Typography } from '../components';
-import { blankDraft, type Draft } from '../redux/draft/draft';
+import { Button, Typography } from '..';
+import { setUpApiStub } from '../../../test/api-stub';
+import { buildDraft, createDraftStore, getButton } from '../../../test/drafts';
+import { buildRequest } from '../../../test/factories';
+import { blankDraft, type Draft } from '../../redux/draft/draft';
 import { useDraftActions } from './useDraftActions';
 
 const api = setUpApiStub();
@@ -44,7 +44,7 @@ async function renderActions(draft: Draft) {
   return context;
 }
 
-it('continues an existing draft', async () => {
+test('continues an existing draft', async () => {
   const draft = buildDraft();
   const { getDraft } = await renderActions(draft);
   await userEvent.press(getButton('Open'));
@@ -52,13 +52,13 @@ it('continues an existing draft', async () => {
   expect(getDraft()).toMatchObject(draft);
 });
 
-it('starts a resubmission at once when there is no draft', async () => {
+test('starts a resubmission at once when there is no draft', async () => {
   const { getDraft } = await renderActions(blankDraft);
   await userEvent.press(getButton('Fix'));
   expect(getDraft().id).toBe(request.id);
 });
 
-it.each(['Fix', 'More'])(
+test.each(['Fix', 'More'])(
   'keeps the draft if "%s" is not confirmed',
   async name => {
     const draft = buildDraft();
@@ -69,14 +69,14 @@ it.each(['Fix', 'More'])(
   },
 );
 
-it('replaces the draft after confirmation', async () => {
+test('replaces the draft after confirmation', async () => {
   const { getDraft } = await renderActions(buildDraft());
   await userEvent.press(getButton('Fix'));
   await userEvent.press(getButton('Replace draft'));
   expect(getDraft().id).toBe(request.id);
 });
 
-it('continues the edits of the same resubmission without a question', async () => {
+test('continues the edits of the same resubmission without a question', async () => {
   const { getDraft } = await renderActions(
     buildDraft({
       id: request.id,
@@ -89,7 +89,7 @@ it('continues the edits of the same resubmission without a question', async () =
   expect(getDraft().userMessage).toBe('Edited');
 });
 
-it('keeps the draft if the documents cannot be copied', async () => {
+test('keeps the draft if the documents cannot be copied', async () => {
   api.setResponse(`POST /requests/${request.id}/copy`, { status: 500 });
   const draft = buildDraft();
   const { getDraft } = await renderActions(draft);

@@ -2,23 +2,23 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../components';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useOpenDraft } from '../../hooks/useOpenDraft';
+import { useServerCall } from '../../hooks/useServerCall';
 import {
   blankDraft,
   createResubmissionDraft,
   type MoveLink,
-} from '../redux/draft/draft';
-import { selectDraft } from '../redux/draft/draft-slice';
+} from '../../redux/draft/draft';
+import { selectDraft } from '../../redux/draft/draft-slice';
 import {
   replaceDraft,
   startLinkedDraft,
   startMoveBackDraft,
-} from '../redux/draft/draft-thunks';
-import { useAppStore } from '../redux/hooks';
-import type { Request, RequestDetail } from '../types/api';
-import { useErrorText } from './useErrorText';
-import { useOpenDraft } from './useOpenDraft';
-import { useServerCall } from './useServerCall';
+} from '../../redux/draft/draft-thunks';
+import { useAppStore } from '../../redux/hooks';
+import type { Request, RequestDetail } from '../../types/api';
+import { ConfirmDialog } from '../modals/ConfirmDialog';
 
 interface Confirmation {
   kind: 'discard' | 'replace';

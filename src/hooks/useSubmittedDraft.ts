@@ -7,7 +7,7 @@ import { useRequestList } from './useRequests';
 /**
  * Ends the draft once the user's list shows its request, as it does after a lost response.
  * Otherwise the user could rewrite the draft for another move, and lose that work when the server
- * refuses its id. Returns true until the draft has been removed.
+ * rejects its id. Returns true until the draft has been removed.
  */
 export function useSubmittedDraft(
   onFinish?: (kind: DraftOutcome['kind']) => void,

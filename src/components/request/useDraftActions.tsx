@@ -8,6 +8,7 @@ import { useServerCall } from '../../hooks/useServerCall';
 import {
   blankDraft,
   createResubmissionDraft,
+  type Draft,
   type MoveLink,
 } from '../../redux/draft/draft';
 import { selectDraft } from '../../redux/draft/draft-slice';
@@ -25,7 +26,7 @@ interface Confirmation {
   onConfirm: () => void;
 }
 
-/** The ways into the form. Render `dialog`: no action loses a draft without asking in it. */
+/** Opens, replaces or discards the draft. The caller must render `dialog`, which confirms the loss of an edited draft. */
 export function useDraftActions() {
   const { t } = useTranslation('newRequest');
   const store = useAppStore();
@@ -35,11 +36,18 @@ export function useDraftActions() {
   const [linkKind, setLinkKind] = useState<MoveLink['kind']>();
   const proofCopy = useServerCall({ onSuccess: showForm });
 
-  function confirmReplacement(onConfirm: () => void) {
-    if (selectDraft(store.getState()) === null) {
-      onConfirm();
+  /** Opens the edited draft if `isSameDraft` accepts it, and otherwise calls `startDraft` to replace it. */
+  function continueOrReplace(
+    isSameDraft: (draft: Draft) => boolean,
+    startDraft: () => void,
+  ) {
+    const draft = selectDraft(store.getState());
+    if (draft === null) {
+      startDraft();
+    } else if (isSameDraft(draft)) {
+      showForm();
     } else {
-      setConfirmation({ kind: 'replace', onConfirm });
+      setConfirmation({ kind: 'replace', onConfirm: startDraft });
     }
   }
 
@@ -51,28 +59,20 @@ export function useDraftActions() {
   }
 
   function startResubmission(request: RequestDetail) {
-    const draft = selectDraft(store.getState());
-    if (
-      draft?.id === request.id &&
-      draft.origin.kind === 'resubmission' &&
-      draft.origin.expectedVersion === request.version
-    ) {
-      showForm();
-      return;
-    }
-    confirmReplacement(() => {
+    const isSameDraft = ({ id, origin }: Draft) =>
+      id === request.id &&
+      origin.kind === 'resubmission' &&
+      origin.expectedVersion === request.version;
+    continueOrReplace(isSameDraft, () => {
       store.dispatch(replaceDraft(createResubmissionDraft(request)));
       showForm();
     });
   }
 
-  /** Reverses the temporary move of `request`, or continues the draft that does. */
+  /** Reverses the temporary move of `request`. */
   function startMoveBack(request: Request) {
-    if (selectDraft(store.getState())?.origin.kind === 'moveBack') {
-      showForm();
-      return;
-    }
-    confirmReplacement(() => {
+    const isSameDraft = ({ origin }: Draft) => origin.kind === 'moveBack';
+    continueOrReplace(isSameDraft, () => {
       store.dispatch(startMoveBackDraft(request));
       showForm();
     });
@@ -80,12 +80,9 @@ export function useDraftActions() {
 
   /** Corrects or extends the move of `request`, with copies of its documents. */
   function changeMove(kind: MoveLink['kind'], request: RequestDetail) {
-    const moveLink = selectDraft(store.getState())?.moveLink;
-    if (moveLink?.kind === kind && moveLink.requestId === request.id) {
-      showForm();
-      return;
-    }
-    confirmReplacement(() => {
+    const isSameDraft = ({ moveLink }: Draft) =>
+      moveLink?.kind === kind && moveLink.requestId === request.id;
+    continueOrReplace(isSameDraft, () => {
       setLinkKind(kind);
       proofCopy.runCall(() => store.dispatch(startLinkedDraft(kind, request)));
     });

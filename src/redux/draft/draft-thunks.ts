@@ -39,7 +39,7 @@ const releaseLocalFile =
     }
   };
 
-/** Not awaited: whatever this call misses, the server's orphan cleanup removes. */
+/** Not awaited: if the call fails, the server's orphan cleanup deletes the document. */
 const deleteServerDocument =
   ({ uploaded, relativePath, replaced }: DraftDocument): AppThunk =>
   (dispatch, getState) => {

@@ -24,7 +24,7 @@ export const MAX_UNLISTED_COUNT = 10;
 export const MAX_DOCUMENT_COUNT = 3;
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 
-export const DRAFT_STEPS = [
+const DRAFT_STEPS = [
   'CurrentAddress',
   'NewAddress',
   'ChooseInstitutions',
@@ -48,7 +48,7 @@ export interface DraftDocument {
   uploaded: Document | null;
   /** The photo that this one is a retake of, kept until the server has accepted the retake. */
   replaced?: DraftDocument;
-  /** The new address that the user called correct, although this document differs from it. */
+  /** The `newAddress` that the user confirmed although this document differs from it. */
   confirmedAddress?: AddressValues;
 }
 
@@ -61,7 +61,7 @@ export const SERVER_FILE_ERROR_CODES = [
   'image_too_large',
 ] as const;
 
-/** Why a file is not in the draft. Sending it again would not help. */
+/** Why a file is not in the draft. A retry with the same file would fail again. */
 export interface FileError extends Pick<
   DraftDocument,
   'key' | 'fileName' | 'sizeBytes'
@@ -80,7 +80,7 @@ export type DraftOrigin =
   | { kind: 'resubmission'; expectedVersion: number; adminNote: string | null }
   | { kind: 'copy'; sourceRequestId: string };
 
-/** Ties a draft to an approved request: `extension` is "Tell more institutions". */
+/** The approved request that a draft corrects, or extends to more institutions. */
 export interface MoveLink {
   kind: 'extension' | 'correction';
   requestId: string;
@@ -112,7 +112,7 @@ export interface Draft extends DraftHousehold {
   /** Retention had erased the documents of the request that the draft started from. */
   isProofErased: boolean;
   documents: DraftDocument[];
-  /** Kept until the user dismisses them, picks another file or continues past them. */
+  /** Kept until the user dismisses them, picks another file or taps Next. The name is a stored key. */
   refusals: FileError[];
   userMessage: string;
 }
@@ -218,7 +218,7 @@ function createDraftOfSameMove(request: RequestDetail): Draft {
     endDate: request.endDate ?? '',
     householdMembers: createMoveMembers(request).slice(0, MAX_MEMBER_COUNT),
     isHouseholdSet: true,
-    // Submitting `request` was the declaration for the same people and the same move.
+    // The user made the declaration for these members when they submitted `request`.
     isAuthorityDeclared: true,
   };
 }
@@ -235,7 +235,7 @@ function getMoveLink({
     : null;
 }
 
-/** Opens at the step that the reason for the rejection concerns, or at the documents if the draft has no such step or needs new ones. */
+/** Opens at the step for `rejectReason`, or at Documents if the draft lacks that step or would skip its erased proof. */
 export function createResubmissionDraft(request: RequestDetail): Draft {
   const moveLink = getMoveLink(request);
   const draft: Draft = {

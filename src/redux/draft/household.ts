@@ -58,7 +58,7 @@ export function createMoveMembers(request: RequestDetail): DraftMember[] {
   return members;
 }
 
-/** Keeps the order of `requests`, which may not reach as far back as `source`. */
+/** Keeps the order of `requests`, and prepends `source` if the loaded pages lack it. */
 function listRequestsOfMove(source: Request, requests: Request[]): Request[] {
   const matches = requests.filter(
     request => isInEffect(request) && isSameMove(request, source),
@@ -68,7 +68,7 @@ function listRequestsOfMove(source: Request, requests: Request[]): Request[] {
     : [source, ...matches];
 }
 
-/** The customers that each institution was told of in the move of `source`. `requests` is newest first. */
+/** The customers named in each institution's notice for the move of `source`. `requests` is newest first. */
 export function collectMoveCustomers(
   source: Request,
   requests: Request[],
@@ -80,7 +80,7 @@ export function collectMoveCustomers(
       customers[id] ??= listCustomers(request, id);
     }
   }
-  // Only the notice has a reference that "Fix and resend" replaced.
+  // A reissue changes the reference only on the notice, so `notices` override `requests`.
   for (const { institutionId, people, customerReference } of notices) {
     if (people) {
       customers[institutionId] = people.map(person => ({

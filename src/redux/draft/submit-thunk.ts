@@ -152,7 +152,7 @@ function hasSameNames(typedNames: string[], storedNames: string[]): boolean {
   );
 }
 
-/** The server adds to an extension the people and references that the institution was already told of. */
+/** The server adds the customers and references of earlier notices to an extension, so `storedCustomers` may be a superset. */
 function hasSameCustomers(
   typedCustomers: Customer[],
   storedCustomers: Customer[],

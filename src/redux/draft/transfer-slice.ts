@@ -2,12 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiError } from '../../services/api/api-error';
 import { draftReplaced } from './draft-slice';
 
-export type UploadState =
+type UploadState =
   | { status: 'uploading'; progress: number }
   | { status: 'failed'; error: ApiError };
 
 export interface DraftOutcome {
-  /** `superseded`: the server already has a submission in the draft's place. */
+  /** `superseded`: the server already has a request with the draft's id and other content. */
   kind: 'submitted' | 'superseded';
   requestId: string;
 }
@@ -20,7 +20,7 @@ interface TransferState {
 
 const initialState: TransferState = { uploads: {}, outcome: null };
 
-/** The draft's exchanges with the server. Not persisted, since none continues after a restart. */
+/** Upload progress and the outcome of the submission. Not persisted, since no call continues after a restart. */
 export const transferSlice = createSlice({
   name: 'draftTransfer',
   initialState,

@@ -1,8 +1,4 @@
-import {
-  toApiError,
-  type ApiError,
-  type ApiResult,
-} from '../../services/api/api-error';
+import { toApiError, type ApiResult } from '../../services/api/api-error';
 import type { PickedFile } from '../../services/pickers/types';
 import type { Document } from '../../types/api';
 import { createUuid } from '../../utils/uuid';
@@ -29,10 +25,10 @@ import {
 } from './draft-thunks';
 import { uploadChanged } from './transfer-slice';
 
-/** The server deletes a document that is unsubmitted for longer. */
+/** The server deletes an unsubmitted document after this time. */
 const SERVER_RETENTION_MS = 24 * 60 * 60 * 1000;
 
-/** Removes `document` from the draft and records why. A retake gives way to the photo that it replaced. */
+/** Removes `document` from the draft and records `code`. If it is a retake, the earlier photo is restored. */
 const rejectDocument =
   (
     { replaced, ...document }: DraftDocument,
@@ -57,40 +53,6 @@ const rejectDocument =
     dispatch(documentReplaced({ key, document: replaced }));
     if (replaced.uploaded === null) {
       dispatch(uploadDocument(replaced));
-    }
-  };
-
-const recordUploadSuccess =
-  (document: DraftDocument, uploaded: Document): AppThunk =>
-  (dispatch, getState) => {
-    const { key, replaced } = document;
-    // The server answers the same bytes with the same document.
-    const isDuplicate = [...getState().draft.documents, replaced].some(
-      other => other?.uploaded?.id === uploaded.id,
-    );
-    if (isDuplicate) {
-      dispatch(rejectDocument(document, 'duplicate'));
-      return;
-    }
-    dispatch(serverDocumentChanged({ key, uploaded }));
-    if (replaced) {
-      dispatch(releaseDocument(replaced));
-    }
-  };
-
-const recordUploadFailure =
-  (document: DraftDocument, error: ApiError): AppThunk =>
-  dispatch => {
-    const fileErrorCode = SERVER_FILE_ERROR_CODES.find(
-      code => code === error.code,
-    );
-    if (fileErrorCode) {
-      dispatch(rejectDocument(document, fileErrorCode));
-    } else if (error.code === 'invalid_status') {
-      dispatch(finishDraft('superseded'));
-    } else {
-      const upload = { status: 'failed', error } as const;
-      dispatch(uploadChanged({ key: document.key, upload }));
     }
   };
 
@@ -139,23 +101,48 @@ const transferFile =
 
 const sendDocument =
   (document: DraftDocument, signal: AbortSignal): AppThunk<Promise<void>> =>
-  async dispatch => {
+  async (dispatch, getState) => {
+    const { key, relativePath, replaced } = document;
     const result = await dispatch(transferFile(document, signal));
-    dispatch(uploadChanged({ key: document.key }));
+    dispatch(uploadChanged({ key }));
     if (signal.aborted) {
       return;
     }
     if (result === null) {
-      const code = document.relativePath === null ? 'erased' : 'unreadable';
+      const code = relativePath === null ? 'erased' : 'unreadable';
       dispatch(rejectDocument(document, code));
-    } else if (result.error) {
-      dispatch(recordUploadFailure(document, result.error));
-    } else {
-      dispatch(recordUploadSuccess(document, result.data));
+      return;
+    }
+    if (result.error) {
+      const { error } = result;
+      const fileErrorCode = SERVER_FILE_ERROR_CODES.find(
+        code => code === error.code,
+      );
+      if (fileErrorCode) {
+        dispatch(rejectDocument(document, fileErrorCode));
+      } else if (error.code === 'invalid_status') {
+        dispatch(finishDraft('superseded'));
+      } else {
+        dispatch(uploadChanged({ key, upload: { status: 'failed', error } }));
+      }
+      return;
+    }
+
+    // The server returns the existing document id for identical bytes.
+    const isDuplicate = [...getState().draft.documents, replaced].some(
+      other => other?.uploaded?.id === result.data.id,
+    );
+    if (isDuplicate) {
+      dispatch(rejectDocument(document, 'duplicate'));
+      return;
+    }
+    dispatch(serverDocumentChanged({ key, uploaded: result.data }));
+    if (replaced) {
+      dispatch(releaseDocument(replaced));
     }
   };
 
-/** Joins the upload of `document` if one is running. Without a connection, the document waits. */
+/** Starts the upload of `document`, or awaits the running one. Offline, it starts nothing. */
 export const uploadDocument =
   (document: DraftDocument): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
@@ -169,7 +156,7 @@ export const uploadDocument =
     await runningUploads.get(document.key)?.completion;
   };
 
-/** Uploads what the server lacks. Resolves to true if it then has every document, and none was removed. */
+/** Uploads each document whose `uploaded` is null. Resolves to true if all succeeded and none was removed. */
 export const uploadDraftDocuments =
   (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
     const pending = getState().draft.documents.filter(
@@ -187,7 +174,7 @@ export const uploadDraftDocuments =
     );
   };
 
-/** Sends again what failed, what waited for a connection, and what the server no longer keeps. */
+/** Uploads the documents that failed, were added offline, or are older than `SERVER_RETENTION_MS`. */
 export const resumeUploads =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     const { documents, origin } = getState().draft;
@@ -208,7 +195,7 @@ export const resumeUploads =
 
 /**
  * Moves `file` into the draft, in place of the document `replacedKey` if given, and starts its upload. Resolves to
- * the document's key, or to null if its size is refused. The server checks the type, by the bytes.
+ * the document's key, or to null if its size is invalid. The server checks the type, by the bytes.
  */
 export const addDocument =
   (

@@ -1,6 +1,6 @@
 export const MAX_SCALE = 6;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -21,23 +21,15 @@ import { usePeopleText } from '../../hooks/usePeopleText';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
 import { useTheme } from '../../themes';
-import type { Request, RequestStatus } from '../../types/api';
+import type { RequestStatus } from '../../types/api';
 import { isolateText } from '../../utils/bidi';
 import { countInstitutions } from '../../utils/request';
-import { useRequestLabel } from './useRequestLabel';
+import { useRequestLabel, type RequestCardProps } from './useRequestLabel';
 
 const ALL_LABELS_MIN_WIDTH = 350;
 
-interface CurrentRequestCardProps {
-  request: Request;
-  onPress: () => void;
-}
-
 /** A request that is open or rejected. */
-export function CurrentRequestCard({
-  request,
-  onPress,
-}: CurrentRequestCardProps) {
+export function CurrentRequestCard({ request, onPress }: RequestCardProps) {
   const { t } = useTranslation('home');
   const { t: translateRequest } = useTranslation('request');
   const { colors } = useTheme();

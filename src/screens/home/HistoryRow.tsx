@@ -13,12 +13,7 @@ import type { Request } from '../../types/api';
 import { formatStreet } from '../../utils/address-format';
 import { joinIsolated } from '../../utils/bidi';
 import { countInstitutions } from '../../utils/request';
-import { useRequestLabel } from './useRequestLabel';
-
-interface HistoryRowProps {
-  request: Request;
-  onPress: () => void;
-}
+import { useRequestLabel, type RequestCardProps } from './useRequestLabel';
 
 function getEnding({ cancelledAt, isRecalled, replacedByRequestId }: Request) {
   if (cancelledAt) {
@@ -27,7 +22,7 @@ function getEnding({ cancelledAt, isRecalled, replacedByRequestId }: Request) {
   return replacedByRequestId ? 'replaced' : undefined;
 }
 
-export function HistoryRow({ request, onPress }: HistoryRowProps) {
+export function HistoryRow({ request, onPress }: RequestCardProps) {
   const { t } = useTranslation('request');
   const { colors } = useTheme();
   const { day, month, year } = useFormatters().formatDateParts(

@@ -22,7 +22,6 @@ import { usePeopleText } from '../../hooks/usePeopleText';
 import { useRequestDetail } from '../../hooks/useRequests';
 import { useFormatters } from '../../i18n';
 import { useTheme } from '../../themes';
-import type { Request } from '../../types/api';
 import { joinIsolated } from '../../utils/bidi';
 import { toLocalNoon } from '../../utils/calendar-date';
 import {
@@ -31,17 +30,12 @@ import {
   isUnlisted,
   listMoveRows,
 } from '../../utils/move';
-import { useRequestLabel } from './useRequestLabel';
+import { useRequestLabel, type RequestCardProps } from './useRequestLabel';
 
 const MAX_PROBLEM_COUNT = 3;
 
-interface MoveCardProps {
-  request: Request;
-  onPress: () => void;
-}
-
 /** An approved request with the progress of its whole move. */
-export function MoveCard({ request, onPress }: MoveCardProps) {
+export function MoveCard({ request, onPress }: RequestCardProps) {
   const { t } = useTranslation('home');
   const { colors } = useTheme();
   const { formatDate } = useFormatters();

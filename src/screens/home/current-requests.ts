@@ -4,8 +4,8 @@ import { isOpenStatus } from '../../utils/request';
 
 /**
  * The requests that Home shows as cards, in their order. The move's approved request stays among them while a
- * correction or an extension is undecided, so that what needs the user is never hidden. After a withdrawal or a
- * cancellation, the latest move that stands is the current one again. `requests` is newest first.
+ * correction or an extension is undecided, so that its `needs_you` notices stay visible. After a withdrawal or a
+ * cancellation, the latest move in effect is the current one again. `requests` is newest first.
  */
 export function listCurrentRequests(requests: Request[]): Request[] {
   const latest =

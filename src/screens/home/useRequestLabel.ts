@@ -4,6 +4,11 @@ import { useFormatters } from '../../i18n';
 import type { Request } from '../../types/api';
 import { formatStreet } from '../../utils/address-format';
 
+export interface RequestCardProps {
+  request: Request;
+  onPress: () => void;
+}
+
 /** The accessibility label of a request's card. */
 export function useRequestLabel(request: Request): string {
   const { newAddress, submittedAt } = request;

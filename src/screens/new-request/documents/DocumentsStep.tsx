@@ -54,7 +54,7 @@ export function DocumentsStep() {
   const scroll = useStepScroll();
   const isFull = documents.length >= MAX_DOCUMENT_COUNT;
 
-  // On a short screen, a refusal or the result of a pick appears out of view.
+  // On a short screen, a file error or a new document appears below the viewport.
   useEffect(() => {
     if (pickCount > 0 || fileErrorCount > 0) {
       scroll.scrollToEnd();
@@ -69,7 +69,7 @@ export function DocumentsStep() {
     }
   }
 
-  /** Online, it waits for the uploads, so that a refusal is seen on this step. */
+  /** Online, awaits the uploads, so that a file error is shown on this step. */
   async function submitStep() {
     setIsValidated(true);
     if (documents.length === 0) {

@@ -9,7 +9,7 @@ import { fileErrorDismissed } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import type { PickerError } from './useDocumentPicker';
 
-/** Names each refused file, and what to do instead. */
+/** Names each rejected file, and what to do instead. */
 export function FileErrorBanners() {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();

@@ -96,12 +96,12 @@ function useCameraPermission() {
   useEffect(() => {
     permissions.checkPermission('camera').then(
       checkedStatus => {
-        // Android also reports a refusal as requestable, which must not undo a known refusal.
+        // Android also reports a denied permission as `requestable`, which must not overwrite `denied`.
         if (checkedStatus !== 'requestable') {
           setStatus(checkedStatus);
         }
       },
-      // The camera stays on offer, and opening it reports the failure.
+      // If the check fails, the camera button stays visible, and `pickDocument` reports any error.
       () => {},
     );
   }, [foregroundCount, permissions]);

@@ -50,7 +50,7 @@ export function useProofCheck({ uploaded, confirmedAddress }: DraftDocument) {
   const isConfirmed =
     confirmedAddress !== undefined &&
     isSameAddress(confirmedAddress, values.newAddress);
-  // "Tell more institutions" repeats an approved address, which cannot be edited.
+  // An extension's address cannot be edited, so it has no `openDifferences`.
   const isExtension = useAppSelector(selectIsExtension);
 
   return {
@@ -74,7 +74,7 @@ export function describeDifferences(
     .join(' ');
 }
 
-/** What the requester is told of one document. An open difference is not among them. */
+/** The result lines of one document. They exclude an unconfirmed difference. */
 function listRequesterFindings(
   check: ProofCheck | undefined,
   isConfirmed: boolean,

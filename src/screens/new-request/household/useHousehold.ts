@@ -12,20 +12,16 @@ import {
 } from '../../../utils/schemas';
 import { useTextErrorTranslator } from '../useTextErrorTranslator';
 
-/** The names of the draft's members. A change to a member's institutions or references does not re-render the caller. */
-export function useMemberNames(): string[] {
-  return useAppSelector(
-    ({ draft }) => draft.householdMembers.map(({ fullName }) => fullName),
-    shallowEqual,
-  );
-}
-
 /** The draft's members as the form prints them, and the errors in their names. */
 export function useHousehold() {
   const { t } = useTranslation('newRequest');
   const { fullName: requesterName } = useSignedInUser();
   const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
-  const memberNames = useMemberNames();
+  // Selects only the names, so a keystroke in a member's reference does not re-render the caller.
+  const memberNames = useAppSelector(
+    ({ draft }) => draft.householdMembers.map(({ fullName }) => fullName),
+    shallowEqual,
+  );
   const { formatNames } = usePeopleText();
 
   /** `memberName` is null for the requester. */

@@ -92,7 +92,7 @@ export function InstitutionList({
     setSearchKey(key => key + 1);
   }, []);
 
-  // Near the top of the list, the field that has the focus stays clear of the keyboard.
+  // Scrolls the focused field to the top of the list, where the keyboard cannot cover it.
   const revealField = useCallback(
     (position: ScrollPosition | undefined) => {
       focusedPosition.current = position;
@@ -184,14 +184,8 @@ export function InstitutionList({
   );
 }
 
-interface EarlierInstitutions {
-  /** Suggested in a section of their own. */
-  suggestedIds: string[];
-  earlierCustomers: CustomersByInstitution;
-}
-
 /** The institutions and customers of the move that the draft belongs to, or else of the last approved move. */
-function useEarlierInstitutions(): EarlierInstitutions {
+function useEarlierInstitutions() {
   const isLinked = useAppSelector(state => state.draft.moveLink !== null);
   const linkedRequest = useAppSelector(selectLinkedRequest);
   const lastRequest = useLastApprovedRequest();
@@ -205,11 +199,11 @@ function useEarlierInstitutions(): EarlierInstitutions {
   );
 
   return useMemo(() => {
-    const earlierCustomers = source
+    const earlierCustomers: CustomersByInstitution = source
       ? collectMoveCustomers(source, requests ?? [], notices)
       : {};
     return {
-      // A linked draft is for those who were not notified, so it does not suggest those who were.
+      // A linked draft suggests nothing, since the institutions of its move already have a notice.
       suggestedIds: isLinked ? [] : Object.keys(earlierCustomers),
       earlierCustomers,
     };

@@ -69,7 +69,7 @@ export function NoticePreviewSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-/** The fields that the email to `institution` will state. */
+/** The content of the email to `institution`. */
 function NoticeCard({ institution }: { institution: Institution }) {
   const { t } = useTranslation('newRequest');
   const { fontScale } = useWindowDimensions();

@@ -1,18 +1,10 @@
-import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldMessage, SectionTitle } from '../../../components';
 import { useAppSelector } from '../../../redux/hooks';
 import type { Request } from '../../../types/api';
-import { groupByProgress, isUnlisted, type MoveRow } from '../../../utils/move';
+import { groupByProgress, type MoveRow } from '../../../utils/move';
 import { useIsCurrentMove } from '../useIsCurrentMove';
-import type { NoticeProps } from './NoticeActions';
-import {
-  ClosedRow,
-  DoneRow,
-  NeedsYouCard,
-  UnlistedNoticeRow,
-  WaitingRow,
-} from './NoticeRows';
+import { NoticeRows } from './NoticeRows';
 import type { FollowUp } from './useFollowUp';
 
 interface MoveNoticesProps {
@@ -21,52 +13,42 @@ interface MoveNoticesProps {
   followUp: FollowUp;
 }
 
-/** Every institution of a move that stands: what needs the requester first, and what is done folded. */
+/** The notices of a move in effect, grouped by progress. The done group is collapsed while any notice is unfinished. */
 export function MoveNotices({ request, notices, followUp }: MoveNoticesProps) {
   const { t } = useTranslation('request');
   const isCurrentMove = useIsCurrentMove(request);
-  // Without a list, every move counts as the current one.
   const hasCancelledMove = useAppSelector(state =>
     state.requestCache.list?.some(({ cancelledAt }) => cancelledAt),
   );
-  const {
-    needs_you: needsYou,
-    waiting,
-    done,
-    closed,
-  } = groupByProgress(notices);
-  const canFold = needsYou.length + waiting.length > 0;
-  const foldKey = followUp.isDoneShown ? 'hide' : 'show';
-  const foldAction = {
-    label: t(`followUp.${foldKey}`),
-    'aria-label': t(`followUp.${foldKey}Label`),
+  const groups = groupByProgress(notices);
+  const { needs_you: needsYou, waiting, done, closed } = groups;
+  const canCollapse = needsYou.length + waiting.length > 0;
+  const toggleKey = followUp.isDoneShown ? 'hide' : 'show';
+  const toggleAction = {
+    label: t(`followUp.${toggleKey}`),
+    'aria-label': t(`followUp.${toggleKey}Label`),
     onPress: followUp.toggleDone,
   };
 
-  const renderRows = (rows: MoveRow[], ListedRow: ComponentType<NoticeProps>) =>
-    rows.map(row =>
-      isUnlisted(row) ? (
-        <UnlistedNoticeRow key={row.id} notice={row} followUp={followUp} />
-      ) : (
-        <ListedRow key={row.id} notice={row} followUp={followUp} />
-      ),
-    );
+  const renderRows = (group: keyof typeof groups) => (
+    <NoticeRows notices={groups[group]} group={group} followUp={followUp} />
+  );
 
   return (
     <>
       {needsYou.length > 0 && <SectionTitle title={t('followUp.needsYou')} />}
-      {renderRows(needsYou, NeedsYouCard)}
+      {renderRows('needs_you')}
 
       {waiting.length > 0 && <SectionTitle title={t('followUp.waiting')} />}
-      {renderRows(waiting, WaitingRow)}
+      {renderRows('waiting')}
 
       {done.length > 0 && (
         <SectionTitle
           title={t('followUp.done', { number: done.length })}
-          action={canFold ? foldAction : undefined}
+          action={canCollapse ? toggleAction : undefined}
         />
       )}
-      {(followUp.isDoneShown || !canFold) && renderRows(done, DoneRow)}
+      {(followUp.isDoneShown || !canCollapse) && renderRows('done')}
 
       {closed.length > 0 && <SectionTitle title={t('followUp.closed')} />}
       {closed.length > 0 && isCurrentMove && hasCancelledMove && (
@@ -75,7 +57,7 @@ export function MoveNotices({ request, notices, followUp }: MoveNoticesProps) {
           message={t('followUp.laterMoveCancelled')}
         />
       )}
-      {renderRows(closed, ClosedRow)}
+      {renderRows('closed')}
     </>
   );
 }

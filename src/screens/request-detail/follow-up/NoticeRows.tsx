@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -24,11 +24,61 @@ import { usePeopleText } from '../../../hooks/usePeopleText';
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import { useFormatters } from '../../../i18n';
 import { spacing, useTheme } from '../../../themes';
-import type { UnlistedNotice } from '../../../types/api';
-import { getNoticeInstitution } from '../../../utils/move';
+import type { MoveNotification, UnlistedNotice } from '../../../types/api';
+import {
+  getNoticeInstitution,
+  isUnlisted,
+  type MoveRow,
+} from '../../../utils/move';
 import { NoticeActions, type NoticeProps } from './NoticeActions';
+import type { FollowUp } from './useFollowUp';
 
-export function NeedsYouCard({ notice, followUp }: NoticeProps) {
+const rowsByGroup = {
+  needs_you: NeedsYouCard,
+  waiting: WaitingRow,
+  done: DoneRow,
+  closed: ClosedRow,
+  cancelled: NoticeDelivery,
+};
+
+interface NoticeRowsProps {
+  notices: MoveRow[];
+  group: keyof typeof rowsByGroup;
+  followUp: FollowUp;
+}
+
+export function NoticeRows({ notices, group, followUp }: NoticeRowsProps) {
+  const ListedRow = rowsByGroup[group];
+  return notices.map(notice =>
+    isUnlisted(notice) ? (
+      <UnlistedNoticeRow key={notice.id} notice={notice} followUp={followUp} />
+    ) : (
+      <ListedRow key={notice.id} notice={notice} followUp={followUp} />
+    ),
+  );
+}
+
+function NoticeDelivery({
+  notice,
+  state,
+  right,
+}: { notice: MoveNotification } & Pick<
+  ComponentProps<typeof DeliveryRow>,
+  'state' | 'right'
+>) {
+  const { describeNoticePeople } = usePeopleText();
+  return (
+    <DeliveryRow
+      institution={getNoticeInstitution(notice)}
+      notification={notice}
+      peopleText={describeNoticePeople(notice)}
+      state={state}
+      right={right}
+    />
+  );
+}
+
+function NeedsYouCard({ notice, followUp }: NoticeProps) {
   const { t } = useTranslation('request');
   const customersText = useReferenceText().describeNoticeCustomers(notice);
   const getProblemText = useProblemText();
@@ -60,8 +110,8 @@ export function NeedsYouCard({ notice, followUp }: NoticeProps) {
   );
 }
 
-/** Few people act on a notice that has no answer yet, so its actions are folded. */
-export function WaitingRow({ notice, followUp }: NoticeProps) {
+/** Few people act on a notice that has no answer yet, so its actions are collapsed. */
+function WaitingRow({ notice, followUp }: NoticeProps) {
   const { t } = useTranslation('request');
   const { colors } = useTheme();
   const customersText = useReferenceText().describeNoticeCustomers(notice);
@@ -83,10 +133,8 @@ export function WaitingRow({ notice, followUp }: NoticeProps) {
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <DeliveryRow
-          institution={getNoticeInstitution(notice)}
-          notification={notice}
-          peopleText={peopleText}
+        <NoticeDelivery
+          notice={notice}
           right={<Chevron size={18} color={colors.secondaryText} />}
         />
       </Touchable>
@@ -104,7 +152,7 @@ export function WaitingRow({ notice, followUp }: NoticeProps) {
   );
 }
 
-export function DoneRow({ notice, followUp }: NoticeProps) {
+function DoneRow({ notice, followUp }: NoticeProps) {
   const { t } = useTranslation('request');
   const customersText = useReferenceText().describeNoticeCustomers(notice);
   const canUndo =
@@ -117,7 +165,7 @@ export function DoneRow({ notice, followUp }: NoticeProps) {
         notification={notice}
       />
       {(customersText || notice.institutionNote || canUndo) && (
-        <View style={styles.doneDetails}>
+        <View style={styles.paddedDetails}>
           {customersText && <Caption selectable>{customersText}</Caption>}
           {notice.institutionNote ? (
             <Typography variant="caption" selectable>
@@ -132,23 +180,12 @@ export function DoneRow({ notice, followUp }: NoticeProps) {
 }
 
 /** A notice that a later move has replaced. */
-export function ClosedRow({ notice }: NoticeProps) {
-  const { describeNoticePeople } = usePeopleText();
-  return (
-    <DeliveryRow
-      institution={getNoticeInstitution(notice)}
-      notification={notice}
-      state="superseded"
-      peopleText={describeNoticePeople(notice)}
-    />
-  );
+function ClosedRow({ notice }: NoticeProps) {
+  return <NoticeDelivery notice={notice} state="superseded" />;
 }
 
 /** Never says "Sent": `sharedAt` records only that a link was issued. */
-export function UnlistedNoticeRow({
-  notice,
-  followUp,
-}: NoticeProps<UnlistedNotice>) {
+function UnlistedNoticeRow({ notice, followUp }: NoticeProps<UnlistedNotice>) {
   const { t } = useTranslation('request');
   const { formatInlineDateTime } = useFormatters();
   const getProblemText = useProblemText();
@@ -175,27 +212,19 @@ export function UnlistedNoticeRow({
     );
   }
 
-  function describeState() {
+  function getDisplayState() {
     if (isCancelled) {
       const detail = t(
         sharedAt ? 'unlisted.cancelled' : 'unlisted.cancelledWithoutLink',
       );
-      return {
-        state: 'cancelled',
-        detail,
-        hasActions: Boolean(sharedAt),
-      } as const;
+      return { state: 'cancelled', detail } as const;
     }
-    if (sortedAt) {
-      const detail = t('delivery.sorted.detail', {
-        time: formatInlineDateTime(sortedAt),
-      });
-      return { state: 'sorted', detail, hasActions: true } as const;
-    }
-    const detail = t('delivery.superseded.detail');
-    return { state: 'superseded', detail, hasActions: false } as const;
+    const state = sortedAt ? 'sorted' : 'superseded';
+    const time = sortedAt ? formatInlineDateTime(sortedAt) : '';
+    return { state, detail: t(`delivery.${state}.detail`, { time }) } as const;
   }
-  const { state, detail, hasActions } = describeState();
+  const { state, detail } = getDisplayState();
+  const hasActions = Boolean(isCancelled ? sharedAt : sortedAt);
 
   return (
     <View>
@@ -209,19 +238,14 @@ export function UnlistedNoticeRow({
           />
         }
       />
-      {hasActions && <View style={styles.actions}>{actions}</View>}
+      {hasActions && <View style={styles.paddedDetails}>{actions}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   details: { gap: spacing.sm, paddingLeft: INSTITUTION_TEXT_INSET },
-  doneDetails: {
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingLeft: INSTITUTION_TEXT_INSET,
-  },
-  actions: {
+  paddedDetails: {
     gap: spacing.sm,
     paddingTop: spacing.xs,
     paddingLeft: INSTITUTION_TEXT_INSET,

@@ -102,7 +102,7 @@ func (s *devServer) serveSeed(w http.ResponseWriter, r *http.Request) error {
 	if err := cmp.Or(controller.SetReadDeadline(time.Time{}), controller.SetWriteDeadline(time.Time{})); err != nil {
 		return err
 	}
-	return s.seedData(r.Context())
+	return s.seedData(r.Context(), s.app.Config.PublicURL)
 }
 
 func serveSampleCSV(w http.ResponseWriter, _ *http.Request) error {

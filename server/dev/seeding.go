@@ -5,12 +5,14 @@ import (
 	"errors"
 	"fmt"
 	"net"
+	"net/http"
 	"slices"
 	"time"
 
 	"readdress.app/server/dev/seed"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/postgres"
+	"readdress.app/server/test/apiclient"
 	"readdress.app/server/test/smtpsink"
 )
 
@@ -53,14 +55,16 @@ func seedThroughTemporaryServer(ctx context.Context, cfg config.Config, sink *sm
 	serveCtx, stop := context.WithCancel(ctx)
 	serveError := make(chan error)
 	go func() { serveError <- server.app.Serve(serveCtx, listener) }()
-	err = server.seedData(ctx)
+	err = server.seedData(ctx, "http://"+listener.Addr().String())
 	stop()
 	return errors.Join(err, <-serveError)
 }
 
-func (s *devServer) seedData(ctx context.Context) error {
+func (s *devServer) seedData(ctx context.Context, baseURL string) error {
+	httpClient := &http.Client{Transport: &http.Transport{}}
+	defer httpClient.CloseIdleConnections()
 	return seed.Run(ctx, seed.Target{
-		Handler:        s.app.Handler,
+		Client:         apiclient.Client{HTTP: httpClient, BaseURL: baseURL},
 		Sink:           s.sink,
 		Now:            s.getTime,
 		SetClockOffset: s.setClockOffset,

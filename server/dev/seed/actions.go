@@ -13,6 +13,7 @@ import (
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/test/apiclient"
 )
 
 const (
@@ -71,18 +72,19 @@ func (s *seeder) uploadContent(token string, requestID uuid.UUID, content move) 
 		file, err := newBill(fileName, content.requester, *cmp.Or(content.billAddress, &content.to), issuedAt).Render(fileName)
 		s.recordError(err)
 		var document oapi.Document
-		s.postFile(token, fmt.Sprintf("/requests/%s/documents", requestID), fileName, file, &document)
+		contentType, form := apiclient.EncodeFileForm(fileName, file)
+		s.postForm(token, fmt.Sprintf("/requests/%s/documents", requestID), contentType, form, &document)
 		body.DocumentIDs = append(body.DocumentIDs, document.ID)
 	}
 	return body
 }
 
 func (s *seeder) withdrawRequest(requester Account, request oapi.RequestDetail) {
-	s.sendRequest(http.MethodPost, s.signIn(requester), fmt.Sprintf("/requests/%s/withdraw", request.ID), "", nil, nil)
+	s.postJSON(s.signIn(requester), fmt.Sprintf("/requests/%s/withdraw", request.ID), nil, nil)
 }
 
 func (s *seeder) openRequest(admin Account, request oapi.RequestDetail) {
-	s.sendRequest(http.MethodPost, s.signIn(admin), getReviewPath(request)+"/open", "", nil, nil)
+	s.postJSON(s.signIn(admin), getReviewPath(request)+"/open", nil, nil)
 }
 
 func (s *seeder) rejectRequest(admin Account, request oapi.RequestDetail, reason oapi.RejectReason, note string) {
@@ -99,7 +101,7 @@ func (s *seeder) approveRequest(admin Account, request oapi.RequestDetail) {
 }
 
 func (s *seeder) getReview(request oapi.RequestDetail) (review oapi.RequestDetail) {
-	s.sendRequest(http.MethodGet, s.signIn(jordan), getReviewPath(request), "", nil, &review)
+	s.sendJSON(http.MethodGet, s.signIn(jordan), getReviewPath(request), nil, &review)
 	return review
 }
 
@@ -128,7 +130,7 @@ func (s *seeder) respondToNotice(institutionName, response, note string) {
 	}
 	path := noticePathPattern.FindString(messages[len(messages)-1].Text)
 	form := url.Values{"institutionResponse": {response}, "institutionNote": {note}}
-	s.sendRequest(http.MethodPost, "", path, "application/x-www-form-urlencoded", []byte(form.Encode()), nil)
+	s.postForm("", path, apiclient.URLEncodedForm, []byte(form.Encode()), nil)
 }
 
 func getReviewPath(request oapi.RequestDetail) string {

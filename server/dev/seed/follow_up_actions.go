@@ -47,7 +47,7 @@ func (s *seeder) tellMoreInstitutions(requester Account, request oapi.RequestDet
 }
 
 func (s *seeder) cancelMove(requester Account, request oapi.RequestDetail) {
-	s.sendRequest(http.MethodPost, s.signIn(requester), fmt.Sprintf("/requests/%s/cancel", request.ID), "", nil, nil)
+	s.postJSON(s.signIn(requester), fmt.Sprintf("/requests/%s/cancel", request.ID), nil, nil)
 	s.waitForDelivery(request)
 }
 
@@ -74,12 +74,12 @@ func (s *seeder) reissueNotice(requester Account, request oapi.RequestDetail, in
 }
 
 func (s *seeder) markNoticeSorted(requester Account, request oapi.RequestDetail, institutionName string) {
-	s.sendRequest(http.MethodPut, s.signIn(requester), s.getNotificationPath(request, institutionName)+"/sorted", "", nil, nil)
+	s.sendJSON(http.MethodPut, s.signIn(requester), s.getNotificationPath(request, institutionName)+"/sorted", nil, nil)
 }
 
 // sendReminders queues every due reminder, and returns once a notice of request has been reminded.
 func (s *seeder) sendReminders(request oapi.RequestDetail) {
-	s.sendRequest(http.MethodPost, "", "/dev/reminders", "", nil, nil)
+	s.postJSON("", "/dev/reminders", nil, nil)
 	s.waitForNotifications(request, func(notifications []oapi.Notification) bool {
 		return slices.ContainsFunc(notifications, func(notification oapi.Notification) bool { return notification.RemindedAt != nil })
 	})
@@ -89,7 +89,7 @@ func (s *seeder) sendReminders(request oapi.RequestDetail) {
 func (s *seeder) bounceNotice(institutionName string) {
 	for index, message := range slices.Backward(s.Sink.ListMessages()) {
 		if message.To == getInstitutionEmail(institutionName) {
-			s.sendRequest(http.MethodPost, "", fmt.Sprintf("/dev/messages/%d/bounce", index+1), "", nil, nil)
+			s.postJSON("", fmt.Sprintf("/dev/messages/%d/bounce", index+1), nil, nil)
 			return
 		}
 	}

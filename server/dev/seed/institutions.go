@@ -1,7 +1,6 @@
 package seed
 
 import (
-	"encoding/json"
 	"net/http"
 	"strings"
 
@@ -88,7 +87,5 @@ func (s *seeder) createInstitutions() {
 
 // changeInstitutionEmail leaves the institution's sent notices at an earlier address.
 func (s *seeder) changeInstitutionEmail(name, email string) {
-	body, err := json.Marshal(oapi.InstitutionUpdate{Email: &email})
-	s.recordError(err)
-	s.sendRequest(http.MethodPatch, s.signIn(jordan), "/admin/institutions/"+s.institutionIDs[name].String(), "application/json", body, nil)
+	s.sendJSON(http.MethodPatch, s.signIn(jordan), "/admin/institutions/"+s.institutionIDs[name].String(), oapi.InstitutionUpdate{Email: &email}, nil)
 }

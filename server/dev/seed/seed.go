@@ -4,19 +4,19 @@ package seed
 
 import (
 	"context"
-	"net/http"
 	"time"
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/test/apiclient"
 	"readdress.app/server/test/smtpsink"
 )
 
 // Target is a running application with the development routes. Its retry delays must be short, because Run waits for an email to fail.
 type Target struct {
-	Handler http.Handler
-	Sink    *smtpsink.Sink
-	Now     func() time.Time
+	Client apiclient.Client
+	Sink   *smtpsink.Sink
+	Now    func() time.Time
 	// SetClockOffset sets the difference between Now and the real time.
 	SetClockOffset func(offset time.Duration)
 	// SignIn creates the account if needed, and returns a session token.

@@ -150,9 +150,8 @@ func TestRepeatedViewIsRecordedOncePerReadWindow(t *testing.T) {
 func TestConcurrentViewsAreRecordedOnce(t *testing.T) {
 	f := startFixture(t)
 	path := testserver.GetReviewPath(f.submitRequest().ID)
-	view := func() { f.admin.Get(path) }
 
-	testserver.RunConcurrently(view, view, view, view, view, view)
+	expectSuccesses(testserver.RepeatConcurrently(6, func(int) testserver.Response { return f.admin.Get(path) }))
 
 	testserver.ExpectEqual(t, "row count", len(f.listReadRows()), 1)
 }
@@ -163,7 +162,7 @@ func TestRefetchAfterFirstViewIsNotModified(t *testing.T) {
 	path := testserver.GetReviewPath(requestID)
 	etag := f.admin.Get(path).Header.Get("ETag")
 
-	response := getIfNoneMatch(t, f.admin, path, etag)
+	response := f.admin.WithHeader("If-None-Match", etag).Get(path)
 
 	testserver.ExpectEqual(t, "status", response.StatusCode, http.StatusNotModified)
 }

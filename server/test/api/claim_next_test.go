@@ -43,8 +43,8 @@ func TestRepeatedClaimReturnsTheSameRequest(t *testing.T) {
 func TestConcurrentRetriesOfAClaimOpenOneRequest(t *testing.T) {
 	f := startFixture(t)
 	ids, claimID := submitAsUsers(f, "Tomás Bianchi", "Priya Nair"), uuid.New()
-	claim := func() { claimNextWithID(f.admin, claimID) }
-	testserver.RunConcurrently(claim, claim)
+	path := claimNextPath + "?claimId=" + claimID.String()
+	expectSuccesses(testserver.RepeatConcurrently(2, func(int) testserver.Response { return f.admin.Post(path, nil) }))
 	testserver.ExpectEqual(t, "ids", collectPagedIDs(f.admin, "/admin/requests?status=in_review"), ids[:1])
 }
 

@@ -80,9 +80,13 @@ func TestCleanupRacingSubmitNeverLeavesARequestWithoutDocuments(t *testing.T) {
 		documentID := submission.DocumentIDs[0]
 		f.Clock.Advance(overOrphanAge)
 		var response testserver.Response
+		var cleanupError error
 
-		testserver.RunConcurrently(f.deleteOrphans, func() { response = requester.Post("/requests", submission) })
+		testserver.RunConcurrently(
+			func() { cleanupError = f.Documents.DeleteOrphans(t.Context()) },
+			func() { response = requester.Post("/requests", submission) })
 
+		testserver.RequireNoError(t, cleanupError)
 		if response.IsSuccess() {
 			requester.Get(getContentPath(documentID)).ExpectSuccess()
 		} else {

@@ -6,7 +6,7 @@ import (
 	"net/http"
 	"os"
 	"path/filepath"
-	"sync/atomic"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/test/apiclient"
 	"readdress.app/server/test/samplefile"
 	"readdress.app/server/test/testserver"
 )
@@ -76,7 +77,7 @@ func TestRefusedUploadNamesItsCauseAndStoresNothing(t *testing.T) {
 
 func TestUploadWithoutAFileFieldIsRefused(t *testing.T) {
 	f := startFixture(t)
-	contentType, body := testserver.EncodeFileForm("bill.pdf", samplefile.PDF("Bill"))
+	contentType, body := apiclient.EncodeFileForm("bill.pdf", samplefile.PDF("Bill"))
 	body = bytes.Replace(body, []byte(`name="file"`), []byte(`name="attachment"`), 1)
 
 	response := f.requester.SendRaw(http.MethodPost, getUploadPath(uuid.New()), contentType, bytes.NewReader(body))
@@ -87,7 +88,7 @@ func TestUploadWithoutAFileFieldIsRefused(t *testing.T) {
 func TestUploadThatEndsMidwayStoresNothing(t *testing.T) {
 	f := startFixture(t)
 	requestID := uuid.New()
-	contentType, body := testserver.EncodeFileForm("bill.pdf", samplefile.PDFOfSize("Bill", 100_000))
+	contentType, body := apiclient.EncodeFileForm("bill.pdf", samplefile.PDFOfSize("Bill", 100_000))
 
 	response := f.requester.SendRaw(http.MethodPost, getUploadPath(requestID), contentType, bytes.NewReader(body[:50_000]))
 
@@ -98,13 +99,12 @@ func TestUploadThatEndsMidwayStoresNothing(t *testing.T) {
 func TestConcurrentUploadsOfTheSameBytesCreateOneDocument(t *testing.T) {
 	f := startFixture(t)
 	requestID := uuid.New()
-	var first, second oapi.Document
 
-	testserver.RunConcurrently(
-		func() { first = f.requester.UploadDocument(requestID, samplefile.JPEG()) },
-		func() { second = f.requester.UploadDocument(requestID, samplefile.JPEG()) },
-	)
+	responses := testserver.RepeatConcurrently(2, func(int) testserver.Response {
+		return f.requester.PostFile(getUploadPath(requestID), "bill.jpg", samplefile.JPEG())
+	})
 
+	first, second := testserver.Decode[oapi.Document](responses[0]), testserver.Decode[oapi.Document](responses[1])
 	testserver.ExpectEqual(t, "id", second.ID, first.ID)
 	waitForPreview(f.requester, first.ID)
 	testserver.ExpectEqual(t, "count of originals and previews", f.countStoredFiles(), 2)
@@ -141,22 +141,14 @@ func TestConcurrentUploadsCannotExceedTheQuota(t *testing.T) {
 	for range unsubmittedDocumentQuota - remainingCount {
 		f.requester.UploadDocument(uuid.New(), samplefile.JPEG())
 	}
-	var acceptedCount atomic.Int32
-	uploads := make([]func(), 2*remainingCount)
-	for index := range uploads {
-		uploads[index] = func() {
-			response := f.requester.PostFile(getUploadPath(uuid.New()), "bill.jpg", samplefile.JPEG())
-			if response.IsSuccess() {
-				acceptedCount.Add(1)
-			} else {
-				response.ExpectError(http.StatusTooManyRequests, apperror.DocumentQuotaExceeded)
-			}
-		}
+
+	responses := testserver.RepeatConcurrently(2*remainingCount, func(int) testserver.Response { return uploadJPEG(f.requester) })
+
+	failedResponses := slices.DeleteFunc(responses, testserver.Response.IsSuccess)
+	for _, response := range failedResponses {
+		response.ExpectError(http.StatusTooManyRequests, apperror.DocumentQuotaExceeded)
 	}
-
-	testserver.RunConcurrently(uploads...)
-
-	testserver.ExpectEqual(t, "accepted uploads", acceptedCount.Load(), remainingCount)
+	testserver.ExpectEqual(t, "refused uploads", len(failedResponses), remainingCount)
 }
 
 func TestUploadReplaySucceedsAtTheQuota(t *testing.T) {
@@ -188,12 +180,17 @@ func TestUploadRacingAccountDeletionLeavesNoFile(t *testing.T) {
 	f := startFixture(t)
 	for range 10 {
 		requester, requestID := f.CreateUser("Sam Carter"), uuid.New()
+		var upload, deletion testserver.Response
 
 		testserver.RunConcurrently(
-			func() { requester.PostFile(getUploadPath(requestID), "bill.jpg", samplefile.JPEG()) },
-			func() { requester.Send(http.MethodDelete, "/me", nil).ExpectSuccess() },
+			func() { upload = requester.PostFile(getUploadPath(requestID), "bill.jpg", samplefile.JPEG()) },
+			func() { deletion = deleteAccount(requester) },
 		)
 
+		deletion.ExpectSuccess()
+		if !upload.IsSuccess() {
+			upload.ExpectError(http.StatusUnauthorized, apperror.Unauthenticated)
+		}
 		testserver.ExpectEqual(t, "draft exists", f.hasRequestRow(requestID), false)
 	}
 	f.waitUntilStorageIsEmpty()

@@ -20,16 +20,6 @@ func startOperatorFixture(t *testing.T) fixture {
 		testserver.WithEnvironment("DOCUMENT_RETENTION_DAYS", "30"))
 }
 
-func (f fixture) getWithHeaders(path string, header http.Header) testserver.Response {
-	f.T.Helper()
-	request, err := http.NewRequestWithContext(f.T.Context(), http.MethodGet, f.URL+path, nil)
-	testserver.RequireNoError(f.T, err)
-	request.Header = header
-	response, err := f.requester.HTTP.Do(request) //nolint:bodyclose // ReadResponse closes it.
-	testserver.RequireNoError(f.T, err)
-	return testserver.ReadResponse(f.T, response)
-}
-
 func TestOperatorIsReadableWithoutSession(t *testing.T) {
 	f := startOperatorFixture(t)
 
@@ -99,14 +89,14 @@ func TestInformationPagesAreTranslated(t *testing.T) {
 	f := startOperatorFixture(t)
 
 	for path, expected := range map[string]string{"/": "Verificar un aviso", "/privacy": "30 días después", "/delete-account": "Pedirlo por correo"} {
-		page := f.getWithHeaders(path, http.Header{"Accept-Language": {"es-MX"}})
+		page := f.CreateAnonymousClient().WithHeader("Accept-Language", "es-MX").Get(path)
 		expectNoticePage(t, page, http.StatusOK, expected)
 		expectNoSubstrings(t, string(page.Body), ">home.", ">privacy.", ">deleteAccount.")
 	}
 }
 
 func TestLocaleParameterOverridesBrowserLanguage(t *testing.T) {
-	page := startFixture(t).getWithHeaders("/privacy?locale=en", http.Header{"Accept-Language": {"es"}})
+	page := startFixture(t).CreateAnonymousClient().WithHeader("Accept-Language", "es").Get("/privacy?locale=en")
 
 	expectNoticePage(t, page, http.StatusOK, "What we keep", `href="?locale=es"`)
 }
@@ -116,7 +106,7 @@ func TestInformationPagesAnswerHead(t *testing.T) {
 }
 
 func TestBrowserGetsPageForUnknownPath(t *testing.T) {
-	page := startFixture(t).getWithHeaders("/privcy", http.Header{"Accept": {browserAccept}})
+	page := startFixture(t).CreateAnonymousClient().WithHeader("Accept", browserAccept).Get("/privcy")
 
 	expectNoticePage(t, page, http.StatusNotFound, "<h1>Page not found</h1>")
 }
@@ -124,6 +114,6 @@ func TestBrowserGetsPageForUnknownPath(t *testing.T) {
 func TestClientWithTokenGetsJSONForUnknownPathEvenIfItAcceptsHTML(t *testing.T) {
 	f := startFixture(t)
 
-	f.getWithHeaders("/request", http.Header{"Accept": {browserAccept}, "Authorization": {"Bearer " + f.requester.Token}}).
+	f.requester.WithHeader("Accept", browserAccept).Get("/request").
 		ExpectError(http.StatusNotFound, apperror.NotFound)
 }

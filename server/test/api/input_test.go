@@ -107,14 +107,8 @@ func TestAddressFormatsFollowTheCountry(t *testing.T) {
 
 func TestAddressFormatsAreCompressed(t *testing.T) {
 	f := startFixture(t)
-	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, f.URL+"/address-formats", nil)
-	testserver.RequireNoError(t, err)
-	request.Header.Set("Authorization", "Bearer "+f.requester.Token)
-	request.Header.Set("Accept-Encoding", "gzip")
 
-	response, err := f.requester.HTTP.Do(request)
+	response := f.requester.WithHeader("Accept-Encoding", "gzip").Get("/address-formats").ExpectSuccess()
 
-	testserver.RequireNoError(t, err)
-	defer response.Body.Close()
 	testserver.ExpectEqual(t, "Content-Encoding", response.Header.Get("Content-Encoding"), "gzip")
 }

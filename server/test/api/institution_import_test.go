@@ -86,11 +86,10 @@ func TestImportingTwiceChangesNothing(t *testing.T) {
 
 func TestConcurrentImportsCreateAnInstitutionOnce(t *testing.T) {
 	f := startFixture(t)
-	var first, second oapi.ImportResult
-	testserver.RunConcurrently(
-		func() { first = f.importInstitutions("", importFile) },
-		func() { second = f.importInstitutions("", importFile) },
-	)
+	responses := testserver.RepeatConcurrently(2, func(int) testserver.Response {
+		return f.admin.PostFile(importPath, "institutions.csv", []byte(importFile))
+	})
+	first, second := testserver.Decode[oapi.ImportResult](responses[0]), testserver.Decode[oapi.ImportResult](responses[1])
 	testserver.ExpectEqual(t, "total createdCount", first.CreatedCount+second.CreatedCount, 1)
 }
 

@@ -64,10 +64,10 @@ func TestAnInstitutionsNameIsUniqueWithoutCase(t *testing.T) {
 
 func TestConcurrentEditsOfDifferentInstitutionFieldsAreBothKept(t *testing.T) {
 	f := startFixture(t)
-	testserver.RunConcurrently(
-		func() { f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Name: new("Harbour Savings")}) },
-		func() { f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Email: new("new@example.com")}) },
-	)
+	updates := []oapi.InstitutionUpdate{{Name: new("Harbour Savings")}, {Email: new("new@example.com")}}
+	expectSuccesses(testserver.RepeatConcurrently(2, func(index int) testserver.Response {
+		return f.admin.Send(http.MethodPatch, getInstitutionPath(f.bank.ID), updates[index])
+	}))
 	expected := f.bank
 	expected.Name, expected.Email = "Harbour Savings", "new@example.com"
 	testserver.ExpectEqual(t, "institution", f.readInstitution(f.bank.ID), expected)

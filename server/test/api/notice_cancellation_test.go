@@ -147,7 +147,9 @@ func TestARecallAfterAccountDeletionSendsAVerifiableCancellationWithoutAName(t *
 func TestARecallThatRacesAccountDeletionSendsOneCancellation(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
-	testserver.RunConcurrently(func() { postRecall(f.admin, sent.request.ID).ExpectSuccess() }, func() { deleteAccount(f.requester) })
+	var recall testserver.Response
+	testserver.RunConcurrently(func() { recall = postRecall(f.admin, sent.request.ID) }, func() { deleteAccount(f.requester) })
+	recall.ExpectSuccess()
 	f.expectBankEmailCount(2)
 }
 
@@ -155,6 +157,10 @@ func TestAReissueThatRacesACancellationIsNeverTheLastEmail(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNoticeWithReference().request.ID
 	noticeID := f.getMoveNotification(requestID).ID
-	testserver.RunConcurrently(func() { f.postReissue(noticeID, correctedReference) }, func() { postCancellation(f.requester, requestID).ExpectSuccess() })
+	var cancellation testserver.Response
+	testserver.RunConcurrently(
+		func() { f.postReissue(noticeID, correctedReference) },
+		func() { cancellation = postCancellation(f.requester, requestID) })
+	cancellation.ExpectSuccess()
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Subject, "Cancelled")
 }

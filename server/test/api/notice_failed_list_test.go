@@ -64,8 +64,7 @@ func TestConcurrentCallsOfResendAllSendEachEmailOnce(t *testing.T) {
 	f := startFixture(t)
 	f.failNoticeTo(f.bank)
 	f.failNoticeTo(f.bank)
-	resendAll := func() { f.resendFailed(nil) }
-	testserver.RunConcurrently(resendAll, resendAll, resendAll)
+	expectSuccesses(testserver.RepeatConcurrently(3, func(int) testserver.Response { return f.admin.Post(resendFailedPath, oapi.BulkResend{}) }))
 	f.waitForIdleJobs()
 	testserver.ExpectEqual(t, "email count", len(f.SMTP.ListMessagesTo(f.bank.Email)), 2)
 }

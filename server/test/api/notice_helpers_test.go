@@ -100,7 +100,7 @@ func (f fixture) getNoticePage(path string) testserver.Response {
 
 func (f fixture) postNoticeForm(path string, form url.Values) testserver.Response {
 	f.T.Helper()
-	return f.CreateAnonymousClient().SendRaw(http.MethodPost, path, "application/x-www-form-urlencoded", strings.NewReader(form.Encode()))
+	return f.CreateAnonymousClient().PostForm(path, form)
 }
 
 func (f fixture) respondToNotice(path, response, note string) testserver.Response {

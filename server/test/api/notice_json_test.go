@@ -2,6 +2,7 @@ package api_test
 
 import (
 	"net/http"
+	"net/url"
 	"strings"
 	"testing"
 
@@ -49,7 +50,7 @@ func TestFormAnswerWorksWhileAcceptingJSON(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 
-	f.createJSONClient().SendRaw(http.MethodPost, sent.path, "application/x-www-form-urlencoded", strings.NewReader("institutionResponse=updated")).ExpectSuccess()
+	f.createJSONClient().PostForm(sent.path, url.Values{"institutionResponse": {"updated"}}).ExpectSuccess()
 
 	f.expectResponse(sent.request.ID, oapi.InstitutionResponseUpdated)
 }

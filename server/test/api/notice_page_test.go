@@ -189,9 +189,15 @@ func TestANoticeTakesTenResponsesADay(t *testing.T) {
 func TestAResponseThatRacesAccountDeletionLeavesNoNote(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
-	testserver.RunConcurrently(
+	f.waitForIdleJobs()
+	var deletion testserver.Response
+
+	f.overlapTransactions("audit_events",
 		func() { f.respondToNotice(notice.path, "updated", "A personal detail") },
-		func() { f.requester.Send(http.MethodDelete, "/me", nil).ExpectSuccess() },
-	)
-	testserver.ExpectEqual(t, "institutionNote", f.admin.GetReview(notice.request.ID).Notifications[0].InstitutionNote, nil)
+		func() { deletion = deleteAccount(f.requester) })
+
+	deletion.ExpectSuccess()
+	review := f.admin.GetReview(notice.request.ID)
+	testserver.ExpectEqual(t, "institution_responded events", len(selectAuditEvents(review, oapi.AuditActionInstitutionResponded)), 1)
+	testserver.ExpectEqual(t, "institutionNote", review.Notifications[0].InstitutionNote, nil)
 }

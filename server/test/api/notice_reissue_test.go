@@ -49,11 +49,8 @@ func TestAReplacedNoticesPageSaysSoAndTakesNoResponse(t *testing.T) {
 func TestConcurrentRepeatsOfAReissueSendOneEmail(t *testing.T) {
 	f := startFixture(t)
 	noticeID := f.getMoveNotification(f.sendNoticeWithReference().request.ID).ID
-	var first, second oapi.MoveNotification
-	testserver.RunConcurrently(
-		func() { first = testserver.Decode[oapi.MoveNotification](f.postReissue(noticeID, correctedReference)) },
-		func() { second = testserver.Decode[oapi.MoveNotification](f.postReissue(noticeID, correctedReference)) },
-	)
+	responses := testserver.RepeatConcurrently(2, func(int) testserver.Response { return f.postReissue(noticeID, correctedReference) })
+	first, second := testserver.Decode[oapi.MoveNotification](responses[0]), testserver.Decode[oapi.MoveNotification](responses[1])
 	testserver.ExpectEqual(t, "id", second.ID, first.ID)
 	testserver.ExpectEqual(t, "reissuesLeft", second.ReissuesLeft, 1)
 	f.expectBankEmailCount(2)

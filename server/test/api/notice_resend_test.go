@@ -174,12 +174,11 @@ func TestConcurrentRevocationsRevokeANoticeOnce(t *testing.T) {
 	f := startFixture(t)
 	f.sendNotice()
 	f.correctBankEmail()
-	var firstCount, secondCount int
-	testserver.RunConcurrently(
-		func() { firstCount = f.revokeMisdirectedNotices(true) },
-		func() { secondCount = f.revokeMisdirectedNotices(true) },
-	)
-	testserver.ExpectEqual(t, "total noticeCount", firstCount+secondCount, 1)
+	responses := testserver.RepeatConcurrently(2, func(int) testserver.Response {
+		return f.admin.Post(getInstitutionPath(f.bank.ID)+"/misdirected-notices/revoke", oapi.NoticeRevocation{Resend: true})
+	})
+	first, second := testserver.Decode[oapi.NoticeCount](responses[0]), testserver.Decode[oapi.NoticeCount](responses[1])
+	testserver.ExpectEqual(t, "total noticeCount", first.NoticeCount+second.NoticeCount, 1)
 }
 
 func TestAnUnconfirmedLinkEndsWhenTheAddressChanges(t *testing.T) {

@@ -191,15 +191,16 @@ func TestOverviewConcurrentCallsGetTheirOwnPeriod(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()
 	f = f.advanceDays(10)
-	var calls []func()
-	for range 8 {
-		for query, expected := range map[string]int{"days=7": 0, "days=30": 1} {
-			calls = append(calls, func() {
-				testserver.ExpectEqual(t, "submittedCount with "+query, f.getOverview(query).SubmittedCount, expected)
-			})
-		}
+	queries, expectedCounts := []string{"days=7", "days=30"}, []int{0, 1}
+
+	responses := testserver.RepeatConcurrently(16, func(index int) testserver.Response {
+		return f.admin.Get("/admin/overview?" + queries[index%2])
+	})
+
+	for index, response := range responses {
+		submittedCount := testserver.Decode[oapi.Overview](response).SubmittedCount
+		testserver.ExpectEqual(t, "submittedCount with "+queries[index%2], submittedCount, expectedCounts[index%2])
 	}
-	testserver.RunConcurrently(calls...)
 }
 
 func TestOverviewCountsNoticeAfter72Hours(t *testing.T) {

@@ -1,7 +1,6 @@
 package api_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -47,16 +46,10 @@ func TestASpanishNoticePageTranslatesOnlyADefaultLabel(t *testing.T) {
 			f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{ReferenceLabel: &storedLabel})
 			f.admin.ApproveRequest(f.submitBankReference().ID)
 			path := noticePathPattern.FindString(f.waitForEmailTo(f.bank.Email, 1).Text)
-			client := f.CreateAnonymousClient()
-			request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, client.BaseURL+path, nil)
-			testserver.RequireNoError(t, err)
-			request.Header.Set("Accept-Language", "es")
 
-			response, err := client.HTTP.Do(request)
-			testserver.RequireNoError(t, err)
-			defer response.Body.Close()
+			page := f.CreateAnonymousClient().WithHeader("Accept-Language", "es").Get(path)
 
-			expectSubstrings(t, string(testserver.ReadResponse(t, response).Body), expected)
+			expectSubstrings(t, string(page.Body), expected)
 		})
 	}
 }

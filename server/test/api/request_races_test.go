@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/test/testserver"
 )
@@ -53,8 +54,7 @@ func TestSubmitAgainstItsReplayRecordsOneEvent(t *testing.T) {
 	for range requestRaceRounds {
 		requester := f.CreateUser("Priya Nair")
 		submission := requester.PrepareSubmission(f.bank.ID)
-		submit := func() { requester.Submit(submission) }
-		testserver.RunConcurrently(submit, submit)
+		expectSuccesses(testserver.RepeatConcurrently(2, func(int) testserver.Response { return requester.Post("/requests", submission) }))
 		testserver.ExpectEqual(t, "event count", len(requester.GetRequest(submission.ID).AuditEvents), 1)
 	}
 }
@@ -89,10 +89,12 @@ func TestApproveAgainstAutomaticReleaseHasOneOutcome(t *testing.T) {
 		request := f.admin.OpenRequest(submitAsUsers(f, "Priya Nair")[0])
 		f.Clock.Advance(24 * time.Hour)
 		var approval testserver.Response
+		var releaseError error
 		testserver.RunConcurrently(
 			func() { approval = postReviewAction(f.admin, request.ID, "approve", oapi.Approval{ExpectedVersion: 1}) },
-			func() { testserver.RequireNoError(t, f.Requests.ReleaseExpiredReviews(t.Context())) })
+			func() { releaseError = f.Requests.ReleaseExpiredReviews(t.Context()) })
 
+		testserver.RequireNoError(t, releaseError)
 		expectedStatus, expectedNotificationCount := oapi.RequestStatusPending, 0
 		if approval.IsSuccess() {
 			expectedStatus, expectedNotificationCount = oapi.RequestStatusApproved, 1
@@ -103,44 +105,57 @@ func TestApproveAgainstAutomaticReleaseHasOneOutcome(t *testing.T) {
 	}
 }
 
-func TestTwoAdminsOpeningTogetherSeeTheSameAssignee(t *testing.T) {
+func TestConcurrentOpensAssignOneAdmin(t *testing.T) {
 	f := startFixture(t)
-	otherAdmin := f.CreateAdmin("Sam Rivera")
+	admins := []*testserver.Client{f.admin, f.CreateAdmin("Sam Rivera")}
 	for range requestRaceRounds {
 		requestID := submitAsUsers(f, "Priya Nair")[0]
-		var first, second oapi.RequestDetail
-		testserver.RunConcurrently(
-			func() { first = f.admin.OpenRequest(requestID) },
-			func() { second = otherAdmin.OpenRequest(requestID) })
-		testserver.ExpectEqual(t, "assignedAdminId", first.AssignedAdminID, second.AssignedAdminID)
+		responses := testserver.RepeatConcurrently(2, func(index int) testserver.Response {
+			return postReviewAction(admins[index], requestID, "open", nil)
+		})
+		first, second := testserver.Decode[oapi.RequestDetail](responses[0]), testserver.Decode[oapi.RequestDetail](responses[1])
+		testserver.ExpectEqual(t, "assignedAdminId", *first.AssignedAdminID, *second.AssignedAdminID)
 	}
 }
 
-func TestTwoAdminsPressingNextTogetherGetDifferentRequests(t *testing.T) {
+func TestConcurrentClaimsOpenDifferentRequests(t *testing.T) {
 	f := startFixture(t)
-	otherAdmin := f.CreateAdmin("Sam Rivera")
+	admins := []*testserver.Client{f.admin, f.CreateAdmin("Sam Rivera")}
 	for range requestRaceRounds {
 		submitAsUsers(f, "Priya Nair", "Hana Sato")
-		var first, second oapi.RequestDetail
-		testserver.RunConcurrently(
-			func() { first = testserver.Decode[oapi.RequestDetail](f.admin.Post("/admin/requests/claim-next", nil)) },
-			func() {
-				second = testserver.Decode[oapi.RequestDetail](otherAdmin.Post("/admin/requests/claim-next", nil))
-			})
+		responses := testserver.RepeatConcurrently(2, func(index int) testserver.Response { return admins[index].Post(claimNextPath, nil) })
+		first, second := testserver.Decode[oapi.RequestDetail](responses[0]), testserver.Decode[oapi.RequestDetail](responses[1])
 		if first.ID == second.ID {
 			t.Errorf("both admins claimed request %s", first.ID)
 		}
 	}
 }
 
-func TestOpenAgainstRevocationLeavesNoReviewWithTheRevokedAdmin(t *testing.T) {
+func TestRoleRevocationDuringOpenReleasesTheReview(t *testing.T) {
 	f := startFixture(t)
-	for range requestRaceRounds {
-		revokedAdmin := f.CreateAdmin("Sam Rivera")
-		requestID := submitAsUsers(f, "Priya Nair")[0]
-		testserver.RunConcurrently(
-			func() { postReviewAction(revokedAdmin, requestID, "open", nil) },
-			func() { testserver.RequireNoError(t, f.Accounts.RevokeAdmin(t.Context(), revokedAdmin.Email)) })
-		testserver.ExpectEqual(t, "status", f.admin.GetReview(requestID).Status, oapi.RequestStatusPending)
-	}
+	revokedAdmin, requestID := f.CreateAdmin("Sam Rivera"), f.submitRequest().ID
+	var revocationError error
+
+	f.overlapTransactions("audit_events",
+		func() { postReviewAction(revokedAdmin, requestID, "open", nil) },
+		func() { revocationError = f.Accounts.RevokeAdmin(t.Context(), revokedAdmin.Email) })
+
+	testserver.RequireNoError(t, revocationError)
+	testserver.ExpectEqual(t, "actions", listAuditActions(f.admin.GetReview(requestID)),
+		[]oapi.AuditAction{oapi.AuditActionSubmitted, oapi.AuditActionOpened, oapi.AuditActionReleased})
+}
+
+func TestOpenDuringRoleRevocationIsForbidden(t *testing.T) {
+	f := startFixture(t)
+	revokedAdmin, requestID := f.CreateAdmin("Sam Rivera"), f.submitRequest().ID
+	var revocationError error
+	var response testserver.Response
+
+	f.overlapTransactions("access_log",
+		func() { revocationError = f.Accounts.RevokeAdmin(t.Context(), revokedAdmin.Email) },
+		func() { response = postReviewAction(revokedAdmin, requestID, "open", nil) })
+
+	testserver.RequireNoError(t, revocationError)
+	response.ExpectError(http.StatusForbidden, apperror.Forbidden)
+	testserver.ExpectEqual(t, "actions", listAuditActions(f.admin.GetReview(requestID)), []oapi.AuditAction{oapi.AuditActionSubmitted})
 }

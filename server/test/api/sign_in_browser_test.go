@@ -5,7 +5,6 @@ import (
 	"crypto/sha256"
 	"encoding/base64"
 	"html"
-	"io"
 	"net/http"
 	"net/url"
 	"regexp"
@@ -86,20 +85,14 @@ func beginSignInAs(t *testing.T, server *testserver.Server, email, clientIP stri
 // navigate posts form, or sends a GET if it is nil.
 func (b *signInBrowser) navigate(path string, form url.Values) signInResult {
 	b.t.Helper()
-	method := http.MethodGet
-	if form != nil {
-		method = http.MethodPost
+	client := b.server.CreateAnonymousClient().WithHeader("X-Forwarded-For", b.clientIP)
+	var response testserver.Response
+	if form == nil {
+		response = client.Get(path)
+	} else {
+		response = client.PostForm(path, form)
 	}
-	request, err := http.NewRequestWithContext(b.t.Context(), method, b.server.URL+path, strings.NewReader(form.Encode()))
-	testserver.RequireNoError(b.t, err)
-	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
-	request.Header.Set("X-Forwarded-For", b.clientIP)
-	response, err := b.server.CreateAnonymousClient().HTTP.Do(request)
-	testserver.RequireNoError(b.t, err)
-	defer response.Body.Close()
-	body, err := io.ReadAll(response.Body)
-	testserver.RequireNoError(b.t, err)
-	return signInResult{b.t, response.StatusCode, response.Request.URL, response.Header, string(body)}
+	return signInResult{b.t, response.StatusCode, response.URL, response.Header, string(response.Body)}
 }
 
 func (b *signInBrowser) submitEmail(email string) signInResult {

@@ -3,7 +3,6 @@ package api_test
 import (
 	"fmt"
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -13,18 +12,10 @@ import (
 
 // countConcurrentStatuses runs callCount calls together, and counts the HTTP statuses that they return.
 func countConcurrentStatuses(callCount int, call func(index int) int) map[int]int {
-	var mutex sync.Mutex
 	statusCounts := map[int]int{}
-	calls := make([]func(), callCount)
-	for index := range calls {
-		calls[index] = func() {
-			status := call(index)
-			mutex.Lock()
-			defer mutex.Unlock()
-			statusCounts[status]++
-		}
+	for _, status := range testserver.RepeatConcurrently(callCount, call) {
+		statusCounts[status]++
 	}
-	testserver.RunConcurrently(calls...)
 	return statusCounts
 }
 

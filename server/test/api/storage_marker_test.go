@@ -3,6 +3,7 @@ package api_test
 import (
 	"context"
 	"io"
+	"net/http"
 	"os"
 	"sync/atomic"
 	"syscall"
@@ -187,12 +188,12 @@ func TestRestoredDirectoryWithoutItsMarkerIsAdopted(t *testing.T) {
 
 func TestReplicasThatStartTogetherBindTheSameStore(t *testing.T) {
 	f := startFixture(t)
-	replica := f.StartReplica()
+	clients := []*testserver.Client{f.CreateAnonymousClient(), f.StartReplica().CreateAnonymousClient()}
 
-	testserver.RunConcurrently(
-		func() { f.getReadiness().ExpectSuccess() },
-		func() { replica.CreateAnonymousClient().Get("/readyz").ExpectSuccess() },
-	)
+	statusCounts := countConcurrentStatuses(2, func(index int) int { return clients[index].Get("/readyz").StatusCode })
+
+	testserver.ExpectEqual(t, "statuses", statusCounts, map[int]int{http.StatusOK: 2})
+	testserver.ExpectEqual(t, "marker exists", f.hasMarker(), true)
 }
 
 func TestFullStorageRefusesAnUpload(t *testing.T) {

@@ -21,17 +21,10 @@ func (f fixture) rejectRequestDuringOutage(outageDuration time.Duration) {
 func TestDecisionEmailIsStillRetriedJustBeforeThreeDays(t *testing.T) {
 	f := startFixture(t)
 	f.rejectRequestDuringOutage(71 * time.Hour)
-	const isScheduled = "kind = 'decision_email' AND state = 'scheduled'"
-	testserver.WaitUntil(t, "a retry is scheduled", func() bool {
-		var hasRetry bool
-		query := "SELECT EXISTS (SELECT FROM river_job WHERE " + isScheduled + ")"
-		testserver.RequireNoError(t, f.Database.Pool.QueryRow(t.Context(), query).Scan(&hasRetry))
-		return hasRetry
-	})
+	testserver.ExpectEqual(t, "delay of the job", f.waitForJobDelay("decision_email"), 30*time.Minute)
 
 	f.SMTP.ResetModes()
-	_, err := f.Database.Pool.Exec(t.Context(), "UPDATE river_job SET state = 'available', scheduled_at = now() WHERE "+isScheduled)
-	testserver.RequireNoError(t, err)
+	f.resumeSnoozedJobs()
 
 	expectSubstrings(t, f.waitForEmailTo(f.requester.Email, 1).Subject, "not approved")
 }

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/csv"
 	"html"
-	"net/http"
 	"net/url"
 	"regexp"
 	"slices"
@@ -113,16 +112,6 @@ func (f fixture) copyNotices(copyCount int) {
 	testserver.RequireNoError(f.T, err)
 }
 
-// jsonTransport sets the Accept header of a program.
-type jsonTransport struct{}
-
-func (jsonTransport) RoundTrip(request *http.Request) (*http.Response, error) {
-	request.Header.Set("Accept", "application/json")
-	return http.DefaultTransport.RoundTrip(request)
-}
-
 func (f fixture) createJSONClient() *testserver.Client {
-	client := f.CreateAnonymousClient()
-	client.HTTP = &http.Client{Transport: jsonTransport{}}
-	return client
+	return f.CreateAnonymousClient().WithHeader("Accept", "application/json")
 }

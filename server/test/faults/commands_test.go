@@ -42,7 +42,11 @@ func TestMigrateAgainKeepsTheData(t *testing.T) {
 func TestConcurrentMigrationsAllSucceed(t *testing.T) {
 	d := createDeployment(t)
 	d.environment["DATABASE_URL"] = testdatabase.CreateEmpty(t)
-	migrate := func() { d.requireCommand("migrate") }
+	migrate := func() {
+		if output, err := d.runCommand("migrate"); err != nil {
+			t.Errorf("readdress migrate: %v\n%s", err, output)
+		}
+	}
 
 	testserver.RunConcurrently(migrate, migrate, migrate)
 

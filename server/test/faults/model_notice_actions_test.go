@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -100,8 +99,7 @@ func (m *model) respondToNotice(notice *modelNotice) {
 	}
 	response := chooseItem(m.random, []string{"updated", "customer_not_found", "contact_required", fraudResponse})
 	form := url.Values{"institutionResponse": {response}, "institutionNote": {m.createUniqueText()}}
-	page := m.createAnonymousClient().SendRaw(http.MethodPost, chooseItem(m.random, notice.pagePaths),
-		"application/x-www-form-urlencoded", strings.NewReader(form.Encode()))
+	page := m.createAnonymousClient().PostForm(chooseItem(m.random, notice.pagePaths), form)
 	if page.StatusCode >= http.StatusInternalServerError {
 		m.t.Errorf("the notice page answered %s with status %d", response, page.StatusCode)
 	}

@@ -3,6 +3,7 @@
 package faults_test
 
 import (
+	"encoding/json"
 	"fmt"
 	"math/rand/v2"
 	"net/http"
@@ -22,6 +23,8 @@ const (
 	longModeKillCount  = 100
 	requestsPerKill    = 3
 	documentSizeBytes  = 300_000
+	callRetryDelay     = 20 * time.Millisecond
+	restartTimeout     = time.Minute
 	recoveryTimeout    = 10 * time.Minute
 )
 
@@ -30,11 +33,12 @@ type phase string
 const (
 	uploadPhase   phase = "upload"
 	submitPhase   phase = "submit"
+	openPhase     phase = "open"
 	approvalPhase phase = "approval"
 	sendingPhase  phase = "sending"
 )
 
-var phases = []phase{uploadPhase, submitPhase, approvalPhase, sendingPhase}
+var targetPhases = []phase{uploadPhase, submitPhase, approvalPhase, sendingPhase}
 
 // killRun kills the server while requests go from upload to email. A call is repeated only if it got no response,
 // so whatever was acknowledged has to survive by itself.
@@ -67,7 +71,7 @@ func TestRandomKillsLoseNothingAcknowledged(t *testing.T) {
 	}
 
 	for index := 0; index < killCount && !t.Failed(); index++ {
-		run.killDuringPhase(phases[index%len(phases)])
+		run.killDuringPhase(targetPhases[index%len(targetPhases)])
 	}
 	run.waitForRecovery()
 
@@ -92,57 +96,80 @@ func (r *killRun) killDuringPhase(targetPhase phase) {
 		}
 	}
 
-	tasks := []func(){func() {
-		if targetPhase == sendingPhase {
-			r.waitForAttempts(institution.Email, 1)
-		} else {
-			select {
-			case <-phaseStarts:
-				time.Sleep(delay)
-			case <-testserver.CreateWaitContext(r.t).Done():
-				r.t.Errorf("no request reached the %s phase", targetPhase)
-			}
-		}
-		r.getServer().Kill()
-		r.restartedAt = time.Now()
-		r.startServer()
-	}}
-	for range requestsPerKill {
-		requester := r.createUser()
-		tasks = append(tasks, func() { r.completeRequest(requester, []uuid.UUID{institution.ID, r.bank.ID}, reportStart) })
+	var requests sync.WaitGroup
+	defer requests.Wait()
+	requesters := make([]*testserver.Client, requestsPerKill)
+	for index := range requesters {
+		requesters[index] = r.createUser()
 	}
-	testserver.RunConcurrently(tasks...)
+	for _, requester := range requesters {
+		requests.Go(func() {
+			if err := r.completeRequest(requester, []uuid.UUID{institution.ID, r.bank.ID}, reportStart); err != nil {
+				r.t.Error(err)
+			}
+		})
+	}
+
+	if targetPhase == sendingPhase {
+		r.waitForAttempts(institution.Email, 1)
+	} else {
+		select {
+		case <-phaseStarts:
+			time.Sleep(delay)
+		case <-testserver.CreateWaitContext(r.t).Done():
+			r.t.Errorf("no request reached the %s phase", targetPhase)
+		}
+	}
+	r.getServer().Kill()
+	r.restartedAt = time.Now()
+	r.startServer()
 }
 
-func (r *killRun) completeRequest(requester *testserver.Client, institutionIDs []uuid.UUID, reportStart func(phase)) {
+func (r *killRun) completeRequest(requester *testserver.Client, institutionIDs []uuid.UUID, reportStart func(phase)) error {
 	requestID := uuid.New()
 	content := createDocumentContent(requestID)
 	reportStart(uploadPhase)
-	document := testserver.Decode[oapi.Document](r.callUntilAcknowledged(uploadPhase, func() testserver.Response {
+	body, err := r.callUntilAcknowledged(uploadPhase, func() testserver.Response {
 		return requester.PostFile(getUploadPath(requestID), "bill.pdf", content)
-	}))
+	})
+	if err != nil {
+		return err
+	}
+	var document oapi.Document
+	if err := json.Unmarshal(body, &document); err != nil {
+		return err
+	}
 
 	submission := testserver.CreateSubmission(document, institutionIDs...)
 	reportStart(submitPhase)
-	r.callUntilAcknowledged(submitPhase, func() testserver.Response { return requester.Post("/requests", submission) })
+	if _, err := r.callUntilAcknowledged(submitPhase, func() testserver.Response { return requester.Post("/requests", submission) }); err != nil {
+		return err
+	}
 
 	reviewPath := testserver.GetReviewPath(requestID)
-	r.waitForSuccess(func() testserver.Response { return r.admin.Post(reviewPath+"/open", nil) })
+	if _, err := r.callUntilAcknowledged(openPhase, func() testserver.Response { return r.admin.Post(reviewPath+"/open", nil) }); err != nil {
+		return err
+	}
 	reportStart(approvalPhase)
-	r.callUntilAcknowledged(approvalPhase, func() testserver.Response {
+	_, err = r.callUntilAcknowledged(approvalPhase, func() testserver.Response {
 		return r.admin.Post(reviewPath+"/approve", oapi.Approval{ExpectedVersion: 1})
 	})
+	if err != nil {
+		return err
+	}
 
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	r.acknowledgedRequests = append(r.acknowledgedRequests, acknowledgedRequest{requester, submission})
+	return nil
 }
 
 func createDocumentContent(requestID uuid.UUID) []byte {
 	return samplefile.PDFOfSize(requestID.String(), documentSizeBytes)
 }
 
-func (r *killRun) callUntilAcknowledged(callPhase phase, call func() testserver.Response) testserver.Response {
+// callUntilAcknowledged repeats call while the server is down, and returns the body of its 2xx response.
+func (r *killRun) callUntilAcknowledged(callPhase phase, call func() testserver.Response) ([]byte, error) {
 	startedAt := time.Now()
 	response := call()
 	isInterrupted := response.StatusCode == http.StatusBadGateway
@@ -155,10 +182,14 @@ func (r *killRun) callUntilAcknowledged(callPhase phase, call func() testserver.
 	}
 	r.mutex.Unlock()
 
-	if isInterrupted {
-		return r.waitForSuccess(call)
+	for isInterrupted && response.StatusCode >= http.StatusInternalServerError && time.Since(startedAt) < restartTimeout {
+		time.Sleep(callRetryDelay)
+		response = call()
 	}
-	return response.ExpectSuccess()
+	if !response.IsSuccess() {
+		return nil, fmt.Errorf("%s: status %d: %s", callPhase, response.StatusCode, response.Body)
+	}
+	return response.Body, nil
 }
 
 // waitForRecovery returns once every notification and every preview has an outcome.

@@ -13,6 +13,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/test/apiclient"
 	"readdress.app/server/test/testserver"
 )
 
@@ -52,7 +53,7 @@ func (d *deployment) startRawCall(path, contentType string, body []byte) *rawCal
 
 func (d *deployment) startRawUpload(content []byte) *rawCall {
 	d.t.Helper()
-	contentType, body := testserver.EncodeFileForm("bill.pdf", content)
+	contentType, body := apiclient.EncodeFileForm("bill.pdf", content)
 	return d.startRawCall(getUploadPath(uuid.New()), contentType, body)
 }
 

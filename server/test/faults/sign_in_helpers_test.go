@@ -9,7 +9,6 @@ import (
 	"net/http"
 	"net/url"
 	"regexp"
-	"strings"
 
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/test/testserver"
@@ -39,7 +38,7 @@ func (d *deployment) postForm(baseURL, path string, form url.Values) testserver.
 	d.t.Helper()
 	client := d.connectDirectly(d.createAnonymousClient(), baseURL)
 	client.HTTP.CheckRedirect = func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }
-	return client.SendRaw(http.MethodPost, path, "application/x-www-form-urlencoded", strings.NewReader(form.Encode()))
+	return client.PostForm(path, form)
 }
 
 // requestCode returns the status, which is 303 if a code was sent.

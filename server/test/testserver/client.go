@@ -4,32 +4,48 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
-	"mime/multipart"
+	"maps"
 	"net/http"
+	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/test/apiclient"
 )
 
 // Client calls the API as one user, or anonymously if Token is empty.
 // It fails the test when a JSON response does not match the OpenAPI file.
+// A method that returns a Response never calls T.FailNow, so any goroutine may call it.
 type Client struct {
 	T       testing.TB
 	HTTP    *http.Client
 	BaseURL string
+	Header  http.Header
 	Token   string
 	UserID  uuid.UUID
 	Email   string
 }
 
-// Response is a complete HTTP response.
+// Response is a complete HTTP response. Its StatusCode is 0 if the call got none.
 type Response struct {
-	t          testing.TB
+	t testing.TB
+	// URL is the request's, after redirects.
+	URL        *url.URL
 	StatusCode int
 	Header     http.Header
 	Body       []byte
+}
+
+// WithHeader returns a copy of the client that also sends the header name.
+func (c *Client) WithHeader(name, value string) *Client {
+	client := *c
+	client.Header = http.Header{}
+	maps.Copy(client.Header, c.Header)
+	client.Header.Set(name, value)
+	return &client
 }
 
 // Get sends a GET request.
@@ -51,45 +67,40 @@ func (c *Client) Send(method, path string, body any) Response {
 		return c.SendRaw(method, path, "", nil)
 	}
 	encodedBody, err := json.Marshal(body)
-	RequireNoError(c.T, err)
+	if err != nil {
+		c.T.Errorf("%s %s: encode body: %v", method, path, err)
+		return Response{t: c.T}
+	}
 	return c.SendRaw(method, path, "application/json", bytes.NewReader(encodedBody))
+}
+
+// PostForm sends form as a browser does.
+func (c *Client) PostForm(path string, form url.Values) Response {
+	c.T.Helper()
+	return c.SendRaw(http.MethodPost, path, apiclient.URLEncodedForm, strings.NewReader(form.Encode()))
 }
 
 // PostFile sends content as the multipart field "file".
 func (c *Client) PostFile(path, fileName string, content []byte) Response {
 	c.T.Helper()
-	contentType, body := EncodeFileForm(fileName, content)
+	contentType, body := apiclient.EncodeFileForm(fileName, content)
 	return c.SendRaw(http.MethodPost, path, contentType, bytes.NewReader(body))
-}
-
-// EncodeFileForm returns a multipart body whose field "file" holds content.
-func EncodeFileForm(fileName string, content []byte) (contentType string, body []byte) {
-	var buffer bytes.Buffer
-	form := multipart.NewWriter(&buffer)
-	// Writing to a bytes.Buffer cannot fail.
-	part, _ := form.CreateFormFile("file", fileName)
-	_, _ = part.Write(content)
-	_ = form.Close()
-	return form.FormDataContentType(), buffer.Bytes()
 }
 
 // SendRaw sends body as it is.
 func (c *Client) SendRaw(method, path, contentType string, body io.Reader) Response {
 	c.T.Helper()
-	request, err := http.NewRequestWithContext(c.T.Context(), method, c.BaseURL+path, body)
-	RequireNoError(c.T, err)
-	if contentType != "" {
-		request.Header.Set("Content-Type", contentType)
+	call := apiclient.Call{Method: method, Path: path, Token: c.Token, Header: c.Header, ContentType: contentType, Body: body}
+	httpResponse, err := apiclient.Client{HTTP: c.HTTP, BaseURL: c.BaseURL}.SendUnchecked(c.T.Context(), call)
+	if err != nil {
+		c.T.Error(err)
+		return Response{t: c.T}
 	}
-	if c.Token != "" {
-		request.Header.Set("Authorization", "Bearer "+c.Token)
-	}
-	httpResponse, err := c.HTTP.Do(request)
-	RequireNoError(c.T, err)
 	defer httpResponse.Body.Close()
 
 	response := ReadResponse(c.T, httpResponse)
-	if err := validateResponse(c.T.Context(), request, response); err != nil {
+	response.URL = httpResponse.Request.URL
+	if err := validateResponse(c.T.Context(), httpResponse.Request, response); err != nil {
 		c.T.Errorf("%s %s: the response violates the contract: %v", method, path, err)
 	}
 	return response
@@ -99,7 +110,9 @@ func (c *Client) SendRaw(method, path, contentType string, body io.Reader) Respo
 func ReadResponse(t testing.TB, httpResponse *http.Response) Response {
 	t.Helper()
 	body, err := io.ReadAll(httpResponse.Body)
-	RequireNoError(t, err)
+	if err != nil {
+		t.Errorf("read response body: %v", err)
+	}
 	return Response{t: t, StatusCode: httpResponse.StatusCode, Header: httpResponse.Header, Body: body}
 }
 
@@ -115,14 +128,14 @@ func (r Response) ExpectSuccess() Response {
 	return r
 }
 
-// ExpectError fails the test unless the response is the given refusal, which it returns.
+// ExpectError fails the test unless the response has status and code, and returns its error.
 func (r Response) ExpectError(status int, code apperror.Code) apperror.Error {
 	r.t.Helper()
-	var refusal apperror.Error
-	if err := json.Unmarshal(r.Body, &refusal); err != nil || r.StatusCode != status || refusal.Code != code {
+	var appError apperror.Error
+	if err := json.Unmarshal(r.Body, &appError); err != nil || r.StatusCode != status || appError.Code != code {
 		r.t.Fatalf("response = %d %s, expected %d %s", r.StatusCode, r.Body, status, code)
 	}
-	return refusal
+	return appError
 }
 
 // ExpectFieldError fails the test unless the response is a 422 with code at path.

@@ -32,11 +32,12 @@ var loadContractRouter = sync.OnceValue(func() routers.Router {
 	return router
 })
 
-// validateResponse checks a JSON response against its operation. Other responses and routes pass.
+// validateResponse checks an uncompressed JSON response against its operation. Other responses and routes pass.
 func validateResponse(ctx context.Context, request *http.Request, response Response) error {
 	route, pathParams, routeError := loadContractRouter().FindRoute(request)
 	isInContract := routeError == nil
-	if !isInContract || !strings.HasPrefix(response.Header.Get("Content-Type"), "application/json") {
+	isJSON := strings.HasPrefix(response.Header.Get("Content-Type"), "application/json") && response.Header.Get("Content-Encoding") == ""
+	if !isInContract || !isJSON {
 		return nil
 	}
 	input := &openapi3filter.ResponseValidationInput{

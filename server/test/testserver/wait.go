@@ -38,7 +38,8 @@ func WaitUntilWithTimeout(t testing.TB, description string, timeout time.Duratio
 	}
 }
 
-// RunConcurrently starts the functions together and waits for all of them.
+// RunConcurrently starts the functions together and waits for all of them. They run outside the test's goroutine,
+// so they must not reach t.FailNow: store each Response or error, and check it afterwards.
 func RunConcurrently(functions ...func()) {
 	start := make(chan struct{})
 	var group sync.WaitGroup
@@ -50,4 +51,14 @@ func RunConcurrently(functions ...func()) {
 	}
 	close(start)
 	group.Wait()
+}
+
+// RepeatConcurrently is RunConcurrently for callCount calls of one function. It returns their results by index.
+func RepeatConcurrently[Result any](callCount int, call func(index int) Result) []Result {
+	results, functions := make([]Result, callCount), make([]func(), callCount)
+	for index := range functions {
+		functions[index] = func() { results[index] = call(index) }
+	}
+	RunConcurrently(functions...)
+	return results
 }

@@ -13,11 +13,7 @@ import (
 // noPostalCode is the postal code of an address in a country that has none.
 const noPostalCode = "N/A"
 
-var (
-	// layoutFieldPattern captures a field of a layout line and the literal text before it.
-	layoutFieldPattern = regexp.MustCompile(`([^%]*)(%[ACSZ])`)
-	cityLinePattern    = regexp.MustCompile(`%C[^\n]*`)
-)
+var cityLinePattern = regexp.MustCompile(`%C[^\n]*`)
 
 // FormatLines returns a validated address in its country's postal order, followed by the country's name in locale
 // ("en" or "es"). Every field that is not empty appears once, except the postal code "N/A" and a region
@@ -48,6 +44,9 @@ func FormatLines(address Address, locale string) []string {
 // isRegionRedundant reports whether the region's line would repeat the city, as in Dubai, or the layout spells the
 // region out, as Puerto Rico's does.
 func isRegionRedundant(address Address, layoutLines []string) bool {
+	if address.Region == "" {
+		return false
+	}
 	repeatsCity := slices.Contains(layoutLines, "%S") && text.FoldForSearch(address.Region) == text.FoldForSearch(address.City)
 	return repeatsCity || (address.Country == "PR" && strings.EqualFold(address.Region, "PR"))
 }
@@ -59,7 +58,7 @@ func selectLayout(format Format, address Address) string {
 		layout = cmp.Or(format.LatinLayout, layout)
 	}
 	layout = strings.ReplaceAll(layout, "%n", "\n")
-	if !strings.Contains(layout, "%S") {
+	if address.Region != "" && !strings.Contains(layout, "%S") {
 		layout = cityLinePattern.ReplaceAllString(layout, "$0\n%S")
 	}
 	if !strings.Contains(layout, "%Z") {
@@ -71,8 +70,14 @@ func selectLayout(format Format, address Address) string {
 // fillLayoutLine omits an empty field together with its separator, and never starts a line with a separator.
 func fillLayoutLine(layoutLine string, values map[string]string) string {
 	var line strings.Builder
-	for index, match := range layoutFieldPattern.FindAllStringSubmatch(layoutLine, -1) {
-		literal, value := match[1], values[match[2]]
+	// Each part after the first is a field's letter, followed by the literal text before the next field.
+	parts := strings.Split(layoutLine, "%")
+	for index, part := range parts[1:] {
+		field, literal := "%"+part[:1], parts[index]
+		if index > 0 {
+			literal = literal[1:]
+		}
+		value := values[field]
 		if value == "" {
 			continue
 		}
@@ -81,7 +86,7 @@ func fillLayoutLine(layoutLine string, values map[string]string) string {
 			line.WriteString(literal)
 		}
 		// After right-to-left letters, the groups of a code such as 11936-54321 would swap without an isolate.
-		if match[2] == "%Z" && text.HasRightToLeft(line.String()) {
+		if field == "%Z" && text.HasRightToLeft(line.String()) {
 			value = "\u2066" + value + "\u2069"
 		}
 		line.WriteString(value)

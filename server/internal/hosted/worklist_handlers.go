@@ -3,6 +3,7 @@ package hosted
 import (
 	"errors"
 	"net/http"
+	"regexp"
 	"strings"
 
 	"github.com/go-chi/chi/v5"
@@ -18,9 +19,13 @@ const (
 	noticeIDParameter      = "noticeId"
 	worklistRoute          = notice.WorklistsPath + "/{" + worklistTokenParameter + "}"
 	csvFileName            = "notices.csv"
+	newLinkField           = "newLink"
 	// WorklistCSVRoute is the route pattern of a download, which has no limit on its total duration.
 	WorklistCSVRoute = worklistRoute + "/" + csvFileName
 )
+
+// linkTokenPattern also finds the token in a link that a mail filter has wrapped in its own URL.
+var linkTokenPattern = regexp.MustCompile(`[0-9A-Z]{4}(-[0-9A-Z]{4}){6}`)
 
 func (h *Pages) mountWorklistPages(router chi.Router, noticeRoute string) {
 	router.Post(noticeRoute+"/worklist-link", h.sendWorklistLink)
@@ -44,8 +49,18 @@ func isWorklistClosed(err error) bool {
 	return errors.Is(err, notice.ErrWorklistNotFound) || errors.Is(err, notice.ErrWorklistExpired)
 }
 
+// openWorklist opens the path's link. If that has expired, it opens the link that the clerk pasted into the form.
 func (h *Pages) openWorklist(r *http.Request) (notice.Worklist, error) {
-	return h.Notices.OpenWorklist(r.Context(), chi.URLParam(r, worklistTokenParameter), h.GetClientIP(r.Context()))
+	ctx, clientIP := r.Context(), h.GetClientIP(r.Context())
+	worklist, err := h.Notices.OpenWorklist(ctx, chi.URLParam(r, worklistTokenParameter), clientIP)
+	if !errors.Is(err, notice.ErrWorklistExpired) || r.PostFormValue(newLinkField) == "" {
+		return worklist, err
+	}
+	worklist, err = h.Notices.OpenWorklist(ctx, linkTokenPattern.FindString(r.PostFormValue(newLinkField)), clientIP)
+	if errors.Is(err, notice.ErrWorklistNotFound) {
+		return worklist, notice.ErrWorklistExpired
+	}
+	return worklist, err
 }
 
 func (h *Pages) sendWorklistLink(w http.ResponseWriter, r *http.Request) {
@@ -170,7 +185,8 @@ func (h *Pages) downloadWorklist(w http.ResponseWriter, r *http.Request) {
 	}
 	w.Header().Set("Content-Type", "text/csv; charset=utf-8")
 	w.Header().Set("Content-Disposition", `attachment; filename="`+csvFileName+`"`)
-	if err := h.Notices.WriteWorklistCSV(r.Context(), worklist, w); err != nil {
+	isRaw := r.URL.Query().Get("raw") == "true"
+	if err := h.Notices.WriteWorklistCSV(r.Context(), worklist, isRaw, w); err != nil {
 		h.LogError(r, err)
 		// Aborting the connection keeps the client from taking the file as complete.
 		panic(http.ErrAbortHandler)

@@ -3,6 +3,7 @@ package hosted
 import (
 	"errors"
 	"net/http"
+	"net/url"
 
 	"github.com/go-chi/chi/v5"
 
@@ -17,6 +18,16 @@ type worklistMessageView struct {
 	Message *Banner
 	Banner  *Banner
 	Action  linkView
+	// Retry is nil unless the page offers to repeat a POST that failed.
+	Retry *retryView
+}
+
+// retryView is a form that posts the clerk's answers again.
+type retryView struct {
+	HiddenFields url.Values
+	NeedsNewLink bool
+	NewLink      string
+	NewLinkError string
 }
 
 type linkView struct {
@@ -71,6 +82,7 @@ func (p noticePage) renderWorklistError(r *http.Request, err error, banner *Bann
 	case errors.Is(err, notice.ErrWorklistExpired):
 		status, titleID = http.StatusGone, "worklist.expired.title"
 		view.Message = createDelayBanner(p.language.Translate("worklist.expired.lead", values))
+		view.Retry = p.buildRetryForm(r, true)
 	case isNoticeClosed(err):
 		status, titleID = http.StatusNotFound, "worklist.noticeClosed.title"
 		view.Message = createFailureBanner(p.language.Translate("worklist.noticeClosed.lead"))
@@ -79,8 +91,22 @@ func (p noticePage) renderWorklistError(r *http.Request, err error, banner *Bann
 		titleID = "worklist.unavailable.title"
 		status, view.Message = p.describeFailure(err)
 		view.Action = linkView{Label: p.language.Translate("worklist.unavailable.action"), URL: worklistPath}
+		view.Retry = p.buildRetryForm(r, false)
 	}
 	p.renderWorklistMessage(status, titleID, view)
+}
+
+// buildRetryForm returns nil unless r is a POST. Repeating an answer that was already stored changes nothing.
+func (p noticePage) buildRetryForm(r *http.Request, needsNewLink bool) *retryView {
+	if r.Method != http.MethodPost {
+		return nil
+	}
+	retry := &retryView{NeedsNewLink: needsNewLink, NewLink: r.PostFormValue(newLinkField), HiddenFields: r.PostForm}
+	if needsNewLink && r.PostForm.Has(newLinkField) {
+		retry.NewLinkError = p.language.Translate("worklist.retry.invalidLink")
+		retry.HiddenFields.Del(newLinkField)
+	}
+	return retry
 }
 
 func (p noticePage) renderWorklistMessage(status int, titleID string, view worklistMessageView) {

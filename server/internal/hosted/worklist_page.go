@@ -5,18 +5,15 @@ import (
 	"html/template"
 	"net/http"
 	"net/url"
-	"slices"
 	"strconv"
 	"strings"
 	"time"
 
-	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
-	"readdress.app/server/internal/text"
 )
 
 const answeredTab = "answered"
@@ -53,7 +50,7 @@ type worklistView struct {
 	PageLinks      []linkView
 	FormAction     string
 	ReferenceLabel string
-	Rows           []rowView
+	Rows           template.HTML
 	// EmptyState names the catalogue entry that is shown without Rows.
 	EmptyState       string
 	OffersBulkAnswer bool
@@ -62,28 +59,6 @@ type worklistView struct {
 type failureView struct {
 	Subject string
 	Reason  string
-}
-
-type rowView struct {
-	Path          string
-	FormValue     string
-	Subject       string
-	ReferenceCode string
-	People        []personView
-	Tags          []Banner
-	// Instruction replaces the addresses and the date of a cancellation.
-	Instruction     string
-	PreviousAddress string
-	NewAddress      string
-	EffectiveDate   string
-	Options         template.HTML
-	Note            string
-	HasFailed       bool
-}
-
-type personView struct {
-	Name      string
-	Reference string
 }
 
 // renderWorklist takes a nil result for a GET.
@@ -124,15 +99,7 @@ func (p noticePage) renderWorklist(listing worklistListing, result *submissionRe
 	for _, failed := range failedRows {
 		view.Failures = append(view.Failures, p.describeFailedRow(failed))
 	}
-	labelByAnswer := p.translateAnswers()
-	for _, listed := range listing.page.Items {
-		row, selectedAnswer := p.buildRow(listed), listed.GetAnswer()
-		if index := slices.IndexFunc(failedRows, func(failed submittedRow) bool { return failed.NoticeID == listed.GetID() }); index >= 0 {
-			row.HasFailed, selectedAnswer = true, failedRows[index].Kind
-		}
-		row.Options = renderOptions(listed, selectedAnswer, labelByAnswer)
-		view.Rows = append(view.Rows, row)
-	}
+	view.Rows = p.renderRows(listing.page.Items, failedRows)
 	title := p.language.Translate("worklist.title", locale.Values{"Institution": listing.worklist.InstitutionName})
 	p.pages.renderPage(p.writer, status, worklistTemplate, layoutView{Locale: p.language, Title: title, Stylesheet: "worklist.css", Data: view})
 }
@@ -168,76 +135,6 @@ func (p noticePage) translateAnswers() map[db.InstitutionResponse]string {
 		labelByAnswer[kind] = p.language.Translate("noticePage.response." + string(kind) + ".label")
 	}
 	return labelByAnswer
-}
-
-// renderOptions is not in the template, whose actions are slow for a page's 500 options. An answered notice
-// has no empty option, since an answer can be changed but not removed.
-func renderOptions(listed notice.Notice, selectedAnswer db.InstitutionResponse, labelByAnswer map[db.InstitutionResponse]string) template.HTML {
-	kinds := listed.ListAnswerKinds()
-	if listed.GetAnswer() == "" {
-		kinds = slices.Concat([]db.InstitutionResponse{""}, kinds)
-	}
-	var options strings.Builder
-	for _, kind := range kinds {
-		options.WriteString(`<option value="` + string(kind) + `"`)
-		if kind == selectedAnswer {
-			options.WriteString(" selected")
-		}
-		options.WriteString(">" + template.HTMLEscapeString(labelByAnswer[kind]) + "</option>")
-	}
-	return template.HTML(options.String()) //nolint:gosec // Each kind is a constant, and each label is escaped.
-}
-
-func (p noticePage) formatAddress(value address.Address) string {
-	lines := address.FormatLines(value, string(p.language))
-	for index, line := range lines {
-		lines[index] = text.Isolate(line)
-	}
-	return strings.Join(lines, ", ")
-}
-
-func (p noticePage) buildRow(listed notice.Notice) rowView {
-	summary := listed.Summarize()
-	row := rowView{Path: listed.Path(), FormValue: formatRowValue(listed), Subject: formatSubject(listed), ReferenceCode: listed.ReferenceCode}
-	for _, person := range summary.People {
-		view := personView{Name: person.FullName}
-		if person.CustomerReference != nil {
-			view.Reference = *person.CustomerReference
-			if summary.ReferenceLabel != listed.Worklist.ReferenceLabel {
-				view.Reference = p.language.Translate("notice.labelledValue", locale.Values{
-					"Label": p.language.TranslateReferenceLabel(summary.ReferenceLabel), "Value": view.Reference,
-				})
-			}
-		}
-		row.People = append(row.People, view)
-	}
-	addTag := func(tone, key string, values ...locale.Values) {
-		row.Tags = append(row.Tags, Banner{Tone: tone, Text: p.language.Translate("worklist.tag."+key, values...)})
-	}
-
-	change := summary.Change
-	if change == nil {
-		addTag("danger", "cancellation")
-		row.Instruction = p.language.TranslateCount("worklist.cancellation", len(summary.EarlierReferenceCodes),
-			locale.Values{"ReferenceCodes": strings.Join(summary.EarlierReferenceCodes, ", ")})
-		return row
-	}
-	if summary.Kind != db.NoticeKindOriginal {
-		addTag("warning", string(summary.Kind))
-	}
-	if change.EndDate != nil {
-		addTag("info", "temporary", locale.Values{"Date": p.language.FormatDate(*change.EndDate)})
-	}
-	if len(summary.People) > 1 || !summary.People[0].IsRequester() {
-		addTag("info", "household", locale.Values{"Name": change.RequesterName})
-	}
-	row.PreviousAddress = p.formatAddress(change.CurrentAddress)
-	row.NewAddress = p.formatAddress(change.NewAddress)
-	row.EffectiveDate = p.language.FormatDate(change.EffectiveDate)
-	if change.Response != nil {
-		row.Note = change.Response.Note
-	}
-	return row
 }
 
 // formatSubject returns a phrase such as "Priya Shah, Dev Shah, RA-7K2M-9QXD".

@@ -4,6 +4,7 @@
 package locale
 
 import (
+	"cmp"
 	"embed"
 	"fmt"
 	"io/fs"
@@ -36,6 +37,10 @@ var (
 	supportedLocales = []Locale{English, Spanish}
 	matcher          = language.NewMatcher([]language.Tag{language.English, language.Spanish})
 	bundle           = mustLoadBundle()
+	localizers       = map[Locale]*i18n.Localizer{
+		English: i18n.NewLocalizer(bundle, string(English)),
+		Spanish: i18n.NewLocalizer(bundle, string(Spanish)),
+	}
 )
 
 func mustLoadBundle() *i18n.Bundle {
@@ -95,7 +100,7 @@ func (l Locale) FormatDuration(duration time.Duration) string {
 }
 
 func (l Locale) localize(config *i18n.LocalizeConfig) string {
-	message, err := i18n.NewLocalizer(bundle, string(l)).Localize(config)
+	message, err := cmp.Or(localizers[l], localizers[English]).Localize(config)
 	if err != nil {
 		slog.Error("translate message", "messageId", config.MessageID, "locale", l, "error", err)
 		return config.MessageID

@@ -24,8 +24,9 @@ var csvColumns = []string{
 }
 
 // WriteWorklistCSV writes one row per person of the worklist's notices, unanswered first. It reads a page at a time,
-// and holds no database connection while it writes.
-func (s *Service) WriteWorklistCSV(ctx context.Context, worklist Worklist, output io.Writer) error {
+// and holds no database connection while it writes. With isRaw, no cell gets an apostrophe, which suits a program and
+// is unsafe in a spreadsheet.
+func (s *Service) WriteWorklistCSV(ctx context.Context, worklist Worklist, isRaw bool, output io.Writer) error {
 	writer, err := spreadsheet.NewCSVWriter(output, csvColumns...)
 	if err != nil {
 		return err
@@ -43,7 +44,7 @@ func (s *Service) WriteWorklistCSV(ctx context.Context, worklist Worklist, outpu
 					continue
 				}
 				isWritten[listed.GetID()] = true
-				if err := writeCSVRows(writer, listed); err != nil {
+				if err := writeCSVRows(writer, listed, isRaw); err != nil {
 					return err
 				}
 			}
@@ -53,7 +54,7 @@ func (s *Service) WriteWorklistCSV(ctx context.Context, worklist Worklist, outpu
 	return writer.Flush()
 }
 
-func writeCSVRows(writer *spreadsheet.CSVWriter, listed Notice) error {
+func writeCSVRows(writer *spreadsheet.CSVWriter, listed Notice, isRaw bool) error {
 	summary := listed.Summarize()
 	people := summary.People
 	if len(people) == 0 {
@@ -63,36 +64,51 @@ func writeCSVRows(writer *spreadsheet.CSVWriter, listed Notice) error {
 	for _, person := range people {
 		cells := []string{
 			listed.ReferenceCode, string(summary.Kind), strings.Join(summary.EarlierReferenceCodes, " "),
-			spreadsheet.FormatText(person.FullName), formatOptionalText(person.CustomerReference), string(listed.GetAnswer()),
+			person.FullName, formatOptionalText(person.CustomerReference), string(listed.GetAnswer()),
 		}
 		if summary.Change != nil {
 			cells = append(cells, formatChangeCells(*summary.Change)...)
 		}
-		if err := writer.WriteRow(append(cells, make([]string, len(csvColumns)-len(cells))...)...); err != nil {
+		cells = append(cells, make([]string, len(csvColumns)-len(cells))...)
+		writeRow := writer.WriteRawRow
+		if !isRaw {
+			markTextCells(cells)
+			writeRow = writer.WriteRow
+		}
+		if err := writeRow(cells...); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
+// markTextCells keeps a spreadsheet from converting any cell but the dates.
+func markTextCells(cells []string) {
+	for index, column := range csvColumns {
+		if column != "effectiveDate" && column != "endDate" {
+			cells[index] = spreadsheet.FormatText(cells[index])
+		}
+	}
+}
+
 func formatChangeCells(change Change) []string {
 	var note, endDate string
 	if change.Response != nil {
-		note = spreadsheet.FormatText(change.Response.Note)
+		note = change.Response.Note
 	}
 	if change.EndDate != nil {
 		endDate = change.EndDate.Format(time.DateOnly)
 	}
 	return slices.Concat(
-		[]string{note, spreadsheet.FormatText(change.RequesterName), change.EffectiveDate.Format(time.DateOnly), endDate},
+		[]string{note, change.RequesterName, change.EffectiveDate.Format(time.DateOnly), endDate},
 		formatAddressCells(change.NewAddress), formatAddressCells(change.CurrentAddress),
 	)
 }
 
 func formatAddressCells(value address.Address) []string {
 	return []string{
-		spreadsheet.FormatText(value.Line1), formatOptionalText(value.Line2), spreadsheet.FormatText(value.City),
-		spreadsheet.FormatText(value.Region), spreadsheet.FormatText(value.PostalCode), value.Country,
+		value.Line1, formatOptionalText(value.Line2), value.City,
+		value.Region, value.PostalCode, value.Country,
 	}
 }
 
@@ -100,5 +116,5 @@ func formatOptionalText(value *string) string {
 	if value == nil {
 		return ""
 	}
-	return spreadsheet.FormatText(*value)
+	return *value
 }

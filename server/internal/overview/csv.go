@@ -31,13 +31,14 @@ func (o Overview) WriteCSV(output io.Writer) error {
 		rows = append(rows, []string{"rejectionReasons", string(reason.Reason), strconv.Itoa(reason.RejectedCount)})
 	}
 	for _, rate := range o.LowestAnswerRates {
+		name := spreadsheet.FormatText(rate.Institution.Name)
 		rows = append(rows,
-			[]string{"lowestAnswerRates.noticeCount", rate.Institution.Name, strconv.Itoa(rate.NoticeCount)},
-			[]string{"lowestAnswerRates.answeredCount", rate.Institution.Name, strconv.Itoa(rate.AnsweredCount)},
+			[]string{"lowestAnswerRates.noticeCount", name, strconv.Itoa(rate.NoticeCount)},
+			[]string{"lowestAnswerRates.answeredCount", name, strconv.Itoa(rate.AnsweredCount)},
 		)
 	}
 	for _, name := range o.UnlistedNames {
-		rows = append(rows, []string{"unlistedNames", name.Name, strconv.Itoa(name.RequesterCount)})
+		rows = append(rows, []string{"unlistedNames", spreadsheet.FormatText(name.Name), strconv.Itoa(name.RequesterCount)})
 	}
 
 	writer, err := spreadsheet.NewCSVWriter(output, "figure", "item", "value")

@@ -15,7 +15,7 @@ const byteOrderMark = "\uFEFF"
 // tab or a line break, where a program whose list separator is not the comma starts a new cell.
 var formulaStart = regexp.MustCompile(`(^|[;\t\r\n])([\p{Zs}"]*[=+\-@＝＋－＠])`)
 
-// CSVWriter writes UTF-8 CSV with CRLF line endings, in which no cell is evaluated as a formula.
+// CSVWriter writes UTF-8 CSV with CRLF line endings.
 type CSVWriter struct {
 	rows *csv.Writer
 }
@@ -37,6 +37,11 @@ func (w *CSVWriter) WriteRow(cells ...string) error {
 		escapedCells[index] = formulaStart.ReplaceAllString(cell, "$1'$2")
 	}
 	return w.rows.Write(escapedCells)
+}
+
+// WriteRawRow writes cells unchanged, for a file that only a program reads.
+func (w *CSVWriter) WriteRawRow(cells ...string) error {
+	return w.rows.Write(cells)
 }
 
 // Flush writes the buffered rows to the output.

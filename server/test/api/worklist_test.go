@@ -4,6 +4,7 @@ import (
 	"html"
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 
 	"readdress.app/server/internal/httpapi/oapi"
@@ -208,6 +209,34 @@ func TestWorklistKeepsUserTextAsText(t *testing.T) {
 	testserver.ExpectEqual(t, "newAddress.line1", row["newAddress.line1"], "'=1+1")
 	testserver.ExpectEqual(t, "newAddress.line2", row["newAddress.line2"], *submission.NewAddress.Line2)
 	expectNoticePage(t, f.getNoticePage(path), http.StatusOK, "&lt;b&gt;Flat")
+}
+
+func TestRawWorklistCSVHasExactValues(t *testing.T) {
+	f := startFixture(t)
+	submission := f.requester.PrepareSubmission(f.bank.ID)
+	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "00482211"}
+	submission.NewAddress.Line1, submission.NewAddress.City = "=1;+1", "'s-Hertogenbosch"
+	path := f.requestWorklist(f.sendNoticeFor(submission).path, f.bank.Email)
+
+	content := f.getNoticePage(path + "/notices.csv?raw=true").ExpectSuccess().Body
+
+	expectSubstrings(t, string(content), ",00482211,", ",=1;+1,", ",'s-Hertogenbosch,")
+}
+
+func TestWorklistRowEscapesEveryUserText(t *testing.T) {
+	f := startFixture(t)
+	const markup = `"><i>`
+	submission := f.requester.PrepareSubmission(f.bank.ID)
+	submission.HouseholdMembers = []oapi.HouseholdMember{createMember("Dev "+markup, f.bank.ID, markup)}
+	submission.NewAddress.City, submission.CurrentAddress.City = "Bath "+markup, "Hull "+markup
+	sent := f.sendNoticeFor(submission)
+	f.respondToNotice(sent.path, "contact_required", markup)
+
+	page := string(f.getNoticePage(f.requestWorklist(sent.path, f.bank.Email) + "?tab=answered").Body)
+
+	testserver.ExpectEqual(t, "unescaped values", strings.Count(page, "<i>"), 0)
+	// The name is in the link and in the select's label.
+	testserver.ExpectEqual(t, "escaped values", strings.Count(page, html.EscapeString(markup)), 6)
 }
 
 func TestWorklistOmitsPersonWithLaterNotice(t *testing.T) {

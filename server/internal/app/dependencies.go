@@ -36,6 +36,19 @@ var getDecoder = sync.OnceValue(decode.NewDecoder)
 
 // OpenDependencies returns the production dependencies. The caller closes them after Serve returns.
 func OpenDependencies(ctx context.Context, cfg config.Config, logger *slog.Logger) (Dependencies, error) {
+	database, err := postgres.Open(ctx, cfg.DatabaseURL)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	dependencies, err := CreateDependencies(ctx, cfg, database, logger)
+	if err != nil {
+		database.Close()
+	}
+	return dependencies, err
+}
+
+// CreateDependencies is OpenDependencies for a database that is already open.
+func CreateDependencies(ctx context.Context, cfg config.Config, database *postgres.Database, logger *slog.Logger) (Dependencies, error) {
 	mailSender, err := mail.NewSMTPSender(cfg.SMTP)
 	if err != nil {
 		return Dependencies{}, err
@@ -45,10 +58,6 @@ func OpenDependencies(ctx context.Context, cfg config.Config, logger *slog.Logge
 		return Dependencies{}, err
 	}
 	decoder, err := createDecoder(ctx, cfg, logger)
-	if err != nil {
-		return Dependencies{}, err
-	}
-	database, err := postgres.Open(ctx, cfg.DatabaseURL)
 	if err != nil {
 		return Dependencies{}, err
 	}

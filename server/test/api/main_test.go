@@ -9,8 +9,8 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-// parallelTestCount keeps this package and test/faults together within PostgreSQL's default of 100 connections.
-const parallelTestCount = 6
+// parallelTestCount keeps this package within PostgreSQL's default of 100 connections, at 6 for each server.
+const parallelTestCount = 10
 
 func TestMain(m *testing.M) { testdatabase.RunTests(m, parallelTestCount) }
 

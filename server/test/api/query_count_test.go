@@ -16,6 +16,7 @@ import (
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/test/smtpsink"
+	"readdress.app/server/test/testdatabase"
 	"readdress.app/server/test/testserver"
 )
 
@@ -59,7 +60,8 @@ func (c *queryCounter) countQueries(t *testing.T, send func()) int64 {
 func startCountingFixture(t *testing.T) (fixture, *queryCounter) {
 	t.Helper()
 	counter := &queryCounter{}
-	return startFixture(t, testserver.WithDependencies(func(dependencies *app.Dependencies) {
+	withOwnPool := testserver.WithEnvironment("DATABASE_URL", testdatabase.Create(t))
+	return startFixture(t, withOwnPool, testserver.WithDependencies(func(dependencies *app.Dependencies) {
 		database := dependencies.Database
 		poolConfig := database.Pool.Config()
 		poolConfig.ConnConfig.Tracer = counter

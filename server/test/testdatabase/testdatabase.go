@@ -16,6 +16,7 @@ import (
 	"testing"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"readdress.app/server/internal/postgres"
 )
@@ -23,6 +24,8 @@ import (
 const (
 	defaultServerURL     = "postgres://localhost:5432/readdress_dev"
 	maxIdleDatabaseCount = 16
+	// poolSize keeps the servers of parallel tests within PostgreSQL's default of 100 connections.
+	poolSize = "4"
 )
 
 // deleteAllRowsStatement deletes from every table in one statement, so that foreign keys impose no order.
@@ -40,9 +43,10 @@ const deleteAllRowsStatement = `
 	END $$`
 
 var (
-	// idleNames holds emptied databases. Reuse is cheaper than a copy, and than the checkpoint that a drop forces.
-	idleNames    = make(chan string, maxIdleDatabaseCount)
-	templateName = generateName()
+	// idleDatabases holds emptied databases with their open pools. A new connection has to load the catalog and
+	// prepare each statement again, which takes more CPU time than a test's queries.
+	idleDatabases = make(chan *postgres.Database, maxIdleDatabaseCount)
+	templateName  = generateName()
 	// createTemplate migrates once per process. Copying the result is much faster than migrating again.
 	createTemplate = sync.OnceValue(func() error {
 		ctx := context.Background()
@@ -66,32 +70,56 @@ func RunTests(m *testing.M, parallelTestCount int) {
 		panic(err)
 	}
 	m.Run()
-	close(idleNames)
+	close(idleDatabases)
 	err := Drop(templateName)
-	for name := range idleNames {
-		err = errors.Join(err, Drop(name))
+	for database := range idleDatabases {
+		err = errors.Join(err, closeAndDrop(database))
 	}
 	if err != nil {
 		fmt.Fprintln(os.Stderr, "drop test databases:", err)
 	}
 }
 
-// Acquire returns the URL of a migrated database without data, which only this test uses until it ends.
-// A later test reuses the database, so a test that changes the schema must restore it, or call Create.
-func Acquire(t testing.TB) string {
+// Acquire returns a migrated database without data, which only this test uses until it ends. A later test reuses
+// it, so a test that changes the schema or the pool must restore them, or call Create.
+func Acquire(t testing.TB) *postgres.Database {
 	t.Helper()
-	var name string
+	var database *postgres.Database
 	select {
-	case name = <-idleNames:
+	case database = <-idleDatabases:
 	default:
-		name = createFromTemplate(t, getTemplateName(t))
+		database = openPool(t, GetURL(createFromTemplate(t, getTemplateName(t))))
 	}
 	t.Cleanup(func() {
-		if err := releaseDatabase(name, !t.Failed()); err != nil {
+		if err := releaseDatabase(database, !t.Failed()); err != nil {
 			t.Errorf("release test database: %v", err)
 		}
 	})
-	return GetURL(name)
+	return database
+}
+
+// Open returns a pool for databaseURL that is closed when the test ends.
+func Open(t testing.TB, databaseURL string) *postgres.Database {
+	t.Helper()
+	database := openPool(t, databaseURL)
+	t.Cleanup(database.Close)
+	return database
+}
+
+func openPool(t testing.TB, databaseURL string) *postgres.Database {
+	t.Helper()
+	parsedURL, err := url.Parse(databaseURL)
+	if err != nil {
+		t.Fatal(err)
+	}
+	query := parsedURL.Query()
+	query.Set("pool_max_conns", poolSize)
+	parsedURL.RawQuery = query.Encode()
+	database, err := postgres.Open(context.Background(), parsedURL.String())
+	if err != nil {
+		t.Fatalf("open test database: %v", err)
+	}
+	return database
 }
 
 // Create returns the URL of a new migrated database that is dropped when the test ends.
@@ -135,20 +163,45 @@ func createFromTemplate(t testing.TB, template string) string {
 }
 
 // releaseDatabase empties the database for a later test if isReusable is set, and otherwise drops it.
-func releaseDatabase(name string, isReusable bool) error {
+func releaseDatabase(database *postgres.Database, isReusable bool) error {
 	if !isReusable {
-		return Drop(name)
+		return closeAndDrop(database)
 	}
-	if err := executeInDatabase(context.Background(), name, formatDisconnectStatement(name), deleteAllRowsStatement); err != nil {
-		return errors.Join(err, Drop(name))
+	if err := resetDatabase(context.Background(), database.Pool); err != nil {
+		return errors.Join(err, closeAndDrop(database))
 	}
 	select {
-	case idleNames <- name:
+	case idleDatabases <- database:
 		return nil
 	default:
-		return Drop(name)
+		return closeAndDrop(database)
 	}
 }
+
+// resetDatabase deletes all rows. It first ends every connection that is not idle in pool, because a cancelled
+// statement of the stopped server can still commit.
+func resetDatabase(ctx context.Context, pool *pgxpool.Pool) error {
+	idlePIDs := []uint32{}
+	for _, connection := range pool.AcquireAllIdle(ctx) {
+		// A failed ping closes the connection, and Release then removes it from the pool.
+		if connection.Ping(ctx) == nil {
+			idlePIDs = append(idlePIDs, connection.Conn().PgConn().PID())
+		}
+		connection.Release()
+	}
+	if _, err := pool.Exec(ctx, formatDisconnectStatement(getName(pool))+" AND pid <> ALL($1::integer[])", idlePIDs); err != nil {
+		return err
+	}
+	_, err := pool.Exec(ctx, deleteAllRowsStatement)
+	return err
+}
+
+func closeAndDrop(database *postgres.Database) error {
+	database.Close()
+	return Drop(getName(database.Pool))
+}
+
+func getName(pool *pgxpool.Pool) string { return pool.Config().ConnConfig.Database }
 
 // Drop drops the database name, if it exists.
 // It avoids WITH (FORCE), which fails for an ordinary role while autovacuum works in the database.
@@ -176,11 +229,7 @@ func GetURL(name string) string {
 
 // Execute runs the statements in order, outside any of the databases that this package creates.
 func Execute(ctx context.Context, statements ...string) error {
-	return executeInDatabase(ctx, "postgres", statements...)
-}
-
-func executeInDatabase(ctx context.Context, name string, statements ...string) error {
-	connection, err := pgx.Connect(ctx, GetURL(name))
+	connection, err := pgx.Connect(ctx, GetURL("postgres"))
 	if err != nil {
 		return fmt.Errorf("PostgreSQL is unreachable; set DATABASE_URL: %w", err)
 	}

@@ -18,12 +18,10 @@ import (
 
 	"readdress.app/server/internal/app"
 	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/test/smtpsink"
 	"readdress.app/server/test/testdatabase"
 )
-
-// poolSize keeps the servers of parallel tests within PostgreSQL's default of 100 connections.
-const poolSize = "4"
 
 // Server is one running replica. No sweep runs by itself: a test calls the service's method.
 type Server struct {
@@ -96,7 +94,7 @@ func StartSink(t testing.TB) *smtpsink.Sink {
 	return sink
 }
 
-// Start returns a running server.
+// Start returns a running server. Its database is empty, unless an option sets DATABASE_URL.
 func Start(t testing.TB, optionList ...Option) *Server {
 	t.Helper()
 	sink := StartSink(t)
@@ -104,12 +102,16 @@ func Start(t testing.TB, optionList ...Option) *Server {
 		T:       t,
 		Clock:   &Clock{now: time.Now().UTC().Truncate(time.Second)},
 		SMTP:    sink,
-		options: options{environment: CreateEnvironment(t, sink, testdatabase.Acquire(t))},
+		options: options{environment: CreateEnvironment(t, sink, "")},
 	}
 	for _, option := range optionList {
 		option(&server.options)
 	}
-	server.start()
+	if databaseURL := server.options.environment["DATABASE_URL"]; databaseURL != "" {
+		server.start(testdatabase.Open(t, databaseURL))
+	} else {
+		server.start(testdatabase.Acquire(t))
+	}
 	return server
 }
 
@@ -117,11 +119,11 @@ func Start(t testing.TB, optionList ...Option) *Server {
 func (s *Server) StartReplica() *Server {
 	s.T.Helper()
 	replica := &Server{T: s.T, Clock: s.Clock, SMTP: s.SMTP, options: s.options}
-	replica.start()
+	replica.start(testdatabase.Open(s.T, s.Config.DatabaseURL))
 	return replica
 }
 
-func (s *Server) start() {
+func (s *Server) start(database *postgres.Database) {
 	t := s.T
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
@@ -129,13 +131,13 @@ func (s *Server) start() {
 	s.URL = "http://" + listener.Addr().String()
 	environment := maps.Clone(s.options.environment)
 	environment["PUBLIC_URL"] = s.URL
-	environment["DATABASE_URL"] = AddQueryParameter(t, environment["DATABASE_URL"], "pool_max_conns", poolSize)
+	environment["DATABASE_URL"] = database.Pool.Config().ConnString()
 	cfg, err := config.Load(environment)
 	RequireNoError(t, err)
 
 	s.httpClient = &http.Client{Transport: &http.Transport{}}
 	s.log = &logBuffer{}
-	dependencies, err := app.OpenDependencies(t.Context(), cfg, slog.New(slog.NewTextHandler(s.log, nil)))
+	dependencies, err := app.CreateDependencies(t.Context(), cfg, database, slog.New(slog.NewTextHandler(s.log, nil)))
 	RequireNoError(t, err)
 	// With a cold cache and the race detector, compiling the PDF engine would outlast an upload's deadline.
 	RequireNoError(t, dependencies.Decoder.WaitUntilReady(t.Context()))
@@ -156,7 +158,7 @@ func (s *Server) start() {
 		if err := <-serveError; err != nil {
 			t.Errorf("serve: %v", err)
 		}
-		dependencies.Close()
+		dependencies.MailSender.Close()
 		if t.Failed() {
 			t.Logf("server log:\n%s", s.ReadLog())
 		}

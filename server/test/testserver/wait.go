@@ -8,8 +8,10 @@ import (
 )
 
 const (
-	waitTimeout  = 60 * time.Second
-	pollInterval = 20 * time.Millisecond
+	waitTimeout = 60 * time.Second
+	// The poll interval grows with the wait, so that a wait of seconds does not make hundreds of calls.
+	minPollInterval = 10 * time.Millisecond
+	maxPollInterval = 200 * time.Millisecond
 )
 
 // CreateWaitContext returns a context that bounds a wait for background work.
@@ -29,11 +31,11 @@ func WaitUntil(t testing.TB, description string, condition func() bool) {
 func WaitUntilWithTimeout(t testing.TB, description string, timeout time.Duration, condition func() bool) {
 	t.Helper()
 	deadline := time.After(timeout)
-	for !condition() {
+	for interval := minPollInterval; !condition(); interval = min(interval*3/2, maxPollInterval) {
 		select {
 		case <-deadline:
 			t.Fatalf("timed out waiting until %s", description)
-		case <-time.After(pollInterval):
+		case <-time.After(interval):
 		}
 	}
 }

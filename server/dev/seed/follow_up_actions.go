@@ -36,7 +36,7 @@ func (s *seeder) submitCorrection(request oapi.RequestDetail, content move) (cor
 	return correction
 }
 
-func (s *seeder) tellMoreInstitutions(requester Account, request oapi.RequestDetail, institutionNames ...string) {
+func (s *seeder) extendMove(requester Account, request oapi.RequestDetail, institutionNames ...string) {
 	token := s.signIn(requester)
 	submission := s.prepareLinkedSubmission(token, request)
 	submission.ExtendsRequestID = &request.ID

@@ -58,7 +58,7 @@ func (s *seeder) createUndeliveredMove() {
 	s.approveWithFailedEmail(jordan, request, fenwick)
 	s.bounceNotice(elmfield)
 	s.setAge(8 * time.Minute)
-	s.tellMoreInstitutions(marcus, request, brightline, cityWater)
+	s.extendMove(marcus, request, brightline, cityWater)
 }
 
 // createCorrectedMove follows an earlier move, whose failed notice it supersedes.

@@ -56,7 +56,7 @@ func TestPollDeletesADelayWarningWithoutRecordingIt(t *testing.T) {
 	assertCounts(t, server, recorder, 0, 0)
 }
 
-func TestPollLeavesOtherMailAsItWas(t *testing.T) {
+func TestPollLeavesOtherMailUnchanged(t *testing.T) {
 	server, mailbox, _ := startMailbox(t)
 	otherMail := []imapfake.Message{
 		{Content: autoReply},

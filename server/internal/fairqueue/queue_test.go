@@ -45,7 +45,7 @@ func expectStartRounds(t *testing.T, slotCount int, tasks []task, expected []int
 	})
 }
 
-func TestAnAccountHoldsOneSlotAtATime(t *testing.T) {
+func TestAccountHoldsOneSlotAtATime(t *testing.T) {
 	expectStartRounds(t, 2, []task{{firstAccountID, 0}, {firstAccountID, 0}, {secondAccountID, 0}}, []int{0, 1, 0})
 }
 
@@ -54,16 +54,16 @@ func TestAccountsAreServedRoundRobin(t *testing.T) {
 	expectStartRounds(t, 1, tasks, []int{0, 2, 4, 1, 3})
 }
 
-func TestASmallerPenaltyGoesFirst(t *testing.T) {
+func TestTaskWithSmallerPenaltyStartsFirst(t *testing.T) {
 	expectStartRounds(t, 1, []task{{firstAccountID, 0}, {secondAccountID, time.Hour}, {thirdAccountID, 0}}, []int{0, 2, 1})
 }
 
-func TestAPenaltyDoesNotStarveATask(t *testing.T) {
+func TestPenaltyDoesNotStarveATask(t *testing.T) {
 	tasks := []task{{firstAccountID, 0}, {secondAccountID, 90 * time.Second}, {firstAccountID, 0}, {firstAccountID, 0}}
 	expectStartRounds(t, 1, tasks, []int{0, 2, 1, 3})
 }
 
-func TestACancelledCallTakesNoSlot(t *testing.T) {
+func TestCancelledCallTakesNoSlot(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		queue := fairqueue.New(1)
 		release, _ := queue.Acquire(t.Context(), firstAccountID, 0)

@@ -8,7 +8,7 @@ import (
 	"readdress.app/server/internal/postgres/db"
 )
 
-func TestAnAddressIsReadAsMailProgramsAndSpreadsheetsWriteIt(t *testing.T) {
+func TestEmailCellIsReadInMailAndSpreadsheetFormats(t *testing.T) {
 	for _, cell := range []string{
 		"Fenn Records <post@fenn.example>", "<post@fenn.example>", `"Fenn, Records" <post@fenn.example>;`,
 		"'post@fenn.example' <post@fenn.example>", "post@fenn.example<mailto:post@fenn.example>",
@@ -19,17 +19,17 @@ func TestAnAddressIsReadAsMailProgramsAndSpreadsheetsWriteIt(t *testing.T) {
 	}
 }
 
-func TestAnApostropheWithinAnAddressIsKept(t *testing.T) {
+func TestApostropheWithinAnAddressIsKept(t *testing.T) {
 	expectEqual(t, "rows", describeRows(parseFile(t, headerLine+"'t Hoekje,other,o'neill@hoekje.example")),
 		[]string{"'t Hoekje|other|o'neill@hoekje.example"})
 }
 
-func TestACellWithTwoAddressesIsRefused(t *testing.T) {
+func TestCellWithTwoAddressesIsRefused(t *testing.T) {
 	for _, cell := range []string{
 		"a@fenn.example; b@fenn.example", "A <a@fenn.example>; B <b@fenn.example>", "a@fenn.example; B <b@fenn.example>",
 		"mailto:a@fenn.example;b@fenn.example",
 	} {
-		expectEqual(t, cell, expectRefusal(t, headerLine+"Fenn,bank,"+cell, apperror.ImportRowsInvalid).RowErrors[0].Column, "email")
+		expectEqual(t, cell, expectImportError(t, headerLine+"Fenn,bank,"+cell, apperror.ImportRowsInvalid).RowErrors[0].Column, "email")
 	}
 }
 
@@ -45,26 +45,26 @@ func TestEveryPluralCategoryIsRead(t *testing.T) {
 	}
 }
 
-func TestANameThatASpreadsheetReplacedIsRefused(t *testing.T) {
+func TestNameThatASpreadsheetReplacedIsRefused(t *testing.T) {
 	for expected, names := range map[apperror.RowErrorCause][]string{
 		apperror.CauseFormulaError:  {"#N/A", "#REF!", "#DIV/0!", "#NAME?", "#¿NOMBRE?", "#¡VALOR!", "#N/D", "#NV", "#Н/Д", "#####", "Err:502"},
 		apperror.CauseQuestionMarks: {"????", "Bank ?od? Przyk?ad", "Bank Gda?sk", "ABC??", "Bank ?"},
 	} {
 		for _, name := range names {
-			refusal := expectRefusal(t, headerLine+name+",bank,a@example.com", apperror.ImportRowsInvalid)
-			expectEqual(t, name, refusal.RowErrors[0].Cause, expected)
+			appError := expectImportError(t, headerLine+name+",bank,a@example.com", apperror.ImportRowsInvalid)
+			expectEqual(t, name, appError.RowErrors[0].Cause, expected)
 		}
 	}
 }
 
 func TestQuestionMarksAreRefusedWithTheAdviceToChooseTheWorkbook(t *testing.T) {
-	message := expectRefusal(t, headerLine+"????,bank,a@example.com", apperror.ImportRowsInvalid).Message
+	message := expectImportError(t, headerLine+"????,bank,a@example.com", apperror.ImportRowsInvalid).Message
 	if !strings.Contains(message, "choose the .xlsx workbook") {
 		t.Errorf("message = %q", message)
 	}
 }
 
-func TestANameMayHaveANumberSignOrEndAWordWithAQuestionMark(t *testing.T) {
+func TestNameMayHaveANumberSignOrEndAWordWithAQuestionMark(t *testing.T) {
 	for _, name := range []string{"#1 Bank", "Which?", "Guess? Ltd", "¿Qué Seguro?"} {
 		expectEqual(t, name, parseFile(t, headerLine+name+",bank,a@example.com").rows[0].institution.Name, name)
 	}

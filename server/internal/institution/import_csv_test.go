@@ -33,7 +33,7 @@ func TestPairedQuotesArePartOfAName(t *testing.T) {
 	}
 }
 
-func TestTheCSVReaderReadsWhatTheStandardWriterWrites(t *testing.T) {
+func TestCSVReaderParsesOutputOfEncodingCSV(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		cell := rapid.StringOfN(rapid.SampledFrom([]rune("aé\" ,;\t|\n")), 0, 8, -1).
 			Filter(func(value string) bool { return value == strings.TrimSpace(value) })
@@ -67,6 +67,6 @@ func TestEmptyCellsMayFillTheWidthOfASheet(t *testing.T) {
 func TestTwoMegabytesOfCommasAreRefusedInLittleMemory(t *testing.T) {
 	for _, prefix := range []string{"", headerLine} {
 		content := prefix + strings.Repeat(",", maxImportBytes-len(prefix))
-		expectBoundedAllocation(t, 40<<20, func() { expectRefusal(t, content, apperror.ImportTooLarge) })
+		expectBoundedAllocation(t, 40<<20, func() { expectImportError(t, content, apperror.ImportTooLarge) })
 	}
 }

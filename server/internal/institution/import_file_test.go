@@ -44,14 +44,14 @@ func expectEqual[Value any](t *testing.T, name string, actual, expected Value) {
 	}
 }
 
-func expectRefusal(t *testing.T, content string, code apperror.Code) apperror.Error {
+func expectImportError(t *testing.T, content string, code apperror.Code) apperror.Error {
 	t.Helper()
 	_, err := parseImportFile(strings.NewReader(content))
-	refusal, ok := errors.AsType[*apperror.Error](err)
-	if !ok || refusal.Code != code {
+	appError, ok := errors.AsType[*apperror.Error](err)
+	if !ok || appError.Code != code {
 		t.Fatalf("error = %v, expected %s", err, code)
 	}
-	return *refusal
+	return *appError
 }
 
 func generateFile(rowCount int) string {
@@ -103,7 +103,7 @@ func TestRowsAreNumberedAsASpreadsheetShowsThem(t *testing.T) {
 	}
 }
 
-func TestARefusalNamesTheRowTheColumnAndTheCause(t *testing.T) {
+func TestRowErrorNamesRowColumnAndCause(t *testing.T) {
 	for line, expected := range map[string]apperror.RowError{
 		",bank,a@example.com":                     {Column: "name", Code: apperror.FieldRequired},
 		"Acme,shop,a@example.com":                 {Column: "category", Code: apperror.FieldInvalid, Value: "shop"},
@@ -118,31 +118,31 @@ func TestARefusalNamesTheRowTheColumnAndTheCause(t *testing.T) {
 		"\"Acme,bank,a@example.com\nB,bank,b@b.":  {Column: "name", Code: apperror.FieldInvalidCharacters, Value: `"`},
 	} {
 		expected.Row = 4
-		rowErrors := expectRefusal(t, cleanFile+line, apperror.ImportRowsInvalid).RowErrors
+		rowErrors := expectImportError(t, cleanFile+line, apperror.ImportRowsInvalid).RowErrors
 		if difference := cmp.Diff([]apperror.RowError{expected}, rowErrors); difference != "" {
 			t.Errorf("%s: %s", line, difference)
 		}
 	}
 }
 
-func TestAnUnreadableEncodingIsRefusedWithAdvice(t *testing.T) {
+func TestUnreadableEncodingIsRefusedWithAdvice(t *testing.T) {
 	for _, content := range []string{strings.ReplaceAll(cleanFile, "é", "\xe9"), "n\x00a\x00m\x00e\x00", "PK\x03\x04\x14\x00"} {
-		if message := expectRefusal(t, content, apperror.ImportUnreadable).Message; !strings.Contains(message, "choose the workbook") {
+		if message := expectImportError(t, content, apperror.ImportUnreadable).Message; !strings.Contains(message, "choose the workbook") {
 			t.Errorf("message = %q", message)
 		}
 	}
 }
 
-func TestAMissingColumnIsNamed(t *testing.T) {
-	message := expectRefusal(t, "name;email\nAcme;a@example.com\n", apperror.ImportColumnsMissing).Message
+func TestMissingColumnIsNamed(t *testing.T) {
+	message := expectImportError(t, "name;email\nAcme;a@example.com\n", apperror.ImportColumnsMissing).Message
 	if !strings.HasSuffix(message, "missing: category") {
 		t.Errorf("message = %q", message)
 	}
 }
 
 func TestTwoEmailColumnsAreRefused(t *testing.T) {
-	refusal := expectRefusal(t, "name,category,email,E-mail\n", apperror.ImportColumnsMissing)
-	expectEqual(t, "rowErrors", refusal.RowErrors, []apperror.RowError{{Row: 1, Column: "email", Code: apperror.FieldDuplicate, Value: "E-mail"}})
+	appError := expectImportError(t, "name,category,email,E-mail\n", apperror.ImportColumnsMissing)
+	expectEqual(t, "rowErrors", appError.RowErrors, []apperror.RowError{{Row: 1, Column: "email", Code: apperror.FieldDuplicate, Value: "E-mail"}})
 }
 
 func TestIgnoredColumnsAreNamedByLabelOrLetter(t *testing.T) {
@@ -150,25 +150,25 @@ func TestIgnoredColumnsAreNamedByLabelOrLetter(t *testing.T) {
 	expectEqual(t, "ignoredColumns", file.ignoredColumns, []string{"Active", "C", "Type"})
 }
 
-func TestAnEmptyFileIsRefused(t *testing.T) {
-	expectRefusal(t, "\ufeff\r\n", apperror.FileEmpty)
+func TestEmptyFileIsRefused(t *testing.T) {
+	expectImportError(t, "\ufeff\r\n", apperror.FileEmpty)
 }
 
-func TestAFileWithOnlyAHeaderIsRefused(t *testing.T) {
-	expectRefusal(t, headerLine+",,\r\n", apperror.FileEmpty)
+func TestFileWithOnlyAHeaderIsRefused(t *testing.T) {
+	expectImportError(t, headerLine+",,\r\n", apperror.FileEmpty)
 }
 
-func TestTheRowLimitIsInclusive(t *testing.T) {
+func TestRowLimitIsInclusive(t *testing.T) {
 	if rowCount := len(parseFile(t, generateFile(10_000)).rows); rowCount != 10_000 {
 		t.Errorf("rowCount = %d", rowCount)
 	}
-	expectRefusal(t, generateFile(10_001), apperror.ImportTooLarge)
+	expectImportError(t, generateFile(10_001), apperror.ImportTooLarge)
 }
 
-func TestTheSizeLimitIsInclusive(t *testing.T) {
+func TestSizeLimitIsInclusive(t *testing.T) {
 	largestFile := cleanFile + strings.Repeat("\n", 2<<20-len(cleanFile))
 	if rowCount := len(parseFile(t, largestFile).rows); rowCount != 2 {
 		t.Errorf("rowCount = %d", rowCount)
 	}
-	expectRefusal(t, largestFile+"\n", apperror.ImportTooLarge)
+	expectImportError(t, largestFile+"\n", apperror.ImportTooLarge)
 }

@@ -111,11 +111,11 @@ func renamePart(t *testing.T, content, oldName, newName string) string {
 	return edited.String()
 }
 
-func TestAWorkbookGivesTheSameRowsAsACSVFile(t *testing.T) {
+func TestWorkbookGivesTheSameRowsAsACSVFile(t *testing.T) {
 	expectEqual(t, "rows", describeRows(parseFile(t, encodeWorkbook(t, createCleanWorkbook(t)))), cleanDescriptions)
 }
 
-func TestAWorkbooksRowsKeepTheirNumbersBelowATitle(t *testing.T) {
+func TestWorkbooksRowsKeepTheirNumbersBelowATitle(t *testing.T) {
 	workbook := excelize.NewFile()
 	fillSheet(t, workbook, firstSheet, 1, 1, [][]any{{"Our partners"}})
 	fillSheet(t, workbook, firstSheet, 2, 4, cleanSheet)
@@ -123,7 +123,7 @@ func TestAWorkbooksRowsKeepTheirNumbersBelowATitle(t *testing.T) {
 	expectEqual(t, "numbers", []int{rows[0].number, rows[1].number}, []int{5, 6})
 }
 
-func TestTheFirstVisibleSheetWithAHeaderIsRead(t *testing.T) {
+func TestFirstVisibleSheetWithAHeaderIsRead(t *testing.T) {
 	workbook := excelize.NewFile()
 	fillSheet(t, workbook, "Hidden", 1, 1, cleanSheet[:2])
 	fillSheet(t, workbook, "Partners", 1, 1, cleanSheet)
@@ -135,23 +135,23 @@ func TestTheFirstVisibleSheetWithAHeaderIsRead(t *testing.T) {
 	expectEqual(t, "ignoredSheets", file.ignoredSheets, []string{firstSheet, "Last year"})
 }
 
-func TestANoteBesideAWorkbooksTableIsAnIgnoredColumn(t *testing.T) {
+func TestNoteBesideAWorkbooksTableIsAnIgnoredColumn(t *testing.T) {
 	workbook := createCleanWorkbook(t)
 	requireNoError(t, workbook.SetCellValue(firstSheet, "E2", "Call first"))
 	expectEqual(t, "ignoredColumns", parseFile(t, encodeWorkbook(t, workbook)).ignoredColumns, []string{"E"})
 }
 
-func TestAWorkbooksErrorValueIsRefused(t *testing.T) {
+func TestWorkbooksErrorValueIsRefused(t *testing.T) {
 	content := insertMarkup(t, encodeWorkbook(t, createCleanWorkbook(t)), sheetPart, "</sheetData>",
 		`<row r="4"><c r="A4" t="e"><f>NA()</f><v>#N/A</v></c></row>`)
-	expectEqual(t, "cause", expectRefusal(t, content, apperror.ImportRowsInvalid).RowErrors[0].Cause, apperror.CauseFormulaError)
+	expectEqual(t, "cause", expectImportError(t, content, apperror.ImportRowsInvalid).RowErrors[0].Cause, apperror.CauseFormulaError)
 }
 
-func TestAWorkbookWithoutTheHeaderIsRefused(t *testing.T) {
-	expectRefusal(t, encodeWorkbook(t, excelize.NewFile()), apperror.ImportColumnsMissing)
+func TestWorkbookWithoutTheHeaderIsRefused(t *testing.T) {
+	expectImportError(t, encodeWorkbook(t, excelize.NewFile()), apperror.ImportColumnsMissing)
 }
 
-func TestAWorkbookThatCannotBeReadWholeIsRefused(t *testing.T) {
+func TestWorkbookThatCannotBeReadWholeIsRefused(t *testing.T) {
 	content := encodeWorkbook(t, createCleanWorkbook(t))
 	var otherArchive bytes.Buffer
 	writer := zip.NewWriter(&otherArchive)
@@ -165,11 +165,11 @@ func TestAWorkbookThatCannotBeReadWholeIsRefused(t *testing.T) {
 		"password":       encodeWorkbook(t, createCleanWorkbook(t), excelize.Options{Password: "secret"}),
 		"another format": otherArchive.String(),
 	} {
-		t.Run(name, func(t *testing.T) { expectRefusal(t, content, apperror.ImportUnreadable) })
+		t.Run(name, func(t *testing.T) { expectImportError(t, content, apperror.ImportUnreadable) })
 	}
 }
 
-func TestASmallWorkbookThatWouldTakeMuchMemoryIsRefused(t *testing.T) {
+func TestSmallWorkbookThatWouldTakeMuchMemoryIsRefused(t *testing.T) {
 	const sharedCell = `<c t="s"><v>9</v></c>`
 	longString := "<si><t>" + strings.Repeat("a", 60_000) + "</t></si>"
 	content := insertMarkup(t, encodeWorkbook(t, createCleanWorkbook(t)), sharedStringsPart, "</sst>", longString)
@@ -185,17 +185,17 @@ func TestASmallWorkbookThatWouldTakeMuchMemoryIsRefused(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			edited := insertMarkup(t, content, insertion.partName, insertion.closingTag, insertion.markup)
-			expectBoundedAllocation(t, 150<<20, func() { expectRefusal(t, edited, apperror.ImportTooLarge) })
+			expectBoundedAllocation(t, 150<<20, func() { expectImportError(t, edited, apperror.ImportTooLarge) })
 		})
 	}
 }
 
-func TestASheetWithAnotherExtensionDoesNotEscapeTheLimits(t *testing.T) {
+func TestSheetWithAnotherExtensionDoesNotEscapeTheLimits(t *testing.T) {
 	content := insertMarkup(t, encodeWorkbook(t, createCleanWorkbook(t)), sheetPart, "</sheetData>", "<row"+strings.Repeat(` a=""`, 100_000)+"/>")
-	expectRefusal(t, renamePart(t, content, "sheet1.xml", "sheet1.bin"), apperror.ImportUnreadable)
+	expectImportError(t, renamePart(t, content, "sheet1.xml", "sheet1.bin"), apperror.ImportUnreadable)
 }
 
-func TestAPartInTheSheetDirectoryDoesNotEscapeTheLimits(t *testing.T) {
+func TestPartInTheSheetDirectoryDoesNotEscapeTheLimits(t *testing.T) {
 	content := insertMarkup(t, encodeWorkbook(t, createCleanWorkbook(t)), "xl/workbook.xml", "</workbook>", strings.Repeat("<a/>", maxLoadedElements))
-	expectRefusal(t, renamePart(t, content, "xl/workbook.xml", "xl/worksheets/workbook.xml"), apperror.ImportTooLarge)
+	expectImportError(t, renamePart(t, content, "xl/workbook.xml", "xl/worksheets/workbook.xml"), apperror.ImportTooLarge)
 }

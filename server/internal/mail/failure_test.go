@@ -43,24 +43,24 @@ func TestReplyIsClassifiedByItsClassAndEnhancedCode(t *testing.T) {
 	} {
 		t.Run(fmt.Sprint(testCase.command, " ", testCase.code, " ", testCase.text), func(t *testing.T) {
 			sink, smtpConfig := startSink(t, smtpsink.Options{})
-			sink.SetRefusal(testCase.command, testCase.code, testCase.text)
+			sink.SetCommandError(testCase.command, testCase.code, testCase.text)
 
 			assertFailureCause(t, createSender(t, smtpConfig).Send(t.Context(), createMessage()), testCase.expected)
 		})
 	}
 }
 
-func TestPolicyRefusalAfterALoginIsARefusedSender(t *testing.T) {
+func TestPolicyErrorAfterLoginIsRefusedSender(t *testing.T) {
 	sink, smtpConfig := startSink(t, smtpsink.Options{Username: "relay-user", Password: "relay-password"})
 	smtpConfig.Username, smtpConfig.Password = "relay-user", "relay-password"
-	sink.SetRefusal(smtpsink.Rcpt, 554, "5.7.1 Sender address rejected: Access denied")
+	sink.SetCommandError(smtpsink.Rcpt, 554, "5.7.1 Sender address rejected: Access denied")
 
 	assertFailureCause(t, createSender(t, smtpConfig).Send(t.Context(), createMessage()), SenderRejected)
 }
 
-func TestRefusalIsLoggedWithItsStageAndCodesButNoAddress(t *testing.T) {
+func TestRelayErrorIsLoggedWithStageAndCodesButNoAddress(t *testing.T) {
 	sink, smtpConfig := startSink(t, smtpsink.Options{})
-	sink.SetRefusal(smtpsink.Rcpt, 550, "5.1.1 <"+recipient+">: User unknown")
+	sink.SetCommandError(smtpsink.Rcpt, 550, "5.1.1 <"+recipient+">: User unknown")
 
 	actual := DescribeFailure(createSender(t, smtpConfig).Send(t.Context(), createMessage())).String()
 

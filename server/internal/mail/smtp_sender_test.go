@@ -218,7 +218,7 @@ func TestWrongOrMissingCredentialsAreALoginFailure(t *testing.T) {
 	}
 }
 
-func TestEachRefusalHasItsCause(t *testing.T) {
+func TestEachRelayErrorHasItsCause(t *testing.T) {
 	for mode, expected := range map[smtpsink.Mode]FailureCause{
 		smtpsink.Fail:             TemporaryFailure,
 		smtpsink.RejectRecipient:  RecipientRejected,

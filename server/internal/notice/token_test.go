@@ -34,7 +34,7 @@ func TestDeriveTokenDependsOnEveryInput(t *testing.T) {
 	}
 }
 
-func TestParseTokenAcceptsWhatPeopleTypeAndPaste(t *testing.T) {
+func TestParseTokenAcceptsTypedAndPastedForms(t *testing.T) {
 	for _, input := range []string{
 		sampleToken,
 		" " + strings.ToLower(sampleToken) + ".\n",
@@ -54,7 +54,7 @@ func TestParseTokenAcceptsWhatPeopleTypeAndPaste(t *testing.T) {
 func TestParseTokenRefusesAnyOtherText(t *testing.T) {
 	for _, input := range []string{"", "RA-7K2M-9QXD", sampleToken + "A", sampleToken[1:], strings.Replace(sampleToken, "Q", "U", 1)} {
 		if token, ok := parseToken(input); ok {
-			t.Errorf("parseToken(%q) = %q, expected a refusal", input, token)
+			t.Errorf("parseToken(%q) = %q, expected an error", input, token)
 		}
 	}
 }

@@ -9,7 +9,7 @@ import (
 	"github.com/google/uuid"
 )
 
-func TestAFullQueueDropsAPushInsteadOfBlocking(t *testing.T) {
+func TestFullQueueDropsAPushInsteadOfBlocking(t *testing.T) {
 	notifier := NewNotifier(Dependencies{Logger: slog.New(slog.DiscardHandler)})
 	for range queueCapacity + 1 {
 		notifier.PushToAdmins(t.Context(), KindSubmitted, uuid.New())

@@ -13,7 +13,7 @@ func subscribeNewUser(subscriptions *registry, isAdmin bool) *Subscription {
 	return subscriptions.addSubscription(auth.Principal{UserID: uuid.New(), SessionID: uuid.New(), IsAdmin: isAdmin})
 }
 
-func TestAnAdminGetsOneEventForTheirOwnRequest(t *testing.T) {
+func TestAdminGetsOneEventForTheirOwnRequest(t *testing.T) {
 	subscriptions := newRegistry()
 	admin := subscribeNewUser(subscriptions, true)
 	subscriptions.dispatchEnvelope(envelope{UserID: admin.principal.UserID, ToAdmins: true})
@@ -22,7 +22,7 @@ func TestAnAdminGetsOneEventForTheirOwnRequest(t *testing.T) {
 	}
 }
 
-func TestAnEventReachesOneOfAThousandClients(t *testing.T) {
+func TestEventReachesOneOfAThousandClients(t *testing.T) {
 	subscriptions := newRegistry()
 	clients := make([]*Subscription, 1000)
 	for index := range clients {
@@ -36,7 +36,7 @@ func TestAnEventReachesOneOfAThousandClients(t *testing.T) {
 	}
 }
 
-func TestASlowClientIsDisconnectedWithoutDelayingAnother(t *testing.T) {
+func TestSlowClientIsDisconnectedWithoutDelayingAnother(t *testing.T) {
 	subscriptions := newRegistry()
 	slow, fast := subscribeNewUser(subscriptions, false), subscribeNewUser(subscriptions, false)
 	for range subscriptionCapacity + 1 {
@@ -48,7 +48,7 @@ func TestASlowClientIsDisconnectedWithoutDelayingAnother(t *testing.T) {
 	}
 }
 
-func TestAnEndedSubscriptionIsReleasedOnce(t *testing.T) {
+func TestEndedSubscriptionIsReleasedOnce(t *testing.T) {
 	subscriptions := newRegistry()
 	admin := subscribeNewUser(subscriptions, true)
 	subscriptions.endSubscription(admin, ErrSessionEnded)

@@ -13,7 +13,7 @@ func assertNormalized(t *testing.T, normalize func(string) (string, bool), input
 	t.Helper()
 	actual, ok := normalize(input)
 	if expected == nil && ok {
-		t.Errorf("%q was accepted as %q, expected a refusal", input, actual)
+		t.Errorf("%q was accepted as %q, expected an error", input, actual)
 	}
 	if expected != nil && (!ok || actual != *expected) {
 		t.Errorf("%q became %q (ok = %t), expected %q", input, actual, ok, *expected)

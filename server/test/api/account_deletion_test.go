@@ -194,7 +194,7 @@ func TestDeletedUsersRequestIsStillFoundByReferenceCode(t *testing.T) {
 	}
 }
 
-func TestTheQueueMarksADeletedUsersRequest(t *testing.T) {
+func TestQueueMarksADeletedUsersRequest(t *testing.T) {
 	f := startFixture(t)
 	f.admin.RejectRequest(f.requester.SubmitRequest(f.bank.ID).ID)
 	isMarked := func() bool {

@@ -9,7 +9,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func expectRefusalCode(t *testing.T, err error, expected apperror.Code) {
+func expectErrorCode(t *testing.T, err error, expected apperror.Code) {
 	t.Helper()
 	if !apperror.HasCode(err, expected) {
 		t.Errorf("error = %v, expected %s", err, expected)
@@ -61,15 +61,15 @@ func TestLastAdminCannotBeRevoked(t *testing.T) {
 	server := testserver.Start(t)
 	admin := server.CreateAdmin("Priya Nair")
 
-	expectRefusalCode(t, server.Accounts.RevokeAdmin(t.Context(), admin.Email), apperror.LastAdmin)
+	expectErrorCode(t, server.Accounts.RevokeAdmin(t.Context(), admin.Email), apperror.LastAdmin)
 }
 
 func TestRoleCommandsRefuseAMistypedAddress(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 
-	expectRefusalCode(t, server.Accounts.GrantAdmin(t.Context(), "priya@example"), apperror.ValidationFailed)
-	expectRefusalCode(t, server.Accounts.RevokeAdmin(t.Context(), "nobody@example.com"), apperror.NotFound)
+	expectErrorCode(t, server.Accounts.GrantAdmin(t.Context(), "priya@example"), apperror.ValidationFailed)
+	expectErrorCode(t, server.Accounts.RevokeAdmin(t.Context(), "nobody@example.com"), apperror.NotFound)
 }
 
 func TestLastAdminCannotDeleteTheirAccount(t *testing.T) {

@@ -16,7 +16,7 @@ func TestAccountDeletionLeavesAFailedCancellationInTheFailedList(t *testing.T) {
 	f.expectFailedCount(1)
 }
 
-func TestACancellationThatBouncesAfterAccountDeletionJoinsTheFailedList(t *testing.T) {
+func TestCancellationThatBouncesAfterAccountDeletionJoinsTheFailedList(t *testing.T) {
 	f := startFixture(t)
 	postRecall(f.admin, f.sendNotice().request.ID).ExpectSuccess()
 	cancellation := f.getLastEmailTo(f.bank.Email)

@@ -70,7 +70,7 @@ func TestUnrenderablePDFIsAcceptedWithAFailedPreview(t *testing.T) {
 	f.requester.Get(getPreviewPath(uploaded.ID)).ExpectError(http.StatusNotFound, apperror.NotFound)
 }
 
-func TestOwnerOfADraftLearnsThatAnImageDoesNotDecode(t *testing.T) {
+func TestUndecodableDraftImageIsReportedToItsOwner(t *testing.T) {
 	f := startFixture(t)
 	content := samplefile.JPEGOfSize(64, 64)
 	// The first quantization table gets the invalid number 15.

@@ -13,21 +13,21 @@ import (
 
 const statusSessionEnded websocket.StatusCode = 4401
 
-func TestASocketWithAnInvalidTokenIsClosed(t *testing.T) {
+func TestSocketWithAnInvalidTokenIsClosed(t *testing.T) {
 	f := startFixture(t)
 	socket := f.CreateAnonymousClient().DialEventSocket()
 	socket.SendToken("not-a-token")
 	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), statusSessionEnded)
 }
 
-func TestASilentSocketIsDroppedWithoutEndingTheSession(t *testing.T) {
+func TestSilentSocketIsDroppedWithoutEndingTheSession(t *testing.T) {
 	f := startFixture(t)
 	if status := f.CreateAnonymousClient().DialEventSocket().WaitForClose(); status == statusSessionEnded {
 		t.Errorf("close status = %d", status)
 	}
 }
 
-func TestAChangeReachesTheOwnerAndAdmins(t *testing.T) {
+func TestChangeReachesTheOwnerAndAdmins(t *testing.T) {
 	f := startFixture(t)
 	sockets := []testserver.EventSocket{f.requester.OpenEventSocket(), f.admin.OpenEventSocket()}
 	request := f.submitRequest()
@@ -36,7 +36,7 @@ func TestAChangeReachesTheOwnerAndAdmins(t *testing.T) {
 	}
 }
 
-func TestAChangeDoesNotReachAnotherUser(t *testing.T) {
+func TestChangeDoesNotReachAnotherUser(t *testing.T) {
 	f := startFixture(t)
 	other := f.CreateUser("Sam Reed")
 	socket := other.OpenEventSocket()
@@ -45,7 +45,7 @@ func TestAChangeDoesNotReachAnotherUser(t *testing.T) {
 	testserver.ExpectEqual(t, "first requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, ownRequest.ID)
 }
 
-func TestAnAccountDeletionAnnouncesItsRequestsToAdmins(t *testing.T) {
+func TestAccountDeletionAnnouncesItsRequestsToAdmins(t *testing.T) {
 	f := startFixture(t)
 	socket := f.admin.OpenEventSocket()
 	request := f.submitRequest()
@@ -58,14 +58,14 @@ func TestAnAccountDeletionAnnouncesItsRequestsToAdmins(t *testing.T) {
 	testserver.ExpectEqual(t, "requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
 }
 
-func TestAnInstitutionChangeReachesRequesters(t *testing.T) {
+func TestInstitutionChangeReachesRequesters(t *testing.T) {
 	f := startFixture(t)
 	socket := f.requester.OpenEventSocket()
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Active: new(false)})
 	testserver.ExpectEqual(t, "event", socket.WaitForEvent(oapi.EventTypeInstitutionsChanged), oapi.Event{Type: oapi.EventTypeInstitutionsChanged})
 }
 
-func TestAnInstitutionsAnswerIsPushedToTheRequester(t *testing.T) {
+func TestInstitutionsAnswerIsPushedToTheRequester(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.requester.RegisterPushToken()
@@ -76,7 +76,7 @@ func TestAnInstitutionsAnswerIsPushedToTheRequester(t *testing.T) {
 	testserver.ExpectEqual(t, "push", socket.WaitForEvent(oapi.EventTypePush), expected)
 }
 
-func TestAPushCrossesReplicasAndCarriesIdentifiersOnly(t *testing.T) {
+func TestPushCrossesReplicasAndCarriesIdentifiersOnly(t *testing.T) {
 	f := startFixture(t)
 	f.admin.RegisterPushToken()
 	socket := f.admin.ConnectTo(f.StartReplica().URL).OpenEventSocket()
@@ -104,7 +104,7 @@ func TestAccountDeletionClosesTheSocket(t *testing.T) {
 	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), statusSessionEnded)
 }
 
-func TestAnExpiredSessionsSocketIsClosed(t *testing.T) {
+func TestExpiredSessionsSocketIsClosed(t *testing.T) {
 	f := startFixture(t)
 	socket := f.requester.OpenEventSocket()
 	f.Clock.Advance(30 * 24 * time.Hour)
@@ -112,7 +112,7 @@ func TestAnExpiredSessionsSocketIsClosed(t *testing.T) {
 	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), statusSessionEnded)
 }
 
-func TestANewAdminsOpenSocketGetsEveryChange(t *testing.T) {
+func TestNewAdminsOpenSocketGetsEveryChange(t *testing.T) {
 	f := startFixture(t)
 	promoted := f.CreateUser("Priya Nair")
 	socket := promoted.OpenEventSocket()
@@ -123,7 +123,7 @@ func TestANewAdminsOpenSocketGetsEveryChange(t *testing.T) {
 	testserver.ExpectEqual(t, "requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
 }
 
-func TestARevokedAdminsOpenSocketGetsOnlyTheirOwnChanges(t *testing.T) {
+func TestRevokedAdminsOpenSocketGetsOnlyTheirOwnChanges(t *testing.T) {
 	f := startFixture(t)
 	revoked := f.CreateAdmin("Priya Nair")
 	socket := revoked.OpenEventSocket()
@@ -134,7 +134,7 @@ func TestARevokedAdminsOpenSocketGetsOnlyTheirOwnChanges(t *testing.T) {
 	testserver.ExpectEqual(t, "first requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, ownRequest.ID)
 }
 
-func TestALostListenerConnectionMakesClientsReconnect(t *testing.T) {
+func TestLostListenerConnectionMakesClientsReconnect(t *testing.T) {
 	f := startFixture(t)
 	socket := f.requester.OpenEventSocket()
 	f.terminateConnections(`query = 'listen "live_events"'`)
@@ -145,7 +145,7 @@ func TestALostListenerConnectionMakesClientsReconnect(t *testing.T) {
 	testserver.ExpectEqual(t, "requestId", *socket.WaitForEvent(oapi.EventTypeRequestChanged).RequestID, request.ID)
 }
 
-func TestShutdownTellsClientsToReconnect(t *testing.T) {
+func TestShutdownClosesSocketsWithReconnectStatus(t *testing.T) {
 	f := startFixture(t)
 	socket := f.requester.OpenEventSocket()
 	f.Stop()

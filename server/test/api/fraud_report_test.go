@@ -47,7 +47,7 @@ func (f fixture) readRequesterData(t *testing.T, requestID uuid.UUID) []string {
 	return data
 }
 
-func TestAFraudReportReachesTheAdmins(t *testing.T) {
+func TestFraudReportReachesTheAdmins(t *testing.T) {
 	f := startPushFixture(t)
 	sent := f.sendNotice()
 	f.waitForIdleJobs()
@@ -60,7 +60,7 @@ func TestAFraudReportReachesTheAdmins(t *testing.T) {
 	testserver.ExpectEqual(t, "pushes", f.waitForPushes(token, 1), []push.Payload{{Kind: push.KindFraudReported, RequestID: sent.request.ID}})
 }
 
-func TestAFraudReportChangesNothingThatTheRequesterReads(t *testing.T) {
+func TestFraudReportChangesNothingThatTheRequesterReads(t *testing.T) {
 	for _, earlierResponse := range []string{"", "updated", "customer_not_found"} {
 		t.Run("earlier response "+earlierResponse, func(t *testing.T) {
 			f := startFixture(t)
@@ -91,14 +91,14 @@ func TestReturningToTheEarlierResponseChangesNothingThatTheRequesterReads(t *tes
 	testserver.ExpectEqual(t, "isRetracted", listFraudReports(f.admin)[0].IsRetracted, true)
 }
 
-func TestAReportedNoticeShowsTheUsualReminderTime(t *testing.T) {
+func TestReportedNoticeShowsTheUsualReminderTime(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendReportedNotice()
 	f.sweepRemindersAfter(reminderDelay)
 	testserver.ExpectEqual(t, "remindedAt", f.getMoveNotification(sent.request.ID).RemindedAt, new(f.Clock.Now()))
 }
 
-func TestAnAdminReadsNoFraudReportOnTheirOwnRequest(t *testing.T) {
+func TestAdminReadsNoFraudReportOnTheirOwnRequest(t *testing.T) {
 	f := startFixture(t)
 	f.requester = f.CreateAdmin("Priya Shah")
 	sent := f.sendNotice()
@@ -113,7 +113,7 @@ func TestAnAdminReadsNoFraudReportOnTheirOwnRequest(t *testing.T) {
 	dismissFraudReport(f.requester, listFraudReports(f.admin)[0]).ExpectError(http.StatusNotFound, apperror.NotFound)
 }
 
-func TestTheRequesterGetsNoEventOfAFraudReportEvenAsAnAdmin(t *testing.T) {
+func TestRequesterGetsNoEventOfAFraudReportEvenAsAnAdmin(t *testing.T) {
 	f := startFixture(t)
 	f.requester = f.CreateAdmin("Priya Shah")
 	sent := f.sendNotice()
@@ -149,7 +149,7 @@ func TestRepeatingADismissedReportDoesNotReopenIt(t *testing.T) {
 	testserver.ExpectEqual(t, "report count", len(listFraudReports(f.admin)), 0)
 }
 
-func TestANewNoteReopensADismissedReport(t *testing.T) {
+func TestNewNoteReopensADismissedReport(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendReportedNotice()
 	dismissFraudReport(f.admin, listFraudReports(f.admin)[0]).ExpectSuccess()
@@ -157,17 +157,17 @@ func TestANewNoteReopensADismissedReport(t *testing.T) {
 	testserver.ExpectEqual(t, "note", listFraudReports(f.admin)[0].Note, new("The customer has now phoned us."))
 }
 
-func TestThePageKeepsAFraudNoteOutOfTheForm(t *testing.T) {
+func TestPageKeepsAFraudNoteOutOfTheForm(t *testing.T) {
 	f := startFixture(t)
 	expectNoticePage(t, f.getNoticePage(f.sendReportedNotice().path), http.StatusOK, "Reported to Readdress", fraudNote, "></textarea>")
 }
 
-func TestTheFormWarnsThatTheNotesReaderIsUnverified(t *testing.T) {
+func TestFormWarnsThatTheNotesReaderIsUnverified(t *testing.T) {
 	f := startFixture(t)
 	expectNoticePage(t, f.getNoticePage(f.sendNotice().path), http.StatusOK, "We have not verified who will read this note")
 }
 
-func TestANewRecipientDoesNotSeeTheReportOfAnEarlierAddress(t *testing.T) {
+func TestNewRecipientDoesNotSeeTheReportOfAnEarlierAddress(t *testing.T) {
 	f := startFixture(t)
 	f.sendReportedNotice()
 	correctedEmail := f.correctBankEmail()

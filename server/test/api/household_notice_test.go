@@ -97,7 +97,7 @@ func TestCorrectionKeepsEachInstitutionsPeopleAndReferences(t *testing.T) {
 	f.expectNotice(f.bank.Email, []string{"Flat 8", "ACC-MAYA", "ACC-DEV"}, []string{"Anika"})
 }
 
-func TestTellingAnInstitutionOfAnotherPersonKeepsTheEarlierPeople(t *testing.T) {
+func TestExtensionWithAnotherPersonKeepsEarlierPeople(t *testing.T) {
 	f := startFixture(t).addSchool()
 	extension := prepareExtension(f.requester, f.approveAndSend(f.prepareFamily()), f.bank.ID)
 	extension.HouseholdMembers = []oapi.HouseholdMember{createMember(daughterName, f.bank.ID, "ACC-ANIKA")}
@@ -114,7 +114,7 @@ func (f fixture) failBankMove(submission oapi.Submission) oapi.Notification {
 	return f.waitForDelivery(f.approveSubmission(submission).ID, oapi.NotificationStatusFailed)
 }
 
-func TestALaterMoveOfOnePersonLeavesAnothersUndeliveredNotice(t *testing.T) {
+func TestLaterMoveOfOnePersonLeavesAnothersUndeliveredNotice(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failBankMove(f.prepareBankMove("1 First Road", false, true))
 	f.approveAndSend(f.prepareBankMove("2 Second Road", true, false))
@@ -123,7 +123,7 @@ func TestALaterMoveOfOnePersonLeavesAnothersUndeliveredNotice(t *testing.T) {
 	f.expectNotice(f.bank.Email, []string{partnerName, "1 First Road"}, []string{"2 Second Road"})
 }
 
-func TestASharedNoticeIsSentOnlyAboutThoseWithoutALaterMove(t *testing.T) {
+func TestSharedNoticeIsSentOnlyAboutThoseWithoutALaterMove(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failBankMove(f.prepareBankMove("1 First Road", true, true))
 	f.approveAndSend(f.prepareBankMove("2 Second Road", true, false))
@@ -132,7 +132,7 @@ func TestASharedNoticeIsSentOnlyAboutThoseWithoutALaterMove(t *testing.T) {
 	expectSubstrings(t, email.Subject, "Change of address: Dev Okafor (")
 }
 
-func TestASharedNoticeIsSupersededOnceEachPersonHasALaterMove(t *testing.T) {
+func TestSharedNoticeIsSupersededOnceEachPersonHasALaterMove(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failBankMove(f.prepareBankMove("1 First Road", true, true))
 	f.approveAndSend(f.prepareBankMove("2 Second Road", true, false))
@@ -188,7 +188,7 @@ func TestRemovingTheEndDateIsACorrection(t *testing.T) {
 	f.expectNotice(f.bank.Email, []string{"Correction", "Was: " + printedEndDate, "Now: none (a permanent move)"}, nil)
 }
 
-func TestTellingMoreInstitutionsKeepsTheEndDate(t *testing.T) {
+func TestExtensionKeepsEndDate(t *testing.T) {
 	f := startFixture(t)
 	submission, _ := f.prepareTemporaryMove()
 	extension := prepareExtension(f.requester, f.approveSubmission(submission), f.utility.ID)

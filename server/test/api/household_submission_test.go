@@ -95,7 +95,7 @@ func TestSearchFindsAHouseholdMember(t *testing.T) {
 	expectSearchResults(f.fixture, []uuid.UUID{f.requester.Submit(f.prepareFamily()).ID}, "anika", "Okafor, Rohan")
 }
 
-func TestAMembersNameOrReferenceMakesARequestSimilar(t *testing.T) {
+func TestMembersNameOrReferenceMakesARequestSimilar(t *testing.T) {
 	f := startFixture(t).addSchool()
 	original := f.requester.Submit(f.prepareFamily())
 	byName := f.submitFromNewAccount(partnerName, f.utility.ID, "")

@@ -46,8 +46,8 @@ func TestServerErrorRevealsNoCause(t *testing.T) {
 		_, err := f.Database.Pool.Exec(context.Background(), "ALTER VIEW renamed_queue_items RENAME TO queue_items")
 		testserver.RequireNoError(t, err)
 	})
-	refusal := f.admin.Get("/admin/requests?status=pending").ExpectError(http.StatusInternalServerError, apperror.Internal)
-	testserver.ExpectEqual(t, "message", refusal.Message, "internal server error")
+	appError := f.admin.Get("/admin/requests?status=pending").ExpectError(http.StatusInternalServerError, apperror.Internal)
+	testserver.ExpectEqual(t, "message", appError.Message, "internal server error")
 }
 
 func TestResponsesCarrySecurityHeaders(t *testing.T) {

@@ -10,7 +10,7 @@ import (
 
 func formatImportRow(name, email string) string { return name + ",bank," + email + "\n" }
 
-func TestARowWithOtherMarksAndAnotherAddressIsNewAndNamesTheSimilarInstitution(t *testing.T) {
+func TestRowWithOtherDiacriticsAndAddressIsCreatedAsSimilar(t *testing.T) {
 	f := startFixture(t)
 	for existingName, importedName := range map[string]string{
 		"かき銀行": "かぎ銀行", "Ngân hàng Hòa": "Ngân hàng Hóa", "Đông Á": "Dông Á", "ธนาคารใหม่": "ธนาคารใหม", "Чайка": "Чаика",
@@ -24,7 +24,7 @@ func TestARowWithOtherMarksAndAnotherAddressIsNewAndNamesTheSimilarInstitution(t
 	}
 }
 
-func TestARowWithTheSameAddressUpdatesTheSpelling(t *testing.T) {
+func TestRowWithTheSameAddressUpdatesTheSpelling(t *testing.T) {
 	f := startFixture(t)
 	for existingName, importedName := range map[string]string{
 		"Credit Nord": "Crédit Nord", "NORTH BANK": "North Bank", "St Annes": "St Anne’s",
@@ -37,7 +37,7 @@ func TestARowWithTheSameAddressUpdatesTheSpelling(t *testing.T) {
 	}
 }
 
-func TestARowInAnotherCaseUpdatesTheAddressOnce(t *testing.T) {
+func TestRowInAnotherCaseUpdatesTheAddressOnce(t *testing.T) {
 	f := startFixture(t)
 	content := importHeader + formatImportRow("HARBOUR BANK", "new@harbour.example")
 	testserver.ExpectEqual(t, "first import", getImportCounts(f.importInstitutions("", content)), importCounts{Updated: 1})
@@ -51,7 +51,7 @@ func TestSimilarNamesInOneFileAreTwoInstitutions(t *testing.T) {
 	testserver.ExpectEqual(t, "second import", getImportCounts(f.importInstitutions("", content)), importCounts{Unchanged: 2})
 }
 
-func TestAnImportRepairsAnAddressThatASimilarNameOverwrote(t *testing.T) {
+func TestImportRepairsAnAddressThatASimilarNameOverwrote(t *testing.T) {
 	f := startFixture(t)
 	kaki := f.admin.CreateInstitution("かき銀行")
 	result := f.importInstitutions("", importHeader+formatImportRow("かぎ銀行", kaki.Email)+formatImportRow("かき銀行", "post@kaki.example"))

@@ -37,7 +37,7 @@ func (f fixture) readInstitutionList() string {
 	return string(f.admin.Get("/admin/institutions").ExpectSuccess().Body)
 }
 
-func TestADryRunDescribesTheImportAndChangesNothing(t *testing.T) {
+func TestDryRunDescribesTheImportAndChangesNothing(t *testing.T) {
 	f := startFixture(t)
 	before := f.readInstitutionList()
 	result := f.importInstitutions("?dryRun=true", importFile+"City Water,bank,"+f.utility.Email)
@@ -59,13 +59,13 @@ func TestADryRunDescribesTheImportAndChangesNothing(t *testing.T) {
 	testserver.ExpectEqual(t, "institutions", f.readInstitutionList(), before)
 }
 
-func TestAnImportAddsNewNames(t *testing.T) {
+func TestImportAddsNewNames(t *testing.T) {
 	f := startFixture(t)
 	f.importInstitutions("", importFile)
 	testserver.ExpectEqual(t, "names", listInstitutionNames(f.requester, "/institutions"), []string{"City Water", "Harbour Bank", "North College"})
 }
 
-func TestAnImportUpdatesOnlyTheCategoryAndAddressOfAnExistingName(t *testing.T) {
+func TestImportUpdatesOnlyTheCategoryAndAddressOfAnExistingName(t *testing.T) {
 	f := startFixture(t)
 	expected := f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Active: new(false), ReferenceLabel: new("IBAN")})
 	f.importInstitutions("", importFile)
@@ -93,7 +93,7 @@ func TestConcurrentImportsCreateAnInstitutionOnce(t *testing.T) {
 	testserver.ExpectEqual(t, "total createdCount", first.CreatedCount+second.CreatedCount, 1)
 }
 
-func TestThePreviewNamesDeactivatedInstitutionsWhetherOrNotTheyChange(t *testing.T) {
+func TestPreviewNamesDeactivatedInstitutionsWhetherOrNotTheyChange(t *testing.T) {
 	f := startFixture(t)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Active: new(false)})
 	f.patchInstitution(f.utility.ID, oapi.InstitutionUpdate{Active: new(false)})
@@ -105,7 +105,7 @@ func TestThePreviewNamesDeactivatedInstitutionsWhetherOrNotTheyChange(t *testing
 	})
 }
 
-func TestAWorkbookIsImportedAndItsIgnoredPartsAreNamed(t *testing.T) {
+func TestWorkbookIsImportedAndItsIgnoredPartsAreNamed(t *testing.T) {
 	f := startFixture(t)
 	workbook := excelize.NewFile()
 	_, err := workbook.NewSheet("Notes")
@@ -123,15 +123,15 @@ func TestAWorkbookIsImportedAndItsIgnoredPartsAreNamed(t *testing.T) {
 func TestOneInvalidRowImportsNothing(t *testing.T) {
 	f := startFixture(t)
 	before := f.readInstitutionList()
-	refusal := f.admin.PostFile(importPath, "institutions.csv", []byte(importFile+"Acme,bank,acme.example")).
+	appError := f.admin.PostFile(importPath, "institutions.csv", []byte(importFile+"Acme,bank,acme.example")).
 		ExpectError(http.StatusUnprocessableEntity, apperror.ImportRowsInvalid)
 
-	testserver.ExpectEqual(t, "rowErrors", refusal.RowErrors,
+	testserver.ExpectEqual(t, "rowErrors", appError.RowErrors,
 		[]apperror.RowError{{Row: 4, Column: "email", Code: apperror.FieldInvalid, Value: "acme.example"}})
 	testserver.ExpectEqual(t, "institutions", f.readInstitutionList(), before)
 }
 
-func TestAnImportOverTwoMegabytesIsRefused(t *testing.T) {
+func TestImportOverTwoMegabytesIsRefused(t *testing.T) {
 	f := startFixture(t)
 	f.admin.PostFile(importPath, "institutions.csv", []byte(importFile+strings.Repeat("\n", 2<<20))).
 		ExpectError(http.StatusUnprocessableEntity, apperror.ImportTooLarge)

@@ -25,14 +25,14 @@ func TestKeywordsAreNormalizedAndListedForRequesters(t *testing.T) {
 	testserver.ExpectEqual(t, "keywords", listed.Keywords, []string{"dentist", "clínica dental"})
 }
 
-func TestAnUpdateWithoutKeywordsKeepsThem(t *testing.T) {
+func TestUpdateWithoutKeywordsKeepsThem(t *testing.T) {
 	f := startFixture(t)
 	f.setBankKeywords("mortgage").ExpectSuccess()
 	f.admin.Send(http.MethodPatch, getInstitutionPath(f.bank.ID), oapi.InstitutionUpdate{Name: new("Harbour")}).ExpectSuccess()
 	testserver.ExpectEqual(t, "keywords", f.readInstitution(f.bank.ID).Keywords, []string{"mortgage"})
 }
 
-func TestAnEmptyListRemovesTheKeywords(t *testing.T) {
+func TestEmptyListRemovesTheKeywords(t *testing.T) {
 	f := startFixture(t)
 	f.setBankKeywords("mortgage").ExpectSuccess()
 	f.setBankKeywords().ExpectSuccess()

@@ -28,7 +28,7 @@ func (f fixture) readInstitution(id uuid.UUID) oapi.AdminInstitution {
 	return testserver.Decode[oapi.AdminInstitution](f.admin.Get(getInstitutionPath(id)))
 }
 
-func TestANewInstitutionIsNormalizedAndActive(t *testing.T) {
+func TestNewInstitutionIsNormalizedAndActive(t *testing.T) {
 	f := startFixture(t)
 	created := testserver.Decode[oapi.AdminInstitution](f.admin.Post("/admin/institutions", oapi.InstitutionCreation{
 		Name: " Cre\u0301dit\nNord ", Category: oapi.InstitutionCategoryBank, Email: " Mail@Nord.example ", ReferenceLabel: new(" IBAN "),
@@ -44,17 +44,17 @@ func TestANewInstitutionIsNormalizedAndActive(t *testing.T) {
 
 func TestEveryInvalidInstitutionFieldIsNamed(t *testing.T) {
 	f := startFixture(t)
-	refusal := f.admin.Post("/admin/institutions", oapi.InstitutionCreation{
+	appError := f.admin.Post("/admin/institutions", oapi.InstitutionCreation{
 		Name: " ", Category: "shop", Email: "a@example.com, b@example.com", ReferenceLabel: new(strings.Repeat("x", 41)),
 	}).ExpectError(http.StatusUnprocessableEntity, apperror.ValidationFailed)
 
-	testserver.ExpectEqual(t, "fieldErrors", refusal.FieldErrors, apperror.FieldErrors{
+	testserver.ExpectEqual(t, "fieldErrors", appError.FieldErrors, apperror.FieldErrors{
 		"name": apperror.FieldRequired, "category": apperror.FieldInvalid,
 		"email": apperror.FieldInvalid, "referenceLabel": apperror.FieldTooLong,
 	})
 }
 
-func TestAnInstitutionsNameIsUniqueWithoutCase(t *testing.T) {
+func TestInstitutionsNameIsUniqueWithoutCase(t *testing.T) {
 	f := startFixture(t)
 	creation := oapi.InstitutionCreation{Name: "HARBOUR  bank", Category: oapi.InstitutionCategoryBank, Email: "a@example.com"}
 	f.admin.Post("/admin/institutions", creation).ExpectFieldError("name", apperror.FieldDuplicate)
@@ -73,13 +73,13 @@ func TestConcurrentEditsOfDifferentInstitutionFieldsAreBothKept(t *testing.T) {
 	testserver.ExpectEqual(t, "institution", f.readInstitution(f.bank.ID), expected)
 }
 
-func TestAnEmptyReferenceLabelRemovesIt(t *testing.T) {
+func TestEmptyReferenceLabelRemovesIt(t *testing.T) {
 	f := startFixture(t)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{ReferenceLabel: new("IBAN")})
 	testserver.ExpectEqual(t, "referenceLabel", f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{ReferenceLabel: new("")}).ReferenceLabel, nil)
 }
 
-func TestAnUnknownInstitutionIsNotFound(t *testing.T) {
+func TestUnknownInstitutionIsNotFound(t *testing.T) {
 	f := startFixture(t)
 	path := getInstitutionPath(uuid.New())
 	for _, response := range []testserver.Response{
@@ -94,7 +94,7 @@ func TestRequestersSeeNoInstitutionEmailAddress(t *testing.T) {
 	expectNoSubstrings(t, string(f.requester.Get("/institutions").ExpectSuccess().Body), "@", "email")
 }
 
-func TestADeactivatedInstitutionLeavesOnlyThePicker(t *testing.T) {
+func TestDeactivatedInstitutionLeavesOnlyThePicker(t *testing.T) {
 	f := startFixture(t)
 	request := f.requester.SubmitRequest(f.bank.ID)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Active: new(false)})
@@ -104,7 +104,7 @@ func TestADeactivatedInstitutionLeavesOnlyThePicker(t *testing.T) {
 	testserver.ExpectEqual(t, "request", f.requester.GetRequest(request.ID).Institutions[0].Name, "Harbour Bank")
 }
 
-func TestAReactivatedInstitutionReturnsToThePicker(t *testing.T) {
+func TestReactivatedInstitutionReturnsToThePicker(t *testing.T) {
 	f := startFixture(t)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Active: new(false)})
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Active: new(true)})

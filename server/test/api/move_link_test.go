@@ -43,7 +43,7 @@ func TestExtensionWithAnotherAddressIsRefused(t *testing.T) {
 	f.requester.Post("/requests", submission).ExpectError(http.StatusUnprocessableEntity, apperror.MoveMismatch)
 }
 
-func TestReviewOfExtensionNamesInstitutionsAlreadyTold(t *testing.T) {
+func TestReviewOfExtensionNamesNotifiedInstitutions(t *testing.T) {
 	f := startFixture(t)
 	extension := f.requester.Submit(prepareExtension(f.requester, f.approveRequestToBank(), f.bank.ID, f.utility.ID))
 	testserver.ExpectEqual(t, "repeatedInstitutionIds", f.admin.GetReview(extension.ID).Review.RepeatedInstitutionIDs, &[]uuid.UUID{f.bank.ID})
@@ -146,7 +146,7 @@ func TestCorrectionReplayAfterApprovalChangesNothing(t *testing.T) {
 	testserver.ExpectEqual(t, "status", f.requester.Submit(submission).Status, oapi.RequestStatusApproved)
 }
 
-func TestResubmittedCorrectionCoversInstitutionsToldSince(t *testing.T) {
+func TestResubmittedCorrectionCoversInstitutionsNotifiedSince(t *testing.T) {
 	f := startFixture(t)
 	first := f.approveRequestToBank()
 	rejected := f.admin.RejectRequest(f.requester.Submit(prepareFlatCorrection(f.requester, first)).ID)

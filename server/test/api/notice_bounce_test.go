@@ -9,7 +9,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestABounceFailsTheNoticeForTheAdminAndTheRequester(t *testing.T) {
+func TestBounceFailsTheNoticeForTheAdminAndTheRequester(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	testserver.ExpectEqual(t, "isKnown", f.recordBounce(getMessageID(notice.email)), true)
@@ -25,7 +25,7 @@ func TestABounceFailsTheNoticeForTheAdminAndTheRequester(t *testing.T) {
 	testserver.ExpectEqual(t, "email_failed events", len(selectAuditEvents(request, oapi.AuditActionEmailFailed)), 1)
 }
 
-func TestABounceClosesTheLinkAndDiscardsItsResponse(t *testing.T) {
+func TestBounceClosesTheLinkAndDiscardsItsResponse(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.respondToNotice(notice.path, "updated", "Done").ExpectSuccess()
@@ -35,7 +35,7 @@ func TestABounceClosesTheLinkAndDiscardsItsResponse(t *testing.T) {
 	expectNoResponse(t, f.requester.GetRequest(notice.request.ID))
 }
 
-func TestABouncedLinkStaysClosedAfterAResendToTheSameAddress(t *testing.T) {
+func TestBouncedLinkStaysClosedAfterAResendToTheSameAddress(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.recordBounce(getMessageID(notice.email))
@@ -45,7 +45,7 @@ func TestABouncedLinkStaysClosedAfterAResendToTheSameAddress(t *testing.T) {
 	f.expectClosedLink(notice.path)
 }
 
-func TestARepeatedBounceChangesNothing(t *testing.T) {
+func TestRepeatedBounceChangesNothing(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.recordBounce(getMessageID(notice.email))
@@ -58,7 +58,7 @@ func TestARepeatedBounceChangesNothing(t *testing.T) {
 	testserver.ExpectEqual(t, "auditEvents", actual.AuditEvents, expected.AuditEvents)
 }
 
-func TestAMessageIDGuessedFromTheNotificationIsUnknown(t *testing.T) {
+func TestMessageIDGuessedFromTheNotificationIsUnknown(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	sent := f.getNotification(notice.request.ID)
@@ -68,7 +68,7 @@ func TestAMessageIDGuessedFromTheNotificationIsUnknown(t *testing.T) {
 	testserver.ExpectEqual(t, "notification", f.getNotification(notice.request.ID), sent)
 }
 
-func TestABounceBeforeTheRelaysReplyIsNotOverwritten(t *testing.T) {
+func TestBounceBeforeTheRelaysReplyIsNotOverwritten(t *testing.T) {
 	f := startFixture(t)
 	request := f.approveRequestToHangingBank()
 	f.recordBounce(*f.getNotification(request.ID).ProviderMessageID)
@@ -80,7 +80,7 @@ func TestABounceBeforeTheRelaysReplyIsNotOverwritten(t *testing.T) {
 	testserver.ExpectEqual(t, "attempts", notification.Attempts, 1)
 }
 
-func TestALateBounceFromAnEarlierAddressLeavesTheResendSent(t *testing.T) {
+func TestLateBounceFromAnEarlierAddressLeavesTheResendSent(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	correctedEmail := f.correctBankEmail()
@@ -95,7 +95,7 @@ func TestALateBounceFromAnEarlierAddressLeavesTheResendSent(t *testing.T) {
 	f.expectFailedCount(0)
 }
 
-func TestABouncedResendKeepsTheResponseToTheFirstEmail(t *testing.T) {
+func TestBouncedResendKeepsTheResponseToTheFirstEmail(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.respondToNotice(notice.path, "updated", "Done").ExpectSuccess()
@@ -105,7 +105,7 @@ func TestABouncedResendKeepsTheResponseToTheFirstEmail(t *testing.T) {
 	testserver.ExpectEqual(t, "institutionNote", f.getNotification(notice.request.ID).InstitutionNote, new("Done"))
 }
 
-func TestABounceAfterAccountDeletionStoresNoReason(t *testing.T) {
+func TestBounceAfterAccountDeletionStoresNoReason(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	deleteAccount(f.requester).ExpectSuccess()
@@ -115,7 +115,7 @@ func TestABounceAfterAccountDeletionStoresNoReason(t *testing.T) {
 	f.expectFailedCount(0)
 }
 
-func TestASentNoticeSaysWhetherItsBounceWouldBeRead(t *testing.T) {
+func TestSentNoticeReportsWhetherBouncesAreRead(t *testing.T) {
 	f := startFixture(t)
 	untracked := f.sendNotice()
 	f.Notices.ReadsBounces = true

@@ -10,7 +10,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestACancellationIsSentOnceAndPrintsNoAddress(t *testing.T) {
+func TestCancellationIsSentOnceAndPrintsNoAddress(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 	postCancellation(f.requester, sent.request.ID).ExpectSuccess()
@@ -25,7 +25,7 @@ func TestACancellationIsSentOnceAndPrintsNoAddress(t *testing.T) {
 	expectNoSubstrings(t, email.Text+email.HTML, "Mill Lane", "Alder Grove")
 }
 
-func TestThePagesOfACancelledNoticeAndOfItsCancellationSaySoAndTakeNoResponse(t *testing.T) {
+func TestCancelledNoticeAndCancellationPagesAreReadOnly(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	postCancellation(f.requester, sent.request.ID).ExpectSuccess()
@@ -50,7 +50,7 @@ func TestCancellingStopsAQueuedEmailAndSendsNothing(t *testing.T) {
 	testserver.ExpectEqual(t, "progress", f.getMoveNotification(queued.RequestID).Progress, oapi.ProgressClosed)
 }
 
-func TestACancellationFollowsTheEmailThatIsBeingSent(t *testing.T) {
+func TestCancellationFollowsTheEmailThatIsBeingSent(t *testing.T) {
 	f := startFixture(t)
 	postCancellation(f.requester, f.approveRequestToHangingBank().ID).ExpectSuccess()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
@@ -68,7 +68,7 @@ func TestOneCancellationNamesEveryNoticeOfTheMove(t *testing.T) {
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, sent.request.ReferenceCode, correction.ReferenceCode)
 }
 
-func TestCancellingAnEarlierMoveLeavesALaterOneAlone(t *testing.T) {
+func TestCancellingEarlierMoveKeepsLaterMove(t *testing.T) {
 	f := startFixture(t)
 	earlier := f.sendNotice()
 	f.sendNotice()
@@ -78,7 +78,7 @@ func TestCancellingAnEarlierMoveLeavesALaterOneAlone(t *testing.T) {
 	expectNoticePage(t, f.getNoticePage(getNoticePath(f.getLastEmailTo(f.bank.Email))), http.StatusOK, "Genuine")
 }
 
-func TestCancellingTheLaterMoveTooNamesBoth(t *testing.T) {
+func TestCancellationOfBothMovesNamesBoth(t *testing.T) {
 	f := startFixture(t)
 	earlier, later := f.sendNotice(), f.sendNotice()
 	postCancellation(f.requester, earlier.request.ID).ExpectSuccess()
@@ -88,7 +88,7 @@ func TestCancellingTheLaterMoveTooNamesBoth(t *testing.T) {
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, earlier.request.ReferenceCode, later.request.ReferenceCode)
 }
 
-func TestMovesThatAreCancelledNewestFirstEachGetTheirOwnCancellation(t *testing.T) {
+func TestCancellingNewestFirstSendsOneCancellationPerMove(t *testing.T) {
 	f := startFixture(t)
 	earlier, later := f.sendNotice(), f.sendNotice()
 	postCancellation(f.requester, later.request.ID).ExpectSuccess()
@@ -99,7 +99,7 @@ func TestMovesThatAreCancelledNewestFirstEachGetTheirOwnCancellation(t *testing.
 	f.expectBankEmailCount(4)
 }
 
-func TestALaterMoveStopsAFailedCancellation(t *testing.T) {
+func TestLaterMoveStopsAFailedCancellation(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Fail)
@@ -114,7 +114,7 @@ func TestALaterMoveStopsAFailedCancellation(t *testing.T) {
 	f.postNoticeAction(sent.request.ID, "resend", nil).ExpectError(http.StatusConflict, apperror.NoticeSuperseded)
 }
 
-func TestACancellationThatALaterMoveStoppedIsPartOfThatMovesCancellation(t *testing.T) {
+func TestCancellationIncludesSupersededCancellation(t *testing.T) {
 	f := startFixture(t)
 	earlier := f.sendNotice()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Fail)
@@ -127,13 +127,13 @@ func TestACancellationThatALaterMoveStoppedIsPartOfThatMovesCancellation(t *test
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, earlier.request.ReferenceCode, later.request.ReferenceCode)
 }
 
-func TestARecallClosesTheMovesFraudReports(t *testing.T) {
+func TestRecallClosesTheMovesFraudReports(t *testing.T) {
 	f := startFixture(t)
 	postRecall(f.admin, f.sendReportedNotice().request.ID).ExpectSuccess()
 	testserver.ExpectEqual(t, "report count", len(listFraudReports(f.admin)), 0)
 }
 
-func TestARecallAfterAccountDeletionSendsAVerifiableCancellationWithoutAName(t *testing.T) {
+func TestRecallAfterAccountDeletionSendsAVerifiableCancellationWithoutAName(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 	deleteAccount(f.requester).ExpectSuccess()
@@ -144,7 +144,7 @@ func TestARecallAfterAccountDeletionSendsAVerifiableCancellationWithoutAName(t *
 	expectNoticePage(t, f.getNoticePage(getNoticePath(email)), http.StatusOK, "This notice was cancelled", sent.request.ReferenceCode)
 }
 
-func TestARecallThatRacesAccountDeletionSendsOneCancellation(t *testing.T) {
+func TestRecallThatRacesAccountDeletionSendsOneCancellation(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	var recall testserver.Response
@@ -153,7 +153,7 @@ func TestARecallThatRacesAccountDeletionSendsOneCancellation(t *testing.T) {
 	f.expectBankEmailCount(2)
 }
 
-func TestAReissueThatRacesACancellationIsNeverTheLastEmail(t *testing.T) {
+func TestReissueThatRacesACancellationIsNeverTheLastEmail(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNoticeWithReference().request.ID
 	noticeID := f.getMoveNotification(requestID).ID

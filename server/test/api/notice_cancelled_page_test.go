@@ -6,7 +6,7 @@ import (
 )
 
 // The page has only the correction's reference code, and the address held before the correction is cancelled too.
-func TestThePageOfACancelledCorrectionCoversTheWholeMove(t *testing.T) {
+func TestPageOfACancelledCorrectionCoversTheWholeMove(t *testing.T) {
 	f := startFixture(t)
 	correction := f.approveSubmission(prepareFlatCorrection(f.requester, f.sendNotice().request))
 	path := getNoticePath(f.getLastEmailTo(f.bank.Email))

@@ -10,7 +10,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestACorrectionNamesTheEarlierReferenceCodeAndWhatChanged(t *testing.T) {
+func TestCorrectionNamesTheEarlierReferenceCodeAndWhatChanged(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	correction := f.approveSubmission(prepareFlatCorrection(f.requester, sent.request))
@@ -23,7 +23,7 @@ func TestACorrectionNamesTheEarlierReferenceCodeAndWhatChanged(t *testing.T) {
 	}
 }
 
-func TestACorrectedNoticesPageDoesNotRevealTheLaterAddress(t *testing.T) {
+func TestCorrectedNoticesPageDoesNotRevealTheLaterAddress(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.approveSubmission(prepareFlatCorrection(f.requester, sent.request))
@@ -46,7 +46,7 @@ func TestEveryRequestOfAMoveShowsItsLatestNotices(t *testing.T) {
 	testserver.ExpectEqual(t, "progress", row.Progress, oapi.ProgressWaiting)
 }
 
-func TestACorrectionKeepsAReferenceThatWasReissuedDuringItsReview(t *testing.T) {
+func TestCorrectionKeepsAReferenceThatWasReissuedDuringItsReview(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 	correction := f.requester.Submit(prepareFlatCorrection(f.requester, sent.request))
@@ -58,7 +58,7 @@ func TestACorrectionKeepsAReferenceThatWasReissuedDuringItsReview(t *testing.T) 
 	testserver.ExpectEqual(t, "reissuesLeft", row.ReissuesLeft, 1)
 }
 
-func TestAnInstitutionThatNeverGotTheNoticeGetsNoCorrectionButTheNewAddress(t *testing.T) {
+func TestCorrectionOfUndeliveredNoticeIsSentAsNewNotice(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.RejectRecipient)
 	f.approveSubmission(prepareFlatCorrection(f.requester, f.requester.GetRequest(failed.RequestID)))
@@ -68,7 +68,7 @@ func TestAnInstitutionThatNeverGotTheNoticeGetsNoCorrectionButTheNewAddress(t *t
 	expectNoSubstrings(t, email.Subject+email.Text, "Correction", "Flat 2")
 }
 
-func TestTheReissueOfAFailedCorrectionIsACorrection(t *testing.T) {
+func TestReissueOfAFailedCorrectionIsACorrection(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.RejectRecipient)

@@ -46,7 +46,7 @@ func (f fixture) queueNoticeForRetry() oapi.Notification {
 	return f.waitForAttemptCount(f.approveRequestToBank().ID, 1)
 }
 
-func TestASentEmailIsRecordedWithItsMessageID(t *testing.T) {
+func TestSentEmailIsRecordedWithItsMessageID(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	review := f.admin.GetReview(notice.request.ID)
@@ -58,7 +58,7 @@ func TestASentEmailIsRecordedWithItsMessageID(t *testing.T) {
 	testserver.ExpectEqual(t, "email_sent events", len(selectAuditEvents(review, oapi.AuditActionEmailSent)), 1)
 }
 
-func TestAnEmailFailsAfterThreeRetries(t *testing.T) {
+func TestEmailFailsAfterThreeRetries(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.Fail)
 	f.waitForIdleJobs()
@@ -92,7 +92,7 @@ func TestRetriesWaitOneFiveAndThirtyMinutesByDefault(t *testing.T) {
 	}
 }
 
-func TestASuccessfulRetryClearsTheError(t *testing.T) {
+func TestSuccessfulRetryClearsTheError(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
@@ -104,7 +104,7 @@ func TestASuccessfulRetryClearsTheError(t *testing.T) {
 	}
 }
 
-func TestARetryGoesToACorrectedAddress(t *testing.T) {
+func TestRetryGoesToACorrectedAddress(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	correctedEmail := f.correctBankEmail()
@@ -114,7 +114,7 @@ func TestARetryGoesToACorrectedAddress(t *testing.T) {
 	testserver.ExpectEqual(t, "recipientEmail", *sent.RecipientEmail, correctedEmail)
 }
 
-func TestARetryAfterALostReplyRepeatsTheMessageIDAndTheLink(t *testing.T) {
+func TestRetryAfterALostReplyRepeatsTheMessageIDAndTheLink(t *testing.T) {
 	f := startFixture(t)
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.CloseBeforeReply)
 	f.approveRequestToBank()
@@ -125,7 +125,7 @@ func TestARetryAfterALostReplyRepeatsTheMessageIDAndTheLink(t *testing.T) {
 	expectNoticePage(t, f.getNoticePage(noticePathPattern.FindString(first.Text)), http.StatusOK, "Maya Okafor")
 }
 
-func TestARelayThatClosesAfterAcceptingCausesNoRetry(t *testing.T) {
+func TestRelayThatClosesAfterAcceptingCausesNoRetry(t *testing.T) {
 	f := startFixture(t)
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.CloseAfterAccepting)
 	f.sendNotice()
@@ -148,7 +148,7 @@ func TestTwoReplicasSendEachEmailOnce(t *testing.T) {
 	}
 }
 
-func TestADroppedDatabaseConnectionDoesNotRepeatAnEmail(t *testing.T) {
+func TestDroppedDatabaseConnectionDoesNotRepeatAnEmail(t *testing.T) {
 	f := startFixture(t)
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Hang)
 	request := f.approveRequestToBank()
@@ -171,7 +171,7 @@ func (f fixture) terminateConnections(condition string) {
 	testserver.RequireNoError(f.T, err)
 }
 
-func TestAnEmailThatWasBeingSentInACrashSkipsTheRetryDelay(t *testing.T) {
+func TestEmailInterruptedByCrashSkipsRetryDelay(t *testing.T) {
 	f := startFixture(t, testserver.WithEnvironment("MAIL_RETRY_DELAYS", "1h,1h,1h"))
 	queued := f.queueNoticeForRetry()
 	f.updateWaitingJob("state = 'running', attempt = 1, attempted_at = now() - interval '5 minutes'")
@@ -183,7 +183,7 @@ func TestAnEmailThatWasBeingSentInACrashSkipsTheRetryDelay(t *testing.T) {
 	testserver.ExpectEqual(t, "attempts", f.waitForDelivery(queued.RequestID, oapi.NotificationStatusSent).Attempts, 2)
 }
 
-func TestTheSweepFailsANotificationWhoseJobWasDiscarded(t *testing.T) {
+func TestSweepFailsANotificationWhoseJobWasDiscarded(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	f.updateWaitingJob("state = 'discarded', finalized_at = now()")
@@ -194,14 +194,14 @@ func TestTheSweepFailsANotificationWhoseJobWasDiscarded(t *testing.T) {
 	testserver.ExpectEqual(t, "failureCause", *notification.FailureCause, oapi.FailureCauseInterrupted)
 }
 
-func TestTheSweepLeavesANotificationThatWaitsForARetry(t *testing.T) {
+func TestSweepLeavesANotificationThatWaitsForARetry(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	testserver.RequireNoError(t, f.Notices.FailAbandonedDeliveries(t.Context()))
 	testserver.ExpectEqual(t, "notification", f.admin.GetReview(queued.RequestID).Notifications[0], queued)
 }
 
-func TestARequesterSeesNoRelayErrorOrInstitutionAddress(t *testing.T) {
+func TestRequesterSeesNoRelayErrorOrInstitutionAddress(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.RejectRecipient)
 
@@ -210,7 +210,7 @@ func TestARequesterSeesNoRelayErrorOrInstitutionAddress(t *testing.T) {
 	expectNoSubstrings(t, body, f.bank.Email, "No such mailbox", "failureCause")
 }
 
-func TestAFailedEmailLogsNoAddress(t *testing.T) {
+func TestFailedEmailLogsNoAddress(t *testing.T) {
 	f := startFixture(t)
 	f.SMTP.SetMode(smtpsink.RejectRecipient)
 	f.failNotice(smtpsink.RejectRecipient)

@@ -44,7 +44,7 @@ func TestNoticeEmailStatesTheChangeInBothBodies(t *testing.T) {
 	}
 }
 
-func TestNoticeEmailSaysWhatWasAndWasNotChecked(t *testing.T) {
+func TestNoticeEmailStatesScopeOfReview(t *testing.T) {
 	f := startFixture(t)
 	expectSubstrings(t, f.sendNotice().email.Text, "compared the proof of address", "Not checked", "identity", "ownership")
 }
@@ -80,7 +80,7 @@ func TestMarkupAndLineBreaksInANameStayText(t *testing.T) {
 	}
 }
 
-func TestANameThatLooksLikeAnEncodedWordStaysTextInTheSubject(t *testing.T) {
+func TestNameThatLooksLikeAnEncodedWordStaysTextInTheSubject(t *testing.T) {
 	f := startFixture(t)
 	const name = "=?utf-8?q?Other_Name?="
 	f.requester.CompleteProfile(name)
@@ -100,7 +100,7 @@ func TestNoticeEmailCarriesTheNameThatWasReviewed(t *testing.T) {
 	expectNoSubstrings(t, text, "Another Person")
 }
 
-func TestAnInstitutionLearnsNothingOfAnother(t *testing.T) {
+func TestNoticeEmailOmitsOtherInstitutions(t *testing.T) {
 	f := startFixture(t)
 	submission := f.requester.PrepareSubmission(f.bank.ID, f.utility.ID)
 	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "BANK-4471", f.utility.ID.String(): "WATER-9902"}
@@ -117,7 +117,7 @@ func TestAnInstitutionLearnsNothingOfAnother(t *testing.T) {
 	expectNoSubstrings(t, string(notice.email.Raw), f.utility.Email)
 }
 
-func TestACustomerReferenceHasTheInstitutionsLabel(t *testing.T) {
+func TestCustomerReferenceHasTheInstitutionsLabel(t *testing.T) {
 	f := startFixture(t)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{ReferenceLabel: new("Account number")})
 	submission := f.requester.PrepareSubmission(f.bank.ID)
@@ -125,7 +125,7 @@ func TestACustomerReferenceHasTheInstitutionsLabel(t *testing.T) {
 	expectSubstrings(t, f.sendNoticeFor(submission).email.Text, "Account number:\n40112233")
 }
 
-func TestAnInstitutionDeactivatedAfterSubmissionGetsItsNotice(t *testing.T) {
+func TestInstitutionDeactivatedAfterSubmissionGetsItsNotice(t *testing.T) {
 	f := startFixture(t)
 	request := f.requester.SubmitRequest(f.bank.ID)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Active: new(false)})
@@ -138,7 +138,7 @@ func TestDocumentsAreNotAttachedByDefault(t *testing.T) {
 	testserver.ExpectEqual(t, "attachment count", len(f.sendNotice().email.Attachments), 0)
 }
 
-func TestAPDFIsAttachedUnchangedUnderAGeneratedName(t *testing.T) {
+func TestPDFIsAttachedUnchangedUnderAGeneratedName(t *testing.T) {
 	f := startFixture(t)
 	content := samplefile.PDF("attached")
 	_, approvePath := f.openRequestWithDocument(content)
@@ -149,7 +149,7 @@ func TestAPDFIsAttachedUnchangedUnderAGeneratedName(t *testing.T) {
 	})
 }
 
-func TestAnImageIsAttachedAsAJPEGWithoutMetadata(t *testing.T) {
+func TestImageIsAttachedAsAJPEGWithoutMetadata(t *testing.T) {
 	f := startFixture(t)
 	_, approvePath := f.openRequestWithDocument(samplefile.PNGWithExif(6))
 	f.admin.Post(approvePath, approvalWithAttachments).ExpectSuccess()
@@ -169,7 +169,7 @@ func TestAttachmentsOverTheLimitAreRefusedBeforeApproval(t *testing.T) {
 	testserver.ExpectEqual(t, "attachmentState", review.Review.AttachmentState, oapi.AttachmentStateTooLarge)
 }
 
-func TestTheLargestAcceptedEmailIsWithinTheLimit(t *testing.T) {
+func TestLargestAcceptedEmailIsWithinTheLimit(t *testing.T) {
 	f := startFixture(t, testserver.WithEnvironment("MAIL_MAX_BYTES", "500000"))
 	longest := strings.Repeat("𠮷", 120)
 	f.requester.CompleteProfile(longest)

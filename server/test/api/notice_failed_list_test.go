@@ -90,7 +90,7 @@ func TestEachPageCountsTheWholeFailedListByInstitution(t *testing.T) {
 	})
 }
 
-func TestADismissedNoticeLeavesTheFailedListAndStaysFailed(t *testing.T) {
+func TestDismissedNoticeLeavesTheFailedListAndStaysFailed(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.Fail)
 	f.postNoticeAction(failed.RequestID, "dismiss", nil).ExpectSuccess()
@@ -102,7 +102,7 @@ func TestADismissedNoticeLeavesTheFailedListAndStaysFailed(t *testing.T) {
 	testserver.ExpectEqual(t, "Resend all", f.resendFailed(nil), oapi.BulkResendResult{})
 }
 
-func TestADismissedNoticeReturnsIfItsResendFails(t *testing.T) {
+func TestDismissedNoticeReturnsIfItsResendFails(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.Fail)
 	f.postNoticeAction(failed.RequestID, "dismiss", nil).ExpectSuccess()
@@ -113,7 +113,7 @@ func TestADismissedNoticeReturnsIfItsResendFails(t *testing.T) {
 	f.expectFailedCount(1)
 }
 
-func TestASentNoticeCannotBeDismissed(t *testing.T) {
+func TestSentNoticeCannotBeDismissed(t *testing.T) {
 	f := startFixture(t)
 	f.postNoticeAction(f.sendNotice().request.ID, "dismiss", nil).ExpectError(http.StatusConflict, apperror.InvalidStatus)
 }

@@ -10,7 +10,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestASentNoticeIsResentWithItsLinkAndANewMessageID(t *testing.T) {
+func TestSentNoticeIsResentWithItsLinkAndANewMessageID(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.postNoticeAction(notice.request.ID, "resend", nil).ExpectSuccess()
@@ -33,7 +33,7 @@ func TestResendingASentNoticeToAnotherAddressClosesItsLink(t *testing.T) {
 	expectNoResponse(t, f.requester.GetRequest(notice.request.ID))
 }
 
-func TestARepeatedResendAfterALostResponseSendsNothing(t *testing.T) {
+func TestRepeatedResendAfterALostResponseSendsNothing(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNotice().request.ID
 	body := oapi.Resend{ExpectedDeliveryID: f.getNotification(requestID).DeliveryID}
@@ -42,7 +42,7 @@ func TestARepeatedResendAfterALostResponseSendsNothing(t *testing.T) {
 	f.postNoticeAction(requestID, "resend", body).ExpectError(http.StatusConflict, apperror.InvalidStatus)
 }
 
-func TestANoticeThatIsBeingSentCannotBeResent(t *testing.T) {
+func TestNoticeThatIsBeingSentCannotBeResent(t *testing.T) {
 	f := startFixture(t)
 	request := f.approveRequestToHangingBank()
 	defer f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
@@ -62,7 +62,7 @@ func TestResendReplacesAWaitingRetry(t *testing.T) {
 	f.expectFailedCount(0)
 }
 
-func TestTheAdminSeesWhereANoticeWentAndWhyItIsRetrying(t *testing.T) {
+func TestReviewHasRecipientAndErrorOfRetryingDelivery(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	testserver.ExpectEqual(t, "recipientEmail", queued.RecipientEmail, &f.bank.Email)
@@ -88,14 +88,14 @@ func TestEachRecipientOfANoticeKeepsItsOwnDelivery(t *testing.T) {
 	f.expectFailedCount(0)
 }
 
-func TestARequesterSeesNoDelivery(t *testing.T) {
+func TestRequesterSeesNoDelivery(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNotice().request.ID
 	body := string(f.requester.Get(testserver.GetRequestPath(requestID)).Body)
 	expectNoSubstrings(t, body, "deliveries", "needsAttention", f.getNotification(requestID).DeliveryID.String())
 }
 
-func TestANoticeKeepsItsLabelsWhenTheInstitutionChanges(t *testing.T) {
+func TestNoticeKeepsItsLabelsWhenTheInstitutionChanges(t *testing.T) {
 	f := startFixture(t)
 	submission := f.requester.PrepareSubmission(f.bank.ID)
 	submission.CustomerReferences = map[string]string{f.bank.ID.String(): "00482211"}
@@ -106,7 +106,7 @@ func TestANoticeKeepsItsLabelsWhenTheInstitutionChanges(t *testing.T) {
 	expectNoticePage(t, f.getNoticePage(notice.path), http.StatusOK, "Harbour Bank", "Account number")
 }
 
-func TestAReferenceWithoutAStoredLabelGetsTheInstitutionsLabel(t *testing.T) {
+func TestReferenceWithoutAStoredLabelGetsTheInstitutionsLabel(t *testing.T) {
 	f := startFixture(t)
 	request := f.submitBankReference()
 	_, err := f.Database.Pool.Exec(t.Context(), "UPDATE request_versions SET reference_labels = '{}'")

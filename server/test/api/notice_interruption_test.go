@@ -17,14 +17,14 @@ func (f fixture) interruptNotice() oapi.RequestDetail {
 	return request
 }
 
-func TestAnInterruptedNoticeGetsACancellation(t *testing.T) {
+func TestInterruptedNoticeGetsACancellation(t *testing.T) {
 	f := startFixture(t)
 	request := f.interruptNotice()
 	postCancellation(f.requester, request.ID).ExpectSuccess()
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Subject, "Cancelled", request.ReferenceCode)
 }
 
-func TestAnInterruptedNoticeGetsACorrection(t *testing.T) {
+func TestInterruptedNoticeGetsACorrection(t *testing.T) {
 	f := startFixture(t)
 	f.approveSubmission(prepareFlatCorrection(f.requester, f.interruptNotice()))
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Subject, "Correction")

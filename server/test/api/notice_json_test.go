@@ -15,7 +15,7 @@ import (
 
 var updatedAnswer = oapi.NoticeAnswer{InstitutionResponse: oapi.NoticeAnswerKindUpdated}
 
-func TestNoticeJSONHasTheFactsOfThePage(t *testing.T) {
+func TestNoticeJSONHasTheFieldsOfThePage(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 

@@ -42,7 +42,7 @@ func queryStrings(t *testing.T, connection *pgx.Conn, query string) []string {
 	return values
 }
 
-func TestTheMigrationSupersedesTheNoticeOfAnEarlierMove(t *testing.T) {
+func TestMigrationSupersedesTheNoticeOfAnEarlierMove(t *testing.T) {
 	connection := migrateTwoMoves(t, "")
 	actual := queryStrings(t, connection, `
 		SELECT concat_ws(' ', reference_code, (superseded_at IS NOT NULL)::text, is_archived::text)
@@ -50,7 +50,7 @@ func TestTheMigrationSupersedesTheNoticeOfAnEarlierMove(t *testing.T) {
 	testserver.ExpectEqual(t, "superseded and archived", actual, []string{"RA-1 true true", "RA-2 false false"})
 }
 
-func TestTheMigrationDiscardsOnlyTheResponsesBeforeARevocation(t *testing.T) {
+func TestMigrationDiscardsOnlyTheResponsesBeforeARevocation(t *testing.T) {
 	connection := migrateTwoMoves(t, `
 		UPDATE notifications SET institution_response = 'updated', responded_at = now();
 		INSERT INTO audit_events (request_id, institution_id, action, note, version, at)
@@ -64,7 +64,7 @@ func TestTheMigrationDiscardsOnlyTheResponsesBeforeARevocation(t *testing.T) {
 	testserver.ExpectEqual(t, "responses", actual, []string{"customer_not_found true", "updated false"})
 }
 
-func TestANoticeSentBeforeAnUpgradeCanBounce(t *testing.T) {
+func TestNoticeSentBeforeAnUpgradeCanBounce(t *testing.T) {
 	f := startUpgradedFixture(t)
 	notifications := f.admin.GetReview(f.recording.RequestIDs.Approved).Notifications
 	index := slices.IndexFunc(notifications, func(n oapi.Notification) bool { return n.Status == oapi.NotificationStatusSent })

@@ -28,7 +28,7 @@ func (f fixture) exhaustNoticeLookups() {
 	}
 }
 
-func TestNoticePageShowsTheFactsAndNoDocument(t *testing.T) {
+func TestNoticePageShowsChangeWithoutDocuments(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	page := f.getNoticePage(notice.path)
@@ -58,7 +58,7 @@ func TestFollowingANoticeLinkChangesNothing(t *testing.T) {
 	testserver.ExpectEqual(t, "auditEvents", after.AuditEvents, before.AuditEvents)
 }
 
-func TestANoticeTokenIsNeitherStoredNorLogged(t *testing.T) {
+func TestNoticeTokenIsNeitherStoredNorLogged(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.respondToNotice(notice.path, "updated", "").ExpectSuccess()
@@ -70,7 +70,7 @@ func TestANoticeTokenIsNeitherStoredNorLogged(t *testing.T) {
 	expectNoSubstrings(t, stored+f.ReadLog(), notice.getToken(), strings.ReplaceAll(notice.getToken(), "-", ""))
 }
 
-func TestANoticeExpiresAfterNinetyDays(t *testing.T) {
+func TestNoticeExpiresAfterNinetyDays(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.Clock.Advance(noticeLifetime - time.Second)
@@ -85,14 +85,14 @@ func TestANoticeExpiresAfterNinetyDays(t *testing.T) {
 	}
 }
 
-func TestANoticeExpiresWhenTheAccountIsDeleted(t *testing.T) {
+func TestNoticeExpiresWhenTheAccountIsDeleted(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.requester.Send(http.MethodDelete, "/me", nil).ExpectSuccess()
 	expectNoticePage(t, f.getNoticePage(notice.path), http.StatusGone, "This notice has expired")
 }
 
-func TestATypedTokenOpensTheNotice(t *testing.T) {
+func TestTypedTokenOpensTheNotice(t *testing.T) {
 	f := startFixture(t)
 	typedToken := strings.ToLower(strings.ReplaceAll(f.sendNotice().getToken(), "-", " "))
 	expectNoticePage(t, f.getNoticePage("/notices"), http.StatusOK, `name="token"`)
@@ -105,7 +105,7 @@ func TestNoticePagesOpenWithATrailingSlash(t *testing.T) {
 	expectNoticePage(t, f.getNoticePage(f.sendNotice().path+"/"), http.StatusOK, "Maya Okafor")
 }
 
-func TestAMalformedTokenIsExplainedAndNotCountedAsAMiss(t *testing.T) {
+func TestMalformedTokenIsExplainedAndNotCountedAsAMiss(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	for _, input := range []string{"", notice.request.ReferenceCode, notice.getToken()[1:]} {
@@ -124,7 +124,7 @@ func TestTypedTokensAreRefusedForTenMinutesAfterTenMisses(t *testing.T) {
 	f.typeNoticeToken(token).ExpectSuccess()
 }
 
-func TestTheLookupLimitStopsUnknownLinksButNotValidOnes(t *testing.T) {
+func TestLookupLimitStopsUnknownLinksButNotValidOnes(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.exhaustNoticeLookups()
@@ -132,7 +132,7 @@ func TestTheLookupLimitStopsUnknownLinksButNotValidOnes(t *testing.T) {
 	f.getNoticePage(notice.path).ExpectSuccess()
 }
 
-func TestAResponseIsStoredApartFromTheDeliveryStatus(t *testing.T) {
+func TestResponseIsStoredApartFromTheDeliveryStatus(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	page := f.respondToNotice(notice.path, "contact_required", " Please call <us>\r\non Monday ")
@@ -144,7 +144,7 @@ func TestAResponseIsStoredApartFromTheDeliveryStatus(t *testing.T) {
 	testserver.ExpectEqual(t, "status", notification.Status, oapi.NotificationStatusSent)
 }
 
-func TestACorrectionReplacesTheResponseAndBothAreAudited(t *testing.T) {
+func TestCorrectionReplacesTheResponseAndBothAreAudited(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.respondToNotice(notice.path, "customer_not_found", "No match").ExpectSuccess()
@@ -157,7 +157,7 @@ func TestACorrectionReplacesTheResponseAndBothAreAudited(t *testing.T) {
 	testserver.ExpectEqual(t, "audited responses", []string{*events[0].Note, *events[1].Note}, []string{"customer_not_found", "updated"})
 }
 
-func TestARepeatedResponseIsAuditedOnce(t *testing.T) {
+func TestRepeatedResponseIsAuditedOnce(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	respond := func() { f.respondToNotice(notice.path, "updated", "Done") }
@@ -167,7 +167,7 @@ func TestARepeatedResponseIsAuditedOnce(t *testing.T) {
 	testserver.ExpectEqual(t, "event count", len(events), 1)
 }
 
-func TestARefusedResponseKeepsTheNoteAndStoresNothing(t *testing.T) {
+func TestRefusedResponseKeepsTheNoteAndStoresNothing(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	longNote := strings.Repeat("é", 301)
@@ -177,7 +177,7 @@ func TestARefusedResponseKeepsTheNoteAndStoresNothing(t *testing.T) {
 	testserver.ExpectEqual(t, "respondedAt", f.requester.GetRequest(notice.request.ID).Notifications[0].RespondedAt, nil)
 }
 
-func TestANoticeTakesTenResponsesADay(t *testing.T) {
+func TestNoticeTakesTenResponsesADay(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	for index := range 10 {
@@ -186,7 +186,7 @@ func TestANoticeTakesTenResponsesADay(t *testing.T) {
 	expectNoticePage(t, f.respondToNotice(notice.path, "updated", "One more"), http.StatusTooManyRequests, "One more")
 }
 
-func TestAResponseThatRacesAccountDeletionLeavesNoNote(t *testing.T) {
+func TestResponseThatRacesAccountDeletionLeavesNoNote(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
 	f.waitForIdleJobs()

@@ -19,7 +19,7 @@ func listProgress(request oapi.RequestDetail) []string {
 	return rows
 }
 
-func TestAMoveListsWhatNeedsActionFirst(t *testing.T) {
+func TestMoveListsWhatNeedsActionFirst(t *testing.T) {
 	f := startFixture(t)
 	school, insurer := f.admin.CreateInstitution("Elmfield School"), f.admin.CreateInstitution("Northgate Insurance")
 	f.SMTP.SetRecipientMode(insurer.Email, smtpsink.RejectRecipient)
@@ -32,14 +32,14 @@ func TestAMoveListsWhatNeedsActionFirst(t *testing.T) {
 	})
 }
 
-func TestALaterMoveClosesAnUnansweredNotice(t *testing.T) {
+func TestLaterMoveClosesAnUnansweredNotice(t *testing.T) {
 	f := startFixture(t)
 	earlier := f.sendNotice()
 	f.sendNotice()
 	testserver.ExpectEqual(t, "progress", listProgress(f.requester.GetRequest(earlier.request.ID)), []string{"Harbour Bank: closed"})
 }
 
-func TestASortedNoticeIsDoneWithoutAConfirmation(t *testing.T) {
+func TestSortedNoticeIsDoneWithoutAConfirmation(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.respondToNotice(sent.path, "contact_required", "Call us.")
@@ -70,7 +70,7 @@ func TestUndoingSortedRestoresTheRow(t *testing.T) {
 	testserver.ExpectEqual(t, "row", f.getMoveNotification(sent.request.ID), expected)
 }
 
-func TestANewResponseReopensASortedNotice(t *testing.T) {
+func TestNewResponseReopensASortedNotice(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.sendSorted(http.MethodPut, sent.request.ID).ExpectSuccess()
@@ -78,7 +78,7 @@ func TestANewResponseReopensASortedNotice(t *testing.T) {
 	testserver.ExpectEqual(t, "progress", f.getMoveNotification(sent.request.ID).Progress, oapi.ProgressNeedsYou)
 }
 
-func TestAConfirmedNoticeCannotBeMarkedSorted(t *testing.T) {
+func TestConfirmedNoticeCannotBeMarkedSorted(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.respondToNotice(sent.path, "updated", "")

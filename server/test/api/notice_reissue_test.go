@@ -11,7 +11,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestAReissueSendsTheNewReferenceAndClearsTheResponse(t *testing.T) {
+func TestReissueSendsTheNewReferenceAndClearsTheResponse(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 	f.respondToNotice(sent.path, "customer_not_found", "No such account.")
@@ -26,7 +26,7 @@ func TestAReissueSendsTheNewReferenceAndClearsTheResponse(t *testing.T) {
 	testserver.ExpectEqual(t, "notifications", f.requester.GetRequest(sent.request.ID).Notifications, []oapi.Notification{row.Notification})
 }
 
-func TestAReissuedNoticeCanBeConfirmed(t *testing.T) {
+func TestReissuedNoticeCanBeConfirmed(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNoticeWithReference().request.ID
 	f.reissueNotice(requestID, correctedReference)
@@ -34,7 +34,7 @@ func TestAReissuedNoticeCanBeConfirmed(t *testing.T) {
 	testserver.ExpectEqual(t, "progress", f.getMoveNotification(requestID).Progress, oapi.ProgressDone)
 }
 
-func TestAReplacedNoticesPageSaysSoAndTakesNoResponse(t *testing.T) {
+func TestReplacedNoticePageIsReadOnly(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 	f.reissueNotice(sent.request.ID, correctedReference)
@@ -56,7 +56,7 @@ func TestConcurrentRepeatsOfAReissueSendOneEmail(t *testing.T) {
 	f.expectBankEmailCount(2)
 }
 
-func TestAReissueOfAReplacedNoticeIsRefused(t *testing.T) {
+func TestReissueOfAReplacedNoticeIsRefused(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNoticeWithReference().request.ID
 	noticeID := f.getMoveNotification(requestID).ID
@@ -64,7 +64,7 @@ func TestAReissueOfAReplacedNoticeIsRefused(t *testing.T) {
 	f.postReissue(noticeID, "999").ExpectError(http.StatusConflict, apperror.NoticeSuperseded)
 }
 
-func TestAThirdReissueIsRefused(t *testing.T) {
+func TestThirdReissueIsRefused(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNoticeWithReference().request.ID
 	f.reissueNotice(requestID, "111")
@@ -74,28 +74,28 @@ func TestAThirdReissueIsRefused(t *testing.T) {
 	f.postReissue(second.ID, "333").ExpectError(http.StatusConflict, apperror.ReissueLimitReached)
 }
 
-func TestAConfirmedNoticeCannotBeReissued(t *testing.T) {
+func TestConfirmedNoticeCannotBeReissued(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 	f.respondToNotice(sent.path, "updated", "")
 	f.postReissue(f.getMoveNotification(sent.request.ID).ID, correctedReference).ExpectError(http.StatusConflict, apperror.NoticeConfirmed)
 }
 
-func TestARevokedNoticeCannotBeReissued(t *testing.T) {
+func TestRevokedNoticeCannotBeReissued(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNoticeWithReference().request.ID
 	f.postNoticeAction(requestID, "revoke", nil).ExpectSuccess()
 	f.postReissue(f.getMoveNotification(requestID).ID, correctedReference).ExpectError(http.StatusConflict, apperror.InvalidStatus)
 }
 
-func TestAReissueValidatesItsReference(t *testing.T) {
+func TestReissueValidatesItsReference(t *testing.T) {
 	f := startFixture(t)
 	noticeID := f.getMoveNotification(f.sendNoticeWithReference().request.ID).ID
 	f.postReissue(noticeID, "  ").ExpectFieldError("customerReference", apperror.FieldRequired)
 	f.postReissue(noticeID, strings.Repeat("1", 65)).ExpectFieldError("customerReference", apperror.FieldTooLong)
 }
 
-func TestAReissueWaitsForTheEmailThatIsBeingSent(t *testing.T) {
+func TestReissueWaitsForTheEmailThatIsBeingSent(t *testing.T) {
 	f := startFixture(t)
 	request := f.approveRequestToHangingBank()
 	f.postReissue(f.getMoveNotification(request.ID).ID, correctedReference).ExpectSuccess()
@@ -103,7 +103,7 @@ func TestAReissueWaitsForTheEmailThatIsBeingSent(t *testing.T) {
 	expectSubstrings(t, f.waitForEmailTo(f.bank.Email, 2).Text, correctedReference)
 }
 
-func TestABouncedReissueKeepsTheEarlierResponseInTheTimeline(t *testing.T) {
+func TestBouncedReissueKeepsTheEarlierResponseInTheTimeline(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNoticeWithReference()
 	f.respondToNotice(sent.path, "customer_not_found", "")
@@ -114,7 +114,7 @@ func TestABouncedReissueKeepsTheEarlierResponseInTheTimeline(t *testing.T) {
 	testserver.ExpectEqual(t, "institution_responded events", len(events), 1)
 }
 
-func TestAReissueThatRacesAccountDeletionLeavesNoReferenceInADeletedAccount(t *testing.T) {
+func TestReissueThatRacesAccountDeletionLeavesNoReferenceInADeletedAccount(t *testing.T) {
 	f := startFixture(t)
 	noticeID := f.getMoveNotification(f.sendNoticeWithReference().request.ID).ID
 	var deletion testserver.Response
@@ -130,7 +130,7 @@ func TestAReissueThatRacesAccountDeletionLeavesNoReferenceInADeletedAccount(t *t
 	testserver.ExpectEqual(t, "table count", len(findTablesContaining(t, f.Server, correctedReference)), 0)
 }
 
-func TestTheExportHasTheReissuedReference(t *testing.T) {
+func TestExportHasTheReissuedReference(t *testing.T) {
 	f := startFixture(t)
 	f.reissueNotice(f.sendNoticeWithReference().request.ID, correctedReference)
 	expectSubstrings(t, string(downloadExport(t, f.requester)["requests.json"]), mistypedReference, correctedReference)

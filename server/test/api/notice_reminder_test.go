@@ -10,7 +10,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestAnUnansweredNoticeGetsOneReminderAfterTheDelay(t *testing.T) {
+func TestUnansweredNoticeGetsOneReminderAfterTheDelay(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.sweepRemindersAfter(reminderDelay - time.Minute)
@@ -22,7 +22,7 @@ func TestAnUnansweredNoticeGetsOneReminderAfterTheDelay(t *testing.T) {
 	f.expectBankEmailCount(2)
 }
 
-func TestAReminderHasItsOwnMessageIDAndBothLinksWork(t *testing.T) {
+func TestReminderHasItsOwnMessageIDAndBothLinksWork(t *testing.T) {
 	f := startFixture(t, testserver.WithEnvironment("NOTICE_REMINDER_DELAY", "2h"))
 	sent := f.sendNotice()
 	f.sweepRemindersAfter(2 * time.Hour)
@@ -34,7 +34,7 @@ func TestAReminderHasItsOwnMessageIDAndBothLinksWork(t *testing.T) {
 	expectNoticePage(t, f.getNoticePage(sent.path), http.StatusOK, "can see this answer")
 }
 
-func TestNoReminderGoesForANoticeThatAwaitsNoResponse(t *testing.T) {
+func TestReminderIsSkippedUnlessNoticeAwaitsResponse(t *testing.T) {
 	changes := map[string]func(fixture, sentNotice){
 		"answered": func(f fixture, sent sentNotice) { f.respondToNotice(sent.path, "contact_required", "") },
 		"sorted":   func(f fixture, sent sentNotice) { f.sendSorted(http.MethodPut, sent.request.ID).ExpectSuccess() },
@@ -63,7 +63,7 @@ func TestOnlyTheReplacingNoticeGetsAReminder(t *testing.T) {
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, correctedReference)
 }
 
-func TestAFailedReminderLeavesTheNoticeSent(t *testing.T) {
+func TestFailedReminderLeavesTheNoticeSent(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	expected := f.requester.GetRequest(sent.request.ID)
@@ -75,7 +75,7 @@ func TestAFailedReminderLeavesTheNoticeSent(t *testing.T) {
 	f.expectFailedCount(0)
 }
 
-func TestABouncedReminderClosesOnlyItsOwnLink(t *testing.T) {
+func TestBouncedReminderClosesOnlyItsOwnLink(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	expected := f.getMoveNotification(sent.request.ID)
@@ -97,7 +97,7 @@ func TestRevocationClosesTheRemindersLink(t *testing.T) {
 	f.expectClosedLink(getNoticePath(f.getLastEmailTo(f.bank.Email)))
 }
 
-func TestAReminderThatIsBeingSentDoesNotBlockAccountDeletion(t *testing.T) {
+func TestReminderThatIsBeingSentDoesNotBlockAccountDeletion(t *testing.T) {
 	f := startFixture(t)
 	f.sendNotice()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Hang)
@@ -123,7 +123,7 @@ func TestOneSweepRemindsMoreNoticesThanABatchHolds(t *testing.T) {
 	testserver.ExpectEqual(t, "email count", len(f.SMTP.ListMessages()), 102)
 }
 
-func TestANoticeThatWasOlderThanTheDelayAtTheUpgradeGetsNoReminder(t *testing.T) {
+func TestNoticeOlderThanDelayAtUpgradeGetsNoReminder(t *testing.T) {
 	for age, expectedEmailCount := range map[time.Duration]int{reminderDelay - time.Hour: 2, reminderDelay + time.Hour: 1} {
 		t.Run(age.String(), func(t *testing.T) {
 			f := startFixture(t)
@@ -136,7 +136,7 @@ func TestANoticeThatWasOlderThanTheDelayAtTheUpgradeGetsNoReminder(t *testing.T)
 	}
 }
 
-func TestTheMigrationStartsTheReminderDelayOfOnlyTheLatestNotice(t *testing.T) {
+func TestMigrationStartsTheReminderDelayOfOnlyTheLatestNotice(t *testing.T) {
 	connection := migrateTwoMoves(t, `
 		UPDATE notifications SET status = 'sent', sent_at = now() - interval '2 days', token_expires_at = now() + interval '88 days'`)
 	testdatabase.ApplyMigrations(t, connection, 15, 16)

@@ -29,7 +29,7 @@ func (f fixture) revokeMisdirectedNotices(resend bool) int {
 	return testserver.Decode[oapi.NoticeCount](f.admin.Post(path, oapi.NoticeRevocation{Resend: resend})).NoticeCount
 }
 
-func TestTheFailedListNamesTheRequestTheInstitutionAndTheCause(t *testing.T) {
+func TestFailedListNamesTheRequestTheInstitutionAndTheCause(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.RejectRecipient)
 
@@ -44,7 +44,7 @@ func TestTheFailedListNamesTheRequestTheInstitutionAndTheCause(t *testing.T) {
 	}})
 }
 
-func TestTheFailedListIsPagedNewestFirst(t *testing.T) {
+func TestFailedListIsPagedNewestFirst(t *testing.T) {
 	f := startFixture(t)
 	older := f.failNoticeTo(f.bank)
 	f.Clock.Advance(time.Minute)
@@ -91,12 +91,12 @@ func TestConcurrentResendsSendOneEmail(t *testing.T) {
 	}
 }
 
-func TestAnUnknownNotificationCannotBeResent(t *testing.T) {
+func TestUnknownNotificationCannotBeResent(t *testing.T) {
 	f := startFixture(t)
 	f.admin.Post(getResendPath(oapi.Notification{ID: uuid.New()}), nil).ExpectError(http.StatusNotFound, apperror.NotFound)
 }
 
-func TestADeletedRequestersEmailCannotBeResent(t *testing.T) {
+func TestDeletedRequestersEmailCannotBeResent(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.Fail)
 	f.requester.Send(http.MethodDelete, "/me", nil).ExpectSuccess()
@@ -121,7 +121,7 @@ func TestResendAndAccountDeletionNeverBothSucceed(t *testing.T) {
 	}
 }
 
-func TestANoticeIsMisdirectedOnceTheAddressChanges(t *testing.T) {
+func TestNoticeIsMisdirectedOnceTheAddressChanges(t *testing.T) {
 	f := startFixture(t)
 	f.sendNotice()
 	countBeforeChange := f.countMisdirectedNotices()
@@ -129,7 +129,7 @@ func TestANoticeIsMisdirectedOnceTheAddressChanges(t *testing.T) {
 	testserver.ExpectEqual(t, "counts", []int{countBeforeChange, f.countMisdirectedNotices()}, []int{0, 1})
 }
 
-func TestAnExpiredNoticeIsNotMisdirected(t *testing.T) {
+func TestExpiredNoticeIsNotMisdirected(t *testing.T) {
 	f := startFixture(t)
 	f.sendNotice()
 	f.correctBankEmail()
@@ -181,7 +181,7 @@ func TestConcurrentRevocationsRevokeANoticeOnce(t *testing.T) {
 	testserver.ExpectEqual(t, "total noticeCount", first.NoticeCount+second.NoticeCount, 1)
 }
 
-func TestAnUnconfirmedLinkEndsWhenTheAddressChanges(t *testing.T) {
+func TestUnconfirmedLinkEndsWhenTheAddressChanges(t *testing.T) {
 	f := startFixture(t)
 	f.failNotice(smtpsink.CloseBeforeReply)
 	f.correctBankEmail()

@@ -73,7 +73,7 @@ func TestRevocationNeedsAnAddressWhenThereAreSeveral(t *testing.T) {
 	f.expectConfirmationsKept(created.confirmed)
 }
 
-func TestTheInstitutionListMarksLiveLinksAtAnEarlierAddress(t *testing.T) {
+func TestInstitutionListMarksLiveLinksAtAnEarlierAddress(t *testing.T) {
 	f := startFixture(t)
 	f.sendNotice()
 	f.sendNoticeTo(f.correctBankEmail())
@@ -95,7 +95,7 @@ func TestRevokingOneNoticeClosesOnlyItsLink(t *testing.T) {
 	f.expectOpenLink(other.path)
 }
 
-func TestARepeatedRevocationAddsNoEvent(t *testing.T) {
+func TestRepeatedRevocationAddsNoEvent(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.sendNotice().request.ID
 	f.postNoticeAction(requestID, "revoke", nil).ExpectSuccess()
@@ -112,7 +112,7 @@ func TestRevocationStopsTheRetries(t *testing.T) {
 	testserver.ExpectEqual(t, "SMTP attempts", f.SMTP.CountAttempts(f.bank.Email), 1)
 }
 
-func TestALinkRevokedMidSendNeverOpens(t *testing.T) {
+func TestLinkRevokedMidSendNeverOpens(t *testing.T) {
 	f := startFixture(t)
 	request := f.approveRequestToHangingBank()
 	f.postNoticeAction(request.ID, "revoke", nil).ExpectSuccess()
@@ -139,7 +139,7 @@ func TestOnlyAdminsSeeADiscardedResponseInTheTimeline(t *testing.T) {
 	testserver.ExpectEqual(t, "isDiscarded", []*bool{adminEvents[0].IsDiscarded, adminEvents[1].IsDiscarded}, []*bool{new(true), nil})
 }
 
-func TestAResponseDisappearsWithAnUnconfirmedLink(t *testing.T) {
+func TestResponseDisappearsWithAnUnconfirmedLink(t *testing.T) {
 	f := startFixture(t)
 	failed := f.respondToFailedNotice()
 	f.correctBankEmail()

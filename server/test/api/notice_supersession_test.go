@@ -10,7 +10,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestALaterApprovalTakesAFailedNoticeOffTheFailedList(t *testing.T) {
+func TestLaterApprovalTakesAFailedNoticeOffTheFailedList(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.Fail)
 	f.sendNotice()
@@ -19,7 +19,7 @@ func TestALaterApprovalTakesAFailedNoticeOffTheFailedList(t *testing.T) {
 	testserver.ExpectEqual(t, "isSuperseded", f.requester.GetRequest(failed.RequestID).Notifications[0].IsSuperseded, new(true))
 }
 
-func TestASupersededNoticeIsNeverResent(t *testing.T) {
+func TestSupersededNoticeIsNeverResent(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.Fail)
 	f.sendNotice()
@@ -32,7 +32,7 @@ func TestASupersededNoticeIsNeverResent(t *testing.T) {
 	testserver.ExpectEqual(t, "email count", len(f.SMTP.ListMessagesTo(f.bank.Email)), 1)
 }
 
-func TestALaterApprovalStopsTheRetriesOfAnEarlierNotice(t *testing.T) {
+func TestLaterApprovalStopsTheRetriesOfAnEarlierNotice(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Accept)
@@ -46,7 +46,7 @@ func TestALaterApprovalStopsTheRetriesOfAnEarlierNotice(t *testing.T) {
 	f.expectFailedCount(0)
 }
 
-func TestALaterNoticeWaitsForAnEarlierOneThatIsBeingSent(t *testing.T) {
+func TestLaterNoticeWaitsForAnEarlierOneThatIsBeingSent(t *testing.T) {
 	f := startFixture(t)
 	earlier := f.approveRequestToHangingBank()
 	later := f.approveRequestToBank()
@@ -71,7 +71,7 @@ func TestOnlyTheSameRequestersApprovalForTheSameInstitutionSupersedes(t *testing
 	f.expectFailedCount(1)
 }
 
-func TestABouncedSupersededNoticeStaysOffTheFailedList(t *testing.T) {
+func TestBouncedSupersededNoticeStaysOffTheFailedList(t *testing.T) {
 	f := startFixture(t)
 	earlier := f.sendNotice()
 	f.sendNotice()
@@ -92,7 +92,7 @@ func TestRevokingAnAddressResendsOnlyTheLatestNotice(t *testing.T) {
 	f.expectFailedCount(0)
 }
 
-func TestAResendThatRacesALaterApprovalIsNeverTheLastEmail(t *testing.T) {
+func TestResendThatRacesALaterApprovalIsNeverTheLastEmail(t *testing.T) {
 	f := startFixture(t)
 	failed := f.failNotice(smtpsink.Fail)
 	later := f.requester.SubmitRequest(f.bank.ID)

@@ -34,7 +34,7 @@ func (f fixture) expectEmailWithRenderedPages() {
 	testserver.ExpectEqual(f.T, "has a script", bytes.Contains(content, []byte("/JavaScript")), false)
 }
 
-func TestAPDFWithAScriptIsAttachedAsItsRenderedPages(t *testing.T) {
+func TestPDFWithAScriptIsAttachedAsItsRenderedPages(t *testing.T) {
 	f := startFixture(t)
 	_, approvePath := f.openRequestWithDocument(samplefile.PDFWithJavaScript("Bill"))
 
@@ -43,7 +43,7 @@ func TestAPDFWithAScriptIsAttachedAsItsRenderedPages(t *testing.T) {
 	f.expectEmailWithRenderedPages()
 }
 
-func TestTheSizeLimitCountsTheRenderedPagesInsteadOfTheOriginal(t *testing.T) {
+func TestSizeLimitCountsTheRenderedPagesInsteadOfTheOriginal(t *testing.T) {
 	f := startFixture(t, testserver.WithEnvironment("MAIL_MAX_BYTES", "500000"))
 	_, approvePath := f.openRequestWithDocument(samplefile.PDFParts{Catalog: scriptAction, Stream: strings.Repeat("0", 600_000)}.Build())
 
@@ -59,14 +59,14 @@ func TestRenderedPagesOverTheLimitAreRefusedBeforeApproval(t *testing.T) {
 	f.admin.Post(approvePath, approvalWithAttachments).ExpectError(http.StatusUnprocessableEntity, apperror.AttachmentsTooLarge)
 }
 
-func TestAPDFWithAScriptThatCannotBeRenderedIsNotAttached(t *testing.T) {
+func TestPDFWithAScriptThatCannotBeRenderedIsNotAttached(t *testing.T) {
 	f := startFixture(t)
 	_, approvePath := f.openRequestWithDocument(samplefile.PDFParts{Catalog: scriptAction, MediaBox: "0 0 0.1 0.1"}.Build())
 
 	f.admin.Post(approvePath, approvalWithAttachments).ExpectError(http.StatusUnprocessableEntity, apperror.AttachmentsFailed)
 }
 
-func TestAnUncheckedPDFIsNotAttachedUntilTheSweepHasCheckedIt(t *testing.T) {
+func TestUncheckedPDFIsNotAttachedUntilTheSweepHasCheckedIt(t *testing.T) {
 	f := startFixture(t)
 	requestID, approvePath := f.openRequestWithDocument(samplefile.PDFWithJavaScript("Bill"))
 	f.forgetPDFAttachments()
@@ -81,7 +81,7 @@ func TestAnUncheckedPDFIsNotAttachedUntilTheSweepHasCheckedIt(t *testing.T) {
 	f.expectEmailWithRenderedPages()
 }
 
-func TestAnUncheckedPDFOfAnApprovedRequestIsCheckedWhenItIsSent(t *testing.T) {
+func TestUncheckedPDFOfAnApprovedRequestIsCheckedWhenItIsSent(t *testing.T) {
 	f := startFixture(t)
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.RejectSize)
 	requestID, approvePath := f.openRequestWithDocument(samplefile.PDFWithJavaScript("Bill"))

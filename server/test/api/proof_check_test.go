@@ -156,7 +156,7 @@ func TestHouseholdMembersNameCounts(t *testing.T) {
 	testserver.ExpectEqual(t, "householdName", check.HouseholdName, new("Priya Shah"))
 }
 
-func TestProofCheckSaysWhenOnlyTheCurrentAddressIsFound(t *testing.T) {
+func TestProofCheckReportsCurrentAddressMatch(t *testing.T) {
 	_, priya, document := uploadBill(t, createBill(t, 1, 0))
 	check := priya.WaitForProofCheck(document.RequestID, oapi.ProofQuery{
 		NewAddress:     address.Address{Line1: "12 Mill Lane", City: "Leeds", PostalCode: "LS1 4AB", Country: "GB"},
@@ -190,7 +190,7 @@ func TestProofCheckRefusesTooManyNames(t *testing.T) {
 	priya.Post(testserver.GetProofCheckPath(document.RequestID), query).ExpectFieldError("householdNames", apperror.FieldTooMany)
 }
 
-func TestOnlyTheOwnerHearsOfADraftsDocument(t *testing.T) {
+func TestDraftDocumentEventReachesOnlyItsOwner(t *testing.T) {
 	f := startFixture(t)
 	ownerSocket, adminSocket := f.requester.OpenEventSocket(), f.admin.OpenEventSocket()
 	document := f.requester.UploadDocument(uuid.New(), createBill(t, 1, 0))

@@ -52,7 +52,7 @@ func TestEveryAdminDeviceGetsAPushOnSubmit(t *testing.T) {
 	}
 }
 
-func TestARejectionAResubmissionAndAnApprovalEachCauseOnePush(t *testing.T) {
+func TestEachStatusChangeCausesOnePush(t *testing.T) {
 	f := startPushFixture(t)
 	adminToken, requesterToken := f.admin.RegisterPushToken(), f.requester.RegisterPushToken()
 	request := f.admin.RejectRequest(f.submitRequest().ID)
@@ -66,7 +66,7 @@ func TestARejectionAResubmissionAndAnApprovalEachCauseOnePush(t *testing.T) {
 		[]push.Payload{{Kind: push.KindSubmitted, RequestID: request.ID}, {Kind: push.KindResubmitted, RequestID: request.ID}})
 }
 
-func TestAFailedPushNeverBlocksAStatusChange(t *testing.T) {
+func TestFailedPushNeverBlocksAStatusChange(t *testing.T) {
 	for name, mode := range map[string]pushfake.Mode{"error": pushfake.Fail, "timeout": pushfake.Hang} {
 		t.Run(name, func(t *testing.T) {
 			f := startPushFixture(t)
@@ -82,28 +82,28 @@ func TestAFailedPushNeverBlocksAStatusChange(t *testing.T) {
 	}
 }
 
-func TestAPushTokenIsDeletedWithItsSession(t *testing.T) {
+func TestPushTokenIsDeletedWithItsSession(t *testing.T) {
 	f := startPushFixture(t)
 	token := f.admin.RegisterPushToken()
 	f.admin.Send(http.MethodDelete, "/sessions/current", nil).ExpectSuccess()
 	f.expectNoPushOnSubmit(token)
 }
 
-func TestAnExpiredSessionGetsNoPush(t *testing.T) {
+func TestExpiredSessionGetsNoPush(t *testing.T) {
 	f := startPushFixture(t)
 	token := f.admin.RegisterPushToken()
 	f.Clock.Advance(30 * 24 * time.Hour)
 	f.expectNoPushOnSubmit(token)
 }
 
-func TestAPushTokenMovesToTheSessionThatRegisteredItLast(t *testing.T) {
+func TestPushTokenMovesToTheSessionThatRegisteredItLast(t *testing.T) {
 	f := startPushFixture(t)
 	token := f.admin.RegisterPushToken()
 	f.requester.Send(http.MethodPut, "/me/push-token", oapi.PushRegistration{Token: token}).ExpectSuccess()
 	f.expectNoPushOnSubmit(token)
 }
 
-func TestAnEmptyPushTokenIsRefused(t *testing.T) {
+func TestEmptyPushTokenIsRefused(t *testing.T) {
 	f := startFixture(t)
 	f.requester.Send(http.MethodPut, "/me/push-token", oapi.PushRegistration{}).ExpectFieldError("token", apperror.FieldRequired)
 }

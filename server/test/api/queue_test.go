@@ -126,7 +126,7 @@ func TestQueueRefusesInvalidParameters(t *testing.T) {
 	}
 }
 
-func TestSearchMatchesAsPeopleType(t *testing.T) {
+func TestSearchMatchesPartialInput(t *testing.T) {
 	f := startFixture(t)
 	submitAsUsers(f, "Dan Whitlock")
 	requester := f.CreateUser("Seán O’Brien 太郎")

@@ -16,7 +16,7 @@ func (f fixture) submitBankReference() oapi.RequestDetail {
 	return f.requester.Submit(submission)
 }
 
-func TestAnInstitutionWithoutALabelListsThatOfItsCategory(t *testing.T) {
+func TestInstitutionWithoutALabelListsThatOfItsCategory(t *testing.T) {
 	f := startFixture(t)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{Category: new(oapi.InstitutionCategoryInsurer)})
 	f.patchInstitution(f.utility.ID, oapi.InstitutionUpdate{Active: new(false)})
@@ -30,7 +30,7 @@ func TestSubmitStoresTheLabelOfEachCustomerReference(t *testing.T) {
 	testserver.ExpectEqual(t, "referenceLabels", f.submitBankReference().ReferenceLabels, expected)
 }
 
-func TestARequestKeepsItsLabelWhenTheInstitutionChangesIt(t *testing.T) {
+func TestRequestKeepsItsLabelWhenTheInstitutionChangesIt(t *testing.T) {
 	f := startFixture(t)
 	f.patchInstitution(f.bank.ID, oapi.InstitutionUpdate{ReferenceLabel: new("Roll number")})
 	request := f.submitBankReference()
@@ -39,7 +39,7 @@ func TestARequestKeepsItsLabelWhenTheInstitutionChangesIt(t *testing.T) {
 	testserver.ExpectEqual(t, "referenceLabels", f.requester.GetRequest(request.ID).ReferenceLabels, expected)
 }
 
-func TestASpanishNoticePageTranslatesOnlyADefaultLabel(t *testing.T) {
+func TestSpanishNoticePageTranslatesOnlyADefaultLabel(t *testing.T) {
 	for storedLabel, expected := range map[string]string{"": "Número de cuenta", "Roll number": "Roll number"} {
 		t.Run(expected, func(t *testing.T) {
 			f := startFixture(t)
@@ -54,7 +54,7 @@ func TestASpanishNoticePageTranslatesOnlyADefaultLabel(t *testing.T) {
 	}
 }
 
-func TestTheMigrationLabelsTheReferencesOfExistingRequests(t *testing.T) {
+func TestMigrationLabelsTheReferencesOfExistingRequests(t *testing.T) {
 	t.Parallel()
 	const id = "00000000-0000-4000-8000-000000000001"
 	connection, err := pgx.Connect(t.Context(), testdatabase.CreateEmpty(t))

@@ -83,14 +83,14 @@ func TestDecisionEmailDoesNotWaitForABacklogOfNotices(t *testing.T) {
 	}
 }
 
-func TestRelayRefusalThatIsNotAboutTheAddressDoesNotBlameTheUser(t *testing.T) {
+func TestRelayPolicyErrorIsNotReportedAsInvalidAddress(t *testing.T) {
 	server := startSignInServer(t)
 	for code, text := range map[int]string{
 		554: "5.7.1 Relay access denied",
 		553: "5.7.1 Sender address rejected: not owned by user",
 		450: "4.1.1 <" + signInEmail + ">: Try again later",
 	} {
-		server.SMTP.SetRefusal(smtpsink.Rcpt, code, text)
+		server.SMTP.SetCommandError(smtpsink.Rcpt, code, text)
 
 		openBrowserAt(t, server, "192.0.2.1").submitEmail(signInEmail).
 			expect(http.StatusServiceUnavailable, "We couldn’t send the email")

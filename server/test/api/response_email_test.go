@@ -34,12 +34,12 @@ func TestContactRequiredEmailsTheRequesterInTheirLanguage(t *testing.T) {
 	expectSubstrings(t, f.respondAfterDecisionEmail("", "contact_required")[0].Subject, "Harbour Bank te pide que te pongas en contacto")
 }
 
-func TestAConfirmationAndAFraudReportEmailNobody(t *testing.T) {
+func TestConfirmationAndFraudReportSendNoEmail(t *testing.T) {
 	emails := startFixture(t).respondAfterDecisionEmail("A note.", "updated", "suspected_fraud")
 	testserver.ExpectEqual(t, "email count", len(emails), 0)
 }
 
-func TestAResponseThatIsCorrectedBeforeItsEmailIsSentEmailsNobody(t *testing.T) {
+func TestCorrectedResponseCancelsItsQueuedEmail(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	f.waitForIdleJobs()

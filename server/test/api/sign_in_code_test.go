@@ -31,7 +31,7 @@ func TestPastedCodeMayHaveSpacesOrAnotherScriptsDigits(t *testing.T) {
 	}
 }
 
-func TestWrongCodeIsRefusedAndTheRightOneStillWorks(t *testing.T) {
+func TestWrongEntryKeepsCodeValid(t *testing.T) {
 	browser, code := beginSignIn(t, startSignInServer(t), "192.0.2.1")
 
 	browser.submitCode(browser.chooseWrongCode()).expect(http.StatusUnprocessableEntity, "That code isn’t right")

@@ -90,7 +90,7 @@ func TestFiftyWrongEntriesBlockTheAddressForEveryIP(t *testing.T) {
 	browser.submitCode(code).expect(http.StatusTooManyRequests, "Try again in 24 hours")
 }
 
-func TestOneStrangerCannotLockAUserOut(t *testing.T) {
+func TestWrongEntriesFromOneIPDoNotBlockAnotherIP(t *testing.T) {
 	server := startSignInServer(t)
 	for range 30 {
 		stranger := openBrowserAt(t, server, "203.0.113.9")
@@ -179,7 +179,7 @@ func TestSendLimitsHoldForConcurrentCallsOnTwoReplicas(t *testing.T) {
 	}
 }
 
-func TestFailedSendsDoNotCountAgainstTheUser(t *testing.T) {
+func TestFailedSendsDoNotCountTowardsTheSendLimit(t *testing.T) {
 	server := startSignInServer(t)
 	browser := openBrowserAt(t, server, "192.0.2.1")
 	server.SMTP.SetMode(smtpsink.Fail)

@@ -125,9 +125,9 @@ func TestSubmitNeedsACompleteProfile(t *testing.T) {
 func TestSubmitIsBlockedByAnOpenRequest(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()
-	refusal := f.requester.Post("/requests", f.requester.PrepareSubmission(f.bank.ID)).
+	appError := f.requester.Post("/requests", f.requester.PrepareSubmission(f.bank.ID)).
 		ExpectError(http.StatusConflict, apperror.OpenRequestExists)
-	testserver.ExpectEqual(t, "message", refusal.Message, "You already have a request being processed")
+	testserver.ExpectEqual(t, "message", appError.Message, "You already have a request being processed")
 }
 
 func TestSubmitReplayAddsNoEvent(t *testing.T) {

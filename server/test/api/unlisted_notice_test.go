@@ -33,7 +33,7 @@ func TestUnlistedNameBecomesARowOnlyOnApproval(t *testing.T) {
 	})
 }
 
-func TestAnUnlistedNameThatIsAnAddressIsNeverEmailed(t *testing.T) {
+func TestUnlistedNameThatIsAnAddressIsNeverEmailed(t *testing.T) {
 	f := startFixture(t)
 	f.shareUnlistedNotice(f.approveUnlisted("gym@example.com").ID)
 	f.sweepRemindersAfter(reminderDelay)
@@ -113,14 +113,14 @@ func TestUnlistedLinkFollowsACancellation(t *testing.T) {
 	testserver.ExpectEqual(t, "progress", f.getUnlistedNotice(request.ID).Progress, oapi.ProgressClosed)
 }
 
-func TestACancelledNoticeThatWasNeverSharedHasNoLink(t *testing.T) {
+func TestCancelledNoticeThatWasNeverSharedHasNoLink(t *testing.T) {
 	f := startFixture(t)
 	request := f.approveUnlisted("Alder Gym")
 	postCancellation(f.requester, request.ID).ExpectSuccess()
 	f.sendUnlistedAction(http.MethodPost, "share", request.ID).ExpectError(http.StatusConflict, apperror.NoticeSuperseded)
 }
 
-func TestALaterMoveWithTheSameNameReplacesTheLink(t *testing.T) {
+func TestLaterMoveWithTheSameNameReplacesTheLink(t *testing.T) {
 	f := startFixture(t)
 	path := f.shareUnlistedNotice(f.approveUnlisted("Alder Gym").ID).path
 	f.approveUnlisted("ALDER GYM")
@@ -129,7 +129,7 @@ func TestALaterMoveWithTheSameNameReplacesTheLink(t *testing.T) {
 	expectNoSubstrings(t, string(page.Body), "Alder Grove")
 }
 
-func TestTellingMoreAddsOnlyTheNewUnlistedNames(t *testing.T) {
+func TestExtensionAddsOnlyNewUnlistedNames(t *testing.T) {
 	f := startFixture(t)
 	extension := prepareExtension(f.requester, f.approveUnlisted("Alder Gym"), f.utility.ID)
 	extension.UnlistedInstitutionNames = []string{"Riverside Dental", "alder gym"}

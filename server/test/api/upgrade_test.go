@@ -13,7 +13,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestAnUpgradeKeepsSessionsAndEveryRecordedResponse(t *testing.T) {
+func TestUpgradeKeepsSessionsAndEveryRecordedResponse(t *testing.T) {
 	f := startUpgradedFixture(t)
 	for _, recorded := range f.recording.Responses {
 		actual := testserver.Decode[any](f.resumeSession(recorded.Account).Get(recorded.Path))
@@ -22,7 +22,7 @@ func TestAnUpgradeKeepsSessionsAndEveryRecordedResponse(t *testing.T) {
 	}
 }
 
-func TestAnUpgradeKeepsEveryDocumentAndPreview(t *testing.T) {
+func TestUpgradeKeepsEveryDocumentAndPreview(t *testing.T) {
 	f := startUpgradedFixture(t)
 	for _, recorded := range f.recording.Downloads {
 		content := f.resumeSession(recorded.Account).Get(recorded.Path).ExpectSuccess().Body
@@ -30,7 +30,7 @@ func TestAnUpgradeKeepsEveryDocumentAndPreview(t *testing.T) {
 	}
 }
 
-func TestAnUpgradeKeepsEmailedLinksValid(t *testing.T) {
+func TestUpgradeKeepsEmailedLinksValid(t *testing.T) {
 	f := startUpgradedFixture(t)
 	paths := f.recording.NoticePaths
 
@@ -41,7 +41,7 @@ func TestAnUpgradeKeepsEmailedLinksValid(t *testing.T) {
 	testserver.ExpectEqual(t, "response count", len(responses), 2)
 }
 
-func TestAnUpgradeRestoresNoRevokedAccess(t *testing.T) {
+func TestUpgradeRestoresNoRevokedAccess(t *testing.T) {
 	f := startUpgradedFixture(t)
 	deletedUser := f.CreateAnonymousClient()
 	deletedUser.Token = f.recording.DeletedAccountToken
@@ -51,7 +51,7 @@ func TestAnUpgradeRestoresNoRevokedAccess(t *testing.T) {
 	expectNoticePage(t, f.getNoticePage(f.recording.NoticePaths.DeletedAccount), http.StatusGone)
 }
 
-func TestAnUpgradeSendsTheQueuedNotices(t *testing.T) {
+func TestUpgradeSendsTheQueuedNotices(t *testing.T) {
 	f := startUpgradedFixture(t)
 	f.waitForDelivery(f.recording.RequestIDs.QueuedNotice, oapi.NotificationStatusSent)
 	retried := f.waitForDelivery(f.recording.RequestIDs.RetryingNotice, oapi.NotificationStatusSent)
@@ -63,7 +63,7 @@ func TestAnUpgradeSendsTheQueuedNotices(t *testing.T) {
 	testserver.ExpectEqual(t, "attempts", retried.Attempts, 2)
 }
 
-func TestAnUpgradeRunsTheOtherQueuedJobs(t *testing.T) {
+func TestUpgradeRunsTheOtherQueuedJobs(t *testing.T) {
 	f := startUpgradedFixture(t)
 
 	expectSubstrings(t, f.waitForEmailTo("priya.nair@example.com", 1).Text, "approved", "Harbour Bank")
@@ -95,7 +95,7 @@ func TestUnfinishedRequestsContinueAfterAnUpgrade(t *testing.T) {
 	f.waitForDelivery(ids.InReview, oapi.NotificationStatusSent)
 }
 
-func TestAFailedNoticeCanBeResentAfterAnUpgrade(t *testing.T) {
+func TestFailedNoticeCanBeResentAfterAnUpgrade(t *testing.T) {
 	f := startUpgradedFixture(t)
 	failed := testserver.Decode[oapi.FailedNotificationPage](f.admin.Get("/admin/notifications/failed")).Items
 	index := slices.IndexFunc(failed, func(item oapi.FailedNotification) bool { return item.InstitutionName == "かき銀行" })

@@ -18,7 +18,7 @@ func (f fixture) countDigestsAfter(duration time.Duration, recipient *testserver
 	return len(f.SMTP.ListMessagesTo(recipient.Email))
 }
 
-func TestAnApprovalIsEmailedToTheRequester(t *testing.T) {
+func TestApprovalIsEmailedToTheRequester(t *testing.T) {
 	f := startFixture(t)
 	request := f.admin.ApproveRequest(f.submitRequest().ID)
 
@@ -28,13 +28,13 @@ func TestAnApprovalIsEmailedToTheRequester(t *testing.T) {
 	expectNoSubstrings(t, email.Text, "Jordan Lee", f.bank.Email, "/notices/")
 }
 
-func TestARejectionIsEmailedWithItsNote(t *testing.T) {
+func TestRejectionIsEmailedWithItsNote(t *testing.T) {
 	f := startFixture(t)
 	f.admin.RejectRequest(f.submitRequest().ID)
 	expectSubstrings(t, f.waitForEmailTo(f.requester.Email, 1).Text, "not approved", testserver.RejectionNote, "Edit and resubmit")
 }
 
-func TestARequestForMoreInformationSaysSoInTheSubject(t *testing.T) {
+func TestNeedsMoreInfoEmailHasItsOwnSubject(t *testing.T) {
 	f := startFixture(t)
 	request := f.admin.OpenRequest(f.submitRequest().ID)
 	f.admin.Post(testserver.GetReviewPath(request.ID)+"/reject", oapi.Rejection{
@@ -52,14 +52,14 @@ func TestOnlyTheRequestersEmailUsesTheirLanguage(t *testing.T) {
 	expectSubstrings(t, notice.email.Text, "Change of address notice", "United Kingdom")
 }
 
-func TestADigestFollowsARequestUnopenedForOverFiveMinutes(t *testing.T) {
+func TestDigestFollowsARequestUnopenedForOverFiveMinutes(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()
 	counts := []int{f.countDigestsAfter(5*time.Minute, f.admin), f.countDigestsAfter(time.Second, f.admin)}
 	testserver.ExpectEqual(t, "digest counts", counts, []int{0, 1})
 }
 
-func TestADigestIsSentAtMostEveryThirtyMinutes(t *testing.T) {
+func TestDigestIsSentAtMostEveryThirtyMinutes(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()
 	counts := []int{
@@ -81,13 +81,13 @@ func TestOneDigestCountsAllRequestsAndNamesNobody(t *testing.T) {
 	expectNoSubstrings(t, text, "Maya", "Sam Reed")
 }
 
-func TestAnOpenedRequestCausesNoDigest(t *testing.T) {
+func TestOpenedRequestCausesNoDigest(t *testing.T) {
 	f := startFixture(t)
 	f.admin.OpenRequest(f.submitRequest().ID)
 	testserver.ExpectEqual(t, "digest count", f.countDigestsAfter(time.Hour, f.admin), 0)
 }
 
-func TestAnAdminsOwnRequestCausesADigestOnlyForTheOthers(t *testing.T) {
+func TestAdminsOwnRequestCausesADigestOnlyForTheOthers(t *testing.T) {
 	f := startFixture(t)
 	otherAdmin := f.CreateAdmin("Priya Nair")
 	f.admin.SubmitRequest(f.bank.ID)

@@ -36,8 +36,8 @@ func TestStalledUploadIsRefusedAndLeavesNoFile(t *testing.T) {
 
 	upload.sendBytes(100_000)
 
-	refusal := upload.readResponse().ExpectError(http.StatusUnprocessableEntity, apperror.MalformedRequest)
-	expectSubstring(t, refusal.Message, "did not arrive within 20s")
+	appError := upload.readResponse().ExpectError(http.StatusUnprocessableEntity, apperror.MalformedRequest)
+	expectSubstring(t, appError.Message, "did not arrive within 20s")
 	testserver.ExpectEqual(t, "number of staged files", d.countStagedFiles(), 0)
 }
 
@@ -76,7 +76,7 @@ func TestOversizedUploadIsRefusedBeforeItsBody(t *testing.T) {
 	upload.readResponse().ExpectError(http.StatusUnprocessableEntity, apperror.FileTooLarge)
 }
 
-func TestOversizedUploadGetsItsRefusalAfterSendingEverything(t *testing.T) {
+func TestOversizedUploadGetsErrorAfterWholeBody(t *testing.T) {
 	d := startDeployment(t)
 	upload := d.startRawUpload(make([]byte, oversizedBodyBytes))
 
@@ -85,7 +85,7 @@ func TestOversizedUploadGetsItsRefusalAfterSendingEverything(t *testing.T) {
 	upload.readResponse().ExpectError(http.StatusUnprocessableEntity, apperror.FileTooLarge)
 }
 
-func TestOversizedJSONGetsItsRefusalAfterSendingEverything(t *testing.T) {
+func TestOversizedJSONGetsErrorAfterWholeBody(t *testing.T) {
 	d := startDeployment(t)
 	call := d.startRawCall("/requests", "application/json", bytes.Repeat([]byte(" "), oversizedBodyBytes))
 
@@ -94,7 +94,7 @@ func TestOversizedJSONGetsItsRefusalAfterSendingEverything(t *testing.T) {
 	call.readResponse().ExpectError(http.StatusUnprocessableEntity, apperror.BodyTooLarge)
 }
 
-func TestUploadOfAnEndedSessionGetsItsRefusalAfterSendingEverything(t *testing.T) {
+func TestUploadOfEndedSessionGetsErrorAfterWholeBody(t *testing.T) {
 	d := startDeployment(t)
 	d.requester.Send(http.MethodDelete, "/sessions/current", nil).ExpectSuccess()
 	upload := d.startRawUpload(make([]byte, 10<<20))

@@ -114,11 +114,11 @@ func TestGrantAdminWorksBeforeTheFirstSignIn(t *testing.T) {
 	d := createDeployment(t)
 	d.requireCommand("grant-admin", "Jordan.Lee@Example.com")
 	d.startServer()
-	flow := d.createSignInFlow("jordan.lee@example.com")
+	attempt := d.createSignInAttempt("jordan.lee@example.com")
 
-	flow.requestCode(d.getServer().URL)
+	attempt.requestCode(d.getServer().URL)
 
-	flow.completeSignIn(d.getServer().URL).Get("/admin/requests/counts").ExpectSuccess()
+	attempt.completeSignIn(d.getServer().URL).Get("/admin/requests/counts").ExpectSuccess()
 }
 
 func TestGrantAdminNamesAnInvalidAddress(t *testing.T) {

@@ -15,7 +15,7 @@ import (
 func TestSendTestEmailPrintsTheRelaysErrorAndExitsWithOne(t *testing.T) {
 	t.Parallel()
 	sink := testserver.StartSink(t)
-	sink.SetRefusal(smtpsink.Mail, 550, "5.7.60 Client may not send as this sender")
+	sink.SetCommandError(smtpsink.Mail, 550, "5.7.60 Client may not send as this sender")
 
 	output, err := binary.Run(t.Context(), testserver.CreateEnvironment(t, sink, ""), "send-test-email", "clerk@example.com")
 

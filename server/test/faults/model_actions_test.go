@@ -38,7 +38,7 @@ func (m *model) postAction(caller *testserver.Client, path string, body any, isA
 	m.sendAction(caller, http.MethodPost, path, body, isAllowed)
 }
 
-// sendAction expects a success if isAllowed, and otherwise a refusal that is not a server error.
+// sendAction expects a success if isAllowed, and otherwise a 4xx status.
 func (m *model) sendAction(caller *testserver.Client, method, path string, body any, isAllowed bool) {
 	response := caller.Send(method, path, body)
 	if response.IsSuccess() != isAllowed || response.StatusCode >= http.StatusInternalServerError {
@@ -115,13 +115,13 @@ func (m *model) openRequest(request *modelRequest) {
 
 func (m *model) claimNext(*modelRequest) {
 	caller := m.chooseCaller(nil)
-	candidates := slices.DeleteFunc(slices.Clone(m.requests), func(request *modelRequest) bool {
+	claimableRequests := slices.DeleteFunc(slices.Clone(m.requests), func(request *modelRequest) bool {
 		return !m.canReview(caller, request) || request.status != oapi.RequestStatusPending
 	})
-	m.postAction(caller, "/admin/requests/claim-next", nil, len(candidates) > 0)
-	if len(candidates) > 0 {
+	m.postAction(caller, "/admin/requests/claim-next", nil, len(claimableRequests) > 0)
+	if len(claimableRequests) > 0 {
 		// A request that caller has not released has the release step 0, and so comes first.
-		next := slices.MinFunc(candidates, func(a, b *modelRequest) int {
+		next := slices.MinFunc(claimableRequests, func(a, b *modelRequest) int {
 			return cmp.Or(a.releaseStepByAdmin[caller]-b.releaseStepByAdmin[caller], a.submittedStep-b.submittedStep)
 		})
 		next.applyTransition(oapi.AuditActionOpened, oapi.RequestStatusInReview, caller)

@@ -57,7 +57,7 @@ func (m *model) hasValidLink(request *modelRequest) bool {
 	return request.linkedRequest == nil || m.canLinkTo(request.linkedRequest)
 }
 
-func (m *model) tellMoreInstitutions(request *modelRequest) {
+func (m *model) extendMove(request *modelRequest) {
 	m.submitLinkedRequest(request, func(submission *oapi.Submission) {
 		submission.ExtendsRequestID = &request.submission.ID
 		m.chooseInstitutions(submission)

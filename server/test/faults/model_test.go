@@ -149,7 +149,7 @@ func (m *model) chooseAction(request *modelRequest) func(*modelRequest) {
 		oapi.RequestStatusInReview: {m.approveRequest, m.approveRequest, m.approveRequest, m.rejectRequest, m.releaseRequest},
 		oapi.RequestStatusRejected: {m.resubmitRequest},
 		oapi.RequestStatusApproved: {
-			m.tellMoreInstitutions, m.tellMoreInstitutions, m.correctAddress, m.correctAddress,
+			m.extendMove, m.extendMove, m.correctAddress, m.correctAddress,
 			m.withNotice(m.respondToNotice), m.withNotice(m.respondToNotice), m.withNotice(m.respondToNotice),
 			m.withNotice(m.reissueNotice), m.withNotice(m.reissueNotice), m.withNotice(m.toggleSorted), m.withNotice(m.remindInstitution),
 			chooseItem(m.random, []func(*modelRequest){m.cancelMove, m.recallMove}),

@@ -90,12 +90,12 @@ func collectLogText(t *testing.T, log string) string {
 func TestLogHoldsNoSecretOrPersonalData(t *testing.T) {
 	d := startDeployment(t)
 	serverURL := d.getServer().URL
-	flow := d.createSignInFlow(testserver.GenerateEmail())
+	attempt := d.createSignInAttempt(testserver.GenerateEmail())
 	d.smtp.SetMode(smtpsink.RejectRecipient)
-	flow.requestCode(serverURL)
+	attempt.requestCode(serverURL)
 	d.smtp.ResetModes()
-	flow.requestCode(serverURL)
-	d.requester = flow.completeSignIn(serverURL)
+	attempt.requestCode(serverURL)
+	d.requester = attempt.completeSignIn(serverURL)
 	d.requester.CompleteProfile("Maya Okafor")
 	pushToken := d.requester.RegisterPushToken()
 	d.connectDirectly(d.requester, serverURL).OpenEventSocket()
@@ -114,7 +114,7 @@ func TestLogHoldsNoSecretOrPersonalData(t *testing.T) {
 		d.createAnonymousClient().Get("/notices/" + noticeToken)
 		d.createAnonymousClient().Get("/unknown/" + noticeToken)
 		d.admin.Get("/admin/requests?query=" + url.QueryEscape(d.requester.Email))
-		flow.requestCode(serverURL)
+		attempt.requestCode(serverURL)
 	}
 	readPathsWithSecrets()
 	endOutage := d.startDatabaseOutage()
@@ -128,7 +128,7 @@ func TestLogHoldsNoSecretOrPersonalData(t *testing.T) {
 	}
 	for _, secret := range []string{
 		d.environment["SESSION_SECRET"], d.requester.Token, d.admin.Token, pushToken, noticeToken,
-		flow.authorizationCode, flow.codeVerifier, "example.com", "Okafor", "7700900123", "water-bill",
+		attempt.authorizationCode, attempt.codeVerifier, "example.com", "Okafor", "7700900123", "water-bill",
 		testserver.CurrentAddress.Line1, testserver.NewAddress.Line1, testserver.NewAddress.PostalCode,
 	} {
 		if strings.Contains(logText, strings.ToLower(secret)) {
@@ -136,7 +136,7 @@ func TestLogHoldsNoSecretOrPersonalData(t *testing.T) {
 		}
 	}
 	for _, code := range verificationCodePattern.FindAllString(logText, -1) {
-		if code == flow.verificationCode {
+		if code == attempt.verificationCode {
 			t.Errorf("the log holds the verification code %s", code)
 		}
 	}
@@ -144,7 +144,7 @@ func TestLogHoldsNoSecretOrPersonalData(t *testing.T) {
 
 func TestExpiredSessionsAndCodesArePrunedAtStartUp(t *testing.T) {
 	d := startDeployment(t)
-	d.createSignInFlow(testserver.GenerateEmail()).requestCode(d.getServer().URL)
+	d.createSignInAttempt(testserver.GenerateEmail()).requestCode(d.getServer().URL)
 	d.stopServer()
 	d.executeSQL("UPDATE sessions SET expires_at = now() - interval '1 day' WHERE user_id <> $1", d.admin.UserID)
 	tables := []string{"sign_in_attempts", "verification_codes", "rate_limit_events"}

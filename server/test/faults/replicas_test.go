@@ -62,11 +62,11 @@ func TestReplicasShareTheSignInLimits(t *testing.T) {
 	const sendsPerHour = 5
 	email, replicaURLs := testserver.GenerateEmail(), []string{d.getServer().URL, d.startReplica().URL}
 	for index := range sendsPerHour {
-		testserver.ExpectEqual(t, "status", d.createSignInFlow(email).requestCode(replicaURLs[index%2]), http.StatusSeeOther)
+		testserver.ExpectEqual(t, "status", d.createSignInAttempt(email).requestCode(replicaURLs[index%2]), http.StatusSeeOther)
 	}
 
 	for _, replicaURL := range replicaURLs {
-		testserver.ExpectEqual(t, "status", d.createSignInFlow(email).requestCode(replicaURL), http.StatusTooManyRequests)
+		testserver.ExpectEqual(t, "status", d.createSignInAttempt(email).requestCode(replicaURL), http.StatusTooManyRequests)
 	}
 	testserver.ExpectEqual(t, "number of codes", len(d.smtp.ListMessagesTo(email)), sendsPerHour)
 }

@@ -21,12 +21,12 @@ func TestRevokeSessionsClosesTheUsersSocket(t *testing.T) {
 
 func TestChangeEmailMovesTheAccountAndAlertsTheOldAddress(t *testing.T) {
 	d := startDeployment(t)
-	flow := d.createSignInFlow(testserver.GenerateEmail())
+	attempt := d.createSignInAttempt(testserver.GenerateEmail())
 
-	d.requireCommand("change-email", d.requester.Email, flow.email)
+	d.requireCommand("change-email", d.requester.Email, attempt.email)
 
-	flow.requestCode(d.getServer().URL)
-	testserver.ExpectEqual(t, "user", flow.completeSignIn(d.getServer().URL).UserID, d.requester.UserID)
+	attempt.requestCode(d.getServer().URL)
+	testserver.ExpectEqual(t, "user", attempt.completeSignIn(d.getServer().URL).UserID, d.requester.UserID)
 	alerts, err := d.smtp.WaitForMessages(testserver.CreateWaitContext(t), d.requester.Email, 1)
 	testserver.RequireNoError(t, err)
 	expectSubstring(t, alerts[0].Subject, "was changed")
@@ -34,10 +34,10 @@ func TestChangeEmailMovesTheAccountAndAlertsTheOldAddress(t *testing.T) {
 
 func TestMetricsReportReachedLimits(t *testing.T) {
 	d := startDeployment(t)
-	flow := d.createSignInFlow(testserver.GenerateEmail())
+	attempt := d.createSignInAttempt(testserver.GenerateEmail())
 
-	flow.requestCode(d.getServer().URL)
-	flow.requestCode(d.getServer().URL)
+	attempt.requestCode(d.getServer().URL)
+	attempt.requestCode(d.getServer().URL)
 
-	testserver.ExpectEqual(t, "refusals", d.readMetric(`readdress_rate_limit_refusals_total{limit="sends per attempt"}`), 1)
+	testserver.ExpectEqual(t, "refused calls", d.readMetric(`readdress_rate_limit_refusals_total{limit="sends per attempt"}`), 1)
 }

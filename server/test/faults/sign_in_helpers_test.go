@@ -16,8 +16,8 @@ import (
 
 var verificationCodePattern = regexp.MustCompile(`\b\d{6}\b`)
 
-// signInFlow is one run of the hosted page. Any replica can serve each of its steps.
-type signInFlow struct {
+// signInAttempt is one run of the hosted page. Any replica can serve each of its steps.
+type signInAttempt struct {
 	*deployment
 	email             string
 	path              string
@@ -26,11 +26,11 @@ type signInFlow struct {
 	authorizationCode string
 }
 
-func (d *deployment) createSignInFlow(email string) *signInFlow {
+func (d *deployment) createSignInAttempt(email string) *signInAttempt {
 	codeVerifier := rand.Text() + rand.Text()
 	challenge := sha256.Sum256([]byte(codeVerifier))
 	path := "/sign-in?state=" + rand.Text() + "&code_challenge=" + base64.RawURLEncoding.EncodeToString(challenge[:])
-	return &signInFlow{deployment: d, email: email, path: path, codeVerifier: codeVerifier}
+	return &signInAttempt{deployment: d, email: email, path: path, codeVerifier: codeVerifier}
 }
 
 // postForm returns the response itself, without following a redirect.
@@ -42,26 +42,26 @@ func (d *deployment) postForm(baseURL, path string, form url.Values) testserver.
 }
 
 // requestCode returns the status, which is 303 if a code was sent.
-func (f *signInFlow) requestCode(baseURL string) int {
-	f.t.Helper()
-	return f.postForm(baseURL, f.path, url.Values{"email": {f.email}}).StatusCode
+func (a *signInAttempt) requestCode(baseURL string) int {
+	a.t.Helper()
+	return a.postForm(baseURL, a.path, url.Values{"email": {a.email}}).StatusCode
 }
 
 // completeSignIn enters the latest emailed code, and returns the signed-in client.
-func (f *signInFlow) completeSignIn(baseURL string) *testserver.Client {
-	f.t.Helper()
-	messages, err := f.smtp.WaitForMessages(testserver.CreateWaitContext(f.t), f.email, 1)
-	testserver.RequireNoError(f.t, err)
-	f.verificationCode = verificationCodePattern.FindString(messages[len(messages)-1].Text)
-	redirect := f.postForm(baseURL, f.path, url.Values{"verificationCode": {f.verificationCode}})
+func (a *signInAttempt) completeSignIn(baseURL string) *testserver.Client {
+	a.t.Helper()
+	messages, err := a.smtp.WaitForMessages(testserver.CreateWaitContext(a.t), a.email, 1)
+	testserver.RequireNoError(a.t, err)
+	a.verificationCode = verificationCodePattern.FindString(messages[len(messages)-1].Text)
+	redirect := a.postForm(baseURL, a.path, url.Values{"verificationCode": {a.verificationCode}})
 	location, err := url.Parse(redirect.Header.Get("Location"))
-	testserver.RequireNoError(f.t, err)
-	f.authorizationCode = location.Query().Get("code")
+	testserver.RequireNoError(a.t, err)
+	a.authorizationCode = location.Query().Get("code")
 
-	client := f.createAnonymousClient()
+	client := a.createAnonymousClient()
 	client.Get(location.String()).ExpectSuccess()
-	exchange := oapi.SessionExchange{AuthorizationCode: f.authorizationCode, CodeVerifier: f.codeVerifier}
+	exchange := oapi.SessionExchange{AuthorizationCode: a.authorizationCode, CodeVerifier: a.codeVerifier}
 	session := testserver.Decode[oapi.Session](client.Post("/sessions", exchange))
-	client.Token, client.UserID, client.Email = session.Token, session.User.ID, f.email
+	client.Token, client.UserID, client.Email = session.Token, session.User.ID, a.email
 	return client
 }

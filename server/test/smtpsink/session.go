@@ -44,7 +44,7 @@ func (s *session) Mail(_ string, options *smtp.MailOptions) error {
 		return errLoginRequired
 	}
 	s.mailOptions = *options
-	return s.sink.getRefusal(Mail)
+	return s.sink.getCommandError(Mail)
 }
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
@@ -59,7 +59,7 @@ func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if s.sink.getRecipientMode(recipient) == RejectRecipient {
 		return errUnknownRecipient
 	}
-	if err := s.sink.getRefusal(Rcpt); err != nil {
+	if err := s.sink.getCommandError(Rcpt); err != nil {
 		return err
 	}
 	s.recipient = recipient
@@ -67,7 +67,7 @@ func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 }
 
 func (s *session) Data(reader io.Reader) error {
-	if err := s.sink.getRefusal(Data); err != nil {
+	if err := s.sink.getCommandError(Data); err != nil {
 		return err
 	}
 	mode := s.sink.getRecipientMode(s.recipient)

@@ -38,7 +38,7 @@ const (
 // Command is a step of a mail transaction.
 type Command string
 
-// The commands that SetRefusal takes.
+// The commands that SetCommandError takes.
 const (
 	Mail Command = "MAIL"
 	Rcpt Command = "RCPT"
@@ -73,7 +73,7 @@ type Sink struct {
 	recipientModes    map[string]Mode
 	attemptCounts     map[string]int
 	messages          []Message
-	refusals          map[Command]error
+	commandErrors     map[Command]error
 	openSessionCount  int
 	totalSessionCount int
 }
@@ -97,7 +97,7 @@ func Start(options Options) (*Sink, error) {
 		mode:           Accept,
 		recipientModes: map[string]Mode{},
 		attemptCounts:  map[string]int{},
-		refusals:       map[Command]error{},
+		commandErrors:  map[Command]error{},
 	}
 	sink.server = smtp.NewServer(smtp.BackendFunc(sink.openSession))
 	sink.server.Domain = "localhost"
@@ -141,10 +141,10 @@ func (s *Sink) SetRecipientMode(recipient string, mode Mode) {
 	s.updateState(func() { s.recipientModes[strings.ToLower(recipient)] = mode })
 }
 
-// SetRefusal answers command with code and text, which may start with an enhanced status code, until ResetModes.
-func (s *Sink) SetRefusal(command Command, code int, text string) {
+// SetCommandError answers command with code and text, which may start with an enhanced status code, until ResetModes.
+func (s *Sink) SetCommandError(command Command, code int, text string) {
 	s.updateState(func() {
-		s.refusals[command] = &smtp.SMTPError{Code: code, EnhancedCode: smtp.NoEnhancedCode, Message: text}
+		s.commandErrors[command] = &smtp.SMTPError{Code: code, EnhancedCode: smtp.NoEnhancedCode, Message: text}
 	})
 }
 
@@ -153,7 +153,7 @@ func (s *Sink) ResetModes() {
 	s.updateState(func() {
 		s.mode = Accept
 		clear(s.recipientModes)
-		clear(s.refusals)
+		clear(s.commandErrors)
 	})
 }
 
@@ -220,10 +220,10 @@ func (s *Sink) openSession(connection *smtp.Conn) (smtp.Session, error) {
 	return &session{sink: s, connection: connection}, nil
 }
 
-func (s *Sink) getRefusal(command Command) error {
+func (s *Sink) getCommandError(command Command) error {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	return s.refusals[command]
+	return s.commandErrors[command]
 }
 
 func (s *Sink) getRecipientMode(recipient string) Mode {

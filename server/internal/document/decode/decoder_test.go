@@ -53,7 +53,7 @@ func TestInspectReadsTypeAndPageCountFromTheBytes(t *testing.T) {
 	}
 }
 
-func TestInspectNamesTheCauseOfARefusal(t *testing.T) {
+func TestInspectReturnsErrorCodeOfInvalidFile(t *testing.T) {
 	for name, testCase := range map[string]struct {
 		content  []byte
 		expected apperror.Code
@@ -84,7 +84,7 @@ func TestInspectNamesTheCauseOfARefusal(t *testing.T) {
 	}
 }
 
-func TestInterruptedRenderingDoesNotBlameTheFile(t *testing.T) {
+func TestInterruptedRenderingIsNotAFileError(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
 	file := decode.File{MimeType: decode.MimeTypePNG, Read: func(context.Context) ([]byte, error) {
@@ -97,7 +97,7 @@ func TestInterruptedRenderingDoesNotBlameTheFile(t *testing.T) {
 	}
 }
 
-func TestAFailedReadDoesNotBlameTheFile(t *testing.T) {
+func TestFailedReadIsNotAFileError(t *testing.T) {
 	readError := errors.New("the store is unreachable")
 	file := decode.File{MimeType: decode.MimeTypePDF, Read: func(context.Context) ([]byte, error) { return nil, readError }}
 

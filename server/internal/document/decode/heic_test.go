@@ -10,7 +10,7 @@ import (
 	"readdress.app/server/test/samplefile"
 )
 
-func TestAHEICWhoseHeaderExceedsTheMemoryLimitIsRefused(t *testing.T) {
+func TestHEICWhoseHeaderExceedsTheMemoryLimitIsRefused(t *testing.T) {
 	_, err := newTestDecoder(t).Inspect(t.Context(), newTestFile(samplefile.HEICWithEmptyExtents(), ""))
 
 	if !apperror.HasCode(err, apperror.FileDamaged) || !errors.Is(err, errProcessMemoryExceeded) {
@@ -18,7 +18,7 @@ func TestAHEICWhoseHeaderExceedsTheMemoryLimitIsRefused(t *testing.T) {
 	}
 }
 
-func TestAHEICThatExceedsItsEstimateAsksForMoreMemory(t *testing.T) {
+func TestHEICOverItsEstimateRequestsMoreMemory(t *testing.T) {
 	const memoryBytes = 32 << 20
 
 	_, err := renderHEIC(t.Context(), samplefile.HEICWithEmptyExtents(), imageHeader{size: image.Pt(1, 1)}, memoryBytes)
@@ -28,7 +28,7 @@ func TestAHEICThatExceedsItsEstimateAsksForMoreMemory(t *testing.T) {
 	}
 }
 
-func TestATaskIsRepeatedUntilItHasTheMemoryThatItAsksFor(t *testing.T) {
+func TestTaskIsRetriedWithRequestedMemory(t *testing.T) {
 	file := newTestFile(samplefile.HEIC(), MimeTypeHEIC)
 
 	err := newTestDecoder(t).runRenderTask(t.Context(), file, func(_ context.Context, _ []byte, memoryBytes int) error {

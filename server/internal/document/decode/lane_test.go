@@ -44,7 +44,7 @@ func TestSmallFilesNeedNoLaneForLargeFiles(t *testing.T) {
 	}
 }
 
-func TestASlowInspectionDoesNotWaitForRendering(t *testing.T) {
+func TestSlowInspectionDoesNotWaitForRendering(t *testing.T) {
 	decoder := newTestDecoder(t)
 	decoder.lanes.inspection.timeout = time.Nanosecond
 	for _, lane := range []*lane{&decoder.lanes.smallFile, &decoder.lanes.largeImage, &decoder.lanes.complexPDF} {
@@ -58,7 +58,7 @@ func TestASlowInspectionDoesNotWaitForRendering(t *testing.T) {
 	}
 }
 
-func TestASlowInspectionKeepsTheCauseOfARefusal(t *testing.T) {
+func TestSlowInspectionKeepsErrorCode(t *testing.T) {
 	decoder := newTestDecoder(t)
 	decoder.lanes.inspection.timeout = time.Nanosecond
 
@@ -69,7 +69,7 @@ func TestASlowInspectionKeepsTheCauseOfARefusal(t *testing.T) {
 	}
 }
 
-func TestAPDFThatOutlastsTheFirstLaneIsRenderedInTheSecond(t *testing.T) {
+func TestPDFThatOutlastsTheFirstLaneIsRenderedInTheSecond(t *testing.T) {
 	decoder := newTestDecoder(t)
 	decoder.lanes.smallFile.timeout = time.Millisecond
 
@@ -78,7 +78,7 @@ func TestAPDFThatOutlastsTheFirstLaneIsRenderedInTheSecond(t *testing.T) {
 	}
 }
 
-func TestATimeoutInTheLastLaneIsFinal(t *testing.T) {
+func TestTimeoutInTheLastLaneIsFinal(t *testing.T) {
 	decoder := newTestDecoder(t)
 	decoder.lanes.smallFile.timeout, decoder.lanes.complexPDF.timeout = 50*time.Millisecond, 50*time.Millisecond
 
@@ -89,7 +89,7 @@ func TestATimeoutInTheLastLaneIsFinal(t *testing.T) {
 	}
 }
 
-func TestAPDFThatExhaustsItsMemoryGetsNoPreview(t *testing.T) {
+func TestPDFThatExhaustsItsMemoryGetsNoPreview(t *testing.T) {
 	decoder := newTestDecoder(t)
 	decoder.lanes.smallFile.memoryBytes, decoder.lanes.complexPDF.memoryBytes = 24<<20, 24<<20
 
@@ -100,7 +100,7 @@ func TestAPDFThatExhaustsItsMemoryGetsNoPreview(t *testing.T) {
 	}
 }
 
-func TestAnImageBeyondTheSharedMemoryIsNotDecoded(t *testing.T) {
+func TestImageBeyondTheSharedMemoryIsNotDecoded(t *testing.T) {
 	content := samplefile.ReplacePNGSize(samplefile.ReadGenerated("interlaced-16-bit.png"), 8000, 8000)
 
 	_, err := newTestDecoder(t).RenderPreview(t.Context(), newTestFile(content, MimeTypePNG))

@@ -62,7 +62,7 @@ func TestOrdinaryPDFsHaveNoActiveContent(t *testing.T) {
 	}
 }
 
-func TestInspectDoesNotCallAPDFWithAScriptPassive(t *testing.T) {
+func TestInspectReportsPDFWithScriptAsActive(t *testing.T) {
 	properties, err := decoder.Inspect(t.Context(), newFile(samplefile.PDFWithJavaScript("Bill"), ""))
 
 	if err != nil || properties.IsPassivePDF {

@@ -108,7 +108,7 @@ func TestEveryAcceptedCodingGivesTheSamePreview(t *testing.T) {
 	}
 }
 
-func TestAJPEGThatLacksItsLastBytesGivesTheSamePreview(t *testing.T) {
+func TestJPEGThatLacksItsLastBytesGivesTheSamePreview(t *testing.T) {
 	for name, content := range map[string][]byte{
 		"baseline": samplefile.JPEG(), "progressive": samplefile.ReadGenerated("progressive-restart.jpg"),
 	} {
@@ -121,7 +121,7 @@ func TestAJPEGThatLacksItsLastBytesGivesTheSamePreview(t *testing.T) {
 	}
 }
 
-func TestAJPEGThatDoesNotDecodeGetsNoPreview(t *testing.T) {
+func TestJPEGThatDoesNotDecodeGetsNoPreview(t *testing.T) {
 	const quantizationMarker, huffmanMarker, commentMarker = "\xFF\xDB", "\xFF\xC4", "\xFF\xFE"
 	for name, content := range map[string][]byte{
 		"no quantization table": bytes.Replace(samplefile.JPEG(), []byte(quantizationMarker), []byte(commentMarker), 1),
@@ -131,7 +131,7 @@ func TestAJPEGThatDoesNotDecodeGetsNoPreview(t *testing.T) {
 	}
 }
 
-func TestALargePhotoIsReducedTo4Megapixels(t *testing.T) {
+func TestLargePhotoIsReducedTo4Megapixels(t *testing.T) {
 	assertPhoto(t, renderPreview(t, samplefile.JPEGOfSize(3000, 3000), decode.MimeTypeJPEG), image.Pt(2000, 2000), "top left")
 }
 

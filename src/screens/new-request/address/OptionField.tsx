@@ -34,7 +34,11 @@ export function OptionField(props: OptionFieldProps) {
   return (
     <>
       <SelectField
-        {...{ label, optional, value, placeholder, error }}
+        label={label}
+        optional={optional}
+        value={value}
+        placeholder={placeholder}
+        error={error}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <OptionSheet {...props} onClose={() => setIsOpen(false)} />}

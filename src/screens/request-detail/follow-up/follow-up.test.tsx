@@ -35,11 +35,14 @@ const buildMove = (...moveNotifications: MoveNotification[]) => ({
   moveNotifications,
 });
 
-test('folds what is done while an institution needs the requester', async () => {
+test('collapses the done notices while another needs the requester', async () => {
   await renderDetail(buildMove(notFound, confirmed));
   expect(screen.getByText('Harbour Bank')).toBeVisible();
   expect(screen.queryByText('City Water')).toBeNull();
+});
 
+test('expands the done notices', async () => {
+  await renderDetail(buildMove(notFound, confirmed));
   await pressButton('Show what is done');
   expect(screen.getByText('City Water')).toBeVisible();
 });

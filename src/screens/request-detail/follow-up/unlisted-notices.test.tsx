@@ -45,12 +45,19 @@ describe('Share', () => {
     expect(api.listCalls(route)).toHaveLength(1);
   });
 
-  test('shares nothing after a lost response, and succeeds on a retry', async () => {
+  test('shares nothing after a lost response', async () => {
     const { device } = await renderDetail(buildMove());
     api.setResponse(route, { isLost: true });
     await pressButton(label);
     expect(await screen.findByRole('alert')).toBeVisible();
     expect(device.getState().sharedContents).toEqual([]);
+  });
+
+  test('succeeds on a retry after a lost response', async () => {
+    const { device } = await renderDetail(buildMove());
+    api.setResponse(route, { isLost: true });
+    await pressButton(label);
+    await screen.findByRole('alert');
 
     api.setResponse(route, { body });
     await pressButton(label);

@@ -74,11 +74,11 @@ func (h *Hub) Unsubscribe(subscription *Subscription) {
 }
 
 // CheckExpiry returns ErrSessionEnded once the subscription's session has expired, which no trigger announces.
-// It reads the session only after the last known expiry, which a use may have postponed. It is not safe for
-// concurrent use with one subscription.
+// It reads the session only after the last known expiry, which a use may have postponed, or after a change of the
+// user. It is not safe for concurrent use with one subscription.
 func (h *Hub) CheckExpiry(ctx context.Context, subscription *Subscription) error {
 	now := h.dependencies.Now()
-	if now.Before(subscription.expiresAt) {
+	if isStale := subscription.isExpiryStale.Swap(false); !isStale && now.Before(subscription.expiresAt) {
 		return nil
 	}
 	session, err := h.dependencies.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: subscription.principal.SessionID, Now: now})

@@ -60,6 +60,7 @@ func (r *registry) dispatchEnvelope(received envelope) {
 		}
 		if received.NewRole != "" {
 			r.setAdmin(subscription, received.NewRole == db.UserRoleAdmin)
+			subscription.isExpiryStale.Store(true)
 		}
 		select {
 		case subscription.events <- received.Event:

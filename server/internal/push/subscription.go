@@ -2,6 +2,7 @@ package push
 
 import (
 	"errors"
+	"sync/atomic"
 	"time"
 
 	"readdress.app/server/internal/auth"
@@ -21,8 +22,10 @@ var (
 type Subscription struct {
 	principal auth.Principal
 	expiresAt time.Time
-	events    chan Event
-	err       error
+	// isExpiryStale is set when the user changes, since a new admin's session gains the idle timeout.
+	isExpiryStale atomic.Bool
+	events        chan Event
+	err           error
 }
 
 // Events returns a channel that is closed when the subscription ends.

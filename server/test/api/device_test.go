@@ -153,6 +153,19 @@ func TestIdleAdminSocketClosesInsteadOfReceivingAnEvent(t *testing.T) {
 	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), 4401)
 }
 
+func TestSocketOpenedBeforeTheAdminRoleGetsTheIdleTimeout(t *testing.T) {
+	f := startFixture(t)
+	user := f.CreateUser("Sam Reed")
+	socket := user.OpenEventSocket()
+	testserver.RequireNoError(t, f.Accounts.GrantAdmin(t.Context(), user.Email))
+	socket.WaitForEvent(oapi.EventTypeUserChanged)
+
+	f.Clock.Advance(adminIdleTimeout)
+	f.submitRequest()
+
+	testserver.ExpectEqual(t, "close status", socket.WaitForClose(), 4401)
+}
+
 func TestAdminSocketStaysOpenWhileItsSessionIsUsed(t *testing.T) {
 	f := startFixture(t)
 	admin := signInAdmin(f.Server)

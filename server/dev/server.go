@@ -43,6 +43,10 @@ func openDevServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, 
 		dependencies.Close()
 		return nil, err
 	}
+	if err := exemptTestSessions(ctx, dependencies.Database); err != nil {
+		dependencies.Close()
+		return nil, err
+	}
 	dependencies.Now = s.getTime
 	dependencies.PushSender = switchablePushSender{dependencies.PushSender, &s.failures}
 	s.app = app.New(cfg, dependencies)

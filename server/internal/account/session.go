@@ -33,8 +33,6 @@ type Session struct {
 type SessionParams struct {
 	ID        uuid.UUID
 	ExpiresAt time.Time
-	// IdleExpiresAt ends an admin's session, unless a use postpones it.
-	IdleExpiresAt time.Time
 	// DeviceType is stored as unknown if it is not valid.
 	DeviceType db.DeviceType
 	Email      string
@@ -49,10 +47,8 @@ func (s *Service) IssueSession(ctx context.Context, email string) (Session, erro
 }
 
 func (s *Service) startSession(ctx context.Context, email string, language locale.Locale, deviceType db.DeviceType) (Session, error) {
-	now := s.dependencies.Now()
 	return s.SaveSession(ctx, SessionParams{
-		ID: uuid.New(), ExpiresAt: now.Add(sessionLifetime), IdleExpiresAt: now.Add(adminIdleTimeout),
-		DeviceType: deviceType, Email: email, Locale: language,
+		ID: uuid.New(), ExpiresAt: s.dependencies.Now().Add(sessionLifetime), DeviceType: deviceType, Email: email, Locale: language,
 	})
 }
 
@@ -76,9 +72,10 @@ func (s *Service) SaveSession(ctx context.Context, params SessionParams) (Sessio
 		if user, err = s.lockOrCreateUser(ctx, tx, params.Email, params.Locale); err != nil {
 			return err
 		}
+		now := s.dependencies.Now()
 		return tx.UpsertSession(ctx, db.UpsertSessionParams{
-			ID: params.ID, UserID: user.ID, CreatedAt: s.dependencies.Now(), ExpiresAt: expiry.Time,
-			IdleExpiresAt: params.IdleExpiresAt, DeviceType: params.DeviceType,
+			ID: params.ID, UserID: user.ID, CreatedAt: now, ExpiresAt: expiry.Time,
+			IdleExpiresAt: now.Add(adminIdleTimeout), DeviceType: params.DeviceType,
 		})
 	})
 	if err != nil {

@@ -59,7 +59,9 @@ func (s *Server) CreateAdmin(fullName string) *Client {
 	s.T.Helper()
 	client := s.CreateUser(fullName)
 	RequireNoError(s.T, s.Accounts.GrantAdmin(s.T.Context(), client.Email))
-	_, err := s.Database.Pool.Exec(s.T.Context(), "UPDATE sessions SET idle_expires_at = expires_at WHERE user_id = $1", client.UserID)
+	// A last use in the future keeps later calls from writing a new idle_expires_at.
+	_, err := s.Database.Pool.Exec(s.T.Context(),
+		"UPDATE sessions SET idle_expires_at = expires_at, last_used_at = expires_at WHERE user_id = $1", client.UserID)
 	RequireNoError(s.T, err)
 	return client
 }

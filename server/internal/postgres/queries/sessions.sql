@@ -12,13 +12,13 @@ LIMIT @row_limit;
 
 -- Skips a locked row, so that concurrent calls of one session do not wait for each other.
 -- name: RecordSessionUse :exec
-UPDATE sessions SET last_used_at = @now::timestamptz, idle_expires_at = greatest(idle_expires_at, @idle_expires_at::timestamptz)
+UPDATE sessions SET last_used_at = @now::timestamptz, idle_expires_at = @idle_expires_at
 WHERE id = (SELECT used.id FROM sessions used WHERE used.id = @id FOR NO KEY UPDATE SKIP LOCKED);
 
 -- name: UpsertSession :exec
 INSERT INTO sessions (id, user_id, device_type, created_at, last_used_at, expires_at, idle_expires_at)
 VALUES (@id, @user_id, @device_type, @created_at::timestamptz, @created_at::timestamptz, @expires_at, @idle_expires_at)
-ON CONFLICT (id) DO UPDATE SET user_id = excluded.user_id, expires_at = excluded.expires_at, idle_expires_at = excluded.idle_expires_at;
+ON CONFLICT (id) DO UPDATE SET user_id = excluded.user_id, expires_at = excluded.expires_at;
 
 -- name: DeleteSession :exec
 DELETE FROM sessions WHERE id = $1;

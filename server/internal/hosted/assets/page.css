@@ -89,7 +89,8 @@ body {
 
 h1 {
   margin-bottom: 12px;
-  font-size: 1.625rem;
+  /* The limit keeps a long word on one line of a narrow screen at large text sizes. */
+  font-size: min(1.625rem, 13vw);
   line-height: 1.27;
 }
 

@@ -2090,12 +2090,13 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Notification' }
         - type: object
-          required: [referenceCode, requesterName, institutionName, institutionEmail]
+          required: [referenceCode, requesterName, institutionName, institutionEmail, hasDocuments]
           properties:
             referenceCode: { type: string }
             requesterName: { type: string }
             institutionName: { type: string }
             institutionEmail: { type: string, description: "The current address, which Resend uses." }
+            hasDocuments: { type: boolean, description: "False once the request's documents are erased: Resend then attaches none." }
     InstitutionFailureCount:
       type: object
       required: [institutionId, institutionName, noticeCount]

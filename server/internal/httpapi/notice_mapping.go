@@ -162,6 +162,7 @@ func toFailedNotification(row db.ListFailedNoticesRow) oapi.FailedNotification {
 		RequesterName:    row.RequesterName,
 		InstitutionName:  row.NoticeState.InstitutionName,
 		InstitutionEmail: row.InstitutionEmail,
+		HasDocuments:     row.HasDocuments,
 	}
 }
 

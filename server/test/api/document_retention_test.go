@@ -228,6 +228,17 @@ func TestResendAfterErasureClaimsNoAttachment(t *testing.T) {
 	testserver.ExpectEqual(t, "attachDocuments", f.getNotification(requestID).AttachDocuments, false)
 }
 
+func TestFailedEmailHasNoDocumentsAfterErasure(t *testing.T) {
+	f := startFixture(t)
+	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.RejectRecipient)
+	f.waitForDelivery(f.approveWithAttachment(samplefile.PDF("Bill")), oapi.NotificationStatusFailed)
+	testserver.ExpectEqual(t, "hasDocuments before erasure", f.listFailedEmails("").Items[0].HasDocuments, true)
+
+	f = f.eraseAfterDays(retentionDays)
+
+	testserver.ExpectEqual(t, "hasDocuments", f.listFailedEmails("").Items[0].HasDocuments, false)
+}
+
 func TestReissueAfterErasureClaimsNoAttachment(t *testing.T) {
 	f := startFixture(t)
 	requestID := f.approveWithAttachment(samplefile.PDF("Bill"))

@@ -22,6 +22,7 @@ const failure = {
   institutionEmail: 'post@harbour.example',
   requesterName: 'Maya Okafor',
   referenceCode: 'RA-7K2M-9QXD',
+  hasDocuments: true,
 };
 const failurePath = `/admin/notifications/${failure.id}`;
 const { institutionId, institutionName } = failure;
@@ -32,13 +33,13 @@ const serveEmptyList = () =>
     body: { ...buildPage([]), institutions: [] },
   });
 
-async function renderFailedEmails() {
+async function renderFailedEmails(listedFailure = failure) {
   const institutions = [
     { institutionId, institutionName, noticeCount: 3 },
     { institutionId: 'other', institutionName: 'City Water', noticeCount: 2 },
   ];
   api.setResponse('GET /admin/notifications/failed', {
-    body: { ...buildPage([failure]), institutions },
+    body: { ...buildPage([listedFailure]), institutions },
   });
   await renderWithProviders(
     <Stack.Navigator>
@@ -79,6 +80,24 @@ test.each([
     expect(
       await screen.findByText('The email to Harbour Bank has been dealt with'),
     ).toBeVisible();
+  },
+);
+
+test.each([
+  { hasDocuments: true, linkCount: 1 },
+  { hasDocuments: false, linkCount: 0 },
+])(
+  'offers Resend without documents only while they exist: $hasDocuments',
+  async ({ hasDocuments, linkCount }) => {
+    await renderFailedEmails({
+      ...failure,
+      attachDocuments: true,
+      hasDocuments,
+    });
+
+    expect(screen.queryAllByText('Resend without documents')).toHaveLength(
+      linkCount,
+    );
   },
 );
 

@@ -80,7 +80,8 @@ WHERE message_id = @message_id::text;
 SELECT EXISTS (SELECT FROM deliveries WHERE notice_id = $1 AND recipient_email = $2 AND status = 'sent');
 
 -- name: ListFailedNotices :many
-SELECT sqlc.embed(notice_states), notices.reference_code, notices.requester_name, institutions.email AS institution_email
+SELECT sqlc.embed(notice_states), notices.reference_code, notices.requester_name, institutions.email AS institution_email,
+    EXISTS (SELECT FROM documents WHERE documents.request_id = notices.request_id AND submitted OFFSET 0) AS has_documents
 FROM notice_states
 JOIN notices ON notices.id = notice_states.id
 JOIN institutions ON institutions.id = notice_states.institution_id

@@ -21,6 +21,8 @@ import type { FailedEmailCall, FailedEmailCalls } from './useFailedEmailCalls';
 interface FailedEmailActionsProps {
   notification: Notification;
   institutionName: string;
+  /** False once the request's documents are erased, when every resend goes without them. */
+  hasDocuments: boolean;
   calls: FailedEmailCalls;
   /** More links, after the email's own. */
   children?: ReactNode;
@@ -30,6 +32,7 @@ interface FailedEmailActionsProps {
 export function FailedEmailActions({
   notification,
   institutionName,
+  hasDocuments,
   calls: { startCall, latestCall, isRunning, errorText },
   children,
 }: FailedEmailActionsProps) {
@@ -70,7 +73,7 @@ export function FailedEmailActions({
             navigation.navigate('InstitutionForm', { institutionId })
           }
         />
-        {notification.attachDocuments && (
+        {notification.attachDocuments && hasDocuments && (
           <LinkButton
             icon={Paperclip}
             {...nameAction(t('emails.resendWithoutDocuments'))}

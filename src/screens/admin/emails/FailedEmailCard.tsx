@@ -60,6 +60,7 @@ export function FailedEmailCard({
       <FailedEmailActions
         notification={notification}
         institutionName={institutionName}
+        hasDocuments={notification.hasDocuments}
         calls={calls}
       >
         {institutionFailureCount > 1 && (

@@ -121,6 +121,7 @@ export function NoticeRow({
             <FailedEmailActions
               notification={notification}
               institutionName={institution.name}
+              hasDocuments={request.documents.length > 0}
               calls={calls}
             />
           </Card>

@@ -168,12 +168,17 @@ func (f fixture) prepareTemporaryMove() (oapi.Submission, string) {
 	return submission, locale.English.FormatDate(endDate)
 }
 
-func TestEndDateIsPrintedAndNothingIsSentWhenItPasses(t *testing.T) {
+func TestNoticePrintsEndDate(t *testing.T) {
 	f := startFixture(t)
 	submission, printedEndDate := f.prepareTemporaryMove()
 	f.approveAndSend(submission)
-	email := f.expectNotice(f.bank.Email, []string{"End date", printedEndDate}, nil)
-	f.respondToNotice(getNoticePath(email), "updated", "")
+	f.expectNotice(f.bank.Email, []string{"End date", printedEndDate}, nil)
+}
+
+func TestPassedEndDateSendsNoEmail(t *testing.T) {
+	f := startFixture(t)
+	submission, _ := f.prepareTemporaryMove()
+	f.respondToNotice(f.sendNoticeFor(submission).path, "updated", "")
 	f.sweepRemindersAfter(200 * 24 * time.Hour)
 	f.expectBankEmailCount(1)
 }

@@ -9,19 +9,28 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-func TestBounceFailsTheNoticeForTheAdminAndTheRequester(t *testing.T) {
+func TestBounceAddsNoticeToFailedListWithItsReason(t *testing.T) {
 	f := startFixture(t)
 	notice := f.sendNotice()
+
 	testserver.ExpectEqual(t, "isKnown", f.recordBounce(getMessageID(notice.email)), true)
 
 	f.expectFailedCount(1)
 	testserver.ExpectEqual(t, "lastError", f.getNotification(notice.request.ID).LastError, new(bounceReason))
+}
+
+func TestRequesterSeesBounceWithoutItsReason(t *testing.T) {
+	f := startFixture(t)
+	notice := f.sendNotice()
+
+	f.recordBounce(getMessageID(notice.email))
+
 	request := f.requester.GetRequest(notice.request.ID)
 	notification := request.Notifications[0]
 	testserver.ExpectEqual(t, "status", notification.Status, oapi.NotificationStatusFailed)
 	testserver.ExpectEqual(t, "failureCause", notification.FailureCause, new(oapi.FailureCauseBounced))
 	testserver.ExpectEqual(t, "sentAt", notification.SentAt, nil)
-	testserver.ExpectEqual(t, "requester's lastError", notification.LastError, nil)
+	testserver.ExpectEqual(t, "lastError", notification.LastError, nil)
 	testserver.ExpectEqual(t, "email_failed events", len(selectAuditEvents(request, oapi.AuditActionEmailFailed)), 1)
 }
 

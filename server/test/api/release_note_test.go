@@ -58,7 +58,7 @@ func TestRequesterETagIsIndependentOfReleaseNote(t *testing.T) {
 	request := f.submitRequest()
 	releaseWithNote(f.admin, request.ID, releaseNote).ExpectSuccess()
 	getETag := func() string { return f.requester.Get(testserver.GetRequestPath(request.ID)).Header.Get("ETag") }
-	f.waitForIdleJobs()
+	waitForPreview(f.requester, request.DocumentIDs[0])
 	etagWithNote := getETag()
 
 	result, err := f.Database.Pool.Exec(t.Context(), "UPDATE audit_events SET note = NULL WHERE note = $1", releaseNote)

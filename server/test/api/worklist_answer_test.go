@@ -17,10 +17,9 @@ func (f fixture) expectResponse(requestID uuid.UUID, expected oapi.InstitutionRe
 	testserver.ExpectEqual(f.T, "institutionResponse", f.getNotification(requestID).InstitutionResponse, &expected)
 }
 
-func TestWorklistAnswerReachesTimelinePushAndEmail(t *testing.T) {
-	f := startPushFixture(t)
+func TestWorklistAnswerIsStored(t *testing.T) {
+	f := startFixture(t)
 	sent, path := f.startWorklist()
-	pushToken := f.requester.RegisterPushToken()
 
 	page := f.answerRows(path, f.listWorklistRows(path), "customer_not_found")
 
@@ -28,6 +27,15 @@ func TestWorklistAnswerReachesTimelinePushAndEmail(t *testing.T) {
 	f.expectResponse(sent.request.ID, oapi.InstitutionResponseCustomerNotFound)
 	events := selectAuditEvents(f.requester.GetRequest(sent.request.ID), oapi.AuditActionInstitutionResponded)
 	testserver.ExpectEqual(t, "institution_responded events", len(events), 1)
+}
+
+func TestWorklistAnswerNotifiesRequester(t *testing.T) {
+	f := startPushFixture(t)
+	_, path := f.startWorklist()
+	pushToken := f.requester.RegisterPushToken()
+
+	f.answerRows(path, f.listWorklistRows(path), "customer_not_found").ExpectSuccess()
+
 	expectSubstrings(t, f.waitForEmailTo(f.requester.Email, 2).Text, "Harbour Bank")
 	testserver.ExpectEqual(t, "push kind", f.waitForPushes(pushToken, 1)[0].Kind, push.KindInstitutionResponded)
 }
@@ -36,7 +44,9 @@ func TestWorklistDoubleSubmitStoresOneAnswer(t *testing.T) {
 	f := startFixture(t)
 	sent, path := f.startWorklist()
 	rows := f.listWorklistRows(path)
-	submit := func() { expectNoticePage(t, f.answerRows(path, rows, "contact_required"), http.StatusOK, "1 answer saved") }
+	submit := func() {
+		expectNoticePage(t, f.answerRows(path, rows, "contact_required"), http.StatusOK, "1 answer saved")
+	}
 
 	testserver.RunConcurrently(submit, submit)
 

@@ -6,6 +6,7 @@ import (
 	"encoding/base64"
 	"net/http"
 	"slices"
+	"strconv"
 	"strings"
 )
 
@@ -30,6 +31,8 @@ func answerConditionalGet(next http.Handler) http.Handler {
 				w.WriteHeader(http.StatusNotModified)
 				return
 			}
+			// Without a length, net/http sends a body over 2 kB in chunks, which takes more writes.
+			w.Header().Set("Content-Length", strconv.Itoa(response.body.Len()))
 		}
 		w.WriteHeader(response.status)
 		// A write fails only if the client has left.

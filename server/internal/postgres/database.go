@@ -59,6 +59,7 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 // registerTypes makes timestamps independent of the process's time zone, and passes UUIDs in binary form.
 func registerTypes(_ context.Context, conn *pgx.Conn) error {
 	pgxuuid.Register(conn.TypeMap())
+	conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -29,11 +29,10 @@ WHERE documents.request_id = $1 AND documents.id = ANY (current_version.document
 ORDER BY array_position(current_version.document_ids, documents.id);
 
 -- name: ListMoveNotices :many
--- With = ANY (ARRAY(...)) the planner expects ten requests, and scans every institution for a hash join.
-SELECT * FROM notice_states
-WHERE request_id IN (
-    SELECT linked.id FROM requests JOIN requests linked ON linked.move_id = requests.move_id WHERE requests.id = $1
-)
+-- A join, because IN (...) builds a hash table on each call, and = ANY (ARRAY(...)) scans every institution.
+SELECT notice_states.* FROM notice_states
+JOIN requests linked ON linked.id = notice_states.request_id
+WHERE linked.move_id = (SELECT requests.move_id FROM requests WHERE requests.id = $1)
 ORDER BY sequence, approved_at;
 
 -- name: GetRequestVersion :one

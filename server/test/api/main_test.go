@@ -10,7 +10,7 @@ import (
 )
 
 // parallelTestCount keeps this package within PostgreSQL's default of 100 connections, at 6 for each server.
-const parallelTestCount = 10
+const parallelTestCount = 8
 
 func TestMain(m *testing.M) { testdatabase.RunTests(m, parallelTestCount) }
 

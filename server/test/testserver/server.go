@@ -107,11 +107,13 @@ func Start(t testing.TB, optionList ...Option) *Server {
 	for _, option := range optionList {
 		option(&server.options)
 	}
+	database := testdatabase.Acquire(t)
 	if databaseURL := server.options.environment["DATABASE_URL"]; databaseURL != "" {
-		server.start(testdatabase.Open(t, databaseURL))
-	} else {
-		server.start(testdatabase.Acquire(t))
+		// The unused pool's connections would count towards PostgreSQL's limit.
+		database.Pool.Reset()
+		database = testdatabase.Open(t, databaseURL)
 	}
+	server.start(database)
 	return server
 }
 

@@ -52,6 +52,7 @@ func Run(ctx context.Context, target Target) error {
 	s.createPendingCorrection()
 	s.createRejectedRequest()
 	s.createQueue()
+	s.createBankCustomers()
 	return s.err
 }
 

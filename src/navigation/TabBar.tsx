@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../components';
 import { useOpenDraft } from '../hooks/useOpenDraft';
 import { radii, spacing, useTheme } from '../themes';
@@ -12,11 +12,14 @@ import type { TabParamList } from './types';
 import { TAB_BAR_HEIGHT, TAB_BUTTON_OVERHANG } from './useTabBarInset';
 
 const BUTTON_SIZE = 60;
+/** The window width per tab below which enlarged labels do not fit. */
+const MIN_WIDTH_PER_TAB = 95;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { openDraft } = useOpenDraft();
+  const { width } = useWindowDimensions();
   const height = TAB_BAR_HEIGHT + insets.bottom;
   const middleIndex = state.routes.length / 2;
 
@@ -25,6 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       key={route.key}
       name={route.name as keyof TabParamList}
       isSelected={index === state.index}
+      isNarrow={width / state.routes.length < MIN_WIDTH_PER_TAB}
       onPress={() => {
         const event = navigation.emit({
           type: 'tabPress',

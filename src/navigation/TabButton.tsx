@@ -20,10 +20,17 @@ const icons: Record<keyof TabParamList, LucideIcon> = {
 interface TabButtonProps {
   name: keyof TabParamList;
   isSelected: boolean;
+  /** Keeps the label at its default size, since a larger one would be truncated. */
+  isNarrow: boolean;
   onPress: () => void;
 }
 
-export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
+export function TabButton({
+  name,
+  isSelected,
+  isNarrow,
+  onPress,
+}: TabButtonProps) {
   const { t } = useTranslation();
   const theme = useTheme();
   const Icon = icons[name];
@@ -52,7 +59,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={isNarrow ? 1 : 1.3}
       >
         {label}
       </Typography>

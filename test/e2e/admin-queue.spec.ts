@@ -124,6 +124,48 @@ test('header scrolls away at 320 × 568 with 200% text', async ({
   ).not.toBeInViewport();
 });
 
+for (const language of ['en', 'es'] as const) {
+  test(`tab labels are whole at 320 × 568 with 200% text: ${language}`, async ({
+    api,
+    openApp,
+  }) => {
+    const { page } = await openApp(await api.createAdmin(), {
+      isSmallPhone: true,
+      fontScale: 2,
+      language,
+    });
+    const labels = page.getByRole('tablist').last().getByText(/\w/);
+    await expect(labels).toHaveCount(4);
+
+    const overflowWidths = await labels.evaluateAll(elements =>
+      elements.map(element => element.scrollWidth - element.clientWidth),
+    );
+    expect(overflowWidths).toEqual([0, 0, 0, 0]);
+  });
+}
+
+test('tab bar and its notch hide the rows that scroll beneath them', async ({
+  api,
+  openApp,
+}) => {
+  for (const name of ['Hana Sato', 'Dan Whitlock', 'Ana Cole', 'Maya Okafor']) {
+    await submitRequestAs(api, name);
+  }
+  const { page } = await openApp(await api.createAdmin(), {
+    isSmallPhone: true,
+    fontScale: 2,
+  });
+  const row = getQueueRow(page, 'Dan Whitlock');
+  await expect(row).toBeVisible();
+  const tabBar = page.getByRole('tablist').last();
+  const initialImage = await tabBar.screenshot();
+
+  await row.evaluate(element => element.scrollIntoView({ block: 'end' }));
+
+  await expect(row).toBeInViewport();
+  expect((await tabBar.screenshot()).equals(initialImage)).toBe(true);
+});
+
 test('rows keep their positions when a colleague opens the first one', async ({
   api,
   openApp,

@@ -90,6 +90,33 @@ test('adds a note in a new tab, and keeps the other choices', async ({
   expect(notifications[0].institutionNote).toBe('Please call us.');
 });
 
+test('sends the chosen answers with a new link after the first expires', async ({
+  api,
+  server,
+  openPage,
+}) => {
+  const bank = await api.createInstitution();
+  const page = await openPage(withoutJavaScript);
+  await server.runInPast(9, async () => {
+    await sendNoticeFrom(api, 'Hana Sato', bank);
+    await page.goto((await requestWorklistEmail(page, server, bank.email)).url);
+  });
+  await getAnswerSelect(page, 'Hana Sato').selectOption('Address updated');
+  await sendAnswers(page);
+  await sendNoticeFrom(api, 'Priya Shah', bank);
+  const { url } = await requestWorklistEmail(
+    await openPage(),
+    server,
+    bank.email,
+  );
+
+  await page.getByLabel('New link').fill(url);
+  await page.getByRole('button', { name: 'Send answers' }).click();
+
+  await expect(page.getByRole('alert')).toHaveText('1 answer saved.');
+  await expect(page.getByRole('rowheader')).toHaveText([/Priya Shah/]);
+});
+
 test('lists and downloads only the institution’s own notices', async ({
   api,
   server,

@@ -135,6 +135,34 @@ for (const language of ['en', 'es']) {
       await capture(page, 'end-of-pages');
     });
 
+    test('worklist submit after the expiry', async ({
+      api,
+      server,
+      openPage,
+    }) => {
+      const bank = await api.createInstitution();
+      const page = await openPage({ locale: language });
+      await server.runInPast(9, async () => {
+        await sendNoticeFrom(api, 'Priya Shah', bank);
+        const { url } = await requestWorklistEmail(
+          await openPage(),
+          server,
+          bank.email,
+        );
+        await page.goto(url);
+      });
+      await page.getByRole('checkbox').check();
+      await sendAnswers(page);
+      await expect(page.getByRole('textbox')).toBeVisible();
+      await capture(page, 'expired-submit');
+      await page.getByRole('button').click();
+      await expect(page.getByRole('textbox')).toHaveAttribute(
+        'aria-invalid',
+        'true',
+      );
+      await capture(page, 'wrong-new-link');
+    });
+
     test('worklist link', async ({ api, server, openPage }) => {
       const bank = await api.createInstitution();
       const { noticeUrl, expiredUrl } = await server.runInPast(9, async () => {

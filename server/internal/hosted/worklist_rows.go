@@ -122,9 +122,19 @@ func (w *rowWriter) writeChangeCells(summary notice.Summary) {
 			locale.Values{"ReferenceCodes": strings.Join(summary.EarlierReferenceCodes, ", ")}))
 		return
 	}
-	w.writeHTML(`<td class="previous" data-label="%s">%s</td>`, w.previousAddressLabel, w.formatAddress(change.CurrentAddress))
-	w.writeHTML(`<td class="new" data-label="%s">%s</td>`, w.newAddressLabel, w.formatAddress(change.NewAddress))
+	w.writeAddressCell("previous", w.previousAddressLabel, change.CurrentAddress)
+	w.writeAddressCell("new", w.newAddressLabel, change.NewAddress)
 	w.writeHTML(`<td data-label="%s">%s</td>`, w.dateLabel, w.formatDate(change.EffectiveDate))
+}
+
+// writeAddressCell puts each postal line in a span, so that the cell wraps between lines and not inside a postal code.
+func (w *rowWriter) writeAddressCell(className, label string, value address.Address) {
+	w.writeHTML(`<td class="address %s" data-label="%s">`, className, label)
+	lines := address.FormatLines(value, string(w.language))
+	for _, line := range lines[:len(lines)-1] {
+		w.writeHTML(`<span>%s,</span> `, text.Isolate(line))
+	}
+	w.writeHTML(`<span>%s</span></td>`, lines[len(lines)-1])
 }
 
 func (w *rowWriter) writeAnswerCell(listed notice.Notice, selectedAnswer db.InstitutionResponse, hasFailed bool) {
@@ -157,12 +167,4 @@ func (w *rowWriter) formatDate(date time.Time) string {
 		w.textByDate[date] = w.language.FormatDate(date)
 	}
 	return w.textByDate[date]
-}
-
-func (w *rowWriter) formatAddress(value address.Address) string {
-	lines := address.FormatLines(value, string(w.language))
-	for index, line := range lines {
-		lines[index] = text.Isolate(line)
-	}
-	return strings.Join(lines, ", ")
 }

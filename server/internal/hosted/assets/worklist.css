@@ -108,6 +108,10 @@
   padding-right: 0;
 }
 
+.worklist .address span {
+  display: inline-block;
+}
+
 .worklist .previous {
   color: var(--secondary);
 }

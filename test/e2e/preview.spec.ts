@@ -57,9 +57,9 @@ test('seed fills each queue tab and has failed emails and a fraud report', async
   );
 
   expect(counts).toMatchObject({
-    pending: 6,
+    pending: 8,
     inReview: 2,
-    approved: 12,
+    approved: 20,
     rejected: 1,
     failedEmails: 2,
     fraudReports: 1,

@@ -117,6 +117,29 @@ test('sends the chosen answers with a new link after the first expires', async (
   await expect(page.getByRole('rowheader')).toHaveText([/Priya Shah/]);
 });
 
+test('accepts a second submit after the first was stopped', async ({
+  api,
+  server,
+  openPage,
+}) => {
+  const bank = await api.createInstitution();
+  await sendNoticeFrom(api, 'Hana Sato', bank);
+  const page = await openPage();
+  const { url } = await requestWorklistEmail(page, server, bank.email);
+  await page.clock.install();
+  await page.goto(url);
+  await getAnswerSelect(page, 'Hana Sato').selectOption('Address updated');
+  // Like the browser's Stop button, this abort leaves the page in place.
+  await page.route(url, route => route.abort('aborted'), { times: 1 });
+  await sendAnswers(page);
+  await expect(page.locator('form')).toHaveAttribute('aria-busy', 'true');
+
+  await page.clock.runFor(20_000);
+  await sendAnswers(page);
+
+  await expect(page.getByRole('alert')).toHaveText('1 answer saved.');
+});
+
 test('lists and downloads only the institution’s own notices', async ({
   api,
   server,

@@ -17,14 +17,11 @@ import (
 )
 
 const (
-	// orientationLanguage is the data that Tesseract detects a page's orientation with.
-	orientationLanguage = "osd"
 	// pipeCloseTimeout ends the wait for a killed process whose own child keeps its output open.
 	pipeCloseTimeout = time.Second
 
-	// These are the page segmentation modes for sparse text. The modes that look for columns cut or drop address blocks.
-	modeWithOrientation = "12"
-	modeUpright         = "11"
+	// sparseTextMode is a page segmentation mode. The modes that look for columns cut or drop address blocks.
+	sparseTextMode = "11"
 	// minUprightConfidence lies between the mean confidence of text that is upside down, about 40, and upright, about 90.
 	minUprightConfidence = 60
 )
@@ -46,7 +43,7 @@ func FindTesseract(ctx context.Context, program string, languages []string) (*Te
 	if err != nil {
 		return nil, err
 	}
-	for _, language := range append([]string{orientationLanguage}, languages...) {
+	for _, language := range languages {
 		if !slices.Contains(strings.Fields(string(output)), language) {
 			return nil, fmt.Errorf("%s has no data for the language %q", path, language)
 		}
@@ -59,36 +56,31 @@ func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proo
 	normalized := normalizeLighting(toGray(photo))
 	skew := estimateSkew(normalized)
 	sharpenText(normalized)
-	page, err := t.readPage(ctx, deskewAndEnlarge(normalized, skew), modeWithOrientation)
-	if err != nil {
-		return proof.Page{}, err
+	rotation := estimateRotation(normalized, skew)
+	page, err := t.readPage(ctx, normalized, skew, rotation)
+	if err != nil || len(page.Words) == 0 || getMeanConfidence(page) >= minUprightConfidence {
+		return page, err
 	}
-	// Tesseract can take a blurred page for its opposite orientation, and then reads unconfident nonsense.
-	if len(page.Words) > 0 && getMeanConfidence(page) < minUprightConfidence {
-		rotation := (page.Rotation + 180) % 360
-		turned, err := t.readPage(ctx, deskewAndEnlarge(normalized, skew-float64(rotation)), modeUpright)
-		if err != nil {
-			return proof.Page{}, err
-		}
-		if getMeanConfidence(turned) > getMeanConfidence(page) {
-			page = turned
-			page.Rotation = (rotation + turned.Rotation) % 360
-		}
+	// The page may be upside down, which reads as unconfident nonsense.
+	turned, err := t.readPage(ctx, normalized, skew, (rotation+180)%360)
+	if getMeanConfidence(turned) > getMeanConfidence(page) {
+		return turned, err
 	}
-	page.Skew = skew
-	return page, nil
+	return page, err
 }
 
-func (t *Tesseract) readPage(ctx context.Context, page *image.Gray, segmentationMode string) (proof.Page, error) {
-	// By default, Tesseract doubts that a page is upside down. A normalized page has no light text, so inverting a
-	// doubtful line would only cost time. hocr_char_boxes adds the confidence of each symbol.
-	output, err := t.run(ctx, encodePGM(page), "stdin", "stdout", "-l", strings.Join(t.languages, "+"),
-		"--psm", segmentationMode, "-c", "min_orientation_margin=1", "-c", "tessedit_do_invert=0",
-		"-c", "tessedit_create_hocr=1", "-c", "hocr_char_boxes=1")
+func (t *Tesseract) readPage(ctx context.Context, normalized *image.Gray, skew float64, rotation int) (proof.Page, error) {
+	// A normalized page has no light text, so inverting a doubtful line would only cost time. hocr_char_boxes adds the
+	// confidence of each symbol.
+	output, err := t.run(ctx, encodePGM(deskewAndEnlarge(normalized, skew-float64(rotation))),
+		"stdin", "stdout", "-l", strings.Join(t.languages, "+"), "--psm", sparseTextMode,
+		"-c", "tessedit_do_invert=0", "-c", "tessedit_create_hocr=1", "-c", "hocr_char_boxes=1")
 	if err != nil {
 		return proof.Page{}, err
 	}
-	return parseHOCR(output)
+	page, err := parseHOCR(output)
+	page.Skew, page.Rotation = skew, (rotation+page.Rotation)%360
+	return page, err
 }
 
 func getMeanConfidence(page proof.Page) int {

@@ -205,7 +205,7 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject, has
 		for _, block := range page.blocks {
 			block = respellTokens(block, typed.words, page.isRecognized)
 			if page.isRecognized {
-				correctMisreadWords(block, typed.words)
+				correctMisreadWords(block, typed)
 			}
 			block = classifyTokens(expandInitials(block, typed.words))
 			for read := range typed.locate(block) {

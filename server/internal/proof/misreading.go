@@ -30,19 +30,27 @@ func indexByShape(words []string, minLength int) map[string]string {
 	return wordByShape
 }
 
-// correctMisreadWords gives "MINNEAPOLTS" in read the key of the typed Minneapolis. It changes no number, direction or
-// street type. It is not for a person's name, where Marla is not Maria.
-func correctMisreadWords(read, typed []token) {
-	var typedKeys []string
-	for _, current := range typed {
-		typedKeys = append(typedKeys, current.key)
-	}
-	typedByShape := indexByShape(typedKeys, minTypedLookalikeLength)
+// correctMisreadWords gives "MINNEAPOLTS" in read the key of the typed Minneapolis, which the postal code confirms. It
+// corrects a word of the street only if recognition doubts it, since Marlin Street is not Martin Street. It changes no
+// number, direction or street type. It is not for a person's name, where Marla is not Maria.
+func correctMisreadWords(read []token, typed typedAddress) {
+	typedKeys := listKeys(typed.words)
+	typedByShape, cityByShape := indexByShape(typedKeys, minTypedLookalikeLength), indexByShape(listKeys(subtractWords(typed.city, typed.street)), minTypedLookalikeLength)
 	for index, current := range read {
 		if current.hasDigit() || getWordKind(current.key) != kindWord || unitNames.has(current.key) || slices.Contains(typedKeys, current.key) {
 			continue
 		}
-		shape := shapeReplacer.Replace(current.key)
-		read[index].key = cmp.Or(typedByShape[shape], vocabularyByShape[shape], current.key)
+		shape, wordByShape := shapeReplacer.Replace(current.key), typedByShape
+		if current.getConfidence() >= minDifferentNumberConfidence {
+			wordByShape = cityByShape
+		}
+		read[index].key = cmp.Or(wordByShape[shape], vocabularyByShape[shape], current.key)
 	}
+}
+
+func listKeys(tokens []token) (keys []string) {
+	for _, current := range tokens {
+		keys = append(keys, current.key)
+	}
+	return keys
 }

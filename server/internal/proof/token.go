@@ -58,10 +58,11 @@ var (
 	abbreviationReplacer = strings.NewReplacer("n.º", "no ", "N.º", "no ", "nº", "no ", "Nº", "no ", "n°", "no ", "N°", "no ",
 		"№", "no ", "º", " ", "ª", " ", "°", " ", "V.le", "Vle", "v.le", "vle", "V.LE", "VLE", "straf&e", "straße")
 	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe")
-	// misreadings lists what recognition returns for a letter that its languages lack.
+	// misreadings lists what recognition returns for a letter that its languages lack. A plain "e" for ä or "i" for ü
+	// would make Becker of Bäcker and Miller of Müller.
 	misreadings = map[rune][]string{
-		'ä': {"e", "d", "4"}, 'å': {"d", "e"}, 'ã': {"d", "4"}, 'á': {"e", "d", "4"}, 'ö': {"e", "d", "6", "6e"}, 'ó': {"e", "d", "6", "6e"},
-		'ø': {"g", "e"}, 'ü': {"i", "ii", "ti"}, 'ñ': {"fi", "ii", "ri"}, 'ń': {"fi", "ri"}, 'ß': {"b", "fs", "8"}, 'ł': {"t"}, 'ç': {"g"},
+		'ä': {"é", "d", "4"}, 'å': {"d", "é"}, 'ã': {"d", "4"}, 'á': {"é", "d", "4"}, 'ö': {"é", "d", "6", "6e"}, 'ó': {"é", "d", "6", "6e"},
+		'ø': {"g", "e"}, 'ü': {"ii", "ti"}, 'ñ': {"fi", "ii", "ri"}, 'ń': {"fi", "ri"}, 'ß': {"b", "fs", "8"}, 'ł': {"t"}, 'ç': {"g"},
 	}
 )
 
@@ -155,9 +156,18 @@ func (t token) listSpellings(isRecognized bool) []string {
 		}
 	}
 	for _, variant := range variants[1:] {
-		spellings = append(spellings, text.FoldForSearch(variant))
+		spellings = append(spellings, foldExceptAcuteE(variant))
 	}
 	return spellings
+}
+
+// foldExceptAcuteE keeps the é by which recognition shows that it saw an accent.
+func foldExceptAcuteE(word string) string {
+	parts := strings.Split(strings.ToLower(word), "é")
+	for index, part := range parts {
+		parts[index] = text.FoldForSearch(part)
+	}
+	return strings.Join(parts, "é")
 }
 
 // respellTokens returns read with the spacing and the spelling of typed, wherever they are the same words.
@@ -183,6 +193,9 @@ func respellTokens(read, typed []token, isRecognized bool) []token {
 		replacement, found := replacements[joined.key]
 		if !found {
 			replacement, found = replacements[transliterator.Replace(strings.ToLower(joined.original))]
+		}
+		if !found {
+			replacement, found = replacements[foldExceptAcuteE(joined.original)]
 		}
 		if !found {
 			replacement = []token{joined}

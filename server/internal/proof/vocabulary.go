@@ -85,7 +85,7 @@ var (
 	addressLabels = newSynonyms(`address location adresse anschrift direccion domicilio indirizzo adres morada endereco`)
 	issuerLabels  = newSynonyms(`ltd limited plc llp llc inc corp gmbh ag kg sa sl sas sarl spa srl bv nv lda pty registered office
 		branch headquarters landlord agent lettings prepared issued remit return write contact vermieter sitz siege bailleur
-		arrendador sede social management our visit send payments`)
+		arrendador sede social management our visit send payments oy seller sprzedawca furnizor`)
 	// formerLabels introduce an address that the recipient has left.
 	formerLabels = newSynonyms(`previous former bisherige ancienne anterior precedente vorig`)
 )

@@ -34,6 +34,7 @@ func TestAddressIsFoundInAnotherSpelling(t *testing.T) {
 		{"Flat 4, 2nd Floor / 27 Larch Road / Sheffield S7 2QN", larchRoad},
 		{"Account 8841 2207 14 / 3 Green Wood Lane St Albans AL1 3JE", "3 Greenwood Ln||Saint Albans|AL1 3JE|GB"},
 		{"Rose Cottage / Mill Lane / Ely / CB7 4NP", "Rose Cottage|Mill Lane|Ely|CB7 4NP|GB"},
+		{"74 Tower Road / Sliema SLM 1057", "74 Tower Rd||Sliema|SLM1057|MT"},
 		{"8 North Street / York YO1 6JD", "8 North St||York|YO1 6JD|GB"},
 		{"1840 N JUNIPER AVE APT 12B / TACOMA WA 98406-2214", "1840 North Juniper Avenue|#12 B|Tacoma|98406|US"},
 		{"350 5TH AVE STE 2100 / NEW YORK NY 10118", "350 Fifth Avenue|Suite 2100|New York City|10118-0110|US"},

@@ -42,7 +42,8 @@ func newPostalCode(typed address.Address) postalCode {
 
 // readAt returns the tokens of the postal code, right or wrong, that starts at tokens[index], or none.
 func (c postalCode) readAt(tokens []token, index int) []token {
-	if c.key == "" || !tokens[index].hasDigit() {
+	// A code can start with a word of letters, as Malta's "SLM 1057" does.
+	if c.key == "" || !tokens[index].hasDigit() && !strings.HasPrefix(c.key, tokens[index].key) {
 		return nil
 	}
 	var equal []token

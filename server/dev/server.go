@@ -53,8 +53,8 @@ func openDevServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, 
 	// bounceMessage replaces the IMAP mailbox.
 	s.app.Notices.ReadsBounces = true
 	if isEphemeral {
-		// A sweep would change a test's data at an unpredictable moment.
-		s.app.Sweeps = nil
+		// A periodic job would change a test's data at an unpredictable moment.
+		s.app.PeriodicJobs = nil
 	}
 	s.app.Handler = s.addDevRoutes(s.app.Handler, isEphemeral)
 	return s, nil

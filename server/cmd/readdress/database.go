@@ -42,6 +42,6 @@ func withServices(run func(ctx context.Context, services app.Services, arguments
 		if err := database.CheckSchema(ctx); err != nil {
 			return err
 		}
-		return app.RunCommand(ctx, database, func(services app.Services) error { return run(ctx, services, arguments) })
+		return run(ctx, app.NewCommandServices(database), arguments)
 	}
 }

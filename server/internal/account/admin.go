@@ -22,7 +22,7 @@ func (s *Service) FindUser(ctx context.Context, emailOrID string) (db.User, erro
 	} else if email, isValid := text.NormalizeEmail(emailOrID); isValid {
 		params.Email = &email
 	}
-	user, err := s.dependencies.Database.FindUser(ctx, params)
+	user, err := s.Database.FindUser(ctx, params)
 	if postgres.IsNotFound(err) {
 		return user, apperror.New(apperror.NotFound, "no account has the email address or id %q", emailOrID)
 	}
@@ -31,12 +31,12 @@ func (s *Service) FindUser(ctx context.Context, emailOrID string) (db.User, erro
 
 // ListAdmins returns every admin, ordered by email address.
 func (s *Service) ListAdmins(ctx context.Context) ([]db.User, error) {
-	return s.dependencies.Database.ListAdmins(ctx)
+	return s.Database.ListAdmins(ctx)
 }
 
 // GrantAdmin gives email the admin role, and creates the user if the address has never signed in.
 func (s *Service) GrantAdmin(ctx context.Context, email string) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		user, err := s.lockOrCreateUser(ctx, tx, email, locale.English)
 		if err != nil || user.Role == db.UserRoleAdmin {
 			return err
@@ -44,7 +44,7 @@ func (s *Service) GrantAdmin(ctx context.Context, email string) error {
 		if err := tx.SetUserRole(ctx, db.SetUserRoleParams{ID: user.ID, Role: db.UserRoleAdmin}); err != nil {
 			return fmt.Errorf("set role: %w", err)
 		}
-		return audit.RecordChange(ctx, tx, audit.Change{At: s.dependencies.Now(), Action: db.AccessActionAdminGranted, UserID: &user.ID})
+		return audit.RecordChange(ctx, tx, audit.Change{At: s.Now(), Action: db.AccessActionAdminGranted, UserID: &user.ID})
 	})
 }
 
@@ -55,7 +55,7 @@ func (s *Service) RevokeAdmin(ctx context.Context, rawEmail string) error {
 	if err != nil {
 		return err
 	}
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		user, err := tx.LockUserByEmail(ctx, email)
 		if err != nil && !postgres.IsNotFound(err) {
 			return fmt.Errorf("lock user: %w", err)
@@ -81,14 +81,14 @@ func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid
 		return apperror.New(apperror.LastAdmin, "the last admin cannot be removed: grant the role to another user first")
 	}
 	// A session past its idle timeout would become valid again without the role.
-	if err := tx.DeleteEndedUserSessions(ctx, db.DeleteEndedUserSessionsParams{UserID: adminID, Now: s.dependencies.Now()}); err != nil {
+	if err := tx.DeleteEndedUserSessions(ctx, db.DeleteEndedUserSessionsParams{UserID: adminID, Now: s.Now()}); err != nil {
 		return fmt.Errorf("delete ended sessions: %w", err)
 	}
 	if err := tx.SetUserRole(ctx, db.SetUserRoleParams{ID: adminID, Role: db.UserRoleUser}); err != nil {
 		return fmt.Errorf("set role: %w", err)
 	}
-	now := s.dependencies.Now()
-	if err := s.dependencies.ReleaseReviews(ctx, tx, adminID, now); err != nil {
+	now := s.Now()
+	if err := s.Requests.ReleaseReviews(ctx, tx, adminID, now); err != nil {
 		return err
 	}
 	return audit.RecordChange(ctx, tx, audit.Change{At: now, Action: db.AccessActionAdminRevoked, ActorID: actorID, UserID: &adminID})

@@ -21,11 +21,11 @@ const authorizationCodeLifetime = 60 * time.Second
 func (s *Service) ExchangeAuthorizationCode(
 	ctx context.Context, authorizationCode, codeVerifier string, deviceType db.DeviceType,
 ) (Session, error) {
-	grant, err := s.dependencies.Database.ConsumeAuthorizationCode(ctx, s.hashAuthorizationCode(authorizationCode))
+	grant, err := s.Database.ConsumeAuthorizationCode(ctx, s.hashAuthorizationCode(authorizationCode))
 	if err != nil && !postgres.IsNotFound(err) {
 		return Session{}, fmt.Errorf("consume authorization code: %w", err)
 	}
-	if err != nil || !grant.ExpiresAt.After(s.dependencies.Now()) || grant.CodeChallenge != computeChallenge(codeVerifier) {
+	if err != nil || !grant.ExpiresAt.After(s.Now()) || grant.CodeChallenge != computeChallenge(codeVerifier) {
 		return Session{}, apperror.New(apperror.InvalidAuthorizationCode,
 			"authorizationCode is unknown, used or expired, or codeVerifier does not match its challenge")
 	}
@@ -48,7 +48,7 @@ func (s *Service) completeAttempt(
 		CodeChallenge: attempt.CodeChallenge,
 		Email:         attempt.Email,
 		Locale:        string(language),
-		ExpiresAt:     s.dependencies.Now().Add(authorizationCodeLifetime),
+		ExpiresAt:     s.Now().Add(authorizationCodeLifetime),
 	})
 	if err != nil {
 		return "", fmt.Errorf("save authorization code: %w", err)

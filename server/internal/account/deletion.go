@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 )
 
 const deletedUserName = "Deleted user"
@@ -21,7 +22,7 @@ const deletedUserName = "Deleted user"
 // DeleteAccount erases the caller's personal data in one transaction. Their submitted requests stay as the
 // audit record, with their addresses, statuses and times.
 func (s *Service) DeleteAccount(ctx context.Context, principal auth.Principal) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		// A submission takes this lock too, so none can commit between the check and the erasure.
 		user, err := tx.LockActiveUser(ctx, principal.UserID)
 		if err != nil {
@@ -34,12 +35,12 @@ func (s *Service) DeleteAccount(ctx context.Context, principal auth.Principal) e
 // DeleteUser is DeleteAccount for the operator. It first withdraws the open requests, which a restored backup can have
 // although the user had closed them. An account that is already deleted is no error.
 func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		user, err := tx.LockUser(ctx, userID)
 		if err != nil || user.DeletedAt != nil {
 			return err
 		}
-		if err := s.dependencies.WithdrawOpenRequests(ctx, tx, user.ID); err != nil {
+		if err := s.Requests.WithdrawOpenRequests(ctx, tx, user.ID); err != nil {
 			return err
 		}
 		return s.eraseAccount(ctx, tx, user, nil)
@@ -56,16 +57,16 @@ func (s *Service) eraseAccount(ctx context.Context, tx *postgres.Tx, user db.Use
 			return err
 		}
 	}
-	if err := s.dependencies.EraseDocuments(ctx, tx, user.ID); err != nil {
+	if err := s.Documents.EraseUserDocuments(ctx, tx, user.ID); err != nil {
 		return err
 	}
-	if err := s.anonymizeRequests(ctx, tx, user.ID); err != nil {
+	if err := anonymizeRequests(ctx, tx, user.ID); err != nil {
 		return fmt.Errorf("anonymize requests: %w", err)
 	}
 	if err := deleteCredentials(ctx, tx, user); err != nil {
 		return fmt.Errorf("delete sessions and codes: %w", err)
 	}
-	now := s.dependencies.Now()
+	now := s.Now()
 	if err := audit.RecordChange(ctx, tx, audit.Change{At: now, Action: db.AccessActionAccountDeleted, ActorID: actorID, UserID: &user.ID}); err != nil {
 		return err
 	}
@@ -86,14 +87,14 @@ type logDeletionArgs struct {
 func (logDeletionArgs) Kind() string { return "log_account_deletion" }
 
 func (s *Service) logDeletion(ctx context.Context, job *river.Job[logDeletionArgs]) error {
-	s.dependencies.Logger.InfoContext(ctx, "account deleted", "userId", job.Args.UserID)
+	s.Logger.InfoContext(ctx, "account deleted", "userId", job.Args.UserID)
 	return nil
 }
 
 // IsAccountDeleted reports whether userID's account is deleted, so that a device without a valid session can erase
 // that user's draft. An unknown userID gives false, as an active account does.
 func (s *Service) IsAccountDeleted(ctx context.Context, userID uuid.UUID) (bool, error) {
-	isDeleted, err := s.dependencies.Database.IsUserDeleted(ctx, userID)
+	isDeleted, err := s.Database.IsUserDeleted(ctx, userID)
 	if err != nil {
 		return false, fmt.Errorf("read deletion status: %w", err)
 	}
@@ -121,17 +122,13 @@ func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.U
 	}
 }
 
-// anonymizeRequests announces each request after the commit, so that admins' screens drop the erased data.
-func (s *Service) anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+// anonymizeRequests publishes a change of each request, so that admins' screens drop the erased data.
+func anonymizeRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 	requestIDs, err := tx.AnonymizeRequests(ctx, db.AnonymizeRequestsParams{UserID: userID, RequesterName: deletedUserName})
 	if err != nil {
 		return err
 	}
-	tx.AfterCommit(func() {
-		for _, requestID := range requestIDs {
-			s.dependencies.Notifier.PublishRequestChange(ctx, requestID, userID)
-		}
-	})
+	push.PublishRequestChange(tx, userID, requestIDs...)
 	if err := tx.AnonymizeVersions(ctx, db.AnonymizeVersionsParams{UserID: userID, RequesterName: deletedUserName}); err != nil {
 		return err
 	}

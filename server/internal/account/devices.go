@@ -28,15 +28,15 @@ func (s *Service) ListSessions(ctx context.Context, principal auth.Principal, pa
 }
 
 func (s *Service) listSessionsBefore(ctx context.Context, userID uuid.UUID, key paging.TimeKey, rowLimit int32) ([]db.SessionState, error) {
-	return s.dependencies.Database.ListUserSessions(ctx, db.ListUserSessionsParams{
-		UserID: userID, Now: s.dependencies.Now(), BeforeCreatedAt: key.At, BeforeID: key.ID, RowLimit: rowLimit,
+	return s.Database.ListUserSessions(ctx, db.ListUserSessionsParams{
+		UserID: userID, Now: s.Now(), BeforeCreatedAt: key.At, BeforeID: key.ID, RowLimit: rowLimit,
 	})
 }
 
 // EndSession ends one of the caller's sessions, with its push token and its sockets. An unknown sessionID is a
 // success, so that the call can be repeated.
 func (s *Service) EndSession(ctx context.Context, principal auth.Principal, sessionID uuid.UUID) error {
-	ownerID, err := s.dependencies.Database.GetSessionOwner(ctx, sessionID)
+	ownerID, err := s.Database.GetSessionOwner(ctx, sessionID)
 	if postgres.IsNotFound(err) {
 		return nil
 	}
@@ -46,12 +46,12 @@ func (s *Service) EndSession(ctx context.Context, principal auth.Principal, sess
 	if err := principal.RequireOwner(ownerID); err != nil {
 		return err
 	}
-	return s.dependencies.Database.DeleteSession(ctx, sessionID)
+	return s.Database.DeleteSession(ctx, sessionID)
 }
 
 // EndOtherSessions ends every session of the caller but the one that makes the call.
 func (s *Service) EndOtherSessions(ctx context.Context, principal auth.Principal) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		// An email change takes this lock too, so a session that this call ends cannot complete one afterwards.
 		if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {
 			return err
@@ -62,7 +62,7 @@ func (s *Service) EndOtherSessions(ctx context.Context, principal auth.Principal
 
 // RevokeSessions ends every session of the user with the address rawEmail.
 func (s *Service) RevokeSessions(ctx context.Context, rawEmail string) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		user, err := lockExistingUser(ctx, tx, rawEmail)
 		if err != nil {
 			return err

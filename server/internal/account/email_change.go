@@ -39,7 +39,7 @@ func (s *Service) RequestEmailChange(ctx context.Context, principal auth.Princip
 		return apperror.FieldErrors{"email": apperror.FieldDuplicate}.Err()
 	}
 	// A locked attempt is replaced, as when a sign-in starts again. The daily limits on wrong entries still apply.
-	err = s.dependencies.Database.DeleteLockedEmailChangeAttempts(ctx, db.DeleteLockedEmailChangeAttemptsParams{
+	err = s.Database.DeleteLockedEmailChangeAttempts(ctx, db.DeleteLockedEmailChangeAttemptsParams{
 		SessionID: principal.SessionID, MaxWrongEntries: maxWrongEntries,
 	})
 	if err != nil {
@@ -68,7 +68,7 @@ func (s *Service) ConfirmEmailChange(ctx context.Context, principal auth.Princip
 
 	// This is a second transaction because the user must be locked before the attempt, as account deletion does.
 	var user db.User
-	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		if user, err = tx.LockActiveUser(ctx, principal.UserID); err != nil {
 			return err
 		}
@@ -99,7 +99,7 @@ func (s *Service) ChangeEmail(ctx context.Context, rawOldEmail, rawNewEmail stri
 	if err != nil {
 		return err
 	}
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		user, err := lockExistingUser(ctx, tx, rawOldEmail)
 		if err != nil {
 			return err
@@ -130,8 +130,8 @@ func (s *Service) applyEmailChange(
 	if err := deleteSignInRecords(ctx, tx, *user.Email); err != nil {
 		return db.User{}, fmt.Errorf("delete sign-in records: %w", err)
 	}
-	if err := s.dependencies.ReindexRequests(ctx, tx, changedUser); err != nil {
+	if err := s.Requests.ReindexRequests(ctx, tx, changedUser); err != nil {
 		return db.User{}, err
 	}
-	return changedUser, s.dependencies.QueueEmailChangeAlert(ctx, tx, user.ID, *user.Email)
+	return changedUser, s.UserMail.QueueEmailChangeAlert(ctx, tx, user.ID, *user.Email)
 }

@@ -46,11 +46,11 @@ func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (
 	if err != nil {
 		return Export{}, fmt.Errorf("list sessions: %w", err)
 	}
-	requests, err := s.dependencies.Database.ListUserRequestDetails(ctx, user.ID)
+	requests, err := s.Database.ListUserRequestDetails(ctx, user.ID)
 	if err != nil {
 		return Export{}, fmt.Errorf("list requests: %w", err)
 	}
-	documents, err := s.dependencies.Database.ListUserDocuments(ctx, user.ID)
+	documents, err := s.Database.ListUserDocuments(ctx, user.ID)
 	if err != nil {
 		return Export{}, fmt.Errorf("list documents: %w", err)
 	}
@@ -58,7 +58,7 @@ func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (
 	for index, stored := range documents {
 		files[index] = ExportFile{Document: stored, Path: buildExportPath(index+1, stored)}
 	}
-	return Export{CreatedAt: s.dependencies.Now(), User: user, Sessions: sessions, Requests: requests, Files: files}, nil
+	return Export{CreatedAt: s.Now(), User: user, Sessions: sessions, Requests: requests, Files: files}, nil
 }
 
 // buildExportPath returns a path that any system can extract. fileNumber makes it unique and never a reserved

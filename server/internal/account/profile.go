@@ -25,7 +25,7 @@ type ProfileUpdate struct {
 
 // GetUser returns the caller.
 func (s *Service) GetUser(ctx context.Context, principal auth.Principal) (db.User, error) {
-	user, err := s.dependencies.Database.GetActiveUser(ctx, principal.UserID)
+	user, err := s.Database.GetActiveUser(ctx, principal.UserID)
 	return user, describeUserError(err)
 }
 
@@ -45,7 +45,7 @@ func (s *Service) UpdateProfile(ctx context.Context, principal auth.Principal, u
 	if err := fieldErrors.Err(); err != nil {
 		return db.User{}, err
 	}
-	user, err := s.dependencies.Database.UpdateUserProfile(ctx, params)
+	user, err := s.Database.UpdateUserProfile(ctx, params)
 	return user, describeUserError(err)
 }
 
@@ -75,7 +75,7 @@ func (s *Service) lockOrCreateUser(
 		return db.User{}, err
 	}
 	user, err := tx.LockOrCreateUser(ctx, db.LockOrCreateUserParams{
-		ID: uuid.New(), Email: email, Locale: string(locale.Parse(string(language))), CreatedAt: s.dependencies.Now(),
+		ID: uuid.New(), Email: email, Locale: string(locale.Parse(string(language))), CreatedAt: s.Now(),
 	})
 	if err != nil {
 		return db.User{}, fmt.Errorf("lock or create user: %w", err)

@@ -67,14 +67,14 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	ctx = context.WithoutCancel(ctx)
 	sendCtx, cancel := context.WithTimeout(ctx, codeSendTimeout)
 	defer cancel()
-	if err := s.dependencies.MailSender.Send(sendCtx, message); err != nil {
+	if err := s.MailSender.Send(sendCtx, message); err != nil {
 		return s.handleSendFailure(ctx, err, refundableCounters)
 	}
 	// Stored last, so that a failed send does not displace a code that the user has.
-	return s.dependencies.Database.InsertVerificationCode(ctx, db.InsertVerificationCodeParams{
+	return s.Database.InsertVerificationCode(ctx, db.InsertVerificationCodeParams{
 		AttemptID: attemptID,
 		CodeHmac:  s.hashVerificationCode(attemptID, code),
-		ExpiresAt: s.dependencies.Now().Add(VerificationCodeLifetime),
+		ExpiresAt: s.Now().Add(VerificationCodeLifetime),
 	})
 }
 
@@ -82,10 +82,10 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 func (s *Service) reserveSend(
 	ctx context.Context, flow Flow, email string, counters []ratelimit.Counter,
 ) (attemptID uuid.UUID, err error) {
-	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		attempt, err := tx.UpsertSignInAttempt(ctx, db.UpsertSignInAttemptParams{
 			ID: uuid.New(), CodeChallenge: flow.CodeChallenge, State: flow.State, Email: email,
-			SessionID: flow.sessionID, ExpiresAt: s.dependencies.Now().Add(attemptLifetime),
+			SessionID: flow.sessionID, ExpiresAt: s.Now().Add(attemptLifetime),
 		})
 		if err != nil {
 			return fmt.Errorf("save sign-in attempt: %w", err)
@@ -94,18 +94,18 @@ func (s *Service) reserveSend(
 			return ErrAttemptLocked
 		}
 		attemptID = attempt.ID
-		if err := s.dependencies.Limiter.Check(ctx, tx, counters...); err != nil {
+		if err := s.Limiter.Check(ctx, tx, counters...); err != nil {
 			return err
 		}
-		return s.dependencies.Limiter.Record(ctx, tx, counters...)
+		return s.Limiter.Record(ctx, tx, counters...)
 	})
 	return attemptID, err
 }
 
 // handleSendFailure refunds refundableCounters, so that a relay outage does not lock the user out afterwards.
 func (s *Service) handleSendFailure(ctx context.Context, sendErr error, refundableCounters []ratelimit.Counter) error {
-	s.dependencies.Logger.WarnContext(ctx, "verification code not sent", "failure", mail.DescribeFailure(sendErr))
-	if err := s.dependencies.Limiter.Refund(ctx, refundableCounters...); err != nil {
+	s.Logger.WarnContext(ctx, "verification code not sent", "failure", mail.DescribeFailure(sendErr))
+	if err := s.Limiter.Refund(ctx, refundableCounters...); err != nil {
 		return err
 	}
 	if mail.GetFailureCause(sendErr) == mail.RecipientRejected {
@@ -133,7 +133,7 @@ func (s *Service) composeCodeEmail(recipient, code string, flow Flow, language l
 		prefix = "emailChange.message."
 	}
 	values := locale.Values{"Lifetime": language.FormatDuration(VerificationCodeLifetime)}
-	return mail.Compose(s.dependencies.Operator, recipient, mail.Content{
+	return mail.Compose(s.Operator, recipient, mail.Content{
 		Locale:  language,
 		Subject: language.Translate(prefix + "subject"),
 		Heading: language.Translate(prefix + "heading"),

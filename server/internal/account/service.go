@@ -7,55 +7,33 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/golang-jwt/jwt/v5"
-	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
+	"readdress.app/server/internal/addresschange"
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
-	"readdress.app/server/internal/postgres/db"
-	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/text"
+	"readdress.app/server/internal/usermail"
 )
-
-// Dependencies holds what a Service needs.
-type Dependencies struct {
-	Database      *postgres.Database
-	Now           func() time.Time
-	Logger        *slog.Logger
-	SessionSecret string
-	MailSender    mail.Sender
-	Operator      config.Operator
-	Limiter       *ratelimit.Limiter
-	Notifier      *push.Notifier
-	// ReleaseReviews returns the requests that adminID is reviewing to the queue.
-	ReleaseReviews func(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, now time.Time) error
-	// WithdrawOpenRequests withdraws userID's requests that are pending or in review.
-	WithdrawOpenRequests func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
-	// ReindexRequests updates the admin's search after a change of requester's email address.
-	ReindexRequests func(ctx context.Context, tx *postgres.Tx, requester db.User) error
-	// QueueEmailChangeAlert emails oldEmail once tx commits.
-	QueueEmailChangeAlert func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, oldEmail string) error
-	// EraseDocuments deletes userID's documents and drafts, and the files once tx commits.
-	EraseDocuments func(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error
-}
 
 // Service implements the account use cases.
 type Service struct {
-	dependencies Dependencies
-	tokenKey     []byte
-	tokenParser  *jwt.Parser
-}
-
-// NewService returns a Service.
-func NewService(dependencies Dependencies) *Service {
-	service := &Service{dependencies: dependencies, tokenParser: createTokenParser(dependencies.Now)}
-	service.tokenKey = service.computeHMAC("session token key")
-	return service
+	Database   *postgres.Database
+	Documents  *document.Service
+	Requests   *addresschange.Service
+	UserMail   *usermail.Service
+	MailSender mail.Sender
+	Limiter    *ratelimit.Limiter
+	Operator   config.Operator
+	Now        func() time.Time
+	Logger     *slog.Logger
+	// SessionSecret keys the session tokens and the hashes of codes.
+	SessionSecret string
 }
 
 // RegisterWorkers adds the package's jobs to workers.
@@ -65,7 +43,7 @@ func (s *Service) RegisterWorkers(workers *river.Workers) {
 
 // PruneExpiredRecords deletes ended sessions, sign-in attempts with their codes, and rate limit events.
 func (s *Service) PruneExpiredRecords(ctx context.Context) error {
-	database, now := s.dependencies.Database, s.dependencies.Now()
+	database, now := s.Database, s.Now()
 	return errors.Join(
 		database.DeleteExpiredSessions(ctx, now),
 		database.DeleteIdleAdminSessions(ctx, now),
@@ -76,7 +54,7 @@ func (s *Service) PruneExpiredRecords(ctx context.Context) error {
 }
 
 func (s *Service) computeHMAC(purpose string, values ...string) []byte {
-	return auth.ComputeHMAC(s.dependencies.SessionSecret, purpose, values...)
+	return auth.ComputeHMAC(s.SessionSecret, purpose, values...)
 }
 
 func parseEmail(value string) (string, error) {

@@ -48,7 +48,7 @@ func (s *Service) IssueSession(ctx context.Context, email string) (Session, erro
 
 func (s *Service) startSession(ctx context.Context, email string, language locale.Locale, deviceType db.DeviceType) (Session, error) {
 	return s.SaveSession(ctx, SessionParams{
-		ID: uuid.New(), ExpiresAt: s.dependencies.Now().Add(sessionLifetime), DeviceType: deviceType, Email: email, Locale: language,
+		ID: uuid.New(), ExpiresAt: s.Now().Add(sessionLifetime), DeviceType: deviceType, Email: email, Locale: language,
 	})
 }
 
@@ -57,7 +57,7 @@ func (s *Service) SaveSession(ctx context.Context, params SessionParams) (Sessio
 	expiry := jwt.NewNumericDate(params.ExpiresAt)
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{
 		ID: params.ID.String(), Audience: jwt.ClaimStrings{tokenAudience}, ExpiresAt: expiry,
-	}).SignedString(s.tokenKey)
+	}).SignedString(s.deriveTokenKey())
 	if err != nil {
 		return Session{}, fmt.Errorf("sign session token: %w", err)
 	}
@@ -67,12 +67,12 @@ func (s *Service) SaveSession(ctx context.Context, params SessionParams) (Sessio
 	}
 
 	var user db.User
-	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		// The lock keeps a concurrent deletion from missing the new session.
 		if user, err = s.lockOrCreateUser(ctx, tx, params.Email, params.Locale); err != nil {
 			return err
 		}
-		now := s.dependencies.Now()
+		now := s.Now()
 		return tx.UpsertSession(ctx, db.UpsertSessionParams{
 			ID: params.ID, UserID: user.ID, CreatedAt: now, ExpiresAt: expiry.Time,
 			IdleExpiresAt: now.Add(adminIdleTimeout), DeviceType: params.DeviceType,
@@ -91,8 +91,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (auth.Principa
 	if err != nil {
 		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the session token is invalid or expired")
 	}
-	now := s.dependencies.Now()
-	caller, err := s.dependencies.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: sessionID, Now: now})
+	now := s.Now()
+	caller, err := s.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: sessionID, Now: now})
 	if postgres.IsNotFound(err) {
 		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the session has ended")
 	}
@@ -102,8 +102,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (auth.Principa
 	if caller.LastUsedAt == nil || now.Sub(*caller.LastUsedAt) >= lastUseResolution {
 		params := db.RecordSessionUseParams{ID: sessionID, Now: now, IdleExpiresAt: now.Add(adminIdleTimeout)}
 		// The call continues after an error, so that reads still work while the database refuses writes.
-		if err := s.dependencies.Database.RecordSessionUse(ctx, params); err != nil {
-			s.dependencies.Logger.WarnContext(ctx, "session use not recorded", "error", err)
+		if err := s.Database.RecordSessionUse(ctx, params); err != nil {
+			s.Logger.WarnContext(ctx, "session use not recorded", "error", err)
 		}
 	}
 	return auth.Principal{
@@ -116,7 +116,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (auth.Principa
 
 // SignOut ends the caller's session, with its push token. The user's other sessions continue.
 func (s *Service) SignOut(ctx context.Context, principal auth.Principal) error {
-	if err := s.dependencies.Database.DeleteSession(ctx, principal.SessionID); err != nil {
+	if err := s.Database.DeleteSession(ctx, principal.SessionID); err != nil {
 		return fmt.Errorf("delete session: %w", err)
 	}
 	return nil
@@ -124,19 +124,17 @@ func (s *Service) SignOut(ctx context.Context, principal auth.Principal) error {
 
 func (s *Service) parseSessionID(token string) (uuid.UUID, error) {
 	var claims jwt.RegisteredClaims
-	getKey := func(*jwt.Token) (any, error) { return s.tokenKey, nil }
-	if _, err := s.tokenParser.ParseWithClaims(token, &claims, getKey); err != nil {
+	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.deriveTokenKey(), nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
+		jwt.WithExpirationRequired(),
+		jwt.WithAudience(tokenAudience),
+		jwt.WithStrictDecoding(),
+		jwt.WithTimeFunc(s.Now),
+	)
+	if err != nil {
 		return uuid.Nil, err
 	}
 	return uuid.Parse(claims.ID)
 }
 
-func createTokenParser(now func() time.Time) *jwt.Parser {
-	return jwt.NewParser(
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
-		jwt.WithExpirationRequired(),
-		jwt.WithAudience(tokenAudience),
-		jwt.WithStrictDecoding(),
-		jwt.WithTimeFunc(now),
-	)
-}
+func (s *Service) deriveTokenKey() []byte { return s.computeHMAC("session token key") }

@@ -62,8 +62,8 @@ func (s *Service) GetAttempt(ctx context.Context, flow Flow) (Attempt, error) {
 }
 
 func (s *Service) getCurrentAttempt(ctx context.Context, flow Flow) (db.SignInAttempt, error) {
-	attempt, err := s.dependencies.Database.GetCurrentSignInAttempt(ctx, db.GetCurrentSignInAttemptParams{
-		CodeChallenge: flow.CodeChallenge, State: flow.State, Now: s.dependencies.Now(),
+	attempt, err := s.Database.GetCurrentSignInAttempt(ctx, db.GetCurrentSignInAttemptParams{
+		CodeChallenge: flow.CodeChallenge, State: flow.State, Now: s.Now(),
 	})
 	return attempt, describeAttemptError(err)
 }

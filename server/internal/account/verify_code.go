@@ -54,7 +54,7 @@ func (s *Service) checkCode(ctx context.Context, entry CodeEntry, onMatch func(*
 
 	// A wrong entry is returned outside the transaction, because its count must commit.
 	var refusal error
-	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		// The attempt and the counters stay locked while the code is compared,
 		// so concurrent entries cannot exceed a limit.
 		attempt, err := tx.LockSignInAttempt(ctx, currentAttempt.ID)
@@ -64,7 +64,7 @@ func (s *Service) checkCode(ctx context.Context, entry CodeEntry, onMatch func(*
 		if attempt.WrongEntryCount >= maxWrongEntries {
 			return ErrAttemptLocked
 		}
-		if err := s.dependencies.Limiter.Check(ctx, tx, counters...); err != nil {
+		if err := s.Limiter.Check(ctx, tx, counters...); err != nil {
 			return err
 		}
 		codes, err := tx.ListLatestVerificationCodes(ctx, db.ListLatestVerificationCodesParams{
@@ -73,11 +73,11 @@ func (s *Service) checkCode(ctx context.Context, entry CodeEntry, onMatch func(*
 		if err != nil {
 			return fmt.Errorf("read verification codes: %w", err)
 		}
-		if !codes[0].ExpiresAt.After(s.dependencies.Now()) {
+		if !codes[0].ExpiresAt.After(s.Now()) {
 			return ErrExpiredCode
 		}
 		if refusal = s.compareCode(codes, s.hashVerificationCode(attempt.ID, code)); refusal != nil {
-			return errors.Join(tx.CountWrongEntry(ctx, attempt.ID), s.dependencies.Limiter.Record(ctx, tx, counters...))
+			return errors.Join(tx.CountWrongEntry(ctx, attempt.ID), s.Limiter.Record(ctx, tx, counters...))
 		}
 		return onMatch(tx, attempt)
 	})
@@ -92,7 +92,7 @@ func (s *Service) compareCode(codes []db.VerificationCode, enteredHMAC []byte) e
 		if !hmac.Equal(code.CodeHmac, enteredHMAC) {
 			continue
 		}
-		if !code.ExpiresAt.After(s.dependencies.Now()) {
+		if !code.ExpiresAt.After(s.Now()) {
 			return ErrExpiredCode
 		}
 		return nil

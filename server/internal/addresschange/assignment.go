@@ -100,7 +100,7 @@ func (s *Service) ReleaseRequest(ctx context.Context, principal auth.Principal, 
 		if note != "" {
 			event.Note = &note
 		}
-		return s.releaseRequests(ctx, tx, []db.Request{request}, event)
+		return releaseRequests(ctx, tx, []db.Request{request}, event)
 	})
 }
 
@@ -110,7 +110,7 @@ func (s *Service) ReleaseReviews(ctx context.Context, tx *postgres.Tx, adminID u
 	if err != nil {
 		return fmt.Errorf("lock the admin's reviews: %w", err)
 	}
-	return s.releaseRequests(ctx, tx, requests, audit.Event{Action: db.AuditActionReleased, At: now})
+	return releaseRequests(ctx, tx, requests, audit.Event{Action: db.AuditActionReleased, At: now})
 }
 
 // ReleaseExpiredReviews releases the requests that have been in review for reviewTimeout.
@@ -126,7 +126,7 @@ func (s *Service) ReleaseExpiredReviews(ctx context.Context) error {
 				return fmt.Errorf("lock expired reviews: %w", err)
 			}
 			hasMore = len(requests) == releaseBatchSize
-			return s.releaseRequests(ctx, tx, requests, audit.Event{Action: db.AuditActionReleased, At: now})
+			return releaseRequests(ctx, tx, requests, audit.Event{Action: db.AuditActionReleased, At: now})
 		})
 		if err != nil {
 			return err
@@ -181,15 +181,15 @@ func (s *Service) assignRequest(ctx context.Context, tx *postgres.Tx, principal 
 	if err := tx.AssignRequest(ctx, db.AssignRequestParams{ID: request.ID, AdminID: principal.UserID, ClaimID: claimID, Now: now}); err != nil {
 		return fmt.Errorf("assign request: %w", err)
 	}
-	return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionOpened, ActorID: &principal.UserID, At: now})
+	return recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionOpened, ActorID: &principal.UserID, At: now})
 }
 
-func (s *Service) releaseRequests(ctx context.Context, tx *postgres.Tx, requests []db.Request, event audit.Event) error {
+func releaseRequests(ctx context.Context, tx *postgres.Tx, requests []db.Request, event audit.Event) error {
 	for _, request := range requests {
 		if err := tx.ReleaseRequest(ctx, db.ReleaseRequestParams{ID: request.ID, Now: event.At}); err != nil {
 			return fmt.Errorf("release request: %w", err)
 		}
-		if err := s.recordTransition(ctx, tx, request, event); err != nil {
+		if err := recordTransition(ctx, tx, request, event); err != nil {
 			return err
 		}
 	}

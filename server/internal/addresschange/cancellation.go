@@ -58,7 +58,7 @@ func (s *Service) RecallMove(ctx context.Context, principal auth.Principal, requ
 		if err := s.saveCancellation(ctx, tx, request.MoveID, event); err != nil {
 			return err
 		}
-		tx.AfterCommit(func() { s.Notifier.PushToUser(ctx, request.UserID, push.KindRecalled, request.ID) })
+		s.Notifier.PushToUser(tx, request.UserID, push.KindRecalled, request.ID)
 		return s.UserMail.QueueRecallEmail(ctx, tx, request)
 	})
 }
@@ -73,11 +73,11 @@ func (s *Service) saveCancellation(ctx context.Context, tx *postgres.Tx, moveID 
 		return fmt.Errorf("cancel the move's requests: %w", err)
 	}
 	for _, request := range requests {
-		if err := s.recordTransition(ctx, tx, request, event); err != nil {
+		if err := recordTransition(ctx, tx, request, event); err != nil {
 			return err
 		}
 		if request.Status == db.RequestStatusPending || request.Status == db.RequestStatusInReview {
-			if err := s.saveWithdrawal(ctx, tx, request, event.ActorID, event.At); err != nil {
+			if err := saveWithdrawal(ctx, tx, request, event.ActorID, event.At); err != nil {
 				return err
 			}
 		}

@@ -13,6 +13,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/text"
 )
 
@@ -68,7 +69,7 @@ func (s *Service) ApproveRequest(ctx context.Context, principal auth.Principal, 
 		if err != nil {
 			return wrapLookupError(err, requestID)
 		}
-		if err := s.updateEarlierRequests(ctx, tx, approved, now); err != nil {
+		if err := updateEarlierRequests(ctx, tx, approved, now); err != nil {
 			return err
 		}
 		if err := s.Notices.QueueNotices(ctx, tx, approved, now); err != nil {
@@ -77,7 +78,8 @@ func (s *Service) ApproveRequest(ctx context.Context, principal auth.Principal, 
 		if err := s.UserMail.QueueDecisionEmail(ctx, tx, request); err != nil {
 			return err
 		}
-		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionApproved, ActorID: &principal.UserID, At: now})
+		s.Notifier.PushToUser(tx, request.UserID, push.KindApproved, requestID)
+		return recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionApproved, ActorID: &principal.UserID, At: now})
 	})
 }
 
@@ -119,7 +121,8 @@ func (s *Service) RejectRequest(ctx context.Context, principal auth.Principal, r
 		if err := s.UserMail.QueueDecisionEmail(ctx, tx, request); err != nil {
 			return err
 		}
-		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionRejected, ActorID: &principal.UserID, Note: &note, At: now})
+		s.Notifier.PushToUser(tx, request.UserID, push.KindRejected, requestID)
+		return recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionRejected, ActorID: &principal.UserID, Note: &note, At: now})
 	})
 }
 
@@ -139,9 +142,9 @@ func (s *Service) checkAttachments(ctx context.Context, tx *postgres.Tx, request
 	return s.Notices.GetAttachmentState(documents).Err()
 }
 
-// updateEarlierRequests marks the requests that approved replaces, if it is a correction. It announces a change of
+// updateEarlierRequests marks the requests that approved replaces, if it is a correction. It publishes a change of
 // the move's other requests, since each one's detail shows the move's notices.
-func (s *Service) updateEarlierRequests(ctx context.Context, tx *postgres.Tx, approved db.SubmittedRequest, now time.Time) error {
+func updateEarlierRequests(ctx context.Context, tx *postgres.Tx, approved db.SubmittedRequest, now time.Time) error {
 	if approved.MoveID == approved.ID {
 		return nil
 	}
@@ -149,11 +152,7 @@ func (s *Service) updateEarlierRequests(ctx context.Context, tx *postgres.Tx, ap
 	if err != nil {
 		return fmt.Errorf("list the move's requests: %w", err)
 	}
-	tx.AfterCommit(func() {
-		for _, requestID := range subtractIDs(requestIDs, []uuid.UUID{approved.ID}) {
-			s.Notifier.PublishRequestChange(ctx, requestID, approved.UserID)
-		}
-	})
+	push.PublishRequestChange(tx, approved.UserID, requestIDs...)
 	if approved.CorrectsRequestID == nil {
 		return nil
 	}

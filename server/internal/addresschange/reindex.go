@@ -6,6 +6,7 @@ import (
 
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 )
 
 // ReindexRequests makes the admin's search find requester's submitted requests by their current email address.
@@ -20,7 +21,7 @@ func (s *Service) ReindexRequests(ctx context.Context, tx *postgres.Tx, requeste
 		if err := tx.SetSearchText(ctx, db.SetSearchTextParams{ID: request.ID, SearchText: searchText}); err != nil {
 			return fmt.Errorf("set search text: %w", err)
 		}
-		tx.AfterCommit(func() { s.Notifier.PublishDetailChange(ctx, request.ID, requester.ID) })
+		push.PublishDetailChange(tx, requester.ID, request.ID)
 	}
 	return nil
 }

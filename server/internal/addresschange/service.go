@@ -1,8 +1,7 @@
 // Package addresschange implements the life of a request: submission, review, decision, correction and cancellation.
 //
-// Each use case is one transaction with one timestamp. It locks the request before it checks the status,
-// and announces the change only after the commit. One that changes or depends on other requests of the move locks the
-// requester first.
+// Each use case is one transaction with one timestamp. It locks the request before it checks the status.
+// One that changes or depends on other requests of the move locks the requester first.
 package addresschange
 
 import (
@@ -46,17 +45,9 @@ func wrapLookupError(err error, requestID uuid.UUID) error {
 	}
 }
 
-// recordTransition writes the audit event of a status change, and announces the change after the commit.
-func (s *Service) recordTransition(ctx context.Context, tx *postgres.Tx, request db.Request, event audit.Event) error {
+// recordTransition writes the audit event of a status change, and publishes the change.
+func recordTransition(ctx context.Context, tx *postgres.Tx, request db.Request, event audit.Event) error {
 	event.RequestID = request.ID
-	tx.AfterCommit(func() {
-		s.Notifier.PublishRequestChange(ctx, request.ID, request.UserID)
-		switch event.Action {
-		case db.AuditActionSubmitted, db.AuditActionResubmitted:
-			s.Notifier.PushToAdmins(ctx, push.Kind(event.Action), request.ID)
-		case db.AuditActionApproved, db.AuditActionRejected:
-			s.Notifier.PushToUser(ctx, request.UserID, push.Kind(event.Action), request.ID)
-		}
-	})
+	push.PublishRequestChange(tx, request.UserID, request.ID)
 	return audit.RecordEvent(ctx, tx, event)
 }

@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/requestcontent"
 )
 
@@ -59,7 +60,8 @@ func (s *Service) SubmitRequest(ctx context.Context, principal auth.Principal, s
 		if err := saveNextVersion(ctx, tx, requester, request, content, now); err != nil {
 			return err
 		}
-		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionSubmitted, ActorID: &requester.ID, At: now})
+		s.Notifier.PushToAdmins(tx, push.KindSubmitted, request.ID)
+		return recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionSubmitted, ActorID: &requester.ID, At: now})
 	})
 }
 
@@ -94,7 +96,8 @@ func (s *Service) ResubmitRequest(ctx context.Context, principal auth.Principal,
 		if err := saveNextVersion(ctx, tx, requester, request, content, now); err != nil {
 			return err
 		}
-		return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionResubmitted, ActorID: &requester.ID, At: now})
+		s.Notifier.PushToAdmins(tx, push.KindResubmitted, request.ID)
+		return recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionResubmitted, ActorID: &requester.ID, At: now})
 	})
 }
 
@@ -108,7 +111,7 @@ func (s *Service) WithdrawRequest(ctx context.Context, principal auth.Principal,
 		if err := checkTransition(request, db.AuditActionWithdrawn); err != nil {
 			return err
 		}
-		return s.saveWithdrawal(ctx, tx, request, &principal.UserID, s.Now())
+		return saveWithdrawal(ctx, tx, request, &principal.UserID, s.Now())
 	})
 }
 
@@ -119,18 +122,18 @@ func (s *Service) WithdrawOpenRequests(ctx context.Context, tx *postgres.Tx, use
 		return fmt.Errorf("lock open requests: %w", err)
 	}
 	for _, request := range requests {
-		if err := s.saveWithdrawal(ctx, tx, request, nil, s.Now()); err != nil {
+		if err := saveWithdrawal(ctx, tx, request, nil, s.Now()); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (s *Service) saveWithdrawal(ctx context.Context, tx *postgres.Tx, request db.Request, actorID *uuid.UUID, now time.Time) error {
+func saveWithdrawal(ctx context.Context, tx *postgres.Tx, request db.Request, actorID *uuid.UUID, now time.Time) error {
 	if err := tx.WithdrawRequest(ctx, db.WithdrawRequestParams{ID: request.ID, Now: now}); err != nil {
 		return fmt.Errorf("withdraw request: %w", err)
 	}
-	return s.recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionWithdrawn, ActorID: actorID, At: now})
+	return recordTransition(ctx, tx, request, audit.Event{Action: db.AuditActionWithdrawn, ActorID: actorID, At: now})
 }
 
 func lockOwnRequest(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID) (db.Request, error) {

@@ -5,7 +5,8 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"time"
+
+	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/addresschange"
@@ -29,9 +30,11 @@ type App struct {
 	Config config.Config
 	// Handler serves the API and the hosted pages.
 	Handler http.Handler
-	// Sweeps run periodically while Serve runs.
-	Sweeps []Sweep
+	// PeriodicJobs are scheduled while Serve runs.
+	PeriodicJobs []*river.PeriodicJob
 
+	mailbox *bounce.Mailbox
+	workers *river.Workers
 	metrics *metrics.Metrics
 }
 
@@ -49,53 +52,26 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 		TrustedProxies:        cfg.TrustedProxies,
 		CheckDependencies:     a.checkDependencies,
 	})
-	a.Sweeps = []Sweep{
-		{"release_expired_reviews", time.Minute, a.Requests.ReleaseExpiredReviews},
-		{"fail_abandoned_notifications", time.Minute, a.Notices.FailAbandonedDeliveries},
-		{"queue_reminders", time.Minute, a.Notices.QueueReminders},
-		{"queue_admin_digests", time.Minute, a.UserMail.QueueAdminDigests},
-		{"queue_pending_attachments", time.Minute, a.Documents.QueuePendingAttachments},
-		{"delete_orphan_documents", time.Hour, a.Documents.DeleteOrphans},
-		{"prune_expired_records", time.Hour, a.Accounts.PruneExpiredRecords},
-	}
-	if cfg.IMAP.Host != "" {
-		a.Sweeps = append(a.Sweeps, a.createMailboxSweep())
-	}
+	a.mailbox = &bounce.Mailbox{Config: cfg.IMAP, Record: a.Notices.RecordBounce}
+	a.registerWorkers()
 	return a
 }
 
-// createMailboxSweep logs a failed poll as a warning, since River logs a job's error only at the info level.
-func (a *App) createMailboxSweep() Sweep {
-	mailbox := &bounce.Mailbox{Config: a.Config.IMAP, Record: a.Notices.RecordBounce}
-	return Sweep{"poll_bounce_mailbox", time.Minute, func(ctx context.Context) error {
-		if err := mailbox.Poll(ctx); err != nil {
-			a.Logger.WarnContext(ctx, "bounce mailbox not read", "error", err)
-		}
-		return nil
-	}}
-}
-
 func createServices(cfg config.Config, d Dependencies) httpapi.Services {
-	pushDependencies := push.Dependencies{Database: d.Database, Sender: d.PushSender, Now: d.Now, Logger: d.Logger}
 	s := httpapi.Services{
-		Hub:      push.NewHub(pushDependencies),
-		Notifier: push.NewNotifier(pushDependencies),
+		Hub:      push.NewHub(d.Database, d.Now, d.Logger),
+		Notifier: push.NewNotifier(d.Database, d.PushSender, d.Now, d.Logger),
 		Limiter:  ratelimit.NewLimiter(d.Database, cfg.SessionSecret, d.Now),
 	}
-	s.Institutions = institution.NewService(institution.Dependencies{
-		Database: d.Database,
-		Notifier: s.Notifier,
-		Now:      d.Now,
-	})
-	s.Documents = document.NewService(document.Dependencies{
+	s.Institutions = &institution.Service{Database: d.Database, Now: d.Now}
+	s.Documents = &document.Service{
 		Database:       d.Database,
 		Decoder:        d.Decoder,
-		Notifier:       s.Notifier,
 		Blobs:          d.Blobs,
 		SpoolDirectory: d.SpoolDirectory,
 		Logger:         d.Logger,
 		Now:            d.Now,
-	})
+	}
 	s.UserMail = &usermail.Service{
 		Database:   d.Database,
 		MailSender: d.MailSender,
@@ -128,21 +104,18 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 		Notifier: s.Notifier,
 		Now:      d.Now,
 	}
-	s.Accounts = account.NewService(account.Dependencies{
-		Database:              d.Database,
-		Now:                   d.Now,
-		Logger:                d.Logger,
-		SessionSecret:         cfg.SessionSecret,
-		MailSender:            d.MailSender,
-		Operator:              cfg.Operator,
-		Limiter:               s.Limiter,
-		Notifier:              s.Notifier,
-		ReleaseReviews:        s.Requests.ReleaseReviews,
-		WithdrawOpenRequests:  s.Requests.WithdrawOpenRequests,
-		EraseDocuments:        s.Documents.EraseUserDocuments,
-		ReindexRequests:       s.Requests.ReindexRequests,
-		QueueEmailChangeAlert: s.UserMail.QueueEmailChangeAlert,
-	})
+	s.Accounts = &account.Service{
+		Database:      d.Database,
+		Now:           d.Now,
+		Logger:        d.Logger,
+		SessionSecret: cfg.SessionSecret,
+		MailSender:    d.MailSender,
+		Operator:      cfg.Operator,
+		Limiter:       s.Limiter,
+		Documents:     s.Documents,
+		Requests:      s.Requests,
+		UserMail:      s.UserMail,
+	}
 	return s
 }
 

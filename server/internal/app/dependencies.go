@@ -66,7 +66,7 @@ func CreateDependencies(ctx context.Context, cfg config.Config, database *postgr
 		Logger:         logger,
 		Now:            time.Now,
 		MailSender:     mailSender,
-		PushSender:     push.NewSocketSender(database),
+		PushSender:     &push.SocketSender{Database: database},
 		Decoder:        decoder,
 		Blobs:          blobs,
 		SpoolDirectory: spoolDirectory,

@@ -9,6 +9,7 @@ import (
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/usermail"
@@ -37,58 +38,98 @@ func (a *App) getJobQueues() map[string]river.QueueConfig {
 	}
 }
 
-// Sweep is periodic, idempotent maintenance. One replica schedules it, at start-up and at each interval.
-type Sweep struct {
-	Name     string
-	Interval time.Duration
-	Run      func(context.Context) error
+// The periodic jobs have no arguments, so one that was queued before a restart uses the new configuration.
+type (
+	releaseExpiredReviewsArgs      struct{}
+	failAbandonedNotificationsArgs struct{}
+	queueRemindersArgs             struct{}
+	queueAdminDigestsArgs          struct{}
+	queuePendingAttachmentsArgs    struct{}
+	deleteOrphanDocumentsArgs      struct{}
+	pruneExpiredRecordsArgs        struct{}
+	pollBounceMailboxArgs          struct{}
+	eraseExpiredDocumentsArgs      struct{}
+)
+
+func (releaseExpiredReviewsArgs) Kind() string      { return "release_expired_reviews" }
+func (failAbandonedNotificationsArgs) Kind() string { return "fail_abandoned_notifications" }
+func (queueRemindersArgs) Kind() string             { return "queue_reminders" }
+func (queueAdminDigestsArgs) Kind() string          { return "queue_admin_digests" }
+func (queuePendingAttachmentsArgs) Kind() string    { return "queue_pending_attachments" }
+func (deleteOrphanDocumentsArgs) Kind() string      { return "delete_orphan_documents" }
+func (pruneExpiredRecordsArgs) Kind() string        { return "prune_expired_records" }
+func (pollBounceMailboxArgs) Kind() string          { return "poll_bounce_mailbox" }
+func (eraseExpiredDocumentsArgs) Kind() string      { return "erase_expired_documents" }
+
+// InsertOpts puts the job behind the removals that the previous one queued, so a backlog advances only as fast as the
+// store deletes files.
+func (eraseExpiredDocumentsArgs) InsertOpts() river.InsertOpts {
+	return river.InsertOpts{Queue: document.RemovalQueue, UniqueOpts: jobqueue.OneUnfinishedJob}
 }
 
-type sweepArgs struct {
-	Name string `json:"name"`
-}
+// registerWorkers sets a.workers and a.PeriodicJobs.
+func (a *App) registerWorkers() {
+	a.workers = river.NewWorkers()
+	a.Accounts.RegisterWorkers(a.workers)
+	a.Documents.RegisterWorkers(a.workers)
+	a.Notices.RegisterWorkers(a.workers)
+	a.UserMail.RegisterWorkers(a.workers)
 
-func (sweepArgs) Kind() string { return "sweep" }
-
-// InsertOpts allows one attempt, because the next interval is the retry.
-func (sweepArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{MaxAttempts: 1} }
-
-func (a *App) runSweep(ctx context.Context, job *river.Job[sweepArgs]) error {
-	for _, sweep := range a.Sweeps {
-		if sweep.Name == job.Args.Name {
-			return sweep.Run(ctx)
-		}
+	a.PeriodicJobs = []*river.PeriodicJob{
+		addPeriodicWorker[releaseExpiredReviewsArgs](a.workers, time.Minute, time.Minute, a.Requests.ReleaseExpiredReviews),
+		addPeriodicWorker[failAbandonedNotificationsArgs](a.workers, time.Minute, time.Minute, a.Notices.FailAbandonedDeliveries),
+		addPeriodicWorker[queueRemindersArgs](a.workers, time.Minute, time.Minute, a.Notices.QueueReminders),
+		addPeriodicWorker[queueAdminDigestsArgs](a.workers, time.Minute, 30*time.Second, a.UserMail.QueueAdminDigests),
+		addPeriodicWorker[queuePendingAttachmentsArgs](a.workers, time.Minute, 30*time.Second, a.Documents.QueuePendingAttachments),
+		addPeriodicWorker[deleteOrphanDocumentsArgs](a.workers, time.Hour, 3*time.Minute, a.Documents.DeleteOrphans),
+		addPeriodicWorker[pruneExpiredRecordsArgs](a.workers, time.Hour, 3*time.Minute, a.Accounts.PruneExpiredRecords),
 	}
-	return fmt.Errorf("unknown sweep %q", job.Args.Name)
+	if a.Config.IMAP.Host != "" {
+		a.PeriodicJobs = append(a.PeriodicJobs, addPeriodicWorker[pollBounceMailboxArgs](a.workers, time.Minute, time.Minute, a.pollBounceMailbox))
+	}
+	retentionJob := addPeriodicWorker[eraseExpiredDocumentsArgs](a.workers, time.Minute, 3*time.Minute, a.eraseExpiredDocuments)
+	if a.Config.DocumentRetentionDays != nil {
+		a.PeriodicJobs = append(a.PeriodicJobs, retentionJob)
+	}
+}
+
+// addPeriodicWorker registers run, which must be idempotent, and returns its schedule. The elected replica inserts the
+// job at start-up and at each interval. A job has one attempt, because the next interval is the retry.
+func addPeriodicWorker[Args river.JobArgs](workers *river.Workers, interval, timeout time.Duration, run func(context.Context) error) *river.PeriodicJob {
+	jobqueue.AddWorker(workers, timeout, func(ctx context.Context, _ *river.Job[Args]) error { return run(ctx) })
+	var args Args
+	return river.NewPeriodicJob(
+		river.PeriodicInterval(interval),
+		func() (river.JobArgs, *river.InsertOpts) { return args, &river.InsertOpts{MaxAttempts: 1} },
+		&river.PeriodicJobOpts{RunOnStart: true})
+}
+
+// pollBounceMailbox logs a failed poll as a warning, since River logs a job's error only at the info level.
+func (a *App) pollBounceMailbox(ctx context.Context) error {
+	if err := a.mailbox.Poll(ctx); err != nil {
+		a.Logger.WarnContext(ctx, "bounce mailbox not read", "error", err)
+	}
+	return nil
+}
+
+// eraseExpiredDocuments does nothing in a job that was queued before DOCUMENT_RETENTION_DAYS was unset.
+func (a *App) eraseExpiredDocuments(ctx context.Context) error {
+	if a.Config.DocumentRetentionDays == nil {
+		return nil
+	}
+	return a.Documents.EraseExpiredDocuments(ctx, *a.Config.DocumentRetentionDays)
 }
 
 // runJobs works the queues until ctx ends, then waits for the running jobs.
 func (a *App) runJobs(ctx context.Context) error {
-	workers := river.NewWorkers()
-	a.Accounts.RegisterWorkers(workers)
-	a.Documents.RegisterWorkers(workers)
-	a.Notices.RegisterWorkers(workers)
-	a.UserMail.RegisterWorkers(workers)
-	river.AddWorker(workers, river.WorkFunc(a.runSweep))
-	river.AddWorker(workers, &retentionWorker{documents: a.Documents, retentionDays: a.Config.DocumentRetentionDays})
-	periodicJobs := make([]*river.PeriodicJob, len(a.Sweeps))
-	for index, sweep := range a.Sweeps {
-		periodicJobs[index] = river.NewPeriodicJob(
-			river.PeriodicInterval(sweep.Interval),
-			func() (river.JobArgs, *river.InsertOpts) { return sweepArgs{Name: sweep.Name}, nil },
-			&river.PeriodicJobOpts{RunOnStart: true})
-	}
-	if a.Config.DocumentRetentionDays != nil {
-		periodicJobs = append(periodicJobs, createPeriodicRetentionJob())
-	}
 	client, err := river.NewClient(riverpgxv5.New(a.Database.Pool), &river.Config{
 		FetchCooldown:        jobFetchCooldown,
 		Logger:               a.Logger,
-		PeriodicJobs:         periodicJobs,
+		PeriodicJobs:         a.PeriodicJobs,
 		Queues:               a.getJobQueues(),
 		RescueStuckJobsAfter: stuckJobAge,
 		SoftStopTimeout:      jobStopTimeout,
-		Workers:              workers,
+		Workers:              a.workers,
 	})
 	if err != nil {
 		return fmt.Errorf("create job client: %w", err)

@@ -26,7 +26,7 @@ const (
 // Serve runs Handler on listener, and the background work, until ctx ends or a part fails.
 // It then lets running requests and jobs finish.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	// The notifier stops last, so that it announces the changes of the final requests and jobs.
+	// The notifier stops last, so that it sends the pushes of the final requests and jobs.
 	notifierCtx, stopNotifier := context.WithCancel(context.WithoutCancel(ctx))
 	var notifier sync.WaitGroup
 	notifier.Go(func() { a.Notifier.Run(notifierCtx) })

@@ -52,7 +52,7 @@ func (s *Service) recordDocuments(
 	ctx context.Context, principal auth.Principal, requestID uuid.UUID, candidates []candidate,
 ) ([]db.Document, error) {
 	documents := make([]db.Document, len(candidates))
-	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	err := s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		request, err := s.lockEditableRequest(ctx, tx, principal, requestID)
 		if err != nil {
 			return err
@@ -80,7 +80,7 @@ func (s *Service) lockEditableRequest(
 	if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {
 		return db.Request{}, err
 	}
-	draft := db.InsertDraftIfAbsentParams{ID: requestID, UserID: principal.UserID, Now: s.dependencies.Now()}
+	draft := db.InsertDraftIfAbsentParams{ID: requestID, UserID: principal.UserID, Now: s.Now()}
 	if err := tx.InsertDraftIfAbsent(ctx, draft); err != nil {
 		return db.Request{}, fmt.Errorf("insert draft: %w", err)
 	}
@@ -102,7 +102,7 @@ func (s *Service) findOrInsertDocument(
 		return *existing, nil
 	}
 
-	now := s.dependencies.Now()
+	now := s.Now()
 	usage := db.AddUploadUsageParams{UserID: request.UserID, SizeBytes: candidate.file.SizeBytes, Now: now}
 	if err := tx.AddUploadUsage(ctx, usage); err != nil {
 		return db.Document{}, fmt.Errorf("add upload usage: %w", err)

@@ -4,16 +4,16 @@ import (
 	"context"
 	"crypto/sha256"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
-	"github.com/riverqueue/river/rivertype"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
 )
 
 // maxAttachmentJobsPerSweep leaves most of the render workers to new uploads.
@@ -58,7 +58,7 @@ func (s *Service) ReadAttachment(ctx context.Context, document db.Document) (con
 		if err := s.preparePDFAttachment(ctx, document); err != nil {
 			return nil, err
 		}
-		if document, err = getDocument(ctx, s.dependencies.Database.Queries, document.ID); err != nil {
+		if document, err = getDocument(ctx, s.Database.Queries, document.ID); err != nil {
 			return nil, err
 		}
 	}
@@ -75,7 +75,7 @@ func (s *Service) ReadAttachment(ctx context.Context, document db.Document) (con
 // QueuePendingAttachments queues the check of each unchecked PDF that an admin may soon attach. An upload queues its
 // own check, so this finds only the documents that an earlier release stored.
 func (s *Service) QueuePendingAttachments(ctx context.Context) error {
-	documentIDs, err := s.dependencies.Database.ListPendingPDFAttachmentsOfOpenRequests(ctx, maxAttachmentJobsPerSweep)
+	documentIDs, err := s.Database.ListPendingPDFAttachmentsOfOpenRequests(ctx, maxAttachmentJobsPerSweep)
 	if err != nil {
 		return fmt.Errorf("list pending attachments: %w", err)
 	}
@@ -83,7 +83,7 @@ func (s *Service) QueuePendingAttachments(ctx context.Context) error {
 	for index, documentID := range documentIDs {
 		jobs[index] = attachmentArgs{DocumentID: documentID}
 	}
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error { return tx.InsertJobs(ctx, jobs...) })
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error { return tx.InsertJobs(ctx, jobs...) })
 }
 
 type attachmentArgs struct {
@@ -92,28 +92,17 @@ type attachmentArgs struct {
 
 func (attachmentArgs) Kind() string { return "prepare_pdf_attachment" }
 
-// InsertOpts allows one unfinished job for each document.
 func (attachmentArgs) InsertOpts() river.InsertOpts {
-	return river.InsertOpts{Queue: RenderQueue, UniqueOpts: river.UniqueOpts{ByArgs: true, ByState: []rivertype.JobState{
-		rivertype.JobStateAvailable, rivertype.JobStatePending, rivertype.JobStateRetryable,
-		rivertype.JobStateRunning, rivertype.JobStateScheduled,
-	}}}
+	return river.InsertOpts{Queue: RenderQueue, UniqueOpts: jobqueue.OneUnfinishedJob}
 }
 
-type attachmentWorker struct {
-	river.WorkerDefaults[attachmentArgs]
-	service *Service
-}
-
-func (*attachmentWorker) Timeout(*river.Job[attachmentArgs]) time.Duration { return renderJobTimeout }
-
-func (w *attachmentWorker) Work(ctx context.Context, job *river.Job[attachmentArgs]) error {
-	return w.service.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
-		jobs:      w.service.renderJobs,
+func (s *Service) runAttachmentJob(ctx context.Context, job *river.Job[attachmentArgs], limiter *ratelimit.ConcurrencyLimiter) error {
+	return s.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		limiter:   limiter,
 		isPending: isPDFAttachmentPending,
-		run:       w.service.preparePDFAttachment,
+		run:       s.preparePDFAttachment,
 		recordFailure: func(ctx context.Context, document db.Document) error {
-			return w.service.recordPDFAttachment(ctx, db.SetPDFAttachmentParams{ID: document.ID, PDFAttachment: db.PDFAttachmentFailed})
+			return s.recordPDFAttachment(ctx, db.SetPDFAttachmentParams{ID: document.ID, PDFAttachment: db.PDFAttachmentFailed})
 		},
 	})
 }
@@ -125,7 +114,7 @@ func isPDFAttachmentPending(document db.Document) bool {
 // preparePDFAttachment may run concurrently for one document, since every run stores the same bytes.
 func (s *Service) preparePDFAttachment(ctx context.Context, document db.Document) error {
 	file := s.newDecoderFile(document)
-	isActive, err := s.dependencies.Decoder.HasActiveContent(ctx, file)
+	isActive, err := s.Decoder.HasActiveContent(ctx, file)
 	if err != nil {
 		return err
 	}
@@ -133,7 +122,7 @@ func (s *Service) preparePDFAttachment(ctx context.Context, document db.Document
 		return s.recordPDFAttachment(ctx, db.SetPDFAttachmentParams{ID: document.ID, PDFAttachment: db.PDFAttachmentOriginal})
 	}
 
-	pages, err := s.dependencies.Decoder.RenderPages(ctx, file)
+	pages, err := s.Decoder.RenderPages(ctx, file)
 	if err != nil {
 		return err
 	}
@@ -152,13 +141,15 @@ func (s *Service) preparePDFAttachment(ctx context.Context, document db.Document
 }
 
 func (s *Service) recordPDFAttachment(ctx context.Context, attachment db.SetPDFAttachmentParams) error {
-	updated, err := s.dependencies.Database.SetPDFAttachment(ctx, attachment)
-	if postgres.IsNotFound(err) {
-		return nil // The document was deleted during rendering.
-	}
-	if err != nil {
-		return fmt.Errorf("record attachment: %w", err)
-	}
-	s.announceChange(ctx, updated)
-	return nil
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		updated, err := tx.SetPDFAttachment(ctx, attachment)
+		if postgres.IsNotFound(err) {
+			return nil // The document was deleted during rendering.
+		}
+		if err != nil {
+			return fmt.Errorf("record attachment: %w", err)
+		}
+		publishChange(tx, updated)
+		return nil
+	})
 }

@@ -16,12 +16,12 @@ const orphanAge = 24 * time.Hour
 // DeleteOrphans deletes the documents that are in no submitted version and were uploaded over 24 h ago, the drafts
 // that this leaves empty, the files of interrupted uploads, and expired upload usage. Replicas may run it concurrently.
 func (s *Service) DeleteOrphans(ctx context.Context) error {
-	now := s.dependencies.Now()
-	if err := s.dependencies.Database.DeleteExpiredUploadUsage(ctx, now.Add(-uploadQuotaPeriod)); err != nil {
+	now := s.Now()
+	if err := s.Database.DeleteExpiredUploadUsage(ctx, now.Add(-uploadQuotaPeriod)); err != nil {
 		return fmt.Errorf("delete expired upload usage: %w", err)
 	}
 	cutoff := now.Add(-orphanAge)
-	userIDs, err := s.dependencies.Database.ListOrphanOwners(ctx, cutoff)
+	userIDs, err := s.Database.ListOrphanOwners(ctx, cutoff)
 	if err != nil {
 		return fmt.Errorf("list owners of orphans: %w", err)
 	}
@@ -34,7 +34,7 @@ func (s *Service) DeleteOrphans(ctx context.Context) error {
 }
 
 func (s *Service) deleteUserOrphans(ctx context.Context, userID uuid.UUID, cutoff time.Time) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		// A concurrent submission either has marked its documents by now, or will find them missing.
 		if _, err := tx.LockUser(ctx, userID); err != nil {
 			return fmt.Errorf("lock user: %w", err)
@@ -51,7 +51,7 @@ func (s *Service) deleteUserOrphans(ctx context.Context, userID uuid.UUID, cutof
 }
 
 func (s *Service) finishInterruptedWrites(ctx context.Context, cutoff time.Time) error {
-	writes, err := s.dependencies.Database.ListDocumentWritesBefore(ctx, cutoff)
+	writes, err := s.Database.ListDocumentWritesBefore(ctx, cutoff)
 	if err != nil {
 		return fmt.Errorf("list interrupted writes: %w", err)
 	}

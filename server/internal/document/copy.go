@@ -19,7 +19,7 @@ import (
 func (s *Service) CopyToDraft(
 	ctx context.Context, principal auth.Principal, sourceID, draftID uuid.UUID,
 ) ([]db.Document, error) {
-	source, err := s.dependencies.Database.GetRequest(ctx, sourceID)
+	source, err := s.Database.GetRequest(ctx, sourceID)
 	if postgres.IsNotFound(err) {
 		return nil, apperror.New(apperror.NotFound, "request %s does not exist", sourceID)
 	}
@@ -36,7 +36,7 @@ func (s *Service) CopyToDraft(
 		return nil, err
 	}
 
-	originals, err := s.dependencies.Database.ListCurrentDocuments(ctx, sourceID)
+	originals, err := s.Database.ListCurrentDocuments(ctx, sourceID)
 	if err != nil {
 		return nil, fmt.Errorf("list documents to copy: %w", err)
 	}
@@ -51,7 +51,7 @@ func (s *Service) CopyToDraft(
 		}
 		defer copied.file.Close()
 		// This check spares the store a file that would be refused. addDocuments repeats it under the locks.
-		if _, err := s.findDuplicateOrCheckQuotas(ctx, s.dependencies.Database.Queries, principal.UserID, draftID, copied.file); err != nil {
+		if _, err := s.findDuplicateOrCheckQuotas(ctx, s.Database.Queries, principal.UserID, draftID, copied.file); err != nil {
 			return nil, err
 		}
 		candidates = append(candidates, copied)

@@ -15,7 +15,7 @@ import (
 
 // Delete removes one of the caller's documents that no submitted version includes, and a draft that this leaves empty.
 func (s *Service) Delete(ctx context.Context, principal auth.Principal, requestID, documentID uuid.UUID) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {
 			return err
 		}

@@ -87,10 +87,10 @@ func (s *Service) copyVerified(ctx context.Context, output io.Writer, file store
 		return err
 	}
 	// A document that was deleted after its row was read is not damaged either.
-	if _, err := getDocument(ctx, s.dependencies.Database.Queries, file.document.ID); err != nil {
+	if _, err := getDocument(ctx, s.Database.Queries, file.document.ID); err != nil {
 		return err
 	}
-	s.dependencies.Logger.ErrorContext(ctx, "stored file is damaged", "documentId", file.document.ID, "key", file.key, "error", err)
+	s.Logger.ErrorContext(ctx, "stored file is damaged", "documentId", file.document.ID, "key", file.key, "error", err)
 	if file.rendering != nil {
 		if err := s.requeueRendering(ctx, file.document.ID, file.rendering); err != nil {
 			return err
@@ -100,7 +100,7 @@ func (s *Service) copyVerified(ctx context.Context, output io.Writer, file store
 }
 
 func (s *Service) copyAndCompare(ctx context.Context, output io.Writer, file storedFile) error {
-	content, err := s.dependencies.Blobs.Open(ctx, file.key)
+	content, err := s.Blobs.Open(ctx, file.key)
 	if errors.Is(err, blob.ErrNotFound) {
 		return fmt.Errorf("%w: %w", errStoredFileDamaged, err)
 	}
@@ -126,7 +126,7 @@ func (s *Service) copyAndCompare(ctx context.Context, output io.Writer, file sto
 // repairDocuments restores the damaged originals of userID that had the content of upload, whatever their request.
 // The owner cannot upload to a submitted request, so an upload to a new draft has to repair it.
 func (s *Service) repairDocuments(ctx context.Context, userID, requestID uuid.UUID, upload *blob.SpooledFile) error {
-	documents, err := s.dependencies.Database.ListUserDocumentsByHash(ctx, db.ListUserDocumentsByHashParams{
+	documents, err := s.Database.ListUserDocumentsByHash(ctx, db.ListUserDocumentsByHashParams{
 		UserID: userID, SHA256: upload.SHA256, PreferredRequestID: requestID, MaxCount: maxRepairCount,
 	})
 	if err != nil {
@@ -149,7 +149,7 @@ func (s *Service) restoreOriginal(ctx context.Context, document db.Document, upl
 	if err != nil {
 		return err
 	}
-	s.dependencies.Logger.InfoContext(ctx, "stored file is repaired", "documentId", document.ID)
+	s.Logger.InfoContext(ctx, "stored file is repaired", "documentId", document.ID)
 	if document.PreviewStatus == db.PreviewStatusFailed {
 		if err := s.requeueRendering(ctx, document.ID, newPreviewRendering(document.ID)); err != nil {
 			return err
@@ -165,7 +165,7 @@ func (s *Service) restoreOriginal(ctx context.Context, document db.Document, upl
 
 // requeueRendering does nothing if the file is pending, since a job for it exists then.
 func (s *Service) requeueRendering(ctx context.Context, documentID uuid.UUID, rendering *rendering) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		resetCount, err := rendering.reset(tx.Queries, ctx, documentID)
 		if err != nil {
 			return fmt.Errorf("reset for %s: %w", rendering.job.Kind(), err)

@@ -37,25 +37,25 @@ func (s *Service) CheckStorage(ctx context.Context) error {
 		return wrapStorageError(ctx, fmt.Errorf(
 			"the store belongs to another database: its marker %s contains %q, expected %q", MarkerKey, markerID, store.ID))
 	case !store.IsBound:
-		return s.dependencies.Database.SetBlobStoreBound(ctx)
+		return s.Database.SetBlobStoreBound(ctx)
 	default:
 		return nil
 	}
 }
 
 func (s *Service) getOrCreateStoreRow(ctx context.Context) (db.BlobStore, error) {
-	store, err := s.dependencies.Database.GetBlobStore(ctx)
+	store, err := s.Database.GetBlobStore(ctx)
 	if !postgres.IsNotFound(err) {
 		return store, err
 	}
-	if err := s.dependencies.Database.InsertBlobStoreIfAbsent(ctx); err != nil {
+	if err := s.Database.InsertBlobStoreIfAbsent(ctx); err != nil {
 		return db.BlobStore{}, err
 	}
-	return s.dependencies.Database.GetBlobStore(ctx)
+	return s.Database.GetBlobStore(ctx)
 }
 
 func (s *Service) readMarker(ctx context.Context) (string, error) {
-	marker, err := s.dependencies.Blobs.Open(ctx, MarkerKey)
+	marker, err := s.Blobs.Open(ctx, MarkerKey)
 	if err != nil {
 		return "", err
 	}
@@ -67,7 +67,7 @@ func (s *Service) readMarker(ctx context.Context) (string, error) {
 // adoptStore writes the marker to a store that has none, if the store holds at least half of a sample of the
 // documents, as after an upgrade or a restore. Without any document, it adopts only the database's first store.
 func (s *Service) adoptStore(ctx context.Context, store db.BlobStore) error {
-	storagePaths, err := s.dependencies.Database.SampleStoragePaths(ctx, adoptionSampleSize)
+	storagePaths, err := s.Database.SampleStoragePaths(ctx, adoptionSampleSize)
 	if err != nil {
 		return fmt.Errorf("sample documents: %w", err)
 	}
@@ -82,22 +82,22 @@ func (s *Service) adoptStore(ctx context.Context, store db.BlobStore) error {
 			MarkerKey, foundCount, len(storagePaths))
 	}
 
-	err = s.dependencies.Blobs.Put(ctx, MarkerKey, newBytesSection([]byte(store.ID.String()+"\n")))
+	err = s.Blobs.Put(ctx, MarkerKey, newBytesSection([]byte(store.ID.String()+"\n")))
 	if err != nil && holdsDocuments {
 		// The store is the right one but may be full. The next check writes the marker again.
-		s.dependencies.Logger.WarnContext(ctx, "writing the storage marker failed", "error", err)
+		s.Logger.WarnContext(ctx, "writing the storage marker failed", "error", err)
 		return nil
 	}
 	if err != nil {
 		return fmt.Errorf("write the marker %s: %w", MarkerKey, err)
 	}
-	return s.dependencies.Database.SetBlobStoreBound(ctx)
+	return s.Database.SetBlobStoreBound(ctx)
 }
 
 func (s *Service) countExistingBlobs(ctx context.Context, keys []string) (int, error) {
 	existingCount := 0
 	for _, key := range keys {
-		content, err := s.dependencies.Blobs.Open(ctx, key)
+		content, err := s.Blobs.Open(ctx, key)
 		if errors.Is(err, blob.ErrNotFound) {
 			continue
 		}

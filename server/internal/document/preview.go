@@ -4,13 +4,13 @@ import (
 	"context"
 	"crypto/sha256"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
 )
 
 type previewArgs struct {
@@ -21,26 +21,19 @@ func (previewArgs) Kind() string { return "render_preview" }
 
 func (previewArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: RenderQueue} }
 
-type previewWorker struct {
-	river.WorkerDefaults[previewArgs]
-	service *Service
-}
-
-func (*previewWorker) Timeout(*river.Job[previewArgs]) time.Duration { return renderJobTimeout }
-
-func (w *previewWorker) Work(ctx context.Context, job *river.Job[previewArgs]) error {
-	return w.service.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
-		jobs:      w.service.renderJobs,
+func (s *Service) runPreviewJob(ctx context.Context, job *river.Job[previewArgs], limiter *ratelimit.ConcurrencyLimiter) error {
+	return s.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		limiter:   limiter,
 		isPending: func(document db.Document) bool { return document.PreviewStatus == db.PreviewStatusPending },
-		run:       w.service.createPreview,
+		run:       s.createPreview,
 		recordFailure: func(ctx context.Context, document db.Document) error {
-			return w.service.recordPreview(ctx, db.SetDocumentPreviewParams{ID: document.ID, PreviewStatus: db.PreviewStatusFailed})
+			return s.recordPreview(ctx, db.SetDocumentPreviewParams{ID: document.ID, PreviewStatus: db.PreviewStatusFailed})
 		},
 	})
 }
 
 func (s *Service) createPreview(ctx context.Context, document db.Document) error {
-	preview, err := s.dependencies.Decoder.RenderPreview(ctx, s.newDecoderFile(document))
+	preview, err := s.Decoder.RenderPreview(ctx, s.newDecoderFile(document))
 	if err != nil {
 		return err
 	}
@@ -60,7 +53,7 @@ func (s *Service) createPreview(ctx context.Context, document db.Document) error
 }
 
 func (s *Service) recordPreview(ctx context.Context, preview db.SetDocumentPreviewParams) error {
-	return s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		updated, err := tx.SetDocumentPreview(ctx, preview)
 		if postgres.IsNotFound(err) {
 			return nil // The document was deleted during rendering.
@@ -68,7 +61,7 @@ func (s *Service) recordPreview(ctx context.Context, preview db.SetDocumentPrevi
 		if err != nil {
 			return fmt.Errorf("record preview: %w", err)
 		}
-		tx.AfterCommit(func() { s.announceChange(ctx, updated) })
+		publishChange(tx, updated)
 		return s.queueTextJob(ctx, tx, updated)
 	})
 }

@@ -45,7 +45,7 @@ type ProofResult struct {
 // CheckProof compares the caller's documents with query and the profile's name. An invalid
 // address is left unchecked rather than refused, because the form calls while it is incomplete.
 func (s *Service) CheckProof(ctx context.Context, principal auth.Principal, requestID uuid.UUID, query ProofQuery) ([]ProofResult, error) {
-	request, err := s.dependencies.Database.GetRequest(ctx, requestID)
+	request, err := s.Database.GetRequest(ctx, requestID)
 	if postgres.IsNotFound(err) {
 		return nil, apperror.New(apperror.NotFound, "request %s does not exist", requestID)
 	}
@@ -58,7 +58,7 @@ func (s *Service) CheckProof(ctx context.Context, principal auth.Principal, requ
 	if err := validateProofQuery(query); err != nil {
 		return nil, err
 	}
-	user, err := s.dependencies.Database.GetActiveUser(ctx, principal.UserID)
+	user, err := s.Database.GetActiveUser(ctx, principal.UserID)
 	if postgres.IsNotFound(err) {
 		return nil, apperror.New(apperror.Unauthenticated, "the account is deleted")
 	}
@@ -75,7 +75,7 @@ func (s *Service) CheckProof(ctx context.Context, principal auth.Principal, requ
 // CompareDocuments returns a result for each of documentIDs that ownerID has, the best evidence first. The first of
 // query.Names is the requester's. The caller checks access.
 func (s *Service) CompareDocuments(ctx context.Context, ownerID uuid.UUID, documentIDs []uuid.UUID, query proof.Query) ([]ProofResult, error) {
-	texts, err := s.dependencies.Database.ListDocumentTexts(ctx, db.ListDocumentTextsParams{UserID: ownerID, DocumentIDs: documentIDs})
+	texts, err := s.Database.ListDocumentTexts(ctx, db.ListDocumentTextsParams{UserID: ownerID, DocumentIDs: documentIDs})
 	if err != nil {
 		return nil, fmt.Errorf("list document texts: %w", err)
 	}

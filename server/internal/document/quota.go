@@ -22,7 +22,7 @@ const (
 // checkQuotas refuses if userID may not add a document of sizeBytes. The result is exact under the user's row lock.
 func (s *Service) checkQuotas(ctx context.Context, queries *db.Queries, userID uuid.UUID, sizeBytes int64) error {
 	usage, err := queries.GetDocumentUsage(ctx, db.GetDocumentUsageParams{
-		UserID: userID, Since: s.dependencies.Now().Add(-uploadQuotaPeriod),
+		UserID: userID, Since: s.Now().Add(-uploadQuotaPeriod),
 	})
 	switch {
 	case err != nil:

@@ -18,7 +18,7 @@ import (
 // GetReadable returns a document to its owner, or to an admin once it is submitted. action is what the caller
 // will show of it, and enters the access log for an admin.
 func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, documentID uuid.UUID, action db.AccessAction) (db.Document, error) {
-	document, err := getDocument(ctx, s.dependencies.Database.Queries, documentID)
+	document, err := getDocument(ctx, s.Database.Queries, documentID)
 	if err != nil {
 		return db.Document{}, err
 	}
@@ -28,12 +28,12 @@ func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, doc
 		}
 	}
 	read := audit.Read{
-		Action: action, ReaderID: principal.UserID, OwnerID: document.UserID, RequestID: document.RequestID, At: s.dependencies.Now(),
+		Action: action, ReaderID: principal.UserID, OwnerID: document.UserID, RequestID: document.RequestID, At: s.Now(),
 	}
 	if action != db.AccessActionRequestViewed {
 		read.DocumentID = &document.ID
 	}
-	if err := audit.RecordRead(ctx, s.dependencies.Database, read); err != nil {
+	if err := audit.RecordRead(ctx, s.Database, read); err != nil {
 		return db.Document{}, err
 	}
 	return document, nil
@@ -95,7 +95,7 @@ func (s *Service) openFile(ctx context.Context, file storedFile) (io.ReadCloser,
 	if err := s.copyVerified(ctx, io.Discard, file); err != nil {
 		return nil, err
 	}
-	content, err := s.dependencies.Blobs.Open(ctx, file.key)
+	content, err := s.Blobs.Open(ctx, file.key)
 	return content, wrapStorageError(ctx, err)
 }
 

@@ -10,7 +10,9 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 )
 
@@ -37,8 +39,8 @@ var errTooLittleTime = errors.New("the job has less than minRenderTime left")
 
 // renderStep derives one result from a document.
 type renderStep struct {
-	// jobs counts the running jobs of the step's queue.
-	jobs      *ratelimit.ConcurrencyLimiter
+	// limiter counts each account's running jobs in the step's queue.
+	limiter   *ratelimit.ConcurrencyLimiter
 	isPending func(db.Document) bool
 	// run records the result, or returns an error.
 	run           func(context.Context, db.Document) error
@@ -47,7 +49,7 @@ type renderStep struct {
 
 // runRenderJob records a failure at once if the file causes it, and leaves other errors to River's retries.
 func (s *Service) runRenderJob(ctx context.Context, documentID uuid.UUID, attempt int, step renderStep) error {
-	document, err := getDocument(ctx, s.dependencies.Database.Queries, documentID)
+	document, err := getDocument(ctx, s.Database.Queries, documentID)
 	if apperror.HasCode(err, apperror.NotFound) {
 		return nil
 	}
@@ -57,17 +59,17 @@ func (s *Service) runRenderJob(ctx context.Context, documentID uuid.UUID, attemp
 	if attempt > maxRenderAttempts {
 		return step.recordFailure(ctx, document)
 	}
-	if !step.jobs.TryAcquire(document.UserID) {
+	if !step.limiter.TryAcquire(document.UserID) {
 		return river.JobSnooze(renderSnoozeDelay)
 	}
-	defer step.jobs.Release(document.UserID)
+	defer step.limiter.Release(document.UserID)
 
 	err = step.run(ctx, document)
 	switch {
 	case err == nil:
 		return nil
 	case errors.Is(err, decode.ErrUnrenderable):
-		s.dependencies.Logger.WarnContext(ctx, "document cannot be rendered", "documentId", document.ID, "error", err)
+		s.Logger.WarnContext(ctx, "document cannot be rendered", "documentId", document.ID, "error", err)
 		return step.recordFailure(ctx, document)
 	case ctx.Err() != nil, errors.Is(err, errTooLittleTime):
 		// A long wait for a slot, or a shutdown, does not use up an attempt.
@@ -94,11 +96,11 @@ func requireRenderTime(read func(context.Context) ([]byte, error)) func(context.
 	}
 }
 
-// announceChange updates the screens that show updated. Admins learn only of a submitted document.
-func (s *Service) announceChange(ctx context.Context, updated db.Document) {
+// publishChange updates the screens that show updated. Admins learn only of a submitted document.
+func publishChange(tx *postgres.Tx, updated db.Document) {
 	if updated.Submitted {
-		s.dependencies.Notifier.PublishDetailChange(ctx, updated.RequestID, updated.UserID)
+		push.PublishDetailChange(tx, updated.UserID, updated.RequestID)
 	} else {
-		s.dependencies.Notifier.PublishDocumentChange(ctx, updated.RequestID, updated.UserID)
+		push.PublishDocumentChange(tx, updated.UserID, updated.RequestID)
 	}
 }

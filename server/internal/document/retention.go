@@ -10,6 +10,7 @@ import (
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 )
 
 const (
@@ -34,8 +35,8 @@ func (s *Service) EraseExpiredDocuments(ctx context.Context, retentionDays int) 
 // eraseExpiredBatch deletes the rows, with their names, hashes and text, and queues the removal of the files. Each
 // version keeps its documentIds, so a replayed submission still matches it.
 func (s *Service) eraseExpiredBatch(ctx context.Context, retention time.Duration) (moveCount int, err error) {
-	err = s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		now := s.dependencies.Now()
+	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		now := s.Now()
 		cutoff := now.Add(-retention)
 		lockedIDs, err := tx.LockExpiredMoves(ctx, db.LockExpiredMovesParams{Cutoff: cutoff, RowLimit: retentionBatchSize})
 		if err != nil {
@@ -62,7 +63,7 @@ func (s *Service) eraseExpiredBatch(ctx context.Context, retention time.Duration
 			if err := audit.RecordEvent(ctx, tx, audit.Event{RequestID: requestID, Action: db.AuditActionDocumentsErased, At: now}); err != nil {
 				return err
 			}
-			tx.AfterCommit(func() { s.dependencies.Notifier.PublishDetailChange(ctx, requestID, ownerID) })
+			push.PublishDetailChange(tx, ownerID, requestID)
 		}
 		return queueFileRemoval(ctx, tx, storagePaths...)
 	})

@@ -4,6 +4,7 @@
 package document
 
 import (
+	"context"
 	"log/slog"
 	"time"
 
@@ -11,16 +12,15 @@ import (
 
 	"readdress.app/server/internal/blob"
 	"readdress.app/server/internal/document/decode"
+	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/postgres"
-	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 )
 
-// Dependencies holds what a Service needs.
-type Dependencies struct {
+// Service implements the document use cases.
+type Service struct {
 	Database *postgres.Database
 	Decoder  *decode.Decoder
-	Notifier *push.Notifier
 	Blobs    blob.Store
 	// SpoolDirectory holds each upload while it is received and inspected.
 	SpoolDirectory string
@@ -28,26 +28,19 @@ type Dependencies struct {
 	Now            func() time.Time
 }
 
-// Service implements the document use cases.
-type Service struct {
-	dependencies Dependencies
-	// renderJobs and textJobs count each account's running jobs of RenderQueue and TextQueue.
-	renderJobs, textJobs *ratelimit.ConcurrencyLimiter
-}
-
-// NewService returns a Service that keeps its files in dependencies.Blobs.
-func NewService(dependencies Dependencies) *Service {
-	return &Service{
-		dependencies: dependencies,
-		renderJobs:   ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser),
-		textJobs:     ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser),
-	}
-}
-
 // RegisterWorkers adds the workers of RenderQueue, TextQueue and RemovalQueue.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
-	river.AddWorker(workers, &previewWorker{service: s})
-	river.AddWorker(workers, &attachmentWorker{service: s})
-	river.AddWorker(workers, &textWorker{service: s})
+	// Each queue counts an account's running jobs separately.
+	renderLimiter := ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser)
+	textLimiter := ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser)
+	jobqueue.AddWorker(workers, renderJobTimeout, func(ctx context.Context, job *river.Job[previewArgs]) error {
+		return s.runPreviewJob(ctx, job, renderLimiter)
+	})
+	jobqueue.AddWorker(workers, renderJobTimeout, func(ctx context.Context, job *river.Job[attachmentArgs]) error {
+		return s.runAttachmentJob(ctx, job, renderLimiter)
+	})
+	jobqueue.AddWorker(workers, renderJobTimeout, func(ctx context.Context, job *river.Job[textArgs]) error {
+		return s.runTextJob(ctx, job, textLimiter)
+	})
 	river.AddWorker(workers, river.WorkFunc(s.removeFiles))
 }

@@ -35,7 +35,7 @@ func newBytesSection(content []byte) *io.SectionReader {
 }
 
 func (s *Service) spoolFile(ctx context.Context, content io.Reader) (*blob.SpooledFile, error) {
-	file, err := blob.Spool(s.dependencies.SpoolDirectory, content)
+	file, err := blob.Spool(s.SpoolDirectory, content)
 	return file, wrapStorageError(ctx, err)
 }
 
@@ -44,18 +44,18 @@ func (s *Service) spoolFile(ctx context.Context, content io.Reader) (*blob.Spool
 func (s *Service) putFile(
 	ctx context.Context, documentID uuid.UUID, key string, content *io.SectionReader,
 ) (db.DocumentWrite, error) {
-	write, err := s.dependencies.Database.InsertDocumentWrite(ctx, db.InsertDocumentWriteParams{
-		DocumentID: documentID, StartedAt: s.dependencies.Now(),
+	write, err := s.Database.InsertDocumentWrite(ctx, db.InsertDocumentWriteParams{
+		DocumentID: documentID, StartedAt: s.Now(),
 	})
 	if err != nil {
 		return db.DocumentWrite{}, fmt.Errorf("record the start of a write: %w", err)
 	}
-	return write, wrapStorageError(ctx, s.dependencies.Blobs.Put(ctx, key, content))
+	return write, wrapStorageError(ctx, s.Blobs.Put(ctx, key, content))
 }
 
 // finishWrite removes the files of write's document if that document has no row, and then deletes write.
 func (s *Service) finishWrite(ctx context.Context, write db.DocumentWrite) error {
-	deletedCount, err := s.dependencies.Database.DeleteDocumentWriteIfRecorded(ctx, write.ID)
+	deletedCount, err := s.Database.DeleteDocumentWriteIfRecorded(ctx, write.ID)
 	if err != nil {
 		return fmt.Errorf("finish write: %w", err)
 	}
@@ -63,14 +63,14 @@ func (s *Service) finishWrite(ctx context.Context, write db.DocumentWrite) error
 		return nil
 	}
 	// deletedCount is also 0 if a concurrent sweep has finished the same write.
-	_, err = getDocument(ctx, s.dependencies.Database.Queries, write.DocumentID)
+	_, err = getDocument(ctx, s.Database.Queries, write.DocumentID)
 	if !apperror.HasCode(err, apperror.NotFound) {
 		return err
 	}
 	if err := s.deleteFiles(ctx, getStoragePath(write.DocumentID)); err != nil {
 		return err
 	}
-	return s.dependencies.Database.DeleteDocumentWrite(ctx, write.ID)
+	return s.Database.DeleteDocumentWrite(ctx, write.ID)
 }
 
 // deleteFiles removes originals and their rendered files. It checks the store first, because deleting from an unmounted
@@ -81,7 +81,7 @@ func (s *Service) deleteFiles(ctx context.Context, storagePaths ...string) error
 	}
 	for _, storagePath := range storagePaths {
 		for _, key := range []string{storagePath, storagePath + previewSuffix, storagePath + renderedPagesSuffix} {
-			if err := s.dependencies.Blobs.Delete(ctx, key); err != nil {
+			if err := s.Blobs.Delete(ctx, key); err != nil {
 				return wrapStorageError(ctx, err)
 			}
 		}
@@ -103,6 +103,6 @@ func (s *Service) snoozeOnStoreFailure(ctx context.Context, err error) error {
 	if !errors.Is(err, errStoreFailed) {
 		return err
 	}
-	s.dependencies.Logger.ErrorContext(ctx, "job waits for the document storage", "error", err)
+	s.Logger.ErrorContext(ctx, "job waits for the document storage", "error", err)
 	return river.JobSnooze(storageRetryDelay)
 }

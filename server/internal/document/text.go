@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -16,6 +15,7 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/proof"
+	"readdress.app/server/internal/ratelimit"
 )
 
 // TextQueue is the River queue of the jobs that read text, so that previews never wait for them. Like RenderQueue, it
@@ -30,31 +30,24 @@ func (textArgs) Kind() string { return "read_document_text" }
 
 func (textArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: TextQueue} }
 
-type textWorker struct {
-	river.WorkerDefaults[textArgs]
-	service *Service
-}
-
-func (*textWorker) Timeout(*river.Job[textArgs]) time.Duration { return renderJobTimeout }
-
-func (w *textWorker) Work(ctx context.Context, job *river.Job[textArgs]) error {
-	stored, err := w.service.dependencies.Database.GetDocumentText(ctx, job.Args.DocumentID)
+func (s *Service) runTextJob(ctx context.Context, job *river.Job[textArgs], limiter *ratelimit.ConcurrencyLimiter) error {
+	stored, err := s.Database.GetDocumentText(ctx, job.Args.DocumentID)
 	if err != nil && !postgres.IsNotFound(err) {
 		return fmt.Errorf("get document text: %w", err)
 	}
-	return w.service.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
-		jobs:      w.service.textJobs,
+	return s.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		limiter:   limiter,
 		isPending: func(db.Document) bool { return stored == nil },
-		run:       w.service.readText,
+		run:       s.readText,
 		recordFailure: func(ctx context.Context, document db.Document) error {
-			return w.service.recordText(ctx, document.ID, nil)
+			return s.recordText(ctx, document.ID, nil)
 		},
 	})
 }
 
 // queueTextJob follows the preview in tx. Without a preview there is no page to show the words on, so none are read.
 func (s *Service) queueTextJob(ctx context.Context, tx *postgres.Tx, document db.Document) error {
-	if document.PreviewStatus != db.PreviewStatusReady || !s.dependencies.Decoder.CanReadText(document.MimeType) {
+	if document.PreviewStatus != db.PreviewStatusReady || !s.Decoder.CanReadText(document.MimeType) {
 		return nil
 	}
 	insertedCount, err := tx.InsertPendingDocumentText(ctx, document.ID)
@@ -67,9 +60,9 @@ func (s *Service) queueTextJob(ctx context.Context, tx *postgres.Tx, document db
 func (s *Service) readText(ctx context.Context, document db.Document) (err error) {
 	var pages []proof.Page
 	if document.MimeType == decode.MimeTypePDF {
-		pages, err = s.dependencies.Decoder.ReadPDFText(ctx, s.newDecoderFile(document))
+		pages, err = s.Decoder.ReadPDFText(ctx, s.newDecoderFile(document))
 	} else {
-		pages, err = s.dependencies.Decoder.ReadPreviewText(ctx, decode.File{
+		pages, err = s.Decoder.ReadPreviewText(ctx, decode.File{
 			OwnerID: document.UserID, SizeBytes: int64(document.PreviewSizeBytes),
 			Read: requireRenderTime(func(ctx context.Context) ([]byte, error) { return s.ReadPreview(ctx, document) }),
 		})
@@ -85,15 +78,17 @@ func (s *Service) recordText(ctx context.Context, documentID uuid.UUID, pages []
 	if err != nil {
 		return fmt.Errorf("encode text: %w", err)
 	}
-	updated, err := s.dependencies.Database.SetDocumentText(ctx, db.SetDocumentTextParams{DocumentID: documentID, Pages: encoded})
-	if postgres.IsNotFound(err) {
-		return nil // The document was deleted while it was read.
-	}
-	if err != nil {
-		return fmt.Errorf("record text: %w", err)
-	}
-	s.announceChange(ctx, updated)
-	return nil
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		updated, err := tx.SetDocumentText(ctx, db.SetDocumentTextParams{DocumentID: documentID, Pages: encoded})
+		if postgres.IsNotFound(err) {
+			return nil // The document was deleted while it was read.
+		}
+		if err != nil {
+			return fmt.Errorf("record text: %w", err)
+		}
+		publishChange(tx, updated)
+		return nil
+	})
 }
 
 // decodePages returns no pages for a text that is pending or absent.
@@ -112,7 +107,7 @@ func (s *Service) RenderPage(ctx context.Context, principal auth.Principal, docu
 	if err != nil {
 		return nil, err
 	}
-	stored, err := s.dependencies.Database.GetDocumentText(ctx, documentID)
+	stored, err := s.Database.GetDocumentText(ctx, documentID)
 	if err != nil && !postgres.IsNotFound(err) {
 		return nil, fmt.Errorf("get document text: %w", err)
 	}
@@ -131,11 +126,11 @@ func (s *Service) RenderPage(ctx context.Context, principal auth.Principal, docu
 	if pageNumber == 1 {
 		image, err = s.ReadPreview(ctx, document)
 	} else {
-		image, err = s.dependencies.Decoder.RenderPDFPage(ctx, original, pageNumber-1)
+		image, err = s.Decoder.RenderPDFPage(ctx, original, pageNumber-1)
 	}
 	if page := pages[pageNumber-1]; err == nil && (page.Rotation != 0 || page.Skew != 0) {
 		rendered := decode.File{OwnerID: principal.UserID, Read: func(context.Context) ([]byte, error) { return image, nil }}
-		image, err = s.dependencies.Decoder.RotatePreview(ctx, rendered, page)
+		image, err = s.Decoder.RotatePreview(ctx, rendered, page)
 	}
 	if errors.Is(err, decode.ErrUnrenderable) {
 		return nil, apperror.Wrap(err, apperror.NotFound, "the page cannot be rendered")

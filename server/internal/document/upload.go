@@ -41,7 +41,7 @@ func (s *Service) Upload(
 	if file.SizeBytes > MaxSizeBytes {
 		return db.Document{}, apperror.New(apperror.FileTooLarge, "the file is over %d bytes", MaxSizeBytes)
 	}
-	existing, err := s.findDuplicateOrCheckQuotas(ctx, s.dependencies.Database.Queries, principal.UserID, requestID, file)
+	existing, err := s.findDuplicateOrCheckQuotas(ctx, s.Database.Queries, principal.UserID, requestID, file)
 	if err != nil {
 		return db.Document{}, err
 	}
@@ -49,7 +49,7 @@ func (s *Service) Upload(
 		return *existing, nil
 	}
 
-	properties, err := s.dependencies.Decoder.Inspect(ctx, decode.File{
+	properties, err := s.Decoder.Inspect(ctx, decode.File{
 		OwnerID: principal.UserID, SizeBytes: file.SizeBytes,
 		Read: func(ctx context.Context) ([]byte, error) {
 			content := make([]byte, file.SizeBytes)
@@ -71,7 +71,7 @@ func (s *Service) Upload(
 
 // checkRequestIsEditable accepts a requestID that does not exist, since the upload creates it.
 func (s *Service) checkRequestIsEditable(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
-	request, err := s.dependencies.Database.GetRequest(ctx, requestID)
+	request, err := s.Database.GetRequest(ctx, requestID)
 	if postgres.IsNotFound(err) {
 		return nil
 	}

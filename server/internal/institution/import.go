@@ -24,14 +24,14 @@ func (s *Service) ImportInstitutions(ctx context.Context, principal auth.Princip
 		return ImportPlan{}, err
 	}
 	if dryRun {
-		return planImport(ctx, s.dependencies.Database.Queries, parsedFile)
+		return planImport(ctx, s.Database.Queries, parsedFile)
 	}
 	var plan ImportPlan
 	err = s.writeInstitutions(ctx, principal, func(tx *postgres.Tx) error {
 		if plan, err = planImport(ctx, tx.Queries, parsedFile); err != nil {
 			return err
 		}
-		params := db.UpsertInstitutionsParams{CreatedBy: principal.GetActorID(), Now: s.dependencies.Now()}
+		params := db.UpsertInstitutionsParams{CreatedBy: principal.GetActorID(), Now: s.Now()}
 		for _, change := range plan.Changes {
 			id := uuid.New()
 			if change.Existing != nil {

@@ -43,7 +43,7 @@ func (s *Service) ListActiveInstitutions(ctx context.Context, params paging.Para
 		Limits: pageLimits,
 		GetKey: func(row db.ListActiveInstitutionsRow) nameCursor { return newNameCursor(row.NameKey, row.Name) },
 		FetchItems: func(after nameCursor, rowLimit int32) ([]db.ListActiveInstitutionsRow, error) {
-			return s.dependencies.Database.ListActiveInstitutions(ctx, db.ListActiveInstitutionsParams{
+			return s.Database.ListActiveInstitutions(ctx, db.ListActiveInstitutionsParams{
 				AfterNameKey: string(after.NameKey), AfterName: string(after.Name), RowLimit: rowLimit,
 			})
 		},
@@ -67,7 +67,7 @@ func (s *Service) SearchInstitutions(
 		Limits: pageLimits,
 		GetKey: func(row db.Institution) nameCursor { return newNameCursor(row.NameKey, row.Name) },
 		FetchItems: func(after nameCursor, rowLimit int32) ([]db.Institution, error) {
-			return s.dependencies.Database.SearchInstitutions(ctx, db.SearchInstitutionsParams{
+			return s.Database.SearchInstitutions(ctx, db.SearchInstitutionsParams{
 				AfterNameKey: string(after.NameKey), AfterName: string(after.Name), Words: words, RowLimit: rowLimit,
 			})
 		},

@@ -16,21 +16,10 @@ import (
 	"readdress.app/server/internal/text"
 )
 
-// Dependencies holds what a Service needs.
-type Dependencies struct {
-	Database *postgres.Database
-	Notifier *push.Notifier
-	Now      func() time.Time
-}
-
 // Service implements the package's use cases.
 type Service struct {
-	dependencies Dependencies
-}
-
-// NewService returns a Service.
-func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies}
+	Database *postgres.Database
+	Now      func() time.Time
 }
 
 // ReadInstitution returns the institution, or a NotFound refusal. It does not check the caller's role.
@@ -50,7 +39,7 @@ func (s *Service) GetInstitution(ctx context.Context, principal auth.Principal, 
 	if err := principal.RequireAdmin(); err != nil {
 		return db.Institution{}, err
 	}
-	return ReadInstitution(ctx, s.dependencies.Database.Queries, id)
+	return ReadInstitution(ctx, s.Database.Queries, id)
 }
 
 // CreateInstitution adds an institution, which is active unless changes says otherwise.
@@ -68,7 +57,7 @@ func (s *Service) CreateInstitution(ctx context.Context, principal auth.Principa
 			Name: valid.Name, NameKey: valid.NameKey, Category: valid.Category, Email: valid.Email,
 			Keywords: valid.Keywords, KeywordsKey: valid.KeywordsKey,
 			ReferenceLabel: valid.ReferenceLabel, Active: valid.Active,
-			CreatedBy: principal.GetActorID(), UpdatedAt: s.dependencies.Now(),
+			CreatedBy: principal.GetActorID(), UpdatedAt: s.Now(),
 		})
 		return err
 	})
@@ -92,7 +81,7 @@ func (s *Service) UpdateInstitution(
 		if err := checkNameIsUnique(ctx, tx, valid); err != nil {
 			return err
 		}
-		now := s.dependencies.Now()
+		now := s.Now()
 		err = tx.InsertEmailChangeEntries(ctx, db.InsertEmailChangeEntriesParams{
 			At: now, ActorID: principal.GetActorID(), IDs: []uuid.UUID{id}, Emails: []string{valid.Email},
 		})
@@ -128,11 +117,11 @@ func (s *Service) writeInstitutions(ctx context.Context, principal auth.Principa
 	if err := principal.RequireAdmin(); err != nil {
 		return err
 	}
-	err := s.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	err := s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		if err := tx.LockInstitutionsForWrite(ctx); err != nil {
 			return err
 		}
-		tx.AfterCommit(func() { s.dependencies.Notifier.PublishInstitutionsChange(ctx) })
+		push.PublishInstitutionsChange(tx)
 		return write(tx)
 	})
 	if err != nil {

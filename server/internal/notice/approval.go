@@ -34,10 +34,10 @@ func (s *Service) QueueNotices(ctx context.Context, tx *postgres.Tx, request db.
 			notices = append(notices, createNotice(request, institution, people, histories[institution.ID].selectMove(request.MoveID), now))
 		}
 	}
-	if err := s.saveSupersession(ctx, tx, outdated, now); err != nil {
+	if err := saveSupersession(ctx, tx, outdated, now); err != nil {
 		return err
 	}
-	if err := s.saveUnlistedNotices(ctx, tx, request, now); err != nil {
+	if err := saveUnlistedNotices(ctx, tx, request, now); err != nil {
 		return err
 	}
 	return insertNotices(ctx, tx, notices, request.AttachDocuments, now)

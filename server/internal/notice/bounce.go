@@ -42,7 +42,7 @@ func (s *Service) RecordBounce(ctx context.Context, report bounce.Report) (isKno
 		if err := tx.RecordDeliveryBounce(ctx, params); err != nil {
 			return fmt.Errorf("record bounce: %w", err)
 		}
-		s.publishAfterCommit(ctx, tx, locked)
+		publishChanges(tx, locked)
 		if delivery.Kind == db.DeliveryKindReminder {
 			return tx.DiscardReminder(ctx, delivery.NoticeID)
 		}

@@ -45,7 +45,7 @@ func (s *Service) CancelNotices(ctx context.Context, tx *postgres.Tx, moveID uui
 			cancellations = append(cancellations, createCancellation(plan))
 		}
 	}
-	if err := s.saveSupersession(ctx, tx, outdated, now); err != nil {
+	if err := saveSupersession(ctx, tx, outdated, now); err != nil {
 		return err
 	}
 	return insertNotices(ctx, tx, cancellations, false, now)

@@ -12,6 +12,7 @@ import (
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 )
 
 const (
@@ -48,17 +49,6 @@ func insertDeliveryJobs(ctx context.Context, tx *postgres.Tx, deliveries []db.De
 	return tx.InsertJobs(ctx, jobs...)
 }
 
-type deliveryWorker struct {
-	river.WorkerDefaults[deliveryArgs]
-	service *Service
-}
-
-func (*deliveryWorker) Timeout(*river.Job[deliveryArgs]) time.Duration { return mail.JobTimeout }
-
-func (w *deliveryWorker) Work(ctx context.Context, job *river.Job[deliveryArgs]) error {
-	return w.service.attemptDelivery(ctx, job.Args)
-}
-
 // attempt is a delivery attempt whose start is stored.
 type attempt struct {
 	record  record
@@ -66,7 +56,8 @@ type attempt struct {
 }
 
 // attemptDelivery makes one attempt. It holds no database connection while it sends.
-func (s *Service) attemptDelivery(ctx context.Context, args deliveryArgs) error {
+func (s *Service) attemptDelivery(ctx context.Context, job *river.Job[deliveryArgs]) error {
+	args := job.Args
 	var started *attempt
 	err := s.Database.Transact(ctx, func(tx *postgres.Tx) (err error) {
 		started, err = s.startAttempt(ctx, tx, args)
@@ -119,7 +110,7 @@ func (s *Service) startAttempt(ctx context.Context, tx *postgres.Tx, args delive
 	}
 	if hasOtherAddress(locked.Delivery.RecipientEmail, locked.InstitutionEmail) {
 		// The corrected address gets its own Message-ID, so that a bounce from the earlier one cannot fail it.
-		s.publishDetailAfterCommit(ctx, tx, locked)
+		push.PublishDetailChange(tx, locked.UserID, locked.MoveRequestIDs...)
 		return nil, appendDeliveries(ctx, tx, []record{locked}, false, s.Now())
 	}
 	mustWait, err := tx.IsSupersededNoticeBeingSent(ctx, db.IsSupersededNoticeBeingSentParams{

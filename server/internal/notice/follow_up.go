@@ -10,6 +10,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 )
 
 // SetSorted marks the caller's notice as dealt with by other means, or undoes that. The institution is not told.
@@ -25,7 +26,7 @@ func (s *Service) SetSorted(ctx context.Context, principal auth.Principal, notic
 		if isSorted {
 			params.SortedAt = new(s.Now())
 		}
-		s.publishDetailAfterCommit(ctx, tx, locked)
+		push.PublishDetailChange(tx, locked.UserID, locked.MoveRequestIDs...)
 		return noticeID, tx.SetNoticeSortedAt(ctx, params)
 	})
 }

@@ -26,26 +26,15 @@ func (s *Service) reportFraud(ctx context.Context, tx *postgres.Tx, locked recor
 	if err := tx.AcknowledgeNotice(ctx, locked.Notice.ID); err != nil {
 		return fmt.Errorf("acknowledge notice: %w", err)
 	}
-	s.publishReportAfterCommit(ctx, tx, locked)
-	tx.AfterCommit(func() {
-		s.Notifier.PushToOtherAdmins(ctx, locked.UserID, push.KindFraudReported, locked.Notice.RequestID)
-	})
+	push.PublishConfidentialChange(tx, locked.UserID, locked.MoveRequestIDs...)
+	s.Notifier.PushToOtherAdmins(tx, locked.UserID, push.KindFraudReported, locked.Notice.RequestID)
 	return nil
 }
 
 // retractFraudReport leaves the report open: only an admin closes it.
-func (s *Service) retractFraudReport(ctx context.Context, tx *postgres.Tx, locked record) error {
-	s.publishReportAfterCommit(ctx, tx, locked)
+func retractFraudReport(ctx context.Context, tx *postgres.Tx, locked record) error {
+	push.PublishConfidentialChange(tx, locked.UserID, locked.MoveRequestIDs...)
 	return tx.RetractFraudReport(ctx, locked.Notice.TokenHash)
-}
-
-// publishReportAfterCommit leaves out the requester, who may be an admin.
-func (s *Service) publishReportAfterCommit(ctx context.Context, tx *postgres.Tx, locked record) {
-	tx.AfterCommit(func() {
-		for _, requestID := range locked.MoveRequestIDs {
-			s.Notifier.PublishConfidentialChange(ctx, requestID, locked.UserID)
-		}
-	})
 }
 
 // ListFraudReports returns a page of the open reports on other people's requests, newest first.
@@ -102,7 +91,7 @@ func (s *Service) DismissFraudReport(ctx context.Context, principal auth.Princip
 		if err := tx.DismissFraudReport(ctx, db.DismissFraudReportParams{ID: reportID, AdminID: principal.UserID}); err != nil {
 			return fmt.Errorf("dismiss fraud report: %w", err)
 		}
-		s.publishReportAfterCommit(ctx, tx, locked)
+		push.PublishConfidentialChange(tx, locked.UserID, locked.MoveRequestIDs...)
 		report, err = tx.GetFraudReport(ctx, lookup)
 		return err
 	})

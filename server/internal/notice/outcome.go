@@ -9,6 +9,7 @@ import (
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 )
 
 const (
@@ -74,10 +75,10 @@ func (s *Service) storeOutcome(ctx context.Context, tx *postgres.Tx, locked reco
 		return err
 	}
 	if status == db.DeliveryStatusFailed && locked.Notice.SupersededAt == nil {
-		s.publishAfterCommit(ctx, tx, locked)
+		publishChanges(tx, locked)
 		return recordEvents(ctx, tx, audit.Event{Action: db.AuditActionEmailFailed, At: s.Now()}, locked)
 	}
-	s.publishDetailAfterCommit(ctx, tx, locked)
+	push.PublishDetailChange(tx, locked.UserID, locked.MoveRequestIDs...)
 	if status != db.DeliveryStatusSent {
 		return nil
 	}

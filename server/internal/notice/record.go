@@ -13,6 +13,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 )
 
 // batchSize bounds the notices of one transaction, and so the time for which their requesters are locked.
@@ -82,7 +83,7 @@ func (s *Service) changeNotice(
 		if err := change(tx, locked); err != nil {
 			return err
 		}
-		s.publishAfterCommit(ctx, tx, locked)
+		publishChanges(tx, locked)
 		state, err = tx.GetNoticeState(ctx, target.NoticeID)
 		return err
 	})
@@ -103,7 +104,7 @@ func (s *Service) changeNoticesInBatches(
 			}
 			selected := filterRecords(locked, isSelected)
 			noticeCount += len(selected)
-			s.publishAfterCommit(ctx, tx, selected...)
+			publishChanges(tx, selected...)
 			return change(tx, selected)
 		})
 		if err != nil {
@@ -113,32 +114,11 @@ func (s *Service) changeNoticesInBatches(
 	return noticeCount, nil
 }
 
-// publishAfterCommit announces each request of the records' moves once, since each shows its whole move.
-func (s *Service) publishAfterCommit(ctx context.Context, tx *postgres.Tx, records ...record) {
-	ownerByRequest := map[uuid.UUID]uuid.UUID{}
+// publishChanges publishes a change of every request of the records' moves, since each shows its whole move.
+func publishChanges(tx *postgres.Tx, records ...record) {
 	for _, changed := range records {
-		for _, requestID := range changed.MoveRequestIDs {
-			ownerByRequest[requestID] = changed.UserID
-		}
+		push.PublishRequestChange(tx, changed.UserID, changed.MoveRequestIDs...)
 	}
-	tx.AfterCommit(func() {
-		for requestID, ownerID := range ownerByRequest {
-			s.Notifier.PublishRequestChange(ctx, requestID, ownerID)
-		}
-	})
-}
-
-// publishDetailAfterCommit is publishAfterCommit for a change that leaves the failed list as it is.
-func (s *Service) publishDetailAfterCommit(ctx context.Context, tx *postgres.Tx, changed record) {
-	s.publishDetailsAfterCommit(ctx, tx, changed.UserID, changed.MoveRequestIDs)
-}
-
-func (s *Service) publishDetailsAfterCommit(ctx context.Context, tx *postgres.Tx, ownerID uuid.UUID, requestIDs []uuid.UUID) {
-	tx.AfterCommit(func() {
-		for _, requestID := range requestIDs {
-			s.Notifier.PublishDetailChange(ctx, requestID, ownerID)
-		}
-	})
 }
 
 // recordEvents adds event to the timeline of each notice's request.

@@ -67,7 +67,7 @@ func (s *Service) ReissueNotice(ctx context.Context, principal auth.Principal, n
 		now := s.Now()
 		reissue := copyNotice(locked.Notice, db.NoticeKindReissue, people, moveHistory.listLastToldID())
 		reissue.ReissueCount++
-		if err := s.saveSupersession(ctx, tx, supersession{wholeIDs: []uuid.UUID{noticeID}}, now); err != nil {
+		if err := saveSupersession(ctx, tx, supersession{wholeIDs: []uuid.UUID{noticeID}}, now); err != nil {
 			return uuid.Nil, err
 		}
 		if err := insertNotices(ctx, tx, []db.InsertNoticesParams{reissue}, state.AttachDocuments, now); err != nil {

@@ -8,6 +8,7 @@ import (
 
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 )
 
 // reminderSequence is the sequence of a notice's reminder. Its other deliveries count from 1.
@@ -94,6 +95,6 @@ func (s *Service) storeReminderOutcome(ctx context.Context, tx *postgres.Tx, loc
 }
 
 func (s *Service) markReminded(ctx context.Context, tx *postgres.Tx, locked record) error {
-	s.publishDetailAfterCommit(ctx, tx, locked)
+	push.PublishDetailChange(tx, locked.UserID, locked.MoveRequestIDs...)
 	return tx.MarkReminded(ctx, db.MarkRemindedParams{ID: locked.Notice.ID, Now: s.Now()})
 }

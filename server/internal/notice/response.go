@@ -124,7 +124,7 @@ func (s *Service) applyResponse(ctx context.Context, tx *postgres.Tx, locked rec
 		return s.reportFraud(ctx, tx, locked, response)
 	}
 	if current.IsFraudSuspected() {
-		if err := s.retractFraudReport(ctx, tx, locked); err != nil || response.repeats(getResponse(locked.Notice)) {
+		if err := retractFraudReport(ctx, tx, locked); err != nil || response.repeats(getResponse(locked.Notice)) {
 			return err
 		}
 	}
@@ -148,10 +148,8 @@ func (s *Service) storeResponse(ctx context.Context, tx *postgres.Tx, locked rec
 	if err := s.UserMail.QueueResponseEmail(ctx, tx, locked.Notice.ID, response.Kind); err != nil {
 		return err
 	}
-	s.publishDetailAfterCommit(ctx, tx, locked)
-	tx.AfterCommit(func() {
-		s.Notifier.PushToUser(ctx, locked.UserID, push.KindInstitutionResponded, locked.Notice.RequestID)
-	})
+	push.PublishDetailChange(tx, locked.UserID, locked.MoveRequestIDs...)
+	s.Notifier.PushToUser(tx, locked.UserID, push.KindInstitutionResponded, locked.Notice.RequestID)
 	event := audit.Event{Action: db.AuditActionInstitutionResponded, Response: &response.Kind, At: params.Now}
 	return recordEvents(ctx, tx, event, locked)
 }

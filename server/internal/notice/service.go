@@ -10,6 +10,7 @@ import (
 
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document"
+	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
@@ -45,5 +46,5 @@ type Service struct {
 
 // RegisterWorkers adds the worker of Queue.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
-	river.AddWorker(workers, &deliveryWorker{service: s})
+	jobqueue.AddWorker(workers, mail.JobTimeout, s.attemptDelivery)
 }

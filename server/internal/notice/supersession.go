@@ -45,7 +45,7 @@ func (s *supersession) addPeople(notices history, people requestcontent.People) 
 
 // saveSupersession stops the emails of the wholly superseded notices and takes them off the failed list, because
 // sending one now would leave the institution with outdated facts. The others are still sent, about fewer people.
-func (s *Service) saveSupersession(ctx context.Context, tx *postgres.Tx, changes supersession, now time.Time) error {
+func saveSupersession(ctx context.Context, tx *postgres.Tx, changes supersession, now time.Time) error {
 	noticeIDs := slices.Clone(changes.wholeIDs)
 	for _, params := range changes.partial {
 		noticeIDs = append(noticeIDs, params.ID)
@@ -71,6 +71,6 @@ func (s *Service) saveSupersession(ctx context.Context, tx *postgres.Tx, changes
 	if err := tx.ArchiveDeliveries(ctx, changes.wholeIDs); err != nil {
 		return fmt.Errorf("archive superseded deliveries: %w", err)
 	}
-	s.publishAfterCommit(ctx, tx, locked...)
+	publishChanges(tx, locked...)
 	return nil
 }

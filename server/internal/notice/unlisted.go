@@ -12,12 +12,13 @@ import (
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/text"
 )
 
 // saveUnlistedNotices adds a notice for each unlisted name of an approved request that its move lacks. A correction
 // moves the existing ones to its own facts. The caller holds the requester's lock.
-func (s *Service) saveUnlistedNotices(ctx context.Context, tx *postgres.Tx, request db.SubmittedRequest, now time.Time) error {
+func saveUnlistedNotices(ctx context.Context, tx *postgres.Tx, request db.SubmittedRequest, now time.Time) error {
 	names := request.Content.UnlistedInstitutionNames
 	if request.CorrectsRequestID != nil {
 		if err := tx.CorrectUnlistedNotices(ctx, db.CorrectUnlistedNoticesParams{MoveID: request.MoveID, RequestID: request.ID}); err != nil {
@@ -37,7 +38,7 @@ func (s *Service) saveUnlistedNotices(ctx context.Context, tx *postgres.Tx, requ
 	if err != nil {
 		return fmt.Errorf("supersede unlisted notices: %w", err)
 	}
-	s.publishDetailsAfterCommit(ctx, tx, request.UserID, requestIDs)
+	push.PublishDetailChange(tx, request.UserID, requestIDs...)
 	return nil
 }
 
@@ -123,7 +124,7 @@ func (s *Service) changeUnlistedNotice(
 		if err != nil {
 			return fmt.Errorf("list the move's requests: %w", err)
 		}
-		s.publishDetailsAfterCommit(ctx, tx, state.UserID, requestIDs)
+		push.PublishDetailChange(tx, state.UserID, requestIDs...)
 		state, err = tx.GetUnlistedNoticeState(ctx, id)
 		return err
 	})

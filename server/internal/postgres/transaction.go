@@ -16,11 +16,15 @@ import (
 
 const uniqueViolationCode = "23505"
 
+// LiveEventChannel is the NOTIFY channel of AddLiveEvent, and of the triggers on sessions and users.
+const LiveEventChannel = "live_events"
+
 // Tx runs queries and inserts jobs in one transaction.
 type Tx struct {
 	*db.Queries
 	tx              pgx.Tx
 	jobInserter     *river.Client[pgx.Tx]
+	liveEvents      []string
 	commitCallbacks []func()
 }
 
@@ -30,7 +34,10 @@ func (d *Database) Transact(ctx context.Context, run func(tx *Tx) error) error {
 	tx := &Tx{jobInserter: d.jobInserter}
 	err := pgx.BeginFunc(ctx, d.Pool, func(pgxTx pgx.Tx) error {
 		tx.tx, tx.Queries = pgxTx, db.New(pgxTx)
-		return run(tx)
+		if err := run(tx); err != nil || len(tx.liveEvents) == 0 {
+			return err
+		}
+		return tx.PublishLiveEvents(ctx, db.PublishLiveEventsParams{Channel: LiveEventChannel, Payloads: tx.liveEvents})
 	})
 	if err != nil {
 		return err
@@ -39,6 +46,12 @@ func (d *Database) Transact(ctx context.Context, run func(tx *Tx) error) error {
 		callback()
 	}
 	return nil
+}
+
+// AddLiveEvent adds payload to the NOTIFY statement that ends the transaction. PostgreSQL delivers it only if the
+// transaction commits, and delivers identical payloads once.
+func (t *Tx) AddLiveEvent(payload string) {
+	t.liveEvents = append(t.liveEvents, payload)
 }
 
 // AfterCommit runs callback once the transaction has committed, and never after a rollback.

@@ -3,18 +3,13 @@
 package push
 
 import (
-	"context"
 	"encoding/json"
-	"fmt"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
-
-// channelName is also used by the triggers on sessions and users.
-const channelName = "live_events"
 
 // EventType is a value of the API's EventType schema.
 type EventType string
@@ -72,18 +67,42 @@ type envelope struct {
 	NewRole      db.UserRole `json:"newRole,omitzero"`
 }
 
-func publishEnvelopes(ctx context.Context, database *postgres.Database, envelopes []envelope) error {
-	payloads := make([]string, len(envelopes))
-	for index, item := range envelopes {
-		payload, err := json.Marshal(item)
-		if err != nil {
-			return fmt.Errorf("encode live event: %w", err)
-		}
-		payloads[index] = string(payload)
+func (e envelope) encode() string {
+	payload, _ := json.Marshal(e) // No field of an envelope can fail to encode.
+	return string(payload)
+}
+
+// PublishRequestChange tells ownerID and every admin to refetch each of requestIDs, once tx commits.
+func PublishRequestChange(tx *postgres.Tx, ownerID uuid.UUID, requestIDs ...uuid.UUID) {
+	for _, requestID := range requestIDs {
+		event := Event{Type: EventRequestChanged, RequestID: requestID, UserID: ownerID}
+		tx.AddLiveEvent(envelope{Event: event, UserID: ownerID, ToAdmins: true}.encode())
 	}
-	err := database.PublishLiveEvents(ctx, db.PublishLiveEventsParams{Channel: channelName, Payloads: payloads})
-	if err != nil {
-		return fmt.Errorf("publish live events: %w", err)
+}
+
+// PublishDetailChange is PublishRequestChange for a change that shows in no list, such as a sent email.
+// Only an app that shows the request refetches it.
+func PublishDetailChange(tx *postgres.Tx, ownerID uuid.UUID, requestIDs ...uuid.UUID) {
+	for _, requestID := range requestIDs {
+		event := Event{Type: EventRequestChanged, RequestID: requestID, UserID: ownerID, IsDetailOnly: true}
+		tx.AddLiveEvent(envelope{Event: event, UserID: ownerID, ToAdmins: true}.encode())
 	}
-	return nil
+}
+
+// PublishConfidentialChange is PublishRequestChange for a change that ownerID must not learn of, even as an admin.
+func PublishConfidentialChange(tx *postgres.Tx, ownerID uuid.UUID, requestIDs ...uuid.UUID) {
+	for _, requestID := range requestIDs {
+		event := Event{Type: EventRequestChanged, RequestID: requestID, UserID: ownerID}
+		tx.AddLiveEvent(envelope{Event: event, ToAdmins: true, ExceptUserID: ownerID}.encode())
+	}
+}
+
+// PublishDocumentChange tells ownerID alone that the preview or the text of an unsubmitted document has changed.
+func PublishDocumentChange(tx *postgres.Tx, ownerID, requestID uuid.UUID) {
+	tx.AddLiveEvent(envelope{Event: Event{Type: EventDocumentChanged, RequestID: requestID}, UserID: ownerID}.encode())
+}
+
+// PublishInstitutionsChange tells every client to refetch the institutions.
+func PublishInstitutionsChange(tx *postgres.Tx) {
+	tx.AddLiveEvent(envelope{Event: Event{Type: EventInstitutionsChanged}, ToEveryone: true}.encode())
 }

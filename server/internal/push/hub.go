@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"log/slog"
 	"sync"
 	"time"
 
@@ -20,8 +21,10 @@ const reconnectDelay = time.Second
 
 // Hub listens for the events of every replica, and passes them to this replica's subscriptions.
 type Hub struct {
-	dependencies Dependencies
-	registry     *registry
+	database *postgres.Database
+	now      func() time.Time
+	logger   *slog.Logger
+	registry *registry
 	// started is closed once the first LISTEN is in effect, and stopped once Run has finished listening.
 	started   chan struct{}
 	startOnce sync.Once
@@ -29,12 +32,14 @@ type Hub struct {
 }
 
 // NewHub returns a Hub that accepts subscriptions while Run is running.
-func NewHub(dependencies Dependencies) *Hub {
+func NewHub(database *postgres.Database, now func() time.Time, logger *slog.Logger) *Hub {
 	return &Hub{
-		dependencies: dependencies,
-		registry:     newRegistry(),
-		started:      make(chan struct{}),
-		stopped:      make(chan struct{}),
+		database: database,
+		now:      now,
+		logger:   logger,
+		registry: newRegistry(),
+		started:  make(chan struct{}),
+		stopped:  make(chan struct{}),
 	}
 }
 
@@ -42,12 +47,12 @@ func NewHub(dependencies Dependencies) *Hub {
 func (h *Hub) Run(ctx context.Context) {
 	listener := &pgxlisten.Listener{
 		Connect: func(ctx context.Context) (*pgx.Conn, error) {
-			return pgx.ConnectConfig(ctx, h.dependencies.Database.Pool.Config().ConnConfig)
+			return pgx.ConnectConfig(ctx, h.database.Pool.Config().ConnConfig)
 		},
 		LogError:       h.logListenerError,
 		ReconnectDelay: reconnectDelay,
 	}
-	listener.Handle(channelName, channelHandler{h})
+	listener.Handle(postgres.LiveEventChannel, channelHandler{h})
 	h.logListenerError(ctx, listener.Listen(ctx))
 	close(h.stopped)
 	h.registry.endAllSubscriptions(ErrEventsMissed)
@@ -77,11 +82,11 @@ func (h *Hub) Unsubscribe(subscription *Subscription) {
 // It reads the session only after the last known expiry, which a use may have postponed, or after a change of the
 // user. It is not safe for concurrent use with one subscription.
 func (h *Hub) CheckExpiry(ctx context.Context, subscription *Subscription) error {
-	now := h.dependencies.Now()
+	now := h.now()
 	if isStale := subscription.isExpiryStale.Swap(false); !isStale && now.Before(subscription.expiresAt) {
 		return nil
 	}
-	session, err := h.dependencies.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: subscription.principal.SessionID, Now: now})
+	session, err := h.database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: subscription.principal.SessionID, Now: now})
 	if postgres.IsNotFound(err) {
 		return ErrSessionEnded
 	}
@@ -99,7 +104,7 @@ func (h *Hub) checkSubscriber(ctx context.Context, principal auth.Principal) err
 		return ErrEventsMissed
 	default:
 	}
-	role, err := h.dependencies.Database.GetSubscriberRole(ctx, principal.SessionID)
+	role, err := h.database.GetSubscriberRole(ctx, principal.SessionID)
 	switch {
 	case postgres.IsNotFound(err):
 		return ErrSessionEnded
@@ -114,7 +119,7 @@ func (h *Hub) checkSubscriber(ctx context.Context, principal auth.Principal) err
 
 func (h *Hub) logListenerError(ctx context.Context, err error) {
 	if ctx.Err() == nil {
-		h.dependencies.Logger.WarnContext(ctx, "live event listener failed", "error", err)
+		h.logger.WarnContext(ctx, "live event listener failed", "error", err)
 	}
 }
 

@@ -5,14 +5,12 @@ import (
 	"log/slog"
 	"slices"
 	"testing"
-
-	"github.com/google/uuid"
 )
 
 func TestFullQueueDropsAPushInsteadOfBlocking(t *testing.T) {
-	notifier := NewNotifier(Dependencies{Logger: slog.New(slog.DiscardHandler)})
+	notifier := NewNotifier(nil, nil, nil, slog.New(slog.DiscardHandler))
 	for range queueCapacity + 1 {
-		notifier.PushToAdmins(t.Context(), KindSubmitted, uuid.New())
+		notifier.queuePush(queuedPush{})
 	}
 	if len(notifier.pushes) != queueCapacity {
 		t.Errorf("queue length = %d, expected %d", len(notifier.pushes), queueCapacity)
@@ -27,7 +25,7 @@ func TestShutdownDeliversWhatIsQueued(t *testing.T) {
 	cancel()
 
 	var delivered []int
-	consumeBatches(ctx, queue, func(batch []int) { delivered = append(delivered, batch...) })
+	consumeQueue(ctx, queue, func(item int) { delivered = append(delivered, item) })
 	if !slices.Equal(delivered, []int{1, 2}) {
 		t.Errorf("delivered = %v", delivered)
 	}

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
 )
 
 // Payload is the content of a push. The app chooses the text.
@@ -22,24 +23,19 @@ type Sender interface {
 
 // SocketSender is the production Sender. It reaches a device only while the device's socket is open.
 type SocketSender struct {
-	database *postgres.Database
-}
-
-// NewSocketSender returns a Sender that publishes to the Hub of every replica.
-func NewSocketSender(database *postgres.Database) *SocketSender {
-	return &SocketSender{database: database}
+	Database *postgres.Database
 }
 
 // Send publishes payload to the sessions that registered tokens. It ignores an unknown token.
 func (s *SocketSender) Send(ctx context.Context, tokens []string, payload Payload) error {
-	sessions, err := s.database.ListSessionsByPushToken(ctx, tokens)
+	sessions, err := s.Database.ListSessionsByPushToken(ctx, tokens)
 	if err != nil {
 		return fmt.Errorf("list sessions by push token: %w", err)
 	}
 	event := Event{Type: EventPush, Kind: payload.Kind, RequestID: payload.RequestID}
-	envelopes := make([]envelope, len(sessions))
+	payloads := make([]string, len(sessions))
 	for index, session := range sessions {
-		envelopes[index] = envelope{Event: event, UserID: session.UserID, SessionID: session.ID}
+		payloads[index] = envelope{Event: event, UserID: session.UserID, SessionID: session.ID}.encode()
 	}
-	return publishEnvelopes(ctx, s.database, envelopes)
+	return s.Database.PublishLiveEvents(ctx, db.PublishLiveEventsParams{Channel: postgres.LiveEventChannel, Payloads: payloads})
 }

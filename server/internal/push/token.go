@@ -21,7 +21,7 @@ func (n *Notifier) RegisterToken(ctx context.Context, principal auth.Principal, 
 	if err := fieldErrors.Err(); err != nil {
 		return err
 	}
-	return n.dependencies.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return n.database.Transact(ctx, func(tx *postgres.Tx) error {
 		if err := tx.LockPushToken(ctx, token); err != nil {
 			return fmt.Errorf("lock push token: %w", err)
 		}

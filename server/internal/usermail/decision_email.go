@@ -3,7 +3,6 @@ package usermail
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -39,28 +38,15 @@ func (s *Service) QueueRecallEmail(ctx context.Context, tx *postgres.Tx, request
 	return tx.InsertJobs(ctx, decisionEmailArgs{RequestID: request.ID, Version: request.Version, IsRecall: true})
 }
 
-type decisionEmailWorker struct {
-	river.WorkerDefaults[decisionEmailArgs]
-	service *Service
-}
-
-func (*decisionEmailWorker) Timeout(*river.Job[decisionEmailArgs]) time.Duration {
-	return mail.JobTimeout
-}
-
-func (w *decisionEmailWorker) Work(ctx context.Context, job *river.Job[decisionEmailArgs]) error {
-	return w.service.sendDecisionEmail(ctx, job.Args, job.CreatedAt)
-}
-
 // sendDecisionEmail sends nothing to a requester who has since resubmitted or deleted the account, and no
 // approval or rejection of a move that has since been cancelled.
-func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs, queuedAt time.Time) error {
-	database := s.Database
-	request, err := database.GetSubmittedRequest(ctx, args.RequestID)
+func (s *Service) sendDecisionEmail(ctx context.Context, job *river.Job[decisionEmailArgs]) error {
+	args := job.Args
+	request, err := s.Database.GetSubmittedRequest(ctx, args.RequestID)
 	if err != nil {
 		return fmt.Errorf("read request: %w", err)
 	}
-	requester, err := database.GetActiveUser(ctx, request.UserID)
+	requester, err := s.Database.GetActiveUser(ctx, request.UserID)
 	if postgres.IsNotFound(err) || request.Version != args.Version || (request.CancelledAt != nil && !args.IsRecall) {
 		return nil
 	}
@@ -70,11 +56,11 @@ func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs,
 	institutionIDs, messageKind := request.Content.InstitutionIDs, "decision"
 	if args.IsRecall {
 		messageKind = "recall"
-		if institutionIDs, err = database.ListMoveInstitutionIDs(ctx, request.MoveID); err != nil {
+		if institutionIDs, err = s.Database.ListMoveInstitutionIDs(ctx, request.MoveID); err != nil {
 			return fmt.Errorf("list the move's institutions: %w", err)
 		}
 	}
-	institutionNames, err := database.ListInstitutionNames(ctx, institutionIDs)
+	institutionNames, err := s.Database.ListInstitutionNames(ctx, institutionIDs)
 	if err != nil {
 		return fmt.Errorf("list institution names: %w", err)
 	}
@@ -83,7 +69,7 @@ func (s *Service) sendDecisionEmail(ctx context.Context, args decisionEmailArgs,
 	if isSent || err != nil {
 		return err
 	}
-	return s.retryLater(ctx, queuedAt)
+	return s.retryLater(ctx, job.CreatedAt)
 }
 
 func buildDecisionEmail(language locale.Locale, request db.SubmittedRequest, institutionNames []string) mail.Content {

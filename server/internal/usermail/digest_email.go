@@ -51,19 +51,9 @@ func (s *Service) QueueAdminDigests(ctx context.Context) error {
 	})
 }
 
-type digestEmailWorker struct {
-	river.WorkerDefaults[digestEmailArgs]
-	service *Service
-}
-
-func (*digestEmailWorker) Timeout(*river.Job[digestEmailArgs]) time.Duration { return mail.JobTimeout }
-
-func (w *digestEmailWorker) Work(ctx context.Context, job *river.Job[digestEmailArgs]) error {
-	return w.service.sendDigestEmail(ctx, job.Args.AdminID)
-}
-
 // sendDigestEmail sends nothing if the admin has since lost the role, or the queue has emptied.
-func (s *Service) sendDigestEmail(ctx context.Context, adminID uuid.UUID) error {
+func (s *Service) sendDigestEmail(ctx context.Context, job *river.Job[digestEmailArgs]) error {
+	adminID := job.Args.AdminID
 	admin, err := s.Database.GetActiveUser(ctx, adminID)
 	if err != nil && !postgres.IsNotFound(err) {
 		return fmt.Errorf("read admin: %w", err)

@@ -3,7 +3,6 @@ package usermail
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -33,22 +32,10 @@ func (s *Service) QueueEmailChangeAlert(ctx context.Context, tx *postgres.Tx, us
 	return tx.InsertJobs(ctx, emailChangeAlertArgs{AlertID: alertID})
 }
 
-type emailChangeAlertWorker struct {
-	river.WorkerDefaults[emailChangeAlertArgs]
-	service *Service
-}
-
-func (*emailChangeAlertWorker) Timeout(*river.Job[emailChangeAlertArgs]) time.Duration {
-	return mail.JobTimeout
-}
-
-func (w *emailChangeAlertWorker) Work(ctx context.Context, job *river.Job[emailChangeAlertArgs]) error {
-	return w.service.sendEmailChangeAlert(ctx, job.Args.AlertID, job.CreatedAt)
-}
-
 // sendEmailChangeAlert erases the old address once the email is sent or given up on. The email omits the new
 // address, since someone else may now read the old mailbox.
-func (s *Service) sendEmailChangeAlert(ctx context.Context, alertID uuid.UUID, queuedAt time.Time) error {
+func (s *Service) sendEmailChangeAlert(ctx context.Context, job *river.Job[emailChangeAlertArgs]) error {
+	alertID := job.Args.AlertID
 	alert, err := s.Database.GetEmailChangeAlert(ctx, alertID)
 	if postgres.IsNotFound(err) {
 		return nil
@@ -69,7 +56,7 @@ func (s *Service) sendEmailChangeAlert(ctx context.Context, alertID uuid.UUID, q
 	}
 	isSent, err := s.sendUserEmail(ctx, alert.OldEmail, content, mail.FormatMessageID(s.PublicURL, "email-change", alertID, 1))
 	if err == nil && !isSent {
-		err = s.retryLater(ctx, queuedAt)
+		err = s.retryLater(ctx, job.CreatedAt)
 	}
 	if err != nil {
 		return err

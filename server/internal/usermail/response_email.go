@@ -3,7 +3,6 @@ package usermail
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -35,21 +34,9 @@ func (s *Service) QueueResponseEmail(ctx context.Context, tx *postgres.Tx, notic
 	return tx.InsertJobs(ctx, responseEmailArgs{EmailID: uuid.New(), NoticeID: noticeID, Response: response})
 }
 
-type responseEmailWorker struct {
-	river.WorkerDefaults[responseEmailArgs]
-	service *Service
-}
-
-func (*responseEmailWorker) Timeout(*river.Job[responseEmailArgs]) time.Duration {
-	return mail.JobTimeout
-}
-
-func (w *responseEmailWorker) Work(ctx context.Context, job *river.Job[responseEmailArgs]) error {
-	return w.service.sendResponseEmail(ctx, job.Args, job.CreatedAt)
-}
-
 // sendResponseEmail sends nothing once the response has changed or been dealt with, or the account is deleted.
-func (s *Service) sendResponseEmail(ctx context.Context, args responseEmailArgs, queuedAt time.Time) error {
+func (s *Service) sendResponseEmail(ctx context.Context, job *river.Job[responseEmailArgs]) error {
+	args := job.Args
 	row, err := s.Database.FindOpenResponse(ctx, db.FindOpenResponseParams{NoticeID: args.NoticeID, Response: args.Response})
 	if postgres.IsNotFound(err) {
 		return nil
@@ -62,7 +49,7 @@ func (s *Service) sendResponseEmail(ctx context.Context, args responseEmailArgs,
 	if isSent || err != nil {
 		return err
 	}
-	return s.retryLater(ctx, queuedAt)
+	return s.retryLater(ctx, job.CreatedAt)
 }
 
 func buildResponseEmail(language locale.Locale, stored db.Notice) mail.Content {

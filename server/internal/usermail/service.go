@@ -11,6 +11,7 @@ import (
 	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 )
@@ -39,10 +40,10 @@ type Service struct {
 
 // RegisterWorkers adds the workers of Queue.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
-	river.AddWorker(workers, &decisionEmailWorker{service: s})
-	river.AddWorker(workers, &responseEmailWorker{service: s})
-	river.AddWorker(workers, &emailChangeAlertWorker{service: s})
-	river.AddWorker(workers, &digestEmailWorker{service: s})
+	jobqueue.AddWorker(workers, mail.JobTimeout, s.sendDecisionEmail)
+	jobqueue.AddWorker(workers, mail.JobTimeout, s.sendResponseEmail)
+	jobqueue.AddWorker(workers, mail.JobTimeout, s.sendEmailChangeAlert)
+	jobqueue.AddWorker(workers, mail.JobTimeout, s.sendDigestEmail)
 }
 
 // CountLostEmails returns how many emails this process has given up on.

@@ -273,7 +273,7 @@ func TestReadOfDocumentErasedMeanwhileIsNotReportedAsDamage(t *testing.T) {
 }
 
 func TestPeriodicJobErasesOnceRetentionIsConfigured(t *testing.T) {
-	f := startFixture(t, testserver.WithEnvironment("DOCUMENT_RETENTION_DAYS", "10"))
+	f := startFixture(t, testserver.WithEnvironment("DOCUMENT_RETENTION_DAYS", "10"), testserver.WithPeriodicJobs())
 	request := f.sendNotice().request
 	f = f.advanceDays(retentionDays)
 	f.Stop()

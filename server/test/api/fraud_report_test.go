@@ -123,7 +123,7 @@ func TestRequesterGetsNoEventOfAFraudReportEvenAsAnAdmin(t *testing.T) {
 	requesterSocket, adminSocket := f.requester.OpenEventSocket(), f.admin.OpenEventSocket()
 	readRequesterEvents := func() (events []oapi.Event) {
 		// Events arrive in order, so this one follows every earlier one.
-		f.Notifier.PublishInstitutionsChange(t.Context())
+		f.admin.CreateInstitution("Bank " + uuid.NewString())
 		for event := requesterSocket.ReadEvent(); event.Type != oapi.EventTypeInstitutionsChanged; event = requesterSocket.ReadEvent() {
 			events = append(events, event)
 		}

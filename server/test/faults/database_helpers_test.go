@@ -95,8 +95,8 @@ func (d *deployment) skipRescueDelay() {
 // runSweep has the server run a periodic sweep now, and waits for it.
 func (d *deployment) runSweep(name string) {
 	d.t.Helper()
-	d.executeSQL(`INSERT INTO river_job (kind, args, max_attempts) VALUES ('sweep', jsonb_build_object('name', $1::text), 1)`, name)
-	d.waitForNoRows("river_job WHERE args->>'name' = $1 AND finalized_at IS NULL", name)
+	d.executeSQL(`INSERT INTO river_job (kind, args, max_attempts) VALUES ($1, '{}', 1)`, name)
+	d.waitForNoRows("river_job WHERE kind = $1 AND finalized_at IS NULL", name)
 }
 
 // waitForEmailJobs returns once no email can be sent any more, so that a test can count them.

@@ -161,9 +161,9 @@ func (d *deployment) connectDirectly(client *testserver.Client, baseURL string) 
 // issueSession writes the session to the database, since the hosted page limits sign-ins per IP address.
 func (d *deployment) issueSession(email string) *testserver.Client {
 	d.t.Helper()
-	accounts := account.NewService(account.Dependencies{
+	accounts := &account.Service{
 		Database: d.database, Now: time.Now, SessionSecret: d.environment["SESSION_SECRET"],
-	})
+	}
 	session, err := accounts.IssueSession(d.t.Context(), email)
 	testserver.RequireNoError(d.t, err)
 	client := d.createAnonymousClient()

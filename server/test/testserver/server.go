@@ -23,7 +23,7 @@ import (
 	"readdress.app/server/test/testdatabase"
 )
 
-// Server is one running replica. No sweep runs by itself: a test calls the service's method.
+// Server is one running replica. Without WithPeriodicJobs no periodic job runs: a test calls the service's method.
 type Server struct {
 	*app.App
 	T     testing.TB
@@ -39,8 +39,9 @@ type Server struct {
 }
 
 type options struct {
-	environment map[string]string
-	customizers []func(*app.Dependencies)
+	environment     map[string]string
+	customizers     []func(*app.Dependencies)
+	hasPeriodicJobs bool
 }
 
 // Option changes how a server starts.
@@ -54,6 +55,11 @@ func WithEnvironment(name, value string) Option {
 // WithDependencies lets a test replace a dependency, such as PushSender.
 func WithDependencies(customize func(*app.Dependencies)) Option {
 	return func(o *options) { o.customizers = append(o.customizers, customize) }
+}
+
+// WithPeriodicJobs schedules the periodic jobs, as production does.
+func WithPeriodicJobs() Option {
+	return func(o *options) { o.hasPeriodicJobs = true }
 }
 
 // CreateEnvironment returns a valid configuration for databaseURL and a new storage directory.
@@ -148,7 +154,9 @@ func (s *Server) start(database *postgres.Database) {
 		customize(&dependencies)
 	}
 	s.App = app.New(cfg, dependencies)
-	s.Sweeps = nil
+	if !s.options.hasPeriodicJobs {
+		s.PeriodicJobs = nil
+	}
 
 	ctx, cancel := context.WithCancel(context.Background())
 	serveError := make(chan error, 1)

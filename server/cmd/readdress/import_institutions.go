@@ -28,7 +28,7 @@ func importInstitutions(ctx context.Context, services app.Services, arguments []
 	plan, err := services.Institutions.ImportInstitutions(ctx, auth.Operator, file, *isDryRun)
 	if importError, ok := errors.AsType[*apperror.Error](err); ok {
 		for _, rowError := range importError.RowErrors {
-			fmt.Fprintln(os.Stderr, institution.DescribeRowError(rowError))
+			fmt.Fprintln(os.Stderr, institution.FormatRowError(rowError))
 		}
 	}
 	if err != nil {

@@ -7,9 +7,12 @@ import (
 	"fmt"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"strings"
 	"syscall"
 
+	"readdress.app/server/internal/app"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/text"
 )
 
@@ -97,4 +100,56 @@ func parseEmail(argument string) (string, error) {
 		return "", fmt.Errorf("%q is not an email address", argument)
 	}
 	return email, nil
+}
+
+func openDatabase(ctx context.Context) (*postgres.Database, error) {
+	databaseURL := os.Getenv("DATABASE_URL")
+	if databaseURL == "" {
+		return nil, errors.New("DATABASE_URL is not set")
+	}
+	return postgres.Open(ctx, databaseURL)
+}
+
+func migrateDatabase(ctx context.Context) error {
+	database, err := openDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	defer database.Close()
+	if err := database.Migrate(ctx); err != nil {
+		return err
+	}
+	fmt.Println("The database schema is up to date.")
+	return nil
+}
+
+// withServices adapts a command that calls use cases. Such a command needs only DATABASE_URL.
+func withServices(run func(ctx context.Context, services app.Services, arguments []string) error) commandFunc {
+	return func(ctx context.Context, arguments []string) error {
+		database, err := openDatabase(ctx)
+		if err != nil {
+			return err
+		}
+		defer database.Close()
+		if err := database.CheckSchema(ctx); err != nil {
+			return err
+		}
+		return run(ctx, app.NewCommandServices(database), arguments)
+	}
+}
+
+// version equals the version in package.json, which a test checks.
+const version = "1.0.0"
+
+// printVersion also prints the commit that `go build` records in a Git checkout.
+func printVersion(context.Context) error {
+	fmt.Println("readdress", version)
+	if build, ok := debug.ReadBuildInfo(); ok {
+		for _, setting := range build.Settings {
+			if setting.Key == "vcs.revision" {
+				fmt.Println("commit", setting.Value)
+			}
+		}
+	}
+	return nil
 }

@@ -80,7 +80,7 @@ func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid
 	if !hasOtherAdmin {
 		return apperror.New(apperror.LastAdmin, "the last admin cannot be removed: grant the role to another user first")
 	}
-	// A session past its idle timeout would become valid again without the role.
+	// The idle timeout applies only to admins, so a session past it would be valid again once the role is removed.
 	if err := tx.DeleteEndedUserSessions(ctx, db.DeleteEndedUserSessionsParams{UserID: adminID, Now: s.Now()}); err != nil {
 		return fmt.Errorf("delete ended sessions: %w", err)
 	}

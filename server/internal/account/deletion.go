@@ -49,7 +49,7 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 
 // eraseAccount requires the lock on user's row. actorID is nil for the operator.
 func (s *Service) eraseAccount(ctx context.Context, tx *postgres.Tx, user db.User, actorID *uuid.UUID) error {
-	if err := checkRequestsAreSettled(ctx, tx, user.ID); err != nil {
+	if err := checkDeletionIsAllowed(ctx, tx, user.ID); err != nil {
 		return err
 	}
 	if user.Role == db.UserRoleAdmin {
@@ -101,7 +101,7 @@ func (s *Service) IsAccountDeleted(ctx context.Context, userID uuid.UUID) (bool,
 	return isDeleted, nil
 }
 
-func checkRequestsAreSettled(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+func checkDeletionIsAllowed(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 	statuses, err := tx.LockUserRequests(ctx, userID)
 	if err != nil {
 		return fmt.Errorf("lock requests: %w", err)

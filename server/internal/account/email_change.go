@@ -16,9 +16,9 @@ import (
 
 var errAdminEmailChange = apperror.New(apperror.Forbidden, "only the operator can change an admin's email address")
 
-// createEmailChangeFlow returns a flow that fails IsValid, so the sign-in page cannot read it or redeem its codes.
-func createEmailChangeFlow(sessionID uuid.UUID) Flow {
-	return Flow{State: "email change", CodeChallenge: "session:" + sessionID.String(), sessionID: &sessionID}
+// createEmailChangeRequest returns an AuthRequest that fails IsValid, so the sign-in page cannot read it or redeem its codes.
+func createEmailChangeRequest(sessionID uuid.UUID) AuthRequest {
+	return AuthRequest{State: "email change", CodeChallenge: "session:" + sessionID.String(), sessionID: &sessionID}
 }
 
 // RequestEmailChange emails a verification code to rawEmail, with the limits and errors of SendCode. It does not
@@ -46,7 +46,7 @@ func (s *Service) RequestEmailChange(ctx context.Context, principal auth.Princip
 		return fmt.Errorf("delete locked attempts: %w", err)
 	}
 	return s.SendCode(ctx, CodeRequest{
-		Flow: createEmailChangeFlow(principal.SessionID), Email: email, Locale: locale.Parse(user.Locale), ClientIP: clientIP,
+		AuthRequest: createEmailChangeRequest(principal.SessionID), Email: email, Locale: locale.Parse(user.Locale), ClientIP: clientIP,
 	})
 }
 
@@ -57,7 +57,7 @@ func (s *Service) ConfirmEmailChange(ctx context.Context, principal auth.Princip
 		return db.User{}, errAdminEmailChange
 	}
 	var attemptID uuid.UUID
-	entry := CodeEntry{Flow: createEmailChangeFlow(principal.SessionID), Code: code, ClientIP: clientIP}
+	entry := CodeEntry{AuthRequest: createEmailChangeRequest(principal.SessionID), Code: code, ClientIP: clientIP}
 	err := s.checkCode(ctx, entry, func(_ *postgres.Tx, attempt db.SignInAttempt) error {
 		attemptID = attempt.ID
 		return nil
@@ -78,7 +78,7 @@ func (s *Service) ConfirmEmailChange(ctx context.Context, principal auth.Princip
 		// The attempt is gone if the caller's session has ended meanwhile.
 		attempt, err := tx.LockSignInAttempt(ctx, attemptID)
 		if err != nil {
-			return describeAttemptError(err)
+			return mapAttemptError(err)
 		}
 		if attempt.Email == *user.Email {
 			return nil

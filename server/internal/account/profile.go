@@ -26,7 +26,7 @@ type ProfileUpdate struct {
 // GetUser returns the caller.
 func (s *Service) GetUser(ctx context.Context, principal auth.Principal) (db.User, error) {
 	user, err := s.Database.GetActiveUser(ctx, principal.UserID)
-	return user, describeUserError(err)
+	return user, mapUserError(err)
 }
 
 // UpdateProfile changes all of the given fields, or none if any is invalid.
@@ -46,7 +46,7 @@ func (s *Service) UpdateProfile(ctx context.Context, principal auth.Principal, u
 		return db.User{}, err
 	}
 	user, err := s.Database.UpdateUserProfile(ctx, params)
-	return user, describeUserError(err)
+	return user, mapUserError(err)
 }
 
 func validatePhone(fieldErrors apperror.FieldErrors, value string) string {
@@ -59,8 +59,8 @@ func validatePhone(fieldErrors apperror.FieldErrors, value string) string {
 	return phone
 }
 
-// describeUserError refuses a caller whose account was deleted after the call authenticated.
-func describeUserError(err error) error {
+// mapUserError refuses a caller whose account was deleted after the call authenticated.
+func mapUserError(err error) error {
 	if postgres.IsNotFound(err) {
 		return apperror.New(apperror.Unauthenticated, "the account is deleted")
 	}

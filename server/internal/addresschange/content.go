@@ -1,9 +1,11 @@
 package addresschange
 
 import (
+	"fmt"
 	"maps"
 	"reflect"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -106,4 +108,84 @@ func isSameContent(a, b requestcontent.Content) bool {
 	hasSameInstitutions := maps.Equal(toIDSet(a.InstitutionIDs), toIDSet(b.InstitutionIDs))
 	a.InstitutionIDs, b.InstitutionIDs = nil, nil
 	return hasSameInstitutions && reflect.DeepEqual(a, b)
+}
+
+const (
+	maxDaysInPast = 90
+	maxDaysAhead  = 180
+	// The requester's time zone is unknown, so the bounds are those of the two outermost zones.
+	earliestZoneOffset = -12 * time.Hour
+	latestZoneOffset   = 14 * time.Hour
+)
+
+func validateEffectiveDate(fieldErrors apperror.FieldErrors, value string, now time.Time) {
+	earliestDate := now.UTC().Add(earliestZoneOffset).AddDate(0, 0, -maxDaysInPast).Format(time.DateOnly)
+	latestDate := now.UTC().Add(latestZoneOffset).AddDate(0, 0, maxDaysAhead).Format(time.DateOnly)
+	_, parseError := time.Parse(time.DateOnly, value)
+
+	const path = "effectiveDate"
+	switch {
+	case value == "":
+		fieldErrors.Add(path, apperror.FieldRequired)
+	case parseError != nil:
+		fieldErrors.Add(path, apperror.FieldInvalid)
+	case value < earliestDate:
+		fieldErrors.Add(path, apperror.FieldTooEarly)
+	case value > latestDate:
+		fieldErrors.Add(path, apperror.FieldTooLate)
+	}
+}
+
+const maxTemporaryMoveYears = 2
+
+// validateEndDate accepts an empty value, and compares only with a well-formed effectiveDate.
+func validateEndDate(fieldErrors apperror.FieldErrors, value, effectiveDate string) {
+	const path = "endDate"
+	if value == "" {
+		return
+	}
+	end, err := time.Parse(time.DateOnly, value)
+	if err != nil {
+		fieldErrors.Add(path, apperror.FieldInvalid)
+		return
+	}
+	start, err := time.Parse(time.DateOnly, effectiveDate)
+	if err != nil {
+		return
+	}
+	latest := start.AddDate(maxTemporaryMoveYears, 0, 0)
+	if latest.Month() != start.Month() {
+		// AddDate turns 29 February into 1 March.
+		latest = latest.AddDate(0, 0, -1)
+	}
+	switch {
+	case !end.After(start):
+		fieldErrors.Add(path, apperror.FieldTooEarly)
+	case end.After(latest):
+		fieldErrors.Add(path, apperror.FieldTooLate)
+	}
+}
+
+const (
+	maxUnlistedNameCount  = 10
+	maxUnlistedNameLength = 120
+)
+
+func normalizeUnlistedNames(fieldErrors apperror.FieldErrors, input []string) []string {
+	const listPath = "unlistedInstitutionNames"
+	if len(input) > maxUnlistedNameCount {
+		fieldErrors.Add(listPath, apperror.FieldTooMany)
+		return input
+	}
+	var names, keys []string
+	for index, value := range input {
+		path := fmt.Sprintf("%s.%d", listPath, index)
+		name := text.ValidateName(fieldErrors, path, value, maxUnlistedNameLength)
+		key := text.FoldForIdentity(name)
+		if slices.Contains(keys, key) {
+			fieldErrors.Add(path, apperror.FieldDuplicate)
+		}
+		names, keys = append(names, name), append(keys, key)
+	}
+	return names
 }

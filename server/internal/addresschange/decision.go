@@ -67,7 +67,7 @@ func (s *Service) ApproveRequest(ctx context.Context, principal auth.Principal, 
 		}
 		approved, err := tx.GetSubmittedRequest(ctx, requestID)
 		if err != nil {
-			return wrapLookupError(err, requestID)
+			return postgres.WrapLookupError(err, "request", requestID)
 		}
 		if err := updateEarlierRequests(ctx, tx, approved, now); err != nil {
 			return err
@@ -172,7 +172,7 @@ func updateEarlierRequests(ctx context.Context, tx *postgres.Tx, approved db.Sub
 func hasRejection(ctx context.Context, tx *postgres.Tx, requestID uuid.UUID, note string, reason db.RejectReason) (bool, error) {
 	rejected, err := tx.GetSubmittedRequest(ctx, requestID)
 	if err != nil {
-		return false, wrapLookupError(err, requestID)
+		return false, postgres.WrapLookupError(err, "request", requestID)
 	}
 	// Account deletion erases AdminNote.
 	return rejected.AdminNote != nil && *rejected.AdminNote == note && *rejected.RejectReason == reason, nil

@@ -3,6 +3,7 @@ package addresschange
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -75,10 +76,32 @@ func (s *Service) recordView(ctx context.Context, principal auth.Principal, requ
 func (s *Service) createUnsubmittedError(ctx context.Context, principal auth.Principal, requestID uuid.UUID) error {
 	draft, err := s.Database.GetRequest(ctx, requestID)
 	if err != nil {
-		return wrapLookupError(err, requestID)
+		return postgres.WrapLookupError(err, "request", requestID)
 	}
 	if err := principal.RequireOwner(draft.UserID); err != nil {
 		return err
 	}
 	return apperror.New(apperror.NotFound, "request %s is not submitted", requestID)
+}
+
+const (
+	reviewTimePeriod     = 30 * 24 * time.Hour
+	reviewTimePercentile = 80
+	minReviewSampleSize  = 10
+	maxReviewSampleSize  = 200
+)
+
+// GetUsualReviewSeconds returns the wait that most recent decisions did not exceed, or nil if there are too few.
+func (s *Service) GetUsualReviewSeconds(ctx context.Context) (*int, error) {
+	sample, err := s.Database.ListRecentReviewSeconds(ctx, db.ListRecentReviewSecondsParams{
+		Since: s.Now().Add(-reviewTimePeriod), RowLimit: maxReviewSampleSize,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list recent review times: %w", err)
+	}
+	if len(sample) < minReviewSampleSize {
+		return nil, nil
+	}
+	nearestRank := (len(sample)*reviewTimePercentile + 99) / 100
+	return new(int(sample[nearestRank-1])), nil
 }

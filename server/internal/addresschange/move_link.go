@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -21,7 +22,7 @@ type moveLink struct {
 	isCorrection bool
 	// institutionIDs lists, for a correction, every institution that was told of the move.
 	institutionIDs []uuid.UUID
-	told           toldPeople
+	notified       notifiedPeople
 }
 
 // loadMoveLink refuses a link to anything but an approved, unreplaced request of the requester's current move.
@@ -34,7 +35,7 @@ func loadMoveLink(ctx context.Context, tx *postgres.Tx, request db.Request) (mov
 	linked, err := tx.GetSubmittedRequest(ctx, *linkedID)
 	switch {
 	case err != nil:
-		return moveLink{}, wrapLookupError(err, *linkedID)
+		return moveLink{}, postgres.WrapLookupError(err, "request", *linkedID)
 	case linked.UserID != request.UserID:
 		return moveLink{}, apperror.New(apperror.Forbidden, "request %s belongs to another user", linked.ID)
 	case linked.Status != db.RequestStatusApproved:
@@ -53,7 +54,7 @@ func loadMoveLink(ctx context.Context, tx *postgres.Tx, request db.Request) (mov
 	}
 
 	link := moveLink{content: &linked.Content, isCorrection: request.CorrectsRequestID != nil}
-	if link.told, err = loadToldPeople(ctx, tx, linked.MoveID, request.ID, nil); err != nil {
+	if link.notified, err = loadNotifiedPeople(ctx, tx, linked.MoveID, request.ID, nil); err != nil {
 		return moveLink{}, err
 	}
 	if link.isCorrection {
@@ -85,4 +86,39 @@ func (l moveLink) checkContent(content requestcontent.Content) error {
 func isSameMove(a, b requestcontent.Content) bool {
 	return address.Equal(a.CurrentAddress, b.CurrentAddress) && address.Equal(a.NewAddress, b.NewAddress) &&
 		a.EffectiveDate == b.EffectiveDate && a.EndDate == b.EndDate
+}
+
+// notifiedPeople is whom a move's approved requests have named to which institution.
+type notifiedPeople struct {
+	institutionIDs          []uuid.UUID
+	requesterInstitutionIDs []uuid.UUID
+	members                 []requestcontent.HouseholdMember
+}
+
+// loadNotifiedPeople leaves out requestID and, if submittedAt is set, the requests that were submitted after it.
+func loadNotifiedPeople(ctx context.Context, tx *postgres.Tx, moveID, requestID uuid.UUID, submittedAt *time.Time) (notifiedPeople, error) {
+	contents, err := tx.ListEarlierMoveContents(ctx, db.ListEarlierMoveContentsParams{MoveID: moveID, RequestID: requestID, SubmittedAt: submittedAt})
+	if err != nil {
+		return notifiedPeople{}, fmt.Errorf("list the move's approved requests: %w", err)
+	}
+	var notified notifiedPeople
+	for _, content := range contents {
+		notified.institutionIDs = appendMissingIDs(notified.institutionIDs, content.InstitutionIDs)
+		notified.requesterInstitutionIDs = appendMissingIDs(
+			notified.requesterInstitutionIDs, subtractIDs(content.InstitutionIDs, content.HouseholdOnlyInstitutionIDs))
+		notified.members = addMembers(notified.members, content.HouseholdMembers, content.InstitutionIDs)
+	}
+	return notified, nil
+}
+
+// addToContent adds the people whom each institution of content was told of, since the new notice replaces the one
+// that named them. A correction makes the requester a customer of no institution that was told only of others.
+func (t notifiedPeople) addToContent(content requestcontent.Content, isCorrection bool) requestcontent.Content {
+	content.HouseholdMembers = addMembers(content.HouseholdMembers, t.members, content.InstitutionIDs)
+	householdOnlyIDs := content.HouseholdOnlyInstitutionIDs
+	if isCorrection {
+		householdOnlyIDs = appendMissingIDs(householdOnlyIDs, intersectIDs(content.InstitutionIDs, t.institutionIDs))
+	}
+	content.HouseholdOnlyInstitutionIDs = subtractIDs(householdOnlyIDs, t.requesterInstitutionIDs)
+	return content
 }

@@ -6,7 +6,6 @@ package addresschange
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -31,18 +30,7 @@ type Service struct {
 
 func lockRequest(ctx context.Context, tx *postgres.Tx, requestID uuid.UUID) (db.Request, error) {
 	request, err := tx.LockRequest(ctx, requestID)
-	return request, wrapLookupError(err, requestID)
-}
-
-func wrapLookupError(err error, requestID uuid.UUID) error {
-	switch {
-	case postgres.IsNotFound(err):
-		return apperror.New(apperror.NotFound, "request %s does not exist", requestID)
-	case err != nil:
-		return fmt.Errorf("read request %s: %w", requestID, err)
-	default:
-		return nil
-	}
+	return request, postgres.WrapLookupError(err, "request", requestID)
 }
 
 // recordTransition writes the audit event of a status change, and publishes the change.
@@ -50,4 +38,37 @@ func recordTransition(ctx context.Context, tx *postgres.Tx, request db.Request, 
 	event.RequestID = request.ID
 	push.PublishRequestChange(tx, request.UserID, request.ID)
 	return audit.RecordEvent(ctx, tx, event)
+}
+
+// requiredStatusByAction is the state machine: each action starts from exactly one status.
+// Approved and withdrawn are final: a cancelled or recalled request stays approved.
+var requiredStatusByAction = map[db.AuditAction]db.RequestStatus{
+	db.AuditActionSubmitted:   db.RequestStatusDraft,
+	db.AuditActionWithdrawn:   db.RequestStatusPending,
+	db.AuditActionOpened:      db.RequestStatusPending,
+	db.AuditActionReleased:    db.RequestStatusInReview,
+	db.AuditActionApproved:    db.RequestStatusInReview,
+	db.AuditActionRejected:    db.RequestStatusInReview,
+	db.AuditActionResubmitted: db.RequestStatusRejected,
+	db.AuditActionCancelled:   db.RequestStatusApproved,
+	db.AuditActionRecalled:    db.RequestStatusApproved,
+}
+
+func checkTransition(request db.Request, action db.AuditAction) error {
+	if requiredStatus := requiredStatusByAction[action]; request.Status != requiredStatus {
+		return apperror.New(apperror.InvalidStatus,
+			"a request can be %s only while its status is %s, and it is %s", action, requiredStatus, request.Status)
+	}
+	return nil
+}
+
+func checkVersion(request db.Request, expectedVersion int) error {
+	if expectedVersion < 1 {
+		return apperror.FieldErrors{"expectedVersion": apperror.FieldRequired}.Err()
+	}
+	if int(request.Version) != expectedVersion {
+		return apperror.New(apperror.VersionMismatch,
+			"expectedVersion is %d, and the request is at version %d", expectedVersion, request.Version)
+	}
+	return nil
 }

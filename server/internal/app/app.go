@@ -2,9 +2,9 @@
 package app
 
 import (
-	"context"
-	"fmt"
+	"log/slog"
 	"net/http"
+	"time"
 
 	"github.com/riverqueue/river"
 
@@ -18,6 +18,7 @@ import (
 	"readdress.app/server/internal/metrics"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/overview"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/usermail"
@@ -41,8 +42,9 @@ type App struct {
 // New wires the services. It starts nothing.
 func New(cfg config.Config, dependencies Dependencies) *App {
 	a := &App{Dependencies: dependencies, Services: createServices(cfg, dependencies), Config: cfg}
-	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now), metrics.NewLostEmailCounter(a.UserMail.CountLostEmails), a.Limiter.Refusals)
-	a.Handler = httpapi.NewRouter(httpapi.Dependencies{
+	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now), metrics.NewLostEmailCounter(a.UserMail.CountLostEmails), a.Limiter.ExceededCounter)
+	a.Handler = httpapi.NewRouter(&httpapi.Handlers{
+		Database:              a.Database,
 		Services:              a.Services,
 		Logger:                a.Logger,
 		Metrics:               a.metrics,
@@ -50,7 +52,6 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 		Operator:              cfg.Operator,
 		DocumentRetentionDays: cfg.DocumentRetentionDays,
 		TrustedProxies:        cfg.TrustedProxies,
-		CheckDependencies:     a.checkDependencies,
 	})
 	a.mailbox = &bounce.Mailbox{Config: cfg.IMAP, Record: a.Notices.RecordBounce}
 	a.registerWorkers()
@@ -119,9 +120,15 @@ func createServices(cfg config.Config, d Dependencies) httpapi.Services {
 	return s
 }
 
-func (a *App) checkDependencies(ctx context.Context) error {
-	if err := a.Database.Pool.Ping(ctx); err != nil {
-		return fmt.Errorf("ping database: %w", err)
-	}
-	return a.Documents.CheckStorage(ctx)
+// Services is what an operator's command can use.
+type Services struct {
+	httpapi.Services
+	Database *postgres.Database
+}
+
+// NewCommandServices returns services without configuration, relay, push sender or document store. A use case that a
+// command calls sends an email or removes a file by inserting a job for Serve.
+func NewCommandServices(database *postgres.Database) Services {
+	services := createServices(config.Config{}, Dependencies{Database: database, Logger: slog.Default(), Now: time.Now})
+	return Services{Services: services, Database: database}
 }

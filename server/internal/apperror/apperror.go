@@ -10,7 +10,7 @@ import (
 	"strings"
 )
 
-// Error is a refusal whose code, message and details are safe to send to the caller.
+// Error is an error whose code, message and details are safe to send to the caller.
 type Error struct {
 	Code        Code        `json:"code"`
 	Message     string      `json:"message"`
@@ -40,12 +40,12 @@ const (
 	CauseQuestionMarks RowErrorCause = "question_marks"
 )
 
-// New returns a refusal with a formatted message.
+// New returns an error with a formatted message.
 func New(code Code, format string, arguments ...any) *Error {
 	return &Error{Code: code, Message: fmt.Sprintf(format, arguments...)}
 }
 
-// Wrap returns a refusal that keeps its cause for the log.
+// Wrap returns an error that keeps its cause for the log.
 func Wrap(cause error, code Code, message string) *Error {
 	return &Error{Code: code, Message: message, Cause: cause}
 }
@@ -59,10 +59,10 @@ func (e *Error) Error() string {
 
 func (e *Error) Unwrap() error { return e.Cause }
 
-// HasCode reports whether err is a refusal with the given code.
+// HasCode reports whether err is an error with the given code.
 func HasCode(err error, code Code) bool {
-	refusal, ok := errors.AsType[*Error](err)
-	return ok && refusal.Code == code
+	appErr, ok := errors.AsType[*Error](err)
+	return ok && appErr.Code == code
 }
 
 // FieldErrors maps a JSON path, such as "newAddress.line1", to its first error.
@@ -75,7 +75,7 @@ func (f FieldErrors) Add(path string, code FieldCode) {
 	}
 }
 
-// Err returns a ValidationFailed refusal that names every path, or nil if there are none.
+// Err returns a ValidationFailed error that names every path, or nil if there are none.
 func (f FieldErrors) Err() error {
 	if len(f) == 0 {
 		return nil

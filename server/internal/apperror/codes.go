@@ -1,6 +1,6 @@
 package apperror
 
-// Code identifies a refusal. The app shows its own text for each one.
+// Code identifies an error. The app shows its own text for each one.
 type Code string
 
 // The values of the API's ErrorCode schema.

@@ -3,6 +3,9 @@
 package auth
 
 import (
+	"crypto/hmac"
+	"crypto/sha256"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,7 +32,7 @@ func (p Principal) GetActorID() *uuid.UUID {
 	return &p.UserID
 }
 
-// RequireAdmin returns a Forbidden refusal unless the caller is an admin.
+// RequireAdmin returns a Forbidden error unless the caller is an admin.
 func (p Principal) RequireAdmin() error {
 	if !p.IsAdmin {
 		return apperror.New(apperror.Forbidden, "the operation requires the admin role")
@@ -37,10 +40,17 @@ func (p Principal) RequireAdmin() error {
 	return nil
 }
 
-// RequireOwner returns a Forbidden refusal unless the caller is the user ownerID.
+// RequireOwner returns a Forbidden error unless the caller is the user ownerID.
 func (p Principal) RequireOwner(ownerID uuid.UUID) error {
 	if p.UserID != ownerID {
 		return apperror.New(apperror.Forbidden, "the resource belongs to another user")
 	}
 	return nil
+}
+
+// ComputeHMAC includes purpose, so that a value computed for one use is never valid for another.
+func ComputeHMAC(secret, purpose string, values ...string) []byte {
+	mac := hmac.New(sha256.New, []byte(secret))
+	mac.Write([]byte(purpose + "\x00" + strings.Join(values, "\x00")))
+	return mac.Sum(nil)
 }

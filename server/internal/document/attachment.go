@@ -16,8 +16,8 @@ import (
 	"readdress.app/server/internal/ratelimit"
 )
 
-// maxAttachmentJobsPerSweep leaves most of the render workers to new uploads.
-const maxAttachmentJobsPerSweep = RenderWorkerCount / 2
+// maxAttachmentJobsPerRun leaves most of the render workers to new uploads.
+const maxAttachmentJobsPerRun = RenderWorkerCount / 2
 
 // Attachment describes what an email carries for a document. An image is attached as its preview, which has no
 // metadata. A PDF is attached as uploaded, or as its rendered pages if it has active content such as JavaScript.
@@ -29,8 +29,8 @@ type Attachment struct {
 	SizeBytes int32
 }
 
-// DescribeAttachment returns what ReadAttachment would read for document.
-func DescribeAttachment(document db.Document) Attachment {
+// GetAttachment returns what ReadAttachment would read for document.
+func GetAttachment(document db.Document) Attachment {
 	if document.MimeType != decode.MimeTypePDF {
 		return Attachment{Status: document.PreviewStatus, MimeType: decode.MimeTypeJPEG, SizeBytes: document.PreviewSizeBytes}
 	}
@@ -66,7 +66,7 @@ func (s *Service) ReadAttachment(ctx context.Context, document db.Document) (con
 	case db.PDFAttachmentOriginal:
 		return s.ReadContent(ctx, document)
 	case db.PDFAttachmentRendered:
-		return s.readFile(ctx, describeRenderedPages(document))
+		return s.readFile(ctx, getRenderedPagesFile(document))
 	default:
 		return nil, apperror.New(apperror.NotFound, "the attachment of document %s is %s", document.ID, document.PDFAttachment)
 	}
@@ -75,7 +75,7 @@ func (s *Service) ReadAttachment(ctx context.Context, document db.Document) (con
 // QueuePendingAttachments queues the check of each unchecked PDF that an admin may soon attach. An upload queues its
 // own check, so this finds only the documents that an earlier release stored.
 func (s *Service) QueuePendingAttachments(ctx context.Context) error {
-	documentIDs, err := s.Database.ListPendingPDFAttachmentsOfOpenRequests(ctx, maxAttachmentJobsPerSweep)
+	documentIDs, err := s.Database.ListPendingPDFAttachmentsOfOpenRequests(ctx, maxAttachmentJobsPerRun)
 	if err != nil {
 		return fmt.Errorf("list pending attachments: %w", err)
 	}

@@ -48,11 +48,11 @@ func newPagesRendering(documentID uuid.UUID) *rendering {
 	return &rendering{reset: (*db.Queries).ResetPDFAttachment, job: attachmentArgs{DocumentID: documentID}}
 }
 
-func describeOriginal(document db.Document) storedFile {
+func getOriginalFile(document db.Document) storedFile {
 	return storedFile{document: document, key: document.StoragePath, sizeBytes: int64(document.SizeBytes), sha256: document.SHA256}
 }
 
-func describePreview(document db.Document) (storedFile, error) {
+func getPreviewFile(document db.Document) (storedFile, error) {
 	if document.PreviewStatus != db.PreviewStatusReady {
 		return storedFile{}, apperror.New(apperror.NotFound, "the preview is %s, not ready", document.PreviewStatus)
 	}
@@ -65,7 +65,7 @@ func describePreview(document db.Document) (storedFile, error) {
 	}, nil
 }
 
-func describeRenderedPages(document db.Document) storedFile {
+func getRenderedPagesFile(document db.Document) storedFile {
 	return storedFile{
 		document:  document,
 		rendering: newPagesRendering(document.ID),
@@ -75,14 +75,14 @@ func describeRenderedPages(document db.Document) storedFile {
 	}
 }
 
-// copyVerified copies file to output, and returns an Unavailable refusal that wraps errStoredFileDamaged if the file
+// copyVerified copies file to output, and returns an Unavailable error that wraps errStoredFileDamaged if the file
 // is absent or differs from its row. It logs the damage, and queues a rendered file to be rendered again.
 func (s *Service) copyVerified(ctx context.Context, output io.Writer, file storedFile) error {
 	err := s.copyAndCompare(ctx, output, file)
 	if !errors.Is(err, errStoredFileDamaged) {
 		return wrapStorageError(ctx, err)
 	}
-	// In an unmounted directory every file is absent, and none is damaged.
+	// If the store is unmounted, every file is absent, so the error is reported as a store failure and not as damage.
 	if err := s.CheckStorage(ctx); err != nil {
 		return err
 	}

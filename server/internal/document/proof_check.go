@@ -46,11 +46,8 @@ type ProofResult struct {
 // address is left unchecked rather than refused, because the form calls while it is incomplete.
 func (s *Service) CheckProof(ctx context.Context, principal auth.Principal, requestID uuid.UUID, query ProofQuery) ([]ProofResult, error) {
 	request, err := s.Database.GetRequest(ctx, requestID)
-	if postgres.IsNotFound(err) {
-		return nil, apperror.New(apperror.NotFound, "request %s does not exist", requestID)
-	}
 	if err != nil {
-		return nil, fmt.Errorf("get request: %w", err)
+		return nil, postgres.WrapLookupError(err, "request", requestID)
 	}
 	if err := principal.RequireOwner(request.UserID); err != nil {
 		return nil, err

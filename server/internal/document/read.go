@@ -3,21 +3,19 @@ package document
 import (
 	"bytes"
 	"context"
-	"fmt"
 	"io"
 
 	"github.com/google/uuid"
 
-	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
 
-// GetReadable returns a document to its owner, or to an admin once it is submitted. action is what the caller
+// GetReadableDocument returns a document to its owner, or to an admin once it is submitted. action is what the caller
 // will show of it, and enters the access log for an admin.
-func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, documentID uuid.UUID, action db.AccessAction) (db.Document, error) {
+func (s *Service) GetReadableDocument(ctx context.Context, principal auth.Principal, documentID uuid.UUID, action db.AccessAction) (db.Document, error) {
 	document, err := getDocument(ctx, s.Database.Queries, documentID)
 	if err != nil {
 		return db.Document{}, err
@@ -42,10 +40,10 @@ func (s *Service) GetReadable(ctx context.Context, principal auth.Principal, doc
 // CopyContent writes the file as it was uploaded to output, and verifies it in the same pass. After an error, output
 // may have part of the file or damaged bytes. It leaves access checks to the caller.
 func (s *Service) CopyContent(ctx context.Context, output io.Writer, document db.Document) error {
-	return s.copyVerified(ctx, output, describeOriginal(document))
+	return s.copyVerified(ctx, output, getOriginalFile(document))
 }
 
-// The methods below leave access checks to the caller. Each returns an Unavailable refusal, and no content, if the
+// The methods below leave access checks to the caller. Each returns an Unavailable error, and no content, if the
 // stored file is absent or differs from its recorded size or SHA-256.
 
 // VerifyContent checks the file as it was uploaded.
@@ -55,17 +53,17 @@ func (s *Service) VerifyContent(ctx context.Context, document db.Document) error
 
 // ReadContent returns the file as it was uploaded, metadata included.
 func (s *Service) ReadContent(ctx context.Context, document db.Document) ([]byte, error) {
-	return s.readFile(ctx, describeOriginal(document))
+	return s.readFile(ctx, getOriginalFile(document))
 }
 
 // OpenContent is ReadContent as a stream, for callers whose number is not bounded. The caller closes it.
 func (s *Service) OpenContent(ctx context.Context, document db.Document) (io.ReadCloser, error) {
-	return s.openFile(ctx, describeOriginal(document))
+	return s.openFile(ctx, getOriginalFile(document))
 }
 
 // ReadPreview returns the upright JPEG without metadata, and refuses with NotFound unless it is ready.
 func (s *Service) ReadPreview(ctx context.Context, document db.Document) ([]byte, error) {
-	preview, err := describePreview(document)
+	preview, err := getPreviewFile(document)
 	if err != nil {
 		return nil, err
 	}
@@ -74,7 +72,7 @@ func (s *Service) ReadPreview(ctx context.Context, document db.Document) ([]byte
 
 // OpenPreview is ReadPreview as a stream. The caller closes it.
 func (s *Service) OpenPreview(ctx context.Context, document db.Document) (io.ReadCloser, error) {
-	preview, err := describePreview(document)
+	preview, err := getPreviewFile(document)
 	if err != nil {
 		return nil, err
 	}
@@ -101,11 +99,8 @@ func (s *Service) openFile(ctx context.Context, file storedFile) (io.ReadCloser,
 
 func getDocument(ctx context.Context, queries *db.Queries, documentID uuid.UUID) (db.Document, error) {
 	document, err := queries.GetDocument(ctx, documentID)
-	if postgres.IsNotFound(err) {
-		return db.Document{}, apperror.New(apperror.NotFound, "document %s does not exist", documentID)
-	}
 	if err != nil {
-		return db.Document{}, fmt.Errorf("get document: %w", err)
+		return db.Document{}, postgres.WrapLookupError(err, "document", documentID)
 	}
 	return document, nil
 }

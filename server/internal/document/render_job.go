@@ -2,7 +2,9 @@ package document
 
 import (
 	"context"
+	"crypto/sha256"
 	"errors"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -35,7 +37,7 @@ const (
 	minRenderTime = decode.LargeFileTimeout + 15*time.Second
 )
 
-var errTooLittleTime = errors.New("the job has less than minRenderTime left")
+var errDeadlineTooClose = errors.New("the job has less than minRenderTime left")
 
 // renderStep derives one result from a document.
 type renderStep struct {
@@ -71,7 +73,7 @@ func (s *Service) runRenderJob(ctx context.Context, documentID uuid.UUID, attemp
 	case errors.Is(err, decode.ErrUnrenderable):
 		s.Logger.WarnContext(ctx, "document cannot be rendered", "documentId", document.ID, "error", err)
 		return step.recordFailure(ctx, document)
-	case ctx.Err() != nil, errors.Is(err, errTooLittleTime):
+	case ctx.Err() != nil, errors.Is(err, errDeadlineTooClose):
 		// A long wait for a slot, or a shutdown, does not use up an attempt.
 		return river.JobSnooze(renderSnoozeDelay)
 	default:
@@ -90,7 +92,7 @@ func (s *Service) newDecoderFile(document db.Document) decode.File {
 func requireRenderTime(read func(context.Context) ([]byte, error)) func(context.Context) ([]byte, error) {
 	return func(ctx context.Context) ([]byte, error) {
 		if deadline, found := ctx.Deadline(); found && time.Until(deadline) < minRenderTime {
-			return nil, errTooLittleTime
+			return nil, errDeadlineTooClose
 		}
 		return read(ctx)
 	}
@@ -103,4 +105,57 @@ func publishChange(tx *postgres.Tx, updated db.Document) {
 	} else {
 		push.PublishDocumentChange(tx, updated.UserID, updated.RequestID)
 	}
+}
+
+type previewArgs struct {
+	DocumentID uuid.UUID `json:"documentId"`
+}
+
+func (previewArgs) Kind() string { return "render_preview" }
+
+func (previewArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: RenderQueue} }
+
+func (s *Service) runPreviewJob(ctx context.Context, job *river.Job[previewArgs], limiter *ratelimit.ConcurrencyLimiter) error {
+	return s.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
+		limiter:   limiter,
+		isPending: func(document db.Document) bool { return document.PreviewStatus == db.PreviewStatusPending },
+		run:       s.createPreview,
+		recordFailure: func(ctx context.Context, document db.Document) error {
+			return s.recordPreview(ctx, db.SetDocumentPreviewParams{ID: document.ID, PreviewStatus: db.PreviewStatusFailed})
+		},
+	})
+}
+
+func (s *Service) createPreview(ctx context.Context, document db.Document) error {
+	preview, err := s.Decoder.RenderPreview(ctx, s.newDecoderFile(document))
+	if err != nil {
+		return err
+	}
+
+	write, err := s.putFile(ctx, document.ID, document.StoragePath+previewSuffix, newBytesSection(preview))
+	if err != nil {
+		return err
+	}
+	hash := sha256.Sum256(preview)
+	err = s.recordPreview(ctx, db.SetDocumentPreviewParams{
+		ID: document.ID, PreviewStatus: db.PreviewStatusReady, PreviewSizeBytes: int32(len(preview)), PreviewSHA256: hash[:],
+	})
+	if err != nil {
+		return err
+	}
+	return s.finishWrite(ctx, write)
+}
+
+func (s *Service) recordPreview(ctx context.Context, preview db.SetDocumentPreviewParams) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		updated, err := tx.SetDocumentPreview(ctx, preview)
+		if postgres.IsNotFound(err) {
+			return nil // The document was deleted during rendering.
+		}
+		if err != nil {
+			return fmt.Errorf("record preview: %w", err)
+		}
+		publishChange(tx, updated)
+		return s.queueTextJob(ctx, tx, updated)
+	})
 }

@@ -45,7 +45,7 @@ func (s *Service) runTextJob(ctx context.Context, job *river.Job[textArgs], limi
 	})
 }
 
-// queueTextJob follows the preview in tx. Without a preview there is no page to show the words on, so none are read.
+// queueTextJob queues nothing unless the preview is ready, since the text's regions are drawn on the preview.
 func (s *Service) queueTextJob(ctx context.Context, tx *postgres.Tx, document db.Document) error {
 	if document.PreviewStatus != db.PreviewStatusReady || !s.Decoder.CanReadText(document.MimeType) {
 		return nil
@@ -103,7 +103,7 @@ func decodePages(stored []byte) (pages []proof.Page, err error) {
 
 // RenderPage returns the upright JPEG of a page whose text was read. pageNumber counts from 1.
 func (s *Service) RenderPage(ctx context.Context, principal auth.Principal, documentID uuid.UUID, pageNumber int) ([]byte, error) {
-	document, err := s.GetReadable(ctx, principal, documentID, db.AccessActionPreviewViewed)
+	document, err := s.GetReadableDocument(ctx, principal, documentID, db.AccessActionPreviewViewed)
 	if err != nil {
 		return nil, err
 	}

@@ -1,15 +1,49 @@
+// Package hosted serves the pages that the server hosts, in the app's look: sign-in, the notice pages for
+// institutions, and the public information pages.
 package hosted
 
 import (
 	"bytes"
+	"context"
+	"crypto/sha256"
 	"embed"
+	"encoding/hex"
 	"html/template"
+	"io/fs"
 	"log/slog"
 	"net/http"
+	"net/netip"
+	"strings"
 
+	"github.com/go-chi/chi/v5"
+
+	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/notice"
 )
+
+// Pages holds what the pages' handlers use.
+type Pages struct {
+	Accounts  *account.Service
+	Notices   *notice.Service
+	PublicURL string
+	Operator  config.Operator
+	// DocumentRetentionDays is nil if submitted documents are kept until their owner's account is deleted.
+	DocumentRetentionDays *int
+	// GetClientIP returns the address that the rate limits count against.
+	GetClientIP func(context.Context) netip.Addr
+	// LogError records an error that a page reports only as a generic failure.
+	LogError func(*http.Request, error)
+}
+
+// Mount adds the routes of the pages and of their assets.
+func (h *Pages) Mount(router chi.Router) {
+	router.Get(assetPathPrefix+"*", serveAsset)
+	h.mountSignInPages(router)
+	h.mountNoticePages(router)
+	h.mountInformationPages(router)
+}
 
 // contentSecurityPolicy allows only the server's own assets, and framing only by its own origin.
 const contentSecurityPolicy = "default-src 'none'; style-src 'self'; script-src 'self'; font-src 'self'; " +
@@ -100,4 +134,46 @@ func (h *Pages) hasExternalPrivacyPage() bool {
 func renderIcon(name string) template.HTML {
 	href := template.HTMLEscapeString(buildAssetPath("icons.svg") + "#" + name)
 	return template.HTML(`<svg class="icon" aria-hidden="true"><use href="` + href + `"/></svg>`) //nolint:gosec // href is escaped.
+}
+
+const assetPathPrefix = "/static/"
+
+//go:embed assets
+var assetFiles embed.FS
+
+// assetVersion is part of every asset's path, so a browser can cache assets until a release changes one.
+var assetVersion = mustHashAssets()
+
+// serveAsset serves /static/<version>/<name>. During an upgrade a page may name another replica's version:
+// it gets this one's file, uncached.
+func serveAsset(w http.ResponseWriter, r *http.Request) {
+	version, name, _ := strings.Cut(strings.TrimPrefix(r.URL.Path, assetPathPrefix), "/")
+	if info, err := fs.Stat(assetFiles, "assets/"+name); err != nil || info.IsDir() {
+		http.NotFound(w, r)
+		return
+	}
+	if version == assetVersion {
+		w.Header().Set("Cache-Control", "public, max-age=31536000, immutable")
+	}
+	http.ServeFileFS(w, r, assetFiles, "assets/"+name)
+}
+
+func buildAssetPath(name string) string {
+	return assetPathPrefix + assetVersion + "/" + name
+}
+
+func mustHashAssets() string {
+	hash := sha256.New()
+	err := fs.WalkDir(assetFiles, ".", func(path string, entry fs.DirEntry, err error) error {
+		if err != nil || entry.IsDir() {
+			return err
+		}
+		content, err := assetFiles.ReadFile(path)
+		hash.Write(content)
+		return err
+	})
+	if err != nil {
+		panic(err)
+	}
+	return hex.EncodeToString(hash.Sum(nil)[:6])
 }

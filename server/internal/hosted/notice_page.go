@@ -31,10 +31,10 @@ type noticePage struct {
 type noticeView struct {
 	Banner *Banner
 
-	// Refusal names the catalogue entry that explains why a link opens no notice.
-	Refusal    string
-	TypedToken string
-	TokenError string
+	// LinkErrorKey names the catalogue entry that explains why a link opens no notice.
+	LinkErrorKey string
+	TypedToken   string
+	TokenError   string
 
 	Notice        notice.Notice
 	Values        locale.Values
@@ -73,25 +73,25 @@ func (p noticePage) renderRefusedResponse(opened notice.Notice) {
 // renderResponseError keeps what the clerk typed.
 func (p noticePage) renderResponseError(opened notice.Notice, response notice.Response, err error) {
 	status, view := http.StatusUnprocessableEntity, noticeView{Form: response}
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.FieldErrors != nil {
+	if appErr, ok := errors.AsType[*apperror.Error](err); ok && appErr.FieldErrors != nil {
 		view.Banner = createFailureBanner(p.language.Translate("noticePage.error.notSent"))
-		if _, found := refusal.FieldErrors[notice.ResponseField]; found {
+		if _, found := appErr.FieldErrors[notice.ResponseField]; found {
 			view.ResponseError = p.language.Translate("noticePage.error.responseRequired")
 		}
-		if code, found := refusal.FieldErrors[notice.NoteField]; found {
+		if code, found := appErr.FieldErrors[notice.NoteField]; found {
 			view.NoteError = p.language.Translate("noticePage.error.note."+string(code),
 				locale.Values{"MaxNoteLength": notice.MaxNoteLength})
 		}
 	} else {
-		status, view.Banner = p.describeFailure(err)
+		status, view.Banner = p.mapErrorToBanner(err)
 	}
 	p.renderNotice(status, opened, view)
 }
 
 func (p noticePage) renderLookupForm(status int, view noticeView) {
 	titleID := "noticePage.lookup.title"
-	if view.Refusal != "" {
-		titleID = "noticePage." + view.Refusal + ".title"
+	if view.LinkErrorKey != "" {
+		titleID = "noticePage." + view.LinkErrorKey + ".title"
 	}
 	p.pages.renderPage(p.writer, status, noticeLookupTemplate, p.buildPage(titleID, view))
 }
@@ -104,23 +104,23 @@ func (p noticePage) renderLookupError(typedToken string, err error) {
 	case errors.Is(err, notice.ErrNoticeNotFound):
 		view.TokenError = p.language.Translate("noticePage.error.unknownToken")
 	case errors.Is(err, notice.ErrNoticeExpired):
-		status, view = http.StatusGone, noticeView{Refusal: "expired"}
+		status, view = http.StatusGone, noticeView{LinkErrorKey: "expired"}
 	default:
-		status, view.Banner = p.describeFailure(err)
+		status, view.Banner = p.mapErrorToBanner(err)
 	}
 	p.renderLookupForm(status, view)
 }
 
 func (p noticePage) renderLinkError(err error) {
 	if errors.Is(err, notice.ErrNoticeNotFound) {
-		p.renderLookupForm(http.StatusNotFound, noticeView{Refusal: "notFound"})
+		p.renderLookupForm(http.StatusNotFound, noticeView{LinkErrorKey: "notFound"})
 		return
 	}
 	p.renderLookupError("", err)
 }
 
-// describeFailure describes an exceeded limit, or logs any other error and describes it generically.
-func (p noticePage) describeFailure(err error) (int, *Banner) {
+// mapErrorToBanner states the delay of an exceeded limit. It logs any other error, whose banner is generic.
+func (p noticePage) mapErrorToBanner(err error) (int, *Banner) {
 	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
 		p.writer.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(exceeded.RetryAfter.Seconds()))))
 		text := p.language.Translate("noticePage.error.throttled", locale.Values{"Delay": p.language.FormatDuration(exceeded.RetryAfter)})

@@ -23,7 +23,7 @@ func (h *Pages) mountSignInPages(router chi.Router) {
 // showSignInStep changes nothing, so a reload shows the current step and sends no email.
 func (h *Pages) showSignInStep(w http.ResponseWriter, r *http.Request) {
 	page := h.createSignInPage(w, r)
-	if !page.flow.IsValid() {
+	if !page.authRequest.IsValid() {
 		page.renderInvalidLink()
 		return
 	}
@@ -33,7 +33,7 @@ func (h *Pages) showSignInStep(w http.ResponseWriter, r *http.Request) {
 	case !hasAttempt || view == viewChangeEmail:
 		page.renderEmailStep(attempt.Email, signInFeedback{status: http.StatusOK})
 	case view == viewCodeResent:
-		page.renderCodeStep(attempt, page.describeResend())
+		page.renderCodeStep(attempt, page.createResendFeedback())
 	default:
 		page.renderCodeStep(attempt, signInFeedback{status: http.StatusOK})
 	}
@@ -42,7 +42,7 @@ func (h *Pages) showSignInStep(w http.ResponseWriter, r *http.Request) {
 func (h *Pages) submitSignInForm(w http.ResponseWriter, r *http.Request) {
 	page := h.createSignInPage(w, r)
 	switch {
-	case !page.flow.IsValid() || r.ParseForm() != nil:
+	case !page.authRequest.IsValid() || r.ParseForm() != nil:
 		page.renderInvalidLink()
 	case r.PostForm.Has("verificationCode"):
 		h.verifyCode(r, page)
@@ -54,7 +54,7 @@ func (h *Pages) submitSignInForm(w http.ResponseWriter, r *http.Request) {
 func (h *Pages) sendCode(r *http.Request, page signInPage) {
 	typedEmail, isResend := r.PostForm.Get("email"), r.PostForm.Has("resend")
 	err := h.Accounts.SendCode(r.Context(), account.CodeRequest{
-		Flow: page.flow, Email: typedEmail, Locale: page.language, ClientIP: h.GetClientIP(r.Context()),
+		AuthRequest: page.authRequest, Email: typedEmail, Locale: page.language, ClientIP: h.GetClientIP(r.Context()),
 	})
 	if err == nil {
 		view := ""
@@ -69,7 +69,7 @@ func (h *Pages) sendCode(r *http.Request, page signInPage) {
 	email, _ := text.NormalizeEmail(typedEmail)
 	attempt, hasAttempt := h.findAttempt(r, page)
 	hasCode := hasAttempt && attempt.Email == email
-	feedback := page.describeSendError(err, hasCode)
+	feedback := page.mapSendError(err, hasCode)
 	h.logSignInFailure(r, feedback, err)
 	if hasCode {
 		page.renderCodeStep(attempt, feedback)
@@ -80,16 +80,16 @@ func (h *Pages) sendCode(r *http.Request, page signInPage) {
 
 func (h *Pages) verifyCode(r *http.Request, page signInPage) {
 	authorizationCode, err := h.Accounts.VerifyCode(r.Context(), account.CodeEntry{
-		Flow: page.flow, Code: r.PostForm.Get("verificationCode"), Locale: page.language, ClientIP: h.GetClientIP(r.Context()),
+		AuthRequest: page.authRequest, Code: r.PostForm.Get("verificationCode"), Locale: page.language, ClientIP: h.GetClientIP(r.Context()),
 	})
 	if err == nil {
-		query := url.Values{"code": {authorizationCode}, "state": {page.flow.State}}
+		query := url.Values{"code": {authorizationCode}, "state": {page.authRequest.State}}
 		http.Redirect(page.writer, r, signInCompletePath+"?"+query.Encode(), http.StatusSeeOther)
 		return
 	}
 
 	attempt, hasAttempt := h.findAttempt(r, page)
-	feedback := page.describeEntryError(err, attempt.RemainingEntryCount)
+	feedback := page.mapEntryError(err, attempt.RemainingEntryCount)
 	h.logSignInFailure(r, feedback, err)
 	if hasAttempt {
 		page.renderCodeStep(attempt, feedback)
@@ -100,7 +100,7 @@ func (h *Pages) verifyCode(r *http.Request, page signInPage) {
 
 // findAttempt reports no attempt after a database error too, since the email step works from any state.
 func (h *Pages) findAttempt(r *http.Request, page signInPage) (account.Attempt, bool) {
-	attempt, err := h.Accounts.GetAttempt(r.Context(), page.flow)
+	attempt, err := h.Accounts.GetAttempt(r.Context(), page.authRequest)
 	if err != nil && !errors.Is(err, account.ErrNoAttempt) {
 		h.LogError(r, err)
 	}

@@ -112,7 +112,7 @@ func (h *Pages) answerWorklist(w http.ResponseWriter, r *http.Request) {
 		listing, err = h.loadListing(r, worklist)
 	}
 	if err != nil {
-		page.renderWorklistError(r, err, page.describeSavedAnswers(result.savedCount))
+		page.renderWorklistError(r, err, page.createSavedBanner(result.savedCount))
 		return
 	}
 	page.renderWorklist(listing, &result)

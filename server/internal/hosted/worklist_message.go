@@ -49,7 +49,7 @@ func (p noticePage) renderWorklistLinkResult(opened notice.Notice, err error) {
 	case errors.Is(err, notice.ErrWorklistLinkNotSent):
 		status, view.Message = http.StatusServiceUnavailable, createFailureBanner(p.language.Translate("worklist.linkNotSent.relay"))
 	default:
-		if status, view.Message = p.describeFailure(err); status == http.StatusTooManyRequests {
+		if status, view.Message = p.mapErrorToBanner(err); status == http.StatusTooManyRequests {
 			view.Message.Text += " " + p.language.Translate("worklist.linkNotSent.earlierLinks", values)
 		}
 	}
@@ -89,7 +89,7 @@ func (p noticePage) renderWorklistError(r *http.Request, err error, banner *Bann
 		view.Action = linkView{Label: p.language.Translate("worklist.backToList"), URL: worklistPath}
 	default:
 		titleID = "worklist.unavailable.title"
-		status, view.Message = p.describeFailure(err)
+		status, view.Message = p.mapErrorToBanner(err)
 		view.Action = linkView{Label: p.language.Translate("worklist.unavailable.action"), URL: worklistPath}
 		view.Retry = p.buildRetryForm(r, false)
 	}

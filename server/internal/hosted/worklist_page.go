@@ -89,7 +89,7 @@ func (p noticePage) renderWorklist(listing worklistListing, result *submissionRe
 	status := http.StatusOK
 	var failedRows []submittedRow
 	if result != nil {
-		failedRows, view.Banner = result.failedRows, p.describeSavedAnswers(result.savedCount)
+		failedRows, view.Banner = result.failedRows, p.createSavedBanner(result.savedCount)
 		if len(failedRows) > 0 {
 			status = http.StatusConflict
 		} else if result.savedCount == 0 {
@@ -97,7 +97,7 @@ func (p noticePage) renderWorklist(listing worklistListing, result *submissionRe
 		}
 	}
 	for _, failed := range failedRows {
-		view.Failures = append(view.Failures, p.describeFailedRow(failed))
+		view.Failures = append(view.Failures, p.buildFailureView(failed))
 	}
 	view.Rows = p.renderRows(listing.page.Items, failedRows)
 	title := p.language.Translate("worklist.title", locale.Values{"Institution": listing.worklist.InstitutionName})
@@ -142,15 +142,15 @@ func formatSubject(opened notice.Notice) string {
 	return strings.Join(append(opened.Summarize().People.ListNames(), opened.ReferenceCode), ", ")
 }
 
-// describeSavedAnswers returns nil for a savedCount of 0.
-func (p noticePage) describeSavedAnswers(savedCount int) *Banner {
+// createSavedBanner returns nil for a savedCount of 0.
+func (p noticePage) createSavedBanner(savedCount int) *Banner {
 	if savedCount == 0 {
 		return nil
 	}
 	return createSuccessBanner(p.language.TranslateCount("worklist.result.saved", savedCount))
 }
 
-func (p noticePage) describeFailedRow(row submittedRow) failureView {
+func (p noticePage) buildFailureView(row submittedRow) failureView {
 	failure := failureView{Subject: row.referenceCode}
 	if row.opened.Worklist != nil {
 		failure.Subject = formatSubject(row.opened)
@@ -165,7 +165,7 @@ func (p noticePage) describeFailedRow(row submittedRow) failureView {
 	case apperror.HasCode(row.err, apperror.ValidationFailed):
 		failure.Reason = p.language.Translate("noticePage.error.responseRequired")
 	default:
-		_, banner := p.describeFailure(row.err)
+		_, banner := p.mapErrorToBanner(row.err)
 		failure.Reason = banner.Text
 	}
 	return failure

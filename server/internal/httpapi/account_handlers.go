@@ -2,55 +2,50 @@ package httpapi
 
 import (
 	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
 
 	"readdress.app/server/internal/account"
+	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
 )
 
-func (h *handlers) CreateSession(ctx context.Context, request oapi.CreateSessionRequestObject) (oapi.CreateSessionResponseObject, error) {
+func (h *Handlers) CreateSession(ctx context.Context, request oapi.CreateSessionRequestObject) (oapi.CreateSessionResponseObject, error) {
 	deviceType := db.DeviceType(getValueOrZero(request.Body.DeviceType))
 	session, err := h.Accounts.ExchangeAuthorizationCode(ctx, request.Body.AuthorizationCode, request.Body.CodeVerifier, deviceType)
-	if err != nil {
-		return nil, err
-	}
-	return oapi.CreateSession201JSONResponse{Token: session.Token, User: toUser(session.User)}, nil
+	return oapi.CreateSession201JSONResponse{Token: session.Token, User: toUser(session.User)}, err
 }
 
-func (h *handlers) DeleteSession(ctx context.Context, _ oapi.DeleteSessionRequestObject) (oapi.DeleteSessionResponseObject, error) {
+func (h *Handlers) DeleteSession(ctx context.Context, _ oapi.DeleteSessionRequestObject) (oapi.DeleteSessionResponseObject, error) {
 	return oapi.DeleteSession204Response{}, h.Accounts.SignOut(ctx, getPrincipal(ctx))
 }
 
-func (h *handlers) GetUser(ctx context.Context, _ oapi.GetUserRequestObject) (oapi.GetUserResponseObject, error) {
+func (h *Handlers) GetUser(ctx context.Context, _ oapi.GetUserRequestObject) (oapi.GetUserResponseObject, error) {
 	user, err := h.Accounts.GetUser(ctx, getPrincipal(ctx))
-	if err != nil {
-		return nil, err
-	}
-	return oapi.GetUser200JSONResponse(toUser(user)), nil
+	return oapi.GetUser200JSONResponse(toUser(user)), err
 }
 
-func (h *handlers) UpdateUser(ctx context.Context, request oapi.UpdateUserRequestObject) (oapi.UpdateUserResponseObject, error) {
+func (h *Handlers) UpdateUser(ctx context.Context, request oapi.UpdateUserRequestObject) (oapi.UpdateUserResponseObject, error) {
 	user, err := h.Accounts.UpdateProfile(ctx, getPrincipal(ctx), account.ProfileUpdate{
 		FullName: request.Body.FullName, Phone: request.Body.Phone, Locale: (*string)(request.Body.Locale),
 	})
-	if err != nil {
-		return nil, err
-	}
-	return oapi.UpdateUser200JSONResponse(toUser(user)), nil
+	return oapi.UpdateUser200JSONResponse(toUser(user)), err
 }
 
-func (h *handlers) DeleteUser(ctx context.Context, _ oapi.DeleteUserRequestObject) (oapi.DeleteUserResponseObject, error) {
+func (h *Handlers) DeleteUser(ctx context.Context, _ oapi.DeleteUserRequestObject) (oapi.DeleteUserResponseObject, error) {
 	return oapi.DeleteUser204Response{}, h.Accounts.DeleteAccount(ctx, getPrincipal(ctx))
 }
 
-func (h *handlers) GetAccountDeletion(
+func (h *Handlers) GetAccountDeletion(
 	ctx context.Context, request oapi.GetAccountDeletionRequestObject,
 ) (oapi.GetAccountDeletionResponseObject, error) {
 	isDeleted, err := h.Accounts.IsAccountDeleted(ctx, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return oapi.GetAccountDeletion200JSONResponse{IsDeleted: isDeleted}, nil
+	return oapi.GetAccountDeletion200JSONResponse{IsDeleted: isDeleted}, err
 }
 
 func toUser(user db.User) oapi.User {
@@ -63,4 +58,68 @@ func toUser(user db.User) oapi.User {
 		Role:      oapi.Role(user.Role),
 		CreatedAt: user.CreatedAt,
 	}
+}
+
+func (h *Handlers) ListSessions(ctx context.Context, request oapi.ListSessionsRequestObject) (oapi.ListSessionsResponseObject, error) {
+	principal := getPrincipal(ctx)
+	page, err := h.Accounts.ListSessions(ctx, principal, paging.Params{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
+	return oapi.ListSessions200JSONResponse{Items: toDeviceSessions(page.Items, principal.SessionID), NextCursor: page.NextCursor}, err
+}
+
+func (h *Handlers) EndSession(ctx context.Context, request oapi.EndSessionRequestObject) (oapi.EndSessionResponseObject, error) {
+	return oapi.EndSession204Response{}, h.Accounts.EndSession(ctx, getPrincipal(ctx), request.ID)
+}
+
+func (h *Handlers) EndOtherSessions(ctx context.Context, _ oapi.EndOtherSessionsRequestObject) (oapi.EndOtherSessionsResponseObject, error) {
+	return oapi.EndOtherSessions204Response{}, h.Accounts.EndOtherSessions(ctx, getPrincipal(ctx))
+}
+
+func (h *Handlers) RequestEmailChange(
+	ctx context.Context, request oapi.RequestEmailChangeRequestObject,
+) (oapi.RequestEmailChangeResponseObject, error) {
+	err := h.Accounts.RequestEmailChange(ctx, getPrincipal(ctx), request.Body.Email, getClientIP(ctx))
+	return oapi.RequestEmailChange204Response{}, mapCodeError(err)
+}
+
+func (h *Handlers) ConfirmEmailChange(
+	ctx context.Context, request oapi.ConfirmEmailChangeRequestObject,
+) (oapi.ConfirmEmailChangeResponseObject, error) {
+	user, err := h.Accounts.ConfirmEmailChange(ctx, getPrincipal(ctx), request.Body.VerificationCode, getClientIP(ctx))
+	if err != nil {
+		return nil, mapCodeError(err)
+	}
+	return oapi.ConfirmEmailChange200JSONResponse(toUser(user)), nil
+}
+
+// mapCodeError converts the errors of sending and checking a verification code, and returns any other as it is.
+func mapCodeError(err error) error {
+	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
+		return apperror.New(apperror.RateLimited, "a sign-in limit is reached: retry after %s", exceeded.RetryAfter.Round(time.Second))
+	}
+	switch {
+	case errors.Is(err, account.ErrRecipientRefused):
+		return apperror.FieldErrors{"email": apperror.FieldInvalid}.Err()
+	case errors.Is(err, account.ErrSendFailed):
+		return apperror.New(apperror.Unavailable, "the verification code could not be sent")
+	case errors.Is(err, account.ErrMalformedCode), errors.Is(err, account.ErrWrongCode):
+		return apperror.FieldErrors{"verificationCode": apperror.FieldInvalid}.Err()
+	case errors.Is(err, account.ErrExpiredCode), errors.Is(err, account.ErrNoAttempt):
+		return apperror.New(apperror.VerificationCodeExpired, "the session has no valid verification code: request a new one")
+	case errors.Is(err, account.ErrAttemptLocked):
+		return apperror.New(apperror.VerificationCodeLocked, "too many wrong codes were entered: request a new one")
+	default:
+		return err
+	}
+}
+
+func toDeviceSessions(sessions []db.SessionState, currentSessionID uuid.UUID) []oapi.DeviceSession {
+	return mapItems(sessions, func(session db.SessionState) oapi.DeviceSession {
+		return oapi.DeviceSession{
+			ID:         session.ID,
+			DeviceType: oapi.DeviceType(session.DeviceType),
+			IsCurrent:  session.ID == currentSessionID,
+			CreatedAt:  session.CreatedAt,
+			LastUsedAt: session.LastUsedAt,
+		}
+	})
 }

@@ -21,7 +21,7 @@ func getPrincipal(ctx context.Context) auth.Principal {
 	return principal
 }
 
-func (h *handlers) authenticate(next http.Handler) http.Handler {
+func (h *Handlers) authenticate(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		route := getRoutePattern(r)
 		if slices.Contains(publicRoutes, route) || (r.Method == http.MethodPost && route == "/sessions") {
@@ -41,7 +41,7 @@ func (h *handlers) authenticate(next http.Handler) http.Handler {
 	})
 }
 
-func (h *handlers) authenticateBearer(r *http.Request) (auth.Principal, error) {
+func (h *Handlers) authenticateBearer(r *http.Request) (auth.Principal, error) {
 	scheme, token, _ := strings.Cut(r.Header.Get("Authorization"), " ")
 	if !strings.EqualFold(scheme, "Bearer") {
 		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the Authorization header has no bearer token")

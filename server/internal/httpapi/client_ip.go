@@ -16,7 +16,7 @@ func getClientIP(ctx context.Context) netip.Addr {
 	return clientIP
 }
 
-func (h *handlers) resolveClientIP(next http.Handler) http.Handler {
+func (h *Handlers) resolveClientIP(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		clientIP := findClientIP(r, h.TrustedProxies)
 		next.ServeHTTP(w, r.WithContext(context.WithValue(r.Context(), clientIPKey{}, clientIP)))

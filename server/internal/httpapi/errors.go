@@ -18,17 +18,17 @@ import (
 // statusClientClosedRequest labels, in logs and metrics, a request whose client stopped waiting.
 const statusClientClosedRequest = 499
 
-// writeError answers with the refusal in err, or with a generic 500 that reveals nothing of err.
-func (h *handlers) writeError(w http.ResponseWriter, r *http.Request, err error) {
-	refusal, ok := errors.AsType[*apperror.Error](err)
+// writeError answers with the *apperror.Error in err, or with a generic 500 that reveals nothing of err.
+func (h *Handlers) writeError(w http.ResponseWriter, r *http.Request, err error) {
+	appErr, ok := errors.AsType[*apperror.Error](err)
 	if !ok && isClientGone(r) {
 		w.WriteHeader(statusClientClosedRequest)
 		return
 	}
 	if !ok {
-		refusal = apperror.New(apperror.Internal, "internal server error")
+		appErr = apperror.New(apperror.Internal, "internal server error")
 	}
-	status := statusByCode[refusal.Code]
+	status := statusByCode[appErr.Code]
 	if status >= http.StatusInternalServerError {
 		h.logError(r, err)
 	}
@@ -40,7 +40,7 @@ func (h *handlers) writeError(w http.ResponseWriter, r *http.Request, err error)
 		w.Header().Set("WWW-Authenticate", "Bearer")
 	}
 	w.Header().Set("Content-Type", "application/json")
-	body, _ := json.Marshal(refusal) // It holds only strings and integers.
+	body, _ := json.Marshal(appErr) // It holds only strings and integers.
 	// With its length declared, the response is complete for the client while discardRefusedBody still reads.
 	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
 	w.WriteHeader(status)
@@ -48,11 +48,11 @@ func (h *handlers) writeError(w http.ResponseWriter, r *http.Request, err error)
 }
 
 // writeDecodingError answers a request whose parameters or body do not have the contract's types.
-func (h *handlers) writeDecodingError(w http.ResponseWriter, r *http.Request, err error) {
-	h.writeError(w, r, describeDecodingError(err))
+func (h *Handlers) writeDecodingError(w http.ResponseWriter, r *http.Request, err error) {
+	h.writeError(w, r, mapDecodingError(err))
 }
 
-func describeDecodingError(err error) error {
+func mapDecodingError(err error) error {
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.New(apperror.BodyTooLarge, "the body exceeds %d bytes", tooLarge.Limit)
 	}
@@ -78,7 +78,63 @@ func isClientGone(r *http.Request) bool {
 	return errors.Is(context.Cause(r.Context()), context.Canceled)
 }
 
-func (h *handlers) logError(r *http.Request, err error) {
+func (h *Handlers) logError(r *http.Request, err error) {
 	h.Logger.ErrorContext(r.Context(), "request failed",
 		"requestId", getRequestID(r.Context()), "route", getRoutePattern(r), "error", err)
+}
+
+var statusByCode = map[apperror.Code]int{
+	apperror.Unauthenticated:             http.StatusUnauthorized,
+	apperror.InvalidAuthorizationCode:    http.StatusUnauthorized,
+	apperror.Forbidden:                   http.StatusForbidden,
+	apperror.OwnRequest:                  http.StatusForbidden,
+	apperror.NotFound:                    http.StatusNotFound,
+	apperror.QueueEmpty:                  http.StatusNotFound,
+	apperror.MethodNotAllowed:            http.StatusMethodNotAllowed,
+	apperror.MalformedRequest:            http.StatusUnprocessableEntity,
+	apperror.BodyTooLarge:                http.StatusUnprocessableEntity,
+	apperror.ValidationFailed:            http.StatusUnprocessableEntity,
+	apperror.ProfileIncomplete:           http.StatusConflict,
+	apperror.OpenRequestExists:           http.StatusConflict,
+	apperror.AlreadySubmitted:            http.StatusConflict,
+	apperror.InvalidStatus:               http.StatusConflict,
+	apperror.VersionMismatch:             http.StatusConflict,
+	apperror.NotAssignee:                 http.StatusConflict,
+	apperror.RequesterDeleted:            http.StatusConflict,
+	apperror.NoticeSuperseded:            http.StatusConflict,
+	apperror.MoveCancelled:               http.StatusConflict,
+	apperror.MoveOutdated:                http.StatusConflict,
+	apperror.MoveMismatch:                http.StatusUnprocessableEntity,
+	apperror.CorrectionUnchanged:         http.StatusUnprocessableEntity,
+	apperror.NoticeExpired:               http.StatusGone,
+	apperror.NoticeConfirmed:             http.StatusConflict,
+	apperror.ReissueLimitReached:         http.StatusConflict,
+	apperror.DeletionBlockedPending:      http.StatusConflict,
+	apperror.DeletionBlockedInReview:     http.StatusConflict,
+	apperror.DeletionBlockedEmailsQueued: http.StatusConflict,
+	apperror.LastAdmin:                   http.StatusConflict,
+	apperror.EmailTaken:                  http.StatusConflict,
+	apperror.VerificationCodeExpired:     http.StatusUnprocessableEntity,
+	apperror.VerificationCodeLocked:      http.StatusTooManyRequests,
+	apperror.DocumentSubmitted:           http.StatusConflict,
+	apperror.FileMissing:                 http.StatusUnprocessableEntity,
+	apperror.FileEmpty:                   http.StatusUnprocessableEntity,
+	apperror.FileTooLarge:                http.StatusUnprocessableEntity,
+	apperror.FileTypeUnsupported:         http.StatusUnprocessableEntity,
+	apperror.FileDamaged:                 http.StatusUnprocessableEntity,
+	apperror.FilePasswordProtected:       http.StatusUnprocessableEntity,
+	apperror.ImageTooLarge:               http.StatusUnprocessableEntity,
+	apperror.AttachmentsTooLarge:         http.StatusUnprocessableEntity,
+	apperror.AttachmentsNotReady:         http.StatusUnprocessableEntity,
+	apperror.AttachmentsFailed:           http.StatusUnprocessableEntity,
+	apperror.ImportTooLarge:              http.StatusUnprocessableEntity,
+	apperror.ImportUnreadable:            http.StatusUnprocessableEntity,
+	apperror.ImportColumnsMissing:        http.StatusUnprocessableEntity,
+	apperror.ImportRowsInvalid:           http.StatusUnprocessableEntity,
+	apperror.DocumentQuotaExceeded:       http.StatusTooManyRequests,
+	apperror.UploadQuotaExceeded:         http.StatusTooManyRequests,
+	apperror.SubmissionQuotaExceeded:     http.StatusTooManyRequests,
+	apperror.RateLimited:                 http.StatusTooManyRequests,
+	apperror.Unavailable:                 http.StatusServiceUnavailable,
+	apperror.Internal:                    http.StatusInternalServerError,
 }

@@ -25,7 +25,7 @@ const (
 	pingInterval = 25 * time.Second
 )
 
-func (h *handlers) SetPushToken(ctx context.Context, request oapi.SetPushTokenRequestObject) (oapi.SetPushTokenResponseObject, error) {
+func (h *Handlers) SetPushToken(ctx context.Context, request oapi.SetPushTokenRequestObject) (oapi.SetPushTokenResponseObject, error) {
 	if err := h.Notifier.RegisterToken(ctx, getPrincipal(ctx), request.Body.Token); err != nil {
 		return nil, err
 	}
@@ -33,8 +33,8 @@ func (h *handlers) SetPushToken(ctx context.Context, request oapi.SetPushTokenRe
 }
 
 // streamEvents serves GET /events.
-func (h *handlers) streamEvents(w http.ResponseWriter, r *http.Request) {
-	// The origin check protects cookies. This socket is authenticated by its first frame, which no other origin knows.
+func (h *Handlers) streamEvents(w http.ResponseWriter, r *http.Request) {
+	// The origin check is skipped, because the socket is authenticated by the token in its first frame, not by a cookie.
 	socket, err := websocket.Accept(w, r, &websocket.AcceptOptions{InsecureSkipVerify: true})
 	if err != nil {
 		return // Accept has written the response.
@@ -53,7 +53,7 @@ func (h *handlers) streamEvents(w http.ResponseWriter, r *http.Request) {
 }
 
 // serveSocket returns the reason for closing the socket.
-func (h *handlers) serveSocket(r *http.Request, socket *websocket.Conn) error {
+func (h *Handlers) serveSocket(r *http.Request, socket *websocket.Conn) error {
 	setupCtx, cancelSetup := context.WithTimeout(r.Context(), handlerTimeout)
 	defer cancelSetup()
 	principal, err := h.authenticateSocket(setupCtx, socket)
@@ -93,7 +93,7 @@ func (h *handlers) serveSocket(r *http.Request, socket *websocket.Conn) error {
 	return err
 }
 
-func (h *handlers) authenticateSocket(ctx context.Context, socket *websocket.Conn) (auth.Principal, error) {
+func (h *Handlers) authenticateSocket(ctx context.Context, socket *websocket.Conn) (auth.Principal, error) {
 	readCtx, cancelRead := context.WithTimeout(ctx, authenticationTimeout)
 	defer cancelRead()
 	var authentication oapi.EventAuthentication

@@ -35,7 +35,7 @@ type exportedDocument struct {
 }
 
 // ExportUserData reads the database before the response begins, so a slow download holds no connection.
-func (h *handlers) ExportUserData(ctx context.Context, _ oapi.ExportUserDataRequestObject) (oapi.ExportUserDataResponseObject, error) {
+func (h *Handlers) ExportUserData(ctx context.Context, _ oapi.ExportUserDataRequestObject) (oapi.ExportUserDataResponseObject, error) {
 	principal := getPrincipal(ctx)
 	err := h.Limiter.Consume(ctx, exportsPerUser.For(principal.UserID.String()))
 	if _, isExceeded := errors.AsType[*ratelimit.ExceededError](err); isExceeded {

@@ -11,7 +11,7 @@ import (
 	"readdress.app/server/internal/postgres/db"
 )
 
-func (h *handlers) ListInstitutions(ctx context.Context, request oapi.ListInstitutionsRequestObject) (oapi.ListInstitutionsResponseObject, error) {
+func (h *Handlers) ListInstitutions(ctx context.Context, request oapi.ListInstitutionsRequestObject) (oapi.ListInstitutionsResponseObject, error) {
 	page, err := h.Institutions.ListActiveInstitutions(ctx, paging.Params(request.Params))
 	if err != nil {
 		return nil, err
@@ -25,7 +25,7 @@ func (h *handlers) ListInstitutions(ctx context.Context, request oapi.ListInstit
 	return oapi.ListInstitutions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-func (h *handlers) ListAdminInstitutions(ctx context.Context, request oapi.ListAdminInstitutionsRequestObject) (oapi.ListAdminInstitutionsResponseObject, error) {
+func (h *Handlers) ListAdminInstitutions(ctx context.Context, request oapi.ListAdminInstitutionsRequestObject) (oapi.ListAdminInstitutionsResponseObject, error) {
 	params := paging.Params{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
 	page, err := h.Institutions.SearchInstitutions(ctx, getPrincipal(ctx), getValueOrZero(request.Params.Query), params)
 	if err != nil {
@@ -44,38 +44,72 @@ func (h *handlers) ListAdminInstitutions(ctx context.Context, request oapi.ListA
 	return oapi.ListAdminInstitutions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-func (h *handlers) GetInstitution(ctx context.Context, request oapi.GetInstitutionRequestObject) (oapi.GetInstitutionResponseObject, error) {
+func (h *Handlers) GetInstitution(ctx context.Context, request oapi.GetInstitutionRequestObject) (oapi.GetInstitutionResponseObject, error) {
 	row, err := h.Institutions.GetInstitution(ctx, getPrincipal(ctx), request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return oapi.GetInstitution200JSONResponse(toAdminInstitution(row)), nil
+	return oapi.GetInstitution200JSONResponse(toAdminInstitution(row)), err
 }
 
-func (h *handlers) CreateInstitution(ctx context.Context, request oapi.CreateInstitutionRequestObject) (oapi.CreateInstitutionResponseObject, error) {
+func (h *Handlers) CreateInstitution(ctx context.Context, request oapi.CreateInstitutionRequestObject) (oapi.CreateInstitutionResponseObject, error) {
 	body := request.Body
 	row, err := h.Institutions.CreateInstitution(ctx, getPrincipal(ctx), institution.Changes{
 		Name: &body.Name, Category: (*string)(&body.Category), Email: &body.Email,
 		ReferenceLabel: body.ReferenceLabel, Keywords: body.Keywords, Active: body.Active,
 	})
-	if err != nil {
-		return nil, err
-	}
-	return oapi.CreateInstitution201JSONResponse(toAdminInstitution(row)), nil
+	return oapi.CreateInstitution201JSONResponse(toAdminInstitution(row)), err
 }
 
-func (h *handlers) UpdateInstitution(ctx context.Context, request oapi.UpdateInstitutionRequestObject) (oapi.UpdateInstitutionResponseObject, error) {
+func (h *Handlers) UpdateInstitution(ctx context.Context, request oapi.UpdateInstitutionRequestObject) (oapi.UpdateInstitutionResponseObject, error) {
 	body := request.Body
 	row, err := h.Institutions.UpdateInstitution(ctx, getPrincipal(ctx), request.ID, institution.Changes{
 		Name: body.Name, Category: (*string)(body.Category), Email: body.Email,
 		ReferenceLabel: body.ReferenceLabel, Keywords: body.Keywords, Active: body.Active,
 	})
-	if err != nil {
-		return nil, err
-	}
-	return oapi.UpdateInstitution200JSONResponse(toAdminInstitution(row)), nil
+	return oapi.UpdateInstitution200JSONResponse(toAdminInstitution(row)), err
 }
 
 func toAdminInstitution(row db.Institution) oapi.AdminInstitution {
 	return oapi.AdminInstitution{Institution: toInstitution(row), Email: row.Email, CreatedBy: getValueOrZero(row.CreatedBy), UpdatedAt: row.UpdatedAt}
+}
+
+func (h *Handlers) ImportInstitutions(ctx context.Context, request oapi.ImportInstitutionsRequestObject) (oapi.ImportInstitutionsResponseObject, error) {
+	file, err := findFilePart(request.Body)
+	if err != nil {
+		return nil, err
+	}
+	plan, err := h.Institutions.ImportInstitutions(ctx, getPrincipal(ctx), file, getValueOrZero(request.Params.DryRun))
+	if err != nil {
+		return nil, err
+	}
+	return oapi.ImportInstitutions200JSONResponse{
+		CreatedCount:    plan.CreatedCount,
+		UpdatedCount:    plan.UpdatedCount,
+		UnchangedCount:  plan.UnchangedCount,
+		Changes:         mapItems(plan.Changes, toImportChange),
+		DeactivatedRows: mapItems(plan.Deactivated, toImportRow),
+		IgnoredColumns:  append([]string{}, plan.IgnoredColumns...),
+		IgnoredSheets:   append([]string{}, plan.IgnoredSheets...),
+	}, nil
+}
+
+func toImportRow(entry institution.ImportEntry) oapi.ImportRow {
+	return oapi.ImportRow{
+		Row:      entry.RowNumber,
+		Name:     entry.Imported.Name,
+		Category: oapi.InstitutionCategory(entry.Imported.Category),
+		Email:    entry.Imported.Email,
+	}
+}
+
+func toImportChange(entry institution.ImportEntry) oapi.ImportChange {
+	change := oapi.ImportChange{ImportRow: toImportRow(entry), Action: oapi.ImportActionCreate, SimilarName: entry.SimilarName}
+	if existing := entry.Existing; existing != nil {
+		change.Action, change.InstitutionID = oapi.ImportActionUpdate, &existing.ID
+		if existing.Name != change.Name {
+			change.PreviousName = &existing.Name
+		}
+		if existing.Email != change.Email {
+			change.PreviousEmail = &existing.Email
+		}
+	}
+	return change
 }

@@ -11,6 +11,7 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/hosted"
+	"readdress.app/server/internal/ratelimit"
 )
 
 const (
@@ -108,4 +109,79 @@ type progressWriter struct {
 
 func (w *progressWriter) Write(buffer []byte) (int, error) {
 	return w.progress.transfer(w.ResponseWriter.Write, buffer)
+}
+
+// The most that one account may have in progress on one replica.
+const (
+	maxConcurrentUploads = 16
+	maxConcurrentExports = 3
+	maxConcurrentSockets = 20
+	// maxConcurrentProofCalls applies to proof checks, and separately to page images.
+	maxConcurrentProofCalls = 16
+)
+
+var exportsPerUser = ratelimit.Limit{Name: "exports per user", MaxCount: 20, Window: time.Hour}
+
+// createConcurrencyMiddleware returns a middleware that refuses a costly call over the account's
+// limit before its body is read. It follows authenticate.
+func (h *Handlers) createConcurrencyMiddleware() func(http.Handler) http.Handler {
+	uploads := ratelimit.NewConcurrencyLimiter(maxConcurrentUploads)
+	limiterByRoute := map[string]*ratelimit.ConcurrencyLimiter{
+		"/requests/{id}/documents":     uploads,
+		"/requests/{id}/copy":          uploads,
+		"/requests/{id}/proof-check":   ratelimit.NewConcurrencyLimiter(maxConcurrentProofCalls),
+		"/documents/{id}/pages/{page}": ratelimit.NewConcurrencyLimiter(maxConcurrentProofCalls),
+		"/me/export":                   ratelimit.NewConcurrencyLimiter(maxConcurrentExports),
+	}
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+			if limiter, isLimited := limiterByRoute[getRoutePattern(r)]; isLimited {
+				userID := getPrincipal(r.Context()).UserID
+				if !limiter.TryAcquire(userID) {
+					h.writeError(w, r, apperror.New(apperror.RateLimited, "the account has too many calls of this kind in progress"))
+					return
+				}
+				defer limiter.Release(userID)
+			}
+			next.ServeHTTP(w, r)
+		})
+	}
+}
+
+// A client that sends more, or for longer, is disconnected and may miss its error.
+const (
+	maxDiscardedBytes = 64 << 20
+	discardTimeout    = 30 * time.Second
+)
+
+// refuseOversizedUpload answers from the Content-Length header, before any of the body is stored.
+func (h *Handlers) refuseOversizedUpload(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		if r.ContentLength > maxUploadBodyBytes {
+			if code, isUpload := sizeErrorByUploadRoute[getRoutePattern(r)]; isUpload {
+				h.writeError(w, r, apperror.New(code, "the body has %d bytes, so its file is over the limit", r.ContentLength))
+				return
+			}
+		}
+		next.ServeHTTP(w, r)
+	})
+}
+
+// discardRefusedBody sends an error at once, then reads what the client is still sending. Closing the connection
+// instead would reset it, and a client that writes its whole body before it reads would see only a network error.
+func discardRefusedBody(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		unlimitedBody := r.Body
+		next.ServeHTTP(w, r)
+
+		recorder, ok := w.(middleware.WrapResponseWriter)
+		if !ok || recorder.Status() < http.StatusBadRequest || r.ContentLength == 0 || isClientGone(r) {
+			return
+		}
+		// Each error means that the body has ended or that the client is gone.
+		controller := http.NewResponseController(w)
+		_ = controller.SetReadDeadline(time.Now().Add(discardTimeout))
+		_ = controller.Flush()
+		_, _ = io.CopyN(io.Discard, unlimitedBody, maxDiscardedBytes)
+	})
 }

@@ -25,7 +25,7 @@ const (
 
 // negotiateNoticeJSON takes the calls to a notice's page that use JSON. A POST is selected by its Content-Type and not
 // by Accept, which many HTTP libraries set to JSON also when they send a form.
-func (h *handlers) negotiateNoticeJSON(page http.Handler) http.Handler {
+func (h *Handlers) negotiateNoticeJSON(page http.Handler) http.Handler {
 	readNotice := answerConditionalGet(http.HandlerFunc(h.getInstitutionNotice))
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		if getRoutePattern(r) != noticeRoute {
@@ -44,11 +44,11 @@ func (h *handlers) negotiateNoticeJSON(page http.Handler) http.Handler {
 	})
 }
 
-func (h *handlers) openNotice(r *http.Request) (notice.Notice, error) {
+func (h *Handlers) openNotice(r *http.Request) (notice.Notice, error) {
 	return h.Notices.OpenNotice(r.Context(), chi.URLParam(r, "token"), getClientIP(r.Context()))
 }
 
-func (h *handlers) getInstitutionNotice(w http.ResponseWriter, r *http.Request) {
+func (h *Handlers) getInstitutionNotice(w http.ResponseWriter, r *http.Request) {
 	opened, err := h.openNotice(r)
 	if err != nil {
 		h.writeNoticeError(w, r, err)
@@ -58,7 +58,7 @@ func (h *handlers) getInstitutionNotice(w http.ResponseWriter, r *http.Request) 
 	_ = json.NewEncoder(w).Encode(toInstitutionNotice(opened)) // An error means that the client is gone.
 }
 
-func (h *handlers) answerInstitutionNotice(w http.ResponseWriter, r *http.Request) {
+func (h *Handlers) answerInstitutionNotice(w http.ResponseWriter, r *http.Request) {
 	opened, err := h.openNotice(r)
 	if err != nil {
 		h.writeNoticeError(w, r, err)
@@ -77,7 +77,7 @@ func (h *handlers) answerInstitutionNotice(w http.ResponseWriter, r *http.Reques
 	h.getInstitutionNotice(w, r)
 }
 
-func (h *handlers) writeNoticeError(w http.ResponseWriter, r *http.Request, err error) {
+func (h *Handlers) writeNoticeError(w http.ResponseWriter, r *http.Request, err error) {
 	exceeded, isExceeded := errors.AsType[*ratelimit.ExceededError](err)
 	switch {
 	case isExceeded:

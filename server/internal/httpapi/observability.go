@@ -21,7 +21,7 @@ func getRequestID(ctx context.Context) string {
 
 // observeRequest assigns the request id, and logs and measures the request.
 // It records the route pattern and never the path, which can hold a notice token.
-func (h *handlers) observeRequest(next http.Handler) http.Handler {
+func (h *Handlers) observeRequest(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		startedAt := time.Now()
 		requestID := rand.Text()
@@ -44,7 +44,7 @@ func (h *handlers) observeRequest(next http.Handler) http.Handler {
 	})
 }
 
-func (h *handlers) recoverPanic(next http.Handler) http.Handler {
+func (h *Handlers) recoverPanic(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		defer func() {
 			switch recovered := recover(); recovered {

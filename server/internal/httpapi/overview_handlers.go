@@ -8,13 +8,13 @@ import (
 	"readdress.app/server/internal/overview"
 )
 
-func (h *handlers) GetOverview(ctx context.Context, request oapi.GetOverviewRequestObject) (oapi.GetOverviewResponseObject, error) {
+func (h *Handlers) GetOverview(ctx context.Context, request oapi.GetOverviewRequestObject) (oapi.GetOverviewResponseObject, error) {
 	period := overview.Period{DayCount: request.Params.Days, TimeZone: request.Params.TimeZone}
 	figures, err := h.Overview.GetOverview(ctx, getPrincipal(ctx), period)
 	return oapi.GetOverview200JSONResponse(toOverview(figures)), err
 }
 
-func (h *handlers) ExportOverview(ctx context.Context, request oapi.ExportOverviewRequestObject) (oapi.ExportOverviewResponseObject, error) {
+func (h *Handlers) ExportOverview(ctx context.Context, request oapi.ExportOverviewRequestObject) (oapi.ExportOverviewResponseObject, error) {
 	period := overview.Period{DayCount: request.Params.Days, TimeZone: request.Params.TimeZone}
 	figures, err := h.Overview.GetOverview(ctx, getPrincipal(ctx), period)
 	return overviewCSVResponse{figures}, err

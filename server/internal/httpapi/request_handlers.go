@@ -10,15 +10,12 @@ import (
 	"readdress.app/server/internal/paging"
 )
 
-func (h *handlers) ListRequests(ctx context.Context, request oapi.ListRequestsRequestObject) (oapi.ListRequestsResponseObject, error) {
+func (h *Handlers) ListRequests(ctx context.Context, request oapi.ListRequestsRequestObject) (oapi.ListRequestsResponseObject, error) {
 	page, err := h.Requests.ListRequests(ctx, getPrincipal(ctx), paging.Params(request.Params))
-	if err != nil {
-		return nil, err
-	}
-	return oapi.ListRequests200JSONResponse{Items: mapItems(page.Items, toRequest), NextCursor: page.NextCursor}, nil
+	return oapi.ListRequests200JSONResponse{Items: mapItems(page.Items, toRequest), NextCursor: page.NextCursor}, err
 }
 
-func (h *handlers) GetLastApprovedRequest(ctx context.Context, _ oapi.GetLastApprovedRequestRequestObject) (oapi.GetLastApprovedRequestResponseObject, error) {
+func (h *Handlers) GetLastApprovedRequest(ctx context.Context, _ oapi.GetLastApprovedRequestRequestObject) (oapi.GetLastApprovedRequestResponseObject, error) {
 	request, isFound, err := h.Requests.FindLastApprovedRequest(ctx, getPrincipal(ctx))
 	if err != nil || !isFound {
 		return oapi.GetLastApprovedRequest200JSONResponse{}, err
@@ -26,12 +23,12 @@ func (h *handlers) GetLastApprovedRequest(ctx context.Context, _ oapi.GetLastApp
 	return oapi.GetLastApprovedRequest200JSONResponse{Request: new(toRequest(request))}, nil
 }
 
-func (h *handlers) GetRequest(ctx context.Context, request oapi.GetRequestRequestObject) (oapi.GetRequestResponseObject, error) {
+func (h *Handlers) GetRequest(ctx context.Context, request oapi.GetRequestRequestObject) (oapi.GetRequestResponseObject, error) {
 	detail, err := h.loadRequesterView(ctx, request.ID)
 	return oapi.GetRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) SubmitRequest(ctx context.Context, request oapi.SubmitRequestRequestObject) (oapi.SubmitRequestResponseObject, error) {
+func (h *Handlers) SubmitRequest(ctx context.Context, request oapi.SubmitRequestRequestObject) (oapi.SubmitRequestResponseObject, error) {
 	body := request.Body
 	submission := addresschange.Submission{
 		RequestID: body.ID, Content: body.RequestContent,
@@ -44,7 +41,7 @@ func (h *handlers) SubmitRequest(ctx context.Context, request oapi.SubmitRequest
 	return oapi.SubmitRequest201JSONResponse(detail), err
 }
 
-func (h *handlers) ResubmitRequest(ctx context.Context, request oapi.ResubmitRequestRequestObject) (oapi.ResubmitRequestResponseObject, error) {
+func (h *Handlers) ResubmitRequest(ctx context.Context, request oapi.ResubmitRequestRequestObject) (oapi.ResubmitRequestResponseObject, error) {
 	body := request.Body
 	if err := h.Requests.ResubmitRequest(ctx, getPrincipal(ctx), request.ID, body.ExpectedVersion, body.RequestContent); err != nil {
 		return nil, err
@@ -53,7 +50,7 @@ func (h *handlers) ResubmitRequest(ctx context.Context, request oapi.ResubmitReq
 	return oapi.ResubmitRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) WithdrawRequest(ctx context.Context, request oapi.WithdrawRequestRequestObject) (oapi.WithdrawRequestResponseObject, error) {
+func (h *Handlers) WithdrawRequest(ctx context.Context, request oapi.WithdrawRequestRequestObject) (oapi.WithdrawRequestResponseObject, error) {
 	if err := h.Requests.WithdrawRequest(ctx, getPrincipal(ctx), request.ID); err != nil {
 		return nil, err
 	}
@@ -61,10 +58,31 @@ func (h *handlers) WithdrawRequest(ctx context.Context, request oapi.WithdrawReq
 	return oapi.WithdrawRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) loadRequesterView(ctx context.Context, requestID uuid.UUID) (oapi.RequestDetail, error) {
+func (h *Handlers) loadRequesterView(ctx context.Context, requestID uuid.UUID) (oapi.RequestDetail, error) {
 	detail, err := h.Requests.GetRequestDetail(ctx, getPrincipal(ctx), requestID)
 	if err != nil {
 		return oapi.RequestDetail{}, err
 	}
 	return toRequestDetail(detail, false), nil
+}
+
+func (h *Handlers) CancelMove(ctx context.Context, request oapi.CancelMoveRequestObject) (oapi.CancelMoveResponseObject, error) {
+	if err := h.Requests.CancelMove(ctx, getPrincipal(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	detail, err := h.loadRequesterView(ctx, request.ID)
+	return oapi.CancelMove200JSONResponse(detail), err
+}
+
+func (h *Handlers) RecallMove(ctx context.Context, request oapi.RecallMoveRequestObject) (oapi.RecallMoveResponseObject, error) {
+	if err := h.Requests.RecallMove(ctx, getPrincipal(ctx), request.ID, request.Body.Note); err != nil {
+		return nil, err
+	}
+	detail, err := h.loadAdminView(ctx, request.ID)
+	return oapi.RecallMove200JSONResponse(detail), err
+}
+
+func (h *Handlers) GetReviewTime(ctx context.Context, _ oapi.GetReviewTimeRequestObject) (oapi.GetReviewTimeResponseObject, error) {
+	usualSeconds, err := h.Requests.GetUsualReviewSeconds(ctx)
+	return oapi.GetReviewTime200JSONResponse{UsualSeconds: usualSeconds}, err
 }

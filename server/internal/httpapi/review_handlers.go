@@ -11,42 +11,30 @@ import (
 	"readdress.app/server/internal/postgres/db"
 )
 
-func (h *handlers) ListQueue(ctx context.Context, request oapi.ListQueueRequestObject) (oapi.ListQueueResponseObject, error) {
+func (h *Handlers) ListQueue(ctx context.Context, request oapi.ListQueueRequestObject) (oapi.ListQueueResponseObject, error) {
 	params := request.Params
 	filter := addresschange.QueueFilter{Status: (*db.RequestStatus)(params.Status), Query: getValueOrZero(params.Query)}
 	page, err := h.Requests.ListQueue(ctx, getPrincipal(ctx), filter, paging.Params{Cursor: params.Cursor, Limit: params.Limit})
-	if err != nil {
-		return nil, err
-	}
-	return oapi.ListQueue200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, nil
+	return oapi.ListQueue200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, err
 }
 
-func (h *handlers) ListAssignedRequests(ctx context.Context, request oapi.ListAssignedRequestsRequestObject) (oapi.ListAssignedRequestsResponseObject, error) {
+func (h *Handlers) ListAssignedRequests(ctx context.Context, request oapi.ListAssignedRequestsRequestObject) (oapi.ListAssignedRequestsResponseObject, error) {
 	page, err := h.Requests.ListAssignedRequests(ctx, getPrincipal(ctx), paging.Params{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
-	if err != nil {
-		return nil, err
-	}
-	return oapi.ListAssignedRequests200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, nil
+	return oapi.ListAssignedRequests200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, err
 }
 
-func (h *handlers) GetQueueCounts(ctx context.Context, _ oapi.GetQueueCountsRequestObject) (oapi.GetQueueCountsResponseObject, error) {
+func (h *Handlers) GetQueueCounts(ctx context.Context, _ oapi.GetQueueCountsRequestObject) (oapi.GetQueueCountsResponseObject, error) {
 	counts, err := h.Requests.GetQueueCounts(ctx, getPrincipal(ctx))
-	if err != nil {
-		return nil, err
-	}
-	return oapi.GetQueueCounts200JSONResponse(toQueueCounts(counts)), nil
+	return oapi.GetQueueCounts200JSONResponse(toQueueCounts(counts)), err
 }
 
-func (h *handlers) GetQueueChanges(ctx context.Context, request oapi.GetQueueChangesRequestObject) (oapi.GetQueueChangesResponseObject, error) {
+func (h *Handlers) GetQueueChanges(ctx context.Context, request oapi.GetQueueChangesRequestObject) (oapi.GetQueueChangesResponseObject, error) {
 	items, err := h.Requests.ListQueueItemsByID(ctx, getPrincipal(ctx), getValueOrZero(request.Params.IDs))
 	if err != nil {
 		return nil, err
 	}
 	counts, err := h.Requests.GetQueueCounts(ctx, getPrincipal(ctx))
-	if err != nil {
-		return nil, err
-	}
-	return oapi.GetQueueChanges200JSONResponse{Items: mapItems(items, toQueueItem), Counts: toQueueCounts(counts)}, nil
+	return oapi.GetQueueChanges200JSONResponse{Items: mapItems(items, toQueueItem), Counts: toQueueCounts(counts)}, err
 }
 
 func toQueueCounts(counts db.GetQueueCountsRow) oapi.QueueCounts {
@@ -61,12 +49,12 @@ func toQueueCounts(counts db.GetQueueCountsRow) oapi.QueueCounts {
 	}
 }
 
-func (h *handlers) GetRequestForReview(ctx context.Context, request oapi.GetRequestForReviewRequestObject) (oapi.GetRequestForReviewResponseObject, error) {
+func (h *Handlers) GetRequestForReview(ctx context.Context, request oapi.GetRequestForReviewRequestObject) (oapi.GetRequestForReviewResponseObject, error) {
 	detail, err := h.loadAdminView(ctx, request.ID)
 	return oapi.GetRequestForReview200JSONResponse(detail), err
 }
 
-func (h *handlers) OpenRequest(ctx context.Context, request oapi.OpenRequestRequestObject) (oapi.OpenRequestResponseObject, error) {
+func (h *Handlers) OpenRequest(ctx context.Context, request oapi.OpenRequestRequestObject) (oapi.OpenRequestResponseObject, error) {
 	if err := h.Requests.OpenRequest(ctx, getPrincipal(ctx), request.ID); err != nil {
 		return nil, err
 	}
@@ -74,7 +62,7 @@ func (h *handlers) OpenRequest(ctx context.Context, request oapi.OpenRequestRequ
 	return oapi.OpenRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) ClaimNextRequest(ctx context.Context, request oapi.ClaimNextRequestRequestObject) (oapi.ClaimNextRequestResponseObject, error) {
+func (h *Handlers) ClaimNextRequest(ctx context.Context, request oapi.ClaimNextRequestRequestObject) (oapi.ClaimNextRequestResponseObject, error) {
 	requestID, err := h.Requests.ClaimNextRequest(ctx, getPrincipal(ctx), request.Params.ClaimID)
 	if err != nil {
 		return nil, err
@@ -83,7 +71,7 @@ func (h *handlers) ClaimNextRequest(ctx context.Context, request oapi.ClaimNextR
 	return oapi.ClaimNextRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) ReleaseRequest(ctx context.Context, request oapi.ReleaseRequestRequestObject) (oapi.ReleaseRequestResponseObject, error) {
+func (h *Handlers) ReleaseRequest(ctx context.Context, request oapi.ReleaseRequestRequestObject) (oapi.ReleaseRequestResponseObject, error) {
 	note := getValueOrZero(getValueOrZero(request.Body).Note)
 	if err := h.Requests.ReleaseRequest(ctx, getPrincipal(ctx), request.ID, note); err != nil {
 		return nil, err
@@ -92,7 +80,7 @@ func (h *handlers) ReleaseRequest(ctx context.Context, request oapi.ReleaseReque
 	return oapi.ReleaseRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) ApproveRequest(ctx context.Context, request oapi.ApproveRequestRequestObject) (oapi.ApproveRequestResponseObject, error) {
+func (h *Handlers) ApproveRequest(ctx context.Context, request oapi.ApproveRequestRequestObject) (oapi.ApproveRequestResponseObject, error) {
 	approval := addresschange.Approval{
 		ExpectedVersion: request.Body.ExpectedVersion,
 		AttachDocuments: getValueOrZero(request.Body.AttachDocuments),
@@ -104,7 +92,7 @@ func (h *handlers) ApproveRequest(ctx context.Context, request oapi.ApproveReque
 	return oapi.ApproveRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) RejectRequest(ctx context.Context, request oapi.RejectRequestRequestObject) (oapi.RejectRequestResponseObject, error) {
+func (h *Handlers) RejectRequest(ctx context.Context, request oapi.RejectRequestRequestObject) (oapi.RejectRequestResponseObject, error) {
 	rejection := addresschange.Rejection{
 		ExpectedVersion: request.Body.ExpectedVersion,
 		Note:            request.Body.Note,
@@ -117,7 +105,7 @@ func (h *handlers) RejectRequest(ctx context.Context, request oapi.RejectRequest
 	return oapi.RejectRequest200JSONResponse(detail), err
 }
 
-func (h *handlers) loadAdminView(ctx context.Context, requestID uuid.UUID) (oapi.RequestDetail, error) {
+func (h *Handlers) loadAdminView(ctx context.Context, requestID uuid.UUID) (oapi.RequestDetail, error) {
 	review, err := h.Requests.GetReview(ctx, getPrincipal(ctx), requestID)
 	if err != nil {
 		return oapi.RequestDetail{}, err

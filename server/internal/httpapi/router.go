@@ -2,9 +2,10 @@
 package httpapi
 
 import (
-	"context"
+	"compress/gzip"
 	"log/slog"
 	"net/http"
+	"slices"
 	"strings"
 
 	"github.com/go-chi/chi/v5"
@@ -21,6 +22,7 @@ import (
 	"readdress.app/server/internal/metrics"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/overview"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/usermail"
@@ -40,28 +42,23 @@ type Services struct {
 	UserMail     *usermail.Service
 }
 
-// Dependencies holds what the handlers and the middleware use.
-type Dependencies struct {
+// Handlers implements oapi.StrictServerInterface and the middleware, with one file per area.
+type Handlers struct {
 	Services
+	Database              *postgres.Database
 	Logger                *slog.Logger
 	Metrics               *metrics.Metrics
 	PublicURL             string
 	Operator              config.Operator
 	DocumentRetentionDays *int
 	TrustedProxies        config.ProxyRanges
-	// CheckDependencies returns an error while the server cannot serve requests.
-	CheckDependencies func(context.Context) error
-}
 
-// handlers implements oapi.StrictServerInterface, with one file per area.
-type handlers struct {
-	Dependencies
 	socketLimiter *ratelimit.ConcurrencyLimiter
 }
 
 // NewRouter returns the handler for every route.
-func NewRouter(dependencies Dependencies) http.Handler {
-	h := &handlers{Dependencies: dependencies, socketLimiter: ratelimit.NewConcurrencyLimiter(maxConcurrentSockets)}
+func NewRouter(h *Handlers) http.Handler {
+	h.socketLimiter = ratelimit.NewConcurrencyLimiter(maxConcurrentSockets)
 	pages := &hosted.Pages{
 		Accounts:              h.Accounts,
 		Notices:               h.Notices,
@@ -116,3 +113,28 @@ func isBrowserNavigation(r *http.Request) bool {
 func getRoutePattern(r *http.Request) string {
 	return chi.RouteContext(r.Context()).RoutePattern()
 }
+
+// setSecurityHeaders sets the strictest defaults. A hosted page replaces the content security policy,
+// and a static asset the cache policy.
+func (h *Handlers) setSecurityHeaders(next http.Handler) http.Handler {
+	usesTLS := strings.HasPrefix(h.PublicURL, "https://")
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		header := w.Header()
+		header.Set("Cache-Control", "no-store")
+		header.Set("Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'")
+		header.Set("Referrer-Policy", "no-referrer")
+		header.Set("X-Content-Type-Options", "nosniff")
+		if usesTLS {
+			header.Set("Strict-Transport-Security", "max-age=31536000")
+		}
+		next.ServeHTTP(w, r)
+	})
+}
+
+// sharedListRoutes return large lists that are the same for every caller, so their compressed size reveals nothing.
+var sharedListRoutes = []string{"/address-formats", "/institutions"}
+
+var compressSharedLists = middleware.Maybe(
+	middleware.Compress(gzip.BestSpeed),
+	func(r *http.Request) bool { return slices.Contains(sharedListRoutes, getRoutePattern(r)) },
+)

@@ -11,7 +11,7 @@ func TestStrictTransportSecurityFollowsThePublicURL(t *testing.T) {
 		"https://readdress.example": "max-age=31536000",
 		"http://localhost:8080":     "",
 	} {
-		h := &handlers{Dependencies: Dependencies{PublicURL: publicURL}}
+		h := &Handlers{PublicURL: publicURL}
 		recorder := httptest.NewRecorder()
 
 		h.setSecurityHeaders(http.NotFoundHandler()).ServeHTTP(recorder, httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/", nil))

@@ -20,7 +20,7 @@ func TestEmailCellIsReadInMailAndSpreadsheetFormats(t *testing.T) {
 }
 
 func TestApostropheWithinAnAddressIsKept(t *testing.T) {
-	expectEqual(t, "rows", describeRows(parseFile(t, headerLine+"'t Hoekje,other,o'neill@hoekje.example")),
+	expectEqual(t, "rows", formatRows(parseFile(t, headerLine+"'t Hoekje,other,o'neill@hoekje.example")),
 		[]string{"'t Hoekje|other|o'neill@hoekje.example"})
 }
 

@@ -38,13 +38,13 @@ func parseCSV(content []byte) (importFile, error) {
 	var bestReader recordReader
 	for _, delimiter := range delimiters {
 		reader := newCSVReader(decoded, delimiter)
-		candidate, err := readClosestHeader(reader)
+		parsedHeader, err := readClosestHeader(reader)
 		if err != nil {
 			return importFile{}, err
 		}
-		columnCount, bestColumnCount := len(candidate.indexesByColumn), len(best.indexesByColumn)
-		if columnCount > bestColumnCount || (columnCount == bestColumnCount && candidate.number > best.number) {
-			best, bestReader = candidate, reader
+		columnCount, bestColumnCount := len(parsedHeader.indexesByColumn), len(best.indexesByColumn)
+		if columnCount > bestColumnCount || (columnCount == bestColumnCount && parsedHeader.number > best.number) {
+			best, bestReader = parsedHeader, reader
 		}
 	}
 	best.isDelimited = true

@@ -29,7 +29,7 @@ func TestPairedQuotesArePartOfAName(t *testing.T) {
 		`"12"" Pipes"`:             `12" Pipes`,
 	} {
 		file := parseFile(t, headerLine+cell+",school,a@example.com\n"+cleanRows)
-		expectEqual(t, cell, describeRows(file), append([]string{expected + "|school|a@example.com"}, cleanDescriptions...))
+		expectEqual(t, cell, formatRows(file), append([]string{expected + "|school|a@example.com"}, cleanDescriptions...))
 	}
 }
 
@@ -61,10 +61,10 @@ func TestCSVReaderParsesOutputOfEncodingCSV(t *testing.T) {
 
 func TestEmptyCellsMayFillTheWidthOfASheet(t *testing.T) {
 	file := parseFile(t, strings.ReplaceAll(cleanFile, "\n", strings.Repeat(",", maxCSVColumns-3)+"\n"))
-	expectEqual(t, "rows", describeRows(file), cleanDescriptions)
+	expectEqual(t, "rows", formatRows(file), cleanDescriptions)
 }
 
-func TestTwoMegabytesOfCommasAreRefusedInLittleMemory(t *testing.T) {
+func TestFileOfCommasIsRefusedWithBoundedAllocation(t *testing.T) {
 	for _, prefix := range []string{"", headerLine} {
 		content := prefix + strings.Repeat(",", maxImportBytes-len(prefix))
 		expectBoundedAllocation(t, 40<<20, func() { expectImportError(t, content, apperror.ImportTooLarge) })

@@ -29,7 +29,7 @@ func parseFile(t *testing.T, content string) importFile {
 	return file
 }
 
-func describeRows(file importFile) []string {
+func formatRows(file importFile) []string {
 	var descriptions []string
 	for _, row := range file.rows {
 		descriptions = append(descriptions, fmt.Sprintf("%s|%s|%s", row.institution.Name, row.institution.Category, row.institution.Email))
@@ -91,7 +91,7 @@ func TestSpreadsheetExportsGiveTheSameRowsAsACleanFile(t *testing.T) {
 		"Spanish labels":       "Nombre;Categoría;Correo electrónico\nCrédit Nord;Banco;mail@nord.example\nHale, Ward & Co;Aseguradora;post@hale.example",
 	} {
 		t.Run(name, func(t *testing.T) {
-			expectEqual(t, "rows", describeRows(parseFile(t, content)), cleanDescriptions)
+			expectEqual(t, "rows", formatRows(parseFile(t, content)), cleanDescriptions)
 		})
 	}
 }

@@ -66,8 +66,8 @@ func readClosestHeader(reader recordReader) (header, error) {
 		case err != nil:
 			return header{}, err
 		}
-		if candidate := parseHeader(current); len(candidate.indexesByColumn) > len(closest.indexesByColumn) {
-			closest = candidate
+		if parsedHeader := parseHeader(current); len(parsedHeader.indexesByColumn) > len(closest.indexesByColumn) {
+			closest = parsedHeader
 		}
 		if len(closest.listMissingColumns()) == 0 {
 			break
@@ -101,7 +101,7 @@ func (h header) listMissingColumns() []string {
 	return slices.DeleteFunc(slices.Clone(columns), func(column string) bool { return h.indexesByColumn[column] != nil })
 }
 
-// validate returns a refusal unless the header names each column exactly once.
+// validate returns an error unless the header names each column exactly once.
 func (h header) validate() error {
 	if missingColumns := h.listMissingColumns(); len(missingColumns) > 0 {
 		return apperror.New(apperror.ImportColumnsMissing,
@@ -109,11 +109,11 @@ func (h header) validate() error {
 	}
 	for _, column := range columns {
 		if indexes := h.indexesByColumn[column]; len(indexes) > 1 {
-			refusal := apperror.New(apperror.ImportColumnsMissing, "the header row has more than one %s column: keep one", column)
-			refusal.RowErrors = []apperror.RowError{
-				{Row: h.number, Column: column, Code: apperror.FieldDuplicate, Value: h.describeColumn(indexes[1])},
+			appErr := apperror.New(apperror.ImportColumnsMissing, "the header row has more than one %s column: keep one", column)
+			appErr.RowErrors = []apperror.RowError{
+				{Row: h.number, Column: column, Code: apperror.FieldDuplicate, Value: h.formatColumnLabel(indexes[1])},
 			}
-			return refusal
+			return appErr
 		}
 	}
 	return nil
@@ -140,8 +140,8 @@ func (h header) isIgnored(cellIndex int) bool {
 	return !slices.ContainsFunc(columns, func(column string) bool { return h.indexesByColumn[column][0] == cellIndex })
 }
 
-// describeColumn returns the label at cellIndex, or the column's letter if it has no label.
-func (h header) describeColumn(cellIndex int) string {
+// formatColumnLabel returns the label at cellIndex, or the column's letter if it has no label.
+func (h header) formatColumnLabel(cellIndex int) string {
 	if cellIndex < len(h.cells) && hasText(h.cells[cellIndex]) {
 		return truncateValue(h.cells[cellIndex])
 	}

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"io"
 	"maps"
+	"net/url"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -16,9 +18,9 @@ import (
 const (
 	maxImportRows     = 10_000
 	maxIgnoredColumns = 100
-	// The refusal lists maxRowErrors errors, and its message describes maxDescribedErrors of them.
+	// The error lists maxRowErrors errors, and its message describes maxErrorsInMessage of them.
 	maxRowErrors        = 100
-	maxDescribedErrors  = 5
+	maxErrorsInMessage  = 5
 	maxErrorValueLength = 160
 )
 
@@ -60,13 +62,13 @@ func parseRows(fileHeader header, reader recordReader) (importFile, error) {
 		case errors.Is(err, io.EOF) && rowCount == 0:
 			return importFile{}, apperror.New(apperror.FileEmpty, "the file has no rows below its header")
 		case errors.Is(err, io.EOF):
-			return importFile{rows: parser.rows, ignoredColumns: parser.listIgnoredColumns()}, parser.getRefusal()
+			return importFile{rows: parser.rows, ignoredColumns: parser.listIgnoredColumns()}, parser.buildRowsError()
 		case errors.Is(err, errUnmatchedQuote):
 			// The rest of the file cannot be split into rows reliably.
 			parser.rowErrors = append(parser.rowErrors, apperror.RowError{
 				Row: current.number, Column: fileHeader.getColumnAt(len(current.cells)), Code: apperror.FieldInvalidCharacters, Value: `"`,
 			})
-			return importFile{}, parser.getRefusal()
+			return importFile{}, parser.buildRowsError()
 		case err != nil:
 			return importFile{}, err
 		case slices.ContainsFunc(current.cells, hasText) && !fileHeader.isRepeatedIn(current.cells):
@@ -138,27 +140,27 @@ func (p *rowParser) recordIgnoredColumns(cells []string) {
 func (p *rowParser) listIgnoredColumns() []string {
 	var labels []string
 	for _, index := range slices.Sorted(maps.Keys(p.ignoredIndexes)) {
-		labels = append(labels, p.header.describeColumn(index))
+		labels = append(labels, p.header.formatColumnLabel(index))
 	}
 	return labels
 }
 
-func (p *rowParser) getRefusal() error {
+func (p *rowParser) buildRowsError() error {
 	if len(p.rowErrors) == 0 {
 		return nil
 	}
 	var descriptions []string
-	for _, rowError := range p.rowErrors[:min(len(p.rowErrors), maxDescribedErrors)] {
-		descriptions = append(descriptions, DescribeRowError(rowError))
+	for _, rowError := range p.rowErrors[:min(len(p.rowErrors), maxErrorsInMessage)] {
+		descriptions = append(descriptions, FormatRowError(rowError))
 	}
-	refusal := apperror.New(apperror.ImportRowsInvalid,
+	appErr := apperror.New(apperror.ImportRowsInvalid,
 		"nothing was imported; invalid cells (%d): %s", len(p.rowErrors), strings.Join(descriptions, "; "))
-	refusal.RowErrors = p.rowErrors[:min(len(p.rowErrors), maxRowErrors)]
-	return refusal
+	appErr.RowErrors = p.rowErrors[:min(len(p.rowErrors), maxRowErrors)]
+	return appErr
 }
 
-// DescribeRowError names the cell, its value and the reason in one line.
-func DescribeRowError(rowError apperror.RowError) string {
+// FormatRowError names the cell, its value and the reason in one line.
+func FormatRowError(rowError apperror.RowError) string {
 	reason := string(rowError.Code)
 	if rowError.Cause != "" {
 		reason = adviceByCause[rowError.Cause]
@@ -175,4 +177,77 @@ func truncateValue(value string) string {
 func hasText(cell string) bool {
 	normalized, _ := text.NormalizeParagraphs(cell)
 	return normalized != ""
+}
+
+const mailtoScheme = "mailto:"
+
+// categoryLabels lists the accepted labels besides the category's own value, as foldLabel returns them.
+var categoryLabels = map[db.InstitutionCategory][]string{
+	db.InstitutionCategoryBank:       {"banks", "banco", "bancos"},
+	db.InstitutionCategoryInsurer:    {"insurers", "insurance", "insurances", "aseguradora", "aseguradoras"},
+	db.InstitutionCategoryEmployer:   {"employers", "empleador", "empleadores", "empresa", "empresas"},
+	db.InstitutionCategoryGovernment: {"governments", "gobierno", "gobiernos", "administracion", "administraciones"},
+	db.InstitutionCategoryUtility:    {"utilities", "suministro", "suministros"},
+	db.InstitutionCategorySchool:     {"schools", "escuela", "escuelas", "centroeducativo", "centroseducativos"},
+	db.InstitutionCategoryOther:      {"others", "otro", "otra", "otros", "otras"},
+}
+
+var (
+	displayNamePattern = regexp.MustCompile(`^([^<>]*)<([^<>]*)>$`)
+	// formulaErrorPattern matches what a spreadsheet shows in place of a value, in any language: #N/A, #REF!,
+	// #¿NOMBRE?, #NV, #### and Err:502.
+	formulaErrorPattern = regexp.MustCompile(
+		`^(#[¡¿]?\p{Lu}[\p{Lu}\d/_. ]*[!?]|#\p{Lu}[/.]\p{Lu}\.?|#N[BV]|#GETTING_DATA|#{3,}|Err:\d{3})$`)
+	// lostLetterPattern matches a question mark that does not end a word, so "Which?" is a valid name.
+	lostLetterPattern = regexp.MustCompile(`(^|[^\pL\pM\pN])\?|\?[\pL\pN]`)
+)
+
+// parseCategory returns an unknown label as it is, for validateInstitution to refuse.
+func parseCategory(label string) db.InstitutionCategory {
+	folded := foldLabel(label)
+	for category, labels := range categoryLabels {
+		if folded == string(category) || slices.Contains(labels, folded) {
+			return category
+		}
+	}
+	return db.InstitutionCategory(strings.TrimSpace(label))
+}
+
+// parseEmailCell returns the address of a cell as mail programs and spreadsheets write it: `Name <a@b>`,
+// `mailto:a@b`, `a@b;` or `'a@b`. A cell with several addresses stays invalid.
+func parseEmailCell(cell string) string {
+	address := trimAddress(cell)
+	if match := displayNamePattern.FindStringSubmatch(address); match != nil {
+		displayName, bracketed := trimAddress(match[1]), trimAddress(match[2])
+		if !strings.Contains(displayName, "@") || strings.EqualFold(displayName, bracketed) {
+			return bracketed
+		}
+	}
+	return address
+}
+
+// trimAddress removes the separators, the quotes and the mailto link around an address.
+func trimAddress(value string) string {
+	address, _ := text.NormalizeName(value)
+	address = strings.Trim(address, " ;,'‘’\"\u200b\u200e\u200f\u202a\u202c\ufeff")
+	if !strings.HasPrefix(strings.ToLower(address), mailtoScheme) {
+		return address
+	}
+	address, _, _ = strings.Cut(address[strings.Index(address, ":")+1:], "?")
+	if unescaped, err := url.PathUnescape(address); err == nil {
+		return strings.TrimSpace(unescaped)
+	}
+	return address
+}
+
+// findSpreadsheetDamage returns the way in which a spreadsheet has replaced the cell's value, or "" if it has not.
+func findSpreadsheetDamage(column, cell string) apperror.RowErrorCause {
+	switch value := strings.TrimSpace(cell); {
+	case formulaErrorPattern.MatchString(value):
+		return apperror.CauseFormulaError
+	case column == nameColumn && lostLetterPattern.MatchString(value):
+		return apperror.CauseQuestionMarks
+	default:
+		return ""
+	}
 }

@@ -1,9 +1,14 @@
 package institution
 
 import (
+	"archive/zip"
 	"bytes"
+	"encoding/xml"
+	"errors"
 	"io"
+	"path"
 	"slices"
+	"strings"
 
 	"github.com/xuri/excelize/v2"
 
@@ -44,17 +49,17 @@ func parseWorkbook(content []byte) (importFile, error) {
 		if err := reader.openSheet(workbook, sheetName); err != nil {
 			return importFile{}, err
 		}
-		candidate, err := readClosestHeader(reader)
+		parsedHeader, err := readClosestHeader(reader)
 		if err != nil {
 			return importFile{}, err
 		}
-		if len(candidate.listMissingColumns()) == 0 {
-			file, err := parseRows(candidate, reader)
+		if len(parsedHeader.listMissingColumns()) == 0 {
+			file, err := parseRows(parsedHeader, reader)
 			file.ignoredSheets = slices.Delete(sheetNames, index, index+1)
 			return file, err
 		}
-		if len(candidate.indexesByColumn) > len(closest.indexesByColumn) {
-			closest = candidate
+		if len(parsedHeader.indexesByColumn) > len(closest.indexesByColumn) {
+			closest = parsedHeader
 		}
 	}
 	return importFile{}, closest.validate()
@@ -104,4 +109,123 @@ func (r *sheetReader) readRecord() (record, error) {
 
 func refuseLargeWorkbook(excessFormat string, limit int) error {
 	return apperror.New(apperror.ImportTooLarge, "the workbook has "+excessFormat+": copy the three columns into a new one", limit)
+}
+
+const (
+	maxUnpackedBytes = 16 << 20
+	maxSheets        = 200
+	// maxLoadedElements applies outside the sheets, where excelize loads each element into a struct of up to 120 bytes.
+	maxLoadedElements = 250_000
+	// excelize copies a shared string for each cell, so a row takes up to maxRowValues × maxStringBytes.
+	maxRowValues   = 500
+	maxStringBytes = 64 << 10
+	maxXMLDepth    = 100
+)
+
+// extractCheckedParts returns an archive with only the XML parts of content, after checking the limits that bound
+// excelize's memory. The other parts are left out, because a relationship can make excelize parse a part of any name.
+// It also refuses a damaged part, which excelize would read as a shorter sheet without an error.
+func extractCheckedParts(content []byte) ([]byte, error) {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return nil, refuseUnreadableFile(err)
+	}
+	remainingBytes := uint64(maxUnpackedBytes)
+	for _, part := range archive.File {
+		// archive/zip returns no more than the declared size.
+		if part.UncompressedSize64 > remainingBytes {
+			return nil, refuseLargeWorkbook("more than %d bytes when unpacked", maxUnpackedBytes)
+		}
+		remainingBytes -= part.UncompressedSize64
+	}
+
+	var checked bytes.Buffer
+	writer := zip.NewWriter(&checked)
+	totalElementCount := 0
+	for _, part := range archive.File {
+		name := strings.ToLower(part.Name)
+		// Other programs write customXml, in any encoding.
+		if extension := path.Ext(name); (extension != ".xml" && extension != ".rels") || strings.HasPrefix(name, "customxml") {
+			continue
+		}
+		markup, err := unpackPart(part)
+		if err != nil {
+			return nil, refuseUnreadableFile(err)
+		}
+		loadedElementCount, err := checkMarkup(markup)
+		if err != nil {
+			return nil, err
+		}
+		if totalElementCount += loadedElementCount; totalElementCount > maxLoadedElements {
+			return nil, refuseLargeWorkbook("more than %d XML elements outside its sheets", maxLoadedElements)
+		}
+		if err := writer.Copy(part); err != nil {
+			return nil, refuseUnreadableFile(err)
+		}
+	}
+	err = writer.Close()
+	return checked.Bytes(), err
+}
+
+func unpackPart(part *zip.File) ([]byte, error) {
+	reader, err := part.Open()
+	if err != nil {
+		return nil, err
+	}
+	defer reader.Close()
+	return io.ReadAll(reader)
+}
+
+// checkMarkup applies the limits of one XML part, and returns its number of elements, or 0 for a worksheet, which
+// excelize streams.
+func checkMarkup(markup []byte) (loadedElementCount int, err error) {
+	// The decoder allocates all attributes of a tag at once, so a tag's length is checked first.
+	for tagAndText := range bytes.SplitSeq(markup, []byte("<")) {
+		if len(tagAndText) > maxStringBytes {
+			return 0, refuseLargeWorkbook("a value of more than %d bytes", maxStringBytes)
+		}
+	}
+	decoder := xml.NewDecoder(bytes.NewReader(markup))
+	var depth, rowValueCount int
+	var stringOffset int64
+	var isWorksheet bool
+	for {
+		token, err := decoder.Token()
+		if errors.Is(err, io.EOF) {
+			return loadedElementCount, nil
+		}
+		if err != nil {
+			return 0, refuseUnreadableFile(err)
+		}
+		switch element := token.(type) {
+		case xml.StartElement:
+			if depth == 0 {
+				isWorksheet = element.Name.Local == "worksheet"
+			}
+			if !isWorksheet {
+				loadedElementCount++
+			}
+			depth++
+			switch element.Name.Local {
+			case "row":
+				rowValueCount = 0
+			case "v", "f":
+				rowValueCount++
+			case "si", "is":
+				stringOffset = decoder.InputOffset()
+			}
+		case xml.EndElement:
+			depth--
+			isString := element.Name.Local == "si" || element.Name.Local == "is"
+			if isString && decoder.InputOffset()-stringOffset > maxStringBytes {
+				return 0, refuseLargeWorkbook("a value of more than %d bytes", maxStringBytes)
+			}
+			if element.Name.Local == "row" && rowValueCount > maxRowValues {
+				return 0, refuseLargeWorkbook("a row of more than %d values and formulas", maxRowValues)
+			}
+		}
+		if depth > maxXMLDepth {
+			return 0, refuseLargeWorkbook("more than %d levels of XML", maxXMLDepth)
+		}
+	}
 }

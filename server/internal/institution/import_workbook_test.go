@@ -112,7 +112,7 @@ func renamePart(t *testing.T, content, oldName, newName string) string {
 }
 
 func TestWorkbookGivesTheSameRowsAsACSVFile(t *testing.T) {
-	expectEqual(t, "rows", describeRows(parseFile(t, encodeWorkbook(t, createCleanWorkbook(t)))), cleanDescriptions)
+	expectEqual(t, "rows", formatRows(parseFile(t, encodeWorkbook(t, createCleanWorkbook(t)))), cleanDescriptions)
 }
 
 func TestWorkbooksRowsKeepTheirNumbersBelowATitle(t *testing.T) {
@@ -131,7 +131,7 @@ func TestFirstVisibleSheetWithAHeaderIsRead(t *testing.T) {
 	requireNoError(t, workbook.SetSheetVisible("Hidden", false))
 
 	file := parseFile(t, encodeWorkbook(t, workbook))
-	expectEqual(t, "rows", describeRows(file), cleanDescriptions)
+	expectEqual(t, "rows", formatRows(file), cleanDescriptions)
 	expectEqual(t, "ignoredSheets", file.ignoredSheets, []string{firstSheet, "Last year"})
 }
 
@@ -169,7 +169,7 @@ func TestWorkbookThatCannotBeReadWholeIsRefused(t *testing.T) {
 	}
 }
 
-func TestSmallWorkbookThatWouldTakeMuchMemoryIsRefused(t *testing.T) {
+func TestWorkbookOverTheDecompressionLimitsIsRefused(t *testing.T) {
 	const sharedCell = `<c t="s"><v>9</v></c>`
 	longString := "<si><t>" + strings.Repeat("a", 60_000) + "</t></si>"
 	content := insertMarkup(t, encodeWorkbook(t, createCleanWorkbook(t)), sharedStringsPart, "</sst>", longString)

@@ -2,11 +2,14 @@ package mail
 
 import (
 	"embed"
+	"encoding/base64"
 	"fmt"
 	htmltemplate "html/template"
+	"slices"
 	"strings"
 	texttemplate "text/template"
 
+	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/locale"
 )
@@ -29,12 +32,12 @@ type Block struct {
 	Code string
 	// Note is set apart from the body, with its line breaks kept.
 	Note   string
-	Facts  []Fact
+	Fields []Field
 	Button *Button
 }
 
-// Fact is a labelled value of one or more lines.
-type Fact struct {
+// Field is a labelled value of one or more lines.
+type Field struct {
 	Label      string
 	Lines      []string
 	Emphasized bool
@@ -77,4 +80,32 @@ func Compose(operator config.Operator, recipient string, content Content) (Messa
 		return Message{}, fmt.Errorf("render plain-text email: %w", err)
 	}
 	return Message{To: recipient, Subject: content.Subject, Text: textBody.String(), HTML: htmlBody.String()}, nil
+}
+
+// CreateField returns a Field whose label is the catalogue entry "fact.<labelKey>".
+func CreateField(language locale.Locale, labelKey string, lines ...string) Field {
+	return Field{Label: language.Translate("fact." + labelKey), Lines: lines}
+}
+
+// CreateNewAddressField returns newAddress in postal order, emphasized.
+func CreateNewAddressField(language locale.Locale, newAddress address.Address) Field {
+	field := CreateField(language, "newAddress", address.FormatLines(newAddress, string(language))...)
+	field.Emphasized = true
+	return field
+}
+
+// runesPerEncodedWord keeps a word of 4-byte runes within the 75 characters that RFC 2047 allows.
+const runesPerEncodedWord = 11
+
+// escapeEncodedWords encodes a subject that contains the start of an RFC 2047 encoded word. Package mime leaves an
+// ASCII subject as it is, so a mail client would decode such text in a user's name into other text.
+func escapeEncodedWords(subject string) string {
+	if !strings.Contains(subject, "=?") {
+		return subject
+	}
+	var words []string
+	for chunk := range slices.Chunk([]rune(subject), runesPerEncodedWord) {
+		words = append(words, "=?UTF-8?b?"+base64.StdEncoding.EncodeToString([]byte(string(chunk)))+"?=")
+	}
+	return strings.Join(words, " ")
 }

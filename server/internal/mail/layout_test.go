@@ -24,7 +24,7 @@ func TestMarkupStaysTextInHTML(t *testing.T) {
 
 	message := composeMessage(t, Content{Subject: markup, Heading: markup, Footer: markup, Blocks: []Block{
 		{Paragraph: markup}, {Subheading: markup}, {Code: markup}, {Note: markup},
-		{Facts: []Fact{{Label: markup, Lines: []string{markup}}}},
+		{Fields: []Field{{Label: markup, Lines: []string{markup}}}},
 		{Button: &Button{Label: markup, URL: markup}},
 	}})
 
@@ -36,7 +36,7 @@ func TestMarkupStaysTextInHTML(t *testing.T) {
 func TestPlainTextSeparatesBlocksWithBlankLines(t *testing.T) {
 	message := composeMessage(t, Content{Heading: "Moved", Footer: "Why", Blocks: []Block{
 		{Paragraph: "Smith & Sons"},
-		{Facts: []Fact{{Label: "From", Lines: []string{"12 Mill Lane", "Leeds"}}, {Label: "To", Lines: []string{"Bristol"}}}},
+		{Fields: []Field{{Label: "From", Lines: []string{"12 Mill Lane", "Leeds"}}, {Label: "To", Lines: []string{"Bristol"}}}},
 		{Button: &Button{Label: "Answer", URL: "https://readdress.example/a"}},
 	}})
 

@@ -3,7 +3,12 @@ package mail
 
 import (
 	"context"
+	"fmt"
 	"io"
+	"net/url"
+	"time"
+
+	"github.com/google/uuid"
 )
 
 // OriginalMessageIDHeader repeats the Message-ID, which some relays replace. A bounce returns both headers.
@@ -37,4 +42,17 @@ type Sender interface {
 	Send(ctx context.Context, message Message) error
 	// GetMaxMessageBytes returns the size of the largest message that can be sent, after encoding. It does no I/O.
 	GetMaxMessageBytes() int
+}
+
+// JobTimeout bounds every job that sends an email. It exceeds the sender's timeout, and River's
+// RescueStuckJobsAfter must exceed it, or a second replica could repeat a send that is still running.
+const JobTimeout = 3 * time.Minute
+
+// FormatMessageID returns a Message-ID that is the same for every attempt of a job.
+func FormatMessageID(publicURL, kind string, id uuid.UUID, sequence int32) string {
+	host := "localhost"
+	if parsedURL, err := url.Parse(publicURL); err == nil {
+		host = parsedURL.Hostname()
+	}
+	return fmt.Sprintf("%s.%s.%d@%s", kind, id, sequence, host)
 }

@@ -70,7 +70,7 @@ func TestIdleConnectionIsClosed(t *testing.T) {
 	assertSessionCount(t, sink, 2)
 }
 
-func TestInteractiveMessagePassesABacklogWithinTheRelaysLimit(t *testing.T) {
+func TestInteractiveMessageUsesTheReservedConnection(t *testing.T) {
 	sink, smtpConfig := startSink(t, smtpsink.Options{MaxConnections: 3})
 	sender := createSender(t, smtpConfig)
 	sink.SetRecipientMode(recipient, smtpsink.Hang)

@@ -2,13 +2,17 @@
 package metrics
 
 import (
+	"context"
 	"net/http"
 	"strconv"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
+
+	"readdress.app/server/internal/postgres"
 )
 
 // Metrics is one process's registry.
@@ -40,4 +44,59 @@ func (m *Metrics) ObserveRequest(route string, status int, duration time.Duratio
 // Handler serves the registry. The process's own metrics are still served when the database is down.
 func (m *Metrics) Handler() http.Handler {
 	return promhttp.HandlerFor(m.registry, promhttp.HandlerOpts{ErrorHandling: promhttp.ContinueOnError})
+}
+
+const scrapeTimeout = 5 * time.Second
+
+var (
+	pendingCountDescription = prometheus.NewDesc("readdress_pending_requests",
+		"Requests that wait for an admin.", nil, nil)
+	queueAgeDescription = prometheus.NewDesc("readdress_oldest_pending_request_age_seconds",
+		"Time since the oldest pending request was submitted, or 0 if there is none.", nil, nil)
+	failedEmailCountDescription = prometheus.NewDesc("readdress_failed_emails",
+		"Institution emails that failed and wait for Resend.", nil, nil)
+)
+
+// QueueCollector reads the state of the review queue at each scrape. Every replica reports the same values.
+type QueueCollector struct {
+	database *postgres.Database
+	now      func() time.Time
+}
+
+// NewQueueCollector returns a collector for New.
+func NewQueueCollector(database *postgres.Database, now func() time.Time) *QueueCollector {
+	return &QueueCollector{database: database, now: now}
+}
+
+// Describe implements prometheus.Collector.
+func (c *QueueCollector) Describe(descriptions chan<- *prometheus.Desc) {
+	descriptions <- pendingCountDescription
+	descriptions <- queueAgeDescription
+	descriptions <- failedEmailCountDescription
+}
+
+// Collect implements prometheus.Collector.
+func (c *QueueCollector) Collect(metrics chan<- prometheus.Metric) {
+	ctx, cancel := context.WithTimeout(context.Background(), scrapeTimeout)
+	defer cancel()
+	counts, err := c.database.GetQueueCounts(ctx, uuid.Nil)
+	if err != nil {
+		metrics <- prometheus.NewInvalidMetric(pendingCountDescription, err)
+		return
+	}
+	var queueAge time.Duration
+	if counts.OldestPendingAt != nil {
+		queueAge = c.now().Sub(*counts.OldestPendingAt)
+	}
+	metrics <- prometheus.MustNewConstMetric(pendingCountDescription, prometheus.GaugeValue, float64(counts.Pending))
+	metrics <- prometheus.MustNewConstMetric(queueAgeDescription, prometheus.GaugeValue, queueAge.Seconds())
+	metrics <- prometheus.MustNewConstMetric(failedEmailCountDescription, prometheus.GaugeValue, float64(counts.FailedEmails))
+}
+
+// NewLostEmailCounter returns a collector for New, which calls countLostEmails at each scrape.
+func NewLostEmailCounter(countLostEmails func() int64) prometheus.Collector {
+	return prometheus.NewCounterFunc(prometheus.CounterOpts{
+		Name: "readdress_lost_user_emails_total",
+		Help: "Emails to users that this process gave up on after 3 days of retries.",
+	}, func() float64 { return float64(countLostEmails()) })
 }

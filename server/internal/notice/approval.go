@@ -54,7 +54,7 @@ func createNotice(
 		RequestID:        request.ID,
 		InstitutionID:    institution.ID,
 		Kind:             db.NoticeKindOriginal,
-		EarlierNoticeIDs: moveHistory.listLastToldID(),
+		EarlierNoticeIDs: moveHistory.listLastNotifiedID(),
 		ReissueCount:     previous.ReissueCount,
 		InstitutionName:  institution.Name,
 		RequesterName:    request.RequesterName,

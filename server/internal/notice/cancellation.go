@@ -41,7 +41,7 @@ func (s *Service) CancelNotices(ctx context.Context, tx *postgres.Tx, moveID uui
 	for _, notices := range histories {
 		plan := notices.planCancellation(moveID)
 		outdated.addPeople(notices, plan.outdatedPeople)
-		if len(plan.toldPeople) > 0 {
+		if len(plan.notifiedPeople) > 0 {
 			cancellations = append(cancellations, createCancellation(plan))
 		}
 	}
@@ -55,9 +55,9 @@ func (s *Service) CancelNotices(ctx context.Context, tx *postgres.Tx, moveID uui
 type cancellationPlan struct {
 	// outdatedPeople must get no more emails of the earlier notices.
 	outdatedPeople requestcontent.People
-	// toldPeople are named in the cancellation, which lists toCancel, oldest first.
-	toldPeople requestcontent.People
-	toCancel   history
+	// notifiedPeople are named in the cancellation, which lists toCancel, oldest first.
+	notifiedPeople requestcontent.People
+	toCancel       history
 }
 
 func (h history) planCancellation(moveID uuid.UUID) cancellationPlan {
@@ -70,7 +70,7 @@ func (h history) planCancellation(moveID uuid.UUID) cancellationPlan {
 			plan.outdatedPeople = append(plan.outdatedPeople, person)
 		}
 		if len(toCancel) > 0 {
-			plan.toldPeople = append(plan.toldPeople, findPerson(toCancel.getLastNotice(), person.Key))
+			plan.notifiedPeople = append(plan.notifiedPeople, findPerson(toCancel.getLastNotice(), person.Key))
 		}
 		for _, entry := range toCancel {
 			isCancelled[entry.Notice.ID] = true
@@ -114,5 +114,5 @@ func createCancellation(plan cancellationPlan) db.InsertNoticesParams {
 	for index, entry := range plan.toCancel {
 		noticeIDs[index] = entry.Notice.ID
 	}
-	return copyNotice(plan.toCancel.getLastNotice(), db.NoticeKindCancellation, plan.toldPeople, noticeIDs)
+	return copyNotice(plan.toCancel.getLastNotice(), db.NoticeKindCancellation, plan.notifiedPeople, noticeIDs)
 }

@@ -7,8 +7,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 
+	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
@@ -80,7 +82,7 @@ func (s *Service) attemptDelivery(ctx context.Context, job *river.Job[deliveryAr
 
 	outcome := deliveryOutcome{attempts: started.record.Delivery.Attempts + 1}
 	if sendErr != nil {
-		outcome = s.describeFailure(outcome.attempts, sendErr)
+		outcome = s.createFailureOutcome(outcome.attempts, sendErr)
 		s.Logger.WarnContext(ctx, "institution email failed",
 			"notificationId", args.NoticeID, "attempts", outcome.attempts, "failure", mail.DescribeFailure(sendErr))
 	}
@@ -120,7 +122,7 @@ func (s *Service) startAttempt(ctx context.Context, tx *postgres.Tx, args delive
 		return nil, fmt.Errorf("look for a superseded notice that is being sent: %w", err)
 	}
 	if mustWait {
-		// Otherwise the outdated notice could be the institution's last email.
+		// Sending now could let the superseded notice arrive after this one.
 		return nil, river.JobSnooze(supersededSendPollInterval)
 	}
 	message, err := s.prepareMessage(ctx, tx, locked)
@@ -157,7 +159,7 @@ func (s *Service) startSending(ctx context.Context, tx *postgres.Tx, locked reco
 	if err != nil {
 		return mail.Message{}, err
 	}
-	// The Message-ID is the only proof that a bounce is real. delivery.ID is random, and no requester sees it.
+	// A bounce is accepted by its Message-ID alone, so that has the random delivery.ID, which no requester sees.
 	message.MessageID = mail.FormatMessageID(s.PublicURL, "notice", delivery.ID, delivery.Sequence)
 	err = tx.StartDeliveryAttempt(ctx, db.StartDeliveryAttemptParams{
 		NoticeID:        delivery.NoticeID,
@@ -175,4 +177,146 @@ func (s *Service) startSending(ctx context.Context, tx *postgres.Tx, locked reco
 // hasOtherAddress is false for a storedEmail that no attempt has set.
 func hasOtherAddress(storedEmail *string, email string) bool {
 	return storedEmail != nil && *storedEmail != email
+}
+
+const (
+	recordTimeout    = 30 * time.Second
+	recordRetryDelay = 500 * time.Millisecond
+)
+
+// deliveryOutcome is the result of an attempt. An empty cause means that the relay accepted the message.
+type deliveryOutcome struct {
+	attempts  int32
+	cause     mail.FailureCause
+	errorText string
+	// retryDelay is zero unless another attempt follows.
+	retryDelay time.Duration
+}
+
+func (s *Service) createFailureOutcome(attempts int32, sendErr error) deliveryOutcome {
+	outcome := deliveryOutcome{attempts: attempts, cause: mail.GetFailureCause(sendErr), errorText: mail.SanitizeRelayText(sendErr.Error())}
+	if int(attempts) <= len(s.RetryDelays) {
+		outcome.retryDelay = s.RetryDelays[attempts-1]
+	}
+	return outcome
+}
+
+// recordOutcomeWithRetries retries for recordTimeout, even after ctx has ended, because an email whose
+// acceptance is not recorded is sent again.
+func (s *Service) recordOutcomeWithRetries(ctx context.Context, args deliveryArgs, outcome deliveryOutcome) error {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), recordTimeout)
+	defer cancel()
+	for {
+		err := s.recordOutcome(ctx, args, outcome)
+		if err == nil {
+			return nil
+		}
+		select {
+		case <-time.After(recordRetryDelay):
+		case <-ctx.Done():
+			return err
+		}
+	}
+}
+
+func (s *Service) recordOutcome(ctx context.Context, args deliveryArgs, outcome deliveryOutcome) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		locked, err := lockNotice(ctx, tx, args.NoticeID)
+		switch {
+		case err != nil:
+			return err
+		case args.Sequence == reminderSequence:
+			return s.storeReminderOutcome(ctx, tx, locked, outcome)
+		case args.isDue(locked.Delivery):
+			return s.storeOutcome(ctx, tx, locked, outcome)
+		default:
+			return nil
+		}
+	})
+}
+
+// storeOutcome stores the outcome of the notice's current delivery.
+func (s *Service) storeOutcome(ctx context.Context, tx *postgres.Tx, locked record, outcome deliveryOutcome) error {
+	status, err := s.storeDeliveryStatus(ctx, tx, locked, outcome)
+	if err != nil {
+		return err
+	}
+	if status == db.DeliveryStatusFailed && locked.Notice.SupersededAt == nil {
+		publishChanges(tx, locked)
+		return recordEvents(ctx, tx, audit.Event{Action: db.AuditActionEmailFailed, At: s.Now()}, locked)
+	}
+	push.PublishDetailChange(tx, locked.UserID, locked.MoveRequestIDs...)
+	if status != db.DeliveryStatusSent {
+		return nil
+	}
+	event := audit.Event{Action: db.AuditActionEmailSent, At: s.Now()}
+	if locked.Notice.Kind == db.NoticeKindCancellation {
+		event.Action = db.AuditActionCancellationSent
+	}
+	if err := tx.AcceptLink(ctx, db.AcceptLinkParams{ID: locked.Notice.ID, Now: event.At}); err != nil {
+		return fmt.Errorf("accept link: %w", err)
+	}
+	return recordEvents(ctx, tx, event, locked)
+}
+
+// storeDeliveryStatus stores outcome on locked.Delivery, and returns its new status.
+func (s *Service) storeDeliveryStatus(
+	ctx context.Context, tx *postgres.Tx, locked record, outcome deliveryOutcome,
+) (db.DeliveryStatus, error) {
+	now := s.Now()
+	params := db.RecordDeliveryOutcomeParams{
+		NoticeID: locked.Notice.ID,
+		Sequence: locked.Delivery.Sequence,
+		Attempts: max(locked.Delivery.Attempts, outcome.attempts),
+		// A job that finds its notice superseded has made no attempt, so IsSending is left from a process that died.
+		IsInterrupted: outcome.cause == mail.Interrupted || (outcome.cause == causeSuperseded && locked.Delivery.IsSending),
+		Now:           now,
+	}
+	if outcome.cause != "" {
+		params.FailureCause = new(string(outcome.cause))
+	}
+	if outcome.cause != "" && !locked.Notice.RequesterDeleted {
+		params.LastError = &outcome.errorText
+	}
+	switch {
+	case outcome.cause == "":
+		params.Status, params.SentAt = db.DeliveryStatusSent, &now
+	case locked.Notice.SupersededAt != nil:
+		params.Status, params.FailureCause, params.LastError = db.DeliveryStatusFailed, new(causeSuperseded), nil
+	case outcome.retryDelay > 0:
+		params.Status, params.NextAttemptAt = db.DeliveryStatusQueued, new(now.Add(outcome.retryDelay))
+	default:
+		params.Status = db.DeliveryStatusFailed
+	}
+	if err := tx.RecordDeliveryOutcome(ctx, params); err != nil {
+		return "", fmt.Errorf("record delivery outcome: %w", err)
+	}
+	return params.Status, nil
+}
+
+// listAbandonedSQL is not in queries/ because River's table is not in the schema that sqlc reads.
+const listAbandonedSQL = `
+SELECT notice_id, sequence FROM deliveries
+WHERE status = 'queued' AND NOT EXISTS (
+    SELECT 1 FROM river_job
+    WHERE kind = $1 AND state IN ('available', 'running', 'retryable', 'scheduled')
+      AND args->>'notificationId' = deliveries.notice_id::text AND args->>'cycle' = deliveries.sequence::text
+)`
+
+// FailAbandonedDeliveries marks as failed each queued delivery that has no live job, so that an admin can
+// resend it. After a crash on a job's last attempt, River discards the job without calling the worker.
+func (s *Service) FailAbandonedDeliveries(ctx context.Context) error {
+	// pgx reports a query's error through its rows.
+	rows, _ := s.Database.Pool.Query(ctx, listAbandonedSQL, deliveryArgs{}.Kind())
+	abandoned, err := pgx.CollectRows(rows, pgx.RowToStructByPos[deliveryArgs])
+	if err != nil {
+		return fmt.Errorf("list abandoned deliveries: %w", err)
+	}
+	outcome := deliveryOutcome{cause: mail.Interrupted, errorText: "the job ended before it recorded an outcome"}
+	for _, args := range abandoned {
+		if err := s.recordOutcome(ctx, args, outcome); err != nil {
+			return err
+		}
+	}
+	return nil
 }

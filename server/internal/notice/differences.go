@@ -25,17 +25,17 @@ func (n Notice) GetVariant() string {
 	}
 }
 
-// ListDifferenceFacts returns the earlier notice's reference code and each fact that differs from it. It is empty if
+// ListDifferenceFields returns the earlier notice's reference code and each field that differs from it. It is empty if
 // the institution has had no notice of this move.
-func (n Notice) ListDifferenceFacts(language locale.Locale) []mail.Fact {
+func (n Notice) ListDifferenceFields(language locale.Locale) []mail.Field {
 	if len(n.earlier) == 0 {
 		return nil
 	}
 	earlier := n.earlier[0]
-	facts := []mail.Fact{mail.CreateFact(language, "earlierReferenceCode", earlier.ReferenceCode)}
+	fields := []mail.Field{mail.CreateField(language, "earlierReferenceCode", earlier.ReferenceCode)}
 	addDifference := func(label, before, after string) {
 		if before != after {
-			facts = append(facts, mail.Fact{Label: label, Lines: []string{
+			fields = append(fields, mail.Field{Label: label, Lines: []string{
 				language.Translate("notice.difference.before", locale.Values{"Value": before}),
 				language.Translate("notice.difference.after", locale.Values{"Value": after}),
 			}})
@@ -56,7 +56,7 @@ func (n Notice) ListDifferenceFacts(language locale.Locale) []mail.Fact {
 	for index, labelKey := range moveLabelKeys {
 		addDifference(language.Translate(labelKey), before[index], after[index])
 	}
-	return facts
+	return fields
 }
 
 // moveLabelKeys labels the results of formatMove.
@@ -82,13 +82,13 @@ func formatReference(person requestcontent.Person, language locale.Locale) strin
 	return *person.CustomerReference
 }
 
-// ListWithdrawnFacts identifies a replaced or cancelled notice, or those that a cancellation cancels. It has no address.
-func (n Notice) ListWithdrawnFacts(language locale.Locale) []mail.Fact {
+// ListWithdrawnFields identifies a replaced or cancelled notice, or those that a cancellation cancels. It has no address.
+func (n Notice) ListWithdrawnFields(language locale.Locale) []mail.Field {
 	referenceCodes := []string{n.ReferenceCode}
 	if n.stored.Kind == db.NoticeKindCancellation {
 		referenceCodes = n.listEarlierReferenceCodes()
 	}
-	return append(n.listCustomerFacts(language), mail.CreateFact(language, "referenceCode", referenceCodes...))
+	return append(n.listCustomerFields(language), mail.CreateField(language, "referenceCode", referenceCodes...))
 }
 
 func (n Notice) listEarlierReferenceCodes() []string {

@@ -72,9 +72,9 @@ func (s *Service) ResendFailedNotices(ctx context.Context, principal auth.Princi
 
 	now, skippedCount := s.Now(), 0
 	failedCount, err := s.changeNoticesInBatches(ctx, ids, isInFailedList, func(tx *postgres.Tx, failed []record) error {
-		resendable := filterRecords(failed, func(candidate record) bool {
-			return !hasFailureCause(candidate.Delivery, causeLinkRevoked) ||
-				hasOtherAddress(candidate.Notice.RecipientEmail, candidate.InstitutionEmail)
+		resendable := filterRecords(failed, func(row record) bool {
+			return !hasFailureCause(row.Delivery, causeLinkRevoked) ||
+				hasOtherAddress(row.Notice.RecipientEmail, row.InstitutionEmail)
 		})
 		skippedCount += len(failed) - len(resendable)
 		return resendNotices(ctx, tx, principal, resendable, false, now)
@@ -82,8 +82,8 @@ func (s *Service) ResendFailedNotices(ctx context.Context, principal auth.Princi
 	return BulkResendResult{NoticeCount: failedCount - skippedCount, SkippedCount: skippedCount}, err
 }
 
-func isInFailedList(candidate record) bool {
-	return candidate.Delivery.Status == db.DeliveryStatusFailed && !candidate.Delivery.IsArchived
+func isInFailedList(row record) bool {
+	return row.Delivery.Status == db.DeliveryStatusFailed && !row.Delivery.IsArchived
 }
 
 // DismissNotice takes a failed notice off the failed list. It stays failed, and can still be resent.

@@ -91,8 +91,8 @@ func (s *Service) RevokeMisdirectedNotices(
 	}
 
 	chosen, now := recipients[0], s.Now()
-	isStillMisdirected := func(candidate record) bool {
-		stored := candidate.Notice
+	isStillMisdirected := func(row record) bool {
+		stored := row.Notice
 		return stored.TokenHash != nil && *stored.RecipientEmail == chosen.Email && !stored.RequesterDeleted
 	}
 	return s.changeNoticesInBatches(ctx, chosen.NoticeIDs, isStillMisdirected, func(tx *postgres.Tx, locked []record) error {

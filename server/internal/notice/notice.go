@@ -11,6 +11,7 @@ import (
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/requestcontent"
 )
 
 // NoticesPath is the path of the page that takes a typed token. A notice is at NoticesPath/{token}.
@@ -19,7 +20,7 @@ const NoticesPath = "/notices"
 // Notice is everything that one institution may know of a request. The email and the page are built from it alone,
 // so neither can reveal another institution or the requester's contact details.
 type Notice struct {
-	// Token is empty if the notice was opened through Worklist, so that an 8-hour link yields no 90-day link.
+	// Token is empty if the notice was opened through Worklist, so that WorklistLifetime also bounds that access.
 	Token           string
 	ExpiresAt       time.Time
 	InstitutionName string
@@ -141,38 +142,99 @@ func (n Notice) FormatIntroduction(language locale.Locale) string {
 	return language.Translate(messageID, n.GetValues(language))
 }
 
-// ListChangeFacts returns what a clerk needs to find the customers and change their records.
-func (n Notice) ListChangeFacts(language locale.Locale) []mail.Fact {
-	facts := append(n.listCustomerFacts(language),
-		mail.CreateFact(language, "previousAddress", address.FormatLines(n.stored.CurrentAddress, string(language))...),
-		mail.CreateNewAddressFact(language, n.stored.NewAddress),
-		mail.CreateFact(language, "effectiveDate", language.FormatDate(n.stored.EffectiveDate)),
+// ListChangeFields returns what a clerk needs to find the customers and change their records.
+func (n Notice) ListChangeFields(language locale.Locale) []mail.Field {
+	fields := append(n.listCustomerFields(language),
+		mail.CreateField(language, "previousAddress", address.FormatLines(n.stored.CurrentAddress, string(language))...),
+		mail.CreateNewAddressField(language, n.stored.NewAddress),
+		mail.CreateField(language, "effectiveDate", language.FormatDate(n.stored.EffectiveDate)),
 	)
 	if n.stored.EndDate != nil {
-		facts = append(facts, mail.CreateFact(language, "endDate", language.FormatDate(*n.stored.EndDate), language.Translate("notice.temporary")))
+		fields = append(fields, mail.CreateField(language, "endDate", language.FormatDate(*n.stored.EndDate), language.Translate("notice.temporary")))
 	}
-	return append(facts, n.listSupersededFacts(language)...)
+	return append(fields, n.listSupersededFields(language)...)
 }
 
-// ListCheckFacts returns what the review did and did not establish.
-func (n Notice) ListCheckFacts(language locale.Locale) []mail.Fact {
+// ListCheckFields returns what the review did and did not establish.
+func (n Notice) ListCheckFields(language locale.Locale) []mail.Field {
 	approval := locale.Values{"Date": language.FormatDate(n.stored.ApprovedAt)}
-	facts := []mail.Fact{
-		mail.CreateFact(language, "checked", language.Translate("notice.checked", approval)),
-		mail.CreateFact(language, "notChecked", language.Translate("notice.notChecked")),
+	fields := []mail.Field{
+		mail.CreateField(language, "checked", language.Translate("notice.checked", approval)),
+		mail.CreateField(language, "notChecked", language.Translate("notice.notChecked")),
 	}
 	if n.hasHouseholdMember() {
 		_, members := splitPeople(n.listPeople())
 		values := locale.Values{"Name": n.RequesterName, "Members": formatNames(members, language)}
-		facts = append(facts, mail.CreateFact(language, "authority", language.Translate("notice.authority", values)))
+		fields = append(fields, mail.CreateField(language, "authority", language.Translate("notice.authority", values)))
 	}
-	return facts
+	return fields
 }
 
-// ListReferenceFacts returns the identifiers of the request.
-func (n Notice) ListReferenceFacts(language locale.Locale) []mail.Fact {
-	return []mail.Fact{
-		mail.CreateFact(language, "referenceCode", n.ReferenceCode),
-		mail.CreateFact(language, "requestId", n.stored.RequestID.String()),
+// ListReferenceFields returns the identifiers of the request.
+func (n Notice) ListReferenceFields(language locale.Locale) []mail.Field {
+	return []mail.Field{
+		mail.CreateField(language, "referenceCode", n.ReferenceCode),
+		mail.CreateField(language, "requestId", n.stored.RequestID.String()),
 	}
+}
+
+// Summary is what a notice's page discloses, as data. The worklist, its CSV file and the JSON form are built from it.
+type Summary struct {
+	RequestID uuid.UUID
+	// Kind is relative to what the institution was told before, like the email's heading.
+	Kind db.NoticeKind
+	// EarlierReferenceCodes identifies the notices that this one corrects, repeats or cancels.
+	EarlierReferenceCodes []string
+	IsSuperseded          bool
+	IsCancelled           bool
+	ReferenceLabel        string
+	// People is empty in a cancellation whose requester has deleted the account.
+	People requestcontent.People
+	// Change is nil for a replaced or cancelled notice, and for a cancellation.
+	Change *Change
+}
+
+// Change is the part of a Summary that only a current notice discloses.
+type Change struct {
+	RequesterName  string
+	CurrentAddress address.Address
+	NewAddress     address.Address
+	EffectiveDate  time.Time
+	EndDate        *time.Time
+	ApprovedAt     time.Time
+	Response       *Response
+}
+
+var kindByVariant = map[string]db.NoticeKind{
+	"original": db.NoticeKindOriginal, "correction": db.NoticeKindCorrection, "replacement": db.NoticeKindReissue,
+}
+
+// Summarize returns the notice's Summary.
+func (n Notice) Summarize() Summary {
+	summary := Summary{
+		RequestID:             n.stored.RequestID,
+		Kind:                  db.NoticeKindCancellation,
+		EarlierReferenceCodes: n.listEarlierReferenceCodes(),
+		IsSuperseded:          n.stored.SupersededAt != nil,
+		IsCancelled:           n.stored.CancelledAt != nil,
+		ReferenceLabel:        n.stored.ReferenceLabel,
+	}
+	if n.stored.Kind != db.NoticeKindCancellation {
+		summary.Kind = kindByVariant[n.GetVariant()]
+	}
+	if !n.stored.RequesterDeleted {
+		summary.People = n.listPeople()
+	}
+	if n.GetWithdrawalReason() == "" {
+		summary.Change = &Change{
+			RequesterName:  n.RequesterName,
+			CurrentAddress: n.stored.CurrentAddress,
+			NewAddress:     n.stored.NewAddress,
+			EffectiveDate:  n.stored.EffectiveDate,
+			EndDate:        n.stored.EndDate,
+			ApprovedAt:     n.stored.ApprovedAt,
+			Response:       n.Response,
+		}
+	}
+	return summary
 }

@@ -61,22 +61,22 @@ func formatNames(people requestcontent.People, language locale.Locale) string {
 	return language.Translate("notice.nameList", locale.Values{"Others": strings.Join(others, ", "), "Last": names[len(names)-1]})
 }
 
-// listCustomerFacts returns each person with their reference, and who submitted the notice if it names anybody else.
-func (n Notice) listCustomerFacts(language locale.Locale) []mail.Fact {
+// listCustomerFields returns each person with their reference, and who submitted the notice if it names anybody else.
+func (n Notice) listCustomerFields(language locale.Locale) []mail.Field {
 	if n.stored.RequesterDeleted {
 		return nil
 	}
 	people, label := n.listPeople(), language.TranslateReferenceLabel(n.stored.ReferenceLabel)
-	var facts []mail.Fact
+	var fields []mail.Field
 	for index, person := range people {
 		if len(people) == 1 {
-			facts = append(facts, mail.CreateFact(language, "customer", person.FullName))
+			fields = append(fields, mail.CreateField(language, "customer", person.FullName))
 			if person.CustomerReference != nil {
-				facts = append(facts, mail.Fact{Label: label, Lines: []string{*person.CustomerReference}})
+				fields = append(fields, mail.Field{Label: label, Lines: []string{*person.CustomerReference}})
 			}
 			continue
 		}
-		facts = append(facts, mail.Fact{
+		fields = append(fields, mail.Field{
 			Label: language.Translate("fact.numberedCustomer", locale.Values{"Number": index + 1, "Count": len(people)}),
 			Lines: []string{person.FullName, language.Translate("notice.labelledValue", locale.Values{
 				"Label": label, "Value": formatReference(person, language),
@@ -84,17 +84,17 @@ func (n Notice) listCustomerFacts(language locale.Locale) []mail.Fact {
 		})
 	}
 	if n.hasHouseholdMember() {
-		facts = append(facts, mail.CreateFact(language, "submittedBy", n.RequesterName))
+		fields = append(fields, mail.CreateField(language, "submittedBy", n.RequesterName))
 	}
-	return facts
+	return fields
 }
 
-// listSupersededFacts names the people who are left out of the notice, which its first email may have named.
-func (n Notice) listSupersededFacts(language locale.Locale) []mail.Fact {
+// listSupersededFields names the people who are left out of the notice, which its first email may have named.
+func (n Notice) listSupersededFields(language locale.Locale) []mail.Field {
 	superseded := slices.DeleteFunc(postgres.ListNoticePeople(n.stored), func(person requestcontent.Person) bool { return !person.IsSuperseded })
 	if len(superseded) == 0 {
 		return nil
 	}
 	values := locale.Values{"Names": formatNames(superseded, language)}
-	return []mail.Fact{mail.CreateFact(language, "supersededPeople", language.Translate("notice.supersededPeople", values))}
+	return []mail.Field{mail.CreateField(language, "supersededPeople", language.Translate("notice.supersededPeople", values))}
 }

@@ -137,7 +137,7 @@ func createAdminEvent(principal auth.Principal, action db.AuditAction, now time.
 }
 
 func filterRecords(records []record, isMatch func(record) bool) []record {
-	return slices.DeleteFunc(slices.Clone(records), func(candidate record) bool { return !isMatch(candidate) })
+	return slices.DeleteFunc(slices.Clone(records), func(row record) bool { return !isMatch(row) })
 }
 
 func listNoticeIDs(records []record) []uuid.UUID {

@@ -52,7 +52,7 @@ func (s *Service) startReminderAttempt(ctx context.Context, tx *postgres.Tx, loc
 		return nil, err
 	}
 	if notice.IsFraudSuspected() {
-		// The institution has answered, so it gets no email. A missing reminder would tell the requester of the report.
+		// No email is sent, but RemindedAt is set: if it stayed nil, the requester could infer the fraud report.
 		if err := s.markReminded(ctx, tx, locked); err != nil {
 			return nil, err
 		}

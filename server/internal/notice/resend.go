@@ -47,7 +47,7 @@ func resendNotices(
 // appendDeliveries replaces the current delivery of each notice with a queued one. A link that the relay accepted
 // stays open, because a clerk may hold it; any other is closed.
 func appendDeliveries(ctx context.Context, tx *postgres.Tx, locked []record, dropAttachments bool, now time.Time) error {
-	unaccepted := filterRecords(locked, func(candidate record) bool { return !candidate.Notice.IsAccepted })
+	unaccepted := filterRecords(locked, func(row record) bool { return !row.Notice.IsAccepted })
 	if err := tx.CloseLinks(ctx, listNoticeIDs(unaccepted)); err != nil {
 		return fmt.Errorf("close links: %w", err)
 	}
@@ -65,4 +65,41 @@ func appendDeliveries(ctx context.Context, tx *postgres.Tx, locked []record, dro
 		return fmt.Errorf("append deliveries: %w", err)
 	}
 	return insertDeliveryJobs(ctx, tx, deliveries)
+}
+
+// RevokeNotice closes the notice's link, discards its response and stops its retries. With resend, it is then sent to
+// the institution's current address; without, it joins the failed list.
+func (s *Service) RevokeNotice(ctx context.Context, principal auth.Principal, target Target, resend bool) (db.NoticeState, error) {
+	return s.changeNotice(ctx, principal, target, func(tx *postgres.Tx, locked record) error {
+		if resend {
+			if err := checkNotSuperseded(locked); err != nil {
+				return err
+			}
+		}
+		return revokeNotices(ctx, tx, principal, []record{locked}, resend, s.Now())
+	})
+}
+
+// revokeNotices resends no superseded notice.
+func revokeNotices(ctx context.Context, tx *postgres.Tx, principal auth.Principal, locked []record, resend bool, now time.Time) error {
+	revocable := filterRecords(locked, func(row record) bool {
+		return row.Delivery.Status != db.DeliveryStatusFailed ||
+			row.Notice.TokenHash != nil || row.Notice.Response != nil
+	})
+	noticeIDs := listNoticeIDs(revocable)
+	if err := tx.CloseLinks(ctx, noticeIDs); err != nil {
+		return fmt.Errorf("close links: %w", err)
+	}
+	if err := tx.DiscardRecipients(ctx, noticeIDs); err != nil {
+		return fmt.Errorf("discard responses: %w", err)
+	}
+	if err := tx.RevokeDeliveries(ctx, db.RevokeDeliveriesParams{NoticeIDs: noticeIDs, Now: now}); err != nil {
+		return fmt.Errorf("revoke deliveries: %w", err)
+	}
+	err := recordEvents(ctx, tx, createAdminEvent(principal, db.AuditActionNoticeRevoked, now), revocable...)
+	if err != nil || !resend {
+		return err
+	}
+	resendable := filterRecords(locked, func(row record) bool { return row.Notice.SupersededAt == nil })
+	return resendNotices(ctx, tx, principal, resendable, false, now)
 }

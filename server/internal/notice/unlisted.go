@@ -3,13 +3,16 @@ package notice
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
@@ -17,7 +20,7 @@ import (
 )
 
 // saveUnlistedNotices adds a notice for each unlisted name of an approved request that its move lacks. A correction
-// moves the existing ones to its own facts. The caller holds the requester's lock.
+// moves the existing ones to its own fields. The caller holds the requester's lock.
 func saveUnlistedNotices(ctx context.Context, tx *postgres.Tx, request db.SubmittedRequest, now time.Time) error {
 	names := request.Content.UnlistedInstitutionNames
 	if request.CorrectsRequestID != nil {
@@ -146,7 +149,7 @@ func (s *Service) findUnlistedNotice(ctx context.Context, queries *db.Queries, t
 }
 
 func loadUnlistedNotice(ctx context.Context, queries *db.Queries, state db.UnlistedNoticeState, token string) (Notice, error) {
-	stored, err := loadUnlistedFacts(ctx, queries, state.RequestID)
+	stored, err := loadUnlistedContent(ctx, queries, state.RequestID)
 	if err != nil {
 		return Notice{}, err
 	}
@@ -154,7 +157,7 @@ func loadUnlistedNotice(ctx context.Context, queries *db.Queries, state db.Unlis
 	notice := createNoticeView(stored, token, *state.TokenExpiresAt)
 	notice.IsUnlisted = true
 	if state.EarlierRequestID != nil {
-		earlier, err := loadUnlistedFacts(ctx, queries, *state.EarlierRequestID)
+		earlier, err := loadUnlistedContent(ctx, queries, *state.EarlierRequestID)
 		if err != nil {
 			return Notice{}, err
 		}
@@ -163,9 +166,9 @@ func loadUnlistedNotice(ctx context.Context, queries *db.Queries, state db.Unlis
 	return notice, nil
 }
 
-// loadUnlistedFacts returns what an unlisted institution may know of an approved request: it gets no household
+// loadUnlistedContent returns what an unlisted institution may know of an approved request: it gets no household
 // member and no customer reference.
-func loadUnlistedFacts(ctx context.Context, queries *db.Queries, requestID uuid.UUID) (db.Notice, error) {
+func loadUnlistedContent(ctx context.Context, queries *db.Queries, requestID uuid.UUID) (db.Notice, error) {
 	request, err := queries.GetSubmittedRequest(ctx, requestID)
 	if err != nil {
 		return db.Notice{}, fmt.Errorf("read request %s: %w", requestID, err)
@@ -180,4 +183,37 @@ func loadUnlistedFacts(ctx context.Context, queries *db.Queries, requestID uuid.
 		EndDate:        request.Content.ParseEndDate(),
 		ApprovedAt:     *request.DecidedAt,
 	}, nil
+}
+
+// SharedNotice is an unlisted institution's notice as plain text, which the requester sends by their own means.
+type SharedNotice struct {
+	URL     string
+	Subject string
+	// Message contains URL.
+	Message string
+}
+
+func buildSharedNotice(notice Notice, publicURL string, language locale.Locale) (SharedNotice, error) {
+	variant, fields := notice.GetVariant(), notice.ListChangeFields(language)
+	fields = append(fields, mail.CreateField(language, "referenceCode", notice.ReferenceCode))
+	if notice.stored.CancelledAt != nil {
+		variant, fields = "cancellation", notice.ListWithdrawnFields(language)
+	}
+	values := notice.GetValues(language)
+	values["LookupURL"], values["Token"] = publicURL+NoticesPath, notice.Token
+	translate := func(key string) string { return language.Translate("unlisted."+key, values) }
+
+	url := publicURL + notice.Path()
+	// The requester is the sender, so the footer identifies no operator.
+	message, err := mail.Compose(config.Operator{}, "", mail.Content{
+		Locale:  language,
+		Heading: translate("greeting"),
+		Blocks: []mail.Block{
+			{Paragraph: translate(variant + ".introduction")},
+			{Fields: fields},
+			{Button: &mail.Button{Label: translate("verify"), URL: url}},
+		},
+		Footer: translate("footer"),
+	})
+	return SharedNotice{URL: url, Subject: translate(variant + ".subject"), Message: strings.TrimSpace(message.Text)}, err
 }

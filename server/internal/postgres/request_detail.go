@@ -52,7 +52,7 @@ func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, in
 	return detail, nil
 }
 
-// HideFraudReports removes the reports, and the reminders too, since a reported notice has none.
+// HideFraudReports also removes the reminder deliveries: a reported notice has none, which would reveal the report.
 func (d *RequestDetail) HideFraudReports() {
 	d.FraudReports = nil
 	d.Deliveries = filterRows(d.Deliveries, func(row db.Delivery) bool { return row.Kind != db.DeliveryKindReminder })

@@ -92,3 +92,15 @@ func ViolatesUniqueIndex(err error, indexName string) bool {
 	pgError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && pgError.Code == uniqueViolationCode && pgError.ConstraintName == indexName
 }
+
+// WrapLookupError maps the error of reading the row with id: to NotFound if there is no such row, and nil to nil.
+func WrapLookupError(err error, entityName string, id uuid.UUID) error {
+	switch {
+	case IsNotFound(err):
+		return apperror.New(apperror.NotFound, "%s %s does not exist", entityName, id)
+	case err != nil:
+		return fmt.Errorf("read %s %s: %w", entityName, id, err)
+	default:
+		return nil
+	}
+}

@@ -9,8 +9,11 @@ import (
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/text"
 )
 
 const (
@@ -112,4 +115,59 @@ func consumeQueue[Item any](ctx context.Context, queue <-chan Item, deliver func
 		case <-ctx.Done():
 		}
 	}
+}
+
+// Payload is the content of a push. The app chooses the text.
+type Payload struct {
+	Kind      Kind
+	RequestID uuid.UUID
+}
+
+// Sender delivers a push to devices.
+type Sender interface {
+	Send(ctx context.Context, tokens []string, payload Payload) error
+}
+
+// SocketSender is the production Sender. It reaches a device only while the device's socket is open.
+type SocketSender struct {
+	Database *postgres.Database
+}
+
+// Send publishes payload to the sessions that registered tokens. It ignores an unknown token.
+func (s *SocketSender) Send(ctx context.Context, tokens []string, payload Payload) error {
+	sessions, err := s.Database.ListSessionsByPushToken(ctx, tokens)
+	if err != nil {
+		return fmt.Errorf("list sessions by push token: %w", err)
+	}
+	event := Event{Type: EventPush, Kind: payload.Kind, RequestID: payload.RequestID}
+	payloads := make([]string, len(sessions))
+	for index, session := range sessions {
+		payloads[index] = envelope{Event: event, UserID: session.UserID, SessionID: session.ID}.encode()
+	}
+	return s.Database.PublishLiveEvents(ctx, db.PublishLiveEventsParams{Channel: postgres.LiveEventChannel, Payloads: payloads})
+}
+
+const maxTokenLength = 500
+
+// RegisterToken makes token the push token of the caller's session. A device keeps its token across sign-ins, so
+// the token is taken from any other session: the device's previous user gets no more pushes there.
+func (n *Notifier) RegisterToken(ctx context.Context, principal auth.Principal, token string) error {
+	fieldErrors := apperror.FieldErrors{}
+	token = text.ValidateLine(fieldErrors, "token", token, 1, maxTokenLength)
+	if err := fieldErrors.Err(); err != nil {
+		return err
+	}
+	return n.database.Transact(ctx, func(tx *postgres.Tx) error {
+		if err := tx.LockPushToken(ctx, token); err != nil {
+			return fmt.Errorf("lock push token: %w", err)
+		}
+		err := tx.ClearPushToken(ctx, db.ClearPushTokenParams{Token: token, KeptSessionID: principal.SessionID})
+		if err != nil {
+			return fmt.Errorf("clear push token: %w", err)
+		}
+		if err := tx.SetPushToken(ctx, db.SetPushTokenParams{Token: token, SessionID: principal.SessionID}); err != nil {
+			return fmt.Errorf("set push token: %w", err)
+		}
+		return nil
+	})
 }

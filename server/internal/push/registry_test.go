@@ -22,7 +22,7 @@ func TestAdminGetsOneEventForTheirOwnRequest(t *testing.T) {
 	}
 }
 
-func TestEventReachesOneOfAThousandClients(t *testing.T) {
+func TestEventReachesOnlyItsRecipient(t *testing.T) {
 	subscriptions := newRegistry()
 	clients := make([]*Subscription, 1000)
 	for index := range clients {

@@ -59,17 +59,17 @@ type Limiter struct {
 	database *postgres.Database
 	secret   string
 	now      func() time.Time
-	// Refusals counts the refused events by the name of their limit.
-	Refusals *prometheus.CounterVec
+	// ExceededCounter counts the refused events by the name of their limit.
+	ExceededCounter *prometheus.CounterVec
 }
 
 // NewLimiter returns a limiter that stores subjects only as HMACs under secret.
 func NewLimiter(database *postgres.Database, secret string, now func() time.Time) *Limiter {
-	refusals := prometheus.NewCounterVec(prometheus.CounterOpts{
+	exceededCounter := prometheus.NewCounterVec(prometheus.CounterOpts{
 		Name: "readdress_rate_limit_refusals_total",
 		Help: "Calls that this process refused at a rate limit, by limit.",
 	}, []string{"limit"})
-	return &Limiter{database: database, secret: secret, now: now, Refusals: refusals}
+	return &Limiter{database: database, secret: secret, now: now, ExceededCounter: exceededCounter}
 }
 
 // Consume counts one event on every counter. If any is at its limit, it counts none and returns *ExceededError.
@@ -97,7 +97,7 @@ func (l *Limiter) Check(ctx context.Context, tx *postgres.Tx, counters ...Counte
 			return fmt.Errorf("read rate limit %s: %w", counter.limit.Name, err)
 		}
 		if len(expiries) == int(counter.limit.MaxCount) {
-			l.Refusals.WithLabelValues(counter.limit.Name).Inc()
+			l.ExceededCounter.WithLabelValues(counter.limit.Name).Inc()
 			retryAfter = max(retryAfter, expiries[len(expiries)-1].Sub(now))
 		}
 	}

@@ -13,8 +13,8 @@ import (
 	"readdress.app/server/internal/postgres/db"
 )
 
-// maxDecisionEmailAttempts counts crashes and database errors, over about 80 minutes of River's default backoff.
-const maxDecisionEmailAttempts = 8
+// maxJobAttempts counts crashes and database errors, over about 80 minutes of River's default backoff.
+const maxJobAttempts = 8
 
 type decisionEmailArgs struct {
 	RequestID uuid.UUID `json:"requestId"`
@@ -25,7 +25,7 @@ type decisionEmailArgs struct {
 func (decisionEmailArgs) Kind() string { return "decision_email" }
 
 func (decisionEmailArgs) InsertOpts() river.InsertOpts {
-	return river.InsertOpts{Queue: Queue, MaxAttempts: maxDecisionEmailAttempts}
+	return river.InsertOpts{Queue: Queue, MaxAttempts: maxJobAttempts}
 }
 
 // QueueDecisionEmail tells the requester of an approval or a rejection, which no push does while the app is closed.
@@ -95,19 +95,19 @@ func buildDecisionEmail(language locale.Locale, request db.SubmittedRequest, ins
 	if outcome == string(db.RequestStatusApproved) && len(request.Content.UnlistedInstitutionNames) > 0 {
 		blocks = append(blocks, mail.Block{Paragraph: translate("approved.unlisted")})
 	}
-	facts := []mail.Fact{
-		mail.CreateNewAddressFact(language, request.Content.NewAddress),
-		mail.CreateFact(language, "effectiveDate", language.FormatDate(request.Content.ParseEffectiveDate())),
+	fields := []mail.Field{
+		mail.CreateNewAddressField(language, request.Content.NewAddress),
+		mail.CreateField(language, "effectiveDate", language.FormatDate(request.Content.ParseEffectiveDate())),
 	}
 	if endDate := request.Content.ParseEndDate(); endDate != nil {
-		facts = append(facts, mail.CreateFact(language, "endDate", language.FormatDate(*endDate)))
+		fields = append(fields, mail.CreateField(language, "endDate", language.FormatDate(*endDate)))
 	}
 	if names := request.Content.ListMemberNames(); len(names) > 0 {
-		facts = append(facts, mail.CreateFact(language, "household", names...))
+		fields = append(fields, mail.CreateField(language, "household", names...))
 	}
-	blocks = append(blocks, mail.Block{Facts: append(facts,
-		mail.CreateFact(language, "institutions", institutionNames...),
-		mail.CreateFact(language, "referenceCode", request.ReferenceCode),
+	blocks = append(blocks, mail.Block{Fields: append(fields,
+		mail.CreateField(language, "institutions", institutionNames...),
+		mail.CreateField(language, "referenceCode", request.ReferenceCode),
 	)})
 	return mail.Content{
 		Locale:  language,

@@ -87,7 +87,7 @@ func buildDigestEmail(language locale.Locale, requestCount int, longestWait time
 		Subject: heading,
 		Heading: heading,
 		Blocks: []mail.Block{
-			{Facts: []mail.Fact{mail.CreateFact(language, "longestWait", language.FormatDuration(longestWait.Truncate(unit)))}},
+			{Fields: []mail.Field{mail.CreateField(language, "longestWait", language.FormatDuration(longestWait.Truncate(unit)))}},
 			{Paragraph: language.Translate("digest.nextStep")},
 		},
 		Footer: language.Translate("digest.footer"),

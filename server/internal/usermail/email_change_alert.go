@@ -20,7 +20,7 @@ type emailChangeAlertArgs struct {
 func (emailChangeAlertArgs) Kind() string { return "email_change_alert" }
 
 func (emailChangeAlertArgs) InsertOpts() river.InsertOpts {
-	return river.InsertOpts{Queue: Queue, MaxAttempts: maxDecisionEmailAttempts}
+	return river.InsertOpts{Queue: Queue, MaxAttempts: maxJobAttempts}
 }
 
 // QueueEmailChangeAlert tells oldEmail that it no longer signs in to userID's account.

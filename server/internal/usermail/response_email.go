@@ -23,7 +23,7 @@ type responseEmailArgs struct {
 func (responseEmailArgs) Kind() string { return "response_email" }
 
 func (responseEmailArgs) InsertOpts() river.InsertOpts {
-	return river.InsertOpts{Queue: Queue, MaxAttempts: maxDecisionEmailAttempts}
+	return river.InsertOpts{Queue: Queue, MaxAttempts: maxJobAttempts}
 }
 
 // QueueResponseEmail tells the requester of a response that needs their action, and ignores a confirmation.
@@ -64,23 +64,23 @@ func buildResponseEmail(language locale.Locale, stored db.Notice) mail.Content {
 	if stored.ResponseNote != nil {
 		blocks = append(blocks, mail.Block{Subheading: translate("noteHeading")}, mail.Block{Note: *stored.ResponseNote})
 	}
-	facts := []mail.Fact{mail.CreateFact(language, "referenceCode", stored.ReferenceCode)}
+	fields := []mail.Field{mail.CreateField(language, "referenceCode", stored.ReferenceCode)}
 	if len(stored.HouseholdMembers) > 0 {
 		for _, person := range postgres.ListNoticePeople(stored).SelectCurrent() {
-			fact := mail.CreateFact(language, "customer", person.FullName)
+			field := mail.CreateField(language, "customer", person.FullName)
 			if person.CustomerReference != nil {
-				fact.Lines = append(fact.Lines, *person.CustomerReference)
+				field.Lines = append(field.Lines, *person.CustomerReference)
 			}
-			facts = append(facts, fact)
+			fields = append(fields, field)
 		}
 	} else if stored.CustomerReference != nil {
-		facts = append(facts, mail.CreateFact(language, "sentReference", *stored.CustomerReference))
+		fields = append(fields, mail.CreateField(language, "sentReference", *stored.CustomerReference))
 	}
 	return mail.Content{
 		Locale:  language,
 		Subject: translate(response + ".subject"),
 		Heading: translate(response + ".heading"),
-		Blocks:  append(blocks, mail.Block{Paragraph: translate(response + ".nextStep")}, mail.Block{Facts: facts}),
+		Blocks:  append(blocks, mail.Block{Paragraph: translate(response + ".nextStep")}, mail.Block{Fields: fields}),
 		Footer:  language.Translate("decision.footer"),
 	}
 }

@@ -49,7 +49,7 @@ func (s *Service) RegisterWorkers(workers *river.Workers) {
 // CountLostEmails returns how many emails this process has given up on.
 func (s *Service) CountLostEmails() int64 { return s.lostEmailCount.Load() }
 
-// sendUserEmail logs a refusal and reports it as isSent, not as err: River logs and stores a job's error, and a
+// sendUserEmail logs a failed send and reports it as isSent, not as err: River logs and stores a job's error, and a
 // relay's reply can contain the recipient's address.
 func (s *Service) sendUserEmail(
 	ctx context.Context, recipient string, content mail.Content, messageID string,
@@ -75,6 +75,6 @@ func (s *Service) retryLater(ctx context.Context, queuedAt time.Time) error {
 		s.Logger.ErrorContext(ctx, "user email lost", "queuedAt", queuedAt)
 		return nil
 	}
-	// Waiting for as long as the job is old doubles the delay with each retry.
+	// The delay equals the job's age, so it doubles with each retry.
 	return river.JobSnooze(min(max(age, minRetryDelay), maxRetryDelay))
 }

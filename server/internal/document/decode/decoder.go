@@ -3,11 +3,13 @@
 package decode
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"errors"
 	"time"
 
+	"github.com/gabriel-vasile/mimetype"
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/apperror"
@@ -57,7 +59,7 @@ func NewDecoder() *Decoder {
 func (d *Decoder) WaitUntilReady(ctx context.Context) error { return d.engine.waitUntilReady(ctx) }
 
 // Inspect detects the type of file and checks its structure, without decoding a pixel. An unacceptable file gets a
-// refusal with the code FileEmpty, FileTypeUnsupported, FileDamaged, FilePasswordProtected or ImageTooLarge. The
+// error with the code FileEmpty, FileTypeUnsupported, FileDamaged, FilePasswordProtected or ImageTooLarge. The
 // code is Unavailable after inspectionTimeout.
 func (d *Decoder) Inspect(ctx context.Context, file File) (Properties, error) {
 	inspectionCtx, cancel := context.WithTimeout(ctx, inspectionTimeout)
@@ -77,15 +79,15 @@ func (d *Decoder) Inspect(ctx context.Context, file File) (Properties, error) {
 
 func (d *Decoder) inspectFile(ctx context.Context, file File) (Properties, error) {
 	properties := Properties{PageCount: 1}
-	// The lane's timeout does not interrupt reading a header, so the lane must not report its refusal as a timeout.
-	var refusal error
+	// The lane's timeout does not interrupt reading a header, so the lane must not report its error as a timeout.
+	var fileErr error
 	err := d.lanes.inspection.run(ctx, file, func(_ context.Context, content []byte, _ int) error {
-		if properties.MimeType, refusal = detectMimeType(content); refusal == nil && properties.MimeType != MimeTypePDF {
-			_, refusal = readImageHeader(ctx, content, properties.MimeType)
+		if properties.MimeType, fileErr = detectMimeType(content); fileErr == nil && properties.MimeType != MimeTypePDF {
+			_, fileErr = readImageHeader(ctx, content, properties.MimeType)
 		}
 		return nil
 	})
-	if err := cmp.Or(err, refusal); err != nil || properties.MimeType != MimeTypePDF {
+	if err := cmp.Or(err, fileErr); err != nil || properties.MimeType != MimeTypePDF {
 		return properties, err
 	}
 	return d.inspectPDF(ctx, file)
@@ -134,4 +136,51 @@ func (d *Decoder) runTask(ctx context.Context, firstLane, secondLane lane, file 
 
 func newDamagedError(cause error) error {
 	return apperror.Wrap(cause, apperror.FileDamaged, "the file is damaged or incomplete")
+}
+
+// The accepted media types.
+const (
+	MimeTypePDF  = "application/pdf"
+	MimeTypeJPEG = "image/jpeg"
+	MimeTypePNG  = "image/png"
+	MimeTypeHEIC = "image/heic"
+)
+
+// A PDF's signature may be anywhere in its first kilobyte.
+const (
+	pdfSignature            = "%PDF-"
+	pdfSignatureSearchBytes = 1024
+)
+
+// acceptedMimeTypes maps a detected media type to the recorded one.
+var acceptedMimeTypes = map[string]string{
+	MimeTypePDF:              MimeTypePDF,
+	MimeTypeJPEG:             MimeTypeJPEG,
+	MimeTypePNG:              MimeTypePNG,
+	"image/vnd.mozilla.apng": MimeTypePNG,
+	"image/apng":             MimeTypePNG,
+	MimeTypeHEIC:             MimeTypeHEIC,
+	"image/heif":             MimeTypeHEIC,
+}
+
+func detectMimeType(content []byte) (string, error) {
+	if len(content) == 0 {
+		return "", apperror.New(apperror.FileEmpty, "the file has 0 bytes")
+	}
+	detected := mimetype.Detect(content)
+	mimeType, accepted := acceptedMimeTypes[detected.String()]
+	if !accepted {
+		return "", apperror.New(apperror.FileTypeUnsupported, "the file is %s, not a PDF, JPEG, PNG or HEIC", detected)
+	}
+	if mimeType == MimeTypePDF {
+		return resolvePDFMatch(content), nil
+	}
+	return mimeType, nil
+}
+
+// resolvePDFMatch returns the type of an image whose metadata contains pdfSignature, and otherwise MimeTypePDF.
+// Package mimetype looks for that signature before it checks for an image.
+func resolvePDFMatch(content []byte) string {
+	header := bytes.ReplaceAll(content[:min(len(content), pdfSignatureSearchBytes)], []byte(pdfSignature), nil)
+	return cmp.Or(acceptedMimeTypes[mimetype.Detect(header).String()], MimeTypePDF)
 }

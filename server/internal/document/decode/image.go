@@ -3,9 +3,13 @@ package decode
 import (
 	"bytes"
 	"context"
+	"encoding/binary"
 	"errors"
+	"fmt"
+	"hash/crc32"
 	"image"
 	"image/png"
+	"io"
 
 	"github.com/kovidgoyal/imaging"
 
@@ -116,4 +120,88 @@ func (r contextReader) Read(buffer []byte) (int, error) {
 		return 0, err
 	}
 	return r.Reader.Read(buffer)
+}
+
+const (
+	pngSignatureBytes = 8
+	// pngChunkOverheadBytes is a chunk's length, type and checksum, of 4 bytes each.
+	pngChunkOverheadBytes = 12
+	pngBitDepthOffset     = 24
+	pngInterlaceOffset    = 28
+)
+
+// readPNGHeader also checks that every chunk is complete and matches its checksum.
+func readPNGHeader(content []byte) (imageHeader, error) {
+	config, err := png.DecodeConfig(bytes.NewReader(content))
+	if err != nil {
+		return imageHeader{}, newDamagedError(err)
+	}
+	header := imageHeader{size: image.Pt(config.Width, config.Height), decodingBytes: getDecodedBytes(config, content[pngBitDepthOffset] > 8)}
+	if content[pngInterlaceOffset] != 0 {
+		// Package png decodes each pass into an image of its own, and the last pass has half of the pixels.
+		header.decodingBytes += header.decodingBytes / 2
+	}
+
+	for remaining := content[pngSignatureBytes:]; len(remaining) >= pngChunkOverheadBytes; {
+		chunkBytes := int(binary.BigEndian.Uint32(remaining)) + pngChunkOverheadBytes
+		if chunkBytes > len(remaining) {
+			break
+		}
+		typeAndData, checksum := remaining[4:chunkBytes-4], binary.BigEndian.Uint32(remaining[chunkBytes-4:])
+		chunkType := string(typeAndData[:4])
+		switch {
+		case crc32.ChecksumIEEE(typeAndData) != checksum:
+			return imageHeader{}, newDamagedError(fmt.Errorf("the PNG chunk %q has a wrong checksum", chunkType))
+		case chunkType == "eXIf":
+			header.orientation = parseOrientation(typeAndData[4:])
+		case chunkType == "IEND":
+			return header, nil
+		}
+		remaining = remaining[chunkBytes:]
+	}
+	return imageHeader{}, newDamagedError(io.ErrUnexpectedEOF)
+}
+
+// This file reads the one EXIF tag that previews need. General EXIF parsers allocate by counts that the file
+// declares, which would let a small file exhaust memory.
+
+const (
+	exifOrientationTag = 0x0112
+	exifEntryBytes     = 12
+)
+
+// orientationTransforms maps an EXIF orientation to the transform that makes the image upright.
+var orientationTransforms = map[uint16]func(image.Image) image.Image{
+	2: imaging.FlipH, 3: imaging.Rotate180, 4: imaging.FlipV, 5: imaging.Transpose,
+	6: imaging.Rotate270, 7: imaging.Transverse, 8: imaging.Rotate90,
+}
+
+func applyOrientation(source image.Image, orientation uint16) image.Image {
+	if transform, found := orientationTransforms[orientation]; found {
+		return transform(source)
+	}
+	return source
+}
+
+// parseOrientation reads the first directory of exif, a TIFF structure. It returns 0 if the tag is absent or malformed.
+func parseOrientation(exif []byte) uint16 {
+	if len(exif) < 8 {
+		return 0
+	}
+	var order binary.ByteOrder = binary.BigEndian
+	if exif[0] == 'I' {
+		order = binary.LittleEndian
+	}
+	directoryOffset := int64(order.Uint32(exif[4:]))
+	if directoryOffset+2 > int64(len(exif)) {
+		return 0
+	}
+	entries := exif[directoryOffset+2:]
+	for range min(int(order.Uint16(exif[directoryOffset:])), len(entries)/exifEntryBytes) {
+		if order.Uint16(entries) == exifOrientationTag {
+			return order.Uint16(entries[8:])
+		}
+		entries = entries[exifEntryBytes:]
+	}
+	return 0
 }

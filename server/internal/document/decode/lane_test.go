@@ -69,7 +69,7 @@ func TestSlowInspectionKeepsErrorCode(t *testing.T) {
 	}
 }
 
-func TestPDFThatOutlastsTheFirstLaneIsRenderedInTheSecond(t *testing.T) {
+func TestPDFThatTimesOutInTheFirstLaneIsRenderedInTheSecond(t *testing.T) {
 	decoder := newTestDecoder(t)
 	decoder.lanes.smallFile.timeout = time.Millisecond
 

@@ -55,10 +55,10 @@ func TestTwentyNoticesAndASignInCodeStayWithinThreeConnections(t *testing.T) {
 
 	request := d.admin.ApproveRequest(d.requester.SubmitRequest(institutionIDs...).ID)
 	testserver.RequireNoError(t, d.Accounts.SendCode(t.Context(), account.CodeRequest{
-		Flow:     account.Flow{CodeChallenge: "challenge", State: "state"},
-		Email:    "sam@example.com",
-		Locale:   locale.English,
-		ClientIP: netip.MustParseAddr("192.0.2.1"),
+		AuthRequest: account.AuthRequest{CodeChallenge: "challenge", State: "state"},
+		Email:       "sam@example.com",
+		Locale:      locale.English,
+		ClientIP:    netip.MustParseAddr("192.0.2.1"),
 	}))
 
 	for _, notification := range d.waitForStatus(request.ID, oapi.NotificationStatusSent) {

@@ -114,6 +114,9 @@ func openPool(t testing.TB, databaseURL string) *postgres.Database {
 	}
 	query := parsedURL.Query()
 	query.Set("pool_max_conns", poolSize)
+	// On a test's few rows, planning or compiling a statement takes longer than running it.
+	query.Set("plan_cache_mode", "force_generic_plan")
+	query.Set("jit", "off")
 	parsedURL.RawQuery = query.Encode()
 	database, err := postgres.Open(context.Background(), parsedURL.String())
 	if err != nil {
@@ -191,6 +194,10 @@ func resetDatabase(ctx context.Context, pool *pgxpool.Pool) error {
 	}
 	if _, err := pool.Exec(ctx, formatDisconnectStatement(getName(pool))+" AND pid <> ALL($1::integer[])", idlePIDs); err != nil {
 		return err
+	}
+	// A connection that was still opening, for a cancelled call, is now a terminated member of pool.
+	if int(pool.Stat().TotalConns()) != len(idlePIDs) {
+		pool.Reset()
 	}
 	_, err := pool.Exec(ctx, deleteAllRowsStatement)
 	return err

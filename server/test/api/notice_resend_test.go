@@ -41,6 +41,7 @@ func TestFailedListNamesTheRequestTheInstitutionAndTheCause(t *testing.T) {
 		RequesterName:    "Maya Okafor",
 		InstitutionName:  "Harbour Bank",
 		InstitutionEmail: f.bank.Email,
+		HasDocuments:     true,
 	}})
 }
 

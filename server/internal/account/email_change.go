@@ -16,7 +16,8 @@ import (
 
 var errAdminEmailChange = apperror.New(apperror.Forbidden, "only the operator can change an admin's email address")
 
-// createEmailChangeRequest returns an AuthRequest that fails IsValid, so the sign-in page cannot read it or redeem its codes.
+// createEmailChangeRequest returns an AuthRequest that fails IsValid, so the sign-in page cannot read it or redeem its
+// codes.
 func createEmailChangeRequest(sessionID uuid.UUID) AuthRequest {
 	return AuthRequest{State: "email change", CodeChallenge: "session:" + sessionID.String(), sessionID: &sessionID}
 }

@@ -39,8 +39,8 @@ var (
 	statePattern = regexp.MustCompile(`^[ -~]{1,256}$`)
 )
 
-// AuthRequest is an OAuth authorization request. It identifies one run of the hosted page by the two random values that the app opened it with.
-// An AuthRequest has one attempt per email address.
+// AuthRequest is an OAuth authorization request. It identifies one run of the hosted page by the two random values that
+// the app opened it with. An AuthRequest has one attempt per email address.
 type AuthRequest struct {
 	State         string
 	CodeChallenge string

@@ -20,7 +20,8 @@ import (
 	"readdress.app/server/internal/text"
 )
 
-// validCodeCount is how many of the latest codes are accepted: the first email may arrive after the user has asked for another.
+// validCodeCount is how many of the latest codes are accepted: the first email may arrive after the user has asked for
+// another.
 const validCodeCount = 2
 
 var verificationCodePattern = regexp.MustCompile(`^[0-9]{6}$`)

@@ -143,7 +143,10 @@ func lockOwnRequest(ctx context.Context, tx *postgres.Tx, principal auth.Princip
 	if err != nil {
 		return db.Request{}, err
 	}
-	return request, principal.RequireOwner(request.UserID)
+	if err := principal.RequireOwner(request.UserID); err != nil {
+		return db.Request{}, err
+	}
+	return request, nil
 }
 
 // lockRequestToSubmit treats an unused requestID as a draft without documents, so that validation names each as missing.

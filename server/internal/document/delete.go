@@ -17,7 +17,8 @@ import (
 	"readdress.app/server/internal/push"
 )
 
-// DeleteDocument removes one of the caller's documents that no submitted version includes, and a draft that this leaves empty.
+// DeleteDocument removes one of the caller's documents that no submitted version includes, and a draft that this leaves
+// empty.
 func (s *Service) DeleteDocument(ctx context.Context, principal auth.Principal, requestID, documentID uuid.UUID) error {
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		if _, err := tx.LockActiveUser(ctx, principal.UserID); err != nil {

@@ -75,7 +75,8 @@ func (h *Handlers) GetDocumentPreview(
 
 const maxFileNameFieldBytes = 1024
 
-// filePart streams the field "file" of a FileUpload body. Its read errors are of type *apperror.Error, since the client caused them.
+// filePart streams the field "file" of a FileUpload body. Its read errors are of type *apperror.Error, since the client
+// caused them.
 type filePart struct {
 	fileName string
 	part     *multipart.Part

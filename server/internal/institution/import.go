@@ -178,8 +178,8 @@ func planImport(ctx context.Context, queries *db.Queries, file importFile) (Impo
 	return plan, nil
 }
 
-// matchRows pairs each row with the stored institution of the same name, or else with a variant that no row names. The rows'
-// order therefore has no effect, and no stored institution is matched twice.
+// matchRows pairs each row with the stored institution of the same name, or else with a variant that no row names. The
+// rows' order therefore has no effect, and no stored institution is matched twice.
 func matchRows(rows []importRow, storedInstitutions []db.Institution) []ImportEntry {
 	storedByIdentity := make(map[string]*db.Institution, len(storedInstitutions))
 	for _, stored := range storedInstitutions {

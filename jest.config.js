@@ -10,10 +10,17 @@ const transformedPackages = [
   '@shopify',
   '@hookform',
   'immer',
-  'lucide-react-native',
   'react-redux',
   'standard-navigation',
 ];
+
+// As in Metro's bundle, a module is loaded on its first use, so a test file loads only what it runs.
+const babelOptions = {
+  configFile: false,
+  presets: [
+    ['module:@react-native/babel-preset', { lazyImportExportTransform: true }],
+  ],
+};
 
 module.exports = {
   preset: '@react-native/jest-preset',
@@ -26,7 +33,15 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  moduleNameMapper: {
+    '^lucide-react-native/icons/': '<rootDir>/test/native/icon.ts',
+  },
+  // A global lookup in Jest's sandbox is slow, and React reads these for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'String'],
+  transform: {
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', babelOptions],
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${transformedPackages.join('|')})/)`,
     // React's prebuilt renderer is plain CommonJS, and slow to transform.

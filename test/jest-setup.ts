@@ -1,6 +1,9 @@
 import { act, configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+// React records a stack trace for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
 // An animation would update components after the test has ended.
 AccessibilityInfo.isReduceMotionEnabled = async () => true;
 

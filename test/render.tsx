@@ -7,7 +7,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '../src/AppProviders';
 import type { RootStackParamList } from '../src/navigation/types';
-import { createSessionController } from '../src/redux/session-controller';
+import { baseApi } from '../src/redux/api';
+import {
+  createSessionController,
+  type SessionController,
+} from '../src/redux/session-controller';
 import { saveSession } from '../src/services/session/session-storage';
 import type { User } from '../src/types/api';
 import { buildUser } from './factories';
@@ -19,6 +23,17 @@ const phoneMetrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
+
+const openControllers: SessionController[] = [];
+
+// RTK Query evicts an unused entry after 60 s, and that timer would keep the worker alive.
+afterEach(async () => {
+  for (const controller of openControllers.splice(0)) {
+    const { store, close } = controller.getScope()!;
+    await close();
+    store.dispatch(baseApi.util.resetApiState());
+  }
+});
 
 interface ProviderOptions {
   services?: FakeServices;
@@ -39,6 +54,7 @@ export async function createProviders({
   }
   const controller = createSessionController(services);
   await controller.restoreSession();
+  openControllers.push(controller);
   const navigation = createNavigationContainerRef<RootStackParamList>();
 
   function Providers({ children }: PropsWithChildren) {

@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 
 export const projectDirectory = path.dirname(__dirname);
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Resolves when the process has exited, for any reason. */
   exited: Promise<unknown>;

@@ -67,7 +67,6 @@ export function composeFakeServices(platform: FakePlatform): Services {
       triggerFeedback: lastHapticFeedback =>
         device.setState({ lastHapticFeedback }),
     },
-    animation: { hasNativeDriver: false },
     random,
     appearance: {
       setColorScheme: colorScheme => device.setState({ colorScheme }),

@@ -7,7 +7,7 @@ import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
 /** Some networks block WebSockets, so after this long the app refetches without the socket's `ready`. */
-export const READY_TIMEOUT_MS = 2000;
+const READY_TIMEOUT_MS = 2000;
 
 /** Refetches the queries that the server's events make stale. */
 export function useLiveUpdates() {

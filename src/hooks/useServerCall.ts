@@ -15,7 +15,7 @@ export interface CallResult<Data = unknown> {
   error?: unknown;
 }
 
-export interface ServerCallOptions<Data> {
+interface ServerCallOptions<Data> {
   /**
    * Whether the server's latest data shows the call's effect. It is read only
    * after a call whose outcome is unknown, and turns that call into a success.
@@ -33,7 +33,7 @@ interface CallState<Data> {
   isRunning?: boolean;
   success?: { data?: Data };
   error?: ApiError;
-  /** Set by a call that may have been applied, and kept until a success, since a retry proves nothing about it. */
+  /** Set by a call that may have been applied. A failed retry keeps it, since the first call may still have succeeded. */
   isUnconfirmed?: boolean;
 }
 

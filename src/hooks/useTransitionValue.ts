@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, type EasingFunction } from 'react-native';
 import { durations, useReducedMotion } from '../themes';
-import { useServices } from './useServices';
 
 const easeOut = Easing.out(Easing.cubic);
 
@@ -20,7 +19,6 @@ export function useTransitionValue(
   { initialValue = target, easing = easeOut }: TransitionOptions = {},
 ): Animated.Value {
   const isMotionReduced = useReducedMotion();
-  const { hasNativeDriver } = useServices().animation;
   const [value] = useState(
     () => new Animated.Value(isMotionReduced ? target : initialValue),
   );
@@ -34,11 +32,11 @@ export function useTransitionValue(
       toValue: target,
       duration: durations.medium,
       easing,
-      useNativeDriver: hasNativeDriver,
+      useNativeDriver: true,
     });
     animation.start();
     return () => animation.stop();
-  }, [easing, hasNativeDriver, isMotionReduced, target, value]);
+  }, [easing, isMotionReduced, target, value]);
 
   return value;
 }

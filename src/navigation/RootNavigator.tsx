@@ -1,17 +1,20 @@
 import {
+  DefaultTheme,
   NavigationContainer,
   type InitialState,
+  type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 import { useAppStore } from '../redux/hooks';
 import { findResumableAttempt } from '../redux/sign-in-slice';
 import type { RootState } from '../redux/store';
 import { FailedEmailsScreen } from '../screens/admin/FailedEmailsScreen';
-import { FraudReportsScreen } from '../screens/admin/FraudReportsScreen';
-import { ImportInstitutionsScreen } from '../screens/admin/ImportInstitutionsScreen';
-import { InstitutionFormScreen } from '../screens/admin/InstitutionFormScreen';
+import { FraudReportsScreen } from '../screens/admin/fraud/FraudReportsScreen';
+import { ImportInstitutionsScreen } from '../screens/admin/import/ImportInstitutionsScreen';
+import { InstitutionFormScreen } from '../screens/admin/institutions/InstitutionFormScreen';
 import { OverviewScreen } from '../screens/admin/OverviewScreen';
 import { QueueSearchScreen } from '../screens/admin/queue/QueueSearchScreen';
 import { ReviewRequestScreen } from '../screens/admin/review/ReviewRequestScreen';
@@ -25,10 +28,27 @@ import { NewRequestNavigator } from '../screens/new-request/NewRequestNavigator'
 import { DataUseScreen } from '../screens/profile/DataUseScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { RequestDetailScreen } from '../screens/request-detail/RequestDetailScreen';
-import { useReducedMotion } from '../themes';
+import { useReducedMotion, useTheme } from '../themes';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
-import { useNavigationTheme } from './useNavigationTheme';
+
+/** Colours the navigators' own views, which show during transitions. */
+function useNavigationTheme(): Theme {
+  const { scheme, colors } = useTheme();
+
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        ...DefaultTheme.colors,
+        background: colors.background,
+        card: colors.background,
+      },
+    }),
+    [scheme, colors],
+  );
+}
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

@@ -72,10 +72,15 @@ describe('live updates', () => {
     await waitForCalls('GET /requests', 2);
   });
 
-  test('disconnects while offline, and reconnects afterwards', async () => {
+  test('disconnects while offline', async () => {
     const { device, eventStream } = await renderEffects();
     await act(async () => device.setState({ isOnline: false }));
     expect(eventStream.isConnected()).toBe(false);
+  });
+
+  test('reconnects when back online', async () => {
+    const { device, eventStream } = await renderEffects();
+    await act(async () => device.setState({ isOnline: false }));
     await act(async () => device.setState({ isOnline: true }));
     expect(eventStream.isConnected()).toBe(true);
   });

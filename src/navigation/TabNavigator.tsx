@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useSignedInUser } from '../hooks/useSession';
-import { InstitutionsScreen } from '../screens/admin/InstitutionsScreen';
+import { InstitutionsScreen } from '../screens/admin/institutions/InstitutionsScreen';
 import { QueueScreen } from '../screens/admin/queue/QueueScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';

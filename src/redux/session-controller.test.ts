@@ -207,12 +207,19 @@ describe('deleted account', () => {
     api.setResponse(`GET /users/${user.id}/deletion`, response);
   const deleted = { body: { isDeleted: true } };
 
-  test('is reported on a 401, and its draft and files are erased', async () => {
+  test('is reported on a 401', async () => {
     setDeletionResponse(deleted);
 
     await receiveUnauthorized();
 
     expect(getState().session.endReason).toBe('deleted');
+  });
+
+  test('loses its draft and files on a 401', async () => {
+    setDeletionResponse(deleted);
+
+    await receiveUnauthorized();
+
     expect(services.fileStore.listPaths()).toEqual([]);
     await signIn(user);
     expect(getState().draft.userMessage).toBe('');

@@ -4,7 +4,7 @@ import { accountApi } from './api';
 
 export type SessionEndReason = 'expired' | 'signedOut' | 'deleted';
 
-export interface SessionState {
+interface SessionState {
   /** Null in a signed-out store. It never becomes null in a signed-in store. */
   user: User | null;
   /** Why the previous session ended, if it did since the app started. */

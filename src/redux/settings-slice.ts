@@ -7,7 +7,7 @@ export type LanguagePreference = Language | 'system';
 interface SettingsState {
   themePreference: ThemePreference;
   languagePreference: LanguagePreference;
-  /** Persisted, since Android reports a refusal only as the result of the prompt. */
+  /** Persisted, since Android reports a denial only as the result of the prompt. */
   pushPermission: 'undecided' | 'granted' | 'denied';
   isPushTipDismissed: boolean;
 }

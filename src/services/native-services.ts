@@ -10,8 +10,8 @@ import { createNativeNotifications } from './notifications/native-notifications'
 import { NativePdfView } from './pdf/NativePdfView';
 import { nativePermissions } from './permissions/native-permissions';
 import {
-  pickSpreadsheet,
   pickDocument,
+  pickSpreadsheet,
 } from './pickers/native-document-picker';
 import { capturePhoto, pickPhoto } from './pickers/native-photo-picker';
 import { createWebSocketEventStream } from './push/websocket-event-stream';
@@ -50,7 +50,6 @@ export function createNativeServices(): Services {
     appearance: nativeAppearance,
     share: nativeShare,
     haptics: nativeHaptics,
-    animation: { hasNativeDriver: true },
     random: nativeRandom,
     splashScreen: nativeSplashScreen,
     PdfView: NativePdfView,

@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 import type { DeviceType } from '../types/api';
-import type { AnimationSupport } from './animation/types';
 import type { AppearanceService } from './appearance/types';
 import type { AppConfig } from './config/types';
 import type { DatePickerProps } from './date-picker/types';
@@ -39,7 +38,6 @@ export interface Services {
   appearance: AppearanceService;
   share: ShareService;
   haptics: HapticService;
-  animation: AnimationSupport;
   random: RandomService;
   splashScreen: SplashScreenService;
   PdfView: ComponentType<PdfViewProps>;

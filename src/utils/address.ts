@@ -40,8 +40,8 @@ export function isRegionMissing(
 }
 
 /**
- * Reports whether `postalCode` deserves a hint. Case, width, spacing, the kind of hyphen, the
- * script of the digits and Japan's postal mark never cause one.
+ * Reports whether `postalCode` does not fit `format`. It ignores case, width, spacing, the kind of
+ * hyphen, the script of the digits and Japan's postal mark.
  */
 export function isUnusualPostalCode(
   postalCode: string,

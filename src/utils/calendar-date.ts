@@ -13,7 +13,7 @@ export interface CalendarDateRange {
 }
 
 export const MAX_DAYS_IN_PAST = 90;
-export const MAX_DAYS_AHEAD = 180;
+const MAX_DAYS_AHEAD = 180;
 const MAX_TEMPORARY_YEARS = 2;
 const NOON = 12;
 

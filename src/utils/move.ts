@@ -20,7 +20,7 @@ export function isSameMove(first: Request, second: Request): boolean {
   return (first.moveId ?? first.id) === (second.moveId ?? second.id);
 }
 
-/** Reports whether the notices of `request` still stand: it is approved, and neither replaced nor cancelled. */
+/** Reports whether `request` is approved, and neither replaced nor cancelled. */
 export function isInEffect({
   status,
   cancelledAt,

@@ -1,8 +1,9 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import type { RandomService } from '../services/random/types';
 
 /** Returns a version 4 UUID (RFC 9562). Hermes has no `crypto.randomUUID`. */
-export function createUuid(random: RandomService): string {
+export function createUuid(random: {
+  getRandomBytes(byteCount: number): Uint8Array;
+}): string {
   const hex = bytesToHex(random.getRandomBytes(16));
   const variant = '89ab'.charAt(parseInt(hex.charAt(16), 16) % 4);
   return [

@@ -5,11 +5,13 @@ const connectionLine =
   /^(Failed to load resource: net::ERR_|WebSocket connection to )/;
 const statusLine =
   /^Failed to load resource: the server responded with a status of (\d+)/;
+// react-native-web logs this once, and then runs the app's animations in JavaScript.
+const nativeDriverLine = /^Animated: `useNativeDriver` is not supported/;
 
 function isExpectedLine(text: string, expectsServerError: boolean) {
   const status = text.match(statusLine)?.[1];
   return status === undefined
-    ? connectionLine.test(text)
+    ? connectionLine.test(text) || nativeDriverLine.test(text)
     : expectsServerError || Number(status) < 500;
 }
 

@@ -1,8 +1,7 @@
 import User from 'lucide-react-native/icons/user';
 import { useTheme, type Tint } from '../../themes';
 import { Typography } from '../typography/Typography';
-import { Disc } from './Disc';
-import { IconDisc } from './IconDisc';
+import { Disc, IconDisc } from './IconDisc';
 
 const FIRST_LETTER = /\p{L}\p{M}*/u;
 const TINTS: Tint[] = ['indigo', 'teal', 'orange', 'plum', 'slate'];

@@ -1,6 +1,27 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useTheme, type Tint, type Tone } from '../../themes';
-import { Disc } from './Disc';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, useTheme, type Tint, type Tone } from '../../themes';
+
+interface DiscProps extends PropsWithChildren {
+  size: number;
+  color: string;
+}
+
+/** A decorative circle, hidden from screen readers. */
+export function Disc({ size, color, children }: DiscProps) {
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: color },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
 
 interface IconDiscProps {
   icon: LucideIcon;
@@ -29,3 +50,11 @@ export function IconDisc({
     </Disc>
   );
 }
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+});

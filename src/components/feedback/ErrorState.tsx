@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { EmptyState } from './EmptyState';
 
@@ -11,7 +10,6 @@ interface ErrorStateProps {
   title?: string;
   icon?: LucideIcon;
   onRetry?: () => unknown;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function ErrorState({
@@ -19,7 +17,6 @@ export function ErrorState({
   title,
   icon = CircleAlert,
   onRetry,
-  style,
 }: ErrorStateProps) {
   const { t } = useTranslation();
   useAnnouncement(message);
@@ -37,7 +34,6 @@ export function ErrorState({
           onPress: onRetry,
         }
       }
-      style={style}
     />
   );
 }

@@ -1,5 +1,75 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ProgressFill } from './ProgressFill';
+import {
+  Animated,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useTransitionValue } from '../../hooks/useTransitionValue';
+import { radii, useTheme } from '../../themes';
+
+interface ProgressFillProps {
+  /** From 0 to 1. */
+  progress: number;
+  thickness: number;
+}
+
+/** A track whose filled part animates to `progress`. It fills the width of its row. */
+function ProgressFill({ progress, thickness }: ProgressFillProps) {
+  const { colors } = useTheme();
+  const scaleX = useTransitionValue(progress);
+
+  return (
+    <View style={[styles.track, { backgroundColor: colors.border }]}>
+      <Animated.View
+        style={[
+          styles.fill,
+          {
+            height: thickness,
+            backgroundColor: colors.accent,
+            transform: [{ scaleX }],
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+interface StepSegmentsProps {
+  count: number;
+  completedCount: number;
+  label: string;
+  thickness?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function StepSegments({
+  count,
+  completedCount,
+  label,
+  thickness = 4,
+  style,
+}: StepSegmentsProps) {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={count}
+      aria-valuenow={completedCount}
+      style={[styles.segments, style]}
+    >
+      {Array.from({ length: count }, (_, index) => (
+        <ProgressFill
+          key={index}
+          progress={index < completedCount ? 1 : 0}
+          thickness={thickness}
+        />
+      ))}
+    </View>
+  );
+}
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -17,7 +87,7 @@ export function ProgressBar({ progress, label, style }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
-      style={[styles.row, style]}
+      style={[styles.bar, style]}
     >
       <ProgressFill progress={progress} thickness={4} />
     </View>
@@ -25,5 +95,8 @@ export function ProgressBar({ progress, label, style }: ProgressBarProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  track: { flex: 1, borderRadius: radii.full, overflow: 'hidden' },
+  fill: { borderRadius: radii.full, transformOrigin: 'left' },
+  segments: { flexDirection: 'row', gap: 5 },
+  bar: { flexDirection: 'row' },
 });

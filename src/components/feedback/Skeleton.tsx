@@ -7,7 +7,6 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useServices } from '../../hooks/useServices';
 import { useReducedMotion, useTheme } from '../../themes';
 
 const PULSE_DURATION_MS = 1600;
@@ -49,7 +48,6 @@ interface SkeletonGroupProps extends PropsWithChildren {
 export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
-  const { hasNativeDriver } = useServices().animation;
   const [phase] = useState(() => new Animated.Value(0));
   const opacity = phase.interpolate({
     inputRange: [0, 0.5, 1],
@@ -64,12 +62,12 @@ export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
       Animated.timing(phase, {
         toValue: 1,
         duration: PULSE_DURATION_MS,
-        useNativeDriver: hasNativeDriver,
+        useNativeDriver: true,
       }),
     );
     pulse.start();
     return () => pulse.stop();
-  }, [hasNativeDriver, isMotionReduced, phase]);
+  }, [isMotionReduced, phase]);
 
   return (
     <Animated.View

@@ -47,12 +47,10 @@ export function FieldLayout({
       {Boolean(message || counter) && (
         <View style={styles.footer}>
           <View style={styles.message}>
-            {message ? (
-              <FieldMessage
-                message={message}
-                tone={error ? 'danger' : 'neutral'}
-              />
-            ) : null}
+            <FieldMessage
+              message={message}
+              tone={error ? 'danger' : 'neutral'}
+            />
           </View>
           {counter}
         </View>

@@ -5,7 +5,8 @@ import { useTheme, type Tone } from '../../themes';
 import { Typography } from '../typography/Typography';
 
 interface FieldMessageProps {
-  message: string;
+  /** Without it, nothing is rendered. */
+  message: string | undefined;
   /** `danger` is an error, which is announced; `neutral` is a hint. */
   tone?: Tone;
 }
@@ -15,6 +16,9 @@ export function FieldMessage({ message, tone = 'danger' }: FieldMessageProps) {
   const isError = tone === 'danger';
   useAnnouncement(isError ? message : undefined);
 
+  if (!message) {
+    return null;
+  }
   return (
     <View style={styles.row}>
       {tone !== 'neutral' && (

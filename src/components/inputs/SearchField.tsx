@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -11,8 +11,50 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes, useTheme } from '../../themes';
+import { normalizeLine } from '../../utils/text';
 import { IconButton } from '../buttons/IconButton';
 import { getBoxColors, getThemedInputProps, inputStyles } from './input-styles';
+
+const DEBOUNCE_MS = 250;
+const MAX_QUERY_LENGTH = 254;
+
+interface DebouncedSearchFieldProps {
+  label: string;
+  /** Receives undefined as soon as the field is empty. A new function restarts the debounce. */
+  onQueryChange: (query: string | undefined) => void;
+  style?: StyleProp<ViewStyle>;
+  autoFocus?: boolean;
+}
+
+/** Holds the text itself, so that a keystroke does not re-render the screen and its list. */
+export function DebouncedSearchField({
+  label,
+  onQueryChange,
+  style,
+  autoFocus,
+}: DebouncedSearchFieldProps) {
+  const [text, setText] = useState('');
+
+  useEffect(() => {
+    const query = normalizeLine(text) || undefined;
+    const timer = setTimeout(
+      () => onQueryChange(query),
+      query ? DEBOUNCE_MS : 0,
+    );
+    return () => clearTimeout(timer);
+  }, [onQueryChange, text]);
+
+  return (
+    <SearchField
+      label={label}
+      value={text}
+      onChangeText={setText}
+      maxLength={MAX_QUERY_LENGTH}
+      autoFocus={autoFocus}
+      style={style}
+    />
+  );
+}
 
 /** Above this font scale a label no longer fits the field. */
 const MAX_LABEL_FONT_SCALE = 1.3;

@@ -14,8 +14,6 @@ export const inputStyles = StyleSheet.create({
     fontFamily: typography.regular.fontFamily,
     fontSize: typography.regular.fontSize,
     paddingVertical: spacing.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
 

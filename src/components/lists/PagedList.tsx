@@ -7,17 +7,39 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorText } from '../../hooks/useErrorText';
 import {
   useNextPageLoader,
   type PagingState,
 } from '../../hooks/useNextPageLoader';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { spacing, useTheme } from '../../themes';
+import { radii, spacing, useTheme } from '../../themes';
+import { Card } from '../cards/Card';
 import { Divider } from '../cards/Divider';
 import { ErrorState } from '../feedback/ErrorState';
+import { Skeleton, SkeletonGroup } from '../feedback/Skeleton';
 import { StaleDataBanner } from '../request/StaleDataBanner';
-import { ListSkeleton } from './ListSkeleton';
+
+const SKELETON_ROW_COUNT = 6;
+
+function ListSkeleton({ hasPlainRows }: { hasPlainRows: boolean }) {
+  const Container = hasPlainRows ? View : Card;
+
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Container key={index} style={styles.skeletonRow}>
+          <Skeleton width={42} height={42} radius={radii.full} />
+          <View style={styles.lines}>
+            <Skeleton width="45%" height={15} />
+            <Skeleton width="75%" height={12} />
+          </View>
+        </Container>
+      ))}
+    </SkeletonGroup>
+  );
+}
 
 /** The part of an infinite query's result that the list needs. */
 interface PagedQuery<Item> extends PagingState<{ items: Item[] }> {
@@ -35,7 +57,8 @@ interface PagedListProps<Item> {
   hasPlainRows?: boolean;
   /** Set for plain rows that pad themselves, and have a line between them. */
   hasDividers?: boolean;
-  paddingBottom: number;
+  /** Defaults to a padding that clears the home bar. */
+  paddingBottom?: number;
   /** Refetches whatever else a pull should refresh. */
   onRefresh?: () => void;
 }
@@ -53,6 +76,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const { getErrorText } = useErrorText();
   const { currentData, error } = query;
   const cellStyle = hasDividers ? undefined : styles.row;
@@ -121,7 +145,7 @@ export function PagedList<Item extends { id: string }>({
         refreshControl={<RefreshControl {...refreshControlProps} />}
         contentContainerStyle={{
           paddingHorizontal: spacing.gutter,
-          paddingBottom,
+          paddingBottom: paddingBottom ?? insets.bottom + spacing.xl,
         }}
       />
     </>
@@ -129,6 +153,9 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md, paddingTop: spacing.xs },
+  skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
   row: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   message: { paddingTop: spacing.xxl },
 });

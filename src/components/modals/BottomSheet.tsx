@@ -1,14 +1,77 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Animated,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, spacing, useTheme } from '../../themes';
+import {
+  durations,
+  radii,
+  spacing,
+  useReducedMotion,
+  useTheme,
+} from '../../themes';
 import { IconButton } from '../buttons/IconButton';
 import { FormScrollView } from '../layout/FormScrollView';
 import { Typography } from '../typography/Typography';
 import { Overlay } from './Overlay';
-import { useDragToClose } from './useDragToClose';
+
+const CLOSE_DISTANCE = 80;
+
+/**
+ * Returns the handlers for a drag handle and the offset that follows the finger.
+ * The offset returns to 0 after each drag, since `onClose` may keep the sheet open.
+ */
+function useDragToClose(onClose: () => void) {
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(0));
+  const startY = useRef(0);
+
+  function getDistance(event: GestureResponderEvent): number {
+    return Math.max(0, event.nativeEvent.pageY - startY.current);
+  }
+
+  function resetOffset() {
+    if (isMotionReduced) {
+      translateY.setValue(0);
+      return;
+    }
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: durations.short,
+      useNativeDriver: true,
+    }).start();
+  }
+
+  const dragHandlers: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: event => {
+      startY.current = event.nativeEvent.pageY;
+    },
+    onResponderMove: event => translateY.setValue(getDistance(event)),
+    onResponderTerminationRequest: () => false,
+    onResponderTerminate: resetOffset,
+    onResponderRelease: event => {
+      resetOffset();
+      if (getDistance(event) >= CLOSE_DISTANCE) {
+        onClose();
+      }
+    },
+  };
+
+  return { dragHandlers, translateY };
+}
 
 interface BottomSheetProps extends PropsWithChildren {
   visible: boolean;

@@ -110,7 +110,7 @@ export function ConfirmDialog<Data>({
         {children}
         {confirmLabel !== undefined && (
           <>
-            {errorText ? <FieldMessage message={errorText} /> : null}
+            <FieldMessage message={errorText} />
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}

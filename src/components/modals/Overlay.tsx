@@ -46,7 +46,7 @@ export function Overlay({
     [navigation],
   );
 
-  // A locked overlay outlasts the blur, and returns with its screen to show the call's error.
+  // With `isLocked`, a blur does not close the overlay: it is hidden until the screen is focused again.
   if (!isScreenFocused) {
     return null;
   }

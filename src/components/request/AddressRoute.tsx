@@ -7,6 +7,8 @@ import { useAddressText } from '../../hooks/useAddressText';
 import { useFormatters } from '../../i18n';
 import { sizes, spacing, typography, useTheme } from '../../themes';
 import type { Address } from '../../types/api';
+import { Row } from '../layout/Flex';
+import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
 
 const RAIL_WIDTH = 18;
@@ -61,7 +63,7 @@ export function AddressRoute({
 
   return (
     <View>
-      <View style={styles.row}>
+      <Row gap="md" align="stretch">
         <View style={styles.rail}>
           <View
             style={[styles.origin, { borderColor: colors.secondaryText }]}
@@ -86,32 +88,27 @@ export function AddressRoute({
           </View>
         </View>
         <View accessible style={[styles.text, styles.originText]}>
-          <Typography variant="caption" color="secondary">
-            {t('route.from')}
-          </Typography>
+          <Caption>{t('route.from')}</Caption>
           <Typography>{originParts.join(', ')}</Typography>
         </View>
         <View style={actionStyle}>{actions?.currentAddress}</View>
-      </View>
-      <View style={styles.row}>
+      </Row>
+      <Row gap="md" align="stretch">
         <MapPin size={RAIL_WIDTH} color={colors.link} />
         <View accessible style={styles.text}>
-          <Typography variant="caption" color="secondary">
-            {t('route.to')}
-          </Typography>
+          <Caption>{t('route.to')}</Caption>
           <Typography variant="strong">{destinationHeading}</Typography>
           {destinationDetails !== '' && (
             <Typography>{destinationDetails}</Typography>
           )}
         </View>
         <View style={actionStyle}>{actions?.newAddress}</View>
-      </View>
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
   rail: { width: RAIL_WIDTH, alignItems: 'center' },
   origin: {
     width: 10,

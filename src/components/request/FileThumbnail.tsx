@@ -7,8 +7,26 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useDocumentFile } from '../../hooks/useDocumentFile';
 import { useTheme } from '../../themes';
+import type { Document } from '../../types/api';
 import { Touchable } from '../buttons/Touchable';
+
+interface DocumentThumbnailProps {
+  document: Document;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows the server's preview of `document`, once it is ready. */
+export function DocumentThumbnail({
+  document,
+  ...thumbnailProps
+}: DocumentThumbnailProps) {
+  const { uri } = useDocumentFile(document, 'preview');
+
+  return <FileThumbnail {...thumbnailProps} file={document} uri={uri} />;
+}
 
 interface FileThumbnailProps {
   file: { fileName: string; mimeType: string };

@@ -1,8 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePeopleText } from '../../hooks/usePeopleText';
-import { spacing, useTheme } from '../../themes';
+import { useTheme } from '../../themes';
+import { Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 
 /** Renders nothing if `memberNames` is empty. */
@@ -15,16 +16,15 @@ export function HouseholdLine({ memberNames }: { memberNames: string[] }) {
     return null;
   }
   return (
-    <View style={styles.row}>
+    <Row gap="md">
       <Users size={18} color={colors.text} />
       <Typography selectable style={styles.text}>
         {t('people.with', { names: formatNames(memberNames) })}
       </Typography>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -1,12 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Briefcase from 'lucide-react-native/icons/briefcase-business';
+import Building from 'lucide-react-native/icons/building-2';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing } from '../../themes';
-import type { InstitutionCategory } from '../../types/api';
+import { sizes, spacing, type Tint } from '../../themes';
+import type { InstitutionCategory, RequestContent } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
+import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
-import { categoryAppearances } from './category-appearance';
+
+export const categoryAppearances: Record<
+  InstitutionCategory,
+  { icon: LucideIcon; tone: Tint }
+> = {
+  bank: { icon: Landmark, tone: 'indigo' },
+  insurer: { icon: ShieldCheck, tone: 'teal' },
+  employer: { icon: Briefcase, tone: 'slate' },
+  government: { icon: Building, tone: 'slate' },
+  utility: { icon: Zap, tone: 'orange' },
+  school: { icon: GraduationCap, tone: 'plum' },
+  other: { icon: Store, tone: 'slate' },
+};
+
+export function UnlistedNames({ request }: { request: RequestContent }) {
+  return request.unlistedInstitutionNames?.map(name => (
+    <InstitutionRow key={name} institution={{ name }} />
+  ));
+}
 
 const MIN_TEXT_WIDTH = 110;
 const ICON_SIZE = 40;
@@ -47,14 +74,10 @@ export function InstitutionRow({
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Typography variant="medium">{name}</Typography>
           {detail !== null && (
-            <Typography
-              variant="caption"
-              color="secondary"
-              numberOfLines={detailLineLimit}
-            >
+            <Caption numberOfLines={detailLineLimit}>
               {detail ??
                 t(category ? `category.${category}` : 'unlisted.label')}
-            </Typography>
+            </Caption>
           )}
         </View>
         {badge}

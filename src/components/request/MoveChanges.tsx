@@ -2,25 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAddressText } from '../../hooks/useAddressText';
 import { useFormatters } from '../../i18n';
-import { spacing } from '../../themes';
 import type { Address, Request } from '../../types/api';
+import { Column } from '../layout/Flex';
+import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
 
-type MoveFacts = Pick<
+type MoveFields = Pick<
   Request,
   'currentAddress' | 'newAddress' | 'effectiveDate' | 'endDate'
 >;
 
 export interface MoveChange {
-  field: keyof MoveFacts;
+  field: keyof MoveFields;
   previousText: string;
   text: string;
 }
 
-/** Compares the facts as they are printed, so a change of case counts. Returns undefined without `previous`. */
+/** Compares the fields as they are printed, so a change of case counts. Returns undefined without `previous`. */
 export function useMoveChanges(
-  previous: MoveFacts | undefined,
-  current: MoveFacts,
+  previous: MoveFields | undefined,
+  current: MoveFields,
 ): MoveChange[] | undefined {
   const { t } = useTranslation('request');
   const { listAddressParts } = useAddressText();
@@ -57,7 +58,7 @@ export function MoveChanges({ changes }: { changes: MoveChange[] }) {
   const { t } = useTranslation('request');
 
   return (
-    <View style={styles.changes}>
+    <Column gap="sm">
       <Typography variant="strong" role="heading">
         {t('changes.title')}
       </Typography>
@@ -72,20 +73,17 @@ export function MoveChanges({ changes }: { changes: MoveChange[] }) {
             text,
           })}
         >
-          <Typography variant="caption" color="secondary">
-            {t(`changes.${field}`)}
-          </Typography>
+          <Caption>{t(`changes.${field}`)}</Caption>
           <Typography color="secondary" style={styles.previous}>
             {previousText}
           </Typography>
           <Typography variant="medium">{text}</Typography>
         </View>
       ))}
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  changes: { gap: spacing.sm },
   previous: { textDecorationLine: 'line-through' },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getTextColor, radii, spacing, useTheme } from '../../themes';
 import { groupByProgress, type MoveRow } from '../../utils/move';
+import { Column, Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 
 const progressAppearances = [
@@ -47,8 +48,8 @@ export function MoveProgress({ notices }: { notices: MoveRow[] }) {
     return null;
   }
   return (
-    <View style={styles.progress}>
-      <View aria-hidden style={styles.bar}>
+    <Column gap={10}>
+      <Row aria-hidden gap={3} align="stretch">
         {counts.map(({ progress, count, barColor }) => (
           <View
             key={progress}
@@ -58,7 +59,7 @@ export function MoveProgress({ notices }: { notices: MoveRow[] }) {
             ]}
           />
         ))}
-      </View>
+      </Row>
       <View accessible style={styles.counts}>
         {counts.map(({ progress, Icon, textColor, text }) => (
           <View key={progress} style={styles.count}>
@@ -69,13 +70,11 @@ export function MoveProgress({ notices }: { notices: MoveRow[] }) {
           </View>
         ))}
       </View>
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: 10 },
-  bar: { flexDirection: 'row', gap: 3 },
   segment: { height: 8, borderRadius: radii.full },
   counts: {
     flexDirection: 'row',

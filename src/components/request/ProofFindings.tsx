@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../../themes';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../themes';
+import { Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 
 const iconsByTone = { success: Check, warning: CircleAlert, neutral: ScanText };
@@ -18,18 +19,17 @@ export function ProofFindings({ findings }: { findings: ProofFinding[] }) {
   return findings.map(({ tone, text }) => {
     const Icon = iconsByTone[tone];
     return (
-      <View key={text} style={styles.row}>
+      <Row key={text} gap="sm" align="stretch">
         <Icon size={16} color={tones[tone].text} style={styles.icon} />
         <Typography variant="label" color={tone} style={styles.text}>
           {text}
         </Typography>
-      </View>
+      </Row>
     );
   });
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
   icon: { marginTop: 2 },
   text: { flex: 1 },
 });

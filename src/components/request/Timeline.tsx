@@ -11,6 +11,8 @@ import { useFormatters } from '../../i18n';
 import { spacing, useTheme, type Tone } from '../../themes';
 import type { RequestDetail } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
+import { Column, Row } from '../layout/Flex';
+import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
 import {
   listTimelineEntries,
@@ -110,8 +112,8 @@ export function Timeline({
         const isLast = index === entries.length - 1;
         const actorText = describeActor(entry.event);
         return (
-          <View key={entry.event.id} accessible style={styles.row}>
-            <View style={styles.rail}>
+          <Row key={entry.event.id} accessible gap="md" align="stretch">
+            <Column align="center">
               <IconDisc
                 size={MARKER_SIZE}
                 {...(markersByAction[entry.event.action] ?? defaultMarker)}
@@ -121,7 +123,7 @@ export function Timeline({
                   style={[styles.connector, { backgroundColor: colors.accent }]}
                 />
               )}
-            </View>
+            </Column>
             <View style={[styles.text, !isLast && styles.spaced]}>
               <Typography
                 style={[
@@ -131,25 +133,15 @@ export function Timeline({
               >
                 {getLabel(entry)}
               </Typography>
-              <Typography variant="caption" color="secondary">
-                {formatDateTime(entry.event.at)}
-              </Typography>
-              {actorText && (
-                <Typography
-                  variant="caption"
-                  color="secondary"
-                  style={styles.actor}
-                >
-                  {actorText}
-                </Typography>
-              )}
+              <Caption>{formatDateTime(entry.event.at)}</Caption>
+              {actorText && <Caption style={styles.actor}>{actorText}</Caption>}
               {entry.event.action === 'released' && entry.event.note ? (
                 <Typography variant="caption" style={styles.actor}>
                   {entry.event.note}
                 </Typography>
               ) : null}
             </View>
-          </View>
+          </Row>
         );
       })}
       <TimelineViews request={{ documents, review }} />
@@ -158,8 +150,6 @@ export function Timeline({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
   connector: { flex: 1, width: 2 },
   text: {
     flex: 1,

@@ -9,6 +9,7 @@ import { spacing, useTheme } from '../../themes';
 import type { AccessEntry, RequestDetail } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
 import { Touchable } from '../buttons/Touchable';
+import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
 import { MARKER_SIZE } from './timeline-entries';
 
@@ -67,9 +68,9 @@ export function TimelineViews({
             <Typography>
               {t(`review.access.${read.action}`, { name: getFileName(read) })}
             </Typography>
-            <Typography variant="caption" color="secondary">
+            <Caption>
               {`${getActorName(read)} · ${formatDateTime(read.at)}`}
-            </Typography>
+            </Caption>
           </View>
         ))}
     </View>

@@ -1,4 +1,36 @@
-import type { InstitutionResponse, Notification } from '../../types/api';
+import { useTranslation } from 'react-i18next';
+import type {
+  InstitutionResponse,
+  MoveNotification,
+  Notification,
+} from '../../types/api';
+import { isUnlisted, listNoticePeople, type MoveRow } from '../../utils/move';
+
+/** An institution responds once for a whole notice, so it is unknown which of several people it could not find. */
+export function getNotFoundSubject(notice: MoveNotification) {
+  const [person, ...others] = listNoticePeople(notice);
+  if (others.length > 0) {
+    return 'several';
+  }
+  return person.isRequester ? 'requester' : 'member';
+}
+
+/** Returns the function that says why a row needs the requester. */
+export function useProblemText() {
+  const { t } = useTranslation('request');
+
+  return (row: MoveRow): string => {
+    if (isUnlisted(row)) {
+      return t(row.isCorrected ? 'unlisted.corrected' : 'unlisted.problem');
+    }
+    const problem = getProblem(row);
+    return problem === 'customer_not_found'
+      ? t(`problem.customer_not_found.${getNotFoundSubject(row)}`, {
+          name: listNoticePeople(row)[0].fullName,
+        })
+      : t(`problem.${problem}`);
+  };
+}
 
 export type DeliveryState =
   | 'sending'
@@ -60,7 +92,7 @@ export function getDelivery(notification: Notification): {
     : { state: 'sending', at: null };
 }
 
-/** Why a notice whose progress is `needs_you` needs the requester. */
+/** Returns the cause of the progress `needs_you`. */
 export function getProblem({
   institutionResponse,
   failureCause,

@@ -16,7 +16,7 @@ export interface StatusAppearance {
 
 export type DisplayStatus = RequestStatus | 'cancelled';
 
-/** An approved request keeps its status when its move is cancelled, but must not look as if it still stood. */
+/** An approved request keeps its status when its move is cancelled, so `cancelledAt` makes it `cancelled` here. */
 export function getDisplayStatus({
   status,
   cancelledAt,

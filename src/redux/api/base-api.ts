@@ -1,3 +1,4 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiRequest } from '../../services/api/api-client';
 import type { ApiError } from '../../services/api/api-error';
@@ -32,6 +33,28 @@ export const baseApi = createApi({
 
 export type ApiState = { api: ReturnType<typeof baseApi.reducer> };
 
+export type ApiDispatch = ThunkDispatch<ApiState, unknown, UnknownAction>;
+
+interface MutationLifecycle<Data> {
+  dispatch: ApiDispatch;
+  queryFulfilled: Promise<{ data: Data }>;
+}
+
+/** Creates an `onQueryStarted` that passes a successful response to `handler`. The mutation's caller handles a failure. */
+export function createSuccessHandler<Data, Argument = unknown>(
+  handler: (data: Data, dispatch: ApiDispatch, argument: Argument) => void,
+) {
+  return async (
+    argument: Argument,
+    { dispatch, queryFulfilled }: MutationLifecycle<Data>,
+  ) => {
+    const response = await queryFulfilled.catch(() => null);
+    if (response !== null) {
+      handler(response.data, dispatch, argument);
+    }
+  };
+}
+
 export type PageCursor = string | null;
 
 /** Keyset paging for every list. axios omits the first page's `null` cursor. */
@@ -43,7 +66,7 @@ export const cursorPaging = {
 export const createRequestTag = (id: string) =>
   ({ type: 'Request', id }) as const;
 
-/** A refusal means that the cached request is stale. A success returns the request itself. */
+/** With `error`, the cached request may be stale and is refetched. A successful response is the request itself. */
 export const listStaleTags = (requestId: string, error?: ApiError) =>
   error
     ? (['RequestList', createRequestTag(requestId)] as const)

@@ -6,11 +6,8 @@ import type {
   UnlistedNotice,
 } from '../../types/api';
 import { isUnlisted, type MoveRow } from '../../utils/move';
-import {
-  cacheResponseAs,
-  requestApi,
-  type RequestMutationLifecycle,
-} from './request-api';
+import { createSuccessHandler } from './base-api';
+import { cacheRequest, requestApi } from './request-api';
 
 interface NoticeTarget {
   noticeId: string;
@@ -19,21 +16,10 @@ interface NoticeTarget {
 }
 
 /** Puts a mutation's response into the cached detail, so that the row changes before the refetch ends. */
-async function cacheNotice(
-  { requestId }: NoticeTarget,
-  {
-    dispatch,
-    queryFulfilled,
-  }: Pick<RequestMutationLifecycle, 'dispatch'> & {
-    queryFulfilled: Promise<{ data: MoveRow }>;
-  },
-): Promise<void> {
-  // The mutation's caller handles a failure.
-  const response = await queryFulfilled.catch(() => null);
-  if (response !== null) {
+const cacheNotice = createSuccessHandler<MoveRow, NoticeTarget>(
+  (row, dispatch, { requestId }) =>
     dispatch(
       requestApi.util.updateQueryData('getRequest', requestId, detail => {
-        const row = response.data;
         if (isUnlisted(row)) {
           detail.unlistedNotices = detail.unlistedNotices?.map(notice =>
             notice.id === row.id ? row : notice,
@@ -44,9 +30,8 @@ async function cacheNotice(
           );
         }
       }),
-    );
-  }
-}
+    ),
+);
 
 // Each request of a move shows the move's notices, so these invalidate every detail.
 export const moveApi = requestApi.injectEndpoints({
@@ -98,7 +83,7 @@ export const moveApi = requestApi.injectEndpoints({
         url: `/requests/${requestId}/cancel`,
       }),
       invalidatesTags: ['RequestList', 'Request'],
-      onQueryStarted: cacheResponseAs('getRequest'),
+      onQueryStarted: cacheRequest,
     }),
   }),
 });

@@ -13,42 +13,31 @@ import type {
 import {
   baseApi,
   createRequestTag,
+  createSuccessHandler,
   cursorPaging,
   type PageCursor,
 } from './base-api';
-import { requestApi, type RequestMutationLifecycle } from './request-api';
+import { requestApi } from './request-api';
 
-/** The delivery's id makes the server refuse a repeat, so no action can send a second email. */
+/** `notification.deliveryId` is sent as `expectedDeliveryId`, so the server rejects a repeated call and sends no second email. */
 type NoticeAction<Body> = Body & { notification: Notification };
 
 /** Stores the returned notice in its request, so that an action before the refetch sends the current `deliveryId`. */
-async function cacheNotice(
-  _argument: unknown,
-  {
-    dispatch,
-    queryFulfilled,
-  }: Pick<RequestMutationLifecycle, 'dispatch'> & {
-    queryFulfilled: Promise<{ data: Notification }>;
-  },
-) {
-  // The mutation's caller handles a failure.
-  const changed = (await queryFulfilled.catch(() => null))?.data;
-  if (changed) {
-    dispatch(
-      requestApi.util.updateQueryData(
-        'getRequestForReview',
-        changed.requestId,
-        request => {
-          request.notifications = request.notifications.map(cached =>
-            cached.id === changed.id
-              ? { deliveries: cached.deliveries, ...changed }
-              : cached,
-          );
-        },
-      ),
-    );
-  }
-}
+const cacheNotice = createSuccessHandler<Notification>((changed, dispatch) =>
+  dispatch(
+    requestApi.util.updateQueryData(
+      'getRequestForReview',
+      changed.requestId,
+      request => {
+        request.notifications = request.notifications.map(cached =>
+          cached.id === changed.id
+            ? { deliveries: cached.deliveries, ...changed }
+            : cached,
+        );
+      },
+    ),
+  ),
+);
 
 const createNoticeAction = <Body>(action: string) => ({
   query: ({ notification, ...body }: NoticeAction<Body>) => ({

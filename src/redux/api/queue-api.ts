@@ -1,4 +1,3 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type {
   QueueChanges,
   QueueCounts,
@@ -9,6 +8,7 @@ import type { ThunkExtra } from '../thunk-extra';
 import {
   baseApi,
   cursorPaging,
+  type ApiDispatch,
   type ApiState,
   type PageCursor,
 } from './base-api';
@@ -42,7 +42,6 @@ const queueApi = baseApi.injectEndpoints({
 export const { useListQueueInfiniteQuery, useGetQueueCountsQuery } = queueApi;
 
 const { util } = queueApi;
-type ApiDispatch = ThunkDispatch<ApiState, unknown, UnknownAction>;
 
 /** Refreshes run one at a time, so an older response never overwrites a newer one. */
 let latestRefresh = Promise.resolve();

@@ -1,4 +1,3 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type {
   DocumentList,
   LastApprovedRequest,
@@ -10,9 +9,9 @@ import type {
 import {
   baseApi,
   createRequestTag,
+  createSuccessHandler,
   cursorPaging,
   listStaleTags,
-  type ApiState,
   type PageCursor,
 } from './base-api';
 
@@ -41,36 +40,22 @@ const requestQueries = baseApi.injectEndpoints({
   }),
 });
 
-export interface RequestMutationLifecycle {
-  dispatch: ThunkDispatch<ApiState, unknown, UnknownAction>;
-  queryFulfilled: Promise<{ data: RequestDetail }>;
-}
-
-/** Creates an `onQueryStarted` that stores a mutation's response as the result of `endpointName`. */
-export const cacheResponseAs =
-  (endpointName: 'getRequest' | 'getRequestForReview') =>
-  async (
-    _argument: unknown,
-    { dispatch, queryFulfilled }: RequestMutationLifecycle,
-  ): Promise<void> => {
-    // The mutation's caller handles a failure.
-    const response = await queryFulfilled.catch(() => null);
-    if (response !== null) {
-      const value = response.data;
-      dispatch(
-        requestQueries.util.upsertQueryEntries([
-          { endpointName, arg: value.id, value },
-        ]),
-      );
-    }
-  };
+/** Stores a mutation's response as the result of `getRequest`. */
+export const cacheRequest = createSuccessHandler<RequestDetail>(
+  (value, dispatch) =>
+    dispatch(
+      requestQueries.util.upsertQueryEntries([
+        { endpointName: 'getRequest', arg: value.id, value },
+      ]),
+    ),
+);
 
 export const requestApi = requestQueries.injectEndpoints({
   endpoints: build => ({
     submitRequest: build.mutation<RequestDetail, Submission>({
       query: data => ({ method: 'POST', url: '/requests', data }),
       invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
-      onQueryStarted: cacheResponseAs('getRequest'),
+      onQueryStarted: cacheRequest,
     }),
     resubmitRequest: build.mutation<
       RequestDetail,
@@ -82,12 +67,12 @@ export const requestApi = requestQueries.injectEndpoints({
         data,
       }),
       invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
-      onQueryStarted: cacheResponseAs('getRequest'),
+      onQueryStarted: cacheRequest,
     }),
     withdrawRequest: build.mutation<RequestDetail, string>({
       query: id => ({ method: 'POST', url: `/requests/${id}/withdraw` }),
       invalidatesTags: (_request, error, id) => listStaleTags(id, error),
-      onQueryStarted: cacheResponseAs('getRequest'),
+      onQueryStarted: cacheRequest,
     }),
     copyRequestDocuments: build.mutation<
       DocumentList,

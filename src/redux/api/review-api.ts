@@ -6,30 +6,43 @@ import type {
   Release,
   RequestDetail,
 } from '../../types/api';
-import { baseApi, createRequestTag } from './base-api';
+import { baseApi, createRequestTag, createSuccessHandler } from './base-api';
 import { refreshQueueItems } from './queue-api';
-import { cacheResponseAs, type RequestMutationLifecycle } from './request-api';
+import { requestApi } from './request-api';
 
 type WithId<Body> = Body & { id: string };
 
 /** Stores the returned request, and updates its row in the queue without waiting for the live event. */
-function onQueryStarted(
-  argument: unknown,
-  lifecycle: RequestMutationLifecycle,
-) {
-  cacheResponseAs('getRequestForReview')(argument, lifecycle);
-  lifecycle.queryFulfilled.then(
-    ({ data }) => lifecycle.dispatch(refreshQueueItems([data.id])),
-    // The mutation's caller handles a failure.
-    () => undefined,
-  );
-}
+const onQueryStarted = createSuccessHandler<RequestDetail>(
+  (value, dispatch) => {
+    dispatch(
+      requestApi.util.upsertQueryEntries([
+        { endpointName: 'getRequestForReview', arg: value.id, value },
+      ]),
+    );
+    dispatch(refreshQueueItems([value.id]));
+  },
+);
 
 /** A failure means that the cached request and the queue may be stale. */
 const listStaleTags = (requestId: string, error: unknown) =>
   error
     ? (['Queue', 'AssignedRequests', createRequestTag(requestId)] as const)
     : [];
+
+const createReviewAction = (action: string) => ({
+  query: ({ id, ...data }: { id: string }) => ({
+    method: 'POST',
+    url: `/admin/requests/${id}/${action}`,
+    data,
+  }),
+  invalidatesTags: (
+    _request: unknown,
+    error: unknown,
+    { id }: { id: string },
+  ) => listStaleTags(id, error),
+  onQueryStarted,
+});
 
 const reviewApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -57,42 +70,19 @@ const reviewApi = baseApi.injectEndpoints({
       invalidatesTags: (_request, error, id) => listStaleTags(id, error),
       onQueryStarted,
     }),
-    releaseRequest: build.mutation<RequestDetail, WithId<Release>>({
-      query: ({ id, ...data }) => ({
-        method: 'POST',
-        url: `/admin/requests/${id}/release`,
-        data,
-      }),
-      invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
-      onQueryStarted,
-    }),
-    approveRequest: build.mutation<RequestDetail, WithId<Approval>>({
-      query: ({ id, ...data }) => ({
-        method: 'POST',
-        url: `/admin/requests/${id}/approve`,
-        data,
-      }),
-      invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
-      onQueryStarted,
-    }),
-    rejectRequest: build.mutation<RequestDetail, WithId<Rejection>>({
-      query: ({ id, ...data }) => ({
-        method: 'POST',
-        url: `/admin/requests/${id}/reject`,
-        data,
-      }),
-      invalidatesTags: (_request, error, { id }) => listStaleTags(id, error),
-      onQueryStarted,
-    }),
+    releaseRequest: build.mutation<RequestDetail, WithId<Release>>(
+      createReviewAction('release'),
+    ),
+    approveRequest: build.mutation<RequestDetail, WithId<Approval>>(
+      createReviewAction('approve'),
+    ),
+    rejectRequest: build.mutation<RequestDetail, WithId<Rejection>>(
+      createReviewAction('reject'),
+    ),
     recallRequest: build.mutation<RequestDetail, WithId<Recall>>({
-      query: ({ id, ...data }) => ({
-        method: 'POST',
-        url: `/admin/requests/${id}/recall`,
-        data,
-      }),
+      ...createReviewAction('recall'),
       // A recall changes every request of the move, and closes its reports.
       invalidatesTags: ['Request', 'Queue', 'FraudReports'],
-      onQueryStarted,
     }),
   }),
 });

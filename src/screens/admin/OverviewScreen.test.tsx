@@ -6,7 +6,7 @@ import { buildOverview, undecidedFigures } from '../../../test/overview';
 import { renderWithProviders } from '../../../test/render';
 import { admin, pressButton } from '../../../test/review-screen';
 import type { RootStackParamList } from '../../navigation/types';
-import { InstitutionFormScreen } from './InstitutionFormScreen';
+import { InstitutionFormScreen } from './institutions/InstitutionFormScreen';
 import { OverviewScreen } from './OverviewScreen';
 
 const api = setUpApiStub();

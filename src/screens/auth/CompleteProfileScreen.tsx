@@ -5,8 +5,7 @@ import { useLiveUpdates } from '../../hooks/useLiveUpdates';
 import { useSession } from '../../hooks/useSession';
 import { useGetUserQuery } from '../../redux/api';
 import { spacing } from '../../themes';
-import { ProfileFields } from '../profile/ProfileFields';
-import { ProfileSaveButton } from '../profile/ProfileSaveButton';
+import { ProfileFields, ProfileSaveButton } from '../profile/ProfileFields';
 import { useProfileForm } from '../profile/useProfileForm';
 
 /** Saving, here or on another device, updates the session's user, and the navigator then replaces this route. */

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import {
+  Column,
   ErrorState,
   Skeleton,
   SkeletonGroup,
@@ -124,12 +125,12 @@ export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
   }
   if (status === 'exchanging') {
     return (
-      <View style={styles.progress}>
+      <Column fill gap="lg" align="center" justify="center">
         <ActivityIndicator aria-hidden size="large" color={colors.link} />
         <Typography role="status" color="secondary">
           {t('signIn.signingIn')}
         </Typography>
-      </View>
+      </Column>
     );
   }
   return (
@@ -151,12 +152,6 @@ export function SignInAttempt({ mode, onRetry }: SignInAttemptProps) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   error: { flexGrow: 1 },
-  progress: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-  },
   skeleton: { gap: spacing.md, padding: spacing.gutter },
   skeletonTitle: { marginTop: spacing.lg },
 });

@@ -17,7 +17,7 @@ interface AuthorizationOptions {
   theme: ColorScheme;
 }
 
-export type RedirectResult =
+type RedirectResult =
   | { status: 'unrelated' }
   | { status: 'invalid' }
   | { status: 'authorized'; authorizationCode: string };

@@ -1,9 +1,8 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconRow } from '../../components';
+import { ChoiceSheet, IconRow } from '../../components';
 import { useSettings } from '../../hooks/useSettings';
-import { ChoiceSheet } from './ChoiceSheet';
 
 export function AppearanceRow() {
   const { t } = useTranslation('profile');

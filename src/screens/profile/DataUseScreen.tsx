@@ -6,11 +6,13 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Card,
+  Column,
   IconDisc,
   LinkButton,
+  Row,
   Screen,
   StackHeader,
   Typography,
@@ -55,9 +57,9 @@ export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
         <Typography variant="medium">{t('dataUse.introduction')}</Typography>
       </Card>
       {sections.map(({ key, icon }) => (
-        <View key={key} style={styles.section}>
+        <Row key={key} gap="md" align="stretch">
           <IconDisc icon={icon} />
-          <View style={styles.text}>
+          <Column fill gap={2}>
             <Typography variant="strong" role="heading">
               {t(`dataUse.${key}.title`)}
             </Typography>
@@ -65,8 +67,8 @@ export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
               {key === 'retention' && `${describeDocumentRetention()} `}
               {t(`dataUse.${key}.text`)}
             </Typography>
-          </View>
-        </View>
+          </Column>
+        </Row>
       ))}
       <LinkButton
         icon={ExternalLink}
@@ -79,6 +81,4 @@ export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl },
-  section: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
 });

@@ -8,8 +8,7 @@ import {
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { ProfileFields } from './ProfileFields';
-import { ProfileSaveButton } from './ProfileSaveButton';
+import { ProfileFields, ProfileSaveButton } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen({

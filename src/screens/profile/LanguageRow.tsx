@@ -1,13 +1,12 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FieldMessage, IconRow } from '../../components';
+import { Button, ChoiceSheet, FieldMessage, IconRow } from '../../components';
 import { useServerCall } from '../../hooks/useServerCall';
 import { useSignedInUser } from '../../hooks/useSession';
 import { useSettings } from '../../hooks/useSettings';
 import { languageNames, languages, type Language } from '../../i18n';
 import type { LanguagePreference } from '../../redux/settings-slice';
-import { ChoiceSheet } from './ChoiceSheet';
 import { useUserUpdate } from './useUserUpdate';
 
 /** A choice applies to this device at once, and is saved as the language of the account's emails. */

@@ -1,12 +1,44 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, FormTextField, IconDisc, Typography } from '../../components';
+import {
+  Banner,
+  Button,
+  Caption,
+  Card,
+  Column,
+  FormTextField,
+  IconDisc,
+  Typography,
+} from '../../components';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useSignedInUser } from '../../hooks/useSession';
 import { spacing } from '../../themes';
 import type { FieldErrorCode } from '../../types/api';
 import type { ProfileForm } from './useProfileForm';
+
+interface ProfileSaveButtonProps {
+  label: string;
+  profileForm: ProfileForm;
+}
+
+/** A failure shows beside the button, where neither the keyboard nor scrolling can hide it. */
+export function ProfileSaveButton({
+  label,
+  profileForm,
+}: ProfileSaveButtonProps) {
+  const { saveErrorText, isSaving, saveProfile } = profileForm;
+
+  return (
+    <>
+      {saveErrorText ? (
+        <Banner tone="danger" icon={CircleAlert} message={saveErrorText} />
+      ) : null}
+      <Button label={label} loading={isSaving} onPress={saveProfile} />
+    </>
+  );
+}
 
 export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
   const { form, saveProfile } = profileForm;
@@ -51,12 +83,10 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
       />
       <Card style={styles.account}>
         <IconDisc icon={Mail} />
-        <View style={styles.email}>
-          <Typography variant="caption" color="secondary">
-            {t('details.email')}
-          </Typography>
+        <Column fill>
+          <Caption>{t('details.email')}</Caption>
           <Typography>{email}</Typography>
-        </View>
+        </Column>
       </Card>
     </View>
   );
@@ -70,5 +100,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
-  email: { flex: 1 },
 });

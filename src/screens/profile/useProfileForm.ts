@@ -22,7 +22,7 @@ export function useProfileForm() {
 
   const { runCall, isRunning, isUnconfirmed, error, errorText } = useServerCall(
     {
-      // A success closes the form, so it must not arrive over text typed since the call.
+      // A success closes the form, so the form's current values must be stored too, or later edits would be lost.
       isApplied:
         isApplied && isStored(profileSchema.safeParse(form.getValues()).data),
       onSuccess: () => setIsSaved(true),

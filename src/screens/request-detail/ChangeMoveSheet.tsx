@@ -82,7 +82,7 @@ export function ChangeMoveSheet({
       ) : (
         <FieldMessage tone="neutral" message={t('change.earlierMove')} />
       )}
-      {startErrorText && <FieldMessage message={startErrorText} />}
+      <FieldMessage message={startErrorText} />
       <MoveActionRow
         icon={Share}
         label={t('share.action')}

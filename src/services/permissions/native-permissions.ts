@@ -39,7 +39,7 @@ export const nativePermissions: PermissionService = {
       name === 'camera'
         ? await request(getCameraPermission())
         : (await requestNotifications(['alert', 'sound'])).status;
-    // Android answers a first refusal with `denied`, and only a second with `blocked`.
+    // Android answers a first denial with `denied`, and only a second with `blocked`.
     return status === 'denied' ? 'denied' : statusByLibraryStatus[status];
   },
 

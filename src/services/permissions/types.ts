@@ -8,7 +8,7 @@ export type PermissionStatus =
   'granted' | 'requestable' | 'denied' | 'unavailable';
 
 export interface PermissionService {
-  /** Never prompts. Android reports a refusal as `requestable`; only a request reveals it. */
+  /** Never prompts. Android reports a denial as `requestable`; only a request reveals it. */
   checkPermission(name: PermissionName): Promise<PermissionStatus>;
   /** Prompts if the system allows it. Never returns `requestable`. */
   requestPermission(name: PermissionName): Promise<PermissionStatus>;

@@ -1,20 +1,50 @@
 import Ban from 'lucide-react-native/icons/ban';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Button,
   ButtonRow,
+  Caption,
   Card,
+  Column,
   FieldMessage,
   IconDisc,
+  Row,
   Typography,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormatters } from '../../../i18n';
-import { spacing } from '../../../themes';
 import type { FraudReport } from '../../../types/api';
+import { DismissReportDialog } from './DismissReportDialog';
+
+interface RequestFraudReportsProps {
+  reports: FraudReport[];
+  onRecall: () => void;
+}
+
+/** The open and closed reports on a request's move. */
+export function RequestFraudReports({
+  reports,
+  onRecall,
+}: RequestFraudReportsProps) {
+  const [selectedReportId, setSelectedReportId] = useState<string>();
+
+  return reports.map(report => (
+    <FraudReportCard
+      key={report.id}
+      report={report}
+      onRecall={onRecall}
+      onDismiss={() => setSelectedReportId(report.id)}
+    >
+      <DismissReportDialog
+        report={report}
+        visible={selectedReportId === report.id}
+        onClose={() => setSelectedReportId(undefined)}
+      />
+    </FraudReportCard>
+  ));
+}
 
 interface FraudReportCardProps extends PropsWithChildren {
   report: FraudReport;
@@ -41,20 +71,20 @@ export function FraudReportCard({
   });
 
   return (
-    <Card stripe={tone} style={styles.card}>
-      <View style={styles.heading}>
+    <Card stripe={tone} gap="md">
+      <Row gap="md">
         <IconDisc icon={ShieldAlert} tone={tone} size={40} />
-        <View style={styles.headingText}>
+        <Column fill>
           <Typography variant="strong">
             {t('fraud.reportTitle', { name: institutionName })}
           </Typography>
-          <Typography variant="caption" color="secondary">
+          <Caption>
             {t(`fraud.status.${status}`, {
               time: formatInlineDateTime(report.reportedAt),
             })}
-          </Typography>
-        </View>
-      </View>
+          </Caption>
+        </Column>
+      </Row>
       {note ? (
         <Typography selectable>{t('fraud.note', { note })}</Typography>
       ) : (
@@ -86,9 +116,3 @@ export function FraudReportCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  headingText: { flex: 1 },
-});

@@ -1,21 +1,129 @@
 import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  Badge,
+  Banner,
+  Caption,
   Card,
   EmptyState,
   SectionTitle,
   SuccessMark,
   Typography,
 } from '../../../components';
+import {
+  DeactivatedBadge,
+  INSTITUTION_TEXT_INSET,
+  InstitutionRow,
+} from '../../../components/request';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
-import type { ImportResult } from '../../../types/api';
-import { IgnoredContentBanner } from './IgnoredContentBanner';
-import { listPreviewEntries, type ImportEntry } from './import-entries';
-import { ImportEntryRow } from './ImportEntryRow';
+import type { ImportChange, ImportResult, ImportRow } from '../../../types/api';
+import { MisdirectedNoticesBanner } from '../institutions/RevokeNoticesDialog';
+
+/** A row of the file that the screen lists. Without an `action`, it changes nothing. */
+type ImportEntry = ImportRow &
+  Partial<ImportChange> & { isDeactivated?: boolean };
+
+const hasWarning = (entry: ImportEntry) =>
+  Boolean(entry.isDeactivated || entry.similarName);
+
+/** Rows with a warning come first, so that a long file does not hide them. */
+function listPreviewEntries(result: ImportResult): ImportEntry[] {
+  const entriesByRow = new Map<number, ImportEntry>(
+    result.changes.map(change => [change.row, change]),
+  );
+  for (const deactivated of result.deactivatedRows) {
+    entriesByRow.set(deactivated.row, {
+      ...deactivated,
+      ...entriesByRow.get(deactivated.row),
+      isDeactivated: true,
+    });
+  }
+  return [...entriesByRow.values()].sort(
+    (a, b) => Number(hasWarning(b)) - Number(hasWarning(a)) || a.row - b.row,
+  );
+}
+
+/** Names the columns and the sheets that the import does not read. */
+function IgnoredContentBanner({ result }: { result: ImportResult }) {
+  const { t } = useTranslation('admin');
+  const lines = (['ignoredColumns', 'ignoredSheets'] as const)
+    .filter(key => result[key].length > 0)
+    .map(key =>
+      t(`import.${key}`, {
+        count: result[key].length,
+        names: result[key].join(', '),
+      }),
+    );
+
+  return lines.length > 0 ? (
+    <Banner icon={EyeOff} tone="info" message={lines.join('\n')} />
+  ) : null;
+}
+
+interface ImportEntryRowProps {
+  entry: ImportEntry;
+  isApplied: boolean;
+}
+
+function ImportEntryRow({ entry, isApplied }: ImportEntryRowProps) {
+  const { t } = useTranslation(['admin', 'request']);
+  const { action, category, email, institutionId } = entry;
+  const { previousEmail, previousName, similarName, isDeactivated } = entry;
+  const emailText = previousEmail
+    ? t('import.emailChange', { email, previousEmail })
+    : email;
+  const badge = action ? (
+    <Badge
+      label={t(`import.actions.${action}`)}
+      icon={action === 'create' ? Plus : Pencil}
+      tone={action === 'create' ? 'success' : 'info'}
+    />
+  ) : (
+    <DeactivatedBadge />
+  );
+
+  return (
+    <View style={styles.entry}>
+      <InstitutionRow
+        institution={entry}
+        detail={
+          action === 'update'
+            ? `${t(`request:category.${category}`)} · ${emailText}`
+            : emailText
+        }
+        badge={!isApplied && badge}
+      />
+      {previousName ? (
+        <Caption style={styles.note}>
+          {t('import.notes.previousName', { previousName })}
+        </Caption>
+      ) : null}
+      {similarName ? (
+        <Typography variant="captionMedium" color="warning" style={styles.note}>
+          {t('import.notes.similarName', { similarName })}
+        </Typography>
+      ) : null}
+      {isDeactivated && (
+        <Typography variant="captionMedium" color="warning" style={styles.note}>
+          {t('import.notes.deactivated')}
+        </Typography>
+      )}
+      {isApplied && institutionId && (
+        <MisdirectedNoticesBanner
+          key={institutionId}
+          institution={{ ...entry, id: institutionId }}
+        />
+      )}
+    </View>
+  );
+}
 
 interface ImportChangesProps {
   result: ImportResult;
@@ -49,9 +157,7 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
               <Typography variant="heading" role="none">
                 {formatNumber(result[key])}
               </Typography>
-              <Typography variant="caption" color="secondary">
-                {t(`import.counts.${key}`)}
-              </Typography>
+              <Caption>{t(`import.counts.${key}`)}</Caption>
             </View>
           ),
         )}
@@ -94,6 +200,8 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
 }
 
 const styles = StyleSheet.create({
+  entry: { gap: spacing.sm, paddingTop: spacing.md },
+  note: { marginLeft: INSTITUTION_TEXT_INSET, marginTop: -spacing.xs },
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   header: { gap: spacing.md, paddingTop: spacing.sm },
   success: {

@@ -1,8 +1,25 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Typography } from '../../../components';
+import { Caption, Card, EmptyState, Typography } from '../../../components';
 import { spacing, useTheme } from '../../../themes';
 import { institutionCategories } from '../institutions/institution-schema';
+
+export function ImportInstructions() {
+  const { t } = useTranslation('admin');
+
+  return (
+    <>
+      <EmptyState
+        icon={FileSpreadsheet}
+        title={t('import.intro.title')}
+        message={t('import.intro.message')}
+        style={styles.intro}
+      />
+      <ImportFormat />
+    </>
+  );
+}
 
 // The file's own vocabulary, which is the same in every language.
 const EXAMPLE_COLUMNS = [
@@ -30,30 +47,29 @@ export function ImportFormat() {
               {heading}
             </Typography>
             {cells.map(cell => (
-              <Typography
+              <Caption
                 key={cell}
-                variant="caption"
-                color="secondary"
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
                 style={styles.cell}
               >
                 {cell}
-              </Typography>
+              </Caption>
             ))}
           </View>
         ))}
       </Card>
-      <Typography variant="caption" color="secondary">
+      <Caption>
         {t('import.intro.rules', {
           categories: institutionCategories.join(', '),
         })}
-      </Typography>
+      </Caption>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  intro: { flexGrow: 0 },
   table: { flexDirection: 'row', padding: spacing.md },
   column: { flexGrow: 1, flexShrink: 1, gap: 6 },
   heading: { paddingBottom: 6, paddingRight: spacing.sm, borderBottomWidth: 1 },

@@ -46,9 +46,7 @@ export function ActivationButton({
 
   return (
     <View style={styles.section}>
-      {reactivation.errorText ? (
-        <FieldMessage message={reactivation.errorText} />
-      ) : null}
+      <FieldMessage message={reactivation.errorText} />
       <Button
         variant="secondary"
         icon={active ? CircleOff : RotateCcw}

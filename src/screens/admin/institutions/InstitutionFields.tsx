@@ -1,9 +1,13 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ChipGroup, FieldMessage, FormTextField } from '../../../components';
+import { View } from 'react-native';
+import {
+  ChipGroup,
+  Column,
+  FieldMessage,
+  FormTextField,
+} from '../../../components';
 import { useErrorText } from '../../../hooks/useErrorText';
-import { spacing } from '../../../themes';
 import type { FieldErrorCode } from '../../../types/api';
 import {
   institutionCategories,
@@ -26,7 +30,7 @@ export function InstitutionFields({
       textsByCode[code] ?? getFieldErrorText(code as FieldErrorCode);
 
   return (
-    <View style={styles.fields}>
+    <Column gap="lg">
       <FormTextField
         control={control}
         name="name"
@@ -93,10 +97,6 @@ export function InstitutionFields({
         returnKeyType="done"
         onSubmitEditing={saveInstitution}
       />
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.lg },
-});

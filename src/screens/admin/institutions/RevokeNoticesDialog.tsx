@@ -1,8 +1,10 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  Banner,
   Checkbox,
   ConfirmDialog,
   RadioRow,
@@ -13,6 +15,46 @@ import {
   useRevokeMisdirectedNoticesMutation,
 } from '../../../redux/api';
 import type { AdminInstitution, NoticeCount } from '../../../types/api';
+
+/** Shown for as long as a working link is at one of the institution's earlier email addresses. */
+export function MisdirectedNoticesBanner({
+  institution,
+}: {
+  institution: NoticeRecipient;
+}) {
+  const { t } = useTranslation('admin');
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { currentData, error, refetch } = useGetMisdirectedNoticesQuery(
+    institution.id,
+    { refetchOnMountOrArgChange: true },
+  );
+
+  return (
+    <>
+      {error ? (
+        <Banner
+          icon={RotateCw}
+          tone="warning"
+          message={t('revoke.checkFailed')}
+          onPress={refetch}
+        />
+      ) : null}
+      {!error && currentData?.noticeCount ? (
+        <Banner
+          icon={Unlink}
+          tone="warning"
+          message={t('revoke.banner', { count: currentData.noticeCount })}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      ) : null}
+      <RevokeNoticesDialog
+        visible={isDialogOpen && Boolean(currentData?.noticeCount)}
+        institution={institution}
+        onClose={() => setIsDialogOpen(false)}
+      />
+    </>
+  );
+}
 
 export type NoticeRecipient = Pick<AdminInstitution, 'id' | 'name' | 'email'>;
 
@@ -38,14 +80,14 @@ export function RevokeNoticesDialog({
     useGetMisdirectedNoticesQuery(institution.id).currentData?.recipients ?? [];
   const findRecipient = (email?: string) =>
     recipients.find(({ recipientEmail }) => recipientEmail === email);
-  // A lone address without answers has nothing to lose, so it needs no extra tap.
-  // It never replaces `chosenEmail`, which another admin can revoke meanwhile.
-  const isChoiceObvious =
+  // The only recipient is preselected if it has no responses that revoking would discard.
+  // With `chosenEmail` set nothing is, so another admin's revocation cannot change the selection.
+  const isPreselected =
     chosenEmail === undefined &&
     recipients.length === 1 &&
     recipients[0].responseCount === 0;
   const selectedEmail = (
-    isChoiceObvious ? recipients[0] : findRecipient(chosenEmail)
+    isPreselected ? recipients[0] : findRecipient(chosenEmail)
   )?.recipientEmail;
 
   function revokeSelectedLinks() {

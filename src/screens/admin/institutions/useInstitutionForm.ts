@@ -61,7 +61,7 @@ export function useInstitutionForm(
   const { dirtyFields, isDirty } = form.formState;
 
   // After a lost response, a search shows whether the institution was added.
-  const { currentData: namesakes } = useListAdminInstitutionsInfiniteQuery(
+  const { currentData: searchResults } = useListAdminInstitutionsInfiniteQuery(
     creation.isError ? { query: sentValues.name } : skipToken,
   );
   const { fulfilledTimeStamp = 0 } =
@@ -71,13 +71,13 @@ export function useInstitutionForm(
 
   function findAppliedInstitution() {
     if (!institution) {
-      return namesakes?.pages[0].items.find(
+      return searchResults?.pages[0].items.find(
         stored => stored.active && hasValues(stored, sentValues),
       );
     }
     // A record fetched before the call may predate an earlier, unconfirmed call.
     const isFresh = fulfilledTimeStamp > startedTimeStamp;
-    // A success closes the form, so it must not arrive over text typed since the call.
+    // A success closes the form, so the form's current values must be stored too, or later edits would be lost.
     const formValues = institutionSchema.safeParse(form.getValues()).data;
     const isFormStored = formValues && hasValues(institution, formValues);
     return isFresh && isFormStored && hasValues(institution, sentValues)

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Typography } from '../../../components';
+import { Caption, Card, Row, Typography } from '../../../components';
 import { useAddressText } from '../../../hooks/useAddressText';
 import { useFormatters } from '../../../i18n';
 import { fonts, spacing } from '../../../themes';
@@ -35,7 +35,7 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
   ];
 
   return (
-    <View style={styles.columns}>
+    <Row wrap gap="sm" align="stretch">
       <Card style={columnStyle}>
         <View
           accessible
@@ -47,9 +47,7 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
             ),
           ].join('. ')}
         >
-          <Typography variant="caption" color="secondary">
-            {t('review.currentAddress')}
-          </Typography>
+          <Caption>{t('review.currentAddress')}</Caption>
           {currentLines.map(({ text, isRemoved }, index) => (
             <Typography
               key={index}
@@ -72,9 +70,7 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
             ),
           ].join('. ')}
         >
-          <Typography variant="caption" color="secondary">
-            {newCaption}
-          </Typography>
+          <Caption>{newCaption}</Caption>
           {newLines.map(({ text, isChanged }, index) => (
             <Typography key={index} style={isChanged && styles.changedLine}>
               {text}
@@ -82,12 +78,11 @@ export function AddressComparison({ request }: { request: RequestDetail }) {
           ))}
         </View>
       </Card>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   column: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   removedLine: { textDecorationLine: 'line-through' },
   changedLine: { fontFamily: fonts.bold },

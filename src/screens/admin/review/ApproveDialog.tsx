@@ -54,7 +54,7 @@ export function ApproveDialog({
 
   const { requesterName, endDate, unlistedInstitutionNames = [] } = request;
   const memberNames = listMemberNames(request);
-  const facts = {
+  const messageValues = {
     name: formatNames([requesterName, ...memberNames]),
     street: formatStreet(request.newAddress),
     period: t(endDate ? 'approve.temporaryPeriod' : 'approve.period', {
@@ -89,7 +89,7 @@ export function ApproveDialog({
       )}
       message={t(
         memberNames.length > 0 ? 'approve.householdMessage' : 'approve.message',
-        facts,
+        messageValues,
       )}
     >
       {deactivatedNames.length > 0 && (

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextStyle } from 'react-native';
-import { Card, Touchable, Typography } from '../../../components';
+import { Caption, Card, Touchable, Typography } from '../../../components';
 import { useAddressText } from '../../../hooks/useAddressText';
 import { useFormatters } from '../../../i18n';
 import { fonts, sizes, spacing, useTheme } from '../../../themes';
@@ -123,9 +123,7 @@ export function CorrectionCard({
             value: values[field].join(', '),
           })}
         >
-          <Typography variant="caption" color="secondary">
-            {t(`correction.fields.${field}`)}
-          </Typography>
+          <Caption>{t(`correction.fields.${field}`)}</Caption>
           <ValueParts
             parts={previousValues[field]}
             otherParts={values[field]}

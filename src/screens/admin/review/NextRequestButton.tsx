@@ -1,15 +1,76 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FieldMessage, Typography } from '../../../components';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  Banner,
+  Button,
+  Caption,
+  FieldMessage,
+  IconRow,
+  RowGroup,
+} from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
-import { useGetQueueCountsQuery } from '../../../redux/api';
+import {
+  useGetQueueCountsQuery,
+  useListAssignedRequestsQuery,
+} from '../../../redux/api';
 import type { QueueCounts } from '../../../types/api';
-import { AssignedRequests } from './AssignedRequests';
 import { useClaimNext } from './useClaimNext';
 
-/** Claims the next pending request, or ends the run when there is none to claim. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.25;
+
+/** Says that the queue is empty, and lists the requests that the admin still has in review. */
+function AssignedRequests({ onOpen }: { onOpen: (requestId: string) => void }) {
+  const { t } = useTranslation('admin');
+  const { height } = useWindowDimensions();
+  const { data, isError, refetch } = useListAssignedRequestsQuery();
+  const items = data?.items ?? [];
+
+  if (isError) {
+    return (
+      <Banner
+        icon={Eye}
+        tone="warning"
+        message={t('next.assignedFailed')}
+        onPress={refetch}
+      />
+    );
+  }
+  return (
+    <>
+      <Caption role="status" align="center">
+        {items.length > 0
+          ? t('next.assignedCount', { count: items.length })
+          : t(data ? 'next.queueEmpty' : 'next.checking')}
+      </Caption>
+      {items.length > 0 && (
+        <ScrollView
+          style={[
+            styles.list,
+            { maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION },
+          ]}
+        >
+          <RowGroup>
+            {items.map(({ id, requesterName, referenceCode }) => (
+              <IconRow
+                key={id}
+                icon={Eye}
+                label={requesterName}
+                value={referenceCode}
+                onPress={() => onOpen(id)}
+              />
+            ))}
+          </RowGroup>
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+/** Claims the next pending request, or lists the admin's unfinished reviews when there is none to claim. */
 export function NextRequestButton() {
   const { t } = useTranslation('admin');
   const navigation =
@@ -26,7 +87,8 @@ export function NextRequestButton() {
     wasQueueEmpty,
     errorText,
   } = useClaimNext({ onClaimed: openRequest });
-  // The count includes the admin's own request, so a refused claim stands until the counts change.
+  // `counts.pending` includes the admin's own request, which they cannot claim,
+  // so a `queue_empty` error overrides it until `counts` changes.
   const isQueueEmpty =
     (wasQueueEmpty && counts === countsAtLastClaim) ||
     (counts?.pending === 0 && !isUnresolved && !isSuccess);
@@ -49,11 +111,11 @@ export function NextRequestButton() {
   }
   return (
     <>
-      {errorText && <FieldMessage message={errorText} />}
+      <FieldMessage message={errorText} />
       {counts && counts.pending > 0 && (
-        <Typography variant="caption" color="secondary" align="center">
+        <Caption align="center">
           {t('next.pendingCount', { count: counts.pending })}
-        </Typography>
+        </Caption>
       )}
       <Button
         icon={ArrowRight}
@@ -64,3 +126,7 @@ export function NextRequestButton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
+});

@@ -1,21 +1,115 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FileText from 'lucide-react-native/icons/file-text';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton, Touchable, Typography } from '../../../components';
+import {
+  ActivityIndicator,
+  Image,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {
+  Caption,
+  Card,
+  IconButton,
+  Touchable,
+  Typography,
+} from '../../../components';
 import {
   findProofPage,
   ProofExcerpt,
+  ProofFindings,
   useExcerptDescription,
+  type ProofFinding,
 } from '../../../components/request';
+import { useDocumentFile } from '../../../hooks/useDocumentFile';
+import { useImageSize } from '../../../hooks/useImageSize';
 import { radii, spacing, useTheme } from '../../../themes';
-import type { RequestDetail } from '../../../types/api';
+import type { Document, ProofCheck, RequestDetail } from '../../../types/api';
 import { listMemberNames } from '../../../utils/request';
-import { ProofPreview } from './ProofPreview';
-import { ProofResults } from './ProofResults';
 import { findInitialDocumentIndex } from './request-changes';
+
+/** Fills its parent's width from the top of the page, where a bill has its name and address. */
+function ProofPreview({ document }: { document: Document }) {
+  const { t } = useTranslation('admin');
+  const { colors } = useTheme();
+  const { uri, error } = useDocumentFile(document, 'preview');
+  const { size, isUnreadable } = useImageSize(uri);
+
+  if (size) {
+    return (
+      <Image
+        testID="document-preview"
+        source={{ uri }}
+        style={[styles.page, { aspectRatio: size.width / size.height }]}
+      />
+    );
+  }
+  return (
+    <View style={styles.placeholder}>
+      {error || isUnreadable || document.previewStatus === 'failed' ? (
+        <>
+          <FileText size={32} color={colors.secondaryText} />
+          <Caption align="center">{t('review.noPreview')}</Caption>
+        </>
+      ) : (
+        <ActivityIndicator aria-hidden color={colors.secondaryText} />
+      )}
+    </View>
+  );
+}
+
+function listFindings(check: ProofCheck, t: TFunction<'proof'>) {
+  const { status, nameMatch, addressMatch, nameAsRead: name } = check;
+  const findings: ProofFinding[] = [];
+  const addWarning = (text: string) => findings.push({ tone: 'warning', text });
+  // A document that is still being read may have what the others lack.
+  const isReady = status === 'ready';
+
+  if (nameMatch === 'found') {
+    const key = check.householdName ? 'memberFound' : 'nameFound';
+    findings.push({ tone: 'success', text: t(`review.${key}`, { name }) });
+  } else if (nameMatch === 'not_found' && isReady) {
+    addWarning(t('review.nameMissing'));
+  }
+  if (addressMatch === 'found') {
+    findings.push({ tone: 'success', text: t('review.addressFound') });
+  } else if (addressMatch === 'not_found' && isReady) {
+    const key = check.hasOnlyCurrentAddress
+      ? 'onlyCurrentAddress'
+      : 'addressMissing';
+    addWarning(t(`review.${key}`));
+  }
+  for (const { typed, read } of check.differences) {
+    addWarning(
+      t(typed ? 'review.difference' : 'review.omission', { typed, read }),
+    );
+  }
+  if (!isReady && findings.length > 0) {
+    findings.push({ tone: 'neutral', text: t('review.pending') });
+  }
+  return findings;
+}
+
+/** Draws nothing until something has been read. */
+function ProofResults({ check }: { check: ProofCheck }) {
+  const { t } = useTranslation('proof');
+  const findings = listFindings(check, t);
+
+  if (findings.length === 0) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <ProofFindings findings={findings} />
+      <Caption>{t('review.source', { count: check.documents.length })}</Caption>
+    </Card>
+  );
+}
 
 const WINDOW_HEIGHT_FRACTION = 0.235;
 
@@ -37,7 +131,7 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
   const { pageCount } = document;
   const proofPage = findProofPage(review?.proofCheck, document.id);
   const preview = <ProofPreview key={document.id} document={document} />;
-  const facts = [
+  const captionParts = [
     documents.length > 1 &&
       t('viewer:documentPosition', {
         position: index + 1,
@@ -95,14 +189,8 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
             >
               {document.fileName}
             </Typography>
-            {facts.length > 0 && (
-              <Typography
-                variant="caption"
-                color="secondary"
-                aria-live="polite"
-              >
-                {facts.join(' · ')}
-              </Typography>
+            {captionParts.length > 0 && (
+              <Caption aria-live="polite">{captionParts.join(' · ')}</Caption>
             )}
           </View>
           {documents.length > 1 && (
@@ -127,6 +215,15 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
 }
 
 const styles = StyleSheet.create({
+  page: { width: '100%' },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  card: { gap: 6, padding: spacing.md },
   panel: { borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
   preview: { borderBottomWidth: 1, overflow: 'hidden' },
   toolbar: {

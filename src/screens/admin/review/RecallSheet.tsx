@@ -81,7 +81,7 @@ export function RecallSheet({
         footer={
           isEditable && (
             <>
-              {errorText && <FieldMessage message={errorText} />}
+              <FieldMessage message={errorText} />
               <Button
                 variant="danger"
                 label={t('recall.confirm')}

@@ -11,9 +11,13 @@ import {
   TextField,
 } from '../../../components';
 import { useServerCall } from '../../../hooks/useServerCall';
-import { useLanguage } from '../../../i18n';
+import { useLanguage, type Language } from '../../../i18n';
 import { useRejectRequestMutation } from '../../../redux/api';
-import type { RejectReason, RequestDetail } from '../../../types/api';
+import type {
+  ProofCheck,
+  RejectReason,
+  RequestDetail,
+} from '../../../types/api';
 import {
   commonNotes,
   reasonsByCommonNote,
@@ -21,7 +25,28 @@ import {
   type CommonNote,
 } from './common-notes';
 import { useAdminNote } from './useAdminNote';
-import { useDifferenceNote } from './useDifferenceNote';
+
+/** Returns a rejection note in `language` that names the differences of `check`, or '' if it has none. */
+function useDifferenceNote(
+  check: ProofCheck | undefined,
+  language: Language,
+): string {
+  const { t } = useTranslation('proof');
+
+  if (!check?.differences.length) {
+    return '';
+  }
+  // The note is stored and emailed, so its values get no bidirectional isolates.
+  const options = { lng: language, interpolation: { escapeValue: false } };
+  const sentences = check.differences.map(({ typed, read }) =>
+    t(typed ? 'rejectionNote.difference' : 'rejectionNote.omission', {
+      ...options,
+      typed,
+      read,
+    }),
+  );
+  return [...sentences, t('rejectionNote.instruction', options)].join(' ');
+}
 
 const OTHER_REASONS: RejectReason[] = [
   'invalid_document',
@@ -126,7 +151,7 @@ export function RejectSheet({
         title={t('reject.title')}
         footer={
           <>
-            {errorText && <FieldMessage message={errorText} />}
+            <FieldMessage message={errorText} />
             <Button
               variant="danger"
               label={t('reject.confirm')}

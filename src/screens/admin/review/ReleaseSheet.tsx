@@ -65,7 +65,7 @@ export function ReleaseSheet({
         title={t('release.title')}
         footer={
           <>
-            {errorText && <FieldMessage message={errorText} />}
+            <FieldMessage message={errorText} />
             <Button
               variant="secondary"
               icon={Undo2}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Typography } from '../../../components';
+import { Caption, Card, Row, Typography } from '../../../components';
 import { useAddressText } from '../../../hooks/useAddressText';
 import { useFormatters } from '../../../i18n';
-import { spacing } from '../../../themes';
 import type { RequestDetail, RequestVersion } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { listCustomers } from '../../../utils/household';
@@ -37,7 +36,7 @@ export function ResubmissionCard({
       ),
     );
 
-  /** Retention erases a document's name with it. */
+  /** A document that retention has erased has no file name, so it gets a generic one. */
   const formatFileNames = (documentIds: string[]) =>
     joinIsolated(
       documentIds.map(
@@ -109,31 +108,29 @@ export function ResubmissionCard({
   }
 
   return (
-    <Card stripe="info" style={styles.card}>
+    <Card stripe="info" gap="md">
       {previousVersion.adminNote ? (
         <View>
-          <Typography variant="caption" color="secondary">
+          <Caption>
             {t('review.earlierNote', { version: previousVersion.version })}
-          </Typography>
+          </Caption>
           <Typography selectable>{previousVersion.adminNote}</Typography>
         </View>
       ) : null}
       <View>
-        <Typography variant="caption" color="secondary">
-          {t('changes.title')}
-        </Typography>
+        <Caption>{t('changes.title')}</Caption>
         {changes.length === 0 && (
           <Typography color="warning">{t('changes.none')}</Typography>
         )}
         {changes.map((change, index) => (
-          <View key={index} style={styles.change}>
+          <Row key={index} gap="sm" align="stretch">
             <Typography aria-hidden color="info">
               •
             </Typography>
             <Typography style={styles.changeText}>
               {describeChange(change)}
             </Typography>
-          </View>
+          </Row>
         ))}
       </View>
     </Card>
@@ -141,7 +138,5 @@ export function ResubmissionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  change: { flexDirection: 'row', gap: spacing.sm },
   changeText: { flex: 1 },
 });

@@ -1,13 +1,14 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components';
-import { InstitutionRow, UnlistedNames } from '../../../components/request';
+import { Badge, Column } from '../../../components';
+import {
+  DeactivatedBadge,
+  InstitutionRow,
+  UnlistedNames,
+} from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
-import { spacing } from '../../../themes';
 import type { Institution, RequestDetail } from '../../../types/api';
 import { listCurrentInstitutions } from '../../../utils/request';
-import { DeactivatedBadge } from '../DeactivatedBadge';
 import { NoticeRow } from '../emails/NoticeRow';
 import { useFailedEmailCalls } from '../emails/useFailedEmailCalls';
 
@@ -52,13 +53,9 @@ export function ReviewInstitutions({ request }: { request: RequestDetail }) {
   }
 
   return (
-    <View style={styles.list}>
+    <Column gap="sm">
       {listCurrentInstitutions(request).map(renderInstitution)}
       <UnlistedNames request={request} />
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-});

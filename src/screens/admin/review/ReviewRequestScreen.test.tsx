@@ -110,7 +110,14 @@ test('asks before leaving with an unsent note', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('warns of an unsent note before a release, and not again after it', async () => {
+test('warns of an unsent note before a release', async () => {
+  await renderReview(api);
+  await leaveUnsentNote();
+  await pressButton('More actions');
+  expect(screen.getByText(/Your note to the requester/)).toBeOnTheScreen();
+});
+
+test('does not ask about the unsent note after a release', async () => {
   api.setResponse(
     'POST /admin/requests/1/release',
     buildReviewResponse({ status: 'pending', assignedAdminId: null }),
@@ -118,7 +125,6 @@ test('warns of an unsent note before a release, and not again after it', async (
   const { getRouteName } = await renderReview(api);
   await leaveUnsentNote();
   await pressButton('More actions');
-  expect(screen.getByText(/Your note to the requester/)).toBeOnTheScreen();
   await pressButton('Release to the queue');
   await waitFor(() => expect(getRouteName()).toBe('Tabs'));
 });

@@ -22,7 +22,7 @@ import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSignedInUser } from '../../../hooks/useSession';
 import type { RootScreenProps } from '../../../navigation/types';
 import { isAccessError } from '../../../services/api/api-error';
-import { RequestFraudReports } from '../fraud/RequestFraudReports';
+import { RequestFraudReports } from '../fraud/FraudReportCard';
 import { ApproveDialog } from './ApproveDialog';
 import { DecisionResult } from './DecisionResult';
 import { NextRequestButton } from './NextRequestButton';
@@ -58,7 +58,7 @@ export function ReviewRequestScreen({
     setOverlay(undefined);
   }
 
-  // An effect, so that the guard has been lifted before the screen is left.
+  // goBack runs after the render in which `isReleased` disables the sheets' DiscardGuard, which would otherwise block it.
   useEffect(() => {
     if (isReleased && isFocused) {
       navigation.goBack();
@@ -136,7 +136,7 @@ export function ReviewRequestScreen({
       );
     }
     if (!isDecidable) {
-      // The review that links here is still open below this screen.
+      // With `isLinked`, the admin's unfinished review is below this screen, so no new request is offered.
       return !isLinked && <NextRequestButton />;
     }
     const isDisabled = !isOnline || state === 'unassigned';

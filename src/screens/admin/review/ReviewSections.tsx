@@ -1,18 +1,67 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { Card, SectionTitle, Typography } from '../../../components';
+import { StyleSheet } from 'react-native';
+import {
+  Caption,
+  Card,
+  SectionTitle,
+  Touchable,
+  Typography,
+} from '../../../components';
 import {
   ErasedDocuments,
   HouseholdLine,
   Timeline,
 } from '../../../components/request';
-import type { RequestDetail } from '../../../types/api';
+import { useOpenLink } from '../../../hooks/useOpenLink';
+import { sizes, spacing, useTheme } from '../../../themes';
+import type { RequestDetail, Review } from '../../../types/api';
+import { buildMailUrl } from '../../../utils/mail-url';
 import { countInstitutions, listMemberNames } from '../../../utils/request';
 import { AddressComparison } from './AddressComparison';
-import { ContactCard } from './ContactCard';
 import { CorrectionCard } from './CorrectionCard';
 import { ProofPanel } from './ProofPanel';
 import { ResubmissionCard } from './ResubmissionCard';
 import { ReviewInstitutions } from './ReviewInstitutions';
+
+function ContactCard({ review }: { review: Review }) {
+  const { t } = useTranslation('admin');
+  const { colors } = useTheme();
+  const openLink = useOpenLink();
+  const { requesterEmail: email, requesterPhone: phone } = review;
+  const contacts = [
+    {
+      Icon: Mail,
+      text: email,
+      label: t('review.sendEmail', { email }),
+      url: buildMailUrl(email),
+    },
+    {
+      Icon: Phone,
+      text: phone,
+      label: t('review.call', { phone }),
+      url: `tel:${phone}`,
+    },
+  ];
+
+  return (
+    <Card style={styles.card}>
+      {contacts.map(({ Icon, text, label, url }) => (
+        <Touchable
+          key={url}
+          role="link"
+          aria-label={label}
+          onPress={() => openLink(url)}
+          style={styles.row}
+        >
+          <Icon size={18} color={colors.link} />
+          <Typography style={styles.text}>{text}</Typography>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
 
 export function ReviewSections({ request }: { request: RequestDetail }) {
   const { t } = useTranslation(['admin', 'request']);
@@ -38,11 +87,11 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
       <AddressComparison request={request} />
       {adminNote ? (
         <Card stripe="danger">
-          <Typography variant="caption" color="secondary">
+          <Caption>
             {t('review.rejectionNote', {
               reason: t(`reject.reasons.${request.rejectReason ?? 'other'}`),
             })}
-          </Typography>
+          </Caption>
           <Typography selectable>{adminNote}</Typography>
         </Card>
       ) : null}
@@ -51,9 +100,7 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
       )}
       {userMessage ? (
         <Card stripe="neutral">
-          <Typography variant="caption" color="secondary">
-            {t('review.userMessage')}
-          </Typography>
+          <Caption>{t('review.userMessage')}</Caption>
           <Typography selectable>{userMessage}</Typography>
         </Card>
       ) : null}
@@ -69,3 +116,14 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+});

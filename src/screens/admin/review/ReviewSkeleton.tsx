@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Card, Skeleton, SkeletonGroup } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Row, Skeleton, SkeletonGroup } from '../../../components';
 import { radii, spacing } from '../../../themes';
 
 function AddressSkeleton() {
@@ -22,10 +22,10 @@ export function ReviewSkeleton() {
         <Skeleton height={190} />
         <Skeleton width="50%" height={14} />
       </Card>
-      <View style={styles.columns}>
+      <Row gap="sm" align="stretch">
         <AddressSkeleton />
         <AddressSkeleton />
-      </View>
+      </Row>
       <Card style={styles.card}>
         <Skeleton width="70%" height={16} />
         <Skeleton width="45%" height={16} />
@@ -36,7 +36,6 @@ export function ReviewSkeleton() {
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.md },
-  columns: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },
   card: { gap: spacing.md, padding: spacing.md },
 });

@@ -1,19 +1,85 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Info from 'lucide-react-native/icons/info';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Replace from 'lucide-react-native/icons/replace';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Banner, Typography } from '../../../components';
+import { Badge, Banner, Caption } from '../../../components';
 import { StatusBadge } from '../../../components/request';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
+import { isOpenStatus } from '../../../utils/request';
 import { listMoveBadges } from '../move-badges';
-import { MoveBanner } from './MoveBanner';
-import { ReleaseNote } from './ReleaseNote';
-import type { ReviewState } from './review-state';
+import { findRecallEvent, type ReviewState } from './review-state';
 import { ReviewWarnings } from './ReviewWarnings';
+import { useLinkedRequest } from './useLinkedRequest';
+
+/** Says that the request's move was recalled or cancelled, or that a correction replaced the request. */
+function MoveBanner({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('admin');
+  const { formatInlineDateTime } = useFormatters();
+  const { showLinkedRequest } = useLinkedRequest();
+  const { cancelledAt, replacedByRequestId, review } = request;
+
+  if (cancelledAt) {
+    const time = formatInlineDateTime(cancelledAt);
+    const recall = findRecallEvent(request);
+    return recall ? (
+      <Banner
+        icon={Ban}
+        tone="neutral"
+        title={t('move.recalledBy', {
+          name:
+            review?.actorNames[recall.actorId ?? ''] ?? t('review.deletedUser'),
+          time,
+        })}
+        message={recall.note ?? t('move.erasedNote')}
+      />
+    ) : (
+      <Banner
+        icon={Ban}
+        tone="neutral"
+        message={t('move.cancelledByRequester', { time })}
+      />
+    );
+  }
+  return replacedByRequestId ? (
+    <Banner
+      icon={Replace}
+      tone="neutral"
+      message={t('move.replacedByCorrection')}
+      onPress={() => showLinkedRequest(replacedByRequestId)}
+    />
+  ) : null;
+}
+
+/** The latest note that an admin left on releasing this version, until it is decided. The timeline has every note. */
+function ReleaseNote({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation('admin');
+  const event = request.auditEvents
+    .filter(
+      ({ action, version, note }) =>
+        action === 'released' && version === request.version && note,
+    )
+    .at(-1);
+
+  if (!event?.note || !isOpenStatus(request.status)) {
+    return null;
+  }
+  const name = event.actorId && request.review?.actorNames[event.actorId];
+  return (
+    <Banner
+      icon={MessageSquare}
+      tone="info"
+      title={t('release.noteFrom', { name: name ?? t('review.deletedUser') })}
+      message={event.note}
+    />
+  );
+}
 
 interface ReviewStatusProps {
   request: RequestDetail;
@@ -27,7 +93,7 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
   const { formatDuration, formatDateTime } = useFormatters();
   const currentTime = useCurrentTime();
   const { review, decidedAt } = request;
-  const facts = [
+  const detailParts = [
     state === 'assignedToMe' &&
       review?.expiresAt &&
       t('review.timeLeft', {
@@ -50,14 +116,9 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
         {request.version > 1 && (
           <Badge label={t('queue.resubmitted')} icon={RotateCcw} tone="info" />
         )}
-        <Typography
-          variant="caption"
-          color="secondary"
-          selectable
-          style={styles.facts}
-        >
-          {facts.filter(Boolean).join(' · ')}
-        </Typography>
+        <Caption selectable style={styles.details}>
+          {detailParts.filter(Boolean).join(' · ')}
+        </Caption>
       </View>
       {isReadOnly && !(state === 'unassigned' && isOpening) && (
         <Banner
@@ -90,5 +151,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  facts: { flexShrink: 1 },
+  details: { flexShrink: 1 },
 });

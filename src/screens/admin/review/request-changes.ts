@@ -65,7 +65,7 @@ const addressFields = [
   'country',
 ] as const;
 
-/** Case counts, since institutions get the address as it is written. */
+/** Case-sensitive, unlike `isSameAddress`, since notices print the address as it is typed. */
 export const isIdenticalAddress = (first: Address, second: Address) =>
   addressFields.every(field => (first[field] ?? '') === (second[field] ?? ''));
 

@@ -70,7 +70,7 @@ describe.each([
     title: 'Can’t decide this one?',
   },
 ])('$action', ({ action, confirm, opener, closer, title }) => {
-  test('cannot be closed while its call runs, and then shows the failure', async () => {
+  test('ignores a close while its call runs', async () => {
     let respond = (_response: StubResponse) => {};
     const route = `POST /admin/requests/1/${action}`;
     api.setResponse(route, () => new Promise(resolve => (respond = resolve)));

@@ -18,7 +18,7 @@ export function useAdminNote(action: 'reject' | 'recall', note: string) {
   const [isErrorShown, setIsErrorShown] = useState(false);
   const errorCode = findFieldError(adminNoteSchema, note);
 
-  function describeError(code: FieldErrorCode) {
+  function getNoteErrorText(code: FieldErrorCode) {
     return code === 'required' || code === 'too_short'
       ? t(`${action}.noteTooShort`, { minLength: MIN_ADMIN_NOTE_LENGTH })
       : getFieldErrorText(code);
@@ -31,7 +31,8 @@ export function useAdminNote(action: 'reject' | 'recall', note: string) {
       multiline: true,
       value: note,
       characterLimit: MAX_MESSAGE_LENGTH,
-      error: isErrorShown && errorCode ? describeError(errorCode) : undefined,
+      error:
+        isErrorShown && errorCode ? getNoteErrorText(errorCode) : undefined,
     },
     /** Reports whether the note is valid, and focuses its field otherwise. */
     validateNote(): boolean {

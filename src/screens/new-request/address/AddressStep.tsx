@@ -135,7 +135,7 @@ export function AddressStep({
       scrollRef={scroll.ref}
       footer={
         <>
-          {blockingError && <FieldMessage message={blockingError} />}
+          <FieldMessage message={blockingError} />
           <Button
             label={nextLabel}
             disabled={blockingError !== undefined}

@@ -80,7 +80,7 @@ export function InstitutionsStep() {
       scrollable={false}
       footer={
         <>
-          {visibleError && <FieldMessage message={visibleError} />}
+          <FieldMessage message={visibleError} />
           {!visibleError && selected.length >= MAX_INSTITUTION_COUNT && (
             <FieldMessage
               tone="warning"

@@ -23,7 +23,7 @@ export function ReviewCard({ heading, error, children }: ReviewCardProps) {
         </View>
       )}
       {children}
-      {error && <FieldMessage message={error} />}
+      <FieldMessage message={error} />
     </Card>
   );
 }

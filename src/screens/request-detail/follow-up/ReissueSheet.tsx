@@ -159,7 +159,7 @@ export function ReissueSheet({
       onClose={onClose}
       footer={
         <>
-          {errorText && <FieldMessage message={errorText} />}
+          <FieldMessage message={errorText} />
           <Button
             icon={Send}
             label={t('reissue.confirm', { institution })}

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../test/render';
-import { DebouncedSearchField } from './DebouncedSearchField';
+import { DebouncedSearchField } from './SearchField';
 
 const onQueryChange = jest.fn();
 

@@ -1,6 +1,6 @@
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components';
+import { Badge } from '../badges/Badge';
 
 export function DeactivatedBadge() {
   const { t } = useTranslation('admin');

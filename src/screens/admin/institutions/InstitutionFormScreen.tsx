@@ -1,26 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Banner,
   Button,
   DiscardGuard,
+  ErrorState,
   FieldMessage,
   Screen,
+  Skeleton,
+  SkeletonGroup,
   StackHeader,
   useToast,
 } from '../../../components';
-import { noticeApi } from '../../../redux/api';
+import { useErrorText } from '../../../hooks/useErrorText';
+import type { RootScreenProps } from '../../../navigation/types';
+import { noticeApi, useGetInstitutionQuery } from '../../../redux/api';
+import { radii, spacing } from '../../../themes';
 import type { AdminInstitution } from '../../../types/api';
 import { ActivationButton, useReactivation } from './ActivationButton';
 import { InstitutionFields } from './InstitutionFields';
-import { MisdirectedNoticesBanner } from './MisdirectedNoticesBanner';
-import { RevokeNoticesDialog } from './RevokeNoticesDialog';
+import {
+  MisdirectedNoticesBanner,
+  RevokeNoticesDialog,
+} from './RevokeNoticesDialog';
 import { useInstitutionForm } from './useInstitutionForm';
 
 /** Adds an institution when `institution` is undefined. */
-export function InstitutionEditor({
+function InstitutionEditor({
   institution,
   initialName,
 }: {
@@ -58,7 +68,7 @@ export function InstitutionEditor({
   const { isDirty, isSaving, isUnconfirmed, errorText, saveInstitution } =
     institutionForm;
 
-  // An effect, so that the guard has been lifted before the screen is left.
+  // goBack runs after the render in which `isFinished` disables DiscardGuard, which would otherwise block it.
   useEffect(() => {
     if (isFinished) {
       navigation.goBack();
@@ -76,7 +86,7 @@ export function InstitutionEditor({
       }
       footer={
         <>
-          {errorText ? <FieldMessage message={errorText} /> : null}
+          <FieldMessage message={errorText} />
           <Button
             label={t('common:actions.save')}
             loading={isSaving}
@@ -115,3 +125,48 @@ export function InstitutionEditor({
     </Screen>
   );
 }
+
+export function InstitutionFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'InstitutionForm'>) {
+  const { t } = useTranslation('admin');
+  const { getErrorText } = useErrorText();
+  const institutionId = route.params?.institutionId;
+  const {
+    currentData: institution,
+    error,
+    refetch,
+  } = useGetInstitutionQuery(institutionId ?? skipToken);
+
+  if (institution || !institutionId) {
+    return (
+      <InstitutionEditor
+        key={institutionId}
+        institution={institution}
+        initialName={route.params?.initialName}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={
+        <StackHeader title={t('form.editTitle')} onBack={navigation.goBack} />
+      }
+    >
+      {error ? (
+        <ErrorState message={getErrorText(error)} onRetry={refetch} />
+      ) : (
+        <SkeletonGroup style={styles.skeleton}>
+          {[76, 112, 76, 76].map((height, index) => (
+            <Skeleton key={index} height={height} radius={radii.input} />
+          ))}
+        </SkeletonGroup>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg },
+});

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { BottomSheet, RadioRow } from '../../components';
+import { RadioRow } from '../inputs/RadioRow';
+import { BottomSheet } from './BottomSheet';
 
 interface ChoiceSheetProps<Value> extends PropsWithChildren {
   visible: boolean;

@@ -1,14 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setUpApiStub } from '../../../test/api-stub';
+import { setUpApiStub } from '../../../../test/api-stub';
 import {
   buildAdmin,
   buildInstitution,
   buildPage,
-} from '../../../test/factories';
-import { createFakeServices } from '../../../test/fakes';
-import { renderWithProviders } from '../../../test/render';
-import { baseApi } from '../../redux/api';
+} from '../../../../test/factories';
+import { createFakeServices } from '../../../../test/fakes';
+import { renderWithProviders } from '../../../../test/render';
+import { baseApi } from '../../../redux/api';
 import { InstitutionFormScreen } from './InstitutionFormScreen';
 
 const api = setUpApiStub();

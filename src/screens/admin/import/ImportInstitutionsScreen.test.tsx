@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { setUpApiStub, type StubResponse } from '../../../test/api-stub';
-import { buildAdmin } from '../../../test/factories';
-import { createFakeServices } from '../../../test/fakes';
-import { renderWithProviders } from '../../../test/render';
-import type { RootStackParamList } from '../../navigation/types';
-import type { ImportChange, ImportResult, RowError } from '../../types/api';
+import { setUpApiStub, type StubResponse } from '../../../../test/api-stub';
+import { buildAdmin } from '../../../../test/factories';
+import { createFakeServices } from '../../../../test/fakes';
+import { renderWithProviders } from '../../../../test/render';
+import type { RootStackParamList } from '../../../navigation/types';
+import type { ImportChange, ImportResult, RowError } from '../../../types/api';
 import { ImportInstitutionsScreen } from './ImportInstitutionsScreen';
 
 const importRoute = 'POST /admin/institutions/import';

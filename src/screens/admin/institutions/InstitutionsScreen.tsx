@@ -17,14 +17,13 @@ import {
   Screen,
   TabHeader,
   Touchable,
-} from '../../components';
-import { InstitutionRow } from '../../components/request';
-import type { TabScreenProps } from '../../navigation/types';
-import { useTabBarInset } from '../../navigation/useTabBarInset';
-import { useListAdminInstitutionsInfiniteQuery } from '../../redux/api';
-import { spacing, useTheme } from '../../themes';
-import type { AdminInstitution } from '../../types/api';
-import { DeactivatedBadge } from './DeactivatedBadge';
+} from '../../../components';
+import { DeactivatedBadge, InstitutionRow } from '../../../components/request';
+import type { TabScreenProps } from '../../../navigation/types';
+import { useTabBarInset } from '../../../navigation/useTabBarInset';
+import { useListAdminInstitutionsInfiniteQuery } from '../../../redux/api';
+import { spacing, useTheme } from '../../../themes';
+import type { AdminInstitution } from '../../../types/api';
 
 export function InstitutionsScreen({
   navigation,

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Typography } from '../../../components';
+import { Banner, Caption, Card, Typography } from '../../../components';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { toApiError } from '../../../services/api/api-error';
 import type { RowError } from '../../../types/api';
@@ -10,16 +10,16 @@ import { ImportFormat } from './ImportFormat';
 /** The server lists no more row errors than this. */
 const MAX_ROW_ERRORS = 100;
 
-export function ImportRefusal({ error }: { error: unknown }) {
+export function ImportErrors({ error }: { error: unknown }) {
   const { t } = useTranslation('admin');
   const { getErrorText, getFieldErrorText } = useErrorText();
   const { code: errorCode, rowErrors = [] } = toApiError(error);
 
-  // The server reports a column that is named twice as a row error of this refusal.
+  // The server reports a column that is named twice as the first row error of `import_columns_missing`.
   const repeatedColumn =
     errorCode === 'import_columns_missing' ? rowErrors[0]?.column : undefined;
 
-  function describeRowError(rowError: RowError): string {
+  function getRowErrorText(rowError: RowError): string {
     const { column, code, value, cause, earlierRow } = rowError;
     if (repeatedColumn) {
       return t('import.rowErrors.repeatedColumn');
@@ -49,7 +49,7 @@ export function ImportRefusal({ error }: { error: unknown }) {
       : getFieldErrorText(code);
   }
 
-  const isFileRefused =
+  const isFileError =
     errorCode.startsWith('import_') || errorCode.startsWith('file_');
 
   return (
@@ -63,7 +63,7 @@ export function ImportRefusal({ error }: { error: unknown }) {
             : getErrorText(error)
         }
       />
-      {isFileRefused && (
+      {isFileError && (
         <Typography color="secondary">{t('import.correctFile')}</Typography>
       )}
       {rowErrors.length >= MAX_ROW_ERRORS && (
@@ -71,21 +71,19 @@ export function ImportRefusal({ error }: { error: unknown }) {
           {t('import.rowErrors.truncated', { limit: MAX_ROW_ERRORS })}
         </Typography>
       )}
-      {isFileRefused && rowErrors.length === 0 && <ImportFormat />}
+      {isFileError && rowErrors.length === 0 && <ImportFormat />}
       {rowErrors.map((rowError, index) => (
         <Card key={index} stripe="danger">
-          <Typography variant="caption" color="secondary">
+          <Caption>
             {t('import.rowErrors.position', {
               row: rowError.row,
               column: rowError.column,
             })}
-          </Typography>
+          </Caption>
           {rowError.value ? (
             <Typography variant="medium">{rowError.value}</Typography>
           ) : null}
-          <Typography variant="caption" color="danger">
-            {describeRowError(rowError)}
-          </Typography>
+          <Caption color="danger">{getRowErrorText(rowError)}</Caption>
         </Card>
       ))}
     </>

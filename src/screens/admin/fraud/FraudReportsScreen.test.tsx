@@ -1,17 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { setUpApiStub, type StubResponse } from '../../../test/api-stub';
-import { buildAuditEvent, buildPage } from '../../../test/factories';
-import { createFakeServices } from '../../../test/fakes';
-import { renderWithProviders } from '../../../test/render';
+import { setUpApiStub, type StubResponse } from '../../../../test/api-stub';
+import { buildAuditEvent, buildPage } from '../../../../test/factories';
+import { createFakeServices } from '../../../../test/fakes';
+import { renderWithProviders } from '../../../../test/render';
 import {
   admin,
   buildReviewResponse,
   pressButton,
   renderReview,
-} from '../../../test/review-screen';
-import { baseApi, tagTypes } from '../../redux/api';
-import type { FraudReport } from '../../types/api';
+} from '../../../../test/review-screen';
+import { baseApi, tagTypes } from '../../../redux/api';
+import type { FraudReport } from '../../../types/api';
 import { FraudReportsScreen } from './FraudReportsScreen';
 
 const api = setUpApiStub();
@@ -170,7 +170,7 @@ describe.each([
     expect(await screen.findByText(texts.successText)).toBeVisible();
   });
 
-  test('is neither repeated nor closed while it runs, and then shows the failure', async () => {
+  test('ignores presses while its call runs', async () => {
     let respond = (_response: StubResponse) => {};
     await renderReports();
     api.setResponse(route, () => new Promise(resolve => (respond = resolve)));

@@ -1,16 +1,19 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState, PagedList, Screen, StackHeader } from '../../components';
-import type { RootScreenProps } from '../../navigation/types';
-import { useListFraudReportsInfiniteQuery } from '../../redux/api';
-import { spacing } from '../../themes';
-import type { FraudReport } from '../../types/api';
-import { DismissReportDialog } from './fraud/DismissReportDialog';
-import { FraudReportCard } from './fraud/FraudReportCard';
-import { RequestLink } from './RequestLink';
-import { RecallSheet } from './review/RecallSheet';
+import {
+  EmptyState,
+  PagedList,
+  Screen,
+  StackHeader,
+} from '../../../components';
+import type { RootScreenProps } from '../../../navigation/types';
+import { useListFraudReportsInfiniteQuery } from '../../../redux/api';
+import type { FraudReport } from '../../../types/api';
+import { RequestLink } from '../RequestLink';
+import { RecallSheet } from '../review/RecallSheet';
+import { DismissReportDialog } from './DismissReportDialog';
+import { FraudReportCard } from './FraudReportCard';
 
 type ReportAction = 'recall' | 'dismiss';
 
@@ -18,7 +21,6 @@ export function FraudReportsScreen({
   navigation,
 }: RootScreenProps<'FraudReports'>) {
   const { t } = useTranslation('admin');
-  const insets = useSafeAreaInsets();
   const reports = useListFraudReportsInfiniteQuery();
   // The screen holds the overlays, since a card leaves the list as soon as its report is closed.
   const [selectedReport, setSelectedReport] = useState<FraudReport>();
@@ -39,7 +41,6 @@ export function FraudReportsScreen({
     >
       <PagedList
         query={reports}
-        paddingBottom={insets.bottom + spacing.xl}
         renderItem={report => (
           <FraudReportCard
             report={report}

@@ -67,6 +67,14 @@ func TestConfidentLookalikeIsToleratedInTheCityButNotInTheStreet(t *testing.T) {
 	}
 }
 
+func TestLettersThatEnglishLacksAreToleratedAsMisread(t *testing.T) {
+	for read, typed := range map[string]string{"Raiil Vega": "Raúl Vega", "Eva Kovatova": "Eva Kováčová"} {
+		if result := checkRecognizedText(read+" / "+larchRoadText, larchRoad, 60, typed); result.NameMatch != proof.MatchFound {
+			t.Errorf("%q in %q is %s", typed, read, result.NameMatch)
+		}
+	}
+}
+
 func TestSurnameWithAnotherVowelIsNotAMisreadUmlaut(t *testing.T) {
 	for read, typed := range map[string]string{"Anna Miller": "Anna Müller", "Anna Becker": "Anna Bäcker"} {
 		if result := checkRecognizedText(read+" / "+larchRoadText, larchRoad, 95, typed); result.NameMatch != proof.MatchNotFound {

@@ -9,6 +9,7 @@ import (
 	"crypto/x509"
 	"encoding/base64"
 	"encoding/pem"
+	"runtime"
 	"strings"
 	"testing"
 
@@ -35,7 +36,7 @@ func generateDKIMKeys(t *testing.T) map[string]crypto.Signer {
 	}
 }
 
-func TestDKIMSignaturePassesAnIndependentVerifier(t *testing.T) {
+func TestDKIMSignatureOfDeliveredMessageIsValid(t *testing.T) {
 	for dnsRecord, key := range generateDKIMKeys(t) {
 		for _, replyTo := range []string{"", "help@readdress.example"} {
 			encodedKey, err := x509.MarshalPKCS8PrivateKey(key)
@@ -62,6 +63,47 @@ func TestDKIMSignaturePassesAnIndependentVerifier(t *testing.T) {
 				t.Errorf("%T, Reply-To %q: verification = %+v", key, replyTo, results[0])
 			}
 		}
+	}
+}
+
+func measureLiveHeapBytes() int {
+	runtime.GC()
+	var statistics runtime.MemStats
+	runtime.ReadMemStats(&statistics)
+	return int(statistics.HeapAlloc)
+}
+
+// heapSampler discards what is written, and measures the live heap at each write.
+type heapSampler struct{ peakBytes int }
+
+func (h *heapSampler) Write(data []byte) (int, error) {
+	h.peakBytes = max(h.peakBytes, measureLiveHeapBytes())
+	runtime.KeepAlive(data)
+	return len(data), nil
+}
+
+func TestSignedMessageIsNotBufferedWhole(t *testing.T) {
+	const attachmentCount, attachmentBytes = 10, 1_000_000
+	sender := createSender(t, config.SMTP{
+		From: "notices@readdress.example", MaxConnections: 2, DKIMDomain: "readdress.example", DKIMSelector: "mail",
+	})
+	sender.dkimKey = ed25519.NewKeyFromSeed(make([]byte, ed25519.SeedSize))
+	message, content := createMessage(), make([]byte, attachmentBytes)
+	for range attachmentCount {
+		message.Attachments = append(message.Attachments, Attachment{"proof.pdf", "application/pdf", bytes.NewReader(content)})
+	}
+	initialBytes, sampler := measureLiveHeapBytes(), &heapSampler{}
+
+	envelope, err := sender.buildEnvelope(message)
+	if err != nil {
+		t.Fatal(err)
+	}
+	if _, err := envelope.WriteTo(sampler); err != nil {
+		t.Fatal(err)
+	}
+
+	if addedBytes := sampler.peakBytes - initialBytes; addedBytes > attachmentCount*attachmentBytes/2 {
+		t.Errorf("writing added %d bytes to the heap, expected under half the size of the attachments", addedBytes)
 	}
 }
 

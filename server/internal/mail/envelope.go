@@ -2,7 +2,10 @@ package mail
 
 import (
 	"crypto/rand"
+	"errors"
+	"strings"
 
+	"github.com/emersion/go-msgauth/dkim"
 	gomail "github.com/wneessen/go-mail"
 )
 
@@ -33,14 +36,32 @@ func (s *SMTPSender) buildEnvelope(message Message) (*gomail.Msg, error) {
 		envelope.AttachReadSeeker(attachment.FileName, attachment.Content, contentType)
 	}
 	if s.dkimKey != nil {
-		envelope.SetDKIM(s.createDKIMSigner())
+		if err := s.signEnvelope(envelope); err != nil {
+			return nil, &SendError{Cause: UnknownCause, stage: stageCompose, err: err}
+		}
 	}
 	return envelope, nil
 }
 
-// createDKIMSigner returns a signer for one message: go-mail's signer is not safe for concurrent use.
-func (s *SMTPSender) createDKIMSigner() *gomail.DKIMSigner {
-	signer := gomail.NewDKIMSigner(s.config.DKIMDomain, s.config.DKIMSelector, s.dkimKey)
-	signer.SignHeaders("From", "Reply-To", "To", "Subject", "Date", "Message-ID", "Content-Type", "MIME-Version")
-	return signer
+// signEnvelope adds the DKIM signature. It streams envelope, which writes the same bytes again when it is sent, because
+// go-mail's own signer keeps three copies of the encoded message in memory.
+func (s *SMTPSender) signEnvelope(envelope *gomail.Msg) error {
+	signer, err := dkim.NewSigner(&dkim.SignOptions{
+		Domain:                 s.config.DKIMDomain,
+		Selector:               s.config.DKIMSelector,
+		Signer:                 s.dkimKey,
+		HeaderCanonicalization: dkim.CanonicalizationRelaxed,
+		BodyCanonicalization:   dkim.CanonicalizationRelaxed,
+		HeaderKeys:             []string{"From", "Reply-To", "To", "Subject", "Date", "Message-ID", "Content-Type", "MIME-Version"},
+	})
+	if err != nil {
+		return err
+	}
+	_, err = envelope.WriteTo(signer)
+	if err := errors.Join(err, signer.Close()); err != nil {
+		return err
+	}
+	name, value, _ := strings.Cut(signer.Signature(), ":")
+	envelope.SetGenHeaderPreformatted(gomail.Header(name), strings.TrimSpace(value))
+	return nil
 }

@@ -20,12 +20,12 @@ const (
 	largeFileMemoryBytes = 600_000_000
 	// longTaskMemoryBytes is shared by the lanes that no small upload needs.
 	longTaskMemoryBytes = largeFileMemoryBytes + maxContentBytes
-	// renderingMemoryBytes is shared by all lanes but the first for inspection. It adds two small files, which therefore
-	// do not wait for a long task.
-	renderingMemoryBytes = longTaskMemoryBytes + 2*smallTaskMemoryBytes + 1_000_000
+	// renderingMemoryBytes is shared by all lanes but the first for inspection. It adds one slow inspection and one
+	// task of the first rendering lane, which therefore waits for neither that inspection nor a long task.
+	renderingMemoryBytes = longTaskMemoryBytes + 2*(smallTaskMemoryBytes+maxContentBytes)
 	// decoderMemoryBytes is shared by all lanes. It adds one inspection, which therefore does not wait for rendering.
 	decoderMemoryBytes = renderingMemoryBytes + inspectionMemoryBytes + maxContentBytes
-	// processMemoryBytes adds the heap of an idle server, and comes to 825 MB. About 50 MB of machine code are not in it.
+	// processMemoryBytes adds the heap of an idle server, and comes to 845 MB. About 50 MB of machine code are not in it.
 	processMemoryBytes = decoderMemoryBytes + 35_000_000
 )
 

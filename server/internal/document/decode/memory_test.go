@@ -56,14 +56,17 @@ func occupyBudgets(l lane, sizeBytes int64) {
 	}
 }
 
-func TestSmallFileIsRenderedWhileLongTasksHoldTheirBudget(t *testing.T) {
+func TestFirstLaneRendersDuringLongTasksAndSlowInspection(t *testing.T) {
 	decoder := newTestDecoder(t)
 	occupyBudgets(decoder.lanes.largeImage, longTaskMemoryBytes)
+	occupyBudgets(decoder.lanes.slowInspection, smallTaskMemoryBytes+maxContentBytes)
 	decoder.lanes.smallFile.timeout = time.Minute
+	file := newTestFile(samplefile.PDF("Bill"), MimeTypePDF)
+	file.SizeBytes = maxContentBytes
 	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
 	defer cancel()
 
-	if _, err := decoder.RenderPreview(ctx, newTestFile(samplefile.PDF("Bill"), MimeTypePDF)); err != nil {
+	if _, err := decoder.RenderPreview(ctx, file); err != nil {
 		t.Error(err)
 	}
 }

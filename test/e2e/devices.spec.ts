@@ -113,3 +113,25 @@ test('changing the email succeeds despite a lost response, and survives an offli
   await account.openProfileTab();
   await expect(account.page.getByText(NEW_EMAIL)).toBeVisible();
 });
+
+test('double taps on a slow network send one code and one alert', async ({
+  account,
+  server,
+  session,
+}) => {
+  await account.openProfileRow('Sign-in and devices');
+  await account.getButton('Change email').click();
+  await account.getField('New email address').fill(NEW_EMAIL);
+  await account.app.setDeviceState({ isNetworkSlow: true });
+
+  await account.getButton('Send code').dblclick();
+  await account
+    .getField('Code')
+    .fill(await server.waitForSignInCode(NEW_EMAIL));
+  await account.getButton('Confirm new email').dblclick();
+
+  await account.expectHeading('Sign-in and devices');
+  await server.waitForEmail(session.user.email);
+  expect(await server.listEmails(NEW_EMAIL)).toHaveLength(1);
+  expect(await server.listEmails(session.user.email)).toHaveLength(1);
+});

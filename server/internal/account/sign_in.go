@@ -191,7 +191,7 @@ func (s *Service) reserveSend(
 
 // handleSendFailure refunds refundableCounters, so that a relay outage does not lock the user out afterwards.
 func (s *Service) handleSendFailure(ctx context.Context, sendErr error, refundableCounters []ratelimit.Counter) error {
-	s.Logger.WarnContext(ctx, "verification code not sent", "failure", mail.DescribeFailure(sendErr))
+	s.Logger.WarnContext(ctx, "verification code not sent", "failure", mail.BuildFailureLogValue(sendErr))
 	if err := s.Limiter.Refund(ctx, refundableCounters...); err != nil {
 		return err
 	}

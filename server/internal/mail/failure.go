@@ -42,7 +42,7 @@ const (
 	stageData      stage = "data"
 )
 
-// SendError is a failed send. Its text can contain the recipient's address, so log DescribeFailure instead.
+// SendError is a failed send. Its text can contain the recipient's address, so log BuildFailureLogValue instead.
 type SendError struct {
 	Cause FailureCause
 	stage stage
@@ -69,9 +69,9 @@ func GetFailureCause(err error) FailureCause {
 	return UnknownCause
 }
 
-// DescribeFailure returns the log attributes of an error from Sender.Send. They hold no address: a reply's text is
+// BuildFailureLogValue returns the log attributes of an error from Sender.Send. They hold no address: a reply's text is
 // left out, and another error's text is included only if it occurred before any address was sent.
-func DescribeFailure(err error) slog.Value {
+func BuildFailureLogValue(err error) slog.Value {
 	attributes := []slog.Attr{slog.String("cause", string(GetFailureCause(err)))}
 	sendError, ok := errors.AsType[*SendError](err)
 	if !ok {
@@ -86,7 +86,7 @@ func DescribeFailure(err error) slog.Value {
 	return slog.GroupValue(attributes...)
 }
 
-// reply is a relay's refusal.
+// reply is a relay's error reply.
 type reply struct {
 	code int
 	// enhancedCode is the RFC 3463 status, such as "5.1.1", or empty.

@@ -62,7 +62,7 @@ func TestRelayErrorIsLoggedWithStageAndCodesButNoAddress(t *testing.T) {
 	sink, smtpConfig := startSink(t, smtpsink.Options{})
 	sink.SetCommandError(smtpsink.Rcpt, 550, "5.1.1 <"+recipient+">: User unknown")
 
-	actual := DescribeFailure(createSender(t, smtpConfig).Send(t.Context(), createMessage())).String()
+	actual := BuildFailureLogValue(createSender(t, smtpConfig).Send(t.Context(), createMessage())).String()
 
 	if expected := "[cause=recipient_rejected stage=recipient replyCode=550 enhancedCode=5.1.1]"; actual != expected {
 		t.Errorf("description = %s, expected %s", actual, expected)
@@ -74,7 +74,7 @@ func TestTLSErrorIsLogged(t *testing.T) {
 	_, smtpConfig := startSink(t, options)
 	smtpConfig.TLS = config.TLSModeStartTLS
 
-	actual := DescribeFailure(createSender(t, smtpConfig).Send(t.Context(), createMessage())).String()
+	actual := BuildFailureLogValue(createSender(t, smtpConfig).Send(t.Context(), createMessage())).String()
 
 	if !strings.Contains(actual, "stage=connect") || !strings.Contains(actual, "failed to verify certificate") {
 		t.Errorf("description = %s, expected the stage and the certificate error", actual)

@@ -84,7 +84,7 @@ func (s *Service) attemptDelivery(ctx context.Context, job *river.Job[deliveryAr
 	if sendErr != nil {
 		outcome = s.createFailureOutcome(outcome.attempts, sendErr)
 		s.Logger.WarnContext(ctx, "institution email failed",
-			"notificationId", args.NoticeID, "attempts", outcome.attempts, "failure", mail.DescribeFailure(sendErr))
+			"notificationId", args.NoticeID, "attempts", outcome.attempts, "failure", mail.BuildFailureLogValue(sendErr))
 	}
 	if err := s.recordOutcomeWithRetries(ctx, args, outcome); err != nil {
 		return err

@@ -88,7 +88,7 @@ func (s *Service) SendWorklistLink(ctx context.Context, opened Notice, language 
 	sendCtx, cancel := context.WithTimeout(ctx, worklistLinkSendTimeout)
 	defer cancel()
 	if err := s.MailSender.Send(sendCtx, message); err != nil {
-		s.Logger.WarnContext(ctx, "worklist email failed", "failure", mail.DescribeFailure(err))
+		s.Logger.WarnContext(ctx, "worklist email failed", "failure", mail.BuildFailureLogValue(err))
 		// The institution's counter is not refunded, which bounds the attempts on a relay that refuses them.
 		return errors.Join(ErrWorklistLinkNotSent, s.Limiter.Refund(ctx, noticeCounter))
 	}

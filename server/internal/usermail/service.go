@@ -60,7 +60,7 @@ func (s *Service) sendUserEmail(
 	}
 	message.MessageID = messageID
 	if err := s.MailSender.Send(ctx, message); err != nil {
-		s.Logger.WarnContext(ctx, "user email failed", "failure", mail.DescribeFailure(err))
+		s.Logger.WarnContext(ctx, "user email failed", "failure", mail.BuildFailureLogValue(err))
 		return false, nil
 	}
 	return true, nil

@@ -7,18 +7,19 @@ const extensions = ['.ts', '.tsx', '.js'];
 
 // A layer imports only from itself and from the layers after it.
 const layers = [
-  ['screens'],
-  ['components', 'hooks'],
-  ['redux'],
-  ['services'],
-  ['types'],
-].map(directories => directories.map(directory => `./src/${directory}`));
+  'screens',
+  'components',
+  'hooks',
+  'redux',
+  'services',
+  'utils',
+  'types',
+];
 
-const layerZones = layers.slice(1).map((target, index) => ({
-  target,
-  from: layers.slice(0, index + 1).flat(),
-  message:
-    'The dependency direction is screens, components and hooks, redux, services, types.',
+const layerZones = layers.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: layers.slice(0, index + 1).map(upperLayer => `./src/${upperLayer}`),
+  message: `The dependency direction is ${layers.join(', ')}.`,
 }));
 
 const unsupportedIntlProperties = [
@@ -52,6 +53,24 @@ module.exports = [
           allowTypeImports: true,
           message:
             "Import from 'lucide-react-native/icons/<name>'; the barrel bundles every icon.",
+        },
+      ],
+    },
+  },
+  {
+    files: testFiles,
+    rules: {
+      'jest/consistent-test-it': [
+        'error',
+        { fn: 'test', withinDescribe: 'test' },
+      ],
+      'jest/valid-title': [
+        'error',
+        {
+          mustNotMatch: [
+            '^(a|an|the) ',
+            'Start the title with the behaviour, not an article.',
+          ],
         },
       ],
     },

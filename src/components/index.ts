@@ -18,6 +18,7 @@ export * from './feedback/ProgressBar';
 export * from './feedback/Skeleton';
 export * from './feedback/SuccessMark';
 export * from './feedback/ToastProvider';
+export * from './feedback/useOpenLink';
 export * from './headers/ProfileButton';
 export * from './headers/StackHeader';
 export * from './headers/TabHeader';

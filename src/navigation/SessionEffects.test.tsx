@@ -11,7 +11,7 @@ import {
 import { createFakeServices, type FakeServicesOptions } from '../../test/fakes';
 import { renderWithProviders } from '../../test/render';
 import { useSession } from '../hooks/useSession';
-import { shareUserData } from '../redux/export-thunk';
+import { shareUserData } from '../redux/share-thunks';
 import type { Request, User } from '../types/api';
 import { SessionEffects } from './SessionEffects';
 

@@ -2,14 +2,46 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Touchable } from '../components';
+import Svg, { Path } from 'react-native-svg';
+import { Row, Touchable } from '../components';
 import { useOpenDraft } from '../hooks/useOpenDraft';
 import { radii, spacing, useTheme } from '../themes';
 import { getTabListProps } from './tab-roles';
-import { TabBarBackground } from './TabBarBackground';
 import { TabButton } from './TabButton';
 import type { TabParamList } from './types';
 import { TAB_BAR_HEIGHT, TAB_BUTTON_OVERHANG } from './useTabBarInset';
+
+const NOTCH_DEPTH = 40;
+const NOTCH_HALF_WIDTH = 52;
+
+function createTopEdgePath(width: number): string {
+  const center = width / 2;
+  return [
+    `M0 0.5H${center - NOTCH_HALF_WIDTH}`,
+    `C${center - 32} 0.5 ${center - 38} ${NOTCH_DEPTH} ${center} ${NOTCH_DEPTH}`,
+    `S${center + 32} 0.5 ${center + NOTCH_HALF_WIDTH} 0.5`,
+    `H${width}`,
+  ].join('');
+}
+
+/** The bar's surface, with a notch in the middle of its top edge. The notch is opaque, so content that scrolls beneath it is hidden. */
+function TabBarBackground({ height }: { height: number }) {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const topEdge = createTopEdgePath(width);
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.background, { backgroundColor: colors.background }]}
+    >
+      <Svg width={width} height={height}>
+        <Path d={`${topEdge}V${height}H0Z`} fill={colors.surface} />
+        <Path d={topEdge} fill="none" stroke={colors.border} />
+      </Svg>
+    </View>
+  );
+}
 
 const BUTTON_SIZE = 60;
 /** The window width per tab below which enlarged labels do not fit. */
@@ -50,8 +82,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {...getTabListProps()}
         style={[styles.tabs, { height, paddingBottom: insets.bottom }]}
       >
-        <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>
-        <View style={styles.half}>{tabs.slice(middleIndex)}</View>
+        <Row fill align="stretch">
+          {tabs.slice(0, middleIndex)}
+        </Row>
+        <Row fill align="stretch">
+          {tabs.slice(middleIndex)}
+        </Row>
       </View>
       <Touchable
         role="button"
@@ -73,6 +109,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
+  background: { position: 'absolute', bottom: 0, left: 0 },
   container: {
     position: 'absolute',
     right: 0,
@@ -86,7 +123,6 @@ const styles = StyleSheet.create({
     gap: BUTTON_SIZE + spacing.lg,
     paddingHorizontal: spacing.xs,
   },
-  half: { flex: 1, flexDirection: 'row' },
   button: {
     position: 'absolute',
     top: 0,

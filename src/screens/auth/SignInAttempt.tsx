@@ -8,8 +8,8 @@ import {
   Skeleton,
   SkeletonGroup,
   Typography,
+  useOpenLink,
 } from '../../components';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useLanguage } from '../../i18n';

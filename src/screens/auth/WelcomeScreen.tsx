@@ -11,8 +11,8 @@ import {
   MovingIllustration,
   Screen,
   Typography,
+  useOpenLink,
 } from '../../components';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useOperator } from '../../hooks/useOperator';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Typography } from '../../components';
+import { Caption, Typography } from '../../components';
 import { spacing, useTheme } from '../../themes';
 
 /** Below this window width, divided by the font scale, `children` go under the text. */
@@ -30,9 +30,7 @@ export function DetailRow({
       <View style={[styles.content, isInline && styles.inline]}>
         <View style={isInline && styles.content}>
           <Typography variant="regular">{title}</Typography>
-          <Typography variant="caption" color="secondary">
-            {detail}
-          </Typography>
+          <Caption>{detail}</Caption>
         </View>
         {children}
       </View>

@@ -2,6 +2,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import {
+  Caption,
   ErrorState,
   LinkButton,
   RowGroup,
@@ -10,7 +11,6 @@ import {
   Skeleton,
   SkeletonGroup,
   StackHeader,
-  Typography,
 } from '../../components';
 import { StaleDataBanner } from '../../components/request';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -41,9 +41,7 @@ export function DevicesScreen({ navigation }: RootScreenProps<'Devices'>) {
             sessions={data.pages.flatMap(page => page.items)}
             onShowMore={hasNextPage ? fetchNextPage : undefined}
           />
-          <Typography variant="caption" color="secondary">
-            {t(isAdmin ? 'adminNote' : 'note')}
-          </Typography>
+          <Caption>{t(isAdmin ? 'adminNote' : 'note')}</Caption>
         </>
       );
     }

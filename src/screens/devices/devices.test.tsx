@@ -180,7 +180,7 @@ describe('email change', () => {
     ],
     [422, { code: 'verification_code_expired' }, /^That code has expired/],
     [409, { code: 'email_taken' }, /^Another Readdress account/],
-  ])('explains the refusal %d %j', async (status, body, message) => {
+  ])('explains the error %d %j', async (status, body, message) => {
     await submitCode('123456', { status, body });
     expect(await screen.findByText(message)).toBeVisible();
   });

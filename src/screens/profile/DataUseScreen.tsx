@@ -16,8 +16,8 @@ import {
   Screen,
   StackHeader,
   Typography,
+  useOpenLink,
 } from '../../components';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useOperator } from '../../hooks/useOperator';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../themes';

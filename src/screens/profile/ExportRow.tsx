@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconRow, useToast } from '../../components';
 import { useErrorText } from '../../hooks/useErrorText';
-import { shareUserData } from '../../redux/export-thunk';
 import { useAppDispatch } from '../../redux/hooks';
+import { shareUserData } from '../../redux/share-thunks';
 import { isConnectionError, toApiError } from '../../services/api/api-error';
 
 export function ExportRow() {

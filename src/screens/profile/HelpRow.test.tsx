@@ -36,7 +36,7 @@ test('opens an email to support', async () => {
   expect(openUrl).toHaveBeenLastCalledWith('mailto:help@alder.example');
 });
 
-test('says so when no app opens the link', async () => {
+test('shows a toast when no app opens the link', async () => {
   api.setResponse('GET /operator', { body: buildOperator() });
   (await openHelp()).mockRejectedValue(new Error('No handler'));
 

@@ -9,13 +9,14 @@ import { version } from '../../../app.json';
 import {
   Banner,
   BottomSheet,
+  Caption,
   IconRow,
   RowGroup,
   Skeleton,
   SkeletonGroup,
   Typography,
+  useOpenLink,
 } from '../../components';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useOperator } from '../../hooks/useOperator';
 import { spacing } from '../../themes';
 import { buildMailUrl } from '../../utils/mail-url';
@@ -81,9 +82,7 @@ export function HelpRow() {
             onPress={() => closeAndOpenLink(privacyUrl)}
           />
         </RowGroup>
-        <Typography variant="caption" color="secondary" align="center">
-          {t('help.version', { version })}
-        </Typography>
+        <Caption align="center">{t('help.version', { version })}</Caption>
       </BottomSheet>
     </>
   );

@@ -2,21 +2,92 @@ import { useNavigation } from '@react-navigation/native';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
   ButtonRow,
+  Caption,
+  Column,
   FieldMessage,
   LinkButton,
   Typography,
+  useToast,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { spacing } from '../../../themes';
-import type { Notification } from '../../../types/api';
-import { ServerReply } from './ServerReply';
-import type { FailedEmailCall, FailedEmailCalls } from './useFailedEmailCalls';
+import { useServerCall } from '../../../hooks/useServerCall';
+import {
+  useDismissNotificationMutation,
+  useResendNotificationMutation,
+} from '../../../redux/api';
+import type { Delivery, Notification } from '../../../types/api';
+
+interface FailedEmailCall {
+  action: 'resend' | 'resendWithoutDocuments' | 'dismiss';
+  notification: Notification;
+  institutionName: string;
+}
+
+export type FailedEmailCalls = ReturnType<typeof useFailedEmailCalls>;
+
+/**
+ * Resends or dismisses one of `notifications` at a time. The list holds this
+ * state, since a card leaves the screen as soon as its call has been applied.
+ */
+export function useFailedEmailCalls(notifications: Notification[]) {
+  const { t } = useTranslation('admin');
+  const showToast = useToast();
+  const [resendNotification] = useResendNotificationMutation();
+  const [dismissNotification] = useDismissNotificationMutation();
+  const [latestCall, setLatestCall] = useState<FailedEmailCall>();
+  const { id, deliveryId } = latestCall?.notification ?? {};
+  const current = notifications.find(notification => notification.id === id);
+  const isDismissal = latestCall?.action === 'dismiss';
+
+  const { runCall, isRunning, errorText } = useServerCall({
+    isApplied: isDismissal
+      ? !current?.needsAttention
+      : current?.deliveryId !== deliveryId,
+    onSuccess(result) {
+      // After a lost response, an email that has left the list may have been handled by a colleague instead.
+      const isConfirmed = result !== undefined || current !== undefined;
+      const successKey = isDismissal ? 'emails.dismissed' : 'emails.resending';
+      showToast(
+        t(isConfirmed ? successKey : 'emails.handled', {
+          name: latestCall?.institutionName,
+        }),
+      );
+    },
+  });
+
+  function startCall(call: FailedEmailCall) {
+    const { action, notification } = call;
+    setLatestCall(call);
+    return runCall(() =>
+      action === 'dismiss'
+        ? dismissNotification({ notification })
+        : resendNotification({
+            notification,
+            dropAttachments: action === 'resendWithoutDocuments',
+          }),
+    );
+  }
+
+  return { startCall, latestCall, isRunning, errorText };
+}
+
+/** The mail server's own words for a failed attempt. */
+export function ServerReply({
+  lastError,
+}: Pick<Delivery | Notification, 'lastError'>) {
+  const { t } = useTranslation('admin');
+  return lastError ? (
+    <Caption selectable numberOfLines={3}>
+      {t('emails.serverReply', { reply: lastError })}
+    </Caption>
+  ) : null;
+}
 
 interface FailedEmailActionsProps {
   notification: Notification;
@@ -62,7 +133,7 @@ export function FailedEmailActions({
   );
 
   return (
-    <View style={styles.content}>
+    <Column gap="xs">
       <Typography>{t(`emails.causes.${failureCause}`)}</Typography>
       <ServerReply lastError={notification.lastError} />
       <View>
@@ -98,10 +169,6 @@ export function FailedEmailActions({
       ) : (
         resendButton
       )}
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.xs },
-});

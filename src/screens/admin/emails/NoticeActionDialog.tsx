@@ -46,14 +46,14 @@ export function NoticeActionDialog({
   const isApplied = isResend
     ? currentNotification.deliveryId !== notification.deliveryId
     : currentNotification.failureCause === 'link_revoked';
-  // A resend to the same address keeps the link, so the revocation follows it.
-  // After a resend to another address, the server refuses the outdated deliveryId.
+  // If a resend kept `recipientEmail`, the link is the same, so the current delivery is revoked.
+  // Otherwise the outdated `deliveryId` is sent, and the server rejects the revocation.
   const revocationTarget =
     currentNotification.recipientEmail === recipientEmail
       ? currentNotification
       : notification;
 
-  // Another admin may have done the same meanwhile.
+  // `isApplied` is also set by another admin's resend or revocation, which leaves nothing to confirm.
   useEffect(() => {
     if (isApplied) {
       onClose();

@@ -2,14 +2,22 @@ import Send from 'lucide-react-native/icons/send';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, LinkButton, Typography } from '../../../components';
+import { Caption, Card, LinkButton, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { Delivery, Document, Notification } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
-import { isClosedNotice } from './notice-state';
+import { ServerReply } from './FailedEmailActions';
 import type { NoticeAction } from './NoticeActionDialog';
-import { ServerReply } from './ServerReply';
+
+/** Reports whether the notice can no longer be resent: it is superseded, or its move is cancelled and it is not the cancellation. */
+export function isClosedNotice({
+  isSuperseded,
+  isCancelled,
+  kind,
+}: Notification): boolean {
+  return Boolean(isSuperseded || (isCancelled && kind !== 'cancellation'));
+}
 
 function DeliveryEntry({
   delivery,
@@ -34,26 +42,23 @@ function DeliveryEntry({
       <Typography variant="captionMedium" selectable>
         {recipientEmail ?? t('notice.noRecipient')}
       </Typography>
-      <Typography variant="caption" color="secondary">
+      <Caption>
         {delivery.kind === 'reminder' && `${t('notice.reminder')} · `}
         {t(`notice.status.${status}`, {
           time: formatInlineDateTime(delivery.sentAt ?? delivery.createdAt),
           count: attempts,
         })}
-      </Typography>
-      <Typography variant="caption" color="secondary">
+      </Caption>
+      <Caption>
         {delivery.attachDocuments
           ? attachmentText
           : t('notice.nothingAttached')}
-      </Typography>
+      </Caption>
       {failureCause && status !== 'sent' ? (
         <>
-          <Typography
-            variant="caption"
-            color={status === 'failed' ? 'danger' : 'warning'}
-          >
+          <Caption color={status === 'failed' ? 'danger' : 'warning'}>
             {t(`notice.causes.${failureCause}`)}
-          </Typography>
+          </Caption>
           <ServerReply lastError={delivery.lastError} />
         </>
       ) : null}
@@ -84,7 +89,7 @@ export function NoticeDetails({
     failureCause,
     kind,
   } = notification;
-  // A failed notice has its own Resend button, and a first attempt is still under way.
+  // FailedEmailActions resends a failed notice. A queued notice without `attempts` is still being sent.
   const canResend =
     !isClosedNotice(notification) &&
     (status === 'sent' || (status === 'queued' && attempts > 0));
@@ -104,7 +109,7 @@ export function NoticeDetails({
   );
 
   return (
-    <Card style={styles.card}>
+    <Card gap="md">
       {[...deliveries].reverse().map(delivery => (
         <DeliveryEntry
           key={delivery.id}
@@ -116,9 +121,7 @@ export function NoticeDetails({
         !notification.isBounceTracked &&
         !notification.institutionResponse &&
         !isClosedNotice(notification) && (
-          <Typography variant="caption" color="secondary">
-            {t('notice.bouncesNotRead')}
-          </Typography>
+          <Caption>{t('notice.bouncesNotRead')}</Caption>
         )}
       {onAction && (canResend || canRevoke) && (
         <View style={styles.actions}>
@@ -131,7 +134,6 @@ export function NoticeDetails({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,25 +2,26 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Touchable, Typography } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Caption, Card, Column, Touchable } from '../../../components';
 import {
   DeliveryRow,
   getDelivery,
   INSTITUTION_TEXT_INSET,
 } from '../../../components/request';
 import { useReferenceText } from '../../../hooks/useReferenceText';
-import { spacing, useTheme } from '../../../themes';
+import { useTheme } from '../../../themes';
 import type {
   Institution,
   Notification,
   RequestDetail,
 } from '../../../types/api';
-import { FailedEmailActions } from './FailedEmailActions';
-import { isClosedNotice } from './notice-state';
+import {
+  FailedEmailActions,
+  type FailedEmailCalls,
+} from './FailedEmailActions';
 import { NoticeActionDialog, type NoticeAction } from './NoticeActionDialog';
-import { NoticeDetails } from './NoticeDetails';
-import type { FailedEmailCalls } from './useFailedEmailCalls';
+import { isClosedNotice, NoticeDetails } from './NoticeDetails';
 
 interface NoticeRowProps {
   request: RequestDetail;
@@ -80,7 +81,7 @@ export function NoticeRow({
   }
 
   return (
-    <View style={styles.notice}>
+    <Column gap="xs">
       <Touchable
         role="button"
         aria-label={t('notice.details', {
@@ -97,14 +98,9 @@ export function NoticeRow({
         />
       </Touchable>
       {notes.length > 0 && (
-        <Typography
-          variant="caption"
-          color="secondary"
-          selectable
-          style={styles.notes}
-        >
+        <Caption selectable style={styles.notes}>
           {notes.join('\n')}
-        </Typography>
+        </Caption>
       )}
       {isExpanded && (
         <NoticeDetails
@@ -135,11 +131,10 @@ export function NoticeRow({
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.xs },
   notes: { paddingLeft: INSTITUTION_TEXT_INSET },
 });

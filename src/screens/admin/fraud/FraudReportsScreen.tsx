@@ -7,10 +7,10 @@ import {
   Screen,
   StackHeader,
 } from '../../../components';
+import { RequestLink } from '../../../components/request';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useListFraudReportsInfiniteQuery } from '../../../redux/api';
 import type { FraudReport } from '../../../types/api';
-import { RequestLink } from '../RequestLink';
 import { RecallSheet } from '../review/RecallSheet';
 import { DismissReportDialog } from './DismissReportDialog';
 import { FraudReportCard } from './FraudReportCard';

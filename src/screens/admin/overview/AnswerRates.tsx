@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
+  Caption,
   SectionTitle,
   Touchable,
   Typography,
@@ -60,9 +61,7 @@ export function AnswerRates({ overview }: { overview: Overview }) {
       {rates.length === 0 && (
         <Typography color="secondary">{t('answers.none')}</Typography>
       )}
-      <Typography variant="caption" color="secondary">
-        {t('answers.note')}
-      </Typography>
+      <Caption>{t('answers.note')}</Caption>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Card, LinkButton, Typography } from '../../../components';
+import { Caption, Card, LinkButton, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { spacing, useTheme } from '../../../themes';
 import type { DayCount } from '../../../types/api';
@@ -57,9 +57,9 @@ export function DailyChart({ days, totalCount }: DailyChartProps) {
         <Typography variant="strong" role="heading">
           {t('daily.title')}
         </Typography>
-        <Typography variant="caption" color="secondary">
+        <Caption>
           {t('daily.total', { number: formatNumber(totalCount) })}
-        </Typography>
+        </Caption>
       </View>
       <View
         accessible
@@ -84,12 +84,8 @@ export function DailyChart({ days, totalCount }: DailyChartProps) {
           ))}
         </Svg>
         <View style={styles.row}>
-          <Typography variant="caption" color="secondary">
-            {formatDay(days[0].date)}
-          </Typography>
-          <Typography variant="caption" color="secondary">
-            {t('daily.today')}
-          </Typography>
+          <Caption>{formatDay(days[0].date)}</Caption>
+          <Caption>{t('daily.today')}</Caption>
         </View>
       </View>
       <View style={styles.row}>

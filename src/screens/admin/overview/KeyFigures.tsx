@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Typography } from '../../../components';
+import { Caption, Card, Row, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { roundDuration } from '../../../i18n/formatters';
 import { spacing } from '../../../themes';
@@ -25,15 +25,15 @@ export function KeyFigures({ overview }: { overview: Overview }) {
   const { approvedCount, rejectedCount, confirmedCount, noticeCount } =
     overview;
 
-  function describeMissing(label: string): Figure {
+  function createMissingFigure(label: string): Figure {
     const detail = t('figures.none');
     return { label, value: '–', detail, spokenText: `${label}: ${detail}` };
   }
 
-  function describeWait({ medianWaitSeconds, p90WaitSeconds }: Overview) {
+  function createWaitFigure({ medianWaitSeconds, p90WaitSeconds }: Overview) {
     const label = t('figures.medianWait');
     if (medianWaitSeconds === null || p90WaitSeconds === null) {
-      return describeMissing(label);
+      return createMissingFigure(label);
     }
     const median = roundDuration(
       medianWaitSeconds * millisecondsInSecond,
@@ -52,9 +52,13 @@ export function KeyFigures({ overview }: { overview: Overview }) {
     };
   }
 
-  function describeShare(label: string, count: number, total: number): Figure {
+  function createShareFigure(
+    label: string,
+    count: number,
+    total: number,
+  ): Figure {
     if (total === 0) {
-      return describeMissing(label);
+      return createMissingFigure(label);
     }
     return {
       label,
@@ -67,17 +71,17 @@ export function KeyFigures({ overview }: { overview: Overview }) {
   }
 
   const figures: Figure[] = [
-    describeWait(overview),
-    describeShare(
+    createWaitFigure(overview),
+    createShareFigure(
       t('figures.approved'),
       approvedCount,
       approvedCount + rejectedCount,
     ),
-    describeShare(t('figures.confirmed'), confirmedCount, noticeCount),
+    createShareFigure(t('figures.confirmed'), confirmedCount, noticeCount),
   ];
 
   return (
-    <View style={styles.tiles}>
+    <Row wrap gap="sm" align="stretch">
       {figures.map(({ label, value, detail, spokenText }) => (
         <View
           key={label}
@@ -91,18 +95,15 @@ export function KeyFigures({ overview }: { overview: Overview }) {
               {value}
             </Typography>
             <Typography variant="captionMedium">{label}</Typography>
-            <Typography variant="caption" color="secondary">
-              {detail}
-            </Typography>
+            <Caption>{detail}</Caption>
           </Card>
         </View>
       ))}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, padding: spacing.md },
 });

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { SectionTitle, Typography } from '../../../components';
+import { Row, SectionTitle, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { spacing, useTheme } from '../../../themes';
 import type { ReasonCount } from '../../../types/api';
@@ -36,7 +36,7 @@ export function RejectionReasons({ reasons }: { reasons: ReasonCount[] }) {
   return (
     <>
       <SectionTitle title={t('reasons.title')} />
-      <View aria-hidden style={styles.bar}>
+      <Row aria-hidden gap={3} align="stretch">
         {reasons.map(({ reason, rejectedCount }) => (
           <View key={reason} style={[styles.segment, { flex: rejectedCount }]}>
             <Svg width="100%" height={BAR_HEIGHT}>
@@ -49,7 +49,7 @@ export function RejectionReasons({ reasons }: { reasons: ReasonCount[] }) {
             </Svg>
           </View>
         ))}
-      </View>
+      </Row>
       <View style={styles.legend}>
         {reasons.map(({ reason, rejectedCount }) => {
           const { icon: Icon, tint } = reasonAppearances[reason];
@@ -69,7 +69,6 @@ export function RejectionReasons({ reasons }: { reasons: ReasonCount[] }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 3 },
   segment: { minWidth: BAR_HEIGHT },
   legend: {
     flexDirection: 'row',

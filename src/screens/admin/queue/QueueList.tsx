@@ -1,10 +1,18 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, PagedList } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  FieldMessage,
+  PagedList,
+  useToast,
+} from '../../../components';
 import { statusAppearances } from '../../../components/request';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTabBarInset } from '../../../navigation/useTabBarInset';
 import {
   pruneQueueTab,
@@ -13,10 +21,39 @@ import {
 } from '../../../redux/api';
 import { useAppDispatch } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
+import { useClaimNext } from '../review/useClaimNext';
 import type { QueueStatus } from './queue-tabs';
 import { QueueAlerts } from './QueueAlerts';
 import { QueueRow } from './QueueRow';
-import { ReviewNextButton } from './ReviewNextButton';
+
+/** Stays while the list has rows, even if colleagues have taken them all, so that no row moves. */
+function ReviewNextButton({ isListEmpty }: { isListEmpty: boolean }) {
+  const { t } = useTranslation('admin');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const { claimNext, isRunning, isUnresolved, errorText } = useClaimNext({
+    onClaimed: requestId => navigation.navigate('ReviewRequest', { requestId }),
+    onQueueEmpty: () => showToast(t('next.queueEmpty')),
+  });
+
+  // An unresolved claim may have taken the last pending request, which a retry opens.
+  if (isListEmpty && !isUnresolved) {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      <Button
+        icon={Play}
+        label={t('queue.reviewNext')}
+        loading={isRunning}
+        disabled={!isOnline}
+        onPress={claimNext}
+      />
+      <FieldMessage message={errorText} />
+    </View>
+  );
+}
 
 interface QueueListProps {
   status: QueueStatus;
@@ -70,5 +107,6 @@ export function QueueList({ status, header }: QueueListProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingTop: spacing.sm },
   header: { marginHorizontal: -spacing.gutter, marginBottom: spacing.xs },
 });

@@ -44,7 +44,7 @@ const decisionTimes = {
   decidedAt: '2020-03-09T12:00:00Z',
 };
 
-test('search result shows the email address, which tells namesakes apart', async () => {
+test('shows the email address in a search result', async () => {
   await renderRow({ requesterEmail: 'm.okafor@example.org' });
   expect(screen.getByText(/^m.okafor@example.org/)).toBeVisible();
 });

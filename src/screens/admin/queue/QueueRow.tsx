@@ -3,17 +3,23 @@ import Clock from 'lucide-react-native/icons/clock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Avatar, Badge, Touchable, Typography } from '../../../components';
-import { statusAppearances } from '../../../components/request';
+import {
+  Avatar,
+  Badge,
+  Caption,
+  Touchable,
+  Typography,
+} from '../../../components';
+import {
+  getMoveEndBadge,
+  getMoveLinkBadge,
+  statusAppearances,
+  type LabelledBadge,
+} from '../../../components/request';
 import { useSignedInUser } from '../../../hooks/useSession';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { QueueItem } from '../../../types/api';
-import {
-  getMoveEndBadge,
-  getMoveLinkBadge,
-  type LabelledBadge,
-} from '../move-badges';
 import type { QueueStatus } from './queue-tabs';
 import { getWaitingTime } from './waiting-time';
 
@@ -114,9 +120,7 @@ export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
     return waitingTime.isOverdue ? (
       <Badge label={duration} icon={Clock} tone="danger" />
     ) : (
-      <Typography variant="caption" color="secondary" style={styles.duration}>
-        {duration}
-      </Typography>
+      <Caption style={styles.duration}>{duration}</Caption>
     );
   }
 
@@ -144,9 +148,7 @@ export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
         {identityParts.length > 0 && (
           <Typography variant="caption">{identityParts.join(' · ')}</Typography>
         )}
-        <Typography variant="caption" color="secondary">
-          {summaryParts.join(' · ')}
-        </Typography>
+        <Caption>{summaryParts.join(' · ')}</Caption>
       </View>
     </Touchable>
   );

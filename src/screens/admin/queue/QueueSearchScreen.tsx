@@ -4,7 +4,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   DebouncedSearchField,
   EmptyState,
@@ -22,7 +21,6 @@ export function QueueSearchScreen({
   navigation,
 }: RootScreenProps<'QueueSearch'>) {
   const { t } = useTranslation('admin');
-  const insets = useSafeAreaInsets();
   const currentTime = useCurrentTime();
   const [query, setQuery] = useState<string>();
   const results = useListQueueInfiniteQuery(query ? { query } : skipToken);
@@ -50,7 +48,6 @@ export function QueueSearchScreen({
           key={query}
           query={results}
           hasDividers
-          paddingBottom={insets.bottom + spacing.xl}
           renderItem={item => (
             <QueueRow item={item} currentTime={currentTime} />
           )}

@@ -11,7 +11,7 @@ test.each([
   ).toMatchObject({ isOverdue });
 });
 
-test('a decided request has no waiting time', () => {
+test('returns no waiting time for a decided request', () => {
   expect(
     getWaitingTime({ status: 'approved', submittedAt }, Date.now()),
   ).toBeUndefined();

@@ -9,8 +9,8 @@ import {
 import { useReferenceText } from '../../../hooks/useReferenceText';
 import type { Institution, RequestDetail } from '../../../types/api';
 import { listCurrentInstitutions } from '../../../utils/request';
+import { useFailedEmailCalls } from '../emails/FailedEmailActions';
 import { NoticeRow } from '../emails/NoticeRow';
-import { useFailedEmailCalls } from '../emails/useFailedEmailCalls';
 
 export function ReviewInstitutions({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');

@@ -8,13 +8,13 @@ import {
   SectionTitle,
   Touchable,
   Typography,
+  useOpenLink,
 } from '../../../components';
 import {
   ErasedDocuments,
   HouseholdLine,
   Timeline,
 } from '../../../components/request';
-import { useOpenLink } from '../../../hooks/useOpenLink';
 import { sizes, spacing, useTheme } from '../../../themes';
 import type { RequestDetail, Review } from '../../../types/api';
 import { buildMailUrl } from '../../../utils/mail-url';

@@ -3,8 +3,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Replace from 'lucide-react-native/icons/replace';
-import type { StatusAppearance } from '../../components/request';
 import type { MoveMembership } from '../../types/api';
+import type { StatusAppearance } from './status-appearance';
 
 export type LabelledBadge = StatusAppearance & { label: string };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useToast } from '../components/feedback/ToastProvider';
+import { useToast } from './ToastProvider';
 
 /** Returns a function that hands a URL to the system, and shows a toast if no app opens it. */
 export function useOpenLink() {

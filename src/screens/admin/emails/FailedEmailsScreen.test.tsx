@@ -1,13 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setUpApiStub } from '../../../test/api-stub';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setUpApiStub } from '../../../../test/api-stub';
 import {
   buildAdmin,
   buildNotification,
   buildPage,
-} from '../../../test/factories';
-import { createFakeServices } from '../../../test/fakes';
-import { renderWithProviders } from '../../../test/render';
+} from '../../../../test/factories';
+import { createFakeServices } from '../../../../test/fakes';
+import { renderWithProviders } from '../../../../test/render';
 import { FailedEmailsScreen } from './FailedEmailsScreen';
 
 const api = setUpApiStub();
@@ -55,14 +55,14 @@ const pressButton = name =>
 
 test('names the delivery in a resend, so that a repeat sends no second email', async () => {
   await renderFailedEmails();
+  api.setResponse(`POST ${failurePath}/resend`, { body: failure });
 
   await pressButton('Resend: Harbour Bank');
 
-  await waitFor(() =>
-    expect(api.listCalls(`POST ${failurePath}/resend`)[0].body).toMatchObject({
-      expectedDeliveryId: 'delivery-1',
-    }),
-  );
+  await screen.findByText('Resending to Harbour Bank');
+  expect(api.listCalls(`POST ${failurePath}/resend`)[0].body).toMatchObject({
+    expectedDeliveryId: 'delivery-1',
+  });
 });
 
 test.each([
@@ -103,13 +103,15 @@ test.each([
 
 test('resends the failed emails of one institution', async () => {
   await renderFailedEmails();
+  api.setResponse(resendAllRoute, {
+    body: { noticeCount: 3, skippedCount: 0 },
+  });
 
   await pressButton('Resend all 3 to Harbour Bank');
   await pressButton('Resend all');
 
-  await waitFor(() =>
-    expect(api.listCalls(resendAllRoute)[0].body).toEqual({ institutionId }),
-  );
+  await screen.findByText('Resending 3 emails');
+  expect(api.listCalls(resendAllRoute)[0].body).toEqual({ institutionId });
 });
 
 test('reports the revoked notices that Resend all has skipped', async () => {

@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { setUpApiStub, type StubResponse } from '../../../test/api-stub';
-import { createFakeServices } from '../../../test/fakes';
-import { buildOverview, undecidedFigures } from '../../../test/overview';
-import { renderWithProviders } from '../../../test/render';
-import { admin, pressButton } from '../../../test/review-screen';
-import type { RootStackParamList } from '../../navigation/types';
-import { InstitutionFormScreen } from './institutions/InstitutionFormScreen';
+import { setUpApiStub, type StubResponse } from '../../../../test/api-stub';
+import { createFakeServices } from '../../../../test/fakes';
+import { buildOverview, undecidedFigures } from '../../../../test/overview';
+import { renderWithProviders } from '../../../../test/render';
+import { admin, pressButton } from '../../../../test/review-screen';
+import type { RootStackParamList } from '../../../navigation/types';
+import { InstitutionFormScreen } from '../institutions/InstitutionFormScreen';
 import { OverviewScreen } from './OverviewScreen';
 
 const api = setUpApiStub();

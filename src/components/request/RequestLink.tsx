@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Touchable, Typography } from '../../components';
 import { sizes, useTheme } from '../../themes';
 import { joinIsolated } from '../../utils/bidi';
+import { Touchable } from '../buttons/Touchable';
+import { Typography } from '../typography/Typography';
 
 interface RequestLinkProps {
   requestId: string;

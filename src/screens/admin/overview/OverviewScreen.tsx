@@ -1,30 +1,68 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {
   Chip,
   EmptyState,
   ErrorState,
+  IconButton,
   Screen,
   Skeleton,
   SkeletonGroup,
   StackHeader,
-} from '../../components';
-import { StaleDataBanner } from '../../components/request';
-import { useErrorText } from '../../hooks/useErrorText';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useServices } from '../../hooks/useServices';
-import type { RootScreenProps } from '../../navigation/types';
-import { useGetOverviewQuery, type OverviewPeriod } from '../../redux/api';
-import { radii, spacing } from '../../themes';
-import type { Overview } from '../../types/api';
-import { AnswerRates } from './overview/AnswerRates';
-import { DailyChart } from './overview/DailyChart';
-import { KeyFigures } from './overview/KeyFigures';
-import { RejectionReasons } from './overview/RejectionReasons';
-import { RequestedNames } from './overview/RequestedNames';
-import { ShareOverviewButton } from './overview/ShareOverviewButton';
+  useToast,
+} from '../../../components';
+import { StaleDataBanner } from '../../../components/request';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useServices } from '../../../hooks/useServices';
+import type { RootScreenProps } from '../../../navigation/types';
+import { useGetOverviewQuery, type OverviewPeriod } from '../../../redux/api';
+import { useAppDispatch } from '../../../redux/hooks';
+import { shareOverview } from '../../../redux/share-thunks';
+import { radii, sizes, spacing, useTheme } from '../../../themes';
+import type { Overview } from '../../../types/api';
+import { AnswerRates } from './AnswerRates';
+import { DailyChart } from './DailyChart';
+import { KeyFigures } from './KeyFigures';
+import { RejectionReasons } from './RejectionReasons';
+import { RequestedNames } from './RequestedNames';
+
+function ShareOverviewButton({ period }: { period: OverviewPeriod }) {
+  const { t } = useTranslation(['overview', 'common']);
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const { getErrorText } = useErrorText();
+  const showToast = useToast();
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function shareFile() {
+    setIsSharing(true);
+    try {
+      await dispatch(shareOverview(period));
+    } catch (error) {
+      showToast(getErrorText(error), 'danger');
+    }
+    setIsSharing(false);
+  }
+
+  return isSharing ? (
+    <ActivityIndicator
+      aria-label={t('common:loading')}
+      color={colors.secondaryText}
+      style={styles.spinner}
+    />
+  ) : (
+    <IconButton icon={Download} label={t('share')} onPress={shareFile} />
+  );
+}
 
 const DAY_COUNTS: OverviewPeriod['days'][] = [7, 30];
 
@@ -114,6 +152,7 @@ export function OverviewScreen({ navigation }: RootScreenProps<'Overview'>) {
 }
 
 const styles = StyleSheet.create({
+  spinner: { width: sizes.touchTarget, height: sizes.touchTarget },
   periods: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   skeleton: { gap: spacing.md },
 });

@@ -119,6 +119,10 @@ export function createApiClient({
         signal: controller.signal,
         headers: { 'Content-Type': 'multipart/form-data' },
         onUploadProgress({ progress = 0 }) {
+          // axios throttles progress events, so one can arrive after the upload has ended.
+          if (!activeUploads.has(controller)) {
+            return;
+          }
           clearTimeout(stallTimer);
           stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
           onProgress?.(progress);

@@ -32,7 +32,7 @@ function queryButton(name: string) {
 
 function returnToForeground() {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
-  return act(async () => calls.forEach(([, listener]) => listener('active')));
+  act(() => calls.forEach(([, listener]) => listener('active')));
 }
 
 test('requires a document', async () => {
@@ -57,8 +57,10 @@ test('replaces the camera with a link to the settings when it is denied', async 
 test('offers the camera again once it is allowed in the settings', async () => {
   const { services } = await renderStep({ cameraPermission: 'denied' });
   services.device.setState({ cameraPermission: 'granted' });
-  await returnToForeground();
-  expect(getButton('Take photo')).toBeVisible();
+  returnToForeground();
+  expect(
+    await screen.findByRole('button', { name: 'Take photo' }),
+  ).toBeVisible();
 });
 
 test('reports a picker that fails', async () => {
@@ -92,7 +94,7 @@ test('uploads a waiting file when the connection returns', async () => {
   const { services } = await renderStep({ isOnline: false });
   services.queuePickedFile();
   await userEvent.press(getButton('Files'));
-  await act(async () => services.device.setState({ isOnline: true }));
+  act(() => services.device.setState({ isOnline: true }));
   expect(await screen.findByText('Uploaded · 2 KB')).toBeVisible();
 });
 
@@ -146,7 +148,7 @@ test('uploads a failed file again on return to the foreground', async () => {
   await userEvent.press(getButton('Files'));
   await screen.findByText('Something went wrong, try again');
   api.setResponse(uploadRoute, { status: 201, body: buildDocument() });
-  await returnToForeground();
+  returnToForeground();
   expect(await screen.findByText('Uploaded · 2 KB')).toBeVisible();
 });
 
@@ -157,7 +159,7 @@ test('names each of two files that are refused together', async () => {
     services.queuePickedFile({ name });
     await userEvent.press(getButton('Files'));
   }
-  await act(async () => services.device.setState({ isOnline: true }));
+  act(() => services.device.setState({ isOnline: true }));
   expect(await screen.findByText(/first.pdf won’t open/)).toBeVisible();
   expect(await screen.findByText(/second.pdf won’t open/)).toBeVisible();
 });

@@ -65,7 +65,7 @@ test('One notice on its request', async ({ api, openApp }) => {
   await captureScene(page, 'admin-notice-revoke-no-reply');
 });
 
-test('A request that opens from the list alone', async ({ api, openApp }) => {
+test('Request that opens from the list alone', async ({ api, openApp }) => {
   const requester = await api.createUser();
   await api.approveRequest(await api.submitRequest(requester));
   await api.approveRequest(await api.submitRequest(requester));

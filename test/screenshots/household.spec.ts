@@ -26,10 +26,7 @@ for (const { suffix, options } of variants) {
   const captureState = (page: Page, name: string) =>
     captureScene(page, `household-${name}${suffix}`);
 
-  test(`A household’s move after approval${suffix}`, async ({
-    api,
-    openApp,
-  }) => {
+  test(`Household’s move after approval${suffix}`, async ({ api, openApp }) => {
     test.slow();
     const { user, bank, request } = await createApprovedHouseholdMove(api);
     await api.respondToNotice(bank, 'customer_not_found');
@@ -71,7 +68,7 @@ for (const { suffix, options } of variants) {
     await captureState(page, 'cancelled');
   });
 
-  test(`A household’s request in review${suffix}`, async ({ api, openApp }) => {
+  test(`Household’s request in review${suffix}`, async ({ api, openApp }) => {
     test.slow();
     const { user, content, request } = await submitHouseholdMove(api);
     await api.rejectRequest(request);
@@ -114,7 +111,7 @@ for (const { suffix, options } of variants) {
     await captureState(page, 'approve');
   });
 
-  test(`An institution’s keywords${suffix}`, async ({ api, openApp }) => {
+  test(`Institution’s keywords${suffix}`, async ({ api, openApp }) => {
     await api.createInstitution({
       name: 'Clifton Smiles',
       category: 'other',

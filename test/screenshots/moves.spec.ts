@@ -135,7 +135,7 @@ test('Telling an institution twice', async ({ api, server, openApp }) => {
   await captureScene(form.page, 'move-tell-more-review');
 });
 
-test('A cancelled and a recalled move', async ({ api, server, openApp }) => {
+test('Cancelled and recalled moves', async ({ api, server, openApp }) => {
   const { user, request } = await createAnsweredMove(api, server);
   await api.waitForDelivery(
     await recallMove(api, await api.createAdmin(), request),

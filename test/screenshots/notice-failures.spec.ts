@@ -8,14 +8,14 @@ import {
   submitRequestAs,
 } from '../harness/review';
 
-test('A bounced notice', async ({ api, server, openApp }) => {
+test('Bounced notice', async ({ api, server, openApp }) => {
   const { email } = await createSentNotice(api);
   await server.bounceEmail(email);
 
   const requester = await openApp(await api.createUser());
   await openRequestCard(requester.page, 'Approved');
   await expect(
-    getVisibleText(requester.page, /^It didn’t reach them/),
+    getVisibleText(requester.page, /^The email came back undelivered/),
   ).toBeVisible();
   await captureScene(requester.page, 'detail-bounced');
 
@@ -25,7 +25,7 @@ test('A bounced notice', async ({ api, server, openApp }) => {
   await captureScene(page, 'admin-failed-emails-bounced');
 });
 
-test('A superseded notice', async ({ api, server, openApp }) => {
+test('Superseded notice', async ({ api, server, openApp }) => {
   const { institution } = await createFailedEmail(api, server);
   const { page } = await openApp(await api.createAdmin());
   await openNoticeDetails(page);

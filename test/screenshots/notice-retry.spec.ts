@@ -4,7 +4,7 @@ import { getButton, openNoticeDetails } from '../harness/review';
 
 test.use({ mailRetryDelays: '30m,30m,30m' });
 
-test('A notice that waits for a retry', async ({ api, server, openApp }) => {
+test('Notice that waits for a retry', async ({ api, server, openApp }) => {
   const session = await api.createUser();
   await server.setFailures({ smtp: true });
   await api.approveRequest(await api.submitRequest(session), {

@@ -1,9 +1,18 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { spacing } from '../../themes';
 import { Typography } from '../typography/Typography';
 import { FieldMessage } from './FieldMessage';
+
+/** At the default text size. If the counter leaves the message less, it wraps below the message. */
+const MIN_MESSAGE_WIDTH = 120;
 
 export interface FieldProps {
   label: string;
@@ -31,6 +40,7 @@ export function FieldLayout({
   children,
 }: FieldLayoutProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const message = error ?? hint;
 
   return (
@@ -46,7 +56,12 @@ export function FieldLayout({
       {children}
       {Boolean(message || counter) && (
         <View style={styles.footer}>
-          <View style={styles.message}>
+          <View
+            style={[
+              styles.message,
+              { flexBasis: MIN_MESSAGE_WIDTH * fontScale },
+            ]}
+          >
             <FieldMessage
               message={message}
               tone={error ? 'danger' : 'neutral'}
@@ -62,6 +77,11 @@ export function FieldLayout({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   label: { paddingHorizontal: 2 },
-  footer: { flexDirection: 'row', gap: spacing.md },
-  message: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

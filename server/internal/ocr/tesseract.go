@@ -70,9 +70,11 @@ func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proo
 }
 
 func (t *Tesseract) readPage(ctx context.Context, normalized *image.Gray, skew float64, rotation int) (proof.Page, error) {
+	upright := deskewAndEnlarge(normalized, skew-float64(rotation))
+	clearZeros(upright)
 	// A normalized page has no light text, so inverting a doubtful line would only cost time. hocr_char_boxes adds the
 	// confidence of each symbol.
-	output, err := t.run(ctx, encodePGM(deskewAndEnlarge(normalized, skew-float64(rotation))),
+	output, err := t.run(ctx, encodePGM(upright),
 		"stdin", "stdout", "-l", strings.Join(t.languages, "+"), "--psm", sparseTextMode,
 		"-c", "tessedit_do_invert=0", "-c", "tessedit_create_hocr=1", "-c", "hocr_char_boxes=1")
 	if err != nil {

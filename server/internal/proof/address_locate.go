@@ -88,7 +88,8 @@ func (s *addressScanner) scan(anchorIndex int) readAddress {
 	s.addToStreet(anchorIndex)
 	first, last := anchorIndex, anchorIndex
 	// A keyword before the house number belongs to something else, as in "Oak House 27 Larch Road".
-	for first > max(0, anchorIndex-maxTokenDistance) && !s.block[first].startsSegment() && s.extendsStreet(first-1) && (!s.hasNumber || s.block[first-1].kind != kindKeyword) {
+	for first > max(0, anchorIndex-maxTokenDistance) && !s.block[first].startsSegment() && s.extendsStreet(first-1) &&
+		(!s.hasNumber || s.block[first-1].kind != kindKeyword) && !s.isLeadingPostalCode(first-1) {
 		first--
 		s.addToStreet(first)
 	}
@@ -124,6 +125,11 @@ func (s *addressScanner) endsStreet(index int) bool {
 	return startsCity || s.hasNumber && len(s.readPostalCode(index)) > 0
 }
 
+// isLeadingPostalCode accepts the 001 of Guinea's "001 27 Larch Road", where the code starts the line of the street.
+func (s *addressScanner) isLeadingPostalCode(index int) bool {
+	return s.typed.postalCode.precedesStreet && s.block[index].startsSegment() && len(s.readPostalCode(index)) > 0
+}
+
 func (s *addressScanner) isCity(index int) bool {
 	current := s.block[index]
 	return current.kind != kindIdentifier && containsWord(s.typed.city, current) && !containsWord(s.unseen, current)
@@ -150,7 +156,8 @@ func (s *addressScanner) scanAfter(start int) {
 			}
 		}
 		switch postalCode := s.readPostalCode(index); {
-		case s.isCity(index):
+		case s.isCity(index) && (len(postalCode) < 2 || len(s.result.city) == 0):
+			// Only the first word of "Lima LIMA 23" is the city.
 			s.result.city = append(s.result.city, s.block[index])
 		case len(postalCode) > 0 && !hasPostalCode:
 			s.result.postalCode = postalCode
@@ -172,7 +179,7 @@ func (s *addressScanner) scanBefore(start int) {
 			segmentCount++
 		}
 		switch postalCode := s.readPostalCodeEndingAt(index); {
-		case segmentCount > maxSegmentsBefore, s.block[index].isName, len(postalCode) > 0 && !isCityFirst:
+		case segmentCount > maxSegmentsBefore, s.block[index].isName, len(postalCode) > 0 && !isCityFirst && !s.typed.postalCode.precedesStreet:
 			return
 		case len(postalCode) > 0 && len(s.result.postalCode) == 0:
 			s.result.postalCode = postalCode

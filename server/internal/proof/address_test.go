@@ -150,9 +150,22 @@ func TestIssuerAddressIsNotFound(t *testing.T) {
 		"Tenant: Nadia Ferreira / Landlord: Mr Keith Dalby, 19 Market Row, Ely CB7 4NP",
 		"Our address: 19 Market Row, Ely CB7 4NP /  /  / Nadia Ferreira",
 		"Registered address: 19 Market Row, Ely CB7 4NP",
+		"Your bill /  /  /  /  /  / Fenland Water / 19 Market Row / Ely CB7 4NP",
+		"Your bill /  /  /  /  /  / 19 Market Row / Ely CB7 4NP",
+		"Mr Keith Dalby / 19 Market Row / Ely CB7 4NP",
+		"Ferreira Energy / 19 Market Row / Ely CB7 4NP",
+		"Landlord: Mr Tomas Ferreira, 19 Market Row, Ely CB7 4NP",
 	} {
 		if result := checkText(text, "19 Market Row||Ely|CB7 4NP|GB", "Nadia Ferreira"); result.AddressMatch != proof.MatchNotFound {
 			t.Errorf("the address in %q is %s", text, result.AddressMatch)
+		}
+	}
+}
+
+func TestAddressIsFoundWithoutTheNameAfterARelativeOrALabel(t *testing.T) {
+	for _, heading := range []string{"Mr T Ferreira", "LOPES FERREIRA, TOMAS", "Keith Dalby / Supply address"} {
+		if result := checkText(heading+" / "+larchRoadText, larchRoad, "Nadia Ferreira"); result.AddressMatch != proof.MatchFound || result.NameMatch != proof.MatchNotFound {
+			t.Errorf("after %q, the address is %s and the name %s", heading, result.AddressMatch, result.NameMatch)
 		}
 	}
 }
@@ -177,7 +190,7 @@ func TestDifferenceHasTheFieldAsTypedAndAsRead(t *testing.T) {
 		"72 Larch Road|Flat 4|Sheffield|S7 2QN|GB": {Field: proof.FieldLine1, Typed: "72 Larch Road", Read: "27 Larch Rd"},
 		"27 Larch Road|Flat 4|Sheffield|s72qw|GB":  {Field: proof.FieldPostalCode, Typed: "s72qw", Read: "S7 2QN"},
 	} {
-		if actual := checkText("Ms N Ferreira / "+larchRoadText, typed).Differences; !slices.Equal(actual, []proof.Difference{expected}) {
+		if actual := checkText("Ms N Ferreira / "+larchRoadText, typed, "Nadia Ferreira").Differences; !slices.Equal(actual, []proof.Difference{expected}) {
 			t.Errorf("the differences of %q are %v, expected %v", typed, actual, expected)
 		}
 	}

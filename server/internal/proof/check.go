@@ -110,15 +110,18 @@ func Check(pages []Page, query Query) Result {
 	if !isReadable(pages) {
 		return result
 	}
-	parsedPages := parsePages(pages)
+	parsedPages := parsePages(pages, listAccentedWords(query))
 	names := markNames(parsedPages, query)
+	if len(names) == 0 {
+		markSurnames(parsedPages, query.Names)
+	}
 
 	if query.NewAddress != nil {
-		comparison, regions := findAddress(parsedPages, *query.NewAddress, SubjectAddress, len(names) > 0)
+		comparison, regions := findAddress(parsedPages, *query.NewAddress, SubjectAddress)
 		result.AddressMatch, result.Differences, result.Regions = comparison.match, comparison.differences, regions
 	}
 	if query.NewAddress != nil && query.CurrentAddress != nil && result.AddressMatch != MatchFound {
-		comparison, regions := findAddress(parsedPages, *query.CurrentAddress, SubjectCurrentAddress, len(names) > 0)
+		comparison, regions := findAddress(parsedPages, *query.CurrentAddress, SubjectCurrentAddress)
 		// After a move within one street, the current address also reads as a difference from the new one.
 		if comparison.match == MatchFound && (result.AddressMatch == MatchNotFound || haveSharedBox(regions, result.Regions)) {
 			result = Result{AddressMatch: MatchNotFound, HasOnlyCurrentAddress: true, Regions: regions}
@@ -144,13 +147,13 @@ func isReadable(pages []Page) bool {
 	return wordCount >= minReadableWordCount
 }
 
-func parsePages(pages []Page) []parsedPage {
+func parsePages(pages []Page, accentedWords []accentedWord) []parsedPage {
 	parsed := make([]parsedPage, len(pages))
 	for index, page := range pages {
 		isRecognized := slices.ContainsFunc(page.Words, func(word Word) bool { return word.Confidence < ExactConfidence })
 		parsed[index] = parsedPage{Page: page, index: index, isRecognized: isRecognized}
 		for _, lines := range groupBlocks(groupLines(page.Words)) {
-			parsed[index].blocks = append(parsed[index].blocks, tokenizeBlock(lines))
+			parsed[index].blocks = append(parsed[index].blocks, tokenizeBlock(lines, accentedWords))
 		}
 	}
 	return parsed
@@ -164,7 +167,7 @@ func markNames(pages []parsedPage, query Query) []nameOccurrence {
 		for _, page := range pages {
 			for _, block := range page.blocks {
 				nameWords := map[Word]bool{}
-				for _, tokens := range name.find(block, page.isRecognized) {
+				for _, tokens := range name.find(block) {
 					if tokens[0].key == "m" && query.hasFrenchSpeakingCountry() {
 						continue // Without a title before it, the M of "M. Dupont" is Monsieur, and no initial of Marie.
 					}
@@ -182,6 +185,17 @@ func markNames(pages []parsedPage, query Query) []nameOccurrence {
 	return occurrences
 }
 
+func markSurnames(pages []parsedPage, fullNames []string) {
+	for _, fullName := range fullNames {
+		name := newTypedName(fullName)
+		for _, page := range pages {
+			for _, block := range page.blocks {
+				name.markSurname(block)
+			}
+		}
+	}
+}
+
 func (q Query) hasFrenchSpeakingCountry() bool {
 	return slices.ContainsFunc([]*address.Address{q.NewAddress, q.CurrentAddress}, func(value *address.Address) bool {
 		return value != nil && slices.Contains(frenchSpeakingCountries, value.Country)
@@ -197,13 +211,13 @@ func (o nameOccurrence) getDistance(regions []Region) float64 {
 }
 
 // findAddress returns the best comparison, and among equals the one with the fewest differences.
-func findAddress(pages []parsedPage, value address.Address, subject Subject, hasName bool) (addressComparison, []Region) {
+func findAddress(pages []parsedPage, value address.Address, subject Subject) (addressComparison, []Region) {
 	typed := newTypedAddress(value)
 	best, pageIndex := addressComparison{match: MatchNotFound}, 0
 	for _, page := range pages {
 		candidateCount := 0
 		for _, block := range page.blocks {
-			block = respellTokens(block, typed.words, page.isRecognized)
+			block = respellTokens(block, typed.words)
 			if page.isRecognized {
 				correctMisreadWords(block, typed)
 			}
@@ -214,7 +228,7 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject, has
 				}
 				comparison := typed.compare(read)
 				isBetter := cmp.Or(CompareMatches(comparison.match, best.match), len(comparison.differences)-len(best.differences)) < 0
-				if isBetter && page.isRecipientAddress(block, read, typed.postalCode, hasName) {
+				if isBetter && page.isRecipientAddress(block, read, typed.postalCode) {
 					best, pageIndex = comparison, page.index
 				}
 			}

@@ -9,9 +9,14 @@ import (
 
 // checkRecognizedText gives confidence to the second word of text.
 func checkRecognizedText(text, typedAddress string, confidence int, names ...string) proof.Result {
-	page := createPage("Ms / "+text, 95)
+	page := createPage("Tenant / "+text, 95)
 	page.Words[2].Confidence = confidence
 	return proof.Check([]proof.Page{page}, proof.Query{Names: names, NewAddress: parseAddress(typedAddress)})
+}
+
+// checkDoubtfulText gives every word a confidence that is just enough for a number.
+func checkDoubtfulText(text, typedAddress, fullName string) proof.Result {
+	return proof.Check([]proof.Page{createPage(text, 80)}, proof.Query{Names: []string{fullName}, NewAddress: parseAddress(typedAddress)})
 }
 
 func TestUnsureNumberNeitherDiffersNorIsFound(t *testing.T) {
@@ -23,7 +28,7 @@ func TestUnsureNumberNeitherDiffersNorIsFound(t *testing.T) {
 }
 
 func TestMisreadAccentsAndPostcodeLettersAreTolerated(t *testing.T) {
-	result := checkRecognizedText("Jérg Baumer / 4 Müller Rd / Sheffield 57 2QN", "4 Müller Road||Sheffield|S7 2QN|GB", 60, "Jörg Bäumer")
+	result := checkDoubtfulText("Jérg Baumer / 4 Miiller Rd / Sheffield 57 2QN", "4 Müller Road||Sheffield|S7 2QN|GB", "Jörg Bäumer")
 	if result.AddressMatch != proof.MatchFound || result.NameMatch != proof.MatchFound {
 		t.Errorf("the address is %s and the name %s", result.AddressMatch, result.NameMatch)
 	}
@@ -39,7 +44,7 @@ func TestConfidentNumberDiffersOrIsFound(t *testing.T) {
 
 func TestLookalikeLettersAreToleratedInRecognizedAddressWords(t *testing.T) {
 	const text = "27 Lareh Rd / Apartinent 4 / SHEFFTELD S7 2QN"
-	recognized, exact := checkRecognizedText(text, larchRoad, 85), checkText(text, larchRoad)
+	recognized, exact := checkRecognizedText(text, larchRoad, 85), checkText("Tenant / "+text, larchRoad)
 	if recognized.AddressMatch != proof.MatchFound || exact.AddressMatch != proof.MatchNotFound {
 		t.Errorf("the recognized address is %s, and that of a PDF's text is %s", recognized.AddressMatch, exact.AddressMatch)
 	}
@@ -67,18 +72,38 @@ func TestConfidentLookalikeIsToleratedInTheCityButNotInTheStreet(t *testing.T) {
 	}
 }
 
-func TestLettersThatEnglishLacksAreToleratedAsMisread(t *testing.T) {
-	for read, typed := range map[string]string{"Raiil Vega": "Raúl Vega", "Eva Kovatova": "Eva Kováčová"} {
-		if result := checkRecognizedText(read+" / "+larchRoadText, larchRoad, 60, typed); result.NameMatch != proof.MatchFound {
+func TestMisreadLetterIsToleratedWithAnyAccent(t *testing.T) {
+	for read, typed := range map[string]string{
+		"Ratl Vega": "Raúl Vega", "Eva Kovaéova": "Eva Kováčová", "Ana Sztics": "Ana Szűcs", "Ana Erd6és": "Ana Erdős", "Ana Juri¢": "Ana Jurić",
+		"S@ren Angstr6m": "Søren Ångström", "Jodo Gong¢alves": "João Gonçalves", "tukasz Nufiez-Ruiz": "Łukasz Núñez-Ruiz", "Ana borsdéttir": "Ana Þórsdóttir",
+	} {
+		if result := checkDoubtfulText(read, larchRoad, typed); result.NameMatch != proof.MatchFound || result.NameAsRead != read {
+			t.Errorf("%q in %q is %s as %q", typed, read, result.NameMatch, result.NameAsRead)
+		}
+	}
+}
+
+func TestAnotherNameIsNoMisreadAccent(t *testing.T) {
+	for read, typed := range map[string]string{
+		"Anna Miller": "Anna Müller", "Anna M6ller": "Anna Müller", "Anna Becker": "Anna Bäcker", "Seren Berg": "Søren Berg", "Marta Vega": "María Vega",
+		"Sara Novak": "Saša Novak", "Ana Mitic": "Ana Mićić", "Ana Turkovic": "Ana Ćurković",
+	} {
+		if result := checkDoubtfulText(read, larchRoad, typed); result.NameMatch != proof.MatchNotFound {
 			t.Errorf("%q in %q is %s", typed, read, result.NameMatch)
 		}
 	}
 }
 
-func TestSurnameWithAnotherVowelIsNotAMisreadUmlaut(t *testing.T) {
-	for read, typed := range map[string]string{"Anna Miller": "Anna Müller", "Anna Becker": "Anna Bäcker"} {
-		if result := checkRecognizedText(read+" / "+larchRoadText, larchRoad, 95, typed); result.NameMatch != proof.MatchNotFound {
-			t.Errorf("%q in %q is %s", typed, read, result.NameMatch)
+func TestConfidentWordIsNoMisreadAccent(t *testing.T) {
+	if result := checkRecognizedText("Ana Mitovic", larchRoad, 95, "Ana Mićović"); result.NameMatch != proof.MatchNotFound {
+		t.Errorf("the name is %s", result.NameMatch)
+	}
+}
+
+func TestMisreadAccentIsToleratedInAStreetButAnotherVowelIsNot(t *testing.T) {
+	for street, expected := range map[string]proof.Match{"Miillerstr.": proof.MatchFound, "Millerstr.": proof.MatchNotFound} {
+		if result := checkDoubtfulText("Jan Roth / "+street+" 7 / 50667 K6ln", "Müllerstraße 7||Köln|50667|DE", "Jan Roth"); result.AddressMatch != expected {
+			t.Errorf("%q is %s, expected %s", street, result.AddressMatch, expected)
 		}
 	}
 }
@@ -95,7 +120,7 @@ func TestUnreadableDocumentIsUnchecked(t *testing.T) {
 func TestOnlyTheCurrentAddressIsReported(t *testing.T) {
 	for _, newAddress := range []string{"9 Cobden Terrace||Norwich|NR2 3LT|GB", "27 Larch Road|Flat 9|Sheffield|S7 2QN|GB"} {
 		result := proof.Check([]proof.Page{createPage("Ms N Ferreira / "+larchRoadText, proof.ExactConfidence)},
-			proof.Query{NewAddress: parseAddress(newAddress), CurrentAddress: parseAddress(larchRoad)})
+			proof.Query{Names: []string{"Nadia Ferreira"}, NewAddress: parseAddress(newAddress), CurrentAddress: parseAddress(larchRoad)})
 		if result.AddressMatch != proof.MatchNotFound || !result.HasOnlyCurrentAddress || result.Regions[0].Subject != proof.SubjectCurrentAddress {
 			t.Errorf("the result for %q is %+v", newAddress, result)
 		}

@@ -28,6 +28,9 @@ const (
 	labelFloor unitLabel = "floor"
 )
 
+// maxFloorLength keeps the postal code of "7600 Sal" from being taken for a floor.
+const maxFloorLength = 2
+
 var (
 	englishOrdinalPattern = regexp.MustCompile(`^\d+(st|nd|rd|th)$`)
 	floorOrdinalPattern   = regexp.MustCompile(`^(\d+)(st|nd|rd|th|e|er|eme|o|a)$`)
@@ -119,7 +122,7 @@ func isFloorNumber(current, next, afterNext token) bool {
 		return false
 	}
 	return floorOrdinalPattern.MatchString(current.key) || unitNames.has(current.key) && !current.hasDigit() ||
-		current.hasDigit() && !afterNext.hasDigit()
+		current.hasDigit() && len(current.key) <= maxFloorLength && !afterNext.hasDigit()
 }
 
 // isFlatLabel excludes the short abbreviations of unitLabels, which are also ordinary words.

@@ -29,11 +29,11 @@ func newTypedName(fullName string) typedName {
 }
 
 // find returns the tokens of each occurrence in block, with a preceding title.
-func (n typedName) find(block []token, isRecognized bool) [][]token {
+func (n typedName) find(block []token) [][]token {
 	if len(n) > maxNameTokenCount {
 		return nil
 	}
-	block = n.splitInitials(respellTokens(block, n, isRecognized))
+	block = n.splitInitials(respellTokens(block, n))
 	var occurrences [][]token
 	for start := range block {
 		if !slices.ContainsFunc(n, func(t token) bool { return isSameName(t, block[start]) }) {
@@ -51,6 +51,19 @@ func (n typedName) find(block []token, isRecognized bool) [][]token {
 		}
 	}
 	return occurrences
+}
+
+// markSurname sets isName where the surname ends another name, such as a relative's. That of "Baker Energy" does not,
+// and neither does one after a label of an issuer.
+func (n typedName) markSurname(block []token) {
+	for index, current := range block {
+		if issuerLabels.has(current.key) {
+			return
+		}
+		if len(n) > 1 && !current.startsSegment() && getNextInSegment(block, index).key == "" && slices.Contains(n[len(n)-1].listSpellings(), current.key) {
+			block[index].isName = true
+		}
+	}
 }
 
 // splitInitials turns "ML Tan" into "M L Tan" for Mei Lin Tan.

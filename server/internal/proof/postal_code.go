@@ -25,6 +25,8 @@ type postalCode struct {
 	country string
 	// pattern is nil for a country that has none.
 	pattern *regexp.Regexp
+	// precedesStreet is true if the country writes the code before the street, on the same line.
+	precedesStreet bool
 }
 
 func newPostalCode(typed address.Address) postalCode {
@@ -35,6 +37,7 @@ func newPostalCode(typed address.Address) postalCode {
 	for _, format := range address.ListFormats() {
 		if format.Country == typed.Country && format.PostalCodePattern != "" {
 			code.pattern = regexp.MustCompile("(?i)" + format.PostalCodePattern)
+			code.precedesStreet = strings.Contains(format.Layout, "%Z %A")
 		}
 	}
 	return code

@@ -13,14 +13,12 @@ const (
 	maxContextDistance = 10
 	// maxStreetDistance is how many tokens can lead from a street type to its postal code.
 	maxStreetDistance = 6
-	// marginFraction is the part of a page's text, at the top and at the bottom, that holds letterheads and footers.
-	marginFraction = 0.15
 )
 
 // isRecipientAddress tells the address that a document is about from its issuer's. The nearest name or label before
 // the address decides, unless another address lies between them. If there is none, the address counts only after an
-// address label, or on a document that names nobody who was asked for.
-func (p parsedPage) isRecipientAddress(block []token, read readAddress, code postalCode, hasName bool) bool {
+// address label.
+func (p parsedPage) isRecipientAddress(block []token, read readAddress, code postalCode) bool {
 	first := read.street[0]
 	context := slices.Clone(block[max(0, read.start-maxContextTokenCount):read.start])
 	slices.Reverse(context)
@@ -29,17 +27,14 @@ func (p parsedPage) isRecipientAddress(block []token, read readAddress, code pos
 		switch {
 		case otherAddressLines[current.line] && !current.isName:
 			return hasAddressLabel
-		case current.isName, !hasName && titles.has(current.key), recipientLabels.has(current.key):
+		case current.isName, recipientLabels.has(current.key):
 			return true
 		case issuerLabels.has(current.key), formerLabels.has(current.key) && hasAddressLabel:
 			return false
 		}
 		hasAddressLabel = hasAddressLabel || addressLabels.has(current.key)
 	}
-	// The page's own edges are unknown in a photo, where they also yield unconfident words.
-	textBox := getBox(append(p.listConfidentWords(), first.getWords()...))
-	isInMargin := min(first.line.box.Top-textBox.Top, textBox.Bottom-first.line.box.Bottom) < marginFraction*textBox.getHeight()
-	return hasAddressLabel || !hasName && !isInMargin
+	return hasAddressLabel
 }
 
 // findLinesWithOtherPostalCode returns the lines that have a postal code other than code, shortly after a
@@ -68,8 +63,7 @@ func (p parsedPage) listTokensNear(street, firstLine *line) []token {
 		for _, current := range slices.Backward(block) {
 			box := current.line.box
 			isAbove := box.Top < firstLine.box.Top && box.getHorizontalGap(street.box.Union(firstLine.box)) < 0 && getDistance(current) <= maxContextDistance
-			isBeside := box.Right < street.box.Left && box.Top < street.box.Bottom && getDistance(current) <= maxLinePitch &&
-				!current.isName && !titles.has(current.key)
+			isBeside := box.Right < street.box.Left && box.Top < street.box.Bottom && getDistance(current) <= maxLinePitch && !current.isName
 			if isAbove || isBeside {
 				near = append(near, current)
 			}

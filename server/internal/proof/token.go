@@ -14,7 +14,6 @@ import (
 const (
 	// minProseWordCount is the length from which a line is taken to wrap rather than to end.
 	minProseWordCount = 9
-	maxSpellingCount  = 64
 
 	unspacedScripts = `\p{Han}\p{Hiragana}\p{Katakana}`
 	spacedLetter    = `[^\PL` + unspacedScripts + `]`
@@ -41,7 +40,7 @@ type token struct {
 	firstWord, lastWord int
 	field               Field
 
-	// isName is true for a read token of a name that was asked for.
+	// isName is true for a read token of a name that was asked for, or of its surname on a document without such a name.
 	isName bool
 
 	// classifyTokens sets these two.
@@ -57,14 +56,7 @@ var (
 		`(?:` + spacedLetter + `|\pN)(?:` + spacedLetter + `|[\pN\pM'’‘´])*|[#&]`)
 	abbreviationReplacer = strings.NewReplacer("n.º", "no ", "N.º", "no ", "nº", "no ", "Nº", "no ", "n°", "no ", "N°", "no ",
 		"№", "no ", "º", " ", "ª", " ", "°", " ", "V.le", "Vle", "v.le", "vle", "V.LE", "VLE", "straf&e", "straße")
-	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe")
-	// misreadings lists what recognition returns for a letter that its languages lack. A plain "e" for ä or "i" for ü
-	// would make Becker of Bäcker and Miller of Müller.
-	misreadings = map[rune][]string{
-		'ä': {"é", "d", "4"}, 'å': {"d", "é"}, 'ã': {"d", "4"}, 'á': {"é", "d", "4"}, 'ö': {"é", "d", "6", "6e"}, 'ó': {"é", "d", "6", "6e"},
-		'ø': {"g", "e"}, 'ü': {"ii", "ti"}, 'ñ': {"fi", "ii", "ri"}, 'ń': {"fi", "ri"}, 'ß': {"b", "fs", "8"}, 'ł': {"t"}, 'ç': {"g"},
-		'ú': {"ii"}, 'č': {"t"},
-	}
+	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe", "þ", "th", "ð", "d")
 )
 
 // appendTokens adds the tokens of value, each a copy of template. pending precedes the first, and the returned
@@ -98,12 +90,12 @@ func tokenizeField(value string, field Field) []token {
 	return tokens
 }
 
-func tokenizeBlock(lines []*line) []token {
+func tokenizeBlock(lines []*line, accentedWords []accentedWord) []token {
 	var tokens []token
 	pending := separatorLine
 	for _, current := range lines {
 		for index, word := range current.words {
-			tokens, pending = appendTokens(tokens, word.Text, token{line: current, firstWord: index, lastWord: index}, pending)
+			tokens, pending = appendTokens(tokens, restoreAccents(word, accentedWords), token{line: current, firstWord: index, lastWord: index}, pending)
 		}
 		if pending = max(pending, separatorWrap); len(current.words) < minProseWordCount {
 			pending = separatorLine
@@ -140,39 +132,12 @@ func (t token) join(next token) token {
 
 // listSpellings returns the keys that a typed token can have in a document. There is no edit distance, which would
 // make Maria of Mario.
-func (t token) listSpellings(isRecognized bool) []string {
-	lowerCase := strings.ToLower(t.original)
-	spellings := []string{t.key, text.FoldForSearch(transliterator.Replace(lowerCase))}
-	if !isRecognized {
-		return spellings
-	}
-	variants := []string{lowerCase}
-	for _, letter := range lowerCase {
-		for _, variant := range variants {
-			for _, misreading := range misreadings[letter] {
-				if len(variants) < maxSpellingCount {
-					variants = append(variants, strings.Replace(variant, string(letter), misreading, 1))
-				}
-			}
-		}
-	}
-	for _, variant := range variants[1:] {
-		spellings = append(spellings, foldExceptAcuteE(variant))
-	}
-	return spellings
-}
-
-// foldExceptAcuteE keeps the é by which recognition shows that it saw an accent.
-func foldExceptAcuteE(word string) string {
-	parts := strings.Split(strings.ToLower(word), "é")
-	for index, part := range parts {
-		parts[index] = text.FoldForSearch(part)
-	}
-	return strings.Join(parts, "é")
+func (t token) listSpellings() []string {
+	return []string{t.key, text.FoldForSearch(transliterator.Replace(strings.ToLower(t.original)))}
 }
 
 // respellTokens returns read with the spacing and the spelling of typed, wherever they are the same words.
-func respellTokens(read, typed []token, isRecognized bool) []token {
+func respellTokens(read, typed []token) []token {
 	replacements := map[string][]token{}
 	for index, current := range typed {
 		if index > 0 && !current.startsSegment() && !current.hasDigit() && !typed[index-1].hasDigit() {
@@ -181,7 +146,7 @@ func respellTokens(read, typed []token, isRecognized bool) []token {
 	}
 	for index, current := range typed {
 		if !current.hasDigit() {
-			for _, spelling := range current.listSpellings(isRecognized) {
+			for _, spelling := range current.listSpellings() {
 				replacements[spelling] = typed[index : index+1]
 			}
 		}
@@ -194,9 +159,6 @@ func respellTokens(read, typed []token, isRecognized bool) []token {
 		replacement, found := replacements[joined.key]
 		if !found {
 			replacement, found = replacements[transliterator.Replace(strings.ToLower(joined.original))]
-		}
-		if !found {
-			replacement, found = replacements[foldExceptAcuteE(joined.original)]
 		}
 		if !found {
 			replacement = []token{joined}

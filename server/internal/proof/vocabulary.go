@@ -34,7 +34,7 @@ var (
 		gardens gdns, grove gr grv, park pk, parade pde, highway hwy, parkway pkwy, circle cir, circuit cct, trail trl,
 		walk, row, mews, hill, green grn, rise, view, heights hts, esplanade esp, alley aly, loop,
 		rue r, chemin ch chem, allee all, impasse imp, route rte, quai, cours crs, passage, faubourg fbg fg,
-		strasse str strabe strafe strake strare, weg, platz pl, gasse, ring, damm, ufer, chaussee, straat str, laan ln, plein pl, gracht, kade, singel,
+		strasse str strabe strafe strafge strake strare, weg, platz pl, gasse, ring, damm, ufer, chaussee, straat str, laan ln, plein pl, gracht, kade, singel,
 		plaza pl pza plza plz placa, paseo pso p passeig pg, camino cno, carretera ctra, ronda rda, travesia trav, carrera cra kr,
 		via v, viale vle, piazza pza p pzza, corso cso c, vicolo vic, largo lgo lg, strada str,
 		rua r, praca pc pca, travessa tv trav, estrada estr, alameda al, aleja aleje al, plac pl, osiedle os,
@@ -53,7 +53,7 @@ var (
 		calle carrer c ulica ul`)
 	// compoundSuffixes are the street types that are written as one word with the name. Longer ones come first.
 	// The variants of "strasse" are misreadings of its sharp s.
-	compoundSuffixes = strings.Fields(`chaussee strasse strabe strafe strake strare straat gracht singel platz gasse allee plein gatan vagen veien
+	compoundSuffixes = strings.Fields(`chaussee strasse strabe strafe strafge strake strare straat gracht singel platz gasse allee plein gatan vagen veien
 		laan kade damm ufer gade gata katu str weg vej pl`)
 
 	unitLabels = newSynonyms(`flat fiat flt apartment apt apto apartamento app appt appartement apartement unit suite ste room rm #

@@ -7,7 +7,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks';
+import { sizes } from '../../themes';
+import { resolveGap, type Gap } from '../layout/Flex';
 import { useIsInputLocked } from '../layout/input-lock';
 import { detectDoubleTap } from './double-tap';
 
@@ -51,6 +53,25 @@ export function Touchable({
   );
 }
 
+/** A control whose children are in a row, at least as high as a touch target. */
+export function TouchableRow({
+  gap,
+  style,
+  ...touchableProps
+}: TouchableProps & { gap?: Gap }) {
+  return (
+    <Touchable
+      {...touchableProps}
+      style={[styles.row, { gap: resolveGap(gap) }, style]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   pressed: { opacity: 0.6 },
 });

@@ -11,6 +11,8 @@ type CardProps = PropsWithChildren<{
   /** Tints the whole card. */
   tone?: Tone;
   gap?: Gap;
+  /** Reduces the padding. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }> &
   (
@@ -22,6 +24,7 @@ export function Card({
   stripe,
   tone,
   gap,
+  compact,
   style,
   onPress,
   label,
@@ -30,6 +33,7 @@ export function Card({
   const { colors, tones } = useTheme();
   const cardStyle = [
     styles.card,
+    compact && styles.compact,
     stripe && styles.withStripe,
     { backgroundColor: tone ? tones[tone].fill : colors.surface },
     { gap: resolveGap(gap) },
@@ -63,6 +67,7 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
+  compact: { padding: spacing.md },
   withStripe: { paddingLeft: spacing.xl },
   stripe: {
     position: 'absolute',

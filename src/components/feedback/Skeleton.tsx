@@ -7,7 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion, useTheme } from '../../themes';
+import { radii, useReducedMotion, useTheme } from '../../themes';
+import { resolveGap, type Gap } from '../layout/Flex';
 
 const PULSE_DURATION_MS = 1600;
 
@@ -24,28 +25,21 @@ export function Skeleton({
   radius = 6,
   style,
 }: SkeletonProps) {
-  const { tones } = useTheme();
+  const backgroundColor = useTheme().tones.neutral.fill;
   return (
     <View
-      style={[
-        {
-          width,
-          height,
-          borderRadius: radius,
-          backgroundColor: tones.neutral.fill,
-        },
-        style,
-      ]}
+      style={[{ width, height, borderRadius: radius, backgroundColor }, style]}
     />
   );
 }
 
 interface SkeletonGroupProps extends PropsWithChildren {
+  gap?: Gap;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Pulses its skeletons together, and reads as one "Loading" element. */
-export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
+export function SkeletonGroup({ gap, style, children }: SkeletonGroupProps) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const [phase] = useState(() => new Animated.Value(0));
@@ -75,9 +69,20 @@ export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
       role="progressbar"
       aria-label={t('loading')}
       aria-busy
-      style={[style, { opacity }]}
+      style={[{ gap: resolveGap(gap), opacity }, style]}
     >
       {children}
     </Animated.View>
+  );
+}
+
+/** A skeleton of one card for each of `heights`. */
+export function SkeletonCards({ heights }: { heights: number[] }) {
+  return (
+    <SkeletonGroup gap="md">
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} radius={radii.card} />
+      ))}
+    </SkeletonGroup>
   );
 }

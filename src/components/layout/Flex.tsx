@@ -1,4 +1,9 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type FlexStyle,
+  type ViewProps,
+} from 'react-native';
 import { spacing } from '../../themes';
 
 /** A spacing token, or a number of points. */
@@ -29,11 +34,24 @@ export function Column({
   return <View {...viewProps} style={[layout, style]} />;
 }
 
+interface RowProps extends FlexProps {
+  wrap?: boolean;
+  /** Replaces `gap` between wrapped lines. */
+  rowGap?: Gap;
+}
+
 /** Centres its children vertically, unless `align` is set. */
-export function Row({ wrap, style, ...props }: FlexProps & { wrap?: boolean }) {
+export function Row({ wrap, rowGap, style, ...props }: RowProps) {
   const layout: FlexStyle = {
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',
+    rowGap: resolveGap(rowGap),
   };
   return <Column align="center" {...props} style={[layout, style]} />;
+}
+
+/** Returns the style of a wrapping row's child that grows, and wraps if it gets less than `minWidth` times the font scale. */
+export function useWrappingStyle(minWidth: number): FlexStyle {
+  const { fontScale } = useWindowDimensions();
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
 }

@@ -3,11 +3,12 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServerCall, type CallResult } from '../../hooks/useServerCall';
+import { useServerCall, type CallResult } from '../../hooks';
 import { radii, spacing, useTheme, type Tone } from '../../themes';
 import { IconDisc } from '../badges/IconDisc';
 import { Button } from '../buttons/Button';
-import { FieldMessage } from '../inputs/FieldMessage';
+import { SubmitButton } from '../buttons/SubmitButton';
+import { useToast } from '../feedback/ToastProvider';
 import { FormScrollView } from '../layout/FormScrollView';
 import { Typography } from '../typography/Typography';
 import { Overlay } from './Overlay';
@@ -20,6 +21,7 @@ interface ConfirmDialogProps<Data> extends PropsWithChildren {
   message?: string;
   /** Without it the dialog only informs, and has no confirm button and no error. */
   confirmLabel?: string;
+  /** Defaults to true for the tone `danger`. */
   isDestructive?: boolean;
   cancelLabel?: string;
   /** The dialog is locked until a returned promise settles, and shows its `error` or rejection. */
@@ -28,6 +30,8 @@ interface ConfirmDialogProps<Data> extends PropsWithChildren {
   isApplied?: boolean;
   /** Set when a success leads to another step of the same dialog. */
   staysOpenOnSuccess?: boolean;
+  /** Shown as a toast after a success. */
+  successMessage?: string;
   /** Called after `onClose` when `onConfirm` has succeeded. `data` is undefined after a lost response. */
   onSuccess?: (data: Data | undefined) => void;
   /** Called to cancel, and after a success. */
@@ -46,11 +50,12 @@ export function ConfirmDialog<Data>({
   title,
   message,
   confirmLabel,
-  isDestructive = false,
+  isDestructive = tone === 'danger',
   cancelLabel,
   onConfirm,
   isApplied,
   staysOpenOnSuccess = false,
+  successMessage,
   onSuccess,
   onClose,
   children,
@@ -58,12 +63,16 @@ export function ConfirmDialog<Data>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const showToast = useToast();
   const { runCall, isRunning, errorText } = useServerCall<Data>({
     isApplied,
     isOpen: visible,
     onSuccess(data) {
       if (!staysOpenOnSuccess) {
         onClose();
+      }
+      if (successMessage) {
+        showToast(successMessage);
       }
       onSuccess?.(data);
     },
@@ -109,15 +118,12 @@ export function ConfirmDialog<Data>({
         </View>
         {children}
         {confirmLabel !== undefined && (
-          <>
-            <FieldMessage message={errorText} />
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              loading={isRunning}
-              onPress={() => runCall(async () => onConfirm?.())}
-            />
-          </>
+          <SubmitButton
+            call={{ isRunning, errorText }}
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => runCall(async () => onConfirm?.())}
+          />
         )}
         <Button
           variant="secondary"

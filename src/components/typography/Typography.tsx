@@ -13,6 +13,8 @@ interface TypographyProps extends TextProps {
   variant?: TypographyVariant;
   color?: TextColor;
   align?: TextStyle['textAlign'];
+  /** Takes the space that its siblings in a row leave. */
+  fill?: boolean;
 }
 
 export function Typography({
@@ -20,6 +22,7 @@ export function Typography({
   color = 'primary',
   // Explicit, so that a right-to-left address lines up with the text around it.
   align = 'left',
+  fill,
   style,
   ...textProps
 }: TypographyProps) {
@@ -33,6 +36,7 @@ export function Typography({
       maxFontSizeMultiplier={isHeading ? 1.5 : undefined}
       style={[
         styles.text,
+        fill && styles.fill,
         typography[variant],
         { color: getTextColor(theme, color), textAlign: align },
         style,
@@ -45,4 +49,5 @@ export function Typography({
 const styles = StyleSheet.create({
   // Lets a long word wrap inside a row instead of widening it.
   text: { minWidth: 0 },
+  fill: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import (
 	"context"
 	"crypto/sha256"
 	"fmt"
+	"io"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -13,7 +14,6 @@ import (
 	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
-	"readdress.app/server/internal/ratelimit"
 )
 
 // maxAttachmentJobsPerRun leaves most of the render workers to new uploads.
@@ -29,7 +29,7 @@ type Attachment struct {
 	SizeBytes int32
 }
 
-// GetAttachment returns what ReadAttachment would read for document.
+// GetAttachment describes the file that VerifyAttachment selects for document.
 func GetAttachment(document db.Document) Attachment {
 	if document.MimeType != decode.MimeTypePDF {
 		return Attachment{Status: document.PreviewStatus, MimeType: decode.MimeTypeJPEG, SizeBytes: document.PreviewSizeBytes}
@@ -48,12 +48,9 @@ func GetAttachment(document db.Document) Attachment {
 	return attachment
 }
 
-// ReadAttachment returns the bytes that an email carries for document. It first checks a PDF that is still pending,
-// as that of a request that was approved before the upgrade is.
-func (s *Service) ReadAttachment(ctx context.Context, document db.Document) (content []byte, err error) {
-	if document.MimeType != decode.MimeTypePDF {
-		return s.ReadPreview(ctx, document)
-	}
+// VerifyAttachment checks the file that an email carries for document, and returns a function that opens it.
+func (s *Service) VerifyAttachment(ctx context.Context, document db.Document) (open func() (io.ReadCloser, error), err error) {
+	// Only a PDF that was approved under an earlier release can still be pending.
 	if isPDFAttachmentPending(document) {
 		if err := s.preparePDFAttachment(ctx, document); err != nil {
 			return nil, err
@@ -62,14 +59,16 @@ func (s *Service) ReadAttachment(ctx context.Context, document db.Document) (con
 			return nil, err
 		}
 	}
-	switch document.PDFAttachment {
-	case db.PDFAttachmentOriginal:
-		return s.ReadContent(ctx, document)
-	case db.PDFAttachmentRendered:
-		return s.readFile(ctx, getRenderedPagesFile(document))
-	default:
-		return nil, apperror.New(apperror.NotFound, "the attachment of document %s is %s", document.ID, document.PDFAttachment)
+	if status := GetAttachment(document).Status; status != db.PreviewStatusReady {
+		return nil, apperror.New(apperror.NotFound, "the attachment of document %s is %s", document.ID, status)
 	}
+	file := getOriginalFile(document)
+	if document.MimeType != decode.MimeTypePDF {
+		file = getPreviewFile(document)
+	} else if document.PDFAttachment == db.PDFAttachmentRendered {
+		file = getRenderedPagesFile(document)
+	}
+	return func() (io.ReadCloser, error) { return s.Blobs.Open(ctx, file.key) }, s.copyVerified(ctx, io.Discard, file)
 }
 
 // QueuePendingAttachments queues the check of each unchecked PDF that an admin may soon attach. An upload queues its
@@ -96,9 +95,9 @@ func (attachmentArgs) InsertOpts() river.InsertOpts {
 	return river.InsertOpts{Queue: RenderQueue, UniqueOpts: jobqueue.OneUnfinishedJob}
 }
 
-func (s *Service) runAttachmentJob(ctx context.Context, job *river.Job[attachmentArgs], limiter *ratelimit.ConcurrencyLimiter) error {
+func (s *Service) runAttachmentJob(ctx context.Context, job *river.Job[attachmentArgs]) error {
 	return s.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
-		limiter:   limiter,
+		limiter:   s.renderLimiter,
 		isPending: isPDFAttachmentPending,
 		run:       s.preparePDFAttachment,
 		recordFailure: func(ctx context.Context, document db.Document) error {
@@ -141,15 +140,5 @@ func (s *Service) preparePDFAttachment(ctx context.Context, document db.Document
 }
 
 func (s *Service) recordPDFAttachment(ctx context.Context, attachment db.SetPDFAttachmentParams) error {
-	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		updated, err := tx.SetPDFAttachment(ctx, attachment)
-		if postgres.IsNotFound(err) {
-			return nil // The document was deleted during rendering.
-		}
-		if err != nil {
-			return fmt.Errorf("record attachment: %w", err)
-		}
-		publishChange(tx, updated)
-		return nil
-	})
+	return s.recordResult(ctx, func(tx *postgres.Tx) (db.Document, error) { return tx.SetPDFAttachment(ctx, attachment) })
 }

@@ -45,22 +45,15 @@ type ProofResult struct {
 // CheckProof compares the caller's documents with query and the profile's name. An invalid
 // address is left unchecked rather than refused, because the form calls while it is incomplete.
 func (s *Service) CheckProof(ctx context.Context, principal auth.Principal, requestID uuid.UUID, query ProofQuery) ([]ProofResult, error) {
-	request, err := s.Database.GetRequest(ctx, requestID)
-	if err != nil {
-		return nil, postgres.WrapLookupError(err, "request", requestID)
-	}
-	if err := principal.RequireOwner(request.UserID); err != nil {
+	if _, err := s.getOwnRequest(ctx, principal, requestID); err != nil {
 		return nil, err
 	}
 	if err := validateProofQuery(query); err != nil {
 		return nil, err
 	}
 	user, err := s.Database.GetActiveUser(ctx, principal.UserID)
-	if postgres.IsNotFound(err) {
-		return nil, apperror.New(apperror.Unauthenticated, "the account is deleted")
-	}
 	if err != nil {
-		return nil, fmt.Errorf("get user: %w", err)
+		return nil, postgres.WrapCallerError(err)
 	}
 	return s.CompareDocuments(ctx, user.ID, query.DocumentIDs, proof.Query{
 		Names:          append([]string{user.FullName}, query.HouseholdNames...),

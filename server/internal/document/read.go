@@ -3,12 +3,18 @@ package document
 import (
 	"bytes"
 	"context"
+	"crypto/sha256"
+	"errors"
+	"fmt"
 	"io"
 
 	"github.com/google/uuid"
+	"github.com/riverqueue/river"
 
+	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/blob"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -61,22 +67,9 @@ func (s *Service) OpenContent(ctx context.Context, document db.Document) (io.Rea
 	return s.openFile(ctx, getOriginalFile(document))
 }
 
-// ReadPreview returns the upright JPEG without metadata, and refuses with NotFound unless it is ready.
-func (s *Service) ReadPreview(ctx context.Context, document db.Document) ([]byte, error) {
-	preview, err := getPreviewFile(document)
-	if err != nil {
-		return nil, err
-	}
-	return s.readFile(ctx, preview)
-}
-
-// OpenPreview is ReadPreview as a stream. The caller closes it.
+// OpenPreview returns the upright JPEG without metadata, or NotFound unless it is ready. The caller closes it.
 func (s *Service) OpenPreview(ctx context.Context, document db.Document) (io.ReadCloser, error) {
-	preview, err := getPreviewFile(document)
-	if err != nil {
-		return nil, err
-	}
-	return s.openFile(ctx, preview)
+	return s.openFile(ctx, getPreviewFile(document))
 }
 
 func (s *Service) readFile(ctx context.Context, file storedFile) ([]byte, error) {
@@ -99,8 +92,162 @@ func (s *Service) openFile(ctx context.Context, file storedFile) (io.ReadCloser,
 
 func getDocument(ctx context.Context, queries *db.Queries, documentID uuid.UUID) (db.Document, error) {
 	document, err := queries.GetDocument(ctx, documentID)
+	return document, postgres.WrapLookupError(err, "document", documentID)
+}
+
+func (s *Service) getOwnRequest(ctx context.Context, principal auth.Principal, requestID uuid.UUID) (db.Request, error) {
+	request, err := s.Database.GetRequest(ctx, requestID)
 	if err != nil {
-		return db.Document{}, postgres.WrapLookupError(err, "document", documentID)
+		return db.Request{}, postgres.WrapLookupError(err, "request", requestID)
 	}
-	return document, nil
+	return request, principal.RequireOwner(request.UserID)
+}
+
+// maxRepairCount bounds the files that one upload reads to find damage.
+const maxRepairCount = 10
+
+var errStoredFileDamaged = errors.New("the stored file is missing or damaged")
+
+// storedFile is what a document's row records about its original or a file rendered from it.
+type storedFile struct {
+	document  db.Document
+	key       string
+	sizeBytes int64
+	// sha256 is nil if only the size was recorded.
+	sha256 []byte
+	// renderJob renders the file again. It is nil for the original.
+	renderJob river.JobArgs
+	// isAbsent is true for a preview that is pending or failed.
+	isAbsent bool
+}
+
+func getOriginalFile(document db.Document) storedFile {
+	return storedFile{document: document, key: document.StoragePath, sizeBytes: int64(document.SizeBytes), sha256: document.SHA256}
+}
+
+func getPreviewFile(document db.Document) storedFile {
+	return storedFile{
+		document:  document,
+		key:       document.StoragePath + previewSuffix,
+		sizeBytes: int64(document.PreviewSizeBytes),
+		sha256:    document.PreviewSHA256,
+		renderJob: previewArgs{DocumentID: document.ID},
+		isAbsent:  document.PreviewStatus != db.PreviewStatusReady,
+	}
+}
+
+func getRenderedPagesFile(document db.Document) storedFile {
+	return storedFile{
+		document:  document,
+		key:       document.StoragePath + renderedPagesSuffix,
+		sizeBytes: int64(document.RenderedSizeBytes),
+		sha256:    document.RenderedSHA256,
+		renderJob: attachmentArgs{DocumentID: document.ID},
+	}
+}
+
+// copyVerified copies file to output, and returns an Unavailable error that wraps errStoredFileDamaged if the file
+// is absent or differs from its row. It logs the damage, and queues a rendered file to be rendered again.
+func (s *Service) copyVerified(ctx context.Context, output io.Writer, file storedFile) error {
+	if file.isAbsent {
+		return apperror.New(apperror.NotFound, "the preview is %s, not ready", file.document.PreviewStatus)
+	}
+	err := s.copyAndCompare(ctx, output, file)
+	if !errors.Is(err, errStoredFileDamaged) {
+		return wrapStorageError(ctx, err)
+	}
+	// If the store is unmounted, every file is absent, so the error is reported as a store failure and not as damage.
+	if err := s.CheckStorage(ctx); err != nil {
+		return err
+	}
+	// A document that was deleted after its row was read is not damaged either.
+	if _, err := getDocument(ctx, s.Database.Queries, file.document.ID); err != nil {
+		return err
+	}
+	s.Logger.ErrorContext(ctx, "stored file is damaged", "documentId", file.document.ID, "key", file.key, "error", err)
+	if file.renderJob != nil {
+		if err := s.requeueRendering(ctx, file); err != nil {
+			return err
+		}
+	}
+	return apperror.Wrap(err, apperror.Unavailable, fmt.Sprintf("a stored file of document %s is missing or damaged", file.document.ID))
+}
+
+func (s *Service) copyAndCompare(ctx context.Context, output io.Writer, file storedFile) error {
+	content, err := s.Blobs.Open(ctx, file.key)
+	if errors.Is(err, blob.ErrNotFound) {
+		return fmt.Errorf("%w: %w", errStoredFileDamaged, err)
+	}
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+
+	hash := sha256.New()
+	sizeBytes, err := io.Copy(io.MultiWriter(output, hash), io.LimitReader(content, file.sizeBytes+1))
+	switch {
+	case err != nil:
+		return err
+	case sizeBytes != file.sizeBytes:
+		return fmt.Errorf("%w: read %d bytes, expected %d", errStoredFileDamaged, sizeBytes, file.sizeBytes)
+	case file.sha256 != nil && !bytes.Equal(hash.Sum(nil), file.sha256):
+		return fmt.Errorf("%w: its SHA-256 differs from the recorded one", errStoredFileDamaged)
+	default:
+		return nil
+	}
+}
+
+// repairDocuments restores the damaged originals of userID that had the content of upload, whatever their request.
+// The owner cannot upload to a submitted request, so an upload to a new draft has to repair it.
+func (s *Service) repairDocuments(ctx context.Context, userID, requestID uuid.UUID, upload *blob.SpooledFile) error {
+	documents, err := s.Database.ListUserDocumentsByHash(ctx, db.ListUserDocumentsByHashParams{
+		UserID: userID, SHA256: upload.SHA256, PreferredRequestID: requestID, MaxCount: maxRepairCount,
+	})
+	if err != nil {
+		return fmt.Errorf("list documents by hash: %w", err)
+	}
+	for _, document := range documents {
+		err := s.VerifyContent(ctx, document)
+		if errors.Is(err, errStoredFileDamaged) {
+			err = s.restoreOriginal(ctx, document, upload)
+		}
+		// A document that was deleted after the list was read needs no repair.
+		if err != nil && !apperror.HasCode(err, apperror.NotFound) {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *Service) restoreOriginal(ctx context.Context, document db.Document, upload *blob.SpooledFile) error {
+	write, err := s.putFile(ctx, document.ID, document.StoragePath, upload.NewReader())
+	if err != nil {
+		return err
+	}
+	s.Logger.InfoContext(ctx, "stored file is repaired", "documentId", document.ID)
+	if document.PreviewStatus == db.PreviewStatusFailed {
+		if err := s.requeueRendering(ctx, getPreviewFile(document)); err != nil {
+			return err
+		}
+	}
+	if document.PDFAttachment == db.PDFAttachmentFailed {
+		if err := s.requeueRendering(ctx, getRenderedPagesFile(document)); err != nil {
+			return err
+		}
+	}
+	return s.finishWrite(ctx, write)
+}
+
+// requeueRendering marks file as pending and queues its renderJob. A file that is already pending has such a job.
+func (s *Service) requeueRendering(ctx context.Context, file storedFile) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		markPending := tx.ResetPDFAttachment
+		if _, isPreview := file.renderJob.(previewArgs); isPreview {
+			markPending = tx.ResetDocumentPreview
+		}
+		if changedCount, err := markPending(ctx, file.document.ID); err != nil || changedCount == 0 {
+			return err
+		}
+		return tx.InsertJobs(ctx, file.renderJob)
+	})
 }

@@ -98,13 +98,22 @@ func requireRenderTime(read func(context.Context) ([]byte, error)) func(context.
 	}
 }
 
-// publishChange updates the screens that show updated. Admins learn only of a submitted document.
-func publishChange(tx *postgres.Tx, updated db.Document) {
-	if updated.Submitted {
-		push.PublishDetailChange(tx, updated.UserID, updated.RequestID)
-	} else {
-		push.PublishDocumentChange(tx, updated.UserID, updated.RequestID)
-	}
+// recordResult runs update, and publishes the change of the document that it returns. Admins are told only of a
+// submitted document.
+func (s *Service) recordResult(ctx context.Context, update func(*postgres.Tx) (db.Document, error)) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+		switch updated, err := update(tx); {
+		case postgres.IsNotFound(err):
+		// The document was deleted during the job.
+		case err != nil:
+			return fmt.Errorf("record the job's result: %w", err)
+		case updated.Submitted:
+			push.PublishDetailChange(tx, updated.UserID, updated.RequestID)
+		default:
+			push.PublishDocumentChange(tx, updated.UserID, updated.RequestID)
+		}
+		return nil
+	})
 }
 
 type previewArgs struct {
@@ -115,9 +124,9 @@ func (previewArgs) Kind() string { return "render_preview" }
 
 func (previewArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: RenderQueue} }
 
-func (s *Service) runPreviewJob(ctx context.Context, job *river.Job[previewArgs], limiter *ratelimit.ConcurrencyLimiter) error {
+func (s *Service) runPreviewJob(ctx context.Context, job *river.Job[previewArgs]) error {
 	return s.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
-		limiter:   limiter,
+		limiter:   s.renderLimiter,
 		isPending: func(document db.Document) bool { return document.PreviewStatus == db.PreviewStatusPending },
 		run:       s.createPreview,
 		recordFailure: func(ctx context.Context, document db.Document) error {
@@ -147,15 +156,11 @@ func (s *Service) createPreview(ctx context.Context, document db.Document) error
 }
 
 func (s *Service) recordPreview(ctx context.Context, preview db.SetDocumentPreviewParams) error {
-	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.recordResult(ctx, func(tx *postgres.Tx) (db.Document, error) {
 		updated, err := tx.SetDocumentPreview(ctx, preview)
-		if postgres.IsNotFound(err) {
-			return nil // The document was deleted during rendering.
-		}
 		if err != nil {
-			return fmt.Errorf("record preview: %w", err)
+			return db.Document{}, err
 		}
-		publishChange(tx, updated)
-		return s.queueTextJob(ctx, tx, updated)
+		return updated, s.queueTextJob(ctx, tx, updated)
 	})
 }

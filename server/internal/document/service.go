@@ -4,7 +4,6 @@
 package document
 
 import (
-	"context"
 	"log/slog"
 	"time"
 
@@ -26,21 +25,17 @@ type Service struct {
 	SpoolDirectory string
 	Logger         *slog.Logger
 	Now            func() time.Time
+
+	// The limiters count each account's running jobs in RenderQueue and in TextQueue.
+	renderLimiter, textLimiter *ratelimit.ConcurrencyLimiter
 }
 
 // RegisterWorkers adds the workers of RenderQueue, TextQueue and RemovalQueue.
 func (s *Service) RegisterWorkers(workers *river.Workers) {
-	// Each queue counts an account's running jobs separately.
-	renderLimiter := ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser)
-	textLimiter := ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser)
-	jobqueue.AddWorker(workers, renderJobTimeout, func(ctx context.Context, job *river.Job[previewArgs]) error {
-		return s.runPreviewJob(ctx, job, renderLimiter)
-	})
-	jobqueue.AddWorker(workers, renderJobTimeout, func(ctx context.Context, job *river.Job[attachmentArgs]) error {
-		return s.runAttachmentJob(ctx, job, renderLimiter)
-	})
-	jobqueue.AddWorker(workers, renderJobTimeout, func(ctx context.Context, job *river.Job[textArgs]) error {
-		return s.runTextJob(ctx, job, textLimiter)
-	})
+	s.renderLimiter = ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser)
+	s.textLimiter = ratelimit.NewConcurrencyLimiter(maxRenderJobsPerUser)
+	jobqueue.AddWorker(workers, renderJobTimeout, s.runPreviewJob)
+	jobqueue.AddWorker(workers, renderJobTimeout, s.runAttachmentJob)
+	jobqueue.AddWorker(workers, renderJobTimeout, s.runTextJob)
 	river.AddWorker(workers, river.WorkFunc(s.removeFiles))
 }

@@ -15,7 +15,6 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/proof"
-	"readdress.app/server/internal/ratelimit"
 )
 
 // TextQueue is the River queue of the jobs that read text, so that previews never wait for them. Like RenderQueue, it
@@ -30,13 +29,13 @@ func (textArgs) Kind() string { return "read_document_text" }
 
 func (textArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: TextQueue} }
 
-func (s *Service) runTextJob(ctx context.Context, job *river.Job[textArgs], limiter *ratelimit.ConcurrencyLimiter) error {
+func (s *Service) runTextJob(ctx context.Context, job *river.Job[textArgs]) error {
 	stored, err := s.Database.GetDocumentText(ctx, job.Args.DocumentID)
 	if err != nil && !postgres.IsNotFound(err) {
 		return fmt.Errorf("get document text: %w", err)
 	}
 	return s.runRenderJob(ctx, job.Args.DocumentID, job.Attempt, renderStep{
-		limiter:   limiter,
+		limiter:   s.textLimiter,
 		isPending: func(db.Document) bool { return stored == nil },
 		run:       s.readText,
 		recordFailure: func(ctx context.Context, document db.Document) error {
@@ -64,7 +63,7 @@ func (s *Service) readText(ctx context.Context, document db.Document) (err error
 	} else {
 		pages, err = s.Decoder.ReadPreviewText(ctx, decode.File{
 			OwnerID: document.UserID, SizeBytes: int64(document.PreviewSizeBytes),
-			Read: requireRenderTime(func(ctx context.Context) ([]byte, error) { return s.ReadPreview(ctx, document) }),
+			Read: requireRenderTime(func(ctx context.Context) ([]byte, error) { return s.readFile(ctx, getPreviewFile(document)) }),
 		})
 	}
 	if err != nil {
@@ -78,16 +77,8 @@ func (s *Service) recordText(ctx context.Context, documentID uuid.UUID, pages []
 	if err != nil {
 		return fmt.Errorf("encode text: %w", err)
 	}
-	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		updated, err := tx.SetDocumentText(ctx, db.SetDocumentTextParams{DocumentID: documentID, Pages: encoded})
-		if postgres.IsNotFound(err) {
-			return nil // The document was deleted while it was read.
-		}
-		if err != nil {
-			return fmt.Errorf("record text: %w", err)
-		}
-		publishChange(tx, updated)
-		return nil
+	return s.recordResult(ctx, func(tx *postgres.Tx) (db.Document, error) {
+		return tx.SetDocumentText(ctx, db.SetDocumentTextParams{DocumentID: documentID, Pages: encoded})
 	})
 }
 
@@ -124,7 +115,7 @@ func (s *Service) RenderPage(ctx context.Context, principal auth.Principal, docu
 		Read: func(ctx context.Context) ([]byte, error) { return s.ReadContent(ctx, document) }}
 	var image []byte
 	if pageNumber == 1 {
-		image, err = s.ReadPreview(ctx, document)
+		image, err = s.readFile(ctx, getPreviewFile(document))
 	} else {
 		image, err = s.Decoder.RenderPDFPage(ctx, original, pageNumber-1)
 	}

@@ -48,12 +48,9 @@ func (s *Service) UploadDocument(
 	if file.SizeBytes > MaxSizeBytes {
 		return db.Document{}, apperror.New(apperror.FileTooLarge, "the file is over %d bytes", MaxSizeBytes)
 	}
-	existing, err := s.findDuplicateOrCheckQuotas(ctx, s.Database.Queries, principal.UserID, requestID, file)
-	if err != nil {
-		return db.Document{}, err
-	}
-	if existing != nil {
-		return *existing, nil
+	existing, isDuplicate, err := s.findDuplicateOrCheckQuotas(ctx, s.Database.Queries, principal.UserID, requestID, file)
+	if err != nil || isDuplicate {
+		return existing, err
 	}
 
 	properties, err := s.Decoder.Inspect(ctx, decode.File{
@@ -119,20 +116,6 @@ func (s *Service) addDocuments(
 		}
 		writes[index] = write
 	}
-	documents, err := s.recordDocuments(ctx, principal, requestID, files)
-	if _, isAppError := errors.AsType[*apperror.Error](err); err != nil && !isAppError {
-		// The commit may still succeed although its reply was lost, so DeleteOrphans finishes the writes.
-		return nil, err
-	}
-	for _, write := range writes {
-		_ = s.finishWrite(ctx, write) // After an error, DeleteOrphans finishes the write.
-	}
-	return documents, err
-}
-
-func (s *Service) recordDocuments(
-	ctx context.Context, principal auth.Principal, requestID uuid.UUID, files []inspectedFile,
-) ([]db.Document, error) {
 	documents := make([]db.Document, len(files))
 	err := s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		request, err := s.lockEditableRequest(ctx, tx, principal, requestID)
@@ -146,10 +129,14 @@ func (s *Service) recordDocuments(
 		}
 		return nil
 	})
-	if err != nil {
+	if _, isAppError := errors.AsType[*apperror.Error](err); err != nil && !isAppError {
+		// The commit may still succeed although its reply was lost, so DeleteOrphans finishes the writes.
 		return nil, err
 	}
-	return documents, nil
+	for _, write := range writes {
+		_ = s.finishWrite(ctx, write) // After an error, DeleteOrphans finishes the write.
+	}
+	return documents, err
 }
 
 // lockEditableRequest locks the caller and the request, which it first creates as a draft if it does not exist.
@@ -176,12 +163,9 @@ func (s *Service) lockEditableRequest(
 func (s *Service) findOrInsertDocument(
 	ctx context.Context, tx *postgres.Tx, request db.Request, inspected inspectedFile,
 ) (db.Document, error) {
-	existing, err := s.findDuplicateOrCheckQuotas(ctx, tx.Queries, request.UserID, request.ID, inspected.file)
-	if err != nil {
-		return db.Document{}, err
-	}
-	if existing != nil {
-		return *existing, nil
+	existing, isDuplicate, err := s.findDuplicateOrCheckQuotas(ctx, tx.Queries, request.UserID, request.ID, inspected.file)
+	if err != nil || isDuplicate {
+		return existing, err
 	}
 
 	now := s.Now()
@@ -217,18 +201,15 @@ func (s *Service) findOrInsertDocument(
 }
 
 // findDuplicateOrCheckQuotas returns the document of requestID that has file's content, which needs no quota.
-// Without one it returns nil, and the result of checkQuotas.
+// Without one, err is the result of checkQuotas.
 func (s *Service) findDuplicateOrCheckQuotas(
 	ctx context.Context, queries *db.Queries, userID, requestID uuid.UUID, file *blob.SpooledFile,
-) (*db.Document, error) {
-	existing, err := queries.GetDocumentByHash(ctx, db.GetDocumentByHashParams{RequestID: requestID, SHA256: file.SHA256})
+) (existing db.Document, isDuplicate bool, err error) {
+	existing, err = queries.GetDocumentByHash(ctx, db.GetDocumentByHashParams{RequestID: requestID, SHA256: file.SHA256})
 	if postgres.IsNotFound(err) {
-		return nil, s.checkQuotas(ctx, queries, userID, file.SizeBytes)
+		return db.Document{}, false, s.checkQuotas(ctx, queries, userID, file.SizeBytes)
 	}
-	if err != nil {
-		return nil, fmt.Errorf("find document by hash: %w", err)
-	}
-	return &existing, nil
+	return existing, err == nil, err
 }
 
 // CopyToDraft copies the documents of the caller's approved request sourceID into the draft draftID, in their
@@ -237,11 +218,8 @@ func (s *Service) findDuplicateOrCheckQuotas(
 func (s *Service) CopyToDraft(
 	ctx context.Context, principal auth.Principal, sourceID, draftID uuid.UUID,
 ) ([]db.Document, error) {
-	source, err := s.Database.GetRequest(ctx, sourceID)
+	source, err := s.getOwnRequest(ctx, principal, sourceID)
 	if err != nil {
-		return nil, postgres.WrapLookupError(err, "request", sourceID)
-	}
-	if err := principal.RequireOwner(source.UserID); err != nil {
 		return nil, err
 	}
 	if source.Status != db.RequestStatusApproved {
@@ -252,11 +230,8 @@ func (s *Service) CopyToDraft(
 	}
 
 	originals, err := s.Database.ListCurrentDocuments(ctx, sourceID)
-	if err != nil {
-		return nil, fmt.Errorf("list documents to copy: %w", err)
-	}
-	if len(originals) == 0 {
-		return nil, nil
+	if err != nil || len(originals) == 0 {
+		return nil, err
 	}
 	var files []inspectedFile
 	for _, original := range originals {
@@ -266,7 +241,7 @@ func (s *Service) CopyToDraft(
 		}
 		defer copied.file.Close()
 		// This check runs before the file is written to the store. addDocuments repeats it under the locks.
-		if _, err := s.findDuplicateOrCheckQuotas(ctx, s.Database.Queries, principal.UserID, draftID, copied.file); err != nil {
+		if _, _, err := s.findDuplicateOrCheckQuotas(ctx, s.Database.Queries, principal.UserID, draftID, copied.file); err != nil {
 			return nil, err
 		}
 		files = append(files, copied)

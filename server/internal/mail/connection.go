@@ -27,7 +27,7 @@ func (c *connection) isOpen() bool { return c.client != nil }
 
 // transfer sends envelope, and returns an empty stage once the relay has accepted it. Afterwards the connection is
 // either ready for another message or closed.
-func (c *connection) transfer(ctx context.Context, envelope *gomail.Msg) (stage, error) {
+func (c *connection) transfer(ctx context.Context, envelope envelope) (stage, error) {
 	socket := c.socket
 	stopWatching := context.AfterFunc(ctx, func() { _ = socket.Close() })
 
@@ -41,22 +41,14 @@ func (c *connection) transfer(ctx context.Context, envelope *gomail.Msg) (stage,
 	return failedStage, err
 }
 
-func (c *connection) runTransaction(envelope *gomail.Msg) (stage, error) {
-	sender, err := envelope.GetSender(false)
-	if err != nil {
-		return stageCompose, err
-	}
-	recipients, err := envelope.GetRecipients()
-	if err != nil {
-		return stageCompose, err
-	}
+func (c *connection) runTransaction(envelope envelope) (stage, error) {
 	if err := c.client.UpdateDeadline(sendTimeout); err != nil {
 		return stageSender, err
 	}
-	if err := c.client.Mail(sender); err != nil {
+	if err := c.client.Mail(envelope.sender); err != nil {
 		return stageSender, err
 	}
-	if err := c.client.Rcpt(recipients[0]); err != nil {
+	if err := c.client.Rcpt(envelope.recipient); err != nil {
 		return stageRecipient, err
 	}
 	content, err := c.client.Data()
@@ -64,7 +56,7 @@ func (c *connection) runTransaction(envelope *gomail.Msg) (stage, error) {
 		return stageData, err
 	}
 	// After a write error, content stays open: closing it would submit the truncated message.
-	if _, err := envelope.WriteTo(content); err != nil {
+	if err := envelope.write(content); err != nil {
 		return stageData, err
 	}
 	if err := content.Close(); err != nil {

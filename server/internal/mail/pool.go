@@ -81,5 +81,3 @@ func (p *connectionPool) closeConnectionsIdleFor(duration time.Duration) {
 		}
 	}
 }
-
-func (p *connectionPool) close() { p.connections.Close() }

@@ -3,7 +3,6 @@ package mail
 import (
 	"context"
 	"crypto"
-	"crypto/rand"
 	"crypto/x509"
 	"errors"
 	"fmt"
@@ -14,7 +13,6 @@ import (
 	"sync/atomic"
 	"time"
 
-	"github.com/emersion/go-msgauth/dkim"
 	gomail "github.com/wneessen/go-mail"
 
 	"readdress.app/server/internal/config"
@@ -30,8 +28,11 @@ const (
 // SMTPSender sends over at most config.SMTP.MaxConnections connections, which it reuses.
 type SMTPSender struct {
 	config     config.SMTP
+	from       *netmail.Address
 	fromDomain string
-	dkimKey    crypto.Signer
+	// replyTo is nil without MAIL_REPLY_TO.
+	replyTo *netmail.Address
+	dkimKey crypto.Signer
 	// rootCertificates is nil for the system's certificate authorities.
 	rootCertificates *x509.CertPool
 	pool             *connectionPool
@@ -39,13 +40,18 @@ type SMTPSender struct {
 	advertisedBytes atomic.Int64
 }
 
-// NewSMTPSender checks the sender address and the DKIM key. It does not connect.
+// NewSMTPSender checks the addresses and the DKIM key. It does not connect.
 func NewSMTPSender(smtpConfig config.SMTP) (*SMTPSender, error) {
 	from, err := netmail.ParseAddress(smtpConfig.From)
 	if err != nil {
 		return nil, fmt.Errorf("parse MAIL_FROM: %w", err)
 	}
-	sender := &SMTPSender{config: smtpConfig, fromDomain: from.Address[strings.LastIndex(from.Address, "@")+1:]}
+	sender := &SMTPSender{config: smtpConfig, from: from, fromDomain: from.Address[strings.LastIndex(from.Address, "@")+1:]}
+	if smtpConfig.ReplyTo != "" {
+		if sender.replyTo, err = netmail.ParseAddress(smtpConfig.ReplyTo); err != nil {
+			return nil, fmt.Errorf("parse MAIL_REPLY_TO: %w", err)
+		}
+	}
 	if smtpConfig.DKIMPrivateKey != "" {
 		if sender.dkimKey, err = gomail.PrivKeyFromPEM([]byte(smtpConfig.DKIMPrivateKey)); err != nil {
 			return nil, fmt.Errorf("parse DKIM_PRIVATE_KEY_FILE: %w", err)
@@ -104,7 +110,7 @@ func (s *SMTPSender) Run(ctx context.Context, logger *slog.Logger) {
 }
 
 // Close waits for the running sends, and closes every connection.
-func (s *SMTPSender) Close() { s.pool.close() }
+func (s *SMTPSender) Close() { s.pool.connections.Close() }
 
 // probeUntilReachable makes the size limit known before the first email. It does not repeat a refused login,
 // which could lock the relay account.
@@ -148,61 +154,4 @@ func (s *SMTPSender) createSendError(ctx context.Context, failedStage stage, err
 		err = fmt.Errorf("%w: %w", ctx.Err(), err)
 	}
 	return &SendError{Cause: cause, stage: failedStage, err: err}
-}
-
-func (s *SMTPSender) buildEnvelope(message Message) (*gomail.Msg, error) {
-	envelope := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
-	if err := envelope.To(message.To); err != nil {
-		return nil, &SendError{Cause: RecipientRejected, stage: stageCompose, err: err}
-	}
-	if err := envelope.From(s.config.From); err != nil {
-		return nil, &SendError{Cause: UnknownCause, stage: stageCompose, err: err}
-	}
-	if s.config.ReplyTo != "" {
-		if err := envelope.ReplyTo(s.config.ReplyTo); err != nil {
-			return nil, &SendError{Cause: UnknownCause, stage: stageCompose, err: err}
-		}
-	}
-	if message.MessageID == "" {
-		message.MessageID = rand.Text() + "@" + s.fromDomain
-	}
-	envelope.SetMessageIDWithValue(message.MessageID)
-	envelope.SetGenHeader(OriginalMessageIDHeader, "<"+message.MessageID+">")
-	envelope.Subject(escapeEncodedWords(message.Subject))
-	envelope.SetGenHeader("Auto-Submitted", "auto-generated")
-	envelope.SetBodyString(gomail.TypeTextPlain, message.Text)
-	envelope.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
-	for _, attachment := range message.Attachments {
-		contentType := gomail.WithFileContentType(gomail.ContentType(attachment.ContentType))
-		envelope.AttachReadSeeker(attachment.FileName, attachment.Content, contentType)
-	}
-	if s.dkimKey != nil {
-		if err := s.signEnvelope(envelope); err != nil {
-			return nil, &SendError{Cause: UnknownCause, stage: stageCompose, err: err}
-		}
-	}
-	return envelope, nil
-}
-
-// signEnvelope adds the DKIM signature. It streams envelope, which writes the same bytes again when it is sent, because
-// go-mail's own signer keeps three copies of the encoded message in memory.
-func (s *SMTPSender) signEnvelope(envelope *gomail.Msg) error {
-	signer, err := dkim.NewSigner(&dkim.SignOptions{
-		Domain:                 s.config.DKIMDomain,
-		Selector:               s.config.DKIMSelector,
-		Signer:                 s.dkimKey,
-		HeaderCanonicalization: dkim.CanonicalizationRelaxed,
-		BodyCanonicalization:   dkim.CanonicalizationRelaxed,
-		HeaderKeys:             []string{"From", "Reply-To", "To", "Subject", "Date", "Message-ID", "Content-Type", "MIME-Version"},
-	})
-	if err != nil {
-		return err
-	}
-	_, err = envelope.WriteTo(signer)
-	if err := errors.Join(err, signer.Close()); err != nil {
-		return err
-	}
-	name, value, _ := strings.Cut(signer.Signature(), ":")
-	envelope.SetGenHeaderPreformatted(gomail.Header(name), strings.TrimSpace(value))
-	return nil
 }

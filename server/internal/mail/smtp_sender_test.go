@@ -5,6 +5,7 @@ import (
 	"context"
 	"crypto/x509"
 	"errors"
+	"io"
 	"net/http"
 	"net/http/httptest"
 	"os"
@@ -44,6 +45,10 @@ func createSender(t *testing.T, smtpConfig config.SMTP) *SMTPSender {
 
 func createMessage() Message {
 	return Message{To: recipient, Subject: "Change of address", Text: "Text", HTML: "<p>HTML</p>"}
+}
+
+func createAttachment(content []byte) Attachment {
+	return Attachment{"proof-1.pdf", "application/pdf", func() (io.ReadCloser, error) { return io.NopCloser(bytes.NewReader(content)), nil }}
 }
 
 func deliverMessage(t *testing.T, sink *smtpsink.Sink, sender *SMTPSender, message Message) smtpsink.Message {
@@ -153,7 +158,7 @@ func TestUnreadableAttachmentSubmitsNoTruncatedMessage(t *testing.T) {
 	}
 	_ = closedFile.Close()
 	message := createMessage()
-	message.Attachments = []Attachment{{"proof-1.pdf", "application/pdf", closedFile}}
+	message.Attachments = []Attachment{{"proof-1.pdf", "application/pdf", func() (io.ReadCloser, error) { return closedFile, nil }}}
 
 	err = sender.Send(t.Context(), message)
 	deliverMessage(t, sink, sender, createMessage())
@@ -167,7 +172,7 @@ func TestAttachmentArrivesIntact(t *testing.T) {
 	sink, smtpConfig := startSink(t, smtpsink.Options{})
 	content := bytes.Repeat([]byte{0, '\r', '\n', '.', 0xff}, 1000)
 	message := createMessage()
-	message.Attachments = []Attachment{{"proof-1.pdf", "application/pdf", bytes.NewReader(content)}}
+	message.Attachments = []Attachment{createAttachment(content)}
 
 	received := deliverMessage(t, sink, createSender(t, smtpConfig), message)
 

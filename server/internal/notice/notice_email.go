@@ -1,7 +1,6 @@
 package notice
 
 import (
-	"bytes"
 	"context"
 	"errors"
 	"fmt"
@@ -174,14 +173,14 @@ func (s *Service) sendWithDocuments(ctx context.Context, message mail.Message, s
 	}
 	for index, stored := range documents {
 		contentType := document.GetAttachment(stored).MimeType
-		content, err := s.Documents.ReadAttachment(ctx, stored)
+		open, err := s.Documents.VerifyAttachment(ctx, stored)
 		if err != nil {
-			return fmt.Errorf("read attachment: %w", err)
+			return fmt.Errorf("verify attachment: %w", err)
 		}
 		message.Attachments = append(message.Attachments, mail.Attachment{
 			FileName:    fmt.Sprintf("%s-proof-%d%s", source.Notice.ReferenceCode, index+1, document.GetFileExtension(contentType)),
 			ContentType: contentType,
-			Content:     bytes.NewReader(content),
+			Open:        open,
 		})
 	}
 	return s.MailSender.Send(ctx, message)

@@ -75,14 +75,25 @@ func (t *Tx) InsertJobs(ctx context.Context, jobs ...river.JobArgs) error {
 	return nil
 }
 
-// LockActiveUser locks the caller's row, and refuses an account that was deleted since it authenticated.
+// ErrCallerDeleted refuses a caller whose account was deleted after the call authenticated.
+var ErrCallerDeleted = apperror.New(apperror.Unauthenticated, "the account is deleted")
+
+// WrapCallerError maps the error of a query that selects the caller unless deleted: to ErrCallerDeleted if it has no row.
+func WrapCallerError(err error) error {
+	if IsNotFound(err) {
+		return ErrCallerDeleted
+	}
+	return err
+}
+
+// LockActiveUser locks the caller's row, or returns ErrCallerDeleted.
 func (t *Tx) LockActiveUser(ctx context.Context, userID uuid.UUID) (db.User, error) {
 	user, err := t.LockUser(ctx, userID)
 	if err != nil {
 		return db.User{}, fmt.Errorf("lock user: %w", err)
 	}
 	if user.DeletedAt != nil {
-		return db.User{}, apperror.New(apperror.Unauthenticated, "the account is deleted")
+		return db.User{}, ErrCallerDeleted
 	}
 	return user, nil
 }

@@ -41,7 +41,7 @@ type File struct {
 	Read func(context.Context) ([]byte, error)
 }
 
-// Properties are the facts that Inspect reads from a file's bytes.
+// Properties holds what Inspect reads from a file's bytes.
 type Properties struct {
 	MimeType  string
 	PageCount int
@@ -58,7 +58,7 @@ func NewDecoder() *Decoder {
 // WaitUntilReady blocks until PDFium is compiled, as the first call that needs it does.
 func (d *Decoder) WaitUntilReady(ctx context.Context) error { return d.engine.waitUntilReady(ctx) }
 
-// Inspect detects the type of file and checks its structure, without decoding a pixel. An unacceptable file gets a
+// Inspect detects the type of file and checks its structure, without decoding a pixel. An unacceptable file gets an
 // error with the code FileEmpty, FileTypeUnsupported, FileDamaged, FilePasswordProtected or ImageTooLarge. The
 // code is Unavailable after inspectionTimeout.
 func (d *Decoder) Inspect(ctx context.Context, file File) (Properties, error) {

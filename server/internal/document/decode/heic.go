@@ -18,7 +18,7 @@ import (
 )
 
 // Package heic cannot limit its memory, and a small file can make it allocate gigabytes, even for the header. It is
-// therefore called only in a child process: see heic_process.go.
+// therefore called only in a child process: see runHEICProcess.
 
 const (
 	heicThreadCount = 2

@@ -162,7 +162,7 @@ func readPNGHeader(content []byte) (imageHeader, error) {
 	return imageHeader{}, newDamagedError(io.ErrUnexpectedEOF)
 }
 
-// This file reads the one EXIF tag that previews need. General EXIF parsers allocate by counts that the file
+// parseOrientation reads the one EXIF tag that previews need. General EXIF parsers allocate by counts that the file
 // declares, which would let a small file exhaust memory.
 
 const (

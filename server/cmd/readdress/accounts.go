@@ -9,49 +9,38 @@ import (
 )
 
 func grantAdmin(ctx context.Context, services app.Services, arguments []string) error {
-	email, err := parseEmail(arguments[0])
-	if err != nil {
-		return err
-	}
-	if err := services.Accounts.GrantAdmin(ctx, email); err != nil {
-		return err
-	}
-	fmt.Println(email, "is an admin.")
-	return nil
+	return changeAccount(ctx, arguments[0], services.Accounts.GrantAdmin, "is an admin.")
 }
 
 func revokeAdmin(ctx context.Context, services app.Services, arguments []string) error {
-	email, err := parseEmail(arguments[0])
+	return changeAccount(ctx, arguments[0], services.Accounts.RevokeAdmin, "is not an admin.")
+}
+
+func revokeSessions(ctx context.Context, services app.Services, arguments []string) error {
+	return changeAccount(ctx, arguments[0], services.Accounts.RevokeSessions, "is signed out on every device.")
+}
+
+// changeAccount calls change with the normalized rawEmail, and then prints that address followed by result.
+func changeAccount(ctx context.Context, rawEmail string, change func(context.Context, string) error, result string) error {
+	email, err := parseEmail(rawEmail)
 	if err != nil {
 		return err
 	}
-	if err := services.Accounts.RevokeAdmin(ctx, email); err != nil {
+	if err := change(ctx, email); err != nil {
 		return err
 	}
-	fmt.Println(email, "is not an admin.")
+	fmt.Println(email, result)
 	return nil
 }
 
 func listAdmins(ctx context.Context, services app.Services, _ []string) error {
-	admins, err := services.Accounts.ListAdmins(ctx)
+	admins, err := services.Database.ListAdmins(ctx)
 	if err != nil {
 		return err
 	}
 	for _, admin := range admins {
 		fmt.Printf("%s\t%s\t%s\n", admin.ID, *admin.Email, admin.FullName)
 	}
-	return nil
-}
-
-func revokeSessions(ctx context.Context, services app.Services, arguments []string) error {
-	email, err := parseEmail(arguments[0])
-	if err != nil {
-		return err
-	}
-	if err := services.Accounts.RevokeSessions(ctx, email); err != nil {
-		return err
-	}
-	fmt.Println(email, "is signed out on every device.")
 	return nil
 }
 

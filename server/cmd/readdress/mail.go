@@ -16,8 +16,8 @@ import (
 )
 
 // sendTestEmail needs only the relay's variables. Its error has the relay's whole reply, which the log omits.
-func sendTestEmail(ctx context.Context, address string) error {
-	recipient, err := parseEmail(address)
+func sendTestEmail(ctx context.Context, arguments []string) error {
+	recipient, err := parseEmail(arguments[0])
 	if err != nil {
 		return err
 	}

@@ -5,13 +5,19 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
+	"net"
 	"os"
 	"os/signal"
 	"runtime/debug"
 	"strings"
 	"syscall"
 
+	"github.com/caarlos0/env/v11"
+
 	"readdress.app/server/internal/app"
+	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/text"
 )
@@ -27,8 +33,8 @@ type command struct {
 }
 
 var commands = []command{
-	{"serve", "Run the API and the background workers", withoutArguments(serveAPI)},
-	{"migrate", "Apply the pending database migrations", withoutArguments(migrateDatabase)},
+	{"serve", "Run the API and the background workers", serveAPI},
+	{"migrate", "Apply the pending database migrations", migrateDatabase},
 	{"list-admins", "Print each admin's id, email address and name", withServices(listAdmins)},
 	{"grant-admin EMAIL", "Make an account an admin, even before its first sign-in", withServices(grantAdmin)},
 	{"revoke-admin EMAIL", "Remove the admin role and release the account's reviews", withServices(revokeAdmin)},
@@ -37,10 +43,9 @@ var commands = []command{
 	{"export-audit [--from DAY] [--to DAY] [--person EMAIL|ID]", "Print the access log as CSV", withServices(exportAudit)},
 	{"revoke-sessions EMAIL", "Sign an account out on every device", withServices(revokeSessions)},
 	{"change-email OLD NEW", "Change an account's email address and sign it out", withServices(changeEmail)},
-	{"send-test-email EMAIL", "Send an email through the relay, and print the relay's error if it fails",
-		func(ctx context.Context, arguments []string) error { return sendTestEmail(ctx, arguments[0]) }},
+	{"send-test-email EMAIL", "Send an email through the relay, and print the relay's error if it fails", sendTestEmail},
 	{"ingest-bounce", "Record the email on standard input if it is a notice's bounce", withTemporaryFailure(withServices(ingestBounce))},
-	{"version", "Print the version", withoutArguments(printVersion)},
+	{"version", "Print the version", printVersion},
 }
 
 // exitTemporaryFailure is EX_TEMPFAIL, on which a mail server keeps the message and runs the command again.
@@ -79,10 +84,6 @@ func runCommand(ctx context.Context, arguments []string) error {
 	return errUsage
 }
 
-func withoutArguments(run func(context.Context) error) commandFunc {
-	return func(ctx context.Context, _ []string) error { return run(ctx) }
-}
-
 func printUsage() {
 	fmt.Fprintln(os.Stderr, "Usage:")
 	for _, command := range commands {
@@ -110,7 +111,7 @@ func openDatabase(ctx context.Context) (*postgres.Database, error) {
 	return postgres.Open(ctx, databaseURL)
 }
 
-func migrateDatabase(ctx context.Context) error {
+func migrateDatabase(ctx context.Context, _ []string) error {
 	database, err := openDatabase(ctx)
 	if err != nil {
 		return err
@@ -142,7 +143,7 @@ func withServices(run func(ctx context.Context, services app.Services, arguments
 const version = "1.0.0"
 
 // printVersion also prints the commit that `go build` records in a Git checkout.
-func printVersion(context.Context) error {
+func printVersion(context.Context, []string) error {
 	fmt.Println("readdress", version)
 	if build, ok := debug.ReadBuildInfo(); ok {
 		for _, setting := range build.Settings {
@@ -152,4 +153,33 @@ func printVersion(context.Context) error {
 		}
 	}
 	return nil
+}
+
+func serveAPI(ctx context.Context, _ []string) error {
+	cfg, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	if os.Getenv("GOMEMLIMIT") == "" {
+		decode.LimitProcessMemory()
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	dependencies, err := app.OpenDependencies(ctx, cfg, logger)
+	if err != nil {
+		return err
+	}
+	defer dependencies.Close()
+	if err := dependencies.Database.CheckSchema(ctx); err != nil {
+		return err
+	}
+	application := app.New(cfg, dependencies)
+	if err := application.Documents.CheckStorage(ctx); err != nil {
+		return fmt.Errorf("check STORAGE_DIRECTORY or S3_BUCKET: %w", err)
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", cfg.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return application.Serve(ctx, listener)
 }

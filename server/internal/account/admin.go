@@ -29,11 +29,6 @@ func (s *Service) FindUser(ctx context.Context, emailOrID string) (db.User, erro
 	return user, err
 }
 
-// ListAdmins returns every admin, ordered by email address.
-func (s *Service) ListAdmins(ctx context.Context) ([]db.User, error) {
-	return s.Database.ListAdmins(ctx)
-}
-
 // GrantAdmin gives email the admin role, and creates the user if the address has never signed in.
 func (s *Service) GrantAdmin(ctx context.Context, email string) error {
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {

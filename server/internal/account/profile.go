@@ -26,7 +26,7 @@ type ProfileUpdate struct {
 // GetUser returns the caller.
 func (s *Service) GetUser(ctx context.Context, principal auth.Principal) (db.User, error) {
 	user, err := s.Database.GetActiveUser(ctx, principal.UserID)
-	return user, mapUserError(err)
+	return user, postgres.WrapCallerError(err)
 }
 
 // UpdateProfile changes all of the given fields, or none if any is invalid.
@@ -46,7 +46,7 @@ func (s *Service) UpdateProfile(ctx context.Context, principal auth.Principal, u
 		return db.User{}, err
 	}
 	user, err := s.Database.UpdateUserProfile(ctx, params)
-	return user, mapUserError(err)
+	return user, postgres.WrapCallerError(err)
 }
 
 func validatePhone(fieldErrors apperror.FieldErrors, value string) string {
@@ -57,14 +57,6 @@ func validatePhone(fieldErrors apperror.FieldErrors, value string) string {
 		fieldErrors.Add("phone", apperror.FieldInvalid)
 	}
 	return phone
-}
-
-// mapUserError refuses a caller whose account was deleted after the call authenticated.
-func mapUserError(err error) error {
-	if postgres.IsNotFound(err) {
-		return apperror.New(apperror.Unauthenticated, "the account is deleted")
-	}
-	return err
 }
 
 func (s *Service) lockOrCreateUser(

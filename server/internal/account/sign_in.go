@@ -181,10 +181,7 @@ func (s *Service) reserveSend(
 			return ErrAttemptLocked
 		}
 		attemptID = attempt.ID
-		if err := s.Limiter.Check(ctx, tx, counters...); err != nil {
-			return err
-		}
-		return s.Limiter.Record(ctx, tx, counters...)
+		return s.Limiter.ConsumeIn(ctx, tx, counters...)
 	})
 	return attemptID, err
 }

@@ -42,7 +42,7 @@ type App struct {
 // New wires the services. It starts nothing.
 func New(cfg config.Config, dependencies Dependencies) *App {
 	a := &App{Dependencies: dependencies, Services: createServices(cfg, dependencies), Config: cfg}
-	a.metrics = metrics.New(metrics.NewQueueCollector(a.Database, a.Now), metrics.NewLostEmailCounter(a.UserMail.CountLostEmails), a.Limiter.ExceededCounter)
+	a.metrics = metrics.New(a.Database, a.Now, metrics.NewLostEmailCounter(a.UserMail.CountLostEmails), a.Limiter.ExceededCounter)
 	a.Handler = httpapi.NewRouter(&httpapi.Handlers{
 		Database:              a.Database,
 		Services:              a.Services,

@@ -91,12 +91,10 @@ type Filter = db.ExportAccessEntriesParams
 
 // ExportAccessLog writes the entries to output as CSV, oldest first. It holds one row in memory at a time.
 func ExportAccessLog(ctx context.Context, database *postgres.Database, filter Filter, output io.Writer) error {
-	writer, err := spreadsheet.NewCSVWriter(output,
+	writer := spreadsheet.NewCSVWriter(output,
 		"time_utc", "action", "actor_id", "actor_email", "actor_name", "user_id", "user_email",
 		"request_id", "reference_code", "document_id", "institution_id", "institution_name", "fraud_report_id", "detail")
-	if err != nil {
-		return err
-	}
+	formatID, formatText := spreadsheet.FormatOptional[uuid.UUID], spreadsheet.FormatOptional[string]
 	rows, err := database.Pool.Query(ctx, db.ExportAccessEntries, filter.StartAt, filter.EndAt, filter.PersonID)
 	if err != nil {
 		return fmt.Errorf("read the access log: %w", err)
@@ -108,10 +106,10 @@ func ExportAccessLog(ctx context.Context, database *postgres.Database, filter Fi
 			return fmt.Errorf("read the access log: %w", err)
 		}
 		err = writer.WriteRow(spreadsheet.FormatTime(entry.At), string(entry.Action),
-			formatCell(entry.ActorID), formatCell(entry.ActorEmail), formatCell(entry.ActorName),
-			formatCell(entry.UserID), formatCell(entry.UserEmail),
-			formatCell(entry.RequestID), formatCell(entry.ReferenceCode), formatCell(entry.DocumentID),
-			formatCell(entry.InstitutionID), formatCell(entry.InstitutionName), formatCell(entry.FraudReportID), entry.Detail)
+			formatID(entry.ActorID), formatText(entry.ActorEmail), formatText(entry.ActorName),
+			formatID(entry.UserID), formatText(entry.UserEmail),
+			formatID(entry.RequestID), formatText(entry.ReferenceCode), formatID(entry.DocumentID),
+			formatID(entry.InstitutionID), formatText(entry.InstitutionName), formatID(entry.FraudReportID), entry.Detail)
 		if err != nil {
 			return err
 		}
@@ -120,11 +118,4 @@ func ExportAccessLog(ctx context.Context, database *postgres.Database, filter Fi
 		return fmt.Errorf("read the access log: %w", err)
 	}
 	return writer.Flush()
-}
-
-func formatCell[Value any](value *Value) string {
-	if value == nil {
-		return ""
-	}
-	return fmt.Sprint(*value)
 }

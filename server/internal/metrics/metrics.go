@@ -21,8 +21,9 @@ type Metrics struct {
 	requestDuration *prometheus.HistogramVec
 }
 
-// New returns a registry with the runtime's metrics, the HTTP latency and the given collectors.
-func New(additionalCollectors ...prometheus.Collector) *Metrics {
+// New returns a registry with the metrics of the runtime, of HTTP requests and of the review queue, and with
+// additionalCollectors.
+func New(database *postgres.Database, now func() time.Time, additionalCollectors ...prometheus.Collector) *Metrics {
 	requestDuration := prometheus.NewHistogramVec(prometheus.HistogramOpts{
 		Name:    "readdress_http_request_duration_seconds",
 		Help:    "Duration of HTTP requests, by route pattern and status.",
@@ -30,7 +31,7 @@ func New(additionalCollectors ...prometheus.Collector) *Metrics {
 	}, []string{"route", "status"})
 
 	registry := prometheus.NewRegistry()
-	registry.MustRegister(requestDuration, collectors.NewGoCollector(),
+	registry.MustRegister(requestDuration, &queueCollector{database: database, now: now}, collectors.NewGoCollector(),
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
 	registry.MustRegister(additionalCollectors...)
 	return &Metrics{registry: registry, requestDuration: requestDuration}
@@ -57,26 +58,19 @@ var (
 		"Institution emails that failed and wait for Resend.", nil, nil)
 )
 
-// QueueCollector reads the state of the review queue at each scrape. Every replica reports the same values.
-type QueueCollector struct {
+// queueCollector reads the state of the review queue at each scrape. Every replica reports the same values.
+type queueCollector struct {
 	database *postgres.Database
 	now      func() time.Time
 }
 
-// NewQueueCollector returns a collector for New.
-func NewQueueCollector(database *postgres.Database, now func() time.Time) *QueueCollector {
-	return &QueueCollector{database: database, now: now}
-}
-
-// Describe implements prometheus.Collector.
-func (c *QueueCollector) Describe(descriptions chan<- *prometheus.Desc) {
+func (c *queueCollector) Describe(descriptions chan<- *prometheus.Desc) {
 	descriptions <- pendingCountDescription
 	descriptions <- queueAgeDescription
 	descriptions <- failedEmailCountDescription
 }
 
-// Collect implements prometheus.Collector.
-func (c *QueueCollector) Collect(metrics chan<- prometheus.Metric) {
+func (c *queueCollector) Collect(metrics chan<- prometheus.Metric) {
 	ctx, cancel := context.WithTimeout(context.Background(), scrapeTimeout)
 	defer cancel()
 	counts, err := c.database.GetQueueCounts(ctx, uuid.Nil)

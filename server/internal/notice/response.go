@@ -117,7 +117,8 @@ func (s *Service) applyResponse(ctx context.Context, tx *postgres.Tx, locked rec
 	if response.repeats(current.Response) {
 		return nil
 	}
-	if err := s.countResponse(ctx, tx, locked); err != nil {
+	counter := responseLimit.For(locked.Notice.ID.String(), fmt.Sprint(locked.Notice.TokenGeneration))
+	if err := s.Limiter.ConsumeIn(ctx, tx, counter); err != nil {
 		return err
 	}
 	if response.Kind == ResponseSuspectedFraud {
@@ -129,14 +130,6 @@ func (s *Service) applyResponse(ctx context.Context, tx *postgres.Tx, locked rec
 		}
 	}
 	return s.storeResponse(ctx, tx, locked, response)
-}
-
-func (s *Service) countResponse(ctx context.Context, tx *postgres.Tx, locked record) error {
-	counter := responseLimit.For(locked.Notice.ID.String(), fmt.Sprint(locked.Notice.TokenGeneration))
-	if err := s.Limiter.Check(ctx, tx, counter); err != nil {
-		return err
-	}
-	return s.Limiter.Record(ctx, tx, counter)
 }
 
 // storeResponse also reopens a notice that the requester had marked as sorted.

@@ -27,10 +27,7 @@ var csvColumns = []string{
 // and holds no database connection while it writes. With isRaw, no cell gets an apostrophe, which suits a program and
 // is unsafe in a spreadsheet.
 func (s *Service) WriteWorklistCSV(ctx context.Context, worklist Worklist, isRaw bool, output io.Writer) error {
-	writer, err := spreadsheet.NewCSVWriter(output, csvColumns...)
-	if err != nil {
-		return err
-	}
+	writer := spreadsheet.NewCSVWriter(output, csvColumns...)
 	// A notice that is answered during the download is in both lists.
 	isWritten := map[uuid.UUID]bool{}
 	for _, isAnswered := range []bool{false, true} {
@@ -64,7 +61,7 @@ func writeCSVRows(writer *spreadsheet.CSVWriter, listed Notice, isRaw bool) erro
 	for _, person := range people {
 		cells := []string{
 			listed.ReferenceCode, string(summary.Kind), strings.Join(summary.EarlierReferenceCodes, " "),
-			person.FullName, formatOptionalText(person.CustomerReference), string(listed.GetAnswer()),
+			person.FullName, spreadsheet.FormatOptional(person.CustomerReference), string(listed.GetAnswer()),
 		}
 		if summary.Change != nil {
 			cells = append(cells, formatChangeCells(*summary.Change)...)
@@ -107,14 +104,7 @@ func formatChangeCells(change Change) []string {
 
 func formatAddressCells(value address.Address) []string {
 	return []string{
-		value.Line1, formatOptionalText(value.Line2), value.City,
+		value.Line1, spreadsheet.FormatOptional(value.Line2), value.City,
 		value.Region, value.PostalCode, value.Country,
 	}
-}
-
-func formatOptionalText(value *string) string {
-	if value == nil {
-		return ""
-	}
-	return *value
 }

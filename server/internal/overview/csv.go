@@ -17,8 +17,8 @@ func (o Overview) WriteCSV(output io.Writer) error {
 		{"submittedCount", "", strconv.Itoa(o.SubmittedCount)},
 		{"approvedCount", "", strconv.Itoa(o.ApprovedCount)},
 		{"rejectedCount", "", strconv.Itoa(o.RejectedCount)},
-		{"medianWaitSeconds", "", formatOptionalInteger(o.MedianWaitSeconds)},
-		{"p90WaitSeconds", "", formatOptionalInteger(o.P90WaitSeconds)},
+		{"medianWaitSeconds", "", spreadsheet.FormatOptional(o.MedianWaitSeconds)},
+		{"p90WaitSeconds", "", spreadsheet.FormatOptional(o.P90WaitSeconds)},
 		{"noticeCount", "", strconv.Itoa(o.NoticeCount)},
 		{"answeredCount", "", strconv.Itoa(o.AnsweredCount)},
 		{"confirmedCount", "", strconv.Itoa(o.ConfirmedCount)},
@@ -41,21 +41,11 @@ func (o Overview) WriteCSV(output io.Writer) error {
 		rows = append(rows, []string{"unlistedNames", spreadsheet.FormatText(name.Name), strconv.Itoa(name.RequesterCount)})
 	}
 
-	writer, err := spreadsheet.NewCSVWriter(output, "figure", "item", "value")
-	if err != nil {
-		return err
-	}
+	writer := spreadsheet.NewCSVWriter(output, "figure", "item", "value")
 	for _, row := range rows {
 		if err := writer.WriteRow(row...); err != nil {
 			return err
 		}
 	}
 	return writer.Flush()
-}
-
-func formatOptionalInteger(value *int) string {
-	if value == nil {
-		return ""
-	}
-	return strconv.Itoa(*value)
 }

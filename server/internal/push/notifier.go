@@ -97,11 +97,8 @@ func (n *Notifier) sendPush(ctx context.Context, item queuedPush) (err error) {
 	} else {
 		tokens, err = n.database.ListUserPushTokens(ctx, db.ListUserPushTokensParams{UserID: item.userID, Now: n.now()})
 	}
-	if err != nil {
-		return fmt.Errorf("list push tokens: %w", err)
-	}
-	if len(tokens) == 0 {
-		return nil
+	if err != nil || len(tokens) == 0 {
+		return err
 	}
 	return n.sender.Send(ctx, tokens, item.payload)
 }
@@ -165,9 +162,6 @@ func (n *Notifier) RegisterToken(ctx context.Context, principal auth.Principal, 
 		if err != nil {
 			return fmt.Errorf("clear push token: %w", err)
 		}
-		if err := tx.SetPushToken(ctx, db.SetPushTokenParams{Token: token, SessionID: principal.SessionID}); err != nil {
-			return fmt.Errorf("set push token: %w", err)
-		}
-		return nil
+		return tx.SetPushToken(ctx, db.SetPushTokenParams{Token: token, SessionID: principal.SessionID})
 	})
 }

@@ -74,12 +74,15 @@ func NewLimiter(database *postgres.Database, secret string, now func() time.Time
 
 // Consume counts one event on every counter. If any is at its limit, it counts none and returns *ExceededError.
 func (l *Limiter) Consume(ctx context.Context, counters ...Counter) error {
-	return l.database.Transact(ctx, func(tx *postgres.Tx) error {
-		if err := l.Check(ctx, tx, counters...); err != nil {
-			return err
-		}
-		return l.Record(ctx, tx, counters...)
-	})
+	return l.database.Transact(ctx, func(tx *postgres.Tx) error { return l.ConsumeIn(ctx, tx, counters...) })
+}
+
+// ConsumeIn is Consume within tx, so the events count only if tx commits.
+func (l *Limiter) ConsumeIn(ctx context.Context, tx *postgres.Tx, counters ...Counter) error {
+	if err := l.Check(ctx, tx, counters...); err != nil {
+		return err
+	}
+	return l.Record(ctx, tx, counters...)
 }
 
 // Check locks the counters until tx ends, and returns *ExceededError if any is at its limit.

@@ -2,7 +2,9 @@
 package spreadsheet
 
 import (
+	"bufio"
 	"encoding/csv"
+	"fmt"
 	"io"
 	"regexp"
 	"time"
@@ -20,14 +22,23 @@ type CSVWriter struct {
 	rows *csv.Writer
 }
 
-// NewCSVWriter writes the byte order mark and the header row to output. The caller calls Flush after the last row.
-func NewCSVWriter(output io.Writer, header ...string) (*CSVWriter, error) {
-	if _, err := io.WriteString(output, byteOrderMark); err != nil {
-		return nil, err
-	}
-	writer := &CSVWriter{rows: csv.NewWriter(output)}
+// NewCSVWriter starts with the byte order mark and the header row. The caller calls Flush after the last row.
+func NewCSVWriter(output io.Writer, header ...string) *CSVWriter {
+	// csv.NewWriter reuses buffered, which repeats its first error at each later write and in Flush.
+	buffered := bufio.NewWriter(output)
+	_, _ = buffered.WriteString(byteOrderMark)
+	writer := &CSVWriter{rows: csv.NewWriter(buffered)}
 	writer.rows.UseCRLF = true
-	return writer, writer.WriteRow(header...)
+	_ = writer.WriteRow(header...)
+	return writer
+}
+
+// FormatOptional returns the cell of a value that may be nil, which is empty.
+func FormatOptional[Value any](value *Value) string {
+	if value == nil {
+		return ""
+	}
+	return fmt.Sprint(*value)
 }
 
 // WriteRow writes cells, with an apostrophe before each character that would start a formula.

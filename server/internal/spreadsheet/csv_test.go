@@ -10,10 +10,7 @@ import (
 func formatRow(t *testing.T, cells ...string) string {
 	t.Helper()
 	var output strings.Builder
-	writer, err := NewCSVWriter(&output, "header")
-	if err != nil {
-		t.Fatal(err)
-	}
+	writer := NewCSVWriter(&output, "header")
 	if err := errors.Join(writer.WriteRow(cells...), writer.Flush()); err != nil {
 		t.Fatal(err)
 	}

@@ -65,11 +65,7 @@ func (s *Service) sendDecisionEmail(ctx context.Context, job *river.Job[decision
 		return fmt.Errorf("list institution names: %w", err)
 	}
 	content := buildDecisionEmail(locale.Parse(requester.Locale), request, institutionNames)
-	isSent, err := s.sendUserEmail(ctx, *requester.Email, content, mail.FormatMessageID(s.PublicURL, messageKind, request.ID, request.Version))
-	if isSent || err != nil {
-		return err
-	}
-	return s.retryLater(ctx, job.CreatedAt)
+	return s.sendUserEmail(ctx, job.JobRow, *requester.Email, content, mail.FormatMessageID(s.PublicURL, messageKind, request.ID, request.Version))
 }
 
 func buildDecisionEmail(language locale.Locale, request db.SubmittedRequest, institutionNames []string) mail.Content {

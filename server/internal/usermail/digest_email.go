@@ -70,8 +70,7 @@ func (s *Service) sendDigestEmail(ctx context.Context, job *river.Job[digestEmai
 	}
 	longestWait := s.Now().Sub(pending.OldestSubmittedAt)
 	content := buildDigestEmail(locale.Parse(admin.Locale), int(pending.RequestCount), longestWait)
-	_, err = s.sendUserEmail(ctx, *admin.Email, content, "")
-	return err
+	return s.sendUserEmail(ctx, job.JobRow, *admin.Email, content, "")
 }
 
 // buildDigestEmail includes nothing about any requester.

@@ -54,11 +54,8 @@ func (s *Service) sendEmailChangeAlert(ctx context.Context, job *river.Job[email
 		},
 		Footer: language.Translate("emailChange.alert.footer"),
 	}
-	isSent, err := s.sendUserEmail(ctx, alert.OldEmail, content, mail.FormatMessageID(s.PublicURL, "email-change", alertID, 1))
-	if err == nil && !isSent {
-		err = s.retryLater(ctx, job.CreatedAt)
-	}
-	if err != nil {
+	messageID := mail.FormatMessageID(s.PublicURL, "email-change", alertID, 1)
+	if err := s.sendUserEmail(ctx, job.JobRow, alert.OldEmail, content, messageID); err != nil {
 		return err
 	}
 	return s.Database.DeleteEmailChangeAlert(ctx, alertID)

@@ -45,11 +45,7 @@ func (s *Service) sendResponseEmail(ctx context.Context, job *river.Job[response
 		return fmt.Errorf("read response: %w", err)
 	}
 	content := buildResponseEmail(locale.Parse(row.Locale), row.Notice)
-	isSent, err := s.sendUserEmail(ctx, row.Email, content, mail.FormatMessageID(s.PublicURL, "response", args.EmailID, 1))
-	if isSent || err != nil {
-		return err
-	}
-	return s.retryLater(ctx, job.CreatedAt)
+	return s.sendUserEmail(ctx, job.JobRow, row.Email, content, mail.FormatMessageID(s.PublicURL, "response", args.EmailID, 1))
 }
 
 func buildResponseEmail(language locale.Locale, stored db.Notice) mail.Content {

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/rivertype"
 
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/jobqueue"
@@ -49,32 +50,29 @@ func (s *Service) RegisterWorkers(workers *river.Workers) {
 // CountLostEmails returns how many emails this process has given up on.
 func (s *Service) CountLostEmails() int64 { return s.lostEmailCount.Load() }
 
-// sendUserEmail logs a failed send and reports it as isSent, not as err: River logs and stores a job's error, and a
-// relay's reply can contain the recipient's address.
-func (s *Service) sendUserEmail(
-	ctx context.Context, recipient string, content mail.Content, messageID string,
-) (isSent bool, err error) {
+// sendUserEmail snoozes job after a failed send, until retryPeriod has passed. A snooze uses none of the job's attempts,
+// which are left for crashes and database errors. A job that allows one attempt is not snoozed.
+func (s *Service) sendUserEmail(ctx context.Context, job *rivertype.JobRow, recipient string, content mail.Content, messageID string) error {
 	message, err := mail.Compose(s.Operator, recipient, content)
 	if err != nil {
-		return false, err
+		return err
 	}
 	message.MessageID = messageID
-	if err := s.MailSender.Send(ctx, message); err != nil {
-		s.Logger.WarnContext(ctx, "user email failed", "failure", mail.BuildFailureLogValue(err))
-		return false, nil
-	}
-	return true, nil
-}
-
-// retryLater snoozes the job that was queued at queuedAt, until retryPeriod has passed. A snooze uses none of the
-// job's attempts, which are left for crashes and database errors.
-func (s *Service) retryLater(ctx context.Context, queuedAt time.Time) error {
-	age := s.Now().Sub(queuedAt)
-	if age >= retryPeriod {
-		s.lostEmailCount.Add(1)
-		s.Logger.ErrorContext(ctx, "user email lost", "queuedAt", queuedAt)
+	sendErr := s.MailSender.Send(ctx, message)
+	if sendErr == nil {
 		return nil
 	}
-	// The delay equals the job's age, so it doubles with each retry.
-	return river.JobSnooze(min(max(age, minRetryDelay), maxRetryDelay))
+	// sendErr is not returned: River logs and stores a job's error, and a relay's reply can contain the recipient's address.
+	s.Logger.WarnContext(ctx, "user email failed", "failure", mail.BuildFailureLogValue(sendErr))
+	switch age := s.Now().Sub(job.CreatedAt); {
+	case job.MaxAttempts == 1:
+		return nil
+	case age < retryPeriod:
+		// The delay equals the job's age, so it doubles with each retry.
+		return river.JobSnooze(min(max(age, minRetryDelay), maxRetryDelay))
+	default:
+		s.lostEmailCount.Add(1)
+		s.Logger.ErrorContext(ctx, "user email lost", "queuedAt", job.CreatedAt)
+		return nil
+	}
 }

@@ -103,3 +103,26 @@ func TestFailedNoticeCanBeResentAfterAnUpgrade(t *testing.T) {
 	f.admin.Post(getResendPath(failed[index].Notification), nil).ExpectSuccess()
 	expectSubstrings(t, f.waitForEmailTo("post@kaki.example", 1).Text, "Maya Okafor")
 }
+
+func TestUpgradeCountsTheFailedNoticesByInstitution(t *testing.T) {
+	f := startUpgradedFixture(t)
+
+	countByName := map[string]int{}
+	for _, institution := range *f.listFailedEmails("").Institutions {
+		countByName[institution.InstitutionName] = institution.NoticeCount
+	}
+	testserver.ExpectEqual(t, "counts", countByName, map[string]int{"City Water": 1, "かき銀行": 1})
+}
+
+// Format version 1 queued its periodic jobs with the kind "sweep", for which there is no worker.
+func TestUpgradeDiscardsAQueuedSweepJob(t *testing.T) {
+	f := startUpgradedFixture(t)
+	_, err := f.Database.Pool.Exec(t.Context(), `INSERT INTO river_job (kind, args, max_attempts) VALUES ('sweep', '{"name": "orphans"}', 1)`)
+	testserver.RequireNoError(t, err)
+
+	testserver.WaitUntil(t, "the job is discarded", func() (isDiscarded bool) {
+		const query = "SELECT state = 'discarded' FROM river_job WHERE kind = 'sweep'"
+		testserver.RequireNoError(t, f.Database.Pool.QueryRow(t.Context(), query).Scan(&isDiscarded))
+		return isDiscarded
+	})
+}

@@ -91,19 +91,18 @@ ORDER BY notice_states.updated_at DESC, notice_states.id DESC
 LIMIT @row_limit;
 
 -- name: CountFailedNoticesByInstitution :many
--- Only a notice's current delivery is not archived, so the partial index has the rows without notice_states. The scalar
--- subquery keeps the plan serial: starting a parallel worker costs as much as the query.
+-- Only a notice's current delivery can be unarchived, so this query and the next need no join to notices.
 SELECT institutions.id AS institution_id, institutions.name AS institution_name, counts.notice_count
 FROM (
-    SELECT (SELECT institution_id FROM notices WHERE notices.id = notice_id) AS institution_id, count(*) AS notice_count
-    FROM deliveries WHERE status = 'failed' AND NOT is_archived
-    GROUP BY 1
+    SELECT failed_institution_id, count(*) AS notice_count FROM deliveries
+    WHERE status = 'failed' AND NOT is_archived
+    GROUP BY failed_institution_id
 ) counts
-JOIN institutions ON institutions.id = counts.institution_id
+JOIN institutions ON institutions.id = counts.failed_institution_id
 ORDER BY institutions.name_key;
 
 -- name: ListFailedNoticeIDs :many
-SELECT id FROM notice_states
+SELECT notice_id FROM deliveries
 WHERE status = 'failed' AND NOT is_archived
-  AND (sqlc.narg(institution_id)::uuid IS NULL OR institution_id = sqlc.narg(institution_id))
-ORDER BY updated_at, id;
+  AND (sqlc.narg(institution_id)::uuid IS NULL OR failed_institution_id = sqlc.narg(institution_id))
+ORDER BY updated_at, notice_id;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, useTheme, type Tint, type Tone } from '../../themes';
 
@@ -29,7 +29,7 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({
+export const IconDisc = memo(function IconDiscContent({
   icon: Icon,
   tone = 'success',
   size = 40,
@@ -49,7 +49,7 @@ export function IconDisc({
       />
     </Disc>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: {

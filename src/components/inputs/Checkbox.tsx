@@ -1,10 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../themes';
 import { OptionRow, type OptionProps } from './OptionRow';
 
 /** Only the drawing: the enclosing control carries the role and the state. */
-export function CheckboxMark({ checked }: { checked: boolean }) {
+export const CheckboxMark = memo(function CheckboxMarkContent({
+  checked,
+}: {
+  checked: boolean;
+}) {
   const { colors } = useTheme();
   const markColors = checked
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -15,7 +20,7 @@ export function CheckboxMark({ checked }: { checked: boolean }) {
       {checked && <Check size={17} strokeWidth={3} color={colors.onAccent} />}
     </View>
   );
-}
+});
 
 interface CheckboxProps extends OptionProps {
   checked: boolean;

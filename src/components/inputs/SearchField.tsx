@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -69,7 +69,7 @@ interface SearchFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({
+export const SearchField = memo(function SearchFieldContent({
   label,
   value,
   onChangeText,
@@ -123,7 +123,7 @@ export function SearchField({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { paddingRight: 0 },

@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing, type Tint } from '../../themes';
@@ -42,6 +42,18 @@ const unlistedAppearance = { icon: Share, tone: 'neutral' } as const;
 /** Aligns content below a row with the institution's name. */
 export const INSTITUTION_TEXT_INSET = ICON_SIZE + spacing.md;
 
+/** Memoized, because a recycled row often keeps its category. */
+const CategoryCaption = memo(function CategoryCaptionContent({
+  category,
+}: {
+  category?: InstitutionCategory;
+}) {
+  const { t } = useTranslation('request');
+  return (
+    <Caption>{t(category ? `category.${category}` : 'unlisted.label')}</Caption>
+  );
+});
+
 interface InstitutionRowProps {
   /** An unlisted institution has no `category`. */
   institution: { name: string; category?: InstitutionCategory };
@@ -62,7 +74,6 @@ export function InstitutionRow({
   badge,
   right,
 }: InstitutionRowProps) {
-  const { t } = useTranslation('request');
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
@@ -73,11 +84,9 @@ export function InstitutionRow({
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Typography variant="medium">{name}</Typography>
-          {detail !== null && (
-            <Caption numberOfLines={detailLineLimit}>
-              {detail ??
-                t(category ? `category.${category}` : 'unlisted.label')}
-            </Caption>
+          {detail === undefined && <CategoryCaption category={category} />}
+          {typeof detail === 'string' && (
+            <Caption numberOfLines={detailLineLimit}>{detail}</Caption>
           )}
         </View>
         {badge}

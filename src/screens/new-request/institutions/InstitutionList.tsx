@@ -47,6 +47,9 @@ interface ScrollPosition {
   viewOffset: number;
 }
 
+/** In points. Each keystroke renders these off-screen rows too, so it is below FlashList's default of 250. */
+const DRAW_DISTANCE = 100;
+
 function getRowKey(row: ListRow): string {
   if (row.kind === 'institution') {
     return row.institution.id;
@@ -158,6 +161,7 @@ export function InstitutionList({
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
+      drawDistance={DRAW_DISTANCE}
       getItemType={row => row.kind}
       onLayout={() => revealField(focusedPosition.current)}
       keyboardShouldPersistTaps="handled"

@@ -40,7 +40,6 @@ export function InstitutionOption({
   const isLimitReached = useAppSelector(
     ({ draft }) => draft.institutions.length >= MAX_INSTITUTION_COUNT,
   );
-  const hasHousehold = useAppSelector(selectHasHousehold);
   const isDisabled = isLimitReached && !isSelected;
   const notifiedDetail = isAlreadyNotified
     ? t('institutions.alreadyNotified')
@@ -48,7 +47,7 @@ export function InstitutionOption({
   const detail = isAvailable ? notifiedDetail : t('institutions.unavailable');
 
   return (
-    <View>
+    <>
       <Touchable
         role="checkbox"
         aria-label={institution.name}
@@ -71,16 +70,7 @@ export function InstitutionOption({
       </Touchable>
       {isSelected && isAvailable && (
         <View style={styles.reference}>
-          {isAlreadyNotified && (
-            <FieldMessage
-              tone="warning"
-              message={t(
-                hasHousehold
-                  ? 'institutions.secondHouseholdNotice'
-                  : 'institutions.secondNotice',
-              )}
-            />
-          )}
+          {isAlreadyNotified && <SecondNoticeWarning />}
           {/* The list recycles rows, and the key keeps one institution's editing state from the next. */}
           <InstitutionCustomers
             key={institution.id}
@@ -89,7 +79,22 @@ export function InstitutionOption({
           />
         </View>
       )}
-    </View>
+    </>
+  );
+}
+
+function SecondNoticeWarning() {
+  const { t } = useTranslation('newRequest');
+  const hasHousehold = useAppSelector(selectHasHousehold);
+  return (
+    <FieldMessage
+      tone="warning"
+      message={t(
+        hasHousehold
+          ? 'institutions.secondHouseholdNotice'
+          : 'institutions.secondNotice',
+      )}
+    />
   );
 }
 

@@ -4,11 +4,13 @@ package postgres
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"strings"
 	"time"
 
+	gojson "github.com/goccy/go-json"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -56,10 +58,16 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	return &Database{Queries: db.New(pool), Pool: pool, jobInserter: jobInserter}, nil
 }
 
-// registerTypes makes timestamps independent of the process's time zone, and passes UUIDs in binary form.
+// registerTypes makes timestamps independent of the process's time zone, passes UUIDs in binary form, and decodes
+// jsonb with go-json, which takes a quarter of the time of encoding/json.
 func registerTypes(_ context.Context, conn *pgx.Conn) error {
 	pgxuuid.Register(conn.TypeMap())
 	conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+	conn.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "jsonb",
+		OID:   pgtype.JSONBOID,
+		Codec: &pgtype.JSONBCodec{Marshal: json.Marshal, Unmarshal: gojson.Unmarshal},
+	})
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

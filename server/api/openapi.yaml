@@ -2018,6 +2018,8 @@ components:
       properties:
         usualSeconds: { type: integer, nullable: true, description: "The 80th percentile of the wait for the latest 200 decisions of the last 30 days. Null under 10 decisions." }
     Overview:
+      x-go-type: overview.Overview
+      x-go-type-import: { path: readdress.app/server/internal/overview }
       type: object
       required: [submittedCount, approvedCount, rejectedCount, medianWaitSeconds, p90WaitSeconds, noticeCount, answeredCount, confirmedCount, confirmedShare, requestsPerDay, rejectionReasons, lowestAnswerRates, unlistedNames]
       properties:
@@ -2035,18 +2037,24 @@ components:
         lowestAnswerRates: { type: array, maxItems: 5, items: { $ref: '#/components/schemas/AnswerRate' } }
         unlistedNames: { type: array, maxItems: 5, items: { $ref: '#/components/schemas/UnlistedName' } }
     DayCount:
+      x-go-type: overview.DayCount
+      x-go-type-import: { path: readdress.app/server/internal/overview }
       type: object
       required: [date, submittedCount]
       properties:
         date: { type: string, format: date, x-go-type: string }
         submittedCount: { type: integer }
     ReasonCount:
+      x-go-type: overview.ReasonCount
+      x-go-type-import: { path: readdress.app/server/internal/overview }
       type: object
       required: [reason, rejectedCount]
       properties:
         reason: { $ref: '#/components/schemas/RejectReason' }
         rejectedCount: { type: integer }
     AnswerRate:
+      x-go-type: overview.AnswerRate
+      x-go-type-import: { path: readdress.app/server/internal/overview }
       type: object
       required: [institutionId, name, category, noticeCount, answeredCount]
       properties:
@@ -2056,6 +2064,8 @@ components:
         noticeCount: { type: integer }
         answeredCount: { type: integer }
     UnlistedName:
+      x-go-type: overview.UnlistedName
+      x-go-type-import: { path: readdress.app/server/internal/overview }
       type: object
       required: [name, requesterCount]
       properties:

@@ -46,17 +46,13 @@ func (s *Service) GrantAdmin(ctx context.Context, email string) error {
 // RevokeAdmin takes the admin role from rawEmail and releases their reviews. It refuses the last admin, and an
 // address that is not an admin's, so that a typing error is not reported as a success.
 func (s *Service) RevokeAdmin(ctx context.Context, rawEmail string) error {
-	email, err := parseEmail(rawEmail)
-	if err != nil {
-		return err
-	}
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		user, err := tx.LockUserByEmail(ctx, email)
-		if err != nil && !postgres.IsNotFound(err) {
-			return fmt.Errorf("lock user: %w", err)
+		user, err := lockExistingUser(ctx, tx, rawEmail)
+		if err != nil {
+			return err
 		}
 		if user.Role != db.UserRoleAdmin {
-			return apperror.New(apperror.NotFound, "no admin has the email address %s", email)
+			return apperror.New(apperror.NotFound, "no admin has the email address %s", *user.Email)
 		}
 		return s.removeAdmin(ctx, tx, user.ID, nil)
 	})

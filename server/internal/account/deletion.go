@@ -40,7 +40,7 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		if err != nil || user.DeletedAt != nil {
 			return err
 		}
-		if err := s.Requests.WithdrawOpenRequests(ctx, tx, user.ID); err != nil {
+		if err := s.Requests.WithdrawOpenRequests(ctx, tx, user.ID, s.Now()); err != nil {
 			return err
 		}
 		return s.eraseAccount(ctx, tx, user, nil)
@@ -94,11 +94,7 @@ func (s *Service) logDeletion(ctx context.Context, job *river.Job[logDeletionArg
 // IsAccountDeleted reports whether userID's account is deleted, so that a device without a valid session can erase
 // that user's draft. An unknown userID gives false, as an active account does.
 func (s *Service) IsAccountDeleted(ctx context.Context, userID uuid.UUID) (bool, error) {
-	isDeleted, err := s.Database.IsUserDeleted(ctx, userID)
-	if err != nil {
-		return false, fmt.Errorf("read deletion status: %w", err)
-	}
-	return isDeleted, nil
+	return s.Database.IsUserDeleted(ctx, userID)
 }
 
 func checkDeletionIsAllowed(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {

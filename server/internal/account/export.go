@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/ratelimit"
 )
 
 // maxExportStemLength keeps a name within the 255 bytes that file systems allow, in any script.
@@ -36,8 +37,14 @@ type ExportFile struct {
 	Path     string
 }
 
-// PrepareExport returns the contents of the caller's export.
+var exportsPerUser = ratelimit.Limit{Name: "exports per user", MaxCount: 20, Window: time.Hour}
+
+// PrepareExport returns the contents of the caller's export. It verifies each document, because an error after the
+// download has begun can only abort the connection.
 func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (Export, error) {
+	if err := s.Limiter.Consume(ctx, exportsPerUser.For(principal.UserID.String())); err != nil {
+		return Export{}, err
+	}
 	user, err := s.GetUser(ctx, principal)
 	if err != nil {
 		return Export{}, err
@@ -56,6 +63,9 @@ func (s *Service) PrepareExport(ctx context.Context, principal auth.Principal) (
 	}
 	files := make([]ExportFile, len(documents))
 	for index, stored := range documents {
+		if err := s.Documents.VerifyContent(ctx, stored); err != nil {
+			return Export{}, err
+		}
 		files[index] = ExportFile{Document: stored, Path: buildExportPath(index+1, stored)}
 	}
 	return Export{CreatedAt: s.Now(), User: user, Sessions: sessions, Requests: requests, Files: files}, nil

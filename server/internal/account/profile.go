@@ -2,7 +2,6 @@ package account
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -66,11 +65,7 @@ func (s *Service) lockOrCreateUser(
 	if err != nil {
 		return db.User{}, err
 	}
-	user, err := tx.LockOrCreateUser(ctx, db.LockOrCreateUserParams{
+	return tx.LockOrCreateUser(ctx, db.LockOrCreateUserParams{
 		ID: uuid.New(), Email: email, Locale: string(locale.Parse(string(language))), CreatedAt: s.Now(),
 	})
-	if err != nil {
-		return db.User{}, fmt.Errorf("lock or create user: %w", err)
-	}
-	return user, nil
 }

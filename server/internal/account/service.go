@@ -10,7 +10,6 @@ import (
 	"github.com/riverqueue/river"
 
 	"readdress.app/server/internal/addresschange"
-	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document"
@@ -60,7 +59,7 @@ func (s *Service) computeHMAC(purpose string, values ...string) []byte {
 func parseEmail(value string) (string, error) {
 	email, isValid := text.NormalizeEmail(value)
 	if !isValid {
-		return "", apperror.FieldErrors{"email": apperror.FieldInvalid}.Err()
+		return "", ErrInvalidEmail
 	}
 	return email, nil
 }

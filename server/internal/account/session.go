@@ -43,11 +43,7 @@ type SessionParams struct {
 
 // IssueSession starts a 30-day session for email, and creates the user if the address is new.
 // The caller has established that the session's holder controls the address.
-func (s *Service) IssueSession(ctx context.Context, email string) (Session, error) {
-	return s.startSession(ctx, email, locale.English, db.DeviceTypeUnknown)
-}
-
-func (s *Service) startSession(ctx context.Context, email string, language locale.Locale, deviceType db.DeviceType) (Session, error) {
+func (s *Service) IssueSession(ctx context.Context, email string, language locale.Locale, deviceType db.DeviceType) (Session, error) {
 	return s.SaveSession(ctx, SessionParams{
 		ID: uuid.New(), ExpiresAt: s.Now().Add(sessionLifetime), DeviceType: deviceType, Email: email, Locale: language,
 	})
@@ -117,10 +113,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (auth.Principa
 
 // SignOut ends the caller's session, with its push token. The user's other sessions continue.
 func (s *Service) SignOut(ctx context.Context, principal auth.Principal) error {
-	if err := s.Database.DeleteSession(ctx, principal.SessionID); err != nil {
-		return fmt.Errorf("delete session: %w", err)
-	}
-	return nil
+	return s.Database.DeleteSession(ctx, principal.SessionID)
 }
 
 func (s *Service) parseSessionID(token string) (uuid.UUID, error) {
@@ -142,15 +135,11 @@ func (s *Service) deriveTokenKey() []byte { return s.computeHMAC("session token 
 
 // ListSessions returns the caller's valid sessions, newest first.
 func (s *Service) ListSessions(ctx context.Context, principal auth.Principal, params paging.Params) (paging.Page[db.SessionState], error) {
-	return paging.FetchPage(params, paging.List[db.SessionState, paging.TimeKey]{
-		Limits:   paging.StandardLimits,
-		StartKey: paging.MaximumTimeKey,
-		GetKey: func(session db.SessionState) paging.TimeKey {
-			return paging.TimeKey{At: session.CreatedAt, ID: session.ID}
-		},
-		FetchItems: func(after paging.TimeKey, rowLimit int32) ([]db.SessionState, error) {
-			return s.listSessionsBefore(ctx, principal.UserID, after, rowLimit)
-		},
+	getKey := func(session db.SessionState) paging.TimeKey {
+		return paging.TimeKey{At: session.CreatedAt, ID: session.ID}
+	}
+	return paging.FetchNewestFirst(params, getKey, func(before paging.TimeKey, rowLimit int32) ([]db.SessionState, error) {
+		return s.listSessionsBefore(ctx, principal.UserID, before, rowLimit)
 	})
 }
 

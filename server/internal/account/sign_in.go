@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"crypto/rand"
-	"errors"
 	"fmt"
 	"math/big"
 	"net/netip"
@@ -12,24 +11,26 @@ import (
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/ratelimit"
-	"readdress.app/server/internal/text"
 )
 
-// The errors of a sign-in step. A rate limit's error is a *ratelimit.ExceededError.
+// The errors of a sign-in step. The sign-in page has its own text for each, also where the API's are equal.
+// A rate limit's error is a *ratelimit.ExceededError.
 var (
-	ErrInvalidEmail     = errors.New("email is not an email address")
-	ErrRecipientRefused = errors.New("the relay refused the email address")
-	ErrSendFailed       = errors.New("the verification code could not be sent")
-	ErrNoAttempt        = errors.New("the sign-in attempt has ended or never began")
-	ErrAttemptLocked    = errors.New("the sign-in attempt has too many wrong entries")
-	ErrMalformedCode    = errors.New("verificationCode is not 6 digits")
-	ErrWrongCode        = errors.New("verificationCode is wrong")
-	ErrExpiredCode      = errors.New("verificationCode has expired")
+	ErrInvalidEmail = apperror.FieldErrors{"email": apperror.FieldInvalid}.Err()
+	// ErrRecipientRefused means that the relay refused the email address.
+	ErrRecipientRefused = apperror.FieldErrors{"email": apperror.FieldInvalid}.Err()
+	ErrSendFailed       = apperror.New(apperror.Unavailable, "the verification code could not be sent")
+	ErrNoAttempt        = apperror.New(apperror.VerificationCodeExpired, "no verification code is valid: request a new one")
+	ErrAttemptLocked    = apperror.New(apperror.VerificationCodeLocked, "too many wrong codes were entered: request a new one")
+	ErrMalformedCode    = apperror.FieldErrors{"verificationCode": apperror.FieldInvalid}.Err()
+	ErrWrongCode        = apperror.FieldErrors{"verificationCode": apperror.FieldInvalid}.Err()
+	ErrExpiredCode      = apperror.New(apperror.VerificationCodeExpired, "verificationCode has expired: request a new one")
 )
 
 var (
@@ -49,8 +50,8 @@ type AuthRequest struct {
 }
 
 // IsValid reports whether the AuthRequest has a state and a PKCE S256 challenge.
-func (f AuthRequest) IsValid() bool {
-	return statePattern.MatchString(f.State) && codeChallengePattern.MatchString(f.CodeChallenge)
+func (r AuthRequest) IsValid() bool {
+	return statePattern.MatchString(r.State) && codeChallengePattern.MatchString(r.CodeChallenge)
 }
 
 // Attempt is an AuthRequest's progress for one email address.
@@ -77,14 +78,10 @@ func (s *Service) getCurrentAttempt(ctx context.Context, authRequest AuthRequest
 }
 
 func mapAttemptError(err error) error {
-	switch {
-	case err == nil:
-		return nil
-	case postgres.IsNotFound(err):
+	if postgres.IsNotFound(err) {
 		return ErrNoAttempt
-	default:
-		return fmt.Errorf("read sign-in attempt: %w", err)
 	}
+	return err
 }
 
 // maxWrongEntries locks an attempt. A new code does not reset the count.
@@ -123,9 +120,9 @@ type CodeRequest struct {
 // SendCode emails a new verification code. It never reads the users, so known and unknown addresses get the
 // same answer. It sends without the job queue, so that queued emails cannot delay a sign-in.
 func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
-	email, isValid := text.NormalizeEmail(request.Email)
-	if !isValid {
-		return ErrInvalidEmail
+	email, err := parseEmail(request.Email)
+	if err != nil {
+		return err
 	}
 	ipSubject := ratelimit.FormatIPSubject(request.ClientIP)
 	refundableCounters := []ratelimit.Counter{
@@ -138,10 +135,7 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	if err != nil {
 		return err
 	}
-	code, err := generateVerificationCode()
-	if err != nil {
-		return err
-	}
+	code := generateVerificationCode()
 	message, err := s.composeCodeEmail(email, code, request.AuthRequest, request.Locale)
 	if err != nil {
 		return err
@@ -198,12 +192,9 @@ func (s *Service) handleSendFailure(ctx context.Context, sendErr error, refundab
 	return ErrSendFailed
 }
 
-func generateVerificationCode() (string, error) {
-	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
-	if err != nil {
-		return "", fmt.Errorf("generate verification code: %w", err)
-	}
-	return fmt.Sprintf("%06d", number), nil
+func generateVerificationCode() string {
+	number, _ := rand.Int(rand.Reader, big.NewInt(1_000_000)) // rand.Reader never returns an error.
+	return fmt.Sprintf("%06d", number)
 }
 
 func (s *Service) hashVerificationCode(attemptID uuid.UUID, code string) []byte {

@@ -58,7 +58,7 @@ func (s *Service) checkCode(ctx context.Context, entry CodeEntry, onMatch func(*
 		wrongEntriesPerEmail.For(currentAttempt.Email),
 	}
 
-	// A wrong entry is returned outside the transaction, because its count must commit.
+	// entryErr is not returned from the transaction, which would roll back the count of the wrong entry.
 	var entryErr error
 	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		// The attempt and the counters stay locked while the code is compared,
@@ -121,7 +121,7 @@ func (s *Service) ExchangeAuthorizationCode(
 		return Session{}, apperror.New(apperror.InvalidAuthorizationCode,
 			"authorizationCode is unknown, used or expired, or codeVerifier does not match its challenge")
 	}
-	return s.startSession(ctx, grant.Email, locale.Parse(grant.Locale), deviceType)
+	return s.IssueSession(ctx, grant.Email, locale.Parse(grant.Locale), deviceType)
 }
 
 // completeAttempt replaces all of the AuthRequest's verification codes with one authorization code.
@@ -135,17 +135,13 @@ func (s *Service) completeAttempt(
 		return "", fmt.Errorf("delete sign-in attempts: %w", err)
 	}
 	authorizationCode := rand.Text()
-	err = tx.InsertAuthorizationCode(ctx, db.InsertAuthorizationCodeParams{
+	return authorizationCode, tx.InsertAuthorizationCode(ctx, db.InsertAuthorizationCodeParams{
 		CodeHmac:      s.hashAuthorizationCode(authorizationCode),
 		CodeChallenge: attempt.CodeChallenge,
 		Email:         attempt.Email,
 		Locale:        string(language),
 		ExpiresAt:     s.Now().Add(authorizationCodeLifetime),
 	})
-	if err != nil {
-		return "", fmt.Errorf("save authorization code: %w", err)
-	}
-	return authorizationCode, nil
 }
 
 func (s *Service) hashAuthorizationCode(authorizationCode string) []byte {

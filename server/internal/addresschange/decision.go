@@ -126,7 +126,7 @@ func (s *Service) RejectRequest(ctx context.Context, principal auth.Principal, r
 	})
 }
 
-// lockMoveForReview is lockRequestForReview after the requester's lock, which covers the other requests of the move.
+// lockMoveForReview locks the requester before the request, so the move's other requests cannot change either.
 func lockMoveForReview(ctx context.Context, tx *postgres.Tx, principal auth.Principal, requestID uuid.UUID) (db.Request, error) {
 	if err := tx.LockRequester(ctx, requestID); err != nil {
 		return db.Request{}, fmt.Errorf("lock requester: %w", err)

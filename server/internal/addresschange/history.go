@@ -17,17 +17,13 @@ import (
 
 // ListRequests returns a page of the caller's submitted requests, newest first.
 func (s *Service) ListRequests(ctx context.Context, principal auth.Principal, params paging.Params) (paging.Page[db.SubmittedRequest], error) {
-	return paging.FetchPage(params, paging.List[db.SubmittedRequest, paging.TimeKey]{
-		Limits:   paging.StandardLimits,
-		StartKey: paging.MaximumTimeKey,
-		GetKey: func(request db.SubmittedRequest) paging.TimeKey {
-			return paging.TimeKey{At: request.SubmittedAt, ID: request.ID}
-		},
-		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.SubmittedRequest, error) {
-			return s.Database.ListUserRequests(ctx, db.ListUserRequestsParams{
-				UserID: principal.UserID, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
-			})
-		},
+	getKey := func(request db.SubmittedRequest) paging.TimeKey {
+		return paging.TimeKey{At: request.SubmittedAt, ID: request.ID}
+	}
+	return paging.FetchNewestFirst(params, getKey, func(before paging.TimeKey, rowLimit int32) ([]db.SubmittedRequest, error) {
+		return s.Database.ListUserRequests(ctx, db.ListUserRequestsParams{
+			UserID: principal.UserID, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+		})
 	})
 }
 

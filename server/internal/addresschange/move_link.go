@@ -25,8 +25,8 @@ type moveLink struct {
 	notified       notifiedPeople
 }
 
-// loadMoveLink refuses a link to anything but an approved, unreplaced request of the requester's current move.
-// That stays true while request is open: no other request can be approved, and a cancellation withdraws it.
+// loadMoveLink returns an error unless the linked request is approved, unreplaced, and of the requester's current move.
+// Approval need not check again: while request is open, no other can be approved, and a cancellation withdraws request.
 func loadMoveLink(ctx context.Context, tx *postgres.Tx, request db.Request) (moveLink, error) {
 	linkedID := cmp.Or(request.CorrectsRequestID, request.ExtendsRequestID)
 	if linkedID == nil {
@@ -88,7 +88,7 @@ func isSameMove(a, b requestcontent.Content) bool {
 		a.EffectiveDate == b.EffectiveDate && a.EndDate == b.EndDate
 }
 
-// notifiedPeople is whom a move's approved requests have named to which institution.
+// notifiedPeople holds the people and the institutions of a move's approved requests.
 type notifiedPeople struct {
 	institutionIDs          []uuid.UUID
 	requesterInstitutionIDs []uuid.UUID
@@ -111,14 +111,14 @@ func loadNotifiedPeople(ctx context.Context, tx *postgres.Tx, moveID, requestID 
 	return notified, nil
 }
 
-// addToContent adds the people whom each institution of content was told of, since the new notice replaces the one
-// that named them. A correction makes the requester a customer of no institution that was told only of others.
-func (t notifiedPeople) addToContent(content requestcontent.Content, isCorrection bool) requestcontent.Content {
-	content.HouseholdMembers = addMembers(content.HouseholdMembers, t.members, content.InstitutionIDs)
+// addToContent adds the people whom earlier notices named to each institution of content, since the new notice replaces
+// those. In a correction, an institution whose earlier notices did not name the requester stays household-only.
+func (n notifiedPeople) addToContent(content requestcontent.Content, isCorrection bool) requestcontent.Content {
+	content.HouseholdMembers = addMembers(content.HouseholdMembers, n.members, content.InstitutionIDs)
 	householdOnlyIDs := content.HouseholdOnlyInstitutionIDs
 	if isCorrection {
-		householdOnlyIDs = appendMissingIDs(householdOnlyIDs, intersectIDs(content.InstitutionIDs, t.institutionIDs))
+		householdOnlyIDs = appendMissingIDs(householdOnlyIDs, intersectIDs(content.InstitutionIDs, n.institutionIDs))
 	}
-	content.HouseholdOnlyInstitutionIDs = subtractIDs(householdOnlyIDs, t.requesterInstitutionIDs)
+	content.HouseholdOnlyInstitutionIDs = subtractIDs(householdOnlyIDs, n.requesterInstitutionIDs)
 	return content
 }

@@ -2,7 +2,6 @@ package addresschange
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -21,8 +20,6 @@ type QueueFilter struct {
 	Query  string
 }
 
-type queueList = paging.List[db.QueueItem, paging.TimeKey]
-
 // ListQueue returns a page of a queue tab, or of a search.
 func (s *Service) ListQueue(ctx context.Context, principal auth.Principal, filter QueueFilter, params paging.Params) (paging.Page[db.QueueItem], error) {
 	if err := principal.RequireAdmin(); err != nil {
@@ -39,11 +36,19 @@ func (s *Service) ListQueue(ctx context.Context, principal auth.Principal, filte
 
 	switch {
 	case filter.Status == nil || filter.Query != "":
-		return paging.FetchPage(params, s.buildSearchList(ctx, filter))
+		return s.searchQueue(ctx, filter, params)
 	case *filter.Status == db.RequestStatusPending || *filter.Status == db.RequestStatusInReview:
-		return paging.FetchPage(params, s.buildOldestFirstList(ctx, *filter.Status))
+		return paging.FetchOldestFirst(params, getQueueKey, func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
+			return s.Database.ListQueueOldestFirst(ctx, db.ListQueueOldestFirstParams{
+				Status: *filter.Status, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
+			})
+		})
 	default:
-		return paging.FetchPage(params, s.buildNewestFirstList(ctx, *filter.Status))
+		return paging.FetchNewestFirst(params, getQueueKey, func(before paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
+			return s.Database.ListQueueNewestFirst(ctx, db.ListQueueNewestFirstParams{
+				Status: *filter.Status, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+			})
+		})
 	}
 }
 
@@ -52,42 +57,11 @@ func (s *Service) ListAssignedRequests(ctx context.Context, principal auth.Princ
 	if err := principal.RequireAdmin(); err != nil {
 		return paging.Page[db.QueueItem]{}, err
 	}
-	return paging.FetchPage(params, queueList{
-		Limits:   paging.StandardLimits,
-		StartKey: paging.MinimumTimeKey,
-		GetKey:   getQueueKey,
-		FetchItems: func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
-			return s.Database.ListAssignedRequests(ctx, db.ListAssignedRequestsParams{
-				AdminID: principal.UserID, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
-			})
-		},
+	return paging.FetchOldestFirst(params, getQueueKey, func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
+		return s.Database.ListAssignedRequests(ctx, db.ListAssignedRequestsParams{
+			AdminID: principal.UserID, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
+		})
 	})
-}
-
-func (s *Service) buildOldestFirstList(ctx context.Context, status db.RequestStatus) queueList {
-	return queueList{
-		Limits:   paging.StandardLimits,
-		StartKey: paging.MinimumTimeKey,
-		GetKey:   getQueueKey,
-		FetchItems: func(after paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
-			return s.Database.ListQueueOldestFirst(ctx, db.ListQueueOldestFirstParams{
-				Status: status, AfterAt: after.At, AfterID: after.ID, RowLimit: rowLimit,
-			})
-		},
-	}
-}
-
-func (s *Service) buildNewestFirstList(ctx context.Context, status db.RequestStatus) queueList {
-	return queueList{
-		Limits:   paging.StandardLimits,
-		StartKey: paging.MaximumTimeKey,
-		GetKey:   getQueueKey,
-		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.QueueItem, error) {
-			return s.Database.ListQueueNewestFirst(ctx, db.ListQueueNewestFirstParams{
-				Status: status, BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
-			})
-		},
-	}
 }
 
 func getQueueKey(item db.QueueItem) paging.TimeKey {
@@ -102,11 +76,7 @@ func (s *Service) ListQueueItemsByID(ctx context.Context, principal auth.Princip
 	if len(ids) > maxQueueItemIDCount {
 		return nil, apperror.FieldErrors{"ids": apperror.FieldTooMany}.Err()
 	}
-	items, err := s.Database.ListQueueItemsByID(ctx, ids)
-	if err != nil {
-		return nil, fmt.Errorf("list queue items: %w", err)
-	}
-	return items, nil
+	return s.Database.ListQueueItemsByID(ctx, ids)
 }
 
 // GetQueueCounts returns the size of each queue tab and of the failed-email list, without scanning requests.
@@ -114,9 +84,5 @@ func (s *Service) GetQueueCounts(ctx context.Context, principal auth.Principal) 
 	if err := principal.RequireAdmin(); err != nil {
 		return db.GetQueueCountsRow{}, err
 	}
-	counts, err := s.Database.GetQueueCounts(ctx, principal.UserID)
-	if err != nil {
-		return db.GetQueueCountsRow{}, fmt.Errorf("count requests: %w", err)
-	}
-	return counts, nil
+	return s.Database.GetQueueCounts(ctx, principal.UserID)
 }

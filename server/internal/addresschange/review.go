@@ -22,16 +22,11 @@ const maxSimilarRequestCount = 5
 // Review is a request with what only an admin may know about it.
 type Review struct {
 	postgres.RequestDetail
-	RequesterEmail   string
-	RequesterPhone   string
-	RequesterLocale  string
-	RequesterDeleted bool
-	AssigneeName     *string
+	// Context describes the requester and the assignee, and lists the documents that another account also submitted.
+	Context db.GetReviewContextRow
 	// ExpiresAt is when a request in review is released automatically.
 	ExpiresAt       *time.Time
 	AttachmentState notice.AttachmentState
-	// ReusedDocumentIDs lists the documents whose bytes another account also submitted.
-	ReusedDocumentIDs []uuid.UUID
 	// PreviousName is set when the requester's last approved request has another name.
 	PreviousName *string
 	// ActorNames maps the id of each user in the audit events to their name, unless the account was deleted.
@@ -63,16 +58,7 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		return Review{}, fmt.Errorf("read review context: %w", err)
 	}
 
-	review := Review{
-		RequestDetail:     detail,
-		RequesterEmail:    reviewContext.RequesterEmail,
-		RequesterPhone:    reviewContext.RequesterPhone,
-		RequesterLocale:   reviewContext.RequesterLocale,
-		RequesterDeleted:  reviewContext.RequesterDeleted,
-		AssigneeName:      reviewContext.AssigneeName,
-		AttachmentState:   s.Notices.GetAttachmentState(detail.Documents),
-		ReusedDocumentIDs: reviewContext.ReusedDocumentIDs,
-	}
+	review := Review{RequestDetail: detail, Context: reviewContext, AttachmentState: s.Notices.GetAttachmentState(detail.Documents)}
 	err = errors.Join(
 		json.Unmarshal(reviewContext.ActorNames, &review.ActorNames),
 		json.Unmarshal(reviewContext.RemovedFileNames, &review.RemovedFileNames))

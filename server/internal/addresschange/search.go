@@ -102,32 +102,28 @@ func buildSubstringPattern(word string) string {
 	return "%" + strings.ReplaceAll(word, "_", `\_`) + "%"
 }
 
-func (s *Service) buildSearchList(ctx context.Context, filter QueueFilter) queueList {
+func (s *Service) searchQueue(ctx context.Context, filter QueueFilter, params paging.Params) (paging.Page[db.QueueItem], error) {
 	criteria, canMatch := parseSearchQuery(filter.Query)
-	return queueList{
-		Limits:   paging.StandardLimits,
-		StartKey: paging.MaximumTimeKey,
-		GetKey:   func(item db.QueueItem) paging.TimeKey { return paging.TimeKey{At: *item.SubmittedAt, ID: item.ID} },
-		FetchItems: func(before paging.TimeKey, rowLimit int32) (items []db.QueueItem, err error) {
-			if !canMatch {
-				return nil, nil
-			}
-			err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
-				// A rare word needs the trigram index and a common one the time index, so no one plan fits.
-				if err := tx.ConfigureSearchPlanner(ctx); err != nil {
-					return err
-				}
-				items, err = tx.SearchQueue(ctx, db.SearchQueueParams{
-					RequestID: criteria.requestID, Status: filter.Status,
-					FirstPattern: criteria.firstPattern, AlternativePattern: criteria.alternativePattern,
-					SecondPattern: criteria.secondPattern, OtherPatterns: criteria.otherPatterns,
-					BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
-				})
+	getKey := func(item db.QueueItem) paging.TimeKey { return paging.TimeKey{At: *item.SubmittedAt, ID: item.ID} }
+	return paging.FetchNewestFirst(params, getKey, func(before paging.TimeKey, rowLimit int32) (items []db.QueueItem, err error) {
+		if !canMatch {
+			return nil, nil
+		}
+		err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+			// A rare word needs the trigram index and a common one the time index, so no one plan fits.
+			if err := tx.ConfigureSearchPlanner(ctx); err != nil {
 				return err
+			}
+			items, err = tx.SearchQueue(ctx, db.SearchQueueParams{
+				RequestID: criteria.requestID, Status: filter.Status,
+				FirstPattern: criteria.firstPattern, AlternativePattern: criteria.alternativePattern,
+				SecondPattern: criteria.secondPattern, OtherPatterns: criteria.otherPatterns,
+				BeforeAt: before.At, BeforeID: before.ID, RowLimit: rowLimit,
 			})
-			return items, err
-		},
-	}
+			return err
+		})
+		return items, err
+	})
 }
 
 // ReindexRequests makes the admin's search find requester's submitted requests by their current email address.

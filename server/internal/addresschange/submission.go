@@ -37,7 +37,7 @@ func (s *Service) SubmitRequest(ctx context.Context, principal auth.Principal, s
 		return apperror.FieldErrors{"extendsRequestId": apperror.FieldInvalid}.Err()
 	}
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
-		// The user's lock excludes their other submissions and account deletion, and the request's excludes orphan cleanup.
+		// Another submission, account deletion and orphan cleanup all wait for this lock.
 		requester, err := tx.LockActiveUser(ctx, principal.UserID)
 		if err != nil {
 			return err
@@ -118,13 +118,13 @@ func (s *Service) WithdrawRequest(ctx context.Context, principal auth.Principal,
 }
 
 // WithdrawOpenRequests withdraws every request of userID that is pending or in review. tx must hold the lock on that user.
-func (s *Service) WithdrawOpenRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+func (s *Service) WithdrawOpenRequests(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, now time.Time) error {
 	requests, err := tx.LockOpenUserRequests(ctx, userID)
 	if err != nil {
 		return fmt.Errorf("lock open requests: %w", err)
 	}
 	for _, request := range requests {
-		if err := saveWithdrawal(ctx, tx, request, nil, s.Now()); err != nil {
+		if err := saveWithdrawal(ctx, tx, request, nil, now); err != nil {
 			return err
 		}
 	}
@@ -143,10 +143,7 @@ func lockOwnRequest(ctx context.Context, tx *postgres.Tx, principal auth.Princip
 	if err != nil {
 		return db.Request{}, err
 	}
-	if err := principal.RequireOwner(request.UserID); err != nil {
-		return db.Request{}, err
-	}
-	return request, nil
+	return request, principal.RequireOwner(request.UserID)
 }
 
 // lockRequestToSubmit treats an unused requestID as a draft without documents, so that validation names each as missing.
@@ -214,10 +211,7 @@ func saveNextVersion(ctx context.Context, tx *postgres.Tx, requester db.User, re
 	if err := tx.InsertMatchKeys(ctx, request.ID); err != nil {
 		return fmt.Errorf("insert match keys: %w", err)
 	}
-	if err := tx.MarkDocumentsSubmitted(ctx, content.DocumentIDs); err != nil {
-		return fmt.Errorf("mark documents submitted: %w", err)
-	}
-	return nil
+	return tx.MarkDocumentsSubmitted(ctx, content.DocumentIDs)
 }
 
 const (
@@ -259,10 +253,7 @@ func validateVersion(ctx context.Context, tx *postgres.Tx, requester db.User, re
 	if err := checkDocuments(ctx, tx, fieldErrors, request, content.DocumentIDs); err != nil {
 		return requestcontent.Content{}, err
 	}
-	if err := fieldErrors.Err(); err != nil {
-		return requestcontent.Content{}, err
-	}
-	return content, nil
+	return content, fieldErrors.Err()
 }
 
 func checkRequester(ctx context.Context, tx *postgres.Tx, requester db.User, now time.Time) error {

@@ -49,7 +49,8 @@ func (h *Pages) ShowNotFound(w http.ResponseWriter, r *http.Request) {
 
 func (h *Pages) createInformationHandler(pageTemplate *template.Template, titleID string, status int) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
-		language := locale.Negotiate(r.URL.Query().Get("locale"), r.Header.Get("Accept-Language"))
+		page := h.createPage(w, r, r.URL.Query().Get("locale"))
+		language := page.language
 		view := informationView{
 			Values:        locale.Values{"Name": h.Operator.Name, "SupportEmail": h.Operator.SupportEmail},
 			RetentionRule: language.Translate("privacy.retention.untilDeletion"),
@@ -62,9 +63,7 @@ func (h *Pages) createInformationHandler(pageTemplate *template.Template, titleI
 		if h.hasExternalPrivacyPage() {
 			view.ExternalPrivacyURL = h.Operator.PrivacyURL
 		}
-		h.renderPage(w, status, pageTemplate, layoutView{
-			Locale: language, Title: language.Translate(titleID), Stylesheet: "information.css", Data: view,
-		})
+		page.renderLayout(status, pageTemplate, layoutView{Title: language.Translate(titleID), Stylesheet: "information.css", Data: view})
 	}
 }
 

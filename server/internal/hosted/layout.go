@@ -10,7 +10,6 @@ import (
 	"encoding/hex"
 	"html/template"
 	"io/fs"
-	"log/slog"
 	"net/http"
 	"net/netip"
 	"strings"
@@ -37,6 +36,19 @@ type Pages struct {
 	LogError func(*http.Request, error)
 }
 
+// page is the response to one request.
+type page struct {
+	pages    *Pages
+	writer   http.ResponseWriter
+	request  *http.Request
+	language locale.Locale
+}
+
+// createPage selects the first supported language of preferences, or else of the header Accept-Language.
+func (h *Pages) createPage(w http.ResponseWriter, r *http.Request, preferences ...string) page {
+	return page{pages: h, writer: w, request: r, language: locale.Negotiate(append(preferences, r.Header.Get("Accept-Language"))...)}
+}
+
 // Mount adds the routes of the pages and of their assets.
 func (h *Pages) Mount(router chi.Router) {
 	router.Get(assetPathPrefix+"*", serveAsset)
@@ -54,7 +66,6 @@ var templateFiles embed.FS
 
 // layoutView is the value of a template's dot.
 type layoutView struct {
-	Locale locale.Locale
 	// Theme is "light" or "dark". With any other value the page follows the system.
 	Theme string
 	Title string
@@ -63,7 +74,8 @@ type layoutView struct {
 	// OpensLinksInNewTab keeps the footer's links from replacing a page that has no back button.
 	OpensLinksInNewTab bool
 	Data               any
-	// Footer is set by renderPage.
+	// renderLayout sets Locale and Footer.
+	Locale locale.Locale
 	Footer footerView
 }
 
@@ -81,7 +93,6 @@ type Banner struct {
 	Text string
 }
 
-// createSuccessBanner returns a banner that confirms an action.
 func createSuccessBanner(text string) *Banner {
 	return &Banner{Tone: "success", Icon: "check", Text: text}
 }
@@ -91,7 +102,6 @@ func createDelayBanner(text string) *Banner {
 	return &Banner{Tone: "warning", Icon: "clock", Text: text}
 }
 
-// createFailureBanner returns a banner about a form that was not accepted.
 func createFailureBanner(text string) *Banner {
 	return &Banner{Tone: "danger", Icon: "circle-alert", Text: text}
 }
@@ -103,28 +113,29 @@ func parseTemplate(fileName string) *template.Template {
 	return template.Must(layout.ParseFS(templateFiles, "templates/layout.html.tmpl", "templates/*.partial.tmpl", "templates/"+fileName))
 }
 
-// renderPage writes the whole page, or a plain 500 if the template fails.
-func (h *Pages) renderPage(w http.ResponseWriter, status int, pageTemplate *template.Template, page layoutView) {
-	page.Footer = footerView{
-		RunBy:        page.Locale.Translate("operator.runBy", locale.Values{"Name": h.Operator.Name}),
-		SupportEmail: h.Operator.SupportEmail,
-		PrivacyURL:   h.Operator.PrivacyURL,
+// renderLayout writes the whole page, or a plain 500 if the template fails.
+func (p page) renderLayout(status int, pageTemplate *template.Template, view layoutView) {
+	operator := p.pages.Operator
+	view.Locale, view.Footer = p.language, footerView{
+		RunBy:        p.language.Translate("operator.runBy", locale.Values{"Name": operator.Name}),
+		SupportEmail: operator.SupportEmail,
+		PrivacyURL:   operator.PrivacyURL,
 	}
-	if !h.hasExternalPrivacyPage() {
-		page.Footer.PrivacyURL = config.PrivacyPath + "?locale=" + string(page.Locale)
+	if !p.pages.hasExternalPrivacyPage() {
+		view.Footer.PrivacyURL = config.PrivacyPath + "?locale=" + string(p.language)
 	}
 	var body bytes.Buffer
-	if err := pageTemplate.Execute(&body, page); err != nil {
-		slog.Error("render hosted page", "error", err)
-		http.Error(w, "internal server error", http.StatusInternalServerError)
+	if err := pageTemplate.Execute(&body, view); err != nil {
+		p.pages.LogError(p.request, err)
+		http.Error(p.writer, "internal server error", http.StatusInternalServerError)
 		return
 	}
-	header := w.Header()
+	header := p.writer.Header()
 	header.Set("Content-Type", "text/html; charset=utf-8")
-	header.Set("Content-Language", string(page.Locale))
+	header.Set("Content-Language", string(p.language))
 	header.Set("Content-Security-Policy", contentSecurityPolicy)
-	w.WriteHeader(status)
-	_, _ = body.WriteTo(w) // A write error means that the client is gone.
+	p.writer.WriteHeader(status)
+	_, _ = body.WriteTo(p.writer) // A write error means that the client is gone.
 }
 
 func (h *Pages) hasExternalPrivacyPage() bool {

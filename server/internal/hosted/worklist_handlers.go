@@ -64,25 +64,25 @@ func (h *Pages) openWorklist(r *http.Request) (notice.Worklist, error) {
 }
 
 func (h *Pages) sendWorklistLink(w http.ResponseWriter, r *http.Request) {
-	page := h.createNoticePage(w, r)
+	page := h.createPage(w, r)
 	opened, err := h.openNotice(r)
 	if err != nil {
-		page.renderLinkError(err)
+		page.renderOpeningError(err)
 		return
 	}
 	page.renderWorklistLinkResult(opened, h.Notices.SendWorklistLink(r.Context(), opened, page.language))
 }
 
 func (h *Pages) showWorklist(w http.ResponseWriter, r *http.Request) {
-	page := h.createNoticePage(w, r)
+	page := h.createPage(w, r)
 	worklist, err := h.openWorklist(r)
 	if err != nil {
-		page.renderOpeningError(r, err)
+		page.renderOpeningError(err)
 		return
 	}
 	listing, err := h.loadListing(r, worklist)
 	if err != nil {
-		page.renderOpeningError(r, err)
+		page.renderOpeningError(err)
 		return
 	}
 	page.renderWorklist(listing, nil)
@@ -91,10 +91,10 @@ func (h *Pages) showWorklist(w http.ResponseWriter, r *http.Request) {
 // answerWorklist stores each answer by itself, so one that fails does not undo the others. It renders the result and
 // does not redirect: a repeat of the POST changes nothing, and gets the same result.
 func (h *Pages) answerWorklist(w http.ResponseWriter, r *http.Request) {
-	page := h.createNoticePage(w, r)
+	page := h.createPage(w, r)
 	worklist, err := h.openWorklist(r)
 	if err != nil {
-		page.renderOpeningError(r, err)
+		page.renderOpeningError(err)
 		return
 	}
 	result := submissionResult{}
@@ -112,7 +112,7 @@ func (h *Pages) answerWorklist(w http.ResponseWriter, r *http.Request) {
 		listing, err = h.loadListing(r, worklist)
 	}
 	if err != nil {
-		page.renderWorklistError(r, err, page.createSavedBanner(result.savedCount))
+		page.renderWorklistError(err, page.createSavedBanner(result.savedCount))
 		return
 	}
 	page.renderWorklist(listing, &result)
@@ -180,7 +180,7 @@ func (h *Pages) loadListing(r *http.Request, worklist notice.Worklist) (listing 
 func (h *Pages) downloadWorklist(w http.ResponseWriter, r *http.Request) {
 	worklist, err := h.openWorklist(r)
 	if err != nil {
-		h.createNoticePage(w, r).renderOpeningError(r, err)
+		h.createPage(w, r).renderOpeningError(err)
 		return
 	}
 	w.Header().Set("Content-Type", "text/csv; charset=utf-8")

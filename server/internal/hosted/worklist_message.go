@@ -37,7 +37,7 @@ type linkView struct {
 }
 
 // renderWorklistLinkResult never shows the institution's address, since a notice can be forwarded to anyone.
-func (p noticePage) renderWorklistLinkResult(opened notice.Notice, err error) {
+func (p page) renderWorklistLinkResult(opened notice.Notice, err error) {
 	values := locale.Values{"Institution": opened.InstitutionName, "Lifetime": p.language.FormatDuration(notice.WorklistLifetime)}
 	view := worklistMessageView{Action: linkView{Label: p.language.Translate("worklist.backToNotice"), URL: opened.Path()}}
 	status, titleID := http.StatusOK, "worklist.linkNotSent.title"
@@ -57,22 +57,24 @@ func (p noticePage) renderWorklistLinkResult(opened notice.Notice, err error) {
 }
 
 // renderOpeningError explains why the path opens no notice or worklist.
-func (p noticePage) renderOpeningError(r *http.Request, err error) {
+func (p page) renderOpeningError(err error) {
 	switch {
-	case !isWorklistRoute(r):
-		p.renderLinkError(err)
-	case r.Method == http.MethodPost:
-		p.renderWorklistError(r, err, createFailureBanner(p.language.Translate("worklist.result.notSent")))
+	case !isWorklistRoute(p.request) && errors.Is(err, notice.ErrNoticeNotFound):
+		p.renderLookupForm(http.StatusNotFound, noticeView{LinkErrorKey: "notFound"})
+	case !isWorklistRoute(p.request):
+		p.renderLookupError("", err)
+	case p.request.Method == http.MethodPost:
+		p.renderWorklistError(err, createFailureBanner(p.language.Translate("worklist.result.notSent")))
 	default:
-		p.renderWorklistError(r, err, nil)
+		p.renderWorklistError(err, nil)
 	}
 }
 
 // renderWorklistError shows banner, if it is not nil, below the explanation of err.
-func (p noticePage) renderWorklistError(r *http.Request, err error, banner *Banner) {
+func (p page) renderWorklistError(err error, banner *Banner) {
 	values := locale.Values{"Lifetime": p.language.FormatDuration(notice.WorklistLifetime)}
 	view := worklistMessageView{Banner: banner, Action: linkView{Label: p.language.Translate("noticePage.lookup.title"), URL: notice.NoticesPath}}
-	worklistPath := notice.Worklist{Token: chi.URLParam(r, worklistTokenParameter)}.Path()
+	worklistPath := notice.Worklist{Token: chi.URLParam(p.request, worklistTokenParameter)}.Path()
 	var status int
 	var titleID string
 	switch {
@@ -82,7 +84,7 @@ func (p noticePage) renderWorklistError(r *http.Request, err error, banner *Bann
 	case errors.Is(err, notice.ErrWorklistExpired):
 		status, titleID = http.StatusGone, "worklist.expired.title"
 		view.Message = createDelayBanner(p.language.Translate("worklist.expired.lead", values))
-		view.Retry = p.buildRetryForm(r, true)
+		view.Retry = p.buildRetryForm(true)
 	case isNoticeClosed(err):
 		status, titleID = http.StatusNotFound, "worklist.noticeClosed.title"
 		view.Message = createFailureBanner(p.language.Translate("worklist.noticeClosed.lead"))
@@ -91,13 +93,14 @@ func (p noticePage) renderWorklistError(r *http.Request, err error, banner *Bann
 		titleID = "worklist.unavailable.title"
 		status, view.Message = p.mapErrorToBanner(err)
 		view.Action = linkView{Label: p.language.Translate("worklist.unavailable.action"), URL: worklistPath}
-		view.Retry = p.buildRetryForm(r, false)
+		view.Retry = p.buildRetryForm(false)
 	}
 	p.renderWorklistMessage(status, titleID, view)
 }
 
-// buildRetryForm returns nil unless r is a POST. Repeating an answer that was already stored changes nothing.
-func (p noticePage) buildRetryForm(r *http.Request, needsNewLink bool) *retryView {
+// buildRetryForm returns nil unless the request is a POST. Repeating an answer that was already stored changes nothing.
+func (p page) buildRetryForm(needsNewLink bool) *retryView {
+	r := p.request
 	if r.Method != http.MethodPost {
 		return nil
 	}
@@ -109,6 +112,6 @@ func (p noticePage) buildRetryForm(r *http.Request, needsNewLink bool) *retryVie
 	return retry
 }
 
-func (p noticePage) renderWorklistMessage(status int, titleID string, view worklistMessageView) {
-	p.pages.renderPage(p.writer, status, worklistMessageTemplate, layoutView{Locale: p.language, Title: p.language.Translate(titleID), Data: view})
+func (p page) renderWorklistMessage(status int, titleID string, view worklistMessageView) {
+	p.renderLayout(status, worklistMessageTemplate, layoutView{Title: p.language.Translate(titleID), Data: view})
 }

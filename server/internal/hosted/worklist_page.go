@@ -62,7 +62,7 @@ type failureView struct {
 }
 
 // renderWorklist takes a nil result for a GET.
-func (p noticePage) renderWorklist(listing worklistListing, result *submissionResult) {
+func (p page) renderWorklist(listing worklistListing, result *submissionResult) {
 	view := worklistView{
 		Lead:           p.formatWorklistLead(listing),
 		CSVPath:        listing.worklist.Path() + "/" + csvFileName,
@@ -101,11 +101,11 @@ func (p noticePage) renderWorklist(listing worklistListing, result *submissionRe
 	}
 	view.Rows = p.renderRows(listing.page.Items, failedRows)
 	title := p.language.Translate("worklist.title", locale.Values{"Institution": listing.worklist.InstitutionName})
-	p.pages.renderPage(p.writer, status, worklistTemplate, layoutView{Locale: p.language, Title: title, Stylesheet: "worklist.css", Data: view})
+	p.renderLayout(status, worklistTemplate, layoutView{Title: title, Stylesheet: "worklist.css", Data: view})
 }
 
 // formatWorklistLead states the expiry in UTC, because the clerk's time zone is unknown, and the time left rounded down.
-func (p noticePage) formatWorklistLead(listing worklistListing) string {
+func (p page) formatWorklistLead(listing worklistListing) string {
 	timeLeft := listing.worklist.ExpiresAt.Sub(listing.now)
 	for _, unit := range []time.Duration{time.Minute, time.Hour} {
 		if timeLeft >= unit {
@@ -117,7 +117,7 @@ func (p noticePage) formatWorklistLead(listing worklistListing) string {
 	})
 }
 
-func (p noticePage) formatTabLabel(tab string, noticeCount int64) string {
+func (p page) formatTabLabel(tab string, noticeCount int64) string {
 	count := strconv.FormatInt(noticeCount, 10)
 	if noticeCount == notice.MaxWorklistCount {
 		count += "+"
@@ -126,7 +126,7 @@ func (p noticePage) formatTabLabel(tab string, noticeCount int64) string {
 }
 
 // translateAnswers returns the label of each answer, and of none.
-func (p noticePage) translateAnswers() map[db.InstitutionResponse]string {
+func (p page) translateAnswers() map[db.InstitutionResponse]string {
 	labelByAnswer := map[db.InstitutionResponse]string{
 		"":                        p.language.Translate("worklist.answer.none"),
 		notice.AnswerAcknowledged: p.language.Translate("worklist.answer.acknowledged"),
@@ -143,14 +143,14 @@ func formatSubject(opened notice.Notice) string {
 }
 
 // createSavedBanner returns nil for a savedCount of 0.
-func (p noticePage) createSavedBanner(savedCount int) *Banner {
+func (p page) createSavedBanner(savedCount int) *Banner {
 	if savedCount == 0 {
 		return nil
 	}
 	return createSuccessBanner(p.language.TranslateCount("worklist.result.saved", savedCount))
 }
 
-func (p noticePage) buildFailureView(row submittedRow) failureView {
+func (p page) buildFailureView(row submittedRow) failureView {
 	failure := failureView{Subject: row.referenceCode}
 	if row.opened.Worklist != nil {
 		failure.Subject = formatSubject(row.opened)

@@ -29,12 +29,12 @@ type rowWriter struct {
 }
 
 // renderRows selects the answer that the clerk chose in each of failedRows, and otherwise the stored one.
-func (p noticePage) renderRows(notices []notice.Notice, failedRows []submittedRow) template.HTML {
+func (p page) renderRows(notices []notice.Notice, failedRows []submittedRow) template.HTML {
 	w := &rowWriter{
 		language:             p.language,
 		labelByAnswer:        p.translateAnswers(),
-		previousAddressLabel: p.language.Translate("fact.previousAddress"),
-		newAddressLabel:      p.language.Translate("fact.newAddress"),
+		previousAddressLabel: p.language.Translate("field.previousAddress"),
+		newAddressLabel:      p.language.Translate("field.newAddress"),
 		dateLabel:            p.language.Translate("worklist.column.from"),
 		answerLabel:          p.language.Translate("noticePage.responseHeading"),
 		noReferenceLabel:     p.language.Translate("worklist.noReference"),

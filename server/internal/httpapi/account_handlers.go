@@ -2,17 +2,13 @@ package httpapi
 
 import (
 	"context"
-	"errors"
-	"time"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/account"
-	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
-	"readdress.app/server/internal/ratelimit"
 )
 
 func (h *Handlers) CreateSession(ctx context.Context, request oapi.CreateSessionRequestObject) (oapi.CreateSessionResponseObject, error) {
@@ -78,38 +74,14 @@ func (h *Handlers) RequestEmailChange(
 	ctx context.Context, request oapi.RequestEmailChangeRequestObject,
 ) (oapi.RequestEmailChangeResponseObject, error) {
 	err := h.Accounts.RequestEmailChange(ctx, getPrincipal(ctx), request.Body.Email, getClientIP(ctx))
-	return oapi.RequestEmailChange204Response{}, mapCodeError(err)
+	return oapi.RequestEmailChange204Response{}, err
 }
 
 func (h *Handlers) ConfirmEmailChange(
 	ctx context.Context, request oapi.ConfirmEmailChangeRequestObject,
 ) (oapi.ConfirmEmailChangeResponseObject, error) {
 	user, err := h.Accounts.ConfirmEmailChange(ctx, getPrincipal(ctx), request.Body.VerificationCode, getClientIP(ctx))
-	if err != nil {
-		return nil, mapCodeError(err)
-	}
-	return oapi.ConfirmEmailChange200JSONResponse(toUser(user)), nil
-}
-
-// mapCodeError converts the errors of sending and checking a verification code, and returns any other as it is.
-func mapCodeError(err error) error {
-	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
-		return apperror.New(apperror.RateLimited, "a sign-in limit is reached: retry after %s", exceeded.RetryAfter.Round(time.Second))
-	}
-	switch {
-	case errors.Is(err, account.ErrRecipientRefused):
-		return apperror.FieldErrors{"email": apperror.FieldInvalid}.Err()
-	case errors.Is(err, account.ErrSendFailed):
-		return apperror.New(apperror.Unavailable, "the verification code could not be sent")
-	case errors.Is(err, account.ErrMalformedCode), errors.Is(err, account.ErrWrongCode):
-		return apperror.FieldErrors{"verificationCode": apperror.FieldInvalid}.Err()
-	case errors.Is(err, account.ErrExpiredCode), errors.Is(err, account.ErrNoAttempt):
-		return apperror.New(apperror.VerificationCodeExpired, "the session has no valid verification code: request a new one")
-	case errors.Is(err, account.ErrAttemptLocked):
-		return apperror.New(apperror.VerificationCodeLocked, "too many wrong codes were entered: request a new one")
-	default:
-		return err
-	}
+	return oapi.ConfirmEmailChange200JSONResponse(toUser(user)), err
 }
 
 func toDeviceSessions(sessions []db.SessionState, currentSessionID uuid.UUID) []oapi.DeviceSession {

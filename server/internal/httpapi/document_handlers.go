@@ -27,10 +27,7 @@ func (h *Handlers) UploadDocument(
 func (h *Handlers) DeleteDocument(
 	ctx context.Context, request oapi.DeleteDocumentRequestObject,
 ) (oapi.DeleteDocumentResponseObject, error) {
-	if err := h.Documents.DeleteDocument(ctx, getPrincipal(ctx), request.ID, request.DocumentID); err != nil {
-		return nil, err
-	}
-	return oapi.DeleteDocument204Response{}, nil
+	return oapi.DeleteDocument204Response{}, h.Documents.DeleteDocument(ctx, getPrincipal(ctx), request.ID, request.DocumentID)
 }
 
 func (h *Handlers) CopyRequestDocuments(
@@ -53,13 +50,10 @@ func (h *Handlers) GetDocumentContent(
 		return nil, err
 	}
 	file, err := h.Documents.OpenContent(ctx, document)
-	if err != nil {
-		return nil, err
-	}
 	// The response closes file.
 	return oapi.GetDocumentContent200AsteriskResponse{
 		Body: file, ContentType: document.MimeType, ContentLength: int64(document.SizeBytes),
-	}, nil
+	}, err
 }
 
 func (h *Handlers) GetDocumentPreview(

@@ -13,13 +13,19 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/ratelimit"
 )
 
 // statusClientClosedRequest labels, in logs and metrics, a request whose client stopped waiting.
 const statusClientClosedRequest = 499
 
-// writeError answers with the *apperror.Error in err, or with a generic 500 that reveals nothing of err.
+// writeError answers with the *apperror.Error or the exceeded rate limit in err, or with a generic 500 that reveals
+// nothing of err.
 func (h *Handlers) writeError(w http.ResponseWriter, r *http.Request, err error) {
+	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
+		w.Header().Set("Retry-After", exceeded.FormatRetrySeconds())
+		err = apperror.New(apperror.RateLimited, "%s", exceeded)
+	}
 	appErr, ok := errors.AsType[*apperror.Error](err)
 	if !ok && isClientGone(r) {
 		w.WriteHeader(statusClientClosedRequest)

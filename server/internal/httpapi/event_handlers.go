@@ -26,10 +26,7 @@ const (
 )
 
 func (h *Handlers) SetPushToken(ctx context.Context, request oapi.SetPushTokenRequestObject) (oapi.SetPushTokenResponseObject, error) {
-	if err := h.Notifier.RegisterToken(ctx, getPrincipal(ctx), request.Body.Token); err != nil {
-		return nil, err
-	}
-	return oapi.SetPushToken204Response{}, nil
+	return oapi.SetPushToken204Response{}, h.Notifier.RegisterToken(ctx, getPrincipal(ctx), request.Body.Token)
 }
 
 // streamEvents serves GET /events.

@@ -13,16 +13,13 @@ import (
 
 func (h *Handlers) ListInstitutions(ctx context.Context, request oapi.ListInstitutionsRequestObject) (oapi.ListInstitutionsResponseObject, error) {
 	page, err := h.Institutions.ListActiveInstitutions(ctx, paging.Params(request.Params))
-	if err != nil {
-		return nil, err
-	}
 	items := mapItems(page.Items, func(row db.ListActiveInstitutionsRow) oapi.Institution {
 		return toInstitution(db.Institution{
 			ID: row.ID, Name: row.Name, Category: row.Category, ReferenceLabel: row.ReferenceLabel, Active: true,
 			ResolvedReferenceLabel: row.ResolvedReferenceLabel, Keywords: row.Keywords,
 		})
 	})
-	return oapi.ListInstitutions200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
+	return oapi.ListInstitutions200JSONResponse{Items: items, NextCursor: page.NextCursor}, err
 }
 
 func (h *Handlers) ListAdminInstitutions(ctx context.Context, request oapi.ListAdminInstitutionsRequestObject) (oapi.ListAdminInstitutionsResponseObject, error) {
@@ -52,7 +49,7 @@ func (h *Handlers) GetInstitution(ctx context.Context, request oapi.GetInstituti
 func (h *Handlers) CreateInstitution(ctx context.Context, request oapi.CreateInstitutionRequestObject) (oapi.CreateInstitutionResponseObject, error) {
 	body := request.Body
 	row, err := h.Institutions.CreateInstitution(ctx, getPrincipal(ctx), institution.Changes{
-		Name: &body.Name, Category: (*string)(&body.Category), Email: &body.Email,
+		Name: &body.Name, Category: (*db.InstitutionCategory)(&body.Category), Email: &body.Email,
 		ReferenceLabel: body.ReferenceLabel, Keywords: body.Keywords, Active: body.Active,
 	})
 	return oapi.CreateInstitution201JSONResponse(toAdminInstitution(row)), err
@@ -61,7 +58,7 @@ func (h *Handlers) CreateInstitution(ctx context.Context, request oapi.CreateIns
 func (h *Handlers) UpdateInstitution(ctx context.Context, request oapi.UpdateInstitutionRequestObject) (oapi.UpdateInstitutionResponseObject, error) {
 	body := request.Body
 	row, err := h.Institutions.UpdateInstitution(ctx, getPrincipal(ctx), request.ID, institution.Changes{
-		Name: body.Name, Category: (*string)(body.Category), Email: body.Email,
+		Name: body.Name, Category: (*db.InstitutionCategory)(body.Category), Email: body.Email,
 		ReferenceLabel: body.ReferenceLabel, Keywords: body.Keywords, Active: body.Active,
 	})
 	return oapi.UpdateInstitution200JSONResponse(toAdminInstitution(row)), err

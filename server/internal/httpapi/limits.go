@@ -120,8 +120,6 @@ const (
 	maxConcurrentProofCalls = 16
 )
 
-var exportsPerUser = ratelimit.Limit{Name: "exports per user", MaxCount: 20, Window: time.Hour}
-
 // createConcurrencyMiddleware returns a middleware that refuses a costly call over the account's
 // limit before its body is read. It follows authenticate.
 func (h *Handlers) createConcurrencyMiddleware() func(http.Handler) http.Handler {

@@ -6,19 +6,15 @@ import (
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/paging"
-	"readdress.app/server/internal/postgres/db"
 )
 
 func (h *Handlers) ListFailedNotifications(ctx context.Context, request oapi.ListFailedNotificationsRequestObject) (oapi.ListFailedNotificationsResponseObject, error) {
 	list, err := h.Notices.ListFailedNotices(ctx, getPrincipal(ctx), paging.Params(request.Params))
-	if err != nil {
-		return nil, err
-	}
 	return oapi.ListFailedNotifications200JSONResponse{
 		Items:        mapItems(list.Items, toFailedNotification),
 		Institutions: new(mapItems(list.Institutions, toInstitutionFailureCount)),
 		NextCursor:   list.NextCursor,
-	}, nil
+	}, err
 }
 
 func (h *Handlers) ResendFailedNotifications(ctx context.Context, request oapi.ResendFailedNotificationsRequestObject) (oapi.ResendFailedNotificationsResponseObject, error) {
@@ -106,20 +102,4 @@ func (h *Handlers) MarkUnlistedNoticeSorted(ctx context.Context, request oapi.Ma
 func (h *Handlers) UnmarkUnlistedNoticeSorted(ctx context.Context, request oapi.UnmarkUnlistedNoticeSortedRequestObject) (oapi.UnmarkUnlistedNoticeSortedResponseObject, error) {
 	state, err := h.Notices.SetUnlistedSorted(ctx, getPrincipal(ctx), request.ID, false)
 	return oapi.UnmarkUnlistedNoticeSorted200JSONResponse(toUnlistedNotice(state)), err
-}
-
-func toUnlistedNotice(state db.UnlistedNoticeState) oapi.UnlistedNotice {
-	converted := oapi.UnlistedNotice{
-		ID:              state.ID,
-		RequestID:       state.RequestID,
-		InstitutionName: state.InstitutionName,
-		Progress:        oapi.Progress(notice.GetUnlistedProgress(state)),
-		IsCorrected:     state.EarlierRequestID != nil,
-		SharedAt:        state.SharedAt,
-		SortedAt:        state.SortedAt,
-	}
-	if state.CancelledAt != nil {
-		converted.IsCancelled = new(true)
-	}
-	return converted
 }

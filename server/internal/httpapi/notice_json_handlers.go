@@ -2,20 +2,15 @@ package httpapi
 
 import (
 	"encoding/json"
-	"errors"
-	"math"
 	"net/http"
-	"strconv"
 	"strings"
 	"time"
 
 	"github.com/go-chi/chi/v5"
 
-	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres/db"
-	"readdress.app/server/internal/ratelimit"
 )
 
 const (
@@ -51,7 +46,7 @@ func (h *Handlers) openNotice(r *http.Request) (notice.Notice, error) {
 func (h *Handlers) getInstitutionNotice(w http.ResponseWriter, r *http.Request) {
 	opened, err := h.openNotice(r)
 	if err != nil {
-		h.writeNoticeError(w, r, err)
+		h.writeError(w, r, err)
 		return
 	}
 	w.Header().Set("Content-Type", jsonMediaType)
@@ -61,7 +56,7 @@ func (h *Handlers) getInstitutionNotice(w http.ResponseWriter, r *http.Request) 
 func (h *Handlers) answerInstitutionNotice(w http.ResponseWriter, r *http.Request) {
 	opened, err := h.openNotice(r)
 	if err != nil {
-		h.writeNoticeError(w, r, err)
+		h.writeError(w, r, err)
 		return
 	}
 	var answer oapi.NoticeAnswer
@@ -71,28 +66,10 @@ func (h *Handlers) answerInstitutionNotice(w http.ResponseWriter, r *http.Reques
 	}
 	response := notice.Response{Kind: db.InstitutionResponse(answer.InstitutionResponse), Note: answer.InstitutionNote}
 	if err := h.Notices.RecordResponse(r.Context(), opened, response); err != nil {
-		h.writeNoticeError(w, r, err)
+		h.writeError(w, r, err)
 		return
 	}
 	h.getInstitutionNotice(w, r)
-}
-
-func (h *Handlers) writeNoticeError(w http.ResponseWriter, r *http.Request, err error) {
-	exceeded, isExceeded := errors.AsType[*ratelimit.ExceededError](err)
-	switch {
-	case isExceeded:
-		w.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(exceeded.RetryAfter.Seconds()))))
-		err = apperror.New(apperror.RateLimited, "%s", err)
-	case errors.Is(err, notice.ErrNoticeNotFound):
-		err = apperror.New(apperror.NotFound, "%s", err)
-	case errors.Is(err, notice.ErrNoticeExpired):
-		err = apperror.New(apperror.NoticeExpired, "%s", err)
-	case errors.Is(err, notice.ErrNoticeWithdrawn):
-		err = apperror.New(apperror.NoticeSuperseded, "%s", err)
-	case errors.Is(err, notice.ErrNoticeUnlisted):
-		err = apperror.New(apperror.Forbidden, "%s", err)
-	}
-	h.writeError(w, r, err)
 }
 
 func toInstitutionNotice(opened notice.Notice) oapi.InstitutionNotice {
@@ -108,10 +85,7 @@ func toInstitutionNotice(opened notice.Notice) oapi.InstitutionNotice {
 		ExpiresAt:             opened.ExpiresAt,
 		InstitutionName:       opened.InstitutionName,
 		ReferenceLabel:        summary.ReferenceLabel,
-		People:                make([]oapi.NoticePerson, len(summary.People)),
-	}
-	for index, person := range summary.People {
-		result.People[index] = oapi.NoticePerson{FullName: person.FullName, IsRequester: person.IsRequester(), CustomerReference: person.CustomerReference}
+		People:                mapItems(summary.People, toNoticePerson),
 	}
 	change := summary.Change
 	if change == nil {

@@ -177,3 +177,19 @@ func toMisdirectedRecipient(recipient notice.MisdirectedRecipient) oapi.Misdirec
 		RecipientEmail: recipient.Email, NoticeCount: len(recipient.NoticeIDs), ResponseCount: recipient.ResponseCount,
 	}
 }
+
+func toUnlistedNotice(state db.UnlistedNoticeState) oapi.UnlistedNotice {
+	converted := oapi.UnlistedNotice{
+		ID:              state.ID,
+		RequestID:       state.RequestID,
+		InstitutionName: state.InstitutionName,
+		Progress:        oapi.Progress(notice.GetUnlistedProgress(state)),
+		IsCorrected:     state.EarlierRequestID != nil,
+		SharedAt:        state.SharedAt,
+		SortedAt:        state.SortedAt,
+	}
+	if state.CancelledAt != nil {
+		converted.IsCancelled = new(true)
+	}
+	return converted
+}

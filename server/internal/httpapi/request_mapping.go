@@ -110,7 +110,7 @@ func toAuditEvent(event db.AuditEvent) oapi.AuditEvent {
 }
 
 func toReview(review addresschange.Review) oapi.Review {
-	warnings := mapItems(review.ReusedDocumentIDs, func(documentID uuid.UUID) oapi.ReviewWarning {
+	warnings := mapItems(review.Context.ReusedDocumentIDs, func(documentID uuid.UUID) oapi.ReviewWarning {
 		return oapi.ReviewWarning{Code: oapi.ReviewWarningCodeDocumentReused, DocumentID: &documentID}
 	})
 	if review.PreviousName != nil {
@@ -126,11 +126,11 @@ func toReview(review addresschange.Review) oapi.Review {
 		correctedRequest = new(toRequest(*review.CorrectedRequest))
 	}
 	return oapi.Review{
-		RequesterEmail:         review.RequesterEmail,
-		RequesterPhone:         review.RequesterPhone,
-		RequesterLocale:        oapi.Locale(review.RequesterLocale),
-		RequesterDeleted:       review.RequesterDeleted,
-		AssignedAdminName:      review.AssigneeName,
+		RequesterEmail:         review.Context.RequesterEmail,
+		RequesterPhone:         review.Context.RequesterPhone,
+		RequesterLocale:        oapi.Locale(review.Context.RequesterLocale),
+		RequesterDeleted:       review.Context.RequesterDeleted,
+		AssignedAdminName:      review.Context.AssigneeName,
 		ExpiresAt:              review.ExpiresAt,
 		AttachmentState:        oapi.AttachmentState(review.AttachmentState),
 		Warnings:               warnings,

@@ -101,7 +101,7 @@ func parseImportFile(file io.Reader) (importFile, error) {
 	return parseCSV(content)
 }
 
-func refuseUnreadableFile(cause error) error {
+func newUnreadableFileError(cause error) error {
 	return apperror.Wrap(cause, apperror.ImportUnreadable,
 		`the file is not an .xlsx workbook without a password, or UTF-8 text: choose the workbook, or save it as "CSV UTF-8"`)
 }

@@ -56,7 +56,7 @@ func decodeText(content []byte) (string, error) {
 	// The decoder replaces each invalid sequence with utf8.RuneError.
 	decoded, _, err := transform.String(textunicode.BOMOverride(textunicode.UTF8.NewDecoder()), string(content))
 	if err != nil || strings.ContainsRune(decoded, utf8.RuneError) || strings.ContainsRune(decoded, 0) {
-		return "", refuseUnreadableFile(err)
+		return "", newUnreadableFileError(err)
 	}
 	if strings.TrimSpace(decoded) == "" {
 		return "", apperror.New(apperror.FileEmpty, "the file is empty")

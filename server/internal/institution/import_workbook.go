@@ -26,13 +26,13 @@ func parseWorkbook(content []byte) (importFile, error) {
 		UnzipSizeLimit: maxUnpackedBytes, UnzipXMLSizeLimit: maxUnpackedBytes,
 	})
 	if err != nil {
-		return importFile{}, refuseUnreadableFile(err)
+		return importFile{}, newUnreadableFileError(err)
 	}
 	defer workbook.Close()
 
 	sheetNames := workbook.GetSheetList()
 	if len(sheetNames) > maxSheets {
-		return importFile{}, refuseLargeWorkbook("more than %d sheets", maxSheets)
+		return importFile{}, newLargeWorkbookError("more than %d sheets", maxSheets)
 	}
 	sheetNames = slices.DeleteFunc(sheetNames, func(name string) bool {
 		isVisible, err := workbook.GetSheetVisible(name)
@@ -40,7 +40,7 @@ func parseWorkbook(content []byte) (importFile, error) {
 	})
 	if len(sheetNames) == 0 {
 		// Another ZIP format, such as .ods or .numbers.
-		return importFile{}, refuseUnreadableFile(nil)
+		return importFile{}, newUnreadableFileError(nil)
 	}
 
 	var closest header
@@ -77,7 +77,7 @@ type sheetReader struct {
 func (r *sheetReader) openSheet(workbook *excelize.File, sheetName string) (err error) {
 	r.rowNumber = 0
 	if r.rows, err = workbook.Rows(sheetName); err != nil {
-		return refuseUnreadableFile(err)
+		return newUnreadableFileError(err)
 	}
 	return nil
 }
@@ -88,26 +88,26 @@ func (r *sheetReader) readRecord() (record, error) {
 		// A number format would only change how a name such as 1822 is displayed.
 		cells, err := r.rows.Columns(excelize.Options{RawCellValue: true})
 		if err != nil {
-			return record{}, refuseUnreadableFile(err)
+			return record{}, newUnreadableFileError(err)
 		}
 		r.byteCount++
 		for _, cell := range cells {
 			r.byteCount += len(cell) + 1
 		}
 		if r.byteCount > maxUnpackedBytes {
-			return record{}, refuseLargeWorkbook("more than %d bytes of cells", maxUnpackedBytes)
+			return record{}, newLargeWorkbookError("more than %d bytes of cells", maxUnpackedBytes)
 		}
 		if len(cells) > 0 {
 			return record{number: r.rowNumber, cells: cells}, nil
 		}
 	}
 	if err := r.rows.Error(); err != nil {
-		return record{}, refuseUnreadableFile(err)
+		return record{}, newUnreadableFileError(err)
 	}
 	return record{}, io.EOF
 }
 
-func refuseLargeWorkbook(excessFormat string, limit int) error {
+func newLargeWorkbookError(excessFormat string, limit int) error {
 	return apperror.New(apperror.ImportTooLarge, "the workbook has "+excessFormat+": copy the three columns into a new one", limit)
 }
 
@@ -128,13 +128,13 @@ const (
 func extractCheckedParts(content []byte) ([]byte, error) {
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	if err != nil {
-		return nil, refuseUnreadableFile(err)
+		return nil, newUnreadableFileError(err)
 	}
 	remainingBytes := uint64(maxUnpackedBytes)
 	for _, part := range archive.File {
 		// archive/zip returns no more than the declared size.
 		if part.UncompressedSize64 > remainingBytes {
-			return nil, refuseLargeWorkbook("more than %d bytes when unpacked", maxUnpackedBytes)
+			return nil, newLargeWorkbookError("more than %d bytes when unpacked", maxUnpackedBytes)
 		}
 		remainingBytes -= part.UncompressedSize64
 	}
@@ -150,17 +150,17 @@ func extractCheckedParts(content []byte) ([]byte, error) {
 		}
 		markup, err := unpackPart(part)
 		if err != nil {
-			return nil, refuseUnreadableFile(err)
+			return nil, newUnreadableFileError(err)
 		}
 		loadedElementCount, err := checkMarkup(markup)
 		if err != nil {
 			return nil, err
 		}
 		if totalElementCount += loadedElementCount; totalElementCount > maxLoadedElements {
-			return nil, refuseLargeWorkbook("more than %d XML elements outside its sheets", maxLoadedElements)
+			return nil, newLargeWorkbookError("more than %d XML elements outside its sheets", maxLoadedElements)
 		}
 		if err := writer.Copy(part); err != nil {
-			return nil, refuseUnreadableFile(err)
+			return nil, newUnreadableFileError(err)
 		}
 	}
 	err = writer.Close()
@@ -182,7 +182,7 @@ func checkMarkup(markup []byte) (loadedElementCount int, err error) {
 	// The decoder allocates all attributes of a tag at once, so a tag's length is checked first.
 	for tagAndText := range bytes.SplitSeq(markup, []byte("<")) {
 		if len(tagAndText) > maxStringBytes {
-			return 0, refuseLargeWorkbook("a value of more than %d bytes", maxStringBytes)
+			return 0, newLargeWorkbookError("a value of more than %d bytes", maxStringBytes)
 		}
 	}
 	decoder := xml.NewDecoder(bytes.NewReader(markup))
@@ -195,7 +195,7 @@ func checkMarkup(markup []byte) (loadedElementCount int, err error) {
 			return loadedElementCount, nil
 		}
 		if err != nil {
-			return 0, refuseUnreadableFile(err)
+			return 0, newUnreadableFileError(err)
 		}
 		switch element := token.(type) {
 		case xml.StartElement:
@@ -218,14 +218,14 @@ func checkMarkup(markup []byte) (loadedElementCount int, err error) {
 			depth--
 			isString := element.Name.Local == "si" || element.Name.Local == "is"
 			if isString && decoder.InputOffset()-stringOffset > maxStringBytes {
-				return 0, refuseLargeWorkbook("a value of more than %d bytes", maxStringBytes)
+				return 0, newLargeWorkbookError("a value of more than %d bytes", maxStringBytes)
 			}
 			if element.Name.Local == "row" && rowValueCount > maxRowValues {
-				return 0, refuseLargeWorkbook("a row of more than %d values and formulas", maxRowValues)
+				return 0, newLargeWorkbookError("a row of more than %d values and formulas", maxRowValues)
 			}
 		}
 		if depth > maxXMLDepth {
-			return 0, refuseLargeWorkbook("more than %d levels of XML", maxXMLDepth)
+			return 0, newLargeWorkbookError("more than %d levels of XML", maxXMLDepth)
 		}
 	}
 }

@@ -29,13 +29,7 @@ type Service struct {
 // ReadInstitution returns the institution, or a NotFound error. It does not check the caller's role.
 func ReadInstitution(ctx context.Context, queries *db.Queries, id uuid.UUID) (db.Institution, error) {
 	institution, err := queries.GetInstitution(ctx, id)
-	if postgres.IsNotFound(err) {
-		return db.Institution{}, apperror.New(apperror.NotFound, "no institution has the id %s", id)
-	}
-	if err != nil {
-		return db.Institution{}, fmt.Errorf("read institution: %w", err)
-	}
-	return institution, nil
+	return institution, postgres.WrapLookupError(err, "institution", id)
 }
 
 // GetInstitution returns an institution to an admin.
@@ -50,11 +44,8 @@ func (s *Service) GetInstitution(ctx context.Context, principal auth.Principal, 
 func (s *Service) CreateInstitution(ctx context.Context, principal auth.Principal, changes Changes) (db.Institution, error) {
 	var created db.Institution
 	err := s.writeInstitutions(ctx, principal, func(tx *postgres.Tx) error {
-		valid, err := applyChanges(db.Institution{Active: true}, changes)
+		valid, err := applyChanges(ctx, tx, db.Institution{Active: true}, changes)
 		if err != nil {
-			return err
-		}
-		if err := checkNameIsUnique(ctx, tx, valid); err != nil {
 			return err
 		}
 		created, err = tx.InsertInstitution(ctx, db.InsertInstitutionParams{
@@ -78,11 +69,8 @@ func (s *Service) UpdateInstitution(
 		if err != nil {
 			return err
 		}
-		valid, err := applyChanges(current, changes)
+		valid, err := applyChanges(ctx, tx, current, changes)
 		if err != nil {
-			return err
-		}
-		if err := checkNameIsUnique(ctx, tx, valid); err != nil {
 			return err
 		}
 		now := s.Now()
@@ -102,36 +90,18 @@ func (s *Service) UpdateInstitution(
 	return updated, err
 }
 
-// checkNameIsUnique refuses institution if another one has its name. Names that differ in marks are different.
-func checkNameIsUnique(ctx context.Context, tx *postgres.Tx, institution db.Institution) error {
-	storedInstitutions, err := tx.ListInstitutionsByNameKey(ctx, []string{institution.NameKey})
-	if err != nil {
-		return fmt.Errorf("list institutions by name: %w", err)
-	}
-	for _, stored := range storedInstitutions {
-		if stored.ID != institution.ID && text.FoldForIdentity(stored.Name) == text.FoldForIdentity(institution.Name) {
-			return apperror.FieldErrors{"name": apperror.FieldDuplicate}.Err()
-		}
-	}
-	return nil
-}
-
 // writeInstitutions runs one admin's write at a time, so what write reads stays true until it commits.
 func (s *Service) writeInstitutions(ctx context.Context, principal auth.Principal, write func(*postgres.Tx) error) error {
 	if err := principal.RequireAdmin(); err != nil {
 		return err
 	}
-	err := s.Database.Transact(ctx, func(tx *postgres.Tx) error {
+	return s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		if err := tx.LockInstitutionsForWrite(ctx); err != nil {
 			return err
 		}
 		push.PublishInstitutionsChange(tx)
 		return write(tx)
 	})
-	if err != nil {
-		return fmt.Errorf("write institutions: %w", err)
-	}
-	return nil
 }
 
 // pageLimits lets the app fetch the whole list in one call, and search it offline.

@@ -1,10 +1,14 @@
 package institution
 
 import (
+	"cmp"
+	"context"
+	"fmt"
 	"slices"
 	"strings"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/text"
 )
@@ -21,37 +25,29 @@ const (
 // Changes holds the fields to set. A nil field keeps its value, and an empty ReferenceLabel removes the label.
 type Changes struct {
 	Name           *string
-	Category       *string
+	Category       *db.InstitutionCategory
 	Email          *string
 	ReferenceLabel *string
 	Keywords       *[]string
 	Active         *bool
 }
 
-func applyChanges(institution db.Institution, changes Changes) (db.Institution, error) {
-	if changes.Name != nil {
-		institution.Name = *changes.Name
-	}
-	if changes.Category != nil {
-		institution.Category = db.InstitutionCategory(*changes.Category)
-	}
-	if changes.Email != nil {
-		institution.Email = *changes.Email
-	}
-	if changes.ReferenceLabel != nil {
-		institution.ReferenceLabel = changes.ReferenceLabel
-	}
-	if changes.Keywords != nil {
-		institution.Keywords = *changes.Keywords
-	}
-	if changes.Active != nil {
-		institution.Active = *changes.Active
-	}
+// applyChanges returns institution with changes, normalized, or the errors of its fields.
+func applyChanges(ctx context.Context, tx *postgres.Tx, institution db.Institution, changes Changes) (db.Institution, error) {
+	institution.Name = *cmp.Or(changes.Name, &institution.Name)
+	institution.Category = *cmp.Or(changes.Category, &institution.Category)
+	institution.Email = *cmp.Or(changes.Email, &institution.Email)
+	institution.ReferenceLabel = cmp.Or(changes.ReferenceLabel, institution.ReferenceLabel)
+	institution.Keywords = *cmp.Or(changes.Keywords, &institution.Keywords)
+	institution.Active = *cmp.Or(changes.Active, &institution.Active)
 	fieldErrors := apperror.FieldErrors{}
 	institution = validateInstitution(fieldErrors, institution)
 	institution.Keywords = validateKeywords(fieldErrors, institution.Keywords)
 	institution.KeywordsKey = text.FoldForSearch(strings.Join(institution.Keywords, " "))
-	return institution, fieldErrors.Err()
+	if err := fieldErrors.Err(); err != nil {
+		return db.Institution{}, err
+	}
+	return institution, checkNameIsUnique(ctx, tx, institution)
 }
 
 // validateKeywords returns the normalized keywords, without those that are blank or that a search cannot tell apart.
@@ -102,4 +98,18 @@ func validateInstitution(fieldErrors apperror.FieldErrors, institution db.Instit
 		}
 	}
 	return institution
+}
+
+// checkNameIsUnique refuses institution if another one has its name. Names that differ in marks are different.
+func checkNameIsUnique(ctx context.Context, tx *postgres.Tx, institution db.Institution) error {
+	storedInstitutions, err := tx.ListInstitutionsByNameKey(ctx, []string{institution.NameKey})
+	if err != nil {
+		return fmt.Errorf("list institutions by name: %w", err)
+	}
+	for _, stored := range storedInstitutions {
+		if stored.ID != institution.ID && text.FoldForIdentity(stored.Name) == text.FoldForIdentity(institution.Name) {
+			return apperror.FieldErrors{"name": apperror.FieldDuplicate}.Err()
+		}
+	}
+	return nil
 }

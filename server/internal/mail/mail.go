@@ -134,9 +134,9 @@ func Compose(operator config.Operator, recipient string, content Content) (Messa
 	return Message{To: recipient, Subject: content.Subject, Text: textBody.String(), HTML: htmlBody.String()}, nil
 }
 
-// CreateField returns a Field whose label is the catalogue entry "fact.<labelKey>".
+// CreateField returns a Field whose label is the catalogue entry "field.<labelKey>".
 func CreateField(language locale.Locale, labelKey string, lines ...string) Field {
-	return Field{Label: language.Translate("fact." + labelKey), Lines: lines}
+	return Field{Label: language.Translate("field." + labelKey), Lines: lines}
 }
 
 // CreateNewAddressField returns newAddress in postal order, emphasized.

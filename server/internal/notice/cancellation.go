@@ -14,8 +14,8 @@ import (
 )
 
 // CancelNotices stops the move's emails, closes its fraud reports, and queues a cancellation to each institution that
-// may hold one of its notices about a person of whom it has no later move. A repeat changes nothing. The caller holds
-// the requester's lock; the account may be deleted.
+// may have received one of its notices. A person who has a later move at that institution is left out. A repeat changes
+// nothing. The caller holds the requester's lock; the account may be deleted.
 func (s *Service) CancelNotices(ctx context.Context, tx *postgres.Tx, moveID uuid.UUID, now time.Time) error {
 	cancelled, err := tx.CancelMoveNotices(ctx, db.CancelMoveNoticesParams{MoveID: moveID, Now: now})
 	if err != nil {
@@ -87,21 +87,21 @@ func findPerson(stored db.Notice, key string) requestcontent.Person {
 }
 
 // selectNoticesToCancel returns the cancelled notices that the institution may still be acting on, oldest first. Each
-// of h names the person with key. It stops at a notice of an uncancelled move, which "keep the address held before"
-// would undo. The notices before that one are included if its move is cancelled later.
+// notice of h names the person with key. A notice that precedes one of an uncancelled move is left out, because a
+// cancellation tells the institution to restore an earlier address. It is returned once that move is cancelled too.
 func (h history) selectNoticesToCancel(key string) history {
 	var selected history
 	var announcedIDs []uuid.UUID
 	for _, entry := range slices.Backward(h) {
 		stored := entry.Notice
 		isCurrent := stored.SupersededAt == nil && !findPerson(stored, key).IsSuperseded
-		if stored.CancelledAt == nil && (entry.WasTold || isCurrent) {
+		if stored.CancelledAt == nil && (entry.WasNotified || isCurrent) {
 			break
 		}
 		switch {
 		case stored.Kind == db.NoticeKindCancellation && stored.IsAccepted:
 			announcedIDs = append(announcedIDs, stored.EarlierNoticeIDs...)
-		case stored.Kind != db.NoticeKindCancellation && entry.WasTold && !slices.Contains(announcedIDs, stored.ID):
+		case stored.Kind != db.NoticeKindCancellation && entry.WasNotified && !slices.Contains(announcedIDs, stored.ID):
 			selected = append(selected, entry)
 		}
 	}

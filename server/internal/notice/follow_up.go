@@ -1,6 +1,7 @@
 package notice
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"reflect"
@@ -17,6 +18,69 @@ import (
 	"readdress.app/server/internal/requestcontent"
 	"readdress.app/server/internal/text"
 )
+
+// maxReissueCount is per institution and move.
+const maxReissueCount = 2
+
+// Progress is how far a move has come at one institution. It is a value of the API's Progress.
+type Progress string
+
+// The values of Progress.
+const (
+	ProgressNeedsYou Progress = "needs_you"
+	ProgressWaiting  Progress = "waiting"
+	ProgressDone     Progress = "done"
+	ProgressClosed   Progress = "closed"
+)
+
+var progressOrder = []Progress{ProgressNeedsYou, ProgressWaiting, ProgressDone, ProgressClosed}
+
+// GetProgress returns the progress of the latest notice of a move to an institution.
+func GetProgress(state db.NoticeState) Progress {
+	switch {
+	case state.CancelledAt != nil:
+		return ProgressClosed
+	case isConfirmed(state) || state.SortedAt != nil:
+		return ProgressDone
+	case state.SupersededAt != nil:
+		return ProgressClosed
+	case state.HasValidResponse || state.Status == db.DeliveryStatusFailed:
+		return ProgressNeedsYou
+	default:
+		return ProgressWaiting
+	}
+}
+
+// CountReissuesLeft returns 0 whenever ReissueNotice would refuse.
+func CountReissuesLeft(state db.NoticeState) int {
+	if checkReissuable(state) != nil {
+		return 0
+	}
+	return maxReissueCount - int(state.ReissueCount)
+}
+
+// SelectLatest returns the last of states to each institution. states is in the order of creation.
+func SelectLatest(states []db.NoticeState) []db.NoticeState {
+	latest := make([]db.NoticeState, 0, len(states))
+	for index, state := range states {
+		if !slices.ContainsFunc(states[index+1:], func(later db.NoticeState) bool { return later.InstitutionID == state.InstitutionID }) {
+			latest = append(latest, state)
+		}
+	}
+	return latest
+}
+
+// CompareProgress orders what needs action first, and then by institution name.
+func CompareProgress(first, second db.NoticeState) int {
+	return cmp.Or(
+		cmp.Compare(slices.Index(progressOrder, GetProgress(first)), slices.Index(progressOrder, GetProgress(second))),
+		cmp.Compare(first.InstitutionNameKey, second.InstitutionNameKey),
+	)
+}
+
+func isConfirmed(state db.NoticeState) bool {
+	return state.HasValidResponse && *state.Response == db.InstitutionResponseUpdated
+}
 
 // SetSorted marks the caller's notice as dealt with by other means, or undoes that. The institution is not told.
 func (s *Service) SetSorted(ctx context.Context, principal auth.Principal, noticeID uuid.UUID, isSorted bool) (db.NoticeState, error) {
@@ -52,7 +116,7 @@ func (s *Service) changeOwnNotice(
 			return err
 		}
 		if locked.Notice.RequesterDeleted {
-			return apperror.New(apperror.Unauthenticated, "the account is deleted")
+			return postgres.ErrCallerDeleted
 		}
 		if state, err = tx.GetNoticeState(ctx, noticeID); err != nil {
 			return fmt.Errorf("read notice state: %w", err)
@@ -71,7 +135,7 @@ func (s *Service) changeOwnNotice(
 func checkUnresolved(state db.NoticeState) error {
 	switch {
 	case state.CancelledAt != nil || state.SupersededAt != nil:
-		return apperror.New(apperror.NoticeSuperseded, "the notice was replaced or cancelled")
+		return ErrNoticeWithdrawn
 	case isConfirmed(state):
 		return apperror.New(apperror.NoticeConfirmed, "the institution has confirmed the notice")
 	default:
@@ -204,7 +268,7 @@ func checkReissuable(state db.NoticeState) error {
 	case state.ReissueCount >= maxReissueCount:
 		return apperror.New(apperror.ReissueLimitReached, "the limit is %d reissues per institution and move", maxReissueCount)
 	case state.FailureCause != nil && *state.FailureCause == causeLinkRevoked:
-		// A reissue would return a link to the mailbox that the admin took it from.
+		// A reissue would send a new link to the address whose link an admin revoked.
 		return apperror.New(apperror.InvalidStatus, "only an admin can send this notice again")
 	default:
 		return nil

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/paging"
@@ -44,17 +43,13 @@ func (s *Service) ListFraudReports(
 	if err := principal.RequireAdmin(); err != nil {
 		return paging.Page[db.FraudReportItem]{}, err
 	}
-	return paging.FetchPage(params, paging.List[db.FraudReportItem, paging.TimeKey]{
-		Limits:   paging.StandardLimits,
-		StartKey: paging.MaximumTimeKey,
-		GetKey: func(report db.FraudReportItem) paging.TimeKey {
-			return paging.TimeKey{At: report.ReportedAt, ID: report.ID}
-		},
-		FetchItems: func(before paging.TimeKey, rowLimit int32) ([]db.FraudReportItem, error) {
-			return s.Database.ListOpenFraudReports(ctx, db.ListOpenFraudReportsParams{
-				AdminID: principal.UserID, BeforeTime: before.At, BeforeID: before.ID, RowLimit: rowLimit,
-			})
-		},
+	getKey := func(report db.FraudReportItem) paging.TimeKey {
+		return paging.TimeKey{At: report.ReportedAt, ID: report.ID}
+	}
+	return paging.FetchNewestFirst(params, getKey, func(before paging.TimeKey, rowLimit int32) ([]db.FraudReportItem, error) {
+		return s.Database.ListOpenFraudReports(ctx, db.ListOpenFraudReportsParams{
+			AdminID: principal.UserID, BeforeTime: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+		})
 	})
 }
 
@@ -66,11 +61,8 @@ func (s *Service) DismissFraudReport(ctx context.Context, principal auth.Princip
 	}
 	lookup := db.GetFraudReportParams{ID: reportID, AdminID: principal.UserID}
 	report, err := s.Database.GetFraudReport(ctx, lookup)
-	if postgres.IsNotFound(err) {
-		return report, apperror.New(apperror.NotFound, "no fraud report has the id %s", reportID)
-	}
 	if err != nil {
-		return report, fmt.Errorf("read fraud report: %w", err)
+		return report, postgres.WrapLookupError(err, "fraud report", reportID)
 	}
 	err = s.Database.Transact(ctx, func(tx *postgres.Tx) error {
 		locked, err := lockNotice(ctx, tx, report.NoticeID)

@@ -15,8 +15,8 @@ import (
 
 type historyEntry = db.ListNoticeHistoryRow
 
-// history is one requester's notices to one institution, oldest first. For each person, all but the last that names
-// them are superseded.
+// history is one requester's notices to one institution, oldest first. Only the last notice that names a person is
+// current for that person.
 type history []historyEntry
 
 // loadHistories returns the histories by institution id. The caller holds the user's lock, which every change of a
@@ -68,7 +68,7 @@ func (h history) getLastNotice() db.Notice {
 // listLastNotifiedID returns the id of the last notice that the institution may hold, or no id.
 func (h history) listLastNotifiedID() []uuid.UUID {
 	for _, entry := range slices.Backward(h) {
-		if entry.WasTold {
+		if entry.WasNotified {
 			return []uuid.UUID{entry.Notice.ID}
 		}
 	}
@@ -117,7 +117,7 @@ func insertNotices(ctx context.Context, tx *postgres.Tx, notices []db.InsertNoti
 }
 
 // supersession collects what later notices change in earlier ones. A notice is superseded for each person whom a later
-// notice to its institution names, and as a whole once nobody else is left.
+// notice to its institution names. It is in wholeIDs if that is all of its people, and in partial otherwise.
 type supersession struct {
 	wholeIDs []uuid.UUID
 	partial  []db.SupersedePeopleParams
@@ -176,4 +176,30 @@ func saveSupersession(ctx context.Context, tx *postgres.Tx, changes supersession
 	}
 	publishChanges(tx, locked...)
 	return nil
+}
+
+// splitPeople returns the requester, or nil if people lacks them, and the others, which is never nil.
+func splitPeople(people requestcontent.People) (requester *requestcontent.Person, members requestcontent.People) {
+	members = requestcontent.People{}
+	for _, person := range people {
+		if person.IsRequester() {
+			requester = &person
+		} else {
+			members = append(members, person)
+		}
+	}
+	return requester, members
+}
+
+// setPeople makes a new notice name people.
+func setPeople(created *db.InsertNoticesParams, people requestcontent.People) {
+	people = slices.Clone(people)
+	for index := range people {
+		people[index].IsSuperseded = false
+	}
+	requester, members := splitPeople(people)
+	created.HouseholdMembers, created.IsHouseholdOnly, created.CustomerReference = members, requester == nil, nil
+	if requester != nil {
+		created.CustomerReference = requester.CustomerReference
+	}
 }

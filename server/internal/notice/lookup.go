@@ -15,22 +15,23 @@ import (
 	"github.com/google/uuid"
 	"golang.org/x/text/unicode/norm"
 
+	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/ratelimit"
 )
 
-// The reasons for which a token is refused.
+// The reasons for which a token or a response is refused.
 var (
 	// ErrNoticeNotFound also covers a link that was revoked or has bounced.
-	ErrNoticeNotFound = errors.New("no notice has this token")
+	ErrNoticeNotFound = apperror.New(apperror.NotFound, "no notice has this token")
 	// ErrNoticeExpired also covers a deleted account, which the institution is not told of.
-	ErrNoticeExpired = errors.New("the notice has expired")
-	// ErrNoticeWithdrawn refuses a response to a replaced or cancelled notice.
-	ErrNoticeWithdrawn = errors.New("the notice was replaced or cancelled")
+	ErrNoticeExpired = apperror.New(apperror.NoticeExpired, "the notice has expired")
+	// ErrNoticeWithdrawn refuses any change of a replaced or cancelled notice.
+	ErrNoticeWithdrawn = apperror.New(apperror.NoticeSuperseded, "the notice was replaced or cancelled")
 	// ErrNoticeUnlisted refuses a response to a notice whose link the requester holds.
-	ErrNoticeUnlisted = errors.New("a notice that the requester handed over takes no response")
+	ErrNoticeUnlisted = apperror.New(apperror.Forbidden, "a notice that the requester handed over takes no response")
 	// ErrMalformedToken is returned only for a typed token, and does not count as a miss.
 	ErrMalformedToken = errors.New("the input does not have the format of a notice token")
 )

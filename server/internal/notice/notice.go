@@ -3,13 +3,14 @@ package notice
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/locale"
-	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/requestcontent"
 )
@@ -142,42 +143,6 @@ func (n Notice) FormatIntroduction(language locale.Locale) string {
 	return language.Translate(messageID, n.GetValues(language))
 }
 
-// ListChangeFields returns what a clerk needs to find the customers and change their records.
-func (n Notice) ListChangeFields(language locale.Locale) []mail.Field {
-	fields := append(n.listCustomerFields(language),
-		mail.CreateField(language, "previousAddress", address.FormatLines(n.stored.CurrentAddress, string(language))...),
-		mail.CreateNewAddressField(language, n.stored.NewAddress),
-		mail.CreateField(language, "effectiveDate", language.FormatDate(n.stored.EffectiveDate)),
-	)
-	if n.stored.EndDate != nil {
-		fields = append(fields, mail.CreateField(language, "endDate", language.FormatDate(*n.stored.EndDate), language.Translate("notice.temporary")))
-	}
-	return append(fields, n.listSupersededFields(language)...)
-}
-
-// ListCheckFields returns what the review did and did not establish.
-func (n Notice) ListCheckFields(language locale.Locale) []mail.Field {
-	approval := locale.Values{"Date": language.FormatDate(n.stored.ApprovedAt)}
-	fields := []mail.Field{
-		mail.CreateField(language, "checked", language.Translate("notice.checked", approval)),
-		mail.CreateField(language, "notChecked", language.Translate("notice.notChecked")),
-	}
-	if n.hasHouseholdMember() {
-		_, members := splitPeople(n.listPeople())
-		values := locale.Values{"Name": n.RequesterName, "Members": formatNames(members, language)}
-		fields = append(fields, mail.CreateField(language, "authority", language.Translate("notice.authority", values)))
-	}
-	return fields
-}
-
-// ListReferenceFields returns the identifiers of the request.
-func (n Notice) ListReferenceFields(language locale.Locale) []mail.Field {
-	return []mail.Field{
-		mail.CreateField(language, "referenceCode", n.ReferenceCode),
-		mail.CreateField(language, "requestId", n.stored.RequestID.String()),
-	}
-}
-
 // Summary is what a notice's page discloses, as data. The worklist, its CSV file and the JSON form are built from it.
 type Summary struct {
 	RequestID uuid.UUID
@@ -237,4 +202,35 @@ func (n Notice) Summarize() Summary {
 		}
 	}
 	return summary
+}
+
+// GetVariant names the catalogue entry, under "notice.variant", that has the notice's heading and introduction. A
+// notice is a correction whenever its addresses or dates differ from what the institution was last told.
+func (n Notice) GetVariant() string {
+	switch {
+	case len(n.earlier) == 0:
+		return "original"
+	case n.stored.Kind == db.NoticeKindCorrection || !slices.Equal(formatMove(n.earlier[0], locale.English), formatMove(n.stored, locale.English)):
+		return "correction"
+	default:
+		return "replacement"
+	}
+}
+
+// listPeople returns the people whom the institution should act on.
+func (n Notice) listPeople() requestcontent.People {
+	return postgres.ListNoticePeople(n.stored).SelectCurrent()
+}
+
+func (n Notice) hasHouseholdMember() bool {
+	_, members := splitPeople(n.listPeople())
+	return len(members) > 0
+}
+
+func (n Notice) listEarlierReferenceCodes() []string {
+	referenceCodes := make([]string, len(n.earlier))
+	for index, earlier := range n.earlier {
+		referenceCodes[index] = earlier.ReferenceCode
+	}
+	return slices.Compact(referenceCodes)
 }

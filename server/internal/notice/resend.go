@@ -5,8 +5,12 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/institution"
+	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -17,8 +21,8 @@ func (s *Service) ResendNotice(
 	ctx context.Context, principal auth.Principal, target Target, dropAttachments bool,
 ) (db.NoticeState, error) {
 	return s.changeNotice(ctx, principal, target, func(tx *postgres.Tx, locked record) error {
-		if err := checkNotSuperseded(locked); err != nil {
-			return err
+		if locked.Notice.SupersededAt != nil {
+			return ErrNoticeWithdrawn
 		}
 		delivery := locked.Delivery
 		if delivery.Status == db.DeliveryStatusQueued && (delivery.Attempts == 0 || delivery.IsSending) {
@@ -26,13 +30,6 @@ func (s *Service) ResendNotice(
 		}
 		return resendNotices(ctx, tx, principal, []record{locked}, dropAttachments, s.Now())
 	})
-}
-
-func checkNotSuperseded(locked record) error {
-	if locked.Notice.SupersededAt != nil {
-		return apperror.New(apperror.NoticeSuperseded, "the notice was replaced or cancelled")
-	}
-	return nil
 }
 
 func resendNotices(
@@ -71,10 +68,8 @@ func appendDeliveries(ctx context.Context, tx *postgres.Tx, locked []record, dro
 // the institution's current address; without, it joins the failed list.
 func (s *Service) RevokeNotice(ctx context.Context, principal auth.Principal, target Target, resend bool) (db.NoticeState, error) {
 	return s.changeNotice(ctx, principal, target, func(tx *postgres.Tx, locked record) error {
-		if resend {
-			if err := checkNotSuperseded(locked); err != nil {
-				return err
-			}
+		if resend && locked.Notice.SupersededAt != nil {
+			return ErrNoticeWithdrawn
 		}
 		return revokeNotices(ctx, tx, principal, []record{locked}, resend, s.Now())
 	})
@@ -102,4 +97,82 @@ func revokeNotices(ctx context.Context, tx *postgres.Tx, principal auth.Principa
 	}
 	resendable := filterRecords(locked, func(row record) bool { return row.Notice.SupersededAt == nil })
 	return resendNotices(ctx, tx, principal, resendable, false, now)
+}
+
+// FailedList is a page of the failed notices that need an admin's attention.
+type FailedList struct {
+	paging.Page[db.ListFailedNoticesRow]
+	// Institutions counts the whole list, by institution name.
+	Institutions []db.CountFailedNoticesByInstitutionRow
+}
+
+// ListFailedNotices returns a page of the failed list, newest first.
+func (s *Service) ListFailedNotices(ctx context.Context, principal auth.Principal, params paging.Params) (FailedList, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return FailedList{}, err
+	}
+	getKey := func(row db.ListFailedNoticesRow) paging.TimeKey {
+		return paging.TimeKey{At: row.NoticeState.UpdatedAt, ID: row.NoticeState.ID}
+	}
+	page, err := paging.FetchNewestFirst(params, getKey, func(before paging.TimeKey, rowLimit int32) ([]db.ListFailedNoticesRow, error) {
+		return s.Database.ListFailedNotices(ctx, db.ListFailedNoticesParams{
+			BeforeTime: before.At, BeforeID: before.ID, RowLimit: rowLimit,
+		})
+	})
+	if err != nil {
+		return FailedList{}, err
+	}
+	institutions, err := s.Database.CountFailedNoticesByInstitution(ctx)
+	if err != nil {
+		return FailedList{}, fmt.Errorf("count failed notices: %w", err)
+	}
+	return FailedList{Page: page, Institutions: institutions}, nil
+}
+
+// BulkResendResult is the result of ResendFailedNotices.
+type BulkResendResult struct {
+	NoticeCount  int
+	SkippedCount int
+}
+
+// ResendFailedNotices resends the failed list, or only its notices to institutionID if that is set. It skips a revoked
+// notice until its institution has another address, which keeps a new link from the revoked address.
+func (s *Service) ResendFailedNotices(ctx context.Context, principal auth.Principal, institutionID *uuid.UUID) (BulkResendResult, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return BulkResendResult{}, err
+	}
+	if institutionID != nil {
+		if _, err := institution.ReadInstitution(ctx, s.Database.Queries, *institutionID); err != nil {
+			return BulkResendResult{}, err
+		}
+	}
+	ids, err := s.Database.ListFailedNoticeIDs(ctx, institutionID)
+	if err != nil {
+		return BulkResendResult{}, fmt.Errorf("list failed notices: %w", err)
+	}
+
+	now, skippedCount := s.Now(), 0
+	failedCount, err := s.changeNoticesInBatches(ctx, ids, isInFailedList, func(tx *postgres.Tx, failed []record) error {
+		resendable := filterRecords(failed, func(row record) bool {
+			return !hasFailureCause(row.Delivery, causeLinkRevoked) ||
+				hasOtherAddress(row.Notice.RecipientEmail, row.InstitutionEmail)
+		})
+		skippedCount += len(failed) - len(resendable)
+		return resendNotices(ctx, tx, principal, resendable, false, now)
+	})
+	return BulkResendResult{NoticeCount: failedCount - skippedCount, SkippedCount: skippedCount}, err
+}
+
+func isInFailedList(row record) bool {
+	return row.Delivery.Status == db.DeliveryStatusFailed && !row.Delivery.IsArchived
+}
+
+// DismissNotice takes a failed notice off the failed list. It stays failed, and can still be resent.
+func (s *Service) DismissNotice(ctx context.Context, principal auth.Principal, target Target) (db.NoticeState, error) {
+	return s.changeNotice(ctx, principal, target, func(tx *postgres.Tx, locked record) error {
+		if status := locked.Delivery.Status; status != db.DeliveryStatusFailed {
+			return apperror.New(apperror.InvalidStatus, "dismiss requires the status failed, not %s", status)
+		}
+		return tx.ArchiveDeliveries(ctx, []uuid.UUID{locked.Notice.ID})
+	})
 }

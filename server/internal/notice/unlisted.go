@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/locale"
@@ -65,7 +64,7 @@ func (s *Service) ShareUnlistedNotice(ctx context.Context, principal auth.Princi
 	var shared SharedNotice
 	_, err := s.changeUnlistedNotice(ctx, principal, id, func(tx *postgres.Tx, requester db.User, state db.UnlistedNoticeState) error {
 		if state.SupersededAt != nil || (state.CancelledAt != nil && state.SharedAt == nil) {
-			return apperror.New(apperror.NoticeSuperseded, "the notice was replaced or cancelled")
+			return ErrNoticeWithdrawn
 		}
 		now, token := s.Now(), deriveUnlistedToken(s.SessionSecret, id)
 		state.TokenExpiresAt = new(now.Add(tokenLifetime))
@@ -90,7 +89,7 @@ func (s *Service) SetUnlistedSorted(ctx context.Context, principal auth.Principa
 			return nil
 		}
 		if state.CancelledAt != nil || state.SupersededAt != nil {
-			return apperror.New(apperror.NoticeSuperseded, "the notice was replaced or cancelled")
+			return ErrNoticeWithdrawn
 		}
 		params := db.SetUnlistedNoticeSortedAtParams{ID: id}
 		if isSorted {
@@ -110,12 +109,8 @@ func (s *Service) changeUnlistedNotice(
 		if err != nil {
 			return err
 		}
-		state, err = tx.GetUnlistedNoticeState(ctx, id)
-		if postgres.IsNotFound(err) {
-			return apperror.New(apperror.NotFound, "no unlisted notice has the id %s", id)
-		}
-		if err != nil {
-			return fmt.Errorf("read unlisted notice: %w", err)
+		if state, err = tx.GetUnlistedNoticeState(ctx, id); err != nil {
+			return postgres.WrapLookupError(err, "unlisted notice", id)
 		}
 		if err := principal.RequireOwner(state.UserID); err != nil {
 			return err

@@ -31,7 +31,7 @@ func (o Overview) WriteCSV(output io.Writer) error {
 		rows = append(rows, []string{"rejectionReasons", string(reason.Reason), strconv.Itoa(reason.RejectedCount)})
 	}
 	for _, rate := range o.LowestAnswerRates {
-		name := spreadsheet.FormatText(rate.Institution.Name)
+		name := spreadsheet.FormatText(rate.Name)
 		rows = append(rows,
 			[]string{"lowestAnswerRates.noticeCount", name, strconv.Itoa(rate.NoticeCount)},
 			[]string{"lowestAnswerRates.answeredCount", name, strconv.Itoa(rate.AnsweredCount)},

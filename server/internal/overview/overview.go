@@ -39,42 +39,50 @@ type Service struct {
 	activityLoads singleflight.Group
 }
 
-// Overview holds the figures of one period.
+// Overview holds the figures of one period. It and the types of its lists are the API's schemas of the same names.
 type Overview struct {
-	SubmittedCount, ApprovedCount, RejectedCount int
+	SubmittedCount int `json:"submittedCount"`
+	ApprovedCount  int `json:"approvedCount"`
+	RejectedCount  int `json:"rejectedCount"`
 	// The waits are nil without a decision.
-	MedianWaitSeconds, P90WaitSeconds          *int
-	NoticeCount, AnsweredCount, ConfirmedCount int
+	MedianWaitSeconds *int `json:"medianWaitSeconds"`
+	P90WaitSeconds    *int `json:"p90WaitSeconds"`
+	NoticeCount       int  `json:"noticeCount"`
+	AnsweredCount     int  `json:"answeredCount"`
+	ConfirmedCount    int  `json:"confirmedCount"`
 	// ConfirmedShare is ConfirmedCount / NoticeCount, or nil without a notice.
-	ConfirmedShare    *float64
-	RequestsPerDay    []DayCount
-	RejectionReasons  []ReasonCount
-	LowestAnswerRates []AnswerRate
-	UnlistedNames     []UnlistedName
+	ConfirmedShare    *float64       `json:"confirmedShare"`
+	RequestsPerDay    []DayCount     `json:"requestsPerDay"`
+	RejectionReasons  []ReasonCount  `json:"rejectionReasons"`
+	LowestAnswerRates []AnswerRate   `json:"lowestAnswerRates"`
+	UnlistedNames     []UnlistedName `json:"unlistedNames"`
 }
 
 // DayCount is the number of submissions on a date of the form 2006-01-02.
 type DayCount struct {
-	Date           string
-	SubmittedCount int
+	Date           string `json:"date"`
+	SubmittedCount int    `json:"submittedCount"`
 }
 
 // ReasonCount is the number of rejections with one reason.
 type ReasonCount struct {
-	Reason        db.RejectReason
-	RejectedCount int
+	Reason        db.RejectReason `json:"reason"`
+	RejectedCount int             `json:"rejectedCount"`
 }
 
 // AnswerRate is how many of its notices an institution answered.
 type AnswerRate struct {
-	Institution                db.ListDirectoryRow
-	NoticeCount, AnsweredCount int
+	InstitutionID uuid.UUID              `json:"institutionId"`
+	Name          string                 `json:"name"`
+	Category      db.InstitutionCategory `json:"category"`
+	NoticeCount   int                    `json:"noticeCount"`
+	AnsweredCount int                    `json:"answeredCount"`
 }
 
 // UnlistedName is a name that is not in the directory, with the number of accounts that asked for it.
 type UnlistedName struct {
-	Name           string
-	RequesterCount int
+	Name           string `json:"name"`
+	RequesterCount int    `json:"requesterCount"`
 }
 
 // GetOverview returns the figures of period to an admin.
@@ -181,18 +189,18 @@ func rankAnswerRates(responses []db.CountResponsesByInstitutionRow, directory []
 	for _, counts := range responses {
 		countsByID[counts.InstitutionID] = counts
 	}
-	var rates []AnswerRate
+	rates := []AnswerRate{}
 	for _, institution := range directory {
 		counts := countsByID[institution.ID]
 		if institution.Active && counts.NoticeCount >= minRankedNoticeCount && counts.AnsweredCount < counts.NoticeCount {
-			rates = append(rates, AnswerRate{institution, int(counts.NoticeCount), int(counts.AnsweredCount)})
+			rates = append(rates, AnswerRate{institution.ID, institution.Name, institution.Category, int(counts.NoticeCount), int(counts.AnsweredCount)})
 		}
 	}
 	slices.SortFunc(rates, func(a, b AnswerRate) int {
 		return cmp.Or(
 			cmp.Compare(a.AnsweredCount*b.NoticeCount, b.AnsweredCount*a.NoticeCount),
 			cmp.Compare(b.NoticeCount, a.NoticeCount),
-			cmp.Compare(a.Institution.Name, b.Institution.Name),
+			cmp.Compare(a.Name, b.Name),
 		)
 	})
 	return rates[:min(len(rates), maxRankingLength)]
@@ -207,7 +215,7 @@ func selectUnlistedNames(names []db.CountUnlistedNamesRow, directory []db.ListDi
 			isListed[text.FoldForSearch(keyword)] = true
 		}
 	}
-	var selected []UnlistedName
+	selected := []UnlistedName{}
 	for _, row := range names {
 		if len(selected) < maxRankingLength && !isListed[text.FoldForSearch(row.Name)] {
 			selected = append(selected, UnlistedName{row.Name, int(row.RequesterCount)})

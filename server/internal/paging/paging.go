@@ -24,9 +24,6 @@ type Limits struct {
 	Maximum int
 }
 
-// StandardLimits applies to every list but the institutions.
-var StandardLimits = Limits{Default: 20, Maximum: 100}
-
 // Page is one page of a list. NextCursor is nil on the last page.
 type Page[Item any] struct {
 	Items      []Item
@@ -53,6 +50,19 @@ type List[Item, Key any] struct {
 	GetKey   func(Item) Key
 	// FetchItems returns at most rowLimit items that sort after the key.
 	FetchItems func(after Key, rowLimit int32) ([]Item, error)
+}
+
+// timeListLimits applies to FetchOldestFirst and FetchNewestFirst.
+var timeListLimits = Limits{Default: 20, Maximum: 100}
+
+// FetchOldestFirst is FetchPage for a list in ascending order of time.
+func FetchOldestFirst[Item any](params Params, getKey func(Item) TimeKey, fetchItems func(after TimeKey, rowLimit int32) ([]Item, error)) (Page[Item], error) {
+	return FetchPage(params, List[Item, TimeKey]{Limits: timeListLimits, StartKey: MinimumTimeKey, GetKey: getKey, FetchItems: fetchItems})
+}
+
+// FetchNewestFirst is FetchPage for a list in descending order of time.
+func FetchNewestFirst[Item any](params Params, getKey func(Item) TimeKey, fetchItems func(before TimeKey, rowLimit int32) ([]Item, error)) (Page[Item], error) {
+	return FetchPage(params, List[Item, TimeKey]{Limits: timeListLimits, StartKey: MaximumTimeKey, GetKey: getKey, FetchItems: fetchItems})
 }
 
 // FetchPage validates params and returns the page that they select.

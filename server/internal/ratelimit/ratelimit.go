@@ -5,8 +5,10 @@ import (
 	"context"
 	"encoding/binary"
 	"fmt"
+	"math"
 	"net/netip"
 	"slices"
+	"strconv"
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -51,7 +53,12 @@ type ExceededError struct {
 }
 
 func (e *ExceededError) Error() string {
-	return fmt.Sprintf("rate limit exceeded: retry after %s", e.RetryAfter)
+	return fmt.Sprintf("rate limit exceeded: retry after %s seconds", e.FormatRetrySeconds())
+}
+
+// FormatRetrySeconds returns RetryAfter rounded up, as the header Retry-After takes it.
+func (e *ExceededError) FormatRetrySeconds() string {
+	return strconv.Itoa(int(math.Ceil(e.RetryAfter.Seconds())))
 }
 
 // Limiter enforces limits exactly, also for concurrent callers.

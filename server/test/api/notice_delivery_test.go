@@ -183,7 +183,7 @@ func TestEmailInterruptedByCrashSkipsRetryDelay(t *testing.T) {
 	testserver.ExpectEqual(t, "attempts", f.waitForDelivery(queued.RequestID, oapi.NotificationStatusSent).Attempts, 2)
 }
 
-func TestSweepFailsANotificationWhoseJobWasDiscarded(t *testing.T) {
+func TestDeliveryWhoseJobWasDiscardedIsMarkedFailed(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	f.updateWaitingJob("state = 'discarded', finalized_at = now()")
@@ -194,7 +194,7 @@ func TestSweepFailsANotificationWhoseJobWasDiscarded(t *testing.T) {
 	testserver.ExpectEqual(t, "failureCause", *notification.FailureCause, oapi.FailureCauseInterrupted)
 }
 
-func TestSweepLeavesANotificationThatWaitsForARetry(t *testing.T) {
+func TestDeliveryThatWaitsForRetryIsNotMarkedFailed(t *testing.T) {
 	f := startFixture(t, withDefaultRetryDelays)
 	queued := f.queueNoticeForRetry()
 	testserver.RequireNoError(t, f.Notices.FailAbandonedDeliveries(t.Context()))

@@ -111,7 +111,7 @@ func TestReminderThatIsBeingSentDoesNotBlockAccountDeletion(t *testing.T) {
 	testserver.ExpectEqual(t, "status of the link", f.getNoticePage(getNoticePath(f.getLastEmailTo(f.bank.Email))).StatusCode, http.StatusGone)
 }
 
-func TestOneSweepRemindsMoreNoticesThanABatchHolds(t *testing.T) {
+func TestQueueRemindersCoversMoreNoticesThanOneBatch(t *testing.T) {
 	f := startFixture(t)
 	institutionIDs := createInstitutions(f, 17)
 	for range 6 {

@@ -11,6 +11,7 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/test/smtpsink"
 	"readdress.app/server/test/testserver"
 )
@@ -106,10 +107,10 @@ func TestOverviewMatchesWorkedExample(t *testing.T) {
 			{Date: "2030-03-07"}, {Date: "2030-03-08"}, {Date: "2030-03-09", SubmittedCount: 1}, {Date: "2030-03-10", SubmittedCount: 1},
 		},
 		RejectionReasons: []oapi.ReasonCount{
-			{Reason: oapi.RejectReasonInvalidDocument, RejectedCount: 1}, {Reason: oapi.RejectReasonAddressMismatch, RejectedCount: 1},
+			{Reason: db.RejectReasonInvalidDocument, RejectedCount: 1}, {Reason: db.RejectReasonAddressMismatch, RejectedCount: 1},
 		},
 		LowestAnswerRates: []oapi.AnswerRate{
-			{InstitutionID: f.utility.ID, Name: "City Water", Category: f.utility.Category, NoticeCount: 3, AnsweredCount: 1},
+			{InstitutionID: f.utility.ID, Name: "City Water", Category: db.InstitutionCategory(f.utility.Category), NoticeCount: 3, AnsweredCount: 1},
 		},
 		UnlistedNames: []oapi.UnlistedName{{Name: "Alder Gym", RequesterCount: 3}, {Name: "Oak Dental", RequesterCount: 1}},
 	})

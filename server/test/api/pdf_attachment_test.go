@@ -66,7 +66,7 @@ func TestPDFWithAScriptThatCannotBeRenderedIsNotAttached(t *testing.T) {
 	f.admin.Post(approvePath, approvalWithAttachments).ExpectError(http.StatusUnprocessableEntity, apperror.AttachmentsFailed)
 }
 
-func TestUncheckedPDFIsNotAttachedUntilTheSweepHasCheckedIt(t *testing.T) {
+func TestUncheckedPDFIsNotAttachedUntilPeriodicJobHasCheckedIt(t *testing.T) {
 	f := startFixture(t)
 	requestID, approvePath := f.openRequestWithDocument(samplefile.PDFWithJavaScript("Bill"))
 	f.forgetPDFAttachments()

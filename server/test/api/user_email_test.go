@@ -95,7 +95,7 @@ func TestAdminsOwnRequestCausesADigestOnlyForTheOthers(t *testing.T) {
 	testserver.ExpectEqual(t, "digest counts", counts, []int{0, 1})
 }
 
-func TestConcurrentSweepsSendOneDigest(t *testing.T) {
+func TestConcurrentDigestJobsSendOneDigest(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()
 	f.Clock.Advance(time.Hour)

@@ -18,7 +18,9 @@ import (
 
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/test/samplefile"
 	"readdress.app/server/test/serverprocess"
 	"readdress.app/server/test/smtpsink"
@@ -164,7 +166,7 @@ func (d *deployment) issueSession(email string) *testserver.Client {
 	accounts := &account.Service{
 		Database: d.database, Now: time.Now, SessionSecret: d.environment["SESSION_SECRET"],
 	}
-	session, err := accounts.IssueSession(d.t.Context(), email)
+	session, err := accounts.IssueSession(d.t.Context(), email, locale.English, db.DeviceTypeUnknown)
 	testserver.RequireNoError(d.t, err)
 	client := d.createAnonymousClient()
 	client.Token, client.UserID, client.Email = session.Token, session.User.ID, email

@@ -10,6 +10,8 @@ import (
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/test/samplefile"
 )
 
@@ -38,7 +40,7 @@ func (c *Client) ConnectTo(baseURL string) *Client {
 // SignIn starts a session for email. A new user has no name or phone yet.
 func (s *Server) SignIn(email string) *Client {
 	s.T.Helper()
-	session, err := s.Accounts.IssueSession(s.T.Context(), email)
+	session, err := s.Accounts.IssueSession(s.T.Context(), email, locale.English, db.DeviceTypeUnknown)
 	RequireNoError(s.T, err)
 	client := s.CreateAnonymousClient()
 	client.Token, client.UserID, client.Email = session.Token, session.User.ID, email

@@ -11,24 +11,24 @@
   font-weight: 700;
 }
 
-.facts {
+.fields {
   padding-block: 4px;
 }
 
-.facts > div {
+.fields > div {
   padding: 12px 0;
 }
 
-.facts > div + div {
+.fields > div + div {
   border-top: 1px solid var(--border);
 }
 
-.facts dt {
+.fields dt {
   color: var(--secondary);
   font-size: 0.8125rem;
 }
 
-.facts .emphasized dd {
+.fields .emphasized dd {
   font-weight: 700;
 }
 

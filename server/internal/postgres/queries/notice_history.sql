@@ -1,11 +1,11 @@
 -- name: ListNoticeHistory :many
--- was_told is true if the institution holds the notice, or may hold it.
+-- was_notified is true if the institution holds the notice, or may hold it.
 SELECT sqlc.embed(notices), requests.move_id, (notices.is_accepted OR EXISTS (
     SELECT FROM deliveries
     WHERE deliveries.notice_id = notices.id AND deliveries.recipient_email = institutions.email
         AND deliveries.failure_cause IS DISTINCT FROM 'bounced'
         AND (deliveries.is_sending OR deliveries.was_interrupted OR deliveries.sent_at IS NOT NULL)
-))::boolean AS was_told
+))::boolean AS was_notified
 FROM requests
 JOIN notices ON notices.request_id = requests.id
 JOIN institutions ON institutions.id = notices.institution_id

@@ -1,14 +1,112 @@
 package hosted
 
 import (
+	"cmp"
 	"errors"
 	"net/http"
 	"net/url"
 
+	"github.com/go-chi/chi/v5"
+
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/ratelimit"
+	"readdress.app/server/internal/text"
 )
+
+func (h *Pages) mountSignInPages(router chi.Router) {
+	router.Get(signInPath, h.showSignInStep)
+	router.Post(signInPath, h.submitSignInForm)
+	// The app reads the code from this page's URL. The page itself does nothing with it.
+	router.Get(signInCompletePath, func(w http.ResponseWriter, r *http.Request) {
+		h.createSignInPage(w, r).renderCompletion()
+	})
+}
+
+// showSignInStep changes nothing, so a reload shows the current step and sends no email.
+func (h *Pages) showSignInStep(w http.ResponseWriter, r *http.Request) {
+	page := h.createSignInPage(w, r)
+	if !page.authRequest.IsValid() {
+		page.renderInvalidLink()
+		return
+	}
+	view := r.URL.Query().Get(viewParameter)
+	attempt, hasAttempt := h.findAttempt(r, page)
+	switch {
+	case !hasAttempt || view == viewChangeEmail:
+		page.renderEmailStep(attempt.Email, signInFeedback{})
+	case view == viewCodeResent:
+		page.renderCodeStep(attempt, signInFeedback{Banner: createSuccessBanner(page.language.Translate("signIn.code.resent"))})
+	default:
+		page.renderCodeStep(attempt, signInFeedback{})
+	}
+}
+
+func (h *Pages) submitSignInForm(w http.ResponseWriter, r *http.Request) {
+	page := h.createSignInPage(w, r)
+	switch {
+	case !page.authRequest.IsValid() || r.ParseForm() != nil:
+		page.renderInvalidLink()
+	case r.PostForm.Has("verificationCode"):
+		h.verifyCode(r, page)
+	default:
+		h.sendCode(r, page)
+	}
+}
+
+func (h *Pages) sendCode(r *http.Request, page signInPage) {
+	typedEmail, isResend := r.PostForm.Get("email"), r.PostForm.Has("resend")
+	err := h.Accounts.SendCode(r.Context(), account.CodeRequest{
+		AuthRequest: page.authRequest, Email: typedEmail, Locale: page.language, ClientIP: h.GetClientIP(r.Context()),
+	})
+	if err == nil {
+		view := ""
+		if isResend {
+			view = viewCodeResent
+		}
+		http.Redirect(page.writer, r, page.buildURL(view), http.StatusSeeOther)
+		return
+	}
+
+	// A user who already has a code for this address can still enter it.
+	email, _ := text.NormalizeEmail(typedEmail)
+	attempt, hasAttempt := h.findAttempt(r, page)
+	hasCode := hasAttempt && attempt.Email == email
+	feedback := page.mapSendError(err, hasCode)
+	if hasCode {
+		page.renderCodeStep(attempt, feedback)
+		return
+	}
+	page.renderEmailStep(typedEmail, feedback)
+}
+
+func (h *Pages) verifyCode(r *http.Request, page signInPage) {
+	authorizationCode, err := h.Accounts.VerifyCode(r.Context(), account.CodeEntry{
+		AuthRequest: page.authRequest, Code: r.PostForm.Get("verificationCode"), Locale: page.language, ClientIP: h.GetClientIP(r.Context()),
+	})
+	if err == nil {
+		query := url.Values{"code": {authorizationCode}, "state": {page.authRequest.State}}
+		http.Redirect(page.writer, r, signInCompletePath+"?"+query.Encode(), http.StatusSeeOther)
+		return
+	}
+
+	attempt, hasAttempt := h.findAttempt(r, page)
+	feedback := page.mapEntryError(err, attempt.RemainingEntryCount)
+	if hasAttempt {
+		page.renderCodeStep(attempt, feedback)
+		return
+	}
+	page.renderEmailStep("", feedback)
+}
+
+// findAttempt reports no attempt after a database error too, since the email step works from any state.
+func (h *Pages) findAttempt(r *http.Request, page signInPage) (account.Attempt, bool) {
+	attempt, err := h.Accounts.GetAttempt(r.Context(), page.authRequest)
+	if err != nil && !errors.Is(err, account.ErrNoAttempt) {
+		h.LogError(r, err)
+	}
+	return attempt, err == nil
+}
 
 const (
 	signInPath         = "/sign-in"
@@ -24,10 +122,8 @@ var signInTemplate = parseTemplate("sign_in.html.tmpl")
 // signInPage renders the steps of one AuthRequest. All of its state is in the URL and the database, so it needs no
 // cookie and survives a restart of the web view.
 type signInPage struct {
-	pages       *Pages
-	writer      http.ResponseWriter
+	page
 	authRequest account.AuthRequest
-	language    locale.Locale
 	mode        string
 	theme       string
 }
@@ -49,10 +145,8 @@ type signInView struct {
 func (h *Pages) createSignInPage(w http.ResponseWriter, r *http.Request) signInPage {
 	query := r.URL.Query()
 	return signInPage{
-		pages:       h,
-		writer:      w,
+		page:        h.createPage(w, r, query.Get("locale")),
 		authRequest: account.AuthRequest{State: query.Get("state"), CodeChallenge: query.Get("code_challenge")},
-		language:    locale.Negotiate(query.Get("locale"), r.Header.Get("Accept-Language")),
 		mode:        query.Get("mode"),
 		theme:       query.Get("theme"),
 	}
@@ -117,16 +211,15 @@ func (p signInPage) renderInvalidLink() {
 
 func (p signInPage) renderCompletion() {
 	p.render("signIn.complete.title", signInView{
-		signInFeedback: signInFeedback{status: http.StatusOK},
-		Icon:           "check",
-		Tone:           "success",
-		Lead:           p.language.Translate("signIn.complete.lead"),
+		Icon: "check",
+		Tone: "success",
+		Lead: p.language.Translate("signIn.complete.lead"),
 	})
 }
 
 func (p signInPage) render(titleID string, view signInView) {
-	p.pages.renderPage(p.writer, view.status, signInTemplate, layoutView{
-		Locale: p.language, Theme: p.theme, Title: p.language.Translate(titleID), OpensLinksInNewTab: true, Data: view,
+	p.renderLayout(cmp.Or(view.status, http.StatusOK), signInTemplate, layoutView{
+		Theme: p.theme, Title: p.language.Translate(titleID), OpensLinksInNewTab: true, Data: view,
 	})
 }
 
@@ -135,6 +228,7 @@ const remainingEntryWarningCount = 2
 
 // signInFeedback is what a step says about the form that was just submitted.
 type signInFeedback struct {
+	// status is 0 for http.StatusOK.
 	status     int
 	FieldError string
 	Banner     *Banner
@@ -144,20 +238,6 @@ func createFieldFeedback(text string) signInFeedback {
 	return signInFeedback{status: http.StatusUnprocessableEntity, FieldError: text}
 }
 
-func createWarningFeedback(status int, text string) signInFeedback {
-	return signInFeedback{status: status, Banner: createDelayBanner(text)}
-}
-
-func createFailureFeedback(status int, text string) signInFeedback {
-	return signInFeedback{status: status, Banner: createFailureBanner(text)}
-}
-
-func (p signInPage) createResendFeedback() signInFeedback {
-	text := p.language.Translate("signIn.code.resent")
-	return signInFeedback{status: http.StatusOK, Banner: createSuccessBanner(text)}
-}
-
-// mapSendError has the status 500 for an error that is unexpected.
 func (p signInPage) mapSendError(err error, hasCode bool) signInFeedback {
 	translate := p.language.Translate
 	switch {
@@ -166,13 +246,12 @@ func (p signInPage) mapSendError(err error, hasCode bool) signInFeedback {
 	case errors.Is(err, account.ErrRecipientRefused) && !hasCode:
 		return createFieldFeedback(translate("signIn.error.recipientRefused"))
 	case errors.Is(err, account.ErrRecipientRefused), errors.Is(err, account.ErrSendFailed):
-		return createFailureFeedback(http.StatusServiceUnavailable, translate("signIn.error.sendFailed"))
+		return signInFeedback{status: http.StatusServiceUnavailable, Banner: createFailureBanner(translate("signIn.error.sendFailed"))}
 	default:
 		return p.mapCommonError(err, "signIn.error.sendThrottled")
 	}
 }
 
-// mapEntryError has the status 500 for an error that is unexpected.
 func (p signInPage) mapEntryError(err error, remainingEntryCount int) signInFeedback {
 	translate := p.language.Translate
 	switch {
@@ -189,18 +268,20 @@ func (p signInPage) mapEntryError(err error, remainingEntryCount int) signInFeed
 	}
 }
 
+// mapCommonError logs an unexpected error, whose banner is generic.
 func (p signInPage) mapCommonError(err error, throttledMessageID string) signInFeedback {
 	translate := p.language.Translate
 	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
 		delay := p.language.FormatDuration(exceeded.RetryAfter)
-		return createWarningFeedback(http.StatusTooManyRequests, translate(throttledMessageID, locale.Values{"Delay": delay}))
+		return signInFeedback{status: http.StatusTooManyRequests, Banner: createDelayBanner(translate(throttledMessageID, locale.Values{"Delay": delay}))}
 	}
 	switch {
 	case errors.Is(err, account.ErrAttemptLocked):
-		return createFailureFeedback(http.StatusTooManyRequests, translate("signIn.locked.lead"))
+		return signInFeedback{status: http.StatusTooManyRequests, Banner: createFailureBanner(translate("signIn.locked.lead"))}
 	case errors.Is(err, account.ErrNoAttempt):
-		return createWarningFeedback(http.StatusUnprocessableEntity, translate("signIn.error.attemptEnded"))
+		return signInFeedback{status: http.StatusUnprocessableEntity, Banner: createDelayBanner(translate("signIn.error.attemptEnded"))}
 	default:
-		return createFailureFeedback(http.StatusInternalServerError, translate("signIn.error.server"))
+		p.pages.LogError(p.request, err)
+		return signInFeedback{status: http.StatusInternalServerError, Banner: createFailureBanner(translate("signIn.error.server"))}
 	}
 }

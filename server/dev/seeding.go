@@ -39,7 +39,7 @@ func prepareDatabase(ctx context.Context, cfg config.Config, sink *smtpsink.Sink
 	return nil
 }
 
-// seedThroughTemporaryServer runs no sweeps, and retries after seedRetryDelay, so that an email fails at once.
+// seedThroughTemporaryServer runs no periodic jobs, and retries after seedRetryDelay, so that an email fails at once.
 func seedThroughTemporaryServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink) error {
 	cfg.MailRetryDelays = slices.Repeat([]time.Duration{seedRetryDelay}, len(cfg.MailRetryDelays))
 	server, err := openDevServer(ctx, cfg, sink, true)

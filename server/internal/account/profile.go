@@ -10,10 +10,9 @@ import (
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/requestcontent"
 	"readdress.app/server/internal/text"
 )
-
-const maxFullNameLength = 120
 
 // ProfileUpdate holds the fields to change. A nil field keeps its value.
 type ProfileUpdate struct {
@@ -33,7 +32,7 @@ func (s *Service) UpdateProfile(ctx context.Context, principal auth.Principal, u
 	params := db.UpdateUserProfileParams{ID: principal.UserID, Locale: update.Locale}
 	fieldErrors := apperror.FieldErrors{}
 	if update.FullName != nil {
-		params.FullName = new(text.ValidateName(fieldErrors, "fullName", *update.FullName, maxFullNameLength))
+		params.FullName = new(text.ValidateName(fieldErrors, "fullName", *update.FullName, requestcontent.MaxNameLength))
 	}
 	if update.Phone != nil {
 		params.Phone = new(validatePhone(fieldErrors, *update.Phone))

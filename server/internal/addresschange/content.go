@@ -11,7 +11,6 @@ import (
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/apperror"
-	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/requestcontent"
 	"readdress.app/server/internal/text"
 )
@@ -87,7 +86,7 @@ func normalizeCustomerReferences(fieldErrors apperror.FieldErrors, path string, 
 			continue
 		}
 		key = institutionID.String()
-		references[key] = text.ValidateLine(fieldErrors, path+"."+key, value, 0, notice.MaxCustomerReferenceLength)
+		references[key] = text.ValidateLine(fieldErrors, path+"."+key, value, 0, requestcontent.MaxCustomerReferenceLength)
 	}
 	return references
 }
@@ -190,11 +189,6 @@ func normalizeUnlistedNames(fieldErrors apperror.FieldErrors, input []string) []
 	return names
 }
 
-const (
-	maxHouseholdMemberCount = 7
-	maxMemberNameLength     = 120
-)
-
 func getMemberPath(index int, field string) string {
 	return fmt.Sprintf("householdMembers.%d.%s", index, field)
 }
@@ -223,7 +217,7 @@ func normalizeMembers(fieldErrors apperror.FieldErrors, content requestcontent.C
 	for index, input := range content.HouseholdMembers {
 		namePath := getMemberPath(index, "fullName")
 		member := requestcontent.HouseholdMember{
-			FullName:       text.ValidateName(fieldErrors, namePath, input.FullName, maxMemberNameLength),
+			FullName:       text.ValidateName(fieldErrors, namePath, input.FullName, requestcontent.MaxNameLength),
 			InstitutionIDs: normalizeIDSubset(fieldErrors, getMemberPath(index, "institutionIds"), input.InstitutionIDs, content.InstitutionIDs),
 		}
 		member.CustomerReferences = normalizeCustomerReferences(

@@ -231,7 +231,7 @@ func validateVersion(ctx context.Context, tx *postgres.Tx, requester db.User, re
 	fieldErrors := apperror.FieldErrors{}
 	checkRequesterIsNotMember(fieldErrors, content.HouseholdMembers, requester.FullName)
 	content = link.notified.addToContent(content, link.isCorrection)
-	content = normalizeContent(fieldErrors, content, max(maxHouseholdMemberCount, len(link.notified.members)))
+	content = normalizeContent(fieldErrors, content, max(requestcontent.MaxHouseholdMemberCount, len(link.notified.members)))
 	if !link.hasEffectiveDate(content.EffectiveDate) {
 		validateEffectiveDate(fieldErrors, content.EffectiveDate, now)
 	}

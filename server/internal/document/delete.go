@@ -144,7 +144,7 @@ func (s *Service) finishInterruptedWrites(ctx context.Context, cutoff time.Time)
 const (
 	// retentionBatchSize bounds the moves of one transaction, and so the time for which their requesters are locked.
 	retentionBatchSize = 50
-	// maxRetentionBatchCount bounds the removal jobs of one call, behind which those of an account deletion wait.
+	// maxRetentionBatchCount bounds the removal jobs of one call, since those of an account deletion share their queue.
 	maxRetentionBatchCount = 20
 )
 

@@ -14,14 +14,11 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/proof"
+	"readdress.app/server/internal/requestcontent"
 	"readdress.app/server/internal/text"
 )
 
-const (
-	maxCheckedDocumentCount = 30
-	maxHouseholdNameCount   = 7
-	maxHouseholdNameLength  = 120
-)
+const maxCheckedDocumentCount = 30
 
 // ProofQuery is what a requester has typed so far.
 type ProofQuery struct {
@@ -94,12 +91,12 @@ func validateProofQuery(query ProofQuery) error {
 	if len(query.DocumentIDs) > maxCheckedDocumentCount {
 		fieldErrors.Add("documentIds", apperror.FieldTooMany)
 	}
-	if len(query.HouseholdNames) > maxHouseholdNameCount {
+	if len(query.HouseholdNames) > requestcontent.MaxHouseholdMemberCount {
 		fieldErrors.Add("householdNames", apperror.FieldTooMany)
 		return fieldErrors.Err()
 	}
 	for index, name := range query.HouseholdNames {
-		text.ValidateLine(fieldErrors, fmt.Sprintf("householdNames.%d", index), name, 0, maxHouseholdNameLength)
+		text.ValidateLine(fieldErrors, fmt.Sprintf("householdNames.%d", index), name, 0, requestcontent.MaxNameLength)
 	}
 	return fieldErrors.Err()
 }

@@ -42,7 +42,8 @@ func (s *Service) spoolFile(ctx context.Context, content io.Reader) (*blob.Spool
 }
 
 // putFile stores a file of the document documentID, whose row may not exist yet or may be deleted meanwhile. The
-// caller passes the result to finishWrite once the row is certain to be committed or absent. Otherwise DeleteOrphans does.
+// caller passes the result to finishWrite once it knows whether that row was committed. After a crash or an unknown
+// commit result, DeleteOrphans calls finishWrite.
 func (s *Service) putFile(
 	ctx context.Context, documentID uuid.UUID, key string, content *io.SectionReader,
 ) (db.DocumentWrite, error) {

@@ -103,8 +103,8 @@ type inspectedFile struct {
 	properties decode.Properties
 }
 
-// addDocuments records all files or none. Files are durable before their rows exist, so an acknowledged
-// document is always whole.
+// addDocuments records all files or none. It stores each file before it inserts the row, so a
+// crash leaves no row without its file.
 func (s *Service) addDocuments(
 	ctx context.Context, principal auth.Principal, requestID uuid.UUID, files []inspectedFile,
 ) ([]db.Document, error) {

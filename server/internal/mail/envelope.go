@@ -48,7 +48,12 @@ func (s *SMTPSender) buildEnvelope(message Message) (envelope, error) {
 	if s.replyTo != nil {
 		root.header.Set("Reply-To", s.replyTo.String())
 	}
-	root.header.AddRaw([]byte("Subject: " + encodeSubject(message.Subject) + "\r\n"))
+	if encoded := encodeSubject(message.Subject); encoded == message.Subject {
+		root.header.Set("Subject", encoded)
+	} else {
+		// Set folds plain text, but would leave encoded words on one line of up to 998 characters.
+		root.header.AddRaw([]byte("Subject: " + encoded + "\r\n"))
+	}
 	root.header.Set("Message-ID", "<"+message.MessageID+">")
 	root.header.Set(OriginalMessageIDHeader, "<"+message.MessageID+">")
 	root.header.Set("Auto-Submitted", "auto-generated")

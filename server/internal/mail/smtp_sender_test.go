@@ -88,6 +88,23 @@ func TestAnyScriptArrivesIntact(t *testing.T) {
 	}
 }
 
+func TestLongSubjectIsFolded(t *testing.T) {
+	const maxLineLength = 100
+	for _, name := range []string{"Maya Okafor", "José Muñoz", "=?Maya"} {
+		sink, smtpConfig := startSink(t, smtpsink.Options{})
+		message := createMessage()
+		message.Subject = strings.Repeat(name+", ", 100) + "end"
+
+		received := deliverMessage(t, sink, createSender(t, smtpConfig), message)
+
+		for line := range bytes.Lines(received.Raw) {
+			if len(line) > maxLineLength {
+				t.Errorf("%s: a line has %d characters, expected at most %d", name, len(line), maxLineLength)
+			}
+		}
+	}
+}
+
 func TestLineBreakInSubjectAddsNoHeader(t *testing.T) {
 	sink, smtpConfig := startSink(t, smtpsink.Options{})
 	message := createMessage()
@@ -100,17 +117,26 @@ func TestLineBreakInSubjectAddsNoHeader(t *testing.T) {
 	}
 }
 
-func TestMessageCarriesItsIDAndReplyTo(t *testing.T) {
+func TestMessageHasGivenMessageID(t *testing.T) {
 	sink, smtpConfig := startSink(t, smtpsink.Options{})
-	smtpConfig.ReplyTo = "help@readdress.example"
 	message := createMessage()
 	message.MessageID = "fixed@readdress.example"
 
 	header := deliverMessage(t, sink, createSender(t, smtpConfig), message).Header
 
-	expected := []string{"<fixed@readdress.example>", "<help@readdress.example>"}
-	if diff := cmp.Diff(expected, []string{header.Get("Message-ID"), header.Get("Reply-To")}); diff != "" {
-		t.Error(diff)
+	if actual, expected := header.Get("Message-ID"), "<fixed@readdress.example>"; actual != expected {
+		t.Errorf("Message-ID = %q, expected %q", actual, expected)
+	}
+}
+
+func TestMessageHasConfiguredReplyTo(t *testing.T) {
+	sink, smtpConfig := startSink(t, smtpsink.Options{})
+	smtpConfig.ReplyTo = "help@readdress.example"
+
+	header := deliverMessage(t, sink, createSender(t, smtpConfig), createMessage()).Header
+
+	if actual, expected := header.Get("Reply-To"), "<help@readdress.example>"; actual != expected {
+		t.Errorf("Reply-To = %q, expected %q", actual, expected)
 	}
 }
 

@@ -159,7 +159,7 @@ func (s *Service) startSending(ctx context.Context, tx *postgres.Tx, locked reco
 	if err != nil {
 		return mail.Message{}, err
 	}
-	// A bounce is accepted by its Message-ID alone, so that has the random delivery.ID, which no requester sees.
+	// Anyone who knows the Message-ID can forge a bounce, so it contains the random delivery.ID, which no requester sees.
 	message.MessageID = mail.FormatMessageID(s.PublicURL, "notice", delivery.ID, delivery.Sequence)
 	err = tx.StartDeliveryAttempt(ctx, db.StartDeliveryAttemptParams{
 		NoticeID:        delivery.NoticeID,
@@ -268,7 +268,7 @@ func (s *Service) storeDeliveryStatus(
 		NoticeID: locked.Notice.ID,
 		Sequence: locked.Delivery.Sequence,
 		Attempts: max(locked.Delivery.Attempts, outcome.attempts),
-		// A job that finds its notice superseded has made no attempt, so IsSending is left from a process that died.
+		// With causeSuperseded this job has sent nothing, so a true IsSending was set by a process that died mid-send.
 		IsInterrupted: outcome.cause == mail.Interrupted || (outcome.cause == causeSuperseded && locked.Delivery.IsSending),
 		Now:           now,
 	}

@@ -143,9 +143,6 @@ func checkUnresolved(state db.NoticeState) error {
 	}
 }
 
-// MaxCustomerReferenceLength is in code points.
-const MaxCustomerReferenceLength = 64
-
 // Reissue has the new references. A person whose reference is blank keeps theirs.
 type Reissue struct {
 	RequesterReference string
@@ -217,7 +214,7 @@ func validateReissue(input Reissue) ([]referenceChange, error) {
 	fieldErrors := apperror.FieldErrors{}
 	var changes []referenceChange
 	addChange := func(personKey, personPath, referencePath, value string) {
-		if reference := text.ValidateLine(fieldErrors, referencePath, value, 0, MaxCustomerReferenceLength); reference != "" {
+		if reference := text.ValidateLine(fieldErrors, referencePath, value, 0, requestcontent.MaxCustomerReferenceLength); reference != "" {
 			changes = append(changes, referenceChange{personKey: personKey, reference: reference, personPath: personPath})
 		}
 	}

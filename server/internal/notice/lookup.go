@@ -26,7 +26,7 @@ import (
 var (
 	// ErrNoticeNotFound also covers a link that was revoked or has bounced.
 	ErrNoticeNotFound = apperror.New(apperror.NotFound, "no notice has this token")
-	// ErrNoticeExpired also covers a deleted account, which the institution is not told of.
+	// ErrNoticeExpired is also returned after account deletion, so that the institution cannot infer the deletion.
 	ErrNoticeExpired = apperror.New(apperror.NoticeExpired, "the notice has expired")
 	// ErrNoticeWithdrawn refuses any change of a replaced or cancelled notice.
 	ErrNoticeWithdrawn = apperror.New(apperror.NoticeSuperseded, "the notice was replaced or cancelled")

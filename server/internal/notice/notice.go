@@ -21,7 +21,7 @@ const NoticesPath = "/notices"
 // Notice is everything that one institution may know of a request. The email and the page are built from it alone,
 // so neither can reveal another institution or the requester's contact details.
 type Notice struct {
-	// Token is empty if the notice was opened through Worklist, so that WorklistLifetime also bounds that access.
+	// Token is empty if the notice was opened through Worklist, since it would give access beyond WorklistLifetime.
 	Token           string
 	ExpiresAt       time.Time
 	InstitutionName string

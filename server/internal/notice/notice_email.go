@@ -64,7 +64,7 @@ func (e noticeEmail) buildChange(hasAttachments bool) mail.Content {
 	}
 }
 
-// buildCancellation prints no address: the previous one was never verified.
+// buildCancellation prints no address: the requester typed CurrentAddress, and nobody has verified it.
 func (e noticeEmail) buildCancellation() mail.Content {
 	subjectKey := "cancellation.subject"
 	if e.notice.stored.RequesterDeleted {

@@ -14,14 +14,13 @@ import (
 // EventType is a value of the API's EventType schema.
 type EventType string
 
-// The event types.
+// The event types. The trigger on users publishes one more, user_changed.
 const (
 	EventReady               EventType = "ready"
 	EventPush                EventType = "push"
 	EventRequestChanged      EventType = "request_changed"
 	EventDocumentChanged     EventType = "document_changed"
 	EventInstitutionsChanged EventType = "institutions_changed"
-	EventUserChanged         EventType = "user_changed"
 )
 
 // Kind is a value of the API's PushKind schema.

@@ -11,6 +11,13 @@ import (
 	"readdress.app/server/internal/text"
 )
 
+// The limits on the people of a request. A length is in code points.
+const (
+	MaxHouseholdMemberCount    = 7
+	MaxNameLength              = 120
+	MaxCustomerReferenceLength = 64
+)
+
 // Content is the API's RequestContent schema and the value of request_versions.content. A version that was stored
 // before a field was added has that field's zero value.
 type Content struct {
@@ -96,11 +103,6 @@ func (p People) ListNames() []string {
 	return names
 }
 
-// HasRequesterAt reports whether the requester is a customer of the institution.
-func (c Content) HasRequesterAt(institutionID uuid.UUID) bool {
-	return slices.Contains(c.InstitutionIDs, institutionID) && !slices.Contains(c.HouseholdOnlyInstitutionIDs, institutionID)
-}
-
 // ListPeople returns the customers of the institution.
 func (c Content) ListPeople(institutionID uuid.UUID, requesterName string) People {
 	var people People
@@ -111,7 +113,7 @@ func (c Content) ListPeople(institutionID uuid.UUID, requesterName string) Peopl
 		}
 		people = append(people, person)
 	}
-	if c.HasRequesterAt(institutionID) {
+	if slices.Contains(c.InstitutionIDs, institutionID) && !slices.Contains(c.HouseholdOnlyInstitutionIDs, institutionID) {
 		addPerson(RequesterKey, requesterName, c.CustomerReferences)
 	}
 	for _, member := range c.HouseholdMembers {

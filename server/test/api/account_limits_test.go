@@ -4,6 +4,7 @@ import (
 	"context"
 	"io"
 	"net/http"
+	"strconv"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -211,6 +212,19 @@ func TestExportOverTheHourlyLimitIsRefusedForAnHour(t *testing.T) {
 
 	f.Clock.Advance(time.Hour)
 	getExport(f.requester).ExpectSuccess()
+}
+
+func TestExceededRateLimitStatesRetryAfter(t *testing.T) {
+	f := startFixture(t)
+	for range maxHourlyExports {
+		getExport(f.requester).ExpectSuccess()
+	}
+	f.Clock.Advance(59 * time.Minute)
+
+	retrySeconds, err := strconv.Atoi(getExport(f.requester).Header.Get("Retry-After"))
+
+	testserver.RequireNoError(t, err)
+	testserver.ExpectEqual(t, "is within the remaining minute", retrySeconds > 0 && retrySeconds <= 60, true)
 }
 
 func TestSocketOverTheLimitIsClosed(t *testing.T) {

@@ -64,12 +64,16 @@ func TestLastAdminCannotBeRevoked(t *testing.T) {
 	expectErrorCode(t, server.Accounts.RevokeAdmin(t.Context(), admin.Email), apperror.LastAdmin)
 }
 
-func TestRoleCommandsRefuseAMistypedAddress(t *testing.T) {
+func TestGrantAdminRefusesInvalidAddress(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t)
 
-	expectErrorCode(t, server.Accounts.GrantAdmin(t.Context(), "priya@example"), apperror.ValidationFailed)
-	expectErrorCode(t, server.Accounts.RevokeAdmin(t.Context(), "nobody@example.com"), apperror.NotFound)
+	expectErrorCode(t, testserver.Start(t).Accounts.GrantAdmin(t.Context(), "priya@example"), apperror.ValidationFailed)
+}
+
+func TestRevokeAdminRefusesUnknownAddress(t *testing.T) {
+	t.Parallel()
+
+	expectErrorCode(t, testserver.Start(t).Accounts.RevokeAdmin(t.Context(), "nobody@example.com"), apperror.NotFound)
 }
 
 func TestLastAdminCannotDeleteTheirAccount(t *testing.T) {

@@ -1,14 +1,21 @@
 package api_test
 
 import (
+	"context"
+	"errors"
+	"io"
 	"net/http"
 	"os"
+	"sync/atomic"
 	"testing"
 
 	"github.com/google/uuid"
 
+	"readdress.app/server/internal/app"
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/blob"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/test/samplefile"
 	"readdress.app/server/test/testserver"
 )
@@ -114,6 +121,34 @@ func TestUploadToANewDraftRepairsASubmittedDocument(t *testing.T) {
 	f.requester.UploadDocument(uuid.New(), samplefile.JPEG())
 
 	testserver.ExpectEqual(t, "content", f.admin.Get(getContentPath(uploaded.ID)).Body, samplefile.JPEG())
+}
+
+// deletingStore deletes the document with targetKey when its file is opened, as a concurrent call could.
+type deletingStore struct {
+	blob.Store
+	database  *postgres.Database
+	targetKey atomic.Value
+}
+
+func (s *deletingStore) Open(ctx context.Context, key string) (io.ReadCloser, error) {
+	if key == s.targetKey.Load() {
+		_, err := s.database.Pool.Exec(ctx, "DELETE FROM documents WHERE storage_path = $1", key)
+		return nil, errors.Join(err, blob.ErrNotFound)
+	}
+	return s.Store.Open(ctx, key)
+}
+
+func TestUploadSucceedsWhileDocumentWithSameBytesIsDeleted(t *testing.T) {
+	store := &deletingStore{}
+	f := startFixture(t, testserver.WithDependencies(func(dependencies *app.Dependencies) {
+		store.Store, store.database, dependencies.Blobs = dependencies.Blobs, dependencies.Database, store
+	}))
+	_, deletedID := f.storeDocument()
+	store.targetKey.Store(getStorageKey(deletedID))
+
+	uploaded := f.requester.UploadDocument(uuid.New(), samplefile.JPEG())
+
+	testserver.ExpectEqual(t, "content", f.requester.Get(getContentPath(uploaded.ID)).Body, samplefile.JPEG())
 }
 
 func TestRepairRendersAFailedPreviewAgain(t *testing.T) {

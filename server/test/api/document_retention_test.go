@@ -64,7 +64,7 @@ func TestRetentionErasesOriginalPreviewRenderedPagesAndText(t *testing.T) {
 	_, err = f.Database.GetDocumentText(t.Context(), documentID)
 	testserver.ExpectEqual(t, "has text", err == nil, false)
 	f.Clock.Advance(25 * time.Hour)
-	// The sweep removes the file of the upload that openRequestWithDocument leaves unsubmitted.
+	// DeleteOrphans removes the file of the upload that openRequestWithDocument leaves unsubmitted.
 	testserver.RequireNoError(t, f.Documents.DeleteOrphans(t.Context()))
 	f.waitUntilStorageIsEmpty()
 }

@@ -94,7 +94,7 @@ func TestReturningToTheEarlierResponseChangesNothingThatTheRequesterReads(t *tes
 func TestReportedNoticeShowsTheUsualReminderTime(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendReportedNotice()
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 	testserver.ExpectEqual(t, "remindedAt", f.getMoveNotification(sent.request.ID).RemindedAt, new(f.Clock.Now()))
 }
 
@@ -102,7 +102,7 @@ func TestAdminReadsNoFraudReportOnTheirOwnRequest(t *testing.T) {
 	f := startFixture(t)
 	f.requester = f.CreateAdmin("Priya Shah")
 	sent := f.sendNotice()
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 	expected := f.requester.GetReview(sent.request.ID)
 	f.respondToNotice(sent.path, "suspected_fraud", fraudNote)
 

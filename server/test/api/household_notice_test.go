@@ -43,7 +43,7 @@ func TestEachNoticeNamesOnlyItsInstitutionsPeople(t *testing.T) {
 func TestReminderAndCancellationNameTheSamePeople(t *testing.T) {
 	f := startFixture(t).addSchool()
 	request := f.approveAndSend(f.prepareFamily())
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 	reminder := f.expectNotice(f.school.Email, []string{daughterName, sonName}, []string{partnerName})
 	postCancellation(f.requester, request.ID).ExpectSuccess()
 	cancellation := f.expectNotice(f.school.Email, []string{daughterName, sonName, "STU-4471"}, []string{partnerName, "Alder Grove"})
@@ -179,7 +179,7 @@ func TestPassedEndDateSendsNoEmail(t *testing.T) {
 	f := startFixture(t)
 	submission, _ := f.prepareTemporaryMove()
 	f.respondToNotice(f.sendNoticeFor(submission).path, "updated", "")
-	f.sweepRemindersAfter(200 * 24 * time.Hour)
+	f.sendRemindersAfter(200 * 24 * time.Hour)
 	f.expectBankEmailCount(1)
 }
 

@@ -25,7 +25,7 @@ func TestCancelledMoveGetsNoReminder(t *testing.T) {
 	postCancellation(f.requester, f.sendNotice().request.ID).ExpectSuccess()
 	f.waitForIdleJobs()
 
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 
 	f.expectBankEmailCount(2)
 }

@@ -49,8 +49,8 @@ func (f fixture) sendSorted(method string, requestID uuid.UUID) testserver.Respo
 	return f.requester.Send(method, "/notifications/"+f.getMoveNotification(requestID).ID.String()+"/sorted", nil)
 }
 
-// sweepRemindersAfter advances the clock, runs the sweep, and waits for the emails.
-func (f fixture) sweepRemindersAfter(duration time.Duration) {
+// sendRemindersAfter advances the clock, runs the reminder job, and waits for the emails.
+func (f fixture) sendRemindersAfter(duration time.Duration) {
 	f.T.Helper()
 	f.Clock.Advance(duration)
 	testserver.RequireNoError(f.T, f.Notices.QueueReminders(f.T.Context()))

@@ -13,19 +13,19 @@ import (
 func TestUnansweredNoticeGetsOneReminderAfterTheDelay(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
-	f.sweepRemindersAfter(reminderDelay - time.Minute)
+	f.sendRemindersAfter(reminderDelay - time.Minute)
 	f.expectBankEmailCount(1)
 
-	f.sweepRemindersAfter(time.Minute)
+	f.sendRemindersAfter(time.Minute)
 	testserver.ExpectEqual(t, "remindedAt", f.getMoveNotification(sent.request.ID).RemindedAt, new(f.Clock.Now()))
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 	f.expectBankEmailCount(2)
 }
 
 func TestReminderHasItsOwnMessageIDAndBothLinksWork(t *testing.T) {
 	f := startFixture(t, testserver.WithEnvironment("NOTICE_REMINDER_DELAY", "2h"))
 	sent := f.sendNotice()
-	f.sweepRemindersAfter(2 * time.Hour)
+	f.sendRemindersAfter(2 * time.Hour)
 
 	reminder := f.waitForEmailTo(f.bank.Email, 2)
 	testserver.ExpectEqual(t, "subject", reminder.Subject, "Reminder: "+sent.email.Subject)
@@ -48,7 +48,7 @@ func TestReminderIsSkippedUnlessNoticeAwaitsResponse(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			f := startFixture(t)
 			change(f, f.sendNotice())
-			f.sweepRemindersAfter(reminderDelay)
+			f.sendRemindersAfter(reminderDelay)
 			f.expectBankEmailCount(1)
 		})
 	}
@@ -57,7 +57,7 @@ func TestReminderIsSkippedUnlessNoticeAwaitsResponse(t *testing.T) {
 func TestOnlyTheReplacingNoticeGetsAReminder(t *testing.T) {
 	f := startFixture(t)
 	f.reissueNotice(f.sendNoticeWithReference().request.ID, correctedReference)
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 
 	f.expectBankEmailCount(3)
 	expectSubstrings(t, f.getLastEmailTo(f.bank.Email).Text, correctedReference)
@@ -68,7 +68,7 @@ func TestFailedReminderLeavesTheNoticeSent(t *testing.T) {
 	sent := f.sendNotice()
 	expected := f.requester.GetRequest(sent.request.ID)
 	f.SMTP.SetRecipientMode(f.bank.Email, smtpsink.Fail)
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 
 	testserver.ExpectEqual(t, "request", f.requester.GetRequest(sent.request.ID), expected)
 	testserver.ExpectEqual(t, "reminder attempts", (*f.getNotification(sent.request.ID).Deliveries)[1].Attempts, 4)
@@ -79,7 +79,7 @@ func TestBouncedReminderClosesOnlyItsOwnLink(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	expected := f.getMoveNotification(sent.request.ID)
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 	reminder := f.getLastEmailTo(f.bank.Email)
 	f.recordBounce(getMessageID(reminder))
 
@@ -92,7 +92,7 @@ func TestBouncedReminderClosesOnlyItsOwnLink(t *testing.T) {
 func TestRevocationClosesTheRemindersLink(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 	f.postNoticeAction(sent.request.ID, "revoke", nil).ExpectSuccess()
 	f.expectClosedLink(getNoticePath(f.getLastEmailTo(f.bank.Email)))
 }
@@ -119,7 +119,7 @@ func TestQueueRemindersCoversMoreNoticesThanOneBatch(t *testing.T) {
 	}
 	f.waitForIdleJobs()
 	f.SMTP.DeleteMessages()
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 	testserver.ExpectEqual(t, "email count", len(f.SMTP.ListMessages()), 102)
 }
 
@@ -130,7 +130,7 @@ func TestNoticeOlderThanDelayAtUpgradeGetsNoReminder(t *testing.T) {
 			f.sendNotice()
 			_, err := f.Database.Pool.Exec(t.Context(), "UPDATE notices SET migrated_at = $1", f.Clock.Now().Add(age))
 			testserver.RequireNoError(t, err)
-			f.sweepRemindersAfter(2 * reminderDelay)
+			f.sendRemindersAfter(2 * reminderDelay)
 			f.expectBankEmailCount(expectedEmailCount)
 		})
 	}

@@ -72,7 +72,7 @@ func TestUncheckedPDFIsNotAttachedUntilPeriodicJobHasCheckedIt(t *testing.T) {
 	f.forgetPDFAttachments()
 	f.admin.Post(approvePath, approvalWithAttachments).ExpectError(http.StatusUnprocessableEntity, apperror.AttachmentsNotReady)
 
-	testserver.WaitUntil(t, "a sweep has had the PDF checked", func() bool {
+	testserver.WaitUntil(t, "the PDF is checked", func() bool {
 		testserver.RequireNoError(t, f.Documents.QueuePendingAttachments(t.Context()))
 		return f.admin.GetReview(requestID).Review.AttachmentState == oapi.AttachmentStateAvailable
 	})

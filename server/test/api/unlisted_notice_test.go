@@ -36,7 +36,7 @@ func TestUnlistedNameBecomesARowOnlyOnApproval(t *testing.T) {
 func TestUnlistedNameThatIsAnAddressIsNeverEmailed(t *testing.T) {
 	f := startFixture(t)
 	f.shareUnlistedNotice(f.approveUnlisted("gym@example.com").ID)
-	f.sweepRemindersAfter(reminderDelay)
+	f.sendRemindersAfter(reminderDelay)
 	testserver.ExpectEqual(t, "attempts", f.SMTP.CountAttempts("gym@example.com"), 0)
 }
 

@@ -9,7 +9,7 @@ import (
 	"readdress.app/server/test/testserver"
 )
 
-// countDigestsAfter moves the clock, runs the digest sweep, and returns how many emails recipient has had in all.
+// countDigestsAfter moves the clock, runs the digest job, and returns how many emails recipient has had in all.
 func (f fixture) countDigestsAfter(duration time.Duration, recipient *testserver.Client) int {
 	f.T.Helper()
 	f.Clock.Advance(duration)
@@ -99,7 +99,7 @@ func TestConcurrentDigestJobsSendOneDigest(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()
 	f.Clock.Advance(time.Hour)
-	sweep := func() { testserver.ExpectEqual(t, "error", f.UserMail.QueueAdminDigests(t.Context()), nil) }
-	testserver.RunConcurrently(sweep, sweep)
+	queueDigests := func() { testserver.ExpectEqual(t, "error", f.UserMail.QueueAdminDigests(t.Context()), nil) }
+	testserver.RunConcurrently(queueDigests, queueDigests)
 	testserver.ExpectEqual(t, "digest count", f.countDigestsAfter(0, f.admin), 1)
 }

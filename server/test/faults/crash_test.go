@@ -86,7 +86,7 @@ func TestEmailKilledOnItsLastAttemptFailsAndCanBeResent(t *testing.T) {
 
 	d.startServer()
 	d.waitForNoRows("river_job WHERE kind = 'institution_email' AND state <> 'discarded'")
-	d.runSweep("fail_abandoned_notifications")
+	d.runPeriodicJob("fail_abandoned_notifications")
 
 	notification := d.waitForOutcome(requestID)
 	testserver.ExpectEqual(t, "failure cause", notification.FailureCause, new(oapi.FailureCauseInterrupted))

@@ -92,8 +92,8 @@ func (d *deployment) skipRescueDelay() {
 	d.executeSQL("DELETE FROM river_leader")
 }
 
-// runSweep has the server run a periodic sweep now, and waits for it.
-func (d *deployment) runSweep(name string) {
+// runPeriodicJob has the server run a periodic job now, and waits for it.
+func (d *deployment) runPeriodicJob(name string) {
 	d.t.Helper()
 	d.executeSQL(`INSERT INTO river_job (kind, args, max_attempts) VALUES ($1, '{}', 1)`, name)
 	d.waitForNoRows("river_job WHERE kind = $1 AND finalized_at IS NULL", name)

@@ -165,7 +165,7 @@ func (m *model) rejectRequest(request *modelRequest) {
 
 func (m *model) expireReview(request *modelRequest) {
 	m.executeSQL("UPDATE requests SET opened_at = opened_at - interval '25 hours' WHERE id = $1", request.submission.ID)
-	m.runSweep("release_expired_reviews")
+	m.runPeriodicJob("release_expired_reviews")
 	if request.status == oapi.RequestStatusInReview {
 		request.applyRelease()
 	}

@@ -140,11 +140,11 @@ func (m *model) toggleSorted(notice *modelNotice) {
 	}
 }
 
-// remindInstitution runs the sweep while only notice is older than the reminder delay.
+// remindInstitution runs the reminder job while only notice is older than the reminder delay.
 func (m *model) remindInstitution(notice *modelNotice) {
 	const shiftDelayStart = "UPDATE notices SET reminder_delay_started_at = reminder_delay_started_at + $2::text::interval WHERE id = $1"
 	m.executeSQL(shiftDelayStart, notice.id, "-169 hours")
-	m.runSweep("queue_reminders")
+	m.runPeriodicJob("queue_reminders")
 	m.waitForEmailJobs()
 	m.executeSQL(shiftDelayStart, notice.id, "169 hours")
 

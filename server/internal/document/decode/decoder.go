@@ -95,12 +95,11 @@ func (d *Decoder) inspectFile(ctx context.Context, file File) (Properties, error
 
 // RenderPreview returns an upright JPEG without metadata: the image, or the first page of a PDF, on white.
 func (d *Decoder) RenderPreview(ctx context.Context, file File) (preview []byte, err error) {
+	if file.MimeType == MimeTypePDF {
+		return d.RenderPDFPage(ctx, file, 0)
+	}
 	err = d.runRenderTask(ctx, file, func(ctx context.Context, content []byte, memoryBytes int) (err error) {
-		if file.MimeType == MimeTypePDF {
-			preview, err = d.renderFirstPDFPage(ctx, content, memoryBytes)
-		} else {
-			preview, err = d.renderImage(ctx, content, file.MimeType, memoryBytes)
-		}
+		preview, err = d.renderImage(ctx, content, file.MimeType, memoryBytes)
 		return err
 	})
 	return preview, err

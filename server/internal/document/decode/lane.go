@@ -39,8 +39,8 @@ type lane struct {
 	queue       *fairqueue.Queue
 	memoryBytes int
 	timeout     time.Duration
-	// budgets each grant a task its memoryBytes and the size of its content. The narrowest comes first, so that a task
-	// that waits for it holds up no other lane.
+	// budgets each grant a task its memoryBytes and the size of its content. The smallest comes first, so a task that
+	// waits for it holds no part of the larger ones, which other lanes share.
 	budgets []*semaphore.Weighted
 }
 

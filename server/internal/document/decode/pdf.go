@@ -51,11 +51,14 @@ func (d *Decoder) inspectPDF(ctx context.Context, file File) (Properties, error)
 	return properties, err
 }
 
-func (d *Decoder) renderFirstPDFPage(ctx context.Context, content []byte, memoryBytes int) (preview []byte, err error) {
-	err = d.withLegiblePDF(ctx, content, memoryBytes, func(pdf openPDF) error {
-		page, err := pdf.renderPage(0)
-		preview = page.jpeg
-		return err
+// RenderPDFPage is RenderPreview for the page at index of a PDF.
+func (d *Decoder) RenderPDFPage(ctx context.Context, file File, index int) (preview []byte, err error) {
+	err = d.runRenderTask(ctx, file, func(ctx context.Context, content []byte, memoryBytes int) error {
+		return d.withLegiblePDF(ctx, content, memoryBytes, func(pdf openPDF) error {
+			page, err := pdf.renderPage(index)
+			preview = page.jpeg
+			return err
+		})
 	})
 	return preview, err
 }

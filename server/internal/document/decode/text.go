@@ -105,18 +105,6 @@ func (d *Decoder) recognizeScan(ctx context.Context, file File, index int) (page
 	return pages, err
 }
 
-// RenderPDFPage is RenderPreview for the page at index of a PDF.
-func (d *Decoder) RenderPDFPage(ctx context.Context, file File, index int) (image []byte, err error) {
-	err = d.runRenderTask(ctx, file, func(ctx context.Context, content []byte, memoryBytes int) error {
-		return d.withLegiblePDF(ctx, content, memoryBytes, func(pdf openPDF) error {
-			page, err := pdf.renderPage(index)
-			image = page.jpeg
-			return err
-		})
-	})
-	return image, err
-}
-
 // RotatePreview turns preview, a JPEG that d has rendered, by the Skew and the Rotation of page.
 func (d *Decoder) RotatePreview(ctx context.Context, preview File, page proof.Page) (rotated []byte, err error) {
 	err = d.runRenderTask(ctx, preview, func(ctx context.Context, content []byte, _ int) error {

@@ -1,7 +1,7 @@
 -- A notice's reminder is its delivery with the sequence 0, which is never the current one.
 
 -- name: TakeDueReminders :many
--- Skips locked notices, which the next sweep takes, and so waits for no other transaction.
+-- Skips locked notices, which the next run takes, and so waits for no other transaction.
 WITH due AS (
     SELECT id, reminder_delay_started_at AS started_at FROM notices
     WHERE reminder_delay_started_at <= @started_until::timestamptz

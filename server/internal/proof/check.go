@@ -92,10 +92,12 @@ type Region struct {
 
 // parsedPage is a page with the tokens of each block.
 type parsedPage struct {
-	Page
 	index        int
 	isRecognized bool
+	lines        []*line
 	blocks       [][]token
+	// tokensByLine has parts of blocks.
+	tokensByLine map[*line][]token
 }
 
 // nameOccurrence is the name at nameIndex on the page at pageIndex.
@@ -151,9 +153,14 @@ func parsePages(pages []Page, accentedWords []accentedWord) []parsedPage {
 	parsed := make([]parsedPage, len(pages))
 	for index, page := range pages {
 		isRecognized := slices.ContainsFunc(page.Words, func(word Word) bool { return word.Confidence < ExactConfidence })
-		parsed[index] = parsedPage{Page: page, index: index, isRecognized: isRecognized}
-		for _, lines := range groupBlocks(groupLines(page.Words)) {
-			parsed[index].blocks = append(parsed[index].blocks, tokenizeBlock(lines, accentedWords))
+		lines := groupLines(page.Words)
+		parsed[index] = parsedPage{index: index, isRecognized: isRecognized, lines: lines, tokensByLine: map[*line][]token{}}
+		for _, blockLines := range groupBlocks(lines) {
+			block := tokenizeBlock(blockLines, accentedWords)
+			parsed[index].blocks = append(parsed[index].blocks, block)
+			for _, tokens := range splitByLine(block) {
+				parsed[index].tokensByLine[tokens[0].line] = tokens
+			}
 		}
 	}
 	return parsed
@@ -221,14 +228,15 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject) (ad
 			if page.isRecognized {
 				correctMisreadWords(block, typed)
 			}
-			block = classifyTokens(expandInitials(block, typed.words))
-			for read := range typed.locate(block) {
-				if candidateCount++; candidateCount > maxCandidateCount {
-					break
+			block = classifyTokens(block)
+			for index, current := range block {
+				if candidateCount == maxCandidateCount || !typed.isAnchor(current) {
+					continue
 				}
-				comparison := typed.compare(read)
+				candidateCount++
+				comparison := typed.compare(block, index)
 				isBetter := cmp.Or(CompareMatches(comparison.match, best.match), len(comparison.differences)-len(best.differences)) < 0
-				if isBetter && page.isRecipientAddress(block, read, typed.postalCode) {
+				if isBetter && page.isRecipientAddress(block, comparison, typed.postalCode) {
 					best, pageIndex = comparison, page.index
 				}
 			}

@@ -4,90 +4,90 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 )
 
 // tokenKind is the role of a token in an address.
 type tokenKind int
 
 const (
-	// kindWord is part of a name, or unrelated text.
+	// kindWord is part of a name, or any word that the vocabulary lacks.
 	kindWord tokenKind = iota
-	// kindKeyword is a street type, a building type or a qualifier such as North.
+	// kindKeyword is a street type or a qualifier such as North.
 	kindKeyword
 	// kindIdentifier is a house, flat or postal number, or a letter or word that stands for one.
 	kindIdentifier
-	// kindFiller is ignored. It includes a word such as Flat, whose meaning is in the label of its identifier.
+	// kindLabel is a word such as Flat or Floor, next to its identifier.
+	kindLabel
+	// kindFiller may be absent on either side.
 	kindFiller
 )
 
-// unitLabel is the first word of a group of unitLabels, or empty for an identifier without one.
-type unitLabel string
-
-const (
-	labelFlat  unitLabel = "flat"
-	labelFloor unitLabel = "floor"
-)
-
-// maxFloorLength keeps the postal code of "7600 Sal" from being taken for a floor.
-const maxFloorLength = 2
-
 var (
-	englishOrdinalPattern = regexp.MustCompile(`^\d+(st|nd|rd|th)$`)
-	floorOrdinalPattern   = regexp.MustCompile(`^(\d+)(st|nd|rd|th|e|er|eme|o|a)$`)
+	ordinalPattern      = regexp.MustCompile(`^(\d+)(?:st|nd|rd|th|er|ere|eme)$`)
+	floorOrdinalPattern = regexp.MustCompile(`^(\d+)(?:st|nd|rd|th|er|eme|e|o|a)$`)
 )
 
-// classifyTokens treats typed and read tokens alike, so that the same text gets the same roles.
+// classifyTokens returns a copy of tokens with their kinds. Tokens are paired by their keys, so a misjudged kind does
+// not prevent a match of equal text.
 func classifyTokens(tokens []token) []token {
 	tokens = splitCompounds(tokens)
-	var classified []token
-	for index := 0; index < len(tokens); index++ {
-		current, next := tokens[index], getNextInSegment(tokens, index)
-		switch {
-		case isFloorNumber(current, next, getNextInSegment(tokens, index+1)):
-			current.key = floorOrdinalPattern.ReplaceAllString(current.key, "$1")
-			next.kind = kindFiller
-			classified = append(classified, toIdentifier(current, labelFloor), next)
-			index++
-		case unitLabels.has(current.key) && (fillers.has(next.key) && !next.isLetter() || next.key == "#"):
-			// In "Flat No. 4", the label moves to the word before the number.
-			tokens[index+1].key, current.kind = current.key, kindFiller
-			classified = append(classified, current)
-		case unitNames.has(current.key) && isFlatLabel(next) && getNextInSegment(tokens, index+1).key == "":
-			// The label follows the name in "Basement Flat".
-			next.kind = kindFiller
-			classified = append(classified, toIdentifier(current, labelFlat), next)
-			index++
-		case unitLabels.has(current.key) && (next.hasDigit() || !current.isLetter() && (next.isLetter() || unitNames.has(next.key))),
-			isFlatLabel(current) && len(next.key) == 2 && getWordKind(next.key) != kindFiller:
+	for index := range tokens {
+		switch current := &tokens[index]; {
+		case isUnitLabel(tokens, index):
+			current.kind = kindLabel
+		case current.key == "n" && current.isDotted && getNextInSegment(tokens, index).hasDigit() && !getPreviousInSegment(tokens, index).isIdentifier():
+			// The Italian "n. 15" has no direction.
 			current.kind = kindFiller
-			classified = append(classified, current, toIdentifier(next, unitLabel(unitLabels[current.key][0])))
-			index++
-		case len(classified) > 0 && isNumberSuffix(classified[len(classified)-1], current, next):
-			classified[len(classified)-1] = classified[len(classified)-1].join(current)
-		case current.hasDigit() && !englishOrdinalPattern.MatchString(current.key), isUnitName(classified, current, next):
-			classified = append(classified, toIdentifier(current, ""))
+		case isIdentifier(tokens, index):
+			current.kind = kindIdentifier
+			if isFloorLabel(getNextInSegment(tokens, index)) {
+				current.key = floorOrdinalPattern.ReplaceAllString(current.key, "$1")
+			}
 		default:
 			current.kind = getWordKind(current.key)
-			classified = append(classified, current)
 		}
 	}
-	return classified
+	return tokens
 }
 
-// expandInitials gives the G of "Via G. Mazzini" the key of the typed "Giuseppe". It changes read.
-func expandInitials(read, typed []token) []token {
-	for index := 1; index+1 < len(read); index++ {
-		if !read[index].isLetter() || qualifiers.has(read[index].key) || !streetTypes.has(read[index-1].key) {
-			continue
-		}
-		for typedIndex := 1; typedIndex < len(typed); typedIndex++ {
-			givenName := typed[typedIndex-1].key
-			if typed[typedIndex].key == read[index+1].key && strings.HasPrefix(givenName, read[index].key) && getWordKind(givenName) == kindWord {
-				read[index].key = givenName
-			}
-		}
+// isUnitLabel accepts the words of "Flat No. 4", "2nd Floor" and "Basement Flat", but not that of "Portal Way".
+func isUnitLabel(tokens []token, index int) bool {
+	current, previous, next := tokens[index], getPreviousInSegment(tokens, index), getNextInSegment(tokens, index)
+	// Short labels are ordinary words of other languages, as in "known as 9 Cobden Terrace".
+	isProse := current.getLength() <= 2 && !current.isDotted && current.isLowerCase() && previous.isLowerCase() && previous.kind == kindWord
+	if !unitLabels.has(current.key) || isProse {
+		return false
 	}
-	return read
+	if current.isLetter() {
+		return next.hasDigit() && (current.isDotted || current.isLowerCase() || current.key == "u" && previous.key == "") && previous.kind != kindLabel
+	}
+	precedesNumber := next.hasDigit() || fillers.has(next.key) && getNextInSegment(tokens, index+1).hasDigit()
+	precedesName := next.isLetter() || unitNames.has(next.key) || isFlatWord(current) && next.getLength() == 2 && !fillers.has(next.key)
+	return precedesNumber || precedesName || previous.isIdentifier() && (next.key == "" || isFloorLabel(current) || current.isUnspaced())
+}
+
+// isIdentifier needs the kinds of the tokens before index.
+func isIdentifier(tokens []token, index int) bool {
+	current, previous, next := tokens[index], getPreviousInSegment(tokens, index), getNextInSegment(tokens, index)
+	precedesWord := next.key != "" && !next.isLetter() && (!next.hasDigit() || ordinalPattern.MatchString(next.key))
+	switch {
+	case current.hasDigit():
+		// An ordinal names a street, as in "38th St", unless it counts floors.
+		return !precedesWord || isFloorLabel(next) || !ordinalPattern.MatchString(current.key)
+	case !current.isLetter() && !unitNames.has(current.key):
+		return isFlatWord(previous) && previous.kind == kindLabel && current.getLength() == 2 && !fillers.has(current.key) ||
+			previous.isIdentifier() && numberSuffixes.has(current.key)
+	case previous.kind == kindLabel, !current.isLetter() && (isFloorLabel(next) || isFlatWord(next)):
+		return true
+	case previous.isIdentifier():
+		// Neither the direction in "1840 N Juniper" nor the preposition in "5 w Krakowie" is part of the number.
+		return !precedesWord || current.separator == separatorHyphen || unitLabels.has(next.key) ||
+			current.isLetter() && !current.isLowerCase() && !current.isDotted && getWordKind(current.key) == kindWord
+	default:
+		return previous.key == "" && next.key == "" ||
+			current.isLetter() && next.hasDigit() && !precedesWord && !fillers.has(current.key) && !current.isLowerCase() && !current.isDotted
+	}
 }
 
 // splitCompounds returns a copy of tokens in which "lindenstrasse" is "linden" and "strasse".
@@ -100,7 +100,7 @@ func splitCompounds(tokens []token) []token {
 		})
 		if index >= 0 {
 			stem := current
-			stem.key = strings.TrimSuffix(current.key, compoundSuffixes[index])
+			stem.key, stem.isDotted = strings.TrimSuffix(current.key, compoundSuffixes[index]), false
 			split, current.key, current.separator = append(split, stem), compoundSuffixes[index], separatorHyphen
 		}
 		split = append(split, current)
@@ -108,64 +108,85 @@ func splitCompounds(tokens []token) []token {
 	return split
 }
 
-// getNextInSegment returns the zero token at the end of a segment.
-func getNextInSegment(tokens []token, index int) token {
-	if index+1 >= len(tokens) || tokens[index+1].startsSegment() {
-		return token{}
-	}
-	return tokens[index+1]
-}
-
-// isFloorNumber accepts "2nd floor" and "3. OG", but not the house number in "14 piso 3".
-func isFloorNumber(current, next, afterNext token) bool {
-	if !slices.Contains(unitLabels[next.key], string(labelFloor)) {
-		return false
-	}
-	return floorOrdinalPattern.MatchString(current.key) || unitNames.has(current.key) && !current.hasDigit() ||
-		current.hasDigit() && len(current.key) <= maxFloorLength && !afterNext.hasDigit()
-}
-
-// isFlatLabel excludes the short abbreviations of unitLabels, which are also ordinary words.
-func isFlatLabel(current token) bool {
-	return slices.Contains([]string{"flat", "apartment", "apt", "unit"}, current.key)
-}
-
-// isNumberSuffix accepts the last token of "58 a" and "12 bis", but not the direction in "1840 N Juniper".
-func isNumberSuffix(previous, current, next token) bool {
-	if previous.kind != kindIdentifier || current.separator > separatorSpace {
-		return false
-	}
-	isAbbreviation := getWordKind(current.key) != kindWord && next.key != "" && !next.hasDigit() || isDirection(current, next)
-	return numberSuffixes.has(current.key) || current.isLetter() && (current.separator == separatorHyphen || !isAbbreviation)
-}
-
-// isUnitName accepts the last token of "3º izquierda" and "3º, B".
-func isUnitName(preceding []token, current, next token) bool {
-	followsIdentifier := len(preceding) > 0 && preceding[len(preceding)-1].kind == kindIdentifier
-	return followsIdentifier && current.separator != separatorLine && !isDirection(current, next) && (unitNames.has(current.key) || current.isLetter()) &&
-		(next.key == "" || next.separator != separatorHyphen && (next.hasDigit() || next.isLetter()))
-}
-
-// isDirection accepts the W of "2917 W 38th St", where a number names the street.
-func isDirection(current, next token) bool {
-	return qualifiers.has(current.key) && (englishOrdinalPattern.MatchString(next.key) || next.hasDigit() && len(next.key) < maxUnitLength)
-}
-
-func toIdentifier(current token, label unitLabel) token {
-	current.kind, current.label = kindIdentifier, label
-	if unitNames.has(current.key) {
-		current.key = unitNames[current.key][0]
-	}
-	return current
-}
-
 func getWordKind(key string) tokenKind {
 	switch {
-	case fillers.has(key), unitLabels.has(key) && len(key) > 3:
-		return kindFiller
-	case streetTypes.has(key), qualifiers.has(key), buildingTypes.has(key):
+	case streetTypes.has(key), qualifiers.has(key):
 		return kindKeyword
+	case fillers.has(key):
+		return kindFiller
 	default:
 		return kindWord
 	}
+}
+
+// isFlatWord excludes the other words of unitLabels, many of which are also ordinary words.
+func isFlatWord(current token) bool {
+	return slices.Contains([]string{"flat", "apartment", "apt", "unit"}, current.key)
+}
+
+func isFloorLabel(current token) bool {
+	return unitLabels.areEquivalent(current.key, "floor") && !current.isLetter()
+}
+
+func isStreetType(current token) bool {
+	return current.kind == kindKeyword && streetTypes.has(current.key)
+}
+
+func isBuildingType(current token) bool { return buildingTypes.has(current.key) }
+
+func (t token) isIdentifier() bool { return t.kind == kindIdentifier }
+
+// isOptional accepts a filler, and a street type that its language omits as the default.
+func (t token) isOptional() bool {
+	return t.kind == kindFiller || t.kind == kindKeyword && defaultStreetTypes.has(t.key)
+}
+
+// getValue returns key without leading zeros and an ordinal suffix.
+func (t token) getValue() string {
+	value := strings.TrimLeft(t.key, "0")
+	if suffix := strings.TrimLeftFunc(value, unicode.IsDigit); suffix != "" && suffix != value {
+		return ordinalPattern.ReplaceAllString(value, "$1")
+	}
+	return value
+}
+
+// areSameToken reports whether a and b are equal, or one abbreviates the other.
+func areSameToken(a, b token) bool {
+	first, second := a.getValue(), b.getValue()
+	if first == second || a.isLetter() && b.isLetter() {
+		return first == second
+	}
+	return slices.ContainsFunc(abbreviations, func(s synonyms) bool { return s.areEquivalent(first, second) }) ||
+		isAbbreviation(a, b) || isAbbreviation(b, a)
+}
+
+// isAbbreviation reports whether short is a prefix or a contraction of long, such as "Mah." of Mahallesi and "Jl" of
+// Jalan. Only the vocabulary abbreviates a direction, or decides between two street types, so Ct is not Crescent.
+func isAbbreviation(short, long token) bool {
+	const maxLength = 6
+	shortRunes, longRunes := []rune(short.key), []rune(long.key)
+	if len(shortRunes) >= min(len(longRunes), maxLength+1) || shortRunes[0] != longRunes[0] || !short.isCased() || short.isUnspaced() ||
+		short.isIdentifier() || long.hasDigit() || qualifiers.has(short.key) || qualifiers.has(long.key) {
+		return false
+	}
+	isKnown := func(t token) bool { return streetTypes.has(t.key) || unitLabels.has(t.key) }
+	if isKnown(long) && (isKnown(short) || short.isLetter()) {
+		return false
+	}
+	hasOnlyConsonants := strings.Trim(string(shortRunes[1:]), "bcdfghjklmnpqrstvwxz") == ""
+	for _, letter := range longRunes {
+		if len(shortRunes) > 0 && shortRunes[0] == letter {
+			shortRunes = shortRunes[1:]
+		}
+	}
+	// Without a full stop, Mill is a word of its own and no Miller.
+	return len(shortRunes) == 0 && (short.isDotted || isKnown(long) || hasOnlyConsonants && short.getLength() <= 2)
+}
+
+func containsToken(tokens []token, other token) bool {
+	return slices.ContainsFunc(tokens, func(t token) bool { return areSameToken(t, other) })
+}
+
+func subtractWords(words, removed []token) []token {
+	return filterTokens(words, func(t token) bool { return !containsToken(removed, t) })
 }

@@ -1,10 +1,9 @@
 package proof
 
 import (
+	"regexp"
 	"slices"
 	"strings"
-	"unicode"
-	"unicode/utf8"
 )
 
 const (
@@ -15,6 +14,9 @@ const (
 	maxNameTokenCount = 12
 )
 
+// patronymicPattern matches the third word of a Russian or Ukrainian name.
+var patronymicPattern = regexp.MustCompile(`(ич|вна|чна|vich|vna)$`)
+
 // typedName is a name without its titles. The first token is taken for the given name and the last for the surname,
 // and the document may have them in either order.
 type typedName []token
@@ -22,7 +24,7 @@ type typedName []token
 func newTypedName(fullName string) typedName {
 	tokens := tokenizeField(fullName, "")
 	// Don and Pan are names as well as titles.
-	for len(tokens) > 2 && titles.has(tokens[0].key) {
+	for len(tokens) > 2 && titles.has(tokens[0].key) && !tokens[0].isUnspaced() {
 		tokens = tokens[1:]
 	}
 	return tokens
@@ -34,7 +36,7 @@ func (n typedName) find(block []token) [][]token {
 		return nil
 	}
 	block = n.splitInitials(respellTokens(block, n))
-	var occurrences [][]token
+	occurrences := n.findInFields(block)
 	for start := range block {
 		if !slices.ContainsFunc(n, func(t token) bool { return isSameName(t, block[start]) }) {
 			continue
@@ -53,11 +55,31 @@ func (n typedName) find(block []token) [][]token {
 	return occurrences
 }
 
+// findInFields returns the occurrences that fill two consecutive lines or fields, as in "Surname: Roth / Name: Jan".
+func (n typedName) findInFields(block []token) (occurrences [][]token) {
+	var previous []token
+	for index := 0; index < len(block); {
+		value := getSegment(block, index)
+		if index += len(value); value[len(value)-1].endsLabel {
+			continue
+		}
+		for len(value) > 1 && nameLabels.has(value[0].key) {
+			value = value[1:]
+		}
+		if len(previous) > 0 && len(previous)+len(value) <= len(n) && previous[0].line != value[0].line && !previous[0].isLetter() && !value[0].isLetter() &&
+			(n.matchesInOrder(slices.Concat(previous, value)) || n.matchesInOrder(slices.Concat(value, previous))) {
+			occurrences = append(occurrences, slices.Concat(previous, value))
+		}
+		previous = value
+	}
+	return occurrences
+}
+
 // markSurname sets isName where the surname ends another name, such as a relative's. That of "Baker Energy" does not,
 // and neither does one after a label of an issuer.
 func (n typedName) markSurname(block []token) {
 	for index, current := range block {
-		if issuerLabels.has(current.key) {
+		if isIssuerLabel(current) {
 			return
 		}
 		if len(n) > 1 && !current.startsSegment() && getNextInSegment(block, index).key == "" && slices.Contains(n[len(n)-1].listSpellings(), current.key) {
@@ -89,10 +111,10 @@ func (n typedName) splitInitials(block []token) []token {
 }
 
 func (n typedName) matches(read []token) bool {
-	if len(n) == 1 {
-		return len(read) == 1 && read[0].key == n[0].key
+	if len(n) == 1 || n[0].isUnspaced() {
+		return slices.Equal(listKeys(read), listKeys(n))
 	}
-	if slices.ContainsFunc(read[1:], func(t token) bool { return t.separator == separatorLine }) {
+	if slices.ContainsFunc(read[1:], func(t token) bool { return t.separator >= separatorLine }) {
 		return false
 	}
 	if !slices.ContainsFunc(read[1:], token.startsSegment) && n.matchesInOrder(read) {
@@ -106,7 +128,11 @@ func (n typedName) matches(read []token) bool {
 		}
 		hasSecondSurname := surnameCount == 2 && givenNames[0].startsSegment()
 		reordered := slices.Concat(givenNames, surnames)
-		if len(read) <= len(n) && n.matchesInOrder(reordered) || hasSecondSurname && n.matchesInOrder(reordered[:len(reordered)-1]) {
+		// A middle name that was not typed is accepted only if it cannot be the surname of another person.
+		last := read[len(read)-1]
+		allowsMiddleName := givenNames[0].startsSegment() || last.isLetter() || patronymicPattern.MatchString(last.key) ||
+			isUpperCase(surnames[0]) && !isUpperCase(last)
+		if (len(read) <= len(n) || allowsMiddleName) && n.matchesInOrder(reordered) || hasSecondSurname && n.matchesInOrder(reordered[:len(reordered)-1]) {
 			return true
 		}
 	}
@@ -137,23 +163,42 @@ func (n typedName) matchesInOrder(read []token) bool {
 // isWholeName reports whether block[start:end] is not part of another name, as Carlos García is of Juan Carlos García.
 func isWholeName(block []token, start, end int, name typedName) bool {
 	first, last, next := block[start], block[end-1], getNextInSegment(block, end-1)
-	if next.key != "" && (next.separator == separatorHyphen && next.isCased() || last.key != name[len(name)-1].key && next.isCapitalized()) {
+	if first.isUnspaced() {
+		// One further character is the rest of a longer name. More are the rest of a sentence.
+		afterNext := getNextInSegment(block, end)
+		return !next.isUnspaced() || next.separator != separatorHyphen || titles.has(next.key) ||
+			afterNext.isUnspaced() && afterNext.separator == separatorHyphen && !titles.has(afterNext.key)
+	}
+	isSurnameLast := last.key == name[len(name)-1].key
+	if next.key != "" && (next.separator == separatorHyphen && next.isCased() || !isSurnameLast && next.isCapitalized() && !isNameBoundary(next)) {
 		return false
 	}
 	if start == 0 || first.separator >= separatorWrap {
 		return true
 	}
 	previous := block[start-1]
-	if first.isLetter() && !first.isCapitalized() && last.isCapitalized() {
+	switch {
+	case first.isLetter() && !first.isCapitalized() && last.isCapitalized():
 		// The article of "a Baker customer" is no initial.
 		return false
+	case previous.isLetter():
+		return (!first.isLetter() || previous.isLowerCase()) && first.separator != separatorHyphen
+	case isNameBoundary(previous), previous.isDotted:
+		return true
+	case !previous.isCapitalized():
+		return !previous.hasDigit() || !first.isLetter()
+	default:
+		// An unknown word is a title if its case sets it apart, or if the name is spelled out in the typed order.
+		return first.separator != separatorHyphen && !first.isLetter() && !leadingNames.has(previous.key) &&
+			(isUpperCase(first) && !isUpperCase(previous) || isSurnameLast && first.key == name[0].key)
 	}
-	if previous.isLetter() {
-		return !first.isLetter() && first.separator != separatorHyphen
-	}
-	return titles.has(previous.key) || conjunctions.has(previous.key) || nameLabels.has(previous.key) ||
-		!previous.isCapitalized() && (!previous.hasDigit() || !first.isLetter())
 }
+
+func isNameBoundary(current token) bool {
+	return titles.has(current.key) || conjunctions.has(current.key) || nameLabels.has(current.key)
+}
+
+func isUpperCase(current token) bool { return current.original == strings.ToUpper(current.original) }
 
 func isSameName(a, b token) bool {
 	return a.key == b.key || a.isLetter() && strings.HasPrefix(b.key, a.key) || b.isLetter() && strings.HasPrefix(a.key, b.key)
@@ -166,14 +211,4 @@ func isSubsequence(part, whole []token) bool {
 		}
 	}
 	return len(part) == 0
-}
-
-func (t token) isCased() bool {
-	first, _ := utf8.DecodeRuneInString(t.key)
-	return unicode.IsLower(first)
-}
-
-func (t token) isCapitalized() bool {
-	first, _ := utf8.DecodeRuneInString(t.original)
-	return unicode.IsUpper(first)
 }

@@ -25,7 +25,7 @@ type postalCode struct {
 	country string
 	// pattern is nil for a country that has none.
 	pattern *regexp.Regexp
-	// precedesStreet is true if the country writes the code before the street, on the same line.
+	// precedesStreet is true if the country writes the code before the street.
 	precedesStreet bool
 }
 
@@ -37,7 +37,7 @@ func newPostalCode(typed address.Address) postalCode {
 	for _, format := range address.ListFormats() {
 		if format.Country == typed.Country && format.PostalCodePattern != "" {
 			code.pattern = regexp.MustCompile("(?i)" + format.PostalCodePattern)
-			code.precedesStreet = strings.Contains(format.Layout, "%Z %A")
+			code.precedesStreet = strings.Index(format.Layout, "%Z") < strings.Index(format.Layout, "%A")
 		}
 	}
 	return code
@@ -52,7 +52,8 @@ func (c postalCode) readAt(tokens []token, index int) []token {
 	var equal []token
 	for end := min(len(tokens), index+maxPostalTokenCount); end > index; end-- {
 		candidate := tokens[index:end]
-		if slices.ContainsFunc(candidate[1:], token.startsSegment) {
+		// Only the typed code is followed across the end of a line.
+		if slices.ContainsFunc(candidate[1:], token.startsSegment) && joinKeys(candidate, "") != c.key {
 			continue
 		}
 		if c.fitsPattern(candidate) {

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -12,10 +13,7 @@ import (
 )
 
 const (
-	// minProseWordCount is the length from which a line is taken to wrap rather than to end.
-	minProseWordCount = 9
-
-	unspacedScripts = `\p{Han}\p{Hiragana}\p{Katakana}`
+	unspacedScripts = `\p{Han}\p{Hiragana}\p{Katakana}\p{Hangul}\p{Thai}`
 	spacedLetter    = `[^\PL` + unspacedScripts + `]`
 )
 
@@ -28,6 +26,8 @@ const (
 	separatorWrap
 	separatorPunctuation
 	separatorLine
+	// separatorParagraph is a blank line, or the start of a labelled row of a table.
+	separatorParagraph
 )
 
 // token is a run of letters and digits, typed or read.
@@ -35,6 +35,8 @@ type token struct {
 	// original is as written, and key is folded for comparison.
 	original, key string
 	separator     separator
+	// isDotted is true before a full stop, and endsLabel before a colon.
+	isDotted, endsLabel bool
 	// line and words[firstWord:lastWord+1] locate a token that was read. field names the source of a typed one.
 	line                *line
 	firstWord, lastWord int
@@ -43,9 +45,8 @@ type token struct {
 	// isName is true for a read token of a name that was asked for, or of its surname on a document without such a name.
 	isName bool
 
-	// classifyTokens sets these two.
-	kind  tokenKind
-	label unitLabel
+	// classifyTokens sets kind.
+	kind tokenKind
 }
 
 var (
@@ -54,29 +55,47 @@ var (
 	tokenPattern = regexp.MustCompile(`[` + unspacedScripts + `]|` +
 		spacedLetter + `{3}(?:` + spacedLetter + `|[\pM'’‘´])*|` +
 		`(?:` + spacedLetter + `|\pN)(?:` + spacedLetter + `|[\pN\pM'’‘´])*|[#&]`)
+	// contractionPattern matches the Italian "V.le" and "Sig.ra".
+	contractionPattern   = regexp.MustCompile(`(?i)\b(v|p|c|l|sig|dott|gent)\.(le|za|zza|so|go|ra|ssa|mo|ma)\b`)
 	abbreviationReplacer = strings.NewReplacer("n.º", "no ", "N.º", "no ", "nº", "no ", "Nº", "no ", "n°", "no ", "N°", "no ",
-		"№", "no ", "º", " ", "ª", " ", "°", " ", "V.le", "Vle", "v.le", "vle", "V.LE", "VLE", "straf&e", "straße")
-	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe", "þ", "th", "ð", "d")
+		"№", "no ", "º", " ", "ª", " ", "°", " ", "B-dul", "Bdul", "B-DUL", "BDUL", "пр-т", "прт", "пр-кт", "пркт", "straf&e", "straße")
+	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe", "þ", "th", "ð", "d", "đ", "dj")
 )
 
 // appendTokens adds the tokens of value, each a copy of template. pending precedes the first, and the returned
 // separator follows the last.
 func appendTokens(tokens []token, value string, template token, pending separator) ([]token, separator) {
 	value = abbreviationReplacer.Replace(norm.NFC.String(value))
+	if strings.Contains(value, ".") {
+		value = contractionPattern.ReplaceAllString(value, "$1$2")
+	}
 	offset := 0
+	readSeparator := func(end int) separator {
+		if len(tokens) > 0 && strings.ContainsAny(value[offset:end], ":：") {
+			last := &tokens[len(tokens)-1]
+			// The colon of "No: 18" and "Flat: 4" is inside the address.
+			if fillers.has(last.key) || unitLabels.has(last.key) {
+				last.isDotted = true
+				return separatorSpace
+			}
+			last.endsLabel = true
+		}
+		return getSeparator(value[offset:end])
+	}
 	for _, match := range tokenPattern.FindAllStringIndex(value, -1) {
-		template.original, template.separator = value[match[0]:match[1]], max(pending, getSeparator(value[offset:match[0]]))
+		template.original, template.separator = value[match[0]:match[1]], max(pending, readSeparator(match[0]))
+		template.isDotted = strings.HasPrefix(value[match[1]:], ".")
 		if template.key = text.FoldForSearch(template.original); template.key != "" {
 			tokens = append(tokens, template)
 		}
 		offset, pending = match[1], separatorHyphen
 	}
-	return tokens, max(pending, separatorSpace, getSeparator(value[offset:]))
+	return tokens, max(pending, separatorSpace, readSeparator(len(value)))
 }
 
 func getSeparator(characters string) separator {
 	switch {
-	case strings.ContainsAny(characters, ",;:|·•()–—，、،"):
+	case strings.ContainsAny(characters, ",;:|·•()–—，、،：（）。"):
 		return separatorPunctuation
 	case characters == "" || characters == "-":
 		return separatorHyphen
@@ -92,13 +111,11 @@ func tokenizeField(value string, field Field) []token {
 
 func tokenizeBlock(lines []*line, accentedWords []accentedWord) []token {
 	var tokens []token
-	pending := separatorLine
+	pending := separatorParagraph
 	for _, current := range lines {
 		for index, word := range current.words {
+			pending = max(pending, current.getSeparator(index))
 			tokens, pending = appendTokens(tokens, restoreAccents(word, accentedWords), token{line: current, firstWord: index, lastWord: index}, pending)
-		}
-		if pending = max(pending, separatorWrap); len(current.words) < minProseWordCount {
-			pending = separatorLine
 		}
 	}
 	return tokens
@@ -114,6 +131,25 @@ func (t token) isLetter() bool {
 	return len(runes) == 1 && unicode.IsLower(runes[0])
 }
 
+func (t token) isUnspaced() bool {
+	return startsWith(t.original, func(r rune) bool {
+		return r > unicode.MaxLatin1 && unicode.In(r, unicode.Han, unicode.Hiragana, unicode.Katakana, unicode.Hangul, unicode.Thai)
+	})
+}
+
+func (t token) isCased() bool { return startsWith(t.key, unicode.IsLower) }
+
+func (t token) isCapitalized() bool { return startsWith(t.original, unicode.IsUpper) }
+
+func (t token) isLowerCase() bool { return startsWith(t.original, unicode.IsLower) }
+
+func (t token) getLength() int { return utf8.RuneCountInString(t.key) }
+
+func startsWith(value string, isInClass func(rune) bool) bool {
+	first, _ := utf8.DecodeRuneInString(value)
+	return isInClass(first)
+}
+
 func (t token) getWords() []Word { return t.line.words[t.firstWord : t.lastWord+1] }
 
 func (t token) getConfidence() int {
@@ -122,12 +158,6 @@ func (t token) getConfidence() int {
 		confidence = min(confidence, word.Confidence)
 	}
 	return confidence
-}
-
-// join returns t extended by next, which is on the same line.
-func (t token) join(next token) token {
-	t.original, t.key, t.lastWord = t.original+next.original, t.key+next.key, next.lastWord
-	return t
 }
 
 // listSpellings returns the keys that a typed token can have in a document. There is no edit distance, which would
@@ -140,15 +170,13 @@ func (t token) listSpellings() []string {
 func respellTokens(read, typed []token) []token {
 	replacements := map[string][]token{}
 	for index, current := range typed {
-		if index > 0 && !current.startsSegment() && !current.hasDigit() && !typed[index-1].hasDigit() {
+		if index > 0 && !current.startsSegment() && (!current.hasDigit() || !typed[index-1].hasDigit()) {
 			replacements[typed[index-1].key+current.key] = typed[index-1 : index+1]
 		}
 	}
 	for index, current := range typed {
-		if !current.hasDigit() {
-			for _, spelling := range current.listSpellings() {
-				replacements[spelling] = typed[index : index+1]
-			}
+		for _, spelling := range current.listSpellings() {
+			replacements[spelling] = typed[index : index+1]
 		}
 	}
 
@@ -173,40 +201,47 @@ func respellTokens(read, typed []token) []token {
 }
 
 // joinLongestMatch joins as many leading tokens as spell one key of replacements, and otherwise returns the first.
+// It never joins two numbers, since 1/2 is not 12.
 func joinLongestMatch(tokens []token, replacements map[string][]token) (longest token, count int) {
 	const maxJoinedCount = 16
 	longest, count = tokens[0], 1
 	joined := longest
 	for index := 1; index < min(len(tokens), maxJoinedCount) && tokens[index].separator <= separatorSpace; index++ {
+		if tokens[index-1].hasDigit() && tokens[index].hasDigit() {
+			break
+		}
 		joined.key += tokens[index].key
 		if len(replacements[joined.key]) == 1 {
 			longest.key, longest.lastWord, count = joined.key, tokens[index].lastWord, index+1
+			longest.isDotted = tokens[index].isDotted
 		}
 	}
 	return longest, count
 }
 
-// groupWordsByLine returns the words that tokens, in reading order, span on each line.
-func groupWordsByLine(tokens []token) [][]Word {
-	var groups [][]Word
+// splitByLine returns the part of tokens, which are in reading order, on each line.
+func splitByLine(tokens []token) (parts [][]token) {
 	for len(tokens) > 0 {
 		count := slices.IndexFunc(tokens, func(t token) bool { return t.line != tokens[0].line })
 		if count < 0 {
 			count = len(tokens)
 		}
-		groups = append(groups, tokens[0].line.words[tokens[0].firstWord:tokens[count-1].lastWord+1])
-		tokens = tokens[count:]
+		parts, tokens = append(parts, tokens[:count]), tokens[count:]
+	}
+	return parts
+}
+
+// groupWordsByLine returns the words that tokens span on each line.
+func groupWordsByLine(tokens []token) (groups [][]Word) {
+	for _, part := range splitByLine(tokens) {
+		groups = append(groups, part[0].line.words[part[0].firstWord:part[len(part)-1].lastWord+1])
 	}
 	return groups
 }
 
 // formatTokens returns the words of tokens as the document has them.
 func formatTokens(tokens []token) string {
-	var texts []string
-	for _, word := range slices.Concat(groupWordsByLine(tokens)...) {
-		texts = append(texts, word.Text)
-	}
-	return strings.Trim(strings.Join(texts, " "), " ,;:()")
+	return strings.Trim(joinWords(slices.Concat(groupWordsByLine(tokens)...)), " ,;:()")
 }
 
 func getBox(words []Word) Box {
@@ -215,4 +250,41 @@ func getBox(words []Word) Box {
 		box = box.Union(word.Box)
 	}
 	return box
+}
+
+// getNextInSegment returns the zero token at the end of a segment, which is a line or a part between commas.
+func getNextInSegment(tokens []token, index int) token {
+	if index+1 >= len(tokens) || tokens[index+1].startsSegment() {
+		return token{}
+	}
+	return tokens[index+1]
+}
+
+// getPreviousInSegment returns the zero token at the start of a segment.
+func getPreviousInSegment(tokens []token, index int) token {
+	if index <= 0 || tokens[index].startsSegment() {
+		return token{}
+	}
+	return tokens[index-1]
+}
+
+// getSegment returns the segment that has tokens[index].
+func getSegment(tokens []token, index int) []token {
+	start, end := index, index+1
+	for start > 0 && !tokens[start].startsSegment() {
+		start--
+	}
+	for end < len(tokens) && !tokens[end].startsSegment() {
+		end++
+	}
+	return tokens[start:end]
+}
+
+func filterTokens(tokens []token, isIncluded func(token) bool) (filtered []token) {
+	for _, current := range tokens {
+		if isIncluded(current) {
+			filtered = append(filtered, current)
+		}
+	}
+	return filtered
 }

@@ -1,19 +1,23 @@
 package proof
 
 import (
+	"regexp"
 	"slices"
 	"strings"
+
+	"readdress.app/server/internal/text"
 )
 
-// Every word in this file is folded: lower case, without accents.
+// An address that is printed as it was typed needs no word of this file. The lists relate other spellings, and supply
+// the evidence for a difference and for whose address it is.
 
-// synonyms maps each word to the first word of every group that has it. An abbreviation can be in several groups.
+// synonyms maps each folded word to the first word of every group that has it. An abbreviation can be in several groups.
 type synonyms map[string][]string
 
 // newSynonyms parses groups, which commas separate.
 func newSynonyms(groups string) synonyms {
 	parsed := synonyms{}
-	for group := range strings.SplitSeq(groups, ",") {
+	for group := range strings.SplitSeq(text.FoldForSearch(groups), ",") {
 		words := strings.Fields(group)
 		for _, word := range words {
 			parsed[word] = append(parsed[word], words[0])
@@ -28,70 +32,123 @@ func (s synonyms) areEquivalent(a, b string) bool {
 	return slices.ContainsFunc(s[a], func(group string) bool { return slices.Contains(s[b], group) })
 }
 
+// defaultStreetTypeGroups are the types that their languages often omit.
+const defaultStreetTypeGroups = `calle c cll, carrer c, ulica ulice ul, jalan jl jln, duong, pho, tanav tn, iela, gatve,
+	rruga rr, улица ул, вулиця вул, οδος οδ`
+
+// The words of an address.
 var (
-	streetTypes = newSynonyms(`street st str, road rd, avenue ave av avenida avda avinguda avd, boulevard blvd bd bld bvd,
+	defaultStreetTypes = newSynonyms(defaultStreetTypeGroups)
+	streetTypes        = newSynonyms(defaultStreetTypeGroups + `, calle cl, gatve g,
+		street st str, road rd, avenue ave av avenida avda avinguda avd aven, boulevard blvd bd bld bvd boul bulevar bulevardul bdul bul blv bulvar bulvari,
 		lane ln, drive dr drv, court ct crt, close cl, crescent cres cr, terrace ter terr tce, place pl, square sq, way wy,
 		gardens gdns, grove gr grv, park pk, parade pde, highway hwy, parkway pkwy, circle cir, circuit cct, trail trl,
-		walk, row, mews, hill, green grn, rise, view, heights hts, esplanade esp, alley aly, loop,
+		walk, row, mews, hill, green grn, rise, view, heights hts, esplanade esp, alley aly, loop, crossing xing, quay qy, marg,
 		rue r, chemin ch chem, allee all, impasse imp, route rte, quai, cours crs, passage, faubourg fbg fg,
-		strasse str strabe strafe strafge strake strare, weg, platz pl, gasse, ring, damm, ufer, chaussee, straat str, laan ln, plein pl, gracht, kade, singel,
-		plaza pl pza plza plz placa, paseo pso p passeig pg, camino cno, carretera ctra, ronda rda, travesia trav, carrera cra kr,
-		via v, viale vle, piazza pza p pzza, corso cso c, vicolo vic, largo lgo lg, strada str,
-		rua r, praca pc pca, travessa tv trav, estrada estr, alameda al, aleja aleje al, plac pl, osiedle os,
-		gatan gata gate gt g, vagen v, gade, vej, veien vei vn, katu, utca u`)
+		strasse str strabe strafe strafge strake strare, weg, platz pl, gasse, ring, damm, ufer, chaussee,
+		straat str, laan ln, plein pl, gracht, kade, singel, steenweg stwg,
+		plaza pl pza plza plz placa, paseo pso p passeig pg, camino cno, carretera ctra, ronda rda, travesia trav, carrera cra kr cr,
+		calzada calz, privada priv, pasaje pje psje, jiron jr, diagonal dg diag, transversal tv,
+		via v, viale vle, piazza pza p pzza, piazzale ple, corso cso c, vicolo vic, largo lgo lg, strada str st, calea, soseaua sos, aleea al, piata,
+		rua r, praca pc pca, travessa tv trav, estrada estr, alameda al, rodovia rod,
+		aleja aleje al, plac pl, osiedle os, namesti namestie nam, trida tr, cesta c, trg, utca u, ut, ter, korut krt,
+		gatan gata gaten gate gt g, vagen v, gade, vej, veien vei vn, katu, tie, kuja, maantee mnt, puiestee pst, prospektas pr,
+		caddesi cadde cad cd, sokak sokagi sok sk, lorong lrg, gang gg, persiaran psn,
+		проспект просп пр пркт прт, переулок пер, бульвар булевард бул, площадь пл, шоссе ш, набережная наб, λεωφορος λεωφ λ`)
 	// qualifiers distinguish streets of the same name.
 	qualifiers = newSynonyms(`north n nth, south s sth, east e, west w, northeast ne, northwest nw, southeast se, southwest sw,
-		nord norte noord, sud sur zuid, est este ost oost, ouest oeste ovest, upper upr, lower lwr, old, new, little, great gt,
-		back, extension ext, alte alter, neue neuer, obere oberer, untere unterer, kleine kleiner, grosse grosser grobe, oude, nieuwe`)
-	buildingTypes = newSynonyms(`house hse ho, cottage, lodge, mansions, tower, residence res, haus, vorderhaus vh, hinterhaus hh, edificio edif`)
-	// nameAbbreviations occur within the names of streets and cities.
+		nord norte noord n nte, sud sur sul zuid s, est este ost oost e, ouest oeste ovest o, oriente ote, poniente pte, utara, selatan, timur, barat,
+		upper upr, lower lwr, old, new, little, great gt, back, extension ext, norra, sodra, ostra, vastra, nordre, sondre, ostre, vestre,
+		alte alter, neue neuer, obere oberer, untere unterer, kleine kleiner, grosse grosser grobe, oude, nieuwe`)
+	buildingTypes = newSynonyms(`house hse ho, cottage, lodge, mansions, tower twr, residence res, haus, vorderhaus vh, hinterhaus hh, edificio edif ed`)
+	// nameAbbreviations occur within the names of streets, districts and cities, also without a full stop.
 	nameAbbreviations = newSynonyms(`saint st, sainte ste, sankt st, sint st, san s, santa sta s, santo sto s, mount mt, fort ft,
 		doctor docteur doktor doutor dr, general gen gral gal, professor prof, marechal mal, president presidente pres pdt,
-		first 1st, second 2nd, third 3rd, fourth 4th, fifth 5th, sixth 6th, seventh 7th, eighth 8th, ninth 9th, tenth 10th`)
-	// fillers may be absent. They include the street types that Spanish and Polish addresses omit as the default.
-	fillers = newSynonyms(`the of de del la las los el le les du des di della da do dos das der den van no nr num numero number
-		calle carrer c ulica ul`)
+		apartments apts apt, first 1, second 2, third 3, fourth 4, fifth 5, sixth 6, seventh 7, eighth 8, ninth 9, tenth 10`)
+	// fillers are articles, and the words that introduce a house number.
+	fillers = newSynonyms(`the of de del la las los el le les du des di della da do dos das der den van # no nr nro num numero number
+		hausnummer hausnr huisnummer civico cp broj br дом д будинок буд αρ 丁 目 番 地 号 號 の 번 지`)
 	// compoundSuffixes are the street types that are written as one word with the name. Longer ones come first.
 	// The variants of "strasse" are misreadings of its sharp s.
-	compoundSuffixes = strings.Fields(`chaussee strasse strabe strafe strafge strake strare straat gracht singel platz gasse allee plein gatan vagen veien
-		laan kade damm ufer gade gata katu str weg vej pl`)
+	compoundSuffixes = strings.Fields(`chaussee steenweg strasse strabe strafe strafge strake strare straat gracht singel platz gasse allee plein
+		gatan gaten vagen veien laan kade damm ufer gade gata katu kuja stwg str weg vej vei pl`)
 
-	unitLabels = newSynonyms(`flat fiat flt apartment apt apto apartamento app appt appartement apartement unit suite ste room rm #
-		wohnung whg we top tur puerta pta porte porta interno int bus bte boite m lok lokal mieszkanie lgh depto dpto,
-		floor fl flr level lvl piso planta etage etg og stock piano andar sal,
-		building bldg block blk bloque bloco bl batiment bat portal,
-		staircase escalera esc escalier scala stiege entree`)
+	unitLabels = newSynonyms(`flat fiat flt apartment apt ap apto apart apartamento apartament app appt appartement apartement appartamento unit suite ste
+		room rm u wohnung whg we top tur puerta pta porte porta interno interior int bus bte boite m lok lokal mieszkanie lgh lagenhet leil
+		depto dpto dept departamento daire d stan byt ajto as asunto korter krt dz butas conjunto cj sala casa квартира кв ап διαμερισμα διαμ 室 호,
+		floor fl flr level lvl piso planta etage etg og stock piano andar sal etaj et kat k emelet em pietro patro sprat lantai lt tingkat tang lau
+		этаж эт ет οροφος 階 楼 樓 층,
+		building bldg block blk bloque bloco bloc blok bl batiment bat portal torre tower wing корпус корп к строение стр бл 栋 棟 동,
+		staircase escalera esc escalier scala scara sc stiege entree подъезд вх`)
 	// unitNames identify a flat or a floor without a number.
 	unitNames = newSynonyms(`left izquierda izq izda izqda iz esquerdo esq links li gauche, right derecha dcha dch dcho direito dto dir rechts re droite,
 		ground bajo eg rdc, basement bsmt sotano, atico, penthouse ph, top, garden, front frnt, rear, upper uppr, lower lowr, tv, th, mf,
 		1 first one, 2 second two, 3 third three, 4 fourth four, 5 fifth five`)
 	numberSuffixes = newSynonyms(`bis ter quater hs ii iii iv`)
+	// flatFirstCountries write flat 5 at number 31 as 5/31 or 5-31.
+	flatFirstCountries = strings.Fields(`AU NZ CA US`)
+	// districtLabels name an area, whose number a document may add.
+	districtLabels = newSynonyms(`district distrito sector sectorul sektor phase ward zone zona comuna cedex arrondissement bezirk kerulet ker
+		rt rw barangay brgy quan phuong moo colonia col bairro barrio mahallesi mahalle mah mh ext extension line`)
+	// localityLabels begin the field of a form that has the city or the postal code.
+	localityLabels = newSynonyms(`city town postcode postal zip pin pincode plz ort ville ciudad localidad municipio poblacion cp c.p cep cidade cap comune plaats`)
 
-	titles = newSynonyms(`mr mrs ms miss mx dr prof rev sir dame jr herr herrn frau monsieur madame mademoiselle mme mlle
-		sr sra srta senor senora don dona dna sig signor signora ra dott ssa dhr mevr mw heer mevrouw pan pani exmo exma ing mag`)
-	// frenchSpeakingCountries abbreviate Monsieur as M.
-	frenchSpeakingCountries = strings.Fields(`FR BE CH LU MC CA GP MQ GF RE YT NC PF MA DZ TN SN CI CM CD`)
-	conjunctions            = newSynonyms(`and & und et en och og`)
-	// nameLabels precede a name without being a given name.
-	nameLabels = newSynonyms(`dear hello hi to for attn name customer holder tenant tenants resident insured between that
-		kunde mieter mieterin titular cliente nombre nom client titulaire locataire gentile intestatario naam aan nome`)
-
-	// recipientLabels introduce the address that a document is about.
-	recipientLabels = newSynonyms(`property premises dwelling tenant tenants resident residing resides
-		lieferadresse lieferanschrift lieferstelle verbrauchsstelle mietobjekt wohnung
-		wohnhaft suministro vivienda inmueble titular logement consommation livraison demeurant fornitura immobile residente
-		leveringsadres aansluitadres fornecimento instalacao`)
-	// addressLabels introduce any address.
-	addressLabels = newSynonyms(`address location adresse anschrift direccion domicilio indirizzo adres morada endereco`)
-	issuerLabels  = newSynonyms(`ltd limited plc llp llc inc corp gmbh ag kg sa sl sas sarl spa srl bv nv lda pty registered office
-		branch headquarters landlord agent lettings prepared issued remit return write contact vermieter sitz siege bailleur
-		arrendador sede social management our visit send payments oy seller sprzedawca furnizor`)
-	// formerLabels introduce an address that the recipient has left.
-	formerLabels = newSynonyms(`previous former bisherige ancienne anterior precedente vorig`)
+	abbreviations = []synonyms{streetTypes, qualifiers, buildingTypes, nameAbbreviations, unitLabels, unitNames}
 )
 
-// areSameWord reports whether two keys are equal, or one abbreviates the other.
-func areSameWord(a, b string) bool {
-	return a == b || streetTypes.areEquivalent(a, b) || qualifiers.areEquivalent(a, b) ||
-		buildingTypes.areEquivalent(a, b) || nameAbbreviations.areEquivalent(a, b)
-}
+// The words around a person's name.
+var (
+	titles = newSynonyms(`mr mrs ms miss mx dr prof rev sir dame jr herr herrn frau monsieur madame mademoiselle mme mlle
+		sr sra srta senor senora don dona dna sig sigra signor signora dott dottssa dhr mevr mw heer mevrouw pan pani exmo exma ing mag mgr
+		sayin sn bay bayan bey hanim bapak bpk ibu sdr encik puan cik tuan mdm shri sri smt mnr mev fru hr dl domnul doamna ur engr atty chief alhaji
+		様 殿 氏 先 女 小 님 귀`)
+	// frenchSpeakingCountries abbreviate Monsieur as M.
+	frenchSpeakingCountries = strings.Fields(`FR BE CH LU MC CA GP MQ GF RE YT NC PF MA DZ TN SN CI CM CD`)
+	conjunctions            = newSynonyms(`and & or und et en och og ve dan ja es si oraz και`)
+	// nameLabels precede a name without being a given name.
+	nameLabels = newSynonyms(`dear hello hi to for attn name names surname forename given first last family customer holder tenant tenants resident
+		insured between that kunde mieter mieterin vorname nachname titular cliente nombre apellidos nom prenom client titulaire locataire gentile
+		intestatario naam aan nome cognome`)
+	// leadingNames often begin a longer name, so they are never taken for an unknown title.
+	leadingNames = newSynonyms(`juan jose luis carlos miguel francisco antonio manuel pedro jorge javier jesus angel diego joao paulo marco marcos
+		maria ana anna anne ann rosa luz carmen laura marie mary sarah sara emma eva lisa elizabeth jane
+		jean pierre paul louis john james michael david robert william thomas tomas george peter richard charles joseph daniel mark andrew
+		hans karl klaus franz johann jan lars per erik carl gian pier giovanni
+		mohammed mohamed mohammad muhammad md abdul ahmed ahmad ali syed nur siti mehmet mustafa ahmet ayse fatma
+		nguyen tran le tan lim lee li wang chen zhang kim`)
+)
+
+// The words that say whose address follows.
+var (
+	// recipientLabels introduce the address that a document is about.
+	recipientLabels = newSynonyms(`property premises dwelling tenant tenants lessee resident residing resides reside live lives living domiciled
+		supplied let leased rented rents occupies re
+		lieferadresse lieferanschrift lieferstelle verbrauchsstelle abnahmestelle mietobjekt mietsache wohnung wohnhaft wohnanschrift
+		rechnungsadresse rechnungsanschrift versicherungsort
+		suministro vivienda inmueble predio titular arrendatario domiciliado domiciliada empadronado empadronada
+		logement consommation livraison demeurant domicilie domiciliee locataire fornitura immobile residente conduttore
+		leveringsadres aansluitadres verbruiksadres woonadres factuuradres huurder wonende gehuurde fornecimento instalacao imovel consumidora locatario
+		leveransadress anlaggningsadress leveringsadresse forbrugsadresse aftagested anleggsadresse malepunktadresse kayttopaikka kayttopaikan
+		poboru zamieszkaly zamieszkala zamieszkania najemca odberne odberneho bydliste bytem najemce felhasznalasi fogyasztasi lakcim
+		consum domiciliat domiciliata tesisat yerlesim kiraci pelanggan premis berdomisili
+		проживающий проживающая зарегистрирован зарегистрирована потребления ακινητου παροχης`)
+	// recipientQualifiers do so beside a word for an address.
+	recipientQualifiers = newSynonyms(`supply service delivery installation site billing mailing correspondence home residential current new your her his customer
+		account holder rental rented leased let insured risk meter connection permanent present details information
+		ihre neue votre nouvelle facturation su servicio cliente entrega nueva uw abone pemasangan rumah`)
+	// addressLabelPattern matches a word that introduces any address, also in a compound or with an ending.
+	addressLabelPattern = regexp.MustCompile(`add?res|anschrift|osoit|адрес|^(location|direccion|domicili.|indirizzo|morada|endereco|cime?|alamat|διευθυνση)$`)
+	// formerLabels introduce an address that the recipient has left.
+	formerLabels = newSynonyms(`previous former old prior bisherige alte fruhere ancienne anterior precedente vorig oud poprzedni eski`)
+	// issuerRoles name the other party.
+	issuerRoles = newSynonyms(`landlord landlady lessor agent agency employer supplier provider issuer seller sender creditor guarantor branch headquarters
+		vermieter vermieterin absender lieferant sitz filiale hausverwaltung siege bailleur agence arrendador arrendadora sucursal remitente sede
+		locador senhorio locatore verhuurder afzender hyresvard udlejer utleier vuokranantaja sprzedawca wynajmujacy siedziba dodavatel pronajimatel
+		szolgaltato furnizor kiraya sube арендодатель наймодатель поставщик`)
+	// companyWords are part of an organization's name.
+	companyWords = newSynonyms(`ltd limited plc llp llc inc corp corporation company gmbh ag kg sa sl sas sarl spa srl bv nv lda ltda pty pte bhd oy oyj aps
+		kft zrt ооо management lettings realty council authority department ministry insurance utilities bank banco banque banca stadtwerke`)
+	// contactLabels introduce the issuer's address in the same sentence or under a heading.
+	contactLabels = newSynonyms(`office remit return write contact our us visit send payments payable enquiries inquiries questions sincerely faithfully regards
+		social kontakt besuchsadresse bezoekadres besoksadress grussen cordialement atentamente`)
+)

@@ -47,7 +47,7 @@ func newTypedAddress(value address.Address) typedAddress {
 }
 
 // findStreetName returns the bounds of the run of words that names the street. It prefers one with a street type,
-// then one next to a number, and then the first.
+// then one next to a number, then one of several words, and then the first.
 func findStreetName(tokens []token) (start, end int) {
 	isBoundary := func(t token) bool { return t.kind == kindIdentifier || t.kind == kindLabel }
 	// A block of Mannheim, such as "Q7 24", has no word.
@@ -62,9 +62,12 @@ func findStreetName(tokens []token) (start, end int) {
 		}
 		run, score := tokens[runStart:runEnd], 0
 		if slices.ContainsFunc(run, isStreetType) {
+			score += 4
+		}
+		if findHouseNumber(tokens, runStart, runEnd) != noIndex {
 			score += 2
 		}
-		if findHouseNumber(tokens, runStart, runEnd, nil) != noIndex {
+		if len(filterTokens(run, func(t token) bool { return t.kind != kindFiller })) > 1 && score > 0 {
 			score++
 		}
 		if score > bestScore && slices.ContainsFunc(run, func(t token) bool { return t.kind != kindFiller }) {
@@ -169,11 +172,13 @@ func (a *alignment) measureRun(typedStart, readStart int) (length int) {
 
 // findLongestRun returns the nearest of the longest runs that identify a part of the address, or a length of 0.
 func (a *alignment) findLongestRun() (typedStart, readStart, length int) {
-	for typedIndex := range a.typed.street {
+	for typedIndex, current := range a.typed.street {
+		// A number does not leave its label to join the words after it.
+		followsLabel := current.isIdentifier() && getPreviousInSegment(a.typed.street, typedIndex).key != ""
 		for readIndex := range a.read {
 			candidate := a.measureRun(typedIndex, readIndex)
 			isBetter := cmp.Or(candidate-length, getDistance(readStart, a.anchorIndex)-getDistance(readIndex, a.anchorIndex)) > 0
-			if candidate > 0 && isBetter && isDistinctive(a.typed.street[typedIndex:typedIndex+candidate], a.read[readIndex]) {
+			if candidate > 0 && isBetter && !followsLabel && isDistinctive(a.typed.street[typedIndex:typedIndex+candidate], a.read[readIndex]) {
 				typedStart, readStart, length = typedIndex, readIndex, candidate
 			}
 		}
@@ -183,7 +188,7 @@ func (a *alignment) findLongestRun() (typedStart, readStart, length int) {
 
 // isDistinctive rejects a run of numbers and fillers, and a lone word that means something only beside another.
 func isDistinctive(run []token, firstRead token) bool {
-	if only := run[0]; len(run) == 1 && (only.isOptional() || qualifiers.has(only.key) || only.kind == kindLabel && firstRead.kind != kindLabel) {
+	if only := run[0]; len(run) == 1 && (only.isOptional() || only.hasDigit() || qualifiers.has(only.key) || only.kind == kindLabel && firstRead.kind != kindLabel) {
 		return false
 	}
 	return slices.ContainsFunc(run, func(t token) bool { return t.kind != kindIdentifier && t.kind != kindFiller })
@@ -290,6 +295,6 @@ func haveSameStem(a, b token) bool {
 }
 
 // isAligned reports whether a read token is part of the address.
-func (t token) isAligned() bool { return t.field != "" }
+func (t token) isAligned() bool { return t.line != nil && t.field != "" }
 
 func getDistance(a, b int) int { return max(a-b, b-a) }

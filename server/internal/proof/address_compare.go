@@ -41,14 +41,20 @@ func (a typedAddress) compare(block []token, anchorIndex int) addressComparison 
 // hasTypedWords reports whether the document has each typed word, except for a district and the label of a number.
 func (a *alignment) hasTypedWords() bool {
 	street := a.typed.street
-	hasHouseNumber := findHouseNumber(street, a.typed.nameStart, a.typed.nameEnd, nil) != noIndex
-	isSignificant := func(t token) bool { return t.isIdentifier() || isBuildingType(t) || isFlatWord(t) || t.key == "the" }
+	hasHouseNumber := false
+	for index, current := range street {
+		hasHouseNumber = hasHouseNumber || current.isIdentifier() && getLabel(street, index).kind != kindLabel
+	}
+	hasHouseNumber = hasHouseNumber || findHouseNumber(street, a.typed.nameStart, a.typed.nameEnd) != noIndex
+	isSignificant := func(t token) bool {
+		return t.isIdentifier() || t.hasDigit() || unitNames.has(t.key) || isBuildingType(t) || isFlatWord(t) || t.key == "the"
+	}
 	for index, current := range street {
 		if a.readIndexes[index] != noIndex || current.kind != kindWord || districtLabels.has(current.key) {
 			continue
 		}
 		next := findNeighbor(street, index, 1, separatorWrap)
-		isLabel := next != noIndex && street[next].isIdentifier()
+		isLabel := next != noIndex && street[next].isIdentifier() && !current.hasDigit()
 		isDistrict := hasHouseNumber && !slices.ContainsFunc(getSegment(street, index), isSignificant)
 		if a.typed.isInStreetName(index) || !isDistrict && !isLabel {
 			return false

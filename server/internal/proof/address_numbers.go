@@ -29,18 +29,20 @@ func findNeighbor(tokens []token, index, step int, maxSeparator separator) int {
 	return noIndex
 }
 
-// findHouseNumber returns the index of the identifier that is closest to the street's name, tokens[start:end], and
-// is not that of a flat or a floor, or noIndex. isExcluded can be nil.
-func findHouseNumber(tokens []token, start, end int, isExcluded func(token) bool) int {
+// findHouseNumber returns the index of the unpaired identifier that is closest to the street's name, tokens[start:end],
+// and is not that of a flat or a floor, or noIndex.
+func findHouseNumber(tokens []token, start, end int) int {
 	for _, maxSeparator := range []separator{separatorWrap, separatorPunctuation, separatorParagraph} {
 		for _, index := range []int{findNeighbor(tokens, start, -1, maxSeparator), findNeighbor(tokens, end-1, 1, maxSeparator)} {
-			if index == noIndex || !tokens[index].isIdentifier() || isExcluded != nil && isExcluded(tokens[index]) {
+			if index == noIndex || !tokens[index].isIdentifier() || tokens[index].isAligned() {
 				continue
 			}
-			// Beyond a comma, the number must not belong to a word of its own, as in "Stan 12, Futoška".
-			label := findLabel(tokens, index)
-			if label == noIndex || label >= start && label < end ||
-				maxSeparator == separatorWrap && (tokens[label].kind != kindLabel || unitLabels.areEquivalent(tokens[label].key, "building")) {
+			labelIndex, label := findLabel(tokens, index), getLabel(tokens, index)
+			isInName := labelIndex >= start && labelIndex < end
+			// Beyond a comma, the number must have no word of its own, as in "Stan 12, Futoška", except "Street number".
+			isFieldName := (isStreetType(label) || isBuildingType(label)) && getPreviousInSegment(tokens, index).kind == kindFiller
+			if label.kind != kindLabel && (labelIndex == noIndex || isInName || isFieldName || maxSeparator == separatorWrap) ||
+				maxSeparator == separatorWrap && unitLabels.areEquivalent(label.key, "building") {
 				return index
 			}
 		}
@@ -49,13 +51,14 @@ func findHouseNumber(tokens []token, start, end int, isExcluded func(token) bool
 }
 
 // findLabel returns the index of the word that says what the identifier at index numbers, or noIndex. It is the
-// word before, known or not, or else a known label after that has no identifier of its own.
+// word before, known or not, or else a label after that has no identifier of its own.
 func findLabel(tokens []token, index int) int {
 	before, after := findNeighbor(tokens, index, -1, separatorWrap), findNeighbor(tokens, index, 1, separatorWrap)
-	if after != noIndex && tokens[after].kind == kindLabel {
+	if after != noIndex {
 		next := findNeighbor(tokens, after, 1, separatorWrap)
-		isFree := next == noIndex || !tokens[next].isIdentifier()
-		if tokens[after].isUnspaced() || isFree && (before == noIndex || tokens[before].kind != kindLabel) {
+		isKnown := tokens[after].kind == kindLabel && (tokens[after].isUnspaced() ||
+			(next == noIndex || !tokens[next].isIdentifier()) && (before == noIndex || tokens[before].kind != kindLabel))
+		if isKnown || before == noIndex && next == noIndex && tokens[after].kind == kindWord && tokens[after].isLowerCase() {
 			return after
 		}
 	}
@@ -63,6 +66,14 @@ func findLabel(tokens []token, index int) int {
 		return noIndex
 	}
 	return before
+}
+
+// getLabel returns the token of findLabel, or the zero token.
+func getLabel(tokens []token, index int) token {
+	if labelIndex := findLabel(tokens, index); labelIndex != noIndex {
+		return tokens[labelIndex]
+	}
+	return token{}
 }
 
 // pairNumbers pairs two identifiers of the same role, equal or not.
@@ -75,7 +86,7 @@ func (a *alignment) pairNumbers(typedIndex, readIndex int) {
 
 // alignHouseNumber returns false if a house number was typed and the document has none.
 func (a *alignment) alignHouseNumber() bool {
-	typedIndex := findHouseNumber(a.typed.street, a.typed.nameStart, a.typed.nameEnd, nil)
+	typedIndex := findHouseNumber(a.typed.street, a.typed.nameStart, a.typed.nameEnd)
 	if typedIndex == noIndex {
 		return true
 	}
@@ -88,7 +99,7 @@ func (a *alignment) alignHouseNumber() bool {
 	}
 	readIndex := a.readIndexes[typedIndex]
 	if readIndex == noIndex {
-		if readIndex = findHouseNumber(a.read, start, end, token.isAligned); readIndex == noIndex {
+		if readIndex = findHouseNumber(a.read, start, end); readIndex == noIndex {
 			return false
 		}
 	}
@@ -173,7 +184,7 @@ func (a *alignment) getUnitField(index int) Field {
 // isClearlyPartOfAddress is the evidence that a difference needs: the identifier at index has a known label, or no
 // unknown word beside it. A number alone on its line can be anything, unless another was typed in its place.
 func (a *alignment) isClearlyPartOfAddress(index int, hasCounterpart bool) bool {
-	if label := findLabel(a.read, index); label != noIndex && a.read[label].kind == kindLabel {
+	if getLabel(a.read, index).kind == kindLabel {
 		return true
 	}
 	segment := getSegment(a.read, index)
@@ -210,7 +221,7 @@ func (a *alignment) listExtraNumbers() (indexes []int) {
 // extendSpan returns the index of the furthest flat or building number beyond edge, in the direction step, or edge.
 func (a *alignment) extendSpan(edge, step int) int {
 	needsLabel := a.read[edge].field == fieldLocality || a.read[edge].field == FieldPostalCode
-	furthest := edge
+	furthest, lowerCaseCount := edge, 0
 	for index := edge + step; index >= 0 && index < len(a.read) && getDistance(index, edge) <= maxUnitDistance; index += step {
 		current := a.read[index]
 		if current.isName || current.endsLabel || isAddressLabel(current) || a.endsOtherAddress(index) {
@@ -218,12 +229,14 @@ func (a *alignment) extendSpan(edge, step int) int {
 		}
 		needsLabel = needsLabel || a.read[max(index, index-step)].separator == separatorParagraph
 		if !current.isIdentifier() {
-			// Words in lower case are prose, in which other numbers abound.
-			needsLabel = needsLabel || current.kind == kindWord && current.isLowerCase() && current.line.isProse()
+			// Several words in lower case are prose, in which other numbers abound.
+			if current.kind == kindWord && current.isLowerCase() {
+				lowerCaseCount++
+			}
+			needsLabel = needsLabel || lowerCaseCount > 1
 			continue
 		}
-		label := findLabel(a.read, index)
-		hasLabel := label != noIndex && a.read[label].kind == kindLabel && !isLongNumber(current)
+		hasLabel := getLabel(a.read, index).kind == kindLabel && !isLongNumber(current)
 		isAttached := index == furthest+step && !a.read[max(index, furthest)].startsSegment() && !isDate(a.read, index) && (furthest != edge || !needsLabel)
 		if !hasLabel && !isAttached && (needsLabel || !a.isUnitSegment(getSegment(a.read, index))) {
 			break
@@ -250,17 +263,14 @@ func (a *alignment) isUnitSegment(segment []token) bool {
 	})
 }
 
-// isIgnorable accepts the number of a district, a country's prefix, a phone number, and the floor or the area of a
-// numbered flat.
+// isIgnorable accepts the number of a district or a heading, a country's prefix, a phone number, and the floor or
+// the area of a numbered flat.
 func (a *alignment) isIgnorable(index int) bool {
 	current, previous, next := a.read[index], getPreviousInSegment(a.read, index), getNextInSegment(a.read, index)
 	if slices.ContainsFunc(a.listMissingNumbers(), func(typedIndex int) bool { return areSameToken(a.typed.street[typedIndex], current) }) {
 		return false
 	}
-	var label token
-	if labelIndex := findLabel(a.read, index); labelIndex != noIndex {
-		label = a.read[labelIndex]
-	}
+	label := getLabel(a.read, index)
 	hasFlat := slices.ContainsFunc(a.read, func(t token) bool {
 		return t.isAligned() && t.kind == kindLabel && unitLabels.areEquivalent(t.key, "flat")
 	})
@@ -268,7 +278,8 @@ func (a *alignment) isIgnorable(index int) bool {
 	isBesideCode := !current.hasDigit() && (previous.field == FieldPostalCode || next.field == FieldPostalCode && (previous.key == "" || next.separator == separatorHyphen))
 	continuesIgnored := previous.isIdentifier() && !previous.isAligned() && previous.lastWord == current.firstWord && a.isIgnorable(index-1)
 	isArea := isFloorLabel(label) || label.kind == kindWord && label.isCapitalized() && !label.isAligned() && !isBuildingType(label) && !slices.ContainsFunc(getSegment(a.read, index), token.isAligned)
-	return isDistrict || isBesideCode || continuesIgnored || hasFlat && isArea || current.endsLabel || current.getLength() > 2*maxUnitLength
+	isHeading := current.endsLabel || current.isDotted && current.separator >= separatorLine && next.kind == kindWord && next.isCapitalized()
+	return isDistrict || isHeading || isBesideCode || continuesIgnored || hasFlat && isArea || current.getLength() > 2*maxUnitLength
 }
 
 // listParts returns the numbers and the letters of the identifiers at indexes.

@@ -34,6 +34,13 @@ func classifyTokens(tokens []token) []token {
 	tokens = splitCompounds(tokens)
 	for index := range tokens {
 		switch current := &tokens[index]; {
+		case current.endsLabel && !current.hasDigit():
+			// The name of a form's field is no part of the address.
+			for labelIndex := index + 1 - len(getSegment(tokens, index)); labelIndex <= index; labelIndex++ {
+				if !tokens[labelIndex].isIdentifier() {
+					tokens[labelIndex].kind = kindFiller
+				}
+			}
 		case isUnitLabel(tokens, index):
 			current.kind = kindLabel
 		case current.key == "n" && current.isDotted && getNextInSegment(tokens, index).hasDigit() && !getPreviousInSegment(tokens, index).isIdentifier():
@@ -60,11 +67,13 @@ func isUnitLabel(tokens []token, index int) bool {
 		return false
 	}
 	if current.isLetter() {
-		return next.hasDigit() && (current.isDotted || current.isLowerCase() || current.key == "u" && previous.key == "") && previous.kind != kindLabel
+		// A capital without a full stop is usually part of the number, except the Australian U and L of unit and level.
+		isAustralian := (current.key == "u" || current.key == "l") && previous.key == "" && next.separator == separatorSpace
+		return next.hasDigit() && (current.isDotted || current.isLowerCase() || isAustralian) && previous.kind != kindLabel
 	}
 	precedesNumber := next.hasDigit() || fillers.has(next.key) && getNextInSegment(tokens, index+1).hasDigit()
 	precedesName := next.isLetter() || unitNames.has(next.key) || isFlatWord(current) && next.getLength() == 2 && !fillers.has(next.key)
-	return precedesNumber || precedesName || previous.isIdentifier() && (next.key == "" || isFloorLabel(current) || current.isUnspaced())
+	return precedesNumber || precedesName || previous.isIdentifier() && !unitNames.has(current.key) && (next.key == "" || isFloorLabel(current) || current.isUnspaced())
 }
 
 // isIdentifier needs the kinds of the tokens before index.
@@ -74,7 +83,7 @@ func isIdentifier(tokens []token, index int) bool {
 	switch {
 	case current.hasDigit():
 		// An ordinal names a street, as in "38th St", unless it counts floors.
-		return !precedesWord || isFloorLabel(next) || !ordinalPattern.MatchString(current.key)
+		return !precedesWord || isFloorLabel(next) || !ordinalPattern.MatchString(current.key) && !isDateInStreetName(tokens, index)
 	case !current.isLetter() && !unitNames.has(current.key):
 		return isFlatWord(previous) && previous.kind == kindLabel && current.getLength() == 2 && !fillers.has(current.key) ||
 			previous.isIdentifier() && numberSuffixes.has(current.key)
@@ -85,23 +94,50 @@ func isIdentifier(tokens []token, index int) bool {
 		return !precedesWord || current.separator == separatorHyphen || unitLabels.has(next.key) ||
 			current.isLetter() && !current.isLowerCase() && !current.isDotted && getWordKind(current.key) == kindWord
 	default:
-		return previous.key == "" && next.key == "" ||
+		return previous.key == "" && (next.key == "" || unitNames.has(next.key) && !current.isLetter()) ||
 			current.isLetter() && next.hasDigit() && !precedesWord && !fillers.has(current.key) && !current.isLowerCase() && !current.isDotted
 	}
 }
 
+// isDateInStreetName accepts the number of "ul. 3 Maja" and "Av. 18 de Julio".
+func isDateInStreetName(tokens []token, index int) bool {
+	previous, month := getPreviousInSegment(tokens, index), getNextInSegment(tokens, index)
+	if month.key == "de" {
+		month = getNextInSegment(tokens, index+1)
+	}
+	return isStreetType(previous) && previous.startsSegment() && month.getLength() > 2 && !month.hasDigit() &&
+		getWordKind(month.key) == kindWord && !unitLabels.has(month.key)
+}
+
+// getCompoundStem returns the "linden" of "lindenstrasse", or key if it has no street type.
+func getCompoundStem(key string) string {
+	const minStemLength = 3
+	for _, suffix := range compoundSuffixes {
+		if stem, found := strings.CutSuffix(key, suffix); found && len(stem) >= minStemLength {
+			return stem
+		}
+	}
+	return key
+}
+
+// isCompoundAbbreviation accepts "Storg." for Storgatan and "Kirkevn." for Kirkeveien.
+func isCompoundAbbreviation(short, long token) bool {
+	if !short.isDotted {
+		return false
+	}
+	stem := getCompoundStem(long.key)
+	suffix, found := strings.CutPrefix(short.key, stem)
+	return found && streetTypes.areEquivalent(suffix, long.key[len(stem):])
+}
+
 // splitCompounds returns a copy of tokens in which "lindenstrasse" is "linden" and "strasse".
 func splitCompounds(tokens []token) []token {
-	const minStemLength = 3
 	split := make([]token, 0, len(tokens))
 	for _, current := range tokens {
-		index := slices.IndexFunc(compoundSuffixes, func(suffix string) bool {
-			return len(current.key) >= len(suffix)+minStemLength && strings.HasSuffix(current.key, suffix)
-		})
-		if index >= 0 {
+		if key := getCompoundStem(current.key); key != current.key {
 			stem := current
-			stem.key, stem.isDotted = strings.TrimSuffix(current.key, compoundSuffixes[index]), false
-			split, current.key, current.separator = append(split, stem), compoundSuffixes[index], separatorHyphen
+			stem.key, stem.isDotted = key, false
+			split, current.key, current.separator = append(split, stem), current.key[len(key):], separatorHyphen
 		}
 		split = append(split, current)
 	}
@@ -173,14 +209,14 @@ func isAbbreviation(short, long token) bool {
 	if isKnown(long) && (isKnown(short) || short.isLetter()) {
 		return false
 	}
-	hasOnlyConsonants := strings.Trim(string(shortRunes[1:]), "bcdfghjklmnpqrstvwxz") == ""
+	hasOnlyConsonants := strings.Trim(short.key, "bcdfghjklmnpqrstvwxz") == ""
 	for _, letter := range longRunes {
 		if len(shortRunes) > 0 && shortRunes[0] == letter {
 			shortRunes = shortRunes[1:]
 		}
 	}
 	// Without a full stop, Mill is a word of its own and no Miller.
-	return len(shortRunes) == 0 && (short.isDotted || isKnown(long) || hasOnlyConsonants && short.getLength() <= 2)
+	return len(shortRunes) == 0 && (short.isDotted || isKnown(long) || districtLabels.has(long.key) || hasOnlyConsonants || short.isLetter())
 }
 
 func containsToken(tokens []token, other token) bool {

@@ -27,6 +27,7 @@ const (
 	maxSharedLineCount = 6
 	// minProseWordCount is the length from which a line is taken to wrap rather than to end.
 	minProseWordCount = 9
+	minLowerCaseCount = 4
 	maxLabelWordCount = 6
 )
 
@@ -55,7 +56,6 @@ func (l *line) hasDigit() bool {
 
 // isProse accepts a long line, and a shorter one with several words in lower case.
 func (l *line) isProse() bool {
-	const minLowerCaseCount = 4
 	isOther := func(word Word) bool { return !startsWith(word.Text, unicode.IsLower) }
 	return len(l.words) >= minProseWordCount || len(slices.DeleteFunc(slices.Clone(l.words), isOther)) >= minLowerCaseCount
 }

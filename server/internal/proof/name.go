@@ -126,7 +126,7 @@ func (n typedName) matches(read []token) bool {
 		if slices.ContainsFunc(slices.Concat(surnames[1:], givenNames[1:]), token.startsSegment) {
 			continue
 		}
-		hasSecondSurname := surnameCount == 2 && givenNames[0].startsSegment()
+		hasSecondSurname := surnameCount == 2 && (givenNames[0].startsSegment() || !slices.ContainsFunc(read, func(t token) bool { return !isUpperCase(t) || t.isLetter() }))
 		reordered := slices.Concat(givenNames, surnames)
 		// A middle name that was not typed is accepted only if it cannot be the surname of another person.
 		last := read[len(read)-1]

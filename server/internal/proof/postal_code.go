@@ -79,7 +79,8 @@ func (c postalCode) fitsPattern(read []token) bool {
 
 func (c postalCode) matches(read []token) bool {
 	key := joinKeys(read, "")
-	if c.country == "US" && min(len(key), len(c.key)) == zipLength && max(len(key), len(c.key)) == zipLength+4 {
+	// ZIP+4 may be on one side only.
+	if min(len(key), len(c.key)) == zipLength && max(len(key), len(c.key)) == zipLength+4 {
 		return key[:zipLength] == c.key[:zipLength]
 	}
 	// "57 2QN" is no British postcode, so recognition has misread "S7 2QN".

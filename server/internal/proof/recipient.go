@@ -11,6 +11,8 @@ const (
 	maxContextTokenCount = 80
 	// maxContextDistance is the widest gap between two lines of the context, in multiples of the text's height.
 	maxContextDistance = 8
+	// maxNameDistance is in the same unit.
+	maxNameDistance = 20
 	// maxStreetDistance is how many tokens can lead from a street to its postal code.
 	maxStreetDistance = 8
 	// maxQualifierDistance is how many tokens can lead from "supply" to "address".
@@ -26,31 +28,54 @@ func (p parsedPage) isRecipientAddress(block []token, read addressComparison, co
 	if isFollowedByName(block, read) {
 		return true
 	}
-	context, otherAddressLines, letterhead := p.listContext(block, read), p.findAddressLines(code), p.getLetterhead()
-	hasAddressLabel, hasSentenceEnd := false, false
+	firstLine := block[read.start].line
+	context, addressLines, letterhead := p.listContext(block, read), p.findAddressLines(code), p.getLetterhead()
+	hasAddressLabel, hasSentenceEnd, proseWordCount := false, false, 0
 	for index, current := range context {
-		nearby := filterTokens(context[max(0, index-maxQualifierDistance):min(len(context), index+maxQualifierDistance+1)], func(t token) bool { return t.line == current.line })
-		isInLabel := slices.ContainsFunc(nearby, isAddressLabel)
-		isOwnLine := current.line == block[read.start].line
+		label := getAddressLabel(context, index)
+		hasQualifier := func(qualifiers synonyms) bool {
+			return slices.ContainsFunc(label, func(t token) bool { return qualifiers.has(t.key) })
+		}
+		isOwnLine, isProse := current.line == firstLine, current.line.isProse()
 		hasSentenceEnd = hasSentenceEnd || endsSentence(current)
 		switch {
 		case current.isName:
-			return !hasSentenceEnd || hasAddressLabel
-		case !isOwnLine && otherAddressLines[current.line] && (!current.line.isProse() || current.hasDigit()),
-			!isOwnLine && !current.line.isProse() && strings.HasPrefix(current.line.getText(), letterhead),
-			isInLabel && slices.ContainsFunc(nearby, func(t token) bool { return formerLabels.has(t.key) }):
+			// A salutation does not make every address in the letter the recipient's.
+			return hasAddressLabel || !hasSentenceEnd && (isProse || proseWordCount < minLowerCaseCount)
+		case !isOwnLine && addressLines[current.line] && (!isProse || current.hasDigit()),
+			!isOwnLine && !isProse && strings.HasPrefix(current.line.getText(), letterhead),
+			hasQualifier(otherQualifiers), strings.Contains(joinKeys(label, " "), "service customer"):
 			return false
-		case strings.HasPrefix(strings.ToLower(current.line.getText()), "c/o"):
-			// The company in "c/o Acme Ltd" is no issuer.
-		case current.key == "our" && index > 0 && context[index-1].key == "records":
+		case strings.HasPrefix(strings.ToLower(current.line.getText()), "c/o"), current.key == "our" && index > 0 && context[index-1].key == "records":
+			// Neither "c/o Acme Ltd" nor "according to our records" introduces the issuer.
 		case isIssuerLabel(current), contactLabels.has(current.key) && !hasSentenceEnd && (isOwnLine || !current.line.hasDigit()):
 			return false
-		case !hasSentenceEnd && (isRecipientLabel(context, index) || isInLabel && recipientQualifiers.has(current.key)):
+		case !hasSentenceEnd && (isRecipientLabel(context, index) || hasQualifier(recipientQualifiers) || hasQualifier(sharedQualifiers) && p.hasNameNear(firstLine)):
 			return true
 		}
-		hasAddressLabel = hasAddressLabel || !hasSentenceEnd && isAddressLabel(current)
+		hasAddressLabel = hasAddressLabel || !hasSentenceEnd && len(label) > 0
+		if isProse && current.isLowerCase() {
+			proseWordCount++
+		}
 	}
 	return false
+}
+
+// getAddressLabel returns the words around context[index] if that is a word for an address, and otherwise none.
+func getAddressLabel(context []token, index int) []token {
+	if !isAddressLabel(context[index]) {
+		return nil
+	}
+	words := context[max(0, index-maxQualifierDistance+1):min(len(context), index+maxQualifierDistance+1)]
+	return filterTokens(words, func(t token) bool { return t.line == context[index].line })
+}
+
+// hasNameNear reports whether a name is in any column, beside street or not far above it.
+func (p parsedPage) hasNameNear(street *line) bool {
+	return slices.ContainsFunc(p.lines, func(current *line) bool {
+		distance := (street.box.Bottom - current.box.Top) / street.textHeight
+		return distance > 0 && distance <= maxNameDistance && slices.ContainsFunc(p.tokensByLine[current], func(t token) bool { return t.isName })
+	})
 }
 
 // listContext returns the tokens before an address, the nearest first: those of its line, the label of its row, and

@@ -58,7 +58,9 @@ var (
 	// contractionPattern matches the Italian "V.le" and "Sig.ra".
 	contractionPattern   = regexp.MustCompile(`(?i)\b(v|p|c|l|sig|dott|gent)\.(le|za|zza|so|go|ra|ssa|mo|ma)\b`)
 	abbreviationReplacer = strings.NewReplacer("n.º", "no ", "N.º", "no ", "nº", "no ", "Nº", "no ", "n°", "no ", "N°", "no ",
-		"№", "no ", "º", " ", "ª", " ", "°", " ", "B-dul", "Bdul", "B-DUL", "BDUL", "пр-т", "прт", "пр-кт", "пркт", "straf&e", "straße")
+		"№", "no ", "č.p.", "no ", "º", " ", "ª", " ", "°", " ",
+		"一丁目", "1丁目", "二丁目", "2丁目", "三丁目", "3丁目", "四丁目", "4丁目", "五丁目", "5丁目", "六丁目", "6丁目", "七丁目", "7丁目", "八丁目", "8丁目", "九丁目", "9丁目",
+		"B-dul", "Bdul", "B-DUL", "BDUL", "пр-т", "прт", "пр-кт", "пркт", "straf&e", "straße")
 	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe", "þ", "th", "ð", "d", "đ", "dj")
 )
 
@@ -190,6 +192,9 @@ func respellTokens(read, typed []token) []token {
 		}
 		if !found {
 			replacement = []token{joined}
+			if index := slices.IndexFunc(typed, func(t token) bool { return isCompoundAbbreviation(joined, t) || isCompoundAbbreviation(t, joined) }); index >= 0 {
+				replacement = typed[index : index+1]
+			}
 		}
 		for _, part := range replacement {
 			joined.key = part.key

@@ -67,7 +67,7 @@ var (
 		apartments apts apt, first 1, second 2, third 3, fourth 4, fifth 5, sixth 6, seventh 7, eighth 8, ninth 9, tenth 10`)
 	// fillers are articles, and the words that introduce a house number.
 	fillers = newSynonyms(`the of de del la las los el le les du des di della da do dos das der den van # no nr nro num numero number
-		hausnummer hausnr huisnummer civico cp broj br дом д будинок буд αρ 丁 目 番 地 号 號 の 번 지`)
+		hausnummer hausnr huisnummer civico so cp broj br дом д будинок буд αρ 丁 目 番 地 号 號 の 번 지`)
 	// compoundSuffixes are the street types that are written as one word with the name. Longer ones come first.
 	// The variants of "strasse" are misreadings of its sharp s.
 	compoundSuffixes = strings.Fields(`chaussee steenweg strasse strabe strafe strafge strake strare straat gracht singel platz gasse allee plein
@@ -75,20 +75,20 @@ var (
 
 	unitLabels = newSynonyms(`flat fiat flt apartment apt ap apto apart apartamento apartament app appt appartement apartement appartamento unit suite ste
 		room rm u wohnung whg we top tur puerta pta porte porta interno interior int bus bte boite m lok lokal mieszkanie lgh lagenhet leil
-		depto dpto dept departamento daire d stan byt ajto as asunto korter krt dz butas conjunto cj sala casa квартира кв ап διαμερισμα διαμ 室 호,
-		floor fl flr level lvl piso planta etage etg og stock piano andar sal etaj et kat k emelet em pietro patro sprat lantai lt tingkat tang lau
+		depto dpto dto dept departamento daire d stan byt ajto as asunto korter krt dz butas conjunto cj sala casa квартира кв ап διαμερισμα διαμ 室 호,
+		floor fl flr level lvl l piso planta etage etg og stock piano andar sal etaj et kat k emelet em pietro patro sprat lantai lt tingkat tang lau
 		этаж эт ет οροφος 階 楼 樓 층,
 		building bldg block blk bloque bloco bloc blok bl batiment bat portal torre tower wing корпус корп к строение стр бл 栋 棟 동,
 		staircase escalera esc escalier scala scara sc stiege entree подъезд вх`)
 	// unitNames identify a flat or a floor without a number.
 	unitNames = newSynonyms(`left izquierda izq izda izqda iz esquerdo esq links li gauche, right derecha dcha dch dcho direito dto dir rechts re droite,
-		ground bajo eg rdc, basement bsmt sotano, atico, penthouse ph, top, garden, front frnt, rear, upper uppr, lower lowr, tv, th, mf,
+		ground bajo eg rdc, basement bsmt sotano, atico, penthouse ph, top, garden, front frnt frente frt, rear, upper uppr, lower lowr, tv, th, mf,
 		1 first one, 2 second two, 3 third three, 4 fourth four, 5 fifth five`)
 	numberSuffixes = newSynonyms(`bis ter quater hs ii iii iv`)
 	// flatFirstCountries write flat 5 at number 31 as 5/31 or 5-31.
 	flatFirstCountries = strings.Fields(`AU NZ CA US`)
 	// districtLabels name an area, whose number a document may add.
-	districtLabels = newSynonyms(`district distrito sector sectorul sektor phase ward zone zona comuna cedex arrondissement bezirk kerulet ker
+	districtLabels = newSynonyms(`district distrito sector sectorul sektor phase stage ward zone zona comuna cedex arrondissement bezirk kerulet ker
 		rt rw barangay brgy quan phuong moo colonia col bairro barrio mahallesi mahalle mah mh ext extension line`)
 	// localityLabels begin the field of a form that has the city or the postal code.
 	localityLabels = newSynonyms(`city town postcode postal zip pin pincode plz ort ville ciudad localidad municipio poblacion cp c.p cep cidade cap comune plaats`)
@@ -122,7 +122,7 @@ var (
 var (
 	// recipientLabels introduce the address that a document is about.
 	recipientLabels = newSynonyms(`property premises dwelling tenant tenants lessee resident residing resides reside live lives living domiciled
-		supplied let leased rented rents occupies re
+		supply supplied let leased rented rents occupies re
 		lieferadresse lieferanschrift lieferstelle verbrauchsstelle abnahmestelle mietobjekt mietsache wohnung wohnhaft wohnanschrift
 		rechnungsadresse rechnungsanschrift versicherungsort
 		suministro vivienda inmueble predio titular arrendatario domiciliado domiciliada empadronado empadronada
@@ -133,13 +133,14 @@ var (
 		consum domiciliat domiciliata tesisat yerlesim kiraci pelanggan premis berdomisili
 		проживающий проживающая зарегистрирован зарегистрирована потребления ακινητου παροχης`)
 	// recipientQualifiers do so beside a word for an address.
-	recipientQualifiers = newSynonyms(`supply service delivery installation site billing mailing correspondence home residential current new your her his customer
-		account holder rental rented leased let insured risk meter connection permanent present details information
-		ihre neue votre nouvelle facturation su servicio cliente entrega nueva uw abone pemasangan rumah`)
+	recipientQualifiers = newSynonyms(`service delivery installation site billing home residential your her his customer holder rental insured
+		risk meter connection details information ihre votre facturation su servicio cliente entrega uw abone pemasangan rumah`)
+	// sharedQualifiers are used of the issuer's address too, so they need the name nearby.
+	sharedQualifiers = newSynonyms(`mailing correspondence postal physical current new permanent present account neue nouvelle nueva`)
 	// addressLabelPattern matches a word that introduces any address, also in a compound or with an ending.
 	addressLabelPattern = regexp.MustCompile(`add?res|anschrift|osoit|адрес|^(location|direccion|domicili.|indirizzo|morada|endereco|cime?|alamat|διευθυνση)$`)
-	// formerLabels introduce an address that the recipient has left.
-	formerLabels = newSynonyms(`previous former old prior bisherige alte fruhere ancienne anterior precedente vorig oud poprzedni eski`)
+	// otherQualifiers mark an address that the recipient has left, or the issuer's.
+	otherQualifiers = newSynonyms(`our company return office unsere notre nuestra previous former old prior bisherige alte fruhere ancienne anterior precedente vorig oud poprzedni eski`)
 	// issuerRoles name the other party.
 	issuerRoles = newSynonyms(`landlord landlady lessor agent agency employer supplier provider issuer seller sender creditor guarantor branch headquarters
 		vermieter vermieterin absender lieferant sitz filiale hausverwaltung siege bailleur agence arrendador arrendadora sucursal remitente sede

@@ -17,6 +17,12 @@ import (
 
 const tokenParameter = "token"
 
+var (
+	noticeTemplate          = parseTemplate("notice.html.tmpl")
+	noticeWithdrawnTemplate = parseTemplate("notice_withdrawn.html.tmpl")
+	noticeLookupTemplate    = parseTemplate("notice_lookup.html.tmpl")
+)
+
 // mountNoticePages mounts the pages for institutions. Only a POST changes a notice: mail scanners follow links.
 func (h *Pages) mountNoticePages(router chi.Router) {
 	noticeRoute := notice.NoticesPath + "/{" + tokenParameter + "}"
@@ -109,12 +115,6 @@ func (h *Pages) respondToNotice(w http.ResponseWriter, r *http.Request) {
 		page.renderResponseError(opened, response, err)
 	}
 }
-
-var (
-	noticeTemplate          = parseTemplate("notice.html.tmpl")
-	noticeWithdrawnTemplate = parseTemplate("notice_withdrawn.html.tmpl")
-	noticeLookupTemplate    = parseTemplate("notice_lookup.html.tmpl")
-)
 
 // noticeView is the data of the notice templates.
 type noticeView struct {

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"errors"
 	"net/http"
+	"net/netip"
 	"net/url"
 
 	"github.com/go-chi/chi/v5"
@@ -13,100 +14,6 @@ import (
 	"readdress.app/server/internal/ratelimit"
 	"readdress.app/server/internal/text"
 )
-
-func (h *Pages) mountSignInPages(router chi.Router) {
-	router.Get(signInPath, h.showSignInStep)
-	router.Post(signInPath, h.submitSignInForm)
-	// The app reads the code from this page's URL. The page itself does nothing with it.
-	router.Get(signInCompletePath, func(w http.ResponseWriter, r *http.Request) {
-		h.createSignInPage(w, r).renderCompletion()
-	})
-}
-
-// showSignInStep changes nothing, so a reload shows the current step and sends no email.
-func (h *Pages) showSignInStep(w http.ResponseWriter, r *http.Request) {
-	page := h.createSignInPage(w, r)
-	if !page.authRequest.IsValid() {
-		page.renderInvalidLink()
-		return
-	}
-	view := r.URL.Query().Get(viewParameter)
-	attempt, hasAttempt := h.findAttempt(r, page)
-	switch {
-	case !hasAttempt || view == viewChangeEmail:
-		page.renderEmailStep(attempt.Email, signInFeedback{})
-	case view == viewCodeResent:
-		page.renderCodeStep(attempt, signInFeedback{Banner: createSuccessBanner(page.language.Translate("signIn.code.resent"))})
-	default:
-		page.renderCodeStep(attempt, signInFeedback{})
-	}
-}
-
-func (h *Pages) submitSignInForm(w http.ResponseWriter, r *http.Request) {
-	page := h.createSignInPage(w, r)
-	switch {
-	case !page.authRequest.IsValid() || r.ParseForm() != nil:
-		page.renderInvalidLink()
-	case r.PostForm.Has("verificationCode"):
-		h.verifyCode(r, page)
-	default:
-		h.sendCode(r, page)
-	}
-}
-
-func (h *Pages) sendCode(r *http.Request, page signInPage) {
-	typedEmail, isResend := r.PostForm.Get("email"), r.PostForm.Has("resend")
-	err := h.Accounts.SendCode(r.Context(), account.CodeRequest{
-		AuthRequest: page.authRequest, Email: typedEmail, Locale: page.language, ClientIP: h.GetClientIP(r.Context()),
-	})
-	if err == nil {
-		view := ""
-		if isResend {
-			view = viewCodeResent
-		}
-		http.Redirect(page.writer, r, page.buildURL(view), http.StatusSeeOther)
-		return
-	}
-
-	// A user who already has a code for this address can still enter it.
-	email, _ := text.NormalizeEmail(typedEmail)
-	attempt, hasAttempt := h.findAttempt(r, page)
-	hasCode := hasAttempt && attempt.Email == email
-	feedback := page.mapSendError(err, hasCode)
-	if hasCode {
-		page.renderCodeStep(attempt, feedback)
-		return
-	}
-	page.renderEmailStep(typedEmail, feedback)
-}
-
-func (h *Pages) verifyCode(r *http.Request, page signInPage) {
-	authorizationCode, err := h.Accounts.VerifyCode(r.Context(), account.CodeEntry{
-		AuthRequest: page.authRequest, Code: r.PostForm.Get("verificationCode"), Locale: page.language, ClientIP: h.GetClientIP(r.Context()),
-	})
-	if err == nil {
-		query := url.Values{"code": {authorizationCode}, "state": {page.authRequest.State}}
-		http.Redirect(page.writer, r, signInCompletePath+"?"+query.Encode(), http.StatusSeeOther)
-		return
-	}
-
-	attempt, hasAttempt := h.findAttempt(r, page)
-	feedback := page.mapEntryError(err, attempt.RemainingEntryCount)
-	if hasAttempt {
-		page.renderCodeStep(attempt, feedback)
-		return
-	}
-	page.renderEmailStep("", feedback)
-}
-
-// findAttempt reports no attempt after a database error too, since the email step works from any state.
-func (h *Pages) findAttempt(r *http.Request, page signInPage) (account.Attempt, bool) {
-	attempt, err := h.Accounts.GetAttempt(r.Context(), page.authRequest)
-	if err != nil && !errors.Is(err, account.ErrNoAttempt) {
-		h.LogError(r, err)
-	}
-	return attempt, err == nil
-}
 
 const (
 	signInPath         = "/sign-in"
@@ -126,6 +33,100 @@ type signInPage struct {
 	authRequest account.AuthRequest
 	mode        string
 	theme       string
+}
+
+func (h *Pages) mountSignInPages(router chi.Router) {
+	router.Get(signInPath, h.showSignInStep)
+	router.Post(signInPath, h.submitSignInForm)
+	// The app reads the code from this page's URL. The page itself does nothing with it.
+	router.Get(signInCompletePath, func(w http.ResponseWriter, r *http.Request) {
+		h.createSignInPage(w, r).renderCompletion()
+	})
+}
+
+// showSignInStep changes nothing, so a reload shows the current step and sends no email.
+func (h *Pages) showSignInStep(w http.ResponseWriter, r *http.Request) {
+	page := h.createSignInPage(w, r)
+	if !page.authRequest.IsValid() {
+		page.renderInvalidLink()
+		return
+	}
+	view := r.URL.Query().Get(viewParameter)
+	attempt, hasAttempt := page.findAttempt()
+	switch {
+	case !hasAttempt || view == viewChangeEmail:
+		page.renderEmailStep(attempt.Email, signInFeedback{})
+	case view == viewCodeResent:
+		page.renderCodeStep(attempt, signInFeedback{Banner: createSuccessBanner(page.language.Translate("signIn.code.resent"))})
+	default:
+		page.renderCodeStep(attempt, signInFeedback{})
+	}
+}
+
+func (h *Pages) submitSignInForm(w http.ResponseWriter, r *http.Request) {
+	page := h.createSignInPage(w, r)
+	switch {
+	case !page.authRequest.IsValid() || r.ParseForm() != nil:
+		page.renderInvalidLink()
+	case r.PostForm.Has("verificationCode"):
+		page.verifyCode()
+	default:
+		page.sendCode()
+	}
+}
+
+func (p signInPage) sendCode() {
+	typedEmail, isResend := p.request.PostForm.Get("email"), p.request.PostForm.Has("resend")
+	err := p.pages.Accounts.SendCode(p.request.Context(), account.CodeRequest{
+		AuthRequest: p.authRequest, Email: typedEmail, Locale: p.language, ClientIP: p.getClientIP(),
+	})
+	if err == nil {
+		view := ""
+		if isResend {
+			view = viewCodeResent
+		}
+		http.Redirect(p.writer, p.request, p.buildURL(view), http.StatusSeeOther)
+		return
+	}
+
+	// A user who already has a code for this address can still enter it.
+	email, _ := text.NormalizeEmail(typedEmail)
+	attempt, hasAttempt := p.findAttempt()
+	hasCode := hasAttempt && attempt.Email == email
+	feedback := p.mapSendError(err, hasCode)
+	if hasCode {
+		p.renderCodeStep(attempt, feedback)
+		return
+	}
+	p.renderEmailStep(typedEmail, feedback)
+}
+
+func (p signInPage) verifyCode() {
+	authorizationCode, err := p.pages.Accounts.VerifyCode(p.request.Context(), account.CodeEntry{
+		AuthRequest: p.authRequest, Code: p.request.PostForm.Get("verificationCode"), Locale: p.language, ClientIP: p.getClientIP(),
+	})
+	if err == nil {
+		query := url.Values{"code": {authorizationCode}, "state": {p.authRequest.State}}
+		http.Redirect(p.writer, p.request, signInCompletePath+"?"+query.Encode(), http.StatusSeeOther)
+		return
+	}
+
+	attempt, hasAttempt := p.findAttempt()
+	feedback := p.mapEntryError(err, attempt.RemainingEntryCount)
+	if hasAttempt {
+		p.renderCodeStep(attempt, feedback)
+		return
+	}
+	p.renderEmailStep("", feedback)
+}
+
+// findAttempt reports no attempt after a database error too, since the email step works from any state.
+func (p signInPage) findAttempt() (account.Attempt, bool) {
+	attempt, err := p.pages.Accounts.GetAttempt(p.request.Context(), p.authRequest)
+	if err != nil && !errors.Is(err, account.ErrNoAttempt) {
+		p.pages.LogError(p.request, err)
+	}
+	return attempt, err == nil
 }
 
 // signInView is the data of the template.
@@ -162,6 +163,8 @@ func (p signInPage) buildURL(view string) string {
 	}
 	return signInPath + "?" + query.Encode()
 }
+
+func (p signInPage) getClientIP() netip.Addr { return p.pages.GetClientIP(p.request.Context()) }
 
 func (p signInPage) renderEmailStep(email string, feedback signInFeedback) {
 	messagePrefix := "signIn.existingAccount"

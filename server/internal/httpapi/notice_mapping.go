@@ -159,7 +159,7 @@ func toFailedNotification(row db.ListFailedNoticesRow) oapi.FailedNotification {
 	return oapi.FailedNotification{
 		Notification:     toAdminNotification(row.NoticeState),
 		ReferenceCode:    row.ReferenceCode,
-		RequesterName:    row.RequesterName,
+		RequesterName:    row.NoticeState.RequesterName,
 		InstitutionName:  row.NoticeState.InstitutionName,
 		InstitutionEmail: row.InstitutionEmail,
 		HasDocuments:     row.HasDocuments,

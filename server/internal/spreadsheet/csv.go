@@ -7,15 +7,19 @@ import (
 	"fmt"
 	"io"
 	"regexp"
+	"strings"
 	"time"
 )
 
 // byteOrderMark makes Excel read the file as UTF-8 instead of the system's code page.
 const byteOrderMark = "\uFEFF"
 
+// formulaCharacters start a formula. The hyphen is last, so that a character class takes it literally.
+const formulaCharacters = "=+@＝＋－＠-"
+
 // formulaStart matches a formula's first character at the start of a cell. It also matches one after a semicolon, a
 // tab or a line break, where a program whose list separator is not the comma starts a new cell.
-var formulaStart = regexp.MustCompile(`(^|[;\t\r\n])([\p{Zs}"]*[=+\-@＝＋－＠])`)
+var formulaStart = regexp.MustCompile(`(^|[;\t\r\n])([\p{Zs}"]*[` + formulaCharacters + `])`)
 
 // CSVWriter writes UTF-8 CSV with CRLF line endings.
 type CSVWriter struct {
@@ -45,7 +49,11 @@ func FormatOptional[Value any](value *Value) string {
 func (w *CSVWriter) WriteRow(cells ...string) error {
 	escapedCells := make([]string, len(cells))
 	for index, cell := range cells {
-		escapedCells[index] = formulaStart.ReplaceAllString(cell, "$1'$2")
+		// The test for a character is much faster than the pattern, and most cells have none.
+		if strings.ContainsAny(cell, formulaCharacters) {
+			cell = formulaStart.ReplaceAllString(cell, "$1'$2")
+		}
+		escapedCells[index] = cell
 	}
 	return w.rows.Write(escapedCells)
 }
@@ -80,7 +88,7 @@ const monthNames = `(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|ene|abr|a
 
 // FormatText puts an apostrophe before a value that Excel would convert, such as the account number 00482211.
 func FormatText(value string) string {
-	if convertibleText.MatchString(value) && !exactInteger.MatchString(value) {
+	if strings.ContainsAny(value, "0123456789") && convertibleText.MatchString(value) && !exactInteger.MatchString(value) {
 		return "'" + value
 	}
 	return value

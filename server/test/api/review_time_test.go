@@ -40,6 +40,15 @@ func TestReviewTimeNeedsTenDecisions(t *testing.T) {
 	testserver.ExpectEqual(t, "usualSeconds", f.getUsualReviewSeconds(), nil)
 }
 
+func TestReviewTimeCountsTheRejectionOfAResubmittedRequest(t *testing.T) {
+	f := startFixture(t)
+	f.decideRequests(9)
+	request := f.submitRequest()
+	f.admin.RejectRequest(request.ID)
+	resubmitUnchanged(f.requester, f.requester.GetRequest(request.ID)).ExpectSuccess()
+	testserver.ExpectEqual(t, "usualSeconds", f.getUsualReviewSeconds(), new(7*60))
+}
+
 func TestReviewTimeIgnoresDecisionsOlderThan30Days(t *testing.T) {
 	f := startFixture(t)
 	f.decideRequests(10)

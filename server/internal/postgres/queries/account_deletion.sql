@@ -36,7 +36,7 @@ WHERE request_id IN (SELECT id FROM requests WHERE user_id = @user_id);
 DELETE FROM request_match_keys WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
 
 -- name: EraseAuditNotes :exec
-UPDATE audit_events SET note = NULL WHERE request_id IN (SELECT id FROM requests WHERE user_id = $1);
+UPDATE audit_events SET note = NULL WHERE note IS NOT NULL AND request_id IN (SELECT id FROM requests WHERE user_id = $1);
 
 -- name: AnonymizeNotices :exec
 -- A later recall must still tell the household members apart, so each key is hashed with a salt that is not stored.

@@ -80,11 +80,12 @@ WHERE message_id = @message_id::text;
 SELECT EXISTS (SELECT FROM deliveries WHERE notice_id = $1 AND recipient_email = $2 AND status = 'sent');
 
 -- name: ListFailedNotices :many
-SELECT sqlc.embed(notice_states), notices.reference_code, notices.requester_name, institutions.email AS institution_email,
-    EXISTS (SELECT FROM documents WHERE documents.request_id = notices.request_id AND submitted OFFSET 0) AS has_documents
+-- The query is planned on every call, and with joins in place of the subqueries that takes longer than running it.
+SELECT sqlc.embed(notice_states),
+    (SELECT reference_code FROM notices WHERE notices.id = notice_states.id) AS reference_code,
+    (SELECT email FROM institutions WHERE institutions.id = notice_states.institution_id) AS institution_email,
+    EXISTS (SELECT FROM documents WHERE documents.request_id = notice_states.request_id AND submitted OFFSET 0) AS has_documents
 FROM notice_states
-JOIN notices ON notices.id = notice_states.id
-JOIN institutions ON institutions.id = notice_states.institution_id
 WHERE notice_states.status = 'failed' AND NOT is_archived
   AND (notice_states.updated_at, notice_states.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY notice_states.updated_at DESC, notice_states.id DESC

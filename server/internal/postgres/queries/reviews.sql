@@ -94,7 +94,7 @@ WHERE requests.id = $1;
 SELECT DISTINCT ON (own.id)
     own.id AS document_id, approved.id AS request_id, approved.reference_code, approved.decided_at::timestamptz AS approved_at
 FROM requests
-JOIN documents own ON own.id = ANY (@document_ids::uuid[])
+JOIN documents own ON own.request_id = requests.id AND own.id = ANY (@document_ids::uuid[])
 JOIN requests approved ON approved.user_id = requests.user_id AND approved.submitted_at <= requests.submitted_at
 JOIN request_versions ON request_versions.request_id = approved.id AND request_versions.version = approved.version
 JOIN documents earlier ON earlier.request_id = approved.id AND earlier.sha256 = own.sha256

@@ -4,16 +4,16 @@ import { addDays } from 'date-fns/addDays';
 import { Profiler, type ProfilerOnRenderCallback } from 'react';
 import { View } from 'react-native';
 import type { RootStackParamList } from '../src/navigation/types';
+import { addDocument } from '../src/redux/draft/document-thunks';
 import {
   blankDraft,
   getDraftSteps,
   toAddressValues,
-  toRequestContent,
   type Draft,
   type DraftDocument,
 } from '../src/redux/draft/draft';
 import { draftReplaced } from '../src/redux/draft/draft-slice';
-import { addDocument } from '../src/redux/draft/upload-thunks';
+import { toRequestContent } from '../src/redux/draft/submit-thunk';
 import type { AppStore } from '../src/redux/store';
 import { NewRequestNavigator } from '../src/screens/new-request/NewRequestNavigator';
 import type {

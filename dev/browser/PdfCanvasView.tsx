@@ -5,7 +5,7 @@ import type { PdfViewProps } from '../../src/services/pdf/types';
 export function PdfCanvasView({
   uri,
   accessibilityLabel,
-  initialPage = 1,
+  initialPage,
   style,
   onLoad,
   onPageChange,
@@ -18,8 +18,8 @@ export function PdfCanvasView({
     containerRef.current?.scrollTo({
       top: initialPage > 1 ? canvases[initialPage - 1]?.offsetTop : 0,
     });
-    onLoad?.(canvases.length);
-    onPageChange?.(initialPage, canvases.length);
+    onLoad(canvases.length);
+    onPageChange(initialPage);
   });
   const reportError = useEffectEvent(onError);
 
@@ -40,7 +40,7 @@ export function PdfCanvasView({
     const pageCount = container.childElementCount;
     const scrollRange = container.scrollHeight - container.clientHeight;
     const progress = container.scrollTop / Math.max(scrollRange, 1);
-    onPageChange?.(1 + Math.round(progress * (pageCount - 1)), pageCount);
+    onPageChange(1 + Math.round(progress * (pageCount - 1)));
   }
 
   return (

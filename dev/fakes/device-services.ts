@@ -1,10 +1,7 @@
-import type { NetworkMonitor } from '../../src/services/network/types';
-import type { LocalNotificationService } from '../../src/services/notifications/types';
-import type { PermissionService } from '../../src/services/permissions/types';
-import type { ShareService } from '../../src/services/share/types';
+import type { Services } from '../../src/services/services';
 import type { FakeDevice, SharedContent } from './device';
 
-export function createFakeNetwork(device: FakeDevice): NetworkMonitor {
+export function createFakeNetwork(device: FakeDevice): Services['network'] {
   return {
     subscribe(listener) {
       let reportedIsOnline = device.getState().isOnline;
@@ -19,16 +16,25 @@ export function createFakeNetwork(device: FakeDevice): NetworkMonitor {
   };
 }
 
-export function createFakePermissions(device: FakeDevice): PermissionService {
+/** Returns whether the permission is granted. Only a `requestable` one takes `promptResult`. */
+export function promptForPermission(
+  device: FakeDevice,
+  name: 'camera' | 'notifications',
+): boolean {
+  const key = `${name}Permission` as const;
+  if (device.getState()[key] === 'requestable') {
+    device.setState({ [key]: device.getState().promptResult });
+  }
+  return device.getState()[key] === 'granted';
+}
+
+export function createFakePermissions(
+  device: FakeDevice,
+): Services['permissions'] {
   return {
     checkPermission: async name => device.getState()[`${name}Permission`],
-    async requestPermission(name) {
-      const key = `${name}Permission` as const;
-      if (device.getState()[key] === 'requestable') {
-        device.setState({ [key]: device.getState().promptResult });
-      }
-      return device.getState()[key];
-    },
+    requestNotificationPermission: async () =>
+      promptForPermission(device, 'notifications'),
     async openSettings() {
       device.setState({
         settingsOpenCount: device.getState().settingsOpenCount + 1,
@@ -39,7 +45,7 @@ export function createFakePermissions(device: FakeDevice): PermissionService {
 
 export function createFakeNotifications(
   device: FakeDevice,
-): LocalNotificationService {
+): Services['notifications'] {
   return {
     async showNotification(notification) {
       const state = device.getState();
@@ -72,7 +78,7 @@ export function createFakeNotifications(
   };
 }
 
-export function createFakeShare(device: FakeDevice): ShareService {
+export function createFakeShare(device: FakeDevice): Services['share'] {
   async function recordContent(content: SharedContent) {
     const { failSharing, sharedContents } = device.getState();
     if (failSharing) {

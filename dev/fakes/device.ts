@@ -1,8 +1,10 @@
-import type { HapticFeedback } from '../../src/services/haptics/types';
-import type { DeviceLocale } from '../../src/services/locale/types';
-import type { LocalNotification } from '../../src/services/notifications/types';
-import type { PermissionStatus } from '../../src/services/permissions/types';
 import type { PushMessage } from '../../src/services/push/types';
+import type {
+  DeviceLocale,
+  HapticFeedback,
+  LocalNotification,
+  PermissionStatus,
+} from '../../src/services/services';
 
 export type SharedContent =
   { subject: string; text: string } | { name: string; uri: string };

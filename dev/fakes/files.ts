@@ -1,6 +1,9 @@
+import {
+  createResponseError,
+  type ApiResult,
+} from '../../src/services/api/api-error';
 import type {
   DownloadRequest,
-  DownloadResult,
   FileService,
 } from '../../src/services/files/types';
 import type { FakeDevice } from './device';
@@ -20,6 +23,34 @@ export const fetchFileOverHttp: FetchFile = ({ url, token, signal }) =>
   fetch(url, { headers: { Authorization: `Bearer ${token}` }, signal });
 
 const getCacheDirectory = (userId: string) => `${userId}/cache`;
+
+interface FilePart {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+declare global {
+  interface FormData {
+    append(field: string, value: FilePart): void;
+  }
+}
+
+const StandardFormData = FormData;
+
+/** React Native's `FormData` takes a file as `{ uri, name, type }`, and the standard one as a `Blob`. */
+function emulateFileParts(readContent: (uri: string) => Blob) {
+  globalThis.FormData = class extends StandardFormData {
+    override append(field: string, value: string | Blob | FilePart) {
+      if (typeof value === 'object' && 'uri' in value) {
+        const { uri, name, type } = value;
+        super.append(field, new File([readContent(uri)], name, { type }));
+      } else {
+        super.append(field, value);
+      }
+    }
+  };
+}
 
 export function createFakeFiles(
   device: FakeDevice,
@@ -47,26 +78,28 @@ export function createFakeFiles(
 
   async function downloadFile(
     request: DownloadRequest,
-  ): Promise<DownloadResult> {
+  ): Promise<ApiResult<string>> {
     const path = `${getCacheDirectory(request.userId)}/${request.cacheFileName}`;
     if (request.bypassCache || store.readFile(path) === undefined) {
       if (!device.getState().isOnline) {
-        return { status: 'networkError' };
+        return { error: { code: 'network' } };
       }
       try {
         const response = await fetchFile(request);
         if (response.status !== 200) {
-          return { status: 'httpError', httpStatus: response.status };
+          return { error: createResponseError(response.status) };
         }
         await store.writeFile(path, await response.blob());
       } catch {
         return {
-          status: request.signal?.aborted ? 'cancelled' : 'networkError',
+          error: { code: request.signal?.aborted ? 'cancelled' : 'network' },
         };
       }
     }
-    return { status: 'downloaded', uri: store.getUri(path) };
+    return { data: store.getUri(path) };
   }
+
+  emulateFileParts(uri => getStoredFile(uri).content);
 
   return {
     async moveToDraft(userId, file) {
@@ -89,9 +122,6 @@ export function createFakeFiles(
       store.removeFile(`${getCacheDirectory(userId)}/${cacheFileName}`),
     removeAllDownloads: userId => removeDirectory(getCacheDirectory(userId)),
     removeUserFiles: removeDirectory,
-    async createUploadPart({ uri, name, mimeType }) {
-      return new File([getStoredFile(uri).content], name, { type: mimeType });
-    },
     downloadFile,
   };
 }

@@ -3,7 +3,7 @@ import type {
   PickResult,
 } from '../../src/services/pickers/types';
 import type { FakeDevice } from './device';
-import { createFakePermissions } from './device-services';
+import { promptForPermission } from './device-services';
 import type { FileStore } from './files';
 
 export type PickerSource = 'document' | 'photo' | 'camera' | 'spreadsheet';
@@ -16,8 +16,6 @@ export function createFakePickers(
   store: FileStore,
   chooseFile: ChooseFile,
 ): PickerService {
-  const permissions = createFakePermissions(device);
-
   async function pickFile(source: PickerSource): Promise<PickResult> {
     if (device.getState().failPickers) {
       throw new Error(`The ${source} picker failed: failPickers is set`);
@@ -47,7 +45,7 @@ export function createFakePickers(
         ? pickFile('photo')
         : { status: 'denied' },
     capturePhoto: async () =>
-      (await permissions.requestPermission('camera')) === 'granted'
+      promptForPermission(device, 'camera')
         ? pickFile('camera')
         : { status: 'denied' },
   };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getDraftSteps } from '../redux/draft/draft';
 import { selectDraft } from '../redux/draft/draft-slice';
-import { startBlankDraft } from '../redux/draft/draft-thunks';
+import { startBlankDraft } from '../redux/draft/start-thunks';
 import { useAppStore } from '../redux/hooks';
 
 export function useOpenDraft() {

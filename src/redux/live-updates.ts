@@ -5,12 +5,13 @@ import {
   institutionTags,
   refreshQueueItems,
   tagTypes,
+  type TagType,
 } from './api';
 import type { AppThunk } from './store';
 
 export const COALESCING_WINDOW_MS = 500;
 
-type Tag = (typeof tagTypes)[number] | ReturnType<typeof createRequestTag>;
+type Tag = TagType | ReturnType<typeof createRequestTag>;
 
 function listEventTags(event: Event, user: User): readonly Tag[] {
   switch (event.type) {

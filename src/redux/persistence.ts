@@ -4,10 +4,11 @@ import {
   persistReducer,
   purgeStoredState,
   type MigrationManifest,
-  type PersistConfig,
+  type PersistedState,
   type Storage,
 } from 'redux-persist';
 import type { KeyValueStorage, KeyValueStore } from '../services/storage/types';
+import type { FileError } from './draft/draft';
 
 type PersistedKey =
   | 'settings'
@@ -18,11 +19,19 @@ type PersistedKey =
   | 'draft';
 
 /** When a persisted shape changes, increment this and add that version to the slice's migrations. */
-const PERSISTENCE_VERSION = 2;
+const PERSISTENCE_VERSION = 3;
 const migrationsByKey: Partial<Record<PersistedKey, MigrationManifest>> = {
   draft: {
     // A draft of version 1 is for the requester alone, so it must not take a remembered household.
     2: draft => draft && { ...draft, isHouseholdSet: true },
+    // Version 2 stored `fileErrors` under the key `refusals`.
+    3: (stored?: NonNullable<PersistedState> & { refusals?: FileError[] }) => {
+      if (!stored) {
+        return stored;
+      }
+      const { refusals: fileErrors = [], ...draft } = stored;
+      return { ...draft, fileErrors };
+    },
   },
 };
 
@@ -59,14 +68,11 @@ export function persistSlice<State>(
   key: PersistedKey,
   storage: Storage,
   reducer: Reducer<State>,
-  options: Pick<
-    PersistConfig<State>,
-    'whitelist' | 'blacklist' | 'transforms'
-  > = {},
+  whitelist?: string[],
 ) {
   return persistReducer(
     {
-      ...options,
+      whitelist,
       key,
       storage,
       version: PERSISTENCE_VERSION,

@@ -17,12 +17,10 @@ export const refreshPushPermission =
 export const requestPushPermission =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { services }) => {
-    const status =
-      await services.permissions.requestPermission('notifications');
+    const isGranted =
+      await services.permissions.requestNotificationPermission();
     dispatch(
-      settingsChanged({
-        pushPermission: status === 'granted' ? 'granted' : 'denied',
-      }),
+      settingsChanged({ pushPermission: isGranted ? 'granted' : 'denied' }),
     );
   };
 

@@ -11,7 +11,7 @@ import { createEndedSessions } from '../services/session/ended-sessions';
 import { loadSession } from '../services/session/session-storage';
 import type { User } from '../types/api';
 import { accountApi, requestApi } from './api';
-import { userMessageChanged } from './draft/draft-slice';
+import { fieldChanged } from './draft/draft-slice';
 import {
   createSessionController,
   type SessionController,
@@ -65,7 +65,7 @@ beforeEach(async () => {
   await startApp();
   await signIn(user);
   await loadRequestList();
-  getStore().dispatch(userMessageChanged('Moving in February'));
+  getStore().dispatch(fieldChanged({ userMessage: 'Moving in February' }));
   await services.fileStore.writeFile(draftFilePath, new Blob(['%PDF']));
 });
 
@@ -109,7 +109,7 @@ describe('persistence', () => {
 
   test('writes only the draft after a keystroke', async () => {
     const setItem = (await recordUserStoreWrites()).mockClear();
-    getStore().dispatch(userMessageChanged('Moving in March'));
+    getStore().dispatch(fieldChanged({ userMessage: 'Moving in March' }));
     await controller.getScope()!.close();
     expect(setItem.mock.calls.map(([key]) => key)).toEqual(['persist:draft']);
   });

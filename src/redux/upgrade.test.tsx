@@ -2,7 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { setUpApiStub } from '../../test/api-stub';
-import { buildDocument, buildRequest } from '../../test/factories';
+import { buildDraft } from '../../test/drafts';
+import { buildDocument, buildRequest, buildUser } from '../../test/factories';
 import { createFakeServices, type FakeServicesOptions } from '../../test/fakes';
 import { createProviders, renderWithProviders } from '../../test/render';
 import phone from '../../testdata/format-1/phone.json';
@@ -136,6 +137,48 @@ describe('upgrade from format version 1', () => {
       customerReferences: { [harbourBankId]: '40-1188-27' },
       documentIds: [uploadedDocumentId, secondDocument.id],
       userMessage: 'The lease starts in February.',
+    });
+  });
+});
+
+describe('upgrade from format version 2', () => {
+  async function restoreDraft(draft: object) {
+    const services = createFakeServices();
+    const fields = { ...draft, _persist: { version: 2, rehydrated: true } };
+    const entries = Object.entries(fields).map(([key, value]) => [
+      key,
+      JSON.stringify(value),
+    ]);
+    const userStore = await services.keyValueStorage.openUserStore(
+      buildUser().id,
+    );
+    userStore.setItem(
+      'persist:draft',
+      JSON.stringify(Object.fromEntries(entries)),
+    );
+    const { store } = await createProviders({ services });
+    return store.getState().draft;
+  }
+
+  test('opens the whole draft, with its file errors', async () => {
+    const draft = buildDraft({
+      fileErrors: [
+        {
+          key: 'scan',
+          code: 'file_damaged',
+          fileName: 'scan.pdf',
+          sizeBytes: 9,
+          isRetake: false,
+        },
+      ],
+    });
+    const { fileErrors, ...otherFields } = draft;
+
+    expect(
+      await restoreDraft({ ...otherFields, refusals: fileErrors }),
+    ).toEqual({
+      ...draft,
+      _persist: { version: 3, rehydrated: true },
     });
   });
 });

@@ -1,14 +1,17 @@
-import { nativeAppearance } from './appearance/native-appearance';
-import { readNativeConfig } from './config/native-config';
 import { NativeDatePicker } from './date-picker/NativeDatePicker';
+import { nativeAppearance } from './device/native-appearance';
+import { readNativeConfig } from './device/native-config';
 import { readNativeDeviceType } from './device/native-device';
+import { nativeHaptics } from './device/native-haptics';
+import { nativeLocale } from './device/native-locale';
+import { createNativeNetworkMonitor } from './device/native-network';
+import { createNativeNotifications } from './device/native-notifications';
+import { nativePermissions } from './device/native-permissions';
+import { nativeRandom } from './device/native-random';
+import { nativeShare } from './device/native-share';
+import { nativeSplashScreen } from './device/native-splash-screen';
 import { createNativeFiles } from './files/native-files';
-import { nativeHaptics } from './haptics/native-haptics';
-import { nativeLocale } from './locale/native-locale';
-import { createNativeNetworkMonitor } from './network/native-network';
-import { createNativeNotifications } from './notifications/native-notifications';
 import { NativePdfView } from './pdf/NativePdfView';
-import { nativePermissions } from './permissions/native-permissions';
 import {
   pickDocument,
   pickSpreadsheet,
@@ -16,11 +19,8 @@ import {
 import { capturePhoto, pickPhoto } from './pickers/native-photo-picker';
 import { createWebSocketEventStream } from './push/websocket-event-stream';
 import { createWebSocketPushService } from './push/websocket-push-service';
-import { nativeRandom } from './random/native-random';
 import type { Services } from './services';
-import { nativeShare } from './share/native-share';
 import { NativeSignInWebView } from './sign-in/NativeSignInWebView';
-import { nativeSplashScreen } from './splash-screen/native-splash-screen';
 import { createNativeKeyValueStorage } from './storage/native-key-value-storage';
 import { createNativeSecureStorage } from './storage/native-secure-storage';
 

@@ -5,18 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
 import { useServerCall } from '../../hooks/useServerCall';
-import {
-  blankDraft,
-  createResubmissionDraft,
-  type Draft,
-  type MoveLink,
-} from '../../redux/draft/draft';
+import { replaceDraft } from '../../redux/draft/document-thunks';
+import { blankDraft, type Draft, type MoveLink } from '../../redux/draft/draft';
 import { selectDraft } from '../../redux/draft/draft-slice';
 import {
-  replaceDraft,
+  createResubmissionDraft,
   startLinkedDraft,
   startMoveBackDraft,
-} from '../../redux/draft/draft-thunks';
+} from '../../redux/draft/start-thunks';
 import { useAppStore } from '../../redux/hooks';
 import type { Request, RequestDetail } from '../../types/api';
 import { ConfirmDialog } from '../modals/ConfirmDialog';

@@ -1,11 +1,12 @@
 import type {
+  DeviceSessionPage,
   EmailChange,
   EmailChangeConfirmation,
   PushRegistration,
   User,
   UserUpdate,
 } from '../../types/api';
-import { baseApi } from './base-api';
+import { baseApi, createPagedQuery, type PageCursor } from './base-api';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -33,6 +34,14 @@ export const accountApi = baseApi.injectEndpoints({
     setPushToken: build.mutation<void, PushRegistration>({
       query: data => ({ method: 'PUT', url: '/me/push-token', data }),
     }),
+    listSessions: build.infiniteQuery<DeviceSessionPage, void, PageCursor>(
+      createPagedQuery('/sessions', ['Sessions']),
+    ),
+    /** Takes a session's ID, or `others` for every session but the current one. */
+    endSessions: build.mutation<void, string>({
+      query: target => ({ method: 'DELETE', url: `/sessions/${target}` }),
+      invalidatesTags: ['Sessions'],
+    }),
   }),
 });
 
@@ -41,4 +50,6 @@ export const {
   useUpdateUserMutation,
   useRequestEmailChangeMutation,
   useConfirmEmailChangeMutation,
+  useListSessionsInfiniteQuery,
+  useEndSessionsMutation,
 } = accountApi;

@@ -2,7 +2,7 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiRequest } from '../../services/api/api-client';
 import type { ApiError } from '../../services/api/api-error';
-import type { ThunkExtra } from '../thunk-extra';
+import type { ThunkExtra } from '../store';
 
 export const tagTypes = [
   'User',
@@ -19,6 +19,8 @@ export const tagTypes = [
   'Institutions',
   'AddressFormats',
 ] as const;
+
+export type TagType = (typeof tagTypes)[number];
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (
   request,
@@ -57,17 +59,18 @@ export function createSuccessHandler<Data, Argument = unknown>(
 
 export type PageCursor = string | null;
 
-/** Keyset paging for every list. axios omits the first page's `null` cursor. */
-export const cursorPaging = {
-  initialPageParam: null as PageCursor,
-  getNextPageParam: (page: { nextCursor: PageCursor }) => page.nextCursor,
-};
+/** Defines an infinite query of a list that is paged by key. axios omits the first page's `null` cursor. */
+export const createPagedQuery = (url: string, providesTags: TagType[]) => ({
+  infiniteQueryOptions: {
+    initialPageParam: null as PageCursor,
+    getNextPageParam: (page: { nextCursor: PageCursor }) => page.nextCursor,
+  },
+  query: (page: { queryArg: object | void; pageParam: PageCursor }) => ({
+    url,
+    params: { ...page.queryArg, cursor: page.pageParam },
+  }),
+  providesTags,
+});
 
 export const createRequestTag = (id: string) =>
   ({ type: 'Request', id }) as const;
-
-/** With `error`, the cached request may be stale and is refetched. A successful response is the request itself. */
-export const listStaleTags = (requestId: string, error?: ApiError) =>
-  error
-    ? (['RequestList', createRequestTag(requestId)] as const)
-    : (['RequestList'] as const);

@@ -1,7 +1,12 @@
-import type { Document, ProofCheck, ProofQuery } from '../../types/api';
+import type {
+  Document,
+  DocumentList,
+  ProofCheck,
+  ProofQuery,
+} from '../../types/api';
 import { baseApi } from './base-api';
 
-/** What the server derives from a draft's documents after their upload. `document_changed` invalidates both queries. */
+/** The documents of a draft. The event `document_changed` invalidates `DraftDocuments`. */
 export const draftDocumentApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getDraftDocument: build.query<Document, string>({
@@ -16,6 +21,25 @@ export const draftDocumentApi = baseApi.injectEndpoints({
       }),
       // The server compares the documents with the profile's name.
       providesTags: ['DraftDocuments', 'User'],
+    }),
+    copyRequestDocuments: build.mutation<
+      DocumentList,
+      { requestId: string; draftId: string }
+    >({
+      query: ({ requestId, draftId }) => ({
+        method: 'POST',
+        url: `/requests/${requestId}/copy`,
+        data: { id: draftId },
+      }),
+    }),
+    deleteDocument: build.mutation<
+      void,
+      { requestId: string; documentId: string }
+    >({
+      query: ({ requestId, documentId }) => ({
+        method: 'DELETE',
+        url: `/requests/${requestId}/documents/${documentId}`,
+      }),
     }),
   }),
 });

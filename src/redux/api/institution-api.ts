@@ -6,8 +6,8 @@ import type {
   InstitutionCreation,
   InstitutionUpdate,
 } from '../../types/api';
-import type { ThunkExtra } from '../thunk-extra';
-import { baseApi, cursorPaging, type PageCursor } from './base-api';
+import type { ThunkExtra } from '../store';
+import { baseApi, createPagedQuery, type PageCursor } from './base-api';
 
 const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 
@@ -24,14 +24,12 @@ export const institutionApi = baseApi.injectEndpoints({
       AdminInstitutionPage,
       { query?: string },
       PageCursor
-    >({
-      infiniteQueryOptions: cursorPaging,
-      query: ({ queryArg, pageParam: cursor }) => ({
-        url: '/admin/institutions',
-        params: { ...queryArg, cursor },
-      }),
-      providesTags: ['Institutions', 'MisdirectedNotices'],
-    }),
+    >(
+      createPagedQuery('/admin/institutions', [
+        'Institutions',
+        'MisdirectedNotices',
+      ]),
+    ),
     getInstitution: build.query<AdminInstitution, string>({
       query: id => ({ url: `/admin/institutions/${id}` }),
       providesTags: ['Institutions'],

@@ -3,20 +3,13 @@ import type {
   Reissue,
   RequestDetail,
   SharedNotice,
-  UnlistedNotice,
 } from '../../types/api';
 import { isUnlisted, type MoveRow } from '../../utils/move';
 import { createSuccessHandler } from './base-api';
 import { cacheRequest, requestApi } from './request-api';
 
-interface NoticeTarget {
-  noticeId: string;
-  /** The request whose detail shows the notice. */
-  requestId: string;
-}
-
-/** Puts a mutation's response into the cached detail, so that the row changes before the refetch ends. */
-const cacheNotice = createSuccessHandler<MoveRow, NoticeTarget>(
+/** Puts a mutation's response into the cached detail of `requestId`, so that the row changes before the refetch ends. */
+const cacheNotice = createSuccessHandler<MoveRow, { requestId: string }>(
   (row, dispatch, { requestId }) =>
     dispatch(
       requestApi.util.updateQueryData('getRequest', requestId, detail => {
@@ -38,7 +31,7 @@ export const moveApi = requestApi.injectEndpoints({
   endpoints: build => ({
     reissueNotice: build.mutation<
       MoveNotification,
-      NoticeTarget & { reissue: Reissue }
+      { requestId: string; noticeId: string; reissue: Reissue }
     >({
       query: ({ noticeId, reissue }) => ({
         method: 'POST',
@@ -49,23 +42,12 @@ export const moveApi = requestApi.injectEndpoints({
       onQueryStarted: cacheNotice,
     }),
     setNoticeSorted: build.mutation<
-      MoveNotification,
-      NoticeTarget & { isSorted: boolean }
+      MoveRow,
+      { requestId: string; row: MoveRow; isSorted: boolean }
     >({
-      query: ({ noticeId, isSorted }) => ({
+      query: ({ row, isSorted }) => ({
         method: isSorted ? 'PUT' : 'DELETE',
-        url: `/notifications/${noticeId}/sorted`,
-      }),
-      invalidatesTags: ['Request'],
-      onQueryStarted: cacheNotice,
-    }),
-    setUnlistedNoticeSorted: build.mutation<
-      UnlistedNotice,
-      NoticeTarget & { isSorted: boolean }
-    >({
-      query: ({ noticeId, isSorted }) => ({
-        method: isSorted ? 'PUT' : 'DELETE',
-        url: `/unlisted-notices/${noticeId}/sorted`,
+        url: `/${isUnlisted(row) ? 'unlisted-notices' : 'notifications'}/${row.id}/sorted`,
       }),
       invalidatesTags: ['Request'],
       onQueryStarted: cacheNotice,
@@ -91,7 +73,7 @@ export const moveApi = requestApi.injectEndpoints({
 export const {
   useReissueNoticeMutation,
   useSetNoticeSortedMutation,
-  useSetUnlistedNoticeSortedMutation,
+
   useShareUnlistedNoticeMutation,
   useCancelMoveMutation,
 } = moveApi;

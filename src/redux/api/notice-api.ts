@@ -12,9 +12,9 @@ import type {
 } from '../../types/api';
 import {
   baseApi,
+  createPagedQuery,
   createRequestTag,
   createSuccessHandler,
-  cursorPaging,
   type PageCursor,
 } from './base-api';
 import { requestApi } from './request-api';
@@ -66,14 +66,7 @@ export const noticeApi = baseApi.injectEndpoints({
       FailedNotificationPage,
       void,
       PageCursor
-    >({
-      infiniteQueryOptions: cursorPaging,
-      query: ({ pageParam: cursor }) => ({
-        url: '/admin/notifications/failed',
-        params: { cursor },
-      }),
-      providesTags: ['FailedNotifications'],
-    }),
+    >(createPagedQuery('/admin/notifications/failed', ['FailedNotifications'])),
     resendNotification: build.mutation<Notification, NoticeAction<Resend>>(
       createNoticeAction('resend'),
     ),

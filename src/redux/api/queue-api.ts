@@ -4,10 +4,10 @@ import type {
   QueuePage,
   RequestStatus,
 } from '../../types/api';
-import type { ThunkExtra } from '../thunk-extra';
+import type { ThunkExtra } from '../store';
 import {
   baseApi,
-  cursorPaging,
+  createPagedQuery,
   type ApiDispatch,
   type ApiState,
   type PageCursor,
@@ -24,14 +24,9 @@ interface QueueFilter {
 
 const queueApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listQueue: build.infiniteQuery<QueuePage, QueueFilter, PageCursor>({
-      infiniteQueryOptions: cursorPaging,
-      query: ({ queryArg, pageParam: cursor }) => ({
-        url: '/admin/requests',
-        params: { ...queryArg, cursor },
-      }),
-      providesTags: ['Queue'],
-    }),
+    listQueue: build.infiniteQuery<QueuePage, QueueFilter, PageCursor>(
+      createPagedQuery('/admin/requests', ['Queue']),
+    ),
     getQueueCounts: build.query<QueueCounts, void>({
       query: () => ({ url: '/admin/requests/counts' }),
       providesTags: ['Queue', 'QueueCounts'],

@@ -1,5 +1,4 @@
 import type {
-  DocumentList,
   LastApprovedRequest,
   RequestDetail,
   RequestPage,
@@ -8,23 +7,17 @@ import type {
 } from '../../types/api';
 import {
   baseApi,
+  createPagedQuery,
   createRequestTag,
   createSuccessHandler,
-  cursorPaging,
-  listStaleTags,
   type PageCursor,
 } from './base-api';
 
 const requestQueries = baseApi.injectEndpoints({
   endpoints: build => ({
-    listRequests: build.infiniteQuery<RequestPage, void, PageCursor>({
-      infiniteQueryOptions: cursorPaging,
-      query: ({ pageParam: cursor }) => ({
-        url: '/requests',
-        params: { cursor },
-      }),
-      providesTags: ['RequestList'],
-    }),
+    listRequests: build.infiniteQuery<RequestPage, void, PageCursor>(
+      createPagedQuery('/requests', ['RequestList']),
+    ),
     getLastApprovedRequest: build.query<LastApprovedRequest, void>({
       query: () => ({ url: '/me/last-approved-request' }),
       providesTags: ['RequestList'],
@@ -50,6 +43,12 @@ export const cacheRequest = createSuccessHandler<RequestDetail>(
     ),
 );
 
+/** With `error`, the cached request may be stale and is refetched. A successful response is the request itself. */
+const listStaleTags = (requestId: string, error: unknown) =>
+  error
+    ? (['RequestList', createRequestTag(requestId)] as const)
+    : (['RequestList'] as const);
+
 export const requestApi = requestQueries.injectEndpoints({
   endpoints: build => ({
     submitRequest: build.mutation<RequestDetail, Submission>({
@@ -73,25 +72,6 @@ export const requestApi = requestQueries.injectEndpoints({
       query: id => ({ method: 'POST', url: `/requests/${id}/withdraw` }),
       invalidatesTags: (_request, error, id) => listStaleTags(id, error),
       onQueryStarted: cacheRequest,
-    }),
-    copyRequestDocuments: build.mutation<
-      DocumentList,
-      { requestId: string; draftId: string }
-    >({
-      query: ({ requestId, draftId }) => ({
-        method: 'POST',
-        url: `/requests/${requestId}/copy`,
-        data: { id: draftId },
-      }),
-    }),
-    deleteDocument: build.mutation<
-      void,
-      { requestId: string; documentId: string }
-    >({
-      query: ({ requestId, documentId }) => ({
-        method: 'DELETE',
-        url: `/requests/${requestId}/documents/${documentId}`,
-      }),
     }),
   }),
 });

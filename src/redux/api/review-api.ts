@@ -1,12 +1,20 @@
 import type {
   Approval,
+  FraudReport,
+  FraudReportPage,
   QueuePage,
   Recall,
   Rejection,
   Release,
   RequestDetail,
 } from '../../types/api';
-import { baseApi, createRequestTag, createSuccessHandler } from './base-api';
+import {
+  baseApi,
+  createPagedQuery,
+  createRequestTag,
+  createSuccessHandler,
+  type PageCursor,
+} from './base-api';
 import { refreshQueueItems } from './queue-api';
 import { requestApi } from './request-api';
 
@@ -84,6 +92,17 @@ const reviewApi = baseApi.injectEndpoints({
       // A recall changes every request of the move, and closes its reports.
       invalidatesTags: ['Request', 'Queue', 'FraudReports'],
     }),
+    listFraudReports: build.infiniteQuery<FraudReportPage, void, PageCursor>(
+      createPagedQuery('/admin/fraud-reports', ['FraudReports']),
+    ),
+    dismissFraudReport: build.mutation<FraudReport, FraudReport>({
+      query: ({ id }) => ({
+        method: 'POST',
+        url: `/admin/fraud-reports/${id}/dismiss`,
+      }),
+      // Every request of the move lists the report.
+      invalidatesTags: ['FraudReports', 'QueueCounts', 'Request'],
+    }),
   }),
 });
 
@@ -95,4 +114,6 @@ export const {
   useApproveRequestMutation,
   useRejectRequestMutation,
   useRecallRequestMutation,
+  useListFraudReportsInfiniteQuery,
+  useDismissFraudReportMutation,
 } = reviewApi;

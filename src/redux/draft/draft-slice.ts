@@ -63,11 +63,13 @@ export const draftSlice = createSlice({
     ) {
       Object.assign(draft[payload.name], payload.values);
     },
-    effectiveDateChanged(draft, action: PayloadAction<string>) {
-      draft.effectiveDate = action.payload;
-    },
-    endDateChanged(draft, action: PayloadAction<string>) {
-      draft.endDate = action.payload;
+    fieldChanged(
+      draft,
+      action: PayloadAction<
+        Partial<Pick<Draft, 'effectiveDate' | 'endDate' | 'userMessage'>>
+      >,
+    ) {
+      Object.assign(draft, action.payload);
     },
     /** Adds institutions up to the limit, each with its first customers. */
     institutionsSelected(
@@ -186,17 +188,15 @@ export const draftSlice = createSlice({
       );
     },
     fileErrorAdded(draft, action: PayloadAction<FileError>) {
-      draft.refusals.push(action.payload);
+      draft.fileErrors.push(action.payload);
     },
     fileErrorDismissed(draft, action: PayloadAction<string>) {
-      draft.refusals = draft.refusals.filter(
+      draft.fileErrors = draft.fileErrors.filter(
         ({ key }) => key !== action.payload,
       );
     },
     fileErrorsCleared(draft) {
-      if (draft.refusals.length > 0) {
-        draft.refusals = [];
-      }
+      draft.fileErrors = [];
     },
     /** `uploaded` is null when the server has cleaned the document up. */
     serverDocumentChanged(
@@ -225,9 +225,6 @@ export const draftSlice = createSlice({
         document.confirmedAddress = draft.newAddress;
       }
     },
-    userMessageChanged(draft, action: PayloadAction<string>) {
-      draft.userMessage = action.payload;
-    },
   },
   extraReducers(builder) {
     builder.addMatcher(isUserEdit, draft => {
@@ -249,8 +246,7 @@ export const {
   stepOpened,
   currentAddressPrefilled,
   addressChanged,
-  effectiveDateChanged,
-  endDateChanged,
+  fieldChanged,
   institutionsSelected,
   institutionDeselected,
   customerChanged,
@@ -272,7 +268,6 @@ export const {
   serverDocumentChanged,
   previewFinished,
   addressConfirmed,
-  userMessageChanged,
 } = draftSlice.actions;
 
 export const {
@@ -286,10 +281,9 @@ export const {
 function isUserEdit(action: unknown): boolean {
   return isAnyOf(
     addressChanged,
-    effectiveDateChanged,
+    fieldChanged,
     institutionsSelected,
     institutionDeselected,
-    endDateChanged,
     customerChanged,
     customerReferenceChanged,
     memberRenamed,
@@ -298,7 +292,6 @@ function isUserEdit(action: unknown): boolean {
     unlistedInstitutionRemoved,
     documentAdded,
     documentRemoved,
-    userMessageChanged,
   )(action);
 }
 

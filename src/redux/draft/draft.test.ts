@@ -2,14 +2,16 @@ import { setUpApiStub } from '../../../test/api-stub';
 import { buildDraft, createDraftStore } from '../../../test/drafts';
 import { buildInstitution, buildRequest } from '../../../test/factories';
 import { createProviders } from '../../../test/render';
-import { blankDraft, createResubmissionDraft, toRequestContent } from './draft';
+import { blankDraft } from './draft';
 import {
   draftSlice,
+  fieldChanged,
   institutionsSelected,
   selectDraft,
   stepOpened,
-  userMessageChanged,
 } from './draft-slice';
+import { createResubmissionDraft } from './start-thunks';
+import { toRequestContent } from './submit-thunk';
 
 const api = setUpApiStub();
 const { reducer } = draftSlice;
@@ -20,7 +22,7 @@ test('offers no draft to continue before the user enters something', () => {
 });
 
 test('offers the draft after an edit', () => {
-  const draft = reducer(blankDraft, userMessageChanged('Hello'));
+  const draft = reducer(blankDraft, fieldChanged({ userMessage: 'Hello' }));
   expect(selectDraft({ draft })).toBe(draft);
 });
 

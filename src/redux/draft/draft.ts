@@ -1,22 +1,7 @@
 import type { FileService, LocalFile } from '../../services/files/types';
-import type {
-  Address,
-  Document,
-  Institution,
-  RejectReason,
-  Request,
-  RequestContent,
-  RequestDetail,
-  Submission,
-} from '../../types/api';
+import type { Address, Document, Institution } from '../../types/api';
 import type { AddressField } from '../../utils/address';
-import { listCurrentInstitutions } from '../../utils/request';
-import {
-  createMembers,
-  createMoveMembers,
-  restrictHousehold,
-  type DraftHousehold,
-} from './household';
+import type { DraftHousehold } from './household';
 
 export const MAX_INSTITUTION_COUNT = 20;
 export const MAX_MEMBER_COUNT = 7;
@@ -112,8 +97,8 @@ export interface Draft extends DraftHousehold {
   /** Retention had erased the documents of the request that the draft started from. */
   isProofErased: boolean;
   documents: DraftDocument[];
-  /** Kept until the user dismisses them, picks another file or taps Next. The name is a stored key. */
-  refusals: FileError[];
+  /** Kept until the user dismisses them, picks another file or taps Next. */
+  fileErrors: FileError[];
   userMessage: string;
 }
 
@@ -145,15 +130,8 @@ export const blankDraft: Draft = {
   isAuthorityDeclared: false,
   isProofErased: false,
   documents: [],
-  refusals: [],
+  fileErrors: [],
   userMessage: '',
-};
-
-const stepsByRejectReason: Record<RejectReason, DraftStep> = {
-  address_mismatch: 'NewAddress',
-  invalid_document: 'Documents',
-  needs_more_info: 'Documents',
-  other: 'Review',
 };
 
 const linkedSteps = {
@@ -196,142 +174,4 @@ export function getLocalFile(
         name: fileName,
         mimeType: uploaded?.mimeType ?? mimeType,
       };
-}
-
-function toDraftDocument(document: Document): DraftDocument {
-  return {
-    key: document.id,
-    fileName: document.fileName,
-    mimeType: document.mimeType,
-    sizeBytes: document.sizeBytes,
-    relativePath: null,
-    uploaded: document,
-  };
-}
-
-function createDraftOfSameMove(request: RequestDetail): Draft {
-  return {
-    ...blankDraft,
-    currentAddress: toAddressValues(request.currentAddress),
-    newAddress: toAddressValues(request.newAddress),
-    effectiveDate: request.effectiveDate,
-    endDate: request.endDate ?? '',
-    householdMembers: createMoveMembers(request).slice(0, MAX_MEMBER_COUNT),
-    isHouseholdSet: true,
-    // The user made the declaration for these members when they submitted `request`.
-    isAuthorityDeclared: true,
-  };
-}
-
-function getMoveLink({
-  correctsRequestId,
-  extendsRequestId,
-}: Request): MoveLink | null {
-  if (correctsRequestId) {
-    return { kind: 'correction', requestId: correctsRequestId };
-  }
-  return extendsRequestId
-    ? { kind: 'extension', requestId: extendsRequestId }
-    : null;
-}
-
-/** Opens at the step for `rejectReason`, or at Documents if the draft lacks that step or would skip its erased proof. */
-export function createResubmissionDraft(request: RequestDetail): Draft {
-  const moveLink = getMoveLink(request);
-  const draft: Draft = {
-    ...createDraftOfSameMove(request),
-    id: request.id,
-    origin: {
-      kind: 'resubmission',
-      expectedVersion: request.version,
-      adminNote: request.adminNote,
-    },
-    moveLink,
-    // The server chooses a correction's institutions, customers and references.
-    ...(moveLink?.kind !== 'correction' && {
-      institutions: listCurrentInstitutions(request),
-      customerReferences: request.customerReferences ?? {},
-      householdMembers: (request.householdMembers ?? []).map(member => ({
-        ...member,
-        customerReferences: member.customerReferences ?? {},
-      })),
-      householdOnlyInstitutionIds: request.householdOnlyInstitutionIds ?? [],
-      unlistedInstitutionNames: request.unlistedInstitutionNames ?? [],
-    }),
-    isProofErased: request.documents.length === 0,
-    documents: request.documents.map(toDraftDocument),
-    userMessage: request.userMessage ?? '',
-  };
-  const step = stepsByRejectReason[request.rejectReason ?? 'other'];
-  const skipsMissingProof = step === 'Review' && draft.isProofErased;
-  return {
-    ...draft,
-    step:
-      getDraftSteps(draft).includes(step) && !skipsMissingProof
-        ? step
-        : 'Documents',
-  };
-}
-
-export function createLinkedDraft(
-  id: string,
-  kind: MoveLink['kind'],
-  source: RequestDetail,
-  copiedDocuments: Document[],
-): Draft {
-  return {
-    ...createDraftOfSameMove(source),
-    id,
-    origin: { kind: 'copy', sourceRequestId: source.id },
-    moveLink: { kind, requestId: source.id },
-    step: linkedSteps[kind][0],
-    isProofErased: copiedDocuments.length === 0,
-    documents: copiedDocuments.map(toDraftDocument),
-  };
-}
-
-/** Reverses the temporary move of `source`, from its end date. The caller selects the institutions. */
-export function createMoveBackDraft(id: string, source: Request): Draft {
-  return {
-    ...blankDraft,
-    id,
-    origin: { kind: 'moveBack' },
-    step: 'NewAddress',
-    currentAddress: toAddressValues(source.newAddress),
-    newAddress: toAddressValues(source.currentAddress),
-    effectiveDate: source.endDate ?? '',
-    unlistedInstitutionNames: source.unlistedInstitutionNames ?? [],
-    householdMembers: createMembers(source),
-    isHouseholdSet: true,
-  };
-}
-
-/** Omits the customers and references of an institution that is no longer selected. */
-export function toRequestContent(draft: Draft): RequestContent {
-  const institutionIds = draft.institutions.map(({ id }) => id);
-  return {
-    currentAddress: draft.currentAddress,
-    newAddress: draft.newAddress,
-    effectiveDate: draft.effectiveDate,
-    ...(draft.endDate !== '' && { endDate: draft.endDate }),
-    institutionIds,
-    ...restrictHousehold(draft, institutionIds),
-    unlistedInstitutionNames: draft.unlistedInstitutionNames,
-    documentIds: draft.documents.flatMap(({ uploaded }) => uploaded?.id ?? []),
-    userMessage: draft.userMessage,
-  };
-}
-
-export function toSubmission(draft: Draft): Submission {
-  const { id, moveLink } = draft;
-  return {
-    id,
-    ...toRequestContent(draft),
-    ...(moveLink?.kind === 'correction' && {
-      correctsRequestId: moveLink.requestId,
-    }),
-    ...(moveLink?.kind === 'extension' && {
-      extendsRequestId: moveLink.requestId,
-    }),
-  };
 }

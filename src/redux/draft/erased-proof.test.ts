@@ -1,9 +1,6 @@
 import { buildRequest } from '../../../test/factories';
-import {
-  createLinkedDraft,
-  createResubmissionDraft,
-  getDraftSteps,
-} from './draft';
+import { getDraftSteps } from './draft';
+import { createLinkedDraft, createResubmissionDraft } from './start-thunks';
 
 test.each([
   ['extension', ['ChooseInstitutions', 'Documents', 'Review']],

@@ -15,22 +15,20 @@ import {
 } from '../../../test/factories';
 import { buildUnlistedNotice } from '../../../test/household';
 import { referenceApi, requestApi } from '../api';
-import {
-  blankDraft,
-  createLinkedDraft,
-  createResubmissionDraft,
-  toRequestContent,
-  type Draft,
-} from './draft';
+import { blankDraft, type Draft } from './draft';
 import {
   customerChanged,
   draftSlice,
   institutionDeselected,
   memberRenamed,
 } from './draft-slice';
-import { startMoveBackDraft } from './draft-thunks';
 import { createMember } from './household';
-import { hasSameContent } from './submit-thunk';
+import {
+  createLinkedDraft,
+  createResubmissionDraft,
+  startMoveBackDraft,
+} from './start-thunks';
+import { hasSameContent, toRequestContent } from './submit-thunk';
 
 const api = setUpApiStub();
 const { reducer } = draftSlice;

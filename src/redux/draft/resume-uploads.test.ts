@@ -8,8 +8,8 @@ import {
   uploadRoute,
 } from '../../../test/drafts';
 import { buildDocument, buildPage } from '../../../test/factories';
+import { resumeUploads } from './document-thunks';
 import type { DraftOrigin } from './draft';
-import { resumeUploads } from './upload-thunks';
 
 const api = setUpApiStub();
 const copyOrigin: DraftOrigin = { kind: 'copy', sourceRequestId: 'source' };

@@ -7,8 +7,7 @@ import {
   uploadRoute,
 } from '../../../test/drafts';
 import { buildDocument } from '../../../test/factories';
-import { removeDocument } from './draft-thunks';
-import { uploadDraftDocuments } from './upload-thunks';
+import { removeDocument, uploadDraftDocuments } from './document-thunks';
 
 const api = setUpApiStub();
 const firstPhoto = buildDocument({ requestId: draftId });
@@ -52,7 +51,7 @@ test.each([
 
   expect(getDraft()).toMatchObject({
     documents,
-    refusals: [{ isRetake: true }],
+    fileErrors: [{ isRetake: true }],
   });
   expect(services.fileStore.listPaths()).toEqual([documents[0].relativePath]);
   expect(api.listCalls(deleteRoute)).toEqual([]);

@@ -10,11 +10,10 @@ import {
   buildPage,
   buildRequest,
 } from '../../../test/factories';
+import { replaceDraft, uploadDraftDocuments } from './document-thunks';
 import { blankDraft } from './draft';
 import { addressChanged, selectDraft } from './draft-slice';
-import { replaceDraft } from './draft-thunks';
 import { submitDraft } from './submit-thunk';
-import { uploadDraftDocuments } from './upload-thunks';
 
 const api = setUpApiStub();
 const success = { status: 201, body: buildRequest({ id: draftId }) };

@@ -3,7 +3,7 @@ import {
   type ApiError,
   type ApiErrorCode,
 } from '../../services/api/api-error';
-import type { Request } from '../../types/api';
+import type { Request, RequestContent, Submission } from '../../types/api';
 import { isSameAddress } from '../../utils/address';
 import { listCustomers, type Customer } from '../../utils/household';
 import { isInEffect, isSameMove } from '../../utils/move';
@@ -14,16 +14,11 @@ import {
 } from '../../utils/text';
 import { baseApi, requestApi } from '../api';
 import type { AppThunk } from '../store';
-import {
-  toRequestContent,
-  toSubmission,
-  type Draft,
-  type DraftDocument,
-} from './draft';
+import { finishDraft, uploadDraftDocuments } from './document-thunks';
+import type { Draft, DraftDocument } from './draft';
 import { serverDocumentChanged } from './draft-slice';
-import { finishDraft } from './draft-thunks';
+import type { DraftHousehold } from './household';
 import type { DraftOutcome } from './transfer-slice';
-import { uploadDraftDocuments } from './upload-thunks';
 
 /** `upload_incomplete`: a document is not on the server, and its upload state or `FileError` gives the cause. */
 export type SubmitFailure = ApiError | { code: 'upload_incomplete' };
@@ -33,6 +28,74 @@ const SUPERSEDED_CODES: string[] = [
   'invalid_status',
   'version_mismatch',
 ] satisfies ApiErrorCode[];
+
+function pickReferences(
+  references: Record<string, string>,
+  institutionIds: string[],
+) {
+  return Object.fromEntries(
+    Object.entries(references).filter(([id]) => institutionIds.includes(id)),
+  );
+}
+
+/** Keeps a person's reference only for those of `selectedIds` of which they are a customer. */
+function restrictHousehold(
+  household: DraftHousehold,
+  selectedIds: string[],
+): DraftHousehold {
+  const isHouseholdOnly = (id: string) =>
+    household.householdOnlyInstitutionIds.includes(id);
+  return {
+    customerReferences: pickReferences(
+      household.customerReferences,
+      selectedIds.filter(id => !isHouseholdOnly(id)),
+    ),
+    householdOnlyInstitutionIds: selectedIds.filter(isHouseholdOnly),
+    householdMembers: household.householdMembers.map(member => {
+      const institutionIds = selectedIds.filter(id =>
+        member.institutionIds.includes(id),
+      );
+      return {
+        fullName: member.fullName,
+        institutionIds,
+        customerReferences: pickReferences(
+          member.customerReferences,
+          institutionIds,
+        ),
+      };
+    }),
+  };
+}
+
+/** Omits the customers and references of an institution that is no longer selected. */
+export function toRequestContent(draft: Draft): RequestContent {
+  const institutionIds = draft.institutions.map(({ id }) => id);
+  return {
+    currentAddress: draft.currentAddress,
+    newAddress: draft.newAddress,
+    effectiveDate: draft.effectiveDate,
+    ...(draft.endDate !== '' && { endDate: draft.endDate }),
+    institutionIds,
+    ...restrictHousehold(draft, institutionIds),
+    unlistedInstitutionNames: draft.unlistedInstitutionNames,
+    documentIds: draft.documents.flatMap(({ uploaded }) => uploaded?.id ?? []),
+    userMessage: draft.userMessage,
+  };
+}
+
+export function toSubmission(draft: Draft): Submission {
+  const { id, moveLink } = draft;
+  return {
+    id,
+    ...toRequestContent(draft),
+    ...(moveLink?.kind === 'correction' && {
+      correctsRequestId: moveLink.requestId,
+    }),
+    ...(moveLink?.kind === 'extension' && {
+      extendsRequestId: moveLink.requestId,
+    }),
+  };
+}
 
 function joinKeys(documents: DraftDocument[]): string {
   return documents.map(({ key }) => key).join();

@@ -5,7 +5,7 @@ import type {
   AuthorizationAttempt,
   SignInMode,
 } from '../../redux/sign-in-slice';
-import type { RandomService } from '../../services/random/types';
+import type { Services } from '../../services/services';
 import type { ColorScheme } from '../../themes';
 
 const SECRET_BYTE_COUNT = 32;
@@ -31,7 +31,7 @@ function encodeBase64Url(bytes: Uint8Array): string {
 
 /** Starts an authorization code flow with PKCE (RFC 7636, method S256). */
 export function createAuthorizationAttempt(
-  random: RandomService,
+  random: Services['random'],
   { apiUrl, ...pageOptions }: AuthorizationOptions,
 ): AuthorizationAttempt {
   const codeVerifier = encodeBase64Url(

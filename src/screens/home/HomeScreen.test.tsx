@@ -26,7 +26,7 @@ import { buildUnlistedNotice, householdContent } from '../../../test/household';
 import { createProviders, renderWithProviders } from '../../../test/render';
 import type { TabParamList } from '../../navigation/types';
 import { requestApi } from '../../redux/api';
-import { userMessageChanged } from '../../redux/draft/draft-slice';
+import { fieldChanged } from '../../redux/draft/draft-slice';
 import { settingsChanged } from '../../redux/settings-slice';
 import type { RequestDetail } from '../../types/api';
 import { HomeScreen } from './HomeScreen';
@@ -164,7 +164,7 @@ describe('with a draft', () => {
     const { wrapper, store } = await createProviders({
       services: createFakeServices({ apiUrl: api.url }),
     });
-    store.dispatch(userMessageChanged('M'));
+    store.dispatch(fieldChanged({ userMessage: 'M' }));
     await renderAsync(
       <Profiler id="home" onRender={onRender}>
         {home}
@@ -179,7 +179,7 @@ describe('with a draft', () => {
     const store = await renderHomeWithDraft();
     onRender.mockClear();
     act(() => {
-      store.dispatch(userMessageChanged('Mo'));
+      store.dispatch(fieldChanged({ userMessage: 'Mo' }));
     });
     expect(onRender).not.toHaveBeenCalled();
   });

@@ -6,7 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
 import type { NewRequestParamList } from '../../navigation/types';
 import { useGetRequestQuery, useListInstitutionsQuery } from '../../redux/api';
-import { resumeUploads } from '../../redux/draft/upload-thunks';
+import { resumeUploads } from '../../redux/draft/document-thunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { useReducedMotion } from '../../themes';
 import { CurrentAddressStep } from './address/CurrentAddressStep';

@@ -13,13 +13,11 @@ import {
   buildMoveNotification,
   buildRequest,
 } from '../../../test/factories';
+import { blankDraft, type Draft, type MoveLink } from '../../redux/draft/draft';
 import {
-  blankDraft,
   createLinkedDraft,
   createResubmissionDraft,
-  type Draft,
-  type MoveLink,
-} from '../../redux/draft/draft';
+} from '../../redux/draft/start-thunks';
 import { hasSameContent } from '../../redux/draft/submit-thunk';
 import type { MoveNotification, RequestDetail } from '../../types/api';
 

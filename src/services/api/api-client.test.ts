@@ -1,10 +1,12 @@
+import axios from 'axios';
 import { setUpApiStub, type StubResponse } from '../../../test/api-stub';
 import { buildUser } from '../../../test/factories';
 import {
   createFakeServices,
   type FakeServicesOptions,
 } from '../../../test/fakes';
-import { createApiClient, REQUEST_TIMEOUT_MS } from './api-client';
+import { createApiClient } from './api-client';
+import { REQUEST_TIMEOUT_MS } from './stall-timer';
 
 const api = setUpApiStub();
 const session = { token: 'secret-token', user: buildUser() };
@@ -24,7 +26,7 @@ function deferResponse(route: string) {
 }
 
 async function startUpload(
-  signal?: AbortSignal,
+  options: { signal?: AbortSignal; onProgress?: () => void } = {},
   { client, services } = setUpClient(),
 ) {
   const file = {
@@ -33,7 +35,7 @@ async function startUpload(
     mimeType: 'application/pdf',
   };
   await services.fileStore.writeFile('bill', new Blob(['%PDF']));
-  return client.uploadFile({ url: '/upload', file, signal });
+  return client.uploadFile({ url: '/upload', file, ...options });
 }
 
 afterEach(() => jest.useRealTimers());
@@ -110,6 +112,32 @@ describe('uploadFile', () => {
     );
   });
 
+  test('sends the content and the type of the file', async () => {
+    await startUpload();
+    expect(api.listCalls('POST /upload')[0].body).toMatch(
+      /Content-Type: application\/pdf\s+%PDF/,
+    );
+  });
+
+  test('ignores progress that arrives after the upload has ended', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    const http = axios.create();
+    const post = jest.spyOn(http, 'post').mockResolvedValue({});
+    jest.spyOn(axios, 'create').mockReturnValueOnce(http);
+    const onProgress = jest.fn();
+    await startUpload({ onProgress });
+
+    post.mock.calls[0][2]?.onUploadProgress?.({
+      progress: 1,
+      loaded: 4,
+      bytes: 4,
+      lengthComputable: true,
+    });
+
+    expect(jest.getTimerCount()).toBe(0);
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
   test('times out when the transfer stalls', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     const arrival = deferResponse('POST /upload');
@@ -124,7 +152,7 @@ describe('uploadFile', () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     const context = setUpClient();
     const arrival = deferResponse('POST /upload');
-    const result = startUpload(undefined, context);
+    const result = startUpload({}, context);
     await arrival;
     context.client.close();
     expect(await result).toEqual({ error: { code: 'cancelled' } });
@@ -133,7 +161,7 @@ describe('uploadFile', () => {
   test('distinguishes a cancellation from a timeout', async () => {
     const controller = new AbortController();
     const arrival = deferResponse('POST /upload');
-    const result = startUpload(controller.signal);
+    const result = startUpload({ signal: controller.signal });
     await arrival;
     controller.abort();
     expect(await result).toEqual({ error: { code: 'cancelled' } });

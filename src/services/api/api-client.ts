@@ -8,8 +8,7 @@ import {
   type ApiResult,
 } from './api-error';
 import { createConditionalGet } from './conditional-get';
-
-export const REQUEST_TIMEOUT_MS = 20_000;
+import { REQUEST_TIMEOUT_MS, startStallTimer } from './stall-timer';
 
 export type ApiRequest = Pick<
   AxiosRequestConfig,
@@ -27,16 +26,7 @@ interface ApiUpload extends Pick<ApiRequest, 'url' | 'params' | 'signal'> {
 
 export type ApiDownload = Omit<DownloadRequest, 'userId' | 'token'>;
 
-/** Every `url` is a path on the server. No method rejects: a failure is the result's `error`. */
-export interface ApiClient {
-  sendRequest<Data>(request: ApiRequest): Promise<ApiResult<Data>>;
-  /** Times out after `REQUEST_TIMEOUT_MS` without progress. */
-  uploadFile<Data>(upload: ApiUpload): Promise<ApiResult<Data>>;
-  /** Resolves to the URI of the file in the user's private cache. */
-  downloadFile(download: ApiDownload): Promise<ApiResult<string>>;
-  /** Makes every unfinished and later call resolve as `cancelled`, and aborts the uploads. */
-  close(): void;
-}
+export type ApiClient = ReturnType<typeof createApiClient>;
 
 interface ApiClientOptions {
   services: Pick<Services, 'config' | 'files'>;
@@ -62,11 +52,12 @@ function convertAxiosError(error: unknown): ApiError {
   }
 }
 
+/** Every `url` is a path on the server. No method rejects: a failure is the result's `error`. */
 export function createApiClient({
   services: { config, files },
   session,
   onUnauthorized,
-}: ApiClientOptions): ApiClient {
+}: ApiClientOptions) {
   const http = axios.create({
     baseURL: config.apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -102,14 +93,18 @@ export function createApiClient({
     const form = new FormData();
     // React Native percent-encodes the part's own name.
     form.append('fileName', file.name);
-    form.append('file', (await files.createUploadPart(file)) as Blob);
+    form.append('file', {
+      uri: file.uri,
+      name: file.name,
+      type: file.mimeType,
+    });
 
     const controller = new AbortController();
     const abortUpload = () => controller.abort();
-    let stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
+    const stallTimer = startStallTimer(abortUpload);
     signal?.addEventListener('abort', abortUpload);
     activeUploads.add(controller);
-    if (signal?.aborted || isClosed) {
+    if (signal?.aborted) {
       abortUpload();
     }
     try {
@@ -119,13 +114,9 @@ export function createApiClient({
         signal: controller.signal,
         headers: { 'Content-Type': 'multipart/form-data' },
         onUploadProgress({ progress = 0 }) {
-          // axios throttles progress events, so one can arrive after the upload has ended.
-          if (!activeUploads.has(controller)) {
-            return;
+          if (stallTimer.restart()) {
+            onProgress?.(progress);
           }
-          clearTimeout(stallTimer);
-          stallTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
-          onProgress?.(progress);
         },
       });
       return { data };
@@ -136,7 +127,7 @@ export function createApiClient({
       };
     } finally {
       activeUploads.delete(controller);
-      clearTimeout(stallTimer);
+      stallTimer.stop();
       signal?.removeEventListener('abort', abortUpload);
     }
   }
@@ -145,33 +136,26 @@ export function createApiClient({
     if (session === null) {
       return { error: { code: 'unauthenticated' } };
     }
-    const result = await files.downloadFile({
+    return files.downloadFile({
       ...download,
       url: config.apiUrl + download.url,
       userId: session.user.id,
       token: session.token,
     });
-    switch (result.status) {
-      case 'downloaded':
-        return { data: result.uri };
-      case 'httpError':
-        return { error: createResponseError(result.httpStatus) };
-      case 'networkError':
-        return { error: { code: 'network' } };
-      default:
-        return { error: { code: result.status } };
-    }
   }
 
   return {
-    sendRequest: request =>
-      runCall(async () => ({
+    sendRequest: <Data>(request: ApiRequest) =>
+      runCall<Data>(async () => ({
         data: request.method
           ? (await http.request(request)).data
           : await getData(request),
       })),
-    uploadFile: upload => runCall(() => postFile(upload)),
-    downloadFile: download => runCall(() => getFile(download)),
+    uploadFile: <Data>(upload: ApiUpload) =>
+      runCall(() => postFile<Data>(upload)),
+    /** Resolves to the URI of the file in the user's private cache. */
+    downloadFile: (download: ApiDownload) => runCall(() => getFile(download)),
+    /** Makes every unfinished and later call resolve as `cancelled`, and aborts the uploads. */
     close() {
       isClosed = true;
       activeUploads.forEach(upload => upload.abort());

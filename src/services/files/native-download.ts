@@ -1,29 +1,31 @@
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import {
+  createResponseError,
+  type ApiError,
+  type ApiResult,
+} from '../api/api-error';
+import { startStallTimer } from '../api/stall-timer';
+import {
   createUniqueFileName,
   ensureDirectory,
   joinPath,
   removePath,
   toFileUri,
 } from './native-file-system';
-import type { DownloadRequest, DownloadResult } from './types';
+import type { DownloadRequest } from './types';
 
 const { fs } = ReactNativeBlobUtil;
 
-export const DOWNLOAD_STALL_TIMEOUT_MS = 20_000;
-
 const HTTP_OK = 200;
-
-type DownloadFailure = Exclude<DownloadResult, { status: 'downloaded' }>;
 
 /** Writes the response body to `path`, whatever its status. Resolves to `null` on success. */
 async function fetchToFile(
   { url, token }: DownloadRequest,
   path: string,
   signal: AbortSignal,
-): Promise<DownloadFailure | null> {
+): Promise<ApiError | null> {
   if (signal.aborted) {
-    return { status: 'cancelled' };
+    return { code: 'cancelled' };
   }
   const task = ReactNativeBlobUtil.config({ path }).fetch('GET', url, {
     Authorization: `Bearer ${token}`,
@@ -32,33 +34,23 @@ async function fetchToFile(
 
   // The library's `timeout` option sets no read timeout for a file download on Android.
   let hasStalled = false;
-  const startStallTimer = () =>
-    setTimeout(() => {
-      hasStalled = true;
-      cancelTask();
-    }, DOWNLOAD_STALL_TIMEOUT_MS);
-  let stallTimer = startStallTimer();
-  let isSettled = false;
-  task.progress(() => {
-    clearTimeout(stallTimer);
-    // The library can report progress after it has settled the task.
-    if (!isSettled) {
-      stallTimer = startStallTimer();
-    }
+  const stallTimer = startStallTimer(() => {
+    hasStalled = true;
+    cancelTask();
   });
+  task.progress(stallTimer.restart);
   signal.addEventListener('abort', cancelTask);
 
   try {
     const httpStatus = (await task).info().status;
-    return httpStatus === HTTP_OK ? null : { status: 'httpError', httpStatus };
+    return httpStatus === HTTP_OK ? null : createResponseError(httpStatus);
   } catch {
     if (signal.aborted) {
-      return { status: 'cancelled' };
+      return { code: 'cancelled' };
     }
-    return { status: hasStalled ? 'timeout' : 'networkError' };
+    return { code: hasStalled ? 'timeout' : 'network' };
   } finally {
-    isSettled = true;
-    clearTimeout(stallTimer);
+    stallTimer.stop();
     signal.removeEventListener('abort', cancelTask);
   }
 }
@@ -82,9 +74,9 @@ export async function downloadToCache(
   request: DownloadRequest,
   cacheDirectory: string,
   signal: AbortSignal,
-): Promise<DownloadResult> {
+): Promise<ApiResult<string>> {
   const cachePath = joinPath(cacheDirectory, request.cacheFileName);
-  const success = { status: 'downloaded', uri: toFileUri(cachePath) } as const;
+  const success = { data: toFileUri(cachePath) };
   if (request.bypassCache) {
     await removePath(cachePath);
   } else if (await fs.exists(cachePath)) {
@@ -94,9 +86,9 @@ export async function downloadToCache(
   await ensureDirectory(cacheDirectory);
   const partialPath = joinPath(cacheDirectory, createUniqueFileName('.part'));
   try {
-    const failure = await fetchToFile(request, partialPath, signal);
-    if (failure) {
-      return failure;
+    const error = await fetchToFile(request, partialPath, signal);
+    if (error) {
+      return { error };
     }
     await moveIntoCache(partialPath, cachePath);
     return success;

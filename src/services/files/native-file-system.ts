@@ -1,5 +1,5 @@
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import { createRandomHex } from '../random/native-random';
+import { createRandomHex } from '../device/native-random';
 
 const { fs } = ReactNativeBlobUtil;
 

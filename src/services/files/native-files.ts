@@ -9,14 +9,14 @@ import {
   toFilePath,
   toFileUri,
 } from './native-file-system';
-import type { DownloadResult, FileService } from './types';
+import type { FileService } from './types';
 
 const { fs } = ReactNativeBlobUtil;
 
 interface ActiveDownload {
   userId: string;
   controller: AbortController;
-  result: Promise<DownloadResult>;
+  result: Promise<unknown>;
 }
 
 /** Drafts are kept out of the cache directory, which the system may empty. */
@@ -64,16 +64,10 @@ export function createNativeFiles(): FileService {
       ]);
     },
 
-    createUploadPart: async ({ uri, name, mimeType }) => ({
-      uri,
-      name,
-      type: mimeType,
-    }),
-
     async downloadFile(request) {
       const { userId, signal } = request;
       if (signal?.aborted) {
-        return { status: 'cancelled' };
+        return { error: { code: 'cancelled' } };
       }
       const controller = new AbortController();
       const abortDownload = () => controller.abort();

@@ -1,3 +1,5 @@
+import type { ApiResult } from '../api/api-error';
+
 export interface LocalFile {
   uri: string;
   /** The name that the user knows the file by. */
@@ -5,9 +7,6 @@ export interface LocalFile {
   /** The declared media type, or `application/octet-stream` when none is known. */
   mimeType: string;
 }
-
-/** A value for `FormData.append`: a file reference in React Native, a `Blob` elsewhere. */
-type UploadPart = { uri: string; name: string; type: string } | Blob;
 
 export interface DownloadRequest {
   userId: string;
@@ -20,14 +19,6 @@ export interface DownloadRequest {
   bypassCache?: boolean;
   signal?: AbortSignal;
 }
-
-export type DownloadResult =
-  | { status: 'downloaded'; uri: string }
-  | { status: 'httpError'; httpStatus: number }
-  | { status: 'networkError' }
-  /** No bytes arrived for 20 seconds. */
-  | { status: 'timeout' }
-  | { status: 'cancelled' };
 
 /**
  * A user's private files. Persist `relativePath`, never a URI: the app's
@@ -48,7 +39,6 @@ export interface FileService {
   removeAllDownloads(userId: string): Promise<void>;
   /** Cancels the user's downloads, and removes their draft files and cache. */
   removeUserFiles(userId: string): Promise<void>;
-  createUploadPart(file: LocalFile): Promise<UploadPart>;
-  /** Returns the cached file or downloads it. Only a complete 200 response is cached. */
-  downloadFile(request: DownloadRequest): Promise<DownloadResult>;
+  /** Resolves to the URI of the cached or downloaded file. Only a complete 200 response is cached. */
+  downloadFile(request: DownloadRequest): Promise<ApiResult<string>>;
 }

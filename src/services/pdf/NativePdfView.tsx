@@ -7,7 +7,7 @@ const MAX_ZOOM_SCALE = 5;
 export function NativePdfView({
   uri,
   accessibilityLabel,
-  initialPage = 1,
+  initialPage,
   style,
   onLoad,
   onPageChange,
@@ -20,8 +20,8 @@ export function NativePdfView({
         page={initialPage}
         trustAllCerts={false}
         maxScale={MAX_ZOOM_SCALE}
-        onLoadComplete={pageCount => onLoad?.(pageCount)}
-        onPageChanged={onPageChange}
+        onLoadComplete={pageCount => onLoad(pageCount)}
+        onPageChanged={pageNumber => onPageChange(pageNumber)}
         onError={() => onError()}
         style={styles.pdf}
       />

@@ -6,10 +6,10 @@ export interface PdfViewProps {
   uri: string;
   accessibilityLabel: string;
   /** The page that is shown first, from 1. */
-  initialPage?: number;
+  initialPage: number;
   style?: StyleProp<ViewStyle>;
-  onLoad?: (pageCount: number) => void;
+  onLoad: (pageCount: number) => void;
   /** `pageNumber` starts at 1. */
-  onPageChange?: (pageNumber: number, pageCount: number) => void;
+  onPageChange: (pageNumber: number) => void;
   onError: () => void;
 }

@@ -1,5 +1,5 @@
 import type { Event, EventAuthentication } from '../../types/api';
-import type { AppConfig } from '../config/types';
+import type { Services } from '../services';
 import type { EventStream } from './types';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
@@ -15,7 +15,9 @@ function getRetryDelayMs(failureCount: number): number {
   return (ceilingMs * (1 + Math.random())) / 2;
 }
 
-export function createWebSocketEventStream({ apiUrl }: AppConfig): EventStream {
+export function createWebSocketEventStream({
+  apiUrl,
+}: Services['config']): EventStream {
   const url = `${apiUrl.replace(/^http/, 'ws')}/events`;
   const listeners = new Set<(event: Event) => void>();
 

@@ -1,5 +1,5 @@
 import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
-import { createRandomHex } from '../random/native-random';
+import { createRandomHex } from '../device/native-random';
 import type { KeyValueStorage, KeyValueStore, SecureStorage } from './types';
 
 const DEVICE_STORE_ID = 'device';

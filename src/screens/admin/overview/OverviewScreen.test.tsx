@@ -131,7 +131,7 @@ test('reports a failed CSV download', async () => {
   const services = await renderOverview();
   jest
     .spyOn(services.files, 'downloadFile')
-    .mockResolvedValue({ status: 'networkError' });
+    .mockResolvedValue({ error: { code: 'network' } });
   await pressButton('Share as CSV');
   expect(await screen.findByText(/connection/)).toBeOnTheScreen();
 });

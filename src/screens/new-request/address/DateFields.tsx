@@ -12,10 +12,7 @@ import {
 } from '../../../components';
 import { useServices } from '../../../hooks/useServices';
 import { useFormatters, useLanguage } from '../../../i18n';
-import {
-  effectiveDateChanged,
-  endDateChanged,
-} from '../../../redux/draft/draft-slice';
+import { fieldChanged } from '../../../redux/draft/draft-slice';
 import { useAppDispatch } from '../../../redux/hooks';
 import { spacing, useTheme } from '../../../themes';
 import {
@@ -47,7 +44,7 @@ export function EffectiveDateField({ error }: { error: string | undefined }) {
           title={t('date.label')}
           initialDate={isInRange ? effectiveDate : toCalendarDate(new Date())}
           range={range}
-          onConfirm={date => dispatch(effectiveDateChanged(date))}
+          onConfirm={date => dispatch(fieldChanged({ effectiveDate: date }))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
@@ -90,7 +87,7 @@ export function EndDateField() {
           <LinkButton
             icon={X}
             label={t('date.end.remove')}
-            onPress={() => dispatch(endDateChanged(''))}
+            onPress={() => dispatch(fieldChanged({ endDate: '' }))}
             style={styles.link}
           />
         </>
@@ -100,7 +97,7 @@ export function EndDateField() {
           title={t('date.end.label')}
           initialDate={endDate === '' || error ? range.earliest : endDate}
           range={range}
-          onConfirm={date => dispatch(endDateChanged(date))}
+          onConfirm={date => dispatch(fieldChanged({ endDate: date }))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -19,10 +19,12 @@ import {
   ProofFindings,
 } from '../../../components/request';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import {
+  removeDocument,
+  uploadDocument,
+} from '../../../redux/draft/document-thunks';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { addressConfirmed } from '../../../redux/draft/draft-slice';
-import { removeDocument } from '../../../redux/draft/draft-thunks';
-import { uploadDocument } from '../../../redux/draft/upload-thunks';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing, useTheme } from '../../../themes';
 import type { ProofDifference } from '../../../types/api';

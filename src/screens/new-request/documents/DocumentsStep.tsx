@@ -17,12 +17,12 @@ import {
   Typography,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { uploadDraftDocuments } from '../../../redux/draft/document-thunks';
 import { MAX_DOCUMENT_COUNT } from '../../../redux/draft/draft';
 import {
   fileErrorsCleared,
   selectHasHousehold,
 } from '../../../redux/draft/draft-slice';
-import { uploadDraftDocuments } from '../../../redux/draft/upload-thunks';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { radii, spacing, useTheme } from '../../../themes';
 import { StepScreen, useStepScroll } from '../StepScreen';
@@ -50,7 +50,7 @@ export function DocumentsStep() {
   const [isValidated, setIsValidated] = useState(false);
   const [isAwaitingUploads, setIsAwaitingUploads] = useState(false);
   const [pickCount, setPickCount] = useState(0);
-  const fileErrorCount = useAppSelector(state => state.draft.refusals.length);
+  const fileErrorCount = useAppSelector(state => state.draft.fileErrors.length);
   const scroll = useStepScroll();
   const isFull = documents.length >= MAX_DOCUMENT_COUNT;
 

@@ -14,7 +14,7 @@ export function FileErrorBanners() {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
   const { formatFileSize } = useFormatters();
-  const fileErrors = useAppSelector(state => state.draft.refusals);
+  const fileErrors = useAppSelector(state => state.draft.fileErrors);
 
   return fileErrors.map(({ key, code, fileName, sizeBytes, isRetake }) => {
     const message = t(`documents.fileErrors.${code}.message`, {

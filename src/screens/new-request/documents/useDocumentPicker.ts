@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useForegroundCount } from '../../../hooks/useForegroundCount';
 import { useServices } from '../../../hooks/useServices';
 import { useSignedInUser } from '../../../hooks/useSession';
+import { addDocument } from '../../../redux/draft/document-thunks';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { fileErrorsCleared } from '../../../redux/draft/draft-slice';
-import { addDocument } from '../../../redux/draft/upload-thunks';
 import { useAppStore } from '../../../redux/hooks';
-import type { PermissionStatus } from '../../../services/permissions/types';
+import type { PermissionStatus } from '../../../services/services';
 
 export type DocumentSource = 'camera' | 'photos' | 'files';
 export type PickerError = 'cameraDenied' | 'photosDenied' | 'failed';

@@ -20,11 +20,11 @@ import { useAddressFormats } from '../../../hooks/useReferenceData';
 import type { AddressName } from '../../../redux/draft/draft';
 import {
   authorityDeclarationChanged,
+  fieldChanged,
   selectIsCorrection,
   selectIsExtension,
   selectLinkedDetail,
   selectLinkedRequest,
-  userMessageChanged,
 } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { sizes, spacing } from '../../../themes';
@@ -249,7 +249,7 @@ function UserMessageField() {
       error={errorCode && translateError(errorCode)}
       characterLimit={message === '' ? undefined : MAX_MESSAGE_LENGTH}
       style={styles.input}
-      onChangeText={text => dispatch(userMessageChanged(text))}
+      onChangeText={text => dispatch(fieldChanged({ userMessage: text }))}
     />
   );
 }

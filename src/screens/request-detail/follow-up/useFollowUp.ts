@@ -5,17 +5,11 @@ import { useErrorText } from '../../../hooks/useErrorText';
 import { useServerCall } from '../../../hooks/useServerCall';
 import {
   useSetNoticeSortedMutation,
-  useSetUnlistedNoticeSortedMutation,
   useShareUnlistedNoticeMutation,
 } from '../../../redux/api';
 import type { MoveNotification, SharedNotice } from '../../../types/api';
-import { isUnlisted, type MoveRow } from '../../../utils/move';
+import type { MoveRow } from '../../../utils/move';
 import { useShareSheet } from '../useShareSheet';
-
-interface SortedChange {
-  noticeId: string;
-  isSorted: boolean;
-}
 
 export type FollowUp = ReturnType<typeof useFollowUp>;
 
@@ -23,13 +17,12 @@ export type FollowUp = ReturnType<typeof useFollowUp>;
 export function useFollowUp(requestId: string, notices: MoveRow[]) {
   const { t } = useTranslation('request');
   const showToast = useToast();
-  const [setNoticeSorted] = useSetNoticeSortedMutation();
-  const [setUnlistedNoticeSorted] = useSetUnlistedNoticeSortedMutation();
+  const [setNoticeSorted, { originalArgs: change }] =
+    useSetNoticeSortedMutation();
   const sharing = useUnlistedSharing();
-  const [change, setChange] = useState<SortedChange>();
   const [reissueTarget, setReissueTarget] = useState<MoveNotification>();
   const [isDoneShown, setIsDoneShown] = useState(false);
-  const changedNotice = notices.find(({ id }) => id === change?.noticeId);
+  const changedNotice = notices.find(({ id }) => id === change?.row.id);
 
   const { runCall, isRunning, errorText } = useServerCall({
     isApplied:
@@ -42,21 +35,15 @@ export function useFollowUp(requestId: string, notices: MoveRow[]) {
   });
 
   function setSorted(row: MoveRow, isSorted: boolean) {
-    const target = { requestId, noticeId: row.id, isSorted };
-    setChange(target);
     sharing.clearError();
-    return runCall(async () =>
-      isUnlisted(row)
-        ? setUnlistedNoticeSorted(target)
-        : setNoticeSorted(target),
-    );
+    return runCall(() => setNoticeSorted({ requestId, row, isSorted }));
   }
 
   return {
     setSorted,
     isRunning,
     /** The notice that `isRunning` and `errorText` concern. */
-    changedNoticeId: change?.noticeId,
+    changedNoticeId: change?.row.id,
     errorText,
     sharing,
     reissueTarget,

@@ -1,11 +1,11 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import 'react-native-get-random-values';
-import type { RandomService } from './types';
+import type { Services } from '../services';
 
 /** Installed by react-native-get-random-values; Hermes has no Web Crypto API. */
 declare const crypto: { getRandomValues(array: Uint8Array): Uint8Array };
 
-export const nativeRandom: RandomService = {
+export const nativeRandom: Services['random'] = {
   getRandomBytes: byteCount =>
     crypto.getRandomValues(new Uint8Array(byteCount)),
 };

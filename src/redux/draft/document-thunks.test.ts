@@ -10,13 +10,16 @@ import {
 import { buildDocument } from '../../../test/factories';
 import { createProviders } from '../../../test/render';
 import {
+  removeDocument,
+  replaceDraft,
+  uploadDraftDocuments,
+} from './document-thunks';
+import {
   blankDraft,
   MAX_DOCUMENT_BYTES,
   SERVER_FILE_ERROR_CODES,
   type Draft,
 } from './draft';
-import { removeDocument, replaceDraft } from './draft-thunks';
-import { uploadDraftDocuments } from './upload-thunks';
 
 const api = setUpApiStub();
 const uploaded = buildDocument({ requestId: draftId });
@@ -54,7 +57,7 @@ test.each([
 ])('refuses %d bytes as %s, and keeps no copy', async (sizeBytes, code) => {
   const { addFile, services, getDraft } = await setUpDraft();
   await addFile({ sizeBytes });
-  expect(getDraft().refusals[0]).toMatchObject({ code, sizeBytes });
+  expect(getDraft().fileErrors[0]).toMatchObject({ code, sizeBytes });
   expect(getDraft().documents).toEqual([]);
   expect(services.fileStore.listPaths()).toEqual([]);
 });
@@ -66,7 +69,7 @@ test.each(SERVER_FILE_ERROR_CODES)(
     api.setResponse(uploadRoute, { status: 422, body: { code } });
     await addFile();
     expect(await completeUploads()).toBe(false);
-    expect(getDraft().refusals[0]).toMatchObject({ code });
+    expect(getDraft().fileErrors[0]).toMatchObject({ code });
     expect(getDraft().documents).toEqual([]);
   },
 );
@@ -96,7 +99,7 @@ test('refuses the same bytes twice, and keeps the first document', async () => {
   await completeUploads();
   await addFile({ name: 'second.pdf' });
   await completeUploads();
-  expect(getDraft().refusals[0]).toMatchObject({ code: 'duplicate' });
+  expect(getDraft().fileErrors[0]).toMatchObject({ code: 'duplicate' });
   expect(getDraft().documents).toMatchObject([{ fileName: 'first.pdf' }]);
   expect(api.listCalls(deleteRoute)).toEqual([]);
 });
@@ -107,7 +110,7 @@ test('reports a missing local file as unreadable', async () => {
     documents: [{ ...document, uploaded: null }],
   });
   await completeUploads();
-  expect(getDraft().refusals[0]).toMatchObject({ code: 'unreadable' });
+  expect(getDraft().fileErrors[0]).toMatchObject({ code: 'unreadable' });
 });
 
 test('cancels the upload of a removed document without an error', async () => {
@@ -122,7 +125,7 @@ test('cancels the upload of a removed document without an error', async () => {
   await completion;
 
   expect(getTransfer()).toEqual({ uploads: {}, outcome: null });
-  expect(getDraft().refusals).toEqual([]);
+  expect(getDraft().fileErrors).toEqual([]);
 });
 
 test('removes the files of a discarded draft from the device and the server', async () => {
@@ -147,7 +150,7 @@ test('keeps the name of each refused file across a restart', async () => {
 
   const { store } = await createProviders({ services });
 
-  expect(store.getState().draft.refusals).toMatchObject([
+  expect(store.getState().draft.fileErrors).toMatchObject([
     { fileName: 'first.pdf' },
     { fileName: 'second.pdf' },
   ]);

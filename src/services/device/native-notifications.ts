@@ -6,14 +6,14 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 import { Platform } from 'react-native';
-import type { LocalNotificationService } from './types';
+import type { Services } from '../services';
 
 const CHANNEL_ID = 'request-updates';
 /** A drawable in android/app/src/main/res. */
 const SMALL_ICON_NAME = 'ic_notification';
 
 /** Call while the bundle loads: the library needs its background handler before the app mounts. */
-export function createNativeNotifications(): LocalNotificationService {
+export function createNativeNotifications(): Services['notifications'] {
   const tapListeners = new Set<(requestId: string) => void>();
   let pendingRequestId: string | null = null;
 

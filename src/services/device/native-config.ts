@@ -1,10 +1,10 @@
 import Config from 'react-native-config';
-import type { AppConfig } from './types';
+import type { Services } from '../services';
 
 const ORIGIN_PATTERN = /^https?:\/\/[^\s/?#@]+$/;
 
 /** Reads the values that the native build took from `.env.debug` or `.env.release`. */
-export function readNativeConfig(isDebugBuild: boolean): AppConfig {
+export function readNativeConfig(isDebugBuild: boolean): Services['config'] {
   // The web view reports URLs in this form, and sign-in compares them with `apiUrl`.
   const apiUrl = (Config.API_URL ?? '')
     .toLowerCase()

@@ -1,7 +1,7 @@
 import Share from 'react-native-share';
-import type { ShareService } from './types';
+import type { Services } from '../services';
 
-export const nativeShare: ShareService = {
+export const nativeShare: Services['share'] = {
   async shareText({ subject, text }) {
     await Share.open({ subject, message: text, failOnCancel: false });
   },

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { NetworkMonitor } from './types';
+import type { Services } from '../services';
 
-export function createNativeNetworkMonitor(): NetworkMonitor {
+export function createNativeNetworkMonitor(): Services['network'] {
   // By default the library probes a third party's server for `isInternetReachable`.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 

@@ -2,11 +2,14 @@ import { toApiError, type ApiResult } from '../../services/api/api-error';
 import type { PickedFile } from '../../services/pickers/types';
 import type { Document } from '../../types/api';
 import { createUuid } from '../../utils/uuid';
+import { draftDocumentApi } from '../api';
 import type { AppThunk } from '../store';
 import {
+  blankDraft,
   getLocalFile,
   MAX_DOCUMENT_BYTES,
   SERVER_FILE_ERROR_CODES,
+  type Draft,
   type DraftDocument,
   type FileError,
 } from './draft';
@@ -14,19 +17,94 @@ import {
   documentAdded,
   documentRemoved,
   documentReplaced,
+  draftReplaced,
   fileErrorAdded,
   serverDocumentChanged,
 } from './draft-slice';
 import {
-  copyDocuments,
-  finishDraft,
-  releaseDocument,
-  runningUploads,
-} from './draft-thunks';
-import { uploadChanged } from './transfer-slice';
+  outcomeReached,
+  uploadChanged,
+  type DraftOutcome,
+} from './transfer-slice';
 
 /** The server deletes an unsubmitted document after this time. */
 const SERVER_RETENTION_MS = 24 * 60 * 60 * 1000;
+
+/** By document key, which is unique across drafts and users. */
+const runningUploads = new Map<
+  string,
+  { controller: AbortController; completion: Promise<void> }
+>();
+
+/** Cancels the upload of `document` and removes the draft's copy of its file, and of the photos that it replaces. */
+const releaseLocalFile =
+  (document: DraftDocument): AppThunk =>
+  (dispatch, _getState, { services }) => {
+    runningUploads.get(document.key)?.controller.abort();
+    if (document.relativePath !== null) {
+      // A file that cannot be removed now is removed with the user's other files at sign-out.
+      services.files.removeFile(document.relativePath).catch(() => {});
+    }
+    if (document.replaced) {
+      dispatch(releaseLocalFile(document.replaced));
+    }
+  };
+
+/** Removes the files of `document` on the device and, unless a submitted version has them, on the server. */
+const releaseDocument =
+  ({ replaced, ...document }: DraftDocument): AppThunk =>
+  (dispatch, getState) => {
+    const { uploaded, relativePath } = document;
+    dispatch(releaseLocalFile(document));
+    const isSubmitted =
+      relativePath === null && getState().draft.origin.kind === 'resubmission';
+    if (uploaded && !isSubmitted) {
+      // Not awaited: if the call fails, the server's orphan cleanup deletes the document.
+      dispatch(
+        draftDocumentApi.endpoints.deleteDocument.initiate(
+          { requestId: uploaded.requestId, documentId: uploaded.id },
+          { track: false },
+        ),
+      );
+    }
+    if (replaced) {
+      dispatch(releaseDocument(replaced));
+    }
+  };
+
+export const removeDocument =
+  (document: DraftDocument): AppThunk =>
+  dispatch => {
+    dispatch(releaseDocument(document));
+    dispatch(documentRemoved(document.key));
+  };
+
+/** Removes the current draft with its files, on the device and on the server. */
+export const replaceDraft =
+  (replacement: Draft): AppThunk =>
+  (dispatch, getState) => {
+    getState().draft.documents.forEach(document =>
+      dispatch(releaseDocument(document)),
+    );
+    dispatch(draftReplaced(replacement));
+  };
+
+/** Removes a draft whose request the server now holds, and leaves the server's documents. */
+export const finishDraft =
+  (kind: DraftOutcome['kind']): AppThunk =>
+  (dispatch, getState) => {
+    const { id, documents } = getState().draft;
+    documents.forEach(document => dispatch(releaseLocalFile(document)));
+    dispatch(draftReplaced(blankDraft));
+    dispatch(outcomeReached({ kind, requestId: id }));
+  };
+
+/** A replay returns the same copies, and restores those that were cleaned up. */
+export const copyDocuments = (requestId: string, draftId: string) =>
+  draftDocumentApi.endpoints.copyRequestDocuments.initiate(
+    { requestId, draftId },
+    { track: false },
+  );
 
 /** Removes `document` from the draft and records `code`. If it is a retake, the earlier photo is restored. */
 const rejectDocument =

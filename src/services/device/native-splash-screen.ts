@@ -1,8 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import type { SplashScreenService } from './types';
+import type { Services } from '../services';
 
-export const nativeSplashScreen: SplashScreenService = {
+export const nativeSplashScreen: Services['splashScreen'] = {
   async hideSplashScreen() {
     const isReduceMotionEnabled =
       await AccessibilityInfo.isReduceMotionEnabled();

@@ -1,7 +1,7 @@
 import { Appearance } from 'react-native';
-import type { AppearanceService } from './types';
+import type { Services } from '../services';
 
-export const nativeAppearance: AppearanceService = {
+export const nativeAppearance: Services['appearance'] = {
   setColorScheme: colorScheme =>
     Appearance.setColorScheme(
       colorScheme === 'system' ? 'unspecified' : colorScheme,

@@ -1,7 +1,7 @@
 import { getCountry, getLocales, getTimeZone } from 'react-native-localize';
-import type { LocaleService } from './types';
+import type { Services } from '../services';
 
-export const nativeLocale: LocaleService = {
+export const nativeLocale: Services['locale'] = {
   getDeviceLocale: () => ({
     languageCode: getLocales()[0]?.languageCode ?? 'en',
     // The region setting, not the language's: a phone set to US English may be in Qatar.

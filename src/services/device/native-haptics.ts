@@ -1,5 +1,5 @@
 import { trigger } from 'react-native-haptic-feedback';
-import type { HapticService } from './types';
+import type { Services } from '../services';
 
 const libraryTypeByFeedback = {
   selection: 'selection',
@@ -8,6 +8,6 @@ const libraryTypeByFeedback = {
   error: 'notificationError',
 } as const;
 
-export const nativeHaptics: HapticService = {
+export const nativeHaptics: Services['haptics'] = {
   triggerFeedback: feedback => trigger(libraryTypeByFeedback[feedback]),
 };

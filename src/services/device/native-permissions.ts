@@ -4,12 +4,11 @@ import {
   checkNotifications,
   openSettings,
   PERMISSIONS,
-  request,
   requestNotifications,
   type Permission,
   type PermissionStatus as LibraryStatus,
 } from 'react-native-permissions';
-import type { PermissionService, PermissionStatus } from './types';
+import type { PermissionStatus, Services } from '../services';
 
 const statusByLibraryStatus: Record<LibraryStatus, PermissionStatus> = {
   granted: 'granted',
@@ -25,7 +24,7 @@ function getCameraPermission(): Permission {
     : PERMISSIONS.ANDROID.CAMERA;
 }
 
-export const nativePermissions: PermissionService = {
+export const nativePermissions: Services['permissions'] = {
   async checkPermission(name) {
     const status =
       name === 'camera'
@@ -34,13 +33,9 @@ export const nativePermissions: PermissionService = {
     return statusByLibraryStatus[status];
   },
 
-  async requestPermission(name) {
-    const status =
-      name === 'camera'
-        ? await request(getCameraPermission())
-        : (await requestNotifications(['alert', 'sound'])).status;
-    // Android answers a first denial with `denied`, and only a second with `blocked`.
-    return status === 'denied' ? 'denied' : statusByLibraryStatus[status];
+  async requestNotificationPermission() {
+    const { status } = await requestNotifications(['alert', 'sound']);
+    return statusByLibraryStatus[status] === 'granted';
   },
 
   openSettings: () => openSettings('application'),

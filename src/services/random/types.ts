@@ -1,4 +1,0 @@
-export interface RandomService {
-  /** Returns bytes from a cryptographically secure generator. */
-  getRandomBytes(byteCount: number): Uint8Array;
-}

@@ -47,5 +47,6 @@ export * from './modals/ConfirmDialog';
 export * from './modals/DiscardGuard';
 export * from './modals/useOverlayTarget';
 export * from './typography/Caption';
+export * from './typography/IconText';
 export * from './typography/SectionTitle';
 export * from './typography/Typography';

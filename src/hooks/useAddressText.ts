@@ -18,12 +18,19 @@ export function useAddressText() {
     return { format, countryName: getCountryName(country, format, language) };
   }
 
+  /** The first part has the street. Each is isolated, and joined by commas they are the address on one line. */
+  function listAddressParts(address: Address, { includeCountry = false } = {}) {
+    const { format, countryName } = getCountry(address);
+    const parts = formatAddressParts(address, format);
+    return includeCountry ? [...parts, countryName] : parts;
+  }
+
   return {
-    /** The first part has the street. Each is isolated, and joined by commas they are the address on one line. */
-    listAddressParts(address: Address, { includeCountry = false } = {}) {
-      const { format, countryName } = getCountry(address);
-      const parts = formatAddressParts(address, format);
-      return includeCountry ? [...parts, countryName] : parts;
+    listAddressParts,
+    /** Returns one line, which names the country only if that of `compared` differs. */
+    formatAddress(address: Address, compared: Address): string {
+      const includeCountry = address.country !== compared.country;
+      return listAddressParts(address, { includeCountry }).join(', ');
     },
     /** The last line is the country. To print them in one text, join them with `joinIsolated`. */
     listAddressLines(address: Address): string[] {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSessionController } from '../redux/StoreProvider';
 import type { ApiResult } from '../services/api/api-error';
 import {
-  describeDownload,
+  getDocumentDownload,
   type DocumentVariant,
 } from '../services/api/document-download';
 import type { Document } from '../types/api';
@@ -19,7 +19,7 @@ function useDownloadTarget(document: Document, variant: DocumentVariant) {
   const { files, random } = useServices();
   const { id: userId } = useSignedInUser();
   const [copyId] = useState(() => createUuid(random));
-  const download = describeDownload(document, variant);
+  const download = getDocumentDownload(document, variant);
   const isTemporary = document.userId !== userId;
   const cacheFileName = isTemporary
     ? `${copyId}-${download.cacheFileName}`

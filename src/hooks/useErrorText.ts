@@ -5,14 +5,17 @@ import type { FieldErrorCode } from '../types/api';
 
 /** The app's own text for each error code. A code from a newer server gets the generic text. */
 export function useErrorText() {
-  const { t } = useTranslation('errors');
+  const { t } = useTranslation(['errors', 'newRequest']);
   return useMemo(
     () => ({
       /** `error` is an `ApiError` or any caught value. */
       getErrorText: (error: unknown): string =>
         t([`codes.${toApiError(error).code}`, 'codes.internal']),
-      getFieldErrorText: (code: FieldErrorCode): string =>
-        t([`fields.${code}`, 'fields.invalid']),
+      /** With `maxLength`, the text of `too_long` states it. */
+      getFieldErrorText: (code: FieldErrorCode, maxLength?: number): string =>
+        code === 'too_long' && maxLength
+          ? t('newRequest:tooLong', { limit: maxLength })
+          : t([`fields.${code}`, 'fields.invalid']),
     }),
     [t],
   );

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import rangeCases from '../../testdata/effective-dates.json';
+import { findRangeError } from './calendar-date';
 
 /** Jest cannot change the time zone of its own process, so `expression` runs in a child process. */
 function evaluateInTimeZone(timeZone: string, expression: string): unknown {
@@ -40,4 +41,14 @@ describe('getEffectiveDateRange', () => {
       ).toEqual({ earliest, latest });
     },
   );
+});
+
+test.each([
+  ['2026-10-11', 'too_early'],
+  ['2026-10-12', undefined],
+  ['2027-07-09', undefined],
+  ['2027-07-10', 'too_late'],
+])('gives %s the range error %s', (date, expected) => {
+  const range = { earliest: '2026-10-12', latest: '2027-07-09' };
+  expect(findRangeError(date, range)).toBe(expected);
 });

@@ -46,3 +46,10 @@ export function getEndDateRange(
     latest: toCalendarDate(addYears(start, MAX_TEMPORARY_YEARS)),
   };
 }
+
+export function findRangeError(date: CalendarDate, range: CalendarDateRange) {
+  if (date < range.earliest) {
+    return 'too_early';
+  }
+  return date > range.latest ? 'too_late' : undefined;
+}

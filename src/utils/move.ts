@@ -1,4 +1,5 @@
 import type {
+  MoveMembership,
   MoveNotification,
   NoticePerson,
   Notification,
@@ -7,6 +8,11 @@ import type {
   RequestDetail,
   UnlistedNotice,
 } from '../types/api';
+
+export type MoveFields = Pick<
+  Request,
+  'currentAddress' | 'newAddress' | 'effectiveDate' | 'endDate'
+>;
 
 /** One institution of an approved move. */
 export type MoveRow = MoveNotification | UnlistedNotice;
@@ -99,6 +105,19 @@ export function listOpenNotices(request: RequestDetail): MoveNotification[] {
   );
 }
 
-export function getNoticeInstitution(notice: MoveNotification) {
-  return { name: notice.institutionName, category: notice.institutionCategory };
+export function getNoticeInstitution(row: MoveRow) {
+  const category = isUnlisted(row) ? undefined : row.institutionCategory;
+  return { name: row.institutionName, category };
+}
+
+/** Returns what has ended the effect of `request`, if anything has. */
+export function getMoveEnding({
+  isRecalled,
+  cancelledAt,
+  replacedByRequestId,
+}: MoveMembership) {
+  if (cancelledAt) {
+    return isRecalled ? 'recalled' : 'cancelled';
+  }
+  return replacedByRequestId ? 'replaced' : undefined;
 }

@@ -31,13 +31,3 @@ export function listCurrentInstitutions({
 }: RequestDetail): Institution[] {
   return institutions.filter(({ id }) => institutionIds.includes(id));
 }
-
-/** Returns when retention erased the documents of the current version, if it has. */
-export function findErasureTime({
-  auditEvents,
-  version,
-}: RequestDetail): string | undefined {
-  return auditEvents.find(
-    event => event.action === 'documents_erased' && event.version === version,
-  )?.at;
-}

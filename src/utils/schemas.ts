@@ -1,7 +1,6 @@
 // Metro does not tree-shake, and this entry point adds a fraction of the bytecode of zod's others.
 import { z } from 'zod/v3';
 import type { FieldErrorCode } from '../types/api';
-import type { CalendarDateRange } from './calendar-date';
 import { isValidEmail, normalizeEmail } from './email';
 import { isValidPhone, normalizePhone } from './phone';
 import {
@@ -107,18 +106,7 @@ export function createAddressSchema(countries: readonly string[]) {
   });
 }
 
-export function createEffectiveDateSchema(range: CalendarDateRange) {
-  return createFieldSchema(
-    date => date,
-    [
-      requiredRule,
-      ['too_early', date => date >= range.earliest],
-      ['too_late', date => date <= range.latest],
-    ],
-  );
-}
-
-/** Returns the code with which `schema` refuses `text`, or undefined if it accepts it. */
+/** Returns the code with which `schema` rejects `text`, or undefined if it accepts it. */
 export function findFieldError(
   schema: FieldSchema,
   text: string,

@@ -3,49 +3,41 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { useAddressText } from '../../hooks/useAddressText';
+import { useAddressText } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { sizes, spacing, typography, useTheme } from '../../themes';
-import type { Address } from '../../types/api';
-import { Row } from '../layout/Flex';
+import type { MoveFields } from '../../utils/move';
+import { Column, Row } from '../layout/Flex';
 import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
 
 const RAIL_WIDTH = 18;
 
 interface AddressRouteProps {
-  currentAddress: Address;
-  newAddress: Address;
-  effectiveDate?: string;
-  endDate?: string | null;
+  move: Omit<MoveFields, 'effectiveDate'> & { effectiveDate?: string };
   /** Controls at the end of the "From" and "To" captions. */
   actions?: { currentAddress: ReactNode; newAddress: ReactNode };
 }
 
 /** Names the countries only for a move between two. */
 export function AddressRoute({
-  currentAddress,
-  newAddress,
-  effectiveDate,
-  endDate,
+  move: { currentAddress, newAddress, effectiveDate, endDate },
   actions,
 }: AddressRouteProps) {
   const { t } = useTranslation('request');
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
-  const { listAddressParts } = useAddressText();
-  const includeCountry = currentAddress.country !== newAddress.country;
-  const originParts = listAddressParts(currentAddress, { includeCountry });
+  const { listAddressParts, formatAddress } = useAddressText();
   const [destinationHeading, ...destinationParts] = listAddressParts(
     newAddress,
-    { includeCountry },
+    { includeCountry: newAddress.country !== currentAddress.country },
   );
   // Non-breaking spaces keep each phrase on one line.
-  const describeDate = (field: 'effectiveDate' | 'endDate', date: string) =>
+  const formatPhrase = (field: 'effectiveDate' | 'endDate', date: string) =>
     t(`route.${field}`, { date: formatDate(date) }).replace(/ /g, '\u00A0');
   const dates = [
-    effectiveDate && describeDate('effectiveDate', effectiveDate),
-    endDate && describeDate('endDate', endDate),
+    effectiveDate && formatPhrase('effectiveDate', effectiveDate),
+    endDate && formatPhrase('endDate', endDate),
   ];
   const destinationDetails = [
     destinationParts.join(', '),
@@ -54,8 +46,9 @@ export function AddressRoute({
     .filter(Boolean)
     .join(' · ');
   const { fontScale } = useWindowDimensions();
-  // Centres a control of the minimum touch size on the caption's line.
+  // The markers and the controls are centred on their caption's line.
   const captionHeight = typography.caption.lineHeight * fontScale;
+  const markerStyle = { marginTop: (captionHeight - RAIL_WIDTH) / 2 };
   const actionStyle = [
     styles.action,
     { top: (captionHeight - sizes.touchTarget) / 2 },
@@ -64,7 +57,7 @@ export function AddressRoute({
   return (
     <View>
       <Row gap="md" align="stretch">
-        <View style={styles.rail}>
+        <View style={[styles.rail, markerStyle]}>
           <View
             style={[styles.origin, { borderColor: colors.secondaryText }]}
           />
@@ -87,21 +80,21 @@ export function AddressRoute({
             </Svg>
           </View>
         </View>
-        <View accessible style={[styles.text, styles.originText]}>
+        <Column accessible fill style={styles.originText}>
           <Caption>{t('route.from')}</Caption>
-          <Typography>{originParts.join(', ')}</Typography>
-        </View>
+          <Typography>{formatAddress(currentAddress, newAddress)}</Typography>
+        </Column>
         <View style={actionStyle}>{actions?.currentAddress}</View>
       </Row>
       <Row gap="md" align="stretch">
-        <MapPin size={RAIL_WIDTH} color={colors.link} />
-        <View accessible style={styles.text}>
+        <MapPin size={RAIL_WIDTH} color={colors.link} style={markerStyle} />
+        <Column accessible fill>
           <Caption>{t('route.to')}</Caption>
           <Typography variant="strong">{destinationHeading}</Typography>
           {destinationDetails !== '' && (
             <Typography>{destinationDetails}</Typography>
           )}
-        </View>
+        </Column>
         <View style={actionStyle}>{actions?.newAddress}</View>
       </Row>
     </View>
@@ -118,7 +111,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   connector: { flex: 1, alignSelf: 'stretch', marginVertical: 3 },
-  text: { flex: 1 },
   action: { position: 'absolute', right: 0 },
   originText: { paddingBottom: spacing.md },
 });

@@ -10,13 +10,13 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
-import type { Institution, Notification } from '../../types/api';
+import type { InstitutionCategory, Notification } from '../../types/api';
 import { Badge } from '../badges/Badge';
 import { getDelivery, type DeliveryState } from './delivery-state';
 import { InstitutionRow } from './InstitutionRow';
-import type { StatusAppearance } from './status-appearance';
+import type { StatusAppearance } from './StatusBadge';
 
-export const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
+const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
   sending: { icon: Clock, tone: 'warning' },
   retrying: { icon: Clock, tone: 'warning' },
   sent: { icon: Send, tone: 'info' },
@@ -35,8 +35,18 @@ export const deliveryAppearances: Record<DeliveryState, StatusAppearance> = {
   contact_required: { icon: Phone, tone: 'warning' },
 };
 
+export function DeliveryBadge({ state }: { state: DeliveryState }) {
+  const { t } = useTranslation('request');
+  return (
+    <Badge
+      label={t(`delivery.${state}.label`)}
+      {...deliveryAppearances[state]}
+    />
+  );
+}
+
 interface DeliveryRowProps {
-  institution: Pick<Institution, 'name' | 'category'>;
+  institution: { name: string; category?: InstitutionCategory };
   notification: Notification;
   /** Overrides the state of `notification`. */
   state?: DeliveryState;
@@ -64,12 +74,7 @@ export function DeliveryRow({
         .filter(Boolean)
         .join('\n')}
       right={right}
-      badge={
-        <Badge
-          label={t(`delivery.${state}.label`)}
-          {...deliveryAppearances[state]}
-        />
-      }
+      badge={<DeliveryBadge state={state} />}
     />
   );
 }

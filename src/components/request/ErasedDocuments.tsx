@@ -2,14 +2,16 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n';
 import type { RequestDetail } from '../../types/api';
-import { findErasureTime } from '../../utils/request';
 import { Banner } from '../feedback/Banner';
 
 /** Replaces the documents of a request once retention has erased them. */
 export function ErasedDocuments({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('request');
   const { formatDate } = useFormatters();
-  const erasedAt = findErasureTime(request);
+  const erasedAt = request.auditEvents.find(
+    ({ action, version }) =>
+      action === 'documents_erased' && version === request.version,
+  )?.at;
 
   if (erasedAt === undefined) {
     return null;

@@ -7,9 +7,10 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useDocumentFile } from '../../hooks/useDocumentFile';
+import { useDocumentFile } from '../../hooks';
 import { useTheme } from '../../themes';
 import type { Document } from '../../types/api';
+import { Icon } from '../badges/Icon';
 import { Touchable } from '../buttons/Touchable';
 
 interface DocumentThumbnailProps {
@@ -46,7 +47,7 @@ export function FileThumbnail({
 }: FileThumbnailProps) {
   const { t } = useTranslation('request');
   const { colors } = useTheme();
-  const Icon = file.mimeType === 'application/pdf' ? FileText : FileImage;
+  const icon = file.mimeType === 'application/pdf' ? FileText : FileImage;
 
   return (
     <Touchable
@@ -67,7 +68,7 @@ export function FileThumbnail({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon size={26} color={colors.secondaryText} />
+        <Icon icon={icon} size={26} color="secondary" />
       )}
     </Touchable>
   );

@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAddressText } from '../../hooks/useAddressText';
+import { useAddressText } from '../../hooks';
 import { useFormatters } from '../../i18n';
-import type { Address, Request } from '../../types/api';
+import type { MoveFields } from '../../utils/move';
 import { Column } from '../layout/Flex';
 import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
-
-type MoveFields = Pick<
-  Request,
-  'currentAddress' | 'newAddress' | 'effectiveDate' | 'endDate'
->;
 
 export interface MoveChange {
   field: keyof MoveFields;
@@ -24,23 +19,18 @@ export function useMoveChanges(
   current: MoveFields,
 ): MoveChange[] | undefined {
   const { t } = useTranslation('request');
-  const { listAddressParts } = useAddressText();
+  const { formatAddress } = useAddressText();
   const { formatDate } = useFormatters();
   if (previous === undefined) {
     return undefined;
   }
 
   const addressChanges = (['newAddress', 'currentAddress'] as const).map(
-    field => {
-      const includeCountry = previous[field].country !== current[field].country;
-      const formatAddress = (address: Address) =>
-        listAddressParts(address, { includeCountry }).join(', ');
-      return {
-        field,
-        previousText: formatAddress(previous[field]),
-        text: formatAddress(current[field]),
-      };
-    },
+    field => ({
+      field,
+      previousText: formatAddress(previous[field], current[field]),
+      text: formatAddress(current[field], previous[field]),
+    }),
   );
   const describeDate = (date: string | null | undefined) =>
     date ? formatDate(date) : t('changes.noEndDate');

@@ -3,22 +3,22 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getTextColor, radii, spacing, useTheme } from '../../themes';
+import { radii, useTheme } from '../../themes';
 import { groupByProgress, type MoveRow } from '../../utils/move';
 import { Column, Row } from '../layout/Flex';
-import { Typography } from '../typography/Typography';
+import { IconText } from '../typography/IconText';
 
 const progressAppearances = [
-  { progress: 'done', Icon: Check, textColor: 'success', barColor: 'accent' },
+  { progress: 'done', icon: Check, textColor: 'success', barColor: 'accent' },
   {
     progress: 'needs_you',
-    Icon: CircleAlert,
+    icon: CircleAlert,
     textColor: 'warning',
     barColor: 'attention',
   },
   {
     progress: 'waiting',
-    Icon: Clock,
+    icon: Clock,
     textColor: 'secondary',
     barColor: 'border',
   },
@@ -41,7 +41,7 @@ export function useProgressCounts(notices: MoveRow[]) {
 }
 
 export function MoveProgress({ notices }: { notices: MoveRow[] }) {
-  const theme = useTheme();
+  const { colors } = useTheme();
   const counts = useProgressCounts(notices);
 
   if (counts.length === 0) {
@@ -55,38 +55,27 @@ export function MoveProgress({ notices }: { notices: MoveRow[] }) {
             key={progress}
             style={[
               styles.segment,
-              { flexGrow: count, backgroundColor: theme.colors[barColor] },
+              { flexGrow: count, backgroundColor: colors[barColor] },
             ]}
           />
         ))}
       </Row>
-      <View accessible style={styles.counts}>
-        {counts.map(({ progress, Icon, textColor, text }) => (
-          <View key={progress} style={styles.count}>
-            <Icon size={16} color={getTextColor(theme, textColor)} />
-            <Typography variant="label" color={textColor} style={styles.text}>
-              {text}
-            </Typography>
-          </View>
+      <Row accessible wrap gap="lg" rowGap="xs">
+        {counts.map(({ progress, icon, textColor, text }) => (
+          <IconText
+            key={progress}
+            icon={icon}
+            variant="label"
+            color={textColor}
+          >
+            {text}
+          </IconText>
         ))}
-      </View>
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   segment: { height: 8, borderRadius: radii.full },
-  counts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.lg,
-    rowGap: spacing.xs,
-  },
-  count: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    maxWidth: '100%',
-  },
-  text: { flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { useDocumentFile } from '../../hooks/useDocumentFile';
+import { useDocumentFile } from '../../hooks';
 import { themes, useTheme } from '../../themes';
 import type { Document, ProofRegion } from '../../types/api';
 import {

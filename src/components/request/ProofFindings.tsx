@@ -1,10 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { StyleSheet } from 'react-native';
-import { useTheme } from '../../themes';
-import { Row } from '../layout/Flex';
-import { Typography } from '../typography/Typography';
+import { IconText } from '../typography/IconText';
 
 const iconsByTone = { success: Check, warning: CircleAlert, neutral: ScanText };
 
@@ -14,22 +11,15 @@ export interface ProofFinding {
 }
 
 export function ProofFindings({ findings }: { findings: ProofFinding[] }) {
-  const { tones } = useTheme();
-
-  return findings.map(({ tone, text }) => {
-    const Icon = iconsByTone[tone];
-    return (
-      <Row key={text} gap="sm" align="stretch">
-        <Icon size={16} color={tones[tone].text} style={styles.icon} />
-        <Typography variant="label" color={tone} style={styles.text}>
-          {text}
-        </Typography>
-      </Row>
-    );
-  });
+  return findings.map(({ tone, text }) => (
+    <IconText
+      key={text}
+      icon={iconsByTone[tone]}
+      gap="sm"
+      variant="label"
+      color={tone}
+    >
+      {text}
+    </IconText>
+  ));
 }
-
-const styles = StyleSheet.create({
-  icon: { marginTop: 2 },
-  text: { flex: 1 },
-});

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { sizes, useTheme } from '../../themes';
+import { useTheme } from '../../themes';
 import { joinIsolated } from '../../utils/bidi';
-import { Touchable } from '../buttons/Touchable';
+import { Chevron } from '../badges/Icon';
+import { TouchableRow } from '../buttons/Touchable';
 import { Typography } from '../typography/Typography';
 
 interface RequestLinkProps {
@@ -25,27 +25,20 @@ export function RequestLink({
   const requestText = joinIsolated([requesterName, referenceCode], ' · ');
 
   return (
-    <Touchable
+    <TouchableRow
       role="button"
       aria-label={t('emails.openRequest', { request: requestText })}
       onPress={() => navigation.navigate('ReviewRequest', { requestId })}
       style={[styles.row, { borderColor: colors.border }]}
     >
-      <Typography variant="captionMedium" style={styles.text}>
+      <Typography variant="captionMedium" fill>
         {requestText}
       </Typography>
-      <ChevronRight size={18} color={colors.secondaryText} />
-    </Touchable>
+      <Chevron />
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-  },
-  text: { flex: 1 },
+  row: { borderTopWidth: 1, borderBottomWidth: 1 },
 });

@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks';
 import { Banner } from '../feedback/Banner';
 
 interface StaleDataBannerProps {

@@ -6,21 +6,21 @@ import Replace from 'lucide-react-native/icons/replace';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme, type Tone } from '../../themes';
 import type { RequestDetail } from '../../types/api';
 import { IconDisc } from '../badges/IconDisc';
-import { Column, Row } from '../layout/Flex';
+import { Column, Row, useWrappingStyle } from '../layout/Flex';
 import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
+import { AccessLog } from './AccessLog';
 import {
   listTimelineEntries,
   MARKER_SIZE,
   type TimelineEntry,
   type TimelineEvent,
 } from './timeline-entries';
-import { TimelineViews } from './TimelineViews';
 
 const MIN_LABEL_WIDTH = 120;
 
@@ -41,20 +41,12 @@ const markersByAction: Partial<Record<TimelineEvent['action'], Marker>> = {
   notice_revoked: { icon: Undo2, tone: 'neutral' },
 };
 
-interface TimelineProps {
-  request: Pick<
-    RequestDetail,
-    'auditEvents' | 'documents' | 'institutions' | 'review'
-  >;
-}
-
-export function Timeline({
-  request: { auditEvents, documents, institutions, review },
-}: TimelineProps) {
+export function Timeline({ request }: { request: RequestDetail }) {
+  const { auditEvents, institutions, review } = request;
   const { t } = useTranslation(['request', 'admin']);
   const { colors } = useTheme();
   const { formatDateTime } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const labelStyle = useWrappingStyle(MIN_LABEL_WIDTH);
   const entries = listTimelineEntries(auditEvents, review?.accessLog);
 
   function getLabel({ event, eventCount }: TimelineEntry): string {
@@ -125,18 +117,13 @@ export function Timeline({
               )}
             </Column>
             <View style={[styles.text, !isLast && styles.spaced]}>
-              <Typography
-                style={[
-                  styles.label,
-                  { flexBasis: MIN_LABEL_WIDTH * fontScale },
-                ]}
-              >
-                {getLabel(entry)}
-              </Typography>
+              <Typography style={labelStyle}>{getLabel(entry)}</Typography>
               <Caption>{formatDateTime(entry.event.at)}</Caption>
-              {actorText && <Caption style={styles.actor}>{actorText}</Caption>}
+              {actorText && (
+                <Caption style={styles.fullWidth}>{actorText}</Caption>
+              )}
               {entry.event.action === 'released' && entry.event.note ? (
-                <Typography variant="caption" style={styles.actor}>
+                <Typography variant="caption" style={styles.fullWidth}>
                   {entry.event.note}
                 </Typography>
               ) : null}
@@ -144,7 +131,7 @@ export function Timeline({
           </Row>
         );
       })}
-      <TimelineViews request={{ documents, review }} />
+      <AccessLog request={request} />
     </View>
   );
 }
@@ -159,6 +146,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   spaced: { paddingBottom: 14 },
-  label: { flexGrow: 1 },
-  actor: { width: '100%' },
+  fullWidth: { width: '100%' },
 });

@@ -14,6 +14,5 @@ export * from './ProofExcerpt';
 export * from './ProofFindings';
 export * from './RequestLink';
 export * from './StaleDataBanner';
-export * from './status-appearance';
 export * from './StatusBadge';
 export * from './Timeline';

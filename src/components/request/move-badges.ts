@@ -4,7 +4,8 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Replace from 'lucide-react-native/icons/replace';
 import type { MoveMembership } from '../../types/api';
-import type { StatusAppearance } from './status-appearance';
+import { getMoveEnding } from '../../utils/move';
+import type { StatusAppearance } from './StatusBadge';
 
 export type LabelledBadge = StatusAppearance & { label: string };
 
@@ -22,21 +23,19 @@ export function getMoveLinkBadge(
   return undefined;
 }
 
+const endingAppearances = {
+  recalled: { icon: Ban, tone: 'danger' },
+  cancelled: { icon: Ban, tone: 'neutral' },
+  replaced: { icon: Replace, tone: 'neutral' },
+} as const;
+
 /** Returns the badge for what has ended a request's effect. */
 export function getMoveEndBadge(
   request: MoveMembership,
   t: TFunction<'admin'>,
 ): LabelledBadge | undefined {
-  if (request.isRecalled) {
-    return { label: t('move.recalled'), icon: Ban, tone: 'danger' };
-  }
-  if (request.cancelledAt) {
-    return { label: t('move.cancelled'), icon: Ban, tone: 'neutral' };
-  }
-  if (request.replacedByRequestId) {
-    return { label: t('move.replaced'), icon: Replace, tone: 'neutral' };
-  }
-  return undefined;
+  const ending = getMoveEnding(request);
+  return ending && { label: t(`move.${ending}`), ...endingAppearances[ending] };
 }
 
 export function listMoveBadges(

@@ -2,12 +2,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   Caption,
   Card,
   Column,
   Divider,
+  IconText,
   Row,
   StepSegments,
   Typography,
@@ -17,10 +18,8 @@ import {
   statusAppearances,
   StatusBadge,
 } from '../../components/request';
-import { usePeopleText } from '../../hooks/usePeopleText';
-import { useRequestDetail } from '../../hooks/useRequests';
+import { usePeopleText, useRequestDetail } from '../../hooks';
 import { useFormatters } from '../../i18n';
-import { useTheme } from '../../themes';
 import type { RequestStatus } from '../../types/api';
 import { isolateText } from '../../utils/bidi';
 import { countInstitutions } from '../../utils/request';
@@ -30,31 +29,27 @@ const ALL_LABELS_MIN_WIDTH = 350;
 
 /** A request that is open or rejected. */
 export function CurrentRequestCard({ request, onPress }: RequestCardProps) {
-  const { t } = useTranslation('home');
-  const { t: translateRequest } = useTranslation('request');
-  const { colors } = useTheme();
+  const { t } = useTranslation(['home', 'request']);
   const { formatDate, formatInlineDateTime } = useFormatters();
   const label = useRequestLabel(request);
   // Caches the detail, so that this card opens offline.
   useRequestDetail(request.id);
-  const { status, endDate } = request;
+  const { status, currentAddress, newAddress, endDate } = request;
   const date = formatDate(request.effectiveDate);
   const householdText = usePeopleText().describeHousehold(request);
   const details = [
-    {
-      Icon: Calendar,
-      text: endDate
+    [
+      Calendar,
+      endDate
         ? t('card.period', { date, endDate: formatDate(endDate) })
         : t('card.effectiveDate', { date }),
-    },
-    {
-      Icon: Landmark,
-      text: translateRequest('institutionCount', {
-        count: countInstitutions(request),
-      }),
-    },
-    ...(householdText ? [{ Icon: Users, text: householdText }] : []),
-  ];
+    ],
+    [
+      Landmark,
+      t('request:institutionCount', { count: countInstitutions(request) }),
+    ],
+    [Users, householdText],
+  ] as const;
 
   return (
     <Card
@@ -77,10 +72,7 @@ export function CurrentRequestCard({ request, onPress }: RequestCardProps) {
       {request.extendsRequestId && (
         <Typography variant="strong">{t('card.extension')}</Typography>
       )}
-      <AddressRoute
-        currentAddress={request.currentAddress}
-        newAddress={request.newAddress}
-      />
+      <AddressRoute move={{ currentAddress, newAddress }} />
       {status === 'rejected' ? (
         <Column gap="xs">
           <Typography
@@ -95,12 +87,19 @@ export function CurrentRequestCard({ request, onPress }: RequestCardProps) {
       )}
       <Divider />
       <Row wrap gap="sm" justify="space-between">
-        {details.map(({ Icon, text }) => (
-          <View key={text} style={styles.detail}>
-            <Icon size={16} color={colors.secondaryText} />
-            <Caption style={styles.detailText}>{text}</Caption>
-          </View>
-        ))}
+        {details.map(
+          ([icon, text]) =>
+            text && (
+              <IconText
+                key={text}
+                icon={icon}
+                variant="caption"
+                color="secondary"
+              >
+                {text}
+              </IconText>
+            ),
+        )}
       </Row>
     </Card>
   );
@@ -130,13 +129,13 @@ function RequestProgress({ status }: { status: RequestStatus }) {
               key={step}
               variant="tab"
               color={step === currentStep ? 'primary' : 'secondary'}
-              style={styles.label}
+              fill
             >
               {t(`progress.${step}`)}
             </Typography>
           ))
         ) : (
-          <Typography variant="tab" style={styles.label}>
+          <Typography variant="tab" fill>
             {t('progress.position', {
               stepNumber,
               stepCount: steps.length,
@@ -148,9 +147,3 @@ function RequestProgress({ status }: { status: RequestStatus }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  detail: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
-  detailText: { flexShrink: 1 },
-  label: { flex: 1 },
-});

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Button,
+  ButtonRow,
   Caption,
   Card,
   Column,
@@ -13,7 +13,7 @@ import {
   useToast,
 } from '../../components';
 import { useDraftActions } from '../../components/request/useDraftActions';
-import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
+import { useSubmittedDraft } from '../../hooks';
 import { getDraftSteps } from '../../redux/draft/draft';
 import { selectDraft, selectIsCorrection } from '../../redux/draft/draft-slice';
 import { useAppSelector } from '../../redux/hooks';
@@ -63,28 +63,22 @@ export function DraftCard() {
           </Caption>
         </Column>
       </Row>
-      <Row wrap gap="sm" align="stretch">
+      <ButtonRow>
         <Button
           compact
           variant="secondary"
           label={t('draft.discard')}
           aria-label={t('draft.discardLabel')}
           onPress={discardDraft}
-          style={styles.action}
         />
         <Button
           compact
           label={t('draft.continue')}
           aria-label={t('draft.continueLabel')}
           onPress={openDraft}
-          style={styles.action}
         />
-      </Row>
+      </ButtonRow>
       {dialog}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

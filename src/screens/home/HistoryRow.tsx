@@ -1,7 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Caption, Card, Column, Typography } from '../../components';
+import { Caption, Card, Chevron, Column, Typography } from '../../components';
 import {
   getDisplayStatus,
   statusAppearances,
@@ -9,18 +8,11 @@ import {
 } from '../../components/request';
 import { useFormatters } from '../../i18n';
 import { spacing, useTheme } from '../../themes';
-import type { Request } from '../../types/api';
 import { formatStreet } from '../../utils/address-format';
 import { joinIsolated } from '../../utils/bidi';
+import { getMoveEnding } from '../../utils/move';
 import { countInstitutions } from '../../utils/request';
 import { useRequestLabel, type RequestCardProps } from './useRequestLabel';
-
-function getEnding({ cancelledAt, isRecalled, replacedByRequestId }: Request) {
-  if (cancelledAt) {
-    return isRecalled ? 'recalled' : 'cancelled';
-  }
-  return replacedByRequestId ? 'replaced' : undefined;
-}
 
 export function HistoryRow({ request, onPress }: RequestCardProps) {
   const { t } = useTranslation('request');
@@ -35,7 +27,7 @@ export function HistoryRow({ request, onPress }: RequestCardProps) {
     newAddress.city,
     t('institutionCount', { count: countInstitutions(request) }),
   ];
-  const ending = getEnding(request);
+  const ending = getMoveEnding(request);
   const endingText = ending && t(`move.${ending}.title`);
 
   return (
@@ -61,7 +53,7 @@ export function HistoryRow({ request, onPress }: RequestCardProps) {
         </Caption>
         <StatusBadge status={status} />
       </Column>
-      <ChevronRight size={18} color={colors.secondaryText} />
+      <Chevron />
     </Card>
   );
 }

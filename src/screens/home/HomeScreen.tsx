@@ -2,37 +2,34 @@ import { FlashList } from '@shopify/flash-list';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   Banner,
   Card,
   Column,
   EmptyState,
-  ErrorState,
   ProfileButton,
+  QueryPlaceholder,
   Screen,
   SectionTitle,
   Skeleton,
   SkeletonGroup,
+  Spinner,
   TabHeader,
 } from '../../components';
 import { StaleDataBanner } from '../../components/request';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useOpenDraft } from '../../hooks/useOpenDraft';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { usePushPermission } from '../../hooks/usePushPermission';
-import { useRequestList } from '../../hooks/useRequests';
-import { useSignedInUser } from '../../hooks/useSession';
+import {
+  useOpenDraft,
+  usePullToRefresh,
+  usePushPermission,
+  useRequestList,
+  useSignedInUser,
+} from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { settingsChanged } from '../../redux/settings-slice';
-import { radii, spacing, useTheme } from '../../themes';
+import { radii, spacing } from '../../themes';
 import { listCurrentRequests } from './current-requests';
 import { CurrentRequestCard } from './CurrentRequestCard';
 import { DraftCard } from './DraftCard';
@@ -42,12 +39,10 @@ import { MoveCard } from './MoveCard';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
   const { t } = useTranslation('home');
-  const { colors } = useTheme();
-  const { getErrorText } = useErrorText();
   const { fullName } = useSignedInUser();
   const { requests, error, refetch, loadNextPage, isFetchingNextPage } =
     useRequestList();
-  const refreshControlProps = usePullToRefresh(refetch);
+  const refreshControl = <RefreshControl {...usePullToRefresh(refetch)} />;
   const { openDraft } = useOpenDraft();
   const paddingBottom = useTabBarInset();
 
@@ -79,11 +74,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
       <Screen
         header={header}
         contentStyle={{ paddingBottom }}
-        refreshControl={<RefreshControl {...refreshControlProps} />}
+        refreshControl={refreshControl}
       >
         <PushTip />
         <DraftCard />
-        {requests && (
+        {requests ? (
           <EmptyState
             title={t('empty.title')}
             message={t('empty.message')}
@@ -93,13 +88,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
               onPress: openDraft,
             }}
           />
-        )}
-        {!requests &&
-          (error ? (
-            <ErrorState message={getErrorText(error)} onRetry={refetch} />
-          ) : (
+        ) : (
+          <QueryPlaceholder query={{ error, refetch }}>
             <HomeSkeleton />
-          ))}
+          </QueryPlaceholder>
+        )}
       </Screen>
     );
   }
@@ -134,17 +127,12 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
           </View>
         }
         ListFooterComponent={
-          isFetchingNextPage ? (
-            <ActivityIndicator
-              aria-label={t('loadingMore')}
-              color={colors.secondaryText}
-            />
-          ) : null
+          isFetchingNextPage ? <Spinner aria-label={t('loadingMore')} /> : null
         }
         onEndReached={loadNextPage}
         // The default anchors the first row, which would push a new card above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<RefreshControl {...refreshControlProps} />}
+        refreshControl={refreshControl}
         contentContainerStyle={{
           paddingHorizontal: spacing.gutter,
           paddingBottom,
@@ -180,7 +168,7 @@ function PushTip() {
 
 function HomeSkeleton() {
   return (
-    <SkeletonGroup style={styles.stack}>
+    <SkeletonGroup gap="md">
       <Card gap="xxl">
         <Skeleton width={92} height={24} radius={radii.full} />
         <Skeleton width="70%" height={34} />
@@ -209,7 +197,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  stack: { gap: spacing.md },
   sectionTitle: { marginTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
 });

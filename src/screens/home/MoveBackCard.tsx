@@ -1,6 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, Card, IconDisc, Row, Typography } from '../../components';
 import { useDraftActions } from '../../components/request/useDraftActions';
 import { useFormatters } from '../../i18n';
@@ -29,7 +28,7 @@ export function MoveBackCard({ requests }: { requests: Request[] }) {
         <Card stripe="info" gap="md">
           <Row gap="md">
             <IconDisc icon={Undo2} tone="info" />
-            <Typography variant="strong" role="heading" style={styles.title}>
+            <Typography variant="strong" role="heading" fill>
               {t(offer.hasEnded ? 'moveBack.endedTitle' : 'moveBack.title', {
                 date: formatDate(offer.endDate),
               })}
@@ -52,7 +51,3 @@ export function MoveBackCard({ requests }: { requests: Request[] }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Caption,
   Card,
+  Chevron,
   Column,
   Divider,
   Row,
@@ -17,17 +17,13 @@ import {
   useProblemText,
   useProgressCounts,
 } from '../../components/request';
-import { useAddressText } from '../../hooks/useAddressText';
-import { usePeopleText } from '../../hooks/usePeopleText';
-import { useRequestDetail } from '../../hooks/useRequests';
+import { useAddressText, usePeopleText, useRequestDetail } from '../../hooks';
 import { useFormatters } from '../../i18n';
-import { useTheme } from '../../themes';
 import { joinIsolated } from '../../utils/bidi';
 import { toLocalNoon } from '../../utils/calendar-date';
 import {
   getNoticeInstitution,
   groupByProgress,
-  isUnlisted,
   listMoveRows,
 } from '../../utils/move';
 import { useRequestLabel, type RequestCardProps } from './useRequestLabel';
@@ -37,7 +33,6 @@ const MAX_PROBLEM_COUNT = 3;
 /** An approved request with the progress of its whole move. */
 export function MoveCard({ request, onPress }: RequestCardProps) {
   const { t } = useTranslation('home');
-  const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const { request: detail } = useRequestDetail(request.id);
   const notices = detail?.status === 'approved' ? listMoveRows(detail) : [];
@@ -90,13 +85,9 @@ export function MoveCard({ request, onPress }: RequestCardProps) {
           {needsYou.slice(0, MAX_PROBLEM_COUNT).map(notice => (
             <InstitutionRow
               key={notice.id}
-              institution={
-                isUnlisted(notice)
-                  ? { name: notice.institutionName }
-                  : getNoticeInstitution(notice)
-              }
+              institution={getNoticeInstitution(notice)}
               detail={getProblemText(notice)}
-              right={<ChevronRight size={18} color={colors.secondaryText} />}
+              right={<Chevron />}
             />
           ))}
           {needsYou.length > MAX_PROBLEM_COUNT && (

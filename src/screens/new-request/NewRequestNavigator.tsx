@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect } from 'react';
-import { useForegroundCount } from '../../hooks/useForegroundCount';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSubmittedDraft } from '../../hooks/useSubmittedDraft';
+import {
+  useForegroundCount,
+  useIsOnline,
+  useSubmittedDraft,
+} from '../../hooks';
 import type { NewRequestParamList } from '../../navigation/types';
 import { useGetRequestQuery, useListInstitutionsQuery } from '../../redux/api';
 import { resumeUploads } from '../../redux/draft/document-thunks';

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
-import { useRequestList } from '../../hooks/useRequests';
+import { useRequestList } from '../../hooks';
 import { useAppSelector } from '../../redux/hooks';
 
 /** Warns that another request must be decided before this draft can be submitted. */

@@ -10,7 +10,7 @@ import {
   SuccessMark,
   Typography,
 } from '../../components';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks';
 import type { RootScreenProps } from '../../navigation/types';
 import type { DraftOutcome } from '../../redux/draft/transfer-slice';
 import { spacing } from '../../themes';

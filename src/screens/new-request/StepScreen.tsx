@@ -12,7 +12,7 @@ import {
   Typography,
   useToast,
 } from '../../components';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks';
 import { selectIsCorrection, stepOpened } from '../../redux/draft/draft-slice';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import { spacing, useReducedMotion } from '../../themes';

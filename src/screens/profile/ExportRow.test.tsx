@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes';
 import { renderWithProviders } from '../../../test/render';
+import { createResponseError } from '../../services/api/api-error';
 import { ExportRow } from './ExportRow';
 
 test.each([
@@ -10,7 +11,7 @@ test.each([
   const services = createFakeServices();
   jest
     .spyOn(services.files, 'downloadFile')
-    .mockResolvedValue({ status: 'httpError', httpStatus });
+    .mockResolvedValue({ error: createResponseError(httpStatus) });
   await renderWithProviders(<ExportRow />, { services });
 
   await fireEventAsync.press(screen.getByText('Download my data'));

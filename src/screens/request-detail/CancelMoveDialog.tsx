@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, FieldMessage, useToast } from '../../components';
-import { usePeopleText } from '../../hooks/usePeopleText';
+import { ConfirmDialog, FieldMessage } from '../../components';
+import { usePeopleText } from '../../hooks';
 import { useCancelMoveMutation } from '../../redux/api';
 import type { Request, UnlistedNotice } from '../../types/api';
 
@@ -19,7 +19,6 @@ export function CancelMoveDialog({
   onClose,
 }: CancelMoveDialogProps) {
   const { t } = useTranslation('request');
-  const showToast = useToast();
   const [cancelMove] = useCancelMoveMutation();
   const { formatNames } = usePeopleText();
   const unlistedNames = unlistedNotices
@@ -34,12 +33,11 @@ export function CancelMoveDialog({
       tone="danger"
       title={t('cancel.title')}
       message={t('cancel.message')}
-      isDestructive
       confirmLabel={t('cancel.confirm')}
       cancelLabel={t('cancel.keep')}
       onConfirm={() => cancelMove(request.id)}
       isApplied={isCancelled}
-      onSuccess={() => showToast(t('cancel.done'))}
+      successMessage={t('cancel.done')}
       onClose={onClose}
     >
       {unlistedNames.length > 0 && (

@@ -1,27 +1,25 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   BottomSheet,
   Caption,
+  Chevron,
   Column,
   Divider,
   FieldMessage,
   IconDisc,
-  Touchable,
+  Spinner,
+  TouchableRow,
   Typography,
 } from '../../components';
 import { useDraftActions } from '../../components/request/useDraftActions';
-import { useAddressText } from '../../hooks/useAddressText';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePeopleText } from '../../hooks/usePeopleText';
+import { useAddressText, useIsOnline, usePeopleText } from '../../hooks';
 import { useFormatters } from '../../i18n';
-import { spacing, useTheme } from '../../themes';
 import type { Request, RequestDetail } from '../../types/api';
 import { listMoveNotices } from '../../utils/move';
 import { listMemberNames } from '../../utils/request';
@@ -129,10 +127,9 @@ function MoveActionRow({
   loading = false,
   disabled = false,
 }: MoveActionRowProps) {
-  const { colors } = useTheme();
-
   return (
-    <Touchable
+    <TouchableRow
+      gap="md"
       role="button"
       aria-label={label}
       aria-busy={loading}
@@ -151,12 +148,8 @@ function MoveActionRow({
         </Typography>
         <Caption>{description}</Caption>
       </Column>
-      {loading ? (
-        <ActivityIndicator aria-hidden color={colors.secondaryText} />
-      ) : (
-        <ChevronRight size={18} color={colors.secondaryText} />
-      )}
-    </Touchable>
+      {loading ? <Spinner aria-hidden /> : <Chevron />}
+    </TouchableRow>
   );
 }
 
@@ -190,11 +183,6 @@ function useShareNotice() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
+  row: { minHeight: 48 },
   disabled: { opacity: 0.45 },
 });

@@ -3,28 +3,22 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
 import {
   Button,
   Column,
   EmptyState,
-  ErrorState,
   IconButton,
+  QueryPlaceholder,
   Row,
-  Screen,
   Skeleton,
   SkeletonGroup,
-  StackHeader,
+  StackScreen,
 } from '../../components';
-import { StaleDataBanner } from '../../components/request';
 import { useDraftActions } from '../../components/request/useDraftActions';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useRequestDetail } from '../../hooks/useRequests';
+import { useIsOnline, useRequestDetail } from '../../hooks';
 import type { RootScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/api-error';
-import { radii, spacing } from '../../themes';
+import { radii } from '../../themes';
 import type { RequestDetail } from '../../types/api';
 import { isInEffect, listMoveNotices, listMoveRows } from '../../utils/move';
 import { CancelMoveDialog } from './CancelMoveDialog';
@@ -45,14 +39,13 @@ export function RequestDetailScreen(props: DetailScreenProps) {
 function RequestDetailContent({ navigation, route }: DetailScreenProps) {
   const { requestId } = route.params;
   const { t } = useTranslation('request');
-  const { getErrorText } = useErrorText();
   const { request, listed, error, refetch } = useRequestDetail(requestId);
   const isOnline = useIsOnline();
   // `listed` is shown only if the detail cannot load, since the layout would shift when the detail arrives.
   const shownRequest = request ?? (error || !isOnline ? listed : undefined);
-  const refreshControlProps = usePullToRefresh(refetch);
-  const isMoveOpen = request !== undefined && isInEffect(request);
-  const notices = isMoveOpen ? listMoveRows(request) : [];
+  const query = { currentData: shownRequest, error, refetch };
+  const isMoveInEffect = request !== undefined && isInEffect(request);
+  const notices = isMoveInEffect ? listMoveRows(request) : [];
   const followUp = useFollowUp(requestId, notices);
   const [modal, setModal] = useState<'change' | 'cancel'>();
   const closeModal = () => setModal(undefined);
@@ -61,7 +54,7 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
     if (!request) {
       return listed && <UnloadedSections request={listed} />;
     }
-    if (!isMoveOpen) {
+    if (!isMoveInEffect) {
       return <RequestInstitutions request={request} followUp={followUp} />;
     }
     return (
@@ -103,46 +96,38 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
         />
       );
     }
-    return error ? (
-      <ErrorState message={getErrorText(error)} onRetry={refetch} />
-    ) : (
-      <DetailSkeleton />
+    return (
+      <QueryPlaceholder query={query}>
+        <DetailSkeleton />
+      </QueryPlaceholder>
     );
   }
 
   return (
-    <Screen
+    <StackScreen
       isLocked={followUp.isRunning || followUp.sharing.isRunning}
-      header={
-        <>
-          <StackHeader
-            title={
-              shownRequest
-                ? t('detail.moveTitle', { city: shownRequest.newAddress.city })
-                : t('detail.title')
-            }
-            onBack={navigation.goBack}
-            right={
-              isMoveOpen && (
-                <IconButton
-                  icon={Ellipsis}
-                  label={t('change.open')}
-                  onPress={() => setModal('change')}
-                />
-              )
-            }
-          />
-          {shownRequest && <StaleDataBanner error={error} onRetry={refetch} />}
-        </>
+      title={
+        shownRequest
+          ? t('detail.moveTitle', { city: shownRequest.newAddress.city })
+          : t('detail.title')
       }
+      headerRight={
+        isMoveInEffect && (
+          <IconButton
+            icon={Ellipsis}
+            label={t('change.open')}
+            onPress={() => setModal('change')}
+          />
+        )
+      }
+      query={query}
       footer={
         request?.status === 'rejected' &&
         !request.cancelledAt && <ResubmitButton request={request} />
       }
-      refreshControl={<RefreshControl {...refreshControlProps} />}
     >
       {renderContent()}
-      {isMoveOpen && modal === 'change' && (
+      {isMoveInEffect && modal === 'change' && (
         <ChangeMoveSheet
           request={request}
           onCancelMove={() => setModal('cancel')}
@@ -161,11 +146,11 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
         <ReissueSheet
           requestId={requestId}
           notice={followUp.reissueTarget}
-          latestNotices={isMoveOpen ? listMoveNotices(request) : []}
+          latestNotices={isMoveInEffect ? listMoveNotices(request) : []}
           onClose={() => followUp.setReissueTarget(undefined)}
         />
       )}
-    </Screen>
+    </StackScreen>
   );
 }
 
@@ -200,7 +185,7 @@ function SkeletonRow({ discSize }: { discSize: number }) {
 
 function DetailSkeleton() {
   return (
-    <SkeletonGroup style={styles.sections}>
+    <SkeletonGroup gap="lg">
       <SkeletonRow discSize={52} />
       <Skeleton height={144} radius={radii.card} />
       <Skeleton width={104} height={18} />
@@ -210,7 +195,3 @@ function DetailSkeleton() {
     </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { gap: spacing.lg },
-});

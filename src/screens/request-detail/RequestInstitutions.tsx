@@ -5,7 +5,7 @@ import {
   InstitutionRow,
   UnlistedNames,
 } from '../../components/request';
-import { useReferenceText } from '../../hooks/useReferenceText';
+import { useReferenceText } from '../../hooks';
 import { useAppSelector } from '../../redux/hooks';
 import type { Request, RequestDetail } from '../../types/api';
 import { listMoveRows } from '../../utils/move';
@@ -30,20 +30,6 @@ export function RequestInstitutions({
   const { describeCustomers } = useReferenceText();
   const isCancelled = request.status === 'approved' && request.cancelledAt;
 
-  const title = <SectionTitle title={t('detail.institutions')} />;
-  if (isCancelled) {
-    return (
-      <>
-        {title}
-        <NoticeRows
-          notices={listMoveRows(request)}
-          group="cancelled"
-          followUp={followUp}
-        />
-      </>
-    );
-  }
-
   const rows = listCurrentInstitutions(request).map(institution => {
     const notification = request.notifications.find(
       ({ institutionId }) => institutionId === institution.id,
@@ -66,9 +52,19 @@ export function RequestInstitutions({
   });
   return (
     <>
-      {title}
-      {rows}
-      <UnlistedNames request={request} />
+      <SectionTitle title={t('detail.institutions')} />
+      {isCancelled ? (
+        <NoticeRows
+          notices={listMoveRows(request)}
+          group="cancelled"
+          followUp={followUp}
+        />
+      ) : (
+        <>
+          {rows}
+          <UnlistedNames request={request} />
+        </>
+      )}
     </>
   );
 }

@@ -25,12 +25,11 @@ import {
   useMoveChanges,
   useProgressCounts,
 } from '../../components/request';
-import { useAddressText } from '../../hooks/useAddressText';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAddressText, useAnnouncement } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
-import type { Address, Request, RequestVersion } from '../../types/api';
+import type { Request, RequestVersion } from '../../types/api';
 import { isInEffect, isSameMove, type MoveRow } from '../../utils/move';
 import { isOpenStatus, listMemberNames } from '../../utils/request';
 
@@ -85,12 +84,7 @@ export function VersionAddresses({
 }) {
   return (
     <>
-      <AddressRoute
-        currentAddress={version.currentAddress}
-        newAddress={version.newAddress}
-        effectiveDate={version.effectiveDate}
-        endDate={version.endDate}
-      />
+      <AddressRoute move={version} />
       <HouseholdLine memberNames={listMemberNames(version)} />
     </>
   );
@@ -154,13 +148,10 @@ function MoveBanner({ request }: { request: Request }) {
 function MoveSummary({ request, notices }: RequestSummaryProps) {
   const { t } = useTranslation('request');
   const { formatDate } = useFormatters();
-  const { listAddressParts } = useAddressText();
+  const { formatAddress } = useAddressText();
   const { currentAddress, newAddress, endDate } = request;
   const date = formatDate(request.effectiveDate);
   const status = getDisplayStatus(request);
-  const includeCountry = currentAddress.country !== newAddress.country;
-  const formatAddress = (address: Address) =>
-    listAddressParts(address, { includeCountry }).join(', ');
   const countTexts = useProgressCounts(notices).map(({ text }) => text);
   useAnnouncement([t(`status.${status}`), ...countTexts].join('. '));
 
@@ -172,9 +163,13 @@ function MoveSummary({ request, notices }: RequestSummaryProps) {
       </Row>
       <View accessible>
         <Caption>
-          {t('move.origin', { address: formatAddress(currentAddress) })}
+          {t('move.origin', {
+            address: formatAddress(currentAddress, newAddress),
+          })}
         </Caption>
-        <Typography variant="strong">{formatAddress(newAddress)}</Typography>
+        <Typography variant="strong">
+          {formatAddress(newAddress, currentAddress)}
+        </Typography>
         <Caption>
           {endDate
             ? t('move.period', { date, endDate: formatDate(endDate) })

@@ -2,28 +2,27 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ConfirmDialog, useToast } from '../../components';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button, ConfirmDialog } from '../../components';
+import { useIsOnline } from '../../hooks';
 import { useWithdrawRequestMutation } from '../../redux/api';
 import { toApiError } from '../../services/api/api-error';
 import { spacing } from '../../themes';
 import type { Request } from '../../types/api';
+import { isOpenStatus } from '../../utils/request';
 
 /** Mounted in every status, so that an open dialog can explain a review that starts meanwhile. */
 export function WithdrawAction({ request }: { request: Request }) {
   const { t } = useTranslation('request');
-  const showToast = useToast();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const [withdrawRequest, { error, reset }] = useWithdrawRequestMutation();
   const isPending = request.status === 'pending';
   const isWithdrawn = request.status === 'withdrawn';
-  const isTooLate =
+  const isInReview =
     !isWithdrawn && (!isPending || toApiError(error).code === 'invalid_status');
-  const isOpenRequest = isPending || request.status === 'in_review';
 
   // Another device or a decision has ended the request, so the question no longer applies.
-  if (isConfirming && !isOpenRequest) {
+  if (isConfirming && !isOpenStatus(request.status)) {
     setIsConfirming(false);
   }
 
@@ -47,15 +46,14 @@ export function WithdrawAction({ request }: { request: Request }) {
       <ConfirmDialog
         visible={isConfirming}
         icon={Undo2}
-        tone={isTooLate ? 'info' : 'danger'}
-        title={t(isTooLate ? 'withdraw.tooLateTitle' : 'withdraw.title')}
-        message={t(isTooLate ? 'withdraw.tooLate' : 'withdraw.message')}
-        isDestructive
-        confirmLabel={isTooLate ? undefined : t('withdraw.confirm')}
-        cancelLabel={isTooLate ? undefined : t('withdraw.keep')}
+        tone={isInReview ? 'info' : 'danger'}
+        title={t(isInReview ? 'withdraw.tooLateTitle' : 'withdraw.title')}
+        message={t(isInReview ? 'withdraw.tooLate' : 'withdraw.message')}
+        confirmLabel={isInReview ? undefined : t('withdraw.confirm')}
+        cancelLabel={isInReview ? undefined : t('withdraw.keep')}
         onConfirm={() => withdrawRequest(request.id)}
         isApplied={isWithdrawn}
-        onSuccess={() => showToast(t('withdraw.done'))}
+        successMessage={t('withdraw.done')}
         onClose={closeDialog}
       />
     </>

@@ -1,6 +1,5 @@
 import { useToast } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useServices } from '../../hooks/useServices';
+import { useErrorText, useServices } from '../../hooks';
 
 /** Returns the function that opens the system share sheet. It reports a failure in a toast, and never rejects. */
 export function useShareSheet() {

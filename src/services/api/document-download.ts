@@ -9,7 +9,7 @@ const extensionsByMimeType: Partial<Record<string, string>> = {
   'image/png': 'png',
 };
 
-export function describeDownload(
+export function getDocumentDownload(
   { id, mimeType }: Document,
   variant: DocumentVariant,
 ): ApiDownload {

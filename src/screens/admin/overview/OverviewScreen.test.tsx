@@ -109,7 +109,7 @@ test('shares the CSV of the selected period', async () => {
   const services = await renderOverview();
   const downloadFile = jest
     .spyOn(services.files, 'downloadFile')
-    .mockResolvedValue({ status: 'downloaded', uri: 'file:///overview.csv' });
+    .mockResolvedValue({ data: 'file:///overview.csv' });
   const shareFile = jest.spyOn(services.share, 'shareFile');
   await selectSevenDays();
   await screen.findByText('Requests a day');

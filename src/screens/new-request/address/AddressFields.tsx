@@ -14,6 +14,7 @@ import {
   TextField,
   type TextFieldProps,
 } from '../../../components';
+import { useErrorText } from '../../../hooks';
 import { blankAddress, type AddressName } from '../../../redux/draft/draft';
 import { addressChanged } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
@@ -24,7 +25,6 @@ import {
   NO_POSTAL_CODE,
 } from '../../../utils/address';
 import { findFieldError, MAX_LINE_LENGTH } from '../../../utils/schemas';
-import { useTextErrorTranslator } from '../useTextErrorTranslator';
 import {
   findRegion,
   getRegionValue,
@@ -111,7 +111,7 @@ function AddressField({
 }: AddressFieldProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
+  const { getFieldErrorText } = useErrorText();
   const value = useAppSelector(state => state.draft[name][field]);
   const labelKeys = {
     line1: 'line1',
@@ -127,7 +127,7 @@ function AddressField({
     if (code === 'required' && field !== 'line2' && field !== 'region') {
       return t(`address.required.${labelKeys[field]}`);
     }
-    return code && translateError(code);
+    return code && getFieldErrorText(code, MAX_LINE_LENGTH);
   }
 
   const fieldProps: FieldProps = {

@@ -1,22 +1,21 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import {
   Button,
   Column,
-  ErrorState,
   FieldMessage,
+  QueryPlaceholder,
   Skeleton,
   SkeletonGroup,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useAddressFormats } from '../../../hooks/useReferenceData';
+import { useAddressFormats } from '../../../hooks';
 import { useLanguage } from '../../../i18n';
 import type { AddressName, AddressValues } from '../../../redux/draft/draft';
 import { addressChanged } from '../../../redux/draft/draft-slice';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
-import { radii, sizes, spacing } from '../../../themes';
+import { radii, sizes } from '../../../themes';
 import { ADDRESS_FIELDS } from '../../../utils/address';
 import { findAddressFormat } from '../../../utils/address-format';
 import { StepScreen, useStepScroll } from '../StepScreen';
@@ -55,7 +54,6 @@ export function AddressStep({
   const { t } = useTranslation('newRequest');
   const store = useAppStore();
   const language = useLanguage();
-  const { getErrorText } = useErrorText();
   const { nextLabel, goToNextStep, differingField } = useStepNavigation();
   const { addressFormats, error, refetch } = useAddressFormats();
   const schema = useAddressSchema();
@@ -122,11 +120,9 @@ export function AddressStep({
   if (addressFormats === undefined) {
     return (
       <StepScreen>
-        {error ? (
-          <ErrorState message={getErrorText(error)} onRetry={refetch} />
-        ) : (
+        <QueryPlaceholder query={{ error, refetch }}>
           <AddressSkeleton />
-        )}
+        </QueryPlaceholder>
       </StepScreen>
     );
   }
@@ -168,7 +164,7 @@ export function AddressStep({
 
 function AddressSkeleton() {
   return (
-    <SkeletonGroup style={styles.skeleton}>
+    <SkeletonGroup gap="lg">
       {ADDRESS_FIELDS.map(field => (
         <Column key={field} gap="sm">
           <Skeleton width={110} height={14} />
@@ -178,7 +174,3 @@ function AddressSkeleton() {
     </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg },
-});

@@ -2,9 +2,11 @@ import History from 'lucide-react-native/icons/history';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
-import { useAddressFormats } from '../../../hooks/useReferenceData';
-import { useLastApprovedRequest } from '../../../hooks/useRequests';
-import { useServices } from '../../../hooks/useServices';
+import {
+  useAddressFormats,
+  useLastApprovedRequest,
+  useServices,
+} from '../../../hooks';
 import {
   toAddressValues,
   type AddressValues,

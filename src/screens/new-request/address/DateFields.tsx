@@ -10,79 +10,64 @@ import {
   LinkButton,
   SelectField,
 } from '../../../components';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../../hooks';
 import { useFormatters, useLanguage } from '../../../i18n';
 import { fieldChanged } from '../../../redux/draft/draft-slice';
 import { useAppDispatch } from '../../../redux/hooks';
 import { spacing, useTheme } from '../../../themes';
-import {
-  toCalendarDate,
-  type CalendarDate,
-  type CalendarDateRange,
+import type {
+  CalendarDate,
+  CalendarDateRange,
 } from '../../../utils/calendar-date';
-import { useEffectiveDate, useEndDate } from './validation';
+import { useDraftDates } from './validation';
 
-export function EffectiveDateField({ error }: { error: string | undefined }) {
+interface DateFieldsProps {
+  /** Whether the user has tapped Next. */
+  isValidated: boolean;
+}
+
+export function DateFields({ isValidated }: DateFieldsProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
   const { formatLongDate } = useFormatters();
-  const { effectiveDate, range, isInRange } = useEffectiveDate();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dates = useDraftDates();
+  const { effectiveDate, endDate } = dates;
+  const [openField, setOpenField] = useState<'effectiveDate' | 'endDate'>();
+
+  function openEndDatePicker() {
+    Keyboard.dismiss();
+    setOpenField('endDate');
+  }
 
   return (
     <>
       <SelectField
         label={t('date.label')}
-        value={effectiveDate && formatLongDate(effectiveDate)}
+        value={effectiveDate.value && formatLongDate(effectiveDate.value)}
         placeholder={t('date.placeholder')}
         icon={Calendar}
-        error={error}
-        onPress={() => setIsPickerOpen(true)}
+        // A date that has fallen out of range is reported at once, and a missing one only after Next.
+        error={
+          isValidated || effectiveDate.value ? effectiveDate.error : undefined
+        }
+        onPress={() => setOpenField('effectiveDate')}
       />
-      {isPickerOpen && (
-        <DatePickerModal
-          title={t('date.label')}
-          initialDate={isInRange ? effectiveDate : toCalendarDate(new Date())}
-          range={range}
-          onConfirm={date => dispatch(fieldChanged({ effectiveDate: date }))}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
-/** A link until there is an end date, since most moves are permanent. */
-export function EndDateField() {
-  const { t } = useTranslation('newRequest');
-  const dispatch = useAppDispatch();
-  const { formatLongDate } = useFormatters();
-  const { endDate, range, error } = useEndDate();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
-  return (
-    <>
-      {endDate === '' ? (
+      {endDate.value === '' ? (
         <LinkButton
           icon={CalendarPlus}
           label={t('date.end.add')}
-          onPress={openPicker}
+          onPress={openEndDatePicker}
           style={styles.link}
         />
       ) : (
         <>
           <SelectField
             label={t('date.end.label')}
-            value={formatLongDate(endDate)}
+            value={formatLongDate(endDate.value)}
             icon={Calendar}
             hint={t('date.end.hint')}
-            error={error}
-            onPress={openPicker}
+            error={endDate.error}
+            onPress={openEndDatePicker}
           />
           <LinkButton
             icon={X}
@@ -92,13 +77,13 @@ export function EndDateField() {
           />
         </>
       )}
-      {isPickerOpen && (
+      {openField && (
         <DatePickerModal
-          title={t('date.end.label')}
-          initialDate={endDate === '' || error ? range.earliest : endDate}
-          range={range}
-          onConfirm={date => dispatch(fieldChanged({ endDate: date }))}
-          onClose={() => setIsPickerOpen(false)}
+          title={t(openField === 'endDate' ? 'date.end.label' : 'date.label')}
+          initialDate={dates[openField].initialDate}
+          range={dates[openField].range}
+          onConfirm={date => dispatch(fieldChanged({ [openField]: date }))}
+          onClose={() => setOpenField(undefined)}
         />
       )}
     </>

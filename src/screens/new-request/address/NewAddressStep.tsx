@@ -2,22 +2,20 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useAddressFormats } from '../../../hooks/useReferenceData';
+import { useAddressFormats, useErrorText } from '../../../hooks';
 import { selectIsCorrection } from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
 import { isSameAddress } from '../../../utils/address';
 import { findAddressFormat } from '../../../utils/address-format';
 import { completeAddress } from './address-values';
 import { AddressStep } from './AddressStep';
-import { EffectiveDateField, EndDateField } from './DateFields';
-import { useEffectiveDate, useEndDate } from './validation';
+import { DateFields } from './DateFields';
+import { useDraftDates } from './validation';
 
 export function NewAddressStep() {
   const { t } = useTranslation('newRequest');
   const { getFieldErrorText } = useErrorText();
-  const { effectiveDate, error: dateError } = useEffectiveDate();
-  const { error: endDateError } = useEndDate();
+  const { effectiveDate, endDate } = useDraftDates();
   const [isDateValidated, setIsDateValidated] = useState(false);
   const isCorrection = useAppSelector(selectIsCorrection);
   const { addressFormats } = useAddressFormats();
@@ -26,12 +24,10 @@ export function NewAddressStep() {
     const newAddress = completeAddress(draft.newAddress, format);
     return isSameAddress(draft.currentAddress, newAddress);
   });
-  // A date that has fallen out of range is reported at once, and a missing one only after Next.
-  const showsDateError = isDateValidated || effectiveDate !== '';
 
   function validateDates() {
     setIsDateValidated(true);
-    return dateError === undefined && endDateError === undefined;
+    return !effectiveDate.error && !endDate.error;
   }
 
   return (
@@ -51,8 +47,7 @@ export function NewAddressStep() {
       }
       validateChildren={validateDates}
     >
-      <EffectiveDateField error={showsDateError ? dateError : undefined} />
-      <EndDateField />
+      <DateFields isValidated={isDateValidated} />
     </AddressStep>
   );
 }

@@ -1,58 +1,55 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useAddressFormats } from '../../../hooks/useReferenceData';
-import { selectLinkedRequest } from '../../../redux/draft/draft-slice';
+import { useAddressFormats, useErrorText } from '../../../hooks';
+import {
+  selectIsExtension,
+  selectLinkedRequest,
+} from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
 import { isSameAddress } from '../../../utils/address';
 import {
+  findRangeError,
   getEffectiveDateRange,
   getEndDateRange,
   toCalendarDate,
 } from '../../../utils/calendar-date';
-import {
-  createAddressSchema,
-  createEffectiveDateSchema,
-  findFieldError,
-} from '../../../utils/schemas';
+import { createAddressSchema } from '../../../utils/schemas';
 
-/** The draft's effective date, checked against today's range. The date of the move that the draft belongs to is valid at any age. */
-export function useEffectiveDate() {
+/** The draft's dates, each with its allowed `range`, its `error`, and the `initialDate` at which its picker opens. */
+export function useDraftDates() {
   const { t } = useTranslation('newRequest');
   const { getFieldErrorText } = useErrorText();
   const effectiveDate = useAppSelector(state => state.draft.effectiveDate);
-  const range = getEffectiveDateRange(new Date());
+  const endDate = useAppSelector(state => state.draft.endDate);
+  // The date of the move that the draft belongs to is valid at any age.
   const isMoveDate = useAppSelector(
     state =>
-      state.draft.moveLink?.kind === 'extension' ||
+      selectIsExtension(state) ||
       selectLinkedRequest(state)?.effectiveDate === effectiveDate,
   );
-  const rangeCode = findFieldError(
-    createEffectiveDateSchema(range),
-    effectiveDate,
-  );
-  const code = isMoveDate ? undefined : rangeCode;
-  const error =
-    code === 'required' ? t('date.required') : code && getFieldErrorText(code);
+  const today = toCalendarDate(new Date());
+  const range = getEffectiveDateRange(new Date());
+  const endRange = getEndDateRange(effectiveDate || today);
+  const code = findRangeError(effectiveDate, range);
+  const endCode =
+    endDate === '' ? undefined : findRangeError(endDate, endRange);
+  const errorText =
+    effectiveDate === '' ? t('date.required') : code && getFieldErrorText(code);
 
-  return { effectiveDate, range, isInRange: rangeCode === undefined, error };
-}
-
-/** The draft's optional end date, checked against its effective date, or against today until it has one. */
-export function useEndDate() {
-  const { t } = useTranslation('newRequest');
-  const effectiveDate = useAppSelector(state => state.draft.effectiveDate);
-  const endDate = useAppSelector(state => state.draft.endDate);
-  const range = getEndDateRange(effectiveDate || toCalendarDate(new Date()));
-
-  function getError(): string | undefined {
-    if (endDate !== '' && endDate < range.earliest) {
-      return t('date.end.too_early');
-    }
-    return endDate > range.latest ? t('date.end.too_late') : undefined;
-  }
-
-  return { endDate, range, error: getError() };
+  return {
+    effectiveDate: {
+      value: effectiveDate,
+      range,
+      initialDate: code ? today : effectiveDate,
+      error: isMoveDate ? undefined : errorText,
+    },
+    endDate: {
+      value: endDate,
+      range: endRange,
+      initialDate: endDate === '' || endCode ? endRange.earliest : endDate,
+      error: endCode && t(`date.end.${endCode}`),
+    },
+  };
 }
 
 export type AddressSchema = ReturnType<typeof createAddressSchema>;
@@ -75,8 +72,7 @@ export function useAddressError(): string | undefined {
   const { getFieldErrorText } = useErrorText();
   const { addressFormats } = useAddressFormats();
   const schema = useAddressSchema();
-  const { error: dateError } = useEffectiveDate();
-  const { error: endDateError } = useEndDate();
+  const { effectiveDate, endDate } = useDraftDates();
 
   const addressError = useAppSelector(({ draft }) => {
     const invalidName = (['currentAddress', 'newAddress'] as const).find(
@@ -89,5 +85,5 @@ export function useAddressError(): string | undefined {
       ? getFieldErrorText('same_address')
       : undefined;
   });
-  return addressError ?? dateError ?? endDateError;
+  return addressError ?? effectiveDate.error ?? endDate.error;
 }

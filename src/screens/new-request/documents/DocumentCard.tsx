@@ -9,16 +9,19 @@ import {
   Button,
   Card,
   Column,
+  FieldMessage,
+  Icon,
   IconButton,
   Row,
   Typography,
+  useWrappingStyle,
 } from '../../../components';
 import {
   findProofPage,
   ProofExcerpt,
   ProofFindings,
 } from '../../../components/request';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../../hooks';
 import {
   removeDocument,
   uploadDocument,
@@ -30,7 +33,7 @@ import { spacing, useTheme } from '../../../themes';
 import type { ProofDifference } from '../../../types/api';
 import { useStepNavigation } from '../useStepNavigation';
 import { DraftThumbnail } from './DraftThumbnail';
-import { UploadStatus } from './UploadStatus';
+import { UploadStatus, useUploadError } from './UploadStatus';
 import { describeDifferences, useProofCheck } from './useProofCheck';
 
 const WINDOW_HEIGHT_FRACTION = 0.19;
@@ -49,6 +52,7 @@ export function DocumentCard({ document, onQuestionShown }: DocumentCardProps) {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const { check, findings, openDifferences } = useProofCheck(document);
+  const uploadError = useUploadError(document);
   const { key, uploaded } = document;
   const proofPage = findProofPage(check, uploaded?.id);
   const hasQuestion = openDifferences.length > 0;
@@ -70,8 +74,13 @@ export function DocumentCard({ document, onQuestionShown }: DocumentCardProps) {
           />
         )}
         <DocumentRow document={document} />
+        {uploadError && (
+          <View style={styles.messages}>
+            <FieldMessage message={uploadError} />
+          </View>
+        )}
         {findings.length > 0 && (
-          <View aria-live="polite" style={styles.findings}>
+          <View aria-live="polite" style={styles.messages}>
             <ProofFindings findings={findings} />
           </View>
         )}
@@ -136,8 +145,7 @@ function DifferenceQuestion({
   onConfirm,
 }: DifferenceQuestionProps) {
   const { t } = useTranslation('proof');
-  const { colors, tones } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colors } = useTheme();
   const { navigation } = useStepNavigation();
   const [{ field, typed, read }] = differences;
   const title =
@@ -147,16 +155,15 @@ function DifferenceQuestion({
   const message = describeDifferences(differences, t);
   useAnnouncement(`${title} ${message}`);
 
-  const buttonStyle = {
-    flexGrow: 1,
-    flexBasis: MIN_BUTTON_WIDTH * fontScale,
-    backgroundColor: colors.background,
-  };
+  const buttonStyle = [
+    useWrappingStyle(MIN_BUTTON_WIDTH),
+    { backgroundColor: colors.background },
+  ];
 
   return (
     <Card tone="warning" style={styles.differenceCard}>
       <Row gap="sm" align="stretch">
-        <CircleAlert size={20} color={tones.warning.text} />
+        <Icon icon={CircleAlert} color="warning" />
         <Column role="alert" fill>
           <Typography variant="strong">{title}</Typography>
           <Typography>{message}</Typography>
@@ -186,7 +193,7 @@ function DifferenceQuestion({
 
 const styles = StyleSheet.create({
   card: { padding: 0, borderWidth: 1 },
-  findings: { gap: spacing.xs, padding: spacing.md, paddingTop: 0 },
+  messages: { gap: spacing.xs, padding: spacing.md, paddingTop: 0 },
   row: { padding: spacing.md, paddingRight: spacing.xs },
   text: { flex: 1, gap: 2, paddingLeft: spacing.md },
   differenceCard: { gap: spacing.md, padding: 14 },

@@ -5,18 +5,21 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Image from 'lucide-react-native/icons/image';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Banner,
   Button,
   Caption,
   Card,
   FieldMessage,
+  Icon,
+  IconText,
   Row,
   Touchable,
   Typography,
+  useWrappingStyle,
 } from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOnline } from '../../../hooks';
 import { uploadDraftDocuments } from '../../../redux/draft/document-thunks';
 import { MAX_DOCUMENT_COUNT } from '../../../redux/draft/draft';
 import {
@@ -138,7 +141,6 @@ export function DocumentsStep() {
 
 function ProofGuidance() {
   const { t } = useTranslation('newRequest');
-  const { colors } = useTheme();
   const street = useAppSelector(state => state.draft.newAddress.line1);
   const hasHousehold = useAppSelector(selectHasHousehold);
   const topics = [
@@ -150,12 +152,9 @@ function ProofGuidance() {
   return (
     <Card tone="success" style={styles.card}>
       {topics.map(topic => (
-        <Row key={topic} gap="sm" align="stretch">
-          <Check size={20} color={colors.link} />
-          <Typography style={styles.text}>
-            {t(`documents.guidance.${topic}`, { street })}
-          </Typography>
-        </Row>
+        <IconText key={topic} icon={Check} iconColor="success" gap="sm">
+          {t(`documents.guidance.${topic}`, { street })}
+        </IconText>
       ))}
     </Card>
   );
@@ -171,43 +170,31 @@ interface SourceButtonsProps {
 function SourceButtons({ sources, onPress }: SourceButtonsProps) {
   const { t } = useTranslation('newRequest');
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const wrappingStyle = useWrappingStyle(MIN_BUTTON_WIDTH);
 
   return (
     <Row wrap gap="md" align="stretch">
-      {sources.map(source => {
-        const Icon = sourceIcons[source];
-        const label = t(`documents.sources.${source}`);
-        return (
-          <Touchable
-            key={source}
-            role="button"
-            aria-label={label}
-            onPress={() => onPress(source)}
-            style={[
-              styles.button,
-              {
-                flexBasis: MIN_BUTTON_WIDTH * fontScale,
-                borderColor: colors.border,
-              },
-            ]}
-          >
-            <Icon size={24} color={colors.link} />
-            <Typography variant="label" align="center">
-              {label}
-            </Typography>
-          </Touchable>
-        );
-      })}
+      {sources.map(source => (
+        <Touchable
+          key={source}
+          role="button"
+          aria-label={t(`documents.sources.${source}`)}
+          onPress={() => onPress(source)}
+          style={[styles.button, wrappingStyle, { borderColor: colors.border }]}
+        >
+          <Icon icon={sourceIcons[source]} size={24} color="success" />
+          <Typography variant="label" align="center">
+            {t(`documents.sources.${source}`)}
+          </Typography>
+        </Touchable>
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: 14 },
-  text: { flex: 1 },
   button: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: 6,
     paddingVertical: spacing.lg,

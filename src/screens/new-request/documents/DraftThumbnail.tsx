@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { DocumentThumbnail, FileThumbnail } from '../../../components/request';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../../hooks';
 import { useGetDraftDocumentQuery } from '../../../redux/api';
 import { getLocalFile, type DraftDocument } from '../../../redux/draft/draft';
 import { previewFinished } from '../../../redux/draft/draft-slice';

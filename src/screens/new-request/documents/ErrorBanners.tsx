@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { fileErrorDismissed } from '../../../redux/draft/draft-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';

@@ -6,11 +6,10 @@ import { Image, StyleSheet } from 'react-native';
 import {
   Button,
   LinkButton,
-  Screen,
-  StackHeader,
+  StackScreen,
   Typography,
 } from '../../../components';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../../hooks';
 import type { NewRequestScreenProps } from '../../../navigation/types';
 import { getLocalFile } from '../../../redux/draft/draft';
 import { useAppSelector } from '../../../redux/hooks';
@@ -27,7 +26,7 @@ export function PhotoCheckScreen({
   const { colors } = useTheme();
   const { files } = useServices();
   const { pickerError, pickDocument } = useDocumentPicker();
-  // One of these is in the draft: the latest, or an earlier photo if its retake was refused.
+  // One of these is in the draft: the latest, or an earlier photo if its retake was rejected.
   const [photoKeys, setPhotoKeys] = useState([route.params.documentKey]);
   const document = useAppSelector(({ draft }) =>
     draft.documents.find(({ key }) => photoKeys.includes(key)),
@@ -43,8 +42,8 @@ export function PhotoCheckScreen({
   }
 
   return (
-    <Screen
-      header={<StackHeader title={t('photoCheck.title')} onBack={goBack} />}
+    <StackScreen
+      title={t('photoCheck.title')}
       footer={
         <>
           {photo && <Button label={t('photoCheck.use')} onPress={goBack} />}
@@ -84,7 +83,7 @@ export function PhotoCheckScreen({
           />
         </>
       )}
-    </Screen>
+    </StackScreen>
   );
 }
 

@@ -2,25 +2,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Caption,
-  FieldMessage,
-  ProgressBar,
-  Row,
-  Typography,
-} from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
+import { Caption, IconText, ProgressBar } from '../../../components';
+import { useErrorText } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { useAppSelector } from '../../../redux/hooks';
 import { isConnectionError } from '../../../services/api/api-error';
-import { spacing, useTheme } from '../../../themes';
+import { spacing } from '../../../themes';
 
-/** Subscribes to the upload by itself, so that progress re-renders nothing else. */
+/** Subscribes to the upload by itself, so that progress re-renders nothing else. `useUploadError` covers a failure. */
 export function UploadStatus({ document }: { document: DraftDocument }) {
   const { t } = useTranslation('newRequest');
-  const { tones } = useTheme();
-  const { getErrorText } = useErrorText();
   const { formatFileSize } = useFormatters();
   const upload = useAppSelector(
     state => state.draftTransfer.uploads[document.key],
@@ -39,42 +31,38 @@ export function UploadStatus({ document }: { document: DraftDocument }) {
       </>
     );
   }
-  if (upload?.status === 'failed') {
-    return (
-      <FieldMessage
-        message={
-          isConnectionError(upload.error)
-            ? t('documents.interrupted')
-            : getErrorText(upload.error)
-        }
-      />
-    );
+  if (upload || document.uploaded?.previewStatus === 'failed') {
+    return null;
   }
-  if (document.uploaded?.previewStatus === 'failed') {
-    return (
-      <FieldMessage
-        message={t('documents.previewFailed', { name: document.fileName })}
-      />
-    );
-  }
-
-  const tone = document.uploaded ? 'success' : 'warning';
-  const Icon = document.uploaded ? CircleCheck : CloudOff;
-  return (
-    <Row gap="xs">
-      <Icon size={15} color={tones[tone].text} />
-      <Typography variant="caption" color={tone} style={styles.text}>
-        {document.uploaded
-          ? t('documents.uploaded', {
-              size: formatFileSize(document.sizeBytes),
-            })
-          : t('documents.waiting')}
-      </Typography>
-    </Row>
+  return document.uploaded ? (
+    <IconText icon={CircleCheck} variant="caption" color="success">
+      {t('documents.uploaded', { size: formatFileSize(document.sizeBytes) })}
+    </IconText>
+  ) : (
+    <IconText icon={CloudOff} variant="caption" color="warning">
+      {t('documents.waiting')}
+    </IconText>
   );
+}
+
+/** Returns why the upload or the preview of `document` failed. */
+export function useUploadError({ key, fileName, uploaded }: DraftDocument) {
+  const { t } = useTranslation('newRequest');
+  const { getErrorText } = useErrorText();
+  const error = useAppSelector(({ draftTransfer: { uploads } }) =>
+    uploads[key]?.status === 'failed' ? uploads[key].error : undefined,
+  );
+
+  if (error) {
+    return isConnectionError(error)
+      ? t('documents.interrupted')
+      : getErrorText(error);
+  }
+  return uploaded?.previewStatus === 'failed'
+    ? t('documents.previewFailed', { name: fileName })
+    : undefined;
 }
 
 const styles = StyleSheet.create({
   progress: { marginTop: spacing.xs },
-  text: { flexShrink: 1 },
 });

@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useForegroundCount } from '../../../hooks/useForegroundCount';
-import { useServices } from '../../../hooks/useServices';
-import { useSignedInUser } from '../../../hooks/useSession';
+import {
+  useForegroundCount,
+  useServices,
+  useSignedInUser,
+} from '../../../hooks';
 import { addDocument } from '../../../redux/draft/document-thunks';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { fileErrorsCleared } from '../../../redux/draft/draft-slice';

@@ -4,7 +4,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { ProofFinding } from '../../../components/request';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOnline } from '../../../hooks';
 import { useGetProofCheckQuery } from '../../../redux/api';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { selectIsExtension } from '../../../redux/draft/draft-slice';

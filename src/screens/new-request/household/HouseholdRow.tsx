@@ -2,16 +2,23 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Caption, Card, LinkButton, Typography } from '../../../components';
-import { useRequestList } from '../../../hooks/useRequests';
+import { StyleSheet, View } from 'react-native';
+import {
+  Caption,
+  Card,
+  Icon,
+  LinkButton,
+  Typography,
+  useWrappingStyle,
+} from '../../../components';
+import { useRequestList } from '../../../hooks';
 import {
   householdPrefilled,
   memberAdded,
 } from '../../../redux/draft/draft-slice';
 import { createMembers } from '../../../redux/draft/household';
 import { useAppDispatch } from '../../../redux/hooks';
-import { spacing, useTheme } from '../../../themes';
+import { spacing } from '../../../themes';
 import { HouseholdSheet } from './HouseholdSheet';
 import { useHousehold } from './useHousehold';
 
@@ -22,8 +29,7 @@ const MIN_NAMES_WIDTH = 120;
 export function HouseholdRow() {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const namesStyle = useWrappingStyle(MIN_NAMES_WIDTH);
   const { requests } = useRequestList();
   const { memberNames, validationError, getDisplayName, formatNames } =
     useHousehold();
@@ -54,11 +60,8 @@ export function HouseholdRow() {
           stripe={validationError && !isSheetOpen ? 'danger' : undefined}
           style={styles.card}
         >
-          <Users size={20} color={colors.text} />
-          <View
-            accessible
-            style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}
-          >
+          <Icon icon={Users} />
+          <View accessible style={namesStyle}>
             <Typography variant="medium">
               {formatNames([null, ...memberNames].map(getDisplayName))}
             </Typography>
@@ -85,5 +88,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingVertical: 10,
   },
-  names: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,10 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import {
   BottomSheet,
   Button,
+  Column,
   FieldMessage,
   IconButton,
   LinkButton,
@@ -66,7 +67,7 @@ export function HouseholdSheet({ onClose }: { onClose: () => void }) {
     >
       <Typography color="secondary">{t('household.introduction')}</Typography>
       {memberNames.map((name, index) => (
-        <View key={index}>
+        <Column key={index} gap={6}>
           <Row gap="xs" align="flex-end">
             <TextField
               ref={input => {
@@ -94,12 +95,8 @@ export function HouseholdSheet({ onClose }: { onClose: () => void }) {
               style={styles.removeButton}
             />
           </Row>
-          {visibleErrors[index] && (
-            <View style={styles.error}>
-              <FieldMessage message={visibleErrors[index]} />
-            </View>
-          )}
-        </View>
+          <FieldMessage message={visibleErrors[index]} />
+        </Column>
       ))}
       {memberNames.length < MAX_MEMBER_COUNT ? (
         <LinkButton
@@ -121,6 +118,5 @@ export function HouseholdSheet({ onClose }: { onClose: () => void }) {
 const styles = StyleSheet.create({
   field: { flex: 1 },
   removeButton: { marginBottom: spacing.xs, marginRight: -spacing.md },
-  error: { paddingTop: 6 },
   addLink: { alignSelf: 'flex-start' },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { usePeopleText } from '../../../hooks/usePeopleText';
-import { useSignedInUser } from '../../../hooks/useSession';
+import { useErrorText, usePeopleText, useSignedInUser } from '../../../hooks';
 import { useAppSelector } from '../../../redux/hooks';
 import type { FieldErrorCode } from '../../../types/api';
 import { getShortName, isSameName } from '../../../utils/household';
@@ -10,13 +9,12 @@ import {
   MAX_LINE_LENGTH,
   nameSchema,
 } from '../../../utils/schemas';
-import { useTextErrorTranslator } from '../useTextErrorTranslator';
 
 /** The draft's members as the form prints them, and the errors in their names. */
 export function useHousehold() {
   const { t } = useTranslation('newRequest');
   const { fullName: requesterName } = useSignedInUser();
-  const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
+  const { getFieldErrorText } = useErrorText();
   // Selects only the names, so a keystroke in a member's reference does not re-render the caller.
   const memberNames = useAppSelector(
     ({ draft }) => draft.householdMembers.map(({ fullName }) => fullName),
@@ -41,14 +39,13 @@ export function useHousehold() {
     }
     return code === 'duplicate'
       ? t('household.nameDuplicate')
-      : translateError(code);
+      : getFieldErrorText(code, MAX_LINE_LENGTH);
   }
 
   const nameErrors = memberNames.map((name, index) => {
-    const isDuplicate = [
-      requesterName ?? '',
-      ...memberNames.slice(0, index),
-    ].some(other => isSameName(other, name));
+    const isDuplicate = [requesterName, ...memberNames.slice(0, index)].some(
+      other => isSameName(other, name),
+    );
     const code =
       findFieldError(nameSchema, name) ??
       (isDuplicate ? 'duplicate' : undefined);

@@ -10,7 +10,7 @@ import {
   Row,
   TextField,
 } from '../../../components';
-import { useReferenceText } from '../../../hooks/useReferenceText';
+import { useErrorText, useReferenceText } from '../../../hooks';
 import {
   customerChanged,
   customerReferenceChanged,
@@ -25,7 +25,6 @@ import {
   MAX_CUSTOMER_REFERENCE_LENGTH,
 } from '../../../utils/schemas';
 import { useHousehold } from '../household/useHousehold';
-import { useTextErrorTranslator } from '../useTextErrorTranslator';
 
 interface InstitutionCustomersProps {
   institution: Institution;
@@ -152,7 +151,7 @@ function CustomerReferenceField({
 }: CustomerReferenceFieldProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const translateError = useTextErrorTranslator(MAX_CUSTOMER_REFERENCE_LENGTH);
+  const { getFieldErrorText } = useErrorText();
   const referenceLabel = useReferenceText().getReferenceLabel(institution);
   const value = useAppSelector(
     ({ draft }) =>
@@ -201,7 +200,9 @@ function CustomerReferenceField({
       label={label}
       aria-label={nameInstitution(label)}
       value={value}
-      error={errorCode && translateError(errorCode)}
+      error={
+        errorCode && getFieldErrorText(errorCode, MAX_CUSTOMER_REFERENCE_LENGTH)
+      }
       hint={
         isEditing
           ? t(`institutions.reference.${owner}.hint`, textValues)

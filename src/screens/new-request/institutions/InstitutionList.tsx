@@ -5,10 +5,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, SectionTitle } from '../../../components';
-import {
-  useLastApprovedRequest,
-  useRequestList,
-} from '../../../hooks/useRequests';
+import { useLastApprovedRequest, useRequestList } from '../../../hooks';
 import { languages } from '../../../i18n/languages';
 import { useGetRequestQuery } from '../../../redux/api';
 import {

@@ -1,22 +1,21 @@
 import Building from 'lucide-react-native/icons/building';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import {
   Button,
   EmptyState,
-  ErrorState,
   FieldMessage,
+  QueryPlaceholder,
   Row,
   Skeleton,
   SkeletonGroup,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useInstitutions } from '../../../hooks/useReferenceData';
+import { useInstitutions } from '../../../hooks';
 import { MAX_INSTITUTION_COUNT } from '../../../redux/draft/draft';
 import { selectUnlistedNames } from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
-import { radii, sizes, spacing } from '../../../themes';
+import { radii, sizes } from '../../../themes';
 import { useHousehold } from '../household/useHousehold';
 import { StepScreen } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
@@ -27,7 +26,6 @@ const SKELETON_NAME_WIDTHS = [150, 190, 120, 170, 140, 200];
 
 export function InstitutionsStep() {
   const { t } = useTranslation(['newRequest', 'common']);
-  const { getErrorText } = useErrorText();
   const { nextLabel, goToNextStep } = useStepNavigation();
   const { institutions, error, refetch } = useInstitutions();
   const {
@@ -46,7 +44,7 @@ export function InstitutionsStep() {
   ) {
     return (
       <StepScreen>
-        {institutions && (
+        {institutions ? (
           <EmptyState
             icon={Building}
             tone="neutral"
@@ -54,11 +52,11 @@ export function InstitutionsStep() {
             message={t('institutions.empty.message')}
             action={{ label: t('common:actions.retry'), onPress: refetch }}
           />
+        ) : (
+          <QueryPlaceholder query={{ error, refetch }}>
+            <InstitutionsSkeleton />
+          </QueryPlaceholder>
         )}
-        {!institutions && error && (
-          <ErrorState message={getErrorText(error)} onRetry={refetch} />
-        )}
-        {!institutions && !error && <InstitutionsSkeleton />}
       </StepScreen>
     );
   }
@@ -111,7 +109,7 @@ export function InstitutionsStep() {
 
 function InstitutionsSkeleton() {
   return (
-    <SkeletonGroup style={styles.skeleton}>
+    <SkeletonGroup gap="lg">
       <Skeleton height={sizes.input} radius={radii.input} />
       {SKELETON_NAME_WIDTHS.map(width => (
         <Row key={width} gap="md">
@@ -122,7 +120,3 @@ function InstitutionsSkeleton() {
     </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg },
-});

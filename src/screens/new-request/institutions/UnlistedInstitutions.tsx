@@ -15,6 +15,7 @@ import {
   Typography,
 } from '../../../components';
 import { InstitutionRow } from '../../../components/request';
+import { useErrorText } from '../../../hooks';
 import { MAX_UNLISTED_COUNT } from '../../../redux/draft/draft';
 import {
   selectHasHousehold,
@@ -30,7 +31,6 @@ import {
   MAX_LINE_LENGTH,
   nameSchema,
 } from '../../../utils/schemas';
-import { useTextErrorTranslator } from '../useTextErrorTranslator';
 
 interface UnlistedOfferProps {
   /** The normalized search text. */
@@ -52,7 +52,7 @@ const Explanation = memo(function ExplanationContent() {
 export function UnlistedOffer({ name, onAdded }: UnlistedOfferProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const translateError = useTextErrorTranslator(MAX_LINE_LENGTH);
+  const { getFieldErrorText } = useErrorText();
   const addedNames = useAppSelector(selectUnlistedNames);
 
   function getErrorText(): string | undefined {
@@ -63,7 +63,7 @@ export function UnlistedOffer({ name, onAdded }: UnlistedOfferProps) {
       return t('unlisted.limit', { limit: MAX_UNLISTED_COUNT });
     }
     const code = findFieldError(nameSchema, name);
-    return code && translateError(code);
+    return code && getFieldErrorText(code, MAX_LINE_LENGTH);
   }
 
   function addName() {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { useInstitutions } from '../../../hooks/useReferenceData';
+import { useInstitutions } from '../../../hooks';
 import {
   selectLinkedDetail,
   selectUnlistedNames,

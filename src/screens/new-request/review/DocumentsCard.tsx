@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Caption, Column, Row, Typography } from '../../../components';
+import {
+  Caption,
+  Column,
+  FieldMessage,
+  Row,
+  Typography,
+} from '../../../components';
 import { ProofFindings, type ProofFinding } from '../../../components/request';
 import type { DraftDocument } from '../../../redux/draft/draft';
 import { useAppSelector } from '../../../redux/hooks';
 import { DraftThumbnail } from '../documents/DraftThumbnail';
-import { UploadStatus } from '../documents/UploadStatus';
+import { UploadStatus, useUploadError } from '../documents/UploadStatus';
 import { describeDifferences, useProofCheck } from '../documents/useProofCheck';
 import { ReviewCard } from './ReviewCard';
 
@@ -12,10 +18,6 @@ export function DocumentsCard({ error }: { error: string | undefined }) {
   const { t } = useTranslation('newRequest');
   const documents = useAppSelector(state => state.draft.documents);
   const title = t('review.documentCount', { count: documents.length });
-  const pendingDocument = documents.find(({ uploaded }) => uploaded === null);
-  const failedPreviewDocuments = documents.filter(
-    ({ uploaded }) => uploaded?.previewStatus === 'failed',
-  );
 
   return (
     <ReviewCard heading={{ title, step: 'Documents' }} error={error}>
@@ -25,35 +27,36 @@ export function DocumentsCard({ error }: { error: string | undefined }) {
         ))}
       </Row>
       {documents.map(document => (
-        <ProofResultLine key={document.key} document={document} />
-      ))}
-      {pendingDocument && <UploadStatus document={pendingDocument} />}
-      {failedPreviewDocuments.map(document => (
-        <UploadStatus key={document.key} document={document} />
+        <DocumentStatus key={document.key} document={document} />
       ))}
       <Caption>{t('review.attachmentNote')}</Caption>
     </ReviewCard>
   );
 }
 
-/** Renders nothing until the check of `document` has a result. */
-function ProofResultLine({ document }: { document: DraftDocument }) {
+/** Renders nothing for an uploaded document whose check has no result yet. */
+function DocumentStatus({ document }: { document: DraftDocument }) {
   const { t } = useTranslation('proof');
   const { findings, openDifferences } = useProofCheck(document);
+  const uploadError = useUploadError(document);
   const shownFindings: ProofFinding[] =
     openDifferences.length > 0
       ? [{ tone: 'warning', text: describeDifferences(openDifferences, t) }]
       : findings;
 
-  if (shownFindings.length === 0) {
+  if (document.uploaded && !uploadError && shownFindings.length === 0) {
     return null;
   }
   return (
-    <Column aria-live="polite" gap={2}>
+    <Column gap={2}>
       <Typography variant="medium" numberOfLines={1} ellipsizeMode="middle">
         {document.fileName}
       </Typography>
-      <ProofFindings findings={shownFindings} />
+      {!document.uploaded && <UploadStatus document={document} />}
+      <FieldMessage message={uploadError} />
+      <Column aria-live="polite" gap={2}>
+        <ProofFindings findings={shownFindings} />
+      </Column>
     </Column>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldMessage, LinkButton } from '../../../components';
 import { InstitutionRow } from '../../../components/request';
-import { useReferenceText } from '../../../hooks/useReferenceText';
+import { useReferenceText } from '../../../hooks';
 import { selectUnlistedNames } from '../../../redux/draft/draft-slice';
 import { useAppSelector } from '../../../redux/hooks';
 import { spacing } from '../../../themes';

@@ -10,21 +10,23 @@ import {
   Card,
   Chip,
   Divider,
+  IconText,
   Row,
   Typography,
 } from '../../../components';
-import { useAddressText } from '../../../hooks/useAddressText';
-import { useReferenceText } from '../../../hooks/useReferenceText';
-import { useSignedInUser } from '../../../hooks/useSession';
+import {
+  useAddressText,
+  usePeopleText,
+  useReferenceText,
+  useSignedInUser,
+} from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useAppSelector } from '../../../redux/hooks';
-import { useTheme } from '../../../themes';
 import type { Institution } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { listCustomers } from '../../../utils/household';
 import { normalizeLine, normalizeName } from '../../../utils/text';
 import { ChipRow } from '../ChipRow';
-import { useHousehold } from '../household/useHousehold';
 import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
 
 /** At a font scale of 1, two fields share a row on a phone of ordinary width. */
@@ -39,7 +41,6 @@ const notes = [
 /** The email to each selected institution. The draft must have at least one. */
 export function NoticePreviewSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('newRequest');
-  const { colors } = useTheme();
   const { selected: institutions } = useSelectedInstitutions();
   const [recipient, setRecipient] = useState(institutions[0]);
 
@@ -59,11 +60,17 @@ export function NoticePreviewSheet({ onClose }: { onClose: () => void }) {
         </ChipRow>
       )}
       <NoticeCard institution={recipient} />
-      {notes.map(({ icon: Icon, textKey }) => (
-        <Row key={textKey} gap="md" align="stretch">
-          <Icon size={18} color={colors.link} />
-          <Caption style={styles.text}>{t(textKey)}</Caption>
-        </Row>
+      {notes.map(({ icon, textKey }) => (
+        <IconText
+          key={textKey}
+          icon={icon}
+          iconColor="success"
+          gap="md"
+          variant="caption"
+          color="secondary"
+        >
+          {t(textKey)}
+        </IconText>
       ))}
     </BottomSheet>
   );
@@ -77,13 +84,13 @@ function NoticeCard({ institution }: { institution: Institution }) {
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
   const referenceLabel = useReferenceText().getReferenceLabel(institution);
-  const { formatNames } = useHousehold();
+  const { formatNames } = usePeopleText();
   const draft = useAppSelector(state => state.draft);
   const { currentAddress, newAddress, effectiveDate, endDate } = draft;
   const customers = listCustomers(draft, institution.id);
   const namesMembers = customers.some(({ memberName }) => memberName !== null);
   const people = customers.map(({ memberName, reference }) => ({
-    name: normalizeName(memberName ?? fullName ?? ''),
+    name: normalizeName(memberName ?? fullName),
     reference: normalizeLine(reference),
   }));
   const referenceLines = people
@@ -136,6 +143,5 @@ function NoticeCard({ institution }: { institution: Institution }) {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
   field: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,8 +1,15 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Caption, Card, FieldMessage, LinkButton } from '../../../components';
+import { useWindowDimensions } from 'react-native';
+import {
+  Caption,
+  Card,
+  FieldMessage,
+  LinkButton,
+  Row,
+} from '../../../components';
 import type { DraftStep } from '../../../redux/draft/draft';
+import { sizes, typography } from '../../../themes';
 import { useStepNavigation } from '../useStepNavigation';
 
 type EditableStep = Exclude<DraftStep, 'Review'>;
@@ -14,13 +21,26 @@ interface ReviewCardProps extends PropsWithChildren {
 }
 
 export function ReviewCard({ heading, error, children }: ReviewCardProps) {
+  const { fontScale } = useWindowDimensions();
+  // The negative margin keeps the link's touch target without enlarging the card.
+  const linkHeight = typography.body.lineHeight * fontScale;
+  const headingStyle = {
+    marginVertical: Math.min(0, (linkHeight - sizes.touchTarget) / 2),
+  };
+
   return (
     <Card stripe={error ? 'danger' : undefined} gap="sm">
       {heading && (
-        <View style={styles.heading}>
-          <Caption style={styles.title}>{heading.title}</Caption>
+        <Row
+          wrap
+          gap="md"
+          rowGap={0}
+          justify="space-between"
+          style={headingStyle}
+        >
+          <Caption>{heading.title}</Caption>
           <ChangeLink step={heading.step} />
-        </View>
+        </Row>
       )}
       {children}
       <FieldMessage message={error} />
@@ -41,9 +61,3 @@ export function ChangeLink({ step }: { step: EditableStep }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // Negative margins keep the link's 44-point target without enlarging the card.
-  heading: { flexDirection: 'row', alignItems: 'center', marginVertical: -12 },
-  title: { flex: 1 },
-});

@@ -16,7 +16,7 @@ import {
   useMoveChanges,
   type MoveChange,
 } from '../../../components/request';
-import { useAddressFormats } from '../../../hooks/useReferenceData';
+import { useAddressFormats, useErrorText } from '../../../hooks';
 import type { AddressName } from '../../../redux/draft/draft';
 import {
   authorityDeclarationChanged,
@@ -45,7 +45,6 @@ import { useHousehold } from '../household/useHousehold';
 import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
 import { OpenRequestBanner } from '../OpenRequestBanner';
 import { StepScreen, useStepScroll } from '../StepScreen';
-import { useTextErrorTranslator } from '../useTextErrorTranslator';
 import { DocumentsCard } from './DocumentsCard';
 import { InstitutionsCard } from './InstitutionsCard';
 import { ChangeLink, ReviewCard } from './ReviewCard';
@@ -66,12 +65,11 @@ export function ReviewStep() {
   const isCorrection = useAppSelector(selectIsCorrection);
   const isExtension = useAppSelector(selectIsExtension);
   const linkedRequest = useAppSelector(selectLinkedRequest);
-  const changes = useMoveChanges(isCorrection ? linkedRequest : undefined, {
-    currentAddress,
-    newAddress,
-    effectiveDate,
-    endDate,
-  });
+  const move = { currentAddress, newAddress, effectiveDate, endDate };
+  const changes = useMoveChanges(
+    isCorrection ? linkedRequest : undefined,
+    move,
+  );
 
   const addressError = useAddressError();
   const { validationError } = useSelectedInstitutions();
@@ -138,10 +136,7 @@ export function ReviewStep() {
       {changes && <CorrectionCard changes={changes} error={correctionError} />}
       <ReviewCard error={addressError ?? serverErrors.endDate}>
         <AddressRoute
-          currentAddress={currentAddress}
-          newAddress={newAddress}
-          effectiveDate={effectiveDate || undefined}
-          endDate={endDate}
+          move={move}
           actions={
             isExtension
               ? undefined
@@ -175,7 +170,7 @@ interface CorrectionCardProps {
   error: string | undefined;
 }
 
-/** What a correction changes, and who is told of it. */
+/** What a correction changes, and which institutions are notified of it. */
 function CorrectionCard({ changes, error }: CorrectionCardProps) {
   const { t } = useTranslation('newRequest');
   const corrected = useAppSelector(selectLinkedDetail);
@@ -236,7 +231,7 @@ function AddressWarnings({ name }: { name: AddressName }) {
 function UserMessageField() {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const translateError = useTextErrorTranslator(MAX_MESSAGE_LENGTH);
+  const { getFieldErrorText } = useErrorText();
   const message = useAppSelector(state => state.draft.userMessage);
   const errorCode = findFieldError(userMessageSchema, message);
 
@@ -246,7 +241,7 @@ function UserMessageField() {
       optional
       multiline
       value={message}
-      error={errorCode && translateError(errorCode)}
+      error={errorCode && getFieldErrorText(errorCode, MAX_MESSAGE_LENGTH)}
       characterLimit={message === '' ? undefined : MAX_MESSAGE_LENGTH}
       style={styles.input}
       onChangeText={text => dispatch(fieldChanged({ userMessage: text }))}

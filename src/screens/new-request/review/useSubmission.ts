@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useServerCall } from '../../../hooks/useServerCall';
-import { useServices } from '../../../hooks/useServices';
+import {
+  useErrorText,
+  useIsOnline,
+  useServerCall,
+  useServices,
+} from '../../../hooks';
 import { selectUnlistedNames } from '../../../redux/draft/draft-slice';
 import {
   getFieldErrors,

@@ -7,7 +7,7 @@ import {
   Row,
   type ButtonAction,
 } from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOnline } from '../../../hooks';
 import { useTheme } from '../../../themes';
 import type { MoveNotification, UnlistedNotice } from '../../../types/api';
 import { isUnlisted, type MoveRow } from '../../../utils/move';
@@ -104,12 +104,8 @@ export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
           />
         )}
       </Row>
-      {isChanged && followUp.errorText && (
-        <FieldMessage message={followUp.errorText} />
-      )}
-      {isShareTarget && sharing.errorText && (
-        <FieldMessage message={sharing.errorText} />
-      )}
+      {isChanged && <FieldMessage message={followUp.errorText} />}
+      {isShareTarget && <FieldMessage message={sharing.errorText} />}
     </>
   );
 }

@@ -1,18 +1,16 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Badge,
   Caption,
   Card,
+  Chevron,
   Column,
   Touchable,
   Typography,
 } from '../../../components';
 import {
-  deliveryAppearances,
+  DeliveryBadge,
   DeliveryRow,
   getDelivery,
   getProblem,
@@ -20,10 +18,9 @@ import {
   InstitutionRow,
   useProblemText,
 } from '../../../components/request';
-import { usePeopleText } from '../../../hooks/usePeopleText';
-import { useReferenceText } from '../../../hooks/useReferenceText';
+import { usePeopleText, useReferenceText } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { spacing, useTheme } from '../../../themes';
+import { spacing } from '../../../themes';
 import type { MoveNotification, UnlistedNotice } from '../../../types/api';
 import {
   getNoticeInstitution,
@@ -113,11 +110,9 @@ function NeedsYouCard({ notice, followUp }: NoticeProps) {
 /** Few people act on a notice that has no answer yet, so its actions are collapsed. */
 function WaitingRow({ notice, followUp }: NoticeProps) {
   const { t } = useTranslation('request');
-  const { colors } = useTheme();
   const customersText = useReferenceText().describeNoticeCustomers(notice);
   const peopleText = usePeopleText().describeNoticePeople(notice);
   const [isExpanded, setIsExpanded] = useState(false);
-  const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   return (
     <Column gap="xs">
@@ -135,7 +130,7 @@ function WaitingRow({ notice, followUp }: NoticeProps) {
       >
         <NoticeDelivery
           notice={notice}
-          right={<Chevron size={18} color={colors.secondaryText} />}
+          right={<Chevron isExpanded={isExpanded} />}
         />
       </Touchable>
       {isExpanded && (
@@ -231,12 +226,7 @@ function UnlistedNoticeRow({ notice, followUp }: NoticeProps<UnlistedNotice>) {
       <InstitutionRow
         institution={institution}
         detail={detail}
-        badge={
-          <Badge
-            label={t(`delivery.${state}.label`)}
-            {...deliveryAppearances[state]}
-          />
-        }
+        badge={<DeliveryBadge state={state} />}
       />
       {hasActions && <View style={styles.paddedDetails}>{actions}</View>}
     </View>

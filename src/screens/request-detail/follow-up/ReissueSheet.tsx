@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   BottomSheet,
-  Button,
   Caption,
   Card,
   Column,
   FieldMessage,
   IconDisc,
   Row,
+  SubmitButton,
   TextField,
   Typography,
   useToast,
@@ -19,8 +19,7 @@ import {
   categoryAppearances,
   getNotFoundSubject,
 } from '../../../components/request';
-import { useReferenceText } from '../../../hooks/useReferenceText';
-import { useServerCall } from '../../../hooks/useServerCall';
+import { useErrorText, useReferenceText, useServerCall } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useReissueNoticeMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
@@ -37,7 +36,6 @@ import {
   MAX_CUSTOMER_REFERENCE_LENGTH,
 } from '../../../utils/schemas';
 import { normalizeLine } from '../../../utils/text';
-import { useTextErrorTranslator } from '../../new-request/useTextErrorTranslator';
 
 /** The heading does not scroll, and must leave room for the field above the keyboard. */
 const MAX_HEADING_SCALE = 1.3;
@@ -64,7 +62,7 @@ export function ReissueSheet({
   const showToast = useToast();
   const { formatInlineDateTime } = useFormatters();
   const label = useReferenceText().translateLabel(notice.referenceLabel);
-  const translateError = useTextErrorTranslator(MAX_CUSTOMER_REFERENCE_LENGTH);
+  const { getFieldErrorText } = useErrorText();
   const [reissueNotice, { originalArgs: sent }] = useReissueNoticeMutation();
   const people = listNoticePeople(notice);
   const hasMembers = listNoticeMemberNames(notice).length > 0;
@@ -88,7 +86,7 @@ export function ReissueSheet({
     },
   );
 
-  const { runCall, isRunning, errorText } = useServerCall({
+  const call = useServerCall({
     isApplied: latestNotices.some(
       latest =>
         latest.institutionId === notice.institutionId &&
@@ -109,7 +107,7 @@ export function ReissueSheet({
       texts[index],
     );
     if (code) {
-      return translateError(code);
+      return getFieldErrorText(code, MAX_CUSTOMER_REFERENCE_LENGTH);
     }
     return index === 0 && changedPeople.length === 0
       ? t('reissue.unchanged', { count: people.length })
@@ -119,7 +117,7 @@ export function ReissueSheet({
   async function submitReferences() {
     setIsValidated(true);
     if (people.every((_, index) => findError(index) === undefined)) {
-      await runCall(() =>
+      await call.runCall(() =>
         reissueNotice({
           requestId,
           noticeId: notice.id,
@@ -155,22 +153,19 @@ export function ReissueSheet({
           </Column>
         </Row>
       }
-      isLocked={isRunning}
+      isLocked={call.isRunning}
       onClose={onClose}
       footer={
-        <>
-          <FieldMessage message={errorText} />
-          <Button
-            icon={Send}
-            label={t('reissue.confirm', { institution })}
-            loading={isRunning}
-            onPress={submitReferences}
-          />
-        </>
+        <SubmitButton
+          call={call}
+          icon={Send}
+          label={t('reissue.confirm', { institution })}
+          onPress={submitReferences}
+        />
       }
     >
       {note ? (
-        <Card style={styles.note}>
+        <Card compact style={styles.note}>
           <Typography selectable>{t('followUp.note', { note })}</Typography>
         </Card>
       ) : null}
@@ -249,6 +244,6 @@ function hasReferences(
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: spacing.sm, padding: spacing.md },
+  note: { marginTop: spacing.sm },
   field: { paddingTop: spacing.xs },
 });

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useServerCall } from '../../../hooks/useServerCall';
+import { useErrorText, useServerCall } from '../../../hooks';
 import {
   useSetNoticeSortedMutation,
   useShareUnlistedNoticeMutation,

@@ -1,28 +1,21 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n';
-import { spacing, useTheme } from '../../themes';
+import { spacing } from '../../themes';
 import type { AccessEntry, RequestDetail } from '../../types/api';
+import { Chevron } from '../badges/Icon';
 import { IconDisc } from '../badges/IconDisc';
-import { Touchable } from '../buttons/Touchable';
+import { TouchableRow } from '../buttons/Touchable';
 import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
 import { MARKER_SIZE } from './timeline-entries';
 
-interface TimelineViewsProps {
-  request: Pick<RequestDetail, 'documents' | 'review'>;
-}
-
 /** The admins' reads of a request as one row, which expands to list them, newest first. */
-export function TimelineViews({
-  request: { documents, review },
-}: TimelineViewsProps) {
+export function AccessLog({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
-  const { colors } = useTheme();
+  const { documents, review } = request;
   const { formatDateTime } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const reads = (review?.accessLog ?? [])
@@ -47,21 +40,20 @@ export function TimelineViews({
     count: new Set(reads.map(({ actorId }) => actorId)).size,
     name: getActorName(reads[0]),
   });
-  const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   return (
     <View style={styles.container}>
-      <Touchable
+      <TouchableRow
+        gap="md"
         role="button"
         aria-label={summary}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.summary}
       >
         <IconDisc size={MARKER_SIZE} icon={Eye} tone="neutral" />
-        <Typography style={styles.summaryText}>{summary}</Typography>
-        <Chevron size={18} color={colors.secondaryText} />
-      </Touchable>
+        <Typography fill>{summary}</Typography>
+        <Chevron isExpanded={isExpanded} />
+      </TouchableRow>
       {isExpanded &&
         reads.map(read => (
           <View key={read.id} accessible style={styles.read}>
@@ -79,12 +71,5 @@ export function TimelineViews({
 
 const styles = StyleSheet.create({
   container: { marginTop: spacing.sm, gap: spacing.sm },
-  summary: {
-    minHeight: 44,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  summaryText: { flex: 1 },
   read: { paddingLeft: MARKER_SIZE + spacing.md },
 });

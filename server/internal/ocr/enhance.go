@@ -15,7 +15,7 @@ const (
 	whiteLuma = 225
 
 	// maxScale gives the lines of a photographed page the height at which Tesseract separates their letters.
-	maxScale = 1.4
+	maxScale = 1.2
 	// maxEnlargedPixels bounds Tesseract's time and memory.
 	maxEnlargedPixels = 9_000_000
 )

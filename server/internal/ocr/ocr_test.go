@@ -37,7 +37,7 @@ func TestEstimatedSkewUndoesARotationOfAnUprightOrSidewaysPage(t *testing.T) {
 }
 
 func TestWordsOfASidewaysPageAreTurnedUpright(t *testing.T) {
-	actual, err := parseHOCR([]byte(`<html><body><div title='image "stdin"; bbox 0 0 400 300'><div><p>
+	actual, _, err := parseHOCR([]byte(`<html><body><div title='image "stdin"; bbox 0 0 400 300'><div><p>
 		<span title="bbox 380 10 390 60; textangle 270"><span title="bbox 380 10 390 60; x_wconf 100">
 		<span title="x_conf 100">O</span> <span title="x_conf 100">&#39;</span> <span title="x_conf 100">D</span></span></span>
 		</p></div></div></body></html>`))
@@ -55,7 +55,7 @@ func TestConfidenceIsThatOfTheLeastCertainSymbol(t *testing.T) {
 		`<span title="x_conf 99">2</span><span title="x_conf 90">,</span>`: 93,
 		`<span title="x_conf 99">2</span><span title="x_conf 99">@</span>`: 0,
 	} {
-		page, err := parseHOCR([]byte("<html><body><div><div><p><span><span>" + symbols + "</span></span></p></div></div></body></html>"))
+		page, _, err := parseHOCR([]byte("<html><body><div><div><p><span><span>" + symbols + "</span></span></p></div></div></body></html>"))
 		if err != nil || page.Words[0].Confidence != expected {
 			t.Errorf("parseHOCR(%s) = %+v, %v; expected a confidence of %d", symbols, page, err, expected)
 		}
@@ -93,7 +93,7 @@ func TestEnlargedPageHasTheGeometryOfTheDeskewedPage(t *testing.T) {
 }
 
 func TestInvalidOutputIsNotQuotedInTheError(t *testing.T) {
-	if _, err := parseHOCR([]byte("<html><Alder></html>")); !errors.Is(err, errInvalidHOCR) || err.Error() != errInvalidHOCR.Error() {
+	if _, _, err := parseHOCR([]byte("<html><Alder></html>")); !errors.Is(err, errInvalidHOCR) || err.Error() != errInvalidHOCR.Error() {
 		t.Errorf("err = %v", err)
 	}
 }

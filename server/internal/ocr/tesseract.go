@@ -2,26 +2,21 @@
 package ocr
 
 import (
-	"bytes"
 	"context"
 	"fmt"
 	"image"
-	"io"
-	"os"
 	"os/exec"
 	"slices"
 	"strings"
-	"time"
 
 	"readdress.app/server/internal/proof"
 )
 
 const (
-	// pipeCloseTimeout ends the wait for a killed process whose own child keeps its output open.
-	pipeCloseTimeout = time.Second
-
 	// sparseTextMode is a page segmentation mode. The modes that look for columns cut or drop address blocks.
 	sparseTextMode = "11"
+	// singleBlockMode is the page segmentation mode for a sheet of single lines.
+	singleBlockMode = "6"
 	// minUprightConfidence lies between the mean confidence of text that is upside down, about 40, and upright, about 90.
 	minUprightConfidence = 60
 )
@@ -39,9 +34,9 @@ func FindTesseract(ctx context.Context, program string, languages []string) (*Te
 		return nil, err
 	}
 	tesseract := &Tesseract{path: path, languages: languages}
-	output, err := tesseract.run(ctx, nil, "--list-langs")
+	output, err := tesseract.newCommand(ctx, "--list-langs").Output()
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("run %s: %w", path, err)
 	}
 	for _, language := range languages {
 		if !slices.Contains(strings.Fields(string(output)), language) {
@@ -51,7 +46,7 @@ func FindTesseract(ctx context.Context, program string, languages []string) (*Te
 	return tesseract, nil
 }
 
-// RecognizeImage returns the words of photo, deskewed and turned upright. It kills the process when ctx ends.
+// RecognizeImage returns the words of photo, deskewed and turned upright. It kills its processes when ctx ends.
 func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proof.Page, error) {
 	normalized := normalizeLighting(toGray(photo))
 	skew := estimateSkew(normalized)
@@ -69,18 +64,25 @@ func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proo
 	return page, err
 }
 
+// readPage starts each process one step before its image is ready, because Tesseract takes 0.3 s to load its model.
 func (t *Tesseract) readPage(ctx context.Context, normalized *image.Gray, skew float64, rotation int) (proof.Page, error) {
-	upright := deskewAndEnlarge(normalized, skew-float64(rotation))
-	clearZeros(upright)
-	// A normalized page has no light text, so inverting a doubtful line would only cost time. hocr_char_boxes adds the
-	// confidence of each symbol.
-	output, err := t.run(ctx, encodePGM(upright),
-		"stdin", "stdout", "-l", strings.Join(t.languages, "+"), "--psm", sparseTextMode,
-		"-c", "tessedit_do_invert=0", "-c", "tessedit_create_hocr=1", "-c", "hocr_char_boxes=1")
+	pageReader, err := t.startProcess(ctx, sparseTextMode)
 	if err != nil {
 		return proof.Page{}, err
 	}
-	page, err := parseHOCR(output)
+	defer pageReader.stop()
+	upright := deskewAndEnlarge(normalized, skew-float64(rotation))
+	clearZeros(upright)
+
+	sheetReader, err := t.startProcess(ctx, singleBlockMode)
+	if err != nil {
+		return proof.Page{}, err
+	}
+	defer sheetReader.stop()
+	page, lines, err := pageReader.recognizeWords(upright)
+	if err == nil && page.Rotation == 0 && getMeanConfidence(page) >= minUprightConfidence {
+		page.Words, err = rereadLines(sheetReader, upright, page.Words, lines)
+	}
 	page.Skew, page.Rotation = skew, (rotation+page.Rotation)%360
 	return page, err
 }
@@ -91,27 +93,4 @@ func getMeanConfidence(page proof.Page) int {
 		sum += word.Confidence
 	}
 	return sum / max(1, len(page.Words))
-}
-
-// encodePGM writes the uncompressed format that costs both processes least.
-func encodePGM(page *image.Gray) io.Reader {
-	header := fmt.Sprintf("P5 %d %d 255\n", page.Stride, page.Rect.Dy())
-	return io.MultiReader(strings.NewReader(header), bytes.NewReader(page.Pix))
-}
-
-// run discards standard error, so that nothing of an image reaches a log. The process gets none of the server's secrets.
-func (t *Tesseract) run(ctx context.Context, input io.Reader, arguments ...string) ([]byte, error) {
-	var output bytes.Buffer
-	command := exec.CommandContext(ctx, t.path, arguments...)
-	command.Stdin, command.Stdout, command.WaitDelay = input, &output, pipeCloseTimeout
-	command.Env = []string{"OMP_THREAD_LIMIT=1"}
-	for _, name := range []string{"PATH", "LD_LIBRARY_PATH", "TESSDATA_PREFIX"} {
-		if value, found := os.LookupEnv(name); found {
-			command.Env = append(command.Env, name+"="+value)
-		}
-	}
-	if err := command.Run(); err != nil {
-		return nil, fmt.Errorf("run %s: %w", t.path, err)
-	}
-	return output.Bytes(), nil
 }

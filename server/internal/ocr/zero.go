@@ -8,16 +8,18 @@ import (
 
 const (
 	// The area of a hole, in pixels, covers text from about 7 to 20 points.
-	minHoleArea = 8
+	minHoleArea = 4
 	maxHoleArea = 800
 	// minZeroAspectRatio is the height of a zero's inside over its width. That of a, e and © is nearly 1.
 	minZeroAspectRatio = 1.5
 	// maxHalfAreaRatio is how unequal the two holes of a slashed zero can be.
 	maxHalfAreaRatio = 2.5
+	// minSlashSlant lies between the slant of the holes of 8, B and g, up to 0.3, and that of a slashed zero.
+	minSlashSlant = 0.42
 )
 
 // holeLumas are the levels from which a pixel is paper. Blur closes the holes of bold text, and opens those of thin text.
-var holeLumas = []uint8{110, 180}
+var holeLumas = []uint8{110, 170, 205}
 
 // hole is the pixels of an area of paper that ink encloses.
 type hole []image.Point
@@ -57,7 +59,7 @@ func (f *holeFinder) findZeroAt(start image.Point) image.Rectangle {
 	}
 	inside := upper.getBounds()
 	if !upper.hasDot() {
-		lower := f.fillHoleRightOf(upper)
+		lower := f.fillHoleBelow(upper)
 		if lower == nil || !areHalvesOfZero(upper, lower) {
 			return image.Rectangle{}
 		}
@@ -98,23 +100,51 @@ func (f *holeFinder) fillHole(start image.Point) hole {
 	return pixels
 }
 
-// fillHoleRightOf crosses the ink to the right of the lowest pixel of upper. The holes of 8 and B share no row, so this
-// leads from one hole to another only across a slash.
-func (f *holeFinder) fillHoleRightOf(upper hole) hole {
-	tip := slices.MaxFunc(upper, func(a, b image.Point) int { return f.page.PixOffset(a.X, a.Y) - f.page.PixOffset(b.X, b.Y) })
-	for x := tip.X + 1; x < min(f.page.Rect.Max.X, tip.X+upper.getBounds().Dy()); x++ {
-		if f.page.GrayAt(x, tip.Y).Y >= f.minLuma {
-			return f.fillHole(image.Pt(x, tip.Y))
+// fillHoleBelow returns the hole that one stroke separates from the right half of upper, or nil.
+func (f *holeFinder) fillHoleBelow(upper hole) hole {
+	bounds := upper.getBounds()
+	for x := bounds.Min.X + bounds.Dx()/2; x < bounds.Max.X; x++ {
+		for y := bounds.Min.Y + bounds.Dy()/2; y < min(f.page.Rect.Max.Y, bounds.Max.Y+bounds.Dy()); y++ {
+			if f.page.GrayAt(x, y).Y < f.minLuma {
+				continue
+			}
+			if lower := f.fillHole(image.Pt(x, y)); lower != nil {
+				return lower
+			}
 		}
 	}
 	return nil
 }
 
-// areHalvesOfZero accepts holes of similar size, of which the second is lower, further right, and shares a column.
+// areHalvesOfZero accepts holes of similar size that lean to the right more than the glyph does. Those of an italic 8
+// lean only as much as the line between their centres.
 func areHalvesOfZero(upper, lower hole) bool {
-	a, b := upper.getBounds(), lower.getBounds()
-	return float64(max(len(upper), len(lower))) <= maxHalfAreaRatio*float64(min(len(upper), len(lower))) &&
-		b.Min.Y > a.Min.Y && b.Max.Y > a.Max.Y && b.Min.X >= a.Min.X && b.Max.X >= a.Max.X && b.Min.X < a.Max.X
+	upperX, upperY := upper.getCentre()
+	lowerX, lowerY := lower.getCentre()
+	if lowerY-upperY <= math.Abs(lowerX-upperX) || float64(max(len(upper), len(lower))) > maxHalfAreaRatio*float64(min(len(upper), len(lower))) {
+		return false
+	}
+	glyphSlant, upperSlant, lowerSlant := (upperX-lowerX)/(lowerY-upperY), upper.getSlant(), lower.getSlant()
+	return min(upperSlant, lowerSlant) > minSlashSlant/2 && (upperSlant+lowerSlant)/2-glyphSlant >= minSlashSlant
+}
+
+func (h hole) getCentre() (x, y float64) {
+	var sum image.Point
+	for _, pixel := range h {
+		sum = sum.Add(pixel)
+	}
+	return float64(sum.X) / float64(len(h)), float64(sum.Y) / float64(len(h))
+}
+
+// getSlant correlates the columns of h with their height: it is 1 for the shape of a slash, and 0 for a symmetric one.
+func (h hole) getSlant() float64 {
+	centreX, centreY := h.getCentre()
+	var sumXX, sumYY, sumXY float64
+	for _, pixel := range h {
+		x, y := float64(pixel.X)-centreX, centreY-float64(pixel.Y)
+		sumXX, sumYY, sumXY = sumXX+x*x, sumYY+y*y, sumXY+x*y
+	}
+	return sumXY / math.Sqrt(sumXX*sumYY+1)
 }
 
 func (h hole) getBounds() (bounds image.Rectangle) {

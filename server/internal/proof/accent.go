@@ -29,9 +29,10 @@ var (
 		"a": `[d4]`, "c": `[é¢]`, "e": `é`, "n": `[fi]i`, "o": `[d6ég@]`, "u": `[it]i|t`,
 		"ae": `ee`, "ss": `[Bb8&]|f[sg]`, "þ": `[bPp]`, "ð": `[doé]`,
 	}
-	// ambiguousLetterPatterns can spell another real word.
-	ambiguousLetterPatterns = map[string]string{"c": `[tg]`, "l": `t`, "n": `ri`}
 )
+
+// tallShapePattern matches what an i or a consonant with a mark can resemble. It can spell another real word.
+const tallShapePattern = `[fgkt258&$§£€¥]|ri`
 
 // compoundSuffixPattern finds the stem of "Körnerstraße", which a document may have with another form of the suffix.
 var compoundSuffixPattern = regexp.MustCompile(`(?i)^(.{3,}?)(?:straße|` + strings.Join(compoundSuffixes, "|") + `)$`)
@@ -69,11 +70,11 @@ func newAccentedWord(typed string) accentedWord {
 			if marked, found := markedLetterPatterns[base]; found {
 				readings += "|" + marked
 			}
-			if ambiguous, found := ambiguousLetterPatterns[base]; found && utf8.RuneCountInString(typed) >= minAmbiguousWordLength {
-				readings += "|" + ambiguous
+			if utf8.RuneCountInString(typed) >= minAmbiguousWordLength && !strings.ContainsAny(base, "aeou") {
+				readings += "|" + tallShapePattern
 			}
-			// The mark can also be read as a sign of its own, as in "Gy6ér" for Győr.
-			readings = "(?:" + readings + ")[é¢]?"
+			// The letter can also be read twice, as in "Gy6ér" for Győr and "KestuCcio" for Kęstučio.
+			readings = "(?:" + readings + ")(?:[é¢]|" + regexp.QuoteMeta(base) + ")?"
 		}
 		pattern.WriteString("(?:" + readings + ")")
 	}

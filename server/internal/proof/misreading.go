@@ -15,7 +15,7 @@ const (
 
 var (
 	// shapeReplacer gives the same result for the letters that recognition confuses in a blurred word.
-	shapeReplacer = strings.NewReplacer("rn", "n", "in", "n", "m", "n", "l", "i", "t", "i", "c", "e")
+	shapeReplacer = strings.NewReplacer("rn", "n", "ri", "n", "in", "n", "m", "n", "l", "i", "t", "i", "f", "i", "c", "e", "b", "h", "y", "v")
 	// vocabularyByShape has the words that a document can spell out where the requester has abbreviated them.
 	vocabularyByShape = indexByShape(slices.Concat(slices.Sorted(maps.Keys(streetTypes)), slices.Sorted(maps.Keys(unitLabels))), minVocabularyLookalikeLength)
 )

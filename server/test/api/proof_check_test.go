@@ -260,9 +260,9 @@ func TestFailedRecognitionLeavesThePhotoUncheckedAndLogsNoOutput(t *testing.T) {
 }
 
 func TestSlowRecognitionDelaysNoSubmissionAndNoOtherAccount(t *testing.T) {
-	// The first process runs until the test creates the file "released".
+	// The first process for a whole page, whose segmentation mode is 11, runs until the test creates the file "released".
 	directory := t.TempDir()
-	script := fmt.Sprintf(`cd '%s'; if mkdir started; then until [ -e released ]; do sleep 0.05; done; fi; exit 1`, directory)
+	script := fmt.Sprintf(`cd '%s'; if [ "$6" = 11 ] && mkdir started; then until [ -e released ]; do sleep 0.05; done; fi; exit 1`, directory)
 	f, priya, slow := uploadBill(t, samplefile.JPEG(), withTesseractScript(t, script))
 	t.Cleanup(func() { testserver.RequireNoError(t, os.WriteFile(filepath.Join(directory, "released"), nil, 0o600)) })
 	testserver.WaitUntil(t, "recognition has started", func() bool {

@@ -112,6 +112,8 @@ type alignment struct {
 	// readIndexes has an index of read, or noIndex, for each token of typed.street.
 	readIndexes []int
 	anchorIndex int
+	// isSame caches areSameToken, by the indexes of typed.street and read.
+	isSame [][]bool
 	// differs has the fields that the document clearly has otherwise.
 	differs map[Field]bool
 }
@@ -130,14 +132,25 @@ func newAlignment(typed typedAddress, block []token, anchorIndex int) *alignment
 	for isInWindow(last + 1) {
 		last++
 	}
+	read, isSame := slices.Clone(block[first:last+1]), make([][]bool, len(typed.street))
+	for typedIndex, word := range typed.street {
+		for _, current := range read {
+			isSame[typedIndex] = append(isSame[typedIndex], areSameToken(word, current))
+		}
+	}
 	return &alignment{
-		typed: typed, read: slices.Clone(block[first : last+1]), offset: first, anchorIndex: anchorIndex - first,
+		typed: typed, read: read, isSame: isSame, offset: first, anchorIndex: anchorIndex - first,
 		readIndexes: slices.Repeat([]int{noIndex}, len(typed.street)), differs: map[Field]bool{},
 	}
 }
 
 func (a *alignment) pair(typedIndex, readIndex int) {
-	a.readIndexes[typedIndex], a.read[readIndex].field = readIndex, a.typed.street[typedIndex].field
+	typed, read := a.typed.street[typedIndex], &a.read[readIndex]
+	a.readIndexes[typedIndex], read.field = readIndex, typed.field
+	// The "Apt." of a building's name is no label of the number after it.
+	if typed.kind == kindWord && getPreviousInSegment(a.typed.street, typedIndex).isCased() {
+		read.kind = kindWord
+	}
 }
 
 // alignRuns pairs the run of equal tokens around the anchor, and then each other such run, the longest first.
@@ -154,7 +167,7 @@ func (a *alignment) alignRuns() {
 }
 
 func (a *alignment) canPair(typedIndex, readIndex int) bool {
-	return a.readIndexes[typedIndex] == noIndex && !a.read[readIndex].isAligned() && areSameToken(a.typed.street[typedIndex], a.read[readIndex])
+	return a.isSame[typedIndex][readIndex] && a.readIndexes[typedIndex] == noIndex && a.read[readIndex].field == ""
 }
 
 // measureRun returns how many tokens are equal, up to the end of the typed line.
@@ -174,11 +187,15 @@ func (a *alignment) measureRun(typedStart, readStart int) (length int) {
 func (a *alignment) findLongestRun() (typedStart, readStart, length int) {
 	for typedIndex, current := range a.typed.street {
 		// A number does not leave its label to join the words after it.
-		followsLabel := current.isIdentifier() && getPreviousInSegment(a.typed.street, typedIndex).key != ""
+		followsLabel := current.isIdentifier() && !current.startsSegment() &&
+			(findLabel(a.typed.street, typedIndex) != noIndex || getPreviousInSegment(a.typed.street, typedIndex).isIdentifier())
+		if followsLabel || a.readIndexes[typedIndex] != noIndex {
+			continue
+		}
 		for readIndex := range a.read {
 			candidate := a.measureRun(typedIndex, readIndex)
 			isBetter := cmp.Or(candidate-length, getDistance(readStart, a.anchorIndex)-getDistance(readIndex, a.anchorIndex)) > 0
-			if candidate > 0 && isBetter && !followsLabel && isDistinctive(a.typed.street[typedIndex:typedIndex+candidate], a.read[readIndex]) {
+			if candidate > 0 && isBetter && isDistinctive(a.typed.street[typedIndex:typedIndex+candidate], a.read[readIndex]) {
 				typedStart, readStart, length = typedIndex, readIndex, candidate
 			}
 		}
@@ -285,12 +302,12 @@ func (a *alignment) alignLocality(typed []token, nearIndex int, areSame func(typ
 	return len(best) > 0
 }
 
-// haveSameStem accepts another ending of a city's name, as in "w Warszawie" and in Lisbon for Lisboa.
-func haveSameStem(a, b token) bool {
+// areSameCity accepts a city's English name, and another ending, as in "w Warszawie".
+func areSameCity(a, b token) bool {
 	const minStemLength, maxEndingLength = 4, 2
 	first, second := []rune(a.key), []rune(b.key)
 	stemLength := max(minStemLength, min(len(first), len(second))-maxEndingLength)
-	return areSameToken(a, b) || !a.hasDigit() && min(len(first), len(second)) >= stemLength && max(len(first), len(second)) <= stemLength+2*maxEndingLength &&
+	return areSameToken(a, b) || cityNames.areEquivalent(a.key, b.key) || !a.hasDigit() && min(len(first), len(second)) >= stemLength && max(len(first), len(second)) <= stemLength+2*maxEndingLength &&
 		slices.Equal(first[:stemLength], second[:stemLength])
 }
 

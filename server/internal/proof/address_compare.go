@@ -71,7 +71,7 @@ func (a *alignment) alignPostalCodeAndCity() bool {
 	case nearIndex == noIndex:
 		nearIndex = a.anchorIndex
 	case !a.differs[FieldPostalCode]:
-		areSame = haveSameStem
+		areSame = areSameCity
 	}
 	if !a.alignLocality(a.typed.city, nearIndex, areSame) {
 		return false
@@ -106,8 +106,7 @@ func (a *alignment) alignKeywords() bool {
 		return index != noIndex && !a.read[index].isAligned() && a.read[index].kind == kindWord && a.read[index].isCapitalized()
 	}
 	for index, current := range a.read {
-		isInitial := current.isLetter() && current.isDotted && isInName(index) && !qualifiers.has(current.key)
-		if current.isAligned() || current.isOptional() || isInitial {
+		if current.isAligned() || current.isOptional() || isInitial(a.read, index) {
 			continue
 		}
 		before, after := findNeighbor(a.read, index, -1, separatorWrap), findNeighbor(a.read, index, 1, separatorWrap)

@@ -258,7 +258,9 @@ func (a *alignment) isUnitSegment(segment []token) bool {
 	allowsLongUnit := slices.ContainsFunc(segment, func(t token) bool { return t.isAligned() || t.isUnspaced() })
 	segment = filterTokens(segment, func(t token) bool { return !t.isAligned() && !t.isUnspaced() && !containsToken(a.typed.street, t) })
 	numbers := filterTokens(segment, token.hasDigit)
-	return len(numbers) <= maxNumberCount && len(segment)-len(numbers) <= maxWordCount && !slices.ContainsFunc(numbers, func(t token) bool {
+	isShort := len(numbers) <= maxNumberCount && len(segment)-len(numbers) <= maxWordCount
+	hasLabel := slices.ContainsFunc(segment, func(t token) bool { return t.kind == kindLabel })
+	return (isShort || hasLabel) && !slices.ContainsFunc(numbers, func(t token) bool {
 		return isLongNumber(t) || t.getLength() == maxUnitLength && (!allowsLongUnit || yearPattern.MatchString(t.key))
 	})
 }
@@ -278,7 +280,7 @@ func (a *alignment) isIgnorable(index int) bool {
 	isBesideCode := !current.hasDigit() && (previous.field == FieldPostalCode || next.field == FieldPostalCode && (previous.key == "" || next.separator == separatorHyphen))
 	continuesIgnored := previous.isIdentifier() && !previous.isAligned() && previous.lastWord == current.firstWord && a.isIgnorable(index-1)
 	isArea := isFloorLabel(label) || label.kind == kindWord && label.isCapitalized() && !label.isAligned() && !isBuildingType(label) && !slices.ContainsFunc(getSegment(a.read, index), token.isAligned)
-	isHeading := current.endsLabel || current.isDotted && current.separator >= separatorLine && next.kind == kindWord && next.isCapitalized()
+	isHeading := current.endsLabel || current.isDotted && current.firstWord == 0 && next.kind == kindWord && next.isCapitalized()
 	return isDistrict || isHeading || isBesideCode || continuesIgnored || hasFlat && isArea || current.getLength() > 2*maxUnitLength
 }
 

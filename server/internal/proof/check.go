@@ -6,6 +6,7 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"sync"
 
 	"readdress.app/server/internal/address"
 )
@@ -223,6 +224,7 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject) (ad
 	best, pageIndex := addressComparison{match: MatchNotFound}, 0
 	for _, page := range pages {
 		candidateCount := 0
+		getAddressLines := sync.OnceValue(func() map[*line]bool { return page.findAddressLines(typed.postalCode) })
 		for _, block := range page.blocks {
 			block = respellTokens(block, typed.words)
 			if page.isRecognized {
@@ -236,7 +238,7 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject) (ad
 				candidateCount++
 				comparison := typed.compare(block, index)
 				isBetter := cmp.Or(CompareMatches(comparison.match, best.match), len(comparison.differences)-len(best.differences)) < 0
-				if isBetter && page.isRecipientAddress(block, comparison, typed.postalCode) {
+				if isBetter && page.isRecipientAddress(block, comparison, getAddressLines()) {
 					best, pageIndex = comparison, page.index
 				}
 			}

@@ -41,10 +41,11 @@ func classifyTokens(tokens []token) []token {
 					tokens[labelIndex].kind = kindFiller
 				}
 			}
+		case isInitial(tokens, index):
+			current.kind = kindWord
 		case isUnitLabel(tokens, index):
 			current.kind = kindLabel
-		case current.key == "n" && current.isDotted && getNextInSegment(tokens, index).hasDigit() && !getPreviousInSegment(tokens, index).isIdentifier():
-			// The Italian "n. 15" has no direction.
+		case isNumberSign(tokens, index):
 			current.kind = kindFiller
 		case isIdentifier(tokens, index):
 			current.kind = kindIdentifier
@@ -56,6 +57,19 @@ func classifyTokens(tokens []token) []token {
 		}
 	}
 	return tokens
+}
+
+// isNumberSign accepts the last letter of the Italian "n. 15" and the Czech "č. p. 52".
+func isNumberSign(tokens []token, index int) bool {
+	current, previous := tokens[index], getPreviousInSegment(tokens, index)
+	return current.isLetter() && current.isDotted && getNextInSegment(tokens, index).hasDigit() && !previous.isIdentifier() &&
+		(current.key == "n" || current.key == "p" && previous.key == "c")
+}
+
+// isInitial accepts the E of "Via E. Fermi", which is no direction.
+func isInitial(tokens []token, index int) bool {
+	current, previous := tokens[index], getPreviousInSegment(tokens, index)
+	return current.isLetter() && current.isDotted && isStreetType(previous) && !getPreviousInSegment(tokens, index-1).isCased() && getNextInSegment(tokens, index).isCased()
 }
 
 // isUnitLabel accepts the words of "Flat No. 4", "2nd Floor" and "Basement Flat", but not that of "Portal Way".
@@ -94,7 +108,7 @@ func isIdentifier(tokens []token, index int) bool {
 		return !precedesWord || current.separator == separatorHyphen || unitLabels.has(next.key) ||
 			current.isLetter() && !current.isLowerCase() && !current.isDotted && getWordKind(current.key) == kindWord
 	default:
-		return previous.key == "" && (next.key == "" || unitNames.has(next.key) && !current.isLetter()) ||
+		return previous.key == "" && (next.key == "" || !current.isLetter() && (unitNames.has(next.key) || next.hasDigit() && next.separator == separatorHyphen)) ||
 			current.isLetter() && next.hasDigit() && !precedesWord && !fillers.has(current.key) && !current.isLowerCase() && !current.isDotted
 	}
 }
@@ -200,24 +214,28 @@ func areSameToken(a, b token) bool {
 // Jalan. Only the vocabulary abbreviates a direction, or decides between two street types, so Ct is not Crescent.
 func isAbbreviation(short, long token) bool {
 	const maxLength = 6
+	if short.key == "" || len(short.key) >= len(long.key) || short.key[0] != long.key[0] {
+		return false
+	}
 	shortRunes, longRunes := []rune(short.key), []rune(long.key)
-	if len(shortRunes) >= min(len(longRunes), maxLength+1) || shortRunes[0] != longRunes[0] || !short.isCased() || short.isUnspaced() ||
-		short.isIdentifier() || long.hasDigit() || qualifiers.has(short.key) || qualifiers.has(long.key) {
+	if len(shortRunes) > maxLength || shortRunes[0] != longRunes[0] || !short.isCased() || short.isUnspaced() ||
+		short.isIdentifier() || long.hasDigit() || short.kind == kindKeyword && qualifiers.has(short.key) || qualifiers.has(long.key) {
 		return false
 	}
 	isKnown := func(t token) bool { return streetTypes.has(t.key) || unitLabels.has(t.key) }
 	if isKnown(long) && (isKnown(short) || short.isLetter()) {
 		return false
 	}
-	hasOnlyConsonants := strings.Trim(short.key, "bcdfghjklmnpqrstvwxz") == ""
 	for _, letter := range longRunes {
 		if len(shortRunes) > 0 && shortRunes[0] == letter {
 			shortRunes = shortRunes[1:]
 		}
 	}
 	// Without a full stop, Mill is a word of its own and no Miller.
-	return len(shortRunes) == 0 && (short.isDotted || isKnown(long) || districtLabels.has(long.key) || hasOnlyConsonants || short.isLetter())
+	return len(shortRunes) == 0 && (short.isDotted || isKnown(long) || districtLabels.has(long.key) || hasOnlyConsonants(short.key) || short.isLetter())
 }
+
+func hasOnlyConsonants(key string) bool { return strings.Trim(key, "bcdfghjklmnpqrstvwxz") == "" }
 
 func containsToken(tokens []token, other token) bool {
 	return slices.ContainsFunc(tokens, func(t token) bool { return areSameToken(t, other) })

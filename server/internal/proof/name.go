@@ -88,20 +88,24 @@ func (n typedName) markSurname(block []token) {
 	}
 }
 
-// splitInitials turns "ML Tan" into "M L Tan" for Mei Lin Tan.
+// splitInitials turns "ML Tan" into "M L Tan" for Mei Tan. A word with a vowel, such as ED, can be a name, so it must
+// spell the first two typed initials.
 func (n typedName) splitInitials(block []token) []token {
-	if len(n) < 3 || !n[0].isCased() {
+	const maxInitialCount = 3
+	if len(n) < 2 || !n[0].isCased() {
 		return block
 	}
 	initials := string([]rune(n[0].key)[0]) + string([]rune(n[1].key)[0])
 	var split []token
 	for _, current := range block {
+		areInitials := len(n) > 2 && current.key == initials ||
+			len(current.key) <= maxInitialCount && current.key[0] == initials[0] && hasOnlyConsonants(current.key) && isUpperCase(current)
 		// For Maria Rosa, "MR" is a title.
-		if current.key != initials || titles.has(current.key) || slices.ContainsFunc(n, func(t token) bool { return t.key == initials }) {
+		if !areInitials || titles.has(current.key) || slices.ContainsFunc(n, func(t token) bool { return t.key == current.key }) {
 			split = append(split, current)
 			continue
 		}
-		for _, initial := range initials {
+		for _, initial := range current.key {
 			current.key = string(initial)
 			split = append(split, current)
 			current.separator = separatorSpace
@@ -189,7 +193,8 @@ func isWholeName(block []token, start, end int, name typedName) bool {
 		return !previous.hasDigit() || !first.isLetter()
 	default:
 		// An unknown word is a title if its case sets it apart, or if the name is spelled out in the typed order.
-		return first.separator != separatorHyphen && !first.isLetter() && !leadingNames.has(previous.key) &&
+		isGivenName := leadingNames.has(previous.key) || titles.has(getPreviousInSegment(block, start-1).key)
+		return first.separator != separatorHyphen && !first.isLetter() && !isGivenName &&
 			(isUpperCase(first) && !isUpperCase(previous) || isSurnameLast && first.key == name[0].key)
 	}
 }

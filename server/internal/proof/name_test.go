@@ -37,6 +37,11 @@ func TestNameIsFoundWithTitlesInitialsAndInEitherOrder(t *testing.T) {
 		{"Mr J & Mrs P Raman", "Priya Raman"},
 		{"the tenant, Priya Raman and Joel Whitaker, the", "Joel Whitaker"},
 		{"田中 太郎 様", "田中太郎"},
+		{"兹证明李娜现居住于上海", "李娜"},
+		{"MR JH VAN DER MERWE", "Johan van der Merwe"},
+		{"DIAZ ROMERO LAURA", "Laura Díaz"},
+		{"Петров Иван Сергеевич", "Иван Петров"},
+		{"Surname: Vogel / Given name: Lena", "Lena Vogel"},
 	})
 }
 
@@ -61,6 +66,10 @@ func TestAnotherPersonIsNotFound(t *testing.T) {
 		{"Priya Raman and Joel Whitaker", "Joel Raman"},
 		{"Priya Raman, Joel Whitaker", "Joel Raman"},
 		{"田中 次郎 様", "田中太郎"},
+		{"王小明 先生", "王明"},
+		{"陳美玲 小姐", "陳美"},
+		{"Mr Ivo Petar Horvat", "Petar Horvat"},
+		{"MR ED SMITH", "Emma Smith"},
 		{"Nadia Ferreira", "…"},
 	})
 }

@@ -20,8 +20,8 @@ const (
 )
 
 // isRecipientAddress tells the address that a document is about from its issuer's. The nearest name or label before
-// the address decides, unless another address lies between them.
-func (p parsedPage) isRecipientAddress(block []token, read addressComparison, code postalCode) bool {
+// the address decides, unless one of addressLines lies between them.
+func (p parsedPage) isRecipientAddress(block []token, read addressComparison, addressLines map[*line]bool) bool {
 	if isFollowedByIssuerLabel(block, read.end) {
 		return false
 	}
@@ -29,7 +29,7 @@ func (p parsedPage) isRecipientAddress(block []token, read addressComparison, co
 		return true
 	}
 	firstLine := block[read.start].line
-	context, addressLines, letterhead := p.listContext(block, read), p.findAddressLines(code), p.getLetterhead()
+	context, letterhead := p.listContext(block, read), p.getLetterhead()
 	hasAddressLabel, hasSentenceEnd, proseWordCount := false, false, 0
 	for index, current := range context {
 		label := getAddressLabel(context, index)
@@ -173,6 +173,9 @@ func isFollowedByName(block []token, read addressComparison) bool {
 // context is in reverse order.
 func isRecipientLabel(context []token, index int) bool {
 	current := context[index]
+	if current.key == "service" && index > 0 && slices.Contains([]string{"for", "at"}, context[index-1].key) {
+		return true
+	}
 	if !recipientLabels.has(current.key) {
 		return false
 	}

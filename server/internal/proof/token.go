@@ -58,9 +58,9 @@ var (
 	// contractionPattern matches the Italian "V.le" and "Sig.ra".
 	contractionPattern   = regexp.MustCompile(`(?i)\b(v|p|c|l|sig|dott|gent)\.(le|za|zza|so|go|ra|ssa|mo|ma)\b`)
 	abbreviationReplacer = strings.NewReplacer("n.º", "no ", "N.º", "no ", "nº", "no ", "Nº", "no ", "n°", "no ", "N°", "no ",
-		"№", "no ", "č.p.", "no ", "º", " ", "ª", " ", "°", " ",
+		"№", "no ", "º", " ", "ª", " ", "°", " ",
 		"一丁目", "1丁目", "二丁目", "2丁目", "三丁目", "3丁目", "四丁目", "4丁目", "五丁目", "5丁目", "六丁目", "6丁目", "七丁目", "7丁目", "八丁目", "8丁目", "九丁目", "9丁目",
-		"B-dul", "Bdul", "B-DUL", "BDUL", "пр-т", "прт", "пр-кт", "пркт", "straf&e", "straße")
+		"ʻ", "'", "ʼ", "'", "B-dul", "Bdul", "B-DUL", "BDUL", "пр-т", "прт", "пр-кт", "пркт", "straf&e", "straße")
 	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe", "þ", "th", "ð", "d", "đ", "dj")
 )
 

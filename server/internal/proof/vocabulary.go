@@ -58,13 +58,18 @@ var (
 	// qualifiers distinguish streets of the same name.
 	qualifiers = newSynonyms(`north n nth, south s sth, east e, west w, northeast ne, northwest nw, southeast se, southwest sw,
 		nord norte noord n nte, sud sur sul zuid s, est este ost oost e, ouest oeste ovest o, oriente ote, poniente pte, utara, selatan, timur, barat,
-		upper upr, lower lwr, old, new, little, great gt, back, extension ext, norra, sodra, ostra, vastra, nordre, sondre, ostre, vestre,
+		upper upr, lower lwr, old, new, little, great gt, back, extension ext, norra nordre n, sodra sondre s, ostra ostre o, vastra vestre v,
 		alte alter, neue neuer, obere oberer, untere unterer, kleine kleiner, grosse grosser grobe, oude, nieuwe`)
 	buildingTypes = newSynonyms(`house hse ho, cottage, lodge, mansions, tower twr, residence res, haus, vorderhaus vh, hinterhaus hh, edificio edif ed`)
 	// nameAbbreviations occur within the names of streets, districts and cities, also without a full stop.
 	nameAbbreviations = newSynonyms(`saint st, sainte ste, sankt st, sint st, san s, santa sta s, santo sto s, mount mt, fort ft,
 		doctor docteur doktor doutor dr, general gen gral gal, professor prof, marechal mal, president presidente pres pdt,
+		coronel cel, engenheiro eng, governador gov, senador sen, deputado dep, padre pe, capitao capitan cap, almirante alm,
 		apartments apts apt, first 1, second 2, third 3, fourth 4, fifth 5, sixth 6, seventh 7, eighth 8, ninth 9, tenth 10`)
+	// cityNames has the English names that differ by more than an ending.
+	cityNames = newSynonyms(`antwerp antwerpen anvers, belgrade beograd, brussels bruxelles brussel, bucharest bucuresti, cologne koln,
+		copenhagen kobenhavn, florence firenze, geneva geneve genf, genoa genova, gothenburg goteborg, munich munchen, naples napoli,
+		nuremberg nurnberg, prague praha praze, rome roma, turin torino, venice venezia, vienna wien`)
 	// fillers are articles, and the words that introduce a house number.
 	fillers = newSynonyms(`the of de del la las los el le les du des di della da do dos das der den van # no nr nro num numero number
 		hausnummer hausnr huisnummer civico so cp broj br дом д будинок буд αρ 丁 目 番 地 号 號 の 번 지`)
@@ -112,6 +117,8 @@ var (
 	// leadingNames often begin a longer name, so they are never taken for an unknown title.
 	leadingNames = newSynonyms(`juan jose luis carlos miguel francisco antonio manuel pedro jorge javier jesus angel diego joao paulo marco marcos
 		maria ana anna anne ann rosa luz carmen laura marie mary sarah sara emma eva lisa elizabeth jane
+		margaret catherine katherine susan patricia barbara linda emily julia sofia lucia elena marta isabel teresa claudia andrea paula
+		christopher matthew anthony edward alexander henry stephen martin christian alberto eduardo fernando ricardo roberto rafael victor
 		jean pierre paul louis john james michael david robert william thomas tomas george peter richard charles joseph daniel mark andrew
 		hans karl klaus franz johann jan lars per erik carl gian pier giovanni
 		mohammed mohamed mohammad muhammad md abdul ahmed ahmad ali syed nur siti mehmet mustafa ahmet ayse fatma
@@ -121,7 +128,7 @@ var (
 // The words that say whose address follows.
 var (
 	// recipientLabels introduce the address that a document is about.
-	recipientLabels = newSynonyms(`property premises dwelling tenant tenants lessee resident residing resides reside live lives living domiciled
+	recipientLabels = newSynonyms(`property premise premises dwelling tenant tenants lessee resident residing resides reside live lives living domiciled
 		supply supplied let leased rented rents occupies re
 		lieferadresse lieferanschrift lieferstelle verbrauchsstelle abnahmestelle mietobjekt mietsache wohnung wohnhaft wohnanschrift
 		rechnungsadresse rechnungsanschrift versicherungsort

@@ -12,10 +12,12 @@ const (
 	maxTokenDistance = 60
 	// maxCityDistance is how many tokens can lie between a city and a postal code that was not typed.
 	maxCityDistance = 5
-	// fieldLocality marks the read tokens of the city and the region.
-	fieldLocality Field = "locality"
-	noIndex             = -1
+	// noIndex is the result of a search that finds nothing.
+	noIndex = -1
 )
+
+// fieldLocality marks the read tokens of the city and the region.
+const fieldLocality Field = "locality"
 
 // typedAddress is an address prepared for comparison.
 type typedAddress struct {

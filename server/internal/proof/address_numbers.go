@@ -37,6 +37,9 @@ func findHouseNumber(tokens []token, start, end int) int {
 			if index == noIndex || !tokens[index].isIdentifier() || tokens[index].isAligned() {
 				continue
 			}
+			if maxSeparator > separatorPunctuation && index < start && getPreviousInSegment(tokens, index).isIdentifier() {
+				continue // The number ends another on the line above.
+			}
 			labelIndex, label := findLabel(tokens, index), getLabel(tokens, index)
 			isInName := labelIndex >= start && labelIndex < end
 			// Beyond a comma, the number must have no word of its own, as in "Stan 12, Futoška", except "Street number".
@@ -254,14 +257,12 @@ func (a *alignment) endsOtherAddress(index int) bool {
 // isUnitSegment accepts "Stan 12" and "8 Oak House", but no date or reference.
 func (a *alignment) isUnitSegment(segment []token) bool {
 	const maxNumberCount, maxWordCount = 2, 3
-	// Four digits are more often a year or a reference, unless they follow the street or the name of a Japanese building.
-	allowsLongUnit := slices.ContainsFunc(segment, func(t token) bool { return t.isAligned() || t.isUnspaced() })
 	segment = filterTokens(segment, func(t token) bool { return !t.isAligned() && !t.isUnspaced() && !containsToken(a.typed.street, t) })
-	numbers := filterTokens(segment, token.hasDigit)
-	isShort := len(numbers) <= maxNumberCount && len(segment)-len(numbers) <= maxWordCount
+	numberCount := len(filterTokens(segment, token.hasDigit))
+	isShort := numberCount <= maxNumberCount && len(segment)-numberCount <= maxWordCount
 	hasLabel := slices.ContainsFunc(segment, func(t token) bool { return t.kind == kindLabel })
-	return (isShort || hasLabel) && !slices.ContainsFunc(numbers, func(t token) bool {
-		return isLongNumber(t) || t.getLength() == maxUnitLength && (!allowsLongUnit || yearPattern.MatchString(t.key))
+	return (isShort || hasLabel) && !slices.ContainsFunc(segment, func(t token) bool {
+		return isLongNumber(t) || yearPattern.MatchString(t.key) || referenceLabels.has(t.key)
 	})
 }
 

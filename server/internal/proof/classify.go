@@ -34,12 +34,11 @@ func classifyTokens(tokens []token) []token {
 	tokens = splitCompounds(tokens)
 	for index := range tokens {
 		switch current := &tokens[index]; {
-		case current.endsLabel && !current.hasDigit():
+		case current.line != nil && current.endsLabel && !slices.ContainsFunc(getSegment(tokens, index), token.hasDigit):
 			// The name of a form's field is no part of the address.
-			for labelIndex := index + 1 - len(getSegment(tokens, index)); labelIndex <= index; labelIndex++ {
-				if !tokens[labelIndex].isIdentifier() {
-					tokens[labelIndex].kind = kindFiller
-				}
+			segment := getSegment(tokens, index)
+			for segmentIndex := range segment {
+				segment[segmentIndex].kind = kindFiller
 			}
 		case isInitial(tokens, index):
 			current.kind = kindWord

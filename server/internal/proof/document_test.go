@@ -106,6 +106,8 @@ func TestSwappedOrOmittedNumberIsNotFound(t *testing.T) {
 	expectNeverFound("12/3 Marchmont Road / Edinburgh EH9 1HZ", "3 Marchmont Road|Flat 12|Edinburgh|EH9 1HZ|GB")
 	expectNeverFound("9021 Győr, Kossuth u. 7. fszt. 2.", "Kossuth utca 7||Győr|9021|HU")
 	expectNeverFound("TOWER A LT 12 NO 5 / JL GATOT SUBROTO 18 / JAKARTA 12710", "Jl. Gatot Subroto 18||Jakarta|12710|ID")
+	expectNeverFound("Căn hộ 1205, 27 Trần Hưng Đạo / Cần Thơ 900000", "27 Trần Hưng Đạo||Cần Thơ|900000|VN")
+	expectNeverFound("810-0001 / 福岡市天神1-10-20 / 天神ビル402", "天神20-1-10|天神ビル402|福岡市|810-0001|JP")
 	expectNeverFound("Alcalá 120, Bajo Izq / 28009 Madrid", "Alcalá 120|Bajo Derecha|Madrid|28009|ES")
 	expectNeverFound("Bahnhofstr. 17 / 8001 Zürich / Werkweg 2 / 8050 Zürich", "Bahnhofstrasse 17||Zürich|8050|CH")
 }

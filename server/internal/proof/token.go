@@ -61,7 +61,8 @@ var (
 		"№", "no ", "º", " ", "ª", " ", "°", " ",
 		"一丁目", "1丁目", "二丁目", "2丁目", "三丁目", "3丁目", "四丁目", "4丁目", "五丁目", "5丁目", "六丁目", "6丁目", "七丁目", "7丁目", "八丁目", "8丁目", "九丁目", "9丁目",
 		"ʻ", "'", "ʼ", "'", "B-dul", "Bdul", "B-DUL", "BDUL", "пр-т", "прт", "пр-кт", "пркт", "straf&e", "straße")
-	transliterator = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe", "þ", "th", "ð", "d", "đ", "dj")
+	icelandicReplacer = strings.NewReplacer("þ", "th", "ð", "d")
+	transliterator    = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe", "þ", "th", "ð", "d", "đ", "dj")
 )
 
 // appendTokens adds the tokens of value, each a copy of template. pending precedes the first, and the returned
@@ -165,7 +166,7 @@ func (t token) getConfidence() int {
 // listSpellings returns the keys that a typed token can have in a document. There is no edit distance, which would
 // make Maria of Mario.
 func (t token) listSpellings() []string {
-	return []string{t.key, text.FoldForSearch(transliterator.Replace(strings.ToLower(t.original)))}
+	return []string{t.key, icelandicReplacer.Replace(t.key), text.FoldForSearch(transliterator.Replace(strings.ToLower(t.original)))}
 }
 
 // respellTokens returns read with the spacing and the spelling of typed, wherever they are the same words.

@@ -95,6 +95,8 @@ var (
 	// districtLabels name an area, whose number a document may add.
 	districtLabels = newSynonyms(`district distrito sector sectorul sektor phase stage ward zone zona comuna cedex arrondissement bezirk kerulet ker
 		rt rw barangay brgy quan phuong moo colonia col bairro barrio mahallesi mahalle mah mh ext extension line`)
+	// referenceLabels precede a number that is no part of an address.
+	referenceLabels = newSynonyms(`account customer client invoice ref reference meter page tel kundennummer kundenummer kundennr cliente factura facture`)
 	// localityLabels begin the field of a form that has the city or the postal code.
 	localityLabels = newSynonyms(`city town postcode postal zip pin pincode plz ort ville ciudad localidad municipio poblacion cp c.p cep cidade cap comune plaats`)
 

@@ -6,8 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useServices } from '../hooks/useServices';
-import { useSession } from '../hooks/useSession';
+import { useServices, useSession } from '../hooks';
 import { useAppStore } from '../redux/hooks';
 import { findResumableAttempt } from '../redux/sign-in-slice';
 import type { RootState } from '../redux/store';

@@ -1,12 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useForegroundCount } from '../hooks/useForegroundCount';
-import { useIsOnline } from '../hooks/useIsOnline';
-import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { useRequestList } from '../hooks/useRequests';
-import { useServices } from '../hooks/useServices';
-import { useSignedInUser } from '../hooks/useSession';
+import {
+  useForegroundCount,
+  useIsOnline,
+  useLiveUpdates,
+  useRequestList,
+  useServices,
+  useSignedInUser,
+} from '../hooks';
 import { useGetUserQuery } from '../redux/api';
 import { useAppDispatch, useAppSelector, useAppStore } from '../redux/hooks';
 import {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Row, Touchable } from '../components';
-import { useOpenDraft } from '../hooks/useOpenDraft';
+import { useOpenDraft } from '../hooks';
 import { radii, spacing, useTheme } from '../themes';
 import { getTabListProps } from './tab-roles';
 import { TabButton } from './TabButton';

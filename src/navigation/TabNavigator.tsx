@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useSignedInUser } from '../hooks/useSession';
+import { useSignedInUser } from '../hooks';
 import { InstitutionsScreen } from '../screens/admin/institutions/InstitutionsScreen';
 import { QueueScreen } from '../screens/admin/queue/QueueScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';

@@ -30,28 +30,13 @@ interface ButtonProps extends ButtonAction {
 
 function getButtonColors(
   { colors, tones }: Theme,
-  variant: ButtonVariant,
-  isDisabled: boolean,
+  variant: ButtonVariant | 'disabled',
 ) {
-  if (isDisabled) {
-    return {
-      fill: tones.neutral.fill,
-      border: tones.neutral.fill,
-      content: tones.neutral.text,
-    };
-  }
   return {
-    primary: {
-      fill: colors.accent,
-      border: colors.accent,
-      content: colors.onAccent,
-    },
-    secondary: { fill: undefined, border: colors.border, content: colors.text },
-    danger: {
-      fill: colors.destructive,
-      border: colors.destructive,
-      content: colors.onDestructive,
-    },
+    primary: { fill: colors.accent, content: colors.onAccent },
+    secondary: { fill: undefined, content: colors.text },
+    danger: { fill: colors.destructive, content: colors.onDestructive },
+    disabled: { fill: tones.neutral.fill, content: tones.neutral.text },
   }[variant];
 }
 
@@ -66,12 +51,12 @@ export function Button({
   compact = false,
   style,
 }: ButtonProps) {
-  const { fill, border, content } = getButtonColors(
-    useTheme(),
-    variant,
-    disabled,
+  const theme = useTheme();
+  const { fill, content } = getButtonColors(
+    theme,
+    disabled ? 'disabled' : variant,
   );
-  const handlePress = useExclusivePress(onPress, loading);
+  const { handlePress } = useExclusivePress(onPress);
 
   return (
     <Touchable
@@ -80,11 +65,11 @@ export function Button({
       aria-busy={loading}
       disabled={disabled}
       haptic={variant !== 'secondary' && !loading}
-      onPress={handlePress}
+      onPress={loading ? undefined : handlePress}
       style={[
         styles.button,
         compact && styles.compact,
-        { backgroundColor: fill, borderColor: border },
+        { backgroundColor: fill, borderColor: fill ?? theme.colors.border },
         style,
       ]}
     >

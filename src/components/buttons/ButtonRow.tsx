@@ -1,34 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../themes';
+import { View } from 'react-native';
+import { Row, useWrappingStyle } from '../layout/Flex';
 
 const MIN_BUTTON_WIDTH = 124;
 
 /** Gives its buttons equal widths, and stacks them when large text leaves too little room. */
 export function ButtonRow({ children }: { children: ReactElement[] }) {
-  const { fontScale } = useWindowDimensions();
-  const buttonStyle = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: MIN_BUTTON_WIDTH * fontScale,
-  };
+  const buttonStyle = useWrappingStyle(MIN_BUTTON_WIDTH);
 
   return (
-    <View style={styles.row}>
+    <Row wrap gap="md" rowGap="sm" align="stretch">
       {children.map((button, index) => (
         <View key={index} style={buttonStyle}>
           {button}
         </View>
       ))}
-    </View>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-    rowGap: spacing.sm,
-  },
-});

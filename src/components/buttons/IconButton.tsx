@@ -1,22 +1,24 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { sizes, useTheme } from '../../themes';
+import { sizes, type TextColor } from '../../themes';
+import { Icon } from '../badges/Icon';
+import { Spinner } from '../feedback/Spinner';
 import { Touchable } from './Touchable';
 import { useExclusivePress } from './useExclusivePress';
 
 interface IconButtonProps {
   icon: LucideIcon;
   label: string;
+  /** A spinner replaces the icon while a returned promise is pending. */
   onPress: () => unknown;
-  /** A colour from the theme. Defaults to the text colour. */
-  color?: string;
+  color?: TextColor;
   size?: number;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({
-  icon: Icon,
+  icon,
   label,
   onPress,
   color,
@@ -24,18 +26,22 @@ export function IconButton({
   disabled = false,
   style,
 }: IconButtonProps) {
-  const { colors } = useTheme();
-  const handlePress = useExclusivePress(onPress, false);
+  const { handlePress, isPending } = useExclusivePress(onPress);
 
   return (
     <Touchable
       role="button"
       aria-label={label}
+      aria-busy={isPending}
       disabled={disabled}
       onPress={handlePress}
       style={[styles.button, disabled && styles.disabled, style]}
     >
-      <Icon size={size} color={color ?? colors.text} />
+      {isPending ? (
+        <Spinner aria-hidden />
+      ) : (
+        <Icon icon={icon} size={size} color={color} />
+      )}
     </Touchable>
   );
 }

@@ -1,8 +1,9 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { fonts, sizes, spacing, useTheme, type Tone } from '../../themes';
+import { fonts, sizes, type Tone } from '../../themes';
+import { Icon } from '../badges/Icon';
 import { Typography } from '../typography/Typography';
 import type { ButtonAction } from './Button';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './Touchable';
 import { useExclusivePress } from './useExclusivePress';
 
 interface LinkButtonProps extends ButtonAction {
@@ -13,36 +14,30 @@ interface LinkButtonProps extends ButtonAction {
 export function LinkButton({
   label,
   onPress,
-  icon: Icon,
+  icon,
   'aria-label': accessibleLabel = label,
   tone = 'success',
   style,
 }: LinkButtonProps) {
-  const { tones } = useTheme();
-  const handlePress = useExclusivePress(onPress, false);
+  const { handlePress } = useExclusivePress(onPress);
 
   return (
-    <Touchable
+    <TouchableRow
+      gap="sm"
       role="button"
       aria-label={accessibleLabel}
       onPress={handlePress}
       style={[styles.link, style]}
     >
-      {Icon && <Icon size={17} color={tones[tone].text} />}
+      {icon && <Icon icon={icon} size={17} color={tone} />}
       <Typography color={tone} style={styles.label}>
         {label}
       </Typography>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  link: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  link: { minWidth: sizes.touchTarget },
   label: { flexShrink: 1, fontFamily: fonts.medium },
 });

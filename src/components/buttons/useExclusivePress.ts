@@ -1,26 +1,28 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 /**
- * Returns a handler that ignores presses while `isLoading` is true or the
- * promise of an earlier press is pending. The ref covers a second tap that
- * arrives before React has rendered the loading state.
+ * Returns a handler that ignores presses while the promise of an earlier press is
+ * pending. The ref covers a second tap that arrives before `isPending` is rendered.
  */
-export function useExclusivePress(
-  onPress: () => unknown,
-  isLoading: boolean,
-): () => void {
-  const isPending = useRef(false);
+export function useExclusivePress(onPress: () => unknown) {
+  const isPendingRef = useRef(false);
+  const [isPending, setIsPending] = useState(false);
 
-  return () => {
-    if (isLoading || isPending.current) {
+  function updatePending(value: boolean) {
+    isPendingRef.current = value;
+    setIsPending(value);
+  }
+
+  function handlePress() {
+    if (isPendingRef.current) {
       return;
     }
     const result = onPress();
     if (result instanceof Promise) {
-      isPending.current = true;
-      result.finally(() => {
-        isPending.current = false;
-      });
+      updatePending(true);
+      result.finally(() => updatePending(false));
     }
-  };
+  }
+
+  return { handlePress, isPending };
 }

@@ -1,11 +1,9 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../themes';
 
-export function Divider({ style }: { style?: StyleProp<ViewStyle> }) {
+export function Divider() {
   const { colors } = useTheme();
-  return (
-    <View style={[styles.line, { backgroundColor: colors.border }, style]} />
-  );
+  return <View style={[styles.line, { backgroundColor: colors.border }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,70 +1,59 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { getTextColor, spacing, useTheme, type TextColor } from '../../themes';
-import { Touchable } from '../buttons/Touchable';
+import { StyleSheet } from 'react-native';
+import { spacing, type TextColor } from '../../themes';
+import { Chevron, Icon } from '../badges/Icon';
+import { TouchableRow } from '../buttons/Touchable';
 import { useExclusivePress } from '../buttons/useExclusivePress';
+import { Spinner } from '../feedback/Spinner';
+import { Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 
 interface IconRowProps {
   icon: LucideIcon;
   label: string;
   value?: string;
+  /** A spinner replaces the chevron while a returned promise is pending. */
   onPress: () => unknown;
   tone?: TextColor;
-  loading?: boolean;
 }
 
 export function IconRow({
-  icon: Icon,
+  icon,
   label,
   value,
   onPress,
   tone = 'primary',
-  loading = false,
 }: IconRowProps) {
-  const theme = useTheme();
-  const handlePress = useExclusivePress(onPress, loading);
+  const { handlePress, isPending } = useExclusivePress(onPress);
 
   return (
-    <Touchable
+    <TouchableRow
       role="button"
       aria-label={value ? `${label}, ${value}` : label}
-      aria-busy={loading}
+      aria-busy={isPending}
       onPress={handlePress}
       style={styles.row}
     >
-      <Icon size={20} color={getTextColor(theme, tone)} />
-      <View style={styles.text}>
+      <Icon icon={icon} color={tone} />
+      <Row
+        fill
+        wrap
+        gap="sm"
+        rowGap={0}
+        justify="space-between"
+        style={styles.text}
+      >
         <Typography variant="regular" color={tone}>
           {label}
         </Typography>
         {value ? <Typography color="secondary">{value}</Typography> : null}
-      </View>
-      {loading ? (
-        <ActivityIndicator aria-hidden color={theme.colors.secondaryText} />
-      ) : (
-        <ChevronRight size={18} color={theme.colors.secondaryText} />
-      )}
-    </Touchable>
+      </Row>
+      {isPending ? <Spinner aria-hidden /> : <Chevron />}
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-  },
-  text: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-  },
+  row: { minHeight: 50, paddingVertical: spacing.sm },
+  text: { paddingLeft: spacing.md, paddingRight: spacing.xs },
 });

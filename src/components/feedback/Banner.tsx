@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks';
 import {
   fonts,
   radii,
@@ -12,6 +13,7 @@ import {
   useTheme,
   type Tone,
 } from '../../themes';
+import { Icon } from '../badges/Icon';
 import type { ButtonAction } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { LinkButton } from '../buttons/LinkButton';
@@ -29,23 +31,21 @@ interface BannerProps {
   onPress?: () => void;
   action?: ButtonAction;
   onDismiss?: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A warning or danger banner is announced when it appears, unless it is a button. */
 export function Banner({
   message,
-  icon: Icon,
+  icon,
   tone,
   title,
   fullWidth = false,
   onPress,
   action,
   onDismiss,
-  style,
 }: BannerProps) {
   const { t } = useTranslation();
-  const { text, fill } = useTheme().tones[tone];
+  const { fill } = useTheme().tones[tone];
   const accessibleLabel = title ? `${title}. ${message}` : message;
   const isAlert = (tone === 'danger' || tone === 'warning') && !onPress;
   useAnnouncement(isAlert ? accessibleLabel : undefined);
@@ -55,11 +55,10 @@ export function Banner({
     fullWidth ? styles.fullWidth : styles.inset,
     Boolean(title || action) && styles.topAligned,
     { backgroundColor: fill },
-    style,
   ];
   const content = (
     <>
-      <Icon size={18} color={text} />
+      <Icon icon={icon} size={18} color={tone} />
       <View style={styles.text}>
         {title ? (
           <Typography variant="label" color={tone} style={styles.title}>
@@ -79,7 +78,7 @@ export function Banner({
         <IconButton
           icon={X}
           size={18}
-          color={text}
+          color={tone}
           label={t('actions.dismiss')}
           onPress={onDismiss}
           style={styles.dismiss}
@@ -97,11 +96,18 @@ export function Banner({
         style={bannerStyle}
       >
         {content}
-        <ChevronRight size={18} color={text} />
+        <Icon icon={ChevronRight} size={18} color={tone} />
       </Touchable>
     );
   }
   return <View style={bannerStyle}>{content}</View>;
+}
+
+/** Renders nothing without a `message`. */
+export function ErrorBanner({ message }: { message: string | undefined }) {
+  return message ? (
+    <Banner tone="danger" icon={CircleAlert} message={message} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -3,8 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../themes';
+import { sizes } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
+import { Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 
 interface StackHeaderProps {
@@ -27,7 +28,7 @@ export function StackHeader({
   );
 
   return (
-    <View style={styles.header}>
+    <Row gap="xs" style={styles.header}>
       <View style={styles.slot}>
         {onBack ? (
           <IconButton
@@ -46,7 +47,7 @@ export function StackHeader({
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={1.5}
-        style={styles.title}
+        fill
       >
         {title}
       </Typography>
@@ -54,18 +55,11 @@ export function StackHeader({
         {right}
         {onBack && closeButton}
       </View>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 6,
-  },
+  header: { minHeight: sizes.header, paddingHorizontal: 6 },
   slot: { minWidth: sizes.touchTarget, flexDirection: 'row' },
-  title: { flex: 1 },
 });

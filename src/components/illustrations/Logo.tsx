@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../themes';
+import { Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 
 const PIN_OUTLINE =
@@ -14,7 +14,7 @@ export function Logo() {
   const { colors } = useTheme();
 
   return (
-    <View style={styles.logo}>
+    <Row gap={10}>
       <Svg width={34} height={34} viewBox="0 0 32 32">
         <Rect width={32} height={32} rx={7.5} fill={colors.accent} />
         <Path
@@ -27,10 +27,6 @@ export function Logo() {
       <Typography variant="heading" role={undefined}>
         {t('appName')}
       </Typography>
-    </View>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  logo: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-});

@@ -45,7 +45,7 @@ function House({ transform, wallColor, trimColor }: HouseProps) {
 }
 
 /** A letter travelling from the old house to the new one. */
-export function MovingIllustration({ width = 280 }: { width?: number }) {
+export function MovingIllustration({ width }: { width: number }) {
   const { colors, tones } = useTheme();
 
   return (

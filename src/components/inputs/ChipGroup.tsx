@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../themes';
+import { Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 import { Chip } from './Chip';
 
@@ -25,7 +25,7 @@ export function ChipGroup<Value extends string>({
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
       <Typography variant="label">{label}</Typography>
-      <View style={styles.chips}>
+      <Row wrap gap="sm" rowGap={0} style={styles.chips}>
         {values.map(value => (
           <Chip
             key={value}
@@ -39,16 +39,11 @@ export function ChipGroup<Value extends string>({
             onPress={() => onSelect(value)}
           />
         ))}
-      </View>
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingTop: 2,
-  },
+  chips: { paddingTop: 2 },
 });

@@ -1,13 +1,7 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import { spacing } from '../../themes';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Row, useWrappingStyle } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 import { FieldMessage } from './FieldMessage';
 
@@ -40,7 +34,7 @@ export function FieldLayout({
   children,
 }: FieldLayoutProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const messageStyle = useWrappingStyle(MIN_MESSAGE_WIDTH);
   const message = error ?? hint;
 
   return (
@@ -55,20 +49,15 @@ export function FieldLayout({
       </Typography>
       {children}
       {Boolean(message || counter) && (
-        <View style={styles.footer}>
-          <View
-            style={[
-              styles.message,
-              { flexBasis: MIN_MESSAGE_WIDTH * fontScale },
-            ]}
-          >
+        <Row wrap gap="md" rowGap={0} align="stretch" justify="flex-end">
+          <View style={messageStyle}>
             <FieldMessage
               message={message}
               tone={error ? 'danger' : 'neutral'}
             />
           </View>
           {counter}
-        </View>
+        </Row>
       )}
     </View>
   );
@@ -77,11 +66,4 @@ export function FieldLayout({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   label: { paddingHorizontal: 2 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
-  },
-  message: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTheme, type Tone } from '../../themes';
+import { useAnnouncement } from '../../hooks';
+import type { Tone } from '../../themes';
+import { Icon } from '../badges/Icon';
 import { Typography } from '../typography/Typography';
 
 interface FieldMessageProps {
@@ -12,7 +13,6 @@ interface FieldMessageProps {
 }
 
 export function FieldMessage({ message, tone = 'danger' }: FieldMessageProps) {
-  const { tones } = useTheme();
   const isError = tone === 'danger';
   useAnnouncement(isError ? message : undefined);
 
@@ -23,7 +23,7 @@ export function FieldMessage({ message, tone = 'danger' }: FieldMessageProps) {
     <View style={styles.row}>
       {tone !== 'neutral' && (
         <View style={styles.icon}>
-          <CircleAlert size={15} color={tones[tone].text} />
+          <Icon icon={CircleAlert} size={15} color={tone} />
         </View>
       )}
       <Typography

@@ -9,19 +9,9 @@ function AddressForm({ onCityRender }: { onCityRender: () => void }) {
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="street"
-        label="Street"
-        translateError={String}
-      />
+      <FormTextField control={control} name="street" label="Street" />
       <Profiler id="city" onRender={onCityRender}>
-        <FormTextField
-          control={control}
-          name="city"
-          label="City"
-          translateError={String}
-        />
+        <FormTextField control={control} name="city" label="City" />
       </Profiler>
     </>
   );

@@ -4,16 +4,18 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
+import { useErrorText } from '../../hooks';
+import type { FieldErrorCode } from '../../types/api';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  'value' | 'ref'
+  'value' | 'ref' | 'error' | 'onChangeText' | 'onBlur'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Maps the field's error code to the text that the user sees. */
-  translateError: (code: string) => string;
+  /** Replaces the generic texts of these error codes. */
+  errorTexts?: Partial<Record<FieldErrorCode, string>>;
 }
 
 /**
@@ -23,29 +25,21 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  translateError,
-  error,
-  onChangeText,
-  onBlur,
+  errorTexts,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
-  const errorCode = fieldState.error?.message;
+  const { getFieldErrorText } = useErrorText();
+  const code = fieldState.error?.message as FieldErrorCode | undefined;
 
   return (
     <TextField
       {...fieldProps}
       ref={field.ref}
       value={field.value ?? ''}
-      error={errorCode ? translateError(errorCode) : error}
-      onChangeText={text => {
-        field.onChange(text);
-        onChangeText?.(text);
-      }}
-      onBlur={event => {
-        field.onBlur();
-        onBlur?.(event);
-      }}
+      error={code && (errorTexts?.[code] ?? getFieldErrorText(code))}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
     />
   );
 }

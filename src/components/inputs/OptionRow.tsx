@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { sizes, spacing } from '../../themes';
-import { Touchable } from '../buttons/Touchable';
+import { spacing } from '../../themes';
+import { TouchableRow } from '../buttons/Touchable';
+import { Column } from '../layout/Flex';
+import { Caption } from '../typography/Caption';
 import { Typography } from '../typography/Typography';
 
 export interface OptionProps {
@@ -30,7 +32,8 @@ export function OptionRow({
   onPress,
 }: OptionRowProps) {
   return (
-    <Touchable
+    <TouchableRow
+      gap="md"
       role={role}
       aria-label={label}
       aria-checked={checked}
@@ -41,31 +44,20 @@ export function OptionRow({
       style={[styles.row, style]}
     >
       <View style={disabled && styles.disabled}>{mark}</View>
-      <View style={styles.text}>
+      <Column fill>
         <Typography
           variant="regular"
           color={disabled ? 'secondary' : 'primary'}
         >
           {label}
         </Typography>
-        {description ? (
-          <Typography variant="caption" color="secondary">
-            {description}
-          </Typography>
-        ) : null}
-      </View>
-    </Touchable>
+        {description ? <Caption>{description}</Caption> : null}
+      </Column>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  text: { flex: 1 },
+  row: { paddingVertical: spacing.sm },
   disabled: { opacity: 0.4 },
 });

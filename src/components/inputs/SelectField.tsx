@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Keyboard, StyleSheet } from 'react-native';
 import { spacing, useTheme } from '../../themes';
+import { Icon } from '../badges/Icon';
 import { Touchable } from '../buttons/Touchable';
 import { Typography } from '../typography/Typography';
 import { FieldLayout, type FieldProps } from './FieldLayout';
@@ -18,7 +19,7 @@ interface SelectFieldProps extends FieldProps {
 export function SelectField({
   value,
   placeholder = '',
-  icon: Icon = ChevronDown,
+  icon = ChevronDown,
   onPress,
   ...fieldProps
 }: SelectFieldProps) {
@@ -48,7 +49,7 @@ export function SelectField({
         >
           {text}
         </Typography>
-        <Icon size={20} color={theme.colors.text} />
+        <Icon icon={icon} />
       </Touchable>
     </FieldLayout>
   );

@@ -1,24 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useErrorText } from '../../hooks/useErrorText';
 import {
+  useErrorText,
   useNextPageLoader,
+  usePullToRefresh,
   type PagingState,
-} from '../../hooks/useNextPageLoader';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { radii, spacing, useTheme } from '../../themes';
+} from '../../hooks';
+import { radii, spacing } from '../../themes';
 import { Card } from '../cards/Card';
 import { Divider } from '../cards/Divider';
 import { ErrorState } from '../feedback/ErrorState';
 import { Skeleton, SkeletonGroup } from '../feedback/Skeleton';
+import { Spinner } from '../feedback/Spinner';
+import { Column } from '../layout/Flex';
 import { StaleDataBanner } from '../request/StaleDataBanner';
 
 const SKELETON_ROW_COUNT = 6;
@@ -31,10 +28,10 @@ function ListSkeleton({ hasPlainRows }: { hasPlainRows: boolean }) {
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <Container key={index} style={styles.skeletonRow}>
           <Skeleton width={42} height={42} radius={radii.full} />
-          <View style={styles.lines}>
+          <Column fill gap="sm">
             <Skeleton width="45%" height={15} />
             <Skeleton width="75%" height={12} />
-          </View>
+          </Column>
         </Container>
       ))}
     </SkeletonGroup>
@@ -75,7 +72,7 @@ export function PagedList<Item extends { id: string }>({
   onRefresh,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+
   const insets = useSafeAreaInsets();
   const { getErrorText } = useErrorText();
   const { currentData, error } = query;
@@ -131,10 +128,7 @@ export function PagedList<Item extends { id: string }>({
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={
           query.isFetchingNextPage ? (
-            <ActivityIndicator
-              aria-label={t('loading')}
-              color={colors.secondaryText}
-            />
+            <Spinner aria-label={t('loading')} />
           ) : null
         }
         onEndReached={loadNextPage}
@@ -155,7 +149,6 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md, paddingTop: spacing.xs },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lines: { flex: 1, gap: spacing.sm },
   row: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   message: { paddingTop: spacing.xxl },
 });

@@ -83,7 +83,7 @@ interface BottomSheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Pass false for a list: the sheet takes the full height, and the content gets no padding. */
   scrollable?: boolean;
-  /** Set while the sheet's call runs: it can be neither closed nor edited. */
+  /** Set while the sheet's call runs: it stays open whatever `visible` is, and cannot be edited. */
   isLocked?: boolean;
 }
 
@@ -128,7 +128,7 @@ function OpenSheet({
           <IconButton
             icon={X}
             label={t('actions.close')}
-            color={colors.secondaryText}
+            color="secondary"
             onPress={onClose}
           />
         </View>
@@ -147,7 +147,7 @@ function OpenSheet({
 
 /** Each opening mounts the sheet afresh, so no drag offset carries over. */
 export function BottomSheet({ visible, ...sheetProps }: BottomSheetProps) {
-  return visible ? <OpenSheet {...sheetProps} /> : null;
+  return visible || sheetProps.isLocked ? <OpenSheet {...sheetProps} /> : null;
 }
 
 const styles = StyleSheet.create({

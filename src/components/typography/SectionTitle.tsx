@@ -1,7 +1,8 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../../themes';
 import type { ButtonAction } from '../buttons/Button';
 import { LinkButton } from '../buttons/LinkButton';
+import { Row } from '../layout/Flex';
 import { Typography } from './Typography';
 
 interface SectionTitleProps {
@@ -12,17 +13,15 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, action, style }: SectionTitleProps) {
   return (
-    <View style={[styles.row, !action && styles.withoutAction, style]}>
-      <Typography variant="strong" role="heading" style={styles.title}>
+    <Row gap="md" style={[!action && styles.withoutAction, style]}>
+      <Typography variant="strong" role="heading" fill>
         {title}
       </Typography>
       {action && <LinkButton {...action} />}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   withoutAction: { paddingTop: spacing.sm },
-  title: { flex: 1 },
 });

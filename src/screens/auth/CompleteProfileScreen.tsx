@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LinkButton, Logo, Screen, Typography } from '../../components';
-import { useLiveUpdates } from '../../hooks/useLiveUpdates';
-import { useSession } from '../../hooks/useSession';
+import { useLiveUpdates, useSession } from '../../hooks';
 import { useGetUserQuery } from '../../redux/api';
 import { spacing } from '../../themes';
 import { ProfileFields, ProfileSaveButton } from '../profile/ProfileFields';

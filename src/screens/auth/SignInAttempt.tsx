@@ -10,8 +10,7 @@ import {
   Typography,
   useOpenLink,
 } from '../../components';
-import { useServices } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
+import { useServices, useSession } from '../../hooks';
 import { useLanguage } from '../../i18n';
 import { useAppStore } from '../../redux/hooks';
 import {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, StackHeader } from '../../components';
+import { StackScreen } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../redux/hooks';
 import { attemptEnded } from '../../redux/sign-in-slice';
@@ -20,17 +20,12 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   );
 
   return (
-    <Screen
-      scrollable={false}
-      header={
-        <StackHeader title={t(`modes.${mode}`)} onClose={navigation.goBack} />
-      }
-    >
+    <StackScreen isModal title={t(`modes.${mode}`)} scrollable={false}>
       <SignInAttempt
         key={attemptCount}
         mode={mode}
         onRetry={() => setAttemptCount(attemptCount + 1)}
       />
-    </Screen>
+    </StackScreen>
   );
 }

@@ -13,8 +13,7 @@ import {
   Typography,
   useOpenLink,
 } from '../../components';
-import { useOperator } from '../../hooks/useOperator';
-import { useSession } from '../../hooks/useSession';
+import { useOperator, useSession } from '../../hooks';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../themes';
 

@@ -1,20 +1,13 @@
 import { useState } from 'react';
-import type { RootScreenProps } from '../../navigation/types';
 import { EmailCodeStep } from './EmailCodeStep';
 import { NewEmailStep } from './NewEmailStep';
 
-export function ChangeEmailScreen({
-  navigation,
-}: RootScreenProps<'ChangeEmail'>) {
+export function ChangeEmailScreen() {
   const [email, setEmail] = useState('');
   const [isCodeStep, setIsCodeStep] = useState(false);
 
   return isCodeStep ? (
-    <EmailCodeStep
-      email={email}
-      onEditEmail={() => setIsCodeStep(false)}
-      onClose={navigation.goBack}
-    />
+    <EmailCodeStep email={email} onEditEmail={() => setIsCodeStep(false)} />
   ) : (
     <NewEmailStep
       text={email}
@@ -23,7 +16,6 @@ export function ChangeEmailScreen({
         setEmail(normalizedEmail);
         setIsCodeStep(true);
       }}
-      onClose={navigation.goBack}
     />
   );
 }

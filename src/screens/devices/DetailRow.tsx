@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Caption, Typography } from '../../components';
-import { spacing, useTheme } from '../../themes';
+import { Caption, Icon, Row, Typography } from '../../components';
+import { spacing } from '../../themes';
 
 /** Below this window width, divided by the font scale, `children` go under the text. */
 const MIN_INLINE_WIDTH = 300;
@@ -14,19 +14,13 @@ interface DetailRowProps extends PropsWithChildren {
 }
 
 /** A row of a `RowGroup` that ends with `children`, a badge or a link. */
-export function DetailRow({
-  icon: Icon,
-  title,
-  detail,
-  children,
-}: DetailRowProps) {
-  const { colors } = useTheme();
+export function DetailRow({ icon, title, detail, children }: DetailRowProps) {
   const { width, fontScale } = useWindowDimensions();
   const isInline = width / fontScale >= MIN_INLINE_WIDTH;
 
   return (
-    <View style={styles.row}>
-      <Icon size={20} color={colors.text} />
+    <Row gap="md" style={styles.row}>
+      <Icon icon={icon} />
       <View style={[styles.content, isInline && styles.inline]}>
         <View style={isInline && styles.content}>
           <Typography variant="regular">{title}</Typography>
@@ -34,17 +28,12 @@ export function DetailRow({
         </View>
         {children}
       </View>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
+  row: { paddingVertical: spacing.md },
   content: { flex: 1, rowGap: 2 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

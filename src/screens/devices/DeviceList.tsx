@@ -1,12 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmDialog,
   LinkButton,
   RowGroup,
-  useToast,
+  useOverlayTarget,
 } from '../../components';
 import { useEndSessionsMutation } from '../../redux/api';
 import type { DeviceSession } from '../../types/api';
@@ -26,18 +25,15 @@ interface SignOutTarget {
 
 export function DeviceList({ sessions, onShowMore }: DeviceListProps) {
   const { t } = useTranslation('devices');
-  const showToast = useToast();
+
   const [endSessions] = useEndSessionsMutation();
-  // The target outlives its dialog, which can still learn of a success.
-  const [target, setTarget] = useState<SignOutTarget>({ id: 'others' });
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const {
+    target = { id: 'others' },
+    openOverlay,
+    overlayProps,
+  } = useOverlayTarget<SignOutTarget>();
   const otherSessions = sessions.filter(session => !session.isCurrent);
   const scope = target.id === 'others' ? 'others' : 'one';
-
-  function openDialog(nextTarget: SignOutTarget) {
-    setTarget(nextTarget);
-    setIsDialogOpen(true);
-  }
 
   return (
     <>
@@ -50,7 +46,7 @@ export function DeviceList({ sessions, onShowMore }: DeviceListProps) {
             key={session.id}
             session={session}
             onSignOut={description =>
-              openDialog({ id: session.id, description })
+              openOverlay({ id: session.id, description })
             }
           />
         ))}
@@ -63,12 +59,12 @@ export function DeviceList({ sessions, onShowMore }: DeviceListProps) {
           variant="secondary"
           icon={LogOut}
           label={t('others.action')}
-          onPress={() => openDialog({ id: 'others' })}
+          onPress={() => openOverlay({ id: 'others' })}
         />
       )}
       <ConfirmDialog
         key={target.id}
-        visible={isDialogOpen}
+        {...overlayProps}
         icon={LogOut}
         title={t(`${scope}.title`)}
         message={t(`${scope}.message`, { description: target.description })}
@@ -79,8 +75,7 @@ export function DeviceList({ sessions, onShowMore }: DeviceListProps) {
             ({ id }) => scope === 'others' || id === target.id,
           )
         }
-        onSuccess={() => showToast(t(`${scope}.done`))}
-        onClose={() => setIsDialogOpen(false)}
+        successMessage={t(`${scope}.done`)}
       />
     </>
   );

@@ -1,18 +1,16 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
   Button,
+  ErrorBanner,
   LinkButton,
-  Screen,
-  StackHeader,
+  StackScreen,
   TextField,
   Typography,
   useToast,
 } from '../../components';
-import { useServerCall } from '../../hooks/useServerCall';
-import { useSignedInUser } from '../../hooks/useSession';
+import { useServerCall, useSignedInUser } from '../../hooks';
 import {
   useConfirmEmailChangeMutation,
   useRequestEmailChangeMutation,
@@ -23,15 +21,11 @@ const CODE_LENGTH = 6;
 interface EmailCodeStepProps {
   email: string;
   onEditEmail: () => void;
-  onClose: () => void;
 }
 
-export function EmailCodeStep({
-  email,
-  onEditEmail,
-  onClose,
-}: EmailCodeStepProps) {
+export function EmailCodeStep({ email, onEditEmail }: EmailCodeStepProps) {
   const { t } = useTranslation('devices');
+  const navigation = useNavigation();
   const showToast = useToast();
   const user = useSignedInUser();
   const [requestEmailChange] = useRequestEmailChangeMutation();
@@ -43,7 +37,7 @@ export function EmailCodeStep({
     isApplied: user.email === email,
     onSuccess() {
       showToast(t('change.done'));
-      onClose();
+      navigation.goBack();
     },
     onError: ({ fieldErrors }) =>
       setFieldError(fieldErrors && t('change.codeWrong')),
@@ -80,9 +74,9 @@ export function EmailCodeStep({
   }
 
   return (
-    <Screen
+    <StackScreen
+      title={t('change.title')}
       isLocked={isRunning}
-      header={<StackHeader title={t('change.title')} onBack={onClose} />}
       footer={
         <Button
           label={t('change.confirm')}
@@ -105,14 +99,12 @@ export function EmailCodeStep({
         returnKeyType="done"
         onSubmitEditing={confirmCode}
       />
-      {errorText ? (
-        <Banner tone="danger" icon={CircleAlert} message={errorText} />
-      ) : null}
+      <ErrorBanner message={errorText} />
       <Typography color="secondary">
         {t('change.codeInstruction', { email })}
       </Typography>
       <LinkButton label={t('change.resend')} onPress={resendCode} />
       <LinkButton label={t('change.editEmail')} onPress={onEditEmail} />
-    </Screen>
+    </StackScreen>
   );
 }

@@ -1,17 +1,14 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
   Button,
+  ErrorBanner,
   LinkButton,
-  Screen,
-  StackHeader,
+  StackScreen,
   TextField,
   Typography,
 } from '../../components';
-import { useServerCall } from '../../hooks/useServerCall';
-import { useSignedInUser } from '../../hooks/useSession';
+import { useServerCall, useSignedInUser } from '../../hooks';
 import { useRequestEmailChangeMutation } from '../../redux/api';
 import { isValidEmail, normalizeEmail } from '../../utils/email';
 
@@ -19,14 +16,12 @@ interface NewEmailStepProps {
   text: string;
   onChangeText: (text: string) => void;
   onContinue: (email: string) => void;
-  onClose: () => void;
 }
 
 export function NewEmailStep({
   text,
   onChangeText,
   onContinue,
-  onClose,
 }: NewEmailStepProps) {
   const { t } = useTranslation('devices');
   const user = useSignedInUser();
@@ -53,9 +48,9 @@ export function NewEmailStep({
   }
 
   return (
-    <Screen
+    <StackScreen
+      title={t('change.title')}
       isLocked={isRunning}
-      header={<StackHeader title={t('change.title')} onBack={onClose} />}
       footer={
         <Button
           label={t('change.send')}
@@ -83,7 +78,7 @@ export function NewEmailStep({
       />
       {errorText && !error?.fieldErrors ? (
         <>
-          <Banner tone="danger" icon={CircleAlert} message={errorText} />
+          <ErrorBanner message={errorText} />
           {mayHaveCode && (
             <LinkButton
               label={t('change.hasCode')}
@@ -95,6 +90,6 @@ export function NewEmailStep({
       <Typography color="secondary">
         {t('change.introduction', { email: user.email })}
       </Typography>
-    </Screen>
+    </StackScreen>
   );
 }

@@ -4,24 +4,26 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileX from 'lucide-react-native/icons/file-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Column,
   EmptyState,
   ErrorState,
+  Icon,
   IconButton,
   Row,
-  Screen,
   Skeleton,
   SkeletonGroup,
-  StackHeader,
+  StackScreen,
   Typography,
 } from '../../components';
 import { findProofPage } from '../../components/request';
-import { useAddressText } from '../../hooks/useAddressText';
-import { useDocumentFile } from '../../hooks/useDocumentFile';
-import { useErrorText } from '../../hooks/useErrorText';
-import { usePeopleText } from '../../hooks/usePeopleText';
+import {
+  useAddressText,
+  useDocumentFile,
+  useErrorText,
+  usePeopleText,
+} from '../../hooks';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetRequestForReviewQuery } from '../../redux/api';
 import { spacing, useTheme } from '../../themes';
@@ -42,28 +44,17 @@ export function DocumentViewerScreen({
 
   if (reviewedRequest?.review?.requesterDeleted) {
     return (
-      <Screen
-        header={
-          <StackHeader
-            title={t('review.deletedUser')}
-            onClose={navigation.goBack}
-          />
-        }
-      >
+      <StackScreen isModal title={t('review.deletedUser')}>
         <DeletedDocument />
-      </Screen>
+      </StackScreen>
     );
   }
 
   return (
-    <Screen
+    <StackScreen
+      isModal
+      title={isLocal ? source.name : source.fileName}
       scrollable={false}
-      header={
-        <StackHeader
-          title={isLocal ? source.name : source.fileName}
-          onClose={navigation.goBack}
-        />
-      }
     >
       {pinned && <ComparisonBar {...pinned} />}
       {!isLocal && documents.length > 1 && (
@@ -84,7 +75,7 @@ export function DocumentViewerScreen({
           }
         />
       )}
-    </Screen>
+    </StackScreen>
   );
 }
 
@@ -108,8 +99,12 @@ function ComparisonBar({
 
   // The font scale is capped, so that the document keeps most of the screen.
   return (
-    <View accessible style={[styles.bar, { backgroundColor: colors.surface }]}>
-      <MapPin size={20} color={colors.secondaryText} />
+    <Row
+      accessible
+      gap="md"
+      style={[styles.bar, { backgroundColor: colors.surface }]}
+    >
+      <Icon icon={MapPin} color="secondary" />
       <Column fill>
         <Typography variant="strong" maxFontSizeMultiplier={1.4}>
           {name}
@@ -123,7 +118,7 @@ function ComparisonBar({
           {addressParts.join(', ')}
         </Typography>
       </Column>
-    </View>
+    </Row>
   );
 }
 
@@ -156,7 +151,7 @@ function DocumentPager({
         align="center"
         aria-live="polite"
         maxFontSizeMultiplier={1.4}
-        style={styles.position}
+        fill
       >
         {t('documentPosition', {
           position: index + 1,
@@ -231,15 +226,8 @@ function DeletedDocument() {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 10,
-    paddingHorizontal: spacing.gutter,
-  },
+  bar: { paddingVertical: 10, paddingHorizontal: spacing.gutter },
   pager: { paddingHorizontal: spacing.sm },
-  position: { flex: 1 },
   skeleton: {
     flex: 1,
     justifyContent: 'center',

@@ -12,11 +12,10 @@ import {
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ErrorState, IconButton, Typography } from '../../components';
-import { useImageSize } from '../../hooks/useImageSize';
-import { useServices } from '../../hooks/useServices';
+import { ErrorState, IconButton, Row, Typography } from '../../components';
+import { useImageSize, useServices } from '../../hooks';
 import type { LocalFile } from '../../services/files/types';
-import { sizes, spacing, useTheme } from '../../themes';
+import { sizes, useTheme } from '../../themes';
 import { useZoomGesture } from './useZoomGesture';
 
 const BUTTON_ZOOM_FACTOR = 2;
@@ -84,7 +83,13 @@ function ViewerFrame({
       >
         {children}
       </View>
-      <View style={[styles.toolbar, { marginBottom: bottom }]}>{toolbar}</View>
+      <Row
+        gap="xxl"
+        justify="center"
+        style={{ minHeight: sizes.header, marginBottom: bottom }}
+      >
+        {toolbar}
+      </Row>
     </>
   );
 }
@@ -203,13 +208,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderBottomWidth: 1,
     overflow: 'hidden',
-  },
-  toolbar: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxl,
   },
   pdf: { flex: 1 },
   zoomLayer: { flex: 1, alignItems: 'center', justifyContent: 'center' },

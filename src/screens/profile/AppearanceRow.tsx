@@ -2,7 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet, IconRow } from '../../components';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings } from '../../hooks';
 
 export function AppearanceRow() {
   const { t } = useTranslation('profile');

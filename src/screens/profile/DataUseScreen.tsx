@@ -6,20 +6,17 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Card,
   Column,
   IconDisc,
   LinkButton,
   Row,
-  Screen,
-  StackHeader,
+  StackScreen,
   Typography,
   useOpenLink,
 } from '../../components';
-import { useOperator } from '../../hooks/useOperator';
-import type { RootScreenProps } from '../../navigation/types';
+import { useOperator } from '../../hooks';
 import { spacing } from '../../themes';
 
 const sections = [
@@ -31,7 +28,7 @@ const sections = [
   { key: 'choices', icon: ShieldCheck },
 ] as const;
 
-export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
+export function DataUseScreen() {
   const { t } = useTranslation(['profile', 'common']);
   const { operator, privacyUrl } = useOperator();
   const openLink = useOpenLink();
@@ -47,12 +44,7 @@ export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
   }
 
   return (
-    <Screen
-      contentStyle={styles.content}
-      header={
-        <StackHeader title={t('dataUse.title')} onBack={navigation.goBack} />
-      }
-    >
+    <StackScreen title={t('dataUse.title')} contentStyle={{ gap: spacing.xl }}>
       <Card tone="success">
         <Typography variant="medium">{t('dataUse.introduction')}</Typography>
       </Card>
@@ -75,10 +67,6 @@ export function DataUseScreen({ navigation }: RootScreenProps<'DataUse'>) {
         label={t('common:privacyPolicy')}
         onPress={() => openLink(privacyUrl)}
       />
-    </Screen>
+    </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.xl },
-});

@@ -11,8 +11,7 @@ import {
   ConfirmDialog,
   Typography,
 } from '../../components';
-import { useRequestList } from '../../hooks/useRequests';
-import { useSession } from '../../hooks/useSession';
+import { useRequestList, useSession } from '../../hooks';
 import { useWithdrawRequestMutation } from '../../redux/api';
 import { toApiError } from '../../services/api/api-error';
 
@@ -116,7 +115,6 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
       tone="danger"
       title={t('deletion.title')}
       message={t('deletion.message')}
-      isDestructive
       confirmLabel={t('deletion.confirm')}
       cancelLabel={t('deletion.cancel')}
       onConfirm={deletion.requestDeletion}

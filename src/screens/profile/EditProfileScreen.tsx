@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   DiscardGuard,
   FieldMessage,
-  Screen,
-  StackHeader,
+  StackScreen,
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
@@ -27,11 +26,9 @@ export function EditProfileScreen({
   }, [isSaved, navigation, showToast, t]);
 
   return (
-    <Screen
+    <StackScreen
+      title={t('details.title')}
       isLocked={isSaving}
-      header={
-        <StackHeader title={t('details.title')} onBack={navigation.goBack} />
-      }
       footer={
         <ProfileSaveButton
           label={t('common:actions.save')}
@@ -46,6 +43,6 @@ export function EditProfileScreen({
         isUnconfirmed={isUnconfirmed}
         message={t('details.discard')}
       />
-    </Screen>
+    </StackScreen>
   );
 }

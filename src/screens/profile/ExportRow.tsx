@@ -1,8 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconRow, useToast } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useErrorText } from '../../hooks';
 import { useAppDispatch } from '../../redux/hooks';
 import { shareUserData } from '../../redux/share-thunks';
 import { isConnectionError, toApiError } from '../../services/api/api-error';
@@ -12,10 +11,8 @@ export function ExportRow() {
   const dispatch = useAppDispatch();
   const { getErrorText } = useErrorText();
   const showToast = useToast();
-  const [isLoading, setIsLoading] = useState(false);
 
   async function shareExport() {
-    setIsLoading(true);
     try {
       await dispatch(shareUserData());
     } catch (error) {
@@ -26,14 +23,13 @@ export function ExportRow() {
         'danger',
       );
     }
-    setIsLoading(false);
   }
 
   return (
     <IconRow
       icon={Download}
       label={t('export.title')}
-      loading={isLoading}
+
       onPress={shareExport}
     />
   );

@@ -4,7 +4,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { version } from '../../../app.json';
 import {
   Banner,
@@ -17,8 +16,7 @@ import {
   Typography,
   useOpenLink,
 } from '../../components';
-import { useOperator } from '../../hooks/useOperator';
-import { spacing } from '../../themes';
+import { useOperator } from '../../hooks';
 import { buildMailUrl } from '../../utils/mail-url';
 
 /** Loads the operator with Profile, so that the sheet has it offline. */
@@ -60,7 +58,7 @@ export function HelpRow() {
           />
         )}
         {!operator && !hasFailed && (
-          <SkeletonGroup style={styles.skeleton}>
+          <SkeletonGroup gap="md">
             <Skeleton width="80%" height={18} />
             <Skeleton height={50} />
           </SkeletonGroup>
@@ -87,7 +85,3 @@ export function HelpRow() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
-});

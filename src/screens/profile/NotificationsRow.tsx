@@ -3,7 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, IconRow } from '../../components';
-import { usePushPermission } from '../../hooks/usePushPermission';
+import { usePushPermission } from '../../hooks';
 
 export function NotificationsRow() {
   const { t } = useTranslation(['profile', 'common']);

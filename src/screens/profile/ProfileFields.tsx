@@ -1,21 +1,18 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Banner,
   Button,
   Caption,
   Card,
   Column,
+  ErrorBanner,
   FormTextField,
   IconDisc,
   Typography,
 } from '../../components';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useSignedInUser } from '../../hooks/useSession';
+import { useSignedInUser } from '../../hooks';
 import { spacing } from '../../themes';
-import type { FieldErrorCode } from '../../types/api';
 import type { ProfileForm } from './useProfileForm';
 
 interface ProfileSaveButtonProps {
@@ -32,9 +29,7 @@ export function ProfileSaveButton({
 
   return (
     <>
-      {saveErrorText ? (
-        <Banner tone="danger" icon={CircleAlert} message={saveErrorText} />
-      ) : null}
+      <ErrorBanner message={saveErrorText} />
       <Button label={label} loading={isSaving} onPress={saveProfile} />
     </>
   );
@@ -44,7 +39,6 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
   const { form, saveProfile } = profileForm;
   const { t } = useTranslation('profile');
   const { email } = useSignedInUser();
-  const { getFieldErrorText } = useErrorText();
 
   return (
     <View style={styles.fields}>
@@ -53,11 +47,7 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
         name="fullName"
         label={t('details.fullName')}
         hint={t('details.fullNameHint')}
-        translateError={code =>
-          code === 'required'
-            ? t('details.nameRequired')
-            : getFieldErrorText(code as FieldErrorCode)
-        }
+        errorTexts={{ required: t('details.nameRequired') }}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
@@ -69,19 +59,16 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
         name="phone"
         label={t('details.phone')}
         hint={t('details.phoneHint')}
-        translateError={code =>
-          t(
-            code === 'required'
-              ? 'details.phoneRequired'
-              : 'details.phoneInvalid',
-          )
-        }
+        errorTexts={{
+          required: t('details.phoneRequired'),
+          invalid: t('details.phoneInvalid'),
+        }}
         autoComplete="tel"
         inputMode="tel"
         returnKeyType="done"
         onSubmitEditing={saveProfile}
       />
-      <Card style={styles.account}>
+      <Card compact gap="md" style={styles.account}>
         <IconDisc icon={Mail} />
         <Column fill>
           <Caption>{t('details.email')}</Caption>
@@ -94,10 +81,5 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg, paddingTop: spacing.xs },
-  account: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
+  account: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -13,7 +13,7 @@ import {
   Screen,
   Typography,
 } from '../../components';
-import { useSignedInUser } from '../../hooks/useSession';
+import { useSignedInUser } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
 import { spacing } from '../../themes';

@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, IconRow } from '../../components';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks';
 import { selectDraft } from '../../redux/draft/draft-slice';
 import { useAppSelector } from '../../redux/hooks';
 

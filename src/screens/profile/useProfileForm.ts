@@ -1,8 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useServerCall } from '../../hooks/useServerCall';
-import { useSignedInUser } from '../../hooks/useSession';
+import { useServerCall, useSignedInUser } from '../../hooks';
 import type { UserUpdate } from '../../types/api';
 import { profileSchema } from '../../utils/schemas';
 import { useUserUpdate } from './useUserUpdate';

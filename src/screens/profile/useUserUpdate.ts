@@ -1,4 +1,4 @@
-import { useSignedInUser } from '../../hooks/useSession';
+import { useSignedInUser } from '../../hooks';
 import { accountApi, useUpdateUserMutation } from '../../redux/api';
 import type { UserUpdate } from '../../types/api';
 

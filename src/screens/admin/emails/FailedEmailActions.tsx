@@ -15,13 +15,12 @@ import {
   Typography,
   useToast,
 } from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useServerCall } from '../../../hooks/useServerCall';
+import { useIsOnline, useServerCall } from '../../../hooks';
 import {
   useDismissNotificationMutation,
   useResendNotificationMutation,
 } from '../../../redux/api';
-import type { Delivery, Notification } from '../../../types/api';
+import type { Notification } from '../../../types/api';
 
 interface FailedEmailCall {
   action: 'resend' | 'resendWithoutDocuments' | 'dismiss';
@@ -78,13 +77,11 @@ export function useFailedEmailCalls(notifications: Notification[]) {
 }
 
 /** The mail server's own words for a failed attempt. */
-export function ServerReply({
-  lastError,
-}: Pick<Delivery | Notification, 'lastError'>) {
+export function ServerReply({ reply }: { reply?: string | null }) {
   const { t } = useTranslation('admin');
-  return lastError ? (
+  return reply ? (
     <Caption selectable numberOfLines={3}>
-      {t('emails.serverReply', { reply: lastError })}
+      {t('emails.serverReply', { reply })}
     </Caption>
   ) : null;
 }
@@ -135,7 +132,7 @@ export function FailedEmailActions({
   return (
     <Column gap="xs">
       <Typography>{t(`emails.causes.${failureCause}`)}</Typography>
-      <ServerReply lastError={notification.lastError} />
+      <ServerReply reply={notification.lastError} />
       <View>
         <LinkButton
           icon={Pencil}
@@ -153,7 +150,7 @@ export function FailedEmailActions({
         )}
         {children}
       </View>
-      {ownAction && errorText ? <FieldMessage message={errorText} /> : null}
+      {ownAction && <FieldMessage message={errorText} />}
       {notification.needsAttention ? (
         <ButtonRow>
           <Button

@@ -1,7 +1,6 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Mails from 'lucide-react-native/icons/mails';
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -12,13 +11,13 @@ import {
   EmptyState,
   LinkButton,
   PagedList,
-  Screen,
-  StackHeader,
+  StackScreen,
   Typography,
+  useOverlayTarget,
   useToast,
 } from '../../../components';
 import { RequestLink } from '../../../components/request';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOnline } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import type { RootScreenProps } from '../../../navigation/types';
 import {
@@ -48,14 +47,7 @@ function FailedEmailCard({
 }: FailedEmailCardProps) {
   const { t } = useTranslation('admin');
   const { formatInlineDateTime } = useFormatters();
-  const {
-    institutionName,
-    institutionEmail,
-    recipientEmail,
-    requesterName,
-    referenceCode,
-    requestId,
-  } = notification;
+  const { institutionName, institutionEmail, recipientEmail } = notification;
   const isAddressCorrected =
     recipientEmail && recipientEmail !== institutionEmail;
 
@@ -76,9 +68,9 @@ function FailedEmailCard({
         ) : null}
       </View>
       <RequestLink
-        requestId={requestId}
-        requesterName={requesterName}
-        referenceCode={referenceCode}
+        requestId={notification.requestId}
+        requesterName={notification.requesterName}
+        referenceCode={notification.referenceCode}
       />
       <FailedEmailActions
         notification={notification}
@@ -171,10 +163,11 @@ export function FailedEmailsScreen({
   const isOnline = useIsOnline();
   const pages = failedNotifications.currentData?.pages ?? [];
   const calls = useFailedEmailCalls(pages.flatMap(page => page.items));
-  const [resendScope, setResendScope] = useState<ResendScope>({
-    noticeCount: 0,
-  });
-  const [isConfirming, setIsConfirming] = useState(false);
+  const {
+    target: resendScope,
+    openOverlay,
+    overlayProps,
+  } = useOverlayTarget<ResendScope>();
 
   /** Counts the whole list, not only its loaded pages. */
   function countFailures(institutionId?: string) {
@@ -185,16 +178,13 @@ export function FailedEmailsScreen({
   const failureCount = countFailures();
 
   function confirmResend(institutionId?: string, institutionName?: string) {
-    setResendScope({
-      institutionId,
-      institutionName,
-      noticeCount: countFailures(institutionId),
-    });
-    setIsConfirming(true);
+    const noticeCount = countFailures(institutionId);
+    openOverlay({ institutionId, institutionName, noticeCount });
   }
 
   return (
-    <Screen
+    <StackScreen
+      title={t('emails.title')}
       scrollable={false}
       isLocked={calls.isRunning}
       footer={
@@ -206,9 +196,6 @@ export function FailedEmailsScreen({
             onPress={() => confirmResend()}
           />
         )
-      }
-      header={
-        <StackHeader title={t('emails.title')} onBack={navigation.goBack} />
       }
     >
       <PagedList
@@ -235,12 +222,13 @@ export function FailedEmailsScreen({
           />
         }
       />
-      <ResendAllDialog
-        visible={isConfirming}
-        scope={resendScope}
-        remainingCount={countFailures(resendScope.institutionId)}
-        onClose={() => setIsConfirming(false)}
-      />
-    </Screen>
+      {resendScope && (
+        <ResendAllDialog
+          {...overlayProps}
+          scope={resendScope}
+          remainingCount={countFailures(resendScope.institutionId)}
+        />
+      )}
+    </StackScreen>
   );
 }

@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, FieldMessage, useToast } from '../../../components';
+import { ConfirmDialog, FieldMessage } from '../../../components';
 import {
   useGetInstitutionQuery,
   useResendNotificationMutation,
@@ -33,7 +33,7 @@ export function NoticeActionDialog({
   onClose,
 }: NoticeActionDialogProps) {
   const { t } = useTranslation('admin');
-  const showToast = useToast();
+
   const [resendNotification] = useResendNotificationMutation();
   const [revokeNotification] = useRevokeNotificationMutation();
   const isResend = action === 'resend';
@@ -67,7 +67,7 @@ export function NoticeActionDialog({
       tone={isResend ? 'success' : 'danger'}
       title={t(`notice.${action}.title`, { name: institutionName })}
       message={t(`notice.${action}.message`)}
-      isDestructive={!isResend}
+
       confirmLabel={t(`notice.${action}.confirm`)}
       onConfirm={() =>
         isResend
@@ -75,13 +75,9 @@ export function NoticeActionDialog({
           : revokeNotification({ notification: revocationTarget })
       }
       isApplied={isApplied}
-      onSuccess={() =>
-        showToast(
-          t(isResend ? 'emails.resending' : 'notice.revoke.done', {
-            name: institutionName,
-          }),
-        )
-      }
+      successMessage={t(isResend ? 'emails.resending' : 'notice.revoke.done', {
+        name: institutionName,
+      })}
       onClose={onClose}
     >
       {isResend && hasNewAddress && (

@@ -2,7 +2,13 @@ import Send from 'lucide-react-native/icons/send';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Caption, Card, LinkButton, Typography } from '../../../components';
+import {
+  Caption,
+  Card,
+  LinkButton,
+  Row,
+  Typography,
+} from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { Delivery, Document, Notification } from '../../../types/api';
@@ -19,20 +25,16 @@ export function isClosedNotice({
   return Boolean(isSuperseded || (isCancelled && kind !== 'cancellation'));
 }
 
-function DeliveryEntry({
-  delivery,
-  documents,
-}: {
+interface DeliveryEntryProps {
   delivery: Delivery;
   documents: Document[];
-}) {
+}
+
+function DeliveryEntry({ delivery, documents }: DeliveryEntryProps) {
   const { t } = useTranslation(['admin', 'request']);
   const { formatInlineDateTime } = useFormatters();
   const { status, attempts, failureCause, recipientEmail } = delivery;
-  const fileNames = joinIsolated(
-    documents.map(({ fileName }) => fileName),
-    ', ',
-  );
+  const fileNames = joinIsolated(documents.map(({ fileName }) => fileName));
   const attachmentText = fileNames
     ? t('notice.attached', { names: fileNames })
     : t('request:erased.attachments');
@@ -59,7 +61,7 @@ function DeliveryEntry({
           <Caption color={status === 'failed' ? 'danger' : 'warning'}>
             {t(`notice.causes.${failureCause}`)}
           </Caption>
-          <ServerReply lastError={delivery.lastError} />
+          <ServerReply reply={delivery.lastError} />
         </>
       ) : null}
     </View>
@@ -82,19 +84,13 @@ export function NoticeDetails({
   onAction,
 }: NoticeDetailsProps) {
   const { t } = useTranslation('admin');
-  const {
-    deliveries = [],
-    status,
-    attempts,
-    failureCause,
-    kind,
-  } = notification;
+  const { deliveries = [], status, attempts, failureCause } = notification;
   // FailedEmailActions resends a failed notice. A queued notice without `attempts` is still being sent.
   const canResend =
     !isClosedNotice(notification) &&
     (status === 'sent' || (status === 'queued' && attempts > 0));
   const canRevoke =
-    kind !== 'cancellation' &&
+    notification.kind !== 'cancellation' &&
     failureCause !== 'link_revoked' &&
     failureCause !== 'bounced';
 
@@ -124,20 +120,15 @@ export function NoticeDetails({
           <Caption>{t('notice.bouncesNotRead')}</Caption>
         )}
       {onAction && (canResend || canRevoke) && (
-        <View style={styles.actions}>
+        <Row wrap gap="xl" rowGap={0} style={styles.actions}>
           {canResend && renderAction('resend')}
           {canRevoke && renderAction('revoke')}
-        </View>
+        </Row>
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xl,
-    marginVertical: -spacing.sm,
-  },
+  actions: { marginVertical: -spacing.sm },
 });

@@ -3,14 +3,20 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Caption, Card, Column, Touchable } from '../../../components';
+import {
+  Caption,
+  Card,
+  Column,
+  Icon,
+  Touchable,
+  useOverlayTarget,
+} from '../../../components';
 import {
   DeliveryRow,
   getDelivery,
   INSTITUTION_TEXT_INSET,
 } from '../../../components/request';
-import { useReferenceText } from '../../../hooks/useReferenceText';
-import { useTheme } from '../../../themes';
+import { useReferenceText } from '../../../hooks';
 import type {
   Institution,
   Notification,
@@ -38,18 +44,16 @@ export function NoticeRow({
   calls,
 }: NoticeRowProps) {
   const { t } = useTranslation(['admin', 'request']);
-  const { colors } = useTheme();
+
   const { describeCustomers, describeNoticeCustomers } = useReferenceText();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [confirmation, setConfirmation] = useState<{
+  const { target, openOverlay, overlayProps } = useOverlayTarget<{
     action: NoticeAction;
     notification: Notification;
   }>();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { recipientEmail, institutionNote, failureCause } = notification;
   const { state } = getDelivery(notification);
   const isEditable = !request.review?.requesterDeleted;
-  const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   /** A reissue or a correction can state other references than the request does. */
   function describeSentCustomers() {
@@ -75,10 +79,8 @@ export function NoticeRow({
     institutionNote && t('request:advice.note', { note: institutionNote }),
   ].filter(Boolean);
 
-  function confirmAction(action: NoticeAction) {
-    setConfirmation({ action, notification });
-    setIsConfirming(true);
-  }
+  const confirmAction = (action: NoticeAction) =>
+    openOverlay({ action, notification });
 
   return (
     <Column gap="xs">
@@ -94,7 +96,13 @@ export function NoticeRow({
         <DeliveryRow
           institution={institution}
           notification={notification}
-          right={<Chevron size={18} color={colors.secondaryText} />}
+          right={
+            <Icon
+              icon={isExpanded ? ChevronUp : ChevronDown}
+              size={18}
+              color="secondary"
+            />
+          }
         />
       </Touchable>
       {notes.length > 0 && (
@@ -122,13 +130,12 @@ export function NoticeRow({
             />
           </Card>
         )}
-      {confirmation && (
+      {target && (
         <NoticeActionDialog
-          {...confirmation}
-          visible={isConfirming}
+          {...target}
+          {...overlayProps}
           currentNotification={notification}
           institutionName={institution.name}
-          onClose={() => setIsConfirming(false)}
         />
       )}
     </Column>

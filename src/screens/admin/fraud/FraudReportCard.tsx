@@ -13,7 +13,7 @@ import {
   Row,
   Typography,
 } from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsOnline } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import type { FraudReport } from '../../../types/api';
 import { DismissReportDialog } from './DismissReportDialog';
@@ -73,7 +73,7 @@ export function FraudReportCard({
   return (
     <Card stripe={tone} gap="md">
       <Row gap="md">
-        <IconDisc icon={ShieldAlert} tone={tone} size={40} />
+        <IconDisc icon={ShieldAlert} tone={tone} />
         <Column fill>
           <Typography variant="strong">
             {t('fraud.reportTitle', { name: institutionName })}

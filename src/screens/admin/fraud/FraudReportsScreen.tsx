@@ -1,11 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   PagedList,
-  Screen,
-  StackHeader,
+  StackScreen,
+  useOverlayTarget,
 } from '../../../components';
 import { RequestLink } from '../../../components/request';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -15,37 +14,24 @@ import { RecallSheet } from '../review/RecallSheet';
 import { DismissReportDialog } from './DismissReportDialog';
 import { FraudReportCard } from './FraudReportCard';
 
-type ReportAction = 'recall' | 'dismiss';
-
 export function FraudReportsScreen({
   navigation,
 }: RootScreenProps<'FraudReports'>) {
   const { t } = useTranslation('admin');
   const reports = useListFraudReportsInfiniteQuery();
   // The screen holds the overlays, since a card leaves the list as soon as its report is closed.
-  const [selectedReport, setSelectedReport] = useState<FraudReport>();
-  const [overlay, setOverlay] = useState<ReportAction>();
-  const closeOverlay = () => setOverlay(undefined);
-
-  function openOverlay(report: FraudReport, action: ReportAction) {
-    setSelectedReport(report);
-    setOverlay(action);
-  }
+  const recall = useOverlayTarget<FraudReport>();
+  const dismissal = useOverlayTarget<FraudReport>();
 
   return (
-    <Screen
-      scrollable={false}
-      header={
-        <StackHeader title={t('fraud.title')} onBack={navigation.goBack} />
-      }
-    >
+    <StackScreen title={t('fraud.title')} scrollable={false}>
       <PagedList
         query={reports}
         renderItem={report => (
           <FraudReportCard
             report={report}
-            onRecall={() => openOverlay(report, 'recall')}
-            onDismiss={() => openOverlay(report, 'dismiss')}
+            onRecall={() => recall.openOverlay(report)}
+            onDismiss={() => dismissal.openOverlay(report)}
           >
             <RequestLink
               requestId={report.requestId}
@@ -70,23 +56,21 @@ export function FraudReportsScreen({
           />
         }
       />
-      {selectedReport && (
-        <>
-          <RecallSheet
-            key={selectedReport.requestId}
-            requestId={selectedReport.requestId}
-            referenceCode={selectedReport.referenceCode}
-            visible={overlay === 'recall'}
-            onClose={closeOverlay}
-          />
-          <DismissReportDialog
-            key={selectedReport.id}
-            report={selectedReport}
-            visible={overlay === 'dismiss'}
-            onClose={closeOverlay}
-          />
-        </>
+      {recall.target && (
+        <RecallSheet
+          key={recall.target.requestId}
+          {...recall.overlayProps}
+          requestId={recall.target.requestId}
+          referenceCode={recall.target.referenceCode}
+        />
       )}
-    </Screen>
+      {dismissal.target && (
+        <DismissReportDialog
+          key={dismissal.target.id}
+          {...dismissal.overlayProps}
+          report={dismissal.target}
+        />
+      )}
+    </StackScreen>
   );
 }

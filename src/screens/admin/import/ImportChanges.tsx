@@ -10,6 +10,7 @@ import {
   Banner,
   Caption,
   Card,
+  Column,
   EmptyState,
   SectionTitle,
   SuccessMark,
@@ -20,7 +21,7 @@ import {
   INSTITUTION_TEXT_INSET,
   InstitutionRow,
 } from '../../../components/request';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { ImportChange, ImportResult, ImportRow } from '../../../types/api';
@@ -90,7 +91,7 @@ function ImportEntryRow({ entry, isApplied }: ImportEntryRowProps) {
   );
 
   return (
-    <View style={styles.entry}>
+    <Column gap="sm" style={styles.entry}>
       <InstitutionRow
         institution={entry}
         detail={
@@ -121,7 +122,7 @@ function ImportEntryRow({ entry, isApplied }: ImportEntryRowProps) {
           institution={{ ...entry, id: institutionId }}
         />
       )}
-    </View>
+    </Column>
   );
 }
 
@@ -137,18 +138,18 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
   const entries: ImportEntry[] = isApplied
     ? result.changes.filter(({ previousEmail }) => previousEmail)
     : listPreviewEntries(result);
-  const hasChanges = result.changes.length > 0;
+
   useAnnouncement(isApplied ? t('import.done') : undefined);
 
   const header = (
     <View style={styles.header}>
       {isApplied && (
-        <View style={styles.success}>
+        <Column gap="md" align="center" style={styles.success}>
           <SuccessMark />
           <Typography variant="heading" align="center">
             {t('import.done')}
           </Typography>
-        </View>
+        </Column>
       )}
       <Card style={styles.counts}>
         {(['createdCount', 'updatedCount', 'unchangedCount'] as const).map(
@@ -163,12 +164,13 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
         )}
       </Card>
       {!isApplied && <IgnoredContentBanner result={result} />}
-      {!isApplied && hasChanges && (
-        <Typography color="secondary">{t('import.previewHint')}</Typography>
-      )}
-      {!isApplied && !hasChanges && entries.length > 0 && (
+      {!isApplied && entries.length > 0 && (
         <Typography color="secondary">
-          {t('import.noChanges.message')}
+          {t(
+            result.changes.length > 0
+              ? 'import.previewHint'
+              : 'import.noChanges.message',
+          )}
         </Typography>
       )}
       {!isApplied && entries.length === 0 && (
@@ -200,15 +202,11 @@ export function ImportChanges({ result, isApplied }: ImportChangesProps) {
 }
 
 const styles = StyleSheet.create({
-  entry: { gap: spacing.sm, paddingTop: spacing.md },
+  entry: { paddingTop: spacing.md },
   note: { marginLeft: INSTITUTION_TEXT_INSET, marginTop: -spacing.xs },
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   header: { gap: spacing.md, paddingTop: spacing.sm },
-  success: {
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.lg,
-  },
+  success: { paddingVertical: spacing.lg },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   count: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
 });

@@ -1,7 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { Banner, Caption, Card, Typography } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
+import { Caption, Card, ErrorBanner, Typography } from '../../../components';
+import { useErrorText } from '../../../hooks';
 import { toApiError } from '../../../services/api/api-error';
 import type { RowError } from '../../../types/api';
 import { institutionCategories } from '../institutions/institution-schema';
@@ -54,9 +53,7 @@ export function ImportErrors({ error }: { error: unknown }) {
 
   return (
     <>
-      <Banner
-        icon={CircleAlert}
-        tone="danger"
+      <ErrorBanner
         message={
           repeatedColumn
             ? t('import.columnNamedTwice', { column: repeatedColumn })

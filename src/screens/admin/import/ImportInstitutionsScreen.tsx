@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   FieldMessage,
-  Screen,
-  Skeleton,
-  SkeletonGroup,
-  StackHeader,
+  SkeletonCards,
+  StackScreen,
   useToast,
 } from '../../../components';
-import { useServerCall } from '../../../hooks/useServerCall';
-import { useServices } from '../../../hooks/useServices';
+import { useServerCall, useServices } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useImportInstitutionsMutation } from '../../../redux/api';
@@ -21,7 +18,6 @@ import {
   toApiError,
 } from '../../../services/api/api-error';
 import type { PickedFile } from '../../../services/pickers/types';
-import { radii } from '../../../themes';
 import type { ImportResult } from '../../../types/api';
 import { ImportChanges } from './ImportChanges';
 import { ImportErrors } from './ImportErrors';
@@ -118,11 +114,7 @@ export function ImportInstitutionsScreen({
       );
     }
     if (preview.isLoading) {
-      return (
-        <SkeletonGroup>
-          <Skeleton height={78} radius={radii.card} />
-        </SkeletonGroup>
-      );
+      return <SkeletonCards heights={[78]} />;
     }
     return preview.error ? (
       <ImportErrors error={preview.error} />
@@ -169,18 +161,14 @@ export function ImportInstitutionsScreen({
   }
 
   return (
-    <Screen
+    <StackScreen
+      title={file?.name ?? t('import.title')}
       scrollable={!result}
       isLocked={importCall.isRunning}
-      header={
-        <StackHeader
-          title={file?.name ?? t('import.title')}
-          onBack={navigation.goBack}
-        />
-      }
+
       footer={renderFooter()}
     >
       {renderContent()}
-    </Screen>
+    </StackScreen>
   );
 }

@@ -3,13 +3,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  ConfirmDialog,
-  FieldMessage,
-  useToast,
-} from '../../../components';
-import { useServerCall } from '../../../hooks/useServerCall';
+import { ConfirmDialog, SubmitButton, useToast } from '../../../components';
+import { useServerCall } from '../../../hooks';
 import { useUpdateInstitutionMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
 import type { AdminInstitution } from '../../../types/api';
@@ -36,7 +31,6 @@ export function ActivationButton({
   reactivation,
 }: ActivationButtonProps) {
   const { t } = useTranslation('admin');
-  const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [updateInstitution] = useUpdateInstitutionMutation();
 
@@ -46,12 +40,12 @@ export function ActivationButton({
 
   return (
     <View style={styles.section}>
-      <FieldMessage message={reactivation.errorText} />
-      <Button
+      <SubmitButton
+        call={reactivation}
         variant="secondary"
         icon={active ? CircleOff : RotateCcw}
         label={t(active ? 'activation.deactivate' : 'activation.reactivate')}
-        loading={reactivation.isRunning}
+
         onPress={() =>
           active
             ? setIsConfirming(true)
@@ -66,11 +60,11 @@ export function ActivationButton({
         tone="danger"
         title={t('activation.title', { name })}
         message={t('activation.message')}
-        isDestructive
+
         confirmLabel={t('activation.deactivate')}
         onConfirm={() => updateInstitution({ id, active: false })}
         isApplied={!active}
-        onSuccess={() => showToast(t('activation.deactivated', { name }))}
+        successMessage={t('activation.deactivated', { name })}
         onClose={() => setIsConfirming(false)}
       />
     </View>

@@ -7,27 +7,22 @@ import {
   FieldMessage,
   FormTextField,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
-import type { FieldErrorCode } from '../../../types/api';
 import {
   institutionCategories,
   MAX_KEYWORD_COUNT,
   MAX_KEYWORD_LENGTH,
   MAX_REFERENCE_LABEL_LENGTH,
 } from './institution-schema';
-import { useInstitutionForm } from './useInstitutionForm';
+import type { useInstitutionForm } from './useInstitutionForm';
 
 export function InstitutionFields({
   form,
   saveInstitution,
 }: ReturnType<typeof useInstitutionForm>) {
   const { t } = useTranslation(['admin', 'request']);
-  const { getFieldErrorText } = useErrorText();
+
   const { control, setFocus } = form;
   const category = useController({ control, name: 'category' });
-  const createTranslator =
-    (textsByCode: Partial<Record<string, string>>) => (code: string) =>
-      textsByCode[code] ?? getFieldErrorText(code as FieldErrorCode);
 
   return (
     <Column gap="lg">
@@ -35,10 +30,10 @@ export function InstitutionFields({
         control={control}
         name="name"
         label={t('form.name')}
-        translateError={createTranslator({
+        errorTexts={{
           required: t('form.nameRequired'),
           duplicate: t('form.nameDuplicate'),
-        })}
+        }}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -62,7 +57,10 @@ export function InstitutionFields({
         name="email"
         label={t('form.email')}
         hint={t('form.emailHint')}
-        translateError={() => t('form.emailInvalid')}
+        errorTexts={{
+          required: t('form.emailInvalid'),
+          invalid: t('form.emailInvalid'),
+        }}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -77,7 +75,7 @@ export function InstitutionFields({
         label={t('form.referenceLabel')}
         hint={t('form.referenceLabelHint')}
         characterLimit={MAX_REFERENCE_LABEL_LENGTH}
-        translateError={createTranslator({})}
+
         autoComplete="off"
         returnKeyType="next"
         onSubmitEditing={() => setFocus('keywords')}
@@ -88,10 +86,10 @@ export function InstitutionFields({
         optional
         label={t('form.keywords')}
         hint={t('form.keywordsHint')}
-        translateError={createTranslator({
+        errorTexts={{
           too_many: t('form.keywordsTooMany', { limit: MAX_KEYWORD_COUNT }),
           too_long: t('form.keywordTooLong', { limit: MAX_KEYWORD_LENGTH }),
-        })}
+        }}
         autoCapitalize="none"
         autoComplete="off"
         returnKeyType="done"

@@ -3,23 +3,17 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Banner,
-  Button,
   DiscardGuard,
-  ErrorState,
-  FieldMessage,
-  Screen,
-  Skeleton,
-  SkeletonGroup,
-  StackHeader,
+  QueryPlaceholder,
+  SkeletonCards,
+  StackScreen,
+  SubmitButton,
   useToast,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
 import type { RootScreenProps } from '../../../navigation/types';
 import { noticeApi, useGetInstitutionQuery } from '../../../redux/api';
-import { radii, spacing } from '../../../themes';
 import type { AdminInstitution } from '../../../types/api';
 import { ActivationButton, useReactivation } from './ActivationButton';
 import { InstitutionFields } from './InstitutionFields';
@@ -29,14 +23,16 @@ import {
 } from './RevokeNoticesDialog';
 import { useInstitutionForm } from './useInstitutionForm';
 
-/** Adds an institution when `institution` is undefined. */
+interface InstitutionEditorProps {
+  /** Undefined to add an institution. */
+  institution?: AdminInstitution;
+  initialName?: string;
+}
+
 function InstitutionEditor({
   institution,
   initialName,
-}: {
-  institution?: AdminInstitution;
-  initialName?: string;
-}) {
+}: InstitutionEditorProps) {
   const { t } = useTranslation(['admin', 'common']);
   const navigation = useNavigation();
   const showToast = useToast();
@@ -65,7 +61,7 @@ function InstitutionEditor({
     finishSaving,
     initialName,
   );
-  const { isDirty, isSaving, isUnconfirmed, errorText, saveInstitution } =
+  const { isDirty, isRunning, isUnconfirmed, saveInstitution } =
     institutionForm;
 
   // goBack runs after the render in which `isFinished` disables DiscardGuard, which would otherwise block it.
@@ -76,23 +72,15 @@ function InstitutionEditor({
   }, [isFinished, navigation]);
 
   return (
-    <Screen
-      isLocked={isSaving || reactivation.isRunning}
-      header={
-        <StackHeader
-          title={t(institution ? 'form.editTitle' : 'form.addTitle')}
-          onBack={navigation.goBack}
-        />
-      }
+    <StackScreen
+      title={t(institution ? 'form.editTitle' : 'form.addTitle')}
+      isLocked={isRunning || reactivation.isRunning}
       footer={
-        <>
-          <FieldMessage message={errorText} />
-          <Button
-            label={t('common:actions.save')}
-            loading={isSaving}
-            onPress={saveInstitution}
-          />
-        </>
+        <SubmitButton
+          call={institutionForm}
+          label={t('common:actions.save')}
+          onPress={saveInstitution}
+        />
       }
     >
       {institution?.active === false && (
@@ -122,51 +110,31 @@ function InstitutionEditor({
           onClose={() => setIsFinished(true)}
         />
       )}
-    </Screen>
+    </StackScreen>
   );
 }
 
 export function InstitutionFormScreen({
-  navigation,
   route,
 }: RootScreenProps<'InstitutionForm'>) {
   const { t } = useTranslation('admin');
-  const { getErrorText } = useErrorText();
-  const institutionId = route.params?.institutionId;
-  const {
-    currentData: institution,
-    error,
-    refetch,
-  } = useGetInstitutionQuery(institutionId ?? skipToken);
+  const { institutionId, initialName } = route.params ?? {};
+  const query = useGetInstitutionQuery(institutionId ?? skipToken);
 
-  if (institution || !institutionId) {
+  if (institutionId && !query.currentData) {
     return (
-      <InstitutionEditor
-        key={institutionId}
-        institution={institution}
-        initialName={route.params?.initialName}
-      />
+      <StackScreen title={t('form.editTitle')}>
+        <QueryPlaceholder query={query}>
+          <SkeletonCards heights={[76, 112, 76, 76]} />
+        </QueryPlaceholder>
+      </StackScreen>
     );
   }
   return (
-    <Screen
-      header={
-        <StackHeader title={t('form.editTitle')} onBack={navigation.goBack} />
-      }
-    >
-      {error ? (
-        <ErrorState message={getErrorText(error)} onRetry={refetch} />
-      ) : (
-        <SkeletonGroup style={styles.skeleton}>
-          {[76, 112, 76, 76].map((height, index) => (
-            <Skeleton key={index} height={height} radius={radii.input} />
-          ))}
-        </SkeletonGroup>
-      )}
-    </Screen>
+    <InstitutionEditor
+      key={institutionId}
+      institution={query.currentData}
+      initialName={initialName}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg },
-});

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,11 +5,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Badge,
   Button,
   ButtonRow,
+  Chevron,
   DebouncedSearchField,
   EmptyState,
   PagedList,
@@ -22,14 +21,13 @@ import { DeactivatedBadge, InstitutionRow } from '../../../components/request';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useTabBarInset } from '../../../navigation/useTabBarInset';
 import { useListAdminInstitutionsInfiniteQuery } from '../../../redux/api';
-import { spacing, useTheme } from '../../../themes';
 import type { AdminInstitution } from '../../../types/api';
 
 export function InstitutionsScreen({
   navigation,
 }: TabScreenProps<'Institutions'>) {
   const { t } = useTranslation(['admin', 'request']);
-  const { colors } = useTheme();
+
   const paddingBottom = useTabBarInset();
   const [query, setQuery] = useState<string>();
   const institutions = useListAdminInstitutionsInfiniteQuery({ query });
@@ -67,7 +65,7 @@ export function InstitutionsScreen({
               ) : null}
             </>
           }
-          right={<ChevronRight size={18} color={colors.secondaryText} />}
+          right={<Chevron />}
         />
       </Touchable>
     );
@@ -85,7 +83,6 @@ export function InstitutionsScreen({
           <DebouncedSearchField
             label={t('institutions.search')}
             onQueryChange={setQuery}
-            style={styles.search}
           />
         </>
       }
@@ -126,7 +123,3 @@ export function InstitutionsScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
-});

@@ -16,6 +16,8 @@ import {
 } from '../../../redux/api';
 import type { AdminInstitution, NoticeCount } from '../../../types/api';
 
+type NoticeRecipient = Pick<AdminInstitution, 'id' | 'name' | 'email'>;
+
 /** Shown for as long as a working link is at one of the institution's earlier email addresses. */
 export function MisdirectedNoticesBanner({
   institution,
@@ -55,8 +57,6 @@ export function MisdirectedNoticesBanner({
     </>
   );
 }
-
-export type NoticeRecipient = Pick<AdminInstitution, 'id' | 'name' | 'email'>;
 
 interface RevokeNoticesDialogProps {
   visible: boolean;

@@ -1,3 +1,4 @@
+import { z } from 'zod/v3';
 import type { InstitutionCategory } from '../../../types/api';
 import {
   createLineSchema,
@@ -6,8 +7,6 @@ import {
   nameSchema,
 } from '../../../utils/schemas';
 import { foldCase, normalizeName } from '../../../utils/text';
-
-import { z } from 'zod/v3';
 
 export const MAX_REFERENCE_LABEL_LENGTH = 40;
 export const MAX_KEYWORD_COUNT = 10;

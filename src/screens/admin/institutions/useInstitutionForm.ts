@@ -2,7 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useServerCall } from '../../../hooks/useServerCall';
+import { useServerCall } from '../../../hooks';
 import {
   institutionApi,
   useCreateInstitutionMutation,
@@ -131,7 +131,7 @@ export function useInstitutionForm(
   return {
     form,
     isDirty,
-    isSaving: isRunning,
+    isRunning,
     isUnconfirmed,
     errorText: hasFieldError ? undefined : errorText,
     saveInstitution: () => submitForm(),

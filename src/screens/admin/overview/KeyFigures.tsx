@@ -1,10 +1,15 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Caption, Card, Row, Typography } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  Caption,
+  Card,
+  Row,
+  Typography,
+  useWrappingStyle,
+} from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { roundDuration } from '../../../i18n/formatters';
-import { spacing } from '../../../themes';
 import type { Overview } from '../../../types/api';
 import { computePercent } from './percent';
 
@@ -21,7 +26,7 @@ interface Figure {
 export function KeyFigures({ overview }: { overview: Overview }) {
   const { t } = useTranslation('overview');
   const { formatDuration, formatLongDuration, formatNumber } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const tileStyle = useWrappingStyle(MIN_TILE_WIDTH);
   const { approvedCount, rejectedCount, confirmedCount, noticeCount } =
     overview;
 
@@ -88,9 +93,9 @@ export function KeyFigures({ overview }: { overview: Overview }) {
           accessible
           role="group"
           aria-label={spokenText ?? `${label}: ${value}, ${detail}`}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+          style={tileStyle}
         >
-          <Card style={styles.card}>
+          <Card compact style={styles.card}>
             <Typography variant="title" role="none">
               {value}
             </Typography>
@@ -104,6 +109,5 @@ export function KeyFigures({ overview }: { overview: Overview }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexShrink: 1 },
-  card: { flexGrow: 1, padding: spacing.md },
+  card: { flexGrow: 1 },
 });

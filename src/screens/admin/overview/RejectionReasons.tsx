@@ -4,13 +4,10 @@ import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { Row, SectionTitle, Typography } from '../../../components';
 import { useFormatters } from '../../../i18n';
-import { spacing, useTheme } from '../../../themes';
+import { radii, useTheme } from '../../../themes';
 import type { ReasonCount } from '../../../types/api';
-
-const BAR_HEIGHT = 8;
 
 const reasonAppearances = {
   invalid_document: { icon: FileX, tint: 'indigo' },
@@ -36,51 +33,40 @@ export function RejectionReasons({ reasons }: { reasons: ReasonCount[] }) {
   return (
     <>
       <SectionTitle title={t('reasons.title')} />
-      <Row aria-hidden gap={3} align="stretch">
+      <Row aria-hidden gap={3}>
         {reasons.map(({ reason, rejectedCount }) => (
-          <View key={reason} style={[styles.segment, { flex: rejectedCount }]}>
-            <Svg width="100%" height={BAR_HEIGHT}>
-              <Rect
-                width="100%"
-                height={BAR_HEIGHT}
-                rx={BAR_HEIGHT / 2}
-                fill={tints[reasonAppearances[reason].tint].text}
-              />
-            </Svg>
-          </View>
+          <View
+            key={reason}
+            style={[
+              styles.segment,
+              {
+                flex: rejectedCount,
+                backgroundColor: tints[reasonAppearances[reason].tint].text,
+              },
+            ]}
+          />
         ))}
       </Row>
-      <View style={styles.legend}>
+      <Row wrap gap="md" rowGap="sm">
         {reasons.map(({ reason, rejectedCount }) => {
           const { icon: Icon, tint } = reasonAppearances[reason];
           const color = tints[tint].text;
           return (
-            <View key={reason} style={styles.entry}>
+            <Row key={reason} gap={6} style={styles.entry}>
               <Icon size={16} color={color} />
               <Typography variant="label" style={[styles.label, { color }]}>
                 {`${t(`reasons.${reason}`)} ${formatNumber(rejectedCount)}`}
               </Typography>
-            </View>
+            </Row>
           );
         })}
-      </View>
+      </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  segment: { minWidth: BAR_HEIGHT },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-    rowGap: spacing.sm,
-  },
-  entry: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-  },
+  segment: { height: 8, minWidth: 8, borderRadius: radii.full },
+  entry: { maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

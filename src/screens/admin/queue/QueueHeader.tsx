@@ -4,13 +4,11 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, TabHeader } from '../../../components';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useSignedInUser } from '../../../hooks/useSession';
+import { useCurrentTime, useSignedInUser } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useGetQueueCountsQuery } from '../../../redux/api';
 import { spacing } from '../../../themes';
-import type { QueueStatus } from './queue-tabs';
-import { QueueTabBar } from './QueueTabBar';
+import { QueueTabBar, type QueueStatus } from './QueueTabBar';
 
 interface QueueHeaderProps {
   selectedStatus: QueueStatus | undefined;

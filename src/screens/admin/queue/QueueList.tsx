@@ -11,8 +11,7 @@ import {
   useToast,
 } from '../../../components';
 import { statusAppearances } from '../../../components/request';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useCurrentTime, useIsOnline } from '../../../hooks';
 import { useTabBarInset } from '../../../navigation/useTabBarInset';
 import {
   pruneQueueTab,
@@ -22,9 +21,9 @@ import {
 import { useAppDispatch } from '../../../redux/hooks';
 import { spacing } from '../../../themes';
 import { useClaimNext } from '../review/useClaimNext';
-import type { QueueStatus } from './queue-tabs';
 import { QueueAlerts } from './QueueAlerts';
 import { QueueRow } from './QueueRow';
+import type { QueueStatus } from './QueueTabBar';
 
 /** Stays while the list has rows, even if colleagues have taken them all, so that no row moves. */
 function ReviewNextButton({ isListEmpty }: { isListEmpty: boolean }) {

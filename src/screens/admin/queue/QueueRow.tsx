@@ -7,7 +7,8 @@ import {
   Avatar,
   Badge,
   Caption,
-  Touchable,
+  Column,
+  TouchableRow,
   Typography,
 } from '../../../components';
 import {
@@ -16,11 +17,11 @@ import {
   statusAppearances,
   type LabelledBadge,
 } from '../../../components/request';
-import { useSignedInUser } from '../../../hooks/useSession';
+import { useSignedInUser } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { spacing } from '../../../themes';
 import type { QueueItem } from '../../../types/api';
-import type { QueueStatus } from './queue-tabs';
+import type { QueueStatus } from './QueueTabBar';
 import { getWaitingTime } from './waiting-time';
 
 /** Above this font scale the row has no avatar, and its badge gets a line of its own. */
@@ -125,7 +126,8 @@ export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
   }
 
   return (
-    <Touchable
+    <TouchableRow
+      gap="md"
       role="button"
       aria-label={labelParts.join(', ')}
       onPress={() =>
@@ -134,12 +136,12 @@ export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
       style={styles.row}
     >
       {isCompact && <Avatar name={requesterName} size={40} isTinted />}
-      <View style={styles.fill}>
+      <Column fill>
         <View style={isCompact && styles.titleLine}>
           <Typography
             variant="medium"
             numberOfLines={isCompact ? 1 : 2}
-            style={isCompact && styles.fill}
+            fill={isCompact}
           >
             {requesterName}
           </Typography>
@@ -149,21 +151,15 @@ export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
           <Typography variant="caption">{identityParts.join(' · ')}</Typography>
         )}
         <Caption>{summaryParts.join(' · ')}</Caption>
-      </View>
-    </Touchable>
+      </Column>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 9,
-  },
-  fill: { flex: 1 },
+  row: { paddingVertical: 9 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   state: { minHeight: 24, maxWidth: '55%' },
-  // With the line height and padding of a badge, the row is as high with either.
+  // These match a Badge, so the row keeps its height when one replaces the duration.
   duration: { lineHeight: 16, paddingVertical: spacing.xs },
 });

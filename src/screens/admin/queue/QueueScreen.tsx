@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../../components';
-import { queueStatuses, type QueueStatus } from './queue-tabs';
+import { queueStatuses, type QueueStatus } from './QueueTabBar';
 import { QueueHeader } from './QueueHeader';
 import { QueueList } from './QueueList';
 

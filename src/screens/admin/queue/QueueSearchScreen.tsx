@@ -3,44 +3,32 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   DebouncedSearchField,
   EmptyState,
   PagedList,
-  Screen,
-  StackHeader,
+  StackScreen,
 } from '../../../components';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import type { RootScreenProps } from '../../../navigation/types';
+import { useCurrentTime } from '../../../hooks';
 import { useListQueueInfiniteQuery } from '../../../redux/api';
-import { spacing } from '../../../themes';
 import { QueueRow } from './QueueRow';
 
-export function QueueSearchScreen({
-  navigation,
-}: RootScreenProps<'QueueSearch'>) {
+export function QueueSearchScreen() {
   const { t } = useTranslation('admin');
   const currentTime = useCurrentTime();
   const [query, setQuery] = useState<string>();
   const results = useListQueueInfiniteQuery(query ? { query } : skipToken);
 
   return (
-    <Screen
+    <StackScreen
+      title={t('queue.searchTitle')}
       scrollable={!query}
       header={
-        <>
-          <StackHeader
-            title={t('queue.searchTitle')}
-            onBack={navigation.goBack}
-          />
-          <DebouncedSearchField
-            autoFocus
-            label={t('queue.search')}
-            onQueryChange={setQuery}
-            style={styles.search}
-          />
-        </>
+        <DebouncedSearchField
+          autoFocus
+          label={t('queue.search')}
+          onQueryChange={setQuery}
+        />
       }
     >
       {query ? (
@@ -68,10 +56,6 @@ export function QueueSearchScreen({
           message={t('queue.noQuery.message')}
         />
       )}
-    </Screen>
+    </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
-});

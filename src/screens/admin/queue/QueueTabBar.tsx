@@ -5,13 +5,20 @@ import { useFormatters } from '../../../i18n';
 import { getTabListProps, getTabRole } from '../../../navigation/tab-roles';
 import { radii, spacing, useTheme } from '../../../themes';
 import type { QueueCounts } from '../../../types/api';
-import {
-  countKeysByStatus,
-  queueStatuses,
-  type QueueStatus,
-} from './queue-tabs';
 
 const MAX_FONT_SCALE = 1.2;
+
+const countKeysByStatus = {
+  pending: 'pending',
+  in_review: 'inReview',
+  approved: 'approved',
+  rejected: 'rejected',
+} as const;
+
+/** A status that has a tab. It is also the tab's route name. */
+export type QueueStatus = keyof typeof countKeysByStatus;
+
+export const queueStatuses = Object.keys(countKeysByStatus) as QueueStatus[];
 
 interface QueueTabBarProps {
   counts: QueueCounts | undefined;

@@ -1,13 +1,55 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Caption, Card, Row, Typography } from '../../../components';
-import { useAddressText } from '../../../hooks/useAddressText';
+import { StyleSheet, View } from 'react-native';
+import {
+  Caption,
+  Card,
+  Row,
+  Typography,
+  useWrappingStyle,
+} from '../../../components';
+import { useAddressText } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { fonts, spacing } from '../../../themes';
+import { fonts } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
-import { markChangedLines, markRemovedLines } from './request-changes';
+import { listChangedLines, listRemovedLines } from './request-changes';
 
 const MIN_COLUMN_WIDTH = 150;
+
+interface AddressCardProps {
+  caption: string;
+  lines: string[];
+  markedLines: string[];
+  mark: 'removedLine' | 'changedLine';
+}
+
+function AddressCard({ caption, lines, markedLines, mark }: AddressCardProps) {
+  const { t } = useTranslation('admin');
+  const columnStyle = useWrappingStyle(MIN_COLUMN_WIDTH);
+  const spokenLines = lines.map(text =>
+    markedLines.includes(text) ? t(`review.${mark}`, { text }) : text,
+  );
+
+  return (
+    <Card compact style={columnStyle}>
+      <View
+        accessible
+        role="group"
+        aria-label={[caption, ...spokenLines].join('. ')}
+      >
+        <Caption>{caption}</Caption>
+        {lines.map((text, index) => (
+          <Typography
+            key={index}
+            color={mark === 'removedLine' ? 'secondary' : 'primary'}
+            style={markedLines.includes(text) && styles[mark]}
+          >
+            {text}
+          </Typography>
+        ))}
+      </View>
+    </Card>
+  );
+}
 
 /**
  * Both addresses side by side, or stacked when a narrow phone or large text leaves too little room.
@@ -15,75 +57,34 @@ const MIN_COLUMN_WIDTH = 150;
  */
 export function AddressComparison({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
-  const { fontScale } = useWindowDimensions();
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
-  const currentTexts = listAddressLines(request.currentAddress);
-  const newTexts = listAddressLines(request.newAddress);
-  const currentLines = markRemovedLines(currentTexts, newTexts);
-  const newLines = markChangedLines(currentTexts, newTexts);
-  const newCaption = t(
-    request.endDate ? 'review.temporaryAddress' : 'review.newAddress',
-    {
-      date: formatDate(request.effectiveDate),
-      endDate: request.endDate && formatDate(request.endDate),
-    },
-  );
-  const columnStyle = [
-    styles.column,
-    { flexBasis: MIN_COLUMN_WIDTH * fontScale },
-  ];
+  const { effectiveDate, endDate } = request;
+  const currentLines = listAddressLines(request.currentAddress);
+  const newLines = listAddressLines(request.newAddress);
 
   return (
     <Row wrap gap="sm" align="stretch">
-      <Card style={columnStyle}>
-        <View
-          accessible
-          role="group"
-          aria-label={[
-            t('review.currentAddress'),
-            ...currentLines.map(({ text, isRemoved }) =>
-              isRemoved ? t('review.removedLine', { text }) : text,
-            ),
-          ].join('. ')}
-        >
-          <Caption>{t('review.currentAddress')}</Caption>
-          {currentLines.map(({ text, isRemoved }, index) => (
-            <Typography
-              key={index}
-              color="secondary"
-              style={isRemoved && styles.removedLine}
-            >
-              {text}
-            </Typography>
-          ))}
-        </View>
-      </Card>
-      <Card style={columnStyle}>
-        <View
-          accessible
-          role="group"
-          aria-label={[
-            newCaption,
-            ...newLines.map(({ text, isChanged }) =>
-              isChanged ? t('review.changedLine', { text }) : text,
-            ),
-          ].join('. ')}
-        >
-          <Caption>{newCaption}</Caption>
-          {newLines.map(({ text, isChanged }, index) => (
-            <Typography key={index} style={isChanged && styles.changedLine}>
-              {text}
-            </Typography>
-          ))}
-        </View>
-      </Card>
+      <AddressCard
+        caption={t('review.currentAddress')}
+        lines={currentLines}
+        markedLines={listRemovedLines(currentLines, newLines)}
+        mark="removedLine"
+      />
+      <AddressCard
+        caption={t(endDate ? 'review.temporaryAddress' : 'review.newAddress', {
+          date: formatDate(effectiveDate),
+          endDate: endDate && formatDate(endDate),
+        })}
+        lines={newLines}
+        markedLines={listChangedLines(currentLines, newLines)}
+        mark="changedLine"
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1, padding: spacing.md },
   removedLine: { textDecorationLine: 'line-through' },
   changedLine: { fontFamily: fonts.bold },
 });

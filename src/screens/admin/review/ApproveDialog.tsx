@@ -8,11 +8,11 @@ import {
   ConfirmDialog,
   FieldMessage,
 } from '../../../components';
-import { usePeopleText } from '../../../hooks/usePeopleText';
+import { usePeopleText } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useApproveRequestMutation } from '../../../redux/api';
 import { spacing } from '../../../themes';
-import type { RequestDetail } from '../../../types/api';
+import type { Institution, RequestDetail } from '../../../types/api';
 import { formatStreet } from '../../../utils/address-format';
 import { joinIsolated } from '../../../utils/bidi';
 import {
@@ -45,13 +45,6 @@ export function ApproveDialog({
   const canAttach = attachmentState === 'available';
   const attachDocuments = isAttachChecked && canAttach;
   const institutions = listCurrentInstitutions(request);
-  const deactivatedNames = institutions
-    .filter(({ active }) => !active)
-    .map(({ name }) => name);
-  const repeatedNames = institutions
-    .filter(({ id }) => request.review?.repeatedInstitutionIds?.includes(id))
-    .map(({ name }) => name);
-
   const { requesterName, endDate, unlistedInstitutionNames = [] } = request;
   const memberNames = listMemberNames(request);
   const messageValues = {
@@ -62,6 +55,20 @@ export function ApproveDialog({
       endDate: endDate && formatDate(endDate),
     }),
   };
+
+  function renderWarning(
+    key: 'deactivated' | 'repeated',
+    isAffected: (institution: Institution) => boolean | undefined,
+  ) {
+    const names = institutions.filter(isAffected).map(({ name }) => name);
+    const message = t(`approve.${key}`, {
+      count: names.length,
+      names: joinIsolated(names),
+    });
+    return (
+      names.length > 0 && <FieldMessage tone="warning" message={message} />
+    );
+  }
 
   function closeDialog() {
     setIsAttachChecked(false);
@@ -92,23 +99,9 @@ export function ApproveDialog({
         messageValues,
       )}
     >
-      {deactivatedNames.length > 0 && (
-        <FieldMessage
-          tone="warning"
-          message={t('approve.deactivated', {
-            count: deactivatedNames.length,
-            names: joinIsolated(deactivatedNames),
-          })}
-        />
-      )}
-      {repeatedNames.length > 0 && (
-        <FieldMessage
-          tone="warning"
-          message={t('approve.repeated', {
-            count: repeatedNames.length,
-            names: joinIsolated(repeatedNames),
-          })}
-        />
+      {renderWarning('deactivated', ({ active }) => !active)}
+      {renderWarning('repeated', ({ id }) =>
+        request.review?.repeatedInstitutionIds?.includes(id),
       )}
       {unlistedInstitutionNames.length > 0 && (
         <FieldMessage

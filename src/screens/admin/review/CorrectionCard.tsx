@@ -1,11 +1,16 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextStyle } from 'react-native';
-import { Caption, Card, Touchable, Typography } from '../../../components';
-import { useAddressText } from '../../../hooks/useAddressText';
+import { StyleSheet, View } from 'react-native';
+import {
+  Caption,
+  Card,
+  Chevron,
+  TouchableRow,
+  Typography,
+} from '../../../components';
+import { useAddressText } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { fonts, sizes, spacing, useTheme } from '../../../themes';
+import { fonts, spacing } from '../../../themes';
 import type { Request } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { listMemberNames } from '../../../utils/request';
@@ -23,17 +28,13 @@ const fields = [
 interface ValuePartsProps {
   parts: string[];
   otherParts: string[];
-  /** Applied to each of `parts` that `otherParts` lacks. */
-  changedStyle: TextStyle;
-  color: 'primary' | 'secondary';
+  /** The style of each of `parts` that `otherParts` lacks. */
+  mark: 'removedPart' | 'addedPart';
 }
 
-function ValueParts({
-  parts,
-  otherParts,
-  changedStyle,
-  color,
-}: ValuePartsProps) {
+function ValueParts({ parts, otherParts, mark }: ValuePartsProps) {
+  const color = mark === 'removedPart' ? 'secondary' : 'primary';
+
   return (
     <Typography color={color}>
       {parts.map((part, index) => (
@@ -41,7 +42,7 @@ function ValueParts({
           {index > 0 && ', '}
           <Typography
             color={color}
-            style={!otherParts.includes(part) && changedStyle}
+            style={!otherParts.includes(part) && styles[mark]}
           >
             {joinIsolated([part])}
           </Typography>
@@ -62,10 +63,10 @@ export function CorrectionCard({
   correctedRequest,
 }: CorrectionCardProps) {
   const { t } = useTranslation('admin');
-  const { colors } = useTheme();
+
   const { formatDate } = useFormatters();
   const { listAddressLines } = useAddressText();
-  const { showLinkedRequest } = useLinkedRequest();
+  const showLinkedRequest = useLinkedRequest();
 
   /** The country is the last line, and is shown only if the correction changes it. */
   function listLines(source: Request, field: 'newAddress' | 'currentAddress') {
@@ -101,17 +102,17 @@ export function CorrectionCard({
 
   return (
     <Card stripe="info" style={styles.card}>
-      <Touchable
+      <TouchableRow
         role="button"
         aria-label={title}
         onPress={() => showLinkedRequest(correctedRequest.id)}
         style={styles.link}
       >
-        <Typography variant="strong" style={styles.title}>
+        <Typography fill variant="strong">
           {title}
         </Typography>
-        <ChevronRight size={18} color={colors.secondaryText} />
-      </Touchable>
+        <Chevron />
+      </TouchableRow>
       {changedFields.map(field => (
         <View
           key={field}
@@ -127,14 +128,12 @@ export function CorrectionCard({
           <ValueParts
             parts={previousValues[field]}
             otherParts={values[field]}
-            changedStyle={styles.removedPart}
-            color="secondary"
+            mark="removedPart"
           />
           <ValueParts
             parts={values[field]}
             otherParts={previousValues[field]}
-            changedStyle={styles.addedPart}
-            color="primary"
+            mark="addedPart"
           />
         </View>
       ))}
@@ -144,13 +143,7 @@ export function CorrectionCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.xs },
-  link: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: -spacing.sm,
-  },
-  title: { flex: 1 },
+  link: { marginBottom: -spacing.sm },
   removedPart: { textDecorationLine: 'line-through' },
   addedPart: { fontFamily: fonts.bold },
 });

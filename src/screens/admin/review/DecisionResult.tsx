@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
   IconDisc,
-  Screen,
-  StackHeader,
+  StackScreen,
   SuccessMark,
   Typography,
 } from '../../../components';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../../hooks';
 import { spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { NextRequestButton } from './NextRequestButton';
@@ -19,16 +17,14 @@ import { ReviewInstitutions } from './ReviewInstitutions';
 /** Confirms the admin's decision. After an approval it follows each email's delivery. */
 export function DecisionResult({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
-  const navigation = useNavigation();
+
   const decision = request.status === 'approved' ? 'approved' : 'rejected';
   const title = t(`result.${decision}.title`);
   useAnnouncement(title);
 
   return (
-    <Screen
-      header={
-        <StackHeader title={request.referenceCode} onBack={navigation.goBack} />
-      }
+    <StackScreen
+      title={request.referenceCode}
       footer={<NextRequestButton />}
       contentStyle={styles.content}
     >
@@ -52,7 +48,7 @@ export function DecisionResult({ request }: { request: RequestDetail }) {
           <Typography>{request.adminNote}</Typography>
         </Card>
       )}
-    </Screen>
+    </StackScreen>
   );
 }
 

@@ -79,23 +79,16 @@ export function NextRequestButton() {
   const [countsAtLastClaim, setCountsAtLastClaim] = useState<QueueCounts>();
   const openRequest = (requestId: string) =>
     navigation.replace('ReviewRequest', { requestId });
-  const {
-    claimNext,
-    isRunning,
-    isSuccess,
-    isUnresolved,
-    wasQueueEmpty,
-    errorText,
-  } = useClaimNext({ onClaimed: openRequest });
+  const claim = useClaimNext({ onClaimed: openRequest });
   // `counts.pending` includes the admin's own request, which they cannot claim,
   // so a `queue_empty` error overrides it until `counts` changes.
   const isQueueEmpty =
-    (wasQueueEmpty && counts === countsAtLastClaim) ||
-    (counts?.pending === 0 && !isUnresolved && !isSuccess);
+    (claim.wasQueueEmpty && counts === countsAtLastClaim) ||
+    (counts?.pending === 0 && !claim.isUnresolved && !claim.isSuccess);
 
   function handlePress() {
     setCountsAtLastClaim(counts);
-    return claimNext();
+    return claim.claimNext();
   }
 
   if (isQueueEmpty) {
@@ -111,7 +104,7 @@ export function NextRequestButton() {
   }
   return (
     <>
-      <FieldMessage message={errorText} />
+      <FieldMessage message={claim.errorText} />
       {counts && counts.pending > 0 && (
         <Caption align="center">
           {t('next.pendingCount', { count: counts.pending })}
@@ -120,7 +113,7 @@ export function NextRequestButton() {
       <Button
         icon={ArrowRight}
         label={t('next.action')}
-        loading={isRunning}
+        loading={claim.isRunning}
         onPress={handlePress}
       />
     </>

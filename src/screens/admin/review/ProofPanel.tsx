@@ -5,17 +5,15 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  Image,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Caption,
   Card,
+  Column,
+  Icon,
   IconButton,
+  Row,
+  Spinner,
   Touchable,
   Typography,
 } from '../../../components';
@@ -26,8 +24,7 @@ import {
   useExcerptDescription,
   type ProofFinding,
 } from '../../../components/request';
-import { useDocumentFile } from '../../../hooks/useDocumentFile';
-import { useImageSize } from '../../../hooks/useImageSize';
+import { useDocumentFile, useImageSize } from '../../../hooks';
 import { radii, spacing, useTheme } from '../../../themes';
 import type { Document, ProofCheck, RequestDetail } from '../../../types/api';
 import { listMemberNames } from '../../../utils/request';
@@ -36,7 +33,6 @@ import { findInitialDocumentIndex } from './request-changes';
 /** Fills its parent's width from the top of the page, where a bill has its name and address. */
 function ProofPreview({ document }: { document: Document }) {
   const { t } = useTranslation('admin');
-  const { colors } = useTheme();
   const { uri, error } = useDocumentFile(document, 'preview');
   const { size, isUnreadable } = useImageSize(uri);
 
@@ -50,16 +46,22 @@ function ProofPreview({ document }: { document: Document }) {
     );
   }
   return (
-    <View style={styles.placeholder}>
+    <Column
+      fill
+      gap="sm"
+      align="center"
+      justify="center"
+      style={styles.placeholder}
+    >
       {error || isUnreadable || document.previewStatus === 'failed' ? (
         <>
-          <FileText size={32} color={colors.secondaryText} />
+          <Icon icon={FileText} size={32} color="secondary" />
           <Caption align="center">{t('review.noPreview')}</Caption>
         </>
       ) : (
-        <ActivityIndicator aria-hidden color={colors.secondaryText} />
+        <Spinner aria-hidden />
       )}
-    </View>
+    </Column>
   );
 }
 
@@ -104,7 +106,7 @@ function ProofResults({ check }: { check: ProofCheck }) {
     return null;
   }
   return (
-    <Card style={styles.card}>
+    <Card compact gap={6}>
       <ProofFindings findings={findings} />
       <Caption>{t('review.source', { count: check.documents.length })}</Caption>
     </Card>
@@ -180,7 +182,7 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
             preview
           )}
         </Touchable>
-        <View style={styles.toolbar}>
+        <Row style={styles.toolbar}>
           <View style={styles.caption}>
             <Typography
               variant="captionMedium"
@@ -197,7 +199,7 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
             <IconButton
               icon={ChevronRight}
               label={t('viewer:nextDocument')}
-              color={colors.link}
+              color="success"
               onPress={() => setSelectedIndex((index + 1) % documents.length)}
             />
           )}
@@ -207,7 +209,7 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
             label={t('review.fullScreen')}
             onPress={openViewer}
           />
-        </View>
+        </Row>
       </View>
       {review?.proofCheck && <ProofResults check={review.proofCheck} />}
     </>
@@ -216,20 +218,9 @@ export function ProofPanel({ request }: { request: RequestDetail }) {
 
 const styles = StyleSheet.create({
   page: { width: '100%' },
-  placeholder: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
-  },
-  card: { gap: 6, padding: spacing.md },
+  placeholder: { padding: spacing.lg },
   panel: { borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
   preview: { borderBottomWidth: 1, overflow: 'hidden' },
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.md,
-  },
+  toolbar: { paddingLeft: spacing.md },
   caption: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
-  Button,
   DiscardGuard,
-  FieldMessage,
+  SubmitButton,
   TextField,
   Typography,
   useToast,
 } from '../../../components';
-import { useServerCall } from '../../../hooks/useServerCall';
-import { useSignedInUser } from '../../../hooks/useSession';
+import { useServerCall, useSignedInUser } from '../../../hooks';
 import {
   useGetRequestForReviewQuery,
   useRecallRequestMutation,
@@ -46,19 +44,18 @@ export function RecallSheet({
   );
   const isCancelled = Boolean(request?.cancelledAt);
 
-  const { runCall, isRunning, isUnconfirmed, errorText } =
-    useServerCall<RequestDetail>({
-      isApplied: isCancelled,
-      isOpen: visible,
-      onSuccess(latestRequest = request) {
-        // The server also accepts a recall of a move that someone else has cancelled, and keeps no note.
-        const isOwnRecall =
-          latestRequest && findRecallEvent(latestRequest)?.actorId === adminId;
-        showToast(t(isOwnRecall ? 'recall.done' : 'recall.alreadyCancelled'));
-        onClose();
-      },
-    });
-  const isEditable = !isCancelled || isRunning;
+  const call = useServerCall<RequestDetail>({
+    isApplied: isCancelled,
+    isOpen: visible,
+    onSuccess(latestRequest = request) {
+      // The server also accepts a recall of a move that someone else has cancelled, and keeps no note.
+      const isOwnRecall =
+        latestRequest && findRecallEvent(latestRequest)?.actorId === adminId;
+      showToast(t(isOwnRecall ? 'recall.done' : 'recall.alreadyCancelled'));
+      onClose();
+    },
+  });
+  const isEditable = !isCancelled || call.isRunning;
 
   function closeSheet() {
     hideNoteError();
@@ -67,28 +64,25 @@ export function RecallSheet({
 
   async function submitRecall() {
     if (validateNote()) {
-      await runCall(() => recallRequest({ id: requestId, note }));
+      await call.runCall(() => recallRequest({ id: requestId, note }));
     }
   }
 
   return (
     <>
       <BottomSheet
-        visible={visible || isRunning}
-        isLocked={isRunning}
+        visible={visible}
+        isLocked={call.isRunning}
         onClose={closeSheet}
         title={t('recall.title', { referenceCode })}
         footer={
           isEditable && (
-            <>
-              <FieldMessage message={errorText} />
-              <Button
-                variant="danger"
-                label={t('recall.confirm')}
-                loading={isRunning}
-                onPress={submitRecall}
-              />
-            </>
+            <SubmitButton
+              call={call}
+              variant="danger"
+              label={t('recall.confirm')}
+              onPress={submitRecall}
+            />
           )
         }
       >
@@ -106,7 +100,7 @@ export function RecallSheet({
       </BottomSheet>
       <DiscardGuard
         hasUnsavedText={note.trim() !== '' && !isCancelled}
-        isUnconfirmed={isUnconfirmed}
+        isUnconfirmed={call.isUnconfirmed}
         message={t('recall.discard')}
       />
     </>

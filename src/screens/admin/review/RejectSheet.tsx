@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   BottomSheet,
-  Button,
   Checkbox,
   ChipGroup,
   DiscardGuard,
-  FieldMessage,
+  SubmitButton,
   TextField,
 } from '../../../components';
-import { useServerCall } from '../../../hooks/useServerCall';
+import { useServerCall } from '../../../hooks';
 import { useLanguage, type Language } from '../../../i18n';
 import { useRejectRequestMutation } from '../../../redux/api';
 import type {
@@ -80,7 +79,7 @@ export function RejectSheet({
   const { t } = useTranslation('admin');
   const language = useLanguage();
   const [rejectRequest] = useRejectRequestMutation();
-  const { runCall, isRunning, isUnconfirmed, errorText } = useServerCall({
+  const call = useServerCall({
     isApplied,
     isOpen: visible,
     onSuccess: onRejected,
@@ -132,7 +131,7 @@ export function RejectSheet({
     if (!validateNote()) {
       return;
     }
-    await runCall(() =>
+    await call.runCall(() =>
       rejectRequest({
         id: request.id,
         expectedVersion: request.version,
@@ -145,20 +144,17 @@ export function RejectSheet({
   return (
     <>
       <BottomSheet
-        visible={visible || isRunning}
-        isLocked={isRunning}
+        visible={visible}
+        isLocked={call.isRunning}
         onClose={closeSheet}
         title={t('reject.title')}
         footer={
-          <>
-            <FieldMessage message={errorText} />
-            <Button
-              variant="danger"
-              label={t('reject.confirm')}
-              loading={isRunning}
-              onPress={submitRejection}
-            />
-          </>
+          <SubmitButton
+            call={call}
+            variant="danger"
+            label={t('reject.confirm')}
+            onPress={submitRejection}
+          />
         }
       >
         <ChipGroup
@@ -199,7 +195,7 @@ export function RejectSheet({
       </BottomSheet>
       <DiscardGuard
         hasUnsavedText={isNoteGuarded}
-        isUnconfirmed={isUnconfirmed}
+        isUnconfirmed={call.isUnconfirmed}
         message={t('reject.discard')}
       />
     </>

@@ -3,15 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
-  Button,
   DiscardGuard,
   FieldMessage,
+  SubmitButton,
   TextField,
   Typography,
   useToast,
 } from '../../../components';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useServerCall } from '../../../hooks/useServerCall';
+import { useErrorText, useServerCall } from '../../../hooks';
 import { useReleaseRequestMutation } from '../../../redux/api';
 import {
   findFieldError,
@@ -47,7 +46,7 @@ export function ReleaseSheet({
   const [note, setNote] = useState('');
   const noteErrorCode = findFieldError(userMessageSchema, note);
   const [releaseRequest] = useReleaseRequestMutation();
-  const { runCall, isRunning, isUnconfirmed, errorText } = useServerCall({
+  const call = useServerCall({
     isApplied,
     isOpen: visible,
     onSuccess() {
@@ -59,24 +58,21 @@ export function ReleaseSheet({
   return (
     <>
       <BottomSheet
-        visible={visible || isRunning}
-        isLocked={isRunning}
+        visible={visible}
+        isLocked={call.isRunning}
         onClose={onClose}
         title={t('release.title')}
         footer={
-          <>
-            <FieldMessage message={errorText} />
-            <Button
-              variant="secondary"
-              icon={Undo2}
-              label={t('release.action')}
-              loading={isRunning}
-              disabled={noteErrorCode !== undefined}
-              onPress={() =>
-                runCall(() => releaseRequest({ id: requestId, note }))
-              }
-            />
-          </>
+          <SubmitButton
+            call={call}
+            variant="secondary"
+            icon={Undo2}
+            label={t('release.action')}
+            disabled={noteErrorCode !== undefined}
+            onPress={() =>
+              call.runCall(() => releaseRequest({ id: requestId, note }))
+            }
+          />
         }
       >
         <Typography color="secondary">{t('release.message')}</Typography>
@@ -100,7 +96,7 @@ export function ReleaseSheet({
       {/* With an unsent rejection, RejectSheet's guard asks instead. */}
       <DiscardGuard
         hasUnsavedText={isGuarded && !hasUnsentRejection && note.trim() !== ''}
-        isUnconfirmed={isUnconfirmed}
+        isUnconfirmed={call.isUnconfirmed}
         message={t('reject.discard')}
       />
     </>

@@ -6,7 +6,7 @@ import {
   InstitutionRow,
   UnlistedNames,
 } from '../../../components/request';
-import { useReferenceText } from '../../../hooks/useReferenceText';
+import { useReferenceText } from '../../../hooks';
 import type { Institution, RequestDetail } from '../../../types/api';
 import { listCurrentInstitutions } from '../../../utils/request';
 import { useFailedEmailCalls } from '../emails/FailedEmailActions';

@@ -5,23 +5,16 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import {
   Button,
   ButtonRow,
-  ErrorState,
   FieldMessage,
   IconButton,
-  Screen,
-  StackHeader,
+  QueryPlaceholder,
+  StackScreen,
 } from '../../../components';
-import { StaleDataBanner } from '../../../components/request';
-import { useErrorText } from '../../../hooks/useErrorText';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { useSignedInUser } from '../../../hooks/useSession';
+import { useErrorText, useIsOnline, useSignedInUser } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
-import { isAccessError } from '../../../services/api/api-error';
 import { RequestFraudReports } from '../fraud/FraudReportCard';
 import { ApproveDialog } from './ApproveDialog';
 import { DecisionResult } from './DecisionResult';
@@ -44,9 +37,9 @@ export function ReviewRequestScreen({
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { getErrorText } = useErrorText();
-  const { request, state, error, refetch, startReview, isOpening, openError } =
+  const { query, request, state, startReview, isOpening, openError } =
     useReview(requestId, isLinked);
-  const refreshControlProps = usePullToRefresh(refetch);
+
   const [overlay, setOverlay] = useState<'approve' | 'reject' | 'release'>();
   const [decidedVersion, setDecidedVersion] = useState<number>();
   const [hasUnsentNote, setHasUnsentNote] = useState(false);
@@ -67,20 +60,11 @@ export function ReviewRequestScreen({
 
   if (!request || !state) {
     return (
-      <Screen
-        header={
-          <StackHeader title={t('review.title')} onBack={navigation.goBack} />
-        }
-      >
-        {error ? (
-          <ErrorState
-            message={getErrorText(error)}
-            onRetry={isAccessError(error) ? undefined : refetch}
-          />
-        ) : (
+      <StackScreen title={t('review.title')}>
+        <QueryPlaceholder query={query}>
           <ReviewSkeleton />
-        )}
-      </Screen>
+        </QueryPlaceholder>
+      </StackScreen>
     );
   }
   const isJustDecided =
@@ -159,31 +143,21 @@ export function ReviewRequestScreen({
   }
 
   return (
-    <Screen
-      header={
-        <>
-          <StackHeader
-            title={
-              isRequesterDeleted
-                ? t('review.deletedUser')
-                : request.requesterName
-            }
-            onBack={navigation.goBack}
-            right={
-              state === 'assignedToMe' && (
-                <IconButton
-                  icon={Ellipsis}
-                  label={t('release.menu')}
-                  onPress={() => setOverlay('release')}
-                />
-              )
-            }
+    <StackScreen
+      title={
+        isRequesterDeleted ? t('review.deletedUser') : request.requesterName
+      }
+      query={query}
+      headerRight={
+        state === 'assignedToMe' && (
+          <IconButton
+            icon={Ellipsis}
+            label={t('release.menu')}
+            onPress={() => setOverlay('release')}
           />
-          <StaleDataBanner error={error} onRetry={refetch} />
-        </>
+        )
       }
       footer={renderFooter()}
-      refreshControl={<RefreshControl {...refreshControlProps} />}
     >
       <ReviewStatus request={request} state={state} isOpening={isOpening} />
       <RequestFraudReports
@@ -224,6 +198,6 @@ export function ReviewRequestScreen({
         onNoteChange={note => setHasUnsentNote(note.trim() !== '')}
         onRejected={showResult}
       />
-    </Screen>
+    </StackScreen>
   );
 }

@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import {
   Caption,
   Card,
+  Icon,
   SectionTitle,
-  Touchable,
+  TouchableRow,
   Typography,
   useOpenLink,
 } from '../../../components';
@@ -15,7 +16,7 @@ import {
   HouseholdLine,
   Timeline,
 } from '../../../components/request';
-import { sizes, spacing, useTheme } from '../../../themes';
+import { spacing } from '../../../themes';
 import type { RequestDetail, Review } from '../../../types/api';
 import { buildMailUrl } from '../../../utils/mail-url';
 import { countInstitutions, listMemberNames } from '../../../utils/request';
@@ -27,18 +28,18 @@ import { ReviewInstitutions } from './ReviewInstitutions';
 
 function ContactCard({ review }: { review: Review }) {
   const { t } = useTranslation('admin');
-  const { colors } = useTheme();
+
   const openLink = useOpenLink();
   const { requesterEmail: email, requesterPhone: phone } = review;
   const contacts = [
     {
-      Icon: Mail,
+      icon: Mail,
       text: email,
       label: t('review.sendEmail', { email }),
       url: buildMailUrl(email),
     },
     {
-      Icon: Phone,
+      icon: Phone,
       text: phone,
       label: t('review.call', { phone }),
       url: `tel:${phone}`,
@@ -47,17 +48,17 @@ function ContactCard({ review }: { review: Review }) {
 
   return (
     <Card style={styles.card}>
-      {contacts.map(({ Icon, text, label, url }) => (
-        <Touchable
+      {contacts.map(({ icon, text, label, url }) => (
+        <TouchableRow
+          gap="md"
           key={url}
           role="link"
           aria-label={label}
           onPress={() => openLink(url)}
-          style={styles.row}
         >
-          <Icon size={18} color={colors.link} />
-          <Typography style={styles.text}>{text}</Typography>
-        </Touchable>
+          <Icon icon={icon} size={18} color="success" />
+          <Typography fill>{text}</Typography>
+        </TouchableRow>
       ))}
     </Card>
   );
@@ -119,11 +120,4 @@ export function ReviewSections({ request }: { request: RequestDetail }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  text: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Card, Row, Skeleton, SkeletonGroup } from '../../../components';
-import { radii, spacing } from '../../../themes';
+import { radii } from '../../../themes';
 
 function AddressSkeleton() {
   return (
-    <Card style={[styles.card, styles.column]}>
+    <Card compact gap="md" style={styles.column}>
       <Skeleton width="45%" height={12} />
       <Skeleton width="85%" height={14} />
       <Skeleton width="55%" height={14} />
@@ -16,9 +16,9 @@ function AddressSkeleton() {
 
 export function ReviewSkeleton() {
   return (
-    <SkeletonGroup style={styles.sections}>
+    <SkeletonGroup gap="md">
       <Skeleton width="70%" height={24} radius={radii.full} />
-      <Card style={styles.card}>
+      <Card compact gap="md">
         <Skeleton height={190} />
         <Skeleton width="50%" height={14} />
       </Card>
@@ -26,7 +26,7 @@ export function ReviewSkeleton() {
         <AddressSkeleton />
         <AddressSkeleton />
       </Row>
-      <Card style={styles.card}>
+      <Card compact gap="md">
         <Skeleton width="70%" height={16} />
         <Skeleton width="45%" height={16} />
       </Card>
@@ -35,7 +35,5 @@ export function ReviewSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: spacing.md },
   column: { flex: 1 },
-  card: { gap: spacing.md, padding: spacing.md },
 });

@@ -5,12 +5,11 @@ import Replace from 'lucide-react-native/icons/replace';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, Banner, Caption } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Badge, Banner, Caption, Row } from '../../../components';
 import { listMoveBadges, StatusBadge } from '../../../components/request';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useCurrentTime } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { spacing } from '../../../themes';
 import type { RequestDetail } from '../../../types/api';
 import { isOpenStatus } from '../../../utils/request';
 import { findRecallEvent, type ReviewState } from './review-state';
@@ -21,7 +20,7 @@ import { useLinkedRequest } from './useLinkedRequest';
 function MoveBanner({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
   const { formatInlineDateTime } = useFormatters();
-  const { showLinkedRequest } = useLinkedRequest();
+  const showLinkedRequest = useLinkedRequest();
   const { cancelledAt, replacedByRequestId, review } = request;
 
   if (cancelledAt) {
@@ -107,7 +106,7 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
 
   return (
     <>
-      <View style={styles.line}>
+      <Row wrap gap="sm" rowGap="xs">
         <StatusBadge status={request.status} />
         {listMoveBadges(request, t).map(badge => (
           <Badge key={badge.label} {...badge} />
@@ -118,7 +117,7 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
         <Caption selectable style={styles.details}>
           {detailParts.filter(Boolean).join(' · ')}
         </Caption>
-      </View>
+      </Row>
       {isReadOnly && !(state === 'unassigned' && isOpening) && (
         <Banner
           icon={Info}
@@ -143,12 +142,5 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
   details: { flexShrink: 1 },
 });

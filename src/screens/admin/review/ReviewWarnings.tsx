@@ -13,7 +13,7 @@ import { useLinkedRequest } from './useLinkedRequest';
 function ApprovedProofBanner({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
   const { formatInlineDateTime } = useFormatters();
-  const { showLinkedRequest } = useLinkedRequest();
+  const showLinkedRequest = useLinkedRequest();
   const { approvedProofs = [], correctedRequest } = request.review ?? {};
   const [latestProof] = [...approvedProofs].sort(
     (a, b) => Date.parse(b.approvedAt) - Date.parse(a.approvedAt),
@@ -57,7 +57,7 @@ function ApprovedProofBanner({ request }: { request: RequestDetail }) {
 /** What the server found when it compared the request with earlier ones. */
 export function ReviewWarnings({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('admin');
-  const { showLinkedRequest } = useLinkedRequest();
+  const showLinkedRequest = useLinkedRequest();
   const warnings = request.review?.warnings ?? [];
   const previousName = warnings.find(
     ({ code }) => code === 'name_changed',

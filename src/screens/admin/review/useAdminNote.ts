@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { useErrorText } from '../../../hooks/useErrorText';
+import { useErrorText } from '../../../hooks';
 import type { FieldErrorCode } from '../../../types/api';
 import {
   adminNoteSchema,

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useServerCall } from '../../../hooks/useServerCall';
-import { useServices } from '../../../hooks/useServices';
+import { useServerCall, useServices } from '../../../hooks';
 import { useClaimNextRequestMutation } from '../../../redux/api';
 import { claimResolved, claimStarted } from '../../../redux/claim-slice';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useSignedInUser } from '../../../hooks/useSession';
+import { useSignedInUser } from '../../../hooks';
 import {
   useGetRequestForReviewQuery,
   useOpenRequestMutation,
@@ -14,14 +14,10 @@ import { getReviewState } from './review-state';
 export function useReview(requestId: string, isLinked = false) {
   const { id: adminId } = useSignedInUser();
   const [mountedAt] = useState(Date.now);
-  const {
-    currentData: request,
-    error,
-    fulfilledTimeStamp = 0,
-    refetch,
-  } = useGetRequestForReviewQuery(requestId, {
+  const query = useGetRequestForReviewQuery(requestId, {
     refetchOnMountOrArgChange: true,
   });
+  const { currentData: request, error, fulfilledTimeStamp = 0 } = query;
   const [openRequest, opening] = useOpenRequestMutation();
   const [hasCheckedStatus, setHasCheckedStatus] = useState(isLinked);
   const state = request && getReviewState(request, adminId);
@@ -37,10 +33,9 @@ export function useReview(requestId: string, isLinked = false) {
   }, [hasCheckedStatus, isFresh, openRequest, requestId, state]);
 
   return {
+    query,
     request,
     state,
-    error,
-    refetch,
     startReview: () => openRequest(requestId),
     isOpening: opening.isLoading || (!hasCheckedStatus && !error),
     openError: opening.error,

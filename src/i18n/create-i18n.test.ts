@@ -1,6 +1,6 @@
 import { createI18n } from './create-i18n';
-import { en } from './locales/en';
-import { es } from './locales/es';
+import * as en from './locales/en';
+import * as es from './locales/es';
 
 function flattenCatalogue(
   value: unknown,

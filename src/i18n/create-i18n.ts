@@ -1,8 +1,8 @@
 import { createInstance, type i18n } from 'i18next';
 import { isolateText } from '../utils/bidi';
 import type { Language } from './languages';
-import { en } from './locales/en';
-import { es } from './locales/es';
+import * as en from './locales/en';
+import * as es from './locales/es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { en } from '../../src/i18n/locales/en';
-import { es } from '../../src/i18n/locales/es';
+import * as en from '../../src/i18n/locales/en';
+import * as es from '../../src/i18n/locales/es';
 import type { Overview } from '../../src/types/api';
 import { captureScene, expect, test, type LaunchOptions } from '../harness';
 import { getVisibleText } from '../harness/requests';

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import en from '../../src/i18n/locales/en/devices.json';
 import es from '../../src/i18n/locales/es/devices.json';
 import { captureScene, expect, test, type LaunchOptions } from '../harness';
@@ -56,10 +57,13 @@ test('admin, loading and offline', async ({ api, openApp }) => {
   await expect(account.getButton('Try again')).toBeVisible();
   await captureScene(page, 'devices-offline');
 
-  await app.setDeviceState({ isOnline: true, isNetworkSlow: true });
+  const stalledRoutes: Route[] = [];
+  await page.route(/\/sessions$/, route => stalledRoutes.push(route));
+  await app.setDeviceState({ isOnline: true });
   await expect(page.getByLabel('Loading').last()).toBeVisible();
   await captureScene(page, 'devices-loading');
 
+  await Promise.all(stalledRoutes.map(route => route.continue()));
   await expect(page.getByText(en.thisTablet)).toBeVisible();
   await captureScene(page, 'devices-admin');
 });

@@ -104,6 +104,9 @@ for (const { suffix, options } of variants) {
     await captureState(page, 'review-institutions');
 
     await pressButton(page, /^(Open full screen|Abrir a pantalla completa)$/);
+    await expect(
+      getVisibleText(page, /^(Page|Página) 1 (of|de) 2$/),
+    ).toBeVisible();
     await captureState(page, 'viewer');
 
     await pressButton(page, /^(Back|Atrás|Close|Cerrar)$/);

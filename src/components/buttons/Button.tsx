@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { radii, sizes, spacing, useTheme, type Theme } from '../../themes';
 import { Typography } from '../typography/Typography';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './Touchable';
 import { useExclusivePress } from './useExclusivePress';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger';
@@ -59,7 +59,8 @@ export function Button({
   const { handlePress } = useExclusivePress(onPress);
 
   return (
-    <Touchable
+    <TouchableRow
+      gap="sm"
       role="button"
       aria-label={accessibleLabel}
       aria-busy={loading}
@@ -82,17 +83,14 @@ export function Button({
       >
         {label}
       </Typography>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,

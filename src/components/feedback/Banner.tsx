@@ -1,6 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,12 +21,21 @@ import type { ButtonAction } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { LinkButton } from '../buttons/LinkButton';
 import { Touchable } from '../buttons/Touchable';
+import { Column } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
+
+const defaultIcons = {
+  success: CircleCheck,
+  warning: TriangleAlert,
+  info: Info,
+  danger: CircleAlert,
+  neutral: Info,
+};
 
 interface BannerProps {
   message: string;
-  icon: LucideIcon;
   tone: Tone;
+  icon?: LucideIcon;
   title?: string;
   /** Spans the screen without rounded corners, for a state such as offline. */
   fullWidth?: boolean;
@@ -36,8 +48,8 @@ interface BannerProps {
 /** A warning or danger banner is announced when it appears, unless it is a button. */
 export function Banner({
   message,
-  icon,
   tone,
+  icon = defaultIcons[tone],
   title,
   fullWidth = false,
   onPress,
@@ -59,7 +71,7 @@ export function Banner({
   const content = (
     <>
       <Icon icon={icon} size={18} color={tone} />
-      <View style={styles.text}>
+      <Column fill>
         {title ? (
           <Typography variant="label" color={tone} style={styles.title}>
             {title}
@@ -73,7 +85,7 @@ export function Banner({
           {message}
         </Typography>
         {action && <LinkButton {...action} tone={tone} style={styles.action} />}
-      </View>
+      </Column>
       {onDismiss && (
         <IconButton
           icon={X}
@@ -105,9 +117,7 @@ export function Banner({
 
 /** Renders nothing without a `message`. */
 export function ErrorBanner({ message }: { message: string | undefined }) {
-  return message ? (
-    <Banner tone="danger" icon={CircleAlert} message={message} />
-  ) : null;
+  return message ? <Banner tone="danger" message={message} /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -120,7 +130,6 @@ const styles = StyleSheet.create({
   inset: { padding: spacing.md, borderRadius: radii.input },
   fullWidth: { paddingVertical: 10, paddingHorizontal: spacing.gutter },
   topAligned: { alignItems: 'flex-start' },
-  text: { flex: 1 },
   title: { fontFamily: fonts.bold },
   // Negative margins keep a 44-point target without enlarging the banner.
   action: {

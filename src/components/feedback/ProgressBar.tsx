@@ -5,8 +5,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useTransitionValue } from '../../hooks/useTransitionValue';
+import { useTransitionValue } from '../../hooks';
 import { radii, useTheme } from '../../themes';
+import { Row } from '../layout/Flex';
 
 interface ProgressFillProps {
   /** From 0 to 1. */
@@ -51,14 +52,15 @@ export function StepSegments({
   style,
 }: StepSegmentsProps) {
   return (
-    <View
+    <Row
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={count}
       aria-valuenow={completedCount}
-      style={[styles.segments, style]}
+      gap={5}
+      style={style}
     >
       {Array.from({ length: count }, (_, index) => (
         <ProgressFill
@@ -67,7 +69,7 @@ export function StepSegments({
           thickness={thickness}
         />
       ))}
-    </View>
+    </Row>
   );
 }
 
@@ -80,23 +82,21 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, label, style }: ProgressBarProps) {
   return (
-    <View
+    <Row
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
-      style={[styles.bar, style]}
+      style={style}
     >
       <ProgressFill progress={progress} thickness={4} />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   track: { flex: 1, borderRadius: radii.full, overflow: 'hidden' },
   fill: { borderRadius: radii.full, transformOrigin: 'left' },
-  segments: { flexDirection: 'row', gap: 5 },
-  bar: { flexDirection: 'row' },
 });

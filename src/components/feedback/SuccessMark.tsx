@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
-import { useTransitionValue } from '../../hooks/useTransitionValue';
-import { radii, useTheme } from '../../themes';
-import { IconDisc } from '../badges/IconDisc';
+import { Animated, Easing } from 'react-native';
+import { useServices, useTransitionValue } from '../../hooks';
+import { useTheme } from '../../themes';
+import { Disc, IconDisc } from '../badges/IconDisc';
 
 const overshoot = Easing.out(Easing.back(2.5));
 
@@ -19,23 +18,10 @@ export function SuccessMark({ size = 96 }: { size?: number }) {
   }, [haptics]);
 
   return (
-    <View
-      style={[
-        styles.halo,
-        { width: size, height: size, backgroundColor: tones.success.fill },
-      ]}
-    >
+    <Disc size={size} color={tones.success.fill}>
       <Animated.View style={{ transform: [{ scale }] }}>
         <IconDisc icon={Check} tone="accent" size={Math.round(size * 0.72)} />
       </Animated.View>
-    </View>
+    </Disc>
   );
 }
-
-const styles = StyleSheet.create({
-  halo: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
-});

@@ -10,9 +10,7 @@ import {
 } from 'react';
 import { Animated, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useServices } from '../../hooks/useServices';
-import { useEntranceStyle } from '../../hooks/useTransitionValue';
+import { useAnnouncement, useEntranceStyle, useServices } from '../../hooks';
 import { radii, spacing, themes, useTheme, type Tone } from '../../themes';
 import { Typography } from '../typography/Typography';
 
@@ -45,8 +43,9 @@ function Toast({ message, tone }: ToastProps) {
     >
       <Icon size={20} color={inverseTheme.tones[tone].text} />
       <Typography
+        fill
         variant="label"
-        style={[styles.message, { color: inverseTheme.colors.text }]}
+        style={{ color: inverseTheme.colors.text }}
       >
         {message}
       </Typography>
@@ -112,5 +111,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
+import { Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
 
 interface ChipProps {
@@ -22,6 +23,8 @@ export function Chip({
   role = 'radio',
 }: ChipProps) {
   const { colors } = useTheme();
+  const backgroundColor = selected ? colors.text : colors.input;
+  const color = selected ? colors.background : colors.text;
 
   return (
     <Touchable
@@ -32,26 +35,16 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View
-        style={[
-          styles.pill,
-          { backgroundColor: selected ? colors.text : colors.input },
-        ]}
-      >
-        {role === 'checkbox' && selected && (
-          <Check size={15} color={colors.background} />
-        )}
+      <Row gap={6} justify="center" style={[styles.pill, { backgroundColor }]}>
+        {role === 'checkbox' && selected && <Check size={15} color={color} />}
         <Typography
           variant="label"
           align="center"
-          style={[
-            styles.label,
-            { color: selected ? colors.background : colors.text },
-          ]}
+          style={[styles.label, { color }]}
         >
           {label}
         </Typography>
-      </View>
+      </Row>
     </Touchable>
   );
 }
@@ -65,10 +58,6 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,

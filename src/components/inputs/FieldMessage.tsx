@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks';
 import type { Tone } from '../../themes';
 import { Icon } from '../badges/Icon';
-import { Typography } from '../typography/Typography';
+import { Caption } from '../typography/Caption';
 
 interface FieldMessageProps {
   /** Without it, nothing is rendered. */
@@ -26,14 +26,13 @@ export function FieldMessage({ message, tone = 'danger' }: FieldMessageProps) {
           <Icon icon={CircleAlert} size={15} color={tone} />
         </View>
       )}
-      <Typography
+      <Caption
         role={isError ? 'alert' : undefined}
-        variant="caption"
         color={tone}
         style={styles.message}
       >
         {message}
-      </Typography>
+      </Caption>
     </View>
   );
 }

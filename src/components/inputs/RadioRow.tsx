@@ -9,25 +9,15 @@ interface RadioRowProps extends OptionProps {
 
 export function RadioRow({ selected, ...optionProps }: RadioRowProps) {
   const { colors } = useTheme();
+  const color = selected ? colors.link : colors.secondaryText;
+  const mark = (
+    <View style={[styles.ring, { borderColor: color }]}>
+      {selected && <View style={[styles.dot, { backgroundColor: color }]} />}
+    </View>
+  );
 
   return (
-    <OptionRow
-      {...optionProps}
-      role="radio"
-      checked={selected}
-      mark={
-        <View
-          style={[
-            styles.ring,
-            { borderColor: selected ? colors.link : colors.secondaryText },
-          ]}
-        >
-          {selected && (
-            <View style={[styles.dot, { backgroundColor: colors.link }]} />
-          )}
-        </View>
-      }
-    />
+    <OptionRow {...optionProps} role="radio" checked={selected} mark={mark} />
   );
 }
 

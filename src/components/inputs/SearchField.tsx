@@ -10,7 +10,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { sizes, useTheme } from '../../themes';
+import { sizes, spacing, useTheme } from '../../themes';
 import { normalizeLine } from '../../utils/text';
 import { IconButton } from '../buttons/IconButton';
 import { getBoxColors, getThemedInputProps, inputStyles } from './input-styles';
@@ -22,15 +22,13 @@ interface DebouncedSearchFieldProps {
   label: string;
   /** Receives undefined as soon as the field is empty. A new function restarts the debounce. */
   onQueryChange: (query: string | undefined) => void;
-  style?: StyleProp<ViewStyle>;
   autoFocus?: boolean;
 }
 
-/** Holds the text itself, so that a keystroke does not re-render the screen and its list. */
+/** The search field of a screen's header. It holds the text itself, so that a keystroke does not re-render the screen and its list. */
 export function DebouncedSearchField({
   label,
   onQueryChange,
-  style,
   autoFocus,
 }: DebouncedSearchFieldProps) {
   const [text, setText] = useState('');
@@ -51,7 +49,7 @@ export function DebouncedSearchField({
       onChangeText={setText}
       maxLength={MAX_QUERY_LENGTH}
       autoFocus={autoFocus}
-      style={style}
+      style={styles.headerField}
     />
   );
 }
@@ -117,7 +115,7 @@ export const SearchField = memo(function SearchFieldContent({
           icon={X}
           size={18}
           label={t('actions.clearSearch')}
-          color={theme.colors.secondaryText}
+          color="secondary"
           onPress={() => onChangeText('')}
         />
       )}
@@ -126,6 +124,7 @@ export const SearchField = memo(function SearchFieldContent({
 });
 
 const styles = StyleSheet.create({
+  headerField: { marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
   box: { paddingRight: 0 },
   input: {
     flex: 1,

@@ -10,7 +10,7 @@ import { spacing, typography, useTheme } from '../../themes';
 import { countCodePoints, normalizeParagraphs } from '../../utils/text';
 import { useFocusedFieldReporter } from '../layout/FormScrollView';
 import { useIsInputLocked } from '../layout/input-lock';
-import { Typography } from '../typography/Typography';
+import { Caption } from '../typography/Caption';
 import { FieldLayout, type FieldProps } from './FieldLayout';
 import { getBoxColors, getThemedInputProps, inputStyles } from './input-styles';
 
@@ -28,12 +28,9 @@ function CharacterCounter({ text, limit }: { text: string; limit: number }) {
   const length = countCodePoints(normalizeParagraphs(text));
 
   return (
-    <Typography
-      variant="caption"
-      color={length > limit ? 'danger' : 'secondary'}
-    >
+    <Caption color={length > limit ? 'danger' : 'secondary'}>
       {t('field.counter', { length, limit })}
-    </Typography>
+    </Caption>
   );
 }
 

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -52,7 +51,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       {endReason === 'deleted' && (
         <Banner
           tone="success"
-          icon={CircleCheck}
+
           message={t('profile:deletion.done')}
         />
       )}

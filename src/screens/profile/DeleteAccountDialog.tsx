@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -126,7 +125,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
       {deletion.hasWithdrawn && (
         <Banner
           tone="success"
-          icon={CircleCheck}
+
           message={t('deletion.withdrawn')}
         />
       )}

@@ -1,27 +1,12 @@
-import admin from './admin.json';
-import auth from './auth.json';
-import common from './common.json';
-import devices from './devices.json';
-import errors from './errors.json';
-import home from './home.json';
-import newRequest from './newRequest.json';
-import overview from './overview.json';
-import profile from './profile.json';
-import proof from './proof.json';
-import request from './request.json';
-import viewer from './viewer.json';
-
-export const es = {
-  admin,
-  auth,
-  common,
-  devices,
-  errors,
-  home,
-  newRequest,
-  overview,
-  profile,
-  proof,
-  request,
-  viewer,
-};
+export { default as admin } from './admin.json';
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as devices } from './devices.json';
+export { default as errors } from './errors.json';
+export { default as home } from './home.json';
+export { default as newRequest } from './newRequest.json';
+export { default as overview } from './overview.json';
+export { default as profile } from './profile.json';
+export { default as proof } from './proof.json';
+export { default as request } from './request.json';
+export { default as viewer } from './viewer.json';

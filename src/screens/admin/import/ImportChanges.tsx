@@ -77,9 +77,11 @@ function ImportEntryRow({ entry, isApplied }: ImportEntryRowProps) {
   const { t } = useTranslation(['admin', 'request']);
   const { action, category, email, institutionId } = entry;
   const { previousEmail, previousName, similarName, isDeactivated } = entry;
-  const emailText = previousEmail
-    ? t('import.emailChange', { email, previousEmail })
-    : email;
+
+  const warnings = [
+    similarName && t('import.notes.similarName', { similarName }),
+    isDeactivated && t('import.notes.deactivated'),
+  ];
   const badge = action ? (
     <Badge
       label={t(`import.actions.${action}`)}
@@ -96,26 +98,31 @@ function ImportEntryRow({ entry, isApplied }: ImportEntryRowProps) {
         institution={entry}
         detail={
           action === 'update'
-            ? `${t(`request:category.${category}`)} · ${emailText}`
-            : emailText
+            ? `${t(`request:category.${category}`)} · ${email}`
+            : email
         }
         badge={!isApplied && badge}
       />
+      {previousEmail ? (
+        <Caption style={styles.note}>
+          {t('import.notes.previousEmail', { previousEmail })}
+        </Caption>
+      ) : null}
       {previousName ? (
         <Caption style={styles.note}>
           {t('import.notes.previousName', { previousName })}
         </Caption>
       ) : null}
-      {similarName ? (
-        <Typography variant="captionMedium" color="warning" style={styles.note}>
-          {t('import.notes.similarName', { similarName })}
+      {warnings.filter(Boolean).map((warning, index) => (
+        <Typography
+          key={index}
+          variant="captionMedium"
+          color="warning"
+          style={styles.note}
+        >
+          {warning}
         </Typography>
-      ) : null}
-      {isDeactivated && (
-        <Typography variant="captionMedium" color="warning" style={styles.note}>
-          {t('import.notes.deactivated')}
-        </Typography>
-      )}
+      ))}
       {isApplied && institutionId && (
         <MisdirectedNoticesBanner
           key={institutionId}

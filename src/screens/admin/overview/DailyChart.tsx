@@ -1,8 +1,14 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Caption, Card, LinkButton, Typography } from '../../../components';
+import {
+  Caption,
+  Card,
+  LinkButton,
+  Row,
+  Typography,
+} from '../../../components';
 import { useFormatters } from '../../../i18n';
 import { spacing, useTheme } from '../../../themes';
 import type { DayCount } from '../../../types/api';
@@ -13,6 +19,10 @@ const BAR_WIDTH_SHARE = 0.72;
 const EMPTY_BAR_HEIGHT = 2;
 /** Keeps a quiet day distinct from an empty one beside a spike. */
 const MIN_BAR_HEIGHT = 5;
+
+function SpreadRow(props: ComponentProps<typeof Row>) {
+  return <Row wrap gap="md" rowGap={0} justify="space-between" {...props} />;
+}
 
 interface DailyChartProps {
   /** Oldest first, ending with today. */
@@ -53,14 +63,14 @@ export function DailyChart({ days, totalCount }: DailyChartProps) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <SpreadRow>
         <Typography variant="strong" role="heading">
           {t('daily.title')}
         </Typography>
         <Caption>
           {t('daily.total', { number: formatNumber(totalCount) })}
         </Caption>
-      </View>
+      </SpreadRow>
       <View
         accessible
         role="img"
@@ -83,21 +93,21 @@ export function DailyChart({ days, totalCount }: DailyChartProps) {
             />
           ))}
         </Svg>
-        <View style={styles.row}>
+        <SpreadRow>
           <Caption>{formatDay(days[0].date)}</Caption>
           <Caption>{t('daily.today')}</Caption>
-        </View>
+        </SpreadRow>
       </View>
-      <View style={styles.row}>
+      <SpreadRow>
         <Typography variant="captionMedium">{summary}</Typography>
         <LinkButton
           label={t(isListShown ? 'daily.hideList' : 'daily.showList')}
           onPress={() => setIsListShown(!isListShown)}
         />
-      </View>
+      </SpreadRow>
       {isListShown &&
         [...days].reverse().map(({ date, submittedCount }) => (
-          <View
+          <SpreadRow
             key={date}
             accessible
             role="group"
@@ -105,11 +115,11 @@ export function DailyChart({ days, totalCount }: DailyChartProps) {
               date: formatDay(date),
               count: submittedCount,
             })}
-            style={[styles.row, styles.day, { borderTopColor: colors.border }]}
+            style={[styles.day, { borderTopColor: colors.border }]}
           >
             <Typography color="secondary">{formatDay(date)}</Typography>
             <Typography>{formatNumber(submittedCount)}</Typography>
-          </View>
+          </SpreadRow>
         ))}
     </Card>
   );
@@ -117,13 +127,6 @@ export function DailyChart({ days, totalCount }: DailyChartProps) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
   chart: { gap: spacing.sm, paddingTop: spacing.lg },
   day: { paddingVertical: spacing.sm, borderTopWidth: 1 },
 });

@@ -8,6 +8,7 @@ import {
   Badge,
   Caption,
   Column,
+  Row,
   TouchableRow,
   Typography,
 } from '../../../components';
@@ -147,8 +148,14 @@ export function QueueRow({ item, currentTime, tabStatus }: QueueRowProps) {
           </Typography>
           <View style={isCompact && styles.state}>{renderState()}</View>
         </View>
-        {identityParts.length > 0 && (
-          <Typography variant="caption">{identityParts.join(' · ')}</Typography>
+        {!tabStatus && (
+          <Row wrap gap="sm" rowGap={0}>
+            {identityParts.map(part => (
+              <Typography key={part} variant="caption">
+                {part}
+              </Typography>
+            ))}
+          </Row>
         )}
         <Caption>{summaryParts.join(' · ')}</Caption>
       </Column>

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   DebouncedSearchField,
   EmptyState,
@@ -11,6 +12,7 @@ import {
 } from '../../../components';
 import { useCurrentTime } from '../../../hooks';
 import { useListQueueInfiniteQuery } from '../../../redux/api';
+import { spacing } from '../../../themes';
 import { QueueRow } from './QueueRow';
 
 export function QueueSearchScreen() {
@@ -54,8 +56,14 @@ export function QueueSearchScreen() {
           tone="neutral"
           title={t('queue.noQuery.title')}
           message={t('queue.noQuery.message')}
+          style={styles.introduction}
         />
       )}
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // At the position of the list's empty state, and clear of the keyboard.
+  introduction: { flexGrow: 0, marginTop: spacing.lg },
+});

@@ -24,7 +24,7 @@ export function DecisionResult({ request }: { request: RequestDetail }) {
 
   return (
     <StackScreen
-      title={request.referenceCode}
+      title={t('review.title')}
       footer={<NextRequestButton />}
       contentStyle={styles.content}
     >

@@ -53,7 +53,7 @@ export function ReviewInstitutions({ request }: { request: RequestDetail }) {
   }
 
   return (
-    <Column gap="sm">
+    <Column gap={request.notifications.length > 0 ? 'lg' : 'md'}>
       {listCurrentInstitutions(request).map(renderInstitution)}
       <UnlistedNames request={request} />
     </Column>

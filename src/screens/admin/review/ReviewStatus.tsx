@@ -1,5 +1,4 @@
 import Ban from 'lucide-react-native/icons/ban';
-import Info from 'lucide-react-native/icons/info';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Replace from 'lucide-react-native/icons/replace';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -120,7 +119,6 @@ export function ReviewStatus({ request, state, isOpening }: ReviewStatusProps) {
       </Row>
       {isReadOnly && !(state === 'unassigned' && isOpening) && (
         <Banner
-          icon={Info}
           tone="info"
           message={t(`review.state.${state}`, {
             name: review?.assignedAdminName,

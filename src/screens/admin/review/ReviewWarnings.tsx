@@ -1,5 +1,4 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { useFormatters } from '../../../i18n';
@@ -86,7 +85,7 @@ export function ReviewWarnings({ request }: { request: RequestDetail }) {
           requestId && (
             <Banner
               key={requestId}
-              icon={TriangleAlert}
+
               tone="warning"
               title={describeMatch(institutionId)}
               message={t('review.similar.link', { referenceCode })}
@@ -96,7 +95,6 @@ export function ReviewWarnings({ request }: { request: RequestDetail }) {
       )}
       {reusedFileNames.length > 0 && (
         <Banner
-          icon={TriangleAlert}
           tone="warning"
           message={t('review.documentReused', {
             names: joinIsolated(reusedFileNames),
@@ -105,7 +103,6 @@ export function ReviewWarnings({ request }: { request: RequestDetail }) {
       )}
       {previousName ? (
         <Banner
-          icon={TriangleAlert}
           tone="warning"
           message={t('review.nameChanged', { name: previousName })}
         />

@@ -183,7 +183,7 @@ describe('Next request', () => {
     await screen.findByText('1 request is waiting');
     await pressButton('Next request');
     await waitFor(() =>
-      expect(screen.queryByText('1 request is waiting')).toBeNull(),
+      expect(screen.queryByText('1 request is waiting')).not.toBeOnTheScreen(),
     );
     await claimSuccessfully();
     expect(listClaimIds()).toEqual([expect.any(String), listClaimIds()[0]]);

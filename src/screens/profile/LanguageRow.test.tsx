@@ -12,7 +12,7 @@ const api = setUpApiStub();
 const selectSpanish = () =>
   fireEventAsync.press(screen.getByRole('radio', { name: 'Español' }));
 const waitForClosedSheet = () =>
-  waitFor(() => expect(screen.queryByRole('radio')).toBeNull());
+  waitFor(() => expect(screen.queryByRole('radio')).not.toBeOnTheScreen());
 
 async function openSheet(user = buildUser()) {
   const { store } = await renderWithProviders(<LanguageRow />, {

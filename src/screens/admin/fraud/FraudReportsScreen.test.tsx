@@ -104,7 +104,9 @@ test('does not report another admin’s recall as this admin’s', async () => {
   await renderReports();
   api.setResponse(recallRoute, () => serveReport('move_cancelled', 'other'));
   await confirmRecall();
-  await waitFor(() => expect(screen.queryByText(/^Recall RA/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/^Recall RA/)).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText(alreadyCancelledText)).toBeVisible();
 });
 

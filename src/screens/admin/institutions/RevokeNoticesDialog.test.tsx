@@ -43,7 +43,9 @@ test('selects no other address when the chosen one leaves the list', async () =>
     store.dispatch(baseApi.util.invalidateTags(['MisdirectedNotices'])),
   );
 
-  await waitFor(() => expect(screen.queryByText(mistypedEmail)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(mistypedEmail)).not.toBeOnTheScreen(),
+  );
   expect(screen.queryByRole('button', { name: /^Revoke/ })).toBeNull();
 });
 

@@ -20,7 +20,7 @@ test('accepts a press again once the first has finished', async () => {
   await renderWithProviders(<Button label="Submit" onPress={onPress} />);
 
   await act(async () => pressButton());
-  pressButton();
+  await act(async () => pressButton());
 
   expect(onPress).toHaveBeenCalledTimes(2);
 });

@@ -104,12 +104,12 @@ func (p page) renderWorklist(listing worklistListing, result *submissionResult) 
 	p.renderLayout(status, worklistTemplate, layoutView{Title: title, Stylesheet: "worklist.css", Data: view})
 }
 
-// formatWorklistLead states the expiry in UTC, because the clerk's time zone is unknown, and the time left rounded down.
+// formatWorklistLead states the expiry in UTC, because the clerk's time zone is unknown, and the approximate time left.
 func (p page) formatWorklistLead(listing worklistListing) string {
 	timeLeft := listing.worklist.ExpiresAt.Sub(listing.now)
 	for _, unit := range []time.Duration{time.Minute, time.Hour} {
 		if timeLeft >= unit {
-			timeLeft = timeLeft.Truncate(unit)
+			timeLeft = timeLeft.Round(unit)
 		}
 	}
 	return p.language.Translate("worklist.lead", locale.Values{

@@ -95,22 +95,23 @@ func (w *rowWriter) writeCustomerCell(listed notice.Notice, summary notice.Summa
 }
 
 func (w *rowWriter) writeTags(summary notice.Summary) {
-	writeTag := func(tone, key string, values ...locale.Values) {
-		w.writeHTML(` <span class="tag %s">%s</span>`, tone, w.language.Translate("worklist.tag."+key, values...))
+	writeTag := func(tone, icon, key string, values ...locale.Values) {
+		w.writeHTML(` <span class="tag %s"><svg class="icon" aria-hidden="true"><use href="%s#%s"/></svg>%s</span>`,
+			tone, buildAssetPath("icons.svg"), icon, w.language.Translate("worklist.tag."+key, values...))
 	}
 	change := summary.Change
 	if change == nil {
-		writeTag("danger", "cancellation")
+		writeTag("danger", "ban", "cancellation")
 		return
 	}
 	if summary.Kind != db.NoticeKindOriginal {
-		writeTag("warning", string(summary.Kind))
+		writeTag("warning", "refresh-cw", string(summary.Kind))
 	}
 	if change.EndDate != nil {
-		writeTag("info", "temporary", locale.Values{"Date": w.formatDate(*change.EndDate)})
+		writeTag("info", "clock", "temporary", locale.Values{"Date": w.formatDate(*change.EndDate)})
 	}
 	if len(summary.People) > 1 || !summary.People[0].IsRequester() {
-		writeTag("info", "household", locale.Values{"Name": change.RequesterName})
+		writeTag("info", "circle-alert", "household", locale.Values{"Name": change.RequesterName})
 	}
 }
 

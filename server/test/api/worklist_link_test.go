@@ -102,14 +102,23 @@ func TestRefusedWorklistEmailIsReportedAndCanBeRetried(t *testing.T) {
 	f.expectOpenLink(f.requestWorklist(sent.path, f.bank.Email))
 }
 
+func TestWorklistRoundsTimeLeftToNearestHour(t *testing.T) {
+	f := startFixture(t)
+	_, path := f.startWorklist()
+
+	f.Clock.Advance(time.Minute)
+
+	expectNoticePage(t, f.getNoticePage(path), http.StatusOK, "about another 8 hours")
+}
+
 func TestWorklistExpiresAfterEightHours(t *testing.T) {
 	f := startFixture(t)
 	sent, path := f.startWorklist()
-	f.Clock.Advance(8*time.Hour - 90*time.Second)
+	f.Clock.Advance(8*time.Hour - time.Minute)
 	expectNoticePage(t, f.getNoticePage(path), http.StatusOK, "another 1 minute")
 	row := f.listWorklistRows(path)[0]
 
-	f.Clock.Advance(90 * time.Second)
+	f.Clock.Advance(time.Minute)
 
 	f.expectWorklistStatus(path, row, http.StatusGone)
 	expectNoResponse(t, f.requester.GetRequest(sent.request.ID))

@@ -73,6 +73,10 @@
   text-align: center;
 }
 
+.empty + .pills {
+  justify-content: center;
+}
+
 .empty h2 {
   margin-top: 0;
   font-size: 1.125rem;
@@ -142,7 +146,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
-  gap: 2px 10px;
+  gap: 4px 10px;
   margin-bottom: 2px;
 }
 
@@ -154,7 +158,11 @@
 }
 
 .tag {
-  padding: 1px 9px;
+  display: inline-flex;
+  align-items: center;
+  align-self: center;
+  gap: 4px;
+  padding: 2px 9px 2px 6px;
   border-radius: 12px;
   background: var(--tone-fill);
   color: var(--tone);
@@ -178,6 +186,7 @@
   align-items: center;
   gap: 10px;
   min-height: 44px;
+  padding-bottom: 4px;
   font-size: 0.9375rem;
 }
 

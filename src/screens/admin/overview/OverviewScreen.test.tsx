@@ -27,7 +27,9 @@ async function renderOverview(
     </Stack.Navigator>,
     { user: admin, services },
   );
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen(),
+  );
   return services;
 }
 

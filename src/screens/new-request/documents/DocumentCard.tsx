@@ -98,7 +98,6 @@ export function DocumentCard({ document, onQuestionShown }: DocumentCardProps) {
 function DocumentRow({ document }: { document: DraftDocument }) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
   const status = useAppSelector(
     state => state.draftTransfer.uploads[document.key]?.status,
   );
@@ -117,14 +116,14 @@ function DocumentRow({ document }: { document: DraftDocument }) {
       {status === 'failed' && (
         <IconButton
           icon={RotateCw}
-          color={colors.link}
+          color="success"
           label={t('documents.retry', { name })}
           onPress={() => dispatch(uploadDocument(document))}
         />
       )}
       <IconButton
         icon={isUploading ? X : Trash}
-        color={colors.secondaryText}
+        color="secondary"
         label={t(isUploading ? 'documents.cancel' : 'documents.remove', {
           name,
         })}

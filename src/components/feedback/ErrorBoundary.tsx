@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks';
 import { Screen } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 

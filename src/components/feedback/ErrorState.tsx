@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {

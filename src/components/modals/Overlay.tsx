@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
-import { useEntranceStyle } from '../../hooks/useTransitionValue';
+import { useEntranceStyle } from '../../hooks';
 import { useTheme } from '../../themes';
 import { detectDoubleTap } from '../buttons/double-tap';
 import { InputLockContext } from '../layout/input-lock';

@@ -82,9 +82,10 @@ var (
 	convertibleText = regexp.MustCompile(`(?i)^([\s.,:/%()+\-\p{Sc}]|` + monthNames + `)*\d([\d\s.,:/%()+\-\p{Sc}]|e[+-]?\d|` + monthNames + `)*( [ap]m?)?$`)
 )
 
-const monthNames = `(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|ene|abr|ago|dic|` +
-	`january|february|march|april|june|july|august|september|october|november|december|` +
-	`enero|febrero|marzo|abril|mayo|junio|julio|agosto|septiembre|octubre|noviembre|diciembre)`
+// monthNames has the English and Spanish names. They are sorted, so that regexp tests a shared prefix only once.
+const monthNames = `(abr|abril|ago|agosto|apr|april|aug|august|dec|december|dic|diciembre|ene|enero|` +
+	`feb|febrero|february|jan|january|jul|julio|july|jun|june|junio|mar|march|marzo|` +
+	`may|mayo|nov|november|noviembre|oct|october|octubre|sep|sept|september|septiembre)`
 
 // FormatText puts an apostrophe before a value that Excel would convert, such as the account number 00482211.
 func FormatText(value string) string {

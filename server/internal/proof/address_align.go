@@ -304,13 +304,24 @@ func (a *alignment) alignLocality(typed []token, nearIndex int, areSame func(typ
 	return len(best) > 0
 }
 
-// areSameCity accepts a city's English name, and another ending, as in "w Warszawie".
-func areSameCity(a, b token) bool {
+// areSameCity is for a city that the postal code confirms. It accepts the English name, another ending, as in
+// "w Warszawie", and one other letter in a word that recognition doubts.
+func areSameCity(typed, read token) bool {
 	const minStemLength, maxEndingLength = 4, 2
-	first, second := []rune(a.key), []rune(b.key)
+	if areSameToken(typed, read) || cityNames.areEquivalent(typed.key, read.key) {
+		return true
+	}
+	first, second := []rune(typed.key), []rune(read.key)
 	stemLength := max(minStemLength, min(len(first), len(second))-maxEndingLength)
-	return areSameToken(a, b) || cityNames.areEquivalent(a.key, b.key) || !a.hasDigit() && min(len(first), len(second)) >= stemLength && max(len(first), len(second)) <= stemLength+2*maxEndingLength &&
-		slices.Equal(first[:stemLength], second[:stemLength])
+	if typed.hasDigit() || min(len(first), len(second)) < stemLength || max(len(first), len(second)) > stemLength+2*maxEndingLength {
+		return false
+	}
+	commonLength := 0
+	for commonLength < stemLength && first[commonLength] == second[commonLength] {
+		commonLength++
+	}
+	return commonLength == stemLength ||
+		read.getConfidence() < minDifferentNumberConfidence && slices.Equal(first[commonLength+1:], second[commonLength+1:])
 }
 
 // isAligned reports whether a read token is part of the address.

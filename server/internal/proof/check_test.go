@@ -108,6 +108,14 @@ func TestMisreadAccentIsToleratedInAStreetButAnotherVowelIsNot(t *testing.T) {
 	}
 }
 
+func TestDoubtfulCityMayHaveOneOtherLetterOnlyBesideTheTypedPostalCode(t *testing.T) {
+	for postalCode, expected := range map[string]proof.Match{"48143": proof.MatchFound, "48145": proof.MatchNotFound} {
+		if result := checkDoubtfulText("Jan Roth / Lindenstr. 58 / "+postalCode+" Minster", "Lindenstraße 58||Münster|48143|DE", "Jan Roth"); result.AddressMatch != expected {
+			t.Errorf("beside %s, the address is %s, expected %s", postalCode, result.AddressMatch, expected)
+		}
+	}
+}
+
 func TestUnreadableDocumentIsUnchecked(t *testing.T) {
 	for _, pages := range [][]proof.Page{nil, {createPage(larchRoadText, 40)}} {
 		result := proof.Check(pages, proof.Query{Names: []string{"Nadia Ferreira"}, NewAddress: parseAddress(larchRoad)})

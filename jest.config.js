@@ -36,8 +36,24 @@ module.exports = {
   moduleNameMapper: {
     '^lucide-react-native/icons/': '<rootDir>/test/native/icon.ts',
   },
-  // A global lookup in Jest's sandbox is slow, and React reads these for each element.
-  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'String'],
+  // A global lookup in Jest's sandbox is slow, and libraries read these in their inner loops.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'Error',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Reflect',
+    'RegExp',
+    'Set',
+    'String',
+    'Symbol',
+    'WeakMap',
+  ],
   transform: {
     '^.+\\.(js|ts|tsx)$': ['babel-jest', babelOptions],
     '\\.mjs$': 'babel-jest',

@@ -4,6 +4,17 @@ import { AccessibilityInfo } from 'react-native';
 // React records a stack trace for each element, and Jest raises this limit to 100.
 Error.stackTraceLimit = 10;
 
+// React reads this clock for each component, and the preset's mock function records every call.
+performance.now = Date.now;
+
+// Each export of react-native is a getter that calls `require`, which is slow in Jest, so its result is cached.
+jest.mock('react-native', () => {
+  const cache: Record<string | symbol, unknown> = Object.create(null);
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (actualModule, name) => (cache[name] ??= actualModule[name]),
+  });
+});
+
 // An animation would update components after the test has ended.
 AccessibilityInfo.isReduceMotionEnabled = async () => true;
 

@@ -10,6 +10,7 @@ import (
 	"fmt"
 	"net/url"
 	"os"
+	"slices"
 	"strconv"
 	"strings"
 	"sync"
@@ -25,7 +26,7 @@ const (
 	defaultServerURL     = "postgres://localhost:5432/readdress_dev"
 	maxIdleDatabaseCount = 16
 	// poolSize keeps the servers of parallel tests within PostgreSQL's default of 100 connections.
-	poolSize = "4"
+	poolSize = 4
 )
 
 // deleteAllRowsStatement deletes from every table in one statement, so that foreign keys impose no order.
@@ -98,6 +99,25 @@ func Acquire(t testing.TB) *postgres.Database {
 	return database
 }
 
+// ReserveOldestConnections leaves database's pool one free slot until release is called. The slot has no connection,
+// or the newest one.
+func ReserveOldestConnections(ctx context.Context, database *postgres.Database) (release func()) {
+	connections := database.Pool.AcquireAllIdle(ctx)
+	// The pool hands out the last released connection first, so the oldest is released last.
+	slices.SortFunc(connections, func(a, b *pgxpool.Conn) int {
+		return cmp.Compare(b.Conn().PgConn().PID(), a.Conn().PgConn().PID())
+	})
+	if len(connections) == poolSize {
+		connections[0].Release()
+		connections = connections[1:]
+	}
+	return func() {
+		for _, connection := range connections {
+			connection.Release()
+		}
+	}
+}
+
 // Open returns a pool for databaseURL that is closed when the test ends.
 func Open(t testing.TB, databaseURL string) *postgres.Database {
 	t.Helper()
@@ -113,10 +133,12 @@ func openPool(t testing.TB, databaseURL string) *postgres.Database {
 		t.Fatal(err)
 	}
 	query := parsedURL.Query()
-	query.Set("pool_max_conns", poolSize)
+	query.Set("pool_max_conns", strconv.Itoa(poolSize))
 	// On a test's few rows, planning or compiling a statement takes longer than running it.
 	query.Set("plan_cache_mode", "force_generic_plan")
 	query.Set("jit", "off")
+	// No test restarts PostgreSQL, so a commit need not wait for the disk.
+	query.Set("synchronous_commit", "off")
 	parsedURL.RawQuery = query.Encode()
 	database, err := postgres.Open(context.Background(), parsedURL.String())
 	if err != nil {

@@ -117,10 +117,23 @@ func Start(t testing.TB, optionList ...Option) *Server {
 	if databaseURL := server.options.environment["DATABASE_URL"]; databaseURL != "" {
 		// The unused pool's connections would count towards PostgreSQL's limit.
 		database.Pool.Reset()
-		database = testdatabase.Open(t, databaseURL)
+		server.start(testdatabase.Open(t, databaseURL))
+		return server
 	}
+	// River's listener removes a connection from the pool. The reservation keeps it from taking one whose catalog
+	// cache and prepared statements later tests reuse.
+	release := testdatabase.ReserveOldestConnections(t.Context(), database)
+	defer release()
 	server.start(database)
+	WaitUntil(t, "River listens", server.isJobListenerConnected)
 	return server
+}
+
+func (s *Server) isJobListenerConnected() (isConnected bool) {
+	RequireNoError(s.T, s.Database.Pool.QueryRow(s.T.Context(), `
+		SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN %river%')`,
+	).Scan(&isConnected))
+	return isConnected
 }
 
 // StartReplica returns a second server on the same database, storage directory, SMTP sink and clock.

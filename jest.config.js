@@ -63,8 +63,8 @@ module.exports = {
     // React's prebuilt renderer is plain CommonJS, and slow to transform.
     'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
-  // The default leaves one core idle, which is half of a 2-core machine.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker spends about a quarter of its time waiting for timers, so 2 cores need 3 workers.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
   // A file's first render transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

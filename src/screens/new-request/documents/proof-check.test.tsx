@@ -135,7 +135,9 @@ test('removes the pending line when the check fails', async () => {
   api.setResponse(checkRoute, { status: 500 });
   emitDocumentChanged(store);
 
-  await waitFor(() => expect(screen.queryByText(pendingText)).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText(pendingText)).not.toBeOnTheScreen(),
+  );
 });
 
 test('sends the household’s names, without blank ones', async () => {

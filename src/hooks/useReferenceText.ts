@@ -14,7 +14,7 @@ import { listMemberNames } from '../utils/request';
 export function useReferenceText() {
   const { t } = useTranslation('newRequest');
 
-  /** The server's usual labels are in English. Any other label is printed as it is. */
+  /** Translates the server's default labels, which are in English. Any other `label` is returned unchanged. */
   function translateLabel(label: string | null | undefined): string {
     const translations = new Map(
       Object.entries(

@@ -63,7 +63,7 @@ export function useLastApprovedRequest() {
   const { data } = useGetLastApprovedRequestQuery();
   const cached = useAppSelector(state => state.requestCache.lastApproved);
   const request = (data ?? cached)?.request;
-  // The list shows a cancellation or a correction first, since Home keeps it current.
+  // Home keeps the list current, so `listed` reports a cancellation or a correction before `request` does.
   const listed = useAppSelector(state =>
     state.requestCache.list?.find(({ id }) => id === request?.id),
   );

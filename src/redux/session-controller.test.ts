@@ -194,7 +194,7 @@ test('revokes the session on sign-out without waiting for the server', async () 
   );
 });
 
-test('keeps the session when deletion is refused', async () => {
+test('keeps the session when deletion is rejected', async () => {
   api.setResponse('DELETE /me', { status: 409, body: { code: 'last_admin' } });
   await expect(controller.deleteAccount()).rejects.toMatchObject({
     code: 'last_admin',
@@ -308,7 +308,7 @@ describe('offline sign-out', () => {
   });
 });
 
-test('keeps the draft on a 401 that follows a refused deletion', async () => {
+test('keeps the draft on a 401 that follows a rejected deletion', async () => {
   api.setResponse('DELETE /me', { status: 409, body: { code: 'last_admin' } });
   await expect(controller.deleteAccount()).rejects.toBeDefined();
   await receiveUnauthorized();

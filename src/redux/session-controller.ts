@@ -10,28 +10,14 @@ import { removeCachedState } from './persistence';
 import { openSessionScope, type SessionScope } from './session-scope';
 import { sessionInitialized, type SessionEndReason } from './session-slice';
 
-export interface SessionController {
-  /** Null until `restoreSession` resolves. */
-  getScope(): SessionScope | null;
-  subscribe(listener: () => void): () => void;
-  /** Opens the stored session on the first call. Later calls share that result. */
-  restoreSession(): Promise<void>;
-  /** Exchanges the hosted page's code for a session. Rejects with an `ApiError`. */
-  completeSignIn(exchange: SessionExchange): Promise<void>;
-  /** Removes the user's draft, cache and files. Offline, the token is revoked on reconnecting. */
-  signOut(): Promise<void>;
-  /** Rejects with an `ApiError` unless the account is known to be deleted. */
-  deleteAccount(): Promise<void>;
-  /** Ends a session that the server no longer accepts, and keeps the user's draft unless the account is deleted. */
-  expireSession(): Promise<void>;
-}
+export type SessionController = ReturnType<typeof createSessionController>;
 
-export function createSessionController(services: Services): SessionController {
+export function createSessionController(services: Services) {
   const { secureStorage, files, notifications } = services;
   const endedSessions = createEndedSessions(services);
   const listeners = new Set<() => void>();
   let scope: SessionScope | null = null;
-  /** The user whom Welcome tells that their session has expired. */
+  /** The user of the session that last expired, until the next sign-in. */
   let expiredUserId: string | null = null;
   let restoration: Promise<void> | undefined;
   let lastTransition: Promise<unknown> = Promise.resolve();
@@ -45,7 +31,7 @@ export function createSessionController(services: Services): SessionController {
       session,
       endReason,
       onUnauthorized: expireSession,
-      // What fails stays stored, and runs again on the next connection.
+      // A token or user ID whose call fails stays stored, and is retried on the next connection.
       onOnline: () =>
         Promise.allSettled([
           endedSessions.revokeSignedOutTokens(),
@@ -112,7 +98,8 @@ export function createSessionController(services: Services): SessionController {
     return session !== null && endedSessions.isAccountDeleted(session.user.id);
   }
 
-  function expireSession() {
+  /** Ends a session that the server no longer accepts, and keeps the user's draft unless the account is deleted. */
+  function expireSession(): Promise<void> {
     return enqueueTransition(async current =>
       endSession(
         current,
@@ -122,11 +109,13 @@ export function createSessionController(services: Services): SessionController {
   }
 
   return {
+    /** Null until `restoreSession` resolves. */
     getScope: () => scope,
-    subscribe(listener) {
+    subscribe(listener: () => void) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    /** Opens the stored session on the first call. Later calls share that result. */
     restoreSession() {
       restoration ??= loadSession(secureStorage)
         // With an unreadable keychain, the user can still sign in again.
@@ -135,7 +124,8 @@ export function createSessionController(services: Services): SessionController {
       return restoration;
     },
 
-    completeSignIn: exchange =>
+    /** Exchanges the hosted page's code for a session. Rejects with an `ApiError`. */
+    completeSignIn: (exchange: SessionExchange) =>
       enqueueTransition(async ({ client, close }) => {
         const { data: session, error } = await client.sendRequest<Session>({
           method: 'POST',
@@ -154,9 +144,11 @@ export function createSessionController(services: Services): SessionController {
         await close();
         await openScope(session);
       }),
+    /** Removes the user's draft, cache and files. Offline, the token is revoked on reconnecting. */
     signOut: () =>
       enqueueTransition(current => endSession(current, 'signedOut')),
 
+    /** Rejects with an `ApiError` unless the account is known to be deleted. */
     deleteAccount: () =>
       enqueueTransition(async current => {
         const { error } = await current.client.sendRequest({

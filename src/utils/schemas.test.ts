@@ -58,7 +58,7 @@ describe('profileSchema', () => {
     ).toEqual({ fullName: 'Ana Ruiz', phone: '5550199' });
   });
 
-  test('reports each refused field', () => {
+  test('reports each rejected field', () => {
     const result = profileSchema.safeParse({ fullName: '', phone: '12' });
     expect(result.error?.issues).toMatchObject([
       { path: ['fullName'], message: 'required' },

@@ -56,7 +56,7 @@ test('documents', async ({ api, server, openApp }) => {
   await captureScene(page, 'form-documents-full-offline');
 });
 
-test('refused documents', async ({ api, server, openApp }) => {
+test('rejected documents', async ({ api, server, openApp }) => {
   const form = new FormDriver(await openApp(await api.createUser()));
   const { page } = form;
   await form.advanceToDocuments();
@@ -91,7 +91,7 @@ test('denied permissions', async ({ api, openApp }) => {
   await captureScene(form.page, 'form-documents-photos-denied');
 });
 
-test('refusals on the last step, and of a retake', async ({
+test('file errors on the last step, and of a retake', async ({
   api,
   server,
   openApp,
@@ -106,7 +106,7 @@ test('refusals on the last step, and of a retake', async ({
   await form.addFile(await server.createBill({ name: 'a.jpg' }), 'Take photo');
   await form.addFile({ ...damagedFile, name: 'b.jpg' }, 'Retake');
   await expect(form.getText('We kept your earlier photo')).toBeVisible();
-  await captureScene(page, 'form-photo-retake-refused');
+  await captureScene(page, 'form-photo-retake-rejected');
   await form.getButton('Use this photo').click();
 
   await form.app.setDeviceState({ isOnline: false });
@@ -115,7 +115,7 @@ test('refusals on the last step, and of a retake', async ({
   await form.app.setDeviceState({ isOnline: true });
   await expect(form.getText('Damaged file').last()).toBeVisible();
   await expect(form.getText('1 document')).toBeVisible();
-  await captureScene(page, 'form-review-refusals');
+  await captureScene(page, 'form-review-file-errors');
 });
 
 test('photo whose image data is corrupt', async ({ api, server, openApp }) => {

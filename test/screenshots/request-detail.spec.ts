@@ -58,7 +58,7 @@ test('Request detail through a rejection', async ({ api, openApp }) => {
   await page.getByRole('button', { name: 'Withdraw request' }).click();
   await api.openRequest(request);
   await expect(page.getByText('The review has started')).toBeVisible();
-  await captureScene(page, 'detail-withdraw-refused');
+  await captureScene(page, 'detail-withdraw-rejected');
 
   await page.getByRole('button', { name: 'Close' }).last().click();
   await captureScene(page, 'detail-in-review');

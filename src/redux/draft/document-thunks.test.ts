@@ -54,7 +54,7 @@ test('accepts a file of exactly 10 MB', async () => {
 test.each([
   [MAX_DOCUMENT_BYTES + 1, 'file_too_large'],
   [0, 'file_empty'],
-])('refuses %d bytes as %s, and keeps no copy', async (sizeBytes, code) => {
+])('rejects %d bytes as %s, and keeps no copy', async (sizeBytes, code) => {
   const { addFile, services, getDraft } = await setUpDraft();
   await addFile({ sizeBytes });
   expect(getDraft().fileErrors[0]).toMatchObject({ code, sizeBytes });
@@ -63,7 +63,7 @@ test.each([
 });
 
 test.each(SERVER_FILE_ERROR_CODES)(
-  'removes a file refused with %s',
+  'removes a file rejected with %s',
   async code => {
     const { addFile, completeUploads, getDraft } = await setUpDraft();
     api.setResponse(uploadRoute, { status: 422, body: { code } });
@@ -93,7 +93,7 @@ test('keeps a file that is added offline without sending it', async () => {
   expect(api.listCalls(uploadRoute)).toEqual([]);
 });
 
-test('refuses the same bytes twice, and keeps the first document', async () => {
+test('rejects the same bytes twice, and keeps the first document', async () => {
   const { addFile, completeUploads, getDraft } = await setUpDraft();
   await addFile({ name: 'first.pdf' });
   await completeUploads();
@@ -139,7 +139,7 @@ test('removes the files of a discarded draft from the device and the server', as
   expect(services.fileStore.listPaths()).toEqual([]);
 });
 
-test('keeps the name of each refused file across a restart', async () => {
+test('keeps the name of each rejected file across a restart', async () => {
   const { addFile, completeUploads, services, controller } = await setUpDraft();
   api.setResponse(uploadRoute, { status: 422, body: { code: 'file_damaged' } });
   for (const name of ['first.pdf', 'second.pdf']) {

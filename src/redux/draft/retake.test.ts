@@ -40,7 +40,7 @@ test('removes the earlier photo once its retake is accepted', async () => {
 });
 
 test.each([
-  ['refused', { status: 422, body: { code: 'image_too_large' } }],
+  ['rejected', { status: 422, body: { code: 'image_too_large' } }],
   ['the same file', { status: 201, body: firstPhoto }],
 ])('keeps the earlier photo if its retake is %s', async (_name, response) => {
   const { retakePhoto, getDraft, services } = await setUpUploadedPhoto();

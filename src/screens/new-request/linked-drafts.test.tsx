@@ -132,7 +132,7 @@ describe('correction', () => {
     expect(api.listCalls('POST /requests')).toEqual([]);
   });
 
-  test('refuses another date that is over 90 days old', async () => {
+  test('rejects another date that is over 90 days old', async () => {
     await renderLinkedForm({ ...reviewDraft, effectiveDate: '2020-03-05' });
     expect(screen.getByText(/no more than 90 days ago/)).toBeVisible();
   });

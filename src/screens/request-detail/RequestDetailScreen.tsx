@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Column,
@@ -18,7 +19,7 @@ import { useDraftActions } from '../../components/request/useDraftActions';
 import { useIsOnline, useRequestDetail } from '../../hooks';
 import type { RootScreenProps } from '../../navigation/types';
 import { isAccessError } from '../../services/api/api-error';
-import { radii } from '../../themes';
+import { radii, spacing } from '../../themes';
 import type { RequestDetail } from '../../types/api';
 import { isInEffect, listMoveNotices, listMoveRows } from '../../utils/move';
 import { CancelMoveDialog } from './CancelMoveDialog';
@@ -65,6 +66,7 @@ function RequestDetailContent({ navigation, route }: DetailScreenProps) {
           variant="secondary"
           label={t('change.title')}
           onPress={() => setModal('change')}
+          style={styles.changeButton}
         />
       </>
     );
@@ -195,3 +197,7 @@ function DetailSkeleton() {
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  changeButton: { marginTop: spacing.sm },
+});

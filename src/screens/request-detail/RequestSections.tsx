@@ -45,25 +45,25 @@ export function RequestSections({
     <>
       <RequestSummary request={request} notices={notices} />
       {children}
+      {detail && request.documentIds.length > 0 && (
+        <SectionTitle title={t('detail.documents')} />
+      )}
       {detail && <ErasedDocuments request={detail} />}
       {documents.length > 0 && (
-        <>
-          <SectionTitle title={t('detail.documents')} />
-          <Row wrap gap="md" align="stretch">
-            {documents.map(document => (
-              <DocumentThumbnail
-                key={document.id}
-                document={document}
-                onPress={() =>
-                  navigation.navigate('DocumentViewer', {
-                    source: document,
-                    documents,
-                  })
-                }
-              />
-            ))}
-          </Row>
-        </>
+        <Row wrap gap="md" align="stretch">
+          {documents.map(document => (
+            <DocumentThumbnail
+              key={document.id}
+              document={document}
+              onPress={() =>
+                navigation.navigate('DocumentViewer', {
+                  source: document,
+                  documents,
+                })
+              }
+            />
+          ))}
+        </Row>
       )}
 
       {userMessage ? (

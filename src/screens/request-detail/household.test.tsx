@@ -110,7 +110,7 @@ describe('Fix and resend', () => {
     ['unchanged', 'BANK-DVE'],
     ['removed', ' '],
     ['too long', '1'.repeat(65)],
-  ])('refuses a reference that is %s without a call', async (_, text) => {
+  ])('rejects a reference that is %s without a call', async (_, text) => {
     await resendMemberReference(text);
     expect(screen.getByRole('alert')).toBeVisible();
     expect(api.listCalls(route)).toEqual([]);

@@ -20,7 +20,7 @@ test.each([
   'api.example.com',
   'https://',
   'https://example.com/api',
-])('refuses API_URL %p', apiUrl => {
+])('rejects API_URL %p', apiUrl => {
   Config.API_URL = apiUrl;
   expect(() => readNativeConfig(true)).toThrow(
     'API_URL must be an HTTP or HTTPS URL',

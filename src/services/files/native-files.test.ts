@@ -42,7 +42,7 @@ test("takes no part of the path from the file's name", async () => {
 });
 
 test.each(['../mmkv', 'ana/..', '/etc', ''])(
-  'refuses the relative path %p',
+  'rejects the relative path %p',
   async relativePath => {
     await expect(files.removeFile(relativePath)).rejects.toThrow(
       'Path segment',

@@ -22,7 +22,7 @@ function createStoredSet({ keyValueStorage }: Services, key: string) {
   };
 }
 
-/** The work that outlives a session because it needs the server. It is stored until it succeeds. */
+/** Token revocations and draft erasures of ended sessions. Each needs the server, so it is stored until its call succeeds. */
 export function createEndedSessions(services: Services) {
   /** Tokens that the server may still accept after a sign-out. */
   const signedOutTokens = createStoredSet(services, 'signed-out-tokens');

@@ -152,7 +152,7 @@ test('uploads a failed file again on return to the foreground', async () => {
   expect(await screen.findByText('Uploaded · 2 KB')).toBeVisible();
 });
 
-test('names each of two files that are refused together', async () => {
+test('names each of two files that are rejected together', async () => {
   const { services } = await renderStep({ isOnline: false });
   api.setResponse(uploadRoute, { status: 422, body: { code: 'file_damaged' } });
   for (const name of ['first.pdf', 'second.pdf']) {
@@ -164,7 +164,7 @@ test('names each of two files that are refused together', async () => {
   expect(await screen.findByText(/second.pdf won’t open/)).toBeVisible();
 });
 
-test('shows the earlier photo again when its retake is refused', async () => {
+test('shows the earlier photo again when its retake is rejected', async () => {
   const { services } = await renderStep();
   services.queuePickedFile(photo);
   services.queuePickedFile(photo);

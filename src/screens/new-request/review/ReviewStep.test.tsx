@@ -103,7 +103,7 @@ test('warns about an unusual postal code', async () => {
   expect(screen.getByText(/Is 12345 right\?/)).toBeVisible();
 });
 
-test('names an institution that the server refuses as inactive', async () => {
+test('names an institution that the server rejects as inactive', async () => {
   const { store } = await renderStep();
   const fieldErrors = { [`institutionIds.${harbourBank.id}`]: 'inactive' };
   api.setResponse('GET /institutions', { body: buildPage([cityWater]) });

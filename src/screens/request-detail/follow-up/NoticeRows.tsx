@@ -80,7 +80,7 @@ function NeedsYouCard({ notice, followUp }: NoticeProps) {
   const customersText = useReferenceText().describeNoticeCustomers(notice);
   const getProblemText = useProblemText();
   const problem = getProblem(notice);
-  // "Fix and resend" is the advice for as long as it is offered.
+  // For `customer_not_found`, the reissue button replaces the advice until `reissuesLeft` is 0.
   const needsAdvice =
     problem !== 'customer_not_found' || notice.reissuesLeft === 0;
 

@@ -130,7 +130,7 @@ describe('Fix and resend', () => {
     [' 12345687 ', /already have this one/],
     ['1'.repeat(65), /64 characters or fewer/],
   ])(
-    'refuses the reference "%s" without a call',
+    'rejects the reference "%s" without a call',
     async (text, expectedError) => {
       await enterReference(text);
       await resendNotice();

@@ -12,7 +12,7 @@ import { useShareSheet } from '../useShareSheet';
 
 export type FollowUp = ReturnType<typeof useFollowUp>;
 
-/** The state of "I've sorted it", "Fix and resend" and "Share". The screen holds it, since a row moves to another section as they succeed. */
+/** The calls that mark, reissue and share a notice. The screen holds their state, since a success remounts the notice's row in another section. */
 export function useFollowUp(requestId: string, notices: MoveRow[]) {
   const { t } = useTranslation('request');
   const showToast = useToast();

@@ -16,6 +16,10 @@ const (
 	dissentPenalty = 10
 )
 
+// digitLookalikeReplacer makes "MSB" no dissent from "M5B", since it suggests no other digit. It omits B, because 3B and
+// 38 are both house numbers.
+var digitLookalikeReplacer = strings.NewReplacer("O", "0", "I", "1", "l", "1", "S", "5")
+
 // phrase is what one reading has for a part of a line. The readings can disagree on its spaces.
 type phrase []proof.Word
 
@@ -56,7 +60,7 @@ func electPhrase(phrases []phrase) phrase {
 	})
 	dissentCount := 0
 	for _, current := range phrases {
-		if current.getKey() != winner.getKey() {
+		if digitLookalikeReplacer.Replace(current.getKey()) != digitLookalikeReplacer.Replace(winner.getKey()) {
 			dissentCount++
 		}
 	}

@@ -36,6 +36,7 @@ func TestMergeReadings(t *testing.T) {
 	}{
 		"agreement keeps the confidence":           {[]string{"Flat 30", "Flat 30", "Flat 30"}, "Flat:95 30:95"},
 		"punctuation is no dissent":                {[]string{"30,", "30.", "30"}, "30,:95"},
+		"lookalike of a digit is no dissent":       {[]string{"MSB", "M5B", "M5B"}, "M5B:95"},
 		"each word has its own majority":           {[]string{"Flat 38", "Fiat 30", "Flat 30"}, "Flat:85 30:85"},
 		"number without a majority cannot match":   {[]string{"30", "38", "36"}, "30:75"},
 		"majority decides on a space":              {[]string{"B34", "B 34", "B 34"}, "B:85 34:85"},

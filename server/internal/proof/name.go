@@ -192,10 +192,9 @@ func isWholeName(block []token, start, end int, name typedName) bool {
 	case !previous.isCapitalized():
 		return !previous.hasDigit() || !first.isLetter()
 	default:
-		// An unknown word is a title if its case sets it apart, or if the name is spelled out in the typed order.
-		isGivenName := leadingNames.has(previous.key) || titles.has(getPreviousInSegment(block, start-1).key)
-		return first.separator != separatorHyphen && !first.isLetter() && !isGivenName &&
-			(isUpperCase(first) && !isUpperCase(previous) || isSurnameLast && first.key == name[0].key)
+		// An unknown word can be another person's given name, unless its case sets it apart, as in "Zhavo PETAR HORVAT".
+		return first.separator != separatorHyphen && !first.isLetter() && isUpperCase(first) && !isUpperCase(previous) &&
+			!titles.has(getPreviousInSegment(block, start-1).key)
 	}
 }
 

@@ -68,7 +68,9 @@ func TestAnotherPersonIsNotFound(t *testing.T) {
 		{"田中 次郎 様", "田中太郎"},
 		{"王小明 先生", "王明"},
 		{"陳美玲 小姐", "陳美"},
-		{"Mr Ivo Petar Horvat", "Petar Horvat"},
+		{"Ivo Petar Horvat", "Petar Horvat"},
+		{"Mr Ivo PETAR HORVAT", "Petar Horvat"},
+		{"RUA JOSE SILVA 12", "José Silva"},
 		{"MR ED SMITH", "Emma Smith"},
 		{"Nadia Ferreira", "…"},
 	})

@@ -29,7 +29,7 @@ func listPermutations(parts []string) (permutations [][]string) {
 // listInventedTexts returns the parts of inventedAddress in every order: on their own lines, without punctuation, and
 // with commas and a line break after each word in turn.
 func listInventedTexts() (texts []string) {
-	const recipient = "Zhavo " + inventedName + " / "
+	recipient := "Zhavo " + strings.ToUpper(inventedName) + " / "
 	for _, parts := range listPermutations([]string{"Velmor Tashkun 18", "Dorveth 5, Kelmu 3", "Ombrath", "35220"}) {
 		texts = append(texts, recipient+strings.Join(parts, " / "), recipient+strings.ReplaceAll(strings.Join(parts, " "), ",", ""))
 		words := strings.Fields(strings.Join(parts, ", "))

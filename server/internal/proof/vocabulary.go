@@ -108,6 +108,12 @@ var (
 	titles = newSynonyms(`mr mrs ms miss mx dr prof rev sir dame jr herr herrn frau monsieur madame mademoiselle mme mlle
 		sr sra srta senor senora don dona dna sig sigra signor signora dott dottssa dhr mevr mw heer mevrouw pan pani exmo exma ing mag mgr
 		sayin sn bay bayan bey hanim bapak bpk ibu sdr encik puan cik tuan mdm shri sri smt mnr mev fru hr dl domnul doamna ur engr atty chief alhaji
+		mister master madam doctor professor reverend pastor lady lord hon capt col sgt adv barr cllr familie famille familia family fam
+		srs sres sras senorita lic licenciado licenciada senhor senhora ilmo ilma senyor senyora egr egregio spett gent gentma gentmo signorina
+		avv arch geom rag meneer mijnheer mevrou mej herra rouva neiti harra proua kungs kundze gerb ponas ponia szanowny szanowna slecna
+		vazeny vazena gospod gospa gospodin gospoda gospodja gosp gdin gda dlui dnei zoti zonja znj gnu господин госпожа гражданин гражданка гн гжа
+		пан пані κος κα κυριος κυρια saudara saudari sdri haji hajah hajjah datuk dato datin ong ba khun ginoong ginang gng bb kumari kum shrimati
+		thiru tmt selvi janab begum mian sheikh hajia hajiya alhaja mallam otunba bwana ato woizero mnu nkk nksz
 		様 殿 氏 先 女 小 님 귀`)
 	// frenchSpeakingCountries abbreviate Monsieur as M.
 	frenchSpeakingCountries = strings.Fields(`FR BE CH LU MC CA GP MQ GF RE YT NC PF MA DZ TN SN CI CM CD`)
@@ -115,16 +121,11 @@ var (
 	// nameLabels precede a name without being a given name.
 	nameLabels = newSynonyms(`dear hello hi to for attn name names surname forename given first last family customer holder tenant tenants resident
 		insured between that kunde mieter mieterin vorname nachname titular cliente nombre apellidos nom prenom client titulaire locataire gentile
-		intestatario naam aan nome cognome`)
-	// leadingNames often begin a longer name, so they are never taken for an unknown title.
-	leadingNames = newSynonyms(`juan jose luis carlos miguel francisco antonio manuel pedro jorge javier jesus angel diego joao paulo marco marcos
-		maria ana anna anne ann rosa luz carmen laura marie mary sarah sara emma eva lisa elizabeth jane
-		margaret catherine katherine susan patricia barbara linda emily julia sofia lucia elena marta isabel teresa claudia andrea paula
-		christopher matthew anthony edward alexander henry stephen martin christian alberto eduardo fernando ricardo roberto rafael victor
-		jean pierre paul louis john james michael david robert william thomas tomas george peter richard charles joseph daniel mark andrew
-		hans karl klaus franz johann jan lars per erik carl gian pier giovanni
-		mohammed mohamed mohammad muhammad md abdul ahmed ahmad ali syed nur siti mehmet mustafa ahmet ayse fatma
-		nguyen tran le tan lim lee li wang chen zhang kim`)
+		intestatario naam aan nome cognome subscriber policyholder taxpayer ratepayer occupier applicant member patient employee student
+		certify certifies confirm confirms kundin inhaber kontoinhaber an abonne assure abonado contribuyente estimado estimada prezado prezada
+		klant geachte kund namn navn nimi asiakas klient nabywca odbiorca zakaznik odberatel jmeno nev kupac korisnik ime nume abone nama
+		hallo liebe lieber bonjour cher chere hola ola caro cara beste hej hei kaere kjaere hyva lugupeetud tisztelt kedves stimate stimata
+		postovani postovana spostovani hurmatli hormətli benvolgut benvolguda annwyl vastaanottaja kepada yth уважаемый уважаемая`)
 )
 
 // The words that say whose address follows.

@@ -20,6 +20,7 @@ export * from './feedback/ProgressBar';
 export * from './feedback/QueryPlaceholder';
 export * from './feedback/Skeleton';
 export * from './feedback/Spinner';
+export * from './feedback/StaleDataBanner';
 export * from './feedback/SuccessMark';
 export * from './feedback/ToastProvider';
 export * from './feedback/useOpenLink';

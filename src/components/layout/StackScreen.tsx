@@ -3,8 +3,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 import { usePullToRefresh } from '../../hooks';
 import type { QueryState } from '../feedback/QueryPlaceholder';
+import { StaleDataBanner } from '../feedback/StaleDataBanner';
 import { StackHeader } from '../headers/StackHeader';
-import { StaleDataBanner } from '../request/StaleDataBanner';
 import { Screen } from './Screen';
 
 interface StackScreenProps extends ComponentProps<typeof Screen> {

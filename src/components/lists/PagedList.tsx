@@ -15,8 +15,8 @@ import { Divider } from '../cards/Divider';
 import { ErrorState } from '../feedback/ErrorState';
 import { Skeleton, SkeletonGroup } from '../feedback/Skeleton';
 import { Spinner } from '../feedback/Spinner';
+import { StaleDataBanner } from '../feedback/StaleDataBanner';
 import { Column } from '../layout/Flex';
-import { StaleDataBanner } from '../request/StaleDataBanner';
 
 const SKELETON_ROW_COUNT = 6;
 

@@ -13,6 +13,5 @@ export * from './proof-page';
 export * from './ProofExcerpt';
 export * from './ProofFindings';
 export * from './RequestLink';
-export * from './StaleDataBanner';
 export * from './StatusBadge';
 export * from './Timeline';

@@ -15,9 +15,9 @@ import {
   Skeleton,
   SkeletonGroup,
   Spinner,
+  StaleDataBanner,
   TabHeader,
 } from '../../components';
-import { StaleDataBanner } from '../../components/request';
 import {
   useOpenDraft,
   usePullToRefresh,

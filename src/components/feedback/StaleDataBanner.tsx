@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks';
-import { Banner } from '../feedback/Banner';
+import { Banner } from './Banner';
 
 interface StaleDataBannerProps {
   /** The error of the latest refetch, if it failed. */

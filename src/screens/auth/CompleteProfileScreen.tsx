@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LinkButton, Logo, Screen, Typography } from '../../components';
+import {
+  LinkButton,
+  Logo,
+  Screen,
+  SubmitButton,
+  Typography,
+} from '../../components';
 import { useLiveUpdates, useSession } from '../../hooks';
 import { useGetUserQuery } from '../../redux/api';
 import { spacing } from '../../themes';
-import { ProfileFields, ProfileSaveButton } from '../profile/ProfileFields';
+import { ProfileFields } from '../profile/ProfileFields';
 import { useProfileForm } from '../profile/useProfileForm';
 
 /** Saving, here or on another device, updates the session's user, and the navigator then replaces this route. */
@@ -17,12 +23,13 @@ export function CompleteProfileScreen() {
 
   return (
     <Screen
-      isLocked={profileForm.isSaving}
+      isLocked={profileForm.isRunning}
       contentStyle={styles.content}
       footer={
-        <ProfileSaveButton
+        <SubmitButton
+          call={profileForm}
           label={t('completeProfile.submit')}
-          profileForm={profileForm}
+          onPress={profileForm.saveProfile}
         />
       }
     >

@@ -4,10 +4,11 @@ import {
   DiscardGuard,
   FieldMessage,
   StackScreen,
+  SubmitButton,
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { ProfileFields, ProfileSaveButton } from './ProfileFields';
+import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
 export function EditProfileScreen({
@@ -16,7 +17,7 @@ export function EditProfileScreen({
   const { t } = useTranslation(['profile', 'common']);
   const showToast = useToast();
   const profileForm = useProfileForm();
-  const { form, isSaving, isSaved, isUnconfirmed } = profileForm;
+  const { form, isRunning, isSaved, isUnconfirmed } = profileForm;
 
   useEffect(() => {
     if (isSaved) {
@@ -28,11 +29,12 @@ export function EditProfileScreen({
   return (
     <StackScreen
       title={t('details.title')}
-      isLocked={isSaving}
+      isLocked={isRunning}
       footer={
-        <ProfileSaveButton
+        <SubmitButton
+          call={profileForm}
           label={t('common:actions.save')}
-          profileForm={profileForm}
+          onPress={profileForm.saveProfile}
         />
       }
     >

@@ -2,11 +2,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Button,
   Caption,
   Card,
   Column,
-  ErrorBanner,
   FormTextField,
   IconDisc,
   Typography,
@@ -14,26 +12,6 @@ import {
 import { useSignedInUser } from '../../hooks';
 import { spacing } from '../../themes';
 import type { ProfileForm } from './useProfileForm';
-
-interface ProfileSaveButtonProps {
-  label: string;
-  profileForm: ProfileForm;
-}
-
-/** A failure shows beside the button, where neither the keyboard nor scrolling can hide it. */
-export function ProfileSaveButton({
-  label,
-  profileForm,
-}: ProfileSaveButtonProps) {
-  const { saveErrorText, isSaving, saveProfile } = profileForm;
-
-  return (
-    <>
-      <ErrorBanner message={saveErrorText} />
-      <Button label={label} loading={isSaving} onPress={saveProfile} />
-    </>
-  );
-}
 
 export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
   const { form, saveProfile } = profileForm;

@@ -52,11 +52,11 @@ export function useProfileForm() {
   return {
     form,
     saveProfile: () => saveProfile(),
-    isSaving: isRunning,
+    isRunning,
     isSaved,
     isUnconfirmed,
     /** The text of a failure that belongs to no field. */
-    saveErrorText: error?.fieldErrors ? undefined : errorText,
+    errorText: error?.fieldErrors ? undefined : errorText,
   };
 }
 

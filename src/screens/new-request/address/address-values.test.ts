@@ -2,6 +2,7 @@ import { getAddressFormat } from '../../../../test/address-formats';
 import { blankAddress, type AddressValues } from '../../../redux/draft/draft';
 import {
   changeCountry,
+  completeAddress,
   findRegion,
   getRegionValue,
   listFieldsInOrder,
@@ -65,5 +66,12 @@ describe('getRegionValue', () => {
       const region = findRegion(getAddressFormat(country), name)!;
       expect(getRegionValue(region, { line1: '', city })).toBe(expected);
     },
+  );
+});
+
+test('submits a postal code in capitals', () => {
+  const values = { ...blankAddress, country: 'GB', postalCode: 'bs6 5qt' };
+  expect(completeAddress(values, getAddressFormat('GB')).postalCode).toBe(
+    'BS6 5QT',
   );
 });

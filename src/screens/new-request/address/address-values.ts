@@ -82,7 +82,8 @@ export function getRegionValue(
 
 /**
  * Returns `values` as they are submitted. The region can be chosen before the street shows which
- * script the address is in, and the user can clear the postal code of a country that has none.
+ * script the address is in, the user can clear the postal code of a country that has none, and a
+ * pasted postal code can be in lower case.
  */
 export function completeAddress(
   values: AddressValues,
@@ -94,6 +95,8 @@ export function completeAddress(
   return {
     ...values,
     region: region ? getRegionValue(region, values) : values.region,
-    postalCode: needsPlaceholder ? NO_POSTAL_CODE : values.postalCode,
+    postalCode: needsPlaceholder
+      ? NO_POSTAL_CODE
+      : values.postalCode.toUpperCase(),
   };
 }

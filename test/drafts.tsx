@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { Profiler, type ProfilerOnRenderCallback } from 'react';
 import { View } from 'react-native';
@@ -119,7 +119,8 @@ export async function waitForQueries(store: AppStore) {
   let wasPending;
   do {
     wasPending = hasPendingQuery();
-    await act(() => new Promise(requestAnimationFrame));
+    // Not `act`: a frame's own `act` can end that scope early, and a download would then finish outside it.
+    await waitFor(() => new Promise(requestAnimationFrame));
   } while (wasPending || hasPendingQuery());
 }
 

@@ -1,4 +1,5 @@
-import { act, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 // React records a stack trace for each element, and Jest raises this limit to 100.
@@ -26,3 +27,7 @@ configure({ asyncUtilTimeout: 15_000 });
 // `jest.now()`, which fails the run after the test file has ended.
 globalThis.requestAnimationFrame = callback =>
   Number(setTimeout(() => act(() => callback(Date.now())), 0));
+
+// The library's own cleanup yields to the event loop before it unmounts, so an
+// upload or download that ends then would update a component outside `act`.
+afterEach(cleanupAsync);

@@ -3,8 +3,8 @@ import { buildAdmin, buildQueueItem } from '../../../../test/factories';
 import { createFakeServices } from '../../../../test/fakes';
 import { renderWithProviders } from '../../../../test/render';
 import type { QueueItem } from '../../../types/api';
-import type { QueueStatus } from './queue-tabs';
 import { QueueRow } from './QueueRow';
+import type { QueueStatus } from './QueueTabBar';
 
 test('names a deleted requester in the admin’s language', async () => {
   const item = buildQueueItem({

@@ -36,7 +36,9 @@ export function UploadStatus({ document }: { document: DraftDocument }) {
   }
   return document.uploaded ? (
     <IconText icon={CircleCheck} variant="caption" color="success">
-      {t('documents.uploaded', { size: formatFileSize(document.sizeBytes) })}
+      {t('documents.uploaded', {
+        size: formatFileSize(document.sizeBytes).replace(' ', '\u00A0'),
+      })}
     </IconText>
   ) : (
     <IconText icon={CloudOff} variant="caption" color="warning">

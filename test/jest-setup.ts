@@ -22,11 +22,21 @@ AccessibilityInfo.isReduceMotionEnabled = async () => true;
 // The default of 1 s is too short on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-// The store batches its notifications into animation frames, which can fire
-// between a test's steps, so they run in `act`. The preset's version also calls
+declare const IS_REACT_ACT_ENVIRONMENT: boolean;
+
+// The store batches its notifications into animation frames. During `waitFor` or
+// a user event, `act` renders a frame's updates at once. Inside an asynchronous
+// `act`, a second one would end that scope early. The preset's version also calls
 // `jest.now()`, which fails the run after the test file has ended.
-globalThis.requestAnimationFrame = callback =>
-  Number(setTimeout(() => act(() => callback(Date.now())), 0));
+globalThis.requestAnimationFrame = callback => {
+  const runFrame = () => callback(Date.now());
+  return Number(
+    setTimeout(
+      () => (IS_REACT_ACT_ENVIRONMENT ? runFrame() : act(runFrame)),
+      0,
+    ),
+  );
+};
 
 // The library's own cleanup yields to the event loop before it unmounts, so an
 // upload or download that ends then would update a component outside `act`.

@@ -86,6 +86,8 @@ describe('upgrade from format version 1', () => {
   });
 
   test('shows a cached request with its notices', async () => {
+    // The stub's default, 404, would remove the cached request.
+    api.setResponse(`GET /requests/${approvedRequestId}`, { isLost: true });
     await renderOffline(RequestDetailScreen as ComponentType, {
       requestId: approvedRequestId,
     });

@@ -1,4 +1,9 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { setUpApiStub } from '../../../test/api-stub';
 import { buildUser } from '../../../test/factories';
 import { createFakeServices } from '../../../test/fakes';
@@ -19,7 +24,7 @@ async function openSheet(user = buildUser()) {
     user,
     services: createFakeServices({ apiUrl: api.url }),
   });
-  await store.dispatch(accountApi.endpoints.getUser.initiate());
+  await act(() => store.dispatch(accountApi.endpoints.getUser.initiate()));
   await fireEventAsync.press(
     screen.getByRole('button', { name: 'Language, English' }),
   );

@@ -12,9 +12,10 @@ const (
 	maxTokenDistance = 60
 	// maxCityDistance is how many tokens can lie between a city and a postal code that was not typed.
 	maxCityDistance = 5
-	// noIndex is the result of a search that finds nothing.
-	noIndex = -1
 )
+
+// noIndex is the result of a search that finds nothing.
+const noIndex = -1
 
 // fieldLocality marks the read tokens of the city and the region.
 const fieldLocality Field = "locality"
@@ -101,8 +102,19 @@ func (a typedAddress) findAnchor() int {
 	return anchorIndex
 }
 
+// isAnchor accepts no initial for the anchor, which would make "12 C" of "12 Colbert", except that of a direction.
 func (a typedAddress) isAnchor(read token) bool {
-	return a.anchorIndex != noIndex && areSameToken(a.street[a.anchorIndex], read)
+	if a.anchorIndex == noIndex {
+		return false
+	}
+	anchor := a.street[a.anchorIndex]
+	return areSameToken(anchor, read) && (anchor.isLetter() == read.isLetter() || qualifiers.areEquivalent(anchor.key, read.key))
+}
+
+// areDistinctLabels reports whether a has both labels, which are then no synonyms, as in "Flat 4, Room 2".
+func (a typedAddress) areDistinctLabels(typed, read token) bool {
+	return typed.kind == kindLabel && typed.key != read.key &&
+		slices.ContainsFunc(a.street, func(t token) bool { return t.kind == kindLabel && t.key == read.key })
 }
 
 // alignment pairs the tokens of a typed address with those of the text around one occurrence of its street's name.
@@ -137,7 +149,7 @@ func newAlignment(typed typedAddress, block []token, anchorIndex int) *alignment
 	read, isSame := slices.Clone(block[first:last+1]), make([][]bool, len(typed.street))
 	for typedIndex, word := range typed.street {
 		for _, current := range read {
-			isSame[typedIndex] = append(isSame[typedIndex], areSameToken(word, current))
+			isSame[typedIndex] = append(isSame[typedIndex], areSameToken(word, current) && !typed.areDistinctLabels(word, current))
 		}
 	}
 	return &alignment{
@@ -326,5 +338,7 @@ func areSameCity(typed, read token) bool {
 
 // isAligned reports whether a read token is part of the address.
 func (t token) isAligned() bool { return t.line != nil && t.field != "" }
+
+func (t token) isInLocality() bool { return t.field == fieldLocality }
 
 func getDistance(a, b int) int { return max(a-b, b-a) }

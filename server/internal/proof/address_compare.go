@@ -47,7 +47,7 @@ func (a *alignment) hasTypedWords() bool {
 	}
 	hasHouseNumber = hasHouseNumber || findHouseNumber(street, a.typed.nameStart, a.typed.nameEnd) != noIndex
 	isSignificant := func(t token) bool {
-		return t.isIdentifier() || t.hasDigit() || unitNames.has(t.key) || isBuildingType(t) || isFlatWord(t) || t.key == "the"
+		return t.isIdentifier() || t.hasDigit() || unitNames.has(t.key) || isBuildingType(t) || isStreetType(t) || isFlatWord(t) || t.key == "the"
 	}
 	for index, current := range street {
 		if a.readIndexes[index] != noIndex || current.kind != kindWord || districtLabels.has(current.key) {
@@ -74,6 +74,10 @@ func (a *alignment) alignPostalCodeAndCity() bool {
 		areSame = areSameCity
 	}
 	if !a.alignLocality(a.typed.city, nearIndex, areSame) {
+		return false
+	}
+	// Without a postal code, the number of "Dublin 4" stands for one.
+	if a.typed.postalCode.key == "" && len(subtractWords(filterTokens(a.typed.city, token.hasDigit), filterTokens(a.read, token.isInLocality))) > 0 {
 		return false
 	}
 	if slices.ContainsFunc(a.typed.region, token.hasDigit) {
@@ -114,7 +118,8 @@ func (a *alignment) alignKeywords() bool {
 			return isInName(neighbor) || neighbor != noIndex && a.read[neighbor].field == field && (qualifiers.has(current.key) || a.read[neighbor].kind == kindKeyword)
 		}
 		isHyphenated := index == start-1 && current.isCased() && !current.isUnspaced() && a.read[start].separator == separatorHyphen
-		isPreposition := current.isLowerCase() && !current.isDotted && current.getLength() <= 2 && current.separator != separatorHyphen
+		followsHouseNumber := isInName(after) && getPreviousInSegment(a.read, index).isIdentifier()
+		isPreposition := current.isShortPlainWord() && current.separator != separatorHyphen && !followsHouseNumber
 		switch {
 		case current.kind != kindKeyword && (isInName(index) || isHyphenated):
 			return false

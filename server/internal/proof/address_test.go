@@ -46,6 +46,8 @@ func TestAddressIsFoundInAnotherSpelling(t *testing.T) {
 		{"402-88 King St W / Toronto ON M5H 1J9", "88 King Street West|Apt 402|Toronto|m5h1j9|CA"},
 		{"12 Pembroke Road / Dublin 4 / D04 X5R3", "12 Pembroke Rd||Dublin|D04X5R3|IE"},
 		{"C/ ALMENDRO, Nº 14, 3º B / 28005 MADRID", "Calle Almendro 14|Piso 3, Puerta B|Madrid|28005|ES"},
+		{"vive en C/ Almendro 14 / 28005 Madrid", "Almendro 14||Madrid|28005|ES"},
+		{"12 av. Ch. de Gaulle / 92110 Clichy", "12 avenue Charles de Gaulle||Clichy|92110|FR"},
 		{"Avda. de la Paz 7, 2º Izq. / 26004 Logroño", "Avenida Paz, 7|2 izquierda|Logrono|26004|ES"},
 		{"Lindenstr. 58 a / D-48143 Münster", "Linden Straße 58a||Muenster|48143|DE"},
 		{"Karl-Marx-Allee 3 10178 Berlin", "Karl Marx Allee 3||Berlin|10178|DE"},
@@ -78,6 +80,7 @@ func TestAnotherNumberDirectionOrStreetTypeDiffers(t *testing.T) {
 		{"Flat 4 / 27 Upper Larch Road / Sheffield S7 2QN", larchRoad},
 		{"Flat 4 / 25-27 Larch Road / Sheffield S7 2QN", larchRoad},
 		{"Flat 2, Floor 5 / 1 Elm St / Ely CB7 4NP", "1 Elm St|Floor 2, Flat 5|Ely|CB7 4NP|GB"},
+		{"Flat 4, Room 2 / 1 Elm St / Ely CB7 4NP", "1 Elm St|Flat 2, Room 4|Ely|CB7 4NP|GB"},
 		{"1840 N JUNIPER AVE / TACOMA WA 98406", "1840 South Juniper Avenue||Tacoma|98406|US"},
 		{"1840 JUNIPER AVE NW / TACOMA WA 98406", "1840 Juniper Avenue||Tacoma|98406|US"},
 		{"1840 JUNIPER AVE / TACOMA WA 98406-2214", "1840 Juniper Avenue||Tacoma|98406-2215|US"},
@@ -111,11 +114,35 @@ func TestDirectionOrStreetTypeIsNotTakenFromAnotherLine(t *testing.T) {
 	})
 }
 
+func TestStreetTypeAbbreviatesNoUnlistedWord(t *testing.T) {
+	expectAddressMatch(t, proof.MatchNotFound, []addressCase{
+		{"12 ELM RD / SALEM OR 97301", "12 Elm Ridge||Salem|97301|US"},
+		{"12 Elm Croft / Bath BA2 6PT", "12 Elm Ct.||Bath|BA2 6PT|GB"},
+		{"12 Elm Pace / Bath BA2 6PT", "12 Elm Place||Bath|BA2 6PT|GB"},
+	})
+}
+
+func TestLetterOfAHouseOrStreetIsNoOptionalStreetType(t *testing.T) {
+	expectAddressMatch(t, proof.MatchNotFound, []addressCase{
+		{"12 C RUE COLBERT / 37000 TOURS", "12 rue Colbert||Tours|37000|FR"},
+		{"27 Larch Road / Sheffield S7 2QN", "27 C Larch Road||Sheffield|S7 2QN|GB"},
+		{"27 c Larch Road / Sheffield S7 2QN", "27 Larch Road||Sheffield|S7 2QN|GB"},
+		{"100 AVENUE D / NEW YORK NY 10009", "100 Avenue C||New York|10009|US"},
+	})
+}
+
+func TestDistrictNumberIsExactWithoutAPostalCode(t *testing.T) {
+	const text = "12 Pembroke Road / Dublin 4"
+	expectAddressMatch(t, proof.MatchFound, []addressCase{{text, "12 Pembroke Road||Dublin 4|N/A|IE"}})
+	expectAddressMatch(t, proof.MatchNotFound, []addressCase{{text, "12 Pembroke Road||Dublin 6|N/A|IE"}})
+}
+
 func TestTypedFlatOrBuildingIsNoOptionalDistrict(t *testing.T) {
 	expectAddressMatch(t, proof.MatchNotFound, []addressCase{
 		{"9 Elm Road / Bath BA2 6PT", "9 Elm Road|Basement Flat|Bath|BA2 6PT|GB"},
 		{"9 Elm Road / Bath BA2 6PT", "9 Elm Road|B|Bath|BA2 6PT|GB"},
 		{"Flat 4, The Maltings / 9 Elm Road / Bath BA2 6PT", "9 Elm Road|Flat 4, The Granary|Bath|BA2 6PT|GB"},
+		{"Flat 4, Oak Court / 9 Elm Road / Bath BA2 6PT", "9 Elm Road|Flat 4, Ash Court|Bath|BA2 6PT|GB"},
 		{"Hauptstr. 5 / Hinterhaus / 10827 Berlin", "Hauptstr. 5|Vorderhaus|Berlin|10827|DE"},
 	})
 }

@@ -75,7 +75,7 @@ func isInitial(tokens []token, index int) bool {
 func isUnitLabel(tokens []token, index int) bool {
 	current, previous, next := tokens[index], getPreviousInSegment(tokens, index), getNextInSegment(tokens, index)
 	// Short labels are ordinary words of other languages, as in "known as 9 Cobden Terrace".
-	isProse := current.getLength() <= 2 && !current.isDotted && current.isLowerCase() && previous.isLowerCase() && previous.kind == kindWord
+	isProse := current.isShortPlainWord() && previous.isLowerCase() && previous.kind == kindWord
 	if !unitLabels.has(current.key) || isProse {
 		return false
 	}
@@ -185,9 +185,11 @@ func isBuildingType(current token) bool { return buildingTypes.has(current.key) 
 
 func (t token) isIdentifier() bool { return t.kind == kindIdentifier }
 
-// isOptional accepts a filler, and a street type that its language omits as the default.
+// isOptional accepts a filler, and a street type that its language omits as the default. The C of "27 C Larch Road" and
+// "Avenue C" is no Calle.
 func (t token) isOptional() bool {
-	return t.kind == kindFiller || t.kind == kindKeyword && defaultStreetTypes.has(t.key)
+	isBareLetter := len(t.key) == 1 && !t.isDotted && !t.startsSegment()
+	return t.kind == kindFiller || t.kind == kindKeyword && defaultStreetTypes.has(t.key) && !isBareLetter
 }
 
 // getValue returns key without leading zeros and an ordinal suffix.
@@ -210,7 +212,7 @@ func areSameToken(a, b token) bool {
 }
 
 // isAbbreviation reports whether short is a prefix or a contraction of long, such as "Mah." of Mahallesi and "Jl" of
-// Jalan. Only the vocabulary abbreviates a direction, or decides between two street types, so Ct is not Crescent.
+// Jalan. Only the vocabulary abbreviates a direction or expands a street type, so Rd is not Ridge.
 func isAbbreviation(short, long token) bool {
 	const maxLength = 6
 	if short.key == "" || len(short.key) >= len(long.key) || short.key[0] != long.key[0] {
@@ -222,7 +224,7 @@ func isAbbreviation(short, long token) bool {
 		return false
 	}
 	isKnown := func(t token) bool { return streetTypes.has(t.key) || unitLabels.has(t.key) }
-	if isKnown(long) && (isKnown(short) || short.isLetter()) {
+	if isKnown(long) && (isKnown(short) || short.isLetter()) || streetTypes.has(short.key) && !short.isLetter() {
 		return false
 	}
 	for _, letter := range longRunes {
@@ -230,8 +232,9 @@ func isAbbreviation(short, long token) bool {
 			shortRunes = shortRunes[1:]
 		}
 	}
-	// Without a full stop, Mill is a word of its own and no Miller.
-	return len(shortRunes) == 0 && (short.isDotted || isKnown(long) || districtLabels.has(long.key) || hasOnlyConsonants(short.key) || short.isLetter())
+	// Without a full stop, Mill is a word of its own and no Miller, and Pace is no Place.
+	startsKnownWord := strings.HasPrefix(long.key, short.key) && (isKnown(long) || districtLabels.has(long.key))
+	return len(shortRunes) == 0 && (short.isDotted || short.isLetter() || hasOnlyConsonants(short.key) || startsKnownWord)
 }
 
 func hasOnlyConsonants(key string) bool { return strings.Trim(key, "bcdfghjklmnpqrstvwxz") == "" }

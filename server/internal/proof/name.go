@@ -177,6 +177,9 @@ func isWholeName(block []token, start, end int, name typedName) bool {
 	if next.key != "" && (next.separator == separatorHyphen && next.isCased() || !isSurnameLast && next.isCapitalized() && !isNameBoundary(next)) {
 		return false
 	}
+	if first.isLetter() && qualifiers.has(first.key) && streetTypes.has(next.key) {
+		return false // "W Jackson Blvd" is a street, and not Will Jackson.
+	}
 	if start == 0 || first.separator >= separatorWrap {
 		return true
 	}

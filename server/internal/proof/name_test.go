@@ -71,6 +71,7 @@ func TestAnotherPersonIsNotFound(t *testing.T) {
 		{"Ivo Petar Horvat", "Petar Horvat"},
 		{"Mr Ivo PETAR HORVAT", "Petar Horvat"},
 		{"RUA JOSE SILVA 12", "José Silva"},
+		{"Apt 12, W Jackson Blvd", "Will Jackson"},
 		{"MR ED SMITH", "Emma Smith"},
 		{"Nadia Ferreira", "…"},
 	})

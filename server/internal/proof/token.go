@@ -35,7 +35,7 @@ type token struct {
 	// original is as written, and key is folded for comparison.
 	original, key string
 	separator     separator
-	// isDotted is true before a full stop, and endsLabel before a colon.
+	// isDotted is true before a full stop or the slash of the Spanish "C/", and endsLabel before a colon.
 	isDotted, endsLabel bool
 	// line and words[firstWord:lastWord+1] locate a token that was read. field names the source of a typed one.
 	line                *line
@@ -87,7 +87,7 @@ func appendTokens(tokens []token, value string, template token, pending separato
 	}
 	for _, match := range tokenPattern.FindAllStringIndex(value, -1) {
 		template.original, template.separator = value[match[0]:match[1]], max(pending, readSeparator(match[0]))
-		template.isDotted = strings.HasPrefix(value[match[1]:], ".")
+		template.isDotted = strings.HasPrefix(value[match[1]:], ".") || strings.HasPrefix(strings.ToLower(value[match[0]:]), "c/")
 		if template.key = text.FoldForSearch(template.original); template.key != "" {
 			tokens = append(tokens, template)
 		}
@@ -145,6 +145,9 @@ func (t token) isCased() bool { return startsWith(t.key, unicode.IsLower) }
 func (t token) isCapitalized() bool { return startsWith(t.original, unicode.IsUpper) }
 
 func (t token) isLowerCase() bool { return startsWith(t.original, unicode.IsLower) }
+
+// isShortPlainWord accepts what can be an article or a preposition.
+func (t token) isShortPlainWord() bool { return t.isLowerCase() && !t.isDotted && t.getLength() <= 2 }
 
 func (t token) getLength() int { return utf8.RuneCountInString(t.key) }
 

@@ -64,7 +64,7 @@ var (
 	// nameAbbreviations occur within the names of streets, districts and cities, also without a full stop.
 	nameAbbreviations = newSynonyms(`saint st, sainte ste, sankt st, sint st, san s, santa sta s, santo sto s, mount mt, fort ft,
 		doctor docteur doktor doutor dr, general gen gral gal, professor prof, marechal mal, president presidente pres pdt,
-		coronel cel, engenheiro eng, governador gov, senador sen, deputado dep, padre pe, capitao capitan cap, almirante alm,
+		coronel cel, engenheiro eng, governador gov, senador sen, deputado dep, padre pe, capitao capitan cap, almirante alm, charles ch,
 		apartments apts apt, first 1, second 2, third 3, fourth 4, fifth 5, sixth 6, seventh 7, eighth 8, ninth 9, tenth 10`)
 	// cityNames has the English names that differ by more than an ending.
 	cityNames = newSynonyms(`antwerp antwerpen anvers, belgrade beograd, brussels bruxelles brussel, bucharest bucuresti, cologne koln,

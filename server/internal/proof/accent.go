@@ -24,12 +24,10 @@ const (
 // Recognition reads a letter that its languages lack as the base letter, or as a glyph with the outline of the base
 // letter and a mark, whichever mark it is. These patterns are therefore indexed by the folded letter. None has a plain
 // vowel for another, which would make Miller of Müller, or a capital, which would make Tošić of Ćosić.
-var (
-	markedLetterPatterns = map[string]string{
-		"a": `[d4]`, "c": `[é¢]`, "e": `é`, "n": `[fi]i`, "o": `[d6ég@]`, "u": `[it]i|t`,
-		"ae": `ee`, "ss": `[Bb8&]|f[sg]`, "þ": `[bPp]`, "ð": `[doé]`,
-	}
-)
+var markedLetterPatterns = map[string]string{
+	"a": `[d4]`, "c": `[é¢]`, "e": `é`, "n": `[fi]i`, "o": `[d6ég@]`, "u": `[it]i|t`,
+	"ae": `ee`, "ss": `[Bb8&]|f[sg]`, "þ": `[bPp]`, "ð": `[doé]`,
+}
 
 // tallShapePattern matches what an i or a consonant with a mark can resemble. It can spell another real word.
 const tallShapePattern = `[fgkt258&$§£€¥]|ri`

@@ -102,13 +102,17 @@ func (a typedAddress) findAnchor() int {
 	return anchorIndex
 }
 
-// isAnchor accepts no initial for the anchor, which would make "12 C" of "12 Colbert", except that of a direction.
+// isAnchor accepts an initial only for a direction or in a name of several words, so "12 C" is not "12 Colbert".
 func (a typedAddress) isAnchor(read token) bool {
 	if a.anchorIndex == noIndex {
 		return false
 	}
 	anchor := a.street[a.anchorIndex]
-	return areSameToken(anchor, read) && (anchor.isLetter() == read.isLetter() || qualifiers.areEquivalent(anchor.key, read.key))
+	if !areSameToken(anchor, read) {
+		return false
+	}
+	nameWords := filterTokens(a.street[a.nameStart:a.nameEnd], func(t token) bool { return t.kind == kindWord })
+	return anchor.isLetter() == read.isLetter() || qualifiers.has(anchor.key) || len(nameWords) > 1
 }
 
 // areDistinctLabels reports whether a has both labels, which are then no synonyms, as in "Flat 4, Room 2".
@@ -136,8 +140,11 @@ type alignment struct {
 // code can follow the name.
 func newAlignment(typed typedAddress, block []token, anchorIndex int) *alignment {
 	isInWindow := func(index int) bool {
-		return index >= 0 && index < len(block) && getDistance(index, anchorIndex) <= maxTokenDistance &&
-			(!block[index].isName || block[index].isUnspaced() && index > anchorIndex || block[index].line == block[anchorIndex].line)
+		if index < 0 || index >= len(block) || getDistance(index, anchorIndex) > maxTokenDistance {
+			return false
+		}
+		current := block[index]
+		return !current.isName || current.line == block[anchorIndex].line || current.isUnspaced() && index > anchorIndex
 	}
 	first, last := anchorIndex, anchorIndex
 	for isInWindow(first - 1) {
@@ -219,7 +226,9 @@ func (a *alignment) findLongestRun() (typedStart, readStart, length int) {
 
 // isDistinctive rejects a run of numbers and fillers, and a lone word that means something only beside another.
 func isDistinctive(run []token, firstRead token) bool {
-	if only := run[0]; len(run) == 1 && (only.isOptional() || only.hasDigit() || qualifiers.has(only.key) || only.kind == kindLabel && firstRead.kind != kindLabel) {
+	first := run[0]
+	needsNeighbor := first.isOptional() || first.hasDigit() || qualifiers.has(first.key) || first.kind == kindLabel && firstRead.kind != kindLabel
+	if len(run) == 1 && needsNeighbor {
 		return false
 	}
 	return slices.ContainsFunc(run, func(t token) bool { return t.kind != kindIdentifier && t.kind != kindFiller })
@@ -269,8 +278,7 @@ func (a *alignment) alignPostalCode() (codeIndex int) {
 func (a *alignment) isOtherPostalCode(index int, code []token) bool {
 	isUnit := getPreviousInSegment(a.read, index).kind == kindLabel && !isLongNumber(code[0])
 	surroundings := a.read[max(0, index-maxCityDistance):min(len(a.read), index+len(code)+maxCityDistance)]
-	isTypedNumber := slices.ContainsFunc(a.listMissingNumbers(), func(typedIndex int) bool { return areSameToken(a.typed.street[typedIndex], code[0]) })
-	return !isUnit && !isDate(a.read, index) && !isTypedNumber &&
+	return !isUnit && !isDate(a.read, index) && !a.equalsMissingNumber(code[0]) &&
 		slices.ContainsFunc(surroundings, func(t token) bool { return !t.isAligned() && containsToken(a.typed.city, t) })
 }
 
@@ -298,7 +306,7 @@ func (a *alignment) alignLocality(typed []token, nearIndex int, areSame func(typ
 		for typedStart := range typed {
 			length := 0
 			for index := readStart; index < len(a.read) && typedStart+length < len(typed) && (index < nameStart || index >= nameEnd) &&
-				a.read[index].field != fieldLocality && areSame(typed[typedStart+length], a.read[index]); index++ {
+				!a.read[index].isInLocality() && areSame(typed[typedStart+length], a.read[index]); index++ {
 				length++
 			}
 			run := typed[typedStart : typedStart+length]

@@ -41,11 +41,7 @@ func (a typedAddress) compare(block []token, anchorIndex int) addressComparison 
 // hasTypedWords reports whether the document has each typed word, except for a district and the label of a number.
 func (a *alignment) hasTypedWords() bool {
 	street := a.typed.street
-	hasHouseNumber := false
-	for index, current := range street {
-		hasHouseNumber = hasHouseNumber || current.isIdentifier() && getLabel(street, index).kind != kindLabel
-	}
-	hasHouseNumber = hasHouseNumber || findHouseNumber(street, a.typed.nameStart, a.typed.nameEnd) != noIndex
+	hasHouseNumber := a.typed.hasHouseNumber()
 	isSignificant := func(t token) bool {
 		return t.isIdentifier() || t.hasDigit() || unitNames.has(t.key) || isBuildingType(t) || isStreetType(t) || isFlatWord(t) || t.key == "the"
 	}
@@ -63,6 +59,17 @@ func (a *alignment) hasTypedWords() bool {
 	return true
 }
 
+// hasHouseNumber also accepts a number without a label that is apart from the street's name.
+func (a typedAddress) hasHouseNumber() bool {
+	for index, current := range a.street {
+		if current.isIdentifier() && getLabel(a.street, index).kind != kindLabel {
+			return true
+		}
+	}
+	return findHouseNumber(a.street, a.nameStart, a.nameEnd) != noIndex
+}
+
+// alignPostalCodeAndCity returns false if the document lacks either, or has them too far from the street.
 func (a *alignment) alignPostalCodeAndCity() bool {
 	nearIndex, areSame := a.alignPostalCode(), areSameToken
 	switch {
@@ -148,7 +155,10 @@ func (a *alignment) isClearDifference(missing, extra []token) bool {
 		return true
 	}
 	types := filterTokens(a.typed.street[a.typed.nameStart:a.typed.nameEnd], isStreetType)
-	return len(types) == 0 && getPreviousInSegment(a.typed.street, a.typed.nameStart).isIdentifier() || len(types) == 1 && types[0].isOptional()
+	if len(types) == 0 {
+		return getPreviousInSegment(a.typed.street, a.typed.nameStart).isIdentifier()
+	}
+	return len(types) == 1 && types[0].isOptional()
 }
 
 // summarize returns MatchNotFound if recognition is unsure of a number, or of a word of a difference.

@@ -34,23 +34,30 @@ func findNeighbor(tokens []token, index, step int, maxSeparator separator) int {
 func findHouseNumber(tokens []token, start, end int) int {
 	for _, maxSeparator := range []separator{separatorWrap, separatorPunctuation, separatorParagraph} {
 		for _, index := range []int{findNeighbor(tokens, start, -1, maxSeparator), findNeighbor(tokens, end-1, 1, maxSeparator)} {
-			if index == noIndex || !tokens[index].isIdentifier() || tokens[index].isAligned() {
-				continue
-			}
-			if maxSeparator > separatorPunctuation && index < start && getPreviousInSegment(tokens, index).isIdentifier() {
-				continue // The number ends another on the line above.
-			}
-			labelIndex, label := findLabel(tokens, index), getLabel(tokens, index)
-			isInName := labelIndex >= start && labelIndex < end
-			// Beyond a comma, the number must have no word of its own, as in "Stan 12, Futoška", except "Street number".
-			isFieldName := (isStreetType(label) || isBuildingType(label)) && getPreviousInSegment(tokens, index).kind == kindFiller
-			if label.kind != kindLabel && (labelIndex == noIndex || isInName || isFieldName || maxSeparator == separatorWrap) ||
-				maxSeparator == separatorWrap && unitLabels.areEquivalent(label.key, "building") {
+			if index != noIndex && tokens[index].isIdentifier() && !tokens[index].isAligned() && isHouseNumber(tokens, index, start, end, maxSeparator) {
 				return index
 			}
 		}
 	}
 	return noIndex
+}
+
+// isHouseNumber is for an identifier that at most maxSeparator separates from the street's name, tokens[start:end].
+func isHouseNumber(tokens []token, index, start, end int, maxSeparator separator) bool {
+	labelIndex, label, previous := findLabel(tokens, index), getLabel(tokens, index), getPreviousInSegment(tokens, index)
+	switch {
+	case maxSeparator == separatorWrap:
+		return label.kind != kindLabel || unitLabels.areEquivalent(label.key, "building")
+	case label.kind == kindLabel:
+		return false
+	case maxSeparator == separatorParagraph && index < start && previous.isIdentifier():
+		return false // The number ends another on the line above.
+	default:
+		// Beyond a comma, the number must have no word of its own, as in "Stan 12, Futoška", except "Street number".
+		isInName := labelIndex >= start && labelIndex < end
+		isFieldName := (isStreetType(label) || isBuildingType(label)) && previous.kind == kindFiller
+		return labelIndex == noIndex || isInName || isFieldName
+	}
 }
 
 // findLabel returns the index of the word that says what the identifier at index numbers, or noIndex. It is the
@@ -107,8 +114,10 @@ func (a *alignment) alignHouseNumber() bool {
 		}
 	}
 	// In most countries, "12/3 Elm Road" is flat 3 at number 12.
-	if previous := getPreviousInSegment(a.read, readIndex); readIndex < start && previous.isIdentifier() && previous.lastWord == a.read[readIndex].firstWord &&
-		!getPreviousInSegment(a.typed.street, typedIndex).isIdentifier() && !previous.isAligned() && !slices.Contains(flatFirstCountries, a.typed.postalCode.country) {
+	previous := getPreviousInSegment(a.read, readIndex)
+	isReadAsPair := readIndex < start && previous.isIdentifier() && !previous.isAligned() && previous.lastWord == a.read[readIndex].firstWord
+	isTypedAsPair := getPreviousInSegment(a.typed.street, typedIndex).isIdentifier()
+	if isReadAsPair && !isTypedAsPair && !slices.Contains(flatFirstCountries, a.typed.postalCode.country) {
 		a.read[readIndex].field = ""
 		readIndex--
 	}
@@ -209,6 +218,10 @@ func (a *alignment) listMissingNumbers() (indexes []int) {
 	return indexes
 }
 
+func (a *alignment) equalsMissingNumber(read token) bool {
+	return slices.ContainsFunc(a.listMissingNumbers(), func(typedIndex int) bool { return areSameToken(a.typed.street[typedIndex], read) })
+}
+
 // listExtraNumbers returns the identifiers in and beside the address that are not paired. In doubt a number counts,
 // because a missed flat would confirm an address that lacks it.
 func (a *alignment) listExtraNumbers() (indexes []int) {
@@ -223,7 +236,7 @@ func (a *alignment) listExtraNumbers() (indexes []int) {
 
 // extendSpan returns the index of the furthest flat or building number beyond edge, in the direction step, or edge.
 func (a *alignment) extendSpan(edge, step int) int {
-	needsLabel := a.read[edge].field == fieldLocality || a.read[edge].field == FieldPostalCode
+	needsLabel := a.read[edge].isInLocality() || a.read[edge].field == FieldPostalCode
 	furthest, lowerCaseCount := edge, 0
 	for index := edge + step; index >= 0 && index < len(a.read) && getDistance(index, edge) <= maxUnitDistance; index += step {
 		current := a.read[index]
@@ -270,19 +283,30 @@ func (a *alignment) isUnitSegment(segment []token) bool {
 // the area of a numbered flat.
 func (a *alignment) isIgnorable(index int) bool {
 	current, previous, next := a.read[index], getPreviousInSegment(a.read, index), getNextInSegment(a.read, index)
-	if slices.ContainsFunc(a.listMissingNumbers(), func(typedIndex int) bool { return areSameToken(a.typed.street[typedIndex], current) }) {
+	if a.equalsMissingNumber(current) {
 		return false
 	}
 	label := getLabel(a.read, index)
-	hasFlat := slices.ContainsFunc(a.read, func(t token) bool {
+	isDistrict := districtLabels.has(label.key) || label.isInLocality() || previous.key == "" && districtLabels.has(next.key)
+	isHeading := current.endsLabel || current.isDotted && current.firstWord == 0 && next.kind == kindWord && next.isCapitalized()
+	precedesCode := next.field == FieldPostalCode && (previous.key == "" || next.separator == separatorHyphen)
+	isLetterBesideCode := !current.hasDigit() && (previous.field == FieldPostalCode || precedesCode)
+	isPhoneNumber := current.getLength() > 2*maxUnitLength
+	continuesIgnored := previous.isIdentifier() && !previous.isAligned() && previous.lastWord == current.firstWord && a.isIgnorable(index-1)
+	return isDistrict || isHeading || isLetterBesideCode || isPhoneNumber || continuesIgnored || a.hasAlignedFlat() && a.isFloorOrArea(index)
+}
+
+func (a *alignment) hasAlignedFlat() bool {
+	return slices.ContainsFunc(a.read, func(t token) bool {
 		return t.isAligned() && t.kind == kindLabel && unitLabels.areEquivalent(t.key, "flat")
 	})
-	isDistrict := districtLabels.has(label.key) || label.field == fieldLocality || previous.key == "" && districtLabels.has(next.key)
-	isBesideCode := !current.hasDigit() && (previous.field == FieldPostalCode || next.field == FieldPostalCode && (previous.key == "" || next.separator == separatorHyphen))
-	continuesIgnored := previous.isIdentifier() && !previous.isAligned() && previous.lastWord == current.firstWord && a.isIgnorable(index-1)
-	isArea := isFloorLabel(label) || label.kind == kindWord && label.isCapitalized() && !label.isAligned() && !isBuildingType(label) && !slices.ContainsFunc(getSegment(a.read, index), token.isAligned)
-	isHeading := current.endsLabel || current.isDotted && current.firstWord == 0 && next.kind == kindWord && next.isCapitalized()
-	return isDistrict || isHeading || isBesideCode || continuesIgnored || hasFlat && isArea || current.getLength() > 2*maxUnitLength
+}
+
+// isFloorOrArea takes a number for an area's if it has an unknown name, in a segment without a typed word.
+func (a *alignment) isFloorOrArea(index int) bool {
+	label := getLabel(a.read, index)
+	isUnknownName := label.kind == kindWord && label.isCapitalized() && !label.isAligned() && !isBuildingType(label)
+	return isFloorLabel(label) || isUnknownName && !slices.ContainsFunc(getSegment(a.read, index), token.isAligned)
 }
 
 // listParts returns the numbers and the letters of the identifiers at indexes.

@@ -85,30 +85,39 @@ func isUnitLabel(tokens []token, index int) bool {
 		return next.hasDigit() && (current.isDotted || current.isLowerCase() || isAustralian) && previous.kind != kindLabel
 	}
 	precedesNumber := next.hasDigit() || fillers.has(next.key) && getNextInSegment(tokens, index+1).hasDigit()
-	precedesName := next.isLetter() || unitNames.has(next.key) || isFlatWord(current) && next.getLength() == 2 && !fillers.has(next.key)
-	return precedesNumber || precedesName || previous.isIdentifier() && !unitNames.has(current.key) && (next.key == "" || isFloorLabel(current) || current.isUnspaced())
+	precedesName := next.isLetter() || unitNames.has(next.key) || isFlatWord(current) && next.isTwoLetterCode()
+	followsNumber := previous.isIdentifier() && !unitNames.has(current.key) && (next.key == "" || isFloorLabel(current) || current.isUnspaced())
+	return precedesNumber || precedesName || followsNumber
 }
 
 // isIdentifier needs the kinds of the tokens before index.
 func isIdentifier(tokens []token, index int) bool {
 	current, previous, next := tokens[index], getPreviousInSegment(tokens, index), getNextInSegment(tokens, index)
 	precedesWord := next.key != "" && !next.isLetter() && (!next.hasDigit() || ordinalPattern.MatchString(next.key))
+	isPlainCapital := current.isLetter() && !current.isLowerCase() && !current.isDotted
 	switch {
 	case current.hasDigit():
 		// An ordinal names a street, as in "38th St", unless it counts floors.
-		return !precedesWord || isFloorLabel(next) || !ordinalPattern.MatchString(current.key) && !isDateInStreetName(tokens, index)
+		namesStreet := ordinalPattern.MatchString(current.key) || isDateInStreetName(tokens, index)
+		return !precedesWord || isFloorLabel(next) || !namesStreet
 	case !current.isLetter() && !unitNames.has(current.key):
-		return isFlatWord(previous) && previous.kind == kindLabel && current.getLength() == 2 && !fillers.has(current.key) ||
-			previous.isIdentifier() && numberSuffixes.has(current.key)
+		// The PH of "Apt PH", and the bis of "5 bis".
+		isFlatCode := isFlatWord(previous) && previous.kind == kindLabel && current.isTwoLetterCode()
+		return isFlatCode || previous.isIdentifier() && numberSuffixes.has(current.key)
 	case previous.kind == kindLabel, !current.isLetter() && (isFloorLabel(next) || isFlatWord(next)):
 		return true
 	case previous.isIdentifier():
 		// Neither the direction in "1840 N Juniper" nor the preposition in "5 w Krakowie" is part of the number.
 		return !precedesWord || current.separator == separatorHyphen || unitLabels.has(next.key) ||
-			current.isLetter() && !current.isLowerCase() && !current.isDotted && getWordKind(current.key) == kindWord
+			isPlainCapital && getWordKind(current.key) == kindWord
+	case previous.key == "" && next.key == "":
+		return true
+	case current.isLetter():
+		// The B of "B 12".
+		return isPlainCapital && next.hasDigit() && !precedesWord && !fillers.has(current.key)
 	default:
-		return previous.key == "" && (next.key == "" || !current.isLetter() && (unitNames.has(next.key) || next.hasDigit() && next.separator == separatorHyphen)) ||
-			current.isLetter() && next.hasDigit() && !precedesWord && !fillers.has(current.key) && !current.isLowerCase() && !current.isDotted
+		// The first word of "Bajo Izquierda" and "Bajo-2".
+		return previous.key == "" && (unitNames.has(next.key) || next.hasDigit() && next.separator == separatorHyphen)
 	}
 }
 
@@ -184,6 +193,8 @@ func isStreetType(current token) bool {
 func isBuildingType(current token) bool { return buildingTypes.has(current.key) }
 
 func (t token) isIdentifier() bool { return t.kind == kindIdentifier }
+
+func (t token) isTwoLetterCode() bool { return t.getLength() == 2 && !fillers.has(t.key) }
 
 // isOptional accepts a filler, and a street type that its language omits as the default. The C of "27 C Larch Road" and
 // "Avenue C" is no Calle.

@@ -130,12 +130,13 @@ func (n typedName) matches(read []token) bool {
 		if slices.ContainsFunc(slices.Concat(surnames[1:], givenNames[1:]), token.startsSegment) {
 			continue
 		}
-		hasSecondSurname := surnameCount == 2 && (givenNames[0].startsSegment() || !slices.ContainsFunc(read, func(t token) bool { return !isUpperCase(t) || t.isLetter() }))
+		hasComma := givenNames[0].startsSegment()
+		isInCapitals := !slices.ContainsFunc(read, func(t token) bool { return !isUpperCase(t) || t.isLetter() })
+		hasSecondSurname := surnameCount == 2 && (hasComma || isInCapitals)
 		reordered := slices.Concat(givenNames, surnames)
 		// A middle name that was not typed is accepted only if it cannot be the surname of another person.
 		last := read[len(read)-1]
-		allowsMiddleName := givenNames[0].startsSegment() || last.isLetter() || patronymicPattern.MatchString(last.key) ||
-			isUpperCase(surnames[0]) && !isUpperCase(last)
+		allowsMiddleName := hasComma || last.isLetter() || patronymicPattern.MatchString(last.key) || isUpperCase(surnames[0]) && !isUpperCase(last)
 		if (len(read) <= len(n) || allowsMiddleName) && n.matchesInOrder(reordered) || hasSecondSurname && n.matchesInOrder(reordered[:len(reordered)-1]) {
 			return true
 		}

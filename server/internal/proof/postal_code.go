@@ -89,9 +89,5 @@ func (c postalCode) matches(read []token) bool {
 }
 
 func joinKeys(tokens []token, separator string) string {
-	keys := make([]string, len(tokens))
-	for index, current := range tokens {
-		keys[index] = current.key
-	}
-	return strings.Join(keys, separator)
+	return strings.Join(listKeys(tokens), separator)
 }

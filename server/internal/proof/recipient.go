@@ -33,8 +33,8 @@ func (p parsedPage) isRecipientAddress(block []token, read addressComparison, ad
 	hasAddressLabel, hasSentenceEnd, proseWordCount := false, false, 0
 	for index, current := range context {
 		label := getAddressLabel(context, index)
-		hasQualifier := func(qualifiers synonyms) bool {
-			return slices.ContainsFunc(label, func(t token) bool { return qualifiers.has(t.key) })
+		hasQualifier := func(words synonyms) bool {
+			return slices.ContainsFunc(label, func(t token) bool { return words.has(t.key) })
 		}
 		isOwnLine, isProse := current.line == firstLine, current.line.isProse()
 		hasSentenceEnd = hasSentenceEnd || endsSentence(current)

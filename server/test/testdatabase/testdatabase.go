@@ -252,7 +252,7 @@ func GetURL(name string) string {
 	if err != nil {
 		panic("DATABASE_URL is not a URL")
 	}
-	serverURL.Path = name
+	serverURL.Path = "/" + name
 	return serverURL.String()
 }
 

@@ -3,7 +3,9 @@ package ocr
 import (
 	"image"
 	"math"
+	"runtime"
 	"slices"
+	"sync"
 )
 
 const (
@@ -52,7 +54,7 @@ func deskewAndEnlarge(page *image.Gray, degrees float64) *image.Gray {
 	canvasWidth, canvasHeight := math.Abs(width*cosine)+math.Abs(height*sine), math.Abs(height*cosine)+math.Abs(width*sine)
 	scale := min(maxScale, math.Sqrt(maxEnlargedPixels/(canvasWidth*canvasHeight)))
 	enlarged := image.NewGray(image.Rect(0, 0, int(math.Round(scale*canvasWidth)), int(math.Round(scale*canvasHeight))))
-	for row := range enlarged.Rect.Dy() {
+	forEachRow(enlarged, func(row int) {
 		y := (float64(row)+0.5)/scale - canvasHeight/2
 		for column := range enlarged.Rect.Dx() {
 			x := (float64(column)+0.5)/scale - canvasWidth/2
@@ -63,8 +65,22 @@ func deskewAndEnlarge(page *image.Gray, degrees float64) *image.Gray {
 			}
 			enlarged.Pix[row*enlarged.Stride+column] = luma
 		}
-	}
+	})
 	return enlarged
+}
+
+// forEachRow calls drawRow for each row of page, on all cores, and returns when every call has.
+func forEachRow(page *image.Gray, drawRow func(row int)) {
+	workerCount := runtime.GOMAXPROCS(0)
+	var workers sync.WaitGroup
+	for firstRow := range workerCount {
+		workers.Go(func() {
+			for row := firstRow; row < page.Rect.Dy(); row += workerCount {
+				drawRow(row)
+			}
+		})
+	}
+	workers.Wait()
 }
 
 // interpolateLuma is bilinear. The centre of the first pixel is at 0.5, and a position past an edge repeats that edge.

@@ -23,7 +23,7 @@ func normalizeLighting(photo *image.Gray) *image.Gray {
 	// The 90th percentile is the paper, and no reflection.
 	paperLuma := int(slices.Sorted(slices.Values(background.Pix))[len(background.Pix)*9/10])
 	normalized := image.NewGray(image.Rectangle{Max: photo.Rect.Size()})
-	for y := range normalized.Rect.Dy() {
+	forEachRow(normalized, func(y int) {
 		for x := range normalized.Rect.Dx() {
 			backgroundLuma := int(interpolateLuma(background, (float64(x)+0.5)/cellPixels, (float64(y)+0.5)/cellPixels))
 			darkness := max(0, backgroundLuma-int(photo.Pix[y*photo.Stride+x]))
@@ -32,7 +32,7 @@ func normalizeLighting(photo *image.Gray) *image.Gray {
 			}
 			normalized.Pix[y*normalized.Stride+x] = uint8(255 - 255*darkness/max(backgroundLuma, minBackgroundLuma))
 		}
-	}
+	})
 	return normalized
 }
 

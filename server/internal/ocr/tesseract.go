@@ -48,29 +48,35 @@ func FindTesseract(ctx context.Context, program string, languages []string) (*Te
 
 // RecognizeImage returns the words of photo, deskewed and turned upright. It kills its processes when ctx ends.
 func (t *Tesseract) RecognizeImage(ctx context.Context, photo image.Image) (proof.Page, error) {
+	// Tesseract takes 0.3 s to load its model, so each process starts before its image is ready.
+	pageReader, err := t.startProcess(ctx, sparseTextMode)
+	if err != nil {
+		return proof.Page{}, err
+	}
+	defer pageReader.stop()
 	normalized := normalizeLighting(toGray(photo))
 	skew := estimateSkew(normalized)
 	sharpenText(normalized)
 	rotation := estimateRotation(normalized, skew)
-	page, err := t.readPage(ctx, normalized, skew, rotation)
+	page, err := t.readPage(ctx, pageReader, normalized, skew, rotation)
 	if err != nil || len(page.Words) == 0 || getMeanConfidence(page) >= minUprightConfidence {
 		return page, err
 	}
 	// The page may be upside down, which reads as unconfident nonsense.
-	turned, err := t.readPage(ctx, normalized, skew, (rotation+180)%360)
+	turnedReader, err := t.startProcess(ctx, sparseTextMode)
+	if err != nil {
+		return proof.Page{}, err
+	}
+	defer turnedReader.stop()
+	turned, err := t.readPage(ctx, turnedReader, normalized, skew, (rotation+180)%360)
 	if getMeanConfidence(turned) > getMeanConfidence(page) {
 		return turned, err
 	}
 	return page, err
 }
 
-// readPage starts each process one step before its image is ready, because Tesseract takes 0.3 s to load its model.
-func (t *Tesseract) readPage(ctx context.Context, normalized *image.Gray, skew float64, rotation int) (proof.Page, error) {
-	pageReader, err := t.startProcess(ctx, sparseTextMode)
-	if err != nil {
-		return proof.Page{}, err
-	}
-	defer pageReader.stop()
+// readPage reads normalized with pageReader, and then its doubtful lines with a second process.
+func (t *Tesseract) readPage(ctx context.Context, pageReader *process, normalized *image.Gray, skew float64, rotation int) (proof.Page, error) {
 	upright := deskewAndEnlarge(normalized, skew-float64(rotation))
 	clearZeros(upright)
 

@@ -11,11 +11,12 @@ ORDER BY queued_at DESC, id DESC
 LIMIT @row_limit;
 
 -- name: ListAssignedRequests :many
+-- The subquery hides row_limit from the planner, which would otherwise plan each call anew on a large table.
 SELECT * FROM queue_items
 WHERE status = 'in_review' AND assigned_admin_id = @admin_id::uuid
     AND (queued_at, id) > (@after_at::timestamptz, @after_id::uuid)
 ORDER BY queued_at, id
-LIMIT @row_limit;
+LIMIT (SELECT @row_limit::integer);
 
 -- name: ListQueueItemsByID :many
 SELECT * FROM queue_items WHERE id = ANY(@ids::uuid[]);

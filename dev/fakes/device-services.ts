@@ -33,7 +33,7 @@ export function createFakePermissions(
 ): Services['permissions'] {
   return {
     checkPermission: async name => device.getState()[`${name}Permission`],
-    requestNotificationPermission: async () =>
+    requestPushAuthorization: async () =>
       promptForPermission(device, 'notifications'),
     async openSettings() {
       device.setState({

@@ -17,8 +17,7 @@ export const refreshPushPermission =
 export const requestPushPermission =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { services }) => {
-    const isGranted =
-      await services.permissions.requestNotificationPermission();
+    const isGranted = await services.permissions.requestPushAuthorization();
     dispatch(
       settingsChanged({ pushPermission: isGranted ? 'granted' : 'denied' }),
     );

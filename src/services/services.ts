@@ -55,7 +55,7 @@ export interface Services {
       name: 'camera' | 'notifications',
     ): Promise<PermissionStatus>;
     /** Prompts if the system allows it, and resolves to whether it is granted. */
-    requestNotificationPermission(): Promise<boolean>;
+    requestPushAuthorization(): Promise<boolean>;
     openSettings(): Promise<void>;
   };
   notifications: {

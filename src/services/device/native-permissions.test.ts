@@ -32,9 +32,7 @@ test.each([
   ['blocked', false],
 ] as const)('maps the request result %s to %s', async (status, expected) => {
   jest.mocked(requestNotifications).mockResolvedValue({ status, settings: {} });
-  expect(await nativePermissions.requestNotificationPermission()).toBe(
-    expected,
-  );
+  expect(await nativePermissions.requestPushAuthorization()).toBe(expected);
 });
 
 test.each(['ios', 'android'] as const)(

@@ -33,7 +33,7 @@ export const nativePermissions: Services['permissions'] = {
     return statusByLibraryStatus[status];
   },
 
-  async requestNotificationPermission() {
+  async requestPushAuthorization() {
     const { status } = await requestNotifications(['alert', 'sound']);
     return statusByLibraryStatus[status] === 'granted';
   },

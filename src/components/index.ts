@@ -39,6 +39,7 @@ export * from './inputs/RadioRow';
 export * from './inputs/SelectField';
 export * from './inputs/TextField';
 export * from './layout/Flex';
+export * from './layout/input-lock';
 export * from './layout/Screen';
 export * from './layout/StackScreen';
 export * from './lists/PagedList';

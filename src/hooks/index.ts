@@ -1,6 +1,7 @@
 export * from './useAddressText';
 export * from './useAnnouncement';
 export * from './useCurrentTime';
+export * from './useDeferredGoBack';
 export * from './useDocumentFile';
 export * from './useErrorText';
 export * from './useForegroundCount';

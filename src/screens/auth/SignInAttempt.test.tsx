@@ -53,7 +53,7 @@ test('does not exchange a code that arrives with another state', async () => {
   expect(api.listCalls('POST /sessions')).toEqual([]);
 });
 
-test('offers a retry when the server refuses the code', async () => {
+test('offers a retry when the server rejects the code', async () => {
   api.setResponse('POST /sessions', {
     status: 401,
     body: { code: 'invalid_authorization_code' },

@@ -70,7 +70,7 @@ describe('parseRedirect', () => {
     ['another state', 'code=abc&state=other'],
     ['no state', 'code=abc'],
     ['no code', `state=${attempt.state}`],
-  ])('refuses a redirect with %s', (_name, query) => {
+  ])('rejects a redirect with %s', (_name, query) => {
     expect(parseRedirect(`${attempt.redirectUrl}?${query}`, attempt)).toEqual({
       status: 'invalid',
     });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,7 +9,7 @@ import {
   Typography,
   useToast,
 } from '../../components';
-import { useServerCall, useSignedInUser } from '../../hooks';
+import { useDeferredGoBack, useServerCall, useSignedInUser } from '../../hooks';
 import {
   useConfirmEmailChangeMutation,
   useRequestEmailChangeMutation,
@@ -25,19 +24,20 @@ interface EmailCodeStepProps {
 
 export function EmailCodeStep({ email, onEditEmail }: EmailCodeStepProps) {
   const { t } = useTranslation('devices');
-  const navigation = useNavigation();
   const showToast = useToast();
   const user = useSignedInUser();
   const [requestEmailChange] = useRequestEmailChangeMutation();
   const [confirmEmailChange] = useConfirmEmailChangeMutation();
   const [text, setText] = useState('');
   const [fieldError, setFieldError] = useState<string>();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  useDeferredGoBack(isConfirmed);
 
   const confirmation = useServerCall({
     isApplied: user.email === email,
     onSuccess() {
       showToast(t('change.done'));
-      navigation.goBack();
+      setIsConfirmed(true);
     },
     onError: ({ fieldErrors }) =>
       setFieldError(fieldErrors && t('change.codeWrong')),

@@ -149,7 +149,7 @@ describe('email change', () => {
   test.each([
     ['maya@', /^Enter an email address like/],
     [buildUser().email.toUpperCase(), /^You already sign in/],
-  ])('refuses %s without a call', async (email, message) => {
+  ])('rejects %s without a call', async (email, message) => {
     await submitEmail(email);
     expect(screen.getByText(message)).toBeVisible();
     expect(api.listCalls('POST /me/email-change')).toEqual([]);

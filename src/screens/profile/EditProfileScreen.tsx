@@ -7,13 +7,11 @@ import {
   SubmitButton,
   useToast,
 } from '../../components';
-import type { RootScreenProps } from '../../navigation/types';
+import { useDeferredGoBack } from '../../hooks';
 import { ProfileFields } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
-export function EditProfileScreen({
-  navigation,
-}: RootScreenProps<'EditProfile'>) {
+export function EditProfileScreen() {
   const { t } = useTranslation(['profile', 'common']);
   const showToast = useToast();
   const profileForm = useProfileForm();
@@ -22,9 +20,9 @@ export function EditProfileScreen({
   useEffect(() => {
     if (isSaved) {
       showToast(t('details.saved'));
-      navigation.goBack();
     }
-  }, [isSaved, navigation, showToast, t]);
+  }, [isSaved, showToast, t]);
+  useDeferredGoBack(isSaved);
 
   return (
     <StackScreen

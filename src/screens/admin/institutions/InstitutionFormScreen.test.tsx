@@ -29,6 +29,7 @@ async function openForm(institutionId?: string) {
     <Stack.Navigator>
       <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
       <Stack.Screen name="InstitutionForm" component={InstitutionFormScreen} />
+      <Stack.Screen name="Overview">{() => null}</Stack.Screen>
     </Stack.Navigator>,
     { user: buildAdmin(), services: createFakeServices({ apiUrl: api.url }) },
   );
@@ -55,6 +56,31 @@ async function waitForFetches(store, route, callCount) {
   });
 }
 
+describe('save that ends under another screen', () => {
+  async function saveAndOpenOverview() {
+    const { navigation } = await openForm(bank.id);
+    api.setResponse(`PATCH ${bankPath}`, () => {
+      act(() => navigation.navigate('Overview'));
+      return { body: bank };
+    });
+    await typeText('Search keywords', 'savings');
+    await pressButton('Save');
+    await screen.findByText(/Harbour Bank.*saved/);
+    return navigation;
+  }
+
+  test('leaves that screen open', async () => {
+    const navigation = await saveAndOpenOverview();
+    expect(navigation.getCurrentRoute()?.name).toBe('Overview');
+  });
+
+  test('closes the form once it is focused again', async () => {
+    const navigation = await saveAndOpenOverview();
+    await act(async () => navigation.goBack());
+    expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+  });
+});
+
 test('sends typed keywords as a list without blanks or repeats', async () => {
   await openForm(bank.id);
   api.setResponse(`PATCH ${bankPath}`, { body: bank });
@@ -69,7 +95,7 @@ test('sends typed keywords as a list without blanks or repeats', async () => {
 test.each([
   ['a,b,c,d,e,f,g,h,i,j,k', /10 keywords or fewer/],
   ['a'.repeat(41), /each keyword to 40 characters/],
-])('refuses the keywords "%s" without a call', async (text, expectedError) => {
+])('rejects the keywords "%s" without a call', async (text, expectedError) => {
   await openForm(bank.id);
   await typeText('Search keywords', text);
   await pressButton('Save');

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import CircleOff from 'lucide-react-native/icons/circle-off';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -12,6 +11,7 @@ import {
   SubmitButton,
   useToast,
 } from '../../../components';
+import { useDeferredGoBack } from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
 import { noticeApi, useGetInstitutionQuery } from '../../../redux/api';
 import type { AdminInstitution } from '../../../types/api';
@@ -34,7 +34,6 @@ function InstitutionEditor({
   initialName,
 }: InstitutionEditorProps) {
   const { t } = useTranslation(['admin', 'common']);
-  const navigation = useNavigation();
   const showToast = useToast();
   const [getMisdirectedNotices] = noticeApi.useLazyGetMisdirectedNoticesQuery();
   const reactivation = useReactivation(institution);
@@ -64,12 +63,7 @@ function InstitutionEditor({
   const { isDirty, isRunning, isUnconfirmed, saveInstitution } =
     institutionForm;
 
-  // goBack runs after the render in which `isFinished` disables DiscardGuard, which would otherwise block it.
-  useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
-    }
-  }, [isFinished, navigation]);
+  useDeferredGoBack(isFinished);
 
   return (
     <StackScreen

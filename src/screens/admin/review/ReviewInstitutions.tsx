@@ -1,6 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column } from '../../../components';
+import { Badge, Column, InputLockContext } from '../../../components';
 import {
   DeactivatedBadge,
   InstitutionRow,
@@ -52,10 +52,13 @@ export function ReviewInstitutions({ request }: { request: RequestDetail }) {
     );
   }
 
+  // `calls` tracks one call, so a second one would be reported with the first one's result.
   return (
-    <Column gap={request.notifications.length > 0 ? 'lg' : 'md'}>
-      {listCurrentInstitutions(request).map(renderInstitution)}
-      <UnlistedNames request={request} />
-    </Column>
+    <InputLockContext value={calls.isRunning}>
+      <Column gap={request.notifications.length > 0 ? 'lg' : 'md'}>
+        {listCurrentInstitutions(request).map(renderInstitution)}
+        <UnlistedNames request={request} />
+      </Column>
+    </InputLockContext>
   );
 }

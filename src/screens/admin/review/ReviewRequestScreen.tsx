@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -13,7 +12,12 @@ import {
   QueryPlaceholder,
   StackScreen,
 } from '../../../components';
-import { useErrorText, useIsOnline, useSignedInUser } from '../../../hooks';
+import {
+  useDeferredGoBack,
+  useErrorText,
+  useIsOnline,
+  useSignedInUser,
+} from '../../../hooks';
 import type { RootScreenProps } from '../../../navigation/types';
 import { RequestFraudReports } from '../fraud/FraudReportCard';
 import { ApproveDialog } from './ApproveDialog';
@@ -28,13 +32,11 @@ import { ReviewStatus } from './ReviewStatus';
 import { useReview } from './useReview';
 
 export function ReviewRequestScreen({
-  navigation,
   route,
 }: RootScreenProps<'ReviewRequest'>) {
   const { t } = useTranslation('admin');
   const { requestId, isLinked } = route.params;
   const { id: adminId } = useSignedInUser();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { getErrorText } = useErrorText();
   const { query, request, state, startReview, isOpening, openError } =
@@ -51,12 +53,7 @@ export function ReviewRequestScreen({
     setOverlay(undefined);
   }
 
-  // goBack runs after the render in which `isReleased` disables the sheets' DiscardGuard, which would otherwise block it.
-  useEffect(() => {
-    if (isReleased && isFocused) {
-      navigation.goBack();
-    }
-  }, [isFocused, isReleased, navigation]);
+  useDeferredGoBack(isReleased);
 
   if (!request || !state) {
     return (

@@ -6,7 +6,12 @@ import {
   within,
 } from '@testing-library/react-native';
 import { setUpApiStub, type StubResponse } from '../../../../test/api-stub';
-import { buildPage, buildQueueItem } from '../../../../test/factories';
+import {
+  buildInstitution,
+  buildNotification,
+  buildPage,
+  buildQueueItem,
+} from '../../../../test/factories';
 import {
   buildReviewResponse,
   getNoteField,
@@ -138,6 +143,31 @@ test('returns to the queue after a release whose response is lost', async () => 
   const { getRouteName } = await renderReview(api);
   await confirmRelease();
   await waitFor(() => expect(getRouteName()).toBe('Tabs'));
+});
+
+test('starts no second resend while one is running', async () => {
+  const institutions = ['Harbour Bank', 'City Water'].map(name =>
+    buildInstitution({ name }),
+  );
+  const notifications = institutions.map(({ id }) =>
+    buildNotification({ institutionId: id, status: 'failed' }),
+  );
+  api.setResponse(
+    `POST /admin/notifications/${notifications[0].id}/resend`,
+    () => new Promise(() => {}),
+  );
+  await renderReview(api, {
+    status: 'approved',
+    institutions,
+    institutionIds: institutions.map(({ id }) => id),
+    notifications,
+  });
+
+  await pressButton('Resend: Harbour Bank');
+
+  expect(
+    screen.getByRole('button', { name: 'Resend: City Water' }),
+  ).toBeDisabled();
 });
 
 describe('Next request', () => {

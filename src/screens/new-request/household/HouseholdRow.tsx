@@ -63,7 +63,7 @@ export function HouseholdRow() {
           <Icon icon={Users} />
           <View accessible style={namesStyle}>
             <Typography variant="medium">
-              {formatNames([null, ...memberNames].map(getDisplayName))}
+              {formatNames([null, ...memberNames.keys()].map(getDisplayName))}
             </Typography>
             <Caption>{t('household.areMoving')}</Caption>
           </View>

@@ -90,7 +90,7 @@ export function HouseholdSheet({ onClose }: { onClose: () => void }) {
             />
             <IconButton
               icon={X}
-              label={t('household.remove', { name: getDisplayName(name) })}
+              label={t('household.remove', { name: getDisplayName(index) })}
               onPress={() => dispatch(memberRemoved(index))}
               style={styles.removeButton}
             />

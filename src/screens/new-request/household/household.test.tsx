@@ -84,6 +84,13 @@ describe('household sheet', () => {
     });
   });
 
+  test('numbers each blank row’s Remove button by its own position', async () => {
+    await renderStep({});
+    await userEvent.press(getButton('Add people moving with you'));
+    await userEvent.press(getButton('Add a person'));
+    expect(getButton('Remove Person 2')).toBeVisible();
+  });
+
   test('offers no eighth member', async () => {
     await renderStep({ householdMembers: [...'ABCDEFG'].map(createMember) });
     await userEvent.press(getButton('Change who is moving'));

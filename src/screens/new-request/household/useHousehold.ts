@@ -22,14 +22,14 @@ export function useHousehold() {
   );
   const { formatNames } = usePeopleText();
 
-  /** `memberName` is null for the requester. */
-  function getDisplayName(memberName: string | null): string {
-    if (memberName === null) {
+  /** `memberIndex` is null for the requester. */
+  function getDisplayName(memberIndex: number | null): string {
+    if (memberIndex === null) {
       return t('household.you');
     }
     return (
-      getShortName(memberName, memberNames) ||
-      t('household.unnamed', { number: memberNames.indexOf(memberName) + 1 })
+      getShortName(memberNames[memberIndex], memberNames) ||
+      t('household.unnamed', { number: memberIndex + 1 })
     );
   }
 

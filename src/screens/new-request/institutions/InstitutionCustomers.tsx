@@ -51,9 +51,9 @@ export function InstitutionCustomers({
     ],
     shallowEqual,
   );
-  const people = [null, ...memberNames].map((memberName, index) => ({
-    memberIndex: memberName === null ? null : index - 1,
-    name: getDisplayName(memberName),
+  const people = [null, ...memberNames.keys()].map((memberIndex, index) => ({
+    memberIndex,
+    name: getDisplayName(memberIndex),
     isCustomer: customerFlags[index],
   }));
   const customers = people.filter(({ isCustomer }) => isCustomer);

@@ -30,8 +30,10 @@ function CustomersRow({ institution }: { institution: Institution }) {
   function describeCustomer({ memberName, reference }: Customer): string {
     const text = normalizeLine(reference);
     if (memberNames.length > 0) {
+      const memberIndex =
+        memberName === null ? null : memberNames.indexOf(memberName);
       return joinIsolated(
-        [getDisplayName(memberName), text || t('review.noReference')],
+        [getDisplayName(memberIndex), text || t('review.noReference')],
         ': ',
       );
     }

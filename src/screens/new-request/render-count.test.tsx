@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setUpApiStub } from '../../../test/api-stub';
 import { buildDraft, harbourBank, renderForm } from '../../../test/drafts';
 import { buildInstitution } from '../../../test/factories';
@@ -88,6 +88,8 @@ test('re-renders only a member’s reference field on a keystroke among 5,000 in
       institutions: [harbourBank, ...otherInstitutions],
     },
   );
+  // FlashList renders its off-screen rows one frame after the visible ones.
+  await waitFor(() => new Promise(requestAnimationFrame));
   typographySpy.mockClear();
 
   await changeText('Dev’s account number for Harbour Bank', '12');

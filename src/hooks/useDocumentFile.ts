@@ -13,7 +13,7 @@ import { useSignedInUser } from './useSession';
 
 /**
  * The user's own documents stay cached for offline use. Another user's document is removed on
- * unmount, so each component has its own copy, which no other component can be showing.
+ * unmount, so its `cacheFileName` starts with `copyId`: no other component then shows the removed file.
  */
 function useDownloadTarget(document: Document, variant: DocumentVariant) {
   const { files, random } = useServices();

@@ -32,6 +32,13 @@ export function isSameAddress(first: Address, second: Address): boolean {
   );
 }
 
+/** Case-sensitive, unlike `isSameAddress`, since notices print the address as it is typed. */
+export function isIdenticalAddress(first: Address, second: Address): boolean {
+  return ADDRESS_FIELDS.every(
+    field => (first[field] ?? '') === (second[field] ?? ''),
+  );
+}
+
 export function isRegionMissing(
   { region }: Address,
   format: AddressFormat,

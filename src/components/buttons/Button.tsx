@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { radii, sizes, spacing, useTheme, type Theme } from '../../themes';
+import { joinIsolated } from '../../utils/bidi';
 import { Typography } from '../typography/Typography';
 import { TouchableRow } from './Touchable';
 import { useExclusivePress } from './useExclusivePress';
@@ -17,6 +18,8 @@ export interface ButtonAction {
   /** While a returned promise is pending, further presses are ignored. */
   onPress: () => unknown;
   icon?: LucideIcon;
+  /** What the action applies to. A screen reader reads it after `label`, which several buttons of a list share. */
+  subject?: string;
   'aria-label'?: string;
 }
 
@@ -44,7 +47,8 @@ export function Button({
   label,
   onPress,
   icon: Icon,
-  'aria-label': accessibleLabel = label,
+  subject,
+  'aria-label': accessibleLabel = joinIsolated([label, subject], ': '),
   variant = 'primary',
   loading = false,
   disabled = false,

@@ -1,5 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { fonts, sizes, type Tone } from '../../themes';
+import { joinIsolated } from '../../utils/bidi';
 import { Icon } from '../badges/Icon';
 import { Typography } from '../typography/Typography';
 import type { ButtonAction } from './Button';
@@ -15,7 +16,8 @@ export function LinkButton({
   label,
   onPress,
   icon,
-  'aria-label': accessibleLabel = label,
+  subject,
+  'aria-label': accessibleLabel = joinIsolated([label, subject], ': '),
   tone = 'success',
   style,
 }: LinkButtonProps) {

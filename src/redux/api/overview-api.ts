@@ -10,7 +10,7 @@ const overviewApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getOverview: build.query<Overview, OverviewPeriod>({
       query: params => ({ url: '/admin/overview', params }),
-      // An added institution leaves `unlistedNames`. A changed request causes no refetch, so the figures hold still.
+      // An added institution leaves `unlistedNames`. There is no request tag, so the figures do not change while the admin reads them.
       providesTags: ['Institutions'],
     }),
   }),

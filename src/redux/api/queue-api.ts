@@ -57,7 +57,7 @@ export const refreshQueueItems =
         dispatch(util.invalidateTags(['Queue']));
         return;
       }
-      // A page that is loading would replace the patched list with the one that it started from.
+      // A running `fetchNextPage` appends to the pages as they were at its start, which would undo the changes below.
       await Promise.all(dispatch(util.getRunningQueriesThunk()));
       dispatch(
         util.updateQueryData('getQueueCounts', undefined, () => data.counts),

@@ -20,7 +20,7 @@ function removeItems(
   }
 }
 
-/** An item that sorts after the loaded rows is left to the page that will hold it. */
+/** Skips an `item` that sorts after every loaded row while more pages exist, since a later page returns it. */
 function insertItem(pages: QueuePage[], item: QueueItem) {
   for (const page of pages) {
     const index = page.items.findIndex(

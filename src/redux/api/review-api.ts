@@ -60,7 +60,7 @@ const reviewApi = baseApi.injectEndpoints({
         params: { limit: 100 },
       }),
       providesTags: ['AssignedRequests'],
-      // A kept list would show a request that has been decided since.
+      // On the next mount, a cached result could list a request that has been decided since.
       keepUnusedDataFor: 0,
     }),
     claimNextRequest: build.mutation<RequestDetail, string>({

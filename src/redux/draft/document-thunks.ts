@@ -264,7 +264,8 @@ export const resumeUploads =
         dispatch(serverDocumentChanged({ key, uploaded: null }));
       }
     }
-    // An upload that the system interrupted in the background may report its failure only now.
+    // An upload that the system interrupted in the background can still be in `runningUploads`. The first
+    // call then only awaits its failure, and the second one sends the file again.
     const wasUploading = documents.some(({ key }) => runningUploads.has(key));
     if (!(await dispatch(uploadDraftDocuments())) && wasUploading) {
       await dispatch(uploadDraftDocuments());

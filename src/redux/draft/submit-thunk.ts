@@ -83,7 +83,7 @@ export function toRequestContent(draft: Draft): RequestContent {
   };
 }
 
-export function toSubmission(draft: Draft): Submission {
+function toSubmission(draft: Draft): Submission {
   const { id, moveLink } = draft;
   return {
     id,

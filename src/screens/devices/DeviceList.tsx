@@ -1,15 +1,20 @@
+import Check from 'lucide-react-native/icons/check';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
 import {
+  Badge,
   Button,
   ConfirmDialog,
   LinkButton,
   RowGroup,
   useOverlayTarget,
 } from '../../components';
+import { useFormatters } from '../../i18n';
 import { useEndSessionsMutation } from '../../redux/api';
 import type { DeviceSession } from '../../types/api';
-import { DeviceRow } from './DeviceRow';
+import { DetailRow } from './DetailRow';
 
 interface DeviceListProps {
   sessions: DeviceSession[];
@@ -78,5 +83,46 @@ export function DeviceList({ sessions, onShowMore }: DeviceListProps) {
         successMessage={t(`${scope}.done`)}
       />
     </>
+  );
+}
+
+interface DeviceRowProps {
+  session: DeviceSession;
+  /** Receives the row's text, which tells two devices of one type apart. */
+  onSignOut: (description: string) => void;
+}
+
+function DeviceRow({ session, onSignOut }: DeviceRowProps) {
+  const { t } = useTranslation('devices');
+  const { formatInlineDateTime } = useFormatters();
+  const { deviceType, isCurrent, createdAt, lastUsedAt } = session;
+  const isTablet = deviceType === 'ipad' || deviceType === 'android_tablet';
+  const name = t([`types.${deviceType}`, 'types.unknown']);
+  const detail =
+    isCurrent || lastUsedAt === null
+      ? t('signedInAt', { time: formatInlineDateTime(createdAt) })
+      : t('lastUsedAt', { time: formatInlineDateTime(lastUsedAt) });
+  const description = `${name}. ${detail}.`;
+
+  return (
+    <DetailRow
+      icon={isTablet ? Tablet : Smartphone}
+      title={name}
+      detail={detail}
+    >
+      {isCurrent ? (
+        <Badge
+          tone="success"
+          icon={Check}
+          label={t(isTablet ? 'thisTablet' : 'thisPhone')}
+        />
+      ) : (
+        <LinkButton
+          label={t('one.action')}
+          subject={description}
+          onPress={() => onSignOut(description)}
+        />
+      )}
+    </DetailRow>
   );
 }

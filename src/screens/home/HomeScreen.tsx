@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
+  Avatar,
   Banner,
   Card,
   Column,
   EmptyState,
-  ProfileButton,
   QueryPlaceholder,
   Screen,
   SectionTitle,
@@ -17,6 +17,7 @@ import {
   Spinner,
   StaleDataBanner,
   TabHeader,
+  Touchable,
 } from '../../components';
 import {
   useOpenDraft,
@@ -59,10 +60,13 @@ export function HomeScreen({ navigation }: TabScreenProps<'Requests'>) {
         title={t('title')}
         subtitle={t('greeting', { name: fullName.split(' ')[0] })}
         right={
-          <ProfileButton
-            name={fullName}
+          <Touchable
+            role="button"
+            aria-label={t('openProfile')}
             onPress={() => navigation.navigate('Profile')}
-          />
+          >
+            <Avatar name={fullName} />
+          </Touchable>
         }
       />
       {requests && <StaleDataBanner error={error} onRetry={refetch} />}

@@ -19,7 +19,7 @@ export function MoveBackCard({ requests }: { requests: Request[] }) {
     state => selectDraft(state)?.origin.kind === 'moveBack',
   );
   const offer = findMoveToReverse(requests, new Date());
-  // The draft preselects only the institutions of the cached list, which a new device lacks.
+  // `startMoveBack` takes the institutions from `referenceCache`, which is empty on a new device until this query loads.
   const { isLoading } = useListInstitutionsQuery(undefined, { skip: !offer });
 
   return (

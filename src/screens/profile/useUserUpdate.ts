@@ -25,7 +25,7 @@ export function useUserUpdate() {
     updateUser,
     sentUpdate,
     isStored,
-    /** Needs a profile fetched since the call: an older one may predate an earlier, unconfirmed call. */
+    /** Needs a profile fetched since the call: an older one can match `sentUpdate` although an earlier, lost call has changed it since. */
     isApplied: fulfilledTimeStamp > startedTimeStamp && isStored(sentUpdate),
   };
 }

@@ -21,7 +21,7 @@ export function WithdrawAction({ request }: { request: Request }) {
   const isInReview =
     !isWithdrawn && (!isPending || toApiError(error).code === 'invalid_status');
 
-  // Another device or a decision has ended the request, so the question no longer applies.
+  // Closes the dialog of a request that was decided, or withdrawn on another device.
   if (isConfirming && !isOpenStatus(request.status)) {
     setIsConfirming(false);
   }

@@ -108,11 +108,6 @@ export function FailedEmailActions({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { id, institutionId, failureCause = 'unknown' } = notification;
-  const nameAction = (label: string) => ({
-    label,
-    'aria-label': `${label}: ${institutionName}`,
-  });
-
   const ownAction =
     latestCall?.notification.id === id ? latestCall.action : undefined;
   const runAction = (action: FailedEmailCall['action']) =>
@@ -122,7 +117,8 @@ export function FailedEmailActions({
     <Button
       compact
       icon={Send}
-      {...nameAction(t('emails.resend'))}
+      label={t('emails.resend')}
+      subject={institutionName}
       loading={isRunning && ownAction !== undefined && ownAction !== 'dismiss'}
       disabled={!isOnline}
       onPress={() => runAction('resend')}
@@ -136,7 +132,8 @@ export function FailedEmailActions({
       <View>
         <LinkButton
           icon={Pencil}
-          {...nameAction(t('emails.correctAddress'))}
+          label={t('emails.correctAddress')}
+          subject={institutionName}
           onPress={() =>
             navigation.navigate('InstitutionForm', { institutionId })
           }
@@ -144,7 +141,8 @@ export function FailedEmailActions({
         {notification.attachDocuments && hasDocuments && (
           <LinkButton
             icon={Paperclip}
-            {...nameAction(t('emails.resendWithoutDocuments'))}
+            label={t('emails.resendWithoutDocuments')}
+            subject={institutionName}
             onPress={() => runAction('resendWithoutDocuments')}
           />
         )}
@@ -156,7 +154,8 @@ export function FailedEmailActions({
           <Button
             compact
             variant="secondary"
-            {...nameAction(t('emails.dismiss'))}
+            label={t('emails.dismiss')}
+            subject={institutionName}
             loading={isRunning && ownAction === 'dismiss'}
             disabled={!isOnline}
             onPress={() => runAction('dismiss')}

@@ -99,7 +99,7 @@ export function NoticeDetails({
       icon={action === 'resend' ? Send : Unlink}
       tone={action === 'resend' ? 'success' : 'danger'}
       label={t(`notice.${action}.action`)}
-      aria-label={`${t(`notice.${action}.action`)}: ${institutionName}`}
+      subject={institutionName}
       onPress={() => onAction?.(action)}
     />
   );

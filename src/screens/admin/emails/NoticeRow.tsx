@@ -1,13 +1,11 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Caption,
   Card,
+  Chevron,
   Column,
-  Icon,
   Touchable,
   useOverlayTarget,
 } from '../../../components';
@@ -96,13 +94,7 @@ export function NoticeRow({
         <DeliveryRow
           institution={institution}
           notification={notification}
-          right={
-            <Icon
-              icon={isExpanded ? ChevronUp : ChevronDown}
-              size={18}
-              color="secondary"
-            />
-          }
+          right={<Chevron isExpanded={isExpanded} />}
         />
       </Touchable>
       {notes.length > 0 && (

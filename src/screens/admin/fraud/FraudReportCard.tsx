@@ -65,10 +65,7 @@ export function FraudReportCard({
   const { institutionName, referenceCode, note, status } = report;
   const isOpen = status === 'open';
   const tone = isOpen ? 'danger' : 'neutral';
-  const nameAction = (label: string) => ({
-    label,
-    'aria-label': `${label}: ${institutionName}, ${referenceCode}`,
-  });
+  const subject = `${institutionName}, ${referenceCode}`;
 
   return (
     <Card stripe={tone} gap="md">
@@ -99,7 +96,8 @@ export function FraudReportCard({
           <Button
             compact
             variant="secondary"
-            {...nameAction(t('fraud.dismiss'))}
+            label={t('fraud.dismiss')}
+            subject={subject}
             disabled={!isOnline}
             onPress={onDismiss}
           />
@@ -107,7 +105,8 @@ export function FraudReportCard({
             compact
             variant="danger"
             icon={Ban}
-            {...nameAction(t('fraud.recall'))}
+            label={t('fraud.recall')}
+            subject={subject}
             disabled={!isOnline}
             onPress={onRecall}
           />

@@ -75,7 +75,7 @@ export function useInstitutionForm(
         stored => stored.active && hasValues(stored, sentValues),
       );
     }
-    // A record fetched before the call may predate an earlier, unconfirmed call.
+    // A record fetched before this call can match `sentValues` although an earlier, lost call has changed it since.
     const isFresh = fulfilledTimeStamp > startedTimeStamp;
     // A success closes the form, so the form's current values must be stored too, or later edits would be lost.
     const formValues = institutionSchema.safeParse(form.getValues()).data;

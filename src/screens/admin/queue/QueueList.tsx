@@ -25,7 +25,7 @@ import { QueueAlerts } from './QueueAlerts';
 import { QueueRow } from './QueueRow';
 import type { QueueStatus } from './QueueTabBar';
 
-/** Stays while the list has rows, even if colleagues have taken them all, so that no row moves. */
+/** Shown while the list has rows, even if none is still pending: removing the button would shift the rows. */
 function ReviewNextButton({ isListEmpty }: { isListEmpty: boolean }) {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ function ReviewNextButton({ isListEmpty }: { isListEmpty: boolean }) {
     onQueueEmpty: () => showToast(t('next.queueEmpty')),
   });
 
-  // An unresolved claim may have taken the last pending request, which a retry opens.
+  // With `isUnresolved`, a lost call may have claimed the last pending request, so the button stays to retry it.
   if (isListEmpty && !isUnresolved) {
     return null;
   }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { useFormatters } from '../../../i18n';
 import type { RequestDetail } from '../../../types/api';
+import { isIdenticalAddress } from '../../../utils/address';
 import { joinIsolated } from '../../../utils/bidi';
 import { isOpenStatus, listMemberNames } from '../../../utils/request';
-import { isIdenticalAddress } from './request-changes';
 import { useLinkedRequest } from './useLinkedRequest';
 
 /** Says that a document was approved before. The latest approval is the one that it links to. */

@@ -1,4 +1,4 @@
-import type { Address, RequestDetail } from '../../../types/api';
+import type { RequestDetail } from '../../../types/api';
 import { foldCase } from '../../../utils/text';
 
 /** Returns the lines of the new address that the current address does not have, ignoring case. */
@@ -18,19 +18,6 @@ export const subtractValues = (
   values: string[] = [],
   otherValues: string[] = [],
 ) => values.filter(value => !otherValues.includes(value));
-
-const addressFields = [
-  'line1',
-  'line2',
-  'city',
-  'region',
-  'postalCode',
-  'country',
-] as const;
-
-/** Case-sensitive, unlike `isSameAddress`, since notices print the address as it is typed. */
-export const isIdenticalAddress = (first: Address, second: Address) =>
-  addressFields.every(field => (first[field] ?? '') === (second[field] ?? ''));
 
 /** Returns the index of the document with the best evidence, preferring those that the previous version did not have. */
 export function findInitialDocumentIndex({

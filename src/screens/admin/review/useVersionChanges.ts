@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useAddressText } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import type { RequestDetail, RequestVersion } from '../../../types/api';
+import { isIdenticalAddress } from '../../../utils/address';
 import { joinIsolated } from '../../../utils/bidi';
 import { listCustomers } from '../../../utils/household';
 import { listMemberNames } from '../../../utils/request';
-import { isIdenticalAddress, subtractValues } from './request-changes';
+import { subtractValues } from './request-changes';
 
 /** Returns a sentence for each difference between `previous` and the current version of `request`. */
 export function useVersionChanges(

@@ -21,7 +21,7 @@ export function useDraftDates() {
   const { getFieldErrorText } = useErrorText();
   const effectiveDate = useAppSelector(state => state.draft.effectiveDate);
   const endDate = useAppSelector(state => state.draft.endDate);
-  // The date of the move that the draft belongs to is valid at any age.
+  // The server accepts the linked request's `effectiveDate` even when it is outside `range`.
   const isMoveDate = useAppSelector(
     state =>
       selectIsExtension(state) ||

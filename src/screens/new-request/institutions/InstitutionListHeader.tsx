@@ -1,9 +1,8 @@
 import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, SearchField } from '../../../components';
+import { Chip, ChipRow, SearchField } from '../../../components';
 import { spacing } from '../../../themes';
-import { ChipRow } from '../ChipRow';
 import { HouseholdRow } from '../household/HouseholdRow';
 import { StepHeading } from '../StepScreen';
 import {

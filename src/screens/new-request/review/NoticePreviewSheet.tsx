@@ -9,6 +9,7 @@ import {
   Caption,
   Card,
   Chip,
+  ChipRow,
   Divider,
   IconText,
   Row,
@@ -26,7 +27,6 @@ import type { Institution } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { listCustomers } from '../../../utils/household';
 import { normalizeLine, normalizeName } from '../../../utils/text';
-import { ChipRow } from '../ChipRow';
 import { useSelectedInstitutions } from '../institutions/useSelectedInstitutions';
 
 /** At a font scale of 1, two fields share a row on a phone of ordinary width. */

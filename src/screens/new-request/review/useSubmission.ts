@@ -20,6 +20,7 @@ import { joinIsolated } from '../../../utils/bidi';
 import { findFieldError, userMessageSchema } from '../../../utils/schemas';
 import { useHousehold } from '../household/useHousehold';
 
+/** `useServerCall` passes any object with a `code` through as its `error`, so that is one of these. */
 type Failure = SubmitFailure | { code: 'offline' };
 
 /** The codes whose text makes sense away from its field. */

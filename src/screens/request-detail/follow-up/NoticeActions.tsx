@@ -1,12 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  FieldMessage,
-  Row,
-  type ButtonAction,
-} from '../../../components';
+import { Button, FieldMessage, Row } from '../../../components';
 import { useIsOnline } from '../../../hooks';
 import { useTheme } from '../../../themes';
 import type { MoveNotification, UnlistedNotice } from '../../../types/api';
@@ -59,13 +54,6 @@ export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
   const { sharing } = followUp;
   const isShareTarget = sharing.noticeId === notice.id;
   const secondaryStyle = isOnline && { backgroundColor: colors.background };
-  const labelAction = (label: string): Omit<ButtonAction, 'onPress'> => ({
-    label,
-    'aria-label': t('followUp.actionLabel', {
-      action: label,
-      institution: notice.institutionName,
-    }),
-  });
 
   return (
     <>
@@ -75,7 +63,8 @@ export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
             compact
             icon={Share}
             variant={mainVariant}
-            {...labelAction(t(`unlisted.share.${shareKind}`))}
+            label={t(`unlisted.share.${shareKind}`)}
+            subject={notice.institutionName}
             loading={isShareTarget && sharing.isRunning}
             disabled={!isOnline}
             onPress={() => sharing.shareNotice(notice.id)}
@@ -86,7 +75,8 @@ export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
           <Button
             compact
             variant={mainVariant}
-            {...labelAction(t('reissue.action'))}
+            label={t('reissue.action')}
+            subject={notice.institutionName}
             disabled={!isOnline}
             onPress={() => followUp.setReissueTarget(notice)}
             style={styles.action}
@@ -96,7 +86,8 @@ export function NoticeActions({ notice, followUp }: NoticeProps<MoveRow>) {
           <Button
             compact
             variant="secondary"
-            {...labelAction(t(isSorted ? 'sorted.undo' : 'sorted.action'))}
+            label={t(isSorted ? 'sorted.undo' : 'sorted.action')}
+            subject={notice.institutionName}
             loading={isChanged && followUp.isRunning}
             disabled={!isOnline}
             onPress={() => followUp.setSorted(notice, !isSorted)}

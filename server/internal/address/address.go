@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/text"
 )
 
@@ -28,13 +29,11 @@ func Validate(fieldErrors apperror.FieldErrors, path string, address Address) Ad
 	}
 	normalized := Address{
 		Line1:      validateField("line1", address.Line1, 1),
+		Line2:      optional.OmitZero(validateField("line2", optional.GetOrZero(address.Line2), 0)),
 		City:       validateField("city", address.City, 1),
 		Region:     validateField("region", address.Region, 0),
 		PostalCode: validateField("postalCode", address.PostalCode, 1),
 		Country:    strings.ToUpper(strings.TrimSpace(address.Country)),
-	}
-	if line2 := validateField("line2", address.getLine2(), 0); line2 != "" {
-		normalized.Line2 = &line2
 	}
 	if normalized.Country == "" {
 		fieldErrors.Add(path+".country", apperror.FieldRequired)
@@ -51,17 +50,10 @@ func Equal(a, b Address) bool {
 }
 
 func (a Address) getComparisonKey() [6]string {
-	key := [6]string{a.Line1, a.getLine2(), a.City, a.Region, a.PostalCode, a.Country}
+	key := [6]string{a.Line1, optional.GetOrZero(a.Line2), a.City, a.Region, a.PostalCode, a.Country}
 	for index, value := range key {
 		normalized, _ := text.Normalize(value)
 		key[index] = text.FoldCase(normalized)
 	}
 	return key
-}
-
-func (a Address) getLine2() string {
-	if a.Line2 == nil {
-		return ""
-	}
-	return *a.Line2
 }

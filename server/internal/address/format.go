@@ -14,6 +14,7 @@ import (
 	"golang.org/x/text/language"
 	"golang.org/x/text/language/display"
 
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/text"
 )
 
@@ -99,7 +100,7 @@ func FormatLines(address Address, locale string) []string {
 	format, _ := findFormat(address.Country)
 	layoutLines := strings.Split(selectLayout(format, address), "\n")
 	values := map[string]string{
-		"%A": strings.TrimSpace(address.Line1 + "\n" + address.getLine2()),
+		"%A": strings.TrimSpace(address.Line1 + "\n" + optional.GetOrZero(address.Line2)),
 		"%C": address.City,
 	}
 	if !isRegionRedundant(address, layoutLines) {

@@ -10,6 +10,7 @@ import (
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/text"
@@ -96,10 +97,7 @@ func (s *Service) ReleaseRequest(ctx context.Context, principal auth.Principal, 
 		if err := checkAssignee(request, principal, db.AuditActionReleased); err != nil {
 			return err
 		}
-		event := audit.Event{Action: db.AuditActionReleased, ActorID: &principal.UserID, At: s.Now()}
-		if note != "" {
-			event.Note = &note
-		}
+		event := audit.Event{Action: db.AuditActionReleased, ActorID: &principal.UserID, Note: optional.OmitZero(note), At: s.Now()}
 		return releaseRequests(ctx, tx, []db.Request{request}, event)
 	})
 }

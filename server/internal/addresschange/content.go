@@ -11,7 +11,9 @@ import (
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/requestcontent"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -34,7 +36,8 @@ func normalizeContent(fieldErrors apperror.FieldErrors, content requestcontent.C
 	ownInstitutionIDs := subtractIDs(content.InstitutionIDs, content.HouseholdOnlyInstitutionIDs)
 	content.CustomerReferences = normalizeCustomerReferences(fieldErrors, "customerReferences", content.CustomerReferences, ownInstitutionIDs)
 	content.UnlistedInstitutionNames = normalizeUnlistedNames(fieldErrors, content.UnlistedInstitutionNames)
-	content.UserMessage = normalizeUserMessage(fieldErrors, content.UserMessage)
+	userMessage := text.ValidateParagraphs(fieldErrors, "userMessage", optional.GetOrZero(content.UserMessage), 0, maxUserMessageLength)
+	content.UserMessage = optional.OmitZero(userMessage)
 	return content
 }
 
@@ -60,12 +63,13 @@ func toIDSet(ids []uuid.UUID) map[uuid.UUID]bool {
 // subtractIDs returns the elements of ids that are not in excludedIDs.
 func subtractIDs(ids, excludedIDs []uuid.UUID) []uuid.UUID {
 	isExcluded := toIDSet(excludedIDs)
-	return slices.DeleteFunc(slices.Clone(ids), func(id uuid.UUID) bool { return isExcluded[id] })
+	return sliceutil.Filter(ids, func(id uuid.UUID) bool { return !isExcluded[id] })
 }
 
 // intersectIDs returns the elements of ids that are in otherIDs.
 func intersectIDs(ids, otherIDs []uuid.UUID) []uuid.UUID {
-	return subtractIDs(ids, subtractIDs(ids, otherIDs))
+	isIncluded := toIDSet(otherIDs)
+	return sliceutil.Filter(ids, func(id uuid.UUID) bool { return isIncluded[id] })
 }
 
 // appendMissingIDs returns ids followed by the elements of otherIDs that it lacks.
@@ -89,17 +93,6 @@ func normalizeCustomerReferences(fieldErrors apperror.FieldErrors, path string, 
 		references[key] = text.ValidateLine(fieldErrors, path+"."+key, value, 0, requestcontent.MaxCustomerReferenceLength)
 	}
 	return references
-}
-
-func normalizeUserMessage(fieldErrors apperror.FieldErrors, message *string) *string {
-	if message == nil {
-		return nil
-	}
-	normalized := text.ValidateParagraphs(fieldErrors, "userMessage", *message, 0, maxUserMessageLength)
-	if normalized == "" {
-		return nil
-	}
-	return &normalized
 }
 
 // isSameContent compares normalized contents. The order of the institutions carries no meaning.

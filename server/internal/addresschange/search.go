@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -71,10 +72,7 @@ func buildWordCriteria(words []string) searchCriteria {
 	// Short words keep their order, since only the first word of "J-Lo" follows a space in search_text.
 	getRank := func(word string) int { return max(utf8.RuneCountInString(word), trigramLength-1) }
 	slices.SortStableFunc(words, func(a, b string) int { return getRank(b) - getRank(a) })
-	patterns := make([]string, len(words))
-	for index, word := range words {
-		patterns[index] = buildSubstringPattern(word)
-	}
+	patterns := sliceutil.Map(words, buildSubstringPattern)
 
 	// Most rows share the trigrams of an email domain, which makes them slow to look up.
 	if localPart, _, isEmail := strings.Cut(words[0], "@"); isEmail && len(localPart) >= trigramLength {

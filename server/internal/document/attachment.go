@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 // maxAttachmentJobsPerRun leaves most of the render workers to new uploads.
@@ -78,10 +79,9 @@ func (s *Service) QueuePendingAttachments(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list pending attachments: %w", err)
 	}
-	jobs := make([]river.JobArgs, len(documentIDs))
-	for index, documentID := range documentIDs {
-		jobs[index] = attachmentArgs{DocumentID: documentID}
-	}
+	jobs := sliceutil.Map(documentIDs, func(documentID uuid.UUID) river.JobArgs {
+		return attachmentArgs{DocumentID: documentID}
+	})
 	return s.Database.Transact(ctx, func(tx *postgres.Tx) error { return tx.InsertJobs(ctx, jobs...) })
 }
 

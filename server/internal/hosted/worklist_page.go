@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 const answeredTab = "answered"
@@ -96,9 +97,7 @@ func (p page) renderWorklist(listing worklistListing, result *submissionResult) 
 			status, view.Banner = http.StatusUnprocessableEntity, createFailureBanner(p.language.Translate("worklist.result.nothingChosen"))
 		}
 	}
-	for _, failed := range failedRows {
-		view.Failures = append(view.Failures, p.buildFailureView(failed))
-	}
+	view.Failures = sliceutil.Map(failedRows, p.buildFailureView)
 	view.Rows = p.renderRows(listing.page.Items, failedRows)
 	title := p.language.Translate("worklist.title", locale.Values{"Institution": listing.worklist.InstitutionName})
 	p.renderLayout(status, worklistTemplate, layoutView{Title: title, Stylesheet: "worklist.css", Data: view})

@@ -7,12 +7,14 @@ import (
 
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 func (h *Handlers) CreateSession(ctx context.Context, request oapi.CreateSessionRequestObject) (oapi.CreateSessionResponseObject, error) {
-	deviceType := db.DeviceType(getValueOrZero(request.Body.DeviceType))
+	deviceType := db.DeviceType(optional.GetOrZero(request.Body.DeviceType))
 	session, err := h.Accounts.ExchangeAuthorizationCode(ctx, request.Body.AuthorizationCode, request.Body.CodeVerifier, deviceType)
 	return oapi.CreateSession201JSONResponse{Token: session.Token, User: toUser(session.User)}, err
 }
@@ -47,7 +49,7 @@ func (h *Handlers) GetAccountDeletion(
 func toUser(user db.User) oapi.User {
 	return oapi.User{
 		ID:        user.ID,
-		Email:     getValueOrZero(user.Email),
+		Email:     optional.GetOrZero(user.Email),
 		FullName:  user.FullName,
 		Phone:     user.Phone,
 		Locale:    oapi.Locale(user.Locale),
@@ -85,7 +87,7 @@ func (h *Handlers) ConfirmEmailChange(
 }
 
 func toDeviceSessions(sessions []db.SessionState, currentSessionID uuid.UUID) []oapi.DeviceSession {
-	return mapItems(sessions, func(session db.SessionState) oapi.DeviceSession {
+	return sliceutil.Map(sessions, func(session db.SessionState) oapi.DeviceSession {
 		return oapi.DeviceSession{
 			ID:         session.ID,
 			DeviceType: oapi.DeviceType(session.DeviceType),

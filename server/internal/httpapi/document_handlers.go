@@ -11,6 +11,7 @@ import (
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 func (h *Handlers) UploadDocument(
@@ -34,7 +35,7 @@ func (h *Handlers) CopyRequestDocuments(
 	ctx context.Context, request oapi.CopyRequestDocumentsRequestObject,
 ) (oapi.CopyRequestDocumentsResponseObject, error) {
 	documents, err := h.Documents.CopyToDraft(ctx, getPrincipal(ctx), request.ID, request.Body.ID)
-	return oapi.CopyRequestDocuments201JSONResponse{Items: mapItems(documents, toDocument)}, err
+	return oapi.CopyRequestDocuments201JSONResponse{Items: sliceutil.Map(documents, toDocument)}, err
 }
 
 func (h *Handlers) GetDocument(ctx context.Context, request oapi.GetDocumentRequestObject) (oapi.GetDocumentResponseObject, error) {

@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/postgres"
+	"readdress.app/server/internal/sliceutil"
 )
 
 // exportResponse writes the archive. It is a function so that it can use the request's context.
@@ -44,8 +45,8 @@ func (writeEntries exportResponse) VisitExportUserDataResponse(w http.ResponseWr
 
 // writeExport streams one document at a time.
 func (h *Handlers) writeExport(ctx context.Context, archive *zip.Writer, export account.Export) error {
-	requests := mapItems(export.Requests, func(detail postgres.RequestDetail) oapi.RequestDetail { return toRequestDetail(detail, false) })
-	documentIndex := mapItems(export.Files, func(file account.ExportFile) exportedDocument {
+	requests := sliceutil.Map(export.Requests, func(detail postgres.RequestDetail) oapi.RequestDetail { return toRequestDetail(detail, false) })
+	documentIndex := sliceutil.Map(export.Files, func(file account.ExportFile) exportedDocument {
 		return exportedDocument{Document: toDocument(file.Document), Path: file.Path}
 	})
 	setCompressionLevel(archive, flate.BestSpeed)

@@ -7,13 +7,15 @@ import (
 
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/institution"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 func (h *Handlers) ListInstitutions(ctx context.Context, request oapi.ListInstitutionsRequestObject) (oapi.ListInstitutionsResponseObject, error) {
 	page, err := h.Institutions.ListActiveInstitutions(ctx, paging.Params(request.Params))
-	items := mapItems(page.Items, func(row db.ListActiveInstitutionsRow) oapi.Institution {
+	items := sliceutil.Map(page.Items, func(row db.ListActiveInstitutionsRow) oapi.Institution {
 		return toInstitution(db.Institution{
 			ID: row.ID, Name: row.Name, Category: row.Category, ReferenceLabel: row.ReferenceLabel, Active: true,
 			ResolvedReferenceLabel: row.ResolvedReferenceLabel, Keywords: row.Keywords,
@@ -24,16 +26,16 @@ func (h *Handlers) ListInstitutions(ctx context.Context, request oapi.ListInstit
 
 func (h *Handlers) ListAdminInstitutions(ctx context.Context, request oapi.ListAdminInstitutionsRequestObject) (oapi.ListAdminInstitutionsResponseObject, error) {
 	params := paging.Params{Cursor: request.Params.Cursor, Limit: request.Params.Limit}
-	page, err := h.Institutions.SearchInstitutions(ctx, getPrincipal(ctx), getValueOrZero(request.Params.Query), params)
+	page, err := h.Institutions.SearchInstitutions(ctx, getPrincipal(ctx), optional.GetOrZero(request.Params.Query), params)
 	if err != nil {
 		return nil, err
 	}
-	institutionIDs := mapItems(page.Items, func(row db.Institution) uuid.UUID { return row.ID })
+	institutionIDs := sliceutil.Map(page.Items, func(row db.Institution) uuid.UUID { return row.ID })
 	misdirectedCounts, err := h.Notices.CountMisdirectedNotices(ctx, getPrincipal(ctx), institutionIDs)
 	if err != nil {
 		return nil, err
 	}
-	items := mapItems(page.Items, func(row db.Institution) oapi.AdminInstitution {
+	items := sliceutil.Map(page.Items, func(row db.Institution) oapi.AdminInstitution {
 		item := toAdminInstitution(row)
 		item.MisdirectedNoticeCount = new(misdirectedCounts[row.ID])
 		return item
@@ -65,7 +67,7 @@ func (h *Handlers) UpdateInstitution(ctx context.Context, request oapi.UpdateIns
 }
 
 func toAdminInstitution(row db.Institution) oapi.AdminInstitution {
-	return oapi.AdminInstitution{Institution: toInstitution(row), Email: row.Email, CreatedBy: getValueOrZero(row.CreatedBy), UpdatedAt: row.UpdatedAt}
+	return oapi.AdminInstitution{Institution: toInstitution(row), Email: row.Email, CreatedBy: optional.GetOrZero(row.CreatedBy), UpdatedAt: row.UpdatedAt}
 }
 
 func (h *Handlers) ImportInstitutions(ctx context.Context, request oapi.ImportInstitutionsRequestObject) (oapi.ImportInstitutionsResponseObject, error) {
@@ -73,7 +75,7 @@ func (h *Handlers) ImportInstitutions(ctx context.Context, request oapi.ImportIn
 	if err != nil {
 		return nil, err
 	}
-	plan, err := h.Institutions.ImportInstitutions(ctx, getPrincipal(ctx), file, getValueOrZero(request.Params.DryRun))
+	plan, err := h.Institutions.ImportInstitutions(ctx, getPrincipal(ctx), file, optional.GetOrZero(request.Params.DryRun))
 	if err != nil {
 		return nil, err
 	}
@@ -81,8 +83,8 @@ func (h *Handlers) ImportInstitutions(ctx context.Context, request oapi.ImportIn
 		CreatedCount:    plan.CreatedCount,
 		UpdatedCount:    plan.UpdatedCount,
 		UnchangedCount:  plan.UnchangedCount,
-		Changes:         mapItems(plan.Changes, toImportChange),
-		DeactivatedRows: mapItems(plan.Deactivated, toImportRow),
+		Changes:         sliceutil.Map(plan.Changes, toImportChange),
+		DeactivatedRows: sliceutil.Map(plan.Deactivated, toImportRow),
 		IgnoredColumns:  append([]string{}, plan.IgnoredColumns...),
 		IgnoredSheets:   append([]string{}, plan.IgnoredSheets...),
 	}, nil

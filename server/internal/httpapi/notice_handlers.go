@@ -5,39 +5,41 @@ import (
 
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/paging"
+	"readdress.app/server/internal/sliceutil"
 )
 
 func (h *Handlers) ListFailedNotifications(ctx context.Context, request oapi.ListFailedNotificationsRequestObject) (oapi.ListFailedNotificationsResponseObject, error) {
 	list, err := h.Notices.ListFailedNotices(ctx, getPrincipal(ctx), paging.Params(request.Params))
 	return oapi.ListFailedNotifications200JSONResponse{
-		Items:        mapItems(list.Items, toFailedNotification),
-		Institutions: new(mapItems(list.Institutions, toInstitutionFailureCount)),
+		Items:        sliceutil.Map(list.Items, toFailedNotification),
+		Institutions: new(sliceutil.Map(list.Institutions, toInstitutionFailureCount)),
 		NextCursor:   list.NextCursor,
 	}, err
 }
 
 func (h *Handlers) ResendFailedNotifications(ctx context.Context, request oapi.ResendFailedNotificationsRequestObject) (oapi.ResendFailedNotificationsResponseObject, error) {
-	result, err := h.Notices.ResendFailedNotices(ctx, getPrincipal(ctx), getValueOrZero(request.Body).InstitutionID)
+	result, err := h.Notices.ResendFailedNotices(ctx, getPrincipal(ctx), optional.GetOrZero(request.Body).InstitutionID)
 	return oapi.ResendFailedNotifications200JSONResponse(result), err
 }
 
 func (h *Handlers) ResendNotification(ctx context.Context, request oapi.ResendNotificationRequestObject) (oapi.ResendNotificationResponseObject, error) {
-	body := getValueOrZero(request.Body)
+	body := optional.GetOrZero(request.Body)
 	target := notice.Target{NoticeID: request.ID, ExpectedDeliveryID: body.ExpectedDeliveryID}
-	state, err := h.Notices.ResendNotice(ctx, getPrincipal(ctx), target, getValueOrZero(body.DropAttachments))
+	state, err := h.Notices.ResendNotice(ctx, getPrincipal(ctx), target, optional.GetOrZero(body.DropAttachments))
 	return oapi.ResendNotification200JSONResponse(toAdminNotification(state)), err
 }
 
 func (h *Handlers) RevokeNotification(ctx context.Context, request oapi.RevokeNotificationRequestObject) (oapi.RevokeNotificationResponseObject, error) {
-	body := getValueOrZero(request.Body)
+	body := optional.GetOrZero(request.Body)
 	target := notice.Target{NoticeID: request.ID, ExpectedDeliveryID: body.ExpectedDeliveryID}
-	state, err := h.Notices.RevokeNotice(ctx, getPrincipal(ctx), target, getValueOrZero(body.Resend))
+	state, err := h.Notices.RevokeNotice(ctx, getPrincipal(ctx), target, optional.GetOrZero(body.Resend))
 	return oapi.RevokeNotification200JSONResponse(toAdminNotification(state)), err
 }
 
 func (h *Handlers) DismissNotification(ctx context.Context, request oapi.DismissNotificationRequestObject) (oapi.DismissNotificationResponseObject, error) {
-	target := notice.Target{NoticeID: request.ID, ExpectedDeliveryID: getValueOrZero(request.Body).ExpectedDeliveryID}
+	target := notice.Target{NoticeID: request.ID, ExpectedDeliveryID: optional.GetOrZero(request.Body).ExpectedDeliveryID}
 	state, err := h.Notices.DismissNotice(ctx, getPrincipal(ctx), target)
 	return oapi.DismissNotification200JSONResponse(toAdminNotification(state)), err
 }
@@ -47,7 +49,7 @@ func (h *Handlers) CountMisdirectedNotices(ctx context.Context, request oapi.Cou
 	if err != nil {
 		return nil, err
 	}
-	response := oapi.CountMisdirectedNotices200JSONResponse{Recipients: mapItems(recipients, toMisdirectedRecipient)}
+	response := oapi.CountMisdirectedNotices200JSONResponse{Recipients: sliceutil.Map(recipients, toMisdirectedRecipient)}
 	for _, recipient := range response.Recipients {
 		response.NoticeCount += recipient.NoticeCount
 	}
@@ -62,7 +64,7 @@ func (h *Handlers) RevokeMisdirectedNotices(ctx context.Context, request oapi.Re
 func (h *Handlers) ReissueNotification(ctx context.Context, request oapi.ReissueNotificationRequestObject) (oapi.ReissueNotificationResponseObject, error) {
 	state, err := h.Notices.ReissueNotice(ctx, getPrincipal(ctx), request.ID, notice.Reissue{
 		RequesterReference: request.Body.CustomerReference,
-		Members: mapItems(request.Body.HouseholdMembers, func(member oapi.MemberReference) notice.MemberReference {
+		Members: sliceutil.Map(request.Body.HouseholdMembers, func(member oapi.MemberReference) notice.MemberReference {
 			return notice.MemberReference{FullName: member.FullName, CustomerReference: member.CustomerReference}
 		}),
 	})
@@ -81,7 +83,7 @@ func (h *Handlers) UnmarkNotificationSorted(ctx context.Context, request oapi.Un
 
 func (h *Handlers) ListFraudReports(ctx context.Context, request oapi.ListFraudReportsRequestObject) (oapi.ListFraudReportsResponseObject, error) {
 	page, err := h.Notices.ListFraudReports(ctx, getPrincipal(ctx), paging.Params(request.Params))
-	return oapi.ListFraudReports200JSONResponse{Items: mapItems(page.Items, toFraudReport), NextCursor: page.NextCursor}, err
+	return oapi.ListFraudReports200JSONResponse{Items: sliceutil.Map(page.Items, toFraudReport), NextCursor: page.NextCursor}, err
 }
 
 func (h *Handlers) DismissFraudReport(ctx context.Context, request oapi.DismissFraudReportRequestObject) (oapi.DismissFraudReportResponseObject, error) {

@@ -11,6 +11,7 @@ import (
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -85,7 +86,7 @@ func toInstitutionNotice(opened notice.Notice) oapi.InstitutionNotice {
 		ExpiresAt:             opened.ExpiresAt,
 		InstitutionName:       opened.InstitutionName,
 		ReferenceLabel:        summary.ReferenceLabel,
-		People:                mapItems(summary.People, toNoticePerson),
+		People:                sliceutil.Map(summary.People, toNoticePerson),
 	}
 	change := summary.Change
 	if change == nil {

@@ -8,9 +8,11 @@ import (
 
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/notice"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/requestcontent"
+	"readdress.app/server/internal/sliceutil"
 )
 
 // requesterFailureCauses reveal nothing of the relay or of the institution's address.
@@ -29,13 +31,11 @@ func toNotification(state db.NoticeState) oapi.Notification {
 		NextAttemptAt:   state.NextAttemptAt,
 		IsBounceTracked: new(state.IsBounceTracked),
 		IsSuperseded:    new(state.SupersededAt != nil),
+		IsCancelled:     optional.OmitZero(state.CancelledAt != nil),
 		Kind:            new(oapi.NoticeKind(state.Kind)),
 		SortedAt:        state.SortedAt,
 		RemindedAt:      state.RemindedAt,
 		UpdatedAt:       state.UpdatedAt,
-	}
-	if state.CancelledAt != nil {
-		converted.IsCancelled = new(true)
 	}
 	if state.Status == db.DeliveryStatusSent {
 		converted.SentAt = state.SentAt
@@ -68,25 +68,25 @@ func toAdminNotification(state db.NoticeState) oapi.Notification {
 // toNotifications returns the request's latest notice to each institution. An admin's view also lists the deliveries of
 // all the request's notices to it.
 func toNotifications(detail postgres.RequestDetail, isAdminView bool) []oapi.Notification {
-	latest := notice.SelectLatest(slices.DeleteFunc(slices.Clone(detail.MoveNotices), func(state db.NoticeState) bool {
-		return state.RequestID != detail.Request.ID
+	latest := notice.SelectLatest(sliceutil.Filter(detail.MoveNotices, func(state db.NoticeState) bool {
+		return state.RequestID == detail.Request.ID
 	}))
 	slices.SortFunc(latest, func(first, second db.NoticeState) int {
 		return bytes.Compare(first.InstitutionID[:], second.InstitutionID[:])
 	})
 	if !isAdminView {
-		return mapItems(latest, toNotification)
+		return sliceutil.Map(latest, toNotification)
 	}
 	institutionByNotice := map[uuid.UUID]uuid.UUID{}
 	for _, state := range detail.MoveNotices {
 		institutionByNotice[state.ID] = state.InstitutionID
 	}
-	return mapItems(latest, func(state db.NoticeState) oapi.Notification {
-		deliveries := slices.DeleteFunc(slices.Clone(detail.Deliveries), func(row db.Delivery) bool {
-			return institutionByNotice[row.NoticeID] != state.InstitutionID
+	return sliceutil.Map(latest, func(state db.NoticeState) oapi.Notification {
+		deliveries := sliceutil.Filter(detail.Deliveries, func(row db.Delivery) bool {
+			return institutionByNotice[row.NoticeID] == state.InstitutionID
 		})
 		converted := toAdminNotification(state)
-		converted.Deliveries = new(mapItems(deliveries, toDelivery))
+		converted.Deliveries = new(sliceutil.Map(deliveries, toDelivery))
 		return converted
 	})
 }
@@ -94,7 +94,7 @@ func toNotifications(detail postgres.RequestDetail, isAdminView bool) []oapi.Not
 func toMoveNotifications(moveNotices []db.NoticeState) []oapi.MoveNotification {
 	latest := notice.SelectLatest(moveNotices)
 	slices.SortFunc(latest, notice.CompareProgress)
-	return mapItems(latest, toMoveNotification)
+	return sliceutil.Map(latest, toMoveNotification)
 }
 
 func toMoveNotification(state db.NoticeState) oapi.MoveNotification {
@@ -104,7 +104,7 @@ func toMoveNotification(state db.NoticeState) oapi.MoveNotification {
 		InstitutionCategory: oapi.InstitutionCategory(state.InstitutionCategory),
 		CustomerReference:   state.CustomerReference,
 		ReferenceLabel:      state.ReferenceLabel,
-		People:              new(mapItems(postgres.ListCurrentPeople(state), toNoticePerson)),
+		People:              new(sliceutil.Map(postgres.ListCurrentPeople(state), toNoticePerson)),
 		Progress:            oapi.Progress(notice.GetProgress(state)),
 		ReissuesLeft:        notice.CountReissuesLeft(state),
 	}
@@ -136,7 +136,7 @@ func isDiscardedResponse(event db.AuditEvent, notices []db.NoticeState) bool {
 		return false
 	}
 	return event.IsDiscarded || slices.ContainsFunc(notices, func(state db.NoticeState) bool {
-		return state.ID == getValueOrZero(event.NoticeID) && state.Response != nil && !state.HasValidResponse
+		return state.ID == optional.GetOrZero(event.NoticeID) && state.Response != nil && !state.HasValidResponse
 	})
 }
 
@@ -179,17 +179,14 @@ func toMisdirectedRecipient(recipient notice.MisdirectedRecipient) oapi.Misdirec
 }
 
 func toUnlistedNotice(state db.UnlistedNoticeState) oapi.UnlistedNotice {
-	converted := oapi.UnlistedNotice{
+	return oapi.UnlistedNotice{
 		ID:              state.ID,
 		RequestID:       state.RequestID,
 		InstitutionName: state.InstitutionName,
 		Progress:        oapi.Progress(notice.GetUnlistedProgress(state)),
 		IsCorrected:     state.EarlierRequestID != nil,
+		IsCancelled:     optional.OmitZero(state.CancelledAt != nil),
 		SharedAt:        state.SharedAt,
 		SortedAt:        state.SortedAt,
 	}
-	if state.CancelledAt != nil {
-		converted.IsCancelled = new(true)
-	}
-	return converted
 }

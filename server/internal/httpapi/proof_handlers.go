@@ -7,8 +7,10 @@ import (
 
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/proof"
+	"readdress.app/server/internal/sliceutil"
 )
 
 func (h *Handlers) CheckProof(ctx context.Context, request oapi.CheckProofRequestObject) (oapi.CheckProofResponseObject, error) {
@@ -16,7 +18,7 @@ func (h *Handlers) CheckProof(ctx context.Context, request oapi.CheckProofReques
 		DocumentIDs:    request.Body.DocumentIDs,
 		NewAddress:     request.Body.NewAddress,
 		CurrentAddress: request.Body.CurrentAddress,
-		HouseholdNames: getValueOrZero(request.Body.HouseholdNames),
+		HouseholdNames: optional.GetOrZero(request.Body.HouseholdNames),
 	})
 	return oapi.CheckProof200JSONResponse(toProofCheck(results)), err
 }
@@ -44,13 +46,13 @@ func (h *Handlers) loadReviewProofCheck(ctx context.Context, request db.Submitte
 func toProofCheck(results []document.ProofResult) oapi.ProofCheck {
 	check := oapi.ProofCheck{
 		Status: oapi.ProofStatusReady, AddressMatch: oapi.ProofMatchUnchecked, NameMatch: oapi.ProofMatchUnchecked,
-		Differences: []oapi.ProofDifference{}, Documents: mapItems(results, toProofDocument), Regions: []oapi.ProofRegion{},
+		Differences: []oapi.ProofDifference{}, Documents: sliceutil.Map(results, toProofDocument), Regions: []oapi.ProofRegion{},
 	}
 	if len(results) == 0 {
 		return check
 	}
 	check.AddressMatch = oapi.ProofMatch(results[0].AddressMatch)
-	check.Differences = mapItems(results[0].Differences, func(difference proof.Difference) oapi.ProofDifference {
+	check.Differences = sliceutil.Map(results[0].Differences, func(difference proof.Difference) oapi.ProofDifference {
 		return oapi.ProofDifference{Field: oapi.ProofDifferenceField(difference.Field), Typed: difference.Typed, Read: difference.Read}
 	})
 	bestName := slices.MinFunc(results, func(a, b document.ProofResult) int { return proof.CompareMatches(a.NameMatch, b.NameMatch) })
@@ -85,7 +87,7 @@ func toProofDocument(result document.ProofResult) oapi.ProofDocument {
 }
 
 func toProofRegions(result document.ProofResult) []oapi.ProofRegion {
-	return mapItems(result.Regions, func(region proof.Region) oapi.ProofRegion {
+	return sliceutil.Map(result.Regions, func(region proof.Region) oapi.ProofRegion {
 		page := result.Pages[region.PageIndex]
 		return oapi.ProofRegion{
 			DocumentID: result.DocumentID, Page: region.PageIndex + 1,

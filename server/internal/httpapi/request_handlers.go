@@ -8,11 +8,12 @@ import (
 	"readdress.app/server/internal/addresschange"
 	"readdress.app/server/internal/httpapi/oapi"
 	"readdress.app/server/internal/paging"
+	"readdress.app/server/internal/sliceutil"
 )
 
 func (h *Handlers) ListRequests(ctx context.Context, request oapi.ListRequestsRequestObject) (oapi.ListRequestsResponseObject, error) {
 	page, err := h.Requests.ListRequests(ctx, getPrincipal(ctx), paging.Params(request.Params))
-	return oapi.ListRequests200JSONResponse{Items: mapItems(page.Items, toRequest), NextCursor: page.NextCursor}, err
+	return oapi.ListRequests200JSONResponse{Items: sliceutil.Map(page.Items, toRequest), NextCursor: page.NextCursor}, err
 }
 
 func (h *Handlers) GetLastApprovedRequest(ctx context.Context, _ oapi.GetLastApprovedRequestRequestObject) (oapi.GetLastApprovedRequestResponseObject, error) {

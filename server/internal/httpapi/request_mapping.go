@@ -8,8 +8,10 @@ import (
 	"readdress.app/server/internal/addresschange"
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 func toRequestVersion(version db.RequestVersion) oapi.RequestVersion {
@@ -58,17 +60,17 @@ func toRequest(request db.SubmittedRequest) oapi.Request {
 func toRequestDetail(source postgres.RequestDetail, isAdminView bool) oapi.RequestDetail {
 	detail := oapi.RequestDetail{
 		Request:           toRequest(source.Request),
-		Institutions:      mapItems(source.Institutions, toInstitution),
-		Documents:         mapItems(source.Documents, toDocument),
-		EarlierVersions:   mapItems(source.EarlierVersions, toRequestVersion),
+		Institutions:      sliceutil.Map(source.Institutions, toInstitution),
+		Documents:         sliceutil.Map(source.Documents, toDocument),
+		EarlierVersions:   sliceutil.Map(source.EarlierVersions, toRequestVersion),
 		Notifications:     toNotifications(source, isAdminView),
 		MoveNotifications: new(toMoveNotifications(source.MoveNotices)),
-		UnlistedNotices:   new(mapItems(source.UnlistedNotices, toUnlistedNotice)),
+		UnlistedNotices:   new(sliceutil.Map(source.UnlistedNotices, toUnlistedNotice)),
 		AuditEvents:       toAuditEvents(source, isAdminView),
 	}
 	if isAdminView {
 		detail.AssignedAdminID = source.Request.AssignedAdminID
-		detail.FraudReports = new(mapItems(source.FraudReports, toFraudReport))
+		detail.FraudReports = new(sliceutil.Map(source.FraudReports, toFraudReport))
 	}
 	return detail
 }
@@ -84,7 +86,7 @@ func toAuditEvents(source postgres.RequestDetail, isAdminView bool) []oapi.Audit
 			}
 			event.IsDiscarded = new(true)
 		}
-		if !isAdminView && getValueOrZero(event.ActorID) != source.Request.UserID {
+		if !isAdminView && optional.GetOrZero(event.ActorID) != source.Request.UserID {
 			event.ActorID = nil
 		}
 		if !isAdminView && audit.IsNoteInternal(row.Action) {
@@ -110,7 +112,7 @@ func toAuditEvent(event db.AuditEvent) oapi.AuditEvent {
 }
 
 func toReview(review addresschange.Review) oapi.Review {
-	warnings := mapItems(review.Context.ReusedDocumentIDs, func(documentID uuid.UUID) oapi.ReviewWarning {
+	warnings := sliceutil.Map(review.Context.ReusedDocumentIDs, func(documentID uuid.UUID) oapi.ReviewWarning {
 		return oapi.ReviewWarning{Code: oapi.ReviewWarningCodeDocumentReused, DocumentID: &documentID}
 	})
 	if review.PreviousName != nil {
@@ -137,8 +139,8 @@ func toReview(review addresschange.Review) oapi.Review {
 		ActorNames:             review.ActorNames,
 		RemovedFileNames:       review.RemovedFileNames,
 		CorrectedRequest:       correctedRequest,
-		AccessLog:              new(mapItems(review.AccessEntries, toAccessEntry)),
-		ApprovedProofs:         new(mapItems(review.ApprovedProofs, toApprovedProof)),
+		AccessLog:              new(sliceutil.Map(review.AccessEntries, toAccessEntry)),
+		ApprovedProofs:         new(sliceutil.Map(review.ApprovedProofs, toApprovedProof)),
 		RepeatedInstitutionIDs: new(append([]uuid.UUID{}, review.RepeatedInstitutionIDs...)),
 	}
 }

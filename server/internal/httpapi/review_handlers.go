@@ -7,20 +7,22 @@ import (
 
 	"readdress.app/server/internal/addresschange"
 	"readdress.app/server/internal/httpapi/oapi"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 func (h *Handlers) ListQueue(ctx context.Context, request oapi.ListQueueRequestObject) (oapi.ListQueueResponseObject, error) {
 	params := request.Params
-	filter := addresschange.QueueFilter{Status: (*db.RequestStatus)(params.Status), Query: getValueOrZero(params.Query)}
+	filter := addresschange.QueueFilter{Status: (*db.RequestStatus)(params.Status), Query: optional.GetOrZero(params.Query)}
 	page, err := h.Requests.ListQueue(ctx, getPrincipal(ctx), filter, paging.Params{Cursor: params.Cursor, Limit: params.Limit})
-	return oapi.ListQueue200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, err
+	return oapi.ListQueue200JSONResponse{Items: sliceutil.Map(page.Items, toQueueItem), NextCursor: page.NextCursor}, err
 }
 
 func (h *Handlers) ListAssignedRequests(ctx context.Context, request oapi.ListAssignedRequestsRequestObject) (oapi.ListAssignedRequestsResponseObject, error) {
 	page, err := h.Requests.ListAssignedRequests(ctx, getPrincipal(ctx), paging.Params{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
-	return oapi.ListAssignedRequests200JSONResponse{Items: mapItems(page.Items, toQueueItem), NextCursor: page.NextCursor}, err
+	return oapi.ListAssignedRequests200JSONResponse{Items: sliceutil.Map(page.Items, toQueueItem), NextCursor: page.NextCursor}, err
 }
 
 func (h *Handlers) GetQueueCounts(ctx context.Context, _ oapi.GetQueueCountsRequestObject) (oapi.GetQueueCountsResponseObject, error) {
@@ -29,12 +31,12 @@ func (h *Handlers) GetQueueCounts(ctx context.Context, _ oapi.GetQueueCountsRequ
 }
 
 func (h *Handlers) GetQueueChanges(ctx context.Context, request oapi.GetQueueChangesRequestObject) (oapi.GetQueueChangesResponseObject, error) {
-	items, err := h.Requests.ListQueueItemsByID(ctx, getPrincipal(ctx), getValueOrZero(request.Params.IDs))
+	items, err := h.Requests.ListQueueItemsByID(ctx, getPrincipal(ctx), optional.GetOrZero(request.Params.IDs))
 	if err != nil {
 		return nil, err
 	}
 	counts, err := h.Requests.GetQueueCounts(ctx, getPrincipal(ctx))
-	return oapi.GetQueueChanges200JSONResponse{Items: mapItems(items, toQueueItem), Counts: toQueueCounts(counts)}, err
+	return oapi.GetQueueChanges200JSONResponse{Items: sliceutil.Map(items, toQueueItem), Counts: toQueueCounts(counts)}, err
 }
 
 func toQueueCounts(counts db.GetQueueCountsRow) oapi.QueueCounts {
@@ -72,7 +74,7 @@ func (h *Handlers) ClaimNextRequest(ctx context.Context, request oapi.ClaimNextR
 }
 
 func (h *Handlers) ReleaseRequest(ctx context.Context, request oapi.ReleaseRequestRequestObject) (oapi.ReleaseRequestResponseObject, error) {
-	note := getValueOrZero(getValueOrZero(request.Body).Note)
+	note := optional.GetOrZero(optional.GetOrZero(request.Body).Note)
 	if err := h.Requests.ReleaseRequest(ctx, getPrincipal(ctx), request.ID, note); err != nil {
 		return nil, err
 	}
@@ -83,7 +85,7 @@ func (h *Handlers) ReleaseRequest(ctx context.Context, request oapi.ReleaseReque
 func (h *Handlers) ApproveRequest(ctx context.Context, request oapi.ApproveRequestRequestObject) (oapi.ApproveRequestResponseObject, error) {
 	approval := addresschange.Approval{
 		ExpectedVersion: request.Body.ExpectedVersion,
-		AttachDocuments: getValueOrZero(request.Body.AttachDocuments),
+		AttachDocuments: optional.GetOrZero(request.Body.AttachDocuments),
 	}
 	if err := h.Requests.ApproveRequest(ctx, getPrincipal(ctx), request.ID, approval); err != nil {
 		return nil, err
@@ -96,7 +98,7 @@ func (h *Handlers) RejectRequest(ctx context.Context, request oapi.RejectRequest
 	rejection := addresschange.Rejection{
 		ExpectedVersion: request.Body.ExpectedVersion,
 		Note:            request.Body.Note,
-		Reason:          db.RejectReason(getValueOrZero(request.Body.RejectReason)),
+		Reason:          db.RejectReason(optional.GetOrZero(request.Body.RejectReason)),
 	}
 	if err := h.Requests.RejectRequest(ctx, getPrincipal(ctx), request.ID, rejection); err != nil {
 		return nil, err

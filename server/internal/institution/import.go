@@ -13,6 +13,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -143,10 +144,7 @@ func getVariantKey(institution db.Institution) variantKey {
 }
 
 func planImport(ctx context.Context, queries *db.Queries, file importFile) (ImportPlan, error) {
-	nameKeys := make([]string, len(file.rows))
-	for index, row := range file.rows {
-		nameKeys[index] = row.institution.NameKey
-	}
+	nameKeys := sliceutil.Map(file.rows, func(row importRow) string { return row.institution.NameKey })
 	storedInstitutions, err := queries.ListInstitutionsByNameKey(ctx, nameKeys)
 	if err != nil {
 		return ImportPlan{}, fmt.Errorf("list institutions by name: %w", err)

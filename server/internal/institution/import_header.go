@@ -11,6 +11,7 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -98,7 +99,7 @@ func parseHeader(current record) header {
 }
 
 func (h header) listMissingColumns() []string {
-	return slices.DeleteFunc(slices.Clone(columns), func(column string) bool { return h.indexesByColumn[column] != nil })
+	return sliceutil.Filter(columns, func(column string) bool { return h.indexesByColumn[column] == nil })
 }
 
 // validate returns an error unless the header names each column exactly once.

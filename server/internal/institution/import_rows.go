@@ -12,6 +12,7 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -138,21 +139,14 @@ func (p *rowParser) recordIgnoredColumns(cells []string) {
 }
 
 func (p *rowParser) listIgnoredColumns() []string {
-	var labels []string
-	for _, index := range slices.Sorted(maps.Keys(p.ignoredIndexes)) {
-		labels = append(labels, p.header.formatColumnLabel(index))
-	}
-	return labels
+	return sliceutil.Map(slices.Sorted(maps.Keys(p.ignoredIndexes)), p.header.formatColumnLabel)
 }
 
 func (p *rowParser) buildRowsError() error {
 	if len(p.rowErrors) == 0 {
 		return nil
 	}
-	var descriptions []string
-	for _, rowError := range p.rowErrors[:min(len(p.rowErrors), maxErrorsInMessage)] {
-		descriptions = append(descriptions, FormatRowError(rowError))
-	}
+	descriptions := sliceutil.Map(p.rowErrors[:min(len(p.rowErrors), maxErrorsInMessage)], FormatRowError)
 	appErr := apperror.New(apperror.ImportRowsInvalid,
 		"nothing was imported; invalid cells (%d): %s", len(p.rowErrors), strings.Join(descriptions, "; "))
 	appErr.RowErrors = p.rowErrors[:min(len(p.rowErrors), maxRowErrors)]

@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"readdress.app/server/internal/apperror"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/text"
@@ -90,13 +91,8 @@ func validateInstitution(fieldErrors apperror.FieldErrors, institution db.Instit
 	}
 	institution.Email = email
 
-	if institution.ReferenceLabel != nil {
-		label := text.ValidateLine(fieldErrors, "referenceLabel", *institution.ReferenceLabel, 0, maxReferenceLabelLength)
-		institution.ReferenceLabel = &label
-		if label == "" {
-			institution.ReferenceLabel = nil
-		}
-	}
+	label := text.ValidateLine(fieldErrors, "referenceLabel", optional.GetOrZero(institution.ReferenceLabel), 0, maxReferenceLabelLength)
+	institution.ReferenceLabel = optional.OmitZero(label)
 	return institution
 }
 

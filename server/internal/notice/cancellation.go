@@ -11,6 +11,7 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/requestcontent"
+	"readdress.app/server/internal/sliceutil"
 )
 
 // CancelNotices stops the move's emails, closes its fraud reports, and queues a cancellation to each institution that
@@ -27,10 +28,7 @@ func (s *Service) CancelNotices(ctx context.Context, tx *postgres.Tx, moveID uui
 	if err := tx.CloseMoveFraudReports(ctx, moveID); err != nil {
 		return fmt.Errorf("close fraud reports: %w", err)
 	}
-	institutionIDs := make([]uuid.UUID, len(cancelled))
-	for index, row := range cancelled {
-		institutionIDs[index] = row.InstitutionID
-	}
+	institutionIDs := sliceutil.Map(cancelled, func(row db.CancelMoveNoticesRow) uuid.UUID { return row.InstitutionID })
 	histories, err := loadHistories(ctx, tx, cancelled[0].UserID, institutionIDs)
 	if err != nil {
 		return err
@@ -76,7 +74,7 @@ func (h history) planCancellation(moveID uuid.UUID) cancellationPlan {
 			isCancelled[entry.Notice.ID] = true
 		}
 	}
-	plan.toCancel = slices.DeleteFunc(slices.Clone(h), func(entry historyEntry) bool { return !isCancelled[entry.Notice.ID] })
+	plan.toCancel = sliceutil.Filter(h, func(entry historyEntry) bool { return isCancelled[entry.Notice.ID] })
 	return plan
 }
 
@@ -110,9 +108,6 @@ func (h history) selectNoticesToCancel(key string) history {
 }
 
 func createCancellation(plan cancellationPlan) db.InsertNoticesParams {
-	noticeIDs := make([]uuid.UUID, len(plan.toCancel))
-	for index, entry := range plan.toCancel {
-		noticeIDs[index] = entry.Notice.ID
-	}
+	noticeIDs := sliceutil.Map(plan.toCancel, func(entry historyEntry) uuid.UUID { return entry.Notice.ID })
 	return copyNotice(plan.toCancel.getLastNotice(), db.NoticeKindCancellation, plan.notifiedPeople, noticeIDs)
 }

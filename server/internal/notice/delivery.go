@@ -12,9 +12,11 @@ import (
 
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -44,10 +46,9 @@ func (args deliveryArgs) isDue(current db.Delivery) bool {
 }
 
 func insertDeliveryJobs(ctx context.Context, tx *postgres.Tx, deliveries []db.Delivery) error {
-	jobs := make([]river.JobArgs, len(deliveries))
-	for index, delivery := range deliveries {
-		jobs[index] = deliveryArgs{NoticeID: delivery.NoticeID, Sequence: delivery.Sequence}
-	}
+	jobs := sliceutil.Map(deliveries, func(delivery db.Delivery) river.JobArgs {
+		return deliveryArgs{NoticeID: delivery.NoticeID, Sequence: delivery.Sequence}
+	})
 	return tx.InsertJobs(ctx, jobs...)
 }
 
@@ -265,15 +266,13 @@ func (s *Service) storeDeliveryStatus(
 ) (db.DeliveryStatus, error) {
 	now := s.Now()
 	params := db.RecordDeliveryOutcomeParams{
-		NoticeID: locked.Notice.ID,
-		Sequence: locked.Delivery.Sequence,
-		Attempts: max(locked.Delivery.Attempts, outcome.attempts),
+		NoticeID:     locked.Notice.ID,
+		Sequence:     locked.Delivery.Sequence,
+		Attempts:     max(locked.Delivery.Attempts, outcome.attempts),
+		FailureCause: optional.OmitZero(string(outcome.cause)),
 		// With causeSuperseded this job has sent nothing, so a true IsSending was set by a process that died mid-send.
 		IsInterrupted: outcome.cause == mail.Interrupted || (outcome.cause == causeSuperseded && locked.Delivery.IsSending),
 		Now:           now,
-	}
-	if outcome.cause != "" {
-		params.FailureCause = new(string(outcome.cause))
 	}
 	if outcome.cause != "" && !locked.Notice.RequesterDeleted {
 		params.LastError = &outcome.errorText

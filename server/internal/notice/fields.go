@@ -1,7 +1,6 @@
 package notice
 
 import (
-	"slices"
 	"strings"
 
 	"readdress.app/server/internal/address"
@@ -10,6 +9,7 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/requestcontent"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -55,10 +55,7 @@ func formatNames(people requestcontent.People, language locale.Locale) string {
 	if len(names) == 1 {
 		return names[0]
 	}
-	others := names[:len(names)-1]
-	for index, name := range others {
-		others[index] = text.Isolate(name)
-	}
+	others := sliceutil.Map(names[:len(names)-1], text.Isolate)
 	return language.Translate("notice.nameList", locale.Values{"Others": strings.Join(others, ", "), "Last": names[len(names)-1]})
 }
 
@@ -92,7 +89,7 @@ func (n Notice) listCustomerFields(language locale.Locale) []mail.Field {
 
 // listSupersededFields names the people who are left out of the notice, which its first email may have named.
 func (n Notice) listSupersededFields(language locale.Locale) []mail.Field {
-	superseded := slices.DeleteFunc(postgres.ListNoticePeople(n.stored), func(person requestcontent.Person) bool { return !person.IsSuperseded })
+	superseded := sliceutil.Filter(postgres.ListNoticePeople(n.stored), func(person requestcontent.Person) bool { return person.IsSuperseded })
 	if len(superseded) == 0 {
 		return nil
 	}

@@ -12,6 +12,7 @@ import (
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
@@ -264,7 +265,7 @@ func checkReissuable(state db.NoticeState) error {
 		return err
 	case state.ReissueCount >= maxReissueCount:
 		return apperror.New(apperror.ReissueLimitReached, "the limit is %d reissues per institution and move", maxReissueCount)
-	case state.FailureCause != nil && *state.FailureCause == causeLinkRevoked:
+	case optional.GetOrZero(state.FailureCause) == causeLinkRevoked:
 		// A reissue would send a new link to the address whose link an admin revoked.
 		return apperror.New(apperror.InvalidStatus, "only an admin can send this notice again")
 	default:

@@ -8,6 +8,7 @@ import (
 
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
@@ -17,7 +18,7 @@ import (
 // reportFraud changes nothing that the requester can read, so an earlier response stays as it is.
 func (s *Service) reportFraud(ctx context.Context, tx *postgres.Tx, locked record, response Response) error {
 	err := tx.UpsertFraudReport(ctx, db.UpsertFraudReportParams{
-		NoticeID: locked.Notice.ID, TokenHash: locked.Notice.TokenHash, Note: response.getStoredNote(), Now: s.Now(),
+		NoticeID: locked.Notice.ID, TokenHash: locked.Notice.TokenHash, Note: optional.OmitZero(response.Note), Now: s.Now(),
 	})
 	if err != nil {
 		return fmt.Errorf("store fraud report: %w", err)

@@ -11,6 +11,7 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/requestcontent"
+	"readdress.app/server/internal/sliceutil"
 )
 
 type historyEntry = db.ListNoticeHistoryRow
@@ -34,13 +35,13 @@ func loadHistories(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, insti
 }
 
 func (h history) selectMove(moveID uuid.UUID) history {
-	return slices.DeleteFunc(slices.Clone(h), func(entry historyEntry) bool { return entry.MoveID != moveID })
+	return sliceutil.Filter(h, func(entry historyEntry) bool { return entry.MoveID == moveID })
 }
 
 // selectPerson returns the notices that name the person with key.
 func (h history) selectPerson(key string) history {
-	return slices.DeleteFunc(slices.Clone(h), func(entry historyEntry) bool {
-		return postgres.ListNoticePeople(entry.Notice).FindIndex(key) < 0
+	return sliceutil.Filter(h, func(entry historyEntry) bool {
+		return postgres.ListNoticePeople(entry.Notice).FindIndex(key) >= 0
 	})
 }
 
@@ -105,11 +106,8 @@ func insertNotices(ctx context.Context, tx *postgres.Tx, notices []db.InsertNoti
 	if _, err := tx.InsertNotices(ctx, notices); err != nil {
 		return fmt.Errorf("insert notices: %w", err)
 	}
-	params := db.InsertFirstDeliveriesParams{AttachDocuments: attachDocuments, Now: now}
-	for _, inserted := range notices {
-		params.NoticeIDs = append(params.NoticeIDs, inserted.ID)
-	}
-	deliveries, err := tx.InsertFirstDeliveries(ctx, params)
+	noticeIDs := sliceutil.Map(notices, func(inserted db.InsertNoticesParams) uuid.UUID { return inserted.ID })
+	deliveries, err := tx.InsertFirstDeliveries(ctx, db.InsertFirstDeliveriesParams{NoticeIDs: noticeIDs, AttachDocuments: attachDocuments, Now: now})
 	if err != nil {
 		return fmt.Errorf("insert deliveries: %w", err)
 	}

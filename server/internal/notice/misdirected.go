@@ -3,7 +3,6 @@ package notice
 import (
 	"context"
 	"fmt"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -13,6 +12,7 @@ import (
 	"readdress.app/server/internal/institution"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 // MisdirectedRecipient is an earlier address of an institution that still holds live links. Only an admin knows
@@ -79,8 +79,8 @@ func (s *Service) RevokeMisdirectedNotices(
 		return 0, err
 	}
 	if recipientEmail != nil {
-		recipients = slices.DeleteFunc(recipients, func(recipient MisdirectedRecipient) bool {
-			return !strings.EqualFold(recipient.Email, strings.TrimSpace(*recipientEmail))
+		recipients = sliceutil.Filter(recipients, func(recipient MisdirectedRecipient) bool {
+			return strings.EqualFold(recipient.Email, strings.TrimSpace(*recipientEmail))
 		})
 	}
 	if len(recipients) == 0 {

@@ -10,9 +10,11 @@ import (
 
 	"readdress.app/server/internal/address"
 	"readdress.app/server/internal/locale"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/requestcontent"
+	"readdress.app/server/internal/sliceutil"
 )
 
 // NoticesPath is the path of the page that takes a typed token. A notice is at NoticesPath/{token}.
@@ -85,7 +87,7 @@ func loadRelatedRows(ctx context.Context, queries *db.Queries, notices []Notice)
 		notice.Response = getResponse(notice.stored)
 		for _, report := range reports {
 			if report.NoticeID == notice.stored.ID {
-				notice.Response = createResponse(ResponseSuspectedFraud, report.Note)
+				notice.Response = &Response{Kind: ResponseSuspectedFraud, Note: optional.GetOrZero(report.Note)}
 			}
 		}
 		for _, id := range notice.stored.EarlierNoticeIDs {
@@ -228,9 +230,6 @@ func (n Notice) hasHouseholdMember() bool {
 }
 
 func (n Notice) listEarlierReferenceCodes() []string {
-	referenceCodes := make([]string, len(n.earlier))
-	for index, earlier := range n.earlier {
-		referenceCodes[index] = earlier.ReferenceCode
-	}
+	referenceCodes := sliceutil.Map(n.earlier, func(earlier db.Notice) string { return earlier.ReferenceCode })
 	return slices.Compact(referenceCodes)
 }

@@ -13,6 +13,7 @@ import (
 	"readdress.app/server/internal/paging"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 // ResendNotice queues a new delivery to the institution's current address. The notice may be sent, failed, or waiting
@@ -44,7 +45,7 @@ func resendNotices(
 // appendDeliveries replaces the current delivery of each notice with a queued one. A link that the relay accepted
 // stays open, because a clerk may hold it; any other is closed.
 func appendDeliveries(ctx context.Context, tx *postgres.Tx, locked []record, dropAttachments bool, now time.Time) error {
-	unaccepted := filterRecords(locked, func(row record) bool { return !row.Notice.IsAccepted })
+	unaccepted := sliceutil.Filter(locked, func(row record) bool { return !row.Notice.IsAccepted })
 	if err := tx.CloseLinks(ctx, listNoticeIDs(unaccepted)); err != nil {
 		return fmt.Errorf("close links: %w", err)
 	}
@@ -77,7 +78,7 @@ func (s *Service) RevokeNotice(ctx context.Context, principal auth.Principal, ta
 
 // revokeNotices resends no superseded notice.
 func revokeNotices(ctx context.Context, tx *postgres.Tx, principal auth.Principal, locked []record, resend bool, now time.Time) error {
-	revocable := filterRecords(locked, func(row record) bool {
+	revocable := sliceutil.Filter(locked, func(row record) bool {
 		return row.Delivery.Status != db.DeliveryStatusFailed ||
 			row.Notice.TokenHash != nil || row.Notice.Response != nil
 	})
@@ -95,7 +96,7 @@ func revokeNotices(ctx context.Context, tx *postgres.Tx, principal auth.Principa
 	if err != nil || !resend {
 		return err
 	}
-	resendable := filterRecords(locked, func(row record) bool { return row.Notice.SupersededAt == nil })
+	resendable := sliceutil.Filter(locked, func(row record) bool { return row.Notice.SupersededAt == nil })
 	return resendNotices(ctx, tx, principal, resendable, false, now)
 }
 
@@ -153,7 +154,7 @@ func (s *Service) ResendFailedNotices(ctx context.Context, principal auth.Princi
 
 	now, skippedCount := s.Now(), 0
 	failedCount, err := s.changeNoticesInBatches(ctx, ids, isInFailedList, func(tx *postgres.Tx, failed []record) error {
-		resendable := filterRecords(failed, func(row record) bool {
+		resendable := sliceutil.Filter(failed, func(row record) bool {
 			return !hasFailureCause(row.Delivery, causeLinkRevoked) ||
 				hasOtherAddress(row.Notice.RecipientEmail, row.InstitutionEmail)
 		})

@@ -8,6 +8,7 @@ import (
 
 	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/audit"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
@@ -46,21 +47,7 @@ func getResponse(stored db.Notice) *Response {
 	if stored.Response == nil {
 		return nil
 	}
-	return createResponse(*stored.Response, stored.ResponseNote)
-}
-
-func createResponse(kind db.InstitutionResponse, storedNote *string) *Response {
-	if storedNote == nil {
-		return &Response{Kind: kind}
-	}
-	return &Response{Kind: kind, Note: *storedNote}
-}
-
-func (r Response) getStoredNote() *string {
-	if r.Note == "" {
-		return nil
-	}
-	return &r.Note
+	return &Response{Kind: *stored.Response, Note: optional.GetOrZero(stored.ResponseNote)}
 }
 
 // repeats reports whether r adds nothing to current. A fraud report keeps its note unless r has another.
@@ -134,7 +121,7 @@ func (s *Service) applyResponse(ctx context.Context, tx *postgres.Tx, locked rec
 
 // storeResponse also reopens a notice that the requester had marked as sorted.
 func (s *Service) storeResponse(ctx context.Context, tx *postgres.Tx, locked record, response Response) error {
-	params := db.RecordResponseParams{ID: locked.Notice.ID, Response: &response.Kind, Note: response.getStoredNote(), Now: s.Now()}
+	params := db.RecordResponseParams{ID: locked.Notice.ID, Response: &response.Kind, Note: optional.OmitZero(response.Note), Now: s.Now()}
 	if err := tx.RecordResponse(ctx, params); err != nil {
 		return fmt.Errorf("record response: %w", err)
 	}

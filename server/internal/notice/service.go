@@ -19,10 +19,12 @@ import (
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/internal/ratelimit"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/usermail"
 )
 
@@ -139,7 +141,7 @@ func (s *Service) changeNoticesInBatches(
 			if err != nil {
 				return err
 			}
-			selected := filterRecords(locked, isSelected)
+			selected := sliceutil.Filter(locked, isSelected)
 			noticeCount += len(selected)
 			publishChanges(tx, selected...)
 			return change(tx, selected)
@@ -173,18 +175,10 @@ func createAdminEvent(principal auth.Principal, action db.AuditAction, now time.
 	return audit.Event{Action: action, ActorID: &principal.UserID, At: now}
 }
 
-func filterRecords(records []record, isMatch func(record) bool) []record {
-	return slices.DeleteFunc(slices.Clone(records), func(row record) bool { return !isMatch(row) })
-}
-
 func listNoticeIDs(records []record) []uuid.UUID {
-	ids := make([]uuid.UUID, len(records))
-	for index, listed := range records {
-		ids[index] = listed.Notice.ID
-	}
-	return ids
+	return sliceutil.Map(records, func(listed record) uuid.UUID { return listed.Notice.ID })
 }
 
 func hasFailureCause(delivery db.Delivery, cause string) bool {
-	return delivery.FailureCause != nil && *delivery.FailureCause == cause
+	return optional.GetOrZero(delivery.FailureCause) == cause
 }

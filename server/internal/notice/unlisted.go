@@ -15,6 +15,7 @@ import (
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 	"readdress.app/server/internal/push"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -29,9 +30,9 @@ func saveUnlistedNotices(ctx context.Context, tx *postgres.Tx, request db.Submit
 	} else if len(names) == 0 {
 		return nil
 	}
-	params := db.InsertUnlistedNoticesParams{UserID: request.UserID, MoveID: request.MoveID, RequestID: request.ID, Names: names, Now: now}
-	for _, name := range names {
-		params.FoldedNames = append(params.FoldedNames, text.FoldForIdentity(name))
+	params := db.InsertUnlistedNoticesParams{
+		UserID: request.UserID, MoveID: request.MoveID, RequestID: request.ID,
+		Names: names, FoldedNames: sliceutil.Map(names, text.FoldForIdentity), Now: now,
 	}
 	if err := tx.InsertUnlistedNotices(ctx, params); err != nil {
 		return fmt.Errorf("insert unlisted notices: %w", err)

@@ -10,6 +10,7 @@ import (
 	"unicode"
 
 	"readdress.app/server/internal/proof"
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -65,7 +66,7 @@ func rereadLines(reader *process, page *image.Gray, words []proof.Word, lines []
 	}
 	for lineRows := range slices.Chunk(rows, len(rowStyles)) {
 		line := lineRows[0].band
-		readings := [][]proof.Word{listWordsIn(line, words)}
+		readings := [][]proof.Word{sliceutil.Filter(words, line.contains)}
 		for _, row := range lineRows {
 			readings = append(readings, row.extractWords(sheet.Words))
 		}
@@ -85,7 +86,7 @@ func selectDoubtfulLines(page *image.Gray, words []proof.Word, lines []band) (se
 			break
 		}
 		extended := line.extendOverInk(page)
-		lineWords := listWordsIn(extended, remainingWords)
+		lineWords := sliceutil.Filter(remainingWords, extended.contains)
 		hasUnreadInk := extended.getAspectRatio() > line.getAspectRatio()+0.5
 		if len(lineWords) > 0 && extended.getAspectRatio() <= maxLineAspectRatio && (hasUnreadInk || slices.ContainsFunc(lineWords, isDoubtful)) {
 			selected, totalAspectRatio = append(selected, extended), totalAspectRatio+extended.getAspectRatio()
@@ -97,10 +98,6 @@ func selectDoubtfulLines(page *image.Gray, words []proof.Word, lines []band) (se
 
 func isDoubtful(word proof.Word) bool {
 	return word.Confidence < minTrustedConfidence || strings.ContainsFunc(word.Text, unicode.IsDigit) && !decimalPattern.MatchString(word.Text)
-}
-
-func listWordsIn(line band, words []proof.Word) []proof.Word {
-	return slices.DeleteFunc(slices.Clone(words), func(word proof.Word) bool { return !line.contains(word) })
 }
 
 func drawSheet(page *image.Gray, rows []sheetRow) *image.Gray {

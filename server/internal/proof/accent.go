@@ -7,6 +7,7 @@ import (
 	"unicode/utf8"
 
 	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/text"
 )
 
@@ -46,7 +47,7 @@ func listAccentedWords(query Query) (words []accentedWord) {
 	values := slices.Clone(query.Names)
 	for _, value := range []*address.Address{query.NewAddress, query.CurrentAddress} {
 		if value != nil {
-			values = append(values, value.Line1, value.City, newTypedAddress(*value).values[FieldLine2])
+			values = append(values, value.Line1, value.City, optional.GetOrZero(value.Line2))
 		}
 	}
 	for _, current := range tokenizeField(strings.Join(values, " "), "") {

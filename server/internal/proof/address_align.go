@@ -3,6 +3,8 @@ package proof
 import (
 	"cmp"
 	"slices"
+
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -133,7 +135,7 @@ func isDistinctive(run []token, firstRead token) bool {
 
 // findReadName returns the bounds in read of the street's name.
 func (a *alignment) findReadName() (start, end int) {
-	indexes := slices.DeleteFunc(slices.Clone(a.readIndexes[a.typed.nameStart:a.typed.nameEnd]), func(index int) bool { return index == noIndex })
+	indexes := sliceutil.Filter(a.readIndexes[a.typed.nameStart:a.typed.nameEnd], func(index int) bool { return index != noIndex })
 	indexes = append(indexes, a.anchorIndex)
 	return slices.Min(indexes), slices.Max(indexes) + 1
 }

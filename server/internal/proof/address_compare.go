@@ -1,6 +1,10 @@
 package proof
 
-import "slices"
+import (
+	"slices"
+
+	"readdress.app/server/internal/sliceutil"
+)
 
 const (
 	// minMatchConfidence is the least confidence of a number that confirms what was typed.
@@ -84,14 +88,14 @@ func (a *alignment) alignPostalCodeAndCity() bool {
 		return false
 	}
 	// Without a postal code, the number of "Dublin 4" stands for one.
-	if a.typed.postalCode.key == "" && len(subtractWords(filterTokens(a.typed.city, token.hasDigit), filterTokens(a.read, token.isInLocality))) > 0 {
+	if a.typed.postalCode.key == "" && len(subtractWords(sliceutil.Filter(a.typed.city, token.hasDigit), sliceutil.Filter(a.read, token.isInLocality))) > 0 {
 		return false
 	}
 	if slices.ContainsFunc(a.typed.region, token.hasDigit) {
 		a.alignLocality(a.typed.region, nearIndex, areSameToken)
 	}
 	start, end := a.findSpan()
-	return end-start-len(filterTokens(a.read, token.isAligned)) <= maxUntypedTokenCount
+	return end-start-len(sliceutil.Filter(a.read, token.isAligned)) <= maxUntypedTokenCount
 }
 
 // listMissingKeywords returns the typed street types and directions that are not paired, except those of a district.
@@ -154,7 +158,7 @@ func (a *alignment) isClearDifference(missing, extra []token) bool {
 	if len(missing) > 0 || !slices.ContainsFunc(extra, isStreetType) {
 		return true
 	}
-	types := filterTokens(a.typed.street[a.typed.nameStart:a.typed.nameEnd], isStreetType)
+	types := sliceutil.Filter(a.typed.street[a.typed.nameStart:a.typed.nameEnd], isStreetType)
 	if len(types) == 0 {
 		return getPreviousInSegment(a.typed.street, a.typed.nameStart).isIdentifier()
 	}
@@ -166,8 +170,8 @@ func (a *alignment) summarize() addressComparison {
 	start, end := a.findSpan()
 	result := addressComparison{match: MatchFound, start: a.offset + start, end: a.offset + end}
 	for _, field := range []Field{FieldLine1, FieldLine2, FieldPostalCode, fieldLocality} {
-		tokens := filterTokens(a.read, func(t token) bool { return t.field == field })
-		numbers := filterTokens(tokens, token.isIdentifier)
+		tokens := sliceutil.Filter(a.read, func(t token) bool { return t.field == field })
+		numbers := sliceutil.Filter(tokens, token.isIdentifier)
 		switch {
 		case !a.differs[field] && isConfident(numbers, minMatchConfidence):
 			result.matching = append(result.matching, tokens)

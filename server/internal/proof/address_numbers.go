@@ -4,6 +4,8 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -270,8 +272,8 @@ func (a *alignment) endsOtherAddress(index int) bool {
 // isUnitSegment accepts "Stan 12" and "8 Oak House", but no date or reference.
 func (a *alignment) isUnitSegment(segment []token) bool {
 	const maxNumberCount, maxWordCount = 2, 3
-	segment = filterTokens(segment, func(t token) bool { return !t.isAligned() && !t.isUnspaced() && !containsToken(a.typed.street, t) })
-	numberCount := len(filterTokens(segment, token.hasDigit))
+	segment = sliceutil.Filter(segment, func(t token) bool { return !t.isAligned() && !t.isUnspaced() && !containsToken(a.typed.street, t) })
+	numberCount := len(sliceutil.Filter(segment, token.hasDigit))
 	isShort := numberCount <= maxNumberCount && len(segment)-numberCount <= maxWordCount
 	hasLabel := slices.ContainsFunc(segment, func(t token) bool { return t.kind == kindLabel })
 	return (isShort || hasLabel) && !slices.ContainsFunc(segment, func(t token) bool {

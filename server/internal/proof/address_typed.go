@@ -4,6 +4,8 @@ import (
 	"slices"
 
 	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/optional"
+	"readdress.app/server/internal/sliceutil"
 )
 
 // typedAddress is an address prepared for comparison.
@@ -20,10 +22,7 @@ type typedAddress struct {
 }
 
 func newTypedAddress(value address.Address) typedAddress {
-	values := map[Field]string{FieldLine1: value.Line1, FieldPostalCode: value.PostalCode}
-	if value.Line2 != nil {
-		values[FieldLine2] = *value.Line2
-	}
+	values := map[Field]string{FieldLine1: value.Line1, FieldLine2: optional.GetOrZero(value.Line2), FieldPostalCode: value.PostalCode}
 	street := slices.Concat(tokenizeField(values[FieldLine1], FieldLine1), tokenizeField(values[FieldLine2], FieldLine2))
 	city := tokenizeField(value.City, fieldLocality)
 	typed := typedAddress{
@@ -56,7 +55,7 @@ func findStreetName(tokens []token) (start, end int) {
 		if findHouseNumber(tokens, runStart, runEnd) != noIndex {
 			score += 2
 		}
-		if len(filterTokens(run, func(t token) bool { return t.kind != kindFiller })) > 1 && score > 0 {
+		if len(sliceutil.Filter(run, func(t token) bool { return t.kind != kindFiller })) > 1 && score > 0 {
 			score++
 		}
 		if score > bestScore && slices.ContainsFunc(run, func(t token) bool { return t.kind != kindFiller }) {
@@ -97,7 +96,7 @@ func (a typedAddress) isAnchor(read token) bool {
 	if !areSameToken(anchor, read) {
 		return false
 	}
-	nameWords := filterTokens(a.street[a.nameStart:a.nameEnd], func(t token) bool { return t.kind == kindWord })
+	nameWords := sliceutil.Filter(a.street[a.nameStart:a.nameEnd], func(t token) bool { return t.kind == kindWord })
 	return anchor.isLetter() == read.isLetter() || qualifiers.has(anchor.key) || len(nameWords) > 1
 }
 

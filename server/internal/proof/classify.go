@@ -5,6 +5,8 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+
+	"readdress.app/server/internal/sliceutil"
 )
 
 // tokenKind is the role of a token in an address.
@@ -255,5 +257,5 @@ func containsToken(tokens []token, other token) bool {
 }
 
 func subtractWords(words, removed []token) []token {
-	return filterTokens(words, func(t token) bool { return !containsToken(removed, t) })
+	return sliceutil.Filter(words, func(t token) bool { return !containsToken(removed, t) })
 }

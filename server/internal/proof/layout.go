@@ -8,6 +8,7 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -56,8 +57,8 @@ func (l *line) hasDigit() bool {
 
 // isProse accepts a long line, and a shorter one with several words in lower case.
 func (l *line) isProse() bool {
-	isOther := func(word Word) bool { return !startsWith(word.Text, unicode.IsLower) }
-	return len(l.words) >= minProseWordCount || len(slices.DeleteFunc(slices.Clone(l.words), isOther)) >= minLowerCaseCount
+	isLowerCase := func(word Word) bool { return startsWith(word.Text, unicode.IsLower) }
+	return len(l.words) >= minProseWordCount || len(sliceutil.Filter(l.words, isLowerCase)) >= minLowerCaseCount
 }
 
 // getSeparator returns what the layout puts before the word at index.
@@ -193,9 +194,6 @@ func groupBlocks(lines []*line) [][]*line {
 }
 
 func joinWords(words []Word) string {
-	texts := make([]string, len(words))
-	for index, word := range words {
-		texts[index] = word.Text
-	}
+	texts := sliceutil.Map(words, func(word Word) string { return word.Text })
 	return strings.Join(texts, " ")
 }

@@ -5,6 +5,8 @@ import (
 	"maps"
 	"slices"
 	"strings"
+
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -73,9 +75,6 @@ func correctMisreadWords(read []token, typed typedAddress) {
 	}
 }
 
-func listKeys(tokens []token) (keys []string) {
-	for _, current := range tokens {
-		keys = append(keys, current.key)
-	}
-	return keys
+func listKeys(tokens []token) []string {
+	return sliceutil.Map(tokens, func(t token) string { return t.key })
 }

@@ -4,6 +4,8 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -152,14 +154,14 @@ func (n typedName) matchesInOrder(read []token) bool {
 	typedMiddle, readMiddle := n[1:len(n)-1], read[1:len(read)-1]
 	if index := slices.IndexFunc(readMiddle, func(t token) bool { return conjunctions.has(t.key) }); index >= 0 {
 		// In "Priya and Joel Raman", the partner shares the surname.
-		partner := slices.DeleteFunc(slices.Clone(readMiddle[index+1:]), func(t token) bool { return titles.has(t.key) })
+		partner := sliceutil.Filter(readMiddle[index+1:], func(t token) bool { return !titles.has(t.key) })
 		return len(partner) == 1 && isSubsequence(readMiddle[:index], typedMiddle)
 	}
 	if isSubsequence(readMiddle, typedMiddle) {
 		// The two halves of Jean-Paul are one name.
 		return len(readMiddle) > 0 || read[0].isLetter() || len(typedMiddle) == 0 || typedMiddle[0].separator != separatorHyphen
 	}
-	extraNames := slices.DeleteFunc(slices.Clone(readMiddle), func(t token) bool { return t.isLetter() || isSubsequence([]token{t}, typedMiddle) })
+	extraNames := sliceutil.Filter(readMiddle, func(t token) bool { return !t.isLetter() && !isSubsequence([]token{t}, typedMiddle) })
 	// The M of "M. Jean Dupont" is a title, and no initial of Marie Dupont.
 	allowsExtraName := !read[0].isLetter() && readMiddle[0].separator != separatorHyphen
 	return isSubsequence(typedMiddle, readMiddle) && (len(extraNames) == 0 || len(extraNames) == 1 && allowsExtraName)

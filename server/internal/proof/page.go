@@ -1,6 +1,10 @@
 package proof
 
-import "slices"
+import (
+	"slices"
+
+	"readdress.app/server/internal/sliceutil"
+)
 
 const (
 	// MaxPageCount is how many pages of a document are read.
@@ -53,7 +57,7 @@ func (p Page) Rotate(degrees int) Page {
 
 // listConfidentWords returns the words that recognition is sure of.
 func (p Page) listConfidentWords() []Word {
-	return slices.DeleteFunc(slices.Clone(p.Words), func(word Word) bool { return word.Confidence < minDifferenceConfidence })
+	return sliceutil.Filter(p.Words, func(word Word) bool { return word.Confidence >= minDifferenceConfidence })
 }
 
 // Union returns the smallest box that contains b and other.

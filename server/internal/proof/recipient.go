@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"slices"
 	"strings"
+
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -67,7 +69,7 @@ func getAddressLabel(context []token, index int) []token {
 		return nil
 	}
 	words := context[max(0, index-maxQualifierDistance+1):min(len(context), index+maxQualifierDistance+1)]
-	return filterTokens(words, func(t token) bool { return t.line == context[index].line })
+	return sliceutil.Filter(words, func(t token) bool { return t.line == context[index].line })
 }
 
 // hasNameNear reports whether a name is in any column, beside street or not far above it.
@@ -87,7 +89,7 @@ func (p parsedPage) listContext(block []token, read addressComparison) []token {
 	for _, current := range block[read.start:read.end] {
 		column, label = column.Union(current.line.box), cmp.Or(label, current.line.rowLabel)
 	}
-	context := filterTokens(p.tokensByLine[first.line], func(t token) bool {
+	context := sliceutil.Filter(p.tokensByLine[first.line], func(t token) bool {
 		return t.firstWord < first.firstWord || t.firstWord == first.firstWord && t.endsLabel
 	})
 	slices.Reverse(context)

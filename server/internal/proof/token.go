@@ -288,12 +288,3 @@ func getSegment(tokens []token, index int) []token {
 	}
 	return tokens[start:end]
 }
-
-func filterTokens(tokens []token, isIncluded func(token) bool) (filtered []token) {
-	for _, current := range tokens {
-		if isIncluded(current) {
-			filtered = append(filtered, current)
-		}
-	}
-	return filtered
-}

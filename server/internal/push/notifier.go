@@ -13,6 +13,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -137,10 +138,9 @@ func (s *SocketSender) Send(ctx context.Context, tokens []string, payload Payloa
 		return fmt.Errorf("list sessions by push token: %w", err)
 	}
 	event := Event{Type: EventPush, Kind: payload.Kind, RequestID: payload.RequestID}
-	payloads := make([]string, len(sessions))
-	for index, session := range sessions {
-		payloads[index] = envelope{Event: event, UserID: session.UserID, SessionID: session.ID}.encode()
-	}
+	payloads := sliceutil.Map(sessions, func(session db.ListSessionsByPushTokenRow) string {
+		return envelope{Event: event, UserID: session.UserID, SessionID: session.ID}.encode()
+	})
 	return s.Database.PublishLiveEvents(ctx, db.PublishLiveEventsParams{Channel: postgres.LiveEventChannel, Payloads: payloads})
 }
 

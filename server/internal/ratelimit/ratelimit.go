@@ -16,6 +16,7 @@ import (
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 const ipv6SubscriberPrefixBits = 64
@@ -147,10 +148,9 @@ func (l *Limiter) Refund(ctx context.Context, counters ...Counter) error {
 
 // lockCounters locks in ascending order, which rules out a deadlock between callers.
 func (l *Limiter) lockCounters(ctx context.Context, tx *postgres.Tx, counters []Counter) error {
-	lockIDs := make([]int64, len(counters))
-	for index, counter := range counters {
-		lockIDs[index] = int64(binary.BigEndian.Uint64(l.computeKey(counter)) >> 1)
-	}
+	lockIDs := sliceutil.Map(counters, func(counter Counter) int64 {
+		return int64(binary.BigEndian.Uint64(l.computeKey(counter)) >> 1)
+	})
 	slices.Sort(lockIDs)
 	for _, lockID := range lockIDs {
 		if err := tx.LockRateLimitKey(ctx, lockID); err != nil {

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"readdress.app/server/internal/address"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -91,16 +92,12 @@ func (p People) FindIndex(key string) int {
 
 // SelectCurrent returns the people who are not superseded.
 func (p People) SelectCurrent() People {
-	return slices.DeleteFunc(slices.Clone(p), func(person Person) bool { return person.IsSuperseded })
+	return sliceutil.Filter(p, func(person Person) bool { return !person.IsSuperseded })
 }
 
 // ListNames returns each FullName.
 func (p People) ListNames() []string {
-	names := make([]string, len(p))
-	for index, person := range p {
-		names[index] = person.FullName
-	}
-	return names
+	return sliceutil.Map(p, func(person Person) string { return person.FullName })
 }
 
 // ListPeople returns the customers of the institution.
@@ -126,9 +123,5 @@ func (c Content) ListPeople(institutionID uuid.UUID, requesterName string) Peopl
 
 // ListMemberNames returns the FullName of each household member.
 func (c Content) ListMemberNames() []string {
-	names := make([]string, len(c.HouseholdMembers))
-	for index, member := range c.HouseholdMembers {
-		names[index] = member.FullName
-	}
-	return names
+	return sliceutil.Map(c.HouseholdMembers, func(member HouseholdMember) string { return member.FullName })
 }

@@ -9,6 +9,7 @@ import (
 
 	"readdress.app/server/internal/locale"
 	"readdress.app/server/internal/mail"
+	"readdress.app/server/internal/optional"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -70,7 +71,7 @@ func (s *Service) sendDecisionEmail(ctx context.Context, job *river.Job[decision
 
 func buildDecisionEmail(language locale.Locale, request db.SubmittedRequest, institutionNames []string) mail.Content {
 	outcome := string(request.Status)
-	if request.RejectReason != nil && *request.RejectReason == db.RejectReasonNeedsMoreInfo {
+	if optional.GetOrZero(request.RejectReason) == db.RejectReasonNeedsMoreInfo {
 		outcome = "needsMoreInfo"
 	}
 	if request.IsRecalled {

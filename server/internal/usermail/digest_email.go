@@ -12,6 +12,7 @@ import (
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 )
 
 const (
@@ -43,10 +44,7 @@ func (s *Service) QueueAdminDigests(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("claim admin digests: %w", err)
 		}
-		jobs := make([]river.JobArgs, len(adminIDs))
-		for index, adminID := range adminIDs {
-			jobs[index] = digestEmailArgs{AdminID: adminID}
-		}
+		jobs := sliceutil.Map(adminIDs, func(adminID uuid.UUID) river.JobArgs { return digestEmailArgs{AdminID: adminID} })
 		return tx.InsertJobs(ctx, jobs...)
 	})
 }

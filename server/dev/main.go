@@ -21,6 +21,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/test/smtpsink"
 )
 
@@ -97,14 +98,19 @@ func run(ctx context.Context, isEphemeral bool) (err error) {
 		return err
 	}
 
-	if err := prepareDatabase(ctx, cfg, sink, !isEphemeral); err != nil {
-		return err
-	}
-	server, err := openDevServer(ctx, cfg, sink, isEphemeral)
+	database, err := postgres.Open(ctx, cfg.DatabaseURL)
 	if err != nil {
 		return err
 	}
-	defer server.app.Close()
+	defer database.Close()
+	if err := prepareDatabase(ctx, cfg, database, sink, !isEphemeral); err != nil {
+		return err
+	}
+	server, err := createDevServer(ctx, cfg, database, sink, isEphemeral)
+	if err != nil {
+		return err
+	}
+	defer server.app.MailSender.Close()
 	fmt.Println(serverURL)
 	return server.app.Serve(ctx, listener)
 }

@@ -19,12 +19,7 @@ import (
 const seedRetryDelay = 100 * time.Millisecond
 
 // prepareDatabase migrates the database, and seeds it if shouldSeed is set and it has no users.
-func prepareDatabase(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, shouldSeed bool) error {
-	database, err := postgres.Open(ctx, cfg.DatabaseURL)
-	if err != nil {
-		return err
-	}
-	defer database.Close()
+func prepareDatabase(ctx context.Context, cfg config.Config, database *postgres.Database, sink *smtpsink.Sink, shouldSeed bool) error {
 	if err := database.Migrate(ctx); err != nil {
 		return err
 	}
@@ -32,7 +27,7 @@ func prepareDatabase(ctx context.Context, cfg config.Config, sink *smtpsink.Sink
 	if err != nil || !isEmpty || !shouldSeed {
 		return err
 	}
-	if err := seedThroughTemporaryServer(ctx, cfg, sink); err != nil {
+	if err := seedThroughTemporaryServer(ctx, cfg, database, sink); err != nil {
 		// The next start would take a partly seeded database for a seeded one.
 		return errors.Join(fmt.Errorf("seed the database: %w", err), deleteAllData(context.WithoutCancel(ctx), database))
 	}
@@ -40,13 +35,13 @@ func prepareDatabase(ctx context.Context, cfg config.Config, sink *smtpsink.Sink
 }
 
 // seedThroughTemporaryServer runs no periodic jobs, and retries after seedRetryDelay, so that an email fails at once.
-func seedThroughTemporaryServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink) error {
+func seedThroughTemporaryServer(ctx context.Context, cfg config.Config, database *postgres.Database, sink *smtpsink.Sink) error {
 	cfg.MailRetryDelays = slices.Repeat([]time.Duration{seedRetryDelay}, len(cfg.MailRetryDelays))
-	server, err := openDevServer(ctx, cfg, sink, true)
+	server, err := createDevServer(ctx, cfg, database, sink, true)
 	if err != nil {
 		return err
 	}
-	defer server.app.Close()
+	defer server.app.MailSender.Close()
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:0")
 	if err != nil {
 		return err

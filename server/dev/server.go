@@ -10,6 +10,7 @@ import (
 
 	"readdress.app/server/internal/app"
 	"readdress.app/server/internal/config"
+	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/push"
 	"readdress.app/server/test/smtpsink"
 )
@@ -29,22 +30,20 @@ type devServer struct {
 	failures    atomic.Pointer[failures]
 }
 
-func openDevServer(ctx context.Context, cfg config.Config, sink *smtpsink.Sink, isEphemeral bool) (*devServer, error) {
+func createDevServer(ctx context.Context, cfg config.Config, database *postgres.Database, sink *smtpsink.Sink, isEphemeral bool) (*devServer, error) {
 	s := &devServer{sink: sink}
 	s.setFailures(failures{})
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelError}))
-	dependencies, err := app.OpenDependencies(ctx, cfg, logger)
+	dependencies, err := app.CreateDependencies(ctx, cfg, database, logger)
 	if err != nil {
 		return nil, err
 	}
 	// On a slow machine, the first compilation would outlast the timeout of the seed's first upload.
 	if err := dependencies.Decoder.WaitUntilReady(ctx); err != nil {
-		dependencies.Close()
 		return nil, err
 	}
-	if err := exemptTestSessions(ctx, dependencies.Database); err != nil {
-		dependencies.Close()
+	if err := exemptTestSessions(ctx, database); err != nil {
 		return nil, err
 	}
 	dependencies.Now = s.getTime

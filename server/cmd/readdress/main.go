@@ -164,14 +164,19 @@ func serveAPI(ctx context.Context, _ []string) error {
 		decode.LimitProcessMemory()
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
-	dependencies, err := app.OpenDependencies(ctx, cfg, logger)
+	database, err := postgres.Open(ctx, cfg.DatabaseURL)
 	if err != nil {
 		return err
 	}
-	defer dependencies.Close()
-	if err := dependencies.Database.CheckSchema(ctx); err != nil {
+	defer database.Close()
+	if err := database.CheckSchema(ctx); err != nil {
 		return err
 	}
+	dependencies, err := app.CreateDependencies(ctx, cfg, database, logger)
+	if err != nil {
+		return err
+	}
+	defer dependencies.MailSender.Close()
 	application := app.New(cfg, dependencies)
 	if err := application.Documents.CheckStorage(ctx); err != nil {
 		return fmt.Errorf("check STORAGE_DIRECTORY or S3_BUCKET: %w", err)

@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -54,12 +55,12 @@ func (s *Service) RevokeAdmin(ctx context.Context, rawEmail string) error {
 		if user.Role != db.UserRoleAdmin {
 			return apperror.New(apperror.NotFound, "no admin has the email address %s", *user.Email)
 		}
-		return s.removeAdmin(ctx, tx, user.ID, nil)
+		return s.removeAdmin(ctx, tx, user.ID, nil, s.Now())
 	})
 }
 
 // removeAdmin requires the lock on adminID's row. actorID is nil for the operator.
-func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, actorID *uuid.UUID) error {
+func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, actorID *uuid.UUID, now time.Time) error {
 	// Without this lock, the last two admins could each see the other and both be removed.
 	if err := tx.LockAdminRemoval(ctx); err != nil {
 		return fmt.Errorf("lock admin removal: %w", err)
@@ -72,13 +73,12 @@ func (s *Service) removeAdmin(ctx context.Context, tx *postgres.Tx, adminID uuid
 		return apperror.New(apperror.LastAdmin, "the last admin cannot be removed: grant the role to another user first")
 	}
 	// The idle timeout applies only to admins, so a session past it would be valid again once the role is removed.
-	if err := tx.DeleteEndedUserSessions(ctx, db.DeleteEndedUserSessionsParams{UserID: adminID, Now: s.Now()}); err != nil {
+	if err := tx.DeleteEndedUserSessions(ctx, db.DeleteEndedUserSessionsParams{UserID: adminID, Now: now}); err != nil {
 		return fmt.Errorf("delete ended sessions: %w", err)
 	}
 	if err := tx.SetUserRole(ctx, db.SetUserRoleParams{ID: adminID, Role: db.UserRoleUser}); err != nil {
 		return fmt.Errorf("set role: %w", err)
 	}
-	now := s.Now()
 	if err := s.Requests.ReleaseReviews(ctx, tx, adminID, now); err != nil {
 		return err
 	}

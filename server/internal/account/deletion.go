@@ -5,6 +5,7 @@ import (
 	"crypto/rand"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -28,7 +29,7 @@ func (s *Service) DeleteAccount(ctx context.Context, principal auth.Principal) e
 		if err != nil {
 			return err
 		}
-		return s.eraseAccount(ctx, tx, user, &user.ID)
+		return s.eraseAccount(ctx, tx, user, &user.ID, s.Now())
 	})
 }
 
@@ -40,20 +41,21 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 		if err != nil || user.DeletedAt != nil {
 			return err
 		}
-		if err := s.Requests.WithdrawOpenRequests(ctx, tx, user.ID, s.Now()); err != nil {
+		now := s.Now()
+		if err := s.Requests.WithdrawOpenRequests(ctx, tx, user.ID, now); err != nil {
 			return err
 		}
-		return s.eraseAccount(ctx, tx, user, nil)
+		return s.eraseAccount(ctx, tx, user, nil, now)
 	})
 }
 
 // eraseAccount requires the lock on user's row. actorID is nil for the operator.
-func (s *Service) eraseAccount(ctx context.Context, tx *postgres.Tx, user db.User, actorID *uuid.UUID) error {
+func (s *Service) eraseAccount(ctx context.Context, tx *postgres.Tx, user db.User, actorID *uuid.UUID, now time.Time) error {
 	if err := checkDeletionIsAllowed(ctx, tx, user.ID); err != nil {
 		return err
 	}
 	if user.Role == db.UserRoleAdmin {
-		if err := s.removeAdmin(ctx, tx, user.ID, actorID); err != nil {
+		if err := s.removeAdmin(ctx, tx, user.ID, actorID, now); err != nil {
 			return err
 		}
 	}
@@ -66,7 +68,6 @@ func (s *Service) eraseAccount(ctx context.Context, tx *postgres.Tx, user db.Use
 	if err := deleteCredentials(ctx, tx, user); err != nil {
 		return fmt.Errorf("delete sessions and codes: %w", err)
 	}
-	now := s.Now()
 	if err := audit.RecordChange(ctx, tx, audit.Change{At: now, Action: db.AccessActionAccountDeleted, ActorID: actorID, UserID: &user.ID}); err != nil {
 		return err
 	}

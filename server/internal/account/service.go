@@ -26,7 +26,7 @@ type Service struct {
 	Documents  *document.Service
 	Requests   *addresschange.Service
 	UserMail   *usermail.Service
-	MailSender mail.Sender
+	MailSender *mail.SMTPSender
 	Limiter    *ratelimit.Limiter
 	Operator   config.Operator
 	Now        func() time.Time

@@ -106,7 +106,6 @@ const (
 	VerificationCodeLifetime = 10 * time.Minute
 	// attemptLifetime starts at the last send. Until it ends, the page offers a new code for the same address.
 	attemptLifetime = time.Hour
-	codeSendTimeout = 10 * time.Second
 )
 
 // CodeRequest asks for a verification code.
@@ -145,9 +144,7 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	// ctx no longer ends when the client disconnects. Otherwise an emailed code might not be stored, and a client
 	// could disconnect to have refundableCounters refunded.
 	ctx = context.WithoutCancel(ctx)
-	sendCtx, cancel := context.WithTimeout(ctx, codeSendTimeout)
-	defer cancel()
-	if err := s.MailSender.Send(sendCtx, message); err != nil {
+	if err := s.MailSender.Send(ctx, message); err != nil {
 		return s.handleSendFailure(ctx, err, refundableCounters)
 	}
 	// The code is stored after the send, because only the last validCodeCount codes are accepted: storing an unsent

@@ -34,20 +34,7 @@ type Dependencies struct {
 // getDecoder returns the process's one decoder, whose pool bounds the memory that documents can take.
 var getDecoder = sync.OnceValue(decode.NewDecoder)
 
-// OpenDependencies returns the production dependencies. The caller closes them after Serve returns.
-func OpenDependencies(ctx context.Context, cfg config.Config, logger *slog.Logger) (Dependencies, error) {
-	database, err := postgres.Open(ctx, cfg.DatabaseURL)
-	if err != nil {
-		return Dependencies{}, err
-	}
-	dependencies, err := CreateDependencies(ctx, cfg, database, logger)
-	if err != nil {
-		database.Close()
-	}
-	return dependencies, err
-}
-
-// CreateDependencies is OpenDependencies for a database that is already open.
+// CreateDependencies returns the production dependencies. The caller closes database and MailSender after Serve returns.
 func CreateDependencies(ctx context.Context, cfg config.Config, database *postgres.Database, logger *slog.Logger) (Dependencies, error) {
 	mailSender, err := mail.NewSMTPSender(cfg.SMTP)
 	if err != nil {
@@ -97,10 +84,4 @@ func createBlobStore(cfg config.Config) (store blob.Store, spoolDirectory string
 	}
 	directory := blob.NewDirectory(cfg.StorageDirectory)
 	return directory, directory.GetStagingDirectory(), nil
-}
-
-// Close releases what OpenDependencies opened.
-func (d Dependencies) Close() {
-	d.MailSender.Close()
-	d.Database.Close()
 }

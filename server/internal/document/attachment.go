@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
-	"readdress.app/server/internal/apperror"
 	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/postgres"
@@ -27,26 +26,24 @@ type Attachment struct {
 	Status   db.PreviewStatus
 	MimeType string
 	// SizeBytes is 0 unless Status is ready.
-	SizeBytes int32
+	SizeBytes int64
 }
 
 // GetAttachment describes the file that VerifyAttachment selects for document.
 func GetAttachment(document db.Document) Attachment {
-	if document.MimeType != decode.MimeTypePDF {
-		return Attachment{Status: document.PreviewStatus, MimeType: decode.MimeTypeJPEG, SizeBytes: document.PreviewSizeBytes}
+	file := getAttachmentFile(document)
+	return Attachment{Status: file.status, MimeType: file.mimeType, SizeBytes: file.sizeBytes}
+}
+
+func getAttachmentFile(document db.Document) storedFile {
+	switch {
+	case document.MimeType != decode.MimeTypePDF:
+		return getPreviewFile(document)
+	case document.PDFAttachment == db.PDFAttachmentOriginal:
+		return getOriginalFile(document)
+	default:
+		return getRenderedPagesFile(document)
 	}
-	attachment := Attachment{Status: db.PreviewStatusReady, MimeType: decode.MimeTypePDF}
-	switch document.PDFAttachment {
-	case db.PDFAttachmentOriginal:
-		attachment.SizeBytes = document.SizeBytes
-	case db.PDFAttachmentRendered:
-		attachment.SizeBytes = document.RenderedSizeBytes
-	case db.PDFAttachmentPending:
-		attachment.Status = db.PreviewStatusPending
-	case db.PDFAttachmentFailed:
-		attachment.Status = db.PreviewStatusFailed
-	}
-	return attachment
 }
 
 // VerifyAttachment checks the file that an email carries for document, and returns a function that opens it.
@@ -60,15 +57,7 @@ func (s *Service) VerifyAttachment(ctx context.Context, document db.Document) (o
 			return nil, err
 		}
 	}
-	if status := GetAttachment(document).Status; status != db.PreviewStatusReady {
-		return nil, apperror.New(apperror.NotFound, "the attachment of document %s is %s", document.ID, status)
-	}
-	file := getOriginalFile(document)
-	if document.MimeType != decode.MimeTypePDF {
-		file = getPreviewFile(document)
-	} else if document.PDFAttachment == db.PDFAttachmentRendered {
-		file = getRenderedPagesFile(document)
-	}
+	file := getAttachmentFile(document)
 	return func() (io.ReadCloser, error) { return s.Blobs.Open(ctx, file.key) }, s.copyVerified(ctx, io.Discard, file)
 }
 
@@ -112,7 +101,7 @@ func isPDFAttachmentPending(document db.Document) bool {
 
 // preparePDFAttachment may run concurrently for one document, since every run stores the same bytes.
 func (s *Service) preparePDFAttachment(ctx context.Context, document db.Document) error {
-	file := s.newDecoderFile(document)
+	file := s.newJobInput(getOriginalFile(document))
 	isActive, err := s.Decoder.HasActiveContent(ctx, file)
 	if err != nil {
 		return err

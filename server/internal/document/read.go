@@ -15,6 +15,7 @@ import (
 	"readdress.app/server/internal/audit"
 	"readdress.app/server/internal/auth"
 	"readdress.app/server/internal/blob"
+	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
 )
@@ -57,12 +58,7 @@ func (s *Service) VerifyContent(ctx context.Context, document db.Document) error
 	return s.CopyContent(ctx, io.Discard, document)
 }
 
-// ReadContent returns the file as it was uploaded, metadata included.
-func (s *Service) ReadContent(ctx context.Context, document db.Document) ([]byte, error) {
-	return s.readFile(ctx, getOriginalFile(document))
-}
-
-// OpenContent is ReadContent as a stream, for callers whose number is not bounded. The caller closes it.
+// OpenContent returns the file as it was uploaded, metadata included. The caller closes it.
 func (s *Service) OpenContent(ctx context.Context, document db.Document) (io.ReadCloser, error) {
 	return s.openFile(ctx, getOriginalFile(document))
 }
@@ -112,45 +108,63 @@ var errStoredFileDamaged = errors.New("the stored file is missing or damaged")
 type storedFile struct {
 	document  db.Document
 	key       string
+	mimeType  string
 	sizeBytes int64
 	// sha256 is nil if only the size was recorded.
 	sha256 []byte
 	// renderJob renders the file again. It is nil for the original.
 	renderJob river.JobArgs
-	// isAbsent is true for a preview that is pending or failed.
-	isAbsent bool
+	// status is pending or failed if renderJob has not stored the file.
+	status db.PreviewStatus
 }
 
 func getOriginalFile(document db.Document) storedFile {
-	return storedFile{document: document, key: document.StoragePath, sizeBytes: int64(document.SizeBytes), sha256: document.SHA256}
+	return storedFile{
+		document:  document,
+		key:       document.StoragePath,
+		mimeType:  document.MimeType,
+		sizeBytes: int64(document.SizeBytes),
+		sha256:    document.SHA256,
+		status:    db.PreviewStatusReady,
+	}
 }
 
 func getPreviewFile(document db.Document) storedFile {
 	return storedFile{
 		document:  document,
 		key:       document.StoragePath + previewSuffix,
+		mimeType:  decode.MimeTypeJPEG,
 		sizeBytes: int64(document.PreviewSizeBytes),
 		sha256:    document.PreviewSHA256,
 		renderJob: previewArgs{DocumentID: document.ID},
-		isAbsent:  document.PreviewStatus != db.PreviewStatusReady,
+		status:    document.PreviewStatus,
 	}
 }
 
+var renderedPagesStatuses = map[db.PDFAttachment]db.PreviewStatus{
+	db.PDFAttachmentPending:  db.PreviewStatusPending,
+	db.PDFAttachmentRendered: db.PreviewStatusReady,
+	db.PDFAttachmentFailed:   db.PreviewStatusFailed,
+}
+
+// getRenderedPagesFile is for a PDF that is not attached as it was uploaded.
 func getRenderedPagesFile(document db.Document) storedFile {
 	return storedFile{
 		document:  document,
 		key:       document.StoragePath + renderedPagesSuffix,
+		mimeType:  decode.MimeTypePDF,
 		sizeBytes: int64(document.RenderedSizeBytes),
 		sha256:    document.RenderedSHA256,
 		renderJob: attachmentArgs{DocumentID: document.ID},
+		status:    renderedPagesStatuses[document.PDFAttachment],
 	}
 }
 
 // copyVerified copies file to output, and returns an Unavailable error that wraps errStoredFileDamaged if the file
 // is absent or differs from its row. It logs the damage, and queues a rendered file to be rendered again.
 func (s *Service) copyVerified(ctx context.Context, output io.Writer, file storedFile) error {
-	if file.isAbsent {
-		return apperror.New(apperror.NotFound, "the preview is %s, not ready", file.document.PreviewStatus)
+	if file.status != db.PreviewStatusReady {
+		return apperror.New(apperror.NotFound, "the rendered file of document %s is %s, not ready", file.document.ID, file.status)
 	}
 	err := s.copyAndCompare(ctx, output, file)
 	if !errors.Is(err, errStoredFileDamaged) {

@@ -81,21 +81,16 @@ func (s *Service) runRenderJob(ctx context.Context, documentID uuid.UUID, attemp
 	}
 }
 
-// newDecoderFile returns the original of document as the decoder's input.
-func (s *Service) newDecoderFile(document db.Document) decode.File {
-	read := requireRenderTime(func(ctx context.Context) ([]byte, error) { return s.ReadContent(ctx, document) })
-	return decode.File{OwnerID: document.UserID, MimeType: document.MimeType, SizeBytes: int64(document.SizeBytes), Read: read}
-}
-
-// requireRenderTime makes read fail if the job has less than minRenderTime left. Under a backlog, each slot would
-// otherwise go to the oldest job, whose timeout would then interrupt it.
-func requireRenderTime(read func(context.Context) ([]byte, error)) func(context.Context) ([]byte, error) {
-	return func(ctx context.Context) ([]byte, error) {
+// newJobInput returns file as the decoder's input. Reading it fails if the job has less than minRenderTime left. Under
+// a backlog, each slot would otherwise go to the oldest job, whose timeout would then interrupt it.
+func (s *Service) newJobInput(file storedFile) decode.File {
+	read := func(ctx context.Context) ([]byte, error) {
 		if deadline, found := ctx.Deadline(); found && time.Until(deadline) < minRenderTime {
 			return nil, errDeadlineTooClose
 		}
-		return read(ctx)
+		return s.readFile(ctx, file)
 	}
+	return decode.File{OwnerID: file.document.UserID, MimeType: file.mimeType, SizeBytes: file.sizeBytes, Read: read}
 }
 
 // recordResult runs update, and publishes the change of the document that it returns. Admins are told only of a
@@ -136,7 +131,7 @@ func (s *Service) runPreviewJob(ctx context.Context, job *river.Job[previewArgs]
 }
 
 func (s *Service) createPreview(ctx context.Context, document db.Document) error {
-	preview, err := s.Decoder.RenderPreview(ctx, s.newDecoderFile(document))
+	preview, err := s.Decoder.RenderPreview(ctx, s.newJobInput(getOriginalFile(document)))
 	if err != nil {
 		return err
 	}

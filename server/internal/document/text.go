@@ -59,12 +59,9 @@ func (s *Service) queueTextJob(ctx context.Context, tx *postgres.Tx, document db
 func (s *Service) readText(ctx context.Context, document db.Document) (err error) {
 	var pages []proof.Page
 	if document.MimeType == decode.MimeTypePDF {
-		pages, err = s.Decoder.ReadPDFText(ctx, s.newDecoderFile(document))
+		pages, err = s.Decoder.ReadPDFText(ctx, s.newJobInput(getOriginalFile(document)))
 	} else {
-		pages, err = s.Decoder.ReadPreviewText(ctx, decode.File{
-			OwnerID: document.UserID, SizeBytes: int64(document.PreviewSizeBytes),
-			Read: requireRenderTime(func(ctx context.Context) ([]byte, error) { return s.readFile(ctx, getPreviewFile(document)) }),
-		})
+		pages, err = s.Decoder.ReadPreviewText(ctx, s.newJobInput(getPreviewFile(document)))
 	}
 	if err != nil {
 		return err
@@ -112,7 +109,7 @@ func (s *Service) RenderPage(ctx context.Context, principal auth.Principal, docu
 
 	// Rendering uses the caller's share of the decoder, so that an admin does not wait for the owner's jobs.
 	original := decode.File{OwnerID: principal.UserID, MimeType: document.MimeType, SizeBytes: int64(document.SizeBytes),
-		Read: func(ctx context.Context) ([]byte, error) { return s.ReadContent(ctx, document) }}
+		Read: func(ctx context.Context) ([]byte, error) { return s.readFile(ctx, getOriginalFile(document)) }}
 	var image []byte
 	if pageNumber == 1 {
 		image, err = s.readFile(ctx, getPreviewFile(document))

@@ -22,7 +22,7 @@ import (
 )
 
 // MaxSizeBytes is the inclusive size limit of a document.
-const MaxSizeBytes = 10 << 20
+const MaxSizeBytes = decode.MaxFileBytes
 
 // UploadDocument streams content into the request requestID, and creates that request as a draft if it does not exist.
 // Bytes that the request already has return the existing document. The type comes from the bytes alone.

@@ -61,7 +61,7 @@ func SanitizeRelayText(text string) string {
 	return strings.ToValidUTF8(text[:min(len(text), maxRelayTextBytes)], "")
 }
 
-// GetFailureCause returns the cause of an error from Sender.Send.
+// GetFailureCause returns the cause of an error from SMTPSender.Send.
 func GetFailureCause(err error) FailureCause {
 	if sendError, ok := errors.AsType[*SendError](err); ok {
 		return sendError.Cause
@@ -69,7 +69,7 @@ func GetFailureCause(err error) FailureCause {
 	return UnknownCause
 }
 
-// BuildFailureLogValue returns the log attributes of an error from Sender.Send. They hold no address: a reply's text is
+// BuildFailureLogValue returns the log attributes of an error from SMTPSender.Send. They hold no address: a reply's text is
 // left out, and another error's text is included only if it occurred before any address was sent.
 func BuildFailureLogValue(err error) slog.Value {
 	attributes := []slog.Attr{slog.String("cause", string(GetFailureCause(err)))}

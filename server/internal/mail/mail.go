@@ -2,7 +2,6 @@
 package mail
 
 import (
-	"context"
 	"embed"
 	"fmt"
 	htmltemplate "html/template"
@@ -32,7 +31,8 @@ type Message struct {
 	// discard a duplicate. If it is empty, the sender generates one.
 	MessageID   string
 	Attachments []Attachment
-	// IsInteractive means that a user is waiting for the message, so it may use the reserved connection.
+	// IsInteractive means that a user is waiting for the message, so it may use the reserved connection, and its send
+	// ends after interactiveTimeout.
 	IsInteractive bool
 }
 
@@ -43,14 +43,6 @@ type Attachment struct {
 	ContentType string
 	// Open returns the same bytes at each call. It is called for the signature, and for each connection that is tried.
 	Open func() (io.ReadCloser, error)
-}
-
-// Sender delivers messages to a relay.
-type Sender interface {
-	// Send returns nil once the relay has accepted message. It returns as soon as ctx ends.
-	Send(ctx context.Context, message Message) error
-	// GetMaxMessageBytes returns the size of the largest message that can be sent, after encoding. It does no I/O.
-	GetMaxMessageBytes() int
 }
 
 // JobTimeout bounds every job that sends an email. It exceeds the sender's timeout, and River's

@@ -21,8 +21,10 @@ import (
 const (
 	// sendTimeout covers a whole message, so it allows for the largest attachments. It starts once the message
 	// has a connection.
-	sendTimeout     = 2 * time.Minute
-	probeRetryDelay = 30 * time.Second
+	sendTimeout = 2 * time.Minute
+	// interactiveTimeout includes the wait for a connection.
+	interactiveTimeout = 10 * time.Second
+	probeRetryDelay    = 30 * time.Second
 )
 
 // SMTPSender sends over at most config.SMTP.MaxConnections connections, which it reuses.
@@ -63,8 +65,14 @@ func NewSMTPSender(smtpConfig config.SMTP) (*SMTPSender, error) {
 	return sender, nil
 }
 
-// Send implements Sender. It waits for a free connection. Its error is a *SendError.
+// Send waits for a free connection, and returns nil once the relay has accepted message. It returns as soon as ctx
+// ends. Its error is a *SendError.
 func (s *SMTPSender) Send(ctx context.Context, message Message) error {
+	if message.IsInteractive {
+		var cancel context.CancelFunc
+		ctx, cancel = context.WithTimeout(ctx, interactiveTimeout)
+		defer cancel()
+	}
 	envelope, err := s.buildEnvelope(message)
 	if err != nil {
 		return err
@@ -93,7 +101,8 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	return s.createSendError(ctx, failedStage, err)
 }
 
-// GetMaxMessageBytes implements Sender. It is the lower of MAIL_MAX_BYTES and the size that the relay advertises.
+// GetMaxMessageBytes returns the size limit of an encoded message: the lower of MAIL_MAX_BYTES and the size that the
+// relay advertises. It does no I/O.
 func (s *SMTPSender) GetMaxMessageBytes() int {
 	if advertisedBytes := int(s.advertisedBytes.Load()); advertisedBytes > 0 {
 		return min(advertisedBytes, s.config.MaxMessageBytes)

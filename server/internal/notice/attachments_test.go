@@ -3,14 +3,11 @@ package notice
 import (
 	"testing"
 
+	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document/decode"
 	"readdress.app/server/internal/mail"
 	"readdress.app/server/internal/postgres/db"
 )
-
-type sizeLimitedSender struct{ mail.Sender }
-
-func (sizeLimitedSender) GetMaxMessageBytes() int { return 25_000_000 }
 
 func TestGetAttachmentState(t *testing.T) {
 	buildPDF := func(attachment db.PDFAttachment) db.Document {
@@ -20,7 +17,11 @@ func TestGetAttachmentState(t *testing.T) {
 	buildImage := func(status db.PreviewStatus) db.Document {
 		return db.Document{MimeType: "image/heic", SizeBytes: 10 << 20, PreviewStatus: status, PreviewSizeBytes: 1 << 20}
 	}
-	service := &Service{MailSender: sizeLimitedSender{}}
+	sender, err := mail.NewSMTPSender(config.SMTP{From: "notices@readdress.example", MaxConnections: 2, MaxMessageBytes: 25_000_000})
+	if err != nil {
+		t.Fatal(err)
+	}
+	service := &Service{MailSender: sender}
 
 	for name, testCase := range map[string]struct {
 		documents []db.Document

@@ -156,7 +156,7 @@ func (s *Service) GetAttachmentState(documents []db.Document) AttachmentState {
 	return state
 }
 
-func getEncodedSize(sizeBytes int32) int {
+func getEncodedSize(sizeBytes int64) int {
 	return (int(sizeBytes) + base64LineInputBytes - 1) / base64LineInputBytes * base64LineOutputBytes
 }
 

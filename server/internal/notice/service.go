@@ -35,7 +35,7 @@ const Queue = "institution_email"
 type Service struct {
 	Database   *postgres.Database
 	Documents  *document.Service
-	MailSender mail.Sender
+	MailSender *mail.SMTPSender
 	Operator   config.Operator
 	Notifier   *push.Notifier
 	UserMail   *usermail.Service

@@ -23,12 +23,8 @@ const WorklistsPath = "/worklists"
 // WorklistLifetime is how long a worklist's link works.
 const WorklistLifetime = 8 * time.Hour
 
-const (
-	// expiredLinkRetention is the least time for which an expired link gets ErrWorklistExpired and not
-	// ErrWorklistNotFound.
-	expiredLinkRetention    = 30 * 24 * time.Hour
-	worklistLinkSendTimeout = 10 * time.Second
-)
+// expiredLinkRetention is the least time for which an expired link gets ErrWorklistExpired and not ErrWorklistNotFound.
+const expiredLinkRetention = 30 * 24 * time.Hour
 
 // The reasons for which a worklist's link is not sent or does not open.
 var (
@@ -85,9 +81,7 @@ func (s *Service) SendWorklistLink(ctx context.Context, opened Notice, language 
 		return err
 	}
 	message.IsInteractive = true
-	sendCtx, cancel := context.WithTimeout(ctx, worklistLinkSendTimeout)
-	defer cancel()
-	if err := s.MailSender.Send(sendCtx, message); err != nil {
+	if err := s.MailSender.Send(ctx, message); err != nil {
 		s.Logger.WarnContext(ctx, "worklist email failed", "failure", mail.BuildFailureLogValue(err))
 		// The institution's counter is not refunded, which bounds the attempts on a relay that refuses them.
 		return errors.Join(ErrWorklistLinkNotSent, s.Limiter.Refund(ctx, noticeCounter))

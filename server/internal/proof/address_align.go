@@ -113,10 +113,10 @@ func (a *alignment) findLongestRun() (typedStart, readStart, length int) {
 			continue
 		}
 		for readIndex := range a.read {
-			candidate := a.measureRun(typedIndex, readIndex)
-			isBetter := cmp.Or(candidate-length, getDistance(readStart, a.anchorIndex)-getDistance(readIndex, a.anchorIndex)) > 0
-			if candidate > 0 && isBetter && isDistinctive(a.typed.street[typedIndex:typedIndex+candidate], a.read[readIndex]) {
-				typedStart, readStart, length = typedIndex, readIndex, candidate
+			runLength := a.measureRun(typedIndex, readIndex)
+			isBetter := cmp.Or(runLength-length, getDistance(readStart, a.anchorIndex)-getDistance(readIndex, a.anchorIndex)) > 0
+			if runLength > 0 && isBetter && isDistinctive(a.typed.street[typedIndex:typedIndex+runLength], a.read[readIndex]) {
+				typedStart, readStart, length = typedIndex, readIndex, runLength
 			}
 		}
 	}

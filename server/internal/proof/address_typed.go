@@ -38,7 +38,7 @@ func newTypedAddress(value address.Address) typedAddress {
 // then one next to a number, then one of several words, and then the first.
 func findStreetName(tokens []token) (start, end int) {
 	isBoundary := func(t token) bool { return t.kind == kindIdentifier || t.kind == kindLabel }
-	// A block of Mannheim, such as "Q7 24", has no word.
+	// Without a word, as in the Mannheim address "Q7 24", the first token is the name.
 	end, bestScore := min(1, len(tokens)), -1
 	for runStart := 0; runStart < len(tokens); runStart++ {
 		if isBoundary(tokens[runStart]) {

@@ -53,8 +53,8 @@ const (
 const (
 	// minReadableWordCount is how many confident words a document needs, for the absence of a name to mean anything.
 	minReadableWordCount = 5
-	// maxCandidateCount bounds the work for a page that repeats a street's name.
-	maxCandidateCount = 30
+	// maxAnchorCount bounds the work for a page that repeats a street's name.
+	maxAnchorCount = 30
 )
 
 // Query is what the requester typed. An address that is nil is not looked for.
@@ -223,7 +223,7 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject) (ad
 	typed := newTypedAddress(value)
 	best, pageIndex := addressComparison{match: MatchNotFound}, 0
 	for _, page := range pages {
-		candidateCount := 0
+		anchorCount := 0
 		getAddressLines := sync.OnceValue(func() map[*line]bool { return page.findAddressLines(typed.postalCode) })
 		for _, block := range page.blocks {
 			block = respellTokens(block, typed.words)
@@ -232,10 +232,10 @@ func findAddress(pages []parsedPage, value address.Address, subject Subject) (ad
 			}
 			block = classifyTokens(block)
 			for index, current := range block {
-				if candidateCount == maxCandidateCount || !typed.isAnchor(current) {
+				if anchorCount == maxAnchorCount || !typed.isAnchor(current) {
 					continue
 				}
-				candidateCount++
+				anchorCount++
 				comparison := typed.compare(block, index)
 				isBetter := cmp.Or(CompareMatches(comparison.match, best.match), len(comparison.differences)-len(best.differences)) < 0
 				if isBetter && page.isRecipientAddress(block, comparison, getAddressLines()) {

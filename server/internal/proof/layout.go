@@ -137,37 +137,37 @@ func (l *line) joinSpacedLetters() {
 	l.words = joined
 }
 
-// linkLineAbove chooses the nearest of candidates, and within one row the rightmost, which is the value in a table.
-func (l *line) linkLineAbove(candidates []*line) {
-	for _, candidate := range candidates {
-		if l.box.getHorizontalGap(candidate.box) >= 0 {
+// linkLineAbove chooses the nearest of nearbyLines, and within one row the rightmost, which is the value in a table.
+func (l *line) linkLineAbove(nearbyLines []*line) {
+	for _, other := range nearbyLines {
+		if l.box.getHorizontalGap(other.box) >= 0 {
 			continue
 		}
-		x := max(l.box.Left, candidate.box.Left)
-		pitch := l.getMiddleAt(x) - candidate.getMiddleAt(x)
-		if pitch <= 0 || pitch > maxLinePitch*max(l.textHeight, candidate.textHeight) {
+		x := max(l.box.Left, other.box.Left)
+		pitch := l.getMiddleAt(x) - other.getMiddleAt(x)
+		if pitch <= 0 || pitch > maxLinePitch*max(l.textHeight, other.textHeight) {
 			continue
 		}
 		isSameRow := math.Abs(pitch-l.pitch) <= maxBaselineShift*l.textHeight
-		if l.above == nil || isSameRow && candidate.box.Left > l.above.box.Left || !isSameRow && pitch < l.pitch {
-			l.above, l.pitch = candidate, pitch
+		if l.above == nil || isSameRow && other.box.Left > l.above.box.Left || !isSameRow && pitch < l.pitch {
+			l.above, l.pitch = other, pitch
 		}
 	}
 }
 
-// linkRowLabel chooses the nearest of candidates to the left, unless that heads a column of its own with a number in it.
-func (l *line) linkRowLabel(candidates []*line) {
+// linkRowLabel chooses the nearest of nearbyLines to the left, unless that heads a column of its own with a number in it.
+func (l *line) linkRowLabel(nearbyLines []*line) {
 	var nearest *line
-	for _, candidate := range candidates {
-		if candidate.box.Right < l.box.Left && math.Abs(candidate.getMiddleAt(l.box.Left)-l.words[0].getMiddle()) < l.textHeight &&
-			(nearest == nil || candidate.box.Right > nearest.box.Right) {
-			nearest = candidate
+	for _, other := range nearbyLines {
+		if other.box.Right < l.box.Left && math.Abs(other.getMiddleAt(l.box.Left)-l.words[0].getMiddle()) < l.textHeight &&
+			(nearest == nil || other.box.Right > nearest.box.Right) {
+			nearest = other
 		}
 	}
 	if nearest == nil || len(nearest.words) > maxLabelWordCount || nearest.hasDigit() {
 		return
 	}
-	if !slices.ContainsFunc(candidates, func(below *line) bool {
+	if !slices.ContainsFunc(nearbyLines, func(below *line) bool {
 		return (below.above == nearest || below.above != nil && below.above.above == nearest) && below.box.Right < l.box.Left && below.hasDigit()
 	}) {
 		l.rowLabel = nearest

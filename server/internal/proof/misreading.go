@@ -35,9 +35,9 @@ func groupStreetTypesByShape() map[string][]string {
 // findTypedStreetType returns "av" for the shape of "Ay" if Avenue was typed. It returns "" for a shape that several
 // street types have, such as that of Cl and Ct.
 func findTypedStreetType(shape string, typedKeys []string) string {
-	candidates := streetTypesByShape[shape]
-	if len(shape) > 1 && len(candidates) == 1 && slices.ContainsFunc(typedKeys, func(key string) bool { return streetTypes.areEquivalent(key, candidates[0]) }) {
-		return candidates[0]
+	sameShapeTypes := streetTypesByShape[shape]
+	if len(shape) > 1 && len(sameShapeTypes) == 1 && slices.ContainsFunc(typedKeys, func(key string) bool { return streetTypes.areEquivalent(key, sameShapeTypes[0]) }) {
+		return sameShapeTypes[0]
 	}
 	return ""
 }

@@ -51,16 +51,16 @@ func (c postalCode) readAt(tokens []token, index int) []token {
 	}
 	var equal []token
 	for end := min(len(tokens), index+maxPostalTokenCount); end > index; end-- {
-		candidate := tokens[index:end]
+		run := tokens[index:end]
 		// Only the typed code is followed across the end of a line.
-		if slices.ContainsFunc(candidate[1:], token.startsSegment) && joinKeys(candidate, "") != c.key {
+		if slices.ContainsFunc(run[1:], token.startsSegment) && joinKeys(run, "") != c.key {
 			continue
 		}
-		if c.fitsPattern(candidate) {
-			return candidate
+		if c.fitsPattern(run) {
+			return run
 		}
-		if c.matches(candidate) {
-			equal = candidate
+		if c.matches(run) {
+			equal = run
 		}
 	}
 	// Without a pattern to say where the code ends, a further number may be the rest of it.

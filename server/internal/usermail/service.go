@@ -29,7 +29,7 @@ const (
 // Service implements the package's use cases.
 type Service struct {
 	Database   *postgres.Database
-	MailSender mail.Sender
+	MailSender *mail.SMTPSender
 	Operator   config.Operator
 	Now        func() time.Time
 	Logger     *slog.Logger

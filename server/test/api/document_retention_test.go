@@ -266,7 +266,7 @@ func TestReadOfDocumentErasedMeanwhileIsNotReportedAsDamage(t *testing.T) {
 	testserver.RequireNoError(t, err)
 	f.eraseAfterDays(retentionDays).waitUntilStorageIsEmpty()
 
-	_, err = f.Documents.ReadContent(t.Context(), stored)
+	err = f.Documents.VerifyContent(t.Context(), stored)
 
 	testserver.ExpectEqual(t, "is not found", apperror.HasCode(err, apperror.NotFound), true)
 	expectNoSubstrings(t, f.ReadLog(), "stored file is damaged")

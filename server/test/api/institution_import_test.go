@@ -120,7 +120,7 @@ func TestWorkbookIsImportedAndItsIgnoredPartsAreNamed(t *testing.T) {
 	testserver.ExpectEqual(t, "names", listInstitutionNames(f.requester, "/institutions"), []string{"Bank Łódź", "City Water", "Harbour Bank"})
 }
 
-func TestOneInvalidRowImportsNothing(t *testing.T) {
+func TestImportWithAnInvalidRowChangesNothing(t *testing.T) {
 	f := startFixture(t)
 	before := f.readInstitutionList()
 	appError := f.admin.PostFile(importPath, "institutions.csv", []byte(importFile+"Acme,bank,acme.example")).

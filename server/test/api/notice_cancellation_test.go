@@ -74,7 +74,7 @@ func TestCancellationFollowsTheEmailThatIsBeingSent(t *testing.T) {
 	expectSubstrings(t, f.waitForEmailTo(f.bank.Email, 2).Subject, "Cancelled")
 }
 
-func TestOneCancellationNamesEveryNoticeOfTheMove(t *testing.T) {
+func TestCancellationNamesEveryNoticeOfTheMove(t *testing.T) {
 	f := startFixture(t)
 	sent := f.sendNotice()
 	correction := f.approveSubmission(prepareFlatCorrection(f.requester, sent.request))

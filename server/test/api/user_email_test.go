@@ -70,7 +70,7 @@ func TestDigestIsSentAtMostEveryThirtyMinutes(t *testing.T) {
 	testserver.ExpectEqual(t, "digest counts", counts, []int{1, 1, 2})
 }
 
-func TestOneDigestCountsAllRequestsAndNamesNobody(t *testing.T) {
+func TestDigestCountsAllRequestsAndNamesNobody(t *testing.T) {
 	f := startFixture(t)
 	f.submitRequest()
 	f.CreateUser("Sam Reed").SubmitRequest(f.bank.ID)

@@ -7,6 +7,7 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"fmt"
 	"time"
 
 	"github.com/gabriel-vasile/mimetype"
@@ -55,8 +56,18 @@ func NewDecoder() *Decoder {
 	return &Decoder{engine: startEngine(), lanes: newLanes()}
 }
 
-// WaitUntilReady blocks until PDFium is compiled, as the first call that needs it does.
-func (d *Decoder) WaitUntilReady(ctx context.Context) error { return d.engine.waitUntilReady(ctx) }
+// WaitUntilReady blocks until PDFium is compiled.
+func (d *Decoder) WaitUntilReady(ctx context.Context) error {
+	select {
+	case <-d.engine.compiled:
+		if err := d.engine.compileError; err != nil {
+			return fmt.Errorf("compile PDFium: %w", err)
+		}
+		return nil
+	case <-ctx.Done():
+		return fmt.Errorf("wait for PDFium to compile: %w", ctx.Err())
+	}
+}
 
 // Inspect detects the type of file and checks its structure, without decoding a pixel. An unacceptable file gets an
 // error with the code FileEmpty, FileTypeUnsupported, FileDamaged, FilePasswordProtected or ImageTooLarge. The
@@ -116,7 +127,7 @@ func (d *Decoder) runRenderTask(ctx context.Context, file File, run task) error 
 // whenever it asks for more memory.
 func (d *Decoder) runTask(ctx context.Context, firstLane, secondLane lane, file File, run task) error {
 	// Compiling must neither count against the timeout of a lane, nor add its memory to that of a large image.
-	if err := d.engine.waitUntilReady(ctx); err != nil {
+	if err := d.WaitUntilReady(ctx); err != nil {
 		return err
 	}
 	err := firstLane.run(ctx, file, run)

@@ -84,18 +84,6 @@ func openCompilationCache() wazy.CompilationCache {
 	return wazy.NewCompilationCache()
 }
 
-func (e *engine) waitUntilReady(ctx context.Context) error {
-	select {
-	case <-e.compiled:
-		if e.compileError != nil {
-			return fmt.Errorf("compile PDFium: %w", e.compileError)
-		}
-		return nil
-	case <-ctx.Done():
-		return fmt.Errorf("wait for PDFium to compile: %w", ctx.Err())
-	}
-}
-
 // withInstance calls use with a new instance from pool, whose calls are interrupted when ctx ends. A bitmap of the instance is
 // invalid after use returns.
 func (e *engine) withInstance(ctx context.Context, pool pdfium.Pool, memoryBytes int, use func(pdfium.Pdfium) error) error {

@@ -162,9 +162,6 @@ func readPNGHeader(content []byte) (imageHeader, error) {
 	return imageHeader{}, newDamagedError(io.ErrUnexpectedEOF)
 }
 
-// parseOrientation reads the one EXIF tag that previews need. General EXIF parsers allocate by counts that the file
-// declares, which would let a small file exhaust memory.
-
 const (
 	exifOrientationTag = 0x0112
 	exifEntryBytes     = 12
@@ -184,6 +181,7 @@ func applyOrientation(source image.Image, orientation uint16) image.Image {
 }
 
 // parseOrientation reads the first directory of exif, a TIFF structure. It returns 0 if the tag is absent or malformed.
+// A general EXIF parser allocates by counts that the file declares, which would let a small file exhaust memory.
 func parseOrientation(exif []byte) uint16 {
 	if len(exif) < 8 {
 		return 0

@@ -6,8 +6,8 @@ import (
 )
 
 const (
-	// maxContentBytes is the size limit of an upload.
-	maxContentBytes = 10 << 20
+	// MaxFileBytes is the inclusive size limit of an upload, for which the budgets below are calculated.
+	MaxFileBytes = 10 << 20
 	// inspectionMemoryBytes fits PDFium with the largest upload, and smallTaskMemoryBytes also with an ordinary page.
 	inspectionMemoryBytes = 32 << 20
 	smallTaskMemoryBytes  = 64 << 20
@@ -19,12 +19,12 @@ const (
 	// largeFileMemoryBytes is the most that one task can ask for. It fits a 64 MP image of 16 bits per channel.
 	largeFileMemoryBytes = 600_000_000
 	// longTaskMemoryBytes is shared by the lanes that no small upload needs.
-	longTaskMemoryBytes = largeFileMemoryBytes + maxContentBytes
+	longTaskMemoryBytes = largeFileMemoryBytes + MaxFileBytes
 	// renderingMemoryBytes is shared by all lanes but the first for inspection. It adds one slow inspection and one
 	// task of the first rendering lane, which therefore waits for neither that inspection nor a long task.
-	renderingMemoryBytes = longTaskMemoryBytes + 2*(smallTaskMemoryBytes+maxContentBytes)
+	renderingMemoryBytes = longTaskMemoryBytes + 2*(smallTaskMemoryBytes+MaxFileBytes)
 	// decoderMemoryBytes is shared by all lanes. It adds one inspection, which therefore does not wait for rendering.
-	decoderMemoryBytes = renderingMemoryBytes + inspectionMemoryBytes + maxContentBytes
+	decoderMemoryBytes = renderingMemoryBytes + inspectionMemoryBytes + MaxFileBytes
 	// processMemoryBytes adds the heap of an idle server, and comes to 845 MB. About 50 MB of machine code are not in it.
 	processMemoryBytes = decoderMemoryBytes + 35_000_000
 )

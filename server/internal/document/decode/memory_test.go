@@ -59,10 +59,10 @@ func occupyBudgets(l lane, sizeBytes int64) {
 func TestFirstLaneRendersDuringLongTasksAndSlowInspection(t *testing.T) {
 	decoder := newTestDecoder(t)
 	occupyBudgets(decoder.lanes.largeImage, longTaskMemoryBytes)
-	occupyBudgets(decoder.lanes.slowInspection, smallTaskMemoryBytes+maxContentBytes)
+	occupyBudgets(decoder.lanes.slowInspection, smallTaskMemoryBytes+MaxFileBytes)
 	decoder.lanes.smallFile.timeout = time.Minute
 	file := newTestFile(samplefile.PDF("Bill"), MimeTypePDF)
-	file.SizeBytes = maxContentBytes
+	file.SizeBytes = MaxFileBytes
 	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
 	defer cancel()
 
@@ -75,8 +75,8 @@ func TestLargestUploadIsInspectedWhileRenderingHoldsItsBudget(t *testing.T) {
 	decoder := newTestDecoder(t)
 	occupyBudgets(decoder.lanes.smallFile, renderingMemoryBytes)
 	decoder.lanes.inspection.timeout = time.Minute
-	file := newTestFile(samplefile.PDFOfSize("Bill", maxContentBytes), "")
-	file.SizeBytes = maxContentBytes
+	file := newTestFile(samplefile.PDFOfSize("Bill", MaxFileBytes), "")
+	file.SizeBytes = MaxFileBytes
 
 	if _, err := decoder.Inspect(t.Context(), file); err != nil {
 		t.Error(err)

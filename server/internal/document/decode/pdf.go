@@ -19,15 +19,15 @@ import (
 const (
 	pdfPixelsPerPoint = 2
 	// maxRenderedPagesBytes equals the limit of an upload, so rendered pages fit in any email that a document does.
-	maxRenderedPagesBytes = 10 << 20
+	maxRenderedPagesBytes = MaxFileBytes
 )
 
 // openPDF is a document in an instance of PDFium.
 type openPDF struct {
 	instance pdfium.Pdfium
 	document references.FPDF_DOCUMENT
-	// getContextError is the task's ctx.Err. Only a long call is interrupted, so a loop of short calls checks it.
-	getContextError func() error
+	// ctx is the task's. Its end interrupts only a long call, so a loop of short calls checks it.
+	ctx context.Context
 }
 
 func (d *Decoder) inspectPDF(ctx context.Context, file File) (Properties, error) {
@@ -97,7 +97,7 @@ func (d *Decoder) withPDF(ctx context.Context, pool pdfium.Pool, content []byte,
 		if err != nil {
 			return newDamagedError(err)
 		}
-		return use(openPDF{instance: instance, document: opened.Document, getContextError: ctx.Err})
+		return use(openPDF{instance: instance, document: opened.Document, ctx: ctx})
 	})
 }
 

@@ -54,7 +54,7 @@ func (p openPDF) checkGlyphs(page requests.Page) error {
 // outlineText gives the filled text in object an outline. Text extraction skips an object without width, such as one
 // that has only a missing glyph, and an outline adds to the width.
 func (p openPDF) outlineText(object references.FPDF_PAGEOBJECT) error {
-	if err := p.getContextError(); err != nil {
+	if err := p.ctx.Err(); err != nil {
 		return err
 	}
 	objectType, err := p.instance.FPDFPageObj_GetType(&requests.FPDFPageObj_GetType{PageObject: object})
@@ -95,7 +95,7 @@ func (p openPDF) outlineText(object references.FPDF_PAGEOBJECT) error {
 }
 
 func (p openPDF) checkGlyph(text references.FPDF_TEXTPAGE, index int) error {
-	if err := p.getContextError(); err != nil {
+	if err := p.ctx.Err(); err != nil {
 		return err
 	}
 	character, unicodeError := p.instance.FPDFText_GetUnicode(&requests.FPDFText_GetUnicode{TextPage: text, Index: index})

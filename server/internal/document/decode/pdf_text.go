@@ -148,7 +148,7 @@ func (p openPDF) isScan(index int, page proof.Page) bool {
 	}
 	minArea := minScanCoverage * page.Width * page.Height / (textUnitsPerPoint * textUnitsPerPoint)
 	for objectIndex := range objects.Count {
-		if p.getContextError() != nil {
+		if p.ctx.Err() != nil {
 			return false
 		}
 		object, err := p.instance.FPDFPage_GetObject(&requests.FPDFPage_GetObject{Page: p.getPage(index), Index: objectIndex})

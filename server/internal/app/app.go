@@ -6,7 +6,10 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/addresschange"
@@ -31,6 +34,8 @@ type App struct {
 	Config config.Config
 	// Handler serves the API and the hosted pages.
 	Handler http.Handler
+	// JobDriver connects the job workers to Database.
+	JobDriver riverdriver.Driver[pgx.Tx]
 	// PeriodicJobs are scheduled while Serve runs.
 	PeriodicJobs []*river.PeriodicJob
 
@@ -54,6 +59,7 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 		TrustedProxies:        cfg.TrustedProxies,
 	})
 	a.mailbox = &bounce.Mailbox{Config: cfg.IMAP, Record: a.Notices.RecordBounce}
+	a.JobDriver = riverpgxv5.New(a.Database.Pool)
 	a.registerWorkers()
 	return a
 }

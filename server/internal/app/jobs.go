@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/riverqueue/river"
-	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/jobqueue"
@@ -122,7 +121,7 @@ func (a *App) eraseExpiredDocuments(ctx context.Context) error {
 
 // runJobs works the queues until ctx ends, then waits for the running jobs.
 func (a *App) runJobs(ctx context.Context) error {
-	client, err := river.NewClient(riverpgxv5.New(a.Database.Pool), &river.Config{
+	client, err := river.NewClient(a.JobDriver, &river.Config{
 		FetchCooldown:        jobFetchCooldown,
 		Logger:               a.Logger,
 		PeriodicJobs:         a.PeriodicJobs,

@@ -13,7 +13,12 @@ test.each([
   setPlatform(platform);
 
   await renderWithProviders(
-    <TabButton name="Profile" isSelected onPress={jest.fn()} />,
+    <TabButton
+      name="Profile"
+      isSelected
+      isNarrow={false}
+      onPress={jest.fn()}
+    />,
   );
 
   expect(screen.getByRole(role, { name: 'Profile' })).toBeSelected();

@@ -13,7 +13,6 @@ import (
 
 	"readdress.app/server/internal/account"
 	"readdress.app/server/internal/addresschange"
-	"readdress.app/server/internal/bounce"
 	"readdress.app/server/internal/config"
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/httpapi"
@@ -39,7 +38,6 @@ type App struct {
 	// PeriodicJobs are scheduled while Serve runs.
 	PeriodicJobs []*river.PeriodicJob
 
-	mailbox *bounce.Mailbox
 	workers *river.Workers
 	metrics *metrics.Metrics
 }
@@ -58,7 +56,6 @@ func New(cfg config.Config, dependencies Dependencies) *App {
 		DocumentRetentionDays: cfg.DocumentRetentionDays,
 		TrustedProxies:        cfg.TrustedProxies,
 	})
-	a.mailbox = &bounce.Mailbox{Config: cfg.IMAP, Record: a.Notices.RecordBounce}
 	a.JobDriver = riverpgxv5.New(a.Database.Pool)
 	a.registerWorkers()
 	return a

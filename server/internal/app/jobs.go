@@ -7,6 +7,7 @@ import (
 
 	"github.com/riverqueue/river"
 
+	"readdress.app/server/internal/bounce"
 	"readdress.app/server/internal/document"
 	"readdress.app/server/internal/jobqueue"
 	"readdress.app/server/internal/mail"
@@ -84,7 +85,8 @@ func (a *App) registerWorkers() {
 		addPeriodicWorker[pruneExpiredRecordsArgs](a.workers, time.Hour, 3*time.Minute, a.Accounts.PruneExpiredRecords),
 	}
 	if a.Config.IMAP.Host != "" {
-		a.PeriodicJobs = append(a.PeriodicJobs, addPeriodicWorker[pollBounceMailboxArgs](a.workers, time.Minute, time.Minute, a.pollBounceMailbox))
+		mailbox := &bounce.Mailbox{Config: a.Config.IMAP, Record: a.Notices.RecordBounce}
+		a.PeriodicJobs = append(a.PeriodicJobs, addPeriodicWorker[pollBounceMailboxArgs](a.workers, time.Minute, time.Minute, mailbox.Poll))
 	}
 	retentionJob := addPeriodicWorker[eraseExpiredDocumentsArgs](a.workers, time.Minute, 3*time.Minute, a.eraseExpiredDocuments)
 	if a.Config.DocumentRetentionDays != nil {
@@ -103,14 +105,6 @@ func addPeriodicWorker[Args river.JobArgs](workers *river.Workers, interval, tim
 		&river.PeriodicJobOpts{RunOnStart: true})
 }
 
-// pollBounceMailbox logs a failed poll as a warning, since River logs a job's error only at the info level.
-func (a *App) pollBounceMailbox(ctx context.Context) error {
-	if err := a.mailbox.Poll(ctx); err != nil {
-		a.Logger.WarnContext(ctx, "bounce mailbox not read", "error", err)
-	}
-	return nil
-}
-
 // eraseExpiredDocuments does nothing in a job that was queued before DOCUMENT_RETENTION_DAYS was unset.
 func (a *App) eraseExpiredDocuments(ctx context.Context) error {
 	if a.Config.DocumentRetentionDays == nil {
@@ -122,6 +116,7 @@ func (a *App) eraseExpiredDocuments(ctx context.Context) error {
 // runJobs works the queues until ctx ends, then waits for the running jobs.
 func (a *App) runJobs(ctx context.Context) error {
 	client, err := river.NewClient(a.JobDriver, &river.Config{
+		ErrorHandler:         jobqueue.FailureLogger{Logger: a.Logger},
 		FetchCooldown:        jobFetchCooldown,
 		Logger:               a.Logger,
 		PeriodicJobs:         a.PeriodicJobs,

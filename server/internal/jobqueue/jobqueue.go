@@ -3,6 +3,7 @@ package jobqueue
 
 import (
 	"context"
+	"log/slog"
 	"time"
 
 	"github.com/riverqueue/river"
@@ -26,3 +27,17 @@ type workerWithTimeout[Args river.JobArgs] struct {
 }
 
 func (w *workerWithTimeout[Args]) Timeout(*river.Job[Args]) time.Duration { return w.timeout }
+
+// FailureLogger is a river.ErrorHandler that logs a job's error as a warning. River logs it only at the info level.
+type FailureLogger struct{ Logger *slog.Logger }
+
+// HandleError returns nil, which leaves the job's retries as they are.
+func (l FailureLogger) HandleError(ctx context.Context, job *rivertype.JobRow, err error) *river.ErrorHandlerResult {
+	l.Logger.WarnContext(ctx, "job failed", "kind", job.Kind, "attempt", job.Attempt, "error", err)
+	return nil
+}
+
+// HandlePanic does nothing, because River logs a panic at the error level.
+func (FailureLogger) HandlePanic(context.Context, *rivertype.JobRow, any, string) *river.ErrorHandlerResult {
+	return nil
+}

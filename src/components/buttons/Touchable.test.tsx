@@ -19,7 +19,8 @@ beforeEach(async () => {
 
 function tapControl(label: string, elapsedMs: number, pageY = 700) {
   fireEvent.press(screen.getByLabelText(label), {
-    nativeEvent: { timestamp: startTimestamp + elapsedMs, pageX: 100, pageY },
+    timeStamp: startTimestamp + elapsedMs,
+    nativeEvent: { pageX: 100, pageY },
   });
 }
 

@@ -5,7 +5,7 @@ export const DOUBLE_TAP_TIMEOUT_MS = 400;
 /** In points. A finger does not land twice on the same pixel. */
 export const DOUBLE_TAP_RADIUS = 24;
 
-let previousTap = { timestamp: -Infinity, pageX: 0, pageY: 0, toggleLabel: '' };
+let previousTap = { timeStamp: -Infinity, pageX: 0, pageY: 0, toggleLabel: '' };
 
 /**
  * Records the tap, and returns whether it is the second half of a double tap.
@@ -22,16 +22,17 @@ export function detectDoubleTap(
   if (!event?.nativeEvent.pageX) {
     return false;
   }
-  // The native timestamp is unaffected by a JavaScript thread that is busy drawing the next screen.
-  const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent;
+  // `timeStamp` is the time of the native touch, so a busy JavaScript thread does not change it.
+  const { timeStamp } = event;
+  const { pageX, pageY } = event.nativeEvent;
   const firstTap = previousTap;
-  previousTap = { timestamp, pageX, pageY, toggleLabel };
+  previousTap = { timeStamp, pageX, pageY, toggleLabel };
 
   const isSameToggle =
     toggleLabel !== '' && toggleLabel === firstTap.toggleLabel;
   return (
     !isSameToggle &&
-    timestamp - firstTap.timestamp < DOUBLE_TAP_TIMEOUT_MS &&
+    timeStamp - firstTap.timeStamp < DOUBLE_TAP_TIMEOUT_MS &&
     Math.hypot(pageX - firstTap.pageX, pageY - firstTap.pageY) <
       DOUBLE_TAP_RADIUS
   );

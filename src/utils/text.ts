@@ -89,3 +89,8 @@ function convertDigitsToAscii(text: string): string {
     return String(offset % 10);
   });
 }
+
+/** Keeps `text` on one line. For display only. */
+export function makeSpacesNonBreaking(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -6,6 +6,7 @@ import Svg, { Line } from 'react-native-svg';
 import { useAddressText } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { sizes, spacing, typography, useTheme } from '../../themes';
+import { makeSpacesNonBreaking } from '../../utils/text';
 import type { MoveFields } from '../../utils/move';
 import { Column, Row } from '../layout/Flex';
 import { Caption } from '../typography/Caption';
@@ -32,9 +33,8 @@ export function AddressRoute({
     newAddress,
     { includeCountry: newAddress.country !== currentAddress.country },
   );
-  // Non-breaking spaces keep each phrase on one line.
   const formatPhrase = (field: 'effectiveDate' | 'endDate', date: string) =>
-    t(`route.${field}`, { date: formatDate(date) }).replace(/ /g, '\u00A0');
+    makeSpacesNonBreaking(t(`route.${field}`, { date: formatDate(date) }));
   const dates = [
     effectiveDate && formatPhrase('effectiveDate', effectiveDate),
     endDate && formatPhrase('endDate', endDate),

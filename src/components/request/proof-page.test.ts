@@ -35,6 +35,14 @@ test('enlarges a line of text to 15 points at most', () => {
   expect(computeLayout([region]).height * region.height).toBeCloseTo(15);
 });
 
+test('shows the letterhead above a block that stays legible with it', () => {
+  const letterheadTop = 0.07;
+  const { top, height } = computeLayout([
+    buildRegion({ y: 0.27, height: 0.02 }),
+  ]);
+  expect(top + letterheadTop * height).toBeGreaterThanOrEqual(0);
+});
+
 test("covers the frame when a region is in the page's corner", () => {
   expect(computeLayout([buildRegion({ x: 0, y: 0 })])).toMatchObject({
     left: 0,

@@ -17,6 +17,10 @@ interface Size {
 const FRAME_PADDING = 16;
 const MIN_LINE_HEIGHT = 7;
 const MAX_LINE_HEIGHT = 15;
+/** The smallest fraction of its size that the text may shrink to, to make room for the letterhead. */
+const MIN_LETTERHEAD_SCALE = 2 / 3;
+/** The usual top margin of a letter, as a fraction of the page. */
+const LETTERHEAD_TOP = 0.07;
 
 export function findProofPage(
   check: ProofCheck | undefined,
@@ -53,10 +57,15 @@ function computeOffset(
   return Math.min(0, Math.max(overflow, frameLength / 2 - center * pageLength));
 }
 
-function fitRegions(regions: ProofRegion[], aspectRatio: number, frame: Size) {
+function fitRegions(
+  regions: ProofRegion[],
+  aspectRatio: number,
+  frame: Size,
+  maxTop = 1,
+) {
   const left = Math.min(...regions.map(({ x }) => x));
   const right = Math.max(...regions.map(({ x, width }) => x + width));
-  const top = Math.min(...regions.map(({ y }) => y));
+  const top = Math.min(maxTop, ...regions.map(({ y }) => y));
   const bottom = Math.max(...regions.map(({ y, height }) => y + height));
   const lineFraction = Math.max(...regions.map(({ height }) => height));
   const height = Math.min(
@@ -68,7 +77,7 @@ function fitRegions(regions: ProofRegion[], aspectRatio: number, frame: Size) {
   // Spare height goes above the regions, where a letter names its issuer.
   const verticalCenter = bottom - (frame.height / 2 - FRAME_PADDING) / height;
   return {
-    isLegible: height * lineFraction >= MIN_LINE_HEIGHT,
+    lineHeight: height * lineFraction,
     layout: {
       left: computeOffset(frame.width, width, (left + right) / 2),
       top: computeOffset(frame.height, height, verticalCenter),
@@ -80,15 +89,28 @@ function fitRegions(regions: ProofRegion[], aspectRatio: number, frame: Size) {
 
 /**
  * Returns the position and size of the page image, in points from the corner of `frame`, that shows
- * every region. If the name is too far from the address for both to be legible, it shows the address.
+ * every region, and the letterhead if it fits.
+ * If the name is too far from the address for both to be legible, it shows the address.
  */
 export function computePageLayout(
   { regions, aspectRatio }: ProofPage,
   frame: Size,
 ) {
-  const { layout, isLegible } = fitRegions(regions, aspectRatio, frame);
+  const { layout, lineHeight } = fitRegions(regions, aspectRatio, frame);
+  const withLetterhead = fitRegions(
+    regions,
+    aspectRatio,
+    frame,
+    LETTERHEAD_TOP,
+  );
+  if (
+    withLetterhead.lineHeight >=
+    Math.max(MIN_LINE_HEIGHT, lineHeight * MIN_LETTERHEAD_SCALE)
+  ) {
+    return withLetterhead.layout;
+  }
   const addressRegions = regions.filter(({ subject }) => subject !== 'name');
-  return isLegible || addressRegions.length === 0
+  return lineHeight >= MIN_LINE_HEIGHT || addressRegions.length === 0
     ? layout
     : fitRegions(addressRegions, aspectRatio, frame).layout;
 }

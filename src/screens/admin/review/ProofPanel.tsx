@@ -19,6 +19,7 @@ import {
 } from '../../../components';
 import {
   findProofPage,
+  formatDifference,
   ProofExcerpt,
   ProofFindings,
   useExcerptDescription,
@@ -86,7 +87,7 @@ function listFindings(check: ProofCheck, t: TFunction<'proof'>) {
       : 'addressMissing';
     addWarning(t(`review.${key}`));
   }
-  for (const { typed, read } of check.differences) {
+  for (const { typed, read } of check.differences.map(formatDifference)) {
     addWarning(
       t(typed ? 'review.difference' : 'review.omission', { typed, read }),
     );

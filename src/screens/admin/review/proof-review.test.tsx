@@ -42,6 +42,19 @@ test('opens the proof on the document and page with the best evidence', async ()
   expect(await screen.findAllByTestId('proof-outline')).toHaveLength(2);
 });
 
+test('keeps each postal code of a difference on one line', async () => {
+  await renderProof({
+    addressMatch: 'differs',
+    differences: [{ field: 'postalCode', typed: 'BS6 5QT', read: 'BS6 5QA' }],
+  });
+
+  expect(
+    screen.getByText('Typed BS6\u00A05QT, the document says BS6\u00A05QA', {
+      normalizer: text => text,
+    }),
+  ).toBeVisible();
+});
+
 test('labels the results as read by software', async () => {
   await renderProof(flatDifference);
 

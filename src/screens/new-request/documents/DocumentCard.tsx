@@ -18,6 +18,7 @@ import {
 } from '../../../components';
 import {
   findProofPage,
+  formatDifference,
   ProofExcerpt,
   ProofFindings,
 } from '../../../components/request';
@@ -146,7 +147,8 @@ function DifferenceQuestion({
   const { t } = useTranslation('proof');
   const { colors } = useTheme();
   const { navigation } = useStepNavigation();
-  const [{ field, typed, read }] = differences;
+  const [{ field }] = differences;
+  const { typed, read } = formatDifference(differences[0]);
   const title =
     differences.length > 1
       ? t('question.severalTitle')

@@ -9,6 +9,7 @@ import type { DraftDocument } from '../../../redux/draft/draft';
 import { useAppSelector } from '../../../redux/hooks';
 import { isConnectionError } from '../../../services/api/api-error';
 import { spacing } from '../../../themes';
+import { makeSpacesNonBreaking } from '../../../utils/text';
 
 /** Subscribes to the upload by itself, so that progress re-renders nothing else. `useUploadError` covers a failure. */
 export function UploadStatus({ document }: { document: DraftDocument }) {
@@ -37,7 +38,7 @@ export function UploadStatus({ document }: { document: DraftDocument }) {
   return document.uploaded ? (
     <IconText icon={CircleCheck} variant="caption" color="success">
       {t('documents.uploaded', {
-        size: formatFileSize(document.sizeBytes).replace(' ', '\u00A0'),
+        size: makeSpacesNonBreaking(formatFileSize(document.sizeBytes)),
       })}
     </IconText>
   ) : (

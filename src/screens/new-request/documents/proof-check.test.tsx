@@ -16,6 +16,7 @@ import {
 import type { Draft } from '../../../redux/draft/draft';
 import { createMember } from '../../../redux/draft/household';
 import { applyEvents } from '../../../redux/live-updates';
+import { draftReplaced } from '../../../redux/draft/draft-slice';
 import type { AppStore } from '../../../redux/store';
 import type { ProofCheck } from '../../../types/api';
 
@@ -57,6 +58,19 @@ test('replaces the pending line with the result on document_changed', async () =
 
   expect(await screen.findByText(matchText)).toBeVisible();
   expect(api.listCalls(checkRoute)).toHaveLength(2);
+});
+
+test('shows the pending line before the first response', async () => {
+  api.setResponse(checkRoute, () => new Promise(() => {}));
+  const { store } = await renderStep({ documents: [] });
+
+  await act(async () =>
+    store.dispatch(
+      draftReplaced(buildDraft({ step: 'Documents', documents: [document] })),
+    ),
+  );
+
+  expect(await screen.findByText(pendingText)).toBeVisible();
 });
 
 test('checks again after an event that arrives during a check', async () => {

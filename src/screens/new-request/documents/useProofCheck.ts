@@ -3,7 +3,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import type { ProofFinding } from '../../../components/request';
+import {
+  formatDifference,
+  type ProofFinding,
+} from '../../../components/request';
 import { useIsOnline } from '../../../hooks';
 import { useGetProofCheckQuery } from '../../../redux/api';
 import type { DraftDocument } from '../../../redux/draft/draft';
@@ -29,10 +32,7 @@ const selectComparedValues = createSelector(
   }),
 );
 
-/**
- * Compares one document with the draft. `check` is undefined until there is a result for the current
- * values, and also while a pending result cannot be refetched.
- */
+/** Compares one document with the draft. `check` is undefined until there is a result for the current values. */
 export function useProofCheck({ uploaded, confirmedAddress }: DraftDocument) {
   const { t } = useTranslation('proof');
   const isFocused = useIsFocused();
@@ -42,11 +42,17 @@ export function useProofCheck({ uploaded, confirmedAddress }: DraftDocument) {
     selectComparedValues,
     (previous, next) => !isFocused || previous === next,
   );
-  const { currentData, isError } = useGetProofCheckQuery(
+  const { currentData, isError, isFetching } = useGetProofCheckQuery(
     uploaded ? { ...values, documentIds: [uploaded.id] } : skipToken,
   );
-  const isStalled = currentData?.status === 'pending' && (isError || !isOnline);
-  const check = isStalled ? undefined : currentData;
+  const check = currentData?.status === 'ready' ? currentData : undefined;
+  // Offline or after an error, no result follows a pending response.
+  const isPending =
+    !check && isOnline && !isError && (isFetching || currentData !== undefined);
+  const pendingFinding: ProofFinding = {
+    tone: 'neutral',
+    text: t('result.pending'),
+  };
   const isConfirmed =
     confirmedAddress !== undefined &&
     isSameAddress(confirmedAddress, values.newAddress);
@@ -55,7 +61,9 @@ export function useProofCheck({ uploaded, confirmedAddress }: DraftDocument) {
 
   return {
     check,
-    findings: listRequesterFindings(check, isConfirmed, t),
+    findings: isPending
+      ? [pendingFinding]
+      : listRequesterFindings(check, isConfirmed, t),
     openDifferences:
       check && !isExtension && !isConfirmed ? check.differences : [],
   };
@@ -68,6 +76,7 @@ export function describeDifferences(
   t: Translate,
 ): string {
   return differences
+    .map(formatDifference)
     .map(({ typed, read }) =>
       t(typed ? 'question.difference' : 'question.omission', { typed, read }),
     )
@@ -83,10 +92,7 @@ function listRequesterFindings(
   if (!check) {
     return [];
   }
-  const { status, nameMatch, addressMatch, householdName: name } = check;
-  if (status === 'pending') {
-    return [{ tone: 'neutral', text: t('result.pending') }];
-  }
+  const { nameMatch, addressMatch, householdName: name } = check;
   if (nameMatch === 'found' && addressMatch === 'found') {
     const text = name
       ? t('result.memberAndAddress', { name })

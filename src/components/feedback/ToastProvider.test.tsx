@@ -1,4 +1,9 @@
-import { act, renderHookAsync, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  renderHookAsync,
+  screen,
+} from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createProviders } from '../../../test/render';
 import { TOAST_DURATION_MS, useToast } from './ToastProvider';
@@ -29,6 +34,15 @@ test('removes the toast after its duration', async () => {
   showToast('Saved');
 
   act(() => jest.advanceTimersByTime(TOAST_DURATION_MS));
+
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
+});
+
+test('removes the toast on a tap', async () => {
+  const showToast = await renderToastHook();
+  showToast('Saved');
+
+  fireEvent.press(screen.getByTestId('dismiss-area', { hidden: true }));
 
   expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {
@@ -12,17 +13,24 @@ import { Animated, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement, useEntranceStyle, useServices } from '../../hooks';
 import { radii, spacing, themes, useTheme, type Tone } from '../../themes';
+import { DismissArea } from '../buttons/DismissArea';
 import { Typography } from '../typography/Typography';
 
-/** Clears both the tab bar's raised button and a screen's footer. */
-const BOTTOM_OFFSET = 100;
+/** In points above the bottom inset. It clears the tab bar's raised button. */
+const MIN_BOTTOM_OFFSET = 100;
 
-interface ToastProps {
+interface ToastContent {
   message: string;
   tone: Tone;
 }
 
-function Toast({ message, tone }: ToastProps) {
+interface ToastProps extends ToastContent {
+  /** Of the focused screen's footer, including the bottom inset. */
+  footerHeight: number;
+  onDismiss: () => void;
+}
+
+function Toast({ message, tone, footerHeight, onDismiss }: ToastProps) {
   const inverseTheme = themes[useTheme().scheme === 'dark' ? 'light' : 'dark'];
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(spacing.lg);
@@ -35,7 +43,10 @@ function Toast({ message, tone }: ToastProps) {
       style={[
         styles.toast,
         {
-          bottom: insets.bottom + BOTTOM_OFFSET,
+          bottom: Math.max(
+            insets.bottom + MIN_BOTTOM_OFFSET,
+            footerHeight + spacing.md,
+          ),
           backgroundColor: inverseTheme.colors.surface,
         },
         entranceStyle,
@@ -49,6 +60,7 @@ function Toast({ message, tone }: ToastProps) {
       >
         {message}
       </Typography>
+      <DismissArea onDismiss={onDismiss} />
     </Animated.View>
   );
 }
@@ -58,10 +70,12 @@ export const TOAST_DURATION_MS = 5000;
 type ShowToast = (message: string, tone?: Tone) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const FooterHeightContext = createContext<(height: number) => void>(() => {});
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const { haptics } = useServices();
-  const [toast, setToast] = useState<ToastProps>();
+  const [toast, setToast] = useState<ToastContent>();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const showToast = useCallback<ShowToast>(
     (message, tone = 'success') => {
@@ -83,8 +97,17 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      <FooterHeightContext value={setFooterHeight}>
+        {children}
+      </FooterHeightContext>
+      {toast && (
+        <Toast
+          key={toast.message}
+          {...toast}
+          footerHeight={footerHeight}
+          onDismiss={() => setToast(undefined)}
+        />
+      )}
     </ToastContext>
   );
 }
@@ -98,6 +121,20 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
+/** Keeps toasts above a footer of `height` points while its screen is focused. */
+export function useToastInset(height: number): void {
+  const setFooterHeight = useContext(FooterHeightContext);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    setFooterHeight(height);
+    return () => setFooterHeight(0);
+  }, [height, isFocused, setFooterHeight]);
+}
+
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
@@ -109,6 +146,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
     borderRadius: radii.card,
-    pointerEvents: 'none',
   },
 });

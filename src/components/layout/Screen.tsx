@@ -1,5 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   StyleSheet,
   View,
@@ -10,6 +15,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../themes';
+import { useToastInset } from '../feedback/ToastProvider';
 import { FormScrollView } from './FormScrollView';
 import { InputLockContext } from './input-lock';
 import { KeyboardSafeView } from './KeyboardSafeView';
@@ -32,6 +38,28 @@ interface ScreenProps extends PropsWithChildren {
 function RemovalBlocker() {
   usePreventRemove(true, () => {});
   return null;
+}
+
+function Footer({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastInset(height);
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[
+        styles.footer,
+        {
+          borderTopColor: colors.border,
+          paddingBottom: insets.bottom + spacing.sm,
+        },
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 export function Screen({
@@ -72,19 +100,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? (
-          <View
-            style={[
-              styles.footer,
-              {
-                borderTopColor: colors.border,
-                paddingBottom: insets.bottom + spacing.sm,
-              },
-            ]}
-          >
-            {footer}
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </InputLockContext>
     </KeyboardSafeView>
   );

@@ -1,15 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServerCall, type CallResult } from '../../hooks';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { radii, spacing, useTheme, type Tone } from '../../themes';
 import { IconDisc } from '../badges/IconDisc';
 import { Button } from '../buttons/Button';
-import { SubmitButton } from '../buttons/SubmitButton';
 import { useToast } from '../feedback/ToastProvider';
-import { FormScrollView } from '../layout/FormScrollView';
+import { FieldMessage } from '../inputs/FieldMessage';
 import { Typography } from '../typography/Typography';
 import { Overlay } from './Overlay';
 
@@ -40,7 +40,7 @@ interface ConfirmDialogProps<Data> extends PropsWithChildren {
 
 /**
  * Every dialog of the app. It owns the confirmed call's progress and error, and
- * closes on success. `children` go between the message and the buttons. Keep it
+ * closes on success. `children` scroll with the message, above the fixed buttons. Keep it
  * mounted while it is hidden, so that it can report a success that is learned late.
  */
 export function ConfirmDialog<Data>({
@@ -63,6 +63,8 @@ export function ConfirmDialog<Data>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCompactHeight = useIsCompactHeight();
+  const scrollRef = useRef<ScrollView>(null);
   const showToast = useToast();
   const { runCall, isRunning, errorText } = useServerCall<Data>({
     isApplied,
@@ -94,7 +96,7 @@ export function ConfirmDialog<Data>({
       isLocked={isRunning}
       onClose={onClose}
     >
-      <FormScrollView
+      <View
         style={[
           styles.dialog,
           {
@@ -103,43 +105,65 @@ export function ConfirmDialog<Data>({
             marginBottom: insets.bottom + spacing.md,
           },
         ]}
-        contentContainerStyle={styles.content}
       >
-        <View style={styles.heading}>
-          <IconDisc icon={icon} tone={tone} size={68} />
-          <Typography variant="heading" align="center" style={styles.title}>
-            {title}
-          </Typography>
-          {message ? (
-            <Typography color="secondary" align="center">
-              {message}
+        <ScrollView
+          ref={scrollRef}
+          // A hardware keyboard can then scroll content that has no control.
+          tabIndex={0}
+          onContentSizeChange={() => {
+            if (errorText) {
+              scrollRef.current?.scrollToEnd({ animated: false });
+            }
+          }}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.heading}>
+            {!isCompactHeight && <IconDisc icon={icon} tone={tone} size={68} />}
+            <Typography variant="heading" align="center" style={styles.title}>
+              {title}
             </Typography>
-          ) : null}
-        </View>
-        {children}
-        {confirmLabel !== undefined && (
-          <SubmitButton
-            call={{ isRunning, errorText }}
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            onPress={() => runCall(async () => onConfirm?.())}
+            {message ? (
+              <Typography color="secondary" align="center">
+                {message}
+              </Typography>
+            ) : null}
+          </View>
+          {children}
+          {confirmLabel !== undefined && <FieldMessage message={errorText} />}
+        </ScrollView>
+        <View
+          style={[
+            styles.buttons,
+            isCompactHeight && styles.compactButtons,
+            { borderColor: colors.border },
+          ]}
+        >
+          {confirmLabel !== undefined && (
+            <Button
+              loading={isRunning}
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => runCall(async () => onConfirm?.())}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={
+              cancelLabel ??
+              t(confirmLabel ? 'actions.cancel' : 'actions.close')
+            }
+            disabled={isRunning}
+            onPress={onClose}
           />
-        )}
-        <Button
-          variant="secondary"
-          label={
-            cancelLabel ?? t(confirmLabel ? 'actions.cancel' : 'actions.close')
-          }
-          disabled={isRunning}
-          onPress={onClose}
-        />
-      </FormScrollView>
+        </View>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
+    flexShrink: 1,
     alignSelf: 'center',
     width: '88%',
     maxWidth: 420,
@@ -148,7 +172,19 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
-  content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxl },
+  content: {
+    gap: spacing.md,
+    padding: spacing.xl,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.md,
+  },
+  buttons: { gap: spacing.md, padding: spacing.xl, paddingTop: 0 },
+  compactButtons: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+  },
   heading: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   title: { paddingTop: spacing.xs },
 });

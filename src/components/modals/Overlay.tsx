@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
-import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
+import { Animated, Modal, StyleSheet } from 'react-native';
 import { useEntranceStyle } from '../../hooks';
 import { useTheme } from '../../themes';
-import { detectDoubleTap } from '../buttons/double-tap';
+import { DismissArea } from '../buttons/DismissArea';
 import { InputLockContext } from '../layout/input-lock';
 import { KeyboardSafeView } from '../layout/KeyboardSafeView';
 
@@ -66,17 +66,7 @@ export function Overlay({
         ]}
       />
       <KeyboardSafeView hasBottomInset style={styles[position]}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={event => {
-            if (!detectDoubleTap(event)) {
-              requestClose();
-            }
-          }}
-          style={StyleSheet.absoluteFill}
-        />
+        <DismissArea onDismiss={requestClose} />
         <Animated.View
           onAccessibilityEscape={requestClose}
           style={[styles.panel, panelStyle]}

@@ -4,14 +4,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Badge,
+  Column,
   IconRow,
+  Row,
   RowGroup,
   Screen,
   Typography,
+  useWrappingStyle,
 } from '../../components';
 import { useSignedInUser } from '../../hooks';
 import type { TabScreenProps } from '../../navigation/types';
@@ -25,35 +28,33 @@ import { LanguageRow } from './LanguageRow';
 import { NotificationsRow } from './NotificationsRow';
 import { SignOutRow } from './SignOutRow';
 
+/** At a font scale of 1. A narrower name moves below the avatar. */
+const MIN_NAME_WIDTH = 180;
+
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation(['profile', 'devices']);
   const { fullName, email, role } = useSignedInUser();
   const tabBarInset = useTabBarInset();
+  const nameStyle = useWrappingStyle(MIN_NAME_WIDTH);
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
 
   return (
     <Screen contentStyle={{ paddingBottom: tabBarInset }}>
-      <View style={styles.identity}>
-        <Avatar name={fullName} size={80} />
-        <Typography
-          variant="heading"
-          align="center"
-          style={[styles.text, styles.spaced]}
-        >
-          {fullName}
-        </Typography>
-        <Typography color="secondary" align="center" style={styles.text}>
-          {email}
-        </Typography>
-        {role === 'admin' && (
-          <Badge
-            tone="info"
-            icon={ShieldCheck}
-            label={t('admin')}
-            style={styles.spaced}
-          />
-        )}
-      </View>
+      <Row wrap gap="lg" rowGap="sm" style={styles.identity}>
+        <Avatar name={fullName} size={64} />
+        <Column style={nameStyle}>
+          <Typography variant="heading">{fullName}</Typography>
+          <Typography color="secondary">{email}</Typography>
+          {role === 'admin' && (
+            <Badge
+              tone="info"
+              icon={ShieldCheck}
+              label={t('admin')}
+              style={styles.badge}
+            />
+          )}
+        </Column>
+      </Row>
       <RowGroup>
         <IconRow
           icon={UserRound}
@@ -95,7 +96,6 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
-  text: { alignSelf: 'stretch' },
-  spaced: { marginTop: spacing.sm },
+  identity: { paddingVertical: spacing.xs },
+  badge: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

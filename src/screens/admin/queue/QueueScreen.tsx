@@ -2,14 +2,11 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../../components';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { queueStatuses, type QueueStatus } from './QueueTabBar';
 import { QueueHeader } from './QueueHeader';
 import { QueueList } from './QueueList';
-
-/** Below this window height, divided by the font scale, a fixed header would leave too little room for rows. */
-const MIN_HEIGHT_FOR_FIXED_HEADER = 500;
 
 const Tab = createBottomTabNavigator<Record<QueueStatus, undefined>>();
 
@@ -23,8 +20,7 @@ function renderFixedHeader({ state, navigation }: BottomTabBarProps) {
 }
 
 export function QueueScreen() {
-  const { height, fontScale } = useWindowDimensions();
-  const isHeaderFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEADER;
+  const isHeaderFixed = !useIsCompactHeight();
 
   return (
     <Screen scrollable={false}>

@@ -1,0 +1,104 @@
+import type { Locator, Page } from '@playwright/test';
+import { captureScene, expect, test } from '../harness';
+import { AccountDriver } from '../harness/account-driver';
+import {
+  getButton,
+  getDialogButton,
+  getQueueRow,
+  startReview,
+  submitRequestAs,
+} from '../harness/review';
+
+const smallPhoneWithLargeText = { isSmallPhone: true, fontScale: 2 };
+
+async function expectAbove(upper: Locator, lower: Locator) {
+  await expect(async () => {
+    const { y, height } = (await upper.boundingBox())!;
+    expect(y + height).toBeLessThanOrEqual((await lower.boundingBox())!.y);
+  }).toPass({ timeout: 3000 });
+}
+
+/** The tab bar follows the screens, whose own button can have the same name. */
+const getRaisedButton = (page: Page) => getButton(page, 'New request').last();
+
+test('buttons of a long dialog', async ({ api, openApp }) => {
+  const app = await openApp(await api.createUser(), smallPhoneWithLargeText);
+
+  await new AccountDriver(app).openProfileRow('Delete account');
+
+  for (const name of ['Delete my account', 'Keep my account']) {
+    await expect(getDialogButton(app.page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await captureScene(app.page, 'dialog-small-large-text');
+});
+
+test('error of a long dialog', async ({ api, openApp }) => {
+  const app = await openApp(await api.createUser(), smallPhoneWithLargeText);
+  await new AccountDriver(app).openProfileRow('Delete account');
+  await app.setDeviceState({ isOnline: false });
+
+  await getDialogButton(app.page, 'Delete my account').click();
+
+  await expect(
+    app.page.getByRole('dialog').getByRole('alert'),
+  ).toBeInViewport();
+  await captureScene(app.page, 'dialog-error-small-large-text');
+});
+
+test('toast above a footer with two rows', async ({ api, openApp }) => {
+  await submitRequestAs(api, 'Maya Okafor');
+  const admin = await api.createAdmin();
+  const { page } = await openApp(admin, smallPhoneWithLargeText);
+  await startReview(page);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Release to the queue').click();
+  const toast = page.getByRole('status');
+  await expect(toast).toBeVisible();
+
+  await getQueueRow(page).press('Enter');
+
+  await expectAbove(toast, getButton(page, 'Reject'));
+  await captureScene(page, 'toast-small-large-text');
+});
+
+test('last Profile row without scrolling', async ({ api, openApp }) => {
+  const app = await openApp(await api.createAdmin());
+
+  await new AccountDriver(app).openProfileTab();
+
+  await expectAbove(
+    getButton(app.page, 'Delete account'),
+    getRaisedButton(app.page),
+  );
+  await captureScene(app.page, 'profile-admin');
+});
+
+test('last row of each tab after scrolling', async ({ api, openApp }) => {
+  const admin = await api.createAdmin();
+  const institutions = [];
+  for (const name of ['Alder Bank', 'City Water', 'Zenith Bank']) {
+    institutions.push(await api.createInstitution({ name }));
+  }
+  await submitRequestAs(api, 'Maya Okafor', { institutions });
+  await api.withdrawRequest(
+    admin,
+    await api.submitRequest(admin, { institutions }),
+  );
+  const { page } = await openApp(admin, smallPhoneWithLargeText);
+
+  for (const [tab, lastRowName] of Object.entries({
+    Queue: /^Maya Okafor/,
+    Institutions: /^Zenith Bank/,
+    Requests: /Withdrawn/,
+    Profile: /^Delete account/,
+  })) {
+    await page.getByRole('tab', { name: tab, exact: true }).click();
+    const lastRow = getButton(page, lastRowName);
+    await expect(lastRow).toBeAttached();
+    await page.mouse.move(160, 400);
+    await page.mouse.wheel(0, 10_000);
+
+    await expectAbove(lastRow, getRaisedButton(page));
+    await captureScene(page, `tab-end-${tab.toLowerCase()}`);
+  }
+});

@@ -67,6 +67,22 @@ interface SearchFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Memoized, because its field re-renders for each keystroke. */
+const ClearButton = memo(function ClearButtonContent({
+  onChangeText,
+}: Pick<SearchFieldProps, 'onChangeText'>) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={X}
+      size={18}
+      label={t('actions.clearSearch')}
+      color="secondary"
+      onPress={() => onChangeText('')}
+    />
+  );
+});
+
 export const SearchField = memo(function SearchFieldContent({
   label,
   value,
@@ -110,15 +126,7 @@ export const SearchField = memo(function SearchFieldContent({
         {...getThemedInputProps(theme)}
         style={[inputStyles.text, styles.input, { color: theme.colors.text }]}
       />
-      {value !== '' && (
-        <IconButton
-          icon={X}
-          size={18}
-          label={t('actions.clearSearch')}
-          color="secondary"
-          onPress={() => onChangeText('')}
-        />
-      )}
+      {value !== '' && <ClearButton onChangeText={onChangeText} />}
     </View>
   );
 });

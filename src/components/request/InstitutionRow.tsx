@@ -75,22 +75,30 @@ export function InstitutionRow({
   right,
 }: InstitutionRowProps) {
   const { fontScale } = useWindowDimensions();
+  const text = (
+    <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <Typography variant="medium">{name}</Typography>
+      {detail === undefined && <CategoryCaption category={category} />}
+      {typeof detail === 'string' && (
+        <Caption numberOfLines={detailLineLimit}>{detail}</Caption>
+      )}
+    </View>
+  );
+
   return (
     <View style={styles.row}>
       <IconDisc
         {...(category ? categoryAppearances[category] : unlistedAppearance)}
         size={ICON_SIZE}
       />
-      <View style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Typography variant="medium">{name}</Typography>
-          {detail === undefined && <CategoryCaption category={category} />}
-          {typeof detail === 'string' && (
-            <Caption numberOfLines={detailLineLimit}>{detail}</Caption>
-          )}
+      {badge ? (
+        <View style={styles.content}>
+          {text}
+          {badge}
         </View>
-        {badge}
-      </View>
+      ) : (
+        text
+      )}
       {right}
     </View>
   );

@@ -1,22 +1,15 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, SectionTitle } from '../../../components';
-import { useLastApprovedRequest, useRequestList } from '../../../hooks';
 import { languages } from '../../../i18n/languages';
-import { useGetRequestQuery } from '../../../redux/api';
 import {
   institutionsSelected,
-  selectLinkedRequest,
   selectUnlistedNames,
 } from '../../../redux/draft/draft-slice';
-import {
-  collectMoveCustomers,
-  type CustomersByInstitution,
-} from '../../../redux/draft/household';
+import type { CustomersByInstitution } from '../../../redux/draft/household';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { spacing, useReducedMotion } from '../../../themes';
 import type { Institution } from '../../../types/api';
@@ -37,6 +30,8 @@ interface InstitutionListProps {
   institutions: Institution[];
   selected: Institution[];
   unavailable: Institution[];
+  suggestedIds: string[];
+  earlierCustomers: CustomersByInstitution;
 }
 
 interface ScrollPosition {
@@ -54,14 +49,16 @@ function getRowKey(row: ListRow): string {
   return row.kind === 'section' ? row.section : row.kind;
 }
 
+/** Re-renders for each keystroke of the search, so its parent runs the queries. */
 export function InstitutionList({
   institutions,
   selected,
   unavailable,
+  suggestedIds,
+  earlierCustomers,
 }: InstitutionListProps) {
   const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
-  const { suggestedIds, earlierCustomers } = useEarlierInstitutions();
   const notifiedIds = useNotifiedIds();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const focusedPosition = useRef<ScrollPosition>(undefined);
@@ -132,11 +129,17 @@ export function InstitutionList({
           />
         );
       }
+      const isAvailable = row.section !== 'unavailable';
+      const isAlreadyNotified = notifiedIds.includes(row.institution.id);
+      const notifiedDetail = isAlreadyNotified
+        ? t('institutions.alreadyNotified')
+        : undefined;
       return (
         <InstitutionOption
           institution={row.institution}
-          isAvailable={row.section !== 'unavailable'}
-          isAlreadyNotified={notifiedIds.includes(row.institution.id)}
+          isAvailable={isAvailable}
+          isAlreadyNotified={isAlreadyNotified}
+          detail={isAvailable ? notifiedDetail : t('institutions.unavailable')}
           showsCategory={!isCategory(row.section)}
           onSelect={() => selectInstitutions([row.institution])}
           onReferenceFocusChange={viewOffset =>
@@ -183,32 +186,6 @@ export function InstitutionList({
       }
     />
   );
-}
-
-/** The institutions and customers of the move that the draft belongs to, or else of the last approved move. */
-function useEarlierInstitutions() {
-  const isLinked = useAppSelector(state => state.draft.moveLink !== null);
-  const linkedRequest = useAppSelector(selectLinkedRequest);
-  const lastRequest = useLastApprovedRequest();
-  const source = isLinked ? linkedRequest : lastRequest;
-  const { requests } = useRequestList();
-  useGetRequestQuery(source?.id ?? skipToken);
-  const notices = useAppSelector(
-    state =>
-      state.requestCache.details.find(({ id }) => id === source?.id)
-        ?.moveNotifications,
-  );
-
-  return useMemo(() => {
-    const earlierCustomers: CustomersByInstitution = source
-      ? collectMoveCustomers(source, requests ?? [], notices)
-      : {};
-    return {
-      // A linked draft suggests nothing, since the institutions of its move already have a notice.
-      suggestedIds: isLinked ? [] : Object.keys(earlierCustomers),
-      earlierCustomers,
-    };
-  }, [isLinked, notices, requests, source]);
 }
 
 /** Indexes each institution's name, its keywords, and the words for its category in every language. */

@@ -18,6 +18,8 @@ interface InstitutionOptionProps {
   institution: Institution;
   isAvailable: boolean;
   isAlreadyNotified: boolean;
+  /** Replaces the category's name. */
+  detail: string | undefined;
   /** False under a heading that names the category. */
   showsCategory: boolean;
   onSelect: () => void;
@@ -28,11 +30,11 @@ export function InstitutionOption({
   institution,
   isAvailable,
   isAlreadyNotified,
+  detail,
   showsCategory,
   onSelect,
   onReferenceFocusChange,
 }: InstitutionOptionProps) {
-  const { t } = useTranslation('newRequest');
   const dispatch = useAppDispatch();
   const isSelected = useAppSelector(({ draft }) =>
     draft.institutions.some(({ id }) => id === institution.id),
@@ -41,10 +43,6 @@ export function InstitutionOption({
     ({ draft }) => draft.institutions.length >= MAX_INSTITUTION_COUNT,
   );
   const isDisabled = isLimitReached && !isSelected;
-  const notifiedDetail = isAlreadyNotified
-    ? t('institutions.alreadyNotified')
-    : undefined;
-  const detail = isAvailable ? notifiedDetail : t('institutions.unavailable');
 
   return (
     <>

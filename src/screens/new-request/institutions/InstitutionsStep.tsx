@@ -20,6 +20,7 @@ import { useHousehold } from '../household/useHousehold';
 import { StepScreen } from '../StepScreen';
 import { useStepNavigation } from '../useStepNavigation';
 import { InstitutionList } from './InstitutionList';
+import { useEarlierInstitutions } from './useEarlierInstitutions';
 import { useSelectedInstitutions } from './useSelectedInstitutions';
 
 const SKELETON_NAME_WIDTHS = [150, 190, 120, 170, 140, 200];
@@ -33,6 +34,7 @@ export function InstitutionsStep() {
     unavailable,
     validationError: institutionError,
   } = useSelectedInstitutions();
+  const earlierInstitutions = useEarlierInstitutions();
   const { validationError: householdError } = useHousehold();
   const validationError = institutionError ?? householdError;
   const unlistedCount = useAppSelector(selectUnlistedNames).length;
@@ -102,6 +104,7 @@ export function InstitutionsStep() {
         institutions={institutions}
         selected={selected}
         unavailable={unavailable}
+        {...earlierInstitutions}
       />
     </StepScreen>
   );

@@ -22,6 +22,12 @@ export type ListRow =
   | { kind: 'unlistedOffer'; name: string }
   | { kind: 'unlistedSection' };
 
+/** A constant, so that a keystroke does not re-render it. It has no action that needs `institutions`. */
+const resultsSectionRow: ListRow = {
+  kind: 'section',
+  section: 'results',
+  institutions: [],
+};
 const unlistedSectionRow: ListRow = { kind: 'unlistedSection' };
 
 export function isCategory(section: Section): section is InstitutionCategory {
@@ -65,7 +71,11 @@ function createSection(
   const rows = institutions.map(institution =>
     getInstitutionRow(section, institution),
   );
-  return [{ kind: 'section', section, institutions }, ...rows];
+  const heading: ListRow =
+    section === 'results'
+      ? resultsSectionRow
+      : { kind: 'section', section, institutions };
+  return [heading, ...rows];
 }
 
 function groupByCategory(institutions: Institution[]): ListRow[] {

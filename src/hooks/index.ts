@@ -6,6 +6,7 @@ export * from './useDocumentFile';
 export * from './useErrorText';
 export * from './useForegroundCount';
 export * from './useImageSize';
+export * from './useIsCompactHeight';
 export * from './useIsOnline';
 export * from './useLiveUpdates';
 export * from './useNextPageLoader';

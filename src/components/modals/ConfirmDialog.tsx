@@ -3,8 +3,11 @@ import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServerCall, type CallResult } from '../../hooks';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import {
+  useIsCompactHeight,
+  useServerCall,
+  type CallResult,
+} from '../../hooks';
 import { radii, spacing, useTheme, type Tone } from '../../themes';
 import { IconDisc } from '../badges/IconDisc';
 import { Button } from '../buttons/Button';

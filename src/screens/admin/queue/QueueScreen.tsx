@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { Screen } from '../../../components';
-import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../../hooks';
 import { queueStatuses, type QueueStatus } from './QueueTabBar';
 import { QueueHeader } from './QueueHeader';
 import { QueueList } from './QueueList';

@@ -89,7 +89,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (auth.Principa
 		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the session token is invalid or expired")
 	}
 	now := s.Now()
-	caller, err := s.Database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: sessionID, Now: now})
+	caller, err := s.Database.GetSessionCaller(ctx, sessionID, now)
 	if postgres.IsNotFound(err) {
 		return auth.Principal{}, apperror.New(apperror.Unauthenticated, "the session has ended")
 	}

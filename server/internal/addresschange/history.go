@@ -41,7 +41,7 @@ func (s *Service) FindLastApprovedRequest(ctx context.Context, principal auth.Pr
 
 // GetRequestDetail returns a submitted request to its owner or to an admin, whose read it adds to the access log.
 func (s *Service) GetRequestDetail(ctx context.Context, principal auth.Principal, requestID uuid.UUID) (postgres.RequestDetail, error) {
-	detail, err := s.Database.GetRequestDetail(ctx, requestID, principal.IsAdmin)
+	detail, err := s.Database.GetRequestDetail(ctx, requestID)
 	if postgres.IsNotFound(err) {
 		return postgres.RequestDetail{}, s.createUnsubmittedError(ctx, principal, requestID)
 	}
@@ -52,6 +52,10 @@ func (s *Service) GetRequestDetail(ctx context.Context, principal auth.Principal
 		if err := principal.RequireOwner(detail.Request.UserID); err != nil {
 			return postgres.RequestDetail{}, err
 		}
+		return detail, nil
+	}
+	if err := s.Database.AddAdminRows(ctx, &detail); err != nil {
+		return postgres.RequestDetail{}, fmt.Errorf("read the deliveries and fraud reports of request %s: %w", requestID, err)
 	}
 	if principal.UserID == detail.Request.UserID {
 		detail.HideFraudReports()

@@ -28,8 +28,10 @@ const defaultPoolSize = 20
 // Database runs queries on a connection pool.
 type Database struct {
 	*db.Queries
-	Pool        *pgxpool.Pool
-	jobInserter *river.Client[pgx.Tx]
+	Pool          *pgxpool.Pool
+	jobInserter   *river.Client[pgx.Tx]
+	sessionLoader loader[SessionCaller]
+	detailLoader  loader[RequestDetail]
 }
 
 // Open connects to databaseURL and checks that the server answers.
@@ -55,7 +57,9 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 		pool.Close()
 		return nil, fmt.Errorf("create job client: %w", err)
 	}
-	return &Database{Queries: db.New(pool), Pool: pool, jobInserter: jobInserter}, nil
+	d := &Database{Queries: db.New(pool), Pool: pool, jobInserter: jobInserter}
+	d.sessionLoader.fetch, d.detailLoader.fetch = d.fetchSessionCallers, d.fetchRequestDetails
+	return d, nil
 }
 
 // registerTypes makes timestamps independent of the process's time zone, passes UUIDs in binary form, and decodes

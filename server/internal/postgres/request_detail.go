@@ -1,6 +1,7 @@
 package postgres
 
 import (
+	"cmp"
 	"context"
 	"slices"
 
@@ -20,104 +21,129 @@ type RequestDetail struct {
 	UnlistedNotices []db.UnlistedNoticeState
 	AuditEvents     []db.AuditEvent
 	EarlierVersions []db.RequestVersion
-	// Deliveries and FraudReports are empty unless GetRequestDetail is called with includeAdminRows.
+	// Deliveries and FraudReports are empty until AddAdminRows sets them.
 	Deliveries   []db.Delivery
 	FraudReports []db.FraudReportItem
 }
 
-// GetRequestDetail runs its generated queries in one round trip. The request is read first,
-// so the other rows are never older than its status.
-func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID, includeAdminRows bool) (RequestDetail, error) {
-	var detail RequestDetail
-	var requests []db.SubmittedRequest
-	batch := &pgx.Batch{}
-	addListQuery(batch, db.GetSubmittedRequest, requestID, &requests)
-	addListQuery(batch, db.ListRequestInstitutions, requestID, &detail.Institutions)
-	addListQuery(batch, db.ListCurrentDocuments, requestID, &detail.Documents)
-	addListQuery(batch, db.ListMoveNotices, requestID, &detail.MoveNotices)
-	addListQuery(batch, db.ListMoveUnlistedNotices, requestID, &detail.UnlistedNotices)
-	addListQuery(batch, db.ListAuditEvents, requestID, &detail.AuditEvents)
-	addListQuery(batch, db.ListEarlierVersions, requestID, &detail.EarlierVersions)
-	if includeAdminRows {
-		addListQuery(batch, db.ListRequestDeliveries, requestID, &detail.Deliveries)
-		addListQuery(batch, db.ListMoveFraudReports, requestID, &detail.FraudReports)
+// GetRequestDetail returns pgx.ErrNoRows unless the request is submitted.
+func (d *Database) GetRequestDetail(ctx context.Context, requestID uuid.UUID) (RequestDetail, error) {
+	return d.detailLoader.load(ctx, requestID)
+}
+
+// AddAdminRows sets detail's Deliveries and FraudReports.
+func (d *Database) AddAdminRows(ctx context.Context, detail *RequestDetail) (err error) {
+	if detail.Deliveries, err = d.ListRequestDeliveries(ctx, detail.Request.ID); err != nil {
+		return err
 	}
-	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
-		return RequestDetail{}, err
-	}
-	if len(requests) == 0 {
-		return RequestDetail{}, pgx.ErrNoRows
-	}
-	detail.Request = requests[0]
-	return detail, nil
+	detail.FraudReports, err = d.ListMoveFraudReports(ctx, detail.Request.ID)
+	return err
 }
 
 // HideFraudReports also removes the reminder deliveries: a reported notice has none, which would reveal the report.
 func (d *RequestDetail) HideFraudReports() {
 	d.FraudReports = nil
-	d.Deliveries = filterRows(d.Deliveries, func(row db.Delivery) bool { return row.Kind != db.DeliveryKindReminder })
+	d.Deliveries = slices.DeleteFunc(d.Deliveries, func(row db.Delivery) bool { return row.Kind == db.DeliveryKindReminder })
 }
 
 // ListUserRequestDetails is GetRequestDetail for each of a user's submitted requests, newest first.
-// It takes one round trip, however many requests there are.
 func (d *Database) ListUserRequestDetails(ctx context.Context, userID uuid.UUID) ([]RequestDetail, error) {
-	var userRows RequestDetail
-	var requests []db.SubmittedRequest
+	requestIDs, err := d.ListUserRequestIDs(ctx, userID)
+	if err != nil {
+		return nil, err
+	}
+	detailByID, err := d.fetchRequestDetails(ctx, requestIDs)
+	details := make([]RequestDetail, len(requestIDs))
+	for index, requestID := range requestIDs {
+		details[index] = detailByID[requestID]
+	}
+	return details, err
+}
+
+// moveNotice is a row of db.ListDetailNotices.
+type moveNotice struct {
+	db.NoticeState
+	MoveID uuid.UUID
+}
+
+// fetchRequestDetails takes two round trips, however many requests there are. The requests are read first, so the
+// other rows are never older than their status.
+func (d *Database) fetchRequestDetails(ctx context.Context, requestIDs []uuid.UUID) (map[uuid.UUID]RequestDetail, error) {
 	batch := &pgx.Batch{}
-	addListQuery(batch, db.ExportRequests, userID, &requests)
-	addListQuery(batch, db.ExportInstitutions, userID, &userRows.Institutions)
-	addListQuery(batch, db.ListUserDocuments, userID, &userRows.Documents)
-	addListQuery(batch, db.ExportNotices, userID, &userRows.MoveNotices)
-	addListQuery(batch, db.ExportUnlistedNotices, userID, &userRows.UnlistedNotices)
-	addListQuery(batch, db.ExportAuditEvents, userID, &userRows.AuditEvents)
-	addListQuery(batch, db.ExportEarlierVersions, userID, &userRows.EarlierVersions)
+	requestsByID := queueGroupedQuery(batch, db.ListDetailRequests, requestIDs, func(row db.SubmittedRequest) uuid.UUID { return row.ID })
+	versionsByRequest := queueGroupedQuery(batch, db.ListDetailEarlierVersions, requestIDs, func(row db.RequestVersion) uuid.UUID { return row.RequestID })
+	eventsByRequest := queueGroupedQuery(batch, db.ListDetailAuditEvents, requestIDs, func(row db.AuditEvent) uuid.UUID { return row.RequestID })
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, err
 	}
-	moveByRequest := map[uuid.UUID]uuid.UUID{}
+
+	requests := selectRows(requestsByID, requestIDs)
+	var moveIDs, documentIDs, institutionIDs []uuid.UUID
 	for _, request := range requests {
-		moveByRequest[request.ID] = request.MoveID
+		moveIDs = append(moveIDs, request.MoveID)
+		documentIDs = append(documentIDs, request.Content.DocumentIDs...)
+		institutionIDs = append(institutionIDs, listInstitutionIDs(request, versionsByRequest[request.ID])...)
 	}
-	details := make([]RequestDetail, len(requests))
-	for index, request := range requests {
-		details[index] = selectRequestRows(request, userRows, moveByRequest)
+	batch = &pgx.Batch{}
+	institutionsByID := queueGroupedQuery(batch, db.ListDetailInstitutions, institutionIDs, func(row db.Institution) uuid.UUID { return row.ID })
+	documentsByID := queueGroupedQuery(batch, db.ListDetailDocuments, documentIDs, func(row db.Document) uuid.UUID { return row.ID })
+	noticesByMove := queueGroupedQuery(batch, db.ListDetailNotices, moveIDs, func(row moveNotice) uuid.UUID { return row.MoveID })
+	unlistedByMove := queueGroupedQuery(batch, db.ListDetailUnlistedNotices, moveIDs, func(row db.UnlistedNoticeState) uuid.UUID { return row.MoveID })
+	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, err
 	}
-	return details, nil
+
+	detailByID := make(map[uuid.UUID]RequestDetail, len(requests))
+	for _, request := range requests {
+		detail := RequestDetail{
+			Request:         request,
+			Institutions:    selectRows(institutionsByID, listInstitutionIDs(request, versionsByRequest[request.ID])),
+			Documents:       selectRows(documentsByID, request.Content.DocumentIDs),
+			UnlistedNotices: unlistedByMove[request.MoveID],
+			AuditEvents:     eventsByRequest[request.ID],
+			EarlierVersions: versionsByRequest[request.ID],
+		}
+		slices.SortFunc(detail.Institutions, func(a, b db.Institution) int { return cmp.Compare(a.NameKey, b.NameKey) })
+		for _, row := range noticesByMove[request.MoveID] {
+			detail.MoveNotices = append(detail.MoveNotices, row.NoticeState)
+		}
+		detailByID[request.ID] = detail
+	}
+	return detailByID, nil
 }
 
-// selectRequestRows returns request with those of userRows that refer to it.
-func selectRequestRows(request db.SubmittedRequest, userRows RequestDetail, moveByRequest map[uuid.UUID]uuid.UUID) RequestDetail {
-	detail := RequestDetail{
-		Request:         request,
-		MoveNotices:     filterRows(userRows.MoveNotices, func(row db.NoticeState) bool { return moveByRequest[row.RequestID] == request.MoveID }),
-		UnlistedNotices: filterRows(userRows.UnlistedNotices, func(row db.UnlistedNoticeState) bool { return row.MoveID == request.MoveID }),
-		AuditEvents:     filterRows(userRows.AuditEvents, func(row db.AuditEvent) bool { return row.RequestID == request.ID }),
-		EarlierVersions: filterRows(userRows.EarlierVersions, func(row db.RequestVersion) bool { return row.RequestID == request.ID }),
-	}
-	for _, documentID := range request.Content.DocumentIDs {
-		detail.Documents = append(detail.Documents, filterRows(userRows.Documents, func(row db.Document) bool { return row.ID == documentID })...)
-	}
-	institutionIDs := slices.Clone(request.Content.InstitutionIDs)
-	for _, version := range detail.EarlierVersions {
-		institutionIDs = append(institutionIDs, version.InstitutionIDs...)
-	}
-	detail.Institutions = filterRows(userRows.Institutions, func(row db.Institution) bool { return slices.Contains(institutionIDs, row.ID) })
-	return detail
-}
-
-func filterRows[Row any](rows []Row, isMatch func(Row) bool) []Row {
-	var matches []Row
-	for _, row := range rows {
-		if isMatch(row) {
-			matches = append(matches, row)
+// listInstitutionIDs returns the institutions of all versions, each once.
+func listInstitutionIDs(request db.SubmittedRequest, earlierVersions []db.RequestVersion) []uuid.UUID {
+	ids := slices.Clone(request.Content.InstitutionIDs)
+	for _, version := range earlierVersions {
+		for _, id := range version.InstitutionIDs {
+			if !slices.Contains(ids, id) {
+				ids = append(ids, id)
+			}
 		}
 	}
-	return matches
+	return ids
 }
 
-func addListQuery[Row any](batch *pgx.Batch, query string, id uuid.UUID, result *[]Row) {
-	batch.Queue(query, id).Query(func(rows pgx.Rows) (err error) {
-		*result, err = pgx.CollectRows(rows, pgx.RowToStructByPos[Row])
+// selectRows returns the rows of each key, in the order of keys.
+func selectRows[Row any](rowsByKey map[uuid.UUID][]Row, keys []uuid.UUID) []Row {
+	var rows []Row
+	for _, key := range keys {
+		rows = append(rows, rowsByKey[key]...)
+	}
+	return rows
+}
+
+// queueGroupedQuery adds query to batch, with ids as its argument. The returned map has the rows once batch is closed.
+func queueGroupedQuery[Row any](batch *pgx.Batch, query string, ids []uuid.UUID, getKey func(Row) uuid.UUID) map[uuid.UUID][]Row {
+	rowsByKey := map[uuid.UUID][]Row{}
+	batch.Queue(query, ids).Query(func(rows pgx.Rows) error {
+		result, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Row])
+		for _, row := range result {
+			key := getKey(row)
+			rowsByKey[key] = append(rowsByKey[key], row)
+		}
 		return err
 	})
+	return rowsByKey
 }

@@ -90,7 +90,7 @@ func (h *Hub) CheckExpiry(ctx context.Context, subscription *Subscription) error
 	if isStale := subscription.isExpiryStale.Swap(false); !isStale && now.Before(subscription.expiresAt) {
 		return nil
 	}
-	session, err := h.database.GetSessionCaller(ctx, db.GetSessionCallerParams{ID: subscription.principal.SessionID, Now: now})
+	session, err := h.database.GetSessionCaller(ctx, subscription.principal.SessionID, now)
 	if postgres.IsNotFound(err) {
 		return ErrSessionEnded
 	}

@@ -28,17 +28,5 @@ SELECT documents.* FROM documents, (
 WHERE documents.request_id = $1 AND documents.id = ANY (current_version.document_ids)
 ORDER BY array_position(current_version.document_ids, documents.id);
 
--- name: ListMoveNotices :many
--- A join, because IN (...) builds a hash table on each call, and = ANY (ARRAY(...)) scans every institution.
-SELECT notice_states.* FROM notice_states
-JOIN requests linked ON linked.id = notice_states.request_id
-WHERE linked.move_id = (SELECT requests.move_id FROM requests WHERE requests.id = $1)
-ORDER BY sequence, approved_at;
-
 -- name: GetRequestVersion :one
 SELECT * FROM request_versions WHERE request_id = $1 AND version = $2;
-
--- name: ListEarlierVersions :many
-SELECT * FROM request_versions
-WHERE request_id = $1 AND request_versions.version < (SELECT requests.version FROM requests WHERE id = $1)
-ORDER BY request_versions.version;

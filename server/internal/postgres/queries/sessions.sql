@@ -1,5 +1,5 @@
--- name: GetSessionCaller :one
-SELECT user_id, role, last_used_at, ends_at FROM session_states WHERE id = @id AND ends_at > @now;
+-- name: ListSessionCallers :many
+SELECT id, user_id, role, last_used_at, ends_at FROM session_states WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: GetSessionOwner :one
 SELECT user_id FROM sessions WHERE id = $1;

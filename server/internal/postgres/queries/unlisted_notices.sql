@@ -23,14 +23,6 @@ SELECT * FROM unlisted_notice_states WHERE id = $1;
 -- name: FindUnlistedNoticeByToken :one
 SELECT * FROM unlisted_notice_states WHERE token_hash = $1;
 
--- name: ListMoveUnlistedNotices :many
-SELECT * FROM unlisted_notice_states
-WHERE move_id = (SELECT requests.move_id FROM requests WHERE requests.id = $1) AND institution_name <> ''
-ORDER BY lower(institution_name), id;
-
--- name: ExportUnlistedNotices :many
-SELECT * FROM unlisted_notice_states WHERE user_id = $1 ORDER BY lower(institution_name), id;
-
 -- name: IssueUnlistedLink :exec
 UPDATE unlisted_notices
 SET token_hash = @token_hash, token_expires_at = @token_expires_at::timestamptz, shared_at = @now::timestamptz

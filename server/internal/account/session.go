@@ -81,8 +81,8 @@ func (s *Service) SaveSession(ctx context.Context, params SessionParams) (Sessio
 	return Session{Token: token, User: user}, nil
 }
 
-// Authenticate verifies token and reads its session and the user's role, in one query.
-// So a sign-out, a deletion or a role change applies to the next call. It also records the session's use.
+// Authenticate verifies token and reads its session and the user's role from the database,
+// so a sign-out, a deletion or a role change applies to the next call. It also records the session's use.
 func (s *Service) Authenticate(ctx context.Context, token string) (auth.Principal, error) {
 	sessionID, err := s.parseSessionID(token)
 	if err != nil {

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,18 +20,16 @@ func (s *Service) QueueNotices(ctx context.Context, tx *postgres.Tx, request db.
 	if err != nil {
 		return err
 	}
-	institutions, err := tx.ListRequestInstitutions(ctx, request.ID)
+	institutions, err := tx.ListInstitutionsByID(ctx, request.Content.InstitutionIDs)
 	if err != nil {
 		return fmt.Errorf("list institutions: %w", err)
 	}
 	var outdated supersession
 	var notices []db.InsertNoticesParams
 	for _, institution := range institutions {
-		if slices.Contains(request.Content.InstitutionIDs, institution.ID) {
-			people := request.Content.ListPeople(institution.ID, request.RequesterName)
-			outdated.addPeople(histories[institution.ID], people)
-			notices = append(notices, createNotice(request, institution, people, histories[institution.ID].selectMove(request.MoveID), now))
-		}
+		people := request.Content.ListPeople(institution.ID, request.RequesterName)
+		outdated.addPeople(histories[institution.ID], people)
+		notices = append(notices, createNotice(request, institution, people, histories[institution.ID].selectMove(request.MoveID), now))
 	}
 	if err := saveSupersession(ctx, tx, outdated, now); err != nil {
 		return err

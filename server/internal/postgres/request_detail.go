@@ -85,8 +85,8 @@ func (d *Database) fetchRequestDetails(ctx context.Context, requestIDs []uuid.UU
 		institutionIDs = append(institutionIDs, listInstitutionIDs(request, versionsByRequest[request.ID])...)
 	}
 	batch = &pgx.Batch{}
-	institutionsByID := queueGroupedQuery(batch, db.ListDetailInstitutions, institutionIDs, func(row db.Institution) uuid.UUID { return row.ID })
-	documentsByID := queueGroupedQuery(batch, db.ListDetailDocuments, documentIDs, func(row db.Document) uuid.UUID { return row.ID })
+	institutionsByID := queueGroupedQuery(batch, db.ListInstitutionsByID, institutionIDs, func(row db.Institution) uuid.UUID { return row.ID })
+	documentsByID := queueGroupedQuery(batch, db.ListDocumentsByID, documentIDs, func(row db.Document) uuid.UUID { return row.ID })
 	noticesByMove := queueGroupedQuery(batch, db.ListDetailNotices, moveIDs, func(row moveNotice) uuid.UUID { return row.MoveID })
 	unlistedByMove := queueGroupedQuery(batch, db.ListDetailUnlistedNotices, moveIDs, func(row db.UnlistedNoticeState) uuid.UUID { return row.MoveID })
 	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {

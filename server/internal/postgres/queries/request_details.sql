@@ -2,6 +2,7 @@
 SELECT id FROM requests WHERE user_id = $1 AND status <> 'draft' ORDER BY submitted_at DESC, id DESC;
 
 -- name: ListDetailRequests :many
+-- In this and the following queries, the subquery hides the array's length from the planner, which would otherwise plan each call anew.
 SELECT * FROM submitted_requests WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: ListDetailEarlierVersions :many
@@ -13,10 +14,10 @@ ORDER BY request_versions.version;
 -- name: ListDetailAuditEvents :many
 SELECT * FROM audit_events WHERE request_id = ANY ((SELECT @request_ids::uuid[])::uuid[]) ORDER BY sequence;
 
--- name: ListDetailInstitutions :many
-SELECT * FROM institutions WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
+-- name: ListInstitutionsByID :many
+SELECT * FROM institutions WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]) ORDER BY name_key;
 
--- name: ListDetailDocuments :many
+-- name: ListDocumentsByID :many
 SELECT * FROM documents WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: ListDetailNotices :many

@@ -16,11 +16,6 @@ WHERE user_id = $1 AND status = 'approved' AND cancelled_at IS NULL
 ORDER BY submitted_at DESC, id DESC
 LIMIT 1;
 
--- name: ListRequestInstitutions :many
-SELECT * FROM institutions
-WHERE institutions.id = ANY (ARRAY(SELECT unnest(institution_ids) FROM request_versions WHERE request_id = $1))
-ORDER BY name_key;
-
 -- name: ListCurrentDocuments :many
 SELECT documents.* FROM documents, (
     SELECT document_ids FROM request_versions WHERE request_versions.request_id = $1 ORDER BY version DESC LIMIT 1

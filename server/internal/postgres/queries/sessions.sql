@@ -1,4 +1,5 @@
 -- name: ListSessionCallers :many
+-- The subquery hides the length of ids from the planner, which would otherwise plan each call anew.
 SELECT id, user_id, role, last_used_at, ends_at FROM session_states WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: GetSessionOwner :one

@@ -8,12 +8,6 @@ SELECT
         WHERE requests.user_id = @user_id AND requests.submitted_at > @since AND request_versions.submitted_at > @since
     )::bigint AS version_count;
 
--- name: ListInstitutionsByID :many
-SELECT * FROM institutions WHERE id = ANY (@ids::uuid[]);
-
--- name: ListDocumentsByID :many
-SELECT * FROM documents WHERE id = ANY (@ids::uuid[]);
-
 -- name: IsReferenceCodeTaken :one
 SELECT EXISTS (SELECT FROM requests WHERE reference_code = $1 AND status <> 'draft');
 

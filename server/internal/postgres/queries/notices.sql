@@ -1,14 +1,15 @@
 -- name: LockNoticeRequesters :exec
+-- In this and the next two queries, the subquery hides the length of ids from the planner, which would otherwise plan each call anew.
 SELECT users.id FROM users
 WHERE users.id IN (
-    SELECT user_id FROM notices JOIN requests ON requests.id = request_id WHERE notices.id = ANY (@ids::uuid[])
+    SELECT user_id FROM notices JOIN requests ON requests.id = request_id WHERE notices.id = ANY ((SELECT @ids::uuid[])::uuid[])
 )
 ORDER BY users.id
 FOR NO KEY UPDATE;
 
 -- name: LockNotices :exec
 -- A notice's lock also covers its deliveries.
-SELECT id FROM notices WHERE id = ANY (@ids::uuid[]) ORDER BY id FOR NO KEY UPDATE;
+SELECT id FROM notices WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]) ORDER BY id FOR NO KEY UPDATE;
 
 -- name: ListNoticeRecords :many
 SELECT sqlc.embed(notices), sqlc.embed(deliveries), requests.user_id, request_versions.document_ids,
@@ -19,7 +20,7 @@ JOIN deliveries ON deliveries.notice_id = notices.id AND deliveries.sequence = n
 JOIN requests ON requests.id = notices.request_id
 JOIN request_versions ON request_versions.request_id = requests.id AND request_versions.version = requests.version
 JOIN institutions ON institutions.id = notices.institution_id
-WHERE notices.id = ANY (@ids::uuid[])
+WHERE notices.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY notices.id;
 
 -- name: GetNoticeState :one

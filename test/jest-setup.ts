@@ -2,8 +2,26 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-// React records a stack trace for each element, and Jest raises this limit to 100.
-Error.stackTraceLimit = 10;
+type ModuleFunctions = Record<string, (...args: unknown[]) => unknown>;
+
+function disableStackTraces(moduleName: string, functionName: string) {
+  const functions = jest.requireActual<ModuleFunctions>(moduleName);
+  const actualFunction = functions[functionName];
+  functions[functionName] = (...args) => {
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
+    try {
+      return actualFunction(...args);
+    } finally {
+      Error.stackTraceLimit = stackTraceLimit;
+    }
+  };
+}
+
+// React captures a stack trace for each element, which is slow, and which Jest never prints.
+disableStackTraces('react', 'createElement');
+disableStackTraces('react/jsx-runtime', 'jsx');
+disableStackTraces('react/jsx-runtime', 'jsxs');
 
 // React reads this clock for each component, and the preset's mock function records every call.
 performance.now = Date.now;

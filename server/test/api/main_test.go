@@ -2,6 +2,7 @@
 package api_test
 
 import (
+	"runtime/debug"
 	"testing"
 
 	"readdress.app/server/internal/httpapi/oapi"
@@ -12,7 +13,11 @@ import (
 // parallelTestCount keeps this package within PostgreSQL's default of 100 connections, at 6 for each server.
 const parallelTestCount = 8
 
-func TestMain(m *testing.M) { testdatabase.RunTests(m, parallelTestCount) }
+func TestMain(m *testing.M) {
+	// With the default of 100 and this small heap, garbage collection takes a tenth of the CPU time.
+	debug.SetGCPercent(400)
+	testdatabase.RunTests(m, parallelTestCount)
+}
 
 // fixture is a running server with one requester, one admin and two institutions.
 type fixture struct {

@@ -6,6 +6,7 @@ import {
   formatAddressParts,
   getCountryName,
 } from '../utils/address-format';
+import { makeSpacesNonBreaking } from '../utils/text';
 import { useAddressFormats } from './useReferenceData';
 
 /** Prints addresses in their country's postal order, with the country's name in the app's language. */
@@ -21,7 +22,8 @@ export function useAddressText() {
   /** The first part has the street. Each is isolated, and joined by commas they are the address on one line. */
   function listAddressParts(address: Address, { includeCountry = false } = {}) {
     const { format, countryName } = getCountry(address);
-    const parts = formatAddressParts(address, format);
+    const postalCode = makeSpacesNonBreaking(address.postalCode);
+    const parts = formatAddressParts({ ...address, postalCode }, format);
     return includeCountry ? [...parts, countryName] : parts;
   }
 

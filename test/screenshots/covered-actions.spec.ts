@@ -5,6 +5,7 @@ import {
   getButton,
   getDialogButton,
   getQueueRow,
+  openInstitutionsTab,
   startReview,
   submitRequestAs,
 } from '../harness/review';
@@ -59,6 +60,21 @@ test('toast above a footer with two rows', async ({ api, openApp }) => {
 
   await expectAbove(toast, getButton(page, 'Reject'));
   await captureScene(page, 'toast-small-large-text');
+});
+
+test('toast below the button that ends a form', async ({ api, openApp }) => {
+  await api.createInstitution({ name: 'Harbour Bank' });
+  const { page } = await openApp(await api.createAdmin());
+  await openInstitutionsTab(page);
+  await getButton(page, /^Harbour Bank/).click();
+  await getButton(page, 'Deactivate').click();
+  await getDialogButton(page, 'Deactivate').click();
+  await expect(getButton(page, 'Reactivate')).toBeVisible();
+
+  await page.mouse.wheel(0, 10_000);
+
+  await expectAbove(getButton(page, 'Reactivate'), page.getByRole('status'));
+  await captureScene(page, 'toast-form-end');
 });
 
 test('last Profile row without scrolling', async ({ api, openApp }) => {

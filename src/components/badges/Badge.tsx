@@ -28,6 +28,8 @@ export function Badge({
         <Typography
           variant="badge"
           color={tone}
+          // A larger word would break in the narrow column of a row.
+          maxFontSizeMultiplier={1.5}
           numberOfLines={numberOfLines}
           style={styles.label}
         >

@@ -71,6 +71,13 @@ export function ActivationButton({
   );
 }
 
+/** In points. The button ends the form, and this space lets it stay above its own toast. */
+const TOAST_CLEARANCE = 64;
+
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, paddingTop: spacing.md },
+  section: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: TOAST_CLEARANCE,
+  },
 });

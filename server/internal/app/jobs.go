@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/riverqueue/river"
@@ -19,6 +20,8 @@ const (
 	// jobFetchCooldown is the least time between two fetches of a queue. River's 100 ms would limit each worker
 	// to 10 jobs a second.
 	jobFetchCooldown = 20 * time.Millisecond
+	// minJobPollInterval bounds the queries of idle queues when MAIL_RETRY_DELAYS is shorter.
+	minJobPollInterval = 200 * time.Millisecond
 	// stuckJobAge is when a job of a process that died runs again. It exceeds every job's timeout.
 	stuckJobAge = 4 * time.Minute
 	// jobStopTimeout is how long running jobs may take to finish at shutdown.
@@ -36,6 +39,12 @@ func (a *App) getJobQueues() map[string]river.QueueConfig {
 		notice.Queue:          {MaxWorkers: mailWorkerCount},
 		usermail.Queue:        {MaxWorkers: mailWorkerCount},
 	}
+}
+
+// getJobPollInterval shortens River's interval of 1 s to the shortest of MAIL_RETRY_DELAYS. No notification announces
+// that a retry is due, so it waits for the next poll.
+func (a *App) getJobPollInterval() time.Duration {
+	return max(minJobPollInterval, min(river.FetchPollIntervalDefault, slices.Min(a.Config.MailRetryDelays)))
 }
 
 // The periodic jobs have no arguments, so one that was queued before a restart uses the new configuration.
@@ -118,6 +127,7 @@ func (a *App) runJobs(ctx context.Context) error {
 	client, err := river.NewClient(a.JobDriver, &river.Config{
 		ErrorHandler:         jobqueue.FailureLogger{Logger: a.Logger},
 		FetchCooldown:        jobFetchCooldown,
+		FetchPollInterval:    a.getJobPollInterval(),
 		Logger:               a.Logger,
 		PeriodicJobs:         a.PeriodicJobs,
 		Queues:               a.getJobQueues(),

@@ -52,7 +52,8 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 		pool.Close()
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
-	jobInserter, err := river.NewClient(riverpgxv5.New(pool), &river.Config{})
+	// River announces one insert per queue and FetchCooldown. A job that is not announced waits for the next poll.
+	jobInserter, err := river.NewClient(riverpgxv5.New(pool), &river.Config{FetchCooldown: river.FetchCooldownMin})
 	if err != nil {
 		pool.Close()
 		return nil, fmt.Errorf("create job client: %w", err)

@@ -1,9 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import { captureScene, expect, test } from '../harness';
 import { AccountDriver } from '../harness/account-driver';
+import { FormDriver } from '../harness/form-driver';
+import { submitHouseholdMove } from '../harness/household-move';
+import { createOtherFlatBill } from '../harness/proofs';
 import {
   getButton,
   getDialogButton,
+  getHeading,
   getQueueRow,
   openInstitutionsTab,
   startReview,
@@ -44,6 +48,69 @@ test('error of a long dialog', async ({ api, openApp }) => {
     app.page.getByRole('dialog').getByRole('alert'),
   ).toBeInViewport();
   await captureScene(app.page, 'dialog-error-small-large-text');
+});
+
+test('warning that appears in a long dialog', async ({ api, openApp }) => {
+  await submitHouseholdMove(api);
+  const { page } = await openApp(await api.createAdmin(), {
+    isSmallPhone: true,
+  });
+  await startReview(page);
+  await getButton(page, 'Approve').click();
+
+  await page.getByRole('checkbox', { name: 'Attach documents' }).click();
+
+  await expect(page.getByText(/^Every institution will see/)).toBeInViewport({
+    ratio: 1,
+  });
+  await captureScene(page, 'dialog-warning-small');
+});
+
+test('next question of a scrolled dialog', async ({ api, openApp }) => {
+  const user = await api.createUser();
+  await api.submitRequest(user);
+  const app = await openApp(user, smallPhoneWithLargeText);
+  await new AccountDriver(app).requestDeletion();
+  const message = app.page.getByText(/^You have a request waiting/);
+  await message.evaluate(element => element.scrollIntoView(false));
+
+  await getDialogButton(app.page, 'Withdraw request').click();
+
+  await expect(getHeading(app.page, 'Delete your account?')).toBeInViewport({
+    ratio: 1,
+  });
+  await captureScene(app.page, 'dialog-next-question-small-large-text');
+});
+
+test('long word of a Profile row', async ({ api, openApp }) => {
+  const app = await openApp(await api.createUser(), {
+    ...smallPhoneWithLargeText,
+    language: 'es',
+  });
+
+  await new AccountDriver(app).openProfileTab();
+
+  const getLabelHeight = async (label: string) =>
+    (await app.page.getByText(label, { exact: true }).boundingBox())!.height;
+  expect(await getLabelHeight('Notificaciones')).toBe(
+    await getLabelHeight('Ayuda'),
+  );
+  await captureScene(app.page, 'profile-rows-small-large-text');
+});
+
+test('question about a difference', async ({ api, server, openApp }) => {
+  await api.createInstitution();
+  const form = new FormDriver(
+    await openApp(await api.createUser(), smallPhoneWithLargeText),
+  );
+  await form.advanceToDocuments();
+
+  await form.addFile(await createOtherFlatBill(server));
+
+  await expect(form.getText('Is it Flat 2 or Flat 8?')).toBeInViewport({
+    ratio: 1,
+  });
+  await captureScene(form.page, 'proof-question-small-large-text');
 });
 
 test('toast above a footer with two rows', async ({ api, openApp }) => {

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing, type TextColor } from '../../themes';
 import { Chevron, Icon } from '../badges/Icon';
 import { TouchableRow } from '../buttons/Touchable';
@@ -7,6 +7,9 @@ import { useExclusivePress } from '../buttons/useExclusivePress';
 import { Spinner } from '../feedback/Spinner';
 import { Row } from '../layout/Flex';
 import { Typography } from '../typography/Typography';
+
+/** In points, at a font scale of 1. In a narrower window, a long word of the label needs the icon's space. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 175;
 
 interface IconRowProps {
   icon: LucideIcon;
@@ -25,6 +28,8 @@ export function IconRow({
   tone = 'primary',
 }: IconRowProps) {
   const { handlePress, isPending } = useExclusivePress(onPress);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON;
 
   return (
     <TouchableRow
@@ -34,14 +39,14 @@ export function IconRow({
       onPress={handlePress}
       style={styles.row}
     >
-      <Icon icon={icon} color={tone} />
+      {hasIcon && <Icon icon={icon} color={tone} />}
       <Row
         fill
         wrap
         gap="sm"
         rowGap={0}
         justify="space-between"
-        style={styles.text}
+        style={[styles.text, hasIcon && styles.textAfterIcon]}
       >
         <Typography variant="regular" color={tone}>
           {label}
@@ -55,5 +60,6 @@ export function IconRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 50, paddingVertical: spacing.sm },
-  text: { paddingLeft: spacing.md, paddingRight: spacing.xs },
+  text: { paddingRight: spacing.xs },
+  textAfterIcon: { paddingLeft: spacing.md },
 });

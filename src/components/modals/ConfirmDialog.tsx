@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   useIsCompactHeight,
@@ -14,6 +14,7 @@ import { Button } from '../buttons/Button';
 import { useToast } from '../feedback/ToastProvider';
 import { FieldMessage } from '../inputs/FieldMessage';
 import { Typography } from '../typography/Typography';
+import { DialogScrollView } from './DialogScrollView';
 import { Overlay } from './Overlay';
 
 interface ConfirmDialogProps<Data> extends PropsWithChildren {
@@ -67,7 +68,6 @@ export function ConfirmDialog<Data>({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isCompactHeight = useIsCompactHeight();
-  const scrollRef = useRef<ScrollView>(null);
   const showToast = useToast();
   const { runCall, isRunning, errorText } = useServerCall<Data>({
     isApplied,
@@ -109,17 +109,8 @@ export function ConfirmDialog<Data>({
           },
         ]}
       >
-        <ScrollView
-          ref={scrollRef}
-          // A hardware keyboard can then scroll content that has no control.
-          tabIndex={0}
-          onContentSizeChange={() => {
-            if (errorText) {
-              scrollRef.current?.scrollToEnd({ animated: false });
-            }
-          }}
-          contentContainerStyle={styles.content}
-        >
+        {/* A new `title` is a new question, which the key shows from its start. */}
+        <DialogScrollView key={title}>
           <View style={styles.heading}>
             {!isCompactHeight && <IconDisc icon={icon} tone={tone} size={68} />}
             <Typography variant="heading" align="center" style={styles.title}>
@@ -133,13 +124,9 @@ export function ConfirmDialog<Data>({
           </View>
           {children}
           {confirmLabel !== undefined && <FieldMessage message={errorText} />}
-        </ScrollView>
+        </DialogScrollView>
         <View
-          style={[
-            styles.buttons,
-            isCompactHeight && styles.compactButtons,
-            { borderColor: colors.border },
-          ]}
+          style={[styles.buttons, isCompactHeight && styles.compactButtons]}
         >
           {confirmLabel !== undefined && (
             <Button
@@ -175,19 +162,8 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
-  content: {
-    gap: spacing.md,
-    padding: spacing.xl,
-    paddingTop: spacing.xxl,
-    paddingBottom: spacing.md,
-  },
-  buttons: { gap: spacing.md, padding: spacing.xl, paddingTop: 0 },
-  compactButtons: {
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-  },
+  buttons: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.sm },
+  compactButtons: { gap: spacing.sm, padding: spacing.md },
   heading: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   title: { paddingTop: spacing.xs },
 });

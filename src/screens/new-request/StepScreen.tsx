@@ -113,7 +113,7 @@ export function StepHeading() {
   );
 }
 
-/** Brings a message at either end of a step into view. Pass `ref` as the step's `scrollRef`. */
+/** Brings a message of a step into view. Pass `ref` as the step's `scrollRef`. */
 export function useStepScroll() {
   const ref = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
@@ -122,6 +122,7 @@ export function useStepScroll() {
     () => ({
       ref,
       scrollToStart: () => ref.current?.scrollTo({ y: 0, animated }),
+      scrollToOffset: (y: number) => ref.current?.scrollTo({ y, animated }),
       scrollToEnd: () => ref.current?.scrollToEnd({ animated }),
     }),
     [animated],

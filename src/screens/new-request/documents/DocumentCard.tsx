@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -43,12 +42,15 @@ const MIN_BUTTON_WIDTH = 140;
 
 interface DocumentCardProps {
   document: DraftDocument;
-  /** Called when the question about a difference appears. */
-  onQuestionShown?: () => void;
+  /** Called when the question about a difference is laid out. `top` is in points from the top of the parent. */
+  onQuestionLayout?: (top: number) => void;
 }
 
 /** A document of the draft with what was read on it, and the question if that differs from the address. */
-export function DocumentCard({ document, onQuestionShown }: DocumentCardProps) {
+export function DocumentCard({
+  document,
+  onQuestionLayout,
+}: DocumentCardProps) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -56,13 +58,6 @@ export function DocumentCard({ document, onQuestionShown }: DocumentCardProps) {
   const uploadError = useUploadError(document);
   const { key, uploaded } = document;
   const proofPage = findProofPage(check, uploaded?.id);
-  const hasQuestion = openDifferences.length > 0;
-
-  useEffect(() => {
-    if (hasQuestion) {
-      onQuestionShown?.();
-    }
-  }, [hasQuestion, onQuestionShown]);
 
   return (
     <>
@@ -86,11 +81,15 @@ export function DocumentCard({ document, onQuestionShown }: DocumentCardProps) {
           </View>
         )}
       </Card>
-      {hasQuestion && (
-        <DifferenceQuestion
-          differences={openDifferences}
-          onConfirm={() => dispatch(addressConfirmed(key))}
-        />
+      {openDifferences.length > 0 && (
+        <View
+          onLayout={event => onQuestionLayout?.(event.nativeEvent.layout.y)}
+        >
+          <DifferenceQuestion
+            differences={openDifferences}
+            onConfirm={() => dispatch(addressConfirmed(key))}
+          />
+        </View>
       )}
     </>
   );

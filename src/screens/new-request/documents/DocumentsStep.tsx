@@ -116,8 +116,8 @@ export function DocumentsStep() {
         <DocumentCard
           key={document.key}
           document={document}
-          onQuestionShown={
-            document === documents.at(-1) ? scroll.scrollToEnd : undefined
+          onQuestionLayout={
+            document === documents.at(-1) ? scroll.scrollToOffset : undefined
           }
         />
       ))}

@@ -14,6 +14,7 @@ import (
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
+	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -73,11 +74,7 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		review.PreviousName = &previousName
 	}
 	if detail.Request.UserID == principal.UserID {
-		for index, event := range review.AuditEvents {
-			if audit.IsNoteInternal(event.Action) {
-				review.AuditEvents[index].Note = nil
-			}
-		}
+		review.AuditEvents = omitInternalNotes(detail.AuditEvents)
 	}
 	if err := s.loadRelatedRequests(ctx, &review); err != nil {
 		return Review{}, err
@@ -93,6 +90,16 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		}
 	}
 	return review, nil
+}
+
+// omitInternalNotes returns a copy, because concurrent reads of a request share events.
+func omitInternalNotes(events []db.AuditEvent) []db.AuditEvent {
+	return sliceutil.Map(events, func(event db.AuditEvent) db.AuditEvent {
+		if audit.IsNoteInternal(event.Action) {
+			event.Note = nil
+		}
+		return event
+	})
 }
 
 // loadRelatedRequests sets the fields of review that compare its request with other requests.

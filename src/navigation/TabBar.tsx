@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Row, Touchable } from '../components';
+import { Row, Touchable, useToastInset } from '../components';
 import { useOpenDraft } from '../hooks';
 import { radii, spacing, useTheme } from '../themes';
 import { getTabListProps } from './tab-roles';
@@ -54,6 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { width } = useWindowDimensions();
   const height = TAB_BAR_HEIGHT + insets.bottom;
   const middleIndex = state.routes.length / 2;
+  useToastInset(height + TAB_BUTTON_OVERHANG);
 
   const tabs = state.routes.map((route, index) => (
     <TabButton

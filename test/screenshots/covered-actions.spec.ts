@@ -129,6 +129,16 @@ test('toast above a footer with two rows', async ({ api, openApp }) => {
   await captureScene(page, 'toast-small-large-text');
 });
 
+test('toast above the tab bar', async ({ api, openApp }) => {
+  const form = new FormDriver(await openApp(await api.createUser()));
+  await form.advanceToNewAddress();
+
+  await getButton(form.page, 'Close').click();
+
+  await expectAbove(form.page.getByRole('status'), getRaisedButton(form.page));
+  await captureScene(form.page, 'toast-tab-bar');
+});
+
 test('toast below the button that ends a form', async ({ api, openApp }) => {
   await api.createInstitution({ name: 'Harbour Bank' });
   const { page } = await openApp(await api.createAdmin());

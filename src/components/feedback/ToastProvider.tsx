@@ -16,16 +16,13 @@ import { radii, spacing, themes, useTheme, type Tone } from '../../themes';
 import { DismissArea } from '../buttons/DismissArea';
 import { Typography } from '../typography/Typography';
 
-/** In points above the bottom inset. It clears the tab bar's raised button. */
-const MIN_BOTTOM_OFFSET = 100;
-
 interface ToastContent {
   message: string;
   tone: Tone;
 }
 
 interface ToastProps extends ToastContent {
-  /** Of the focused screen's footer, including the bottom inset. */
+  /** Of the focused screen's footer or tab bar, including the bottom inset. */
   footerHeight: number;
   onDismiss: () => void;
 }
@@ -43,10 +40,7 @@ function Toast({ message, tone, footerHeight, onDismiss }: ToastProps) {
       style={[
         styles.toast,
         {
-          bottom: Math.max(
-            insets.bottom + MIN_BOTTOM_OFFSET,
-            footerHeight + spacing.md,
-          ),
+          bottom: Math.max(insets.bottom, footerHeight) + spacing.md,
           backgroundColor: inverseTheme.colors.surface,
         },
         entranceStyle,
@@ -121,7 +115,7 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-/** Keeps toasts above a footer of `height` points while its screen is focused. */
+/** Keeps toasts above a footer or tab bar of `height` points while its screen is focused. */
 export function useToastInset(height: number): void {
   const setFooterHeight = useContext(FooterHeightContext);
   const isFocused = useIsFocused();

@@ -139,7 +139,11 @@ function OpenSheet({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderTopColor: colors.border }]}>
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </Overlay>
   );
@@ -181,7 +185,8 @@ const styles = StyleSheet.create({
   },
   footer: {
     gap: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
   },
 });

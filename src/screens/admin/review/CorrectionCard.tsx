@@ -14,6 +14,7 @@ import { fonts, spacing } from '../../../themes';
 import type { Request } from '../../../types/api';
 import { joinIsolated } from '../../../utils/bidi';
 import { listMemberNames } from '../../../utils/request';
+import { makeSpacesNonBreaking } from '../../../utils/text';
 import { useLinkedRequest } from './useLinkedRequest';
 
 const fields = [
@@ -70,7 +71,8 @@ export function CorrectionCard({
 
   /** The country is the last line, and is shown only if the correction changes it. */
   function listLines(source: Request, field: 'newAddress' | 'currentAddress') {
-    const lines = listAddressLines(source[field]);
+    const postalCode = makeSpacesNonBreaking(source[field].postalCode);
+    const lines = listAddressLines({ ...source[field], postalCode });
     const isSameCountry =
       request[field].country === correctedRequest[field].country;
     return isSameCountry ? lines.slice(0, -1) : lines;

@@ -14,7 +14,6 @@ import (
 	"readdress.app/server/internal/notice"
 	"readdress.app/server/internal/postgres"
 	"readdress.app/server/internal/postgres/db"
-	"readdress.app/server/internal/sliceutil"
 	"readdress.app/server/internal/text"
 )
 
@@ -74,7 +73,11 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		review.PreviousName = &previousName
 	}
 	if detail.Request.UserID == principal.UserID {
-		review.AuditEvents = omitInternalNotes(detail.AuditEvents)
+		for index, event := range review.AuditEvents {
+			if audit.IsNoteInternal(event.Action) {
+				review.AuditEvents[index].Note = nil
+			}
+		}
 	}
 	if err := s.loadRelatedRequests(ctx, &review); err != nil {
 		return Review{}, err
@@ -90,16 +93,6 @@ func (s *Service) GetReview(ctx context.Context, principal auth.Principal, reque
 		}
 	}
 	return review, nil
-}
-
-// omitInternalNotes returns a copy, because concurrent reads of a request share events.
-func omitInternalNotes(events []db.AuditEvent) []db.AuditEvent {
-	return sliceutil.Map(events, func(event db.AuditEvent) db.AuditEvent {
-		if audit.IsNoteInternal(event.Action) {
-			event.Note = nil
-		}
-		return event
-	})
 }
 
 // loadRelatedRequests sets the fields of review that compare its request with other requests.

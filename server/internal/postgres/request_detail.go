@@ -99,7 +99,7 @@ func (d *Database) fetchRequestDetails(ctx context.Context, requestIDs []uuid.UU
 			Request:         request,
 			Institutions:    selectRows(institutionsByID, listInstitutionIDs(request, versionsByRequest[request.ID])),
 			Documents:       selectRows(documentsByID, request.Content.DocumentIDs),
-			UnlistedNotices: unlistedByMove[request.MoveID],
+			UnlistedNotices: slices.Clone(unlistedByMove[request.MoveID]),
 			AuditEvents:     eventsByRequest[request.ID],
 			EarlierVersions: versionsByRequest[request.ID],
 		}

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -24,6 +25,7 @@ func (s *Service) QueueNotices(ctx context.Context, tx *postgres.Tx, request db.
 	if err != nil {
 		return fmt.Errorf("list institutions: %w", err)
 	}
+	slices.SortFunc(institutions, postgres.CompareInstitutionNames)
 	var outdated supersession
 	var notices []db.InsertNoticesParams
 	for _, institution := range institutions {

@@ -13,7 +13,7 @@ import (
 )
 
 // maxBatchDelay bounds the wait for the previous batch, so that a slow query does not delay later lookups.
-const maxBatchDelay = 250 * time.Microsecond
+const maxBatchDelay = 30 * time.Microsecond
 
 // loader reads rows by id. The lookups that arrive while one fetch runs share the next fetch, because starting a
 // statement costs PostgreSQL more than reading a few rows. Nothing is cached: a lookup's fetch starts after its call

@@ -66,25 +66,26 @@ type moveNotice struct {
 	MoveID uuid.UUID
 }
 
-// fetchRequestDetails takes two round trips, however many requests there are. The requests are read first, so the
-// other rows are never older than their status.
+// fetchRequestDetails takes at most three round trips, however many requests there are. The requests are read first,
+// so the other rows are never older than their status.
 func (d *Database) fetchRequestDetails(ctx context.Context, requestIDs []uuid.UUID) (map[uuid.UUID]RequestDetail, error) {
-	batch := &pgx.Batch{}
-	requestsByID := queueGroupedQuery(batch, db.ListDetailRequests, requestIDs, func(row db.SubmittedRequest) uuid.UUID { return row.ID })
-	versionsByRequest := queueGroupedQuery(batch, db.ListDetailEarlierVersions, requestIDs, func(row db.RequestVersion) uuid.UUID { return row.RequestID })
-	eventsByRequest := queueGroupedQuery(batch, db.ListDetailAuditEvents, requestIDs, func(row db.AuditEvent) uuid.UUID { return row.RequestID })
-	if err := d.Pool.SendBatch(ctx, batch).Close(); err != nil {
+	requests, err := d.ListDetailRequests(ctx, requestIDs)
+	if err != nil {
+		return nil, err
+	}
+	versionsByRequest, err := d.fetchEarlierVersions(ctx, requests)
+	if err != nil {
 		return nil, err
 	}
 
-	requests := selectRows(requestsByID, requestIDs)
 	var moveIDs, documentIDs, institutionIDs []uuid.UUID
 	for _, request := range requests {
 		moveIDs = append(moveIDs, request.MoveID)
 		documentIDs = append(documentIDs, request.Content.DocumentIDs...)
 		institutionIDs = append(institutionIDs, listInstitutionIDs(request, versionsByRequest[request.ID])...)
 	}
-	batch = &pgx.Batch{}
+	batch := &pgx.Batch{}
+	eventsByRequest := queueGroupedQuery(batch, db.ListDetailAuditEvents, requestIDs, func(row db.AuditEvent) uuid.UUID { return row.RequestID })
 	institutionsByID := queueGroupedQuery(batch, db.ListInstitutionsByID, institutionIDs, func(row db.Institution) uuid.UUID { return row.ID })
 	documentsByID := queueGroupedQuery(batch, db.ListDocumentsByID, documentIDs, func(row db.Document) uuid.UUID { return row.ID })
 	noticesByMove := queueGroupedQuery(batch, db.ListDetailNotices, moveIDs, func(row moveNotice) uuid.UUID { return row.MoveID })
@@ -103,13 +104,46 @@ func (d *Database) fetchRequestDetails(ctx context.Context, requestIDs []uuid.UU
 			AuditEvents:     eventsByRequest[request.ID],
 			EarlierVersions: versionsByRequest[request.ID],
 		}
-		slices.SortFunc(detail.Institutions, func(a, b db.Institution) int { return cmp.Compare(a.NameKey, b.NameKey) })
 		for _, row := range noticesByMove[request.MoveID] {
 			detail.MoveNotices = append(detail.MoveNotices, row.NoticeState)
 		}
+		detail.sortRows()
 		detailByID[request.ID] = detail
 	}
 	return detailByID, nil
+}
+
+// sortRows replaces ORDER BY clauses, whose set-up takes PostgreSQL longer than sorting these few rows.
+func (d *RequestDetail) sortRows() {
+	slices.SortFunc(d.Institutions, CompareInstitutionNames)
+	slices.SortFunc(d.AuditEvents, func(a, b db.AuditEvent) int { return cmp.Compare(a.Sequence, b.Sequence) })
+	slices.SortFunc(d.MoveNotices, func(a, b db.NoticeState) int {
+		return cmp.Or(cmp.Compare(a.Sequence, b.Sequence), a.ApprovedAt.Compare(b.ApprovedAt))
+	})
+}
+
+// CompareInstitutionNames gives the order of the directory.
+func CompareInstitutionNames(a, b db.Institution) int {
+	return cmp.Or(cmp.Compare(a.NameKey, b.NameKey), cmp.Compare(a.Name, b.Name))
+}
+
+// fetchEarlierVersions runs no query unless one of requests was resubmitted.
+func (d *Database) fetchEarlierVersions(ctx context.Context, requests []db.SubmittedRequest) (map[uuid.UUID][]db.RequestVersion, error) {
+	var resubmittedIDs []uuid.UUID
+	for _, request := range requests {
+		if request.Version > 1 {
+			resubmittedIDs = append(resubmittedIDs, request.ID)
+		}
+	}
+	if len(resubmittedIDs) == 0 {
+		return nil, nil
+	}
+	versions, err := d.ListDetailEarlierVersions(ctx, resubmittedIDs)
+	versionsByRequest := map[uuid.UUID][]db.RequestVersion{}
+	for _, version := range versions {
+		versionsByRequest[version.RequestID] = append(versionsByRequest[version.RequestID], version)
+	}
+	return versionsByRequest, err
 }
 
 // listInstitutionIDs returns the institutions of all versions, each once.

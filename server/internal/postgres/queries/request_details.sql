@@ -8,22 +8,21 @@ SELECT * FROM submitted_requests WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
 -- name: ListDetailEarlierVersions :many
 SELECT request_versions.* FROM requests
 JOIN request_versions ON request_id = requests.id AND request_versions.version < requests.version
-WHERE requests.id = ANY ((SELECT @request_ids::uuid[])::uuid[]) AND requests.version > 1
+WHERE requests.id = ANY ((SELECT @request_ids::uuid[])::uuid[])
 ORDER BY request_versions.version;
 
 -- name: ListDetailAuditEvents :many
-SELECT * FROM audit_events WHERE request_id = ANY ((SELECT @request_ids::uuid[])::uuid[]) ORDER BY sequence;
+SELECT * FROM audit_events WHERE request_id = ANY ((SELECT @request_ids::uuid[])::uuid[]);
 
 -- name: ListInstitutionsByID :many
-SELECT * FROM institutions WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]) ORDER BY name_key;
+SELECT * FROM institutions WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: ListDocumentsByID :many
 SELECT * FROM documents WHERE id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: ListDetailNotices :many
 SELECT notice_states.*, requests.move_id FROM notice_states JOIN requests ON requests.id = notice_states.request_id
-WHERE requests.move_id = ANY ((SELECT @move_ids::uuid[])::uuid[])
-ORDER BY sequence, approved_at;
+WHERE requests.move_id = ANY ((SELECT @move_ids::uuid[])::uuid[]);
 
 -- name: ListDetailUnlistedNotices :many
 SELECT * FROM unlisted_notice_states

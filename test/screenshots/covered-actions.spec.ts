@@ -98,6 +98,20 @@ test('long word of a Profile row', async ({ api, openApp }) => {
   await captureScene(app.page, 'profile-rows-small-large-text');
 });
 
+test('card of an added document', async ({ api, server, openApp }) => {
+  await api.createInstitution();
+  const form = new FormDriver(
+    await openApp(await api.createUser(), smallPhoneWithLargeText),
+  );
+  await form.advanceToDocuments();
+
+  await form.addFile(await server.createBill());
+
+  await expect(form.getText(/^Your name and address/)).toBeVisible();
+  await expect(form.getText('water-bill.pdf')).toBeInViewport();
+  await captureScene(form.page, 'proof-card-small-large-text');
+});
+
 test('question about a difference', async ({ api, server, openApp }) => {
   await api.createInstitution();
   const form = new FormDriver(

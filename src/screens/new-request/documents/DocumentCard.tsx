@@ -42,13 +42,16 @@ const MIN_BUTTON_WIDTH = 140;
 
 interface DocumentCardProps {
   document: DraftDocument;
-  /** Called when the question about a difference is laid out. `top` is in points from the top of the parent. */
+  /** In both callbacks, `top` is in points from the top of the parent. */
+  onCardLayout?: (top: number) => void;
+  /** Called when the question about a difference is laid out. */
   onQuestionLayout?: (top: number) => void;
 }
 
 /** A document of the draft with what was read on it, and the question if that differs from the address. */
 export function DocumentCard({
   document,
+  onCardLayout,
   onQuestionLayout,
 }: DocumentCardProps) {
   const dispatch = useAppDispatch();
@@ -61,26 +64,28 @@ export function DocumentCard({
 
   return (
     <>
-      <Card style={[styles.card, { borderColor: colors.border }]}>
-        {uploaded && proofPage && (
-          <ProofExcerpt
-            document={uploaded}
-            proofPage={proofPage}
-            height={height * WINDOW_HEIGHT_FRACTION}
-          />
-        )}
-        <DocumentRow document={document} />
-        {uploadError && (
-          <View style={styles.messages}>
-            <FieldMessage message={uploadError} />
-          </View>
-        )}
-        {findings.length > 0 && (
-          <View aria-live="polite" style={styles.messages}>
-            <ProofFindings findings={findings} />
-          </View>
-        )}
-      </Card>
+      <View onLayout={event => onCardLayout?.(event.nativeEvent.layout.y)}>
+        <Card style={[styles.card, { borderColor: colors.border }]}>
+          {uploaded && proofPage && (
+            <ProofExcerpt
+              document={uploaded}
+              proofPage={proofPage}
+              height={height * WINDOW_HEIGHT_FRACTION}
+            />
+          )}
+          <DocumentRow document={document} />
+          {uploadError && (
+            <View style={styles.messages}>
+              <FieldMessage message={uploadError} />
+            </View>
+          )}
+          {findings.length > 0 && (
+            <View aria-live="polite" style={styles.messages}>
+              <ProofFindings findings={findings} />
+            </View>
+          )}
+        </Card>
+      </View>
       {openDifferences.length > 0 && (
         <View
           onLayout={event => onQuestionLayout?.(event.nativeEvent.layout.y)}

@@ -52,22 +52,25 @@ export function DocumentsStep() {
   );
   const [isValidated, setIsValidated] = useState(false);
   const [isAwaitingUploads, setIsAwaitingUploads] = useState(false);
-  const [pickCount, setPickCount] = useState(0);
+  const [hasOpenedPicker, setHasOpenedPicker] = useState(false);
+  const [emptyPickCount, setEmptyPickCount] = useState(0);
   const fileErrorCount = useAppSelector(state => state.draft.fileErrors.length);
   const scroll = useStepScroll();
   const isFull = documents.length >= MAX_DOCUMENT_COUNT;
 
-  // On a short screen, a file error or a new document appears below the viewport.
+  // On a short screen, a file error or a picker error appears below the viewport.
   useEffect(() => {
-    if (pickCount > 0 || fileErrorCount > 0) {
+    if (emptyPickCount > 0 || fileErrorCount > 0) {
       scroll.scrollToEnd();
     }
-  }, [pickCount, fileErrorCount, scroll]);
+  }, [emptyPickCount, fileErrorCount, scroll]);
 
   async function addDocumentFrom(source: DocumentSource) {
+    setHasOpenedPicker(true);
     const documentKey = await pickDocument(source);
-    setPickCount(count => count + 1);
-    if (documentKey !== null && source === 'camera') {
+    if (documentKey === null) {
+      setEmptyPickCount(count => count + 1);
+    } else if (source === 'camera') {
       navigation.navigate('PhotoCheck', { documentKey });
     }
   }
@@ -116,6 +119,11 @@ export function DocumentsStep() {
         <DocumentCard
           key={document.key}
           document={document}
+          onCardLayout={
+            hasOpenedPicker && document === documents.at(-1)
+              ? scroll.scrollToOffset
+              : undefined
+          }
           onQuestionLayout={
             document === documents.at(-1) ? scroll.scrollToOffset : undefined
           }
